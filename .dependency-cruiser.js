@@ -1,0 +1,34 @@
+const APP = '^(app|components|hooks|store)/';
+
+function forbid(name, from, to) {
+  return { name, severity: 'error', from: { path: from }, to: typeof to === 'string' ? { path: to } : to };
+}
+
+module.exports = {
+  forbidden: [
+    forbid('no-cycles', '', { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('domain-stands-alone', '^domain/', { pathNot: '^domain/|node_modules' }),
+    forbid('api-meets-the-app-only-in-domain', '^(api|bin)/', `${APP}|^map/`),
+    forbid('app-meets-the-api-only-in-domain', `${APP}|^(map|constants)/`, '^(api|bin)/'),
+    forbid('map-knows-only-its-protocol', '^map/', APP),
+    forbid('app-knows-only-the-map-protocol', APP, { path: '^map/', pathNot: '^map/protocol' }),
+    forbid('store-has-no-views', '^store/', '^(app|components|hooks)/'),
+    forbid('screens-go-through-the-store', '^(app|components|hooks)/', 'node_modules/axios/'),
+    forbid('source-holds-no-stand-ins', '^(?!dev/|test/)', '^(dev|test)/'),
+    forbid('only-entry-points-load-adapters', '^(?!adapters/|bin/|index\\.ts)', '^adapters/'),
+    forbid('server-installs-without-the-app', '^(api|bin)/', {
+      dependencyTypes: ['npm-dev'],
+      dependencyTypesNot: ['type-only'],
+    }),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsConfig: { fileName: 'tsconfig.json' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default', 'types'],
+      mainFields: ['main', 'types'],
+    },
+  },
+};

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { emailField, idField, nameField, textField, timeField, timeZoneField } from '../fields';
+import { UNIT_SYSTEMS } from '../measures/units';
+import { ROLES } from './roles';
+
+export const passwordField = z.string().min(8, 'Use at least 8 characters').max(200, 'Use at most 200 characters');
+
+export const phoneField = z
+  .string()
+  .overwrite((phone) => phone.replace(/[\s().-]/g, ''))
+  .regex(/^\+[1-9]\d{6,14}$/, 'Start with + and the country code, like +64 21 555 0100');
+
+export const preferencesSchema = z.object({
+  units: z.enum(UNIT_SYSTEMS),
+  push: z.boolean(),
+  email: z.boolean(),
+  sms: z.boolean(),
+  voice: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+export const DEFAULT_PREFERENCES: Preferences = { units: 'metric', push: true, email: true, sms: true, voice: true };
+
+export const userSchema = z.object({
+  id: idField,
+  email: emailField,
+  display_name: textField(120),
+  phone: phoneField.nullable(),
+  push_tokens: z.array(z.string()),
+  preferences: preferencesSchema,
+  email_confirmed: z.boolean(),
+  must_set_password: z.boolean(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const orgSchema = z.object({ id: idField, name: nameField, timezone: timeZoneField, created_at: timeField });
+export type Org = z.infer<typeof orgSchema>;
+
+export const ownMembershipSchema = z.object({
+  id: idField,
+  org_id: idField,
+  org_name: z.string(),
+  timezone: z.string(),
+  role: z.enum(ROLES),
+});
+export type OwnMembership = z.infer<typeof ownMembershipSchema>;
+
+export const meSchema = z.object({ user: userSchema, memberships: z.array(ownMembershipSchema) });
+export type Me = z.infer<typeof meSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const serverInfoSchema = z.object({
+  product: z.literal('lapwing'),
+  version: z.string(),
+  public_url: z.string(),
+  signup: z.enum(['open', 'invite']),
+  senders: z.object({ push: z.boolean(), email: z.boolean(), sms: z.boolean(), voice: z.boolean() }),
+});
+export type ServerInfo = z.infer<typeof serverInfoSchema>;

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import { idField, latField, lonField, nameField, textField, timeField } from '../fields';
+import { CHANNEL_KINDS, QUANTITY_NAMES } from '../measures/quantities';
+import { ALERT_LEVELS, STATUSES } from './status';
+
+export const MAX_CHANNELS = 200;
+export const MAX_CHANNEL_KEY_LENGTH = 100;
+
+export const DEVICE_TYPES = {
+  sensor: { label: 'Sensor', icon: 'access-point' },
+  weather_station: { label: 'Weather station', icon: 'weather-partly-cloudy' },
+  pump: { label: 'Pump', icon: 'pump' },
+  irrigation: { label: 'Irrigation', icon: 'sprinkler-variant' },
+  other: { label: 'Other', icon: 'chip' },
+} as const;
+export type DeviceType = keyof typeof DEVICE_TYPES;
+export const DEVICE_TYPE_NAMES = Object.keys(DEVICE_TYPES) as [DeviceType, ...DeviceType[]];
+
+export const intervalField = z
+  .number()
+  .int()
+  .min(1, 'Use at least 1 second')
+  .max(31 * 86_400, 'Use at most 31 days');
+export const tagsField = z.array(textField(40).min(1)).max(50);
+
+/** A channel without its id, so that devices of one make share a single list. See `channelIdOf`. */
+export const channelSpecSchema = z.object({
+  slot: z.number().int().describe('The number of the channel within its device; never used twice'),
+  key: textField(MAX_CHANNEL_KEY_LENGTH).min(1, 'Enter the key that the device sends'),
+  label: textField(120),
+  unit: textField(20),
+  kind: z.enum(CHANNEL_KINDS),
+  quantity: z.enum(QUANTITY_NAMES).nullable(),
+  expected_interval_s: intervalField.nullable(),
+  aliases: z.array(textField(MAX_CHANNEL_KEY_LENGTH).min(1)).max(20).describe('Other keys that feed this channel'),
+});
+export type ChannelSpec = z.infer<typeof channelSpecSchema>;
+
+/** What an admin sets on a device. The first channel is the main one, whose value the pin shows. */
+export const deviceProfileSchema = z.object({
+  id: idField,
+  site_id: idField,
+  name: nameField,
+  type: z.enum(DEVICE_TYPE_NAMES),
+  expected_interval_s: intervalField,
+  lat: latField.nullable(),
+  lon: lonField.nullable(),
+  external_id: textField(120).nullable(),
+  tags: tagsField,
+  template_id: textField(120).nullable(),
+  maintenance_until: timeField.nullable(),
+  archived: z.boolean(),
+  channels: z.array(channelSpecSchema).max(MAX_CHANNELS),
+});
+export type DeviceProfile = z.infer<typeof deviceProfileSchema>;
+
+/** What readings set on a device. Times are epoch milliseconds; `values` and `times` are indexed by channel slot. */
+export const deviceStateSchema = z.object({
+  id: idField,
+  version: z.number(),
+  status: z.enum(STATUSES),
+  alert_level: z.enum(ALERT_LEVELS).describe('The status that open alerts alone would give'),
+  blind: z.boolean().describe('A rule watches a channel that gets no data'),
+  last_seen_at: z.number().nullable(),
+  values: z.array(z.number().nullable()),
+  times: z.array(z.number().nullable()),
+  fix: z.tuple([latField, lonField]).optional().describe('The last position that the device reported'),
+});
+export type DeviceState = z.infer<typeof deviceStateSchema>;
+
+export const channelSchema = channelSpecSchema.extend({
+  id: z.string(),
+  device_id: idField,
+  last_value: z.number().nullable(),
+  last_at: timeField.nullable(),
+});
+export type Channel = z.infer<typeof channelSchema>;
+
+export const deviceSchema = deviceProfileSchema.extend({
+  org_id: idField,
+  status: z.enum(STATUSES),
+  last_seen_at: timeField.nullable(),
+  channels: z.array(channelSchema),
+});
+export type Device = z.infer<typeof deviceSchema>;

@@ -1,0 +1,49 @@
+import { QUANTITIES, type Quantity } from '../measures/quantities';
+import { DEVICE_TYPES, type ChannelSpec, type DeviceProfile, type DeviceState, type DeviceType } from './schemas';
+import { isFresh } from './status';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+export interface LatestValue {
+  value: number;
+  at: number;
+  stale: boolean;
+}
+
+export function latestOf(
+  device: Pick<DeviceProfile, 'expected_interval_s'>,
+  state: Pick<DeviceState, 'values' | 'times'>,
+  channel: ChannelSpec,
+  now: number,
+): LatestValue | null {
+  const value = state.values[channel.slot] ?? null;
+  const at = state.times[channel.slot] ?? null;
+  if (value === null || at === null) return null;
+  return { value, at, stale: !isFresh(at, channel.expected_interval_s ?? device.expected_interval_s, now) };
+}
+
+/** Where the device last said it was, else where an admin put it, else at its site. */
+export function positionOf(
+  device: Pick<DeviceProfile, 'lat' | 'lon'>,
+  state: Pick<DeviceState, 'fix'> | undefined,
+  site: Position,
+): Position {
+  if (state?.fix) return { lat: state.fix[0], lon: state.fix[1] };
+  return { lat: device.lat ?? site.lat, lon: device.lon ?? site.lon };
+}
+
+export type DeviceIcon = (typeof QUANTITIES)[Quantity]['icon'] | (typeof DEVICE_TYPES)[DeviceType]['icon'];
+
+/** A plain sensor wears the icon of what it measures. */
+export function iconOf(device: Pick<DeviceProfile, 'type' | 'channels'>): DeviceIcon {
+  const quantity = device.channels[0]?.quantity;
+  const isGeneric = device.type === 'sensor' || device.type === 'other';
+  return isGeneric && quantity ? QUANTITIES[quantity].icon : DEVICE_TYPES[device.type].icon;
+}
+
+export function inMaintenance(device: Pick<DeviceProfile, 'maintenance_until'>, now: number): boolean {
+  return device.maintenance_until !== null && Date.parse(device.maintenance_until) > now;
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { DEVICE_TYPE_NAMES, tagsField } from '../devices/schemas';
+import { STATUSES } from '../devices/status';
+import { idField, idListField, nameField } from '../fields';
+import { QUANTITY_NAMES } from '../measures/quantities';
+import { USE_NAMES } from '../sites/uses';
+
+/** A device passes when it matches one value of every list that is not empty. */
+export const deviceFilterSchema = z
+  .object({
+    types: z.array(z.enum(DEVICE_TYPE_NAMES)).max(DEVICE_TYPE_NAMES.length),
+    site_ids: idListField,
+    project_ids: idListField,
+    uses: z.array(z.enum(USE_NAMES)).max(USE_NAMES.length),
+    tags: tagsField,
+    quantities: z.array(z.enum(QUANTITY_NAMES)).max(QUANTITY_NAMES.length),
+    statuses: z.array(z.enum(STATUSES)).max(STATUSES.length),
+  })
+  .partial();
+export type DeviceFilter = z.infer<typeof deviceFilterSchema>;
+
+export const groupSchema = z.object({
+  id: idField,
+  org_id: idField,
+  name: nameField,
+  device_ids: idListField,
+  filter: deviceFilterSchema.nullable().describe('When set, the members are the devices that pass it'),
+});
+export type Group = z.infer<typeof groupSchema>;

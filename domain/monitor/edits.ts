@@ -1,0 +1,37 @@
+import { inBreach, resolveAlert } from './progress';
+import type { Monitor } from './state';
+
+/** Brings the state in line after the device or its rules were edited, so that no alert is left stuck. */
+export function reconcile(monitor: Monitor, now: number): void {
+  const { config, state } = monitor;
+  for (const [ruleId, progress] of Object.entries(state.rules)) {
+    const rule = config.rules.find(({ id }) => id === ruleId);
+    const { watched, measure } = progress;
+    if (!rule || rule.slot !== watched.slot || rule.condition !== watched.condition) {
+      resolveAlert(monitor, ruleId, now, rule ? 'rule_changed' : 'rule_removed');
+      delete state.rules[ruleId];
+    } else if (rule.threshold !== watched.threshold) {
+      watched.threshold = rule.threshold;
+      progress.clear_since = undefined;
+      if (measure !== undefined && !inBreach(rule, measure)) {
+        resolveAlert(monitor, ruleId, now, 'rule_changed');
+        progress.breach_since = progress.dismissed = undefined;
+      }
+    }
+  }
+  const slots = new Set(config.channels.map(({ slot }) => slot));
+  state.values = state.values.map((value, slot) => (slots.has(slot) ? value : null));
+  state.times = state.times.map((time, slot) => (slots.has(slot) ? time : null));
+  if (!config.channels.some(({ quantity }) => quantity === 'latitude')) state.fix = undefined;
+}
+
+/** Returns whether the condition still holds. If so, the next reading in breach opens a new alert at once. */
+export function resolveByHand(monitor: Monitor, alertId: string, now: number): boolean {
+  const entry = Object.entries(monitor.state.rules).find(([, progress]) => progress.alert?.id === alertId);
+  if (!entry) return false;
+  const [ruleId, progress] = entry;
+  const stillHolds = progress.clear_since === undefined;
+  resolveAlert(monitor, ruleId, now, 'by_hand');
+  if (stillHolds) progress.dismissed = true;
+  return stillHolds;
+}

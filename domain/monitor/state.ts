@@ -1,0 +1,76 @@
+import type { Condition, Severity } from '../alerts/schemas';
+import type { ChannelSpec } from '../devices/schemas';
+import type { Standing } from '../devices/status';
+import type { LastMessage } from '../readings/calls';
+
+export interface WatchedRule {
+  id: string;
+  /** Null for an `offline` rule. */
+  slot: number | null;
+  condition: Condition;
+  threshold: number;
+  duration_s: number;
+  severity: Severity;
+}
+
+/** Only the rules in force: none that is disabled, and none at all for an archived device. */
+export interface MonitorConfig {
+  expected_interval_s: number;
+  channels: Pick<ChannelSpec, 'slot' | 'expected_interval_s' | 'quantity'>[];
+  rules: WatchedRule[];
+}
+
+/** Where a rule stands. A rule with nothing under way has no entry. */
+export interface RuleProgress {
+  /** What the rule watched when this was noted, so that an edit can be recognised. */
+  watched: Pick<WatchedRule, 'slot' | 'condition' | 'threshold'>;
+  /** The last number held against the threshold: a value, or a change per hour. */
+  measure?: number;
+  breach_since?: number;
+  clear_since?: number;
+  alert?: { id: string; opened_at: number };
+  /** The alert was resolved by hand while its condition still held. */
+  dismissed?: true;
+  blind_since?: number;
+  blind_told?: true;
+}
+
+/** All that the engine remembers of a device. It is stored as JSON, so its fields are part of the data format. */
+export interface MonitorState extends Standing {
+  last_seen_at: number | null;
+  values: (number | null)[];
+  times: (number | null)[];
+  rules: Record<string, RuleProgress>;
+  fix?: [number, number];
+  last_message?: LastMessage;
+  /** When the device's check is scheduled. */
+  check_at?: number;
+  /** After the server's clock was set back: the newest time that any stored reading may have. */
+  high_water?: number;
+}
+
+export type ResolveCause = 'recovered' | 'by_hand' | 'rule_changed' | 'rule_removed';
+
+export type MonitorEvent =
+  | { type: 'opened'; rule_id: string; alert_id: string; at: number; value: number | null }
+  | { type: 'resolved'; rule_id: string; alert_id: string; at: number; cause: ResolveCause }
+  | { type: 'blind'; rule_id: string; at: number }
+  | ({ type: 'status'; at: number } & Standing);
+
+/** The engine's functions change `state` and add to `events`. They read no clock and do no I/O. */
+export interface Monitor {
+  config: MonitorConfig;
+  state: MonitorState;
+  events: MonitorEvent[];
+  newAlertId(): string;
+}
+
+export function initialState(): MonitorState {
+  return { status: 'offline', alert_level: 'ok', last_seen_at: null, values: [], times: [], rules: {} };
+}
+
+export function isBlind(state: MonitorState): boolean {
+  return (
+    state.status !== 'offline' && Object.values(state.rules).some((progress) => progress.blind_since !== undefined)
+  );
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { idField, latField, lonField, nameField, textField, timeZoneField } from '../fields';
+import { USE_NAMES } from './uses';
+
+export const projectSchema = z.object({ id: idField, org_id: idField, name: nameField });
+export type Project = z.infer<typeof projectSchema>;
+
+export const siteSchema = z.object({
+  id: idField,
+  org_id: idField,
+  project_id: idField.nullable(),
+  name: nameField,
+  location_label: textField(120),
+  lat: latField,
+  lon: lonField,
+  use: z.enum(USE_NAMES),
+  timezone: timeZoneField,
+  notes: textField(2000),
+  external_id: textField(120).nullable(),
+  shared_by: z.string().nullable().describe('The name of the owning organisation, when the site is shared with yours'),
+});
+export type Site = z.infer<typeof siteSchema>;
+
+const polygonRings = z.array(z.array(z.tuple([lonField, latField])).min(4)).min(1);
+
+export const boundarySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: polygonRings }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonRings).min(1) }),
+]);
+export type Boundary = z.infer<typeof boundarySchema>;
+
+export const circleSchema = z.object({ lat: latField, lon: lonField, radius_m: z.number().min(1).max(50_000) });
+export type Circle = z.infer<typeof circleSchema>;
+
+export const areaSchema = z.object({
+  id: idField,
+  site_id: idField,
+  name: nameField,
+  purpose: textField(120).describe('The crop, or what the area is for'),
+  hectares: z.number(),
+  geometry: boundarySchema,
+  circle: circleSchema.nullable().describe('Set for a pivot, whose geometry is drawn from it'),
+  external_id: textField(120).nullable(),
+});
+export type Area = z.infer<typeof areaSchema>;

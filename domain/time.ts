@@ -1,0 +1,59 @@
+import { memoize } from 'es-toolkit';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export function toIso(time: number): string;
+export function toIso(time: number | null): string | null;
+export function toIso(time: number | null): string | null {
+  return time === null ? null : new Date(time).toISOString();
+}
+
+// dayjs's `tz()` builds a formatter on every call, too slow for a year of day edges or a million export rows.
+const wallClockFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      weekday: 'short',
+      hour: '2-digit',
+      minute: '2-digit',
+    }),
+);
+
+export function isTimeZone(name: string): boolean {
+  try {
+    return Boolean(wallClockFormat(name));
+  } catch {
+    return false;
+  }
+}
+
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/** How far the zone's clocks are ahead of UTC at this instant, in milliseconds. */
+export function zoneOffset(time: number, timeZone: string): number {
+  const wallClock = wallClockFormat(timeZone).format(time);
+  const [hour, minute] = wallClock.slice(-5).split(':').map(Number);
+  const utc = new Date(time);
+  const daysAhead = ((WEEKDAYS.indexOf(wallClock.slice(0, 3)) - utc.getUTCDay() + 8) % 7) - 1;
+  return daysAhead * DAY + ((hour % 24) - utc.getUTCHours()) * HOUR + (minute - utc.getUTCMinutes()) * MINUTE;
+}
+
+/** The first instant of the local day that lies `daysLater` days after the one holding `time`. */
+export function startOfLocalDay(time: number, timeZone: string, daysLater = 0): number {
+  const midnight = (Math.floor((time + zoneOffset(time, timeZone)) / DAY) + daysLater) * DAY;
+  return instantOfWallClock(midnight, timeZone);
+}
+
+/**
+ * The instant at which the zone's clocks show `wallClock` (a local date and time, counted as if in UTC).
+ * A time that occurs twice gives the first; one that a clock change skips is moved forward by the change.
+ */
+export function instantOfWallClock(wallClock: number, timeZone: string): number {
+  const offsets = [zoneOffset(wallClock - DAY, timeZone), zoneOffset(wallClock + DAY, timeZone)];
+  if (offsets[0] === offsets[1]) return wallClock - offsets[0];
+  return wallClock - (offsets.find((offset) => zoneOffset(wallClock - offset, timeZone) === offset) ?? offsets[0]);
+}
