@@ -1,0 +1,28 @@
+import type { Db } from '@/api/platform/database/types';
+import { ownScope, type Scope } from '@/api/platform/scope';
+
+/** All that an organisation owns or has been given to read. */
+export async function orgScope(db: Db, orgId: string): Promise<Scope> {
+  const shares = await db
+    .selectFrom('shares')
+    .select('site_id')
+    .where('to_org_id', '=', orgId)
+    .orderBy('site_id')
+    .execute();
+  return { ...ownScope(orgId), shared_site_ids: shares.map((share) => share.site_id) };
+}
+
+/** Undefined when the user is not a member. Whatever sends data later asks again at that time. */
+export async function memberScope(db: Db, userId: string, orgId: string): Promise<Scope | undefined> {
+  const membership = await db
+    .selectFrom('memberships')
+    .select(['role', 'site_ids'])
+    .where('user_id', '=', userId)
+    .where('org_id', '=', orgId)
+    .executeTakeFirst();
+  if (!membership) return undefined;
+  const scope = { ...(await orgScope(db, orgId)), role: membership.role, user_id: userId };
+  if (membership.role !== 'viewer' || membership.site_ids === null) return scope;
+  const siteIds = JSON.parse(membership.site_ids) as string[];
+  return { ...scope, site_ids: siteIds, shared_site_ids: scope.shared_site_ids.filter((id) => siteIds.includes(id)) };
+}

@@ -1,0 +1,32 @@
+import type { Flag } from '@/api/platform/tables';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+import type { Standing } from '@/domain/devices/status';
+
+export interface DeviceRow extends Omit<DeviceProfile, 'tags' | 'channels' | 'archived' | 'maintenance_until'> {
+  /** A short number, never used twice, from which the series of the device's channels are numbered. */
+  no: number;
+  org_id: string;
+  key_hash: string;
+  tags: string;
+  channels: string;
+  next_slot: number;
+  archived: Flag;
+  maintenance_until: number | null;
+  created_at: number;
+}
+
+export interface DeviceStateRow {
+  device_id: string;
+  /** Drawn anew whenever the device or its rules change, so that every process knows its cached copy is old. */
+  config_stamp: number;
+  version: number;
+  state: string;
+  /** The newest readings, until there are enough to be worth moving into `readings`. */
+  tail: Uint8Array;
+}
+
+export interface DeviceTables {
+  devices: DeviceRow;
+  device_states: DeviceStateRow;
+  status_changes: Standing & { device_id: string; org_id: string; at: number };
+}

@@ -1,0 +1,39 @@
+import { accountFeature } from './accounts/feature';
+import { alertFeature } from './alerts/feature';
+import { dashboardFeature } from './dashboards/feature';
+import { deviceFeature } from './devices/feature';
+import { fileCleanup } from './files/store';
+import { groupFeature } from './groups/feature';
+import { importFeature } from './imports/feature';
+import type { Intake } from './ingest/intake';
+import { integrationFeature } from './integrations/feature';
+import { layerFeature } from './layers/feature';
+import { liveRoutes } from './live/routes';
+import { mapFeature } from './map/feature';
+import { memberFeature } from './members/feature';
+import { deviceChecks } from './monitor/checks';
+import type { Feature } from './platform/http/route';
+import type { Services } from './platform/services';
+import { readingPurges } from './readings/purge';
+import { readingRoutes } from './readings/routes';
+import { reportFeature } from './reports/feature';
+import { siteFeature } from './sites/feature';
+
+export function createFeatures(services: Services, intake: Intake): Feature[] {
+  return [
+    { routes: liveRoutes, jobs: [deviceChecks(services), fileCleanup(services)] },
+    { routes: readingRoutes, jobs: [readingPurges(services)] },
+    accountFeature(services),
+    memberFeature(services),
+    siteFeature(services),
+    groupFeature(services),
+    deviceFeature(services),
+    importFeature(services),
+    alertFeature(services),
+    mapFeature(services),
+    layerFeature(services),
+    dashboardFeature(services),
+    reportFeature(services),
+    integrationFeature(services, intake),
+  ];
+}

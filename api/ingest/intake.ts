@@ -1,0 +1,77 @@
+import { forbidden, invalid, unauthorized, unavailable } from '@/api/platform/http/errors';
+import type { Services } from '@/api/platform/services';
+import type { IngestResult } from '@/domain/readings/calls';
+
+import { ingest, type Delivery, type Outcome } from './pipeline';
+
+/** Work is weighed in readings. A message costs about as much again as this many. */
+const MESSAGE_WEIGHT = 30;
+const COMMIT_WEIGHT = 20_000;
+const WAITING_WEIGHT = 500_000;
+
+export const OVERLOADED = unavailable('The server is receiving more than it can store. Send this again shortly.', 2);
+const NOT_STORED = unavailable('The readings could not be stored. Send them again shortly.');
+
+export interface Intake {
+  /** Resolves once the readings are on disk, and rejects with the `ApiError` to answer. */
+  submit(delivery: Delivery): Promise<IngestResult>;
+  isFull(): boolean;
+}
+
+interface Waiting extends Delivery {
+  weight: number;
+  settle(outcome: Outcome | 'not_stored'): void;
+}
+
+/** The status of an answer to a device: 422 when it sent readings and none was usable. */
+export function ingestStatus({ accepted, duplicates, rejected }: IngestResult): number {
+  return rejected.length > 0 && accepted + duplicates === 0 ? 422 : 200;
+}
+
+/** Messages that arrive while one commit is under way share the next, so that one fsync serves them all. */
+export function createIntake({ database, log }: Services): Intake {
+  const queue: Waiting[] = [];
+  let queuedWeight = 0;
+  let committing = false;
+
+  function takeBatch(): Waiting[] {
+    let count = 0;
+    let weight = 0;
+    while (count < queue.length && weight < COMMIT_WEIGHT) weight += queue[count++].weight;
+    queuedWeight -= weight;
+    return queue.splice(0, count);
+  }
+
+  async function commitAll(): Promise<void> {
+    committing = true;
+    while (queue.length > 0) {
+      let batch: Waiting[] | undefined;
+      // The batch is taken once the transaction has begun, to gather all that came meanwhile.
+      const outcomes = await database
+        .write((tx) => ingest(tx, (batch ??= takeBatch())))
+        .catch((error: unknown) => log.error({ err: error }, 'Readings could not be stored'));
+      (batch ?? takeBatch()).forEach((waiting, index) => waiting.settle(outcomes ? outcomes[index] : 'not_stored'));
+    }
+    committing = false;
+  }
+
+  const isFull = (): boolean => queuedWeight >= WAITING_WEIGHT;
+  return {
+    isFull,
+    async submit({ sender, message }) {
+      if (isFull()) throw OVERLOADED;
+      const weight = MESSAGE_WEIGHT + message.readings.length + message.rejected.length;
+      const outcome = await new Promise<Outcome | 'not_stored'>((settle) => {
+        queue.push({ sender, message, weight, settle });
+        queuedWeight += weight;
+        if (!committing) void commitAll();
+      });
+      if (outcome === 'not_stored') throw NOT_STORED;
+      if (outcome === 'unknown_key')
+        throw unauthorized('This device key is not known. It may have been replaced by a new one.');
+      if (outcome === 'archived') throw forbidden('This device is archived. Restore it to send readings.');
+      if (message.fault) throw invalid(message.fault.field, message.fault.message);
+      return outcome;
+    },
+  };
+}

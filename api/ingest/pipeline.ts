@@ -1,0 +1,96 @@
+import { LRUCache } from 'lru-cache';
+
+import { CACHED_DEVICES } from '@/api/monitor/configs';
+import { withMonitors } from '@/api/monitor/monitors';
+import type { DeviceMonitor } from '@/api/monitor/types';
+import type { Db, Tx } from '@/api/platform/database/types';
+import { byTime } from '@/api/readings/read';
+import { advance } from '@/domain/monitor/clockwork';
+import { observe } from '@/domain/monitor/readings';
+import type { IngestResult } from '@/domain/readings/calls';
+import type { DecodedMessage } from '@/domain/readings/decode';
+
+import { addChannels, assignChannels, unknownKeys } from './channels';
+import { rateHistoryFor, withoutDuplicates } from './history';
+
+const REJECTIONS_KEPT = 5;
+
+/** A message from the holder of a device key, or from an integration that has already found its device. */
+export interface Delivery {
+  sender: { keyHash: string } | { deviceId: string };
+  message: DecodedMessage;
+}
+
+export type Outcome = IngestResult | 'unknown_key' | 'archived';
+
+/** Only a hint: the key is checked again once the device is locked. */
+const deviceIdsByKey = new LRUCache<string, string>({ maxSize: CACHED_DEVICES, sizeCalculation: () => 1 });
+
+async function findDevices(db: Db, deliveries: Delivery[]): Promise<(string | undefined)[]> {
+  const unseen = deliveries.flatMap(({ sender }) =>
+    'keyHash' in sender && !deviceIdsByKey.get(sender.keyHash) ? [sender.keyHash] : [],
+  );
+  if (unseen.length > 0) {
+    const rows = await db.selectFrom('devices').select(['id', 'key_hash']).where('key_hash', 'in', unseen).execute();
+    for (const row of rows) deviceIdsByKey.set(row.key_hash, row.id);
+  }
+  return deliveries.map(({ sender }) => ('keyHash' in sender ? deviceIdsByKey.get(sender.keyHash) : sender.deviceId));
+}
+
+async function receive(tx: Tx, monitor: DeviceMonitor, message: DecodedMessage): Promise<IngestResult> {
+  if (message.fault) {
+    return {
+      accepted: 0,
+      duplicates: 0,
+      rejected: [{ index: 0, reason: `${message.fault.field}: ${message.fault.message}` }],
+    };
+  }
+  // Whatever fell due before this message comes first, whether or not its timer has run.
+  if ((monitor.state.check_at ?? Infinity) < tx.now) advance(monitor, tx);
+  monitor.state.last_seen_at = tx.now;
+
+  const newKeys = unknownKeys(monitor, message);
+  if (newKeys.length > 0) await addChannels(tx, monitor, newKeys);
+  const { readings, rejected } = assignChannels(monitor, message, tx.now);
+  const fresh = await withoutDuplicates(tx.db, monitor, readings.sort(byTime));
+  observe(monitor, fresh, tx.now, await rateHistoryFor(tx.db, monitor, fresh));
+  monitor.accepted = monitor.accepted.concat(fresh);
+  return { accepted: fresh.length, duplicates: readings.length - fresh.length, rejected };
+}
+
+/**
+ * The path of a reading, for all the messages that share one commit: find and lock the devices, check each key, and
+ * `receive` each message. `saveMonitors` then stores the readings, states, status changes, alerts and notifications.
+ */
+export async function ingest(tx: Tx, deliveries: Delivery[]): Promise<Outcome[]> {
+  const deviceIds = await findDevices(tx.db, deliveries);
+  return withMonitors(
+    tx,
+    deviceIds.filter((id) => id !== undefined),
+    async (monitors) => {
+      const monitorsById = new Map<string | undefined, DeviceMonitor>(
+        monitors.map((monitor) => [monitor.config.id, monitor]),
+      );
+      const outcomes: Outcome[] = [];
+      for (const [index, { sender, message }] of deliveries.entries()) {
+        const monitor = monitorsById.get(deviceIds[index]);
+        if (!monitor || ('keyHash' in sender && sender.keyHash !== monitor.config.key_hash))
+          outcomes.push('unknown_key');
+        else if (monitor.config.archived) outcomes.push('archived');
+        else {
+          const result = await receive(tx, monitor, message);
+          const { accepted, duplicates, rejected } = result;
+          monitor.state.last_message = {
+            at: tx.now,
+            accepted,
+            duplicates,
+            rejected_count: rejected.length,
+            rejected: rejected.slice(0, REJECTIONS_KEPT),
+          };
+          outcomes.push(result);
+        }
+      }
+      return outcomes;
+    },
+  );
+}

@@ -1,0 +1,34 @@
+import { loadOpenAlerts } from '@/api/alerts/load';
+import { loadProfiles, loadStates } from '@/api/devices/load';
+import { loadGroups } from '@/api/groups/load';
+import type { Db } from '@/api/platform/database/types';
+import type { Scope } from '@/api/platform/scope';
+import type { Services } from '@/api/platform/services';
+import { loadAreas, loadProjects, loadSites } from '@/api/sites/load';
+import { ESTATE_KINDS, type Estate, type EstateKind } from '@/domain/live/protocol';
+
+type Loaders = {
+  [Kind in EstateKind]: (db: Db, scope: Scope, ids: string[] | undefined, now: number) => Promise<Estate[Kind]>;
+};
+
+const LOADERS: Loaders = {
+  projects: loadProjects,
+  sites: loadSites,
+  areas: loadAreas,
+  groups: loadGroups,
+  devices: loadProfiles,
+  states: loadStates,
+  alerts: loadOpenAlerts,
+};
+
+export type IdsByKind = Partial<Record<EstateKind, string[]>>;
+
+/** What the scope may see of the estate: all of it, or those of the given ids. */
+export function loadEstate({ database, now }: Services, scope: Scope, only?: IdsByKind): Promise<Estate> {
+  return database.snapshot(async (db) => {
+    const entries = [];
+    for (const kind of ESTATE_KINDS)
+      entries.push([kind, only && !only[kind] ? [] : await LOADERS[kind](db, scope, only?.[kind], now())]);
+    return Object.fromEntries(entries) as Estate;
+  });
+}

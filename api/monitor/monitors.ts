@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+
+import { locked } from '@/api/platform/database/queries';
+import type { Tx } from '@/api/platform/database/types';
+import { EMPTY_TAIL, withoutSlots } from '@/api/readings/tail';
+import { reconcile } from '@/domain/monitor/edits';
+import { initialState, isBlind, type MonitorState } from '@/domain/monitor/state';
+
+import { configsOf, newConfigStamp } from './configs';
+import { saveMonitors, UPSERT_STATES } from './save';
+import type { DeviceMonitor } from './types';
+
+export async function insertInitialStates(tx: Tx, deviceIds: string[]): Promise<void> {
+  const state = JSON.stringify(initialState());
+  const stamp = newConfigStamp();
+  await tx.bulkInsert(
+    UPSERT_STATES,
+    deviceIds.flatMap((id) => [id, stamp, 0, state, EMPTY_TAIL]),
+  );
+}
+
+/** Locks devices, in id order so that no two transactions wait for each other. Follow with `saveMonitors`. */
+export async function lockMonitors(tx: Tx, deviceIds: string[]): Promise<DeviceMonitor[]> {
+  const rows = await locked(
+    tx,
+    tx.db.selectFrom('device_states').selectAll().where('device_id', 'in', deviceIds).orderBy('device_id'),
+  ).execute();
+  const configs = await configsOf(tx.db, rows);
+  return rows.map((row, index) => {
+    const state = JSON.parse(row.state) as MonitorState;
+    return {
+      config: configs[index],
+      state,
+      events: [],
+      newAlertId: randomUUID,
+      version: row.version,
+      tail: row.tail,
+      accepted: [],
+      before: { blind: isBlind(state), last_seen_at: state.last_seen_at },
+    };
+  });
+}
+
+/** Whatever changes a device's alerts goes through here, or through `reconfigureDevices`. */
+export async function withMonitors<Result>(
+  tx: Tx,
+  deviceIds: string[],
+  work: (monitors: DeviceMonitor[]) => Result | Promise<Result>,
+): Promise<Result> {
+  const monitors = await lockMonitors(tx, deviceIds);
+  const result = await work(monitors);
+  await saveMonitors(tx, monitors);
+  return result;
+}
+
+/**
+ * Every edit of existing devices (key, channels, interval, archiving) or of their rules is made inside `edit`.
+ * The devices are locked first; afterwards their alerts and status are brought in line, in every process.
+ */
+export async function reconfigureDevices<Result>(
+  tx: Tx,
+  deviceIds: string[],
+  edit: () => Promise<Result>,
+): Promise<Result> {
+  await locked(
+    tx,
+    tx.db.selectFrom('device_states').select('version').where('device_id', 'in', deviceIds).orderBy('device_id'),
+  ).execute();
+  const result = await edit();
+  await tx.db
+    .updateTable('device_states')
+    .set({ config_stamp: newConfigStamp() })
+    .where('device_id', 'in', deviceIds)
+    .execute();
+  await withMonitors(tx, deviceIds, (monitors) => {
+    for (const monitor of monitors) {
+      reconcile(monitor, tx.now);
+      monitor.tail = withoutSlots(monitor.tail, (slot) => monitor.state.times[slot] === null);
+    }
+  });
+  return result;
+}

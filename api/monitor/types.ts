@@ -1,0 +1,26 @@
+import type { ChannelSpec } from '@/domain/devices/schemas';
+import type { Reading } from '@/domain/monitor/readings';
+import type { Monitor, MonitorConfig } from '@/domain/monitor/state';
+
+/** What the path of a reading needs to know of a device. Cached and shared, so never changed in place. */
+export interface DeviceConfig extends MonitorConfig {
+  stamp: number;
+  id: string;
+  no: number;
+  org_id: string;
+  key_hash: string;
+  archived: boolean;
+  channels: ChannelSpec[];
+  next_slot: number;
+}
+
+/** A device that the transaction has locked. */
+export interface DeviceMonitor extends Monitor {
+  config: DeviceConfig;
+  version: number;
+  tail: Uint8Array;
+  /** The readings that this transaction has accepted. */
+  accepted: Reading[];
+  /** As the device was when it was locked, to tell what the live sockets need to hear. */
+  before: { blind: boolean; last_seen_at: number | null };
+}

@@ -1,0 +1,97 @@
+import { mkdir } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+import type { Logger } from 'pino';
+
+import type { Settings } from '../settings';
+import { StartupError } from '../startupError';
+import { databaseFault } from './faults';
+import { migrate } from './migrate';
+import { IN_MEMORY, sqliteEngine } from './sqlite';
+import type { Change, ChangeListener, Database, Engine, Tx } from './types';
+
+const DEADLOCK_TRIES = 5;
+
+export type DatabaseLocation = { url: string } | { file: string };
+
+export interface DatabaseOptions {
+  log: Logger;
+  now: () => number;
+  /** The script of SQLite's threads. The build puts it beside the server. */
+  sqliteWorkerFile?: string;
+}
+
+export function locationOf({ databaseUrl, dataDir }: Settings): DatabaseLocation {
+  if (databaseUrl) return { url: databaseUrl };
+  return { file: dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, 'lapwing.sqlite') };
+}
+
+async function openEngine(
+  location: DatabaseLocation,
+  options: DatabaseOptions,
+  publish: ChangeListener,
+): Promise<Engine> {
+  let engine: Engine | undefined;
+  try {
+    if ('url' in location) {
+      engine = await (await import('./postgres')).postgresEngine(location.url, options.log, publish);
+    } else {
+      await mkdir(dirname(location.file), { recursive: true, mode: 0o700 });
+      engine = sqliteEngine(location.file, options.sqliteWorkerFile ?? join(__dirname, 'sqliteWorker.js'));
+    }
+    await migrate(engine);
+    return engine;
+  } catch (error) {
+    await engine?.close();
+    if (error instanceof StartupError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot open ${'url' in location ? 'the database in DATABASE_URL' : location.file}: ${message || code}.`,
+    );
+  }
+}
+
+export async function openDatabase(location: DatabaseLocation, options: DatabaseOptions): Promise<Database> {
+  const listeners: ChangeListener[] = [];
+  const publish: ChangeListener = (changes) => listeners.forEach((listener) => listener(changes));
+  const engine = await openEngine(location, options, publish);
+  let writableSince: number | undefined = options.now();
+
+  async function writeOnce<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    const changes: Change[] = [];
+    const result = await engine.writer.transaction().execute(async (db) => {
+      const now = options.now();
+      const outcome = await work({
+        db,
+        engine: engine.name,
+        now,
+        writableSince: (writableSince ??= now),
+        announce: (change) => void (change.ids?.length !== 0 && changes.push(change)),
+        bulkInsert: async (insert, values) => (values.length > 0 ? engine.bulkInsert(db, insert, values) : undefined),
+      });
+      if (changes.length > 0) await engine.broadcast?.(db, changes);
+      return outcome;
+    });
+    publish(changes);
+    return result;
+  }
+
+  return {
+    engine: engine.name,
+    read: engine.reader,
+    snapshot: engine.snapshot,
+    async write(work) {
+      for (let tries = 1; ; tries++) {
+        try {
+          return await writeOnce(work);
+        } catch (error) {
+          const fault = databaseFault(error);
+          if (fault === 'unavailable') writableSince = undefined;
+          if (fault !== 'deadlock' || tries === DEADLOCK_TRIES) throw error;
+        }
+      }
+    },
+    onChanges: (listener) => void listeners.push(listener),
+    close: engine.close,
+  };
+}

@@ -1,0 +1,64 @@
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
+import { Pool, TypeOverrides, types } from 'pg';
+import type { Logger } from 'pino';
+
+import { SECOND } from '@/domain/time';
+
+import { listAsOneParameter } from './listParameter';
+import { postgresFanOut } from './postgresFanOut';
+import type { BulkValue, ChangeListener, Db, Engine } from './types';
+
+const POOL_SIZE = 8;
+
+function connect(connectionString: string, log: Logger): Db {
+  const numbers = new TypeOverrides();
+  numbers.setTypeParser(types.builtins.INT8, Number);
+  numbers.setTypeParser(types.builtins.NUMERIC, Number);
+  const pool = new Pool({
+    connectionString,
+    types: numbers,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 15 * SECOND,
+    keepAlive: true,
+  });
+  // A dropped connection also fails the query that used it; unheard, its event would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`));
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [
+      listAsOneParameter((operator, values) =>
+        operator === 'in' ? ['=', sql`any(${values})`] : ['<>', sql`all(${values})`],
+      ),
+    ],
+  });
+}
+
+export async function postgresEngine(url: string, log: Logger, onForeignChanges: ChangeListener): Promise<Engine> {
+  const fanOut = await postgresFanOut(url, log, onForeignChanges);
+  // Two pools, so that a burst of writes cannot keep the map from loading.
+  const reader = connect(url, log);
+  const writer = connect(url, log);
+  return {
+    name: 'postgres',
+    reader,
+    writer,
+    snapshot: (work) => reader.transaction().setIsolationLevel('repeatable read').execute(work),
+    async bulkInsert(db, { table, columns, onConflict = '' }, values) {
+      const names = Object.keys(columns).map((name) => `"${name}"`);
+      const arrays: BulkValue[][] = names.map(() => []);
+      values.forEach((value, index) => arrays[index % names.length].push(value));
+      const casts = Object.values(columns).map((type, index) => `$${index + 1}::${type}[]`);
+      await db.executeQuery(
+        CompiledQuery.raw(
+          `insert into "${table}" (${names.join()}) select * from unnest(${casts.join()}) ${onConflict}`,
+          arrays,
+        ),
+      );
+    },
+    broadcast: fanOut.broadcast,
+    async close() {
+      await Promise.all([fanOut.close(), reader.destroy(), writer.destroy()]);
+    },
+  };
+}

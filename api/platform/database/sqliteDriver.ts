@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+import { Semaphore } from 'es-toolkit';
+import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
+
+import type { SqliteReply, SqliteRequest, SqliteWorkerOptions } from './sqliteProtocol';
+
+export type SqliteQuery = CompiledQuery & Pick<SqliteRequest, 'rowWidth'>;
+
+/** One SQLite connection on a thread of its own, so that no query or fsync holds up the sockets. */
+class ThreadConnection implements DatabaseConnection {
+  inTransaction = false;
+  private readonly worker: Worker;
+  private readonly waiting: ((reply: SqliteReply) => void)[] = [];
+
+  constructor(workerFile: string, options: SqliteWorkerOptions) {
+    this.worker = new Worker(workerFile, { workerData: options, resourceLimits: { maxYoungGenerationSizeMb: 6 } });
+    this.worker.on('message', (reply: SqliteReply) => this.waiting.shift()?.(reply));
+  }
+
+  async executeQuery<Row>({ sql, parameters, rowWidth }: SqliteQuery): Promise<QueryResult<Row>> {
+    this.worker.postMessage({ sql, parameters, rowWidth, inTransaction: this.inTransaction } satisfies SqliteRequest);
+    const reply = await new Promise<SqliteReply>((resolve) => this.waiting.push(resolve));
+    if ('error' in reply) throw Object.assign(new Error(reply.error.message), { code: reply.error.code });
+    if ('changes' in reply) return { rows: [], numAffectedRows: BigInt(reply.changes) };
+    const { columns } = reply;
+    const rows = reply.rows.map((values) => {
+      const row: Record<string, unknown> = {};
+      for (let index = 0; index < columns.length; index++) row[columns[index]] = values[index];
+      return row as Row;
+    });
+    return { rows };
+  }
+
+  streamQuery(): never {
+    throw new Error('Read long results in pages, so that no connection is held meanwhile');
+  }
+
+  async close(): Promise<void> {
+    this.worker.postMessage('close');
+    await once(this.worker, 'exit');
+  }
+}
+
+/** A pool whose threads start when first needed. The writer is a pool of one, which makes it a queue. */
+export class SqliteThreadDriver implements Driver {
+  private readonly idle: ThreadConnection[] = [];
+  private readonly places: Semaphore;
+  private closed = false;
+
+  constructor(
+    private readonly workerFile: string,
+    private readonly options: SqliteWorkerOptions,
+    private readonly size: number,
+  ) {
+    this.places = new Semaphore(size);
+  }
+
+  async init(): Promise<void> {}
+
+  async acquireConnection(): Promise<ThreadConnection> {
+    if (this.closed) throw new Error('The database is closed');
+    await this.places.acquire();
+    return this.idle.pop() ?? new ThreadConnection(this.workerFile, this.options);
+  }
+
+  async releaseConnection(connection: ThreadConnection): Promise<void> {
+    this.idle.push(connection);
+    this.places.release();
+  }
+
+  async beginTransaction(connection: ThreadConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw(this.options.readonly ? 'begin' : 'begin immediate'));
+    connection.inTransaction = true;
+  }
+
+  async commitTransaction(connection: ThreadConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('commit'));
+    connection.inTransaction = false;
+  }
+
+  async rollbackTransaction(connection: ThreadConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('rollback')).finally(() => (connection.inTransaction = false));
+  }
+
+  async destroy(): Promise<void> {
+    this.closed = true;
+    for (let place = 0; place < this.size; place++) await this.places.acquire();
+    await Promise.all(this.idle.splice(0).map((connection) => connection.close()));
+  }
+}

@@ -1,0 +1,64 @@
+import type { Kysely } from 'kysely';
+
+import type { Tables } from '@/api/tables';
+
+export type Db = Kysely<Tables>;
+export type EngineName = 'sqlite' | 'postgres';
+
+/** Something that open apps should hear of. It carries ids only: each listener reads what its scope may see. */
+export interface Change {
+  /** A kind of the estate, `statuses`, `access`, or the topic of a call. */
+  topic: string;
+  /** Null only for `access`, whose ids are then user ids. */
+  org_id: string | null;
+  ids?: string[];
+}
+
+export type BulkValue = string | number | Uint8Array | null;
+
+export interface BulkInsert {
+  table: keyof Tables;
+  columns: Record<string, 'text' | 'bigint' | 'float8' | 'bytea'>;
+  /** An `on conflict` clause that both engines accept. */
+  onConflict?: string;
+}
+
+export interface Tx {
+  db: Db;
+  engine: EngineName;
+  /** One time for the whole transaction. */
+  now: number;
+  /** Since when this process has been able to store readings without a break. */
+  writableSince: number;
+  /** Published once the transaction has committed. */
+  announce(change: Change): void;
+  /** The fast path for many rows. `values` holds them one after another, in column order. */
+  bulkInsert(insert: BulkInsert, values: BulkValue[]): Promise<void>;
+}
+
+/** `'lost'` means that changes may have been missed, so listeners must load afresh. */
+export type ChangeListener = (changes: Change[] | 'lost') => void;
+
+export interface Database {
+  engine: EngineName;
+  /** For reads outside a write. Inside one, use `tx.db`, which sees what it has written. */
+  read: Db;
+  /** Several reads that see the same moment. */
+  snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** SQLite runs one at a time, so keep it short. `work` is run again after a deadlock, so it must not send anything. */
+  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  onChanges(listener: ChangeListener): void;
+  close(): Promise<void>;
+}
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  name: EngineName;
+  reader: Db;
+  writer: Db;
+  snapshot: Database['snapshot'];
+  bulkInsert(db: Db, insert: BulkInsert, values: BulkValue[]): Promise<void>;
+  /** Tells the other processes, as part of the transaction. */
+  broadcast?(db: Db, changes: Change[]): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,95 @@
+import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+
+import { isRole, roleAllows } from '@/domain/accounts/roles';
+import type { Call } from '@/domain/call';
+
+import type { Tx } from '../database/types';
+import type { Scope, Session } from '../scope';
+import type { Services } from '../services';
+import { forbidden, unauthorized } from './errors';
+import { attemptOf, earlierAnswer, runOnce } from './idempotency';
+import { bearerToken, sendJson } from './replies';
+import type { Route } from './route';
+
+export const MAX_JSON_BYTES = 4 * 2 ** 20;
+
+export interface Authenticator {
+  session(token: string): Promise<Session>;
+  scope(token: string, orgId: string | undefined): Promise<Scope>;
+}
+
+interface Caller {
+  session?: Session;
+  scope?: Scope;
+}
+
+async function identify({ access, method }: Call, request: Request, authenticator: Authenticator): Promise<Caller> {
+  if (access === 'public') return {};
+  const token = bearerToken(request);
+  if (!token) throw unauthorized('Send a token in the Authorization header, as "Bearer TOKEN".');
+  if (access === 'user') return { session: await authenticator.session(token) };
+  if (!isRole(access)) return {};
+  const scope = await authenticator.scope(token, request.get('X-Org-Id'));
+  if (!roleAllows(scope.role, access))
+    throw forbidden(`Only an ${access === 'admin' ? 'admin' : 'operator or admin'} can do this.`);
+  if (scope.user_id === null && method !== 'GET') throw forbidden('An API token can only read.');
+  return { scope };
+}
+
+async function answer(
+  { call, handle }: Route,
+  services: Services,
+  request: Request,
+  response: Response,
+): Promise<unknown> {
+  const { session, scope } = response.locals as Caller;
+  const { database } = services;
+  const query = call.query?.parse(request.query);
+  const body = typeof call.body === 'object' ? call.body.parse(request.body ?? {}) : undefined;
+  const attempt = attemptOf(request, (session ?? scope)?.user_id);
+  const earlier = attempt && (await earlierAnswer(database.read, attempt));
+  if (earlier) return earlier.answer;
+
+  const write = (work: (tx: Tx) => Promise<unknown>): Promise<unknown> =>
+    database.write((tx) => {
+      if (scope) call.topics?.forEach((topic) => tx.announce({ topic, org_id: scope.org_id }));
+      return attempt ? runOnce(tx, call, attempt, () => work(tx)) : work(tx);
+    });
+  // `route` has already matched the handler's context to its call.
+  return handle({
+    params: request.params,
+    query,
+    body,
+    scope,
+    session,
+    services,
+    db: database.read,
+    write,
+    request,
+    response,
+  } as never);
+}
+
+export function createRouter(routes: Route[], services: Services, authenticator: Authenticator): Router {
+  const router = Router();
+  // Any content type is read as JSON, because `curl -d` and much firmware send the wrong one.
+  const readJson = express.json({ limit: MAX_JSON_BYTES, type: () => true });
+  // A fixed path such as /devices/bulk must be tried before /devices/:id.
+  const parameterCount = ({ call }: Route): number => call.path.split(':').length;
+  for (const entry of routes.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
+    const { call, before = [] } = entry;
+    const admit: RequestHandler = async (request, response, next) => {
+      response.setHeader('Cache-Control', 'no-store');
+      Object.assign(response.locals, await identify(call, request, authenticator));
+      next();
+    };
+    const respond: RequestHandler = async (request, response) => {
+      const result = await answer(entry, services, request, response);
+      if (!call.response) response.status(204).end();
+      else if (call.response !== 'file') sendJson(response, response.statusCode, result);
+    };
+    const method = call.method.toLowerCase() as Lowercase<Call['method']>;
+    router[method](call.path, admit, ...(typeof call.body === 'object' ? [readJson] : []), ...before, respond);
+  }
+  return router;
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
+
+import type { Services } from '../services';
+import { claimJobs, dueKinds, finishJobs, LEASE_MS, releaseJobs, renewLeases, retryJobs } from './leases';
+import { scheduleJobs, type Job, type JobHandler } from './schedule';
+
+const POLL_MS = 200;
+const RECURRING_KEY = 'next';
+
+export interface JobRunner {
+  /** Resolves once no job is due or running. */
+  settle(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Each kind of job has its own places, so that a slow one holds up no other. */
+export async function startJobRunner({ database, now, log }: Services, handlers: JobHandler[]): Promise<JobRunner> {
+  const running = new Map<string, { kind: string; done: Promise<void> }>();
+  const shutdown = new AbortController();
+  setMaxListeners(0, shutdown.signal);
+  let looking: Promise<void> | undefined;
+  let runsStarted = 0;
+
+  async function run(handler: JobHandler, jobs: Job[], lease: string): Promise<void> {
+    try {
+      await handler.run(jobs, shutdown.signal);
+    } catch (error) {
+      if (!shutdown.signal.aborted)
+        log.error({ err: error, kind: handler.kind }, 'A job failed and will be tried again');
+      await database.write((tx) => retryJobs(tx, lease, Math.min(...jobs.map((job) => job.attempts))));
+      return;
+    }
+    await database.write(async (tx) => {
+      if (handler.every) await scheduleJobs(tx, handler.kind, [{ key: RECURRING_KEY, due_at: tx.now + handler.every }]);
+      await finishJobs(tx, lease);
+    });
+  }
+
+  async function fillPlaces(handler: JobHandler): Promise<void> {
+    const taken = (): number => [...running.values()].filter(({ kind }) => kind === handler.kind).length;
+    while (!shutdown.signal.aborted && taken() < (handler.concurrency ?? 1)) {
+      const lease = randomUUID();
+      const jobs = await database.write((tx) => claimJobs(tx, handler, lease));
+      if (jobs.length === 0) return;
+      const done = run(handler, jobs, lease)
+        .catch(reportOutage)
+        .finally(() => {
+          running.delete(lease);
+          void lookForWork();
+        });
+      runsStarted++;
+      running.set(lease, { kind: handler.kind, done });
+    }
+  }
+
+  async function startDueJobs(): Promise<void> {
+    if (shutdown.signal.aborted) return;
+    const kinds = await dueKinds(
+      database.read,
+      handlers.map(({ kind }) => kind),
+      now(),
+    );
+    for (const handler of handlers) if (kinds.includes(handler.kind)) await fillPlaces(handler);
+  }
+
+  function lookForWork(): Promise<void> {
+    return (looking ??= startDueJobs()
+      .catch(reportOutage)
+      .finally(() => (looking = undefined)));
+  }
+
+  function reportOutage(error: Error): void {
+    log.warn(`Jobs are waiting for the database: ${error.message}`);
+  }
+
+  await database.write(async (tx) => {
+    // One process serves a SQLite file, so any lease found at the start belongs to a dead one.
+    if (tx.engine === 'sqlite') await releaseJobs(tx);
+    for (const { kind, every } of handlers)
+      if (every) await scheduleJobs(tx, kind, [{ key: RECURRING_KEY, due_at: tx.now }]);
+  });
+  const poll = setInterval(lookForWork, POLL_MS);
+  const renewal = setInterval(() => {
+    if (running.size > 0) database.write((tx) => renewLeases(tx, [...running.keys()])).catch(reportOutage);
+  }, LEASE_MS / 3);
+  const allDone = (): Promise<unknown> => Promise.all([...running.values()].map(({ done }) => done));
+
+  return {
+    async settle() {
+      let seen: number;
+      do {
+        seen = runsStarted;
+        await allDone();
+        await looking;
+        await lookForWork();
+      } while (seen !== runsStarted);
+    },
+    async stop() {
+      shutdown.abort();
+      clearInterval(poll);
+      await looking;
+      await allDone();
+      clearInterval(renewal);
+    },
+  };
+}

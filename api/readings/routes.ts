@@ -1,0 +1,21 @@
+import { invalid } from '@/api/platform/http/errors';
+import { route } from '@/api/platform/http/route';
+import { found } from '@/api/platform/scope';
+import { FUTURE_ALLOWANCE } from '@/domain/monitor/readings';
+import { getReadings } from '@/domain/readings/calls';
+import { DAY } from '@/domain/time';
+
+import { readSeries } from './graph';
+import { visibleChannels } from './series';
+
+export const readingRoutes = [
+  route(getReadings, async ({ params, query, scope, services: { database, now } }) => {
+    const to = query.to ? Date.parse(query.to) : now() + FUTURE_ALLOWANCE + 1;
+    const from = query.from ? Date.parse(query.from) : Math.min(to, now()) - DAY;
+    if (from >= to) throw invalid('to', 'Must be later than from');
+    return database.snapshot(async (db) => {
+      const [channel] = await visibleChannels(db, scope, [params.id]);
+      return readSeries(db, found(channel, 'channel'), { from, to }, query.agg, query.bucket);
+    });
+  }),
+];

@@ -1,0 +1,105 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { pino } from 'pino';
+
+import type { Call } from '@/domain/call';
+import { postReadings } from '@/domain/readings/calls';
+import { SECOND } from '@/domain/time';
+
+import { createAuthenticator } from './accounts/authenticate';
+import { createFeatures } from './features';
+import { ingestEndpoint, isIngestRequest } from './ingest/endpoint';
+import { createIntake } from './ingest/intake';
+import { attachLiveSocket } from './live/socket';
+import type { Adapters } from './platform/adapters';
+import { locationOf, openDatabase } from './platform/database/open';
+import { platformFeature } from './platform/feature';
+import { createHttpApp } from './platform/http/app';
+import { createRouter } from './platform/http/router';
+import { webAppRouter } from './platform/http/webApp';
+import { startJobRunner, type JobRunner } from './platform/jobs/runner';
+import { smtpMailer } from './platform/mailer';
+import type { Services } from './platform/services';
+import type { Settings } from './platform/settings';
+import { StartupError } from './platform/startupError';
+
+const SHUTDOWN_GRACE = 5 * SECOND;
+/** Longer than proxies keep an idle connection, so that they never reuse one that is being closed. */
+const KEEP_ALIVE = 75 * SECOND;
+
+export interface ServerOptions {
+  settings: Settings;
+  adapters: Adapters;
+  webDirectory: string;
+  now?: () => number;
+  sqliteWorkerFile?: string;
+}
+
+export interface RunningServer {
+  port: number;
+  services: Services;
+  calls: Call[];
+  jobs: JobRunner;
+  stop(): Promise<void>;
+}
+
+async function listen({ host, port }: Settings): Promise<Server> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }).listen({ port, host, backlog: 4096 });
+  await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop the other program or set PORT.`
+        : `Cannot listen on ${host}:${port} (${error.code}). Check LAPWING_HOST and PORT.`,
+    );
+  });
+  return server;
+}
+
+export async function startServer({
+  settings,
+  adapters,
+  webDirectory,
+  now = Date.now,
+  sqliteWorkerFile,
+}: ServerOptions): Promise<RunningServer> {
+  const log = pino({ level: settings.logLevel, base: undefined });
+  const database = await openDatabase(locationOf(settings), { log, now, sqliteWorkerFile });
+  const server = await listen(settings).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  const { port } = server.address() as AddressInfo;
+  const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
+  const sender = settings.mailFrom ?? `Lapwing <lapwing@${new URL(publicUrl).hostname}>`;
+  const mailer = settings.smtpUrl ? smtpMailer(settings.smtpUrl, sender) : undefined;
+  const services: Services = { settings, publicUrl, database, now, log, mailer, adapters };
+
+  const intake = createIntake(services);
+  const features = [platformFeature(services, () => calls), ...createFeatures(services, intake)];
+  const routes = features.flatMap((feature) => feature.routes ?? []);
+  const calls: Call[] = [postReadings, ...routes.map(({ call }) => call)];
+  const authenticator = createAuthenticator(services);
+  const app = createHttpApp(services, [createRouter(routes, services, authenticator), webAppRouter(webDirectory)]);
+  const ingest = ingestEndpoint(intake, services);
+  // Express alone is slower than ingest needs to be, so that one call is answered ahead of it.
+  server.on('request', (request, response) => (isIngestRequest(request) ? ingest : app)(request, response));
+  const live = attachLiveSocket(server, services, authenticator);
+  const jobs = await startJobRunner(
+    services,
+    features.flatMap((feature) => feature.jobs ?? []),
+  );
+
+  async function stop(): Promise<void> {
+    const closed = once(server.close(), 'close');
+    const idleSweep = setInterval(() => server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
+    await Promise.all([live.close(), jobs.stop(), closed]);
+    clearInterval(idleSweep);
+    clearTimeout(deadline);
+    await database.close();
+  }
+
+  return { port, services, calls, jobs, stop };
+}

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+
+import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import type { Scope } from '@/api/platform/scope';
+
+const INSERT_ACTIVITY: BulkInsert = {
+  table: 'activity',
+  columns: { id: 'text', org_id: 'text', site_id: 'text', user_id: 'text', at: 'bigint', text: 'text' },
+};
+
+/** Notes who changed what at a site. The text follows the person's name, as in "added the device Bore pump 2". */
+export async function recordActivity(
+  tx: Tx,
+  scope: Scope,
+  entries: { site_id: string; text: string }[],
+): Promise<void> {
+  await tx.bulkInsert(
+    INSERT_ACTIVITY,
+    entries.flatMap((entry) => [randomUUID(), scope.org_id, entry.site_id, scope.user_id, tx.now, entry.text]),
+  );
+  tx.announce({ topic: 'activity', org_id: scope.org_id });
+}

@@ -1,0 +1,16 @@
+import type { Generated } from 'kysely';
+
+import type { Area, Project, Site } from '@/domain/sites/schemas';
+
+/** Together these give the order in which rows were made, by which an import pairs repeated names. */
+interface Made {
+  created_at: number;
+  import_order: Generated<number>;
+}
+
+export interface SiteTables {
+  projects: Project;
+  sites: Omit<Site, 'shared_by'> & Made;
+  areas: Omit<Area, 'geometry' | 'circle'> & Made & { org_id: string; geometry: string; circle: string | null };
+  activity: { id: string; org_id: string; site_id: string; user_id: string | null; at: number; text: string };
+}

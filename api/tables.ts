@@ -1,0 +1,31 @@
+import type { AccountTables } from './accounts/tables';
+import type { AlertTables } from './alerts/tables';
+import type { DashboardTables } from './dashboards/tables';
+import type { DeviceTables } from './devices/tables';
+import type { FileTables } from './files/tables';
+import type { GroupTables } from './groups/tables';
+import type { ImportTables } from './imports/tables';
+import type { IntegrationTables } from './integrations/tables';
+import type { LayerTables } from './layers/tables';
+import type { MapTables } from './map/tables';
+import type { PlatformTables } from './platform/tables';
+import type { ReadingTables } from './readings/tables';
+import type { ReportTables } from './reports/tables';
+import type { SiteTables } from './sites/tables';
+
+export interface Tables
+  extends
+    AccountTables,
+    AlertTables,
+    DashboardTables,
+    DeviceTables,
+    FileTables,
+    GroupTables,
+    ImportTables,
+    IntegrationTables,
+    LayerTables,
+    MapTables,
+    PlatformTables,
+    ReadingTables,
+    ReportTables,
+    SiteTables {}

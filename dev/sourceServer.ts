@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+
+import { readSettings, type Environment } from '@/api/platform/settings';
+import { startServer, type RunningServer, type ServerOptions } from '@/api/server';
+
+export const SQLITE_WORKER_FILE = join(__dirname, 'sqliteWorker.js');
+
+/** The real server, run from its source and serving the built web app. */
+export function startFromSource(
+  environment: Environment,
+  options: Partial<ServerOptions> = {},
+): Promise<RunningServer> {
+  return startServer({
+    settings: readSettings(environment),
+    adapters: {},
+    webDirectory: join(__dirname, '../dist/web'),
+    sqliteWorkerFile: SQLITE_WORKER_FILE,
+    ...options,
+  });
+}

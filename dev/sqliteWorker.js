@@ -1,0 +1,3 @@
+// Lets SQLite's threads run from source, for tests and the demo.
+require('tsx/cjs');
+require('../api/platform/database/sqliteWorker.ts');

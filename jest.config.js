@@ -1,0 +1,30 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/.cache/'];
+// Jest cannot require packages that ship only ES modules, so it compiles these too.
+const esOnlyPackages =
+  'd3-|internmap|supercluster|kdbush|geojson-vt|request-filtering-agent|iconv-lite|nodemailer|smtp-server|mailparser|shpjs|but-unzip';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/{api,domain,map,samples,system}/**/*.test.ts'],
+      transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: [`node_modules/(?!(${esOnlyPackages}))`],
+      moduleNameMapper,
+      modulePathIgnorePatterns,
+    },
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.ts'],
+      transformIgnorePatterns: [
+        `node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@reduxjs|react-redux|immer|uuid|standard-navigation|${esOnlyPackages}))`,
+      ],
+      moduleNameMapper: { '\\.html$': '<rootDir>/test/support/assetStub.ts', ...moduleNameMapper },
+      modulePathIgnorePatterns,
+    })),
+  ],
+};
