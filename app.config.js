@@ -1,0 +1,40 @@
+const { version } = require('./package.json');
+
+const GROUND = '#0f172a';
+// Whoever builds the phone app signs it under an identifier of their own.
+const APP_ID = process.env.LAPWING_APP_ID || 'app.lapwing.monitor';
+
+module.exports = {
+  name: 'Lapwing',
+  slug: 'lapwing',
+  scheme: 'lapwing',
+  version,
+  icon: './assets/images/icon.png',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: GROUND,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Lapwing connects to your own server when it is on this network.',
+      // The server's address is the user's to choose, and on a farm's own network it often has no certificate.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: GROUND },
+  },
+  web: { output: 'single', favicon: './assets/images/icon.png', themeColor: GROUND },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/images/mark.png', imageWidth: 200, backgroundColor: GROUND }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-location',
+      { locationWhenInUsePermission: 'Lapwing uses your location only to place a site where you stand.' },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-notifications',
+  ],
+};

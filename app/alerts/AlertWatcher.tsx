@@ -1,0 +1,3 @@
+export function AlertWatcher(): null {
+  return null;
+}

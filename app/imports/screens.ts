@@ -1,0 +1,3 @@
+import type { ScreenList } from '../navigation/screenList';
+
+export const importScreens: ScreenList = {};

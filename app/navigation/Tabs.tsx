@@ -1,0 +1,80 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { selectionAsync } from 'expo-haptics';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { FONT } from '@/constants/fonts';
+import type { TabParams } from '@/constants/screens';
+import { useIsWide, usePalette, useThemeName } from '@/hooks/useTheme';
+import { activeAlertCount } from '@/store/estate/alertIndex';
+import { replica } from '@/store/estate/replica';
+
+import { screensOf, TABS } from './screens';
+import { ScreenStack } from './ScreenStack';
+
+const BAR_HEIGHT = 60;
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const STACKS = TABS.map((tab) => {
+  const screens = screensOf(tab.name);
+  return { ...tab, Stack: (): ReactNode => <ScreenStack screens={screens} first={tab.name} /> };
+});
+
+export function Tabs(): ReactNode {
+  const palette = usePalette();
+  const theme = useThemeName();
+  const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  const activeAlerts = useSyncExternalStore(replica.subscribe, activeAlertCount);
+  const blurred = Platform.OS === 'ios' && !wide;
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenListeners={{ tabPress: () => void (Platform.OS !== 'web' && selectionAsync()) }}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: wide ? 'left' : 'bottom',
+        tabBarVariant: wide ? 'material' : 'uikit',
+        tabBarLabelPosition: 'below-icon',
+        tabBarHideOnKeyboard: Platform.OS === 'android',
+        tabBarActiveTintColor: palette.accentText,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarActiveBackgroundColor: 'transparent',
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: [styles.badge, { backgroundColor: palette.alarm, color: palette.onStatus }],
+        tabBarStyle: wide ? styles.rail : [{ height: BAR_HEIGHT + bottom }, blurred && styles.overContent],
+        tabBarBackground: blurred
+          ? () => <BlurView tint={theme} intensity={90} style={StyleSheet.absoluteFill} />
+          : undefined,
+      }}
+    >
+      {STACKS.map(({ name, icon, Stack }) => {
+        const count = name === 'Alerts' ? activeAlerts : 0;
+        return (
+          <Tab.Screen
+            key={name}
+            name={`${name}Tab`}
+            component={Stack}
+            options={{
+              title: name,
+              tabBarAccessibilityLabel: count > 0 ? `${name}, ${count} active` : name,
+              tabBarIcon: ({ focused }) => <Icon name={icon} size={24} colour={focused ? 'accentText' : 'muted'} />,
+              tabBarBadge: count > 99 ? '99+' : count || undefined,
+            }}
+          />
+        );
+      })}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: FONT.regular, fontSize: 11, lineHeight: 16, marginHorizontal: -10, maxWidth: 88 },
+  badge: { fontFamily: FONT.strong, fontSize: 11 },
+  rail: { width: 88, minWidth: 88, paddingStart: 0, paddingEnd: 0 },
+  overContent: { position: 'absolute' },
+});

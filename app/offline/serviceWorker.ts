@@ -1,0 +1,46 @@
+// Keeps the web app's own files, so that it starts with no signal. Data is kept by the app, never here.
+
+declare const SHELL_FILES: string[];
+declare const BUILD_ID: string;
+
+interface WorkerEvent {
+  request: Request;
+  waitUntil(work: Promise<unknown>): void;
+  respondWith(response: Promise<Response>): void;
+}
+
+// The worker's own types cannot be loaded beside the DOM's.
+declare const self: {
+  addEventListener(type: 'install' | 'activate' | 'fetch', listener: (event: WorkerEvent) => void): void;
+  skipWaiting(): Promise<void>;
+  clients: { claim(): Promise<void> };
+};
+
+const CACHE = `lapwing-shell-${BUILD_ID}`;
+
+self.addEventListener('install', (event) => {
+  event.waitUntil(
+    caches
+      .open(CACHE)
+      .then((cache) => cache.addAll(SHELL_FILES))
+      .then(() => self.skipWaiting()),
+  );
+});
+
+self.addEventListener('activate', (event) => {
+  // The build before this one stays, for pages that are still open on it.
+  const outdated = caches.keys().then((names) => names.filter((name) => name !== CACHE).slice(0, -1));
+  event.waitUntil(
+    outdated.then((names) => Promise.all(names.map((name) => caches.delete(name)))).then(() => self.clients.claim()),
+  );
+});
+
+self.addEventListener('fetch', (event) => {
+  const { pathname } = new URL(event.request.url);
+  if (!pathname.startsWith('/app/')) return;
+  const isScreen = event.request.destination === 'document';
+  const kept = isScreen
+    ? caches.match('/app/index.html', { cacheName: CACHE, ignoreVary: true })
+    : caches.match(pathname, { ignoreVary: true });
+  event.respondWith(kept.then((response) => response ?? fetch(event.request)));
+});

@@ -1,0 +1,75 @@
+import { capitalize } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE, type Tone } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useMembership } from '@/hooks/useSession';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { LinkStatus } from '@/store/connection';
+import { orgChosen } from '@/store/session';
+
+import { ActionsDialog, type MenuAction } from './ui/Dialog';
+import { Icon, type IconName } from './ui/Icon';
+import { Row } from './ui/Layout';
+import { Text } from './ui/Text';
+import { Touchable } from './ui/Touchable';
+
+const LINK_LOOKS: Record<LinkStatus, { label: string; tone: Tone; icon: IconName }> = {
+  connecting: { label: 'Connecting', tone: 'offline', icon: 'sync' },
+  live: { label: 'Live', tone: 'ok', icon: 'circle-medium' },
+  reconnecting: { label: 'Reconnecting', tone: 'warning', icon: 'sync' },
+  offline: { label: 'Offline', tone: 'warning', icon: 'cloud-off-outline' },
+};
+
+/** The header of each tab's first screen: the organisation switcher, and whether what is shown is live. */
+export function OrgHeader(): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const active = useMembership();
+  const memberships = useAppSelector((state) => state.session.me?.memberships);
+  const link = LINK_LOOKS[useAppSelector((state) => state.connection.status)];
+  const [open, setOpen] = useState(false);
+  const choices = (memberships ?? []).map((membership): MenuAction => ({
+    label: membership.org_name,
+    detail: capitalize(membership.role),
+    icon: membership === active ? 'check' : 'domain',
+    onPress: () => dispatch(orgChosen(membership.org_id)),
+  }));
+  return (
+    <Row style={styles.header}>
+      <Touchable
+        aria-label={`Switch organisation: ${active?.org_name}`}
+        onPress={() => setOpen(true)}
+        style={styles.switcher}
+      >
+        <Text variant="title" numberOfLines={1} style={styles.name}>
+          {active?.org_name}
+        </Text>
+        <Icon name="chevron-down" colour="muted" />
+      </Touchable>
+      <Row gap="xs" role="status">
+        <Icon name={link.icon} size={16} colour={link.tone} />
+        <Text variant="caption" colour={link.tone}>
+          {link.label}
+        </Text>
+      </Row>
+      {open && (
+        <ActionsDialog
+          title="Organisations"
+          actions={[
+            ...choices,
+            { label: 'Create organisation', icon: 'plus', onPress: () => navigation.navigate('CreateOrg') },
+          ]}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingHorizontal: SPACE.l, justifyContent: 'space-between' },
+  switcher: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, flexShrink: 1 },
+  name: { flexShrink: 1 },
+});

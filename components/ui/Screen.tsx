@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, SPACE } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePalette } from '@/hooks/useTheme';
+
+import { FLOATING_BUTTON_ROOM, IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+const BROAD_COLUMN_WIDTH = 1280;
+
+export interface ScreenLayoutProps {
+  title: string;
+  /** In place of the back button and the title, as on the first screen of a tab. */
+  header?: ReactNode;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays in sight below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** A `FloatingButton`. */
+  floating?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  holdsList?: boolean;
+  /** Uses a wide screen's room, for side-by-side panels. */
+  broad?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  header,
+  actions,
+  footer,
+  floating,
+  holdsList,
+  broad,
+  children,
+}: ScreenLayoutProps): ReactNode {
+  const navigation = useNavigation();
+  const bottom = useBottomInset();
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const column = [styles.column, { maxWidth: broad ? BROAD_COLUMN_WIDTH : COLUMN_WIDTH }];
+  const endRoom = (floating ? FLOATING_BUTTON_ROOM : SPACE.l) + (footer ? 0 : bottom);
+  return (
+    <SafeAreaProvider style={{ backgroundColor: usePalette().background }}>
+      <ClearOfKeyboard>
+        <View style={column}>
+          {header ?? (
+            <Row gap="xs" style={styles.header}>
+              {navigation.canGoBack() && (
+                <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+              )}
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                style={[styles.fill, !navigation.canGoBack() && styles.indented]}
+              >
+                {title}
+              </Text>
+              {actions}
+            </Row>
+          )}
+        </View>
+        {holdsList ? (
+          <Column fill style={[column, styles.content, !footer && { paddingBottom: bottom }]}>
+            {children}
+          </Column>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content, { paddingBottom: endRoom }]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <Column gap="s" style={[column, styles.footer, { paddingBottom: SPACE.m + bottom }]}>
+            {footer}
+          </Column>
+        )}
+        {floating && <View style={[column, styles.floating]}>{floating}</View>}
+      </ClearOfKeyboard>
+    </SafeAreaProvider>
+  );
+}
+
+/** The keyboard's position is given from the top of the window, and a banner can push the screen down from there. */
+function ClearOfKeyboard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useSafeAreaFrame().y} style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { minHeight: 56, paddingHorizontal: SPACE.xs },
+  indented: { paddingLeft: SPACE.m },
+  content: { flexGrow: 1, gap: SPACE.m, paddingHorizontal: SPACE.l },
+  footer: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  floating: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,28 @@
+import { roleAllows, type Role } from '@/domain/accounts/roles';
+import type { OwnMembership, User } from '@/domain/accounts/schemas';
+import type { UnitSystem } from '@/domain/measures/units';
+import { selectMembership } from '@/store/selectors';
+
+import { useAppSelector } from './useStore';
+
+export function useUser(): User | undefined {
+  return useAppSelector((state) => state.session.me?.user);
+}
+
+export function useMembership(): OwnMembership | undefined {
+  return useAppSelector(selectMembership);
+}
+
+/** Whether the user has at least this role. Controls that they may not use are hidden. */
+export function useHasRole(needed: Role): boolean {
+  return useAppSelector((state) => roleAllows(selectMembership(state)?.role ?? 'viewer', needed));
+}
+
+export function useUnits(): UnitSystem {
+  return useAppSelector((state) => state.session.me?.user.preferences.units ?? 'metric');
+}
+
+/** False while what is shown is a stored copy, which must never pass for live. */
+export function useIsLive(): boolean {
+  return useAppSelector((state) => state.connection.status === 'live');
+}

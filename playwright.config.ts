@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM } from './dev/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { launchOptions: CHROMIUM, actionTimeout: 20_000, serviceWorkers: 'block', locale: 'en-GB', timezoneId: 'UTC' },
+  projects: [
+    {
+      name: 'phone',
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true, colorScheme: 'dark' },
+    },
+    { name: 'desktop', use: { viewport: { width: 1440, height: 900 }, colorScheme: 'light' } },
+  ],
+});

@@ -1,0 +1,100 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+
+import { buildMap, MAP_PAGE } from './buildMap';
+import { buildServiceWorker } from './buildServiceWorker';
+import { expoExport } from './expoExport';
+
+interface Step {
+  title: string;
+  inputs: string[];
+  output: string;
+  run(): Promise<unknown>;
+}
+
+const APP_INPUTS = [
+  'app',
+  'components',
+  'hooks',
+  'constants',
+  'assets',
+  'store',
+  'domain',
+  'map',
+  'adapters',
+  'index.ts',
+  'app.config.js',
+  'babel.config.js',
+  'metro.config.js',
+];
+
+const STEPS: Record<string, Step> = {
+  server: {
+    title: 'the server',
+    inputs: ['api', 'bin', 'domain', 'adapters', 'constants'],
+    output: 'dist/server',
+    run: () =>
+      build({
+        // A thread's script is a file of its own beside the server.
+        entryPoints: ['bin/lapwing.ts', 'api/**/*Worker.ts'],
+        entryNames: '[name]',
+        outdir: 'dist/server',
+        bundle: true,
+        packages: 'external',
+        platform: 'node',
+        target: 'node20',
+      }),
+  },
+  map: { title: 'the map', inputs: ['map', 'domain', 'constants'], output: MAP_PAGE, run: buildMap },
+  web: {
+    title: 'the web app',
+    inputs: APP_INPUTS,
+    output: 'dist/web',
+    async run() {
+      expoExport('dist/web', ['--platform', 'web']);
+      await buildServiceWorker('dist/web');
+    },
+  },
+  phones: {
+    title: 'the iOS and Android bundles',
+    inputs: APP_INPUTS,
+    output: 'dist/phones',
+    run: async () => expoExport('dist/phones', ['--platform', 'ios', '--platform', 'android', '--no-bytecode']),
+  },
+};
+
+function fingerprint(inputs: string[]): string {
+  const hash = createHash('sha256');
+  const add = (path: string): void => {
+    if (statSync(path).isDirectory())
+      readdirSync(path)
+        .sort()
+        .forEach((name) => add(join(path, name)));
+    else hash.update(path).update(readFileSync(path));
+  };
+  [...inputs, 'scripts', 'package.json', 'package-lock.json'].filter(existsSync).forEach(add);
+  return hash.digest('hex');
+}
+
+async function buildWhatIsOutOfDate(names: string[]): Promise<void> {
+  mkdirSync('.cache', { recursive: true });
+  for (const name of names) {
+    const { title, inputs, output, run } = STEPS[name];
+    const record = join('.cache', `${name}.built`);
+    const wanted = fingerprint(inputs);
+    if (existsSync(output) && existsSync(record) && readFileSync(record, 'utf8') === wanted) continue;
+    // Progress goes to stderr, because `npm pack` prints its result on stdout.
+    console.error(`Building ${title}...`);
+    for (const path of [record, output]) rmSync(path, { recursive: true, force: true });
+    await run();
+    writeFileSync(record, wanted);
+  }
+}
+
+// npm runs `prepare` when it packs or installs from git, which need the build, but also after `npm ci`, which does not.
+if (process.env.npm_command !== 'ci') {
+  void buildWhatIsOutOfDate(process.argv.length > 2 ? process.argv.slice(2) : ['server', 'map', 'web']);
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const mapSlice = createSlice({ name: 'map', initialState: {}, reducers: {} });

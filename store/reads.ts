@@ -1,0 +1,43 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+
+import { serverNow } from './clock';
+import { failureOf, send, type Failure } from './http';
+import { keep, type Kept, type Owner } from './storage/kept';
+
+export interface ReadRequest {
+  /** Part of the cache key, so that one organisation's answers are never shown in another. */
+  owner: Owner | null;
+  url: string;
+  topics: readonly string[];
+  keepAs?: string;
+}
+
+/** The answers of reads that are not part of the estate. Screens use it through `useRead`. */
+export const reads = createApi({
+  reducerPath: 'reads',
+  baseQuery: fakeBaseQuery<Failure>(),
+  tagTypes: ['topic'],
+  refetchOnMountOrArgChange: true,
+  endpoints: (build) => ({
+    read: build.query<Kept<unknown>, ReadRequest>({
+      async queryFn({ owner, url, keepAs }, api) {
+        try {
+          const kept = {
+            data: await send(api, { url, headers: { 'X-Org-Id': owner?.orgId }, signal: api.signal }),
+            asOf: serverNow(),
+          };
+          if (owner && keepAs) void keep(owner, keepAs, kept);
+          return { data: kept };
+        } catch (error) {
+          return { error: failureOf(error) };
+        }
+      },
+      providesTags: (_data, _error, { topics }) => ['topic', ...topics.map((id) => ({ type: 'topic' as const, id }))],
+    }),
+  }),
+});
+
+/** Reloads the open reads of these topics, or all of them. */
+export function topicsChanged(topics?: readonly string[]): ReturnType<typeof reads.util.invalidateTags> {
+  return reads.util.invalidateTags(topics ? topics.map((id) => ({ type: 'topic' as const, id })) : ['topic']);
+}

@@ -1,0 +1,35 @@
+import { readDocument, writeDocument } from './documents';
+
+/** Kept data is a copy of the server's. A change to its shape takes a new version and a migration here. */
+const FORMAT_VERSION = 1;
+
+/** Whose data it is. Nothing kept for one user or organisation is ever shown to another. */
+export interface Owner {
+  userId: string;
+  orgId: string;
+}
+
+export interface Kept<Data> {
+  data: Data;
+  /** When the server gave the data. */
+  asOf: number;
+}
+
+function keyOf({ userId, orgId }: Owner, name: string): string {
+  return `v${FORMAT_VERSION}/${userId}/${orgId}/${name}`;
+}
+
+/** A copy that cannot be read is as good as none: the server has the original. */
+export async function readKept<Data>(owner: Owner, name: string): Promise<Kept<Data> | undefined> {
+  try {
+    const text = await readDocument(keyOf(owner, name));
+    return text ? (JSON.parse(text) as Kept<Data>) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A full phone keeps the older copy, whose "as of" time stays true. */
+export async function keep<Data>(owner: Owner, name: string, kept: Kept<Data>): Promise<void> {
+  await writeDocument(keyOf(owner, name), JSON.stringify(kept)).catch(() => {});
+}

@@ -1,0 +1,57 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+import { HEARTBEAT_MS } from '@/domain/live/protocol';
+
+import { EstateLink } from './estate/link';
+import { showQueuedEdits } from './estate/overlay';
+import { store, type RootState } from './index';
+import { sendQueue } from './queue/sender';
+import { selectOwner, selectPendingWrites } from './selectors';
+
+function watch<Value>(select: (state: RootState) => Value, onChange: (value: Value) => void): void {
+  let seen = select(store.getState());
+  store.subscribe(() => {
+    const value = select(store.getState());
+    if (value !== seen) onChange((seen = value));
+  });
+}
+
+/** Ties the estate's link to whoever is signed in, and to the phone's network and foreground. Call once, after rehydration. */
+export function startSync(): void {
+  let link: EstateLink | undefined;
+  const follow = (): void => {
+    const owner = selectOwner(store.getState());
+    if (owner) link?.keepNow();
+    link?.stop();
+    link = owner ? new EstateLink(owner) : undefined;
+    showQueuedEdits();
+    void sendQueue();
+  };
+  watch(selectOwner, follow);
+  watch(selectPendingWrites, showQueuedEdits);
+  watch(
+    (state) => state.settings.lowData,
+    () => link?.reconnect(),
+  );
+  follow();
+
+  // Whether the internet is reachable does not matter: a server on the farm's own network is live.
+  let network: string | undefined;
+  addNetworkStateListener(({ isConnected, type }) => {
+    if (network !== (network = `${isConnected} ${type}`))
+      link?.reconnect(isConnected === false ? 'offline' : undefined);
+  });
+
+  let leftAt = Infinity;
+  AppState.addEventListener('change', (state) => {
+    if (state === 'background') {
+      leftAt = Date.now();
+      link?.keepNow();
+    } else if (state === 'active') {
+      // A phone suspends the app without closing its socket, which would go on looking live.
+      if (Date.now() - leftAt > HEARTBEAT_MS) link?.reconnect();
+      leftAt = Infinity;
+    }
+  });
+}
