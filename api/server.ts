@@ -34,7 +34,6 @@ export interface ServerOptions {
   adapters: Adapters;
   webDirectory: string;
   now?: () => number;
-  sqliteWorkerFile?: string;
 }
 
 export interface RunningServer {
@@ -62,10 +61,9 @@ export async function startServer({
   adapters,
   webDirectory,
   now = Date.now,
-  sqliteWorkerFile,
 }: ServerOptions): Promise<RunningServer> {
   const log = pino({ level: settings.logLevel, base: undefined });
-  const database = await openDatabase(locationOf(settings), { log, now, sqliteWorkerFile });
+  const database = await openDatabase(locationOf(settings), { log, now });
   const server = await listen(settings).catch(async (error: unknown) => {
     await database.close();
     throw error;

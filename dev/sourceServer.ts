@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 
 import { readSettings, type Environment } from '@/api/platform/settings';
+import { threadDefaults } from '@/api/platform/threads';
 import { startServer, type RunningServer, type ServerOptions } from '@/api/server';
 
-export const SQLITE_WORKER_FILE = join(__dirname, 'sqliteWorker.js');
+threadDefaults.execArgv = ['--require', 'tsx/cjs'];
 
 /** The real server, run from its source and serving the built web app. */
 export function startFromSource(
@@ -14,7 +15,6 @@ export function startFromSource(
     settings: readSettings(environment),
     adapters: {},
     webDirectory: join(__dirname, '../dist/web'),
-    sqliteWorkerFile: SQLITE_WORKER_FILE,
     ...options,
   });
 }

@@ -17,8 +17,6 @@ export type DatabaseLocation = { url: string } | { file: string };
 export interface DatabaseOptions {
   log: Logger;
   now: () => number;
-  /** The script of SQLite's threads. The build puts it beside the server. */
-  sqliteWorkerFile?: string;
 }
 
 export function locationOf({ databaseUrl, dataDir }: Settings): DatabaseLocation {
@@ -37,7 +35,7 @@ async function openEngine(
       engine = await (await import('./postgres')).postgresEngine(location.url, options.log, publish);
     } else {
       await mkdir(dirname(location.file), { recursive: true, mode: 0o700 });
-      engine = sqliteEngine(location.file, options.sqliteWorkerFile ?? join(__dirname, 'sqliteWorker.js'));
+      engine = sqliteEngine(location.file);
     }
     await migrate(engine);
     return engine;

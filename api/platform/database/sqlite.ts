@@ -32,10 +32,9 @@ function connect(driver: SqliteThreadDriver): Db {
   });
 }
 
-export function sqliteEngine(file: string, workerFile: string): Engine {
-  const writer = connect(new SqliteThreadDriver(workerFile, { file, readonly: false }, 1));
-  const reader =
-    file === IN_MEMORY ? writer : connect(new SqliteThreadDriver(workerFile, { file, readonly: true }, READERS));
+export function sqliteEngine(file: string): Engine {
+  const writer = connect(new SqliteThreadDriver({ file, readonly: false }, 1));
+  const reader = file === IN_MEMORY ? writer : connect(new SqliteThreadDriver({ file, readonly: true }, READERS));
   return {
     name: 'sqlite',
     reader,

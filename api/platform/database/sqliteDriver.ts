@@ -1,9 +1,11 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { join } from 'node:path';
+import type { Worker } from 'node:worker_threads';
 
 import { Semaphore } from 'es-toolkit';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 
+import { startThread } from '../threads';
 import type { SqliteReply, SqliteRequest, SqliteWorkerOptions } from './sqliteProtocol';
 
 export type SqliteQuery = CompiledQuery & Pick<SqliteRequest, 'rowWidth'>;
@@ -14,8 +16,11 @@ class ThreadConnection implements DatabaseConnection {
   private readonly worker: Worker;
   private readonly waiting: ((reply: SqliteReply) => void)[] = [];
 
-  constructor(workerFile: string, options: SqliteWorkerOptions) {
-    this.worker = new Worker(workerFile, { workerData: options, resourceLimits: { maxYoungGenerationSizeMb: 6 } });
+  constructor(options: SqliteWorkerOptions) {
+    this.worker = startThread(join(__dirname, 'sqliteWorker'), {
+      workerData: options,
+      resourceLimits: { maxYoungGenerationSizeMb: 6 },
+    });
     this.worker.on('message', (reply: SqliteReply) => this.waiting.shift()?.(reply));
   }
 
@@ -50,7 +55,6 @@ export class SqliteThreadDriver implements Driver {
   private closed = false;
 
   constructor(
-    private readonly workerFile: string,
     private readonly options: SqliteWorkerOptions,
     private readonly size: number,
   ) {
@@ -62,7 +66,7 @@ export class SqliteThreadDriver implements Driver {
   async acquireConnection(): Promise<ThreadConnection> {
     if (this.closed) throw new Error('The database is closed');
     await this.places.acquire();
-    return this.idle.pop() ?? new ThreadConnection(this.workerFile, this.options);
+    return this.idle.pop() ?? new ThreadConnection(this.options);
   }
 
   async releaseConnection(connection: ThreadConnection): Promise<void> {

@@ -1,0 +1,23 @@
+import { freePort, startBuiltServer } from '@/dev/processes';
+
+import { emptyStorage } from './storage';
+
+/** The built server on empty storage, as a process that can be killed and started again on the same port. */
+export async function spawnTestServer(settings: Record<string, string> = {}) {
+  const storage = await emptyStorage();
+  const env = { ...storage.env, PORT: String(await freePort()), ...settings };
+  let running = await startBuiltServer(env);
+  return {
+    url: running.url,
+    env,
+    output: () => running.output(),
+    kill: () => running.stop('SIGKILL'),
+    async start() {
+      running = await startBuiltServer(env);
+    },
+    async stop() {
+      await running.stop();
+      await storage.remove();
+    },
+  };
+}
