@@ -1,0 +1,188 @@
+import { isEqual } from 'es-toolkit';
+
+import { badgeOf } from '@/domain/devices/badge';
+import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
+import { iconOf, positionOf } from '@/domain/devices/view';
+import type { UnitSystem } from '@/domain/measures/units';
+import type { Site } from '@/domain/sites/schemas';
+import { SECOND } from '@/domain/time';
+import { HIDDEN, lookCode } from '@/map/protocol';
+import type { AreaRow, Batch, LabelRow, MapTarget, PinRow, SiteRow } from '@/map/protocol';
+import { serverNow } from '@/store/clock';
+import { openAlertsOf } from '@/store/estate/alertIndex';
+import { replica, type ReplicaChange } from '@/store/estate/replica';
+
+import { liveLabel, type PinStyle } from './pinStyle';
+import type { MapSource } from './source';
+
+export interface FeedOptions {
+  /** A site that fails is left out with its areas and devices. */
+  siteFilter?(site: Site): boolean;
+  /** While there is one, a site with no device that passes is left out too. */
+  deviceFilter?(device: DeviceProfile, state: DeviceState): boolean;
+  pinStyle?: PinStyle;
+}
+
+/** Ages count up, values go stale and maintenance ends with no word from the server. */
+const CLOCK_TICK = 10 * SECOND;
+
+/** The state of a device whose creation is still in the write queue. */
+const UNHEARD: DeviceState = {
+  id: '',
+  version: 0,
+  status: 'offline',
+  alert_level: 'ok',
+  blind: false,
+  last_seen_at: null,
+  values: [],
+  times: [],
+};
+
+/** Keeps a page in step with the replica. It remembers what the page has, and sends only what differs. */
+export class EstateFeed implements MapSource {
+  private options: FeedOptions = {};
+  private units: UnitSystem = 'metric';
+  private send: ((batch: Batch) => void) | undefined;
+  private batch: Batch = {};
+  private readonly sent = {
+    site: new Map<string, SiteRow>(),
+    area: new Map<string, AreaRow>(),
+    device: new Map<string, { siteId: string; row: PinRow }>(),
+  };
+  private labels = new Map<string, LabelRow | undefined>();
+  /** A removed alert no longer says whose it was. */
+  private readonly deviceOfAlert = new Map<string, string>();
+
+  connect(send: (batch: Batch) => void): () => void {
+    this.send = send;
+    for (const known of [...Object.values(this.sent), this.labels]) known.clear();
+    this.batch = { reset: true, hideEmptySites: this.options.deviceFilter !== undefined };
+    this.follow('all');
+    const unsubscribe = replica.subscribe((change) => this.follow(change));
+    const clock = setInterval(() => this.followClock(), CLOCK_TICK);
+    return () => {
+      unsubscribe();
+      clearInterval(clock);
+      this.send = undefined;
+    };
+  }
+
+  configure(options: FeedOptions, units: UnitSystem): void {
+    const sameSites = options.siteFilter === this.options.siteFilter;
+    this.options = options;
+    this.units = units;
+    this.batch.hideEmptySites = options.deviceFilter !== undefined;
+    if (this.send) this.follow(sameSites ? { devices: [...this.sent.device.keys()] } : 'all');
+  }
+
+  watch(deviceIds: string[]): void {
+    this.labels = new Map(deviceIds.map((id) => [id, this.labels.get(id)]));
+    this.follow({});
+  }
+
+  private followClock(): void {
+    const measuring = this.options.pinStyle?.measure !== undefined;
+    const devices: string[] = [];
+    replica.maps.devices.forEach(({ id, maintenance_until }) => (measuring || maintenance_until) && devices.push(id));
+    this.follow({ devices });
+  }
+
+  private follow(change: ReplicaChange): void {
+    const now = serverNow();
+    const { sites, areas, devices, alerts } = replica.maps;
+    const syncPin = (id: string): void => this.syncPin(id, now);
+    // A site's devices stand where it does, and come and go with it.
+    if (change === 'all' || change.sites) {
+      forEachId(sites, this.sent.site, (id) => this.syncSite(id));
+      forEachId(areas, this.sent.area, (id) => this.syncArea(id));
+      forEachId(devices, this.sent.device, syncPin);
+      forEachId(alerts, this.deviceOfAlert, (id) => this.noteAlert(id));
+    } else {
+      change.areas?.forEach((id) => this.syncArea(id));
+      change.devices?.forEach(syncPin);
+      change.states?.forEach(syncPin);
+      change.alerts?.flatMap((id) => this.noteAlert(id) ?? []).forEach(syncPin);
+    }
+    for (const id of this.labels.keys()) this.syncLabel(id, now);
+    if (Object.keys(this.batch).length > 0) this.send?.(this.batch);
+    this.batch = {};
+  }
+
+  private noteAlert(id: string): string | undefined {
+    const alert = replica.maps.alerts.get(id);
+    const deviceId = alert?.device_id ?? this.deviceOfAlert.get(id);
+    if (alert) this.deviceOfAlert.set(id, alert.device_id);
+    else this.deviceOfAlert.delete(id);
+    return deviceId;
+  }
+
+  private remove(kind: MapTarget['kind'], id: string): void {
+    if (this.sent[kind].delete(id)) (this.batch.removed ??= []).push({ kind, id });
+  }
+
+  private syncSite(id: string): void {
+    const site = replica.maps.sites.get(id);
+    if (!site || this.options.siteFilter?.(site) === false) return this.remove('site', id);
+    const row: SiteRow = [id, site.lat, site.lon, site.name, site.use];
+    if (this.sent.site.get(id)?.every((field, index) => field === row[index])) return;
+    this.sent.site.set(id, row);
+    (this.batch.sites ??= []).push(row);
+  }
+
+  private syncArea(id: string): void {
+    const area = replica.maps.areas.get(id);
+    if (!area || !this.sent.site.has(area.site_id)) return this.remove('area', id);
+    if (!isEqual(area, this.sent.area.get(id))) (this.batch.areas ??= []).push(area);
+    this.sent.area.set(id, area);
+  }
+
+  private syncPin(id: string, now: number): void {
+    const { devices, sites, states } = replica.maps;
+    const device = devices.get(id);
+    const site = device && this.sent.site.has(device.site_id) && sites.get(device.site_id);
+    if (!device || !site) return this.remove('device', id);
+    const state = states.get(id) ?? UNHEARD;
+    const look = this.lookOf(device, state, now);
+    const measure = look === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);
+    const { lat, lon } = positionOf(device, state, site);
+    const icon = iconOf(device);
+    const known = this.sent.device.get(id);
+    if (known?.siteId !== site.id || known.row[3] !== lat || known.row[4] !== lon || known.row[5] !== icon) {
+      const row: PinRow = [id, look, measure, lat, lon, icon];
+      this.sent.device.set(id, { siteId: site.id, row });
+      ((this.batch.pins ??= {})[site.id] ??= []).push(row);
+    } else if (known.row[1] !== look || known.row[2] !== measure) {
+      known.row = [id, look, measure, lat, lon, icon];
+      (this.batch.looks ??= []).push([id, look, measure]);
+    }
+  }
+
+  private lookOf(device: DeviceProfile, state: DeviceState, now: number): number {
+    const { deviceFilter, pinStyle } = this.options;
+    if (deviceFilter && !deviceFilter(device, state)) return HIDDEN;
+    if (pinStyle?.look) return lookCode(pinStyle.look(device, state));
+    const badge = badgeOf(device, state, openAlertsOf(device.id), now);
+    return lookCode({ status: state.status, alert_level: state.alert_level, badge });
+  }
+
+  private syncLabel(id: string, now: number): void {
+    const device = replica.maps.devices.get(id);
+    if (!device || !this.sent.device.has(id)) return void this.labels.set(id, undefined);
+    const state = replica.maps.states.get(id) ?? UNHEARD;
+    const label = this.options.pinStyle?.label?.(device, state, now) ?? liveLabel(device, state, now, this.units);
+    const row: LabelRow = [id, device.name, label.text, label.stale ?? false];
+    if (!isEqual(row, this.labels.get(id))) (this.batch.labels ??= []).push(row);
+    this.labels.set(id, row);
+  }
+}
+
+/** Visits what there is now, then what there was and is no more. */
+function forEachId(
+  current: ReadonlyMap<string, unknown>,
+  earlier: ReadonlyMap<string, unknown>,
+  visit: (id: string) => void,
+): void {
+  const gone = [...earlier.keys()].filter((id) => !current.has(id));
+  current.forEach((_entity, id) => visit(id));
+  gone.forEach(visit);
+}

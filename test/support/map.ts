@@ -1,0 +1,70 @@
+import { expect, type Page } from '@playwright/test';
+
+type Point = { x: number; y: number };
+
+/** The map that can be seen. Screens behind the open one keep theirs. */
+export function mapFrame(page: Page) {
+  return page.locator('iframe').filter({ visible: true }).last();
+}
+
+/**
+ * Something drawn on the map, by the name that the keyboard and screen readers get. A string matches the start:
+ * "Block 4 probe, Alarm, 17.8 %", "Home Orchard, site, 3 devices, 1 alarm", "Block 4, area, 18.2 ha", "Cluster, 38 devices".
+ */
+export function drawn(page: Page, name: string | RegExp) {
+  const pattern = typeof name === 'string' ? new RegExp(`^${name.replace(/[^\w\s]/g, '\\$&')}(,|$)`) : name;
+  return mapFrame(page).contentFrame().getByRole('button', { name: pattern });
+}
+
+/** Waits until the map has started and stands still. */
+export async function mapAtRest(page: Page) {
+  await expect(mapFrame(page).contentFrame().locator('[aria-busy="false"]')).toBeAttached();
+}
+
+export async function centreOf(page: Page, name: string | RegExp): Promise<Point> {
+  await expect(drawn(page, name).first()).toBeVisible();
+  await mapAtRest(page);
+  const { x, y, width, height } = await drawn(page, name).first().boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A point of the page, from fractions of the map's width and height. */
+export async function mapPoint(page: Page, across: number, down: number): Promise<Point> {
+  await mapFrame(page).scrollIntoViewIfNeeded();
+  await mapAtRest(page);
+  const { x, y, width, height } = await mapFrame(page).boundingBox();
+  return { x: x + width * across, y: y + height * down };
+}
+
+const hasTouch = (page: Page) => page.evaluate(() => navigator.maxTouchPoints > 0);
+
+/** By touch on a phone, by mouse on a desktop, as are all the gestures here. */
+export async function tapAt(page: Page, { x, y }: Point) {
+  await ((await hasTouch(page)) ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+}
+
+export async function tapDrawn(page: Page, name: string | RegExp) {
+  await tapAt(page, await centreOf(page, name));
+}
+
+export async function longPressAt(page: Page, point: Point) {
+  if (!(await hasTouch(page))) return page.mouse.click(point.x, point.y, { button: 'right' });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizeTapGesture', { ...point, duration: 1200, gestureSourceType: 'touch' });
+}
+
+export async function drag(page: Page, from: Point, to: Point) {
+  if (!(await hasTouch(page))) {
+    await page.mouse.move(from.x, from.y);
+    await page.mouse.down();
+    await page.mouse.move(to.x, to.y, { steps: 8 });
+    return page.mouse.up();
+  }
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
+  for (const part of [0.25, 0.5, 0.75, 1]) {
+    const point = { x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
