@@ -32,6 +32,7 @@ export interface AccountTables {
     invited_email: string;
     invite_token_hash: string | null;
     invite_expires_at: number | null;
+    invited_by: string | null;
     created_at: number;
   };
   api_tokens: { id: string; org_id: string; name: string; token_hash: string; created_at: number };
@@ -42,6 +43,19 @@ export interface AccountTables {
     /** Null until the code is accepted. */
     to_org_id: string | null;
     code_hash: string | null;
+    code_expires_at: number | null;
+    offered_by: string | null;
     created_at: number;
   };
+  /** An address has one link for each purpose, so asking again cancels the last. */
+  mailed_links: {
+    email: string;
+    purpose: 'magic' | 'confirm';
+    token_hash: string;
+    code_hash: string | null;
+    code_tries: number;
+    resets_password: Flag;
+    expires_at: number;
+  };
+  sending_counts: { org_id: string; allowance: string; hour: number; used: number };
 }

@@ -1,6 +1,10 @@
 import type { Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 
+import { invitationRoutes } from './invitations';
+import { memberRoutes } from './members';
+import { shareRoutes } from './shares';
+
 export function memberFeature(_services: Services): Feature {
-  return {};
+  return { routes: [...memberRoutes, ...invitationRoutes, ...shareRoutes] };
 }

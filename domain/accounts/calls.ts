@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineCall } from '../call';
-import { emailField, idField, nameField, textField, timeZoneField } from '../fields';
+import { emailField, idField, nameField, pageOf, pageQuery, textField, timeZoneField } from '../fields';
 import {
   meSchema,
   orgSchema,
@@ -9,6 +9,7 @@ import {
   preferencesSchema,
   serverInfoSchema,
   signedInSchema,
+  typedCodeSchema,
   userSchema,
 } from './schemas';
 
@@ -48,7 +49,10 @@ export const requestMagicLink = defineCall({
   path: '/auth/magic-link',
   summary: 'Email a sign-in link and a code',
   access: 'public',
-  body: z.object({ email: emailField }),
+  body: z.object({
+    email: emailField,
+    reset_password: z.boolean().optional().describe('Using the link then also ends the password and other sign-ins'),
+  }),
 });
 
 export const redeemMagicLink = defineCall({
@@ -56,7 +60,7 @@ export const redeemMagicLink = defineCall({
   path: '/auth/magic-link/redeem',
   summary: 'Sign in with the token of a link, or with its code',
   access: 'public',
-  body: z.union([z.object({ token: textField(200) }), z.object({ email: emailField, code: textField(20) })]),
+  body: z.union([z.object({ token: textField(200) }), typedCodeSchema]),
   response: signedInSchema,
 });
 
@@ -67,6 +71,13 @@ export const confirmEmail = defineCall({
   access: 'user',
   body: z.object({ token: textField(200) }),
   topics: ['me'],
+});
+
+export const resendConfirmation = defineCall({
+  method: 'POST',
+  path: '/auth/confirm/resend',
+  summary: 'Email a new link that confirms the address',
+  access: 'user',
 });
 
 export const logOut = defineCall({
@@ -124,6 +135,25 @@ export const createOrg = defineCall({
   summary: 'Create an organisation and become its admin',
   access: 'user',
   body: orgFields.extend({ id: idField.optional() }),
+  response: orgSchema,
+  topics: ['me'],
+});
+
+export const listOrgs = defineCall({
+  method: 'GET',
+  path: '/orgs',
+  summary: 'List the organisations of the signed-in user',
+  access: 'user',
+  query: pageQuery,
+  response: pageOf(orgSchema),
+  topics: ['me'],
+});
+
+export const getOrg = defineCall({
+  method: 'GET',
+  path: '/orgs/:id',
+  summary: 'Read an organisation of the signed-in user',
+  access: 'user',
   response: orgSchema,
   topics: ['me'],
 });

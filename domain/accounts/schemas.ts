@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailField, idField, nameField, textField, timeField, timeZoneField } from '../fields';
+import { emailField, idField, nameField, timeField, timeZoneField } from '../fields';
 import { UNIT_SYSTEMS } from '../measures/units';
 import { ROLES } from './roles';
 
@@ -10,6 +10,16 @@ export const phoneField = z
   .string()
   .overwrite((phone) => phone.replace(/[\s().-]/g, ''))
   .regex(/^\+[1-9]\d{6,14}$/, 'Start with + and the country code, like +64 21 555 0100');
+
+export const CODE_DIGITS = 8;
+
+export const typedCodeSchema = z.object({
+  email: emailField,
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `Enter the ${CODE_DIGITS} digits from the email`),
+});
 
 export const preferencesSchema = z.object({
   units: z.enum(UNIT_SYSTEMS),
@@ -24,7 +34,7 @@ export const DEFAULT_PREFERENCES: Preferences = { units: 'metric', push: true, e
 export const userSchema = z.object({
   id: idField,
   email: emailField,
-  display_name: textField(120),
+  display_name: nameField,
   phone: phoneField.nullable(),
   push_tokens: z.array(z.string()),
   preferences: preferencesSchema,

@@ -1,0 +1,45 @@
+import type { Db, Tx } from '@/api/platform/database/types';
+import { ApiError, conflict } from '@/api/platform/http/errors';
+import { hashSecret } from '@/api/platform/secrets';
+import { memberScope } from '@/api/accounts/scopes';
+import type { Invitation, Member } from '@/domain/members/schemas';
+
+import { lockMembers } from './access';
+import { loadMember } from './load';
+
+function invitationGone(): ApiError {
+  const message = 'This invitation has been used, withdrawn or replaced, or has expired. Ask for a new one.';
+  return new ApiError(404, 'invitation_gone', message);
+}
+
+export function openInvitations(db: Db, now: number) {
+  return db.selectFrom('memberships').where('user_id', 'is', null).where('invite_expires_at', '>', now);
+}
+
+export async function readInvitation(db: Db, now: number, token: string): Promise<Invitation> {
+  return openInvitations(db, now)
+    .innerJoin('orgs', 'orgs.id', 'org_id')
+    .leftJoin('users', 'users.id', 'invited_by')
+    .select(['orgs.name as org_name', 'role', 'invited_email', 'display_name as invited_by'])
+    .where('invite_token_hash', '=', hashSecret(token))
+    .executeTakeFirstOrThrow(invitationGone);
+}
+
+/** The token stays on the row, so that whoever used it gets the same answer when a poor signal makes them try again. */
+export async function claimInvitation(tx: Tx, userId: string, token: string): Promise<Member> {
+  const byToken = tx.db.selectFrom('memberships').selectAll().where('invite_token_hash', '=', hashSecret(token));
+  const { org_id } = await byToken.executeTakeFirstOrThrow(invitationGone);
+  await lockMembers(tx, org_id);
+  const { id, user_id: holder } = await byToken.executeTakeFirstOrThrow(invitationGone);
+  if (holder !== userId) {
+    const { org_name: orgName } = await readInvitation(tx.db, tx.now, token);
+    if (await memberScope(tx.db, userId, org_id)) throw conflict('already_member', `You are already in ${orgName}.`);
+    await tx.db
+      .updateTable('memberships')
+      .set({ user_id: userId, invite_expires_at: null })
+      .where('id', '=', id)
+      .execute();
+    tx.announce({ topic: 'members', org_id });
+  }
+  return loadMember(tx.db, org_id, id);
+}
