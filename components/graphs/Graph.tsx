@@ -1,0 +1,143 @@
+import { uniq } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { FONT_SIZE, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { formatClock } from '@/domain/clockText';
+import { splitChannelId } from '@/domain/devices/channelId';
+import { CATEGORIES } from '@/domain/graphs/annotations';
+import type { GraphLayout, Marker } from '@/domain/graphs/layout';
+import type { Plot } from '@/domain/graphs/schemas';
+import { MINUTE, toIso } from '@/domain/time';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNow } from '@/hooks/useNow';
+import { useHasRole } from '@/hooks/useSession';
+import { usePalette } from '@/hooks/useTheme';
+
+import { ReadView } from '../ReadView';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/States';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Drawing, useGraphLayout } from './Drawing';
+import { EventRow } from './EventRow';
+import { Legend } from './Legend';
+import { useGraph, type GraphContent } from './useGraph';
+
+const PANEL_HEIGHT = 170;
+/** Events closer than this share one icon, and are listed together. */
+const MARKER_SPACING = 24;
+const NO_CHANNELS = 'These channels have been deleted, or are no longer shared with you.';
+
+function spacedOut(markers: Marker[]): Marker[] {
+  const kept: Marker[] = [];
+  for (const marker of markers) if (marker.left - (kept.at(-1)?.left ?? -Infinity) >= MARKER_SPACING) kept.push(marker);
+  return kept;
+}
+
+interface CanvasProps {
+  content: GraphContent;
+  layout: GraphLayout;
+  deviceIds: string[];
+}
+
+function Canvas({ content: { lines, period }, layout, deviceIds }: CanvasProps): ReactNode {
+  const { frame, x, markers } = layout;
+  const navigation = useAppNavigation();
+  const mayAnnotate = useHasRole('operator');
+  const palette = usePalette();
+  const now = useNow(MINUTE);
+  const [cursor, setCursor] = useState<number>();
+  const [openId, setOpenId] = useState<string>();
+  const openAt = markers.find(({ annotation }) => annotation.id === openId)?.left ?? Infinity;
+  const plotBox = { top: frame.top, height: frame.bottom - frame.top };
+
+  function addEventAt(position: number): void {
+    navigation.navigate('EventEditor', { deviceIds: deviceIds.join(), at: toIso(Math.floor(x.invert(position))) });
+  }
+
+  return (
+    <Column gap="s">
+      <View>
+        <Pressable
+          role="img"
+          aria-label={`Graph of ${lines.map(({ name }) => name).join(', ')}`}
+          tabIndex={-1}
+          onPressIn={({ nativeEvent }) => setCursor(x.invert(nativeEvent.locationX))}
+          onPressMove={({ nativeEvent }) => setCursor(x.invert(nativeEvent.locationX))}
+          onPointerMove={({ nativeEvent }) => setCursor(x.invert(nativeEvent.offsetX))}
+          onHoverOut={() => setCursor(undefined)}
+          onLongPress={mayAnnotate ? ({ nativeEvent }) => addEventAt(nativeEvent.locationX) : undefined}
+        >
+          <Drawing layout={layout} />
+        </Pressable>
+        {lines.every(({ points }) => points.length === 0) && (
+          <View style={[styles.overlay, styles.empty, plotBox]}>
+            <Text variant="small" colour="muted">
+              No readings in this range
+            </Text>
+          </View>
+        )}
+        {cursor !== undefined && (
+          <View style={[styles.overlay, plotBox, { left: x(cursor), width: 1, backgroundColor: palette.text }]} />
+        )}
+        {spacedOut(markers).map(({ annotation: { id, category, text }, left }) => (
+          <Touchable
+            key={id}
+            aria-label={`${CATEGORIES[category].label} event: ${text}`}
+            aria-expanded={id === openId}
+            onPress={() => setOpenId(id === openId ? undefined : id)}
+            style={[styles.marker, { left: left - TOUCH_TARGET / 2, top: frame.top - TOUCH_TARGET / 2 - 10 }]}
+          >
+            <Icon name={CATEGORIES[category].icon} size={18} colour="accentText" />
+          </Touchable>
+        ))}
+      </View>
+      {markers
+        .filter(({ left }) => left >= openAt && left < openAt + MARKER_SPACING)
+        .map(({ annotation }) => (
+          <View key={annotation.id} style={styles.event}>
+            <EventRow event={annotation} deviceIds={deviceIds} />
+          </View>
+        ))}
+      <Text variant="caption" colour="muted">
+        {cursor === undefined ? 'Last in this range' : `At ${formatClock(cursor, now)}`}
+      </Text>
+      <Legend lines={lines} period={period} cursor={cursor} />
+    </Column>
+  );
+}
+
+function LiveGraph({ plot }: { plot: Plot }): ReactNode {
+  const read = useGraph(plot);
+  const { layout, onLayout } = useGraphLayout(read.data, PANEL_HEIGHT, FONT_SIZE.caption);
+  const deviceIds = uniq(plot.channel_ids.map((id) => splitChannelId(id).deviceId));
+  if (read.data?.lines.length === 0) return <NoChannels />;
+  return (
+    <Column gap="xs" onLayout={onLayout} style={styles.graph}>
+      <ReadView read={read}>
+        {(content) =>
+          layout && <Canvas key={JSON.stringify(plot.range)} content={content} layout={layout} deviceIds={deviceIds} />
+        }
+      </ReadView>
+    </Column>
+  );
+}
+
+export function NoChannels(): ReactNode {
+  return <Notice tone="warning" text={NO_CHANNELS} />;
+}
+
+/** Live lines on one time axis, with values under the finger or pointer. A long press adds an event. */
+export function Graph({ plot }: { plot: Plot }): ReactNode {
+  return plot.channel_ids.length > 0 ? <LiveGraph plot={plot} /> : <NoChannels />;
+}
+
+const styles = StyleSheet.create({
+  graph: { minHeight: PANEL_HEIGHT + 100 },
+  overlay: { position: 'absolute', pointerEvents: 'none' },
+  empty: { left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
+  marker: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  event: { marginHorizontal: -SPACE.m },
+});

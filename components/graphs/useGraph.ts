@@ -1,0 +1,64 @@
+import { clamp } from 'es-toolkit';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+
+import { splitChannelId } from '@/domain/devices/channelId';
+import { appliesTo, type Annotation } from '@/domain/graphs/annotations';
+import { getGraphData, listAnnotations } from '@/domain/graphs/calls';
+import { linesOf, type Line } from '@/domain/graphs/lines';
+import { periodOf, type Period } from '@/domain/graphs/ranges';
+import type { GraphData, Plot } from '@/domain/graphs/schemas';
+import { MINUTE, SECOND } from '@/domain/time';
+import { useEstate } from '@/hooks/useEstate';
+import { useNow } from '@/hooks/useNow';
+import { useRead, type Read } from '@/hooks/useRead';
+import { useUnits } from '@/hooks/useSession';
+import { useWithQueued } from '@/hooks/useWithQueued';
+
+export interface GraphContent {
+  lines: Line[];
+  annotations: Annotation[];
+  period: Period;
+}
+
+/** Reads again when one of the devices has reported, but no more often than the picture can change. */
+function useReloadOnReadings(channelIds: string[], read: Read<GraphData>): void {
+  const { states } = useEstate('states');
+  const heardAt = Math.max(0, ...channelIds.map((id) => states.get(splitChannelId(id).deviceId)?.last_seen_at ?? 0));
+  const finestBucket = Math.min(...(read.data?.series.map((series) => series.bucket_s * SECOND) ?? [0]));
+  const spacing = clamp(finestBucket, 3 * SECOND, MINUTE);
+  const loaded = useRef({ heardAt, at: -Infinity });
+  const reload = useEffectEvent(() => {
+    loaded.current = { heardAt, at: performance.now() };
+    read.reload();
+  });
+  useEffect(() => {
+    if (heardAt === loaded.current.heardAt) return;
+    const timer = setTimeout(() => reload(), Math.max(0, loaded.current.at + spacing - performance.now()));
+    return () => clearTimeout(timer);
+  }, [heardAt, spacing]);
+}
+
+/** A plot's lines and events, kept current and stored for offline use. A rolling range moves with the clock. */
+export function useGraph(plot: Plot): Read<GraphContent> {
+  const { channel_ids: channelIds, range, aggregation: agg, show_annotations: showsEvents } = plot;
+  const isRolling = typeof range === 'string';
+  const query = { channel_ids: channelIds.join(), agg, ...(isRolling ? { range } : range) };
+  const read = useRead(getGraphData, { query }, { keep: true });
+  useReloadOnReadings(channelIds, read);
+
+  const { series, annotations } = read.data ?? {};
+  const system = useUnits();
+  const lines = useMemo(() => series && linesOf(series, system), [series, system]);
+  const events = useWithQueued(listAnnotations.path, annotations, read.asOf);
+  const { from, to } = periodOf(range, Math.max(useNow() + SECOND, read.asOf ?? 0));
+  const data = useMemo(
+    () =>
+      lines && {
+        lines,
+        annotations: events.filter((event) => showsEvents && series?.some((channel) => appliesTo(event, channel))),
+        period: { from, to },
+      },
+    [lines, series, events, showsEvents, from, to],
+  );
+  return { ...read, data };
+}

@@ -1,0 +1,104 @@
+import { defineCall } from '../call';
+import { pageOf, pageQuery } from '../fields';
+import {
+  dashboardFields,
+  dashboardSchema,
+  graphFields,
+  newDashboardSchema,
+  newGraphSchema,
+  savedGraphSchema,
+} from './schemas';
+
+export const createDashboard = defineCall({
+  method: 'POST',
+  path: '/dashboards',
+  summary: 'Create a dashboard',
+  access: 'operator',
+  body: newDashboardSchema,
+  response: dashboardSchema,
+  topics: ['dashboards'],
+});
+
+export const listDashboards = defineCall({
+  method: 'GET',
+  path: '/dashboards',
+  summary: 'List the dashboards that you may see, newest first',
+  access: 'viewer',
+  query: pageQuery,
+  response: pageOf(dashboardSchema),
+  topics: ['dashboards'],
+});
+
+export const getDashboard = defineCall({
+  method: 'GET',
+  path: '/dashboards/:id',
+  summary: 'Read a dashboard',
+  access: 'viewer',
+  response: dashboardSchema,
+  topics: ['dashboards'],
+});
+
+export const updateDashboard = defineCall({
+  method: 'PATCH',
+  path: '/dashboards/:id',
+  summary: 'Change a dashboard',
+  access: 'operator',
+  body: dashboardFields.partial(),
+  response: dashboardSchema,
+  topics: ['dashboards'],
+});
+
+export const deleteDashboard = defineCall({
+  method: 'DELETE',
+  path: '/dashboards/:id',
+  summary: 'Delete a dashboard',
+  access: 'operator',
+  topics: ['dashboards'],
+});
+
+export const createGraph = defineCall({
+  method: 'POST',
+  path: '/graphs',
+  summary: 'Create a saved graph',
+  access: 'operator',
+  body: newGraphSchema,
+  response: savedGraphSchema,
+  topics: ['graphs'],
+});
+
+export const listGraphs = defineCall({
+  method: 'GET',
+  path: '/graphs',
+  summary: 'List the saved graphs that you may see, newest first',
+  access: 'viewer',
+  query: pageQuery,
+  response: pageOf(savedGraphSchema),
+  topics: ['graphs'],
+});
+
+export const getGraph = defineCall({
+  method: 'GET',
+  path: '/graphs/:id',
+  summary: 'Read a saved graph',
+  access: 'viewer',
+  response: savedGraphSchema,
+  topics: ['graphs'],
+});
+
+export const updateGraph = defineCall({
+  method: 'PATCH',
+  path: '/graphs/:id',
+  summary: 'Change a saved graph',
+  access: 'operator',
+  body: graphFields.partial(),
+  response: savedGraphSchema,
+  topics: ['graphs'],
+});
+
+export const deleteGraph = defineCall({
+  method: 'DELETE',
+  path: '/graphs/:id',
+  summary: 'Delete a saved graph',
+  access: 'operator',
+  topics: ['graphs'],
+});

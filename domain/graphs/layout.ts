@@ -1,0 +1,143 @@
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { chunk, clamp } from 'es-toolkit';
+
+import type { Severity } from '../alerts/schemas';
+import type { Annotation } from './annotations';
+import type { Line } from './lines';
+import type { Period } from './ranges';
+import { lineShapes, rectanglePath, type Shape } from './shapes';
+import { timeTicks } from './timeAxis';
+import { valueAxes, type ValueAxis } from './valueAxis';
+
+export interface GraphColours extends Record<Severity | 'grid' | 'text' | 'event', string> {
+  lines: string[];
+}
+
+export interface GraphInput {
+  lines: Line[];
+  annotations: Annotation[];
+  period: Period;
+  timeZone: string;
+  width: number;
+  panelHeight: number;
+  /** 0 draws the lines alone, as a sparkline does. */
+  fontSize: number;
+  colours: GraphColours;
+}
+
+/** `y` is the baseline. */
+export interface Label {
+  text: string;
+  x: number;
+  y: number;
+  anchor: 'start' | 'middle' | 'end';
+  colour: string;
+}
+
+export interface Marker {
+  annotation: Annotation;
+  left: number;
+  right: number;
+}
+
+export interface GraphLayout {
+  height: number;
+  frame: { left: number; right: number; top: number; bottom: number };
+  x: ScaleLinear<number, number>;
+  shapes: Shape[];
+  labels: Label[];
+  markers: Marker[];
+}
+
+const EDGE = 4;
+const DIGIT_WIDTH = 0.64;
+
+function gutterFor(axes: (ValueAxis | undefined)[], fontSize: number): number {
+  const longest = Math.max(0, ...axes.flatMap((axis) => axis?.ticks.map(({ label }) => label.length) ?? []));
+  return EDGE + (longest && (Math.min(longest, 10) * DIGIT_WIDTH + 0.5) * fontSize);
+}
+
+function drawTimeAxis({ frame, x, shapes, labels }: GraphLayout, input: GraphInput, tops: number[]): void {
+  const { period, timeZone, width, panelHeight, fontSize, colours } = input;
+  const most = Math.max(2, Math.floor((frame.right - frame.left) / (fontSize * 4.5)));
+  for (const { time, label } of timeTicks(period, timeZone, most)) {
+    const half = (label.length * DIGIT_WIDTH * fontSize) / 2;
+    const path = tops.map((top) => `M${x(time)},${top}v${panelHeight}`).join('');
+    shapes.push({ part: 'grid', path, stroke: colours.grid, opacity: 0.5 });
+    labels.push({
+      text: label,
+      x: clamp(x(time), half, width - half),
+      y: frame.bottom + fontSize * 1.5,
+      anchor: 'middle',
+      colour: colours.text,
+    });
+  }
+}
+
+function drawEvents({ frame, x, shapes, markers }: GraphLayout, { annotations, period, colours }: GraphInput): void {
+  for (const annotation of annotations) {
+    const start = Date.parse(annotation.start_ts);
+    const end = Date.parse(annotation.end_ts ?? annotation.start_ts);
+    if (start < period.to && end >= period.from) markers.push({ annotation, left: x(start), right: x(end) });
+  }
+  markers.sort((a, b) => a.left - b.left);
+  for (const { left, right } of markers) {
+    const span = rectanglePath(left, frame.top, right, frame.bottom);
+    if (right > left) shapes.push({ part: 'event', path: span, fill: colours.event, opacity: 0.12 });
+    shapes.push({ part: 'event', path: `M${left},${frame.top}V${frame.bottom}`, stroke: colours.event, opacity: 0.8 });
+  }
+}
+
+function drawValueAxis(layout: GraphLayout, input: GraphInput, axis: ValueAxis, top: number, isLeft: boolean): void {
+  const { frame, x, shapes, labels } = layout;
+  const { lines, width, panelHeight, fontSize, colours } = input;
+  const y = scaleLinear(axis.domain, [top + panelHeight, top]);
+  const level = (value: number): string => `M${frame.left},${y(value).toFixed(1)}H${frame.right}`;
+  const colourOf = (line: Line): string => colours.lines[lines.indexOf(line)];
+  for (const { value, severity } of axis.thresholds)
+    shapes.push({ part: 'threshold', path: level(value), stroke: colours[severity], dashed: true });
+  for (const line of axis.lines) shapes.push(...lineShapes(line, axis.lines, x, y, colourOf(line)));
+  if (!fontSize) return;
+
+  const colour = axis.lines.length === 1 && lines.length > 1 ? colourOf(axis.lines[0]) : colours.text;
+  const [inward, outward] = isLeft ? (['end', 'start'] as const) : (['start', 'end'] as const);
+  const tickX = isLeft ? frame.left - fontSize / 2 : frame.right + fontSize / 2;
+  labels.push({ text: axis.unit, x: isLeft ? 0 : width, y: top - fontSize, anchor: outward, colour });
+  for (const { value, label } of axis.ticks) {
+    labels.push({ text: label, x: tickX, y: y(value) + fontSize / 3, anchor: inward, colour });
+    if (isLeft) shapes.unshift({ part: 'grid', path: level(value), stroke: colours.grid });
+  }
+}
+
+/** Everything to draw, as paths and labels. Two units share a panel; further ones stack on the same time axis. */
+export function layOutGraph(given: GraphInput): GraphLayout {
+  const { period, width, panelHeight, fontSize } = given;
+  const lines = given.lines.map((line) => ({
+    ...line,
+    points: line.points.filter(({ ts }) => ts + line.bucket >= period.from && ts < period.to),
+  }));
+  const input = { ...given, lines };
+  const axes = valueAxes(lines);
+  const panels = axes.length > 0 ? chunk(axes, 2) : [[]];
+  const headroom = EDGE + 2 * fontSize;
+  const tops = panels.map((_panel, index) => headroom + index * (panelHeight + headroom + fontSize / 2));
+  const [left, rightGutter] = [0, 1].map((side) =>
+    gutterFor(
+      panels.map((panel) => panel[side]),
+      fontSize,
+    ),
+  );
+  const frame = { left, right: width - rightGutter, top: headroom, bottom: tops[tops.length - 1] + panelHeight };
+  const layout: GraphLayout = {
+    height: frame.bottom + EDGE + 1.5 * fontSize,
+    frame,
+    x: scaleLinear([period.from, period.to], [frame.left, frame.right]).clamp(true),
+    shapes: [],
+    labels: [],
+    markers: [],
+  };
+  if (fontSize) drawTimeAxis(layout, input, tops);
+  drawEvents(layout, input);
+  axes.forEach((axis, index) => drawValueAxis(layout, input, axis, tops[Math.floor(index / 2)], index % 2 === 0));
+  return layout;
+}

@@ -1,0 +1,110 @@
+import { minBy, uniq } from 'es-toolkit';
+
+import { freshFor } from '../devices/status';
+import { displayValue, formatInterval, formatValue } from '../measures/format';
+import { QUANTITIES } from '../measures/quantities';
+import { convertValue, findUnit, type UnitSystem } from '../measures/units';
+import { SECOND } from '../time';
+import type { GraphSeries } from './schemas';
+
+export interface LinePoint {
+  /** The time of a reading, or the start of a bucket. */
+  ts: number;
+  value: number;
+  min: number;
+  max: number;
+}
+
+/** A series in the units that the reader sees. */
+export interface Line extends Pick<GraphSeries, 'channel_id' | 'unit' | 'kind' | 'quantity' | 'thresholds'> {
+  name: string;
+  system: UnitSystem;
+  /** The width of a bucket in milliseconds; 0 for raw readings. */
+  bucket: number;
+  /** Points further apart than this have a gap between them. */
+  reach: number;
+  points: LinePoint[];
+}
+
+/** Channels of one quantity keep their unit if they agree on it, and otherwise take the quantity's own. */
+function conversionOf(
+  series: GraphSeries,
+  all: GraphSeries[],
+  system: UnitSystem,
+): { unit: string; convert(value: number): number } {
+  if (series.kind === 'state') {
+    return { unit: '', convert: (value) => (series.bucket_s ? Math.min(1, Math.abs(value)) : Number(value !== 0)) };
+  }
+  const info = series.quantity && QUANTITIES[series.quantity];
+  if (!info || !findUnit(info.dimension, series.unit)) return { unit: series.unit, convert: (value) => value };
+  const units = uniq(
+    all
+      .filter(({ quantity }) => quantity === series.quantity)
+      .flatMap((other) => findUnit(info.dimension, displayValue(0, other, system).unit)?.symbol ?? []),
+  );
+  const unit = units.length === 1 ? units[0] : info[system];
+  return {
+    unit,
+    convert: (value) => Number((convertValue(value, info.dimension, series.unit, unit) ?? value).toFixed(9)),
+  };
+}
+
+/** Leaves out what all the series share, unless nothing else would tell which channel it is. */
+function nameOf(series: GraphSeries, all: GraphSeries[]): string {
+  const differs = (field: 'site_id' | 'device_id' | 'label'): boolean =>
+    all.some((other) => other[field] !== series[field]);
+  return [
+    (differs('device_id') || all.length === 1) && series.device_name,
+    (differs('label') || !differs('device_id')) && series.label,
+    differs('site_id') && series.site_name,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function linesOf(all: GraphSeries[], system: UnitSystem): Line[] {
+  return all.map((series) => {
+    const { unit, convert } = conversionOf(series, all, system);
+    const bucket = series.bucket_s * SECOND;
+    return {
+      channel_id: series.channel_id,
+      kind: series.kind,
+      quantity: series.quantity,
+      name: nameOf(series, all) + (series.kind === 'amount' ? `, per ${formatInterval(series.bucket_s)}` : ''),
+      unit,
+      system,
+      bucket,
+      // Half a bucket of slack keeps a day of 25 hours joined to the next.
+      reach: bucket + Math.max(freshFor(series.expected_interval_s), bucket / 2),
+      thresholds: series.thresholds.map(({ value, severity }) => ({ value: convert(value), severity })),
+      points: series.points.map(({ ts, value, min = value, max = value }) => ({
+        ts: Date.parse(ts),
+        value: convert(value),
+        min: convert(min),
+        max: convert(max),
+      })),
+    };
+  });
+}
+
+/** The runs of points with no gap between them. */
+export function stretchesOf({ points, reach }: Line): LinePoint[][] {
+  const stretches: LinePoint[][] = [];
+  points.forEach((point, index) => {
+    if (index === 0 || point.ts - points[index - 1].ts > reach) stretches.push([]);
+    stretches[stretches.length - 1].push(point);
+  });
+  return stretches;
+}
+
+/** The point nearest to a time, unless that time lies in a gap. `slack` allows for a finger's aim. */
+export function pointAt(line: Line, time: number, slack = 0): LinePoint | undefined {
+  const distance = ({ ts }: LinePoint): number => Math.abs(ts + line.bucket / 2 - time);
+  const nearest = minBy(line.points, distance);
+  return nearest && distance(nearest) <= Math.max(line.reach / 2, slack) ? nearest : undefined;
+}
+
+export function formatLineValue(line: Line, value: number): string {
+  const text = formatValue(value, line, line.system);
+  return line.kind === 'state' && value > 0 && value < 1 ? `${text} ${Math.round(value * 100)} %` : text;
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { SEVERITIES } from '../alerts/schemas';
+import { channelIdField } from '../devices/channelId';
+import { channelSpecSchema } from '../devices/schemas';
+import { idField, timeField } from '../fields';
+import { seriesSchema } from '../readings/calls';
+import { annotationSchema } from './annotations';
+import { rangeSchema } from './ranges';
+
+/** As many lines as can be told apart by colour. */
+export const MAX_LINES = 12;
+
+export const GRAPH_AGGREGATIONS = { raw: 'Raw', avg: 'Average', min: 'Minimum', max: 'Maximum' };
+export const aggregationField = z.enum(['raw', 'avg', 'min', 'max']);
+
+export function channelListField(most: number): z.ZodArray<z.ZodString> {
+  return z
+    .array(channelIdField)
+    .max(most, `Choose at most ${most.toLocaleString('en')} channels`)
+    .overwrite((ids) => [...new Set(ids)]);
+}
+
+/** What a graph shows. */
+export const plotSchema = z.object({
+  channel_ids: channelListField(MAX_LINES),
+  range: rangeSchema,
+  aggregation: aggregationField,
+  show_annotations: z.boolean(),
+});
+export type Plot = z.infer<typeof plotSchema>;
+
+export const PLOT_DEFAULTS = { range: '24h', aggregation: 'raw', show_annotations: true } as const;
+
+const graphSeriesSchema = z.object({
+  channel_id: channelIdField,
+  device_id: idField,
+  device_name: z.string(),
+  site_id: idField,
+  site_name: z.string(),
+  expected_interval_s: z.number(),
+  thresholds: z.array(z.object({ value: z.number(), severity: z.enum(SEVERITIES) })),
+  ...channelSpecSchema.pick({ label: true, unit: true, kind: true, quantity: true }).shape,
+  ...seriesSchema.shape,
+});
+export type GraphSeries = z.infer<typeof graphSeriesSchema>;
+
+export const graphDataSchema = z.object({
+  from: timeField,
+  to: timeField,
+  series: z.array(graphSeriesSchema),
+  annotations: z.array(annotationSchema),
+});
+export type GraphData = z.infer<typeof graphDataSchema>;
