@@ -5,6 +5,30 @@ import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { DeviceFilter, Group } from '@/domain/groups/schemas';
 
+import { candidateTest, loadCandidates } from './candidates';
+
+/** A viewer of some sites sees a group only through its members there, and a filter names nothing beyond those. */
+async function narrowToScope(db: Db, scope: Scope, groups: Group[]): Promise<Group[]> {
+  const candidates = groups.some(({ filter }) => filter) ? await loadCandidates(db, scope) : [];
+  return groups.flatMap((group) => {
+    const { filter } = group;
+    if (!filter) return group.device_ids.length > 0 ? [group] : [];
+    const members = candidates.filter(candidateTest(group));
+    if (members.length === 0) return [];
+    const known = new Set(
+      members.flatMap(({ device, site }) => [site.id, site.project_id, ...device.tags.map((tag) => tag.toLowerCase())]),
+    );
+    const narrow = (values?: string[]): string[] | undefined =>
+      values?.filter((value) => known.has(value.toLowerCase()));
+    const lists = {
+      site_ids: narrow(filter.site_ids),
+      project_ids: narrow(filter.project_ids),
+      tags: narrow(filter.tags),
+    };
+    return [{ ...group, filter: { ...filter, ...lists } }];
+  });
+}
+
 /** A group defined by a filter comes without members: `membershipTest` finds them, and stays current. */
 export async function loadGroups(db: Db, scope: Scope, ids?: string[]): Promise<Group[]> {
   const rows = await db
@@ -25,11 +49,10 @@ export async function loadGroups(db: Db, scope: Scope, ids?: string[]): Promise<
     .where(inScope(scope, 'devices'))
     .execute();
   const membersByGroup = groupBy(members, (member) => member.group_id);
-  return rows
-    .map((row) => ({
-      ...row,
-      filter: JSON.parse(row.filter ?? 'null') as DeviceFilter | null,
-      device_ids: (membersByGroup[row.id] ?? []).map((member) => member.device_id),
-    }))
-    .filter((group) => scope.site_ids === 'all' || group.device_ids.length > 0);
+  const groups = rows.map((row) => ({
+    ...row,
+    filter: JSON.parse(row.filter ?? 'null') as DeviceFilter | null,
+    device_ids: (membersByGroup[row.id] ?? []).map((member) => member.device_id),
+  }));
+  return scope.site_ids === 'all' ? groups : narrowToScope(db, scope, groups);
 }

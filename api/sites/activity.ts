@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { isEqual } from 'es-toolkit';
+
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 
@@ -19,4 +21,16 @@ export async function recordActivity(
     entries.flatMap((entry) => [randomUUID(), scope.org_id, entry.site_id, scope.user_id, tx.now, entry.text]),
   );
   tx.announce({ topic: 'activity', org_id: scope.org_id });
+}
+
+const wordList = new Intl.ListFormat('en-GB');
+
+/** The names of the parts that differ, as in "name, position and notes"; empty when none does. */
+export function changedParts<Key extends string>(
+  before: Record<NoInfer<Key>, unknown>,
+  after: Record<NoInfer<Key>, unknown>,
+  names: Record<Key, string>,
+): string {
+  const changed = (Object.keys(names) as Key[]).filter((key) => !isEqual(before[key], after[key]));
+  return wordList.format(new Set(changed.map((key) => names[key])));
 }

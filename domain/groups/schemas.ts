@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { audienceSchema, triggerSchema } from '../alerts/schemas';
 import { DEVICE_TYPE_NAMES, tagsField } from '../devices/schemas';
 import { STATUSES } from '../devices/status';
-import { idField, idListField, nameField } from '../fields';
+import { idField, idListField, nameField, textField } from '../fields';
 import { QUANTITY_NAMES } from '../measures/quantities';
 import { USE_NAMES } from '../sites/uses';
 
@@ -28,3 +29,15 @@ export const groupSchema = z.object({
   filter: deviceFilterSchema.nullable().describe('When set, the members are the devices that pass it'),
 });
 export type Group = z.infer<typeof groupSchema>;
+
+/** A rule that each member of a group gets on every channel of the quantity, in that channel's own unit. */
+export const groupRuleSchema = z.object({
+  id: idField,
+  group_id: idField,
+  quantity: z.enum(QUANTITY_NAMES).nullable().describe('Null only for the condition `offline`'),
+  unit: textField(20).describe("The unit of the threshold; by default the quantity's metric unit"),
+  enabled: z.boolean(),
+  ...triggerSchema.shape,
+  ...audienceSchema.shape,
+});
+export type GroupRule = z.infer<typeof groupRuleSchema>;

@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
-import { idField, latField, lonField, nameField, textField, timeZoneField } from '../fields';
+import { STATUSES } from '../devices/status';
+import { idField, latField, lonField, nameField, textField, timeField, timeZoneField } from '../fields';
 import { USE_NAMES } from './uses';
 
 export const projectSchema = z.object({ id: idField, org_id: idField, name: nameField });
@@ -22,15 +24,31 @@ export const siteSchema = z.object({
 });
 export type Site = z.infer<typeof siteSchema>;
 
-const polygonRings = z.array(z.array(z.tuple([lonField, latField])).min(4)).min(1);
+export const MAX_BOUNDARY_POINTS = 100_000;
 
-export const boundarySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Polygon'), coordinates: polygonRings }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonRings).min(1) }),
-]);
+const ringSchema = z
+  .array(z.tuple([lonField, latField], 'Give each point as [longitude, latitude]'))
+  .min(4, 'A boundary needs at least three corners')
+  .refine((ring) => isEqual(ring[0], ring[ring.length - 1]), 'End the ring on its first point');
+const polygonRings = z.array(ringSchema).min(1);
+
+export const boundarySchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('Polygon'), coordinates: polygonRings }),
+    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonRings).min(1) }),
+  ])
+  .refine(
+    ({ type, coordinates }) =>
+      (type === 'Polygon' ? coordinates.flat() : coordinates.flat(2)).length <= MAX_BOUNDARY_POINTS,
+    'A boundary can have at most 100,000 points',
+  );
 export type Boundary = z.infer<typeof boundarySchema>;
 
-export const circleSchema = z.object({ lat: latField, lon: lonField, radius_m: z.number().min(1).max(50_000) });
+export const circleSchema = z.object({
+  lat: latField,
+  lon: lonField,
+  radius_m: z.number().min(1, 'Use at least 1 m').max(50_000, 'Use at most 50 km'),
+});
 export type Circle = z.infer<typeof circleSchema>;
 
 export const areaSchema = z.object({
@@ -44,3 +62,12 @@ export const areaSchema = z.object({
   external_id: textField(120).nullable(),
 });
 export type Area = z.infer<typeof areaSchema>;
+
+export const activitySchema = z.object({
+  id: z.string(),
+  at: timeField,
+  text: z.string(),
+  device_id: idField.nullable(),
+  status: z.enum(STATUSES).nullable().describe('Set when the entry is a change of status'),
+});
+export type Activity = z.infer<typeof activitySchema>;

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+
+import { groupBy } from 'es-toolkit';
+
+import type { RuleRow } from '@/api/alerts/tables';
+import { reconfigureDevices } from '@/api/monitor/monitors';
+import { among, locked } from '@/api/platform/database/queries';
+import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import { ownScope } from '@/api/platform/scope';
+import { fittingsOf } from '@/domain/groups/rules';
+import type { DeviceFilter } from '@/domain/groups/schemas';
+
+import { candidateTest, loadCandidates, type Candidate } from './candidates';
+
+/** What a member's rule takes over from the group's. */
+const GIVEN = {
+  name: 'text',
+  condition: 'text',
+  threshold: 'float8',
+  duration_s: 'bigint',
+  severity: 'text',
+  notify: 'text',
+  recipient_user_ids: 'text',
+  repeat_s: 'bigint',
+  enabled: 'bigint',
+} as const;
+const GIVEN_COLUMNS = Object.keys(GIVEN) as (keyof typeof GIVEN)[];
+
+const UPSERT_RULES: BulkInsert = {
+  table: 'rules',
+  columns: {
+    id: 'text',
+    org_id: 'text',
+    device_id: 'text',
+    slot: 'bigint',
+    group_rule_id: 'text',
+    created_at: 'bigint',
+    ...GIVEN,
+  },
+  onConflict: `on conflict (id) do update set ${GIVEN_COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ')}`,
+};
+const RULE_COLUMNS = Object.keys(UPSERT_RULES.columns) as (keyof RuleRow)[];
+
+function placeOf(rule: Pick<RuleRow, 'group_rule_id' | 'device_id' | 'slot'>): string {
+  return `${rule.group_rule_id} ${rule.device_id} ${rule.slot}`;
+}
+
+/** For each group that has a filter or a rule, which of the devices are its members. */
+async function membersAmong(
+  tx: Tx,
+  orgId: string,
+  ruledIds: string[],
+  deviceIds?: string[],
+): Promise<Map<string, Candidate[]>> {
+  const groups = await tx.db
+    .selectFrom('device_groups')
+    .select(['id', 'filter'])
+    .where('org_id', '=', orgId)
+    .where((where) => where.or([where('id', 'in', ruledIds), ...(deviceIds ? [where('filter', 'is not', null)] : [])]))
+    .execute();
+  if (groups.length === 0) return new Map();
+  const candidates = await loadCandidates(tx.db, ownScope(orgId), deviceIds);
+  const picks = await tx.db
+    .selectFrom('group_members')
+    .selectAll()
+    .where('group_id', 'in', ruledIds)
+    .where(among('device_id', deviceIds))
+    .execute();
+  const picksByGroup = groupBy(picks, (pick) => pick.group_id);
+  const members = new Map<string, Candidate[]>();
+  const joined: string[] = [];
+  for (const { id, filter } of groups) {
+    const isMember = candidateTest({
+      filter: JSON.parse(filter ?? 'null') as DeviceFilter | null,
+      device_ids: (picksByGroup[id] ?? []).map((pick) => pick.device_id),
+    });
+    if (ruledIds.includes(id)) members.set(id, candidates.filter(isMember));
+    if (deviceIds && filter && candidates.some(isMember)) joined.push(id);
+  }
+  // What a viewer of some sites sees of a filter depends on its members there.
+  if (joined.length > 0) tx.announce({ topic: 'groups', org_id: orgId, ids: joined });
+  return members;
+}
+
+/**
+ * Gives devices (by default all) the rules of their groups, and takes back those that no longer apply. Call it after
+ * creating devices or changing their site, type, tags or channels. A rule that stays keeps its id and its open alert.
+ */
+export async function syncGroupRules(tx: Tx, orgId: string, deviceIds?: string[]): Promise<void> {
+  if (deviceIds?.length === 0) return;
+  // Otherwise a device and a rule that are made at the same moment could each miss the other.
+  await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', orgId)).execute();
+  const groupRules = await tx.db.selectFrom('group_rules').selectAll().where('org_id', '=', orgId).execute();
+  const members = await membersAmong(
+    tx,
+    orgId,
+    groupRules.map((rule) => rule.group_id),
+    deviceIds,
+  );
+  const given = await tx.db
+    .selectFrom('rules')
+    .selectAll()
+    .where(deviceIds ? among('device_id', deviceIds) : among('org_id', [orgId]))
+    .where('group_rule_id', 'is not', null)
+    .execute();
+
+  const surplus = new Map(given.filter((rule) => rule.org_id === orgId).map((rule) => [placeOf(rule), rule]));
+  const changed: RuleRow[] = [];
+  for (const groupRule of groupRules) {
+    for (const { device } of members.get(groupRule.group_id) ?? []) {
+      for (const fitting of fittingsOf(groupRule, device.channels)) {
+        const wanted = {
+          ...groupRule,
+          ...fitting,
+          group_rule_id: groupRule.id,
+          device_id: device.id,
+          created_at: tx.now,
+        };
+        const present = surplus.get(placeOf(wanted));
+        surplus.delete(placeOf(wanted));
+        if (GIVEN_COLUMNS.some((column) => present?.[column] !== wanted[column]))
+          changed.push({ ...wanted, id: present?.id ?? randomUUID() });
+      }
+    }
+  }
+  const touched = new Set([...changed, ...surplus.values()].map((rule) => rule.device_id));
+  if (touched.size === 0) return;
+  await reconfigureDevices(tx, [...touched], async () => {
+    await tx.db
+      .deleteFrom('rules')
+      .where(
+        'id',
+        'in',
+        Array.from(surplus.values(), ({ id }) => id),
+      )
+      .execute();
+    await tx.bulkInsert(
+      UPSERT_RULES,
+      changed.flatMap((rule) => RULE_COLUMNS.map((column) => rule[column])),
+    );
+  });
+  tx.announce({ topic: 'rules', org_id: orgId });
+}

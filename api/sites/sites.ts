@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import { syncGroupRules } from '@/api/groups/sync';
+import { among, containsText, paginate } from '@/api/platform/database/queries';
+import type { Tx } from '@/api/platform/database/types';
+import { conflict, invalid } from '@/api/platform/http/errors';
+import { route } from '@/api/platform/http/route';
+import { found, type Scope } from '@/api/platform/scope';
+import { countOf } from '@/domain/measures/format';
+import { createSite, deleteSite, getSite, listSites, updateSite } from '@/domain/sites/calls';
+import { completeSite, timeZoneAt } from '@/domain/sites/defaults';
+import type { Site } from '@/domain/sites/schemas';
+
+import { changedParts, recordActivity } from './activity';
+import { checkCount } from './limits';
+import { deviceIdsAt, loadProjects, loadSites, ownSite, selectSites, toSite } from './load';
+
+const PART_NAMES = {
+  name: 'name',
+  lat: 'position',
+  lon: 'position',
+  use: 'use',
+  project_id: 'project',
+  location_label: 'location',
+  timezone: 'time zone',
+  notes: 'notes',
+  external_id: 'external id',
+};
+
+async function checkProject(tx: Tx, scope: Scope, projectId: string | null | undefined): Promise<void> {
+  if (projectId) found((await loadProjects(tx.db, scope, [projectId]))[0], 'project', 'project_id');
+}
+
+async function moveDevicesAway(tx: Tx, scope: Scope, site: Site, targetId: string | undefined): Promise<void> {
+  const ids = await deviceIdsAt(tx.db, [site.id]);
+  if (ids.length === 0) return;
+  if (!targetId)
+    throw conflict('site_has_devices', `${site.name} has ${countOf(ids.length, 'device')}. Move or delete them first.`);
+  if (targetId === site.id) throw invalid('move_devices_to', 'Choose another site');
+  await ownSite(tx.db, scope, targetId, 'move_devices_to');
+  await tx.db.updateTable('devices').set({ site_id: targetId }).where('site_id', '=', site.id).execute();
+  await syncGroupRules(tx, scope.org_id, ids);
+  await recordActivity(tx, scope, [
+    { site_id: targetId, text: `moved ${countOf(ids.length, 'device')} here from ${site.name}` },
+  ]);
+  tx.announce({ topic: 'devices', org_id: scope.org_id, ids });
+}
+
+export const siteRoutes = [
+  route(createSite, ({ body: { id = randomUUID(), ...fields }, scope, write }) =>
+    write(async (tx) => {
+      await checkProject(tx, scope, fields.project_id);
+      const site = completeSite({ ...fields, id, org_id: scope.org_id });
+      await tx.db
+        .insertInto('sites')
+        .values({ ...site, created_at: tx.now })
+        .execute();
+      await checkCount(tx, scope.org_id, 'sites');
+      await recordActivity(tx, scope, [{ site_id: id, text: 'created the site' }]);
+      tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
+      return { ...site, shared_by: null };
+    }),
+  ),
+
+  route(listSites, ({ query, scope, db }) => {
+    // The projects of another organisation's sites are not shared, so they cannot be searched by.
+    const sites = selectSites(db, query.project_id ? { ...scope, shared_site_ids: [] } : scope)
+      .where(containsText('sites.name', query.q))
+      .where(among('project_id', query.project_id ? [query.project_id] : undefined));
+    return paginate(sites, query, { byText: 'sites.name' }, (row) => toSite(row, scope));
+  }),
+
+  route(getSite, async ({ params, scope, db }) => found((await loadSites(db, scope, [params.id]))[0], 'site')),
+
+  route(updateSite, ({ params: { id }, body, scope, write }) =>
+    write(async (tx) => {
+      const before = await ownSite(tx.db, scope, id);
+      await checkProject(tx, scope, body.project_id);
+      const zoneFollows = !body.timezone && before.timezone === timeZoneAt(before);
+      const changes = {
+        ...body,
+        ...(zoneFollows && { timezone: timeZoneAt({ ...before, ...body }) }),
+        ...(body.external_id === '' && { external_id: null }),
+      };
+      const after = { ...before, ...changes };
+      const parts = changedParts(before, after, PART_NAMES);
+      if (!parts) return before;
+      await tx.db.updateTable('sites').set(changes).where('id', '=', id).execute();
+      if (after.use !== before.use || after.project_id !== before.project_id) {
+        await syncGroupRules(tx, scope.org_id, await deviceIdsAt(tx.db, [id]));
+      }
+      const text = parts === 'name' ? `renamed the site from ${before.name}` : `changed the site's ${parts}`;
+      await recordActivity(tx, scope, [{ site_id: id, text }]);
+      tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
+      return after;
+    }),
+  ),
+
+  route(deleteSite, ({ params: { id }, query, scope, write }) =>
+    write(async (tx) => {
+      await moveDevicesAway(tx, scope, await ownSite(tx.db, scope, id), query.move_devices_to);
+      const areas = await tx.db.deleteFrom('areas').where('site_id', '=', id).returning('id').execute();
+      const shares = await tx.db.deleteFrom('shares').where('site_id', '=', id).returning('to_org_id').execute();
+      await tx.db.deleteFrom('sites').where('id', '=', id).execute();
+      for (const { to_org_id: receiver } of shares) if (receiver) tx.announce({ topic: 'access', org_id: receiver });
+      tx.announce({ topic: 'areas', org_id: scope.org_id, ids: areas.map((area) => area.id) });
+      tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
+    }),
+  ),
+];

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { STATUS_INFO, STATUSES, worstStatus, type Status, type StatusCounts } from '@/domain/devices/status';
+import { countOf } from '@/domain/measures/format';
+import { useIsLive } from '@/hooks/useSession';
+import { usePalette } from '@/hooks/useTheme';
+
+import { Icon } from './ui/Icon';
+import { Row } from './ui/Layout';
+import { Text } from './ui/Text';
+
+const NOUNS: Record<Status, [singular: string, plural: string]> = {
+  alarm: ['alarm', 'alarms'],
+  warning: ['warning', 'warnings'],
+  offline: ['offline', 'offline'],
+  ok: ['ok', 'ok'],
+};
+
+/** The shares of each status, worst first. Like a pin, it is filled in only while it is live. */
+export function HealthBar({ counts }: { counts: StatusCounts }): ReactNode {
+  const palette = usePalette();
+  const live = useIsLive();
+  const present = STATUSES.filter((status) => counts[status] > 0);
+  const words = present.map((status) => countOf(counts[status], ...NOUNS[status])).join(', ') || 'No devices';
+  return (
+    <View role="img" aria-label={live ? words : `${words}, not live`} style={styles.bar}>
+      {present.length === 0 && <View style={[styles.share, { flexGrow: 1, borderColor: palette.border }]} />}
+      {present.map((status) => (
+        <View
+          key={status}
+          style={[
+            styles.share,
+            { flexGrow: counts[status], borderColor: palette[status] },
+            live && { backgroundColor: palette[status] },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The worst status in a word or two: "2 warnings", "All ok". Nothing when there are no devices. */
+export function HealthLabel({ counts }: { counts: StatusCounts }): ReactNode {
+  const live = useIsLive();
+  const worst = worstStatus(counts);
+  if (!worst) return null;
+  const colour = worst === 'ok' && !live ? 'muted' : worst;
+  const allOk = live ? 'All ok' : 'Was ok';
+  return (
+    <Row gap="xs">
+      <Icon name={STATUS_INFO[worst].icon} size={16} colour={colour} />
+      <Text variant="small" colour={colour}>
+        {worst === 'ok' ? allOk : countOf(counts[worst], ...NOUNS[worst])}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 2, height: 6 },
+  // One alarm among 10,000 devices must still be seen.
+  share: { minWidth: 10, flexBasis: 0, borderRadius: 3, borderWidth: 1 },
+});
