@@ -1,40 +1,90 @@
-import type { DeviceMonitor } from '@/api/monitor/types';
-import { insertMany } from '@/api/platform/database/queries';
-import type { Tx } from '@/api/platform/database/types';
-import { toFlag } from '@/api/platform/tables';
+import { groupBy } from 'es-toolkit';
 
-/** Writes the alerts that the engine opened and resolved. The devices are locked by the caller. */
+import type { DeviceMonitor } from '@/api/monitor/types';
+import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import { toFlag } from '@/api/platform/tables';
+import { ALERT_HISTORY } from '@/domain/alerts/calls';
+
+import { audienceOf } from './load';
+import { ALERT_TIMER, BLIND_NOTICE, runSoon } from './timers';
+
+const COLUMNS = {
+  id: 'text',
+  org_id: 'text',
+  device_id: 'text',
+  rule_id: 'text',
+  slot: 'bigint',
+  name: 'text',
+  condition: 'text',
+  threshold: 'float8',
+  severity: 'text',
+  widget: 'bigint',
+  value: 'float8',
+  opened_at: 'bigint',
+  recorded_at: 'bigint',
+} as const;
+const COLUMN_NAMES = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
+
+/** Rows are written in order, so a rule's old alert is resolved before its next one opens. */
+const OPEN_OR_RESOLVE: BulkInsert = {
+  table: 'alerts',
+  columns: { ...COLUMNS, state: 'text', resolved_at: 'bigint', resolve_cause: 'text' },
+  onConflict: `on conflict (id) do update set state = excluded.state, resolved_at = excluded.resolved_at,
+    resolve_cause = excluded.resolve_cause, snooze_until = null`,
+};
+
+/**
+ * Writes the alerts that the engine opened and resolved, and with them the timers that send their notices.
+ * The devices are locked by the caller.
+ */
 export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Promise<void> {
-  for (const { config, events } of monitors) {
-    for (const event of events) {
-      if (event.type === 'opened') {
-        const rule = await tx.db
-          .selectFrom('rules')
-          .select(['slot', 'name', 'condition', 'threshold', 'severity', 'notify'])
-          .where('id', '=', event.rule_id)
-          .executeTakeFirstOrThrow();
-        const { notify, ...copied } = rule;
-        await insertMany(tx, 'alerts', [
-          {
-            ...copied,
-            id: event.alert_id,
-            org_id: config.org_id,
-            device_id: config.id,
-            rule_id: event.rule_id,
-            widget: toFlag(notify.includes('widget')),
-            state: 'active',
-            opened_at: event.at,
-            value: event.value,
-          },
-        ]);
-      } else if (event.type === 'resolved') {
-        await tx.db
-          .updateTable('alerts')
-          .set({ state: 'resolved', resolved_at: event.at, snooze_until: null })
-          .where('id', '=', event.alert_id)
-          .execute();
-      } else continue;
-      tx.announce({ topic: 'alerts', org_id: config.org_id, ids: [event.alert_id] });
-    }
+  const events = monitors.flatMap((monitor) => monitor.events);
+  const openings = events.filter((event) => event.type === 'opened');
+  const endings = new Map(events.filter((event) => event.type === 'resolved').map((event) => [event.alert_id, event]));
+  await runSoon(
+    tx,
+    BLIND_NOTICE,
+    events.flatMap((event) => (event.type === 'blind' ? event.rule_id : [])),
+  );
+  if (openings.length + endings.size === 0) return;
+
+  const ruleRows = await tx.db
+    .selectFrom('rules')
+    .selectAll()
+    .where(
+      'id',
+      'in',
+      openings.map((event) => event.rule_id),
+    )
+    .execute();
+  const rules = groupBy(ruleRows, ({ id }) => id);
+  const opened = openings.map(({ alert_id: id, rule_id, at, value }) => {
+    const [rule] = rules[rule_id];
+    const widget = toFlag(audienceOf(rule).notify.includes('widget'));
+    return { ...rule, id, rule_id, widget, value, opened_at: at, recorded_at: tx.now };
+  });
+  const earlier = await tx.db
+    .selectFrom('alerts')
+    .select(COLUMN_NAMES)
+    .where('id', 'in', [...endings.keys()])
+    .execute();
+  const alerts = [...earlier, ...opened];
+  await tx.bulkInsert(
+    OPEN_OR_RESOLVE,
+    alerts.flatMap((alert) => {
+      const ending = endings.get(alert.id);
+      const standing = ending ? ['resolved', ending.at, ending.cause] : ['active', null, null];
+      return [...COLUMN_NAMES.map((name) => alert[name]), ...standing];
+    }),
+  );
+  await runSoon(
+    tx,
+    ALERT_TIMER,
+    opened.map(({ id }) => id),
+  );
+
+  for (const [orgId, own] of Object.entries(groupBy(alerts, (alert) => alert.org_id))) {
+    tx.announce({ topic: 'alerts', org_id: orgId, ids: own.map(({ id }) => id) });
+    if (own.some(({ id }) => endings.has(id))) tx.announce({ topic: ALERT_HISTORY, org_id: orgId });
   }
 }

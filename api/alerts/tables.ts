@@ -1,7 +1,8 @@
 import type { Generated } from 'kysely';
 
 import type { Flag } from '@/api/platform/tables';
-import type { AlertState, Trigger } from '@/domain/alerts/schemas';
+import type { AlertState, NoticeKind, Outcome, Sender, Trigger } from '@/domain/alerts/schemas';
+import type { ResolveCause } from '@/domain/monitor/state';
 
 export interface RuleRow extends Trigger {
   id: string;
@@ -33,5 +34,27 @@ export interface AlertTables {
     snooze_until: number | null;
     resolved_at: number | null;
     note: Generated<string>;
+    /** When the server learnt of it. `opened_at` follows the readings' timestamps. */
+    recorded_at: Generated<number>;
+    resolve_cause: ResolveCause | null;
+    notified_at: number | null;
+    /** Maintenance is keeping it quiet, and it is to be announced when that ends. */
+    held: Generated<Flag>;
   };
+  /** One message to one person. Its address and its words are worked out when it is sent. */
+  messages: Outcome & {
+    id: string;
+    org_id: string;
+    user_id: string;
+    way: Sender;
+    kind: NoticeKind;
+    attempts: Generated<number>;
+    /** Hashes of the addresses that have taken it, so that a retry for one phone does not ring the others again. */
+    reached: Generated<string>;
+    created_at: number;
+    retry_at: number | null;
+    give_up_at: number;
+  };
+  /** What a message is about: alerts, or rules that have gone blind. */
+  message_subjects: { message_id: string; rule_id: string; alert_id: string | null };
 }

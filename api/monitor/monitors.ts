@@ -62,9 +62,13 @@ export async function reconfigureDevices<Result>(
   deviceIds: string[],
   edit: () => Promise<Result>,
 ): Promise<Result> {
-  await locked(
+  const rows = await locked(
     tx,
-    tx.db.selectFrom('device_states').select('version').where('device_id', 'in', deviceIds).orderBy('device_id'),
+    tx.db
+      .selectFrom('device_states')
+      .select(['device_id', 'version'])
+      .where('device_id', 'in', deviceIds)
+      .orderBy('device_id'),
   ).execute();
   const result = await edit();
   await tx.db
@@ -72,7 +76,9 @@ export async function reconfigureDevices<Result>(
     .set({ config_stamp: newConfigStamp() })
     .where('device_id', 'in', deviceIds)
     .execute();
-  await withMonitors(tx, deviceIds, (monitors) => {
+  // A device still in its first state, as all are during an import, has nothing to bring in line.
+  const begun = rows.filter(({ version }) => version > 0).map((row) => row.device_id);
+  await withMonitors(tx, begun, (monitors) => {
     for (const monitor of monitors) {
       reconcile(monitor, tx.now);
       monitor.tail = withoutSlots(monitor.tail, (slot) => monitor.state.times[slot] === null);

@@ -11,14 +11,27 @@ export type Severity = (typeof SEVERITIES)[number];
 
 export const SEVERITY_TONES = { critical: 'alarm', warning: 'warning', info: 'info' } as const;
 
-export const NOTIFY_WAYS = ['push', 'email', 'sms', 'voice', 'widget'] as const;
+/** The ways that reach a person outside the app. */
+export const SENDERS = ['push', 'email', 'sms', 'voice'] as const;
+export type Sender = (typeof SENDERS)[number];
+
+export const NOTIFY_WAYS = [...SENDERS, 'widget'] as const;
 export type NotifyWay = (typeof NOTIFY_WAYS)[number];
+
+export const WAY_INFO = {
+  push: { label: 'Push', noun: 'push', icon: 'cellphone-message' },
+  email: { label: 'Email', noun: 'email', icon: 'email-outline' },
+  sms: { label: 'SMS', noun: 'SMS', icon: 'message-text-outline' },
+  voice: { label: 'Voice', noun: 'voice calls', icon: 'phone-outline' },
+  widget: { label: 'In the app', noun: 'the app', icon: 'bell-outline' },
+} as const;
 
 export const ALERT_STATES = ['active', 'acknowledged', 'snoozed', 'resolved'] as const;
 export type AlertState = (typeof ALERT_STATES)[number];
 
-export const MIN_REPEAT_S = 300;
-const MAX_PERIOD_S = 31 * 86_400;
+const MIN_REPEAT_S = 300;
+export const DEFAULT_REPEAT_S = 3600;
+export const MAX_PERIOD_S = 31 * 86_400;
 
 /** Who is told and how. Every way of making a rule asks for this. */
 export const audienceSchema = z.object({
@@ -66,3 +79,43 @@ export const alertSchema = z.object({
   widget: z.boolean().describe('The rule asks for the alert to be shown inside the app'),
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+const senderFlags = z.record(z.enum(SENDERS), z.boolean());
+
+/** What a rule's maker may know of a member: enough to tell whether they can be reached, and no address. */
+export const recipientSchema = z.object({
+  id: idField,
+  name: z.string(),
+  site_ids: z.array(idField).nullable().describe('The sites that a viewer sees; null for all'),
+  has_address: senderFlags,
+  accepts: senderFlags,
+});
+export type Recipient = z.infer<typeof recipientSchema>;
+
+export const reachSchema = z.object({ recipients: z.array(recipientSchema), senders: senderFlags });
+export type Reach = z.infer<typeof reachSchema>;
+
+/** `cleared` tells of an alert that was over before anyone had heard of it. */
+export const NOTICE_KINDS = ['opened', 'reminder', 'cleared', 'blind'] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+export const outcomeSchema = z.object({
+  status: z.enum(['pending', 'sent', 'failed', 'skipped']),
+  reason: z.string().nullable(),
+});
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+export const deliverySchema = outcomeSchema.extend({
+  id: idField,
+  user_id: idField,
+  user_name: z.string(),
+  way: z.enum(SENDERS),
+  kind: z.enum(NOTICE_KINDS),
+  attempts: z.number().int(),
+  created_at: timeField,
+  retry_at: timeField.nullable(),
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const wordingSchema = z.object({ title: z.string(), text: z.string(), link: z.string() });
+export type Wording = z.infer<typeof wordingSchema>;

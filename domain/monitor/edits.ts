@@ -25,13 +25,13 @@ export function reconcile(monitor: Monitor, now: number): void {
   if (!config.channels.some(({ quantity }) => quantity === 'latitude')) state.fix = undefined;
 }
 
-/** Returns whether the condition still holds. If so, the next reading in breach opens a new alert at once. */
-export function resolveByHand(monitor: Monitor, alertId: string, now: number): boolean {
+/** Undefined unless the alert was open. If its condition still holds, the next reading in breach opens a new one at once. */
+export function resolveByHand(monitor: Monitor, alertId: string, now: number): { stillHolds: boolean } | undefined {
   const entry = Object.entries(monitor.state.rules).find(([, progress]) => progress.alert?.id === alertId);
-  if (!entry) return false;
+  if (!entry) return undefined;
   const [ruleId, progress] = entry;
   const stillHolds = progress.clear_since === undefined;
   resolveAlert(monitor, ruleId, now, 'by_hand');
   if (stillHolds) progress.dismissed = true;
-  return stillHolds;
+  return { stillHolds };
 }

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+
+import { uniq } from 'es-toolkit';
+
+import { parseChannels } from '@/api/devices/load';
+import { loadReach } from '@/api/notifications/people';
+import type { Db } from '@/api/platform/database/types';
+import { conflict, invalid, notFound } from '@/api/platform/http/errors';
+import { route } from '@/api/platform/http/route';
+import { inScope, owned, type Scope } from '@/api/platform/scope';
+import type { Services } from '@/api/platform/services';
+import { recordActivity } from '@/api/sites/activity';
+import * as calls from '@/domain/alerts/calls';
+import { defaultRuleName, watchedChannel } from '@/domain/alerts/describe';
+import { defaultAudience } from '@/domain/alerts/reach';
+import { splitChannelId } from '@/domain/devices/channelId';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+
+import { deleteRules, insertRules, updateRules, type NewRule } from './rules';
+import { loadRule, pageOfRules, pageOfUnheardRules, type RuleReader } from './ruleViews';
+
+/** Every reading is held against all of its device's rules. */
+const MAX_RULES_A_DEVICE = 500;
+
+type RuleDevice = Pick<DeviceProfile, 'id' | 'site_id' | 'name' | 'channels'>;
+
+async function readerOf(db: Db, scope: Scope, services: Services): Promise<RuleReader> {
+  return { db, scope, reach: await loadReach(db, services, scope.org_id) };
+}
+
+async function ownDevice(db: Db, scope: Scope, id: string): Promise<RuleDevice> {
+  const row = await db
+    .selectFrom('devices')
+    .select(['id', 'org_id', 'site_id', 'name', 'channels'])
+    .where(inScope(scope, 'devices'))
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const device = owned(scope, row, 'device', 'device_id');
+  return { ...device, channels: parseChannels(device.channels) };
+}
+
+function targetOf(device: RuleDevice, rule: calls.RuleChanges): Pick<NewRule, 'slot' | 'threshold'> {
+  if (rule.condition === 'offline') return { slot: null, threshold: 0 };
+  const channel = watchedChannel(device, rule.channel_id ?? null);
+  if (!channel || splitChannelId(rule.channel_id ?? '').deviceId !== device.id)
+    throw invalid('channel_id', 'Choose a channel of this device');
+  if (typeof rule.threshold !== 'number') throw invalid('threshold', 'Enter a number');
+  return { slot: channel.slot, threshold: rule.threshold };
+}
+
+function refuseGroupCopies(rules: Pick<NewRule, 'group_rule_id'>[]): void {
+  if (rules.some((rule) => rule.group_rule_id))
+    throw conflict('group_rule', 'This rule comes from a group. Change it there, or take the device out of the group.');
+}
+
+export const ruleRoutes = [
+  route(calls.getReach, ({ db, scope, services }) => loadReach(db, services, scope.org_id)),
+  route(calls.listRules, async ({ db, scope, services, query }) =>
+    pageOfRules(await readerOf(db, scope, services), query),
+  ),
+  route(calls.getUnheardRules, async ({ db, scope, services, query }) =>
+    pageOfUnheardRules(await readerOf(db, scope, services), query),
+  ),
+  route(calls.getRule, async ({ db, scope, services, params }) =>
+    loadRule(await readerOf(db, scope, services), params.id),
+  ),
+
+  route(calls.createRule, ({ body: { id = randomUUID(), ...body }, scope, services, write }) =>
+    write(async (tx) => {
+      const device = await ownDevice(tx.db, scope, body.device_id);
+      const target = targetOf(device, body);
+      const siblings = await tx.db.selectFrom('rules').select('id').where('device_id', '=', device.id).execute();
+      if (siblings.length >= MAX_RULES_A_DEVICE)
+        throw invalid('device_id', `A device can have at most ${MAX_RULES_A_DEVICE} rules`);
+      const reader = await readerOf(tx.db, scope, services);
+      const rule: NewRule = {
+        name: defaultRuleName({ ...body, ...target }, watchedChannel(device, body.channel_id ?? null)),
+        duration_s: 0,
+        severity: 'warning',
+        ...defaultAudience(scope.user_id, reader.reach),
+        ...body,
+        ...target,
+        id,
+      };
+      await insertRules(tx, scope.org_id, [rule]);
+      await recordActivity(tx, scope, [{ ...device, text: `added the rule ${rule.name} to ${device.name}` }]);
+      return loadRule(reader, id);
+    }),
+  ),
+
+  route(calls.updateRule, ({ params: { id }, body, scope, services, write }) =>
+    write(async (tx) => {
+      const reader = await readerOf(tx.db, scope, services);
+      const rule = await loadRule(reader, id);
+      refuseGroupCopies([rule]);
+      const device = await ownDevice(tx.db, scope, rule.device_id);
+      const retargeted = [body.condition, body.channel_id, body.threshold].some((field) => field !== undefined);
+      const threshold = rule.condition === 'offline' ? null : rule.threshold;
+      const target = retargeted && targetOf(device, { ...rule, threshold, ...body });
+      await updateRules(tx, scope.org_id, [{ ...body, threshold: undefined, ...target, id }]);
+      await recordActivity(tx, scope, [{ ...device, text: `changed the rule ${rule.name} of ${device.name}` }]);
+      return loadRule(reader, id);
+    }),
+  ),
+
+  route(calls.deleteRule, ({ params: { id }, scope, services, write }) =>
+    write(async (tx) => {
+      const rule = await loadRule(await readerOf(tx.db, scope, services), id);
+      refuseGroupCopies([rule]);
+      const device = await ownDevice(tx.db, scope, rule.device_id);
+      await deleteRules(tx, scope.org_id, [id]);
+      await recordActivity(tx, scope, [{ ...device, text: `deleted the rule ${rule.name} of ${device.name}` }]);
+    }),
+  ),
+
+  route(calls.setRuleAudiences, ({ body: { rule_ids: ids, ...audience }, scope, write }) =>
+    write(async (tx) => {
+      const rules = await tx.db
+        .selectFrom('rules')
+        .select(['id', 'group_rule_id'])
+        .where('org_id', '=', scope.org_id)
+        .where('id', 'in', ids)
+        .execute();
+      if (rules.length < uniq(ids).length) throw notFound('rule', 'rule_ids');
+      refuseGroupCopies(rules);
+      await updateRules(
+        tx,
+        scope.org_id,
+        rules.map(({ id }) => ({ id, ...audience })),
+      );
+    }),
+  ),
+];

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+
+import { difference, isUndefined, omitBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import { reconfigureDevices } from '@/api/monitor/monitors';
+import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
+import { invalid } from '@/api/platform/http/errors';
+import { toFlag } from '@/api/platform/tables';
+import type { Audience, Trigger } from '@/domain/alerts/schemas';
+
+import { audienceOf } from './load';
+import type { RuleRow } from './tables';
+import { reviewAlerts } from './timers';
+
+export interface NewRule extends Trigger, Audience {
+  id?: string;
+  device_id: string;
+  /** Null for an `offline` rule. */
+  slot: number | null;
+  group_rule_id?: string | null;
+  enabled?: boolean;
+}
+
+export type RuleUpdate = { id: string } & Partial<Omit<NewRule, 'device_id'>>;
+
+const COLUMNS = {
+  id: 'text',
+  org_id: 'text',
+  device_id: 'text',
+  slot: 'bigint',
+  group_rule_id: 'text',
+  name: 'text',
+  condition: 'text',
+  threshold: 'float8',
+  duration_s: 'bigint',
+  severity: 'text',
+  notify: 'text',
+  recipient_user_ids: 'text',
+  repeat_s: 'bigint',
+  enabled: 'bigint',
+  created_at: 'bigint',
+} as const satisfies Record<keyof RuleRow, string>;
+const COLUMN_NAMES = Object.keys(COLUMNS) as (keyof RuleRow)[];
+
+const INSERT_RULES: BulkInsert = { table: 'rules', columns: COLUMNS };
+const REPLACE_RULES: BulkInsert = {
+  ...INSERT_RULES,
+  onConflict: `on conflict (id) do update set ${COLUMN_NAMES.slice(3)
+    .map((name) => `${name} = excluded.${name}`)
+    .join()}`,
+};
+
+function valuesOf(rule: NewRule, orgId: string, createdAt: number): RuleRow[keyof RuleRow][] {
+  const row: RuleRow = {
+    ...rule,
+    id: rule.id ?? randomUUID(),
+    org_id: orgId,
+    group_rule_id: rule.group_rule_id ?? null,
+    notify: JSON.stringify(uniq(rule.notify)),
+    recipient_user_ids: JSON.stringify(uniq(rule.recipient_user_ids)),
+    enabled: toFlag(rule.enabled ?? true),
+    created_at: createdAt,
+  };
+  return COLUMN_NAMES.map((name) => row[name]);
+}
+
+export async function checkRecipients(db: Db, orgId: string, userIds: string[]): Promise<void> {
+  const wanted = uniq(userIds);
+  if (wanted.length === 0) return;
+  const members = await db
+    .selectFrom('memberships')
+    .select('user_id')
+    .where('org_id', '=', orgId)
+    .where('user_id', 'in', wanted)
+    .execute();
+  if (members.length < wanted.length) throw invalid('recipient_user_ids', 'Choose only members of this organisation');
+}
+
+/** A group's rule is checked when it is saved, so a recipient who has left since stops no device from joining. */
+export async function insertRules(tx: Tx, orgId: string, rules: NewRule[]): Promise<void> {
+  if (rules.length === 0) return;
+  await checkRecipients(
+    tx.db,
+    orgId,
+    rules.flatMap((rule) => (rule.group_rule_id ? [] : rule.recipient_user_ids)),
+  );
+  await reconfigureDevices(tx, uniq(rules.map((rule) => rule.device_id)), () =>
+    tx.bulkInsert(
+      INSERT_RULES,
+      rules.flatMap((rule) => valuesOf(rule, orgId, tx.now)),
+    ),
+  );
+  tx.announce({ topic: 'rules', org_id: orgId });
+}
+
+async function devicesOf(db: Db, orgId: string, ruleIds: string[]): Promise<string[]> {
+  const rows = await db.selectFrom('rules').select(['device_id', 'org_id']).where('id', 'in', ruleIds).execute();
+  return uniq(rows.filter((row) => row.org_id === orgId).map((row) => row.device_id));
+}
+
+async function copyRulesToOpenAlerts(tx: Tx, orgId: string, ruleIds: string[]): Promise<void> {
+  const alerts = await tx.db
+    .updateTable('alerts')
+    .from('rules')
+    .set(({ ref }) => ({
+      name: ref('rules.name'),
+      severity: ref('rules.severity'),
+      threshold: ref('rules.threshold'),
+      widget: sql`case when rules.notify like '%widget%' then 1 else 0 end`,
+    }))
+    .whereRef('rules.id', '=', 'alerts.rule_id')
+    .where('alerts.rule_id', 'in', ruleIds)
+    .where('resolved_at', 'is', null)
+    .returning('alerts.id as id')
+    .execute();
+  tx.announce({ topic: 'alerts', org_id: orgId, ids: alerts.map(({ id }) => id) });
+}
+
+export async function updateRules(tx: Tx, orgId: string, updates: RuleUpdate[]): Promise<void> {
+  if (updates.length === 0) return;
+  const changes = new Map(updates.map((update) => [update.id, omitBy(update, isUndefined)]));
+  const ids = [...changes.keys()];
+  const deviceIds = await devicesOf(tx.db, orgId, ids);
+  await reconfigureDevices(tx, deviceIds, async () => {
+    const rows = await tx.db.selectFrom('rules').selectAll().where('id', 'in', ids).execute();
+    const newRecipients: string[] = [];
+    const values = rows
+      .filter((row) => row.org_id === orgId)
+      .flatMap((row) => {
+        const before = { ...row, ...audienceOf(row), enabled: row.enabled === 1 };
+        const rule = { ...before, ...changes.get(row.id) };
+        if (!rule.group_rule_id) newRecipients.push(...difference(rule.recipient_user_ids, before.recipient_user_ids));
+        return valuesOf(rule, orgId, row.created_at);
+      });
+    await checkRecipients(tx.db, orgId, newRecipients);
+    await tx.bulkInsert(REPLACE_RULES, values);
+  });
+  await copyRulesToOpenAlerts(tx, orgId, ids);
+  await reviewAlerts(tx, deviceIds);
+  tx.announce({ topic: 'rules', org_id: orgId });
+}
+
+export async function deleteRules(tx: Tx, orgId: string, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const deviceIds = await devicesOf(tx.db, orgId, ids);
+  await reconfigureDevices(tx, deviceIds, () =>
+    tx.db.deleteFrom('rules').where('id', 'in', ids).where('device_id', 'in', deviceIds).execute(),
+  );
+  tx.announce({ topic: 'rules', org_id: orgId });
+}

@@ -1,0 +1,51 @@
+import { groupBy, mapValues, pick, uniq } from 'es-toolkit';
+
+import { among } from '@/api/platform/database/queries';
+import type { Db } from '@/api/platform/database/types';
+import type { Services } from '@/api/platform/services';
+import type { Preferences } from '@/domain/accounts/schemas';
+import { SENDERS, type Reach, type Recipient, type Sender } from '@/domain/alerts/schemas';
+import type { UnitSystem } from '@/domain/measures/units';
+
+import { sendersIn } from './senders';
+
+export interface Person extends Recipient {
+  addresses: Record<Sender, string[]>;
+  units: UnitSystem;
+}
+
+/** The organisation's members as they are now, with all that is needed to reach them. */
+export async function loadPeople(db: Db, orgId: string, userIds?: string[]): Promise<Person[]> {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.user_id')
+    .leftJoin('sessions', (join) => join.onRef('sessions.user_id', '=', 'users.id').on('push_token', 'is not', null))
+    .select(['users.id', 'display_name', 'email', 'phone', 'preferences', 'role', 'site_ids', 'push_token'])
+    .where('org_id', '=', orgId)
+    .where(among('memberships.user_id', userIds))
+    .orderBy('display_name')
+    .execute();
+  return Object.values(groupBy(rows, ({ id }) => id)).map((signIns) => {
+    const [user] = signIns;
+    const preferences = JSON.parse(user.preferences) as Preferences;
+    const phones = user.phone ? [user.phone] : [];
+    const push = uniq(signIns.flatMap((signIn) => signIn.push_token ?? []));
+    const addresses = { push, email: [user.email], sms: phones, voice: phones };
+    return {
+      id: user.id,
+      name: user.display_name || user.email.split('@')[0],
+      site_ids: user.role === 'viewer' && user.site_ids ? (JSON.parse(user.site_ids) as string[]) : null,
+      has_address: mapValues(addresses, (list) => list.length > 0),
+      accepts: pick(preferences, SENDERS),
+      addresses,
+      units: preferences.units,
+    };
+  });
+}
+
+export async function loadReach(db: Db, services: Services, orgId: string): Promise<Reach> {
+  return {
+    recipients: (await loadPeople(db, orgId)).map(({ addresses, units, ...recipient }) => recipient),
+    senders: mapValues(sendersIn(services), Boolean),
+  };
+}

@@ -1,0 +1,14 @@
+import type { MessageSender } from '@/api/platform/adapters';
+import type { Services } from '@/api/platform/services';
+import type { Sender } from '@/domain/alerts/schemas';
+
+/** Every way of sending behind one interface. Those that are not set up are undefined. */
+export function sendersIn({
+  mailer,
+  adapters: { push, sms, voice },
+}: Services): Record<Sender, MessageSender | undefined> {
+  const email: MessageSender | undefined = mailer && {
+    send: ({ to, title, text, link }) => mailer.send({ to, subject: title, text: `${title}\n\n${text}\n\n${link}\n` }),
+  };
+  return { push, email, sms, voice };
+}

@@ -1,0 +1,39 @@
+import { setPushToken } from '@/domain/accounts/calls';
+import type { Audience } from '@/domain/alerts/schemas';
+
+import { store } from './index';
+import type { PushPermission, PushService } from './pushService';
+import { request } from './request';
+import { toastShown } from './toasts';
+
+export const PUSH_DENIED =
+  'Notifications are not allowed on this device, so push alerts will not arrive. Allow them in its settings.';
+
+let installed: PushService | undefined;
+
+export function installPushService(service: PushService): void {
+  installed = service;
+}
+
+export function pushService(): PushService | undefined {
+  return installed;
+}
+
+/** Called whenever the app goes live, so a failure is made good and a token that the system replaced is picked up. */
+export async function registerPushToken(): Promise<void> {
+  if ((await installed?.getPermission()) !== 'granted') return;
+  const token = await installed?.getToken().catch(() => null);
+  if (token) await request(setPushToken, { body: { token } }).catch(() => {});
+}
+
+export async function askForPush(): Promise<PushPermission> {
+  const permission = (await installed?.requestPermission()) ?? 'denied';
+  void registerPushToken();
+  return permission;
+}
+
+/** Every way of making a rule calls this, so that the permission is asked for when its purpose is plain. */
+export async function afterRuleSaved({ notify }: Pick<Audience, 'notify'>): Promise<void> {
+  const permission = await askForPush();
+  if (permission !== 'granted' && notify.includes('push')) store.dispatch(toastShown(PUSH_DENIED, 'warning'));
+}
