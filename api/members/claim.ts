@@ -12,8 +12,12 @@ function invitationGone(): ApiError {
   return new ApiError(404, 'invitation_gone', message);
 }
 
-export function openInvitations(db: Db, now: number) {
+function openInvitations(db: Db, now: number) {
   return db.selectFrom('memberships').where('user_id', 'is', null).where('invite_expires_at', '>', now);
+}
+
+export async function isInvited(db: Db, now: number, email: string): Promise<boolean> {
+  return !!(await openInvitations(db, now).select('id').where('invited_email', '=', email).executeTakeFirst());
 }
 
 export async function readInvitation(db: Db, now: number, token: string): Promise<Invitation> {
