@@ -1,10 +1,12 @@
 import type { Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 
+import { activityRoute } from './activityRoute';
 import { areaRoutes } from './areas';
+import { figuresRoute } from './figures/route';
 import { projectRoutes } from './projects';
 import { siteRoutes } from './sites';
 
-export function siteFeature(_services: Services): Feature {
-  return { routes: [...siteRoutes, ...areaRoutes, ...projectRoutes] };
+export function siteFeature(services: Services): Feature {
+  return { routes: [...siteRoutes, activityRoute, figuresRoute(services), ...areaRoutes, ...projectRoutes] };
 }

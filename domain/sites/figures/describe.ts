@@ -1,0 +1,55 @@
+import { displayValue, formatAge, formatNumber, formatValue, withUnit } from '../../measures/format';
+import { QUANTITIES, type Measure } from '../../measures/quantities';
+import type { UnitSystem } from '../../measures/units';
+import { DAY, SECOND } from '../../time';
+import type { Figure, Source } from './calls';
+import { gradeOf } from './combine';
+import { FIGURES } from './specs';
+
+const LENGTHS_OF_TIME: Record<string, number | undefined> = { s: SECOND, d: DAY };
+/** In metres an hour. */
+const STEADY_WITHIN = 0.005;
+
+function measureOf({ quantity, unit }: Pick<Source, 'quantity' | 'unit'>): Measure {
+  return { quantity, unit, kind: quantity ? QUANTITIES[quantity].kind : 'gauge' };
+}
+
+export function sourceText(source: Pick<Source, 'value' | 'quantity' | 'unit'>, system: UnitSystem): string {
+  const length = LENGTHS_OF_TIME[source.unit];
+  if (length) return formatAge(source.value * length);
+  return source.unit === 'h'
+    ? withUnit(source.value.toFixed(1), 'h')
+    : formatValue(source.value, measureOf(source), system);
+}
+
+export function figureText(figure: Figure, system: UnitSystem): string {
+  const { value, high } = figure;
+  if (value === null) return '—';
+  if (FIGURES[figure.id].combine === 'count') return `${value} of ${figure.source_count}`;
+  const [lowText, highText] = [value, high ?? value].map((end) => sourceText({ ...figure, value: end }, system));
+  return lowText === highText
+    ? lowText
+    : `${formatNumber(displayValue(value, measureOf(figure), system).value)}–${highText}`;
+}
+
+export function trendText(source: Source, system: UnitSystem): string | undefined {
+  if (source.trend === undefined) return undefined;
+  if (Math.abs(source.trend) < STEADY_WITHIN) return 'Steady';
+  return `${source.trend > 0 ? 'Up' : 'Down'} ${sourceText({ ...source, value: Math.abs(source.trend) }, system)}/h`;
+}
+
+/** The one source whose value the figure shows, when it is not made of several. */
+export function leadOf({ id, sources, source_count: count }: Figure): Source | undefined {
+  return count === 1 || ['lowest', 'highest', 'worst'].includes(FIGURES[id].combine) ? sources[0] : undefined;
+}
+
+/** What should be read with the number: its trend or grade, and any reason to doubt it. */
+export function figureRemarks(figure: Figure, system: UnitSystem): string[] {
+  const lead = leadOf(figure);
+  if (figure.value === null) return [figure.left_out[0]?.reason === 'stale' ? 'No fresh data' : 'Check channels'];
+  const remarks = [
+    lead && (FIGURES[figure.id].combine === 'worst' ? gradeOf(lead) : trendText(lead, system)),
+    figure.left_out_count > 0 ? `${figure.left_out_count.toLocaleString('en')} left out` : figure.gaps && 'Has gaps',
+  ];
+  return remarks.filter((remark) => typeof remark === 'string');
+}

@@ -1,0 +1,172 @@
+import type { DeviceType } from '../../devices/schemas';
+import type { Quantity } from '../../measures/quantities';
+
+/** How one channel gives a number. */
+export type Method = 'latest' | 'trending' | 'lowest' | 'total' | 'hours_on' | 'days_left' | 'received' | 'silence';
+/** How the numbers of several channels become one. */
+export type Combine = 'lowest' | 'highest' | 'worst' | 'mean' | 'sum' | 'count' | 'range';
+export type Period = 'today' | 'last_night' | { hours: number };
+
+export interface FigureSpec {
+  label: string;
+  /** Tells the user how the figure is worked out. */
+  about: string;
+  /** With none, one channel stands for each device. */
+  quantities: Quantity[];
+  /** Taken from a device that has none of the quantities. */
+  otherwise?: Quantity;
+  /** A device that measures this is passed over. */
+  unless?: Quantity;
+  /** When devices of this type measure the figure, no others count. */
+  prefer?: DeviceType;
+  method: Method;
+  period?: Period;
+  combine: Combine;
+}
+
+const SPECS = {
+  driest_probe: {
+    label: 'Driest probe',
+    about: 'The lowest soil moisture now.',
+    quantities: ['soil_moisture'],
+    method: 'latest',
+    combine: 'lowest',
+  },
+  air_temperature: {
+    label: 'Air temp',
+    about: 'The mean air temperature now.',
+    quantities: ['air_temperature'],
+    method: 'latest',
+    combine: 'mean',
+  },
+  night_low: {
+    label: 'Night low',
+    about: 'The lowest air temperature from 18:00 yesterday to 09:00 today, site time.',
+    quantities: ['air_temperature'],
+    method: 'lowest',
+    period: 'last_night',
+    combine: 'lowest',
+  },
+  rain_today: {
+    label: 'Rain today',
+    about: 'Rain since midnight, site time, as the mean of the gauges.',
+    quantities: ['rain'],
+    method: 'total',
+    period: 'today',
+    combine: 'mean',
+  },
+  water_today: {
+    label: 'Water today',
+    about:
+      'Water applied since midnight, site time. Where irrigation devices meter it, the pumps that feed them are not counted again.',
+    quantities: ['water_volume'],
+    otherwise: 'flow',
+    prefer: 'irrigation',
+    method: 'total',
+    period: 'today',
+    combine: 'sum',
+  },
+  water_level: {
+    label: 'Water level',
+    about: 'The highest water level now, and how fast it has changed over the last hour or so.',
+    quantities: ['water_level'],
+    method: 'trending',
+    period: { hours: 2 },
+    combine: 'highest',
+  },
+  rain_24h: {
+    label: 'Rain in 24 h',
+    about: 'Rain in the last 24 hours, as the mean of the gauges.',
+    quantities: ['rain'],
+    method: 'total',
+    period: { hours: 24 },
+    combine: 'mean',
+  },
+  worst_quality: {
+    label: 'Worst quality',
+    about: 'The reading of oxygen, pH, turbidity or fine particles that is furthest from good.',
+    quantities: ['dissolved_oxygen', 'ph', 'turbidity', 'pm25'],
+    method: 'latest',
+    combine: 'worst',
+  },
+  data_received: {
+    label: 'Data received',
+    about: 'The share of expected readings that arrived in the last 24 hours, as the mean of the devices.',
+    quantities: [],
+    method: 'received',
+    period: { hours: 24 },
+    combine: 'mean',
+  },
+  machines_running: {
+    label: 'Running',
+    about: 'The machines that are running now.',
+    quantities: ['running'],
+    method: 'latest',
+    combine: 'count',
+  },
+  run_hours_today: {
+    label: 'Run today',
+    about: 'The hours that machines have run since midnight, site time, added up.',
+    quantities: ['running'],
+    method: 'hours_on',
+    period: 'today',
+    combine: 'sum',
+  },
+  pressure_range: {
+    label: 'Pressure',
+    about: 'The lowest and the highest pressure now.',
+    quantities: ['pressure'],
+    method: 'latest',
+    combine: 'range',
+  },
+  energy_today: {
+    label: 'Energy today',
+    about: 'Energy used since midnight, site time, added up.',
+    quantities: ['energy'],
+    otherwise: 'power',
+    method: 'total',
+    period: 'today',
+    combine: 'sum',
+  },
+  lowest_tank: {
+    label: 'Lowest tank',
+    about: 'The lowest tank level now.',
+    quantities: ['tank_level'],
+    method: 'latest',
+    combine: 'lowest',
+  },
+  days_until_empty: {
+    label: 'Empty in',
+    about: 'When the first tank runs dry, if it goes on falling as it has since it was last filled.',
+    quantities: ['tank_level'],
+    method: 'days_left',
+    period: { hours: 72 },
+    combine: 'lowest',
+  },
+  lowest_battery: {
+    label: 'Lowest battery',
+    about: 'The lowest battery level now.',
+    quantities: ['battery_level'],
+    method: 'latest',
+    combine: 'lowest',
+  },
+  lowest_voltage: {
+    label: 'Lowest voltage',
+    about: 'The lowest battery voltage among devices that report no battery level.',
+    quantities: ['battery_voltage'],
+    unless: 'battery_level',
+    method: 'latest',
+    combine: 'lowest',
+  },
+  longest_silence: {
+    label: 'Longest silence',
+    about: 'The longest time since a device was last heard from.',
+    quantities: [],
+    method: 'silence',
+    combine: 'highest',
+  },
+} satisfies Record<string, FigureSpec>;
+
+export type FigureId = keyof typeof SPECS;
+export const FIGURES: Record<FigureId, FigureSpec> = SPECS;
+export const FIGURE_IDS = Object.keys(FIGURES) as [FigureId, ...FigureId[]];
