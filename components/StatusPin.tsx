@@ -20,11 +20,11 @@ export function StatusPin({ device }: { device: DeviceProfile }): ReactNode {
   const alerts = useOpenAlerts(device.id);
   const now = useNow(MINUTE);
   const live = useIsLive();
-  const status = state?.status ?? 'offline';
+  const status = state && !device.archived ? state.status : 'offline';
   const badgeName = state ? badgeOf(device, state, alerts, now) : 'awaiting';
-  const badge = badgeName && BADGES[badgeName];
+  const badge = badgeName && !device.archived ? BADGES[badgeName] : null;
   const filled = live && status !== 'offline';
-  const words = new Set([STATUS_INFO[status].label, badge?.label, !live && 'not live']);
+  const words = new Set([device.archived ? 'Archived' : STATUS_INFO[status].label, badge?.label, !live && 'not live']);
   return (
     <View role="img" aria-label={[...words].filter(Boolean).join(', ')}>
       <View

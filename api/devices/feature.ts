@@ -1,68 +1,112 @@
-import { randomUUID } from 'node:crypto';
-
-import type { Db } from '@/api/platform/database/types';
-import { route, type Feature } from '@/api/platform/http/route';
-import { found, owned, type Scope } from '@/api/platform/scope';
+import { addToGroups, removeFromGroups } from '@/api/groups/members';
+import { syncGroupRules } from '@/api/groups/sync';
+import { loadReach } from '@/api/notifications/people';
+import type { Tx } from '@/api/platform/database/types';
+import { invalid } from '@/api/platform/http/errors';
+import { route, type Feature, type Route } from '@/api/platform/http/route';
+import type { Scope } from '@/api/platform/scope';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
-import { loadSites } from '@/api/sites/load';
-import { createDevice, getDevice } from '@/domain/devices/calls';
-import { channelIdOf } from '@/domain/devices/channelId';
-import type { Device } from '@/domain/devices/schemas';
-import { toIso } from '@/domain/time';
+import { defaultAudience } from '@/domain/alerts/reach';
+import {
+  createDevice,
+  deleteDevice,
+  getDevice,
+  getLastMessage,
+  listDevices,
+  renewKey,
+  renewKeys,
+  updateDevice,
+  updateDevices,
+  type BulkChanges,
+} from '@/domain/devices/calls';
+import { changesFor } from '@/domain/devices/changes';
+import { MAX_IDS_IN_A_CALL } from '@/domain/fields';
 
-import { insertDevices } from './insert';
-import { loadProfiles, loadStates } from './load';
+import { channelRoutes } from './channels';
+import { createDevices } from './create';
+import { editDevices } from './edit';
+import { channelMerges } from './merge';
+import { pageOfDevices, readDevice, readLastMessage } from './read';
+import { removeDevice } from './remove';
+import { templateRoutes } from './templates';
 
-async function loadDevice(db: Db, scope: Scope, id: string, now: number): Promise<Device> {
-  const profile = found((await loadProfiles(db, scope, [id]))[0], 'device');
-  const [state] = await loadStates(db, scope, [id], now);
-  const channels = profile.channels.map((channel) => ({
-    ...channel,
-    id: channelIdOf(id, channel.slot),
-    device_id: id,
-    last_value: state.values[channel.slot] ?? null,
-    last_at: toIso(state.times[channel.slot] ?? null),
-  }));
-  return { ...profile, org_id: scope.org_id, status: state.status, last_seen_at: toIso(state.last_seen_at), channels };
+const MOST_MEMBERSHIPS_IN_A_CALL = 5 * MAX_IDS_IN_A_CALL;
+
+/** A LoRaWAN server and an import find a device by its external id, so a second one would get the first's data. */
+async function requireFreeExternalId(tx: Tx, scope: Scope, id: string, externalId?: string | null): Promise<void> {
+  if (!externalId) return;
+  const other = await tx.db
+    .selectFrom('devices')
+    .select('name')
+    .where('external_id', 'in', [externalId, externalId.toLowerCase(), externalId.toUpperCase()])
+    .where('org_id', '=', scope.org_id)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (other) throw invalid('external_id', `${other.name} already has this id`);
 }
 
-export function deviceFeature(_services: Services): Feature {
-  return {
-    routes: [
-      route(createDevice, ({ body: { id = randomUUID(), channels = [], ...body }, scope, write }) =>
-        write(async (tx) => {
-          owned(scope, (await loadSites(tx.db, scope, [body.site_id]))[0], 'site', 'site_id');
-          const key = newSecret('deviceKey');
-          const specs = channels.map((channel, slot) => ({
-            slot,
-            label: channel.key,
-            unit: '',
-            kind: 'gauge' as const,
-            quantity: null,
-            expected_interval_s: null,
-            aliases: [],
-            ...channel,
-          }));
-          await insertDevices(tx, scope.org_id, [
-            {
-              type: 'sensor',
-              expected_interval_s: 900,
-              lat: null,
-              lon: null,
-              external_id: null,
-              tags: [],
-              template_id: null,
-              ...body,
-              id,
-              channels: specs,
-              key_hash: hashSecret(key),
-            },
-          ]);
-          return { ...(await loadDevice(tx.db, scope, id, tx.now)), key };
-        }),
-      ),
-      route(getDevice, ({ params, scope, db, services }) => loadDevice(db, scope, params.id, services.now())),
-    ],
-  };
+async function regroup(tx: Tx, scope: Scope, ids: string[], changes: BulkChanges): Promise<void> {
+  const { add_group_ids: joined = [], remove_group_ids: left = [] } = changes;
+  if (joined.length + left.length === 0) return;
+  if (joined.length * ids.length > MOST_MEMBERSHIPS_IN_A_CALL)
+    throw invalid('add_group_ids', 'Add this many devices to fewer groups at a time');
+  await addToGroups(
+    tx,
+    scope.org_id,
+    joined.flatMap((group_id) => ids.map((device_id) => ({ group_id, device_id }))),
+  );
+  await removeFromGroups(tx, scope.org_id, ids, left);
+  await syncGroupRules(tx, scope.org_id, ids);
+}
+
+async function issueKeys(tx: Tx, scope: Scope, ids: string[]): Promise<{ id: string; key: string }[]> {
+  const keys: { id: string; key: string }[] = [];
+  await editDevices(tx, scope, ids, ({ id }) => {
+    const key = newSecret('deviceKey');
+    keys.push({ id, key });
+    return { key_hash: hashSecret(key) };
+  });
+  return keys;
+}
+
+const deviceRoutes: Route[] = [
+  route(createDevice, ({ body: { audience, ...device }, scope, services, write }) =>
+    write(async (tx) => {
+      const told = audience ?? defaultAudience(scope.user_id, await loadReach(tx.db, services, scope.org_id));
+      const [{ id, key }] = await createDevices(tx, scope, [device], told);
+      await requireFreeExternalId(tx, scope, id, device.external_id);
+      return { ...(await readDevice(tx.db, scope, id, tx.now)), key };
+    }),
+  ),
+  route(listDevices, ({ query, scope, db, services }) => pageOfDevices(db, scope, query, services.now())),
+  route(getDevice, ({ params, scope, db, services }) => readDevice(db, scope, params.id, services.now())),
+  route(getLastMessage, async ({ params, scope, db }) => ({
+    last_message: await readLastMessage(db, scope, params.id),
+  })),
+  route(updateDevice, ({ params: { id }, body, scope, write }) =>
+    write(async (tx) => {
+      const { add_group_ids, remove_group_ids, ...changes } = body;
+      await editDevices(tx, scope, [id], () => changes);
+      await requireFreeExternalId(tx, scope, id, changes.external_id);
+      await regroup(tx, scope, [id], body);
+      return readDevice(tx.db, scope, id, tx.now);
+    }),
+  ),
+  route(updateDevices, ({ body: { ids, ...changes }, scope, write }) =>
+    write(async (tx) => {
+      await editDevices(tx, scope, ids, (device) => changesFor(device, changes));
+      await regroup(tx, scope, ids, changes);
+      return { count: new Set(ids).size };
+    }),
+  ),
+  route(renewKey, ({ params, scope, write }) =>
+    write(async (tx) => ({ key: (await issueKeys(tx, scope, [params.id]))[0].key })),
+  ),
+  route(renewKeys, ({ body, scope, write }) => write(async (tx) => ({ keys: await issueKeys(tx, scope, body.ids) }))),
+  route(deleteDevice, ({ params, scope, write }) => write((tx) => removeDevice(tx, scope, params.id))),
+];
+
+export function deviceFeature(services: Services): Feature {
+  return { routes: [...deviceRoutes, ...channelRoutes, ...templateRoutes], jobs: [channelMerges(services)] };
 }

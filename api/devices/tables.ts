@@ -28,5 +28,6 @@ export interface DeviceStateRow {
 export interface DeviceTables {
   devices: DeviceRow;
   device_states: DeviceStateRow;
+  device_templates: { id: string; org_id: string; name: string; content: string };
   status_changes: Standing & { device_id: string; org_id: string; at: number };
 }

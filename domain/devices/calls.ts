@@ -1,22 +1,48 @@
 import { z } from 'zod';
 
+import { audienceSchema } from '../alerts/schemas';
 import { defineCall } from '../call';
-import { channelSpecSchema, deviceProfileSchema, deviceSchema, MAX_CHANNELS } from './schemas';
+import { idField, idListField, nameField, pageOf, pageQuery, textField } from '../fields';
+import { lastMessageSchema } from '../readings/calls';
+import { channelListSchema } from './channels';
+import { deviceProfileSchema, deviceSchema, MAX_CHANNELS, tagsField } from './schemas';
+import { templateRulesField, templateSchema } from './templates';
 
-const newChannelSchema = channelSpecSchema.omit({ slot: true }).partial().required({ key: true });
+const groupIdsField = z.array(idField).max(200);
+const groupChanges = { add_group_ids: groupIdsField, remove_group_ids: groupIdsField };
 
 export const createDevice = defineCall({
   method: 'POST',
   path: '/devices',
-  summary: 'Create a device. Its key is shown only in this answer',
+  summary: 'Create a device, taking what is not given from its template. Its key is shown only in this answer',
   access: 'admin',
   body: deviceProfileSchema
     .omit({ archived: true, maintenance_until: true })
-    .extend({ channels: z.array(newChannelSchema).max(MAX_CHANNELS) })
+    .extend({
+      channels: channelListSchema,
+      group_ids: groupIdsField,
+      rules: templateRulesField,
+      audience: audienceSchema.describe('Who the rules tell, and how. By default the caller'),
+    })
     .partial()
     .required({ name: true, site_id: true }),
   response: deviceSchema.extend({ key: z.string().optional() }),
   secrets: ['key'],
+});
+export type NewDevice = Omit<z.output<typeof createDevice.body>, 'audience'>;
+
+export const listDevices = defineCall({
+  method: 'GET',
+  path: '/devices',
+  summary: 'List devices by name',
+  access: 'viewer',
+  query: pageQuery.extend({
+    q: textField(120).optional(),
+    site_id: idField.optional(),
+    external_id: textField(120).optional(),
+    archived: z.stringbool().optional(),
+  }),
+  response: pageOf(deviceSchema),
 });
 
 export const getDevice = defineCall({
@@ -25,4 +51,110 @@ export const getDevice = defineCall({
   summary: 'Read a device with its status and latest values',
   access: 'viewer',
   response: deviceSchema,
+});
+
+export const updateDevice = defineCall({
+  method: 'PATCH',
+  path: '/devices/:id',
+  summary: 'Change a device',
+  access: 'admin',
+  body: deviceProfileSchema
+    .omit({ id: true, template_id: true })
+    .extend({
+      channels: channelListSchema.describe('Matched by slot, or else by key. Channels that are left out are kept'),
+      remove_slots: z.array(z.int()).max(MAX_CHANNELS).describe('Channels to delete, with their readings and rules'),
+      ...groupChanges,
+    })
+    .partial(),
+  response: deviceSchema,
+});
+export type DeviceChanges = Omit<z.output<typeof updateDevice.body>, keyof typeof groupChanges>;
+
+export const deleteDevice = defineCall({
+  method: 'DELETE',
+  path: '/devices/:id',
+  summary: 'Delete a device with its readings, rules and alerts',
+  access: 'admin',
+  topics: ['rules'],
+});
+
+export const updateDevices = defineCall({
+  method: 'POST',
+  path: '/devices/bulk',
+  summary: 'Make one change to many devices: to all of them, or to none',
+  access: 'admin',
+  body: deviceProfileSchema
+    .pick({ site_id: true, expected_interval_s: true, maintenance_until: true, archived: true })
+    .extend({ add_tags: tagsField, remove_tags: tagsField, ...groupChanges })
+    .partial()
+    .extend({ ids: idListField }),
+  response: z.object({ count: z.number() }),
+});
+export type BulkChanges = Omit<z.output<typeof updateDevices.body>, 'ids'>;
+
+export const renewKey = defineCall({
+  method: 'POST',
+  path: '/devices/:id/key',
+  summary: 'Give a device a new key, shown only in this answer. The old one stops working at once',
+  access: 'admin',
+  response: z.object({ key: z.string().optional() }),
+  secrets: ['key'],
+});
+
+export const renewKeys = defineCall({
+  method: 'POST',
+  path: '/devices/keys',
+  summary: 'Give many devices new keys, shown only in this answer',
+  access: 'admin',
+  body: z.object({ ids: idListField }),
+  response: z.object({ keys: z.array(z.object({ id: idField, key: z.string() })).optional() }),
+  secrets: ['keys'],
+});
+
+export const getLastMessage = defineCall({
+  method: 'GET',
+  path: '/devices/:id/last-message',
+  summary: 'Read what became of the last message from a device',
+  access: 'viewer',
+  response: z.object({ last_message: lastMessageSchema.nullable() }),
+});
+
+const TEMPLATES = { path: '/device-templates', access: 'admin', topics: ['templates'] } as const;
+const TEMPLATE = { ...TEMPLATES, path: '/device-templates/:id' } as const;
+
+export const createTemplate = defineCall({
+  ...TEMPLATES,
+  method: 'POST',
+  summary: "Save a device's type, interval, channels and rules as a template",
+  body: z.object({ id: idField.optional(), name: nameField, device_id: idField }),
+  response: templateSchema,
+});
+
+export const listTemplates = defineCall({
+  ...TEMPLATES,
+  method: 'GET',
+  summary: "List the organisation's own templates",
+  query: pageQuery,
+  response: pageOf(templateSchema),
+});
+
+export const getTemplate = defineCall({
+  ...TEMPLATE,
+  method: 'GET',
+  summary: "Read a template, built in or the organisation's own",
+  response: templateSchema,
+});
+
+export const renameTemplate = defineCall({
+  ...TEMPLATE,
+  method: 'PATCH',
+  summary: 'Rename a template',
+  body: z.object({ name: nameField }),
+  response: templateSchema,
+});
+
+export const deleteTemplate = defineCall({
+  ...TEMPLATE,
+  method: 'DELETE',
+  summary: 'Delete a template. Devices made from it stay as they are',
 });

@@ -6,6 +6,9 @@ import { ALERT_LEVELS, STATUSES } from './status';
 
 export const MAX_CHANNELS = 200;
 export const MAX_CHANNEL_KEY_LENGTH = 100;
+export const MAX_ALIASES = 20;
+export const MAX_TAGS = 50;
+export const DEFAULT_INTERVAL_S = 900;
 
 export const DEVICE_TYPES = {
   sensor: { label: 'Sensor', icon: 'access-point' },
@@ -22,7 +25,7 @@ export const intervalField = z
   .int()
   .min(1, 'Use at least 1 second')
   .max(31 * 86_400, 'Use at most 31 days');
-export const tagsField = z.array(textField(40).min(1)).max(50);
+export const tagsField = z.array(textField(40).min(1)).max(MAX_TAGS, `Use at most ${MAX_TAGS} tags`);
 
 /** A channel without its id, so that devices of one make share a single list. See `channelIdOf`. */
 export const channelSpecSchema = z.object({
@@ -33,7 +36,10 @@ export const channelSpecSchema = z.object({
   kind: z.enum(CHANNEL_KINDS),
   quantity: z.enum(QUANTITY_NAMES).nullable(),
   expected_interval_s: intervalField.nullable(),
-  aliases: z.array(textField(MAX_CHANNEL_KEY_LENGTH).min(1)).max(20).describe('Other keys that feed this channel'),
+  aliases: z
+    .array(textField(MAX_CHANNEL_KEY_LENGTH).min(1))
+    .max(MAX_ALIASES)
+    .describe('Other keys that feed this channel'),
 });
 export type ChannelSpec = z.infer<typeof channelSpecSchema>;
 

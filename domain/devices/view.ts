@@ -37,9 +37,10 @@ export function positionOf(
 
 export type DeviceIcon = (typeof QUANTITIES)[Quantity]['icon'] | (typeof DEVICE_TYPES)[DeviceType]['icon'];
 
-/** A plain sensor wears the icon of what it measures. */
-export function iconOf(device: Pick<DeviceProfile, 'type' | 'channels'>): DeviceIcon {
-  const quantity = device.channels[0]?.quantity;
+/** A plain sensor wears the icon of what it measures, and a tracker that of its position. */
+export function iconOf(device: { type: DeviceType; channels: Pick<ChannelSpec, 'quantity'>[] }): DeviceIcon {
+  const isTracker = device.type === 'other' && device.channels.some((channel) => channel.quantity === 'latitude');
+  const quantity = isTracker ? 'latitude' : device.channels[0]?.quantity;
   const isGeneric = device.type === 'sensor' || device.type === 'other';
   return isGeneric && quantity ? QUANTITIES[quantity].icon : DEVICE_TYPES[device.type].icon;
 }

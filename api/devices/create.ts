@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+
+import { memoize } from 'es-toolkit';
+
+import { insertRules, type NewRule } from '@/api/alerts/rules';
+import { addToGroups } from '@/api/groups/members';
+import { syncGroupRules } from '@/api/groups/sync';
+import { insertInitialStates } from '@/api/monitor/monitors';
+import type { Tx } from '@/api/platform/database/types';
+import { invalid } from '@/api/platform/http/errors';
+import { found, type Scope } from '@/api/platform/scope';
+import { hashSecret, newSecret } from '@/api/platform/secrets';
+import type { Audience } from '@/domain/alerts/schemas';
+import type { NewDevice } from '@/domain/devices/calls';
+import { distinctTags } from '@/domain/devices/changes';
+import { completeChannel, type ChannelInput } from '@/domain/devices/channels';
+import { DEFAULT_INTERVAL_S } from '@/domain/devices/schemas';
+import type { Template, TemplateRule } from '@/domain/devices/templates';
+
+import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from './store';
+import { loadTemplates } from './templates';
+
+export interface PreparedDevice extends Omit<StoredDevice, 'no'> {
+  key: string;
+  rules: NewRule[];
+  group_ids: string[];
+}
+
+function slotWatched(rule: TemplateRule, index: number, channels: ChannelInput[]): number | null {
+  if (rule.condition === 'offline') return null;
+  const slot = channels.findIndex(({ key }) => key === rule.channel);
+  if (slot < 0) throw invalid(`rules.${index}.channel`, `"${rule.name}" watches a channel that the device lacks`);
+  return slot;
+}
+
+/** Makes keys, channels and rules without the database, so that a large import can do it ahead of its transaction. */
+export function prepareDevices(devices: NewDevice[], templates: Template[], audience: Audience): PreparedDevice[] {
+  const templatesById = new Map(templates.map((template) => [template.id, template]));
+  const complete = memoize((channels: ChannelInput[]) => channels.map(completeChannel));
+  return devices.map(({ id = randomUUID(), template_id: templateId, ...device }) => {
+    const template = templateId ? found(templatesById.get(templateId), 'template', 'template_id') : undefined;
+    const channels = complete(device.channels ?? template?.channels ?? []);
+    const rules = (device.rules ?? template?.rules ?? []).map((rule, index): NewRule => {
+      const { channel, ...trigger } = rule;
+      return { ...trigger, ...audience, device_id: id, slot: slotWatched(rule, index, channels) };
+    });
+    const key = newSecret('deviceKey');
+    return {
+      id,
+      site_id: device.site_id,
+      name: device.name,
+      type: device.type ?? template?.type ?? 'sensor',
+      expected_interval_s: device.expected_interval_s ?? template?.expected_interval_s ?? DEFAULT_INTERVAL_S,
+      lat: device.lat ?? null,
+      lon: device.lon ?? null,
+      external_id: device.external_id || null,
+      tags: distinctTags(device.tags ?? []),
+      template_id: template?.id ?? null,
+      maintenance_until: null,
+      archived: false,
+      channels,
+      next_slot: channels.length,
+      key,
+      key_hash: hashSecret(key),
+      rules,
+      group_ids: device.group_ids ?? [],
+    };
+  });
+}
+
+/** Returns the first of `count` numbers that no device has had. */
+async function takeNumbers(tx: Tx, count: number): Promise<number> {
+  const { value: last } = await tx.db
+    .updateTable('counters')
+    .set((builder) => ({ value: builder('value', '+', count) }))
+    .where('name', '=', 'device_no')
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return last - count + 1;
+}
+
+/** Stores devices, awaiting their first reading, with their rules, their groups and the rules of those groups. */
+export async function insertDevices(tx: Tx, scope: Scope, devices: PreparedDevice[]): Promise<void> {
+  const { org_id: orgId } = scope;
+  const ids = devices.map(({ id }) => id);
+  await requireOwned(
+    tx.db,
+    scope,
+    'site',
+    devices.map((device) => device.site_id),
+    'site_id',
+  );
+  const firstNo = await takeNumbers(tx, devices.length);
+  await writeDevices(
+    tx,
+    orgId,
+    'insert',
+    devices.map((device, index) => ({ ...device, no: firstNo + index })),
+  );
+  await insertInitialStates(tx, ids);
+  await insertRules(
+    tx,
+    orgId,
+    devices.flatMap(({ rules }) => rules),
+  );
+  const members = devices.flatMap(({ id, group_ids }) => group_ids.map((group_id) => ({ group_id, device_id: id })));
+  await addToGroups(tx, orgId, members);
+  await syncGroupRules(tx, orgId, ids);
+  await recordDeeds(
+    tx,
+    scope,
+    devices.map(({ site_id, name }) => ({ site_id, name, deed: 'added %' })),
+  );
+}
+
+export async function createDevices(
+  tx: Tx,
+  scope: Scope,
+  devices: NewDevice[],
+  audience: Audience,
+): Promise<{ id: string; key: string }[]> {
+  const prepared = prepareDevices(devices, await loadTemplates(tx.db, scope.org_id), audience);
+  await insertDevices(tx, scope, prepared);
+  return prepared.map(({ id, key }) => ({ id, key }));
+}

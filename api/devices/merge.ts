@@ -1,0 +1,109 @@
+import { rateHistoryFor, withoutDuplicates } from '@/api/ingest/history';
+import { withMonitors } from '@/api/monitor/monitors';
+import type { DeviceMonitor } from '@/api/monitor/types';
+import type { Tx } from '@/api/platform/database/types';
+import { invalid } from '@/api/platform/http/errors';
+import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
+import { found, type Scope } from '@/api/platform/scope';
+import type { Services } from '@/api/platform/services';
+import { purgeReadings } from '@/api/readings/purge';
+import { byTime, readPoints, readTails } from '@/api/readings/read';
+import { seriesOf, type SeriesRef } from '@/api/readings/series';
+import { splitChannelId } from '@/domain/devices/channelId';
+import { keysOf, mergeChanges } from '@/domain/devices/channels';
+import type { ChannelSpec } from '@/domain/devices/schemas';
+import { possibleValueTest } from '@/domain/measures/quantities';
+import { observe } from '@/domain/monitor/readings';
+
+import { editDevices } from './edit';
+import { requireOwned } from './store';
+
+const MERGE = 'channel.merge';
+const READINGS_PER_WRITE = 10_000;
+const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
+
+interface Merge {
+  source: SeriesRef;
+  /** The key finds the target again should that be merged into a third channel meanwhile. */
+  target: Pick<ChannelSpec, 'slot' | 'key'>;
+}
+
+/**
+ * Moves the source's newest readings, as if they had been sent to the target: its own reading wins at the same
+ * instant, and a failed probe's code is not taken for a measurement. Returns whether any remain.
+ */
+async function moveReadings(tx: Tx, monitor: DeviceMonitor, source: SeriesRef, target: ChannelSpec): Promise<boolean> {
+  const newest = await readPoints(tx.db, source, ALL_TIME, READINGS_PER_WRITE, 'last');
+  const [tail] = await readTails(tx.db, [source], ALL_TIME);
+  const isPossible = possibleValueTest(target);
+  const readings = [...newest, ...tail]
+    .filter(({ value }) => isPossible(value))
+    .map(({ ts, value }) => ({ slot: target.slot, ts, value }));
+  const moved = await withoutDuplicates(tx.db, monitor, readings.sort(byTime));
+  // Rules see only the latest: a frost that holds now opens an alert, and one that is over wakes nobody.
+  const latest = moved.slice(-1);
+  observe(monitor, latest, tx.now, await rateHistoryFor(tx.db, monitor, latest));
+  monitor.accepted = moved;
+  await tx.db
+    .deleteFrom('readings')
+    .where('series', '=', seriesOf(source))
+    .where('ts', '>=', newest.at(0)?.ts ?? 0)
+    .execute();
+  return newest.length === READINGS_PER_WRITE;
+}
+
+export async function mergeChannels(tx: Tx, scope: Scope, sourceId: string, targetId: string): Promise<void> {
+  const [from, into] = [splitChannelId(sourceId), splitChannelId(targetId)];
+  const ids = [from.deviceId];
+  await requireOwned(tx.db, scope, 'device', ids);
+  if (into.deviceId !== from.deviceId || into.slot === from.slot)
+    throw invalid('into', 'Choose another channel of the same device');
+
+  const changes = await withMonitors(tx, ids, async (monitors) => {
+    const monitor = found(monitors.at(0), 'device');
+    const { id, no, channels } = monitor.config;
+    const source = found(
+      channels.find(({ slot }) => slot === from.slot),
+      'channel',
+    );
+    const target = found(
+      channels.find(({ slot }) => slot === into.slot),
+      'channel',
+      'into',
+    );
+    const merge: Merge = {
+      source: { device_id: id, device_no: no, slot: source.slot },
+      target: { slot: target.slot, key: source.key },
+    };
+    if (await moveReadings(tx, monitor, merge.source, target))
+      await scheduleJobs(tx, MERGE, [{ key: JSON.stringify(merge), due_at: tx.now }]);
+    else await purgeReadings(tx, [merge.source]);
+    return mergeChanges(channels, source, target);
+  });
+  await editDevices(tx, scope, ids, () => ({ ...changes, heir_slot: into.slot }));
+}
+
+function continueMerge(tx: Tx, { source, target }: Merge): Promise<boolean> {
+  return withMonitors(tx, [source.device_id], async (monitors) => {
+    const channels = monitors.at(0)?.config.channels ?? [];
+    const heir =
+      channels.find(({ slot }) => slot === target.slot) ??
+      channels.find((channel) => keysOf(channel).includes(target.key));
+    if (heir && (await moveReadings(tx, monitors[0], source, heir))) return true;
+    await purgeReadings(tx, [source]);
+    return false;
+  });
+}
+
+/** Moves the rest of a long history in small writes, so that years of readings block nothing. */
+export function channelMerges({ database }: Services): JobHandler {
+  return {
+    kind: MERGE,
+    batchSize: 1,
+    async run([job], signal) {
+      const merge = JSON.parse(job.key) as Merge;
+      do signal.throwIfAborted();
+      while (await database.write((tx) => continueMerge(tx, merge)));
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { lockMonitors } from '@/api/monitor/monitors';
+import { DEVICE_CHECK } from '@/api/monitor/save';
+import type { Tx } from '@/api/platform/database/types';
+import { cancelJobs } from '@/api/platform/jobs/schedule';
+import { found, type Scope } from '@/api/platform/scope';
+import { purgeReadings } from '@/api/readings/purge';
+
+import { recordDeeds, requireOwned } from './store';
+
+export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<void> {
+  const { db } = tx;
+  await requireOwned(db, scope, 'device', [id]);
+  const { config } = found((await lockMonitors(tx, [id])).at(0), 'device');
+  const alerts = await db
+    .selectFrom('alerts')
+    .select('id')
+    .where('device_id', '=', id)
+    .where('resolved_at', 'is', null)
+    .execute();
+  const groups = await db.selectFrom('group_members').select('group_id as id').where('device_id', '=', id).execute();
+  const devices = await db.deleteFrom('devices').where('id', '=', id).returning(['id', 'site_id', 'name']).execute();
+
+  await cancelJobs(tx, DEVICE_CHECK, [id]);
+  await purgeReadings(
+    tx,
+    config.channels.map(({ slot }) => ({ device_no: config.no, slot })),
+  );
+  await recordDeeds(tx, scope, [{ ...devices[0], deed: 'deleted %' }]);
+  for (const [topic, rows] of Object.entries({ alerts, groups, devices }))
+    tx.announce({ topic, org_id: scope.org_id, ids: rows.map((row) => row.id) });
+}

@@ -1,0 +1,112 @@
+import { groupBy, uniq } from 'es-toolkit';
+
+import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
+import { invalid } from '@/api/platform/http/errors';
+import { inScope, owned, type Scope } from '@/api/platform/scope';
+import { toFlag } from '@/api/platform/tables';
+import { SLOTS_PER_DEVICE } from '@/api/readings/series';
+import { recordActivity } from '@/api/sites/activity';
+import { repeatedKey, repeatedKeyMessage } from '@/domain/devices/channels';
+import { MAX_ALIASES, MAX_CHANNELS, MAX_TAGS, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
+import { countOf } from '@/domain/measures/format';
+
+import type { DeviceRow } from './tables';
+
+export type StoredDevice = DeviceProfile & Pick<DeviceRow, 'no' | 'key_hash' | 'next_slot'>;
+
+const FIXED_COLUMNS = { id: 'text', no: 'bigint', org_id: 'text', template_id: 'text', created_at: 'bigint' } as const;
+const EDITABLE_COLUMNS = {
+  site_id: 'text',
+  name: 'text',
+  type: 'text',
+  expected_interval_s: 'bigint',
+  key_hash: 'text',
+  lat: 'float8',
+  lon: 'float8',
+  external_id: 'text',
+  tags: 'text',
+  maintenance_until: 'bigint',
+  archived: 'bigint',
+  channels: 'text',
+  next_slot: 'bigint',
+} as const;
+
+const INSERT: BulkInsert = { table: 'devices', columns: { ...FIXED_COLUMNS, ...EDITABLE_COLUMNS } };
+const ASSIGNMENTS = Object.keys(EDITABLE_COLUMNS).map((column) => `${column} = excluded.${column}`);
+const STATEMENTS = {
+  insert: INSERT,
+  update: { ...INSERT, onConflict: `on conflict (id) do update set ${ASSIGNMENTS.join()}` },
+};
+const COLUMN_NAMES = Object.keys(INSERT.columns) as (keyof DeviceRow)[];
+
+function checkedChannels({ name, channels }: StoredDevice): string {
+  const key = repeatedKey(channels);
+  if (key !== undefined) throw invalid('channels', repeatedKeyMessage(key));
+  if (channels.length > MAX_CHANNELS || channels.some(({ slot }) => slot >= SLOTS_PER_DEVICE))
+    throw invalid('channels', `${name} has no room for more channels: the limit is ${MAX_CHANNELS}`);
+  if (channels.some(({ aliases }) => aliases.length > MAX_ALIASES))
+    throw invalid('channels', `A channel takes at most ${MAX_ALIASES} other keys`);
+  return JSON.stringify(channels);
+}
+
+/** Every device is written here, so that no way of making or changing one gets past its limits. */
+export async function writeDevices(
+  tx: Tx,
+  orgId: string,
+  action: keyof typeof STATEMENTS,
+  devices: StoredDevice[],
+): Promise<void> {
+  const channelTexts = new Map<ChannelSpec[], string>();
+  const values = devices.flatMap((device) => {
+    if ((device.lat === null) !== (device.lon === null))
+      throw invalid(device.lat === null ? 'lat' : 'lon', 'Give both lat and lon, or neither');
+    if (device.tags.length > MAX_TAGS) throw invalid('tags', `${device.name} would have more than ${MAX_TAGS} tags`);
+    const channels = channelTexts.get(device.channels) ?? checkedChannels(device);
+    channelTexts.set(device.channels, channels);
+    const row: DeviceRow = {
+      ...device,
+      channels,
+      tags: JSON.stringify(device.tags),
+      archived: toFlag(device.archived),
+      maintenance_until: device.maintenance_until === null ? null : Date.parse(device.maintenance_until),
+      org_id: orgId,
+      created_at: tx.now,
+    };
+    return COLUMN_NAMES.map((column) => row[column]);
+  });
+  await tx.bulkInsert(STATEMENTS[action], values);
+  tx.announce({ topic: 'devices', org_id: orgId, ids: devices.map(({ id }) => id) });
+}
+
+/** Refuses unless the caller's organisation owns every one of these. */
+export async function requireOwned(
+  db: Db,
+  scope: Scope,
+  thing: 'site' | 'device',
+  ids: string[],
+  field?: string,
+): Promise<void> {
+  const table = `${thing}s` as const;
+  const wanted = uniq(ids);
+  const rows = await db
+    .selectFrom(table)
+    .select('org_id')
+    .where('id', 'in', wanted)
+    .where(inScope(scope, table))
+    .execute();
+  wanted.forEach((_id, index) => owned(scope, rows.at(index), thing, field));
+}
+
+/** One activity entry for each site and deed, however many devices. A deed has `%` where the devices are named. */
+export function recordDeeds(
+  tx: Tx,
+  scope: Scope,
+  deeds: { site_id: string; name: string; deed: string }[],
+): Promise<void> {
+  const entries = Object.values(groupBy(deeds, ({ site_id, deed }) => site_id + deed)).map((alike) => {
+    const [{ site_id, name, deed }] = alike;
+    const devices = alike.length === 1 ? `the device ${name}` : countOf(alike.length, 'device');
+    return { site_id, text: deed.replace('%', () => devices) };
+  });
+  return recordActivity(tx, scope, entries);
+}

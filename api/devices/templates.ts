@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+
+import { paginate } from '@/api/platform/database/queries';
+import type { Db } from '@/api/platform/database/types';
+import { conflict, invalid } from '@/api/platform/http/errors';
+import { route, type Route } from '@/api/platform/http/route';
+import { found, type Scope } from '@/api/platform/scope';
+import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
+import { createTemplate, deleteTemplate, getTemplate, listTemplates, renameTemplate } from '@/domain/devices/calls';
+import { NOT_REPORTING, type Template } from '@/domain/devices/templates';
+import { MAX_PAGE_SIZE } from '@/domain/fields';
+import { foldText } from '@/domain/search';
+
+import { loadProfiles } from './load';
+import { requireOwned } from './store';
+import type { DeviceTables } from './tables';
+
+/** The app reads them as one page. */
+const MAX_OWN_TEMPLATES = MAX_PAGE_SIZE;
+
+type Content = Omit<Template, 'id' | 'name' | 'use'>;
+
+function toTemplate({ id, name, content }: DeviceTables['device_templates']): Template {
+  return { id, name, use: null, ...(JSON.parse(content) as Content) };
+}
+
+function selectOwn(db: Db, orgId: string) {
+  return db.selectFrom('device_templates').selectAll().where('org_id', '=', orgId);
+}
+
+/** The organisation's own templates, then those that are built in. */
+export async function loadTemplates(db: Db, orgId: string): Promise<Template[]> {
+  return [...(await selectOwn(db, orgId).execute()).map(toTemplate), ...BUILT_IN_TEMPLATES];
+}
+
+/** Rules that a group gave the device are left out, as the group gives them to its other members too. */
+async function contentOf(db: Db, scope: Scope, deviceId: string): Promise<Content> {
+  await requireOwned(db, scope, 'device', [deviceId], 'device_id');
+  const [{ type, expected_interval_s, channels }] = await loadProfiles(db, scope, [deviceId]);
+  const rows = await db
+    .selectFrom('rules')
+    .select(['slot', 'name', 'condition', 'threshold', 'duration_s', 'severity'])
+    .where('device_id', '=', deviceId)
+    .where('group_rule_id', 'is', null)
+    .where('enabled', '=', 1)
+    .orderBy('name')
+    .execute();
+  const keys = new Map<number | null, string>(channels.map(({ slot, key }) => [slot, key]));
+  const rules = rows.map(({ slot, ...trigger }) => ({ ...trigger, channel: keys.get(slot) ?? null }));
+  if (!rules.some(({ condition }) => condition === 'offline')) rules.push(NOT_REPORTING);
+  return { type, expected_interval_s, channels: channels.map(({ slot, ...channel }) => channel), rules };
+}
+
+/** An import finds a template by its name, so no two may share one. */
+function requireFreeName(templates: Template[], name: string, id: string): void {
+  if (templates.some((other) => other.id !== id && foldText(other.name) === foldText(name)))
+    throw invalid('name', 'A template with this name already exists');
+}
+
+export const templateRoutes: Route[] = [
+  route(createTemplate, ({ body: { id = randomUUID(), name, device_id }, scope, write }) =>
+    write(async ({ db }) => {
+      const content = JSON.stringify(await contentOf(db, scope, device_id));
+      const templates = await loadTemplates(db, scope.org_id);
+      requireFreeName(templates, name, id);
+      if (templates.length - BUILT_IN_TEMPLATES.length >= MAX_OWN_TEMPLATES)
+        throw conflict('too_many', `An organisation has at most ${MAX_OWN_TEMPLATES} templates. Delete one first.`);
+      const row = { id, org_id: scope.org_id, name, content };
+      await db.insertInto('device_templates').values(row).execute();
+      return toTemplate(row);
+    }),
+  ),
+  route(listTemplates, ({ query, scope, db }) =>
+    paginate(selectOwn(db, scope.org_id), query, { byText: 'device_templates.name' }, toTemplate),
+  ),
+  route(getTemplate, async ({ params, scope, db }) => {
+    const templates = await loadTemplates(db, scope.org_id);
+    return found(
+      templates.find(({ id }) => id === params.id),
+      'template',
+    );
+  }),
+  route(renameTemplate, ({ params: { id }, body: { name }, scope, write }) =>
+    write(async ({ db }) => {
+      const row = found(await selectOwn(db, scope.org_id).where('id', '=', id).executeTakeFirst(), 'template');
+      requireFreeName(await loadTemplates(db, scope.org_id), name, id);
+      await db.updateTable('device_templates').set({ name }).where('id', '=', id).execute();
+      return toTemplate({ ...row, name });
+    }),
+  ),
+  route(deleteTemplate, ({ params: { id }, scope, write }) =>
+    write(async ({ db }) => {
+      found(await selectOwn(db, scope.org_id).where('id', '=', id).executeTakeFirst(), 'template');
+      await db.deleteFrom('device_templates').where('id', '=', id).execute();
+    }),
+  ),
+];

@@ -1,0 +1,113 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { MissingScreen } from '@/components/ReadView';
+import { SecretBox } from '@/components/SecretBox';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Choices';
+import { SectionHeader } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Loading, Notice } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { ValueTiles } from '@/components/ValueTile';
+import { getServerInfo } from '@/domain/accounts/calls';
+import { getDevice } from '@/domain/devices/calls';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+import { SNIPPETS, type SnippetName } from '@/domain/devices/snippets';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useEntity } from '@/hooks/useEstate';
+import { useRead } from '@/hooks/useRead';
+import { useAppSelector } from '@/hooks/useStore';
+import { serverNow } from '@/store/clock';
+import { forgetKey, heldKey } from '@/store/deviceKeys';
+
+import { NewKeyDialog } from './DeviceDialogs';
+import { LastMessagePanel } from './LastMessagePanel';
+import { useMayManage } from './useMayManage';
+
+const SNIPPET_OPTIONS = Object.keys(SNIPPETS).map((name) => ({ value: name as SnippetName, label: name }));
+const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1])(:|\/|$)/;
+
+function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceKey: string }): ReactNode {
+  const [name, setName] = useState<SnippetName>('curl');
+  const appUrl = useAppSelector((state) => state.session.serverUrl);
+  const publicUrl = useRead(getServerInfo, {}, { keep: true }).data?.public_url;
+  const serverUrl = publicUrl && !LOOPBACK.test(publicUrl) ? publicUrl : appUrl || location.origin;
+  return (
+    <>
+      <SectionHeader title="Send a reading" />
+      <Segmented<SnippetName> label="Language" options={SNIPPET_OPTIONS} value={name} onChange={setName} />
+      <SecretBox
+        label="Code"
+        hint="The values in it are examples. Running it stores them."
+        value={SNIPPETS[name]({ serverUrl, key: deviceKey, device })}
+      />
+      {LOOPBACK.test(serverUrl) && (
+        <Notice text="This address works only on the server's own computer. For devices elsewhere, start Lapwing with LAPWING_HOST and LAPWING_PUBLIC_URL set." />
+      )}
+    </>
+  );
+}
+
+/** Only what comes after the screen opened counts: an earlier reading says nothing of a new key. */
+function Arrival({ device }: { device: DeviceProfile }): ReactNode {
+  const [since] = useState(serverNow);
+  const lastSeenAt = useEntity('states', device.id)?.last_seen_at ?? null;
+  if (lastSeenAt === null || lastSeenAt < since)
+    return (
+      <Notice
+        tone="offline"
+        text={`Waiting for the ${lastSeenAt === null ? 'first' : 'next'} reading. It appears here when it comes.`}
+      />
+    );
+  return (
+    <>
+      <Notice tone="ok" text={`${device.name} is connected.`} />
+      <ValueTiles device={device} limit={12} />
+    </>
+  );
+}
+
+export function DeviceKeyScreen({ navigation, route }: ScreenProps<'DeviceKey'>): ReactNode {
+  const { id } = route.params;
+  // A new device can be here before the live socket has told of it.
+  const mirrored = useEntity('devices', id);
+  const read = useRead(getDevice, mirrored ? null : { params: { id } });
+  const device = mirrored ?? read.data;
+  const mayManage = useMayManage(device);
+  const [key, setKey] = useState(() => heldKey(id));
+  const [renewing, setRenewing] = useState(false);
+  useEffect(forgetKey, [key]);
+
+  if (!device && read.failure) return <MissingScreen thing="Device" />;
+  if (!device)
+    return (
+      <Screen title="Connect">
+        <Loading />
+      </Screen>
+    );
+  return (
+    <Screen
+      title={`Connect ${device.name}`}
+      footer={<Button kind="secondary" label="Done" onPress={() => navigation.popTo('DeviceDetail', { id })} />}
+    >
+      {key ? (
+        <SecretBox label="Device key" value={key} />
+      ) : (
+        <>
+          <Text variant="small">
+            The key was shown once, when it was made. If it is lost, an admin can issue a new one.
+          </Text>
+          {mayManage && (
+            <Button kind="secondary" icon="key-change" label="Issue a new key" onPress={() => setRenewing(true)} />
+          )}
+        </>
+      )}
+      <Arrival key={key} device={device} />
+      <LastMessagePanel device={device} />
+      <Snippets device={device} deviceKey={key ?? 'DEVICE_KEY'} />
+      {renewing && (
+        <NewKeyDialog device={device} onIssued={() => setKey(heldKey(id))} onClose={() => setRenewing(false)} />
+      )}
+    </Screen>
+  );
+}

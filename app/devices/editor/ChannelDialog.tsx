@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { FormSelect, FormText } from '@/components/form/Fields';
+import { Button } from '@/components/ui/Button';
+import { Chip, type Option } from '@/components/ui/Choices';
+import { Dialog } from '@/components/ui/Dialog';
+import { Row } from '@/components/ui/Layout';
+import { Select } from '@/components/ui/Select';
+import { Notice } from '@/components/ui/States';
+import { Field } from '@/components/ui/TextField';
+import { channelDraftSchema, suggestQuantity } from '@/domain/devices/channels';
+import { QUANTITIES, QUANTITY_NAMES, type ChannelKind, type Quantity } from '@/domain/measures/quantities';
+import { DIMENSIONS, findUnit } from '@/domain/measures/units';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useUnits } from '@/hooks/useSession';
+
+import { intervalOptions } from '../options';
+import type { EditedChannel } from './form';
+
+const QUANTITY_OPTIONS: Option<Quantity | null>[] = [
+  { value: null, label: 'Something else', icon: 'dots-horizontal' },
+  ...QUANTITY_NAMES.map((value) => ({ value, label: QUANTITIES[value].label, icon: QUANTITIES[value].icon })),
+];
+
+const KIND_OPTIONS: Option<ChannelKind>[] = [
+  { value: 'gauge', label: 'A level', detail: 'The value at that moment, like a temperature' },
+  { value: 'amount', label: 'An amount', detail: 'Since the last report, like rain. Amounts add up' },
+  { value: 'counter', label: 'A running total', detail: 'Like a water meter. It may be reset' },
+  { value: 'state', label: 'On or off', detail: '0 is off, and anything else is on' },
+];
+
+function unitOptions(quantity: Quantity, current: string): Option<string>[] {
+  const symbols = new Set([...DIMENSIONS[QUANTITIES[quantity].dimension].map(({ symbol }) => symbol), current]);
+  return [...symbols].map((value) => ({ value, label: value || 'None' }));
+}
+
+interface ChannelDialogProps {
+  channel: EditedChannel;
+  /** The keys that feed the device's other channels. */
+  takenKeys: string[];
+  onSave(channel: EditedChannel): void;
+  onClose(): void;
+}
+
+export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDialogProps): ReactNode {
+  const system = useUnits();
+  const schema = channelDraftSchema.refine(({ key, aliases }) => ![...takenKeys, ...aliases].includes(key), {
+    path: ['key'],
+    error: 'This key already feeds a channel',
+  });
+  const form = useAppForm(schema, channel, async (values) => {
+    onSave({ ...channel, ...values, label: values.label || values.key });
+    onClose();
+  });
+  const [key, label, unit, quantity, aliases] = useWatch({
+    control: form.control,
+    name: ['key', 'label', 'unit', 'quantity', 'aliases'],
+  });
+  const suggested = quantity ? undefined : suggestQuantity(`${key} ${label}`);
+
+  function measure(chosen: Quantity | null): void {
+    form.setValue('quantity', chosen);
+    if (!chosen) return;
+    const info = QUANTITIES[chosen];
+    form.setValue('unit', findUnit(info.dimension, unit)?.symbol ?? info[system]);
+    form.setValue('kind', info.kind);
+    if (!key) form.setValue('key', chosen);
+    if (!label || label === key) form.setValue('label', info.label);
+  }
+
+  return (
+    <Dialog
+      title={channel.label || 'New channel'}
+      onClose={onClose}
+      footer={<Button fill label="Done" onPress={form.submit} />}
+    >
+      <Select
+        label="Measures"
+        hint="Lets it be compared with other makes, and a failed probe be noticed."
+        options={QUANTITY_OPTIONS}
+        value={quantity}
+        onChange={measure}
+      />
+      {suggested && (
+        <Row>
+          <Chip
+            icon="lightbulb-outline"
+            label={`Is it ${QUANTITIES[suggested].label}?`}
+            onPress={() => measure(suggested)}
+          />
+        </Row>
+      )}
+      <FormText
+        form={form}
+        name="key"
+        label="Key"
+        hint="Exactly as the device sends it."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormText form={form} name="label" label="Label" />
+      {quantity ? (
+        <FormSelect form={form} name="unit" label="Unit that the device sends" options={unitOptions(quantity, unit)} />
+      ) : (
+        <FormText form={form} name="unit" label="Unit" autoCapitalize="none" />
+      )}
+      {channel.slot !== undefined && !!channel.unit && unit !== channel.unit && (
+        <Notice
+          tone="warning"
+          text="Stored readings keep their numbers and take the new unit. Thresholds are converted where both units are known."
+        />
+      )}
+      <FormSelect form={form} name="kind" label="Each value is" options={KIND_OPTIONS} />
+      <FormSelect
+        form={form}
+        name="expected_interval_s"
+        label="Sent every"
+        options={[{ value: null, label: 'Report of the device' }, ...intervalOptions(channel.expected_interval_s)]}
+      />
+      {aliases.length > 0 && (
+        <Field label="Other keys that feed it">
+          <Row wrap>
+            {aliases.map((alias) => (
+              <Chip
+                key={alias}
+                icon="close"
+                label={alias}
+                name={`Remove ${alias}`}
+                onPress={() =>
+                  form.setValue(
+                    'aliases',
+                    aliases.filter((other) => other !== alias),
+                  )
+                }
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
+    </Dialog>
+  );
+}

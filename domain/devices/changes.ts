@@ -1,0 +1,40 @@
+import { uniqBy } from 'es-toolkit';
+
+import type { BulkChanges, DeviceChanges } from './calls';
+import { editChannels, given } from './channels';
+import type { DeviceProfile } from './schemas';
+
+const foldTag = (tag: string): string => tag.toLowerCase();
+
+export function distinctTags(tags: string[]): string[] {
+  return uniqBy(tags, foldTag);
+}
+
+export function slotAfter(channels: { slot: number }[]): number {
+  return Math.max(-1, ...channels.map(({ slot }) => slot)) + 1;
+}
+
+/** What a change to many devices means for one of them. */
+export function changesFor(device: DeviceProfile, bulk: BulkChanges): Partial<DeviceProfile> {
+  const { add_tags: added = [], remove_tags: removed = [], add_group_ids, remove_group_ids, ...fields } = bulk;
+  if (added.length + removed.length === 0) return fields;
+  const unwanted = removed.map(foldTag);
+  return {
+    ...fields,
+    tags: distinctTags([...device.tags, ...added]).filter((tag) => !unwanted.includes(foldTag(tag))),
+  };
+}
+
+/** The server stores this, and the app shows it while the change waits in the queue. */
+export function applyChanges(
+  device: DeviceProfile,
+  { channels, remove_slots: removedSlots, ...fields }: DeviceChanges,
+  nextSlot = slotAfter(device.channels),
+): DeviceProfile {
+  const changed = { ...device, ...given(fields) };
+  if (channels || removedSlots)
+    changed.channels = editChannels(device.channels, channels ?? [], removedSlots ?? [], nextSlot);
+  if (fields.tags) changed.tags = distinctTags(fields.tags);
+  changed.external_id ||= null;
+  return changed;
+}

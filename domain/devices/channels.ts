@@ -1,0 +1,96 @@
+import { omitBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { QUANTITIES, QUANTITY_NAMES, type Quantity } from '../measures/quantities';
+import { foldText } from '../search';
+import { channelSpecSchema, MAX_CHANNELS, type ChannelSpec } from './schemas';
+
+/** A channel as it is sent: only its key is needed. */
+export const channelInputSchema = channelSpecSchema.partial().required({ key: true });
+export type ChannelInput = z.infer<typeof channelInputSchema>;
+
+export const channelDraftSchema = channelSpecSchema.omit({ slot: true });
+export type ChannelDraft = z.infer<typeof channelDraftSchema>;
+
+export function keysOf({ key, aliases = [] }: ChannelInput): string[] {
+  return [key, ...aliases];
+}
+
+/** The first key that would feed two channels. */
+export function repeatedKey(channels: ChannelInput[]): string | undefined {
+  const seen = new Set<string>();
+  return channels.flatMap(keysOf).find((key) => seen.size === seen.add(key).size);
+}
+
+export function repeatedKeyMessage(key: string): string {
+  return `The key "${key}" is used twice. Each key feeds one channel`;
+}
+
+export const channelListSchema = z
+  .array(channelInputSchema)
+  .max(MAX_CHANNELS, `A device has at most ${MAX_CHANNELS} channels`)
+  .superRefine((channels, context) => {
+    const key = repeatedKey(channels);
+    if (key !== undefined) context.addIssue(repeatedKeyMessage(key));
+  });
+
+/** The fields that are given, so that spreading them leaves the others as they were. */
+export function given<Fields extends object>(fields: Fields): Fields {
+  return omitBy(fields, (value) => value === undefined) as Fields;
+}
+
+export function completeChannel(channel: ChannelInput, slot: number): ChannelSpec {
+  const { key, label, unit = '', quantity = null, expected_interval_s = null, aliases = [] } = channel;
+  const kind = channel.kind ?? (quantity ? QUANTITIES[quantity].kind : 'gauge');
+  return { slot, key, label: label || key, unit, kind, quantity, expected_interval_s, aliases };
+}
+
+/**
+ * A device's channels after an edit. An entry changes the channel with its slot or, without one, its key, and so keeps
+ * that channel's history. Channels that are not named stay, since the device may have added them during the edit.
+ */
+export function editChannels(
+  current: ChannelSpec[],
+  entries: ChannelInput[],
+  removedSlots: number[],
+  nextSlot: number,
+): ChannelSpec[] {
+  const unnamed = new Map(current.filter(({ slot }) => !removedSlots.includes(slot)).map((old) => [old.slot, old]));
+  const claimed = new Set(entries.map(({ slot }) => slot));
+  const named = entries.flatMap((entry) => {
+    const old = [...unnamed.values()].find(({ slot, key }) =>
+      entry.slot === undefined ? key === entry.key && !claimed.has(slot) : slot === entry.slot,
+    );
+    if (!old) return entry.slot === undefined ? [completeChannel(entry, nextSlot++)] : [];
+    unnamed.delete(old.slot);
+    return [completeChannel({ ...old, ...given(entry) }, old.slot)];
+  });
+  return [...named, ...unnamed.values()];
+}
+
+/** The edit after which the source's keys feed the target. The other channels keep their order. */
+export function mergeChanges(
+  channels: ChannelSpec[],
+  source: ChannelSpec,
+  target: ChannelSpec,
+): { channels: ChannelSpec[]; remove_slots: number[] } {
+  const aliases = [...target.aliases, ...keysOf(source)];
+  return { channels: withChannel(channels, target.slot, { aliases }), remove_slots: [source.slot] };
+}
+
+export function withChannel(channels: ChannelSpec[], slot: number, fields: Partial<ChannelDraft>): ChannelSpec[] {
+  return channels.map((channel) => (channel.slot === slot ? { ...channel, ...fields } : channel));
+}
+
+/** A channel that a message created and that nobody has described since. */
+export function isUndescribed({ key, label, unit, quantity }: ChannelDraft): boolean {
+  return label === key && unit === '' && quantity === null;
+}
+
+/** The quantity that a key or label spells out, as in `airTemp_2`. It is only ever offered, never applied unasked. */
+export function suggestQuantity(text: string): Quantity | undefined {
+  const words = foldText(text.replace(/([a-z]{2})([A-Z])/g, '$1 $2')).split(/[^a-z0-9]+/);
+  const spelledOut = (name: Quantity): boolean =>
+    name.split('_').every((part) => words.some((word) => word === part || (word.length > 2 && part.startsWith(word))));
+  return QUANTITY_NAMES.filter(spelledOut).sort((a, b) => b.split('_').length - a.split('_').length)[0];
+}

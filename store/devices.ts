@@ -1,0 +1,70 @@
+import { difference, union } from 'es-toolkit';
+
+import type { BodyOf } from '@/domain/call';
+import {
+  createTemplate,
+  deleteDevice,
+  deleteTemplate,
+  updateDevice,
+  updateDevices,
+  type BulkChanges,
+} from '@/domain/devices/calls';
+import { applyChanges, changesFor } from '@/domain/devices/changes';
+import { mergeChannel } from '@/domain/devices/channelCalls';
+import { channelIdOf } from '@/domain/devices/channelId';
+import { mergeChanges } from '@/domain/devices/channels';
+import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
+import type { Template } from '@/domain/devices/templates';
+import { countOf } from '@/domain/measures/format';
+
+import { replica, type Edit } from './estate/replica';
+import { newId } from './ids';
+import { submit } from './queue/sender';
+
+function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_ids: left = [] }: BulkChanges): Edit[] {
+  return union(joined, left).map((id) => {
+    const members = replica.maps.groups.get(id)?.device_ids ?? [];
+    return { kind: 'groups', id, patch: { device_ids: (left.includes(id) ? difference : union)(members, ids) } };
+  });
+}
+
+export async function saveDevice(device: DeviceProfile, body: BodyOf<typeof updateDevice>): Promise<void> {
+  const { id, name } = device;
+  const { add_group_ids, remove_group_ids, ...changes } = body;
+  const edits: Edit[] = [{ kind: 'devices', id, patch: applyChanges(device, changes) }, ...groupEdits([id], body)];
+  await submit(updateDevice, { params: { id }, body }, { label: `Edit ${name}`, edits });
+}
+
+/** The queue is stored whole in one entry, so a change to more devices than this shows only once the server has it. */
+const MOST_EDITS_SHOWN = 1000;
+
+export async function changeDevices(ids: string[], changes: BulkChanges): Promise<{ pending: boolean }> {
+  const devices = ids.length > MOST_EDITS_SHOWN ? [] : ids.flatMap((id) => replica.maps.devices.get(id) ?? []);
+  const edits = devices.map((device): Edit => ({ kind: 'devices', id: device.id, patch: changesFor(device, changes) }));
+  if (devices.length > 0) edits.push(...groupEdits(ids, changes));
+  const label = `Change ${devices.length === 1 ? devices[0].name : countOf(ids.length, 'device')}`;
+  return submit(updateDevices, { body: { ids, ...changes } }, { label, edits });
+}
+
+export async function removeDevice({ id, name }: DeviceProfile): Promise<void> {
+  const edits: Edit[] = [{ kind: 'devices', id, remove: true }];
+  await submit(deleteDevice, { params: { id } }, { label: `Delete ${name}`, edits });
+}
+
+export async function pointKeyAt(device: DeviceProfile, source: ChannelSpec, target: ChannelSpec): Promise<void> {
+  const { id, channels } = applyChanges(device, mergeChanges(device.channels, source, target));
+  await submit(
+    mergeChannel,
+    { params: { id: channelIdOf(id, source.slot) }, body: { into: channelIdOf(id, target.slot) } },
+    { label: `Point ${source.key} at ${target.label}`, edits: [{ kind: 'devices', id, patch: { channels } }] },
+  );
+}
+
+export async function saveAsTemplate(device: DeviceProfile, name: string): Promise<void> {
+  const body = { id: newId(), name, device_id: device.id };
+  await submit(createTemplate, { body }, { label: `Save the template ${name}` });
+}
+
+export async function removeTemplate({ id, name }: Template): Promise<void> {
+  await submit(deleteTemplate, { params: { id } }, { label: `Delete the template ${name}` });
+}
