@@ -1,11 +1,13 @@
 import { groupBy } from 'es-toolkit';
 
+import { audienceOf } from '@/api/alerts/load';
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
-import type { DeviceFilter, Group } from '@/domain/groups/schemas';
+import type { DeviceFilter, Group, GroupRule } from '@/domain/groups/schemas';
 
 import { candidateTest, loadCandidates } from './candidates';
+import type { GroupRuleRow } from './tables';
 
 /** A viewer of some sites sees a group only through its members there, and a filter names nothing beyond those. */
 async function narrowToScope(db: Db, scope: Scope, groups: Group[]): Promise<Group[]> {
@@ -55,4 +57,8 @@ export async function loadGroups(db: Db, scope: Scope, ids?: string[]): Promise<
     device_ids: (membersByGroup[row.id] ?? []).map((member) => member.device_id),
   }));
   return scope.site_ids === 'all' ? groups : narrowToScope(db, scope, groups);
+}
+
+export function toGroupRule({ org_id, ...row }: GroupRuleRow): GroupRule {
+  return { ...row, ...audienceOf(row), enabled: row.enabled === 1 };
 }

@@ -1,45 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import { groupBy } from 'es-toolkit';
 
+import { deleteRules, insertRules, updateRules, type NewRule, type RuleUpdate } from '@/api/alerts/rules';
 import type { RuleRow } from '@/api/alerts/tables';
-import { reconfigureDevices } from '@/api/monitor/monitors';
 import { among, locked } from '@/api/platform/database/queries';
-import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import type { Tx } from '@/api/platform/database/types';
 import { ownScope } from '@/api/platform/scope';
+import { audienceSchema, triggerSchema } from '@/domain/alerts/schemas';
 import { fittingsOf } from '@/domain/groups/rules';
 import type { DeviceFilter } from '@/domain/groups/schemas';
 
 import { candidateTest, loadCandidates, type Candidate } from './candidates';
+import { toGroupRule } from './load';
 
 /** What a member's rule takes over from the group's. */
-const GIVEN = {
-  name: 'text',
-  condition: 'text',
-  threshold: 'float8',
-  duration_s: 'bigint',
-  severity: 'text',
-  notify: 'text',
-  recipient_user_ids: 'text',
-  repeat_s: 'bigint',
-  enabled: 'bigint',
-} as const;
-const GIVEN_COLUMNS = Object.keys(GIVEN) as (keyof typeof GIVEN)[];
-
-const UPSERT_RULES: BulkInsert = {
-  table: 'rules',
-  columns: {
-    id: 'text',
-    org_id: 'text',
-    device_id: 'text',
-    slot: 'bigint',
-    group_rule_id: 'text',
-    created_at: 'bigint',
-    ...GIVEN,
-  },
-  onConflict: `on conflict (id) do update set ${GIVEN_COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ')}`,
-};
-const RULE_COLUMNS = Object.keys(UPSERT_RULES.columns) as (keyof RuleRow)[];
+const COPIED = [...triggerSchema.keyof().options, ...audienceSchema.keyof().options, 'enabled'] as const;
 
 function placeOf(rule: Pick<RuleRow, 'group_rule_id' | 'device_id' | 'slot'>): string {
   return `${rule.group_rule_id} ${rule.device_id} ${rule.slot}`;
@@ -105,39 +79,27 @@ export async function syncGroupRules(tx: Tx, orgId: string, deviceIds?: string[]
     .execute();
 
   const surplus = new Map(given.filter((rule) => rule.org_id === orgId).map((rule) => [placeOf(rule), rule]));
-  const changed: RuleRow[] = [];
-  for (const groupRule of groupRules) {
-    for (const { device } of members.get(groupRule.group_id) ?? []) {
-      for (const fitting of fittingsOf(groupRule, device.channels)) {
-        const wanted = {
-          ...groupRule,
-          ...fitting,
-          group_rule_id: groupRule.id,
-          device_id: device.id,
-          created_at: tx.now,
-        };
-        const present = surplus.get(placeOf(wanted));
-        surplus.delete(placeOf(wanted));
-        if (GIVEN_COLUMNS.some((column) => present?.[column] !== wanted[column]))
-          changed.push({ ...wanted, id: present?.id ?? randomUUID() });
+  const missing: NewRule[] = [];
+  const outdated: RuleUpdate[] = [];
+  for (const row of groupRules) {
+    const { id, ...rule } = toGroupRule(row);
+    for (const { device } of members.get(row.group_id) ?? []) {
+      for (const fitting of fittingsOf(rule, device.channels)) {
+        const copy = { ...rule, ...fitting, group_rule_id: id, device_id: device.id };
+        const present = surplus.get(placeOf(copy));
+        const wanted = { ...row, ...fitting };
+        surplus.delete(placeOf(copy));
+        if (!present) missing.push(copy);
+        else if (COPIED.some((column) => present[column] !== wanted[column]))
+          outdated.push({ ...copy, id: present.id });
       }
     }
   }
-  const touched = new Set([...changed, ...surplus.values()].map((rule) => rule.device_id));
-  if (touched.size === 0) return;
-  await reconfigureDevices(tx, [...touched], async () => {
-    await tx.db
-      .deleteFrom('rules')
-      .where(
-        'id',
-        'in',
-        Array.from(surplus.values(), ({ id }) => id),
-      )
-      .execute();
-    await tx.bulkInsert(
-      UPSERT_RULES,
-      changed.flatMap((rule) => RULE_COLUMNS.map((column) => rule[column])),
-    );
-  });
-  tx.announce({ topic: 'rules', org_id: orgId });
+  await deleteRules(
+    tx,
+    orgId,
+    Array.from(surplus.values(), ({ id }) => id),
+  );
+  await updateRules(tx, orgId, outdated);
+  await insertRules(tx, orgId, missing);
 }

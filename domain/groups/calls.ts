@@ -69,7 +69,7 @@ export const createGroupRule = defineCall({
   path: '/group-rules',
   summary: 'Give every present and future member of a group a rule on a quantity',
   access: 'operator',
-  body: ruleFields.required({ group_id: true, name: true, condition: true }),
+  body: ruleFields.required({ group_id: true, condition: true }),
   response: appliedRuleSchema,
   topics: ['group_rules'],
 });

@@ -1,3 +1,4 @@
+import type { Watched } from '../alerts/describe';
 import type { ChannelSpec } from '../devices/schemas';
 import { QUANTITIES } from '../measures/quantities';
 import { convertValue } from '../measures/units';
@@ -26,6 +27,7 @@ export function fittingsOf(
   if (condition === 'offline') return [{ slot: null, threshold: 0 }];
   return channels.flatMap((channel) => {
     if (!quantity || channel.quantity !== quantity) return [];
+    if (QUANTITIES[quantity].dimension === 'none') return [{ slot: channel.slot, threshold }];
     const [value, zero] = [threshold, 0].map((amount) =>
       convertValue(amount, QUANTITIES[quantity].dimension, unit, channel.unit),
     );
@@ -43,4 +45,9 @@ export function whyUnfit(rule: Watch, channels: readonly ChannelSpec[], sharedBy
   const channel = channels.find(({ quantity }) => quantity === rule.quantity);
   if (!channel) return `Has no channel for ${QUANTITIES[rule.quantity].label}`;
   return channel.unit ? `The unit “${channel.unit}” of ${channel.label} is unknown` : `${channel.label} has no unit`;
+}
+
+/** The quantity in the form of a channel, for the words and fields that rules share. */
+export function watchedBy({ quantity, unit }: Pick<GroupRule, 'quantity' | 'unit'>): Watched | undefined {
+  return quantity ? { quantity, unit, kind: QUANTITIES[quantity].kind, label: QUANTITIES[quantity].label } : undefined;
 }
