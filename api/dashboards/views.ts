@@ -28,7 +28,11 @@ async function seenChannelIds(db: Db, scope: Scope, widgets: Widget[]): Promise<
 }
 
 /** Drops channels that are gone or out of scope. For a viewer an emptied widget goes too, as its title may name a site. */
-export async function narrowViews(db: Db, scope: Scope, views: Dashboard[]): Promise<Dashboard[]> {
+export async function narrowViews<View extends { widgets: Widget[] }>(
+  db: Db,
+  scope: Scope,
+  views: View[],
+): Promise<View[]> {
   const seen = await seenChannelIds(
     db,
     scope,

@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
@@ -9,6 +8,7 @@ import { FONT_SIZE } from '@/constants/theme';
 import { layOutGraph, type GraphLayout } from '@/domain/graphs/layout';
 import { useThemeName } from '@/hooks/useTheme';
 
+import { deviceTimeZone } from '../TimeZoneSelect';
 import type { GraphContent } from './useGraph';
 
 /** Lays a graph out in the phone's time zone, at the width of the view that is given `onLayout`. */
@@ -18,7 +18,7 @@ export function useGraphLayout(
   fontSize: number,
 ): { layout: GraphLayout | undefined; onLayout(event: LayoutChangeEvent): void } {
   const [width, setWidth] = useState(0);
-  const [timeZone] = useState(() => getCalendars()[0].timeZone ?? 'UTC');
+  const [timeZone] = useState(deviceTimeZone);
   const colours = GRAPH_COLOURS[useThemeName()];
   const layout = useMemo(
     () => (content && width ? layOutGraph({ ...content, timeZone, width, panelHeight, fontSize, colours }) : undefined),

@@ -4,9 +4,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { FONT_SIZE, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { formatClock } from '@/domain/clockText';
+import { CHANNELS_GONE } from '@/domain/dashboards/schemas';
 import { splitChannelId } from '@/domain/devices/channelId';
 import { CATEGORIES } from '@/domain/graphs/annotations';
-import type { GraphLayout, Marker } from '@/domain/graphs/layout';
+import { spacedOut, type GraphLayout } from '@/domain/graphs/layout';
 import type { Plot } from '@/domain/graphs/schemas';
 import { MINUTE, toIso } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -16,7 +17,7 @@ import { usePalette } from '@/hooks/useTheme';
 
 import { ReadView } from '../ReadView';
 import { Icon } from '../ui/Icon';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -28,13 +29,6 @@ import { useGraph, type GraphContent } from './useGraph';
 const PANEL_HEIGHT = 170;
 /** Events closer than this share one icon, and are listed together. */
 const MARKER_SPACING = 24;
-const NO_CHANNELS = 'These channels have been deleted, or are no longer shared with you.';
-
-function spacedOut(markers: Marker[]): Marker[] {
-  const kept: Marker[] = [];
-  for (const marker of markers) if (marker.left - (kept.at(-1)?.left ?? -Infinity) >= MARKER_SPACING) kept.push(marker);
-  return kept;
-}
 
 interface CanvasProps {
   content: GraphContent;
@@ -42,7 +36,7 @@ interface CanvasProps {
   deviceIds: string[];
 }
 
-function Canvas({ content: { lines, period }, layout, deviceIds }: CanvasProps): ReactNode {
+function Canvas({ content: { lines, period, subject }, layout, deviceIds }: CanvasProps): ReactNode {
   const { frame, x, markers } = layout;
   const navigation = useAppNavigation();
   const mayAnnotate = useHasRole('operator');
@@ -82,7 +76,7 @@ function Canvas({ content: { lines, period }, layout, deviceIds }: CanvasProps):
         {cursor !== undefined && (
           <View style={[styles.overlay, plotBox, { left: x(cursor), width: 1, backgroundColor: palette.text }]} />
         )}
-        {spacedOut(markers).map(({ annotation: { id, category, text }, left }) => (
+        {spacedOut(markers, MARKER_SPACING).map(({ annotation: { id, category, text }, left }) => (
           <Touchable
             key={id}
             aria-label={`${CATEGORIES[category].label} event: ${text}`}
@@ -101,9 +95,14 @@ function Canvas({ content: { lines, period }, layout, deviceIds }: CanvasProps):
             <EventRow event={annotation} deviceIds={deviceIds} />
           </View>
         ))}
-      <Text variant="caption" colour="muted">
-        {cursor === undefined ? 'Last in this range' : `At ${formatClock(cursor, now)}`}
-      </Text>
+      <Row>
+        <Text variant="caption" colour="muted" numberOfLines={1} style={styles.subject}>
+          {subject}
+        </Text>
+        <Text variant="caption" colour={cursor === undefined ? 'muted' : 'text'}>
+          {cursor === undefined ? 'Latest' : `At ${formatClock(cursor, now)}`}
+        </Text>
+      </Row>
       <Legend lines={lines} period={period} cursor={cursor} />
     </Column>
   );
@@ -126,7 +125,7 @@ function LiveGraph({ plot }: { plot: Plot }): ReactNode {
 }
 
 export function NoChannels(): ReactNode {
-  return <Notice tone="warning" text={NO_CHANNELS} />;
+  return <Notice tone="warning" text={CHANNELS_GONE} />;
 }
 
 /** Live lines on one time axis, with values under the finger or pointer. A long press adds an event. */
@@ -139,5 +138,6 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', pointerEvents: 'none' },
   empty: { left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
   marker: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  subject: { flex: 1 },
   event: { marginHorizontal: -SPACE.m },
 });

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { splitChannelId } from '@/domain/devices/channelId';
 import { appliesTo, type Annotation } from '@/domain/graphs/annotations';
 import { getGraphData, listAnnotations } from '@/domain/graphs/calls';
-import { linesOf, type Line } from '@/domain/graphs/lines';
+import { linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
 import { periodOf, type Period } from '@/domain/graphs/ranges';
 import type { GraphData, Plot } from '@/domain/graphs/schemas';
 import { MINUTE, SECOND } from '@/domain/time';
@@ -15,6 +15,8 @@ import { useUnits } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
 
 export interface GraphContent {
+  /** The site, device or channel label that all the lines share. */
+  subject: string;
   lines: Line[];
   annotations: Annotation[];
   period: Period;
@@ -54,6 +56,7 @@ export function useGraph(plot: Plot): Read<GraphContent> {
   const data = useMemo(
     () =>
       lines && {
+        subject: sharedNames(series ?? []).join(' · '),
         lines,
         annotations: events.filter((event) => showsEvents && series?.some((channel) => appliesTo(event, channel))),
         period: { from, to },

@@ -44,6 +44,8 @@ export const widgetSchema = z
   });
 export type Widget = z.output<typeof widgetSchema>;
 
+export const CHANNELS_GONE = 'These channels have been deleted, or are no longer shared with you.';
+
 export function widgetTitle({ title, type }: Widget): string {
   return title || WIDGET_TYPES[type].label;
 }

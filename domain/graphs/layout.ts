@@ -141,3 +141,10 @@ export function layOutGraph(given: GraphInput): GraphLayout {
   axes.forEach((axis, index) => drawValueAxis(layout, input, axis, tops[Math.floor(index / 2)], index % 2 === 0));
   return layout;
 }
+
+/** The markers that have room for an icon or a number of their own. */
+export function spacedOut(markers: Marker[], spacing: number): Marker[] {
+  const kept: Marker[] = [];
+  for (const marker of markers) if (marker.left - (kept.at(-1)?.left ?? -Infinity) >= spacing) kept.push(marker);
+  return kept;
+}

@@ -49,17 +49,30 @@ function conversionOf(
   };
 }
 
-/** Leaves out what all the series share, unless nothing else would tell which channel it is. */
-function nameOf(series: GraphSeries, all: GraphSeries[]): string {
-  const differs = (field: 'site_id' | 'device_id' | 'label'): boolean =>
-    all.some((other) => other[field] !== series[field]);
+type NamePart = 'site_id' | 'device_id' | 'label';
+
+function differ(all: GraphSeries[], part: NamePart): boolean {
+  return all.some((series) => series[part] !== all[0][part]);
+}
+
+/** A line is named by what sets it apart; the channels of one device always by their labels. */
+function namesOf(series: GraphSeries, all: GraphSeries[]): { text: string; isOwn: boolean }[] {
   return [
-    (differs('device_id') || all.length === 1) && series.device_name,
-    (differs('label') || !differs('device_id')) && series.label,
-    differs('site_id') && series.site_name,
-  ]
-    .filter(Boolean)
+    { text: series.device_name, isOwn: differ(all, 'device_id') },
+    { text: series.label, isOwn: differ(all, 'label') || !differ(all, 'device_id') },
+    { text: series.site_name, isOwn: differ(all, 'site_id') },
+  ];
+}
+
+function nameOf(series: GraphSeries, all: GraphSeries[]): string {
+  return namesOf(series, all)
+    .flatMap(({ text, isOwn }) => (isOwn ? text : []))
     .join(' · ');
+}
+
+/** What the names of the lines leave out, because all of them share it. */
+export function sharedNames(all: GraphSeries[]): string[] {
+  return all.length > 0 ? namesOf(all[0], all).flatMap(({ text, isOwn }) => (isOwn ? [] : text)) : [];
 }
 
 export function linesOf(all: GraphSeries[], system: UnitSystem): Line[] {

@@ -1,0 +1,100 @@
+import { GRAPH_COLOURS } from '@/constants/graphColours';
+import { CATEGORIES } from '@/domain/graphs/annotations';
+import { layOutGraph, spacedOut, type GraphLayout, type Label } from '@/domain/graphs/layout';
+import { formatLineValue, linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
+import { periodOf } from '@/domain/graphs/ranges';
+import { GRAPH_AGGREGATIONS, type GraphData } from '@/domain/graphs/schemas';
+import type { Widget } from '@/domain/dashboards/schemas';
+
+import type { PdfContent } from './pdfContent';
+import {
+  CONTENT_WIDTH,
+  formatMoment,
+  makeRoom,
+  MARGIN,
+  writeHeading,
+  writeRemark,
+  writeRow,
+  type Cell,
+  type Pdf,
+} from './pdfPage';
+
+const COLOURS = GRAPH_COLOURS.light;
+const FONT_SIZE = 8;
+const PANEL_HEIGHT = 150;
+/** Six stacked panels of this height still fit on a page. */
+const LOW_PANEL_HEIGHT = 80;
+const ANCHOR_SHIFT = { start: 0, middle: 0.5, end: 1 };
+
+function draw(pdf: Pdf, { shapes, labels, markers, frame, height }: GraphLayout): void {
+  const top = pdf.y;
+  pdf.save().translate(MARGIN, top).lineJoin('round');
+  for (const { path, fill, stroke, width = 1, dashed, opacity = 1 } of shapes) {
+    pdf
+      .save()
+      .opacity(opacity)
+      .lineWidth(width * 0.6);
+    if (dashed) pdf.dash(3, { space: 3 });
+    if (fill) pdf.fillColor(fill).path(path).fill();
+    if (stroke) pdf.strokeColor(stroke).path(path).stroke();
+    pdf.restore();
+  }
+  const numbers = spacedOut(markers, 2 * FONT_SIZE).map((marker): Label => ({
+    text: String(markers.indexOf(marker) + 1),
+    x: marker.left,
+    y: frame.top - 3,
+    anchor: 'middle',
+    colour: COLOURS.event,
+  }));
+  pdf.font('regular').fontSize(FONT_SIZE);
+  for (const { text, x, y, anchor, colour } of [...labels, ...numbers]) {
+    const left = x - pdf.widthOfString(text) * ANCHOR_SHIFT[anchor];
+    pdf.fillColor(colour).text(text, left, y, { lineBreak: false, baseline: 'alphabetic' });
+  }
+  pdf.restore();
+  pdf.y = top + height + 4;
+}
+
+function legendCells(name: string, figures: string[], colour?: string): Cell[] {
+  return [{ text: name, share: 0.52, colour }, ...figures.map((text) => ({ text, share: 0.16 }))];
+}
+
+function figuresOf(line: Line): string[] {
+  const { points } = line;
+  if (points.length === 0) return ['No readings'];
+  const lowest = Math.min(...points.map(({ min }) => min));
+  const highest = Math.max(...points.map(({ max }) => max));
+  return [lowest, highest, points[points.length - 1].value].map((value) => formatLineValue(line, value));
+}
+
+/** The app's own graph, with a legend of figures and a numbered list of its events. */
+export function writeGraph(pdf: Pdf, widget: Widget, data: GraphData, { timeZone, units, time }: PdfContent): void {
+  const lines = linesOf(data.series, units);
+  const input = {
+    lines,
+    annotations: widget.show_annotations ? data.annotations : [],
+    period: periodOf(data, time),
+    timeZone,
+    width: CONTENT_WIDTH,
+    fontSize: FONT_SIZE,
+    colours: COLOURS,
+  };
+  const roomy = layOutGraph({ ...input, panelHeight: PANEL_HEIGHT });
+  const layout = roomy.height < 3 * PANEL_HEIGHT ? roomy : layOutGraph({ ...input, panelHeight: LOW_PANEL_HEIGHT });
+  const hasReadings = lines.some(({ points }) => points.length > 0);
+
+  makeRoom(pdf, 80 + (hasReadings ? layout.height : 0));
+  if (widget.title) writeHeading(pdf, widget.title, 12);
+  const range = `${formatMoment(data.from, timeZone)} to ${formatMoment(data.to, timeZone)}`;
+  writeRemark(pdf, [...sharedNames(data.series), range, GRAPH_AGGREGATIONS[widget.aggregation]].join(' · '));
+  if (hasReadings) draw(pdf, layout);
+  writeRow(pdf, legendCells('Channel', ['Lowest', 'Highest', 'Last']), 'bold');
+  lines.forEach((line, index) => writeRow(pdf, legendCells(`■ ${line.name}`, figuresOf(line), COLOURS.lines[index])));
+  layout.markers.forEach(({ annotation: event }, index) => {
+    const times = [event.start_ts, event.end_ts].flatMap((moment) => (moment ? formatMoment(moment, timeZone) : []));
+    writeRow(pdf, [
+      { text: `${index + 1}. ${CATEGORIES[event.category].label}: ${event.text}`, share: 0.52, colour: COLOURS.event },
+      { text: times.join(' to '), share: 0.48 },
+    ]);
+  });
+}

@@ -1,0 +1,78 @@
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+import { uniq } from 'es-toolkit';
+
+import { storeFile } from '@/api/files/store';
+import type { Database } from '@/api/platform/database/types';
+import { startThread } from '@/api/platform/threads';
+import { visibleChannels, type VisibleChannel } from '@/api/readings/series';
+import type { Preferences } from '@/domain/accounts/schemas';
+import { mergePeriods, periodOf } from '@/domain/graphs/ranges';
+import { wallClockAt } from '@/domain/graphs/timeAxis';
+
+import type { BuiltFile } from './downloads';
+import type { Edition } from './editions';
+import { hasContent, readSection, type PdfContent, type Section } from './pdfContent';
+import { expectRows, storeRows } from './readingFiles';
+import { readRows } from './rows';
+import type { ReportRow } from './tables';
+
+export interface Building {
+  database: Database;
+  report: ReportRow;
+  orgName: string;
+  /** Where rolling ranges end. */
+  time: number;
+  signal: AbortSignal;
+}
+
+function fileName({ report, time }: Building): string {
+  const name = report.name.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_');
+  return `${name} ${wallClockAt(time, report.timezone).format('YYYY-MM-DD HHmm')}`;
+}
+
+/** A channel that several widgets show is written once, over all the time that they cover. */
+async function buildCsv(building: Building, { widgets }: Edition, channels: VisibleChannel[]): Promise<BuiltFile[]> {
+  const { database, report, time, signal } = building;
+  const selections = channels.flatMap((channel) => {
+    const showing = widgets.filter((widget) => widget.channel_ids.includes(channel.id));
+    return mergePeriods(showing.map(({ range }) => periodOf(range, time))).map((period) => ({ channel, period }));
+  });
+  await expectRows(database.read, selections);
+  return storeRows(
+    database,
+    { orgId: report.org_id, name: fileName(building), format: 'csv' },
+    readRows(database, selections, signal),
+  );
+}
+
+async function buildPdf(building: Building, { scope, widgets }: Edition): Promise<BuiltFile[]> {
+  const { database, report, orgName, time } = building;
+  const sections: Section[] = [];
+  for (const widget of widgets) sections.push(await database.snapshot((db) => readSection(db, scope, widget, time)));
+  if (!sections.some(hasContent)) return [];
+  const owner = await database.read
+    .selectFrom('users')
+    .select('preferences')
+    .where('id', '=', report.owner_id)
+    .executeTakeFirstOrThrow();
+  const { units } = JSON.parse(owner.preferences) as Preferences;
+  const content: PdfContent = { title: report.name, orgName, time, timeZone: report.timezone, units, sections };
+  const pdf = (await once(startThread(join(__dirname, 'pdfWorker'), { workerData: content }), 'message')) as [
+    Uint8Array,
+  ];
+  const description = { org_id: report.org_id, name: `${fileName(building)}.pdf`, content_type: 'application/pdf' };
+  return [{ ...(await storeFile(database, description, pdf)), rows: null }];
+}
+
+/** Gives no files when there is nothing to show. */
+export async function buildEdition(
+  building: Building,
+  edition: Edition,
+): Promise<{ files: BuiltFile[]; channels: VisibleChannel[] }> {
+  const channelIds = uniq(edition.widgets.flatMap((widget) => widget.channel_ids));
+  const channels = await visibleChannels(building.database.read, edition.scope, channelIds);
+  const build = building.report.format === 'csv' ? buildCsv : buildPdf;
+  return { files: await build(building, edition, channels), channels };
+}
