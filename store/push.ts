@@ -13,6 +13,13 @@ let installed: PushService | undefined;
 
 export function installPushService(service: PushService): void {
   installed = service;
+  // After a sign-out with no signal the server still holds the token, and would go on sending to it.
+  let signedIn = false;
+  store.subscribe(() => {
+    const wasSignedIn = signedIn;
+    signedIn = store.getState().credentials.token !== null;
+    if (wasSignedIn && !signedIn) service.dropToken?.().catch(() => {});
+  });
 }
 
 export function pushService(): PushService | undefined {

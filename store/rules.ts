@@ -1,6 +1,7 @@
-import { createRule, deleteRule, updateRule, type WarnedRule } from '@/domain/alerts/calls';
-import type { Rule } from '@/domain/alerts/schemas';
+import { createRule, deleteRule, setRuleAudiences, updateRule, type WarnedRule } from '@/domain/alerts/calls';
+import type { Audience, Rule } from '@/domain/alerts/schemas';
 import { fillPath } from '@/domain/call';
+import { countOf } from '@/domain/measures/format';
 
 import { newId } from './ids';
 import { store } from './index';
@@ -24,6 +25,12 @@ export async function saveRule(body: Omit<Rule, 'id' | 'group_rule_id'>, id?: st
       : toastShown(['Rule saved.', ...warnings].join(' '), warnings.length > 0 ? 'warning' : 'ok'),
   );
   void afterRuleSaved(body);
+}
+
+export async function saveAudiences(ruleIds: string[], audience: Audience): Promise<void> {
+  const label = `Choose who is told for ${countOf(ruleIds.length, 'rule')}`;
+  await submit(setRuleAudiences, { body: { ...audience, rule_ids: ruleIds } }, { label });
+  void afterRuleSaved(audience);
 }
 
 export async function removeRule({ id, name }: Rule): Promise<void> {

@@ -1,6 +1,11 @@
+import { alertTimers } from '@/api/notifications/alertTimers';
+import { blindNotices } from '@/api/notifications/blindNotices';
+import { deliveries, messageCleanup } from '@/api/notifications/delivery';
+import { notificationRoutes } from '@/api/notifications/routes';
 import { route, type Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 import { acknowledgeAlert, getAlert, listAlerts, resolveAlert, snoozeAlert } from '@/domain/alerts/calls';
+import { SENDERS } from '@/domain/alerts/schemas';
 
 import { loadAlert, pageOfAlerts } from './load';
 import { acknowledge, resolve, snooze } from './responses';
@@ -29,6 +34,14 @@ const alertRoutes = [
   ),
 ];
 
-export function alertFeature(_services: Services): Feature {
-  return { routes: [...ruleRoutes, ...alertRoutes] };
+export function alertFeature(services: Services): Feature {
+  return {
+    routes: [...ruleRoutes, ...alertRoutes, ...notificationRoutes],
+    jobs: [
+      alertTimers(services),
+      blindNotices(services),
+      ...SENDERS.map((way) => deliveries(services, way)),
+      messageCleanup(services),
+    ],
+  };
 }

@@ -1,5 +1,7 @@
 // Keeps the web app's own files, so that it starts with no signal. Data is kept by the app, never here.
 
+import './notificationTaps';
+
 declare const SHELL_FILES: string[];
 declare const BUILD_ID: string;
 

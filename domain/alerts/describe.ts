@@ -35,9 +35,10 @@ function watchedState(test: Test, measure: Measure | undefined): string | undefi
 function describeTest(test: Test, measure: Measure | undefined, units: UnitSystem): string {
   const { condition, threshold } = test;
   const { toShown, unit } = thresholdScale(condition, measure, units);
+  const amount = (stored: number): string => withUnit(Number.isNaN(stored) ? '…' : toShown(stored), unit);
   if (condition === 'rate_change')
-    return `${threshold < 0 ? 'falling' : 'rising'} faster than ${withUnit(Math.abs(toShown(threshold)), unit)}`;
-  return watchedState(test, measure) ?? `${condition} ${withUnit(toShown(threshold), unit)}`;
+    return `${threshold < 0 ? 'falling' : 'rising'} faster than ${amount(Math.abs(threshold))}`;
+  return watchedState(test, measure) ?? `${condition} ${amount(threshold)}`;
 }
 
 /** "Soil moisture is below 20 % for 5 min". */
@@ -50,6 +51,12 @@ export function describeTrigger(
   const lasting = trigger.duration_s > 0 ? ` for ${formatInterval(trigger.duration_s)}` : '';
   const subject = watchedLabel(watched) === 'Running' ? 'The device' : watchedLabel(watched);
   return `${subject} is ${describeTest(trigger, watched, units)}${lasting}`;
+}
+
+/** "When soil moisture is below 20 % for 5 min, open a critical alert." */
+export function describeRule(trigger: Trigger, watched: Watched | undefined, units: UnitSystem): string {
+  const alert = `${trigger.severity === 'info' ? 'an' : 'a'} ${trigger.severity} alert`;
+  return `When ${midSentence(describeTrigger(trigger, watched, units))}, open ${alert}.`;
 }
 
 /** What was measured when the alert opened: "17.8 %, below 20 %". */

@@ -81,7 +81,13 @@ export function observe(monitor: Monitor, readings: Reading[], now: number, rate
     }
     const isHistory = now - ts > DAY && now - ts > channelFreshFor(config, slot);
     for (const rule of config.rules) {
-      if (rule.slot !== slot || isHistory) continue;
+      if (rule.slot !== slot) continue;
+      if (isHistory) {
+        // History is not judged, so no duration may run across it.
+        const progress = state.rules[rule.id];
+        if (progress) progress.breach_since = progress.clear_since = undefined;
+        continue;
+      }
       const measure =
         rule.condition === 'rate_change' ? changePerHour(rateHistory?.get(slot) ?? [reading], reading) : value;
       evaluate(monitor, rule, reading, measure);

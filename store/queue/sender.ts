@@ -101,7 +101,7 @@ export async function submit<C extends Call>(
   await persistor.flush();
   if (!isSaved(id)) {
     store.dispatch(writesRemoved([id]));
-    throw new Error('This device has no room to save the change. Free some space and try again.');
+    throw new Error('This device has no room to save the change. Free some space, or make it in smaller parts.');
   }
   const reply = await new Promise<Reply>((resolve) => {
     waiting.set(id, resolve);

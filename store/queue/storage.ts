@@ -4,6 +4,8 @@ import type { Storage } from 'redux-persist';
 import type { QueuedWrite } from './slice';
 
 const PREFIX = 'lapwing.queue.v1.';
+/** Android stores a longer entry, but cannot read it back. */
+const LONGEST_ENTRY = 2_000_000;
 
 const saved = new Map<string, QueuedWrite>();
 let lastSave: Promise<unknown> = Promise.resolve();
@@ -12,13 +14,21 @@ export function isSaved(writeId: string): boolean {
   return saved.has(writeId);
 }
 
+/** The edits only show what is pending, so a very large write is kept without them. */
+function entryOf(write: QueuedWrite): string {
+  const text = JSON.stringify(write);
+  if (text.length <= LONGEST_ENTRY) return text;
+  if (write.edits.length === 0) throw new RangeError('The write is too large to keep');
+  return entryOf({ ...write, edits: [] });
+}
+
 async function save(writes: QueuedWrite[]): Promise<void> {
   for (const id of [...saved.keys()].filter((savedId) => !writes.some((write) => write.id === savedId))) {
     await AsyncStorage.removeItem(PREFIX + id);
     saved.delete(id);
   }
   for (const write of writes.filter((candidate) => saved.get(candidate.id) !== candidate)) {
-    await AsyncStorage.setItem(PREFIX + write.id, JSON.stringify(write));
+    await AsyncStorage.setItem(PREFIX + write.id, entryOf(write));
     saved.set(write.id, write);
   }
 }

@@ -1,0 +1,80 @@
+import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
+import type { Services } from '@/api/platform/services';
+import { listDeliveries } from '@/domain/alerts/calls';
+import { NOTICE_KINDS, type Sender } from '@/domain/alerts/schemas';
+import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
+
+import { attemptSending } from './attempt';
+import { compose, type MessageRow } from './compose';
+import { sendJobKind } from './outbox';
+
+const FIRST_RETRY_DELAY = 5 * SECOND;
+const LONGEST_RETRY_DELAY = 5 * MINUTE;
+/** Once one of a person's phones has it, another that keeps failing is likely gone for good. */
+const TRIES_FOR_OTHER_PHONES = 5;
+const KEPT_FOR = { reminder: 7 * DAY, other: 90 * DAY };
+
+async function tryMessage(
+  services: Services,
+  message: MessageRow,
+  signal: AbortSignal,
+): ReturnType<typeof attemptSending> {
+  const composed = await compose(services, message);
+  if ('reason' in composed) return { status: 'skipped', reason: composed.reason };
+  return attemptSending(services, {
+    ...composed,
+    way: message.way,
+    allowance: message.attempts === 0 ? { org_id: message.org_id, purpose: 'alert' } : undefined,
+    reached: JSON.parse(message.reached) as string[],
+    signal,
+  });
+}
+
+async function deliver(services: Services, id: string, signal: AbortSignal): Promise<void> {
+  const { database } = services;
+  const message = await database.read.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!message || (message.status !== 'pending' && message.retry_at === null)) return;
+  const { status, reason, reached = [] } = await tryMessage(services, message, signal);
+  await database.write(async (tx) => {
+    const attempts = message.attempts + (status === 'skipped' ? 0 : 1);
+    const nextTry = tx.now + Math.min(FIRST_RETRY_DELAY * 2 ** message.attempts, LONGEST_RETRY_DELAY);
+    const unfinished =
+      status === 'failed' || (status === 'sent' && reason !== null && attempts < TRIES_FOR_OTHER_PHONES);
+    const retryAt = unfinished && nextTry < message.give_up_at ? nextTry : null;
+    const outcome = [message.status, status].includes('sent')
+      ? { status: 'sent' as const, reason: null }
+      : { status, reason };
+    await tx.db
+      .updateTable('messages')
+      .set({ ...outcome, attempts, reached: JSON.stringify(retryAt ? reached : []), retry_at: retryAt })
+      .where('id', '=', id)
+      .execute();
+    if (retryAt) await scheduleJobs(tx, sendJobKind(message.way), [{ key: id, due_at: retryAt }]);
+    for (const topic of listDeliveries.topics) tx.announce({ topic, org_id: message.org_id });
+  });
+}
+
+/** Each way is a kind of job of its own, so that a sender that hangs holds up no other. */
+export function deliveries(services: Services, way: Sender): JobHandler {
+  return {
+    kind: sendJobKind(way),
+    batchSize: 1,
+    concurrency: 4,
+    run: ([{ key }], signal) => deliver(services, key, signal),
+  };
+}
+
+export function messageCleanup({ database }: Services): JobHandler {
+  return {
+    kind: 'messages.cleanup',
+    batchSize: 1,
+    every: HOUR,
+    run: () =>
+      database.write(async (tx) => {
+        for (const kind of NOTICE_KINDS) {
+          const before = tx.now - KEPT_FOR[kind === 'reminder' ? kind : 'other'];
+          await tx.db.deleteFrom('messages').where('kind', '=', kind).where('created_at', '<', before).execute();
+        }
+      }),
+  };
+}

@@ -1,0 +1,51 @@
+import { groupBy } from 'es-toolkit';
+
+import type { Db, Tx } from '@/api/platform/database/types';
+import { longestWaitForOthers, waitForOthers } from '@/domain/alerts/timing';
+import type { MonitorState } from '@/domain/monitor/state';
+
+/** The offline alerts at these sites of which nobody has been told yet. */
+export function untoldSilences(db: Db, siteIds: string[]): Promise<{ id: string; device_id: string }[]> {
+  return db
+    .selectFrom('devices')
+    .innerJoin('alerts', 'alerts.device_id', 'devices.id')
+    .select(['alerts.id', 'device_id'])
+    .where('site_id', 'in', siteIds)
+    .where('condition', '=', 'offline')
+    .where('notified_at', 'is', null)
+    .where('resolved_at', 'is', null)
+    .execute();
+}
+
+/** The sites whose new offline alerts wait for other devices that are going silent too, and until when. */
+export async function sitesStillGoingSilent(
+  tx: Tx,
+  alerts: { site_id: string; recorded_at: number; expected_interval_s: number }[],
+): Promise<Map<string, number>> {
+  const waits = new Map<string, number>();
+  if (alerts.length === 0) return waits;
+  const alertsBySite = groupBy(alerts, (alert) => alert.site_id);
+  const watched = await tx.db
+    .selectFrom('devices')
+    .innerJoin('rules', 'rules.device_id', 'devices.id')
+    .innerJoin('device_states', 'device_states.device_id', 'devices.id')
+    .select(['site_id', 'expected_interval_s', 'state', 'rules.id as rule_id'])
+    .where('site_id', 'in', Object.keys(alertsBySite))
+    .where('condition', '=', 'offline')
+    .where('enabled', '=', 1)
+    .where('archived', '=', 0)
+    .execute();
+  for (const [siteId, rows] of Object.entries(groupBy(watched, (row) => row.site_id))) {
+    const others = rows.flatMap((row) => {
+      const state = JSON.parse(row.state) as MonitorState;
+      return state.rules[row.rule_id] ? [] : { ...row, last_seen_at: state.last_seen_at };
+    });
+    const limit = alertsBySite[siteId].reduce(
+      (soonest, alert) => Math.min(soonest, alert.recorded_at + longestWaitForOthers(alert.expected_interval_s)),
+      Infinity,
+    );
+    const until = waitForOthers(others, limit, tx.now);
+    if (until !== undefined) waits.set(siteId, until);
+  }
+  return waits;
+}

@@ -1,0 +1,22 @@
+import type { MessageSender, OutgoingMessage } from '@/api/platform/adapters';
+
+/** Keeps its messages in a list in place of sending them. */
+export class RecordingSender implements MessageSender {
+  readonly sent: OutgoingMessage[] = [];
+  /** Messages to these addresses are refused. */
+  readonly refusing = new Set<string>();
+
+  async send(message: OutgoingMessage): Promise<void> {
+    if (this.refusing.has(message.to)) throw new Error('The recording sender was told to refuse this address');
+    this.sent.push(message);
+  }
+
+  to(address: string): OutgoingMessage[] {
+    return this.sent.filter(({ to }) => to === address);
+  }
+}
+
+/** Give the result as a server's `adapters`. */
+export function recordingSenders(): Record<'push' | 'sms' | 'voice', RecordingSender> {
+  return { push: new RecordingSender(), sms: new RecordingSender(), voice: new RecordingSender() };
+}

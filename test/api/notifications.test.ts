@@ -1,0 +1,135 @@
+import { once } from 'node:events';
+
+import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
+
+import { addRule, alertsOf, deliveriesOf } from '../support/alerts';
+import { startNotifyingServer } from '../support/notifying';
+import { inOrg, newMember } from '../support/people';
+import { addDevice, addSite } from '../support/things';
+import { eventually } from '../support/waiting';
+
+let rig, server, senders, admin, device;
+beforeAll(async () => void ({ server, senders } = rig = await startNotifyingServer({ LAPWING_CALLS_PER_HOUR: '2' })));
+afterAll(() => rig.stop());
+beforeEach(async () => {
+  admin = await rig.reachableAdmin();
+  device = await addDevice(admin, { expected_interval_s: 86_400 });
+});
+afterEach(() => admin.patch(`/devices/${device.id}`, { archived: true }));
+
+async function raise(fields) {
+  await addRule(admin, device, fields);
+  await device.report({ moisture: 17.8 });
+  await server.settle();
+  return (await alertsOf(admin, device))[0];
+}
+
+test('a message says what, where, the value and since when in the time of the site, with a link', async () => {
+  const alert = await raise({ notify: ['push', 'email', 'sms', 'voice'] });
+  const message = {
+    title: 'Critical: Low soil moisture - Block 4 probe at Home Orchard',
+    text: 'Soil moisture: 17.8 %, below 20 % since 10 Mar, 16:00 GMT+11.',
+    link: `${server.services.publicUrl}/app/alerts/device/${device.id}?org=${admin.orgId}`,
+  };
+  expect(admin.alertMails()).toMatchObject([
+    { subject: message.title, text: expect.stringContaining(`${message.text}\n\n${message.link}`) },
+  ]);
+  expect(senders.push.to(admin.pushToken)).toMatchObject([message]);
+  for (const sender of [senders.sms, senders.voice]) expect(sender.to(admin.phone)).toMatchObject([message]);
+  expect((await admin.get('/notifications/push')).items).toMatchObject([message]);
+  expect((await deliveriesOf(admin, alert)).map(({ status }) => status)).toEqual(['sent', 'sent', 'sent', 'sent']);
+});
+
+test('a line break in a name adds no header to the email', async () => {
+  await raise({ name: 'Dry\r\nBcc: other@example.test' });
+  expect(admin.alertMails()).toMatchObject([{ recipients: [admin.email] }]);
+  expect(admin.alertMails()[0].bcc).toBeUndefined();
+});
+
+test('whoever has no phone number, or has turned a way off, is skipped with the reason', async () => {
+  const operator = await newMember(admin, 'operator');
+  await operator.patch('/me', { display_name: 'Oli', preferences: { email: false } });
+  const alert = await raise({ notify: ['sms', 'email'], recipient_user_ids: [operator.userId, admin.userId] });
+  const skipped = (await deliveriesOf(admin, alert)).filter(({ status }) => status === 'skipped');
+  expect(skipped.map(({ reason }) => reason).sort()).toEqual(['Oli has no phone number', 'Oli has turned off email']);
+  expect(senders.sms.to(admin.phone)).toHaveLength(1);
+});
+
+test('a failed email is tried again after a restart, and is then sent once', async () => {
+  rig.mailbox.refusing = true;
+  const alert = await raise({});
+  expect(await deliveriesOf(admin, alert)).toMatchObject([
+    { status: 'failed', retry_at: toIso(server.now() + 5 * SECOND) },
+  ]);
+  await server.restart();
+  rig.mailbox.refusing = false;
+  for (const wait of [5 * SECOND, 10 * MINUTE]) await server.advance(wait);
+  expect(await deliveriesOf(admin, alert)).toMatchObject([
+    { status: 'sent', attempts: 2, reason: null, retry_at: null },
+  ]);
+  expect(admin.alertMails()).toHaveLength(1);
+});
+
+test('reminders do not pile up behind a broken sender, and the first notice is given up after a day', async () => {
+  senders.sms.refusing.add(admin.phone);
+  const alert = await raise({ notify: ['sms'], repeat_s: 300 });
+  for (let round = 0; round < 4; round++) await server.advance(5 * MINUTE);
+  const waiting = async () =>
+    (await deliveriesOf(admin, alert)).filter((each) => each.retry_at).map(({ kind }) => kind);
+  expect(await waiting()).toEqual(['opened', 'reminder']);
+  await server.advance(DAY);
+  expect(await waiting()).toEqual(['reminder']);
+});
+
+test('a retry for one phone does not ring the other again', async () => {
+  const { token } = await admin.post('/auth/login', { email: admin.email, password: admin.password });
+  await inOrg({ ...admin, token }, admin.orgId).expectOk('PUT', '/me/push-token', { token: 'android:tablet' });
+  senders.push.refusing.add('android:tablet');
+  await raise({ notify: ['push'] });
+  senders.push.refusing.clear();
+  await server.advance(MINUTE);
+  expect([admin.pushTitles().length, senders.push.to('android:tablet').length]).toEqual([1, 1]);
+});
+
+test('a sender that hangs holds up no other', async () => {
+  const line = new EventTarget();
+  const hanging = jest.spyOn(senders.sms, 'send').mockImplementation(() => once(line, 'free'));
+  await addRule(admin, device, { notify: ['sms', 'push'] });
+  await device.report({ moisture: 18 });
+  await eventually(() => expect([hanging.mock.calls.length, admin.pushTitles().length]).toEqual([1, 1]));
+  line.dispatchEvent(new Event('free'));
+  hanging.mockRestore();
+});
+
+test('access is checked when a message is sent', async () => {
+  const [leaver, viewer] = [await newMember(admin, 'operator'), await newMember(admin, 'viewer')];
+  rig.mailbox.refusing = true;
+  const alert = await raise({ recipient_user_ids: [leaver.userId, viewer.userId] });
+  const { items } = await admin.get('/members');
+  const pathOf = ({ userId }) => `/members/${items.find((member) => member.user_id === userId).id}`;
+  await admin.delete(pathOf(leaver));
+  await admin.patch(pathOf(viewer), { site_ids: [(await addSite(admin)).id] });
+  rig.mailbox.refusing = false;
+  await server.advance(MINUTE);
+  expect(await deliveriesOf(admin, alert)).toMatchObject([{ status: 'skipped' }, { status: 'skipped' }]);
+  expect(rig.mailbox.received.filter(({ text }) => text.includes(device.id))).toEqual([]);
+});
+
+test("past the organisation's hourly cap calls are skipped, until the next hour", async () => {
+  await server.advance(HOUR - (server.now() % HOUR));
+  const alert = await raise({ notify: ['voice'], repeat_s: 1200 });
+  for (let round = 0; round < 3; round++) await server.advance(20 * MINUTE);
+  const deliveries = await deliveriesOf(admin, alert);
+  expect(deliveries.map(({ status }) => status)).toEqual(['sent', 'sent', 'skipped', 'sent']);
+  expect(deliveries[2].reason).toBe('The organisation has reached its limit for voice calls, 2 an hour');
+});
+
+test('a test goes to the caller, or says why it cannot, and is limited', async () => {
+  expect(await admin.post('/notifications/test', { way: 'sms' })).toEqual({ status: 'sent', reason: null });
+  expect(senders.sms.to(admin.phone)).toMatchObject([{ title: 'Test from Lapwing' }]);
+  const viewer = await newMember(admin, 'viewer');
+  const ask = () => viewer.send('POST', '/notifications/test', { way: 'sms' });
+  expect((await ask()).body).toEqual({ status: 'skipped', reason: expect.stringContaining('no phone number') });
+  await Promise.all(Array.from({ length: 20 }, ask));
+  expect((await ask()).status).toBe(429);
+});
