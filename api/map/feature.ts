@@ -1,6 +1,11 @@
 import type { Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 
-export function mapFeature(_services: Services): Feature {
-  return {};
+import { replayRoutes } from './replay';
+import { trailRoute } from './trail';
+import { viewRoutes } from './views';
+import { weatherRoute } from './weather';
+
+export function mapFeature(services: Services): Feature {
+  return { routes: [...viewRoutes, ...replayRoutes, trailRoute, weatherRoute(services)] };
 }

@@ -1,0 +1,50 @@
+import { uniqBy } from 'es-toolkit';
+
+import { parseChannels } from '@/api/devices/load';
+import type { Db } from '@/api/platform/database/types';
+import { route } from '@/api/platform/http/route';
+import { found, inScope } from '@/api/platform/scope';
+import { readPoints, readSummaries, type TimeRange } from '@/api/readings/read';
+import type { SeriesRef } from '@/api/readings/series';
+import { getTrail, trailOf } from '@/domain/map/trail';
+import { FUTURE_ALLOWANCE, type Point } from '@/domain/monitor/readings';
+import { QUARTER_HOUR } from '@/domain/readings/summaries';
+import { DAY } from '@/domain/time';
+
+const MOST_RAW_FIXES = 10_000;
+
+/** Of a tracker that reports every few seconds, only the first and last fix of each quarter of an hour are read. */
+async function readCoordinate(
+  db: Db,
+  channel: SeriesRef,
+  range: TimeRange,
+): Promise<Record<'raw' | 'coarse', Point[]>> {
+  const raw = await readPoints(db, channel, range, MOST_RAW_FIXES + 1);
+  const [summaries] = await readSummaries(db, [channel], range, QUARTER_HOUR);
+  const ends = summaries.flatMap((summary) => [
+    { ts: summary.first_ts, value: summary.first },
+    { ts: summary.last_ts, value: summary.last },
+  ]);
+  return { raw, coarse: uniqBy(ends, ({ ts }) => ts) };
+}
+
+export const trailRoute = route(getTrail, ({ params, scope, services: { database, now } }) =>
+  database.snapshot(async (db) => {
+    const row = await db
+      .selectFrom('devices')
+      .select(['id as device_id', 'no as device_no', 'channels'])
+      .where('id', '=', params.id)
+      .where(inScope(scope, 'devices'))
+      .executeTakeFirst();
+    const { channels, ...device } = found(row, 'device');
+    const [latitude, longitude] = ['latitude', 'longitude'].map((name) =>
+      parseChannels(channels).find(({ quantity }) => quantity === name),
+    );
+    if (!latitude || !longitude) return { points: [] };
+    const range = { from: now() - DAY, to: now() + FUTURE_ALLOWANCE + 1 };
+    const lat = await readCoordinate(db, { ...device, slot: latitude.slot }, range);
+    const lon = await readCoordinate(db, { ...device, slot: longitude.slot }, range);
+    const grain = Math.max(lat.raw.length, lon.raw.length) > MOST_RAW_FIXES ? 'coarse' : 'raw';
+    return trailOf(lat[grain], lon[grain]);
+  }),
+);

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { idField } from '../fields';
+import { filterTest, membershipTest, type DeviceTest } from '../groups/filter';
+import { deviceFilterSchema, type Group } from '../groups/schemas';
+import type { Site } from '../sites/schemas';
+
+const chosenIds = z.array(idField).max(200, 'Choose at most 200');
+
+/** A device is shown when it matches one value of every list that is not empty. */
+export const mapFiltersSchema = deviceFilterSchema
+  .pick({ statuses: true, types: true, uses: true })
+  .extend({ group_ids: chosenIds, project_ids: chosenIds })
+  .partial();
+export type MapFilters = z.infer<typeof mapFiltersSchema>;
+
+export function isFiltering(filters: MapFilters): boolean {
+  return Object.values(filters).some((chosen) => chosen?.length);
+}
+
+/** `groups` are those that the filters name. */
+export function deviceShownTest(filters: MapFilters, groups: Group[]): DeviceTest {
+  const passes = filterTest(filters);
+  const memberships = groups.map((group) => membershipTest(group));
+  if (memberships.length === 0) return passes;
+  return (device, site, standing) =>
+    passes(device, site, standing) && memberships.some((isMember) => isMember(device, site, standing));
+}
+
+/** Whether a site is shown for its own sake, even with none of its devices. */
+export function siteShownTest({
+  uses = [],
+  project_ids: projectIds = [],
+  ...ofDevices
+}: MapFilters): (site: Site) => boolean {
+  if (isFiltering(ofDevices)) return () => false;
+  return (site) =>
+    (uses.length === 0 || uses.includes(site.use)) &&
+    (projectIds.length === 0 || projectIds.some((id) => id === site.project_id));
+}
