@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { groupBy, minBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import { PROFILE_COLUMNS, toProfile, toState } from '@/api/devices/load';
 import type { Db } from '@/api/platform/database/types';
@@ -8,7 +8,6 @@ import { route, type Route } from '@/api/platform/http/route';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { loadSites } from '@/api/sites/load';
-import { inMaintenance } from '@/domain/devices/view';
 import { getWeather, isFrostRisk, stationWeather, type Weather } from '@/domain/map/weather';
 import type { Site } from '@/domain/sites/schemas';
 import { HOUR, toIso } from '@/domain/time';
@@ -19,7 +18,6 @@ import { WeatherCache } from './weatherCache';
 const PATIENCE_MS = 250;
 const REPORT_FRESH_FOR = 3 * HOUR;
 
-/** Of several stations on a site the coldest speaks, because frost starts in the hollow. */
 async function weatherFromStations(db: Db, scope: Scope, siteIds: string[], now: number): Promise<Weather[]> {
   const rows = await db
     .selectFrom('devices')
@@ -28,14 +26,10 @@ async function weatherFromStations(db: Db, scope: Scope, siteIds: string[], now:
     .where(inScope(scope, 'devices'))
     .where('site_id', 'in', siteIds)
     .where('type', '=', 'weather_station')
-    .where('archived', '=', 0)
     .execute();
-  const reports = rows.flatMap((row) => {
-    const station = toProfile(row);
-    return inMaintenance(station, now) ? [] : (stationWeather(station, toState(row, now), now) ?? []);
-  });
-  return Object.values(groupBy(reports, (report) => report.site_id)).flatMap(
-    (ofSite) => minBy(ofSite, (report) => report.temperature_c) ?? [],
+  const stations = rows.map((row) => ({ device: toProfile(row), state: toState(row, now) }));
+  return Object.values(groupBy(stations, ({ device }) => device.site_id)).flatMap(
+    (ofSite) => stationWeather(ofSite, now) ?? [],
   );
 }
 

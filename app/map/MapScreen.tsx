@@ -1,20 +1,147 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
-import { DeviceRow } from '@/components/DeviceRow';
+import type { MapHandle } from '@/components/map/MapCanvas';
 import { OrgHeader } from '@/components/OrgHeader';
-import { Card } from '@/components/ui/Layout';
-import { Screen } from '@/components/ui/Screen';
+import type { Position } from '@/domain/devices/view';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEstate } from '@/hooks/useEstate';
+import { useHasRole } from '@/hooks/useSession';
+import type { MapTarget } from '@/map/protocol';
 
-export function MapScreen(): ReactNode {
-  const { devices } = useEstate('devices');
+import { UnheardRulesNotice } from '../alerts/UnheardRulesNotice';
+import { AttentionList } from './attention/AttentionList';
+import { AddHereDialog, type PressedSpot } from './edit/AddHereDialog';
+import { MoveBar } from './edit/MoveBar';
+import { SketchBar } from './edit/SketchBar';
+import { useDrawing } from './edit/useDrawing';
+import { useMove } from './edit/useMove';
+import { EstateMap } from './EstateMap';
+import { CountChips } from './find/CountChips';
+import { FilterNotice } from './find/FilterNotice';
+import { SearchBar } from './find/SearchBar';
+import { SearchResults } from './find/SearchResults';
+import { MapButtons } from './MapButtons';
+import { MapLayout } from './MapLayout';
+import { MapPrompt } from './MapPrompt';
+import { Legend } from './measure/Legend';
+import { useColouring } from './measure/useColouring';
+import { usePinStyle } from './measure/usePinStyle';
+import { ReplayBar } from './replay/ReplayBar';
+import { ReplayHeader } from './replay/ReplayHeader';
+import { ReplayList } from './replay/ReplayList';
+import { useReplay } from './replay/useReplay';
+import { SpotSheet } from './sheets/SpotSheet';
+import { TargetSheet } from './sheets/TargetSheet';
+import { SurveyProvider } from './SurveyProvider';
+import { useMapRoute } from './useMapRoute';
+
+/** Android's Back closes what is open on the map before it leaves the app. */
+function useBackToClose(close: (() => void) | undefined): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !close) return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => (close(), true));
+      return () => listener.remove();
+    }, [close]),
+  );
+}
+
+export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode {
+  const map = useRef<MapHandle>(null);
+  const { selected, select, show, draw } = useMapRoute(params, map);
+  const [search, setSearch] = useState('');
+  const [spot, setSpot] = useState<MapTarget[]>();
+  const [pressed, setPressed] = useState<PressedSpot>();
+  const [replay, startReplay] = useReplay();
+  const [move, startMove] = useMove(selected);
+  const drawing = useDrawing(params);
+  const colouring = useColouring(replay);
+  const pinStyle = usePinStyle(replay);
+  const isAdmin = useHasRole('admin');
+  const hasSites = useEstate('sites').sites.size > 0;
+  const editing = Boolean(drawing ?? move);
+  const browsing = hasSites && !editing && !replay;
+
+  function tap(target: MapTarget | null, position?: Position): void {
+    if (move) return void (position && target?.id !== selected?.id && move.to(position));
+    setSpot(undefined);
+    if (target?.kind === 'site') show(target);
+    else select(target);
+  }
+  function showFound(target: MapTarget): void {
+    Keyboard.dismiss();
+    setSearch('');
+    setSpot(undefined);
+    show(target);
+  }
+  const closeSheet = selected || spot ? () => tap(null) : undefined;
+  useBackToClose(search ? () => setSearch('') : (replay?.stop ?? move?.finish ?? drawing?.undo ?? closeSheet));
+
+  const sheet = selected ? (
+    <TargetSheet
+      key={selected.id}
+      target={selected}
+      onShow={show}
+      onMove={startMove}
+      onDraw={draw}
+      onClose={() => select(null)}
+    />
+  ) : (
+    spot && <SpotSheet targets={spot} onPick={select} onClose={() => setSpot(undefined)} />
+  );
+  const bar =
+    (drawing && <SketchBar drawing={drawing} onEnd={select} />) ??
+    (move && <MoveBar move={move} />) ??
+    (replay && <ReplayBar replay={replay} selected={selected} />);
+
   return (
-    <Screen title="Map" header={<OrgHeader />}>
-      <Card flush>
-        {[...devices.values()].map((device) => (
-          <DeviceRow key={device.id} device={device} />
-        ))}
-      </Card>
-    </Screen>
+    <SurveyProvider outlook={replay?.outlook}>
+      <MapLayout
+        header={replay ? <ReplayHeader replay={replay} /> : <OrgHeader />}
+        search={browsing && <SearchBar value={search} onChange={setSearch} />}
+        summary={
+          hasSites &&
+          !editing && (
+            <>
+              {(!replay || replay.history) && <CountChips />}
+              <FilterNotice />
+              {!replay && <UnheardRulesNotice />}
+            </>
+          )
+        }
+        results={browsing && !!search.trim() && <SearchResults search={search} onPick={showFound} />}
+        list={
+          hasSites &&
+          (replay ? <ReplayList replay={replay} onShow={show} /> : !editing && <AttentionList onShow={show} />)
+        }
+        sheet={browsing && sheet}
+        buttons={hasSites && <MapButtons map={map} onReplay={browsing ? startReplay : undefined} />}
+        legend={colouring && <Legend colouring={colouring} />}
+        bar={bar}
+        prompt={!hasSites && <MapPrompt />}
+        framed={replay !== undefined}
+        map={(insets) => (
+          <EstateMap
+            map={map}
+            insets={insets}
+            pinStyle={pinStyle}
+            past={replay?.outlook}
+            scale={colouring?.scale}
+            selected={selected}
+            movable={move !== undefined}
+            marker={pressed?.position}
+            sketch={drawing?.sketch}
+            onTap={tap}
+            onList={(targets) => browsing && (select(null), setSpot(targets))}
+            onLongPress={(position, siteId) => isAdmin && !editing && !replay && setPressed({ position, siteId })}
+            onMove={(_target, position) => move?.to(position)}
+            onSketch={drawing?.change}
+          />
+        )}
+      />
+      {pressed && <AddHereDialog {...pressed} onDraw={draw} onClose={() => setPressed(undefined)} />}
+    </SurveyProvider>
   );
 }

@@ -27,14 +27,13 @@ export function deviceShownTest(filters: MapFilters, groups: Group[]): DeviceTes
     passes(device, site, standing) && memberships.some((isMember) => isMember(device, site, standing));
 }
 
-/** Whether a site is shown for its own sake, even with none of its devices. */
-export function siteShownTest({
-  uses = [],
-  project_ids: projectIds = [],
-  ...ofDevices
-}: MapFilters): (site: Site) => boolean {
-  if (isFiltering(ofDevices)) return () => false;
+/** Only its use and its project leave a site out as a whole. */
+export function siteShownTest({ uses = [], project_ids: projectIds = [] }: MapFilters): (site: Site) => boolean {
   return (site) =>
     (uses.length === 0 || uses.includes(site.use)) &&
     (projectIds.length === 0 || projectIds.some((id) => id === site.project_id));
+}
+
+export function filtersDevices({ statuses, types, group_ids }: MapFilters): boolean {
+  return isFiltering({ statuses, types, group_ids });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineCall } from '../call';
-import { isFresh, type Standing } from '../devices/status';
+import { countsAs, isFresh, type Standing, type Status } from '../devices/status';
 import { idField, latField, lonField, timeField } from '../fields';
 import { QUARTER_HOUR, type Summary } from '../readings/summaries';
 import { DAY, HOUR } from '../time';
@@ -61,9 +61,27 @@ export function statusRuns(rankBefore: number | null, changes: FrameChanges[]): 
 }
 
 /** Undefined before the device was first heard. */
+export function runAt(runs: StatusRuns | undefined, frame: number): StatusRuns[number] | undefined {
+  return runs?.findLast(([firstFrame]) => firstFrame <= frame);
+}
+
 export function standingAt(runs: StatusRuns | undefined, frame: number): Standing | undefined {
-  const run = runs?.findLast(([firstFrame]) => firstFrame <= frame);
+  const run = runAt(runs, frame);
   return run && RANKED_STANDINGS[run[1]];
+}
+
+/** How many of these devices count under the status in each frame. */
+export function countsByFrame(devices: StatusRuns[], frames: number, status: Status): number[] {
+  const steps = new Array<number>(frames + 1).fill(0);
+  for (const runs of devices) {
+    runs.forEach(([firstFrame, rank], index) => {
+      if (!countsAs(RANKED_STANDINGS[rank], status)) return;
+      steps[firstFrame]++;
+      steps[runs[index + 1]?.[0] ?? frames]--;
+    });
+  }
+  let count = 0;
+  return steps.slice(0, frames).map((step) => (count += step));
 }
 
 /** Each frame's last reading, or else an earlier one for as long as that would have counted as fresh. */

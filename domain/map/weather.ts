@@ -1,9 +1,10 @@
+import { minBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { defineCall } from '../call';
 import type { DeviceProfile, DeviceState } from '../devices/schemas';
 import { freshFor } from '../devices/status';
-import { latestOf } from '../devices/view';
+import { inMaintenance, latestOf } from '../devices/view';
 import { idField, timeField } from '../fields';
 import { displayValue, withUnit } from '../measures/format';
 import { QUANTITIES, toMetric, type Quantity } from '../measures/quantities';
@@ -51,12 +52,13 @@ export function isFrostRisk(temperatureC: number, lowC = Infinity): boolean {
   return Math.min(temperatureC, lowC) <= FROST_RISK_UP_TO_C;
 }
 
-/** Null unless the station has a fresh air temperature. */
-export function stationWeather(
-  station: DeviceProfile,
-  state: Pick<DeviceState, 'values' | 'times'>,
-  now: number,
-): Weather | null {
+interface Reporter {
+  device: DeviceProfile;
+  state: Pick<DeviceState, 'values' | 'times'> | undefined;
+}
+
+function reportOf({ device: station, state }: Reporter, now: number): Weather | null {
+  if (station.type !== 'weather_station' || station.archived || !state || inMaintenance(station, now)) return null;
   const [air, wind] = (['air_temperature', 'wind_speed'] as const).map((quantity) => {
     const channel = channelMeasuring(station.channels, quantity);
     const latest = channel && latestOf(station, state, channel, now);
@@ -76,6 +78,12 @@ export function stationWeather(
       fresh_until: toIso(air.at + freshFor(air.intervalS ?? station.expected_interval_s)),
     }
   );
+}
+
+/** Of one site's stations with a fresh air temperature the coldest speaks, because frost starts in the hollow. */
+export function stationWeather(devices: Reporter[], now: number): Weather | undefined {
+  const reports = devices.flatMap((device) => reportOf(device, now) ?? []);
+  return minBy(reports, (report) => report.temperature_c);
 }
 
 /** A metric value as a whole number in the reader's units: "21 °C", "6 mph". */

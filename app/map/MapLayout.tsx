@@ -1,0 +1,136 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+
+import { Column, Row } from '@/components/ui/Layout';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsWide, usePalette } from '@/hooks/useTheme';
+import type { Insets } from '@/map/protocol';
+
+import { MOST_COVERED_AT_REST, SheetRoom } from './sheets/Sheet';
+
+const PANEL_WIDTH = 400;
+/** In a narrower window two panels would leave no map, so a sheet takes the place of the list. */
+const TWO_PANELS_FROM = 1280;
+
+interface MapLayoutProps {
+  header: ReactNode;
+  search: ReactNode;
+  /** The count chips and notices, which make way for a sheet on a phone. */
+  summary: ReactNode;
+  /** Covers the list, and on a phone the map. */
+  results: ReactNode;
+  list: ReactNode;
+  sheet: ReactNode;
+  buttons: ReactNode;
+  legend: ReactNode;
+  /** The controls of a replay or an edit, which take the place of the sheets on a phone. */
+  bar: ReactNode;
+  /** In the middle of a map that has nothing to show. */
+  prompt: ReactNode;
+  /** Draws a border round a map that shows the past. */
+  framed: boolean;
+  map(insets: Insets): ReactNode;
+}
+
+function useHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  // A screen behind another has no size on the web.
+  return [height, ({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(Math.round(layout.height))];
+}
+
+/** Controls float over the map and sheets rise from below it, until there is room for panels at its sides. */
+export function MapLayout({ header, search, summary, results, list, sheet, ...parts }: MapLayoutProps): ReactNode {
+  const palette = usePalette();
+  const wide = useIsWide();
+  const window = useWindowDimensions();
+  const bottomInset = useBottomInset();
+  const [stageHeight, onStageLayout] = useHeight();
+  const [topHeight, onTopLayout] = useHeight();
+  const [barHeight, onBarLayout] = useHeight();
+  const [sheetHeight, setSheetHeight] = useState<number>();
+  const room = (stageHeight || window.height) - bottomInset;
+  const sheetRoom = useMemo(() => ({ room, onRest: setSheetHeight }), [room]);
+
+  const atRight = window.width >= TWO_PANELS_FROM && sheet;
+  const atBottom = !wide && !parts.bar && (sheet || list);
+  const crowded = !wide && Boolean(sheet || results);
+  const insets = {
+    top: wide ? 0 : topHeight,
+    right: (atRight ? PANEL_WIDTH : 0) + (crowded ? 0 : TOUCH_TARGET),
+    bottom: bottomInset + (atBottom ? (sheetHeight ?? room * (sheet ? MOST_COVERED_AT_REST : 0.25)) : barHeight),
+    left: 0,
+  };
+  const ground = { backgroundColor: palette.background, borderColor: palette.border };
+
+  return (
+    <View style={[styles.screen, ground]}>
+      {wide && (
+        <View style={[styles.leftPanel, ground]}>
+          {header}
+          <Column gap="xs" style={styles.finder}>
+            {search}
+            {summary}
+          </Column>
+          {results || (!atRight && sheet) || list}
+        </View>
+      )}
+      <Column fill gap="none">
+        {!wide && header}
+        <View style={styles.stage} onLayout={onStageLayout}>
+          <View style={[styles.overlay, { bottom: bottomInset, right: atRight ? PANEL_WIDTH : 0 }]}>
+            {!wide && (
+              <Column gap="xs" style={[styles.top, !!results && ground]} onLayout={onTopLayout}>
+                {search}
+                {!crowded && summary}
+              </Column>
+            )}
+            {!wide && results ? (
+              <View style={[styles.stage, ground]}>{results}</View>
+            ) : (
+              <>
+                <Row style={styles.middle}>
+                  <View style={styles.legend}>{!crowded && parts.legend}</View>
+                  {!crowded && parts.buttons}
+                </Row>
+                <View style={[styles.bar, !!parts.bar && styles.padded]} onLayout={onBarLayout}>
+                  {parts.bar}
+                </View>
+                {!!parts.prompt && <View style={styles.prompt}>{parts.prompt}</View>}
+                <SheetRoom value={sheetRoom}>{atBottom}</SheetRoom>
+              </>
+            )}
+          </View>
+          {!!atRight && <View style={[styles.rightPanel, ground]}>{atRight}</View>}
+          {/* Last, so that the keyboard and screen readers reach the list of problems before the pins. */}
+          {parts.map(insets)}
+          {parts.framed && <View style={[styles.frame, { borderColor: palette.info, bottom: bottomInset }]} />}
+        </View>
+      </Column>
+    </View>
+  );
+}
+
+const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  leftPanel: { width: PANEL_WIDTH, borderRightWidth: 1 },
+  rightPanel: { position: 'absolute', top: 0, right: 0, bottom: 0, zIndex: 1, width: PANEL_WIDTH, borderLeftWidth: 1 },
+  finder: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  stage: { flex: 1, overflow: 'hidden' },
+  overlay: { ...FILL, zIndex: 1, pointerEvents: 'box-none' },
+  top: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s, pointerEvents: 'box-none' },
+  middle: {
+    flex: 1,
+    alignItems: 'stretch',
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.s,
+    pointerEvents: 'box-none',
+  },
+  legend: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  bar: { width: '100%', maxWidth: 760, alignSelf: 'center', pointerEvents: 'box-none' },
+  padded: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.m },
+  prompt: { ...FILL, alignItems: 'center', justifyContent: 'center', padding: SPACE.l, pointerEvents: 'box-none' },
+  frame: { ...FILL, borderWidth: 3, pointerEvents: 'none' },
+});

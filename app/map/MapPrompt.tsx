@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EstatePlaceholder } from '@/components/ReadView';
+import { Button } from '@/components/ui/Button';
+import { Card, Row } from '@/components/ui/Layout';
+import { EmptyState } from '@/components/ui/States';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useEstateLoaded } from '@/hooks/useEstate';
+import { useHasRole } from '@/hooks/useSession';
+
+function NoSites(): ReactNode {
+  const navigation = useAppNavigation();
+  if (!useHasRole('admin'))
+    return (
+      <EmptyState
+        icon="map-marker-outline"
+        title="No sites yet"
+        text="Ask an admin to add a site, or to share one with you."
+      />
+    );
+  return (
+    <EmptyState
+      icon="map-marker-plus"
+      title="Add your first site"
+      text="A site is a farm, a plant or any place with devices. It appears here with their live status."
+    >
+      <Row wrap style={styles.buttons}>
+        <Button fill icon="plus" label="Add site" onPress={() => navigation.navigate('SiteEditor')} />
+        <Button fill kind="secondary" label="Import a file" onPress={() => navigation.navigate('Import')} />
+      </Row>
+    </EmptyState>
+  );
+}
+
+/** What the map says while it has no sites to show. */
+export function MapPrompt(): ReactNode {
+  return (
+    <Card flush style={styles.card}>
+      <ScrollView>{useEstateLoaded() ? <NoSites /> : <EstatePlaceholder />}</ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { maxWidth: '100%', maxHeight: '100%' }, buttons: { alignSelf: 'stretch' } });

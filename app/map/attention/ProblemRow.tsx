@@ -1,0 +1,68 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { DeviceRow, useShownValue } from '@/components/DeviceRow';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { watchedChannel } from '@/domain/alerts/describe';
+import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
+import type { Problem } from '@/domain/map/problems';
+import { formatAge } from '@/domain/measures/format';
+import { useEntity, useIsPending } from '@/hooks/useEstate';
+import { useNow } from '@/hooks/useNow';
+import type { MapTarget } from '@/map/protocol';
+
+interface ProblemRowProps {
+  problem: Problem;
+  showSite?: boolean;
+  onShow(target: MapTarget): void;
+}
+
+function ValueInBreach({ device, channel }: { device: DeviceProfile; channel: ChannelSpec }): ReactNode {
+  const { text, colour, stale } = useShownValue(device, channel);
+  return (
+    <Text variant="value" colour={stale ? 'muted' : colour}>
+      {text}
+    </Text>
+  );
+}
+
+/** What is wrong, where, and for how long. Each survey makes its problems anew, so they are compared by content. */
+export const ProblemRow = memo(
+  function ProblemRow({ problem: { device, title, since, alert }, showSite, onShow }: ProblemRowProps): ReactNode {
+    const site = useEntity('sites', showSite ? device.site_id : null);
+    const now = useNow();
+    const pending = useIsPending(alert?.id ?? '');
+    const channel = alert && watchedChannel(device, alert.channel_id);
+    const age = since !== null && formatAge(now - since);
+    const detail = [
+      device.name,
+      site?.name,
+      channel && age,
+      alert?.state !== 'active' && alert?.state,
+      pending && 'pending',
+    ];
+    return (
+      <DeviceRow
+        device={device}
+        title={title}
+        detail={detail.filter(Boolean).join(' · ')}
+        trailing={
+          channel ? (
+            <ValueInBreach device={device} channel={channel} />
+          ) : (
+            <Text variant="value" colour="muted">
+              {age}
+            </Text>
+          )
+        }
+        onPress={() => onShow({ kind: 'device', id: device.id })}
+        style={styles.row}
+      />
+    );
+  },
+  (before, after) => shallowEqual(before.problem, after.problem) && before.onShow === after.onShow,
+);
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.l } });

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useIsPending } from '@/hooks/useEstate';
+
+import type { Move } from './useMove';
+
+export function MoveBar({ move: { id, name, undo, finish } }: { move: Move }): ReactNode {
+  const outcome = useIsPending(id) ? 'Moved. Saving is pending.' : 'Moved and saved.';
+  return (
+    <Card role="group" aria-label="Moving" gap="s">
+      <Text variant="strong" numberOfLines={1}>
+        Move {name}
+      </Text>
+      <Text role="status" variant="small" colour="muted">
+        {undo ? outcome : 'Drag the pin, or tap where it belongs.'}
+      </Text>
+      <Row>
+        <Button fill kind="secondary" icon="undo" label="Undo" disabled={!undo} onPress={() => undo?.()} />
+        <Button fill label="Done" onPress={finish} />
+      </Row>
+    </Card>
+  );
+}

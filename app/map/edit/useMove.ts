@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import type { Position } from '@/domain/devices/view';
+import { useEntity } from '@/hooks/useEstate';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { MapTarget } from '@/map/protocol';
+import { saveDevice } from '@/store/devices';
+import { failureOf } from '@/store/http';
+import { changeSite } from '@/store/sites';
+import { toastShown } from '@/store/toasts';
+
+export interface Move {
+  id: string;
+  name: string;
+  to(position: Position): void;
+  /** Absent until the pin has been moved. */
+  undo: (() => void) | undefined;
+  finish(): void;
+}
+
+type PutBack = () => Promise<void>;
+
+/** A pin can be dragged only after asking to, so that a thumb panning the map never moves one. Each drop is saved. */
+export function useMove(selected: MapTarget | null): [move: Move | undefined, start: () => void] {
+  const dispatch = useAppDispatch();
+  const device = useEntity('devices', selected?.kind === 'device' ? selected.id : null);
+  const site = useEntity('sites', selected?.kind === 'site' ? selected.id : null);
+  const [moving, setMoving] = useState<MapTarget | null>();
+  const [putBacks, setPutBacks] = useState<PutBack[]>([]);
+  const start = (): void => (setMoving(selected), setPutBacks([]));
+  const thing = device ?? site;
+  if (!thing || moving !== selected) return [undefined, start];
+
+  function follow(write: Promise<void>, next: PutBack[]): void {
+    setPutBacks(next);
+    write.catch((error: unknown) => {
+      setPutBacks(putBacks);
+      dispatch(toastShown(failureOf(error).message, 'alarm'));
+    });
+  }
+  function to(position: Position): void {
+    if (device)
+      follow(saveDevice(device, position), [
+        ...putBacks,
+        () => saveDevice(device, { lat: device.lat, lon: device.lon }),
+      ]);
+    if (site)
+      follow(changeSite(site, position), [...putBacks, () => changeSite(site, { lat: site.lat, lon: site.lon })]);
+  }
+  const putBack = putBacks.at(-1);
+  const undo = putBack && (() => follow(putBack(), putBacks.slice(0, -1)));
+  return [{ id: thing.id, name: thing.name, to, undo, finish: () => setMoving(undefined) }, start];
+}

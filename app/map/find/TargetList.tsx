@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { DeviceRow } from '@/components/DeviceRow';
+import { HealthLabel } from '@/components/HealthBar';
+import { ListRow } from '@/components/ui/ListRow';
+import { SPACE } from '@/constants/theme';
+import { countOf } from '@/domain/measures/format';
+import { USES } from '@/domain/sites/uses';
+import { useEntity } from '@/hooks/useEstate';
+import { useCounts } from '@/hooks/useRollups';
+import type { MapTarget } from '@/map/protocol';
+
+export const ROW_HEIGHT = 56;
+
+interface RowProps {
+  id: string;
+  onPress(): void;
+}
+
+function PlaceRow({ kind, id, onPress }: RowProps & { kind: 'site' | 'area' }): ReactNode {
+  const area = useEntity('areas', kind === 'area' ? id : null);
+  const site = useEntity('sites', area?.site_id ?? id);
+  const counts = useCounts(kind, id);
+  if (!site) return null;
+  const detail = [...(area ? [site.name, area.purpose] : [site.location_label]), countOf(counts.total, 'device')];
+  return (
+    <ListRow
+      title={(area ?? site).name}
+      detail={detail.filter(Boolean).join(' · ')}
+      icon={area ? 'vector-polygon' : USES[site.use].icon}
+      trailing={<HealthLabel counts={counts} />}
+      onPress={onPress}
+      style={styles.row}
+    />
+  );
+}
+
+function PinRow({ id, onPress }: RowProps): ReactNode {
+  const device = useEntity('devices', id);
+  return device && <DeviceRow showSite device={device} onPress={onPress} style={styles.row} />;
+}
+
+export function TargetList({ targets, onPick }: { targets: MapTarget[]; onPick(target: MapTarget): void }): ReactNode {
+  return (
+    <FlashList
+      data={targets}
+      keyExtractor={({ kind, id }) => kind + id}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      renderItem={({ item: { kind, id } }) => {
+        const row = { id, onPress: () => onPick({ kind, id }) };
+        return kind === 'device' ? <PinRow {...row} /> : <PlaceRow kind={kind} {...row} />;
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.l } });

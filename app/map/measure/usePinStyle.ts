@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+
+import type { PinStyle } from '@/components/map/pinStyle';
+import { measurer, type ValueReader } from '@/domain/map/colouring';
+import { formatNumber, formatValue, withUnit } from '@/domain/measures/format';
+import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
+import type { UnitSystem } from '@/domain/measures/units';
+import { useUnits } from '@/hooks/useSession';
+import type { PastOutlook } from '@/store/map/past';
+
+import type { Replay } from '../replay/useReplay';
+import { freshValues, useColouredQuantity } from './useColouring';
+
+function measuredPins(quantity: Quantity, units: UnitSystem, pastValues: ValueReader | undefined): PinStyle {
+  const measure = measurer(quantity, units);
+  return {
+    measure: (device, _state, now) => measure(device, pastValues ?? freshValues(now)),
+    label(device, _state, now) {
+      const value = measure(device, pastValues ?? freshValues(now));
+      return { text: value === null ? '' : withUnit(formatNumber(value), QUANTITIES[quantity][units]) };
+    },
+  };
+}
+
+function replayedPins(past: PastOutlook, units: UnitSystem): PinStyle {
+  return {
+    look: past.lookOf,
+    label(device) {
+      const value = past.pinValueOf(device);
+      const [channel] = device.channels;
+      return { text: value === null || !channel ? '' : formatValue(value, channel, units) };
+    },
+  };
+}
+
+/** How pins differ from their live look: by a measurement, by a replay, or by both. */
+export function usePinStyle(replay: Replay | undefined): PinStyle {
+  const quantity = useColouredQuantity();
+  const units = useUnits();
+  const past = replay?.outlook;
+  return useMemo(
+    () => ({
+      ...(past && replayedPins(past, units)),
+      ...(quantity && measuredPins(quantity, units, past?.pinValueOf)),
+    }),
+    [quantity, units, past],
+  );
+}

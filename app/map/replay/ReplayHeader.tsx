@@ -1,0 +1,47 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { frameTimes } from '@/domain/map/replay';
+import { usePalette } from '@/hooks/useTheme';
+
+import type { Replay } from './useReplay';
+
+/** "Tue 5 Jan, 03:15–03:30", in the reader's own zone. */
+export function frameLabel({ window, frame }: Replay): string {
+  const { start, end } = frameTimes(window, frame);
+  return `${dayjs(start).format('ddd D MMM, HH:mm')}–${dayjs(end).format('HH:mm')}`;
+}
+
+/** Takes the place of the header that says "Live". */
+export function ReplayHeader({ replay }: { replay: Replay }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Row gap="m" style={[styles.header, { backgroundColor: palette.info }]}>
+      <Icon name="history" colour="onStatus" />
+      <Column fill gap="none">
+        <Text role="heading" variant="strong" colour="onStatus">
+          Replay
+        </Text>
+        <Text variant="small" colour="onStatus">
+          {frameLabel(replay)}
+        </Text>
+      </Column>
+      <Touchable onPress={replay.stop} style={[styles.exit, { backgroundColor: palette.onStatus }]}>
+        <Text variant="label" colour="info">
+          Back to now
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingLeft: SPACE.l, paddingRight: SPACE.s },
+  exit: { justifyContent: 'center', paddingHorizontal: SPACE.m, borderRadius: RADIUS.small },
+});

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, SectionHeader } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { BADGES } from '@/domain/devices/badge';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+import { STATUS_INFO } from '@/domain/devices/status';
+import { formatClock } from '@/domain/clockText';
+import { pinChannel } from '@/domain/map/measuring';
+import { countOf, formatValue } from '@/domain/measures/format';
+import { useEntity } from '@/hooks/useEstate';
+import { useUnits } from '@/hooks/useSession';
+import type { MapTarget } from '@/map/protocol';
+
+import { useColouredQuantity } from '../measure/useColouring';
+import { useSurvey } from '../SurveyProvider';
+import type { Replay } from './useReplay';
+
+interface PastRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'style'> {
+  replay: Replay;
+  device: DeviceProfile;
+}
+
+/** A device as it was in the frame. It shares no part with the live rows, which would show the present. */
+export function PastRow({ replay: { outlook, window }, device, ...row }: PastRowProps): ReactNode {
+  const site = useEntity('sites', device.site_id);
+  const units = useUnits();
+  const channel = pinChannel(device.channels, useColouredQuantity());
+  const value = outlook.pinValueOf(device);
+  const { badge } = outlook.lookOf(device);
+  const look = badge ? BADGES[badge] : ({ ...STATUS_INFO.ok, tone: 'ok' } as const);
+  const [problem] = outlook.problemsOf(device, undefined, window.to);
+  const began =
+    problem?.since && `${problem.since === window.from ? 'at least ' : ''}${formatClock(problem.since, window.to)}`;
+  return (
+    <ListRow
+      title={device.name}
+      detail={[began ? `${problem.title} since ${began}` : look.label, site?.name].join(' · ')}
+      leading={<Icon name={look.icon} colour={look.tone} />}
+      trailing={<Text variant="value">{channel && value !== null && formatValue(value, channel, units)}</Text>}
+      {...row}
+    />
+  );
+}
+
+/** Worst first and then earliest first, so the top row is where the trouble began. */
+export function ReplayList({ replay, onShow }: { replay: Replay; onShow(target: MapTarget): void }): ReactNode {
+  const { problems } = useSurvey();
+  if (!replay.history) return null;
+  return (
+    <View role="region" aria-label="Problems at that time" style={styles.list}>
+      <View style={styles.inset}>
+        <SectionHeader
+          title="Problems at that time"
+          detail={problems.length > 0 ? countOf(problems.length, 'device') : 'None'}
+        />
+      </View>
+      <FlashList
+        data={problems}
+        keyExtractor={(problem) => problem.key}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: { device } }) => (
+          <PastRow
+            replay={replay}
+            device={device}
+            onPress={() => onShow({ kind: 'device', id: device.id })}
+            style={styles.inset}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1, paddingTop: SPACE.s }, inset: { paddingHorizontal: SPACE.l } });

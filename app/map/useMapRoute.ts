@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef, type RefObject } from 'react';
+
+import type { MapHandle } from '@/components/map/MapCanvas';
+import type { ScreenParams } from '@/constants/screens';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useEntity } from '@/hooks/useEstate';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { MapTarget } from '@/map/protocol';
+import { recallMap, rememberMap } from '@/store/map/memory';
+import { hiddenByFilters } from '@/store/map/survey';
+import { toastShown } from '@/store/toasts';
+
+export interface MapRoute {
+  selected: MapTarget | null;
+  /** Opens a sheet, or with null closes it, and leaves the view where it is. */
+  select(target: MapTarget | null): void;
+  /** Opens a sheet and flies there. */
+  show(target: MapTarget): void;
+  /** Starts a new area on the site, or reshapes the one named. */
+  draw(siteId: string, areaId?: string): void;
+}
+
+type Params = NonNullable<ScreenParams['Map']>;
+
+function targetOf({ deviceId, areaId, drawAreaIn, siteId = drawAreaIn }: Params = {}): MapTarget | null {
+  if (deviceId) return { kind: 'device', id: deviceId };
+  if (areaId) return { kind: 'area', id: areaId };
+  return siteId ? { kind: 'site', id: siteId } : null;
+}
+
+function paramsOf(target: MapTarget | null): Params {
+  return target ? { [`${target.kind}Id`]: target.id } : {};
+}
+
+/** The selection lives in the route's parameters, so the address of an open sheet is a link to it. */
+export function useMapRoute(params: Params | undefined, map: RefObject<MapHandle | null>): MapRoute {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const selected = useMemo(() => targetOf(params), [params]);
+  const focused = useIsFocused();
+  // A link can arrive before the thing that it names.
+  const hasArrived = [
+    useEntity(`${selected?.kind ?? 'site'}s`, selected?.id),
+    useEntity('groups', params?.groupId),
+    useEntity('projects', params?.projectId),
+  ].some(Boolean);
+  const followed = useRef<{ params?: Params; holdStill?: boolean }>({});
+
+  useEffect(() => {
+    if (!focused || !hasArrived || followed.current.params === params) return;
+    const { holdStill } = followed.current;
+    followed.current = { params };
+    if (holdStill) return;
+    if (selected) {
+      if (hiddenByFilters(selected, recallMap().filters)) {
+        rememberMap({ filters: {} });
+        dispatch(toastShown(`Filters cleared to show this ${selected.kind}`));
+      }
+      return map.current?.flyTo(selected);
+    }
+    const { groupId, projectId } = params ?? {};
+    rememberMap({ filters: { group_ids: groupId ? [groupId] : [], project_ids: projectId ? [projectId] : [] } });
+    map.current?.fit();
+    navigation.replaceParams({});
+  }, [params, selected, focused, hasArrived, map, navigation, dispatch]);
+
+  const open = useCallback(
+    (next: Params, holdStill: boolean) => {
+      followed.current.holdStill = holdStill;
+      navigation.replaceParams(next);
+    },
+    [navigation],
+  );
+  return {
+    selected,
+    select: useCallback((target) => open(paramsOf(target), target !== null), [open]),
+    show: useCallback((target) => open(paramsOf(target), false), [open]),
+    draw: (siteId, areaId) => open({ drawAreaIn: siteId, ...(areaId && { areaId }) }, !areaId),
+  };
+}

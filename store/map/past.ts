@@ -1,0 +1,58 @@
+import type { ResponseOf } from '@/domain/call';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+import { countsAs, STATUS_INFO, type Standing } from '@/domain/devices/status';
+import {
+  frameTimes,
+  RANKED_STANDINGS,
+  runAt,
+  standingAt,
+  type getReplayStatuses,
+  type getReplayValues,
+} from '@/domain/map/replay';
+import type { PinLook } from '@/map/protocol';
+
+import { NOT_HEARD, type Outlook } from './survey';
+
+export type StatusHistory = ResponseOf<typeof getReplayStatuses>;
+export type ValueHistory = ResponseOf<typeof getReplayValues>;
+
+export interface PastOutlook extends Outlook {
+  lookOf(device: DeviceProfile): PinLook;
+  pinValueOf(device: DeviceProfile): number | null;
+}
+
+export function standingLabel({ status, alert_level: level }: Standing): string {
+  return status === 'offline' && level === 'alarm' ? 'Offline in alarm' : STATUS_INFO[status].label;
+}
+
+/** The devices as they stood in one frame. Until the history has loaded, none has been heard. */
+export function pastOutlook(
+  history: StatusHistory | undefined,
+  values: ValueHistory['values'],
+  frame: number,
+): PastOutlook {
+  return {
+    standingOf: ({ id }) => standingAt(history?.runs[id], frame) ?? NOT_HEARD,
+    pinValueOf: ({ id }) => values[id]?.[frame] ?? null,
+    lookOf({ id }) {
+      const standing = standingAt(history?.runs[id], frame);
+      if (!standing) return { ...NOT_HEARD, badge: history ? 'awaiting' : null };
+      const status = countsAs(standing, 'alarm') ? 'alarm' : standing.status;
+      return { ...standing, badge: status === 'ok' ? null : status };
+    },
+    problemsOf(device) {
+      const run = runAt(history?.runs[device.id], frame);
+      if (!history || !run || RANKED_STANDINGS[run[1]].status === 'ok') return [];
+      const [firstFrame, rank] = run;
+      return [
+        {
+          key: device.id,
+          device,
+          title: standingLabel(RANKED_STANDINGS[rank]),
+          rank,
+          since: frameTimes(history, firstFrame).start,
+        },
+      ];
+    },
+  };
+}

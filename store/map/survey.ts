@@ -1,0 +1,81 @@
+import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
+import { addToCounts, countsAs, countStatuses, type Standing, type StatusCounts } from '@/domain/devices/status';
+import { deviceShownTest, filtersDevices, siteShownTest, type MapFilters } from '@/domain/map/filters';
+import { problemsOf, worstFirst, type Problem } from '@/domain/map/problems';
+import type { MapTarget } from '@/map/protocol';
+
+import { openAlertsOf } from '../estate/alertIndex';
+import { replica } from '../estate/replica';
+import { rollups } from '../estate/rollups';
+
+export const NOT_HEARD: Standing = { status: 'offline', alert_level: 'ok' };
+
+/** How devices stand at one time: now, or in a frame of a replay. */
+export interface Outlook {
+  standingOf(device: DeviceProfile, state: DeviceState | undefined): Standing;
+  problemsOf(device: DeviceProfile, state: DeviceState | undefined, now: number): readonly Problem[];
+}
+
+export const PRESENT: Outlook = {
+  standingOf: (_device, state) => state ?? NOT_HEARD,
+  problemsOf: (device, state, now) => problemsOf(device, state, openAlertsOf(device.id), now),
+};
+
+export function shownTest(
+  filters: MapFilters,
+  outlook = PRESENT,
+): (device: DeviceProfile, state: DeviceState | undefined) => boolean {
+  const passes = deviceShownTest(filters, filters.group_ids?.flatMap((id) => replica.maps.groups.get(id) ?? []) ?? []);
+  return (device, state) => {
+    const site = replica.maps.sites.get(device.site_id);
+    return !device.archived && site !== undefined && passes(device, site, outlook.standingOf(device, state));
+  };
+}
+
+export function hiddenByFilters({ kind, id }: MapTarget, filters: MapFilters): boolean {
+  const { sites, areas, devices, states } = replica.maps;
+  const isShown = shownTest(filters);
+  if (kind === 'device') {
+    const device = devices.get(id);
+    return device !== undefined && !device.archived && !isShown(device, states.get(id));
+  }
+  const site = sites.get(kind === 'area' ? (areas.get(id)?.site_id ?? '') : id);
+  if (!site) return false;
+  if (!siteShownTest(filters)(site)) return true;
+  return (
+    filtersDevices(filters) && !rollups.site(site.id).devices.some((device) => isShown(device, states.get(device.id)))
+  );
+}
+
+export interface Survey {
+  /** The status filter is not applied, so that each chip says what choosing it would show. */
+  counts: StatusCounts;
+  /** Of the devices shown, worst first. */
+  problems: Problem[];
+  troubledDevices: number;
+  hiddenAlarms: number;
+}
+
+export function surveyDevices(
+  devices: Iterable<DeviceProfile>,
+  now: number,
+  filters: MapFilters = {},
+  outlook = PRESENT,
+): Survey {
+  const { statuses = [], ...others } = filters;
+  const isCounted = shownTest(others, outlook);
+  const survey: Survey = { counts: countStatuses([]), problems: [], troubledDevices: 0, hiddenAlarms: 0 };
+  for (const device of devices) {
+    const state = replica.maps.states.get(device.id);
+    const standing = outlook.standingOf(device, state);
+    const counted = isCounted(device, state);
+    if (counted) addToCounts(survey.counts, standing, 1);
+    if (counted && (statuses.length === 0 || statuses.some((status) => countsAs(standing, status)))) {
+      const problems = outlook.problemsOf(device, state, now);
+      if (problems.length > 0) survey.troubledDevices++;
+      for (const problem of problems) survey.problems.push(problem);
+    } else if (!device.archived && countsAs(standing, 'alarm')) survey.hiddenAlarms++;
+  }
+  survey.problems.sort(worstFirst);
+  return survey;
+}
