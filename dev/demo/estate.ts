@@ -1,0 +1,60 @@
+import { groupBy } from 'es-toolkit';
+
+import type { Audience } from '@/domain/alerts/schemas';
+import { createDevice } from '@/domain/devices/calls';
+import { createGroup, createGroupRule } from '@/domain/groups/calls';
+import { createArea, createProject, createSite } from '@/domain/sites/calls';
+
+import type { Client } from '../client';
+import { SITES } from './district';
+import { PATIENT_INTERVAL_S } from './history';
+import { positionAt, shapeAt } from './plans';
+import { simulate, type SimulatedDevice } from './simulator';
+
+/** Adds the projects, sites, areas and devices of the district. */
+export async function addEstate(admin: Client, audience: Audience, startedAt: number): Promise<SimulatedDevice[]> {
+  const devices: SimulatedDevice[] = [];
+  for (const [projectName, sites] of Object.entries(groupBy(SITES, (site) => site.project))) {
+    const { id: projectId } = await admin.call(createProject, { name: projectName });
+    for (const site of sites) {
+      const { areas, turn, project, ...fields } = site;
+      const { id: siteId } = await admin.call(createSite, { ...fields, project_id: projectId });
+      for (const { name, purpose, shape, devices: plans } of areas) {
+        await admin.call(createArea, { site_id: siteId, name, purpose, ...shapeAt(site, shape) });
+        for (const plan of plans) {
+          const position = positionAt(site, plan.spot);
+          const device = await admin.call(createDevice, {
+            ...position,
+            name: plan.name,
+            site_id: siteId,
+            template_id: plan.template,
+            expected_interval_s: PATIENT_INTERVAL_S,
+            external_id: `RB-${1001 + devices.length}`,
+            tags: site.use === 'agriculture' && plan.template === 'soil_probe' ? [purpose.toLowerCase()] : [],
+            audience,
+          });
+          devices.push(simulate(device, { serverUrl: admin.url, startedAt, plan, position, index: devices.length }));
+        }
+      }
+    }
+  }
+  return devices;
+}
+
+export async function addGroups(admin: Client, audience: Audience, devices: SimulatedDevice[]): Promise<void> {
+  await admin.call(createGroup, { name: 'Frost watch', filter: { types: ['weather_station'] } });
+  await admin.call(createGroup, { name: 'All pumps', filter: { types: ['pump'] } });
+  const waterPoints = devices.filter(({ name }) => /^(Ridge|Saltbush) /.test(name));
+  await admin.call(createGroup, { name: 'Monday water run', device_ids: waterPoints.map(({ id }) => id) });
+  const probes = await admin.call(createGroup, { name: 'Almond probes', filter: { tags: ['almonds'] } });
+  await admin.call(createGroupRule, {
+    ...audience,
+    group_id: probes.id,
+    name: 'Low battery',
+    quantity: 'battery_level',
+    condition: 'below',
+    threshold: 25,
+    duration_s: 3600,
+    severity: 'warning',
+  });
+}

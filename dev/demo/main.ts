@@ -1,0 +1,79 @@
+import { createInterface } from 'node:readline';
+
+import { pick } from 'es-toolkit';
+import { z } from 'zod';
+
+import { parseEnvironment, readSettings, type Environment } from '@/api/platform/settings';
+import type { Audience } from '@/domain/alerts/schemas';
+import { DAY, SECOND } from '@/domain/time';
+
+import { startFromSource } from '../sourceServer';
+import { addEstate, addGroups } from './estate';
+import { HISTORY, playHistory } from './history';
+import { printMail } from './mail';
+import { NETWORK_MODES, startNetwork } from './network';
+import { addPeople } from './people';
+import { keepReporting } from './simulator';
+import { addDashboards, addEvents, respondToAlerts } from './work';
+
+const modeField = z.enum(NETWORK_MODES, 'must be normal, delay or fail');
+const SWITCH_HELP = 'Type delay, fail or normal to change the connection.';
+
+async function main(): Promise<void> {
+  // Only where to listen is taken from the environment, so the demo can never reach a real database or mail server.
+  const { host, port, publicUrl } = readSettings(
+    pick<Environment, string>(process.env, ['PORT', 'LAPWING_HOST', 'LAPWING_PUBLIC_URL']),
+  );
+  const network = await startNetwork({ host, port });
+  network.setMode(parseEnvironment(z.object({ DEMO_NETWORK: modeField.default('normal') }), process.env).DEMO_NETWORK);
+
+  console.log('Filling the demo with a week of readings…');
+  const startedAt = Date.now();
+  let pastTime: number | undefined = startedAt - HISTORY;
+  let ready = false;
+  const print = (text: string): void => void (ready && console.log(text));
+  const server = await startFromSource(
+    {
+      PORT: '0',
+      LAPWING_DATA_DIR: ':memory:',
+      LAPWING_PUBLIC_URL: publicUrl ?? `http://localhost:${network.port}`,
+      LAPWING_SMTP_URL: await printMail(print),
+      LAPWING_SIGNUP: 'open',
+      LAPWING_LOG_LEVEL: 'warn',
+    },
+    { now: () => pastTime ?? Date.now(), adapters: {} },
+  );
+  async function moveClockTo(time: number | undefined): Promise<void> {
+    await server.jobs.settle();
+    pastTime = time;
+  }
+
+  const { admin, operator } = await addPeople(`http://127.0.0.1:${server.port}`);
+  const audience: Audience = {
+    notify: ['push', 'sms', 'widget'],
+    recipient_user_ids: [admin.userId, operator.userId],
+    repeat_s: DAY / SECOND,
+  };
+  const devices = await addEstate(admin, audience, startedAt);
+  await addGroups(admin, audience, devices);
+  await playHistory(admin, devices, startedAt, moveClockTo);
+  await moveClockTo(undefined);
+  for (const work of [respondToAlerts, addEvents, addDashboards])
+    await work({ admin, operator, devices, now: startedAt });
+  keepReporting(devices);
+
+  ready = true;
+  network.openTo(server.port);
+  console.log(`The demo is ready at ${server.services.publicUrl}/app/ with ${devices.length} devices.`);
+  console.log(`Its logins are in dev/README.md. ${SWITCH_HELP}`);
+  createInterface({ input: process.stdin }).on('line', (line) => {
+    const { data: mode } = modeField.safeParse(line.trim());
+    if (mode) network.setMode(mode);
+    console.log(mode ? `Connection: ${mode}` : SWITCH_HELP);
+  });
+}
+
+main().catch((error: Error) => {
+  console.error(`The demo could not start: ${error.message}`);
+  process.exit(1);
+});
