@@ -6,7 +6,7 @@ import { ALERT_LEVELS, STATUSES, type Standing } from '@/domain/devices/status';
 import type { DeviceIcon, Position } from '@/domain/devices/view';
 import type { Layer, TileAddress } from '@/domain/layers/schemas';
 import type { UnitSystem } from '@/domain/measures/units';
-import type { Area, Circle } from '@/domain/sites/schemas';
+import type { Area, Boundary, Circle } from '@/domain/sites/schemas';
 import type { Use } from '@/domain/sites/uses';
 
 export interface MapView extends Position {
@@ -54,6 +54,17 @@ export type LonLat = [lon: number, lat: number];
 
 /** An area being drawn. `polygons` nests as in a MultiPolygon, but a ring does not repeat its first corner. */
 export type Sketch = { kind: 'polygon'; polygons: LonLat[][][] } | { kind: 'circle'; circle: Circle | null };
+
+/** What to save of a sketch. Null until it encloses something. */
+export function shapeOf(sketch: Sketch): { circle: Circle } | { geometry: Boundary } | null {
+  if (sketch.kind === 'circle') return sketch.circle && { circle: sketch.circle };
+  if (sketch.polygons.flat().some((ring) => ring.length < 3)) return null;
+  const closed = sketch.polygons.map((rings) => rings.map((ring) => [...ring, ring[0]]));
+  return {
+    geometry:
+      closed.length === 1 ? { type: 'Polygon', coordinates: closed[0] } : { type: 'MultiPolygon', coordinates: closed },
+  };
+}
 
 export interface MapOptions {
   theme: ThemeName;

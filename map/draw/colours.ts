@@ -1,0 +1,56 @@
+import { PALETTES, type Palette, type ThemeName } from '@/constants/theme';
+
+import type { ColourScale } from '../protocol';
+
+const DARK_GROUND = {
+  water: '#091426',
+  land: '#1a263d',
+  green: '#1a2d38',
+  building: '#27344d',
+  river: '#1d4670',
+  road: '#36455f',
+  frontier: '#3c4c69',
+  province: '#2b3953',
+  grid: '#94a3b817',
+  /** The inside of a ring, and the ground of a label. */
+  plate: '#0d1526',
+  shadow: '#02061766',
+};
+
+export type Colours = Palette & typeof DARK_GROUND;
+
+export const COLOURS: Record<ThemeName, Colours> = {
+  dark: { ...PALETTES.dark, ...DARK_GROUND },
+  light: {
+    ...PALETTES.light,
+    water: '#c3dcef',
+    land: '#edf1f0',
+    green: '#dcebd9',
+    building: '#d7dde3',
+    river: '#9cc4e4',
+    road: '#c2cad4',
+    frontier: '#9fadbf',
+    province: '#ccd5df',
+    grid: '#4755691a',
+    plate: '#ffffff',
+    shadow: '#0f172a26',
+  },
+};
+
+function channelsOf(colour: string): number[] {
+  return [1, 3, 5].map((start) => parseInt(colour.slice(start, start + 2), 16));
+}
+
+export function colourOn({ min, max, colours }: ColourScale, value: number): string {
+  const fraction = max > min ? Math.min(1, Math.max(0, (value - min) / (max - min))) : 0.5;
+  const place = fraction * (colours.length - 1);
+  const [below, above] = [channelsOf(colours[Math.floor(place)]), channelsOf(colours[Math.ceil(place)])];
+  const mixed = below.map((channel, index) => Math.round(channel + (above[index] - channel) * (place % 1)));
+  return `#${mixed.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** Dark or white, whichever reads better on this fill. */
+export function inkOn(fill: string): string {
+  const [red, green, blue] = channelsOf(fill);
+  return 0.299 * red + 0.587 * green + 0.114 * blue > 130 ? PALETTES.dark.onStatus : PALETTES.light.onStatus;
+}

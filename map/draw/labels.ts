@@ -1,0 +1,122 @@
+import { STATUSES, worstStatus } from '@/domain/devices/status';
+import { formatNumber, withUnit } from '@/domain/measures/format';
+import { USES } from '@/domain/sites/uses';
+
+import { toCanvas } from '../frame';
+import { boxAt, centreOf, grown, overlaps, type Box, type Point } from '../geo';
+import type { Marker } from '../model/markers';
+import { meanOf, type Tally } from '../model/tally';
+import { extentOf, type Member, type Site } from '../model/things';
+import type { World } from '../model/world';
+import { CHIP_HEIGHT, chipWidth, drawChip, shortened, type Chip } from './chips';
+import type { LabelSpace } from './labelSpace';
+import { footprintOf } from './markers';
+import { disc, FONTS, text, widthOf, type Pen } from './pen';
+
+const LINE = CHIP_HEIGHT + 2;
+
+export function meanText({ options: { scale } }: Pen, tally: Tally): string | undefined {
+  const mean = meanOf(tally);
+  if (!scale || mean === null) return undefined;
+  return withUnit(formatNumber(mean), scale.unit);
+}
+
+function weatherChips({ options, colours }: Pen, site: Site): Chip[] {
+  const weather = options.weather[site.id];
+  if (!weather) return [];
+  const colour = /sunny|partly/.test(weather.icon) ? colours.accentText : colours.info;
+  return [{ words: weather.text, font: FONTS.plain, icon: { name: weather.icon, colour } }];
+}
+
+function chipsOf(pen: Pen, world: World, { member, cluster }: Marker): Chip[] {
+  if (member?.kind === 'device') {
+    const label = world.labels.get(member.id);
+    const colour = label?.stale ? pen.colours.muted : undefined;
+    return label?.text ? [{ words: label.text, font: FONTS.value, colour }] : [];
+  }
+  const { tally } = member ?? cluster;
+  const mean = meanText(pen, tally);
+  const meanChips = mean ? [{ words: tally.measured > 1 ? `avg ${mean}` : mean, font: FONTS.value }] : [];
+  if (!member) return meanChips;
+  return [{ words: shortened(member.name), font: FONTS.name }, ...meanChips, ...weatherChips(pen, member)];
+}
+
+/** Draws as many of the chips as fit, one under another, in the first free place. */
+function drawStack(
+  pen: Pen,
+  space: LabelSpace,
+  chips: Chip[],
+  centresFor: (halfWidth: number, halfHeight: number) => Point[],
+): Box | undefined {
+  if (chips.length === 0) return undefined;
+  const widths = chips.map((chip) => chipWidth(pen, chip));
+  const [halfWidth, halfHeight] = [Math.max(...widths) / 2, (chips.length * LINE) / 2 - 1];
+  const box = space.claim(centresFor(halfWidth, halfHeight).map((centre) => boxAt(centre, halfWidth, halfHeight)));
+  if (!box) return drawStack(pen, space, chips.slice(0, -1), centresFor);
+  chips.forEach((chip, row) => {
+    const centre = { x: box.left + halfWidth, y: Math.round(box.top + row * LINE + CHIP_HEIGHT / 2) };
+    drawChip(pen, chip, boxAt(centre, widths[row] / 2, CHIP_HEIGHT / 2));
+  });
+  return box;
+}
+
+function urgencyOf({ member, cluster }: Marker, selected: Member | undefined): number {
+  if (member && member === selected) return -1;
+  const status = member?.kind === 'device' ? member.look?.status : worstStatus((member ?? cluster).tally);
+  return status ? STATUSES.indexOf(status) : STATUSES.length;
+}
+
+/** Where there is not room for all, the selected marker keeps its label, and then the worst off. */
+export function drawMarkerLabels(
+  pen: Pen,
+  space: LabelSpace,
+  world: World,
+  markers: Marker[],
+  selected: Member | undefined,
+): void {
+  for (const marker of [...markers].sort((a, b) => urgencyOf(a, selected) - urgencyOf(b, selected))) {
+    const { x, y, fan } = marker;
+    const { left, top, right, bottom } = grown(footprintOf(marker), selected && marker.member === selected ? 5 : 2);
+    const atTopOfFan = fan && y < fan.y - 0.6 * fan.radius;
+    drawStack(pen, space, chipsOf(pen, world, marker), (halfWidth, halfHeight) => {
+      const [below, above] = [
+        { x, y: bottom + halfHeight },
+        { x, y: top - halfHeight },
+      ];
+      return [
+        ...(atTopOfFan ? [above, below] : [below, above]),
+        { x: right + halfWidth, y },
+        { x: left - halfWidth, y },
+      ];
+    });
+  }
+}
+
+/** A site that has given way to its pins keeps its name above them. */
+export function drawSiteTitle(pen: Pen, space: LabelSpace, site: Site): Box | undefined {
+  const extent = extentOf(site);
+  const { x, y } = toCanvas(pen.frame, { x: centreOf(extent).x, y: extent.top });
+  if (!overlaps(boxAt({ x, y }), pen.frame.canvas)) return undefined;
+  const icon = site.use ? { name: USES[site.use].icon, colour: pen.colours.accentText } : undefined;
+  const chips = [{ words: shortened(site.name), font: FONTS.name, icon }, ...weatherChips(pen, site)];
+  return drawStack(pen, space, chips, (_halfWidth, halfHeight) =>
+    [10, 30, 56, 82, 108, 134, 160].map((rise) => ({ x, y: y - rise - halfHeight })),
+  );
+}
+
+export interface Place extends Point {
+  name: string;
+}
+
+export function drawPlaces(pen: Pen, space: LabelSpace, places: Place[]): void {
+  const { frame, colours } = pen;
+  for (const place of places) {
+    const at = toCanvas(frame, place);
+    if (!overlaps(boxAt(at), frame.canvas)) continue;
+    const name = shortened(place.name);
+    const centre = { x: at.x, y: at.y - 11 };
+    if (!space.claim([boxAt(centre, widthOf(pen, name, FONTS.plain) / 2 + 6, 14)])) continue;
+    disc(pen, at, 2, colours.outline);
+    text(pen, name, centre, FONTS.plain, colours.muted, pen.options.layers.length > 0 ? colours.land : undefined);
+  }
+}

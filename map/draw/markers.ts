@@ -1,0 +1,126 @@
+import { BADGES, type Badge } from '@/domain/devices/badge';
+import { STATUSES, worstStatus } from '@/domain/devices/status';
+import { USES } from '@/domain/sites/uses';
+
+import type { Box } from '../geo';
+import { countIn, PIN_RADIUS, type Fan, type Marker } from '../model/markers';
+import { meanOf, type Tally } from '../model/tally';
+import type { Member, Pin } from '../model/things';
+import { colourOn, inkOn } from './colours';
+import { disc, FONTS, FULL_TURN, icon, line, ring, text, type Pen } from './pen';
+
+/** The least share of a ring that a status takes, so that one alarm among thousands shows. */
+const LEAST_SHARE = 0.09;
+const SEGMENT_GAP = 0.012;
+
+function shortCount(count: number): string {
+  return count < 1000 ? String(count) : `${Number((count / 1000).toFixed(count < 9950 ? 1 : 0))}k`;
+}
+
+/** The room that a marker needs, with a badge at its upper right. */
+export function footprintOf({ x, y, radius }: Marker): Box {
+  const withBadge = radius * 0.8 + (radius < PIN_RADIUS ? 7 : 10);
+  return { left: x - radius - 2, top: y - withBadge, right: x + withBadge, bottom: y + radius + 2 };
+}
+
+function drawBadge(pen: Pen, { x, y, radius }: Marker, name: Badge): void {
+  const { icon: symbol, tone } = BADGES[name];
+  const at = { x: x + radius * 0.8, y: y - radius * 0.8 };
+  const size = radius < PIN_RADIUS ? 6 : 8.5;
+  disc(pen, at, size + 2, pen.colours.plate);
+  disc(pen, at, size, pen.colours[tone]);
+  icon(pen, symbol, at, size * 1.4, pen.colours.onStatus);
+}
+
+function drawPlate(pen: Pen, marker: Marker): void {
+  disc(pen, { x: marker.x, y: marker.y + 1 }, marker.radius + 2.5, pen.colours.shadow);
+  disc(pen, marker, marker.radius + 1.5, pen.colours.plate);
+}
+
+/** The ends of a scale can be as dark or as pale as the ground, hence the edge. */
+function drawMeasured(pen: Pen, marker: Marker, colour: string): void {
+  disc(pen, marker, pen.options.live ? marker.radius : marker.radius - 3.5, colour);
+  ring(pen, marker, marker.radius - 0.5, { colour: pen.colours.text, width: 1.25 });
+}
+
+function drawPin(pen: Pen, marker: Marker, { look, measure, icon: symbol }: Pin): void {
+  if (!look) return;
+  const { colours, options } = pen;
+  const { radius } = marker;
+  const measured = options.scale && measure !== null && colourOn(options.scale, measure);
+  const colour = options.scale ? colours.offline : colours[look.status];
+  const filled = options.live && !options.scale && look.status !== 'offline';
+  drawPlate(pen, marker);
+  if (measured) drawMeasured(pen, marker, measured);
+  else if (filled) disc(pen, marker, radius, colour);
+  else {
+    const step = ((radius - 1) * FULL_TURN) / 11;
+    const dash = look.status === 'offline' ? [step * 0.6, step * 0.4] : undefined;
+    ring(pen, marker, radius - 1, { colour, width: 2, dash });
+  }
+  icon(pen, symbol, marker, radius * 1.15, measured ? inkOn(measured) : filled ? colours.onStatus : colour);
+  if (look.badge) drawBadge(pen, marker, look.badge);
+}
+
+function drawStatusRing(pen: Pen, marker: Marker, tally: Tally): void {
+  const width = pen.options.live && marker.radius >= PIN_RADIUS ? 4.5 : 2;
+  const radius = marker.radius - width / 2;
+  const present = STATUSES.filter((status) => tally[status] > 0);
+  const counted = tally.alarm + tally.warning + tally.offline + tally.ok;
+  const gap = present.length > 1 ? SEGMENT_GAP : 0;
+  // The ring starts just past the badge, which would otherwise hide the worst status.
+  let from = 0.195;
+  for (const status of present) {
+    const to = from + LEAST_SHARE + ((1 - LEAST_SHARE * present.length) * tally[status]) / counted;
+    const dash = status === 'offline' ? [3, 1.5] : undefined;
+    ring(pen, marker, radius, { colour: pen.colours[status], width, dash }, from, to - gap);
+    from = to;
+  }
+}
+
+/** A site or a cluster: a ring of its statuses, or the colour of its mean, with a badge for the worst. */
+function drawGroup(pen: Pen, marker: Marker, tally: Tally, content: { icon: string } | { count: number }): void {
+  const { colours, options } = pen;
+  const mean = meanOf(tally);
+  const measured = options.scale && mean !== null && colourOn(options.scale, mean);
+  drawPlate(pen, marker);
+  if (measured) drawMeasured(pen, marker, measured);
+  else if (options.scale || tally.total === 0)
+    ring(pen, marker, marker.radius - 1, { colour: colours.outline, width: 2 });
+  else drawStatusRing(pen, marker, tally);
+
+  const ink = measured ? inkOn(measured) : colours.text;
+  if ('icon' in content) icon(pen, content.icon, marker, Math.max(marker.radius, 18), ink);
+  else text(pen, shortCount(content.count), marker, marker.radius < 19 ? FONTS.name : FONTS.count, ink);
+
+  const worst = worstStatus(tally);
+  if (worst && worst !== 'ok') drawBadge(pen, marker, worst);
+  else if (tally.blind > 0) drawBadge(pen, marker, 'no_data');
+}
+
+function drawFan(pen: Pen, fan: Fan, markers: Marker[]): void {
+  const { plate, outline } = pen.colours;
+  if (fan.raised) disc(pen, fan, fan.radius + 34, `${plate}d9`);
+  for (const marker of markers)
+    if (marker.fan === fan) line(pen, [fan, marker], { colour: `${outline}99`, width: 1.5 });
+  disc(pen, fan, 3.5, outline);
+}
+
+export function drawMarkers(pen: Pen, markers: Marker[], selected: Member | undefined): void {
+  const fans = new Set<Fan>();
+  for (const marker of markers) {
+    const { member, cluster, fan } = marker;
+    if (fan && !fans.has(fan)) {
+      fans.add(fan);
+      drawFan(pen, fan, markers);
+    }
+    if (member && member === selected) {
+      const status = member.kind === 'site' ? worstStatus(member.tally) : member.look?.status;
+      disc(pen, marker, marker.radius + 11, `${pen.colours[status ?? 'offline']}45`);
+      disc(pen, marker, marker.radius + 4.5, pen.colours.text);
+    }
+    if (cluster) drawGroup(pen, marker, cluster.tally, { count: countIn(cluster) });
+    else if (member.kind === 'device') drawPin(pen, marker, member);
+    else drawGroup(pen, marker, member.tally, { icon: member.use ? USES[member.use].icon : 'map-marker' });
+  }
+}

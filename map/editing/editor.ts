@@ -1,0 +1,72 @@
+import type { Map as LeafletMap } from 'leaflet';
+
+import { emit } from '../bridge';
+import type { Scene, Touching } from '../draw/scene';
+import { toWorld } from '../frame';
+import { project, unproject, type Point } from '../geo';
+import type { MapOptions, Sketch } from '../protocol';
+import { Handles, type Handle } from './handles';
+import { sketchAfterTap, sketchHandles } from './sketch';
+
+/** How long a dropped pin waits where it is for the app to move it. If the app does not, it goes back. */
+const DROP_GRACE_MS = 600;
+
+/** Everything that can be dragged: the selected pin, the yellow marker and the corners of a sketch. */
+export class Editor {
+  private readonly handles: Handles;
+  private readonly options: MapOptions;
+  private readonly touching: Touching;
+  private readonly redraw: () => void;
+
+  constructor(map: LeafletMap, options: MapOptions, touching: Touching, redraw: () => void) {
+    this.handles = new Handles(map);
+    this.options = options;
+    this.touching = touching;
+    this.redraw = redraw;
+  }
+
+  follow(scene: Scene): void {
+    const { sketch } = this.options;
+    const shaping = sketch ? sketchHandles(sketch, scene.frame, (...change) => this.reshape(...change)) : [];
+    this.handles.show([...shaping, ...this.markerHandle(), ...this.gripHandle(scene)]);
+  }
+
+  /** False when there is no sketch for the tap to shape. */
+  takeTap(point: Point, { frame }: Scene): boolean {
+    const { sketch } = this.options;
+    if (sketch) this.reshape(sketchAfterTap(sketch, point, frame), true);
+    return sketch !== null;
+  }
+
+  private reshape(sketch: Sketch, done: boolean): void {
+    this.options.sketch = sketch;
+    this.redraw();
+    if (done) emit({ type: 'sketch', sketch });
+  }
+
+  private markerHandle(): Handle[] {
+    const { options } = this;
+    if (!options.marker) return [];
+    const onDrop = (to: Point): void => {
+      options.marker = unproject(to);
+      emit({ type: 'markerMoved', position: options.marker });
+    };
+    return [{ name: 'Chosen position', look: 'marker', at: project(options.marker.lat, options.marker.lon), onDrop }];
+  }
+
+  private gripHandle({ frame, markers }: Scene): Handle[] {
+    const { movable, selected } = this.options;
+    const marker = movable && selected && markers.findLast(({ member }) => member?.id === selected.id);
+    if (!marker) return [];
+    const onDrag = (to: Point | undefined): void => {
+      this.touching.draggedTo = to;
+      this.redraw();
+    };
+    const onDrop = (to: Point): void => {
+      onDrag(to);
+      emit({ type: 'moved', target: selected, position: unproject(to) });
+      setTimeout(() => this.touching.draggedTo === to && onDrag(undefined), DROP_GRACE_MS);
+    };
+    return [{ name: 'Drag to move', look: 'grip', at: toWorld(frame, marker), onDrag, onDrop }];
+  }
+}

@@ -1,0 +1,74 @@
+import { clamp, mapValues } from 'es-toolkit';
+
+import type { Place } from '../draw/labels';
+import type { Pen } from '../draw/pen';
+import { tilesIn, type Frame, type PlacedTile } from '../frame';
+import { GROUND_EXTENT, GROUND_LEVELS, groundTileId, type GroundLayer, type GroundTile } from './format';
+import { paintShapes, type ShapeStyle } from './shapes';
+
+/** Coasts are good to about a kilometre, so they fade before they could put a field in the sea. */
+const FADE = { from: 10.5, to: 12.5 };
+const LAST_TOWN_ZOOM = 14;
+
+const STYLES: Record<GroundLayer, ShapeStyle> = {
+  land: { colour: 'land' },
+  rivers: { colour: 'river', width: 1.25 },
+  lakes: { colour: 'water' },
+  provinces: { colour: 'province', width: 1 },
+  frontiers: { colour: 'frontier', width: 1 },
+};
+
+interface ReadTile {
+  paths: Partial<Record<GroundLayer, Path2D>>;
+  towns: (Place & { fromZoom: number })[];
+}
+
+const read = new Map<string, ReadTile>();
+
+/** Undefined until the whole page has loaded: the ground comes last in it, so that pins need not wait. */
+function readTile({ z, x, y }: PlacedTile): ReadTile | undefined {
+  const id = groundTileId(z, x, y);
+  if (read.has(id) || document.readyState === 'loading') return read.get(id);
+  const { towns = [], ...shapes } = JSON.parse(document.getElementById(id)?.textContent ?? '{}') as GroundTile;
+  const inWorld = (tile: number, offset: number): number => (tile + offset / GROUND_EXTENT) / 2 ** z;
+  const tile = {
+    paths: mapValues(shapes, (path) => new Path2D(path)),
+    towns: towns.map(([name, across, down, fromZoom]) => ({
+      name,
+      x: inWorld(x, across),
+      y: inWorld(y, down),
+      fromZoom,
+    })),
+  };
+  read.set(id, tile);
+  return tile;
+}
+
+function groundTiles(frame: Frame): PlacedTile[] {
+  return tilesIn(frame, GROUND_LEVELS.find(({ until }) => frame.zoom < until)?.z ?? 0);
+}
+
+export function drawBaseMap(pen: Pen): void {
+  const { context, frame, colours } = pen;
+  const flood = (colour: string, opacity: number): void => {
+    context.globalAlpha = opacity;
+    context.fillStyle = colour;
+    context.fillRect(0, 0, frame.canvas.right, frame.canvas.bottom);
+    context.globalAlpha = 1;
+  };
+  const faded = clamp((frame.zoom - FADE.from) / (FADE.to - FADE.from), 0, 1);
+  if (faded < 1) {
+    flood(colours.water, 1);
+    const tiles = groundTiles(frame);
+    for (const layer of Object.keys(STYLES) as GroundLayer[])
+      for (const tile of tiles) paintShapes(pen, readTile(tile)?.paths[layer], tile.box, GROUND_EXTENT, STYLES[layer]);
+  }
+  if (faded > 0) flood(colours.land, faded);
+}
+
+export function townsIn(frame: Frame): Place[] {
+  if (frame.zoom > LAST_TOWN_ZOOM) return [];
+  return groundTiles(frame)
+    .flatMap((tile) => readTile(tile)?.towns.filter(({ fromZoom }) => fromZoom <= frame.zoom) ?? [])
+    .sort((a, b) => a.fromZoom - b.fromZoom);
+}

@@ -1,0 +1,50 @@
+import { boxAround, centreOf, distance, MAX_ZOOM, zoomFor, type Box, type Point } from '../geo';
+import { isOneSpot, spacingOf } from './clusters';
+import { extentOf, openingZoom, type Cluster, type Pin, type Thing } from './things';
+
+/** How close the map goes to something that has no size, and to something very small. */
+const POINT_ZOOM = 16;
+const CLOSEST_FIT = 19;
+const FARTHEST_FROM_PIN = 13;
+
+export interface Aim {
+  centre: Point;
+  zoom: number;
+}
+
+function fit(box: Box, room: Point): Aim {
+  const [width, height] = [box.right - box.left, box.bottom - box.top];
+  const zoom = Math.min(zoomFor(width, room.x), zoomFor(height, room.y), CLOSEST_FIT);
+  return { centre: centreOf(box), zoom: isOneSpot(Math.max(width, height)) ? POINT_ZOOM : Math.floor(zoom * 4) / 4 };
+}
+
+/** The first zoom, from this one on, at which a pin is clear of every neighbour that it can be parted from. */
+function zoomAlone(pin: Pin, from: number): number {
+  let nearest = Infinity;
+  for (const other of pin.site.pins) {
+    const apart = distance(pin, other);
+    if (other.look && apart < nearest && !isOneSpot(apart)) nearest = apart;
+  }
+  let zoom = from;
+  while (zoom < MAX_ZOOM && Math.floor(zoom) < zoomFor(nearest, spacingOf(pin, zoom))) zoom = Math.floor(zoom) + 1;
+  return zoom;
+}
+
+/** Where to look so that these things fill `room`, in pixels. One site or pin is always brought out of its cluster. */
+export function aimAt(things: Thing[], room: Point, zoomNow: number): Aim | null {
+  const box = boxAround(things.map(extentOf));
+  if (!box) return null;
+  const aim = fit(box, room);
+  const [only] = things;
+  if (things.length > 1 || only.kind === 'area') return aim;
+  if (only.kind === 'site') return { ...aim, zoom: Math.max(aim.zoom, openingZoom(only)) };
+  const amongItsSite = Math.max(fit(extentOf(only.site), room).zoom, openingZoom(only.site), FARTHEST_FROM_PIN);
+  return { centre: only, zoom: zoomAlone(only, Math.max(zoomNow, amongItsSite)) };
+}
+
+/** Where to look to break a cluster up. Null when zooming cannot. */
+export function aimInto({ members, spread }: Cluster, room: Point, zoomNow: number): Aim | null {
+  const canOpen = members.some((member) => member.kind === 'site' && member.tally.total > 0);
+  const aim = zoomNow >= MAX_ZOOM || (isOneSpot(spread) && !canOpen) ? null : aimAt(members, room, zoomNow);
+  return aim && { ...aim, zoom: Math.max(aim.zoom, Math.floor(zoomNow) + 1) };
+}

@@ -1,0 +1,109 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { minBy } from 'es-toolkit';
+
+import type { DeviceIcon } from '@/domain/devices/view';
+import type { Use } from '@/domain/sites/uses';
+
+import { boxAt, centreOf, extend, nearestCopy, project, spanOf, zoomFor, type Box, type Point } from '../geo';
+import type { AreaRow, PinLook } from '../protocol';
+import type { Tally } from './tally';
+
+/** A site gives way to its pins once they spread over this many pixels, and at field zoom whatever their spread. */
+const OPEN_SPAN = 90;
+const ALWAYS_OPEN_ZOOM = 15;
+
+export interface Pin extends Point {
+  kind: 'device';
+  id: string;
+  site: Site;
+  icon: DeviceIcon;
+  /** Undefined while a filter hides it. */
+  look: PinLook | undefined;
+  measure: number | null;
+  cluster: Cluster | undefined;
+}
+
+export interface Site extends Point {
+  kind: 'site';
+  id: string;
+  name: string;
+  use: Use | null;
+  pins: Set<Pin>;
+  areas: Set<Area>;
+  tally: Tally;
+  /** Cleared whenever something in the site moves. Read it through `extentOf`. */
+  extent: Box | undefined;
+  /** Each area's pins are found when it is first drawn. */
+  pinsByArea: Map<Area, Set<Pin>> | undefined;
+  cluster: Cluster | undefined;
+}
+
+export interface Area extends Omit<AreaRow, 'geometry'> {
+  kind: 'area';
+  polygons: number[][][][];
+  box: Box;
+}
+
+export type Member = Pin | Site;
+export type Thing = Member | Area;
+
+/** One marker: the members that are too close to draw apart. It stands where the first of them does. */
+export interface Cluster extends Point {
+  members: Member[];
+  tally: Tally;
+  siteCount: number;
+  /** How far away the farthest member is. */
+  spread: number;
+}
+
+export function areaFrom({ id, site_id, name, hectares, geometry }: AreaRow): Area {
+  const source = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+  const [firstLon, firstLat] = source[0][0][0];
+  const first = project(firstLat, firstLon);
+  const box = boxAt(first);
+  const place = ([lon, lat]: number[]): number[] => {
+    const point = project(lat, lon);
+    const x = nearestCopy(point.x, first.x);
+    extend(box, x, point.y);
+    return [x, point.y];
+  };
+  const polygons = source.map((rings) => rings.map((ring) => ring.map(place)));
+  return { kind: 'area', id, site_id, name, hectares, polygons, box };
+}
+
+export function areaContains({ box, polygons }: Area, point: Point): boolean {
+  if (point.y < box.top || point.y > box.bottom) return false;
+  const x = nearestCopy(point.x, box.left);
+  if (x < box.left || x > box.right) return false;
+  return booleanPointInPolygon([x, point.y], { type: 'MultiPolygon', coordinates: polygons });
+}
+
+/** Where areas overlap, a pin belongs to the smallest, as it does in the app's lists. */
+export function areaOf(pin: Pin): Area | undefined {
+  return minBy(
+    [...pin.site.areas].filter((area) => areaContains(area, pin)),
+    ({ hectares }) => hectares,
+  );
+}
+
+export function extentOf(thing: Thing): Box {
+  if (thing.kind === 'area') return thing.box;
+  if (thing.kind === 'device') return boxAt(thing);
+  if (thing.extent) return thing.extent;
+  const extent = boxAt(thing);
+  for (const pin of thing.pins) extend(extent, nearestCopy(pin.x, thing.x), pin.y);
+  for (const { box } of thing.areas) {
+    const shift = -Math.round(centreOf(box).x - thing.x);
+    extend(extent, box.left + shift, box.top);
+    extend(extent, box.right + shift, box.bottom);
+  }
+  return (thing.extent = extent);
+}
+
+export function openingZoom(site: Site): number {
+  return Math.min(ALWAYS_OPEN_ZOOM, Math.ceil(zoomFor(spanOf(extentOf(site)), OPEN_SPAN)));
+}
+
+export function siteOf(member: Member): Site {
+  return member.kind === 'site' ? member : member.site;
+}

@@ -1,0 +1,154 @@
+import { isEqual } from 'es-toolkit';
+
+import { project, type Box } from '../geo';
+import { LOOKS, type AreaRow, type Batch, type MapTarget, type PinRow, type SiteRow } from '../protocol';
+import { Clusters } from './clusters';
+import { countPin, emptyTally, type Tally } from './tally';
+import { areaContains, areaFrom, areaOf, type Area, type Cluster, type Pin, type Site, type Thing } from './things';
+
+/** All that the app has sent, with the counts of sites and clusters kept up as each pin changes. */
+export class World {
+  readonly sites = new Map<string, Site>();
+  readonly areas = new Map<string, Area>();
+  readonly pins = new Map<string, Pin>();
+  readonly labels = new Map<string, { name: string; text: string; stale: boolean }>();
+  private hideEmptySites = false;
+  private clusters: Clusters | undefined;
+
+  apply({ reset, hideEmptySites, sites, areas, pins, looks, labels, removed }: Batch): void {
+    if (reset) {
+      for (const things of [this.sites, this.areas, this.pins, this.labels]) things.clear();
+      this.clusters = undefined;
+    }
+    this.hideEmptySites = hideEmptySites ?? this.hideEmptySites;
+    sites?.forEach((row) => this.putSite(row));
+    areas?.forEach((row) => this.putArea(row));
+    for (const [siteId, rows] of Object.entries(pins ?? {})) {
+      const site = this.sites.get(siteId);
+      if (site) for (const row of rows) this.putPin(site, row);
+    }
+    for (const row of looks ?? []) {
+      const pin = this.pins.get(row[0]);
+      if (pin) this.setLook(pin, LOOKS[row[1]], row[2]);
+    }
+    labels?.forEach(([id, name, text, stale]) => this.labels.set(id, { name, text, stale }));
+    removed?.forEach((target) => this.remove(this.find(target)));
+  }
+
+  find({ kind, id }: MapTarget): Thing | undefined {
+    return { site: this.sites, area: this.areas, device: this.pins }[kind].get(id);
+  }
+
+  clustersNear(box: Box, zoom: number, miniature = false): Set<Cluster> {
+    const rules = { zoom: Math.floor(zoom + 1e-6), hideEmptySites: this.hideEmptySites, miniature };
+    if (!this.clusters || !isEqual(rules, this.clusters.rules)) {
+      this.clusters?.release();
+      this.clusters = new Clusters(this.sites.values(), rules);
+    }
+    return this.clusters.near(box);
+  }
+
+  isShown(site: Site): boolean {
+    return !this.hideEmptySites || site.tally.total > 0;
+  }
+
+  /** What a view of everything takes in: under a device filter the pins that pass, else the sites and their areas. */
+  everything(): Thing[] {
+    if (this.hideEmptySites) return [...this.pins.values()].filter(({ look }) => look);
+    return [...this.sites.values(), ...this.areas.values()];
+  }
+
+  tallyOf(area: Area): Tally {
+    const site = this.sites.get(area.site_id);
+    const tally = emptyTally();
+    if (!site) return tally;
+    const pins =
+      site.pinsByArea?.get(area) ??
+      new Set([...site.pins].filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
+    (site.pinsByArea ??= new Map()).set(area, pins);
+    for (const pin of pins) countPin(tally, pin, 1);
+    return tally;
+  }
+
+  private putSite([id, lat, lon, name, use]: SiteRow): void {
+    const { x, y } = project(lat, lon);
+    const known = this.sites.get(id);
+    const site: Site = known
+      ? Object.assign(known, { x, y, name, use })
+      : {
+          kind: 'site',
+          id,
+          x,
+          y,
+          name,
+          use,
+          pins: new Set(),
+          areas: new Set(),
+          tally: emptyTally(),
+          extent: undefined,
+          pinsByArea: undefined,
+          cluster: undefined,
+        };
+    this.sites.set(id, site);
+    this.reshaped(site);
+  }
+
+  private putArea(row: AreaRow): void {
+    this.remove(this.areas.get(row.id));
+    const area = areaFrom(row);
+    const site = this.sites.get(area.site_id);
+    this.areas.set(area.id, area);
+    if (site?.areas.add(area)) this.redivided(site);
+  }
+
+  private putPin(site: Site, [id, look, measure, lat, lon, icon]: PinRow): void {
+    this.remove(this.pins.get(id));
+    const { x, y } = project(lat, lon);
+    const pin: Pin = { kind: 'device', id, x, y, site, icon, look: undefined, measure: null, cluster: undefined };
+    this.pins.set(id, pin);
+    site.pins.add(pin);
+    const area = site.pinsByArea && areaOf(pin);
+    if (area) site.pinsByArea?.get(area)?.add(pin);
+    this.setLook(pin, LOOKS[look], measure);
+    this.reshaped(site);
+  }
+
+  private setLook(pin: Pin, look: Pin['look'], measure: number | null): void {
+    if (!look !== !pin.look) this.clusters?.unsettle(pin);
+    const cluster = pin.cluster ?? pin.site.cluster;
+    countPin(pin.site.tally, pin, -1);
+    if (cluster) countPin(cluster.tally, pin, -1);
+    pin.look = look;
+    pin.measure = measure;
+    countPin(pin.site.tally, pin, 1);
+    if (cluster) countPin(cluster.tally, pin, 1);
+  }
+
+  private remove(thing: Thing | undefined): void {
+    if (thing?.kind === 'device') {
+      this.setLook(thing, undefined, null);
+      this.pins.delete(thing.id);
+      thing.site.pins.delete(thing);
+      thing.site.pinsByArea?.forEach((pins) => pins.delete(thing));
+      this.reshaped(thing.site);
+    } else if (thing?.kind === 'area') {
+      const site = this.sites.get(thing.site_id);
+      this.areas.delete(thing.id);
+      if (site?.areas.delete(thing)) this.redivided(site);
+    } else if (thing) {
+      thing.pins.forEach((pin) => this.remove(pin));
+      this.sites.delete(thing.id);
+      this.clusters?.forget(thing);
+    }
+  }
+
+  private redivided(site: Site): void {
+    site.pinsByArea = undefined;
+    this.reshaped(site);
+  }
+
+  private reshaped(site: Site): void {
+    site.extent = undefined;
+    this.clusters?.unsettle(site);
+  }
+}

@@ -1,0 +1,129 @@
+@import 'leaflet/dist/leaflet.css';
+
+@font-face {
+  font-family: Inter;
+  font-weight: 400;
+  src: url('@fontsource/inter/files/inter-latin-400-normal.woff2');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  src: url('@fontsource/inter/files/inter-latin-600-normal.woff2');
+}
+@font-face {
+  font-family: 'Space Mono';
+  font-weight: 700;
+  src: url('@fontsource/space-mono/files/space-mono-latin-700-normal.woff2');
+  /* Spaces come from Inter, whose narrow ones keep a unit beside its number. */
+  unicode-range: U+21-FFFF;
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  -webkit-user-select: none;
+  user-select: none;
+  -webkit-touch-callout: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#map {
+  height: 100%;
+  z-index: 0;
+  background: var(--land, transparent);
+  outline-offset: -2px;
+}
+#map.pressable {
+  cursor: pointer;
+}
+#map.sketching {
+  cursor: crosshair;
+}
+#map canvas {
+  pointer-events: none;
+}
+
+#things {
+  position: fixed;
+  inset: 0;
+  contain: strict;
+  pointer-events: none;
+}
+#things button {
+  position: absolute;
+  padding: 0;
+  border: 0;
+  border-radius: 99px;
+  background: none;
+  outline-offset: 4px;
+}
+:focus-visible {
+  outline: 2px solid var(--accentText);
+}
+
+footer {
+  position: fixed;
+  left: calc(var(--left) + 12px);
+  right: 12px;
+  bottom: calc(var(--bottom) + 6px);
+  display: flex;
+  align-items: flex-end;
+  justify-content: space-between;
+  gap: 24px;
+  color: var(--muted);
+  font:
+    400 11px/16px Inter,
+    sans-serif;
+  pointer-events: none;
+}
+footer :empty {
+  display: none;
+}
+#scale {
+  flex: none;
+  box-sizing: border-box;
+  border-bottom: 2px solid;
+  white-space: nowrap;
+  text-shadow:
+    0 0 2px var(--land),
+    0 0 2px var(--land),
+    0 0 3px var(--land),
+    0 0 4px var(--land);
+}
+#credits {
+  padding: 0 4px;
+  border-radius: 4px;
+  background: color-mix(in srgb, var(--land) 80%, transparent);
+  font-size: 10px;
+  text-align: right;
+}
+
+.handle::after {
+  content: '';
+  position: absolute;
+  inset: 13px;
+  border: 2px solid var(--onAccent);
+  border-radius: 50%;
+  background: var(--accent);
+}
+.handle.midpoint::after {
+  inset: 16px;
+  border-color: var(--accentText);
+  background: var(--plate);
+}
+.handle.grip::after {
+  inset: -10px;
+  border: 2px dashed var(--accentText);
+  background: none;
+}
+.handle.marker::after {
+  inset: 8px 7px 6px;
+  border-radius: 50% 50% 50% 0;
+  background: radial-gradient(circle, var(--onAccent) 4.5px, var(--accent) 5.5px);
+  transform: rotate(-45deg);
+}
+#map .handle {
+  cursor: move;
+}

@@ -1,0 +1,77 @@
+import { compact, uniq } from 'es-toolkit';
+
+import { BADGES } from '@/domain/devices/badge';
+import { STATUS_INFO } from '@/domain/devices/status';
+import { countOf, formatHectares } from '@/domain/measures/format';
+
+import type { Scene } from '../draw/scene';
+import type { Frame } from '../frame';
+import { boxAt, centreOf, encloses } from '../geo';
+import type { Tally } from '../model/tally';
+import type { Cluster, Thing } from '../model/things';
+import type { World } from '../model/world';
+import type { MapOptions } from '../protocol';
+
+type Subject = Thing | Cluster;
+
+function tallyWords({ total, alarm, warning, offline }: Tally): (string | 0)[] {
+  return [
+    countOf(total, 'device'),
+    alarm && countOf(alarm, 'alarm'),
+    warning && countOf(warning, 'warning'),
+    offline && countOf(offline, 'offline', 'offline'),
+  ];
+}
+
+function wordsFor(subject: Subject, world: World, options: MapOptions): (string | 0 | false | null | undefined)[] {
+  if (!('kind' in subject))
+    return ['Cluster', ...tallyWords(subject.tally), subject.siteCount && countOf(subject.siteCount, 'site')];
+  if (subject.kind === 'area') return [subject.name, 'area', formatHectares(subject.hectares, options.units)];
+  if (subject.kind === 'site')
+    return [subject.name, 'site', ...tallyWords(subject.tally), options.weather[subject.id]?.text];
+  const { look } = subject;
+  const label = world.labels.get(subject.id);
+  const standing = uniq([look && STATUS_INFO[look.status].label, look?.badge && BADGES[look.badge].label]);
+  return [label?.name ?? 'Device', ...standing, label?.text, !options.live && 'not live'];
+}
+
+/** An unseen button over each thing on the canvas, for the keyboard and for screen readers. */
+export class Buttons {
+  private readonly holder: HTMLElement;
+  private readonly onPress: (subject: Subject) => void;
+  private buttons = new Map<string, HTMLButtonElement>();
+
+  constructor(holder: HTMLElement, onPress: (subject: Subject) => void) {
+    this.holder = holder;
+    this.onPress = onPress;
+  }
+
+  update({ frame, markers, names }: Scene, view: Frame, world: World, options: MapOptions): void {
+    const shiftX = (frame.world.left - view.world.left) * frame.scale;
+    const shiftY = (frame.world.top - view.world.top) * frame.scale;
+    const drawn = [
+      ...markers.map((marker) => ({ thing: marker.member ?? marker.cluster, box: boxAt(marker, marker.radius) })),
+      ...names,
+    ];
+    const earlier = this.buttons;
+    this.buttons = new Map();
+    for (const { thing, box } of drawn) {
+      const { x, y } = centreOf(box);
+      const key = 'kind' in thing ? `${thing.kind} ${thing.id}` : `cluster ${thing.members[0].id}`;
+      if (this.buttons.has(key) || !encloses(view.canvas, boxAt({ x: x + shiftX, y: y + shiftY }))) continue;
+      // Keeping the element keeps the focus through live updates.
+      const button = earlier.get(key) ?? this.holder.appendChild(document.createElement('button'));
+      earlier.delete(key);
+      this.buttons.set(key, button);
+      button.onclick = () => this.onPress(thing);
+      button.setAttribute('aria-label', compact(wordsFor(thing, world, options)).join(', '));
+      Object.assign(button.style, {
+        left: `${Math.round(box.left + shiftX)}px`,
+        top: `${Math.round(box.top + shiftY)}px`,
+        width: `${Math.round(box.right - box.left)}px`,
+        height: `${Math.round(box.bottom - box.top)}px`,
+      });
+    }
+    earlier.forEach((button) => button.remove());
+  }
+}

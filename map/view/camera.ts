@@ -1,0 +1,134 @@
+import { clamp } from 'es-toolkit';
+import type { Map as LeafletMap } from 'leaflet';
+
+import { toCanvas } from '../frame';
+import { boxAt, centreOf, distance, encloses, grown, MAX_ZOOM, nearestCopy, project, scaleAt, zoomFor } from '../geo';
+import type { Box, Point } from '../geo';
+import { aimAt, aimInto, type Aim } from '../model/framing';
+import type { Cluster } from '../model/things';
+import type { World } from '../model/world';
+import type { CameraMove, MapOptions } from '../protocol';
+import { frameAround, toLatLng } from './leaflet';
+
+const WHOLE_WORLD: Aim = { centre: project(20, 10), zoom: 0 };
+/** A sheet is measured just after it opens. For this long, a change of insets still belongs to the last move. */
+const SETTLING_MS = 1200;
+const FLIGHT_SECONDS = 0.6;
+/** Farther than this many screens, a flight would only be a blur. */
+const LONGEST_FLIGHT = 6;
+
+/** Every move of the view that is not the user's own. */
+export class Camera {
+  private readonly map: LeafletMap;
+  private readonly world: World;
+  private readonly options: MapOptions;
+  private last: { repeat(): void; until: number } | undefined;
+  /** A fit that was asked for before there was anything to fit, or any room to do it in. */
+  private owed: CameraMove | undefined;
+
+  constructor(map: LeafletMap, world: World, options: MapOptions) {
+    this.map = map;
+    this.world = world;
+    this.options = options;
+    for (const gesture of ['pointerdown', 'wheel', 'keydown'])
+      map.getContainer().addEventListener(gesture, () => (this.last = this.owed = undefined), { passive: true });
+  }
+
+  /** The view is only a stand-in, and not one to come back to. */
+  get waiting(): boolean {
+    return this.owed !== undefined;
+  }
+
+  move(move: CameraMove, animate: boolean): void {
+    const { map, world } = this;
+    this.last = this.owed = undefined;
+    if (move.to === 'zoom') return void map.setZoomAround(this.middle(), map.getZoom() + move.by);
+    if (move.to === 'view') return this.go(project(move.view.lat, move.view.lon), move.view.zoom, animate);
+    const things = move.targets?.flatMap((target) => world.find(target) ?? []) ?? world.everything();
+    const aim = map.getSize().x > 0 ? aimAt(things, this.room(), map.getZoom() ?? 0) : null;
+    if (aim) this.remember(() => this.move(move, animate));
+    // A picture has no view of the user's to respect, so it always fits what it shows.
+    if (!aim || this.options.gestures === 'none') this.owed = move;
+    if (aim || map.getZoom() === undefined) this.look(aim ?? WHOLE_WORLD, animate);
+    else if (world.sites.size > 0 && !move.targets && map.getSize().x > 0) this.owed = undefined;
+  }
+
+  /** False when zooming cannot break the cluster up. */
+  enter(cluster: Cluster): boolean {
+    const aim = aimInto(cluster, this.room(), this.map.getZoom());
+    if (aim) this.look(aim, true);
+    return aim !== null;
+  }
+
+  /** Pans just enough to bring a point out from under the app's sheets, unless a move is already seeing to it. */
+  reveal(point: Point): void {
+    if (this.map.getZoom() === undefined || (this.last && Date.now() < this.last.until)) return;
+    const pan = (): void => {
+      const frame = frameAround(this.map);
+      const at = toCanvas(frame, point);
+      const clear = grown(this.clearBox(), -48);
+      if (encloses(clear, boxAt(at)) || !encloses(frame.canvas, boxAt(at))) return;
+      this.map.panBy([at.x - clamp(at.x, clear.left, clear.right), at.y - clamp(at.y, clear.top, clear.bottom)]);
+    };
+    this.remember(pan);
+    pan();
+  }
+
+  thingsChanged(): void {
+    if (this.owed) this.move(this.owed, false);
+  }
+
+  roomChanged(): void {
+    const { last, map } = this;
+    const { x, y } = map.getSize();
+    // Any farther out, and the world would repeat across the screen.
+    map.options.minZoom = Math.max(0, Math.floor(zoomFor(1, Math.min(x, 2 * y)) * 4) / 4);
+    if (this.owed) return this.move(this.owed, false);
+    if (!last || Date.now() > last.until) return;
+    last.repeat();
+    this.last = last;
+  }
+
+  private remember(repeat: () => void): void {
+    this.last = { repeat, until: Date.now() + SETTLING_MS };
+  }
+
+  /** The part of the view that the app leaves uncovered. */
+  private clearBox(): Box {
+    const { top, right, bottom, left } = this.options.insets;
+    const size = this.map.getSize();
+    return { left, top, right: Math.max(left + 100, size.x - right), bottom: Math.max(top + 100, size.y - bottom) };
+  }
+
+  private middle(): ReturnType<LeafletMap['getCenter']> {
+    const { x, y } = centreOf(this.clearBox());
+    return this.map.containerPointToLatLng([x, y]);
+  }
+
+  /** What is left of the clear box once markers and their labels have room at its edges. */
+  private room(): Point {
+    const { left, top, right, bottom } = this.clearBox();
+    const edges = this.options.gestures === 'none' ? 28 : 104;
+    const inner = (length: number): number => Math.max(length - edges, length / 2);
+    return { x: inner(right - left), y: inner(bottom - top) };
+  }
+
+  private look(aim: Aim, animate: boolean): void {
+    const zoom = clamp(aim.zoom, this.map.getMinZoom(), MAX_ZOOM);
+    const clear = centreOf(this.clearBox());
+    const offset = this.map.getSize().divideBy(2).subtract([clear.x, clear.y]).divideBy(scaleAt(zoom));
+    this.go({ x: aim.centre.x + offset.x, y: aim.centre.y + offset.y }, zoom, animate);
+  }
+
+  private go(centre: Point, zoom: number, animate: boolean): void {
+    const { map } = this;
+    if (map.getZoom() === undefined)
+      return void map.setView(map.unproject([centre.x * scaleAt(0), centre.y * scaleAt(0)], 0), zoom);
+    const from = centreOf(frameAround(map).world);
+    const apart = distance(from, { x: nearestCopy(centre.x, from.x), y: centre.y });
+    const screens = (apart * scaleAt(Math.min(zoom, map.getZoom()))) / map.getSize().x;
+    const flies = animate && screens < LONGEST_FLIGHT && !matchMedia('(prefers-reduced-motion)').matches;
+    if (flies) map.flyTo(toLatLng(map, centre), zoom, { duration: FLIGHT_SECONDS });
+    else map.setView(toLatLng(map, centre), zoom, { animate: false });
+  }
+}

@@ -1,0 +1,22 @@
+import { compact, uniq } from 'es-toolkit';
+
+import type { Frame } from '../frame';
+import { GRID_ZOOM, stepOf } from '../ground/grid';
+import type { MapOptions } from '../protocol';
+
+const BASE_CREDIT = 'Natural Earth · GeoNames';
+
+export function element(id: string): HTMLElement {
+  return document.getElementById(id) as HTMLElement;
+}
+
+function write(id: string, words: string): void {
+  if (element(id).textContent !== words) element(id).textContent = words;
+}
+
+export function showScaleAndCredits(frame: Frame, { units, layers }: MapOptions): void {
+  const { pixels, words } = stepOf(frame, units);
+  element('scale').style.width = `${Math.round(pixels)}px`;
+  write('scale', frame.zoom >= GRID_ZOOM ? `${words} grid` : words);
+  write('credits', uniq(compact([...layers.map(({ attribution }) => attribution), BASE_CREDIT])).join(' · '));
+}

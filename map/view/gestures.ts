@@ -1,0 +1,33 @@
+import type { Map as LeafletMap } from 'leaflet';
+
+import type { Point } from '../geo';
+import type { MapOptions } from '../protocol';
+import { fromLatLng } from './leaflet';
+
+interface GestureHandlers {
+  tap(point: Point): void;
+  longPress(point: Point): void;
+  isPressable(point: Point): boolean;
+}
+
+export function listenForGestures(map: LeafletMap, { tap, longPress, isPressable }: GestureHandlers): void {
+  // Android reports a long press as well as Leaflet does, and lifting the finger afterwards can count as a click.
+  let held = false;
+  const container = map.getContainer();
+  container.addEventListener('pointerdown', () => (held = false));
+  map.on('contextmenu', ({ latlng }) => {
+    if (!held) longPress(fromLatLng(map, latlng));
+    held = true;
+  });
+  map.on('click', ({ latlng }) => held || tap(fromLatLng(map, latlng)));
+  map.on('mousemove', ({ latlng, originalEvent }) => {
+    if (originalEvent.buttons === 0) container.classList.toggle('pressable', isPressable(fromLatLng(map, latlng)));
+  });
+}
+
+export function allowGestures(map: LeafletMap, { gestures, sketch }: MapOptions): void {
+  map.scrollWheelZoom[gestures === 'all' ? 'enable' : 'disable']();
+  // Two quick taps are two corners.
+  map.doubleClickZoom[sketch ? 'disable' : 'enable']();
+  map.getContainer().classList.toggle('sketching', sketch !== null);
+}

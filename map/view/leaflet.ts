@@ -1,0 +1,22 @@
+import { point, type LatLng, type Map as LeafletMap } from 'leaflet';
+
+import { frameOf, type Frame } from '../frame';
+import { centreOf, nearestCopy, scaleAt, TILE_SIZE, type Point } from '../geo';
+
+/** The view, with a margin of so many pixels. */
+export function frameAround(map: LeafletMap, margin = 0): Frame {
+  const { x, y } = map.getPixelBounds().getTopLeft();
+  const size = map.getSize();
+  const scale = scaleAt(map.getZoom());
+  const origin = { x: Math.round(x - margin) / scale, y: Math.round(y - margin) / scale };
+  return frameOf(origin, size.x + 2 * margin, size.y + 2 * margin, map.getZoom());
+}
+
+export function fromLatLng(map: LeafletMap, latLng: LatLng): Point {
+  return map.project(latLng, 0).divideBy(TILE_SIZE);
+}
+
+/** In the copy of the world that is in view. */
+export function toLatLng(map: LeafletMap, { x, y }: Point): LatLng {
+  return map.unproject(point(nearestCopy(x, centreOf(frameAround(map).world).x), y).multiplyBy(TILE_SIZE), 0);
+}
