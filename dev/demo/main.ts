@@ -7,11 +7,12 @@ import { parseEnvironment, readSettings, type Environment } from '@/api/platform
 import type { Audience } from '@/domain/alerts/schemas';
 import { DAY, SECOND } from '@/domain/time';
 
+import { localWeather } from '../localWeather';
 import { startFromSource } from '../sourceServer';
 import { addEstate, addGroups } from './estate';
 import { HISTORY, playHistory } from './history';
-import { printMail } from './mail';
 import { NETWORK_MODES, startNetwork } from './network';
+import { printMail, printMessages } from './outbox';
 import { addPeople } from './people';
 import { keepReporting } from './simulator';
 import { addDashboards, addEvents, respondToAlerts } from './work';
@@ -41,7 +42,7 @@ async function main(): Promise<void> {
       LAPWING_SIGNUP: 'open',
       LAPWING_LOG_LEVEL: 'warn',
     },
-    { now: () => pastTime ?? Date.now(), adapters: {} },
+    { now: () => pastTime ?? Date.now(), adapters: { ...printMessages(print), weather: localWeather() } },
   );
   async function moveClockTo(time: number | undefined): Promise<void> {
     await server.jobs.settle();

@@ -13,10 +13,14 @@ const PEOPLE: Record<Role, { display_name: string; phone: string | null }> = {
   viewer: { display_name: 'Priya Nair', phone: null },
 };
 
-export type Member = Client & { userId: string };
+export function emailOf(role: Role): string {
+  return `${role}@riverbend.test`;
+}
+
+type Member = Client & { userId: string };
 
 async function register(url: string, role: Role): Promise<Member> {
-  const { token, user } = await new Client(url).call(signUp, { email: `${role}@riverbend.test`, password: PASSWORD });
+  const { token, user } = await new Client(url).call(signUp, { email: emailOf(role), password: PASSWORD });
   const person = Object.assign(new Client(url, token), { userId: user.id });
   await person.call(updateMe, PEOPLE[role]);
   return person;
@@ -31,7 +35,7 @@ export async function addPeople(url: string): Promise<Record<Role, Member>> {
   async function join(role: Role): Promise<Member> {
     const person = await register(url, role);
     const { invite_token: token = '' } = await admin.call(inviteMember, {
-      email: `${role}@riverbend.test`,
+      email: emailOf(role),
       role,
       site_ids: 'all',
     });

@@ -5,9 +5,11 @@ import { updateDevice } from '@/domain/devices/calls';
 import type { Device } from '@/domain/devices/schemas';
 import type { Page } from '@/domain/fields';
 import { createAnnotation } from '@/domain/graphs/calls';
+import { createReport } from '@/domain/reports/calls';
 import { DAY, HOUR, toIso } from '@/domain/time';
 
 import type { Client } from '../client';
+import { emailOf } from './people';
 import { ACKNOWLEDGED, IN_MAINTENANCE, SNOOZED } from './troubles';
 
 /** What the staff have made and done, once the week's readings are in. */
@@ -62,7 +64,7 @@ export async function addDashboards({ operator, devices }: Workplace): Promise<v
     devices
       .filter(({ name }) => names.test(name))
       .flatMap((device) => device.channels.find((channel) => channel.key === key)?.id ?? []);
-  await operator.call(createDashboard, {
+  const morning = await operator.call(createDashboard, {
     name: 'Morning check',
     visibility: 'org',
     widgets: [
@@ -80,6 +82,13 @@ export async function addDashboards({ operator, devices }: Workplace): Promise<v
       { type: 'value', title: 'Tanks', channel_ids: channels('tank_level', / tank$/) },
       { type: 'status', title: 'Bores', channel_ids: channels('pressure', /bore/i) },
     ],
+  });
+  await operator.call(createReport, {
+    name: 'Weekly summary for the agronomist',
+    source_type: 'dashboard',
+    source_id: morning.id,
+    schedule: 'weekly',
+    recipients: [emailOf('viewer')],
   });
   await operator.call(createDashboard, {
     name: 'Pump station',

@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 
 import type { BulkChanges, DeviceChanges } from './calls';
 import { editChannels, given } from './channels';
-import type { DeviceProfile } from './schemas';
+import { MAX_CHANNELS, type DeviceProfile } from './schemas';
 
 const foldTag = (tag: string): string => tag.toLowerCase();
 
@@ -25,11 +25,16 @@ export function changesFor(device: DeviceProfile, bulk: BulkChanges): Partial<De
   };
 }
 
+/** Only the server gives out slots. Until it has, a new channel has a negative one, which can be nobody else's. */
+function provisionalSlot({ channels }: DeviceProfile): number {
+  return Math.min(0, ...channels.map(({ slot }) => slot)) - MAX_CHANNELS;
+}
+
 /** The server stores this, and the app shows it while the change waits in the queue. */
 export function applyChanges(
   device: DeviceProfile,
   { channels, remove_slots: removedSlots, ...fields }: DeviceChanges,
-  nextSlot = slotAfter(device.channels),
+  nextSlot = provisionalSlot(device),
 ): DeviceProfile {
   const changed = { ...device, ...given(fields) };
   if (channels || removedSlots)

@@ -58,10 +58,11 @@ export function editChannels(
   const unnamed = new Map(current.filter(({ slot }) => !removedSlots.includes(slot)).map((old) => [old.slot, old]));
   const claimed = new Set(entries.map(({ slot }) => slot));
   const named = entries.flatMap((entry) => {
-    const old = [...unnamed.values()].find(({ slot, key }) =>
-      entry.slot === undefined ? key === entry.key && !claimed.has(slot) : slot === entry.slot,
+    const isStored = entry.slot !== undefined && entry.slot >= 0;
+    const old = [...unnamed.values()].find(
+      ({ slot, key }) => slot === entry.slot || (!isStored && key === entry.key && !claimed.has(slot)),
     );
-    if (!old) return entry.slot === undefined ? [completeChannel(entry, nextSlot++)] : [];
+    if (!old) return isStored ? [] : [completeChannel(entry, nextSlot++)];
     unnamed.delete(old.slot);
     return [completeChannel({ ...old, ...given(entry) }, old.slot)];
   });
@@ -92,5 +93,8 @@ export function suggestQuantity(text: string): Quantity | undefined {
   const words = foldText(text.replace(/([a-z]{2})([A-Z])/g, '$1 $2')).split(/[^a-z0-9]+/);
   const spelledOut = (name: Quantity): boolean =>
     name.split('_').every((part) => words.some((word) => word === part || (word.length > 2 && part.startsWith(word))));
-  return QUANTITY_NAMES.filter(spelledOut).sort((a, b) => b.split('_').length - a.split('_').length)[0];
+  // "Temperature" alone could be of the air, the soil or a bearing.
+  return QUANTITY_NAMES.filter((name) => name !== 'temperature' && spelledOut(name)).sort(
+    (a, b) => b.split('_').length - a.split('_').length,
+  )[0];
 }

@@ -1,0 +1,53 @@
+import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
+import { completeChannel, editChannels, suggestQuantity } from '@/domain/devices/channels';
+import { rulesAfterChannelEdit, thresholdInNewUnit } from '@/domain/devices/templates';
+
+const station = BUILT_IN_TEMPLATES.find(({ id }) => id === 'weather_station');
+const [air] = station.channels;
+
+test.each([
+  ['airTemp_2', 'air_temperature'],
+  ['Soil moisture 30 cm', 'soil_moisture'],
+  ['batt_volt', 'battery_voltage'],
+  ['pH', 'ph'],
+  ['temperature_2', undefined],
+  ['adc3', undefined],
+])('%s suggests %s', (key, quantity) => expect(suggestQuantity(key)).toBe(quantity));
+
+test("unsaved rules follow their channel's key and unit, and go when it does", () => {
+  expect(rulesAfterChannelEdit(station.rules, air, { ...air, key: 'tempf', unit: '°F' })).toMatchObject([
+    { channel: 'tempf', threshold: 35.6 },
+    { channel: 'wind_speed', threshold: 40 },
+    { channel: null },
+  ]);
+  expect(rulesAfterChannelEdit(station.rules, air)).toEqual(station.rules.slice(1));
+});
+
+test('a rate converts without the offset between scales', () => {
+  expect(thresholdInNewUnit({ condition: 'rate_change', threshold: -5 }, air, { ...air, unit: '°F' })).toBe(-9);
+});
+
+test('a renamed channel keeps its slot while a new one takes its old key', () => {
+  const edited = editChannels([completeChannel({ key: 'a' }, 0)], [{ key: 'a' }, { slot: 0, key: 'b' }], [], 7);
+  expect(edited).toMatchObject([
+    { slot: 7, key: 'a' },
+    { slot: 0, key: 'b' },
+  ]);
+});
+
+test('an edit that waited in the queue neither revives a removed channel nor changes a stranger', () => {
+  const current = [completeChannel({ key: 'sent_meanwhile' }, 3), completeChannel({ key: 'added_offline' }, 4)];
+  const edited = editChannels(
+    current,
+    [
+      { slot: 1, key: 'removed' },
+      { slot: -9, key: 'added_offline', unit: 'V' },
+    ],
+    [],
+    5,
+  );
+  expect(edited).toMatchObject([
+    { slot: 4, unit: 'V' },
+    { slot: 3, key: 'sent_meanwhile' },
+  ]);
+});
