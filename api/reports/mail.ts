@@ -6,9 +6,9 @@ import { readFile } from '@/api/files/store';
 import type { Mail } from '@/api/platform/mailer';
 import { countSending } from '@/api/platform/sendingCap';
 import type { Services } from '@/api/platform/services';
+import { formatMoment } from '@/domain/graphs/timeAxis';
 
 import type { BuiltFile } from './downloads';
-import { formatMoment } from './pdfPage';
 import type { Building } from './reportFiles';
 
 /** Once encoded, this stays under the 25 MB that large mail services accept. */

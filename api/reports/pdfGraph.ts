@@ -4,20 +4,11 @@ import { layOutGraph, spacedOut, type GraphLayout, type Label } from '@/domain/g
 import { formatLineValue, linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
 import { periodOf } from '@/domain/graphs/ranges';
 import { GRAPH_AGGREGATIONS, type GraphData } from '@/domain/graphs/schemas';
+import { formatMoment } from '@/domain/graphs/timeAxis';
 import type { Widget } from '@/domain/dashboards/schemas';
 
 import type { PdfContent } from './pdfContent';
-import {
-  CONTENT_WIDTH,
-  formatMoment,
-  makeRoom,
-  MARGIN,
-  writeHeading,
-  writeRemark,
-  writeRow,
-  type Cell,
-  type Pdf,
-} from './pdfPage';
+import { CONTENT_WIDTH, makeRoom, MARGIN, writeHeading, writeRemark, writeRow, type Cell, type Pdf } from './pdfPage';
 
 const COLOURS = GRAPH_COLOURS.light;
 const FONT_SIZE = 8;

@@ -1,5 +1,4 @@
 import { PALETTES } from '@/constants/theme';
-import { wallClockAt } from '@/domain/graphs/timeAxis';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -14,10 +13,6 @@ export interface Cell {
   /** Of the page's width. */
   share: number;
   colour?: string;
-}
-
-export function formatMoment(time: number | string, timeZone: string): string {
-  return wallClockAt(new Date(time).getTime(), timeZone).format('D MMM YYYY, HH:mm');
 }
 
 export function makeRoom(pdf: Pdf, height: number): void {

@@ -6,21 +6,12 @@ import PDFDocument from 'pdfkit';
 
 import { CHANNELS_GONE, widgetTitle } from '@/domain/dashboards/schemas';
 import { STATUS_INFO } from '@/domain/devices/status';
+import { formatMoment } from '@/domain/graphs/timeAxis';
 import { formatValue } from '@/domain/measures/format';
 
 import type { ChannelNow, PdfContent, Section } from './pdfContent';
 import { writeGraph } from './pdfGraph';
-import {
-  formatMoment,
-  INK,
-  makeRoom,
-  MARGIN,
-  writeHeading,
-  writeRemark,
-  writeRow,
-  type Cell,
-  type Pdf,
-} from './pdfPage';
+import { INK, makeRoom, MARGIN, writeHeading, writeRemark, writeRow, type Cell, type Pdf } from './pdfPage';
 
 const TABLE_SHARES = [0.3, 0.22, 0.15, 0.22, 0.11];
 

@@ -1,11 +1,33 @@
 import type { ScreenList } from '../navigation/screenList';
+import { CompareScreen } from './CompareScreen';
+import { DashboardEditorScreen } from './DashboardEditorScreen';
+import { DashboardScreen } from './DashboardScreen';
 import { DashboardsScreen } from './DashboardsScreen';
+import { EventEditorScreen } from './EventEditorScreen';
+import { GraphEditorScreen } from './GraphEditorScreen';
+import { GraphScreen } from './GraphScreen';
+import { WidgetEditorScreen } from './WidgetEditorScreen';
 
+// Lists of ids are separated by commas.
 declare module '@/constants/screens' {
   interface ScreenParams {
-    /** `deviceIds` are those of the graph, separated by commas. */
+    Dashboard: { id: string };
+    DashboardEditor: { id?: string } | undefined;
+    WidgetEditor: { dashboardId: string; index?: string };
+    Graph: { id: string };
+    GraphEditor:
+      { id?: string; name?: string; channelIds?: string; range?: string; from?: string; to?: string } | undefined;
     EventEditor: { id?: string; deviceIds?: string; at?: string } | undefined;
   }
 }
 
-export const dashboardScreens: ScreenList = { Dashboards: { component: DashboardsScreen, path: '' } };
+export const dashboardScreens: ScreenList = {
+  Dashboards: { component: DashboardsScreen, path: '' },
+  Dashboard: { component: DashboardScreen, path: 'dashboard/:id' },
+  DashboardEditor: { component: DashboardEditorScreen, path: 'edit-dashboard' },
+  WidgetEditor: { component: WidgetEditorScreen, path: 'edit-widget/:dashboardId' },
+  Graph: { component: GraphScreen, path: 'graph/:id' },
+  GraphEditor: { component: GraphEditorScreen, path: 'edit-graph' },
+  EventEditor: { component: EventEditorScreen, path: 'event' },
+  Compare: { component: CompareScreen, path: 'compare' },
+};

@@ -1,3 +1,23 @@
-import type { ScreenList } from '../navigation/screenList';
+import type { ViewKind } from '@/domain/dashboards/schemas';
 
-export const reportScreens: ScreenList = {};
+import type { ScreenList } from '../navigation/screenList';
+import { ExportScreen, ExportViewScreen } from './ExportScreen';
+import { ReportEditorScreen } from './ReportEditorScreen';
+import { ReportScreen } from './ReportScreen';
+import { ReportsScreen } from './ReportsScreen';
+
+declare module '@/constants/screens' {
+  interface ScreenParams {
+    Report: { id: string };
+    ReportEditor: { id?: string; sourceType?: ViewKind; sourceId?: string; name?: string } | undefined;
+    ExportView: { sourceType: ViewKind; sourceId: string };
+  }
+}
+
+export const reportScreens: ScreenList = {
+  Reports: { component: ReportsScreen, path: 'reports' },
+  Report: { component: ReportScreen, path: 'report/:id' },
+  ReportEditor: { component: ReportEditorScreen, path: 'edit-report' },
+  Export: { component: ExportScreen, path: 'export' },
+  ExportView: { component: ExportViewScreen, path: 'export/:sourceType/:sourceId' },
+};

@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode 
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { channelSearch, findChannels, type ChannelMatch } from '@/domain/graphs/channelSearch';
+import { channelName, channelSearch, findChannels, type ChannelMatch } from '@/domain/graphs/channelSearch';
 import { countOf } from '@/domain/measures/format';
 import { useEstate } from '@/hooks/useEstate';
 
@@ -49,7 +49,7 @@ function ChannelDialog({ label, value, onChange, most, onClose }: ChoiceProps & 
         role="checkbox"
         aria-checked={checked}
         disabled={isFull && !checked}
-        title={`${device.name} · ${channel.label || channel.key}`}
+        title={channelName(device, channel)}
         detail={[siteName, channel.unit, device.archived && 'Archived'].filter(Boolean).join(' · ')}
         trailing={
           <Icon
@@ -120,7 +120,7 @@ export function ChannelPicker({
       {named.length > 0 && (
         <Card flush>
           {named.map(({ id, device, channel }) => {
-            const name = `${device.name} · ${channel.label || channel.key}`;
+            const name = channelName(device, channel);
             const remove = (
               <IconButton
                 icon="close"

@@ -16,8 +16,7 @@ import { SectionHeader } from '../ui/ListRow';
 import { MultiSelect } from '../ui/Select';
 import { Text } from '../ui/Text';
 import { EventRow } from './EventRow';
-import { Graph } from './Graph';
-import { RangeField, rangeProblem } from './RangeField';
+import { RangedGraph } from './RangedGraph';
 import { useDeviceEvents } from './useDeviceEvents';
 
 const MOST_CHIPS = 8;
@@ -36,12 +35,7 @@ function Trend({ device }: { device: DeviceProfile }): ReactNode {
   return (
     <>
       <SectionHeader title="Trend" />
-      <RangeField value={range} onChange={setRange} />
-      {!rangeProblem(range) && (
-        <Card>
-          <Graph plot={{ ...PLOT_DEFAULTS, channel_ids: shown, range }} />
-        </Card>
-      )}
+      <RangedGraph plot={{ ...PLOT_DEFAULTS, channel_ids: shown, range }} onRange={setRange} />
       {options.length > MOST_CHIPS && (
         <MultiSelect label="Channels on the graph" options={options} value={shown} onChange={setPicked} />
       )}

@@ -1,12 +1,11 @@
-import { uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { FONT_SIZE, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { formatClock } from '@/domain/clockText';
 import { CHANNELS_GONE } from '@/domain/dashboards/schemas';
-import { splitChannelId } from '@/domain/devices/channelId';
 import { CATEGORIES } from '@/domain/graphs/annotations';
+import { deviceIdsOf } from '@/domain/graphs/channelSearch';
 import { spacedOut, type GraphLayout } from '@/domain/graphs/layout';
 import type { Plot } from '@/domain/graphs/schemas';
 import { MINUTE, toIso } from '@/domain/time';
@@ -111,7 +110,7 @@ function Canvas({ content: { lines, period, subject }, layout, deviceIds }: Canv
 function LiveGraph({ plot }: { plot: Plot }): ReactNode {
   const read = useGraph(plot);
   const { layout, onLayout } = useGraphLayout(read.data, PANEL_HEIGHT, FONT_SIZE.caption);
-  const deviceIds = uniq(plot.channel_ids.map((id) => splitChannelId(id).deviceId));
+  const deviceIds = deviceIdsOf(plot.channel_ids);
   if (read.data?.lines.length === 0) return <NoChannels />;
   return (
     <Column gap="xs" onLayout={onLayout} style={styles.graph}>

@@ -5,7 +5,7 @@ import { splitChannelId } from '@/domain/devices/channelId';
 import { appliesTo, type Annotation } from '@/domain/graphs/annotations';
 import { getGraphData, listAnnotations } from '@/domain/graphs/calls';
 import { linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
-import { periodOf, type Period } from '@/domain/graphs/ranges';
+import { periodOf, rangeParams, type Period } from '@/domain/graphs/ranges';
 import type { GraphData, Plot } from '@/domain/graphs/schemas';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useEstate } from '@/hooks/useEstate';
@@ -43,8 +43,7 @@ function useReloadOnReadings(channelIds: string[], read: Read<GraphData>): void 
 /** A plot's lines and events, kept current and stored for offline use. A rolling range moves with the clock. */
 export function useGraph(plot: Plot): Read<GraphContent> {
   const { channel_ids: channelIds, range, aggregation: agg, show_annotations: showsEvents } = plot;
-  const isRolling = typeof range === 'string';
-  const query = { channel_ids: channelIds.join(), agg, ...(isRolling ? { range } : range) };
+  const query = { channel_ids: channelIds.join(), agg, ...rangeParams(range) };
   const read = useRead(getGraphData, { query }, { keep: true });
   useReloadOnReadings(channelIds, read);
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 
 import { channelIdOf, splitChannelId } from '../devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '../devices/schemas';
@@ -49,4 +49,12 @@ export function findChannels(
     const channel = device?.channels.find((candidate) => candidate.slot === slot);
     return device && channel ? [{ id, device, channel }] : [];
   });
+}
+
+export function deviceIdsOf(channelIds: string[]): string[] {
+  return uniq(channelIds.map((id) => splitChannelId(id).deviceId));
+}
+
+export function channelName(device: DeviceProfile, channel: ChannelSpec): string {
+  return `${device.name} · ${channel.label || channel.key}`;
 }

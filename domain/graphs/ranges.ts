@@ -27,6 +27,11 @@ export const rangeSchema = z.union(
 );
 export type Range = z.infer<typeof rangeSchema>;
 
+/** A range as the query of a URL. */
+export function rangeParams(range: Range): { range: RollingRange } | FixedRange {
+  return typeof range === 'string' ? { range } : range;
+}
+
 /** From `from`, included, to `to`, excluded, in epoch milliseconds. */
 export interface Period {
   from: number;

@@ -12,6 +12,10 @@ export function wallClockAt(time: number, timeZone: string): dayjs.Dayjs {
   return dayjs.utc(time + zoneOffset(time, timeZone));
 }
 
+export function formatMoment(time: number | string, timeZone: string): string {
+  return wallClockAt(new Date(time).getTime(), timeZone).format('D MMM YYYY, HH:mm');
+}
+
 function tickFormat(wallClock: dayjs.Dayjs, span: number): string {
   if (+wallClock % MINUTE !== 0) return 'HH:mm:ss';
   if (+wallClock % DAY !== 0) return 'HH:mm';

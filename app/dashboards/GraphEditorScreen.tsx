@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { FormScreen } from '@/components/form/FormScreen';
+import { WithSaved } from '@/components/WithSaved';
+import { graphFields, type SavedGraph } from '@/domain/dashboards/schemas';
+import { rangeSchema } from '@/domain/graphs/ranges';
+import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { saveGraph } from '@/store/dashboards';
+
+import { ChannelsField, GraphOptionFields, NameFields } from './fields';
+import { SAVED_GRAPH } from './kinds';
+import { Preview } from './Preview';
+
+function GraphForm({ graph }: { graph: Partial<SavedGraph> }): ReactNode {
+  const navigation = useAppNavigation();
+  const form = useAppForm(graphFields, { ...PLOT_DEFAULTS, visibility: 'team', ...graph }, async (fields) => {
+    const id = await saveGraph(fields, graph.id);
+    if (graph.id) navigation.goBack();
+    else navigation.replace('Graph', { id });
+  });
+  return (
+    <FormScreen form={form} title={graph.id ? 'Edit graph' : 'New graph'}>
+      <FormProvider {...form}>
+        <NameFields ownerId={graph.owner_id} />
+        <ChannelsField most={MAX_LINES} />
+        <GraphOptionFields />
+        <Preview />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+export function GraphEditorScreen({ route: { params = {} } }: ScreenProps<'GraphEditor'>): ReactNode {
+  if (params.id) {
+    return (
+      <WithSaved kind={SAVED_GRAPH} id={params.id}>
+        {(graph) => <GraphForm graph={graph} />}
+      </WithSaved>
+    );
+  }
+  const range = rangeSchema.catch(PLOT_DEFAULTS.range).parse(params.range ?? params);
+  return <GraphForm graph={{ name: params.name ?? '', channel_ids: params.channelIds?.split(',') ?? [], range }} />;
+}

@@ -1,0 +1,73 @@
+import { uniq } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useController } from 'react-hook-form';
+
+import { FormScreen } from '@/components/form/FormScreen';
+import { MissingScreen } from '@/components/ReadView';
+import { Segmented } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/TextField';
+import { WithSaved } from '@/components/WithSaved';
+import { channelIdOf } from '@/domain/devices/channelId';
+import { periodOf, rangeSchema, type Range } from '@/domain/graphs/ranges';
+import { createExport } from '@/domain/reports/calls';
+import { EXPORT_FORMATS, exportChoices, MAX_EXPORT_CHANNELS, type Export } from '@/domain/reports/schemas';
+import { toIso } from '@/domain/time';
+import { useAppForm } from '@/hooks/useAppForm';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useEntity } from '@/hooks/useEstate';
+import { serverNow } from '@/store/clock';
+import { request } from '@/store/request';
+
+import { ChannelsField, TimeRangeField } from '../dashboards/fields';
+import { DASHBOARD, SAVED_GRAPH } from '../dashboards/kinds';
+import { ExportDialog } from './ExportDialog';
+
+const formSchema = exportChoices.extend({ range: rangeSchema });
+const FORMAT_OPTIONS = EXPORT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }));
+
+function ExportForm({ channelIds, range = '7d' }: { channelIds: string[]; range?: Range }): ReactNode {
+  const [started, setStarted] = useState<Export>();
+  const form = useAppForm(
+    formSchema,
+    { channel_ids: uniq(channelIds), range, format: 'csv' },
+    async ({ range: chosen, ...choices }) => {
+      const { from, to } = periodOf(chosen, serverNow());
+      setStarted(await request(createExport, { body: { ...choices, from: toIso(from), to: toIso(to), wait: false } }));
+    },
+  );
+  const { field: format } = useController({ control: form.control, name: 'format' });
+  return (
+    <FormScreen form={form} title="Export" submitLabel="Export">
+      <FormProvider {...form}>
+        <ChannelsField most={MAX_EXPORT_CHANNELS} />
+        <TimeRangeField />
+      </FormProvider>
+      <Field
+        label="Format"
+        hint="One row for each reading, in the unit that the device sends and the time zone of its site."
+      >
+        <Segmented label="Format" options={FORMAT_OPTIONS} value={format.value ?? 'csv'} onChange={format.onChange} />
+      </Field>
+      {started && <ExportDialog started={started} onClose={() => setStarted(undefined)} />}
+    </FormScreen>
+  );
+}
+
+export function ExportScreen({ route: { params } }: ScreenProps<'Export'>): ReactNode {
+  const device = useEntity('devices', params?.deviceId);
+  if (params?.deviceId && !device) return <MissingScreen thing="Device" />;
+  return <ExportForm channelIds={device?.channels.map(({ slot }) => channelIdOf(device.id, slot)) ?? []} />;
+}
+
+/** Starts from the channels of a dashboard or a saved graph. */
+export function ExportViewScreen({ route: { params } }: ScreenProps<'ExportView'>): ReactNode {
+  return params.sourceType === 'graph' ? (
+    <WithSaved kind={SAVED_GRAPH} id={params.sourceId}>
+      {(graph) => <ExportForm channelIds={graph.channel_ids} range={graph.range} />}
+    </WithSaved>
+  ) : (
+    <WithSaved kind={DASHBOARD} id={params.sourceId}>
+      {({ widgets }) => <ExportForm channelIds={widgets.flatMap((widget) => widget.channel_ids)} />}
+    </WithSaved>
+  );
+}

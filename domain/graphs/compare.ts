@@ -1,0 +1,29 @@
+import { channelIdOf } from '../devices/channelId';
+import type { DeviceProfile } from '../devices/schemas';
+import { toMetric, type Quantity } from '../measures/quantities';
+import { sortByName } from '../search';
+
+export interface Comparison {
+  quantity: Quantity;
+  channels: { id: string; deviceName: string; label: string }[];
+  /** The devices whose unit for it is unknown, so that their values cannot share the axis. */
+  leftOut: string[];
+}
+
+/** What can be compared across these devices, the most widely measured quantity first. */
+export function comparisonsOf(devices: Iterable<DeviceProfile>): Comparison[] {
+  const found = new Map<Quantity, Comparison & { asMain: number }>();
+  for (const device of sortByName(devices)) {
+    for (const channel of device.channels) {
+      const { quantity, slot, label, key, unit } = channel;
+      if (!quantity) continue;
+      const comparison = found.get(quantity) ?? { quantity, channels: [], leftOut: [], asMain: 0 };
+      found.set(quantity, comparison);
+      if (channel === device.channels[0]) comparison.asMain++;
+      if (toMetric(0, channel) === null) comparison.leftOut.push(`${device.name} (${unit || 'no unit'})`);
+      else comparison.channels.push({ id: channelIdOf(device.id, slot), deviceName: device.name, label: label || key });
+    }
+  }
+  // Nearly every device has a battery, but that is not what it is there to measure.
+  return [...found.values()].sort((a, b) => b.asMain - a.asMain || b.channels.length - a.channels.length);
+}
