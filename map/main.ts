@@ -162,5 +162,5 @@ function redrawAll(): void {
 }
 
 document.addEventListener('DOMContentLoaded', redrawAll);
-void Promise.all([...document.fonts].map((font) => font.load())).then(() => markerCanvas.invalidate());
+document.fonts.forEach((font) => void font.load().then(() => markerCanvas.invalidate()));
 emit({ type: 'ready' });
