@@ -1,25 +1,82 @@
-import { getMe, logOut } from '@/domain/accounts/calls';
-import type { Me, SignedIn } from '@/domain/accounts/schemas';
+import axios from 'axios';
 
+import { getMe, getServerInfo, updateMe, updateOrg } from '@/domain/accounts/calls';
+import { serverInfoSchema, type Me, type Org, type SignedIn } from '@/domain/accounts/schemas';
+import type { BodyOf } from '@/domain/call';
+import { SECOND } from '@/domain/time';
+
+import { endSignIn } from './endedSignIns';
 import { send } from './http';
-import { store } from './index';
+import { persistor, store } from './index';
+import { submit } from './queue/sender';
 import { writesRemoved } from './queue/slice';
 import { reads } from './reads';
 import { request } from './request';
 import { selectOwnWrites } from './selectors';
-import { signedIn, signedOut } from './session';
+import { meLoaded, orgChosen, serverChosen, signedIn, signedOut } from './session';
 import { clearDocuments } from './storage/documents';
+
+const SERVER_PATIENCE = 12 * SECOND;
+
+async function endCurrentSignIn(): Promise<void> {
+  const { session, credentials } = store.getState();
+  if (credentials.token) await endSignIn({ serverUrl: session.serverUrl, token: credentials.token });
+}
 
 export async function completeSignIn({ token }: SignedIn): Promise<void> {
   const me = await send<Me>(store, { url: getMe.path, headers: { Authorization: `Bearer ${token}` } });
+  await endCurrentSignIn();
   store.dispatch(signedIn({ token, me }));
 }
 
 /** Forgets the user's stored data and unsent writes. The screen warns of those first. */
 export async function signOut(): Promise<void> {
-  request(logOut, {}).catch(() => {});
+  // The iOS keychain outlives the app, so after a reinstall there can be a token whose server is not known.
+  if (store.getState().session.me) await endCurrentSignIn();
   store.dispatch(writesRemoved(selectOwnWrites(store.getState()).map(({ id }) => id)));
   store.dispatch(signedOut());
   store.dispatch(reads.util.resetApiState());
   await clearDocuments();
+}
+
+/** The address is tried without any token, and used only once the last server's token is gone. */
+export async function chooseServer(url: string): Promise<void> {
+  const answer = await axios
+    .get(url + getServerInfo.path, { timeout: SERVER_PATIENCE, validateStatus: null })
+    .catch(() => {
+      throw new Error(`Nothing answers at ${url}. Check the address, its http:// or https://, and your connection.`);
+    });
+  if (!serverInfoSchema.pick({ product: true }).safeParse(answer.data).success) {
+    throw new Error(`What answers at ${url} is not a Lapwing server. Check the address and its port.`);
+  }
+  await signOut();
+  await persistor.flush();
+  store.dispatch(serverChosen(url));
+}
+
+/** Switches to an organisation that the user has just made or joined. */
+export async function enterOrg(orgId: string): Promise<void> {
+  const known = store.getState().session.me?.memberships.some((membership) => membership.org_id === orgId);
+  if (!known) store.dispatch(meLoaded(await request(getMe, {})));
+  store.dispatch(orgChosen(orgId));
+}
+
+/** Shows a queued change at once. The queue reloads the real thing when the server has answered. */
+function foresee(change: (me: Me) => Partial<Me>): void {
+  const { me } = store.getState().session;
+  if (me) store.dispatch(meLoaded({ ...me, ...change(me) }));
+}
+
+export async function saveProfile(body: BodyOf<typeof updateMe>): Promise<void> {
+  foresee(({ user }) => ({ user: { ...user, ...body, preferences: { ...user.preferences, ...body.preferences } } }));
+  await submit(updateMe, { body }, { label: 'Change your settings' });
+}
+
+export async function saveOrg(id: string, body: Pick<Org, 'name' | 'timezone'>): Promise<void> {
+  foresee(({ memberships }) => ({
+    memberships: memberships.map((own) =>
+      own.org_id === id ? { ...own, org_name: body.name, timezone: body.timezone } : own,
+    ),
+  }));
+  await submit(updateOrg, { params: { id }, body }, { label: `Change ${body.name}` });
 }

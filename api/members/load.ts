@@ -1,8 +1,8 @@
-import { paginate } from '@/api/platform/database/queries';
+import { containsText, paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { found } from '@/api/platform/scope';
-import type { Page, PageQuery } from '@/domain/fields';
-import type { Member } from '@/domain/members/schemas';
+import type { Page } from '@/domain/fields';
+import type { Member, SearchQuery } from '@/domain/members/schemas';
 import { toIso } from '@/domain/time';
 
 function membersOf(db: Db, orgId: string) {
@@ -31,6 +31,8 @@ export async function loadMember(db: Db, orgId: string, id: string): Promise<Mem
   return toMember(found(await membersOf(db, orgId).where('memberships.id', '=', id).executeTakeFirst(), 'member'));
 }
 
-export function pageOfMembers(db: Db, orgId: string, page: PageQuery): Promise<Page<Member>> {
-  return paginate(membersOf(db, orgId), page, { byText: 'memberships.invited_email' }, toMember);
+export function pageOfMembers(db: Db, orgId: string, { q, ...page }: SearchQuery): Promise<Page<Member>> {
+  const matches = ['invited_email', 'email', 'display_name'].map((column) => containsText(column, q));
+  const members = membersOf(db, orgId).where((any) => any.or(matches));
+  return paginate(members, page, { byText: 'memberships.invited_email' }, toMember);
 }

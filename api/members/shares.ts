@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { locked, paginate } from '@/api/platform/database/queries';
+import { containsText, locked, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
@@ -51,7 +51,12 @@ function tellBothSides(tx: Tx, share: Pick<Share, 'from_org_id' | 'to_org_id'>):
 
 export const shareRoutes = [
   route(listShares, ({ db, scope, query }) =>
-    paginate(sharesOf(db, scope), query, { newestFirst: 'shares.created_at' }, toShare),
+    paginate(
+      sharesOf(db, scope).where(containsText('sites.name', query.q)),
+      query,
+      { newestFirst: 'shares.created_at' },
+      toShare,
+    ),
   ),
 
   route(getShare, ({ db, scope, params }) => loadShare(db, scope, params.id)),

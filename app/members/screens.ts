@@ -1,3 +1,17 @@
 import type { ScreenList } from '../navigation/screenList';
+import { InviteScreen } from './InviteScreen';
+import { MemberScreen } from './MemberScreen';
+import { MembersScreen } from './MembersScreen';
 
-export const memberScreens: ScreenList = {};
+declare module '@/constants/screens' {
+  interface ScreenParams {
+    InviteMember: undefined;
+    Member: { id: string };
+  }
+}
+
+export const memberScreens: ScreenList = {
+  Members: { component: MembersScreen, path: 'members' },
+  InviteMember: { component: InviteScreen, path: 'invite-member' },
+  Member: { component: MemberScreen, path: 'member/:id' },
+};

@@ -1,61 +1,53 @@
-import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { parseTokenLink } from '@/domain/accounts/links';
 import { store } from '@/store';
 import { orgChosen } from '@/store/session';
+import { tokenLink } from '@/store/tokenLink';
 
-const SCHEME = 'lapwing://';
+/** A link to a screen in the tabs. It waits through signing in and switching organisation. */
+let waiting: { path: string; orgId?: string } | undefined;
+let tabs: { orgId: string; show(path: string): void } | undefined;
 
-/** `https://host/app/map`, `lapwing://app/map` and a development server's link all give `/app/map`. */
-function appPathOf(url: string | null): string | undefined {
-  return /\/app\/.+/.exec(url ?? '')?.[0];
-}
-
-/** A link that no screen could take yet. It waits through signing in and switching organisation. */
-let waitingPath = appPathOf(Linking.getLinkingURL());
-let followed = false;
-let navigate: ((url: string) => void) | undefined;
-
-/** A link can name its organisation as `?org=`. Returns whether that made navigation start afresh. */
-function switchToOrgOf(path: string): boolean {
+function switchToLinkedOrg(): void {
+  if (!waiting?.orgId) return;
+  const { orgId } = waiting;
   const { me, orgId: activeId } = store.getState().session;
-  const orgId = /[?&]org=([^&]+)/.exec(path)?.[1];
-  const mustSwitch =
-    !!orgId && orgId !== activeId && !!me?.memberships.some((membership) => membership.org_id === orgId);
-  if (mustSwitch) store.dispatch(orgChosen(orgId));
-  return mustSwitch;
+  if (orgId !== activeId && me?.memberships.some((own) => own.org_id === orgId)) store.dispatch(orgChosen(orgId));
 }
 
-/** Opens a link of the app, as from an email or a tapped notification. */
+/** Opens a link of the app, as from an email or a tapped notification. It can name its organisation as `?org=`. */
 export function openLink(url: string): void {
-  waitingPath = appPathOf(url);
-  if (!waitingPath || switchToOrgOf(waitingPath)) return;
-  navigate?.(SCHEME + waitingPath.slice(1));
-  onLinkFollowed();
-}
-
-export function onLinkFollowed(): void {
-  if (followed && waitingPath && !switchToOrgOf(waitingPath)) waitingPath = undefined;
-  followed = false;
-}
-
-export function linkingFor(config: LinkingOptions<ParamListBase>['config']): LinkingOptions<ParamListBase> {
-  return {
-    prefixes: [SCHEME],
-    config: config && { ...config, path: 'app' },
-    getInitialURL: () => SCHEME,
-    subscribe(listener) {
-      navigate = listener;
-      const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
-      return () => subscription.remove();
-    },
-    getStateFromPath(path, options) {
-      const resolve = (candidate: string): ReturnType<typeof getStateFromPath> =>
-        getStateFromPath(candidate.replace(/([?&])org=[^&]+&?/, '$1'), options);
-      const linked = waitingPath ? resolve(waitingPath) : undefined;
-      followed = linked !== undefined;
-      return linked ?? (Platform.OS === 'web' ? resolve(path) : undefined);
-    },
+  const withToken = parseTokenLink(url);
+  if (withToken) return tokenLink.open(withToken);
+  // `https://host/app/map`, `lapwing://app/map` and a development server's link all give `/app/map`.
+  const path = /\/app\/[^#]+/.exec(url)?.[0];
+  if (!path) return;
+  waiting = {
+    path: path.replace(/([?&])org=[^&]*&?/, '$1').replace(/[?&]$/, ''),
+    orgId: /[?&]org=([^&]+)/.exec(path)?.[1],
   };
+  switchToLinkedOrg();
+  if (tabs?.orgId !== store.getState().session.orgId) return;
+  tabs.show(waiting.path);
+  waiting = undefined;
+}
+
+export function waitingPath(): string | undefined {
+  return waiting?.path;
+}
+
+/** The tabs start on the waiting link, and from then on are shown links as they come. */
+export function attachTabs(opened: NonNullable<typeof tabs>): () => void {
+  [tabs, waiting] = [opened, undefined];
+  return () => void (tabs = undefined);
+}
+
+export function listenForLinks(): void {
+  store.subscribe(switchToLinkedOrg);
+  openLink(Linking.getLinkingURL() ?? '');
+  // In a browser Expo reports every window message as a link, the map's too.
+  if (Platform.OS === 'web') addEventListener('hashchange', ({ newURL }) => location.hash && openLink(newURL));
+  else Linking.addEventListener('url', ({ url }) => openLink(url));
 }

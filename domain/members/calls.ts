@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { ROLES } from '../accounts/roles';
 import { defineCall } from '../call';
-import { emailField, idField, pageOf, pageQuery, textField } from '../fields';
-import { invitationSchema, invitedSchema, memberSchema, siteAccessField } from './schemas';
+import { emailField, idField, pageOf, textField } from '../fields';
+import { invitationSchema, invitedSchema, memberSchema, searchQuery, siteAccessField } from './schemas';
 
 const topics = ['members'];
 const secrets = ['invite_token', 'invite_url'];
@@ -40,7 +40,7 @@ export const listMembers = defineCall({
   path: '/members',
   summary: 'List the members and open invitations',
   access: 'operator',
-  query: pageQuery,
+  query: searchQuery,
   response: pageOf(memberSchema),
   topics,
 });

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
 import { ROLES } from '../accounts/roles';
-import { emailField, idField, idListField, timeField } from '../fields';
+import { emailField, idField, idListField, pageQuery, textField, timeField } from '../fields';
 
 /** How long an invitation or a share code can be accepted. */
 export const OFFER_DAYS = 14;
+
+export const searchQuery = pageQuery.extend({ q: textField(254).optional() });
+export type SearchQuery = z.output<typeof searchQuery>;
 
 export const siteAccessField = z.union([z.literal('all'), idListField], 'Give a list of site ids, or "all"');
 export type SiteAccess = z.infer<typeof siteAccessField>;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { defineCall } from '../call';
-import { idField, pageOf, pageQuery, textField } from '../fields';
-import { shareSchema } from './schemas';
+import { idField, pageOf, textField } from '../fields';
+import { searchQuery, shareSchema } from './schemas';
 
 const topics = ['shares'];
 
@@ -32,7 +32,7 @@ export const listShares = defineCall({
   path: '/shares',
   summary: 'List the shares that the organisation gives and receives',
   access: 'admin',
-  query: pageQuery,
+  query: searchQuery,
   response: pageOf(shareSchema),
   topics,
 });

@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+
+import { FormText } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { deviceTimeZone, FormTimeZone } from '@/components/TimeZoneSelect';
+import { Button } from '@/components/ui/Button';
+import { createOrg } from '@/domain/accounts/calls';
+import type { Org } from '@/domain/accounts/schemas';
+import { useAppForm, type AppForm } from '@/hooks/useAppForm';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useMembership } from '@/hooks/useSession';
+import { enterOrg, saveOrg } from '@/store/account';
+import { failureOf } from '@/store/http';
+import { newId } from '@/store/ids';
+import { request } from '@/store/request';
+
+import { Submit } from './fields';
+import { SignOutButton } from './SignOutButton';
+import { WelcomeScreen } from './welcome/WelcomeScreen';
+
+type OrgValues = Pick<Org, 'name' | 'timezone'>;
+type OrgForm = AppForm<OrgValues, OrgValues>;
+
+const schema = createOrg.body.omit({ id: true });
+
+function OrgFields({ form }: { form: OrgForm }): ReactNode {
+  return (
+    <>
+      <FormText
+        form={form}
+        name="name"
+        label="Organisation name"
+        autoComplete="organization"
+        onSubmitEditing={form.submit}
+      />
+      <FormTimeZone form={form} name="timezone" hint="For reports. Each site keeps the zone of its own position" />
+    </>
+  );
+}
+
+function useNewOrgForm(): OrgForm {
+  const [id] = useState(newId);
+  return useAppForm(schema, { name: '', timezone: deviceTimeZone() }, async (values) => {
+    await request(createOrg, { body: { ...values, id } }).catch((error: unknown) => {
+      // An earlier try went through, and its answer was lost.
+      if (failureOf(error).code !== 'duplicate') throw error;
+    });
+    await enterOrg(id);
+  });
+}
+
+export function FirstOrgScreen({ navigation }: ScreenProps<'CreateOrg'>): ReactNode {
+  const form = useNewOrgForm();
+  return (
+    <WelcomeScreen
+      title="Create your organisation"
+      lead="It holds your sites, devices and team: a farm, a water scheme, a plant. You will be its admin."
+    >
+      <OrgFields form={form} />
+      <Submit form={form} label="Create organisation" />
+      <Button kind="secondary" label="I have an invitation" onPress={() => navigation.navigate('PasteInvitation')} />
+      <SignOutButton kind="quiet" />
+    </WelcomeScreen>
+  );
+}
+
+export function CreateOrgScreen(): ReactNode {
+  const form = useNewOrgForm();
+  return (
+    <FormScreen title="New organisation" form={form} submitLabel="Create organisation">
+      <OrgFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function EditOrgScreen({ navigation }: ScreenProps<'EditOrg'>): ReactNode {
+  const own = useMembership();
+  const form = useAppForm(schema, { name: own?.org_name, timezone: own?.timezone }, async (values) => {
+    if (own) await saveOrg(own.org_id, values);
+    navigation.goBack();
+  });
+  return (
+    <FormScreen title="Organisation" form={form}>
+      <OrgFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+
+import { Segmented } from '@/components/ui/Choices';
+import { Card } from '@/components/ui/Layout';
+import { SectionHeader, ToggleRow } from '@/components/ui/ListRow';
+import { Field } from '@/components/ui/TextField';
+import type { Preferences, ServerInfo, User } from '@/domain/accounts/schemas';
+import { SENDERS, WAY_INFO, type Sender } from '@/domain/alerts/schemas';
+import { useUnits } from '@/hooks/useSession';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { saveProfile } from '@/store/account';
+import { failureOf } from '@/store/http';
+import { settingsChanged } from '@/store/settings';
+import { toastShown } from '@/store/toasts';
+
+import { TestNotifications } from '../../alerts/TestNotifications';
+
+const UNITS = [
+  { value: 'metric', label: 'Metric (°C, mm)' },
+  { value: 'us', label: 'US (°F, in)' },
+] as const;
+
+const THEMES = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+/** Unlike `useAction`, it takes a second change while the first is on its way. */
+function usePreferenceSaver(): (preferences: Partial<Preferences>) => void {
+  const dispatch = useAppDispatch();
+  return (preferences) =>
+    void saveProfile({ preferences }).catch((error: unknown) =>
+      dispatch(toastShown(failureOf(error).message, 'alarm')),
+    );
+}
+
+function destinationOf(way: Sender, { email, phone, push_tokens: phones, preferences }: User): string {
+  if (!preferences[way]) return 'Off for every rule, critical ones too';
+  if (way === 'email') return `To ${email}`;
+  if (way === 'push') return phones.length > 0 ? 'To the phones where you allowed it' : 'Not yet allowed on any phone';
+  return phone ? `To ${phone}` : 'Needs your phone number';
+}
+
+export function NotificationSection({ user, senders }: { user: User; senders?: ServerInfo['senders'] }): ReactNode {
+  const save = usePreferenceSaver();
+  return (
+    <>
+      <SectionHeader title="How alerts reach you" />
+      <Card flush>
+        {SENDERS.map((way) => (
+          <ToggleRow
+            key={way}
+            label={WAY_INFO[way].label}
+            detail={senders?.[way] === false ? 'Not set up on this server' : destinationOf(way, user)}
+            value={user.preferences[way]}
+            onChange={(wanted) => save({ [way]: wanted })}
+          />
+        ))}
+      </Card>
+      <TestNotifications />
+    </>
+  );
+}
+
+export function DisplaySection(): ReactNode {
+  const dispatch = useAppDispatch();
+  const save = usePreferenceSaver();
+  const settings = useAppSelector((state) => state.settings);
+  return (
+    <>
+      <SectionHeader title="Display and data" />
+      <Field label="Units">
+        <Segmented label="Units" options={UNITS} value={useUnits()} onChange={(units) => save({ units })} />
+      </Field>
+      <Field label="Theme" hint="Light is easier to read in sunlight">
+        <Segmented
+          label="Theme"
+          options={THEMES}
+          value={settings.theme}
+          onChange={(theme) => dispatch(settingsChanged({ theme }))}
+        />
+      </Field>
+      <Card flush>
+        <ToggleRow
+          label="Use less data"
+          detail="Values update once a minute. Alarms still come at once"
+          value={settings.lowData}
+          onChange={(lowData) => dispatch(settingsChanged({ lowData }))}
+        />
+      </Card>
+    </>
+  );
+}

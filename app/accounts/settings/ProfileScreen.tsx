@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { FormText } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { userSchema } from '@/domain/accounts/schemas';
+import { useAppForm } from '@/hooks/useAppForm';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useUser } from '@/hooks/useSession';
+import { saveProfile } from '@/store/account';
+
+import { FormPhone, optionalPhoneField } from '../fields';
+
+const schema = userSchema.pick({ display_name: true }).extend({ phone: optionalPhoneField });
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
+  const user = useUser();
+  const form = useAppForm(schema, { display_name: user?.display_name, phone: user?.phone ?? '' }, async (values) => {
+    await saveProfile(values);
+    navigation.goBack();
+  });
+  return (
+    <FormScreen title="Profile" form={form}>
+      <FormText form={form} name="display_name" label="Your name" autoComplete="name" />
+      <FormPhone
+        form={form}
+        name="phone"
+        hint="For alerts by SMS and voice call. Start with + and the country code"
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}
