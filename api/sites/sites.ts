@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { editDevices } from '@/api/devices/edit';
 import { syncGroupRules } from '@/api/groups/sync';
 import { among, containsText, paginate } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
@@ -38,12 +39,7 @@ async function moveDevicesAway(tx: Tx, scope: Scope, site: Site, targetId: strin
     throw conflict('site_has_devices', `${site.name} has ${countOf(ids.length, 'device')}. Move or delete them first.`);
   if (targetId === site.id) throw invalid('move_devices_to', 'Choose another site');
   await ownSite(tx.db, scope, targetId, 'move_devices_to');
-  await tx.db.updateTable('devices').set({ site_id: targetId }).where('site_id', '=', site.id).execute();
-  await syncGroupRules(tx, scope.org_id, ids);
-  await recordActivity(tx, scope, [
-    { site_id: targetId, text: `moved ${countOf(ids.length, 'device')} here from ${site.name}` },
-  ]);
-  tx.announce({ topic: 'devices', org_id: scope.org_id, ids });
+  await editDevices(tx, scope, ids, () => ({ site_id: targetId }));
 }
 
 export const siteRoutes = [

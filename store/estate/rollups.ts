@@ -1,4 +1,6 @@
 import type { DeviceProfile } from '@/domain/devices/schemas';
+import { filterTest } from '@/domain/groups/filter';
+import type { DeviceFilter } from '@/domain/groups/schemas';
 import type { Area } from '@/domain/sites/schemas';
 
 import { replica, type Replica } from './replica';
@@ -36,6 +38,13 @@ export class Rollups {
 
   group(id: string): Rollup {
     return this.index.group(id) ?? EMPTY;
+  }
+
+  /** Counted afresh, for the preview of a filter that is not saved yet. */
+  passing(filter: DeviceFilter): Rollup {
+    const [passes, tally] = [filterTest(filter), new Tally()];
+    for (const entry of this.index.counted.values()) if (passes(entry.device, entry.site, entry)) tally.count(entry, 1);
+    return tally;
   }
 
   area(id: string): Rollup {

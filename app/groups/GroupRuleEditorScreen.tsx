@@ -1,0 +1,166 @@
+import { countBy, sortBy, uniq } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormScreen } from '@/components/form/FormScreen';
+import { MissingScreen, ReadView } from '@/components/ReadView';
+import { AudienceFields } from '@/components/rules/AudienceFields';
+import { TriggerFields } from '@/components/rules/TriggerFields';
+import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
+import { IconButton } from '@/components/ui/Button';
+import type { Option } from '@/components/ui/Choices';
+import { Card } from '@/components/ui/Layout';
+import { SectionHeader, ToggleRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Select } from '@/components/ui/Select';
+import { defaultRuleName } from '@/domain/alerts/describe';
+import { audienceSchema, triggerSchema } from '@/domain/alerts/schemas';
+import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
+import { textField } from '@/domain/fields';
+import { getGroupRule } from '@/domain/groups/calls';
+import { watchedBy } from '@/domain/groups/rules';
+import { groupRuleSchema, type Group, type GroupRule } from '@/domain/groups/schemas';
+import { countOf } from '@/domain/measures/format';
+import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEntity } from '@/hooks/useEstate';
+import { useRead } from '@/hooks/useRead';
+import { useHasRole, useUnits } from '@/hooks/useSession';
+import { rollups } from '@/store/estate/rollups';
+import { removeGroupRule, saveGroupRule } from '@/store/groups';
+
+import { DeleteDialog } from '../sites/shared/DeleteDialog';
+import { NotAllowedScreen } from '../sites/shared/NotAllowedScreen';
+import { CoverageNotice } from './CoverageNotice';
+import { QUANTITY_OPTIONS } from './filterParts';
+import { useCoverage, useGroupRules } from './useGroupRules';
+
+const formSchema = z.object({
+  trigger: triggerSchema.extend({ name: textField(120) }),
+  /** Null until it is edited, as the default changes once the senders are known. */
+  audience: audienceSchema.nullable(),
+  setting: groupRuleSchema.pick({ quantity: true, unit: true, enabled: true }),
+});
+
+/** What most members measure comes first. */
+function quantityOptions(groupId: string): Option<Quantity>[] {
+  const measured = rollups
+    .group(groupId)
+    .devices.flatMap(({ channels }) => uniq(channels.map(({ quantity }) => quantity)));
+  const counts: Partial<Record<string, number>> = countBy(measured, String);
+  return sortBy(QUANTITY_OPTIONS, [({ value }) => -(counts[value] ?? 0)]).map((option) => ({
+    ...option,
+    detail: countOf(counts[option.value] ?? 0, 'member'),
+  }));
+}
+
+const blankThreshold = (quantity: Quantity): number => (QUANTITIES[quantity].kind === 'state' ? STATE_THRESHOLD : NaN);
+
+function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }): ReactNode {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const defaultAudience = useDefaultAudience();
+  const [deleting, setDeleting] = useState(false);
+  const [quantities] = useState(() => quantityOptions(group.id));
+  const commonest = quantities[0].value;
+  const start: z.input<typeof formSchema> = {
+    trigger: rule ?? {
+      name: '',
+      condition: 'below',
+      threshold: blankThreshold(commonest),
+      duration_s: 0,
+      severity: 'warning',
+    },
+    audience: rule ?? null,
+    setting: rule?.quantity
+      ? rule
+      : { quantity: commonest, unit: QUANTITIES[commonest][units], enabled: rule?.enabled ?? true },
+  };
+  const form = useAppForm(formSchema, start, async ({ trigger, audience, setting }) => {
+    const name = trigger.name || defaultRuleName(trigger, watchedBy(setting));
+    await saveGroupRule({
+      ...trigger,
+      ...(audience ?? defaultAudience),
+      ...setting,
+      name,
+      id: rule?.id,
+      group_id: group.id,
+    });
+    navigation.goBack();
+  });
+  const { field: trigger } = useController({ control: form.control, name: 'trigger' });
+  const { field: audience } = useController({ control: form.control, name: 'audience' });
+  const { field: setting } = useController({ control: form.control, name: 'setting' });
+  const coverage = useCoverage(group.id, { ...setting.value, condition: trigger.value.condition });
+  const watched = watchedBy(setting.value);
+
+  function changeQuantity(quantity: Quantity): void {
+    if (quantity === setting.value.quantity) return;
+    setting.onChange({ ...setting.value, quantity, unit: QUANTITIES[quantity][units] });
+    trigger.onChange({ ...trigger.value, threshold: blankThreshold(quantity) });
+  }
+
+  return (
+    <FormScreen
+      form={{ ...form, unsaved: form.unsaved && !deleting }}
+      title={`Rule for ${group.name}`}
+      actions={rule && <IconButton icon="delete-outline" label="Delete rule" onPress={() => setDeleting(true)} />}
+    >
+      <TriggerFields
+        value={trigger.value}
+        onChange={trigger.onChange}
+        measure={watched}
+        errors={form.formState.errors.trigger}
+        defaultName={defaultRuleName(trigger.value, watched)}
+      >
+        <Select
+          label="Quantity"
+          options={quantities}
+          value={setting.value.quantity ?? undefined}
+          onChange={changeQuantity}
+        />
+        <CoverageNotice {...coverage} />
+      </TriggerFields>
+      {trigger.value.condition === 'offline' && coverage.unfit.length > 0 && <CoverageNotice {...coverage} />}
+      <SectionHeader title="Who is told" />
+      <AudienceFields value={audience.value ?? defaultAudience} onChange={audience.onChange} />
+      {rule && (
+        <Card flush>
+          <ToggleRow
+            label="Enabled"
+            value={setting.value.enabled}
+            onChange={(enabled) => setting.onChange({ ...setting.value, enabled })}
+          />
+        </Card>
+      )}
+      {rule && deleting && (
+        <DeleteDialog
+          name={rule.name}
+          message="Every member loses it, and its open alerts are closed."
+          onDelete={() => removeGroupRule(rule)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function GroupRuleEditorScreen({ route }: ScreenProps<'GroupRuleEditor'>): ReactNode {
+  const { id, groupId } = route.params ?? {};
+  // A device's copy of the rule knows the rule, but not its group.
+  const lookUp = useRead(getGroupRule, id && !groupId ? { params: { id } } : null, { keep: true });
+  const group = useEntity('groups', groupId ?? lookUp.data?.group_id);
+  const { rules, read } = useGroupRules(group?.id);
+  const rule = rules.find((each) => each.id === id);
+  const awaited = group ? read : lookUp;
+  if (!useHasRole('operator')) return <NotAllowedScreen title="Rule" />;
+  if (group && (rule || !id)) return <RuleForm key={id} group={group} rule={rule} />;
+  if (awaited.data || !id || (groupId && !group)) return <MissingScreen thing="Rule" />;
+  return (
+    <Screen title="Rule">
+      <ReadView read={awaited}>{() => null}</ReadView>
+    </Screen>
+  );
+}

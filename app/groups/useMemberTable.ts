@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { orderDevices } from '@/domain/devices/order';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+import { countsAs, type Status } from '@/domain/devices/status';
+import { orderByColumn, tableColumns, type TableColumn, type TableOrder } from '@/domain/groups/table';
+import { sortByName } from '@/domain/search';
+import { useEstate } from '@/hooks/useEstate';
+import { useNow } from '@/hooks/useNow';
+import { rollups } from '@/store/estate/rollups';
+
+const NAME_WIDTH = 190;
+const VALUE_WIDTH = 112;
+
+export const NAME_COLUMN: TableColumn = { id: 'name', label: 'Device' };
+
+export interface MemberTable {
+  members: DeviceProfile[];
+  allColumns: TableColumn[];
+  /** As many as there is room for. */
+  columns: TableColumn[];
+  columnWidth: number;
+  /** Without one, the worst come first. */
+  order: TableOrder | undefined;
+  /** Ascending, then descending, then the worst first again. */
+  sortBy(column: string): void;
+  /** Takes the place of the column that has been shown longest. */
+  showColumn(column: string): void;
+}
+
+export function useMemberTable(groupId: string, status: Status | undefined, width: number): MemberTable {
+  const estate = useEstate('groups', 'devices', 'states', 'sites');
+  const now = useNow();
+  const columnWidth = VALUE_WIDTH * Math.min(useWindowDimensions().fontScale, 1.5);
+  const [order, setOrder] = useState<TableOrder>();
+  const [asked, setAsked] = useState<string[]>([]);
+  const { devices } = rollups.group(groupId);
+  const byName = useMemo(() => sortByName(devices), [devices]);
+  const allColumns = useMemo(() => tableColumns(byName), [byName]);
+  const members = useMemo(() => {
+    const wanted = status
+      ? byName.filter(({ id }) => countsAs(estate.states.get(id) ?? { status: 'offline', alert_level: 'ok' }, status))
+      : byName;
+    if (!order) return orderDevices(wanted, 'worst', estate);
+    if (order.column !== NAME_COLUMN.id) return orderByColumn(wanted, order, estate.states, now);
+    return order.descending ? [...wanted].reverse() : wanted;
+  }, [byName, status, order, estate, now]);
+
+  const room = Math.max(1, Math.floor((width - NAME_WIDTH) / columnWidth));
+  const inSight = [...allColumns].sort((a, b) => asked.lastIndexOf(b.id) - asked.lastIndexOf(a.id)).slice(0, room);
+  return {
+    members,
+    allColumns,
+    columns: allColumns.filter((column) => inSight.includes(column)),
+    columnWidth,
+    order,
+    sortBy(column) {
+      if (order?.column !== column) setOrder({ column, descending: false });
+      else setOrder(order.descending ? undefined : { column, descending: true });
+    },
+    showColumn(column) {
+      setAsked([...asked, column]);
+      if (order && order.column !== NAME_COLUMN.id) setOrder({ ...order, column });
+    },
+  };
+}

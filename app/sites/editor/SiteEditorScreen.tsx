@@ -1,0 +1,147 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormSelect, FormText } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MissingScreen } from '@/components/ReadView';
+import { TimeZoneSelect } from '@/components/TimeZoneSelect';
+import { Button } from '@/components/ui/Button';
+import { formatPosition, parsePosition } from '@/domain/sites/coordinates';
+import { timeZoneAt } from '@/domain/sites/defaults';
+import { FIGURES } from '@/domain/sites/figures/specs';
+import { siteSchema, type Site } from '@/domain/sites/schemas';
+import { USES } from '@/domain/sites/uses';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEntity } from '@/hooks/useEstate';
+import { useHasRole } from '@/hooks/useSession';
+import { addSite, changeSite } from '@/store/sites';
+
+import { changedFields } from '../shared/changedFields';
+import { NotAllowedScreen } from '../shared/NotAllowedScreen';
+import { useShowAdded } from '../shared/opening';
+import { USE_OPTIONS } from '../shared/options';
+import { ProjectField } from './ProjectField';
+import { SitePositionField } from './SitePositionField';
+
+const typedPosition = z
+  .string()
+  .transform(parsePosition)
+  .pipe(
+    z.object(
+      siteSchema.pick({ lat: true, lon: true }).shape,
+      'Enter latitude and then longitude, like -34.18, 142.16, or tap the map',
+    ),
+  );
+
+const formSchema = siteSchema
+  .omit({ id: true, org_id: true, shared_by: true, lat: true, lon: true })
+  .partial({ timezone: true })
+  .extend({ position: typedPosition })
+  .transform(({ position, ...fields }) => ({ ...fields, ...position }));
+
+function startingValues(site: Site | undefined, position: string): z.input<typeof formSchema> {
+  if (!site)
+    return {
+      name: '',
+      use: 'agriculture',
+      position,
+      location_label: '',
+      project_id: null,
+      timezone: undefined,
+      notes: '',
+      external_id: null,
+    };
+  // A time zone that came from the position is left open, so that it follows the pin.
+  return {
+    ...site,
+    position: formatPosition(site),
+    timezone: site.timezone === timeZoneAt(site) ? undefined : site.timezone,
+  };
+}
+
+function SiteForm({ site, position: startAt }: { site: Site | undefined; position: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const showAdded = useShowAdded('sites');
+  const [start] = useState(() => startingValues(site, startAt));
+  const [showsAll, setShowsAll] = useState(site !== undefined);
+  const form = useAppForm(formSchema, start, async (values) => {
+    if (!site) return showAdded(await addSite(values));
+    await changeSite(site, changedFields(formSchema.safeParse(start).data ?? {}, values));
+    navigation.goBack();
+  });
+  const position = useController({ control: form.control, name: 'position' });
+  const project = useController({ control: form.control, name: 'project_id' });
+  const zone = useController({ control: form.control, name: 'timezone' });
+  const point = parsePosition(position.field.value);
+  const figureNames = USES[form.watch('use')].figures.map((id) => FIGURES[id].label.toLowerCase());
+  return (
+    <FormScreen form={form} title={site ? 'Edit site' : 'Add site'}>
+      <FormText form={form} name="name" label="Name" autoCapitalize="words" />
+      <FormSelect
+        form={form}
+        name="use"
+        label="Use"
+        options={USE_OPTIONS}
+        hint={`Key figures: ${figureNames.join(', ')}.`}
+      />
+      <SitePositionField
+        value={position.field.value}
+        error={position.fieldState.error?.message}
+        onChange={position.field.onChange}
+      />
+      <FormText
+        form={form}
+        name="location_label"
+        label="Location"
+        placeholder="Town or district (optional)"
+        autoCapitalize="words"
+      />
+      <ProjectField
+        value={project.field.value}
+        error={project.fieldState.error?.message}
+        onChange={project.field.onChange}
+      />
+      {showsAll ? (
+        <>
+          <TimeZoneSelect
+            hint={
+              zone.field.value
+                ? 'Decides when “today” begins at this site.'
+                : 'Taken from the coordinates, unless you choose another.'
+            }
+            error={zone.fieldState.error?.message}
+            value={zone.field.value ?? (point ? timeZoneAt(point) : undefined)}
+            onChange={zone.field.onChange}
+          />
+          <FormText
+            form={form}
+            name="notes"
+            label="Notes"
+            multiline
+            hint="Gate, access, whom to call. Other organisations never see them."
+          />
+          <FormText
+            form={form}
+            name="external_id"
+            label="External id"
+            autoCapitalize="none"
+            hint="Its id in your own records. An import updates the site that has it."
+          />
+        </>
+      ) : (
+        <Button kind="quiet" icon="chevron-down" label="Time zone, notes and id" onPress={() => setShowsAll(true)} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function SiteEditorScreen({ route }: ScreenProps<'SiteEditor'>): ReactNode {
+  const { id, lat, lon } = route.params ?? {};
+  const site = useEntity('sites', id);
+  if (!useHasRole('admin') || site?.shared_by) return <NotAllowedScreen title="Site" sharedBy={site?.shared_by} />;
+  if (id && !site) return <MissingScreen thing="Site" />;
+  const startAt = parsePosition(`${lat}, ${lon}`);
+  return <SiteForm key={id} site={site} position={startAt ? formatPosition(startAt) : ''} />;
+}

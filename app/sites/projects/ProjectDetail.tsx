@@ -1,0 +1,115 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { AsOf, MissingScreen } from '@/components/ReadView';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Menu } from '@/components/ui/Dialog';
+import { Column } from '@/components/ui/Layout';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import type { Status } from '@/domain/devices/status';
+import { countOf } from '@/domain/measures/format';
+import { sortByName } from '@/domain/search';
+import { worstFirst } from '@/domain/sites/listing';
+import type { Project } from '@/domain/sites/schemas';
+import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEntity, useEstate, useIsPending } from '@/hooks/useEstate';
+import { useRollups } from '@/hooks/useRollups';
+import { useHasRole, useUnits } from '@/hooks/useSession';
+import { removeProject } from '@/store/sites';
+
+import { SiteCard, sizeOf } from '../list/SiteCard';
+import { DeleteDialog } from '../shared/DeleteDialog';
+import { DetailFrame } from '../shared/DetailFrame';
+import { HealthSummary } from '../shared/HealthSummary';
+import { LiveList } from '../shared/LiveList';
+import { useShowOnMap } from '../shared/opening';
+
+function ProjectContent({ project }: { project: Project }): ReactNode {
+  const { id, name } = project;
+  const navigation = useAppNavigation();
+  const showOnMap = useShowOnMap();
+  const isAdmin = useHasRole('admin');
+  const named = useEstate('sites');
+  const counted = useRollups();
+  const [status, setStatus] = useState<Status>();
+  const [deleting, setDeleting] = useState(false);
+  const sites = useMemo(
+    () => sortByName([...named.sites.values()].filter((site) => site.project_id === id)),
+    [named, id],
+  );
+  const shown = useMemo(() => {
+    const ordered = worstFirst(sites, (site) => counted.rollups.site(site.id).counts);
+    return status ? ordered.filter((site) => counted.rollups.site(site.id).counts[status] > 0) : ordered;
+  }, [sites, counted, status]);
+  const { counts } = counted.rollups.project(id);
+  const facts = [
+    countOf(sites.length, 'site'),
+    sizeOf(sites, useUnits()),
+    countOf(counts.total, 'device'),
+    useIsPending(id) && 'pending',
+  ];
+  const edit = (): void => navigation.navigate('ProjectEditor', { id });
+
+  const actions = isAdmin && (
+    <>
+      <IconButton icon="pencil" label="Edit project" onPress={edit} />
+      <Menu
+        actions={[{ label: 'Delete project', icon: 'delete-outline', danger: true, onPress: () => setDeleting(true) }]}
+      />
+    </>
+  );
+  const header = (
+    <Column style={{ paddingBottom: SPACE.l }}>
+      <Text variant="small" colour="muted">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      <AsOf />
+      <HealthSummary counts={counts} status={status} onChange={setStatus} />
+      {sites.length > 0 && (
+        <Button kind="secondary" icon="map-outline" label="Show on map" onPress={() => showOnMap({ projectId: id })} />
+      )}
+    </Column>
+  );
+  const nothing = status ? (
+    <EmptyState icon="filter-variant" title="No site has this status" text="Tap its count again to see them all." />
+  ) : (
+    <EmptyState
+      icon="folder-outline"
+      title="No sites in this project"
+      text={isAdmin ? 'Choose the sites that belong to it.' : 'An admin can add sites to it.'}
+    >
+      {isAdmin && <Button kind="secondary" label="Choose sites" onPress={edit} />}
+    </EmptyState>
+  );
+  return (
+    <DetailFrame title={name} actions={actions}>
+      <LiveList
+        data={shown}
+        keyExtractor={(site) => site.id}
+        renderItem={({ item }) => (
+          <SiteCard site={item} onPress={() => navigation.navigate('SiteDetail', { id: item.id })} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={nothing}
+      />
+      {deleting && (
+        <DeleteDialog
+          name={name}
+          message="Its sites and their devices stay. A group that filters on it loses those members, and they lose that group's rules."
+          onDelete={() => removeProject(project)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </DetailFrame>
+  );
+}
+
+export function ProjectDetail({ id }: { id: string }): ReactNode {
+  const project = useEntity('projects', id);
+  return project ? <ProjectContent key={id} project={project} /> : <MissingScreen thing="Project" />;
+}
+
+export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {
+  return <ProjectDetail id={route.params.id} />;
+}

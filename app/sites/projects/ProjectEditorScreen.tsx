@@ -1,0 +1,60 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { FormMultiSelect, FormText } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MissingScreen } from '@/components/ReadView';
+import { createProject } from '@/domain/sites/calls';
+import type { Project } from '@/domain/sites/schemas';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEntity, useEstate } from '@/hooks/useEstate';
+import { useHasRole } from '@/hooks/useSession';
+import { addProject, changeProject } from '@/store/sites';
+
+import { changedFields } from '../shared/changedFields';
+import { NotAllowedScreen } from '../shared/NotAllowedScreen';
+import { useShowAdded } from '../shared/opening';
+import { namedOptions } from '../shared/options';
+
+function ProjectForm({ project }: { project: Project | undefined }): ReactNode {
+  const navigation = useAppNavigation();
+  const showAdded = useShowAdded('projects');
+  const estate = useEstate('sites', 'projects');
+  const ownSites = useMemo(() => [...estate.sites.values()].filter((site) => !site.shared_by), [estate]);
+  const options = useMemo(
+    () =>
+      namedOptions(ownSites, (site) =>
+        [site.location_label, estate.projects.get(site.project_id ?? '')?.name].filter(Boolean).join(' · '),
+      ),
+    [ownSites, estate],
+  );
+  const [start] = useState(() => ({
+    name: project?.name ?? '',
+    site_ids: ownSites.filter((site) => site.project_id === project?.id).map(({ id }) => id),
+  }));
+  const form = useAppForm(createProject.body, start, async (values) => {
+    if (!project) return showAdded(await addProject(values));
+    await changeProject(project, changedFields(start, values));
+    navigation.goBack();
+  });
+  return (
+    <FormScreen form={form} title={project ? 'Edit project' : 'Add project'}>
+      <FormText form={form} name="name" label="Name" />
+      <FormMultiSelect
+        form={form}
+        name="site_ids"
+        label="Sites"
+        placeholder="None yet"
+        options={options}
+        hint="A site is in one project at a time, so choosing it here moves it."
+      />
+    </FormScreen>
+  );
+}
+
+export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): ReactNode {
+  const id = route.params?.id;
+  const project = useEntity('projects', id);
+  if (!useHasRole('admin')) return <NotAllowedScreen title="Project" />;
+  return id && !project ? <MissingScreen thing="Project" /> : <ProjectForm key={id} project={project} />;
+}
