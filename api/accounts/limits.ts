@@ -14,7 +14,7 @@ const email: KeyOf = ({ body }) => emailField.safeParse((body as { email?: unkno
 const emailAtAddress: KeyOf = (...call) => email(...call) && `${email(...call)} ${address(...call)}`;
 const user: KeyOf = (_request, { locals }) => (locals.session as Session).user_id;
 
-function limit(most: number, counted: 'calls' | 'failures', keyOf: KeyOf, windowMs: number): RequestHandler {
+export function limit(most: number, counted: 'calls' | 'failures', keyOf: KeyOf, windowMs: number): RequestHandler {
   return rateLimit({
     limit: most,
     windowMs,
