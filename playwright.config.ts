@@ -17,5 +17,6 @@ export default defineConfig({
     },
     { name: 'desktop', use: { viewport: { width: 1440, height: 900 }, colorScheme: 'light' } },
     { name: 'samples', testDir: 'test/samples', testMatch: '*.spec.ts' },
+    { name: 'release', testDir: 'test/release' },
   ],
 });

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { once as onlyOnce } from 'es-toolkit';
 import { pino } from 'pino';
 
 import type { Call } from '@/domain/call';
@@ -15,6 +16,7 @@ import { createIntake } from './ingest/intake';
 import { attachLiveSocket } from './live/socket';
 import type { Adapters } from './platform/adapters';
 import { locationOf, openDatabase } from './platform/database/open';
+import { claimDataFolder } from './platform/database/soleServer';
 import { platformFeature } from './platform/feature';
 import { createHttpApp } from './platform/http/app';
 import { createRouter } from './platform/http/router';
@@ -63,11 +65,11 @@ export async function startServer({
   now = Date.now,
 }: ServerOptions): Promise<RunningServer> {
   const log = pino({ level: settings.logLevel, base: undefined });
-  const database = await openDatabase(locationOf(settings), { log, now });
-  const server = await listen(settings).catch(async (error: unknown) => {
-    await database.close();
-    throw error;
-  });
+  const location = locationOf(settings);
+  const metrics = settings.metricsToken ? await import('./operations/metrics') : undefined;
+  const database = await openDatabase(location, { log, now });
+  const server = await listen(settings);
+  const letGoOfData = claimDataFolder(location);
   const { port } = server.address() as AddressInfo;
   const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
   const sender = settings.mailFrom ?? `Lapwing <lapwing@${new URL(publicUrl).hostname}>`;
@@ -79,11 +81,15 @@ export async function startServer({
   const routes = features.flatMap((feature) => feature.routes ?? []);
   const calls: Call[] = [postReadings, ...routes.map(({ call }) => call)];
   const authenticator = createAuthenticator(services);
-  const app = createHttpApp(services, [createRouter(routes, services, authenticator), webAppRouter(webDirectory)]);
+  const live = attachLiveSocket(server, services, authenticator);
+  const app = createHttpApp(services, [
+    ...(metrics ? [metrics.metricsRouter(services, intake, live.count)] : []),
+    createRouter(routes, services, authenticator),
+    webAppRouter(webDirectory),
+  ]);
   const ingest = ingestEndpoint(intake, services);
   // Express alone is slower than ingest needs to be, so that one call is answered ahead of it.
   server.on('request', (request, response) => (isIngestRequest(request) ? ingest : app)(request, response));
-  const live = attachLiveSocket(server, services, authenticator);
   const jobs = await startJobRunner(
     services,
     features.flatMap((feature) => feature.jobs ?? []),
@@ -97,7 +103,8 @@ export async function startServer({
     clearInterval(idleSweep);
     clearTimeout(deadline);
     await database.close();
+    letGoOfData();
   }
 
-  return { port, services, calls, jobs, stop };
+  return { port, services, calls, jobs, stop: onlyOnce(stop) };
 }

@@ -16,6 +16,8 @@ export interface Intake {
   /** Resolves once the readings are on disk, and rejects with the `ApiError` to answer. */
   submit(delivery: Delivery): Promise<IngestResult>;
   isFull(): boolean;
+  /** Readings since the process started. */
+  totals: Record<keyof IngestResult, number>;
 }
 
 interface Waiting extends Delivery {
@@ -33,6 +35,7 @@ export function createIntake({ database, log }: Services): Intake {
   const queue: Waiting[] = [];
   let queuedWeight = 0;
   let committing = false;
+  const totals = { accepted: 0, duplicates: 0, rejected: 0 };
 
   function takeBatch(): Waiting[] {
     let count = 0;
@@ -58,6 +61,7 @@ export function createIntake({ database, log }: Services): Intake {
   const isFull = (): boolean => queuedWeight >= WAITING_WEIGHT;
   return {
     isFull,
+    totals,
     async submit({ sender, message }) {
       if (isFull()) throw OVERLOADED;
       const weight = MESSAGE_WEIGHT + message.readings.length + message.rejected.length;
@@ -71,6 +75,9 @@ export function createIntake({ database, log }: Services): Intake {
         throw unauthorized('This device key is not known. It may have been replaced by a new one.');
       if (outcome === 'archived') throw forbidden('This device is archived. Restore it to send readings.');
       if (message.fault) throw invalid(message.fault.field, message.fault.message);
+      totals.accepted += outcome.accepted;
+      totals.duplicates += outcome.duplicates;
+      totals.rejected += outcome.rejected.length;
       return outcome;
     },
   };

@@ -17,7 +17,7 @@ export function attachLiveSocket(
   server: Server,
   services: Services,
   authenticator: Authenticator,
-): { close(): Promise<void> } {
+): { count(): number; close(): Promise<void> } {
   const hub = startHub(services, authenticator);
   const sockets = new WebSocketServer({ server, path: LIVE_PATH, maxPayload: MAX_HELLO_BYTES });
   const unanswered = new WeakSet<WebSocket>();
@@ -45,6 +45,7 @@ export function attachLiveSocket(
   }, MINUTE);
 
   return {
+    count: () => sockets.clients.size,
     async close() {
       clearInterval(sweep);
       sockets.close();

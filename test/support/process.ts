@@ -1,4 +1,7 @@
-import { freePort, startBuiltServer } from '@/dev/processes';
+import { execFile } from 'node:child_process';
+import { tmpdir } from 'node:os';
+
+import { BUILT_COMMAND, environmentWith, freePort, startBuiltServer } from '@/dev/processes';
 
 import { emptyStorage } from './storage';
 
@@ -20,4 +23,15 @@ export async function spawnTestServer(settings: Record<string, string> = {}) {
       await storage.remove();
     },
   };
+}
+
+export function runCommand(args: string[], settings: Record<string, string> = {}) {
+  return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) =>
+    execFile(
+      process.execPath,
+      [BUILT_COMMAND, ...args],
+      { cwd: tmpdir(), env: environmentWith(settings), timeout: 50_000 },
+      (error, stdout, stderr) => resolve({ code: error ? error.code : 0, stdout, stderr }),
+    ),
+  );
 }

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
 import { Client } from 'pg';
 
 /** With this set, the API tests run on PostgreSQL, each server in a database of its own. */
@@ -26,4 +27,24 @@ export async function emptyStorage(postgresUrl = POSTGRES_URL) {
       if (postgresUrl) await administer(postgresUrl, `drop database ${name} with (force)`);
     },
   };
+}
+
+/** Every row of a SQLite file as text, by table and in a fixed order. */
+export function contentsOf(file: string) {
+  const db = new Sqlite(file, { readonly: true });
+  const tables = db
+    .prepare(
+      "select name from sqlite_schema where type = 'table' and name not like 'kysely%' and name not like 'sqlite%'",
+    )
+    .pluck()
+    .all();
+  const rowsOf = (table) =>
+    db
+      .prepare(`select * from ${table}`)
+      .all()
+      .map((row) => JSON.stringify(row))
+      .sort();
+  const contents = Object.fromEntries(tables.map((table) => [table, rowsOf(table)]));
+  db.close();
+  return contents;
 }

@@ -12,7 +12,9 @@ const BATCH_SIZES = [1, 4, 30, 2, 90];
 const STEP_MS = 10;
 
 /** The reading numbered `index`. It is below 20 for five readings in every five hundred. */
-export const valueOf = (index: number) => (index % 500 >= 495 ? 10 : 30 + (index % 7));
+const valueOf = (index: number) => (index % 500 >= 495 ? 10 : 30 + (index % 7));
+
+export const breachesAmong = (count: number) => Math.floor((count + 4) / 500);
 
 /** Devices that post numbered readings in turn to the given servers, and repeat a batch until it is acknowledged. */
 export function startTraffic(urls: string[], devices) {

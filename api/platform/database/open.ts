@@ -3,8 +3,8 @@ import { dirname, join } from 'node:path';
 
 import type { Logger } from 'pino';
 
-import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
+import { distributeReadings } from './citus';
 import { databaseFault } from './faults';
 import { migrate } from './migrate';
 import { IN_MEMORY, sqliteEngine } from './sqlite';
@@ -19,7 +19,7 @@ export interface DatabaseOptions {
   now: () => number;
 }
 
-export function locationOf({ databaseUrl, dataDir }: Settings): DatabaseLocation {
+export function locationOf({ databaseUrl, dataDir }: { databaseUrl?: string; dataDir: string }): DatabaseLocation {
   if (databaseUrl) return { url: databaseUrl };
   return { file: dataDir === IN_MEMORY ? IN_MEMORY : join(dataDir, 'lapwing.sqlite') };
 }
@@ -38,6 +38,7 @@ async function openEngine(
       engine = sqliteEngine(location.file);
     }
     await migrate(engine);
+    if (engine.name === 'postgres') await distributeReadings(engine.writer);
     return engine;
   } catch (error) {
     await engine?.close();

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 
 import type { Services } from '../services';
 import { ApiError } from './errors';
-import { sendError } from './replies';
+import { routePattern, sendError } from './replies';
 
 function securityHeaders(overTls: boolean): RequestHandler {
   return helmet({
@@ -30,15 +30,13 @@ function securityHeaders(overTls: boolean): RequestHandler {
   });
 }
 
-/** Logs the route's pattern and never the URL, which can hold a sign-in link's token. */
 function requestLog(log: Logger): RequestHandler {
   return (request, response, next) => {
     const started = performance.now();
     response.once('finish', () => {
-      const route = (request.route as { path: string } | undefined)?.path;
       const entry = {
         method: request.method,
-        route,
+        route: routePattern(request),
         status: response.statusCode,
         ms: Math.round(performance.now() - started),
       };

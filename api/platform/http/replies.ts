@@ -1,5 +1,6 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
+import type { Request } from 'express';
 import type { Logger } from 'pino';
 
 import type { ErrorBody } from '@/domain/fields';
@@ -8,6 +9,11 @@ import { toApiError } from './errors';
 
 export function bearerToken(request: IncomingMessage): string | undefined {
   return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+/** For logs and metrics, in place of the URL, which can hold a sign-in link's token. */
+export function routePattern(request: Request): string {
+  return (request.route as { path: string } | undefined)?.path ?? 'other';
 }
 
 export function sendJson(response: ServerResponse, status: number, body: unknown): void {

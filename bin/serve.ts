@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+
+import { readSettings } from '@/api/platform/settings';
+import { startServer } from '@/api/server';
+
+import { loadAdapters } from './adapters';
+
+export async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const server = await startServer({
+    settings,
+    adapters: await loadAdapters(process.env),
+    webDirectory: join(__dirname, '../web'),
+  });
+  console.log(`Lapwing is ready at ${server.services.publicUrl}/app/`);
+  if (!settings.publicUrl) {
+    console.log(
+      'Only this computer can reach it. To open it to phones and devices, start it with ' +
+        `LAPWING_HOST=0.0.0.0 and LAPWING_PUBLIC_URL=http://THIS-COMPUTER:${server.port}`,
+    );
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop().then(() => process.exit()));
+}
