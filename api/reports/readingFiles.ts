@@ -11,6 +11,7 @@ import { HOUR } from '@/domain/time';
 
 import type { BuiltFile } from './downloads';
 import { COLUMNS, type Row, type Selection } from './rows';
+import { xlsxContent } from './xlsx';
 
 const MOST_ROWS = 50 * MAX_ROWS_IN_A_FILE;
 const TOO_MANY_ROWS = `That is over the limit of ${countOf(MOST_ROWS, 'reading')}. Choose fewer channels or a shorter range.`;
@@ -42,9 +43,7 @@ const FORMATS: Record<ExportFormat, Format> = {
   },
   xlsx: {
     contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    async *content(slices) {
-      yield* (await import('./xlsx')).xlsxContent(slices);
-    },
+    content: xlsxContent,
   },
 };
 

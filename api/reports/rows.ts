@@ -1,4 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
+import { chunk } from 'es-toolkit';
 
 import type { Database } from '@/api/platform/database/types';
 import { readPoints } from '@/api/readings/read';
@@ -16,8 +18,9 @@ export interface Selection {
   period: Period;
 }
 
-/** About a millisecond of work, so that readings being posted never wait long behind it. */
-const SLICE_ROWS = 250;
+/** Each is about a millisecond of work for the thread that also takes readings in. */
+const ROWS_READ_AT_ONCE = 1000;
+const ROWS_WRITTEN_AT_ONCE = 200;
 
 /** Raw readings, channel by channel and in time order, in slices that never straddle the end of a file. */
 export async function* readRows(
@@ -31,15 +34,16 @@ export async function* readRows(
     const timeText = isoWithOffset(channel.timezone);
     for (let { from } = period; from < period.to;) {
       signal.throwIfAborted();
-      const limit = Math.min(SLICE_ROWS, MAX_ROWS_IN_A_FILE - (count % MAX_ROWS_IN_A_FILE));
+      const limit = Math.min(ROWS_READ_AT_ONCE, MAX_ROWS_IN_A_FILE - (count % MAX_ROWS_IN_A_FILE));
       // A snapshot for each slice, since one held for the whole export would stop SQLite from trimming its log.
       const points = await database.snapshot((db) => readPoints(db, channel, { from, to: period.to }, limit));
       count += points.length;
-      if (points.length > 0)
-        yield points.map(({ ts, value }) => [timeText(ts), site, device, label || key, value, unit, id]);
+      for (const slice of chunk(points, ROWS_WRITTEN_AT_ONCE)) {
+        yield slice.map(({ ts, value }) => [timeText(ts), site, device, label || key, value, unit, id]);
+        await letOthersRun();
+      }
       if (points.length < limit) break;
       from = points[limit - 1].ts + 1;
-      await sleep(1);
     }
   }
 }

@@ -1,5 +1,4 @@
 import { escape } from 'es-toolkit';
-import { Zip, ZipDeflate } from 'fflate';
 
 import { COLUMNS, type Row } from './rows';
 
@@ -45,6 +44,7 @@ function cellXml(cell: Row[number], address: string): string {
 
 /** A workbook of one sheet, compressed as it is pulled. The XLSX libraries' writers push, and buffer what is not taken. */
 export async function* xlsxContent(slices: AsyncIterable<Row[]>): AsyncGenerator<Uint8Array> {
+  const { Zip, ZipDeflate } = await import('fflate');
   const ready: Uint8Array[] = [];
   const zip = new Zip((error, bytes) => {
     if (error) throw error;

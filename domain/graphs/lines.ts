@@ -1,4 +1,4 @@
-import { minBy, uniq } from 'es-toolkit';
+import { clamp, minBy, uniq } from 'es-toolkit';
 
 import { freshFor } from '../devices/status';
 import { displayValue, formatInterval, formatValue } from '../measures/format';
@@ -6,6 +6,9 @@ import { QUANTITIES } from '../measures/quantities';
 import { convertValue, findUnit, type UnitSystem } from '../measures/units';
 import { SECOND } from '../time';
 import type { GraphSeries } from './schemas';
+
+/** A faulty device can send any finite number, and the span of an axis must stay finite too. */
+const LARGEST_DRAWN = 1e300;
 
 export interface LinePoint {
   /** The time of a reading, or the start of a bucket. */
@@ -77,7 +80,8 @@ export function sharedNames(all: GraphSeries[]): string[] {
 
 export function linesOf(all: GraphSeries[], system: UnitSystem): Line[] {
   return all.map((series) => {
-    const { unit, convert } = conversionOf(series, all, system);
+    const { unit, convert: toUnit } = conversionOf(series, all, system);
+    const convert = (value: number): number => clamp(toUnit(value), -LARGEST_DRAWN, LARGEST_DRAWN);
     const bucket = series.bucket_s * SECOND;
     return {
       channel_id: series.channel_id,

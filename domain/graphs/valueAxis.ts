@@ -4,6 +4,8 @@ import { groupBy, uniqBy } from 'es-toolkit';
 import { formatLineValue, type Line } from './lines';
 
 const TICKS = 4;
+/** A smaller spread is the noise of rounding, and is drawn as a level line. */
+const FLAT = 1e-9;
 
 export interface ValueAxis {
   unit: string;
@@ -33,7 +35,7 @@ function numberAxis(lines: Line[]): ValueAxis {
   const values = [lowest, highest, ...thresholds.map(({ value }) => value)];
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const scale = scaleLinear()
-    .domain(low < high ? [low, high] : [kind === 'amount' ? low : low - 1, high + 1])
+    .domain(high - low > FLAT ? [low, high] : [kind === 'amount' ? low : low - 1, high + 1])
     .nice(TICKS);
   const format = scale.tickFormat(TICKS, Math.max(-low, high) >= 1e6 ? '~s' : 'f');
   const ticks = scale.ticks(TICKS).map((value) => ({ value, label: format(value) }));
