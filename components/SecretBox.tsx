@@ -7,6 +7,8 @@ import { Button } from './ui/Button';
 import { Card } from './ui/Layout';
 import { Text } from './ui/Text';
 
+const FITS_A_LINE = 20;
+
 interface SecretBoxProps {
   /** As in "Device key". The button reads "Copy device key". */
   label: string;
@@ -25,7 +27,12 @@ export function SecretBox({ label, value, hint = 'Copy it now: it is shown only 
   return (
     <Card gap="s">
       <Text variant="label">{label}</Text>
-      <Text selectable variant="value" colour="accentText">
+      <Text
+        selectable
+        variant={value.length <= FITS_A_LINE ? 'figure' : 'value'}
+        colour="accentText"
+        style={{ letterSpacing: 0.5 }}
+      >
         {value}
       </Text>
       <Text variant="caption" colour="muted">

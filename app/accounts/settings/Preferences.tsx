@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Segmented } from '@/components/ui/Choices';
 import { Card } from '@/components/ui/Layout';
-import { SectionHeader, ToggleRow } from '@/components/ui/ListRow';
+import { ListRow, SectionHeader, ToggleRow } from '@/components/ui/ListRow';
 import { Field } from '@/components/ui/TextField';
 import type { Preferences, ServerInfo, User } from '@/domain/accounts/schemas';
 import { SENDERS, WAY_INFO, type Sender } from '@/domain/alerts/schemas';
@@ -48,15 +48,19 @@ export function NotificationSection({ user, senders }: { user: User; senders?: S
     <>
       <SectionHeader title="How alerts reach you" />
       <Card flush>
-        {SENDERS.map((way) => (
-          <ToggleRow
-            key={way}
-            label={WAY_INFO[way].label}
-            detail={senders?.[way] === false ? 'Not set up on this server' : destinationOf(way, user)}
-            value={user.preferences[way]}
-            onChange={(wanted) => save({ [way]: wanted })}
-          />
-        ))}
+        {SENDERS.map((way) =>
+          senders?.[way] === false ? (
+            <ListRow key={way} title={WAY_INFO[way].label} colour="muted" detail="Not set up on this server" />
+          ) : (
+            <ToggleRow
+              key={way}
+              label={WAY_INFO[way].label}
+              detail={destinationOf(way, user)}
+              value={user.preferences[way]}
+              onChange={(wanted) => save({ [way]: wanted })}
+            />
+          ),
+        )}
       </Card>
       <TestNotifications />
     </>

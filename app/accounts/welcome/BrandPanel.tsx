@@ -1,5 +1,6 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -8,12 +9,16 @@ import { ThemeContext } from '@/hooks/useTheme';
 
 import { Countryside } from './Countryside';
 
+/** On a phone the picture takes the height that the longest form leaves. */
+const FORM_ROOM = 620;
+
 /** Dark in both themes, because the mark is drawn for a slate ground. */
 export function BrandPanel({ tall }: { tall?: boolean }): ReactNode {
+  const height = clamp(useWindowDimensions().height - FORM_ROOM, 84, 210);
   return (
     <ThemeContext value="dark">
       <View style={[styles.panel, tall ? styles.fill : styles.card]}>
-        <View style={tall ? styles.fill : styles.band}>
+        <View style={tall ? styles.fill : { height }}>
           <Countryside />
         </View>
         <Row gap="xs" style={[styles.caption, tall && styles.roomy]}>
@@ -47,7 +52,6 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   card: { borderRadius: RADIUS.large, borderWidth: 1 },
-  band: { height: 116 },
   caption: { backgroundColor: PALETTES.dark.card, paddingRight: SPACE.m },
   roomy: { padding: SPACE.l },
   mark: { width: 68, height: 68 },

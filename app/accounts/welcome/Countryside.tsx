@@ -31,9 +31,9 @@ const PINS = [
   { ...FINE, at: '190 364' },
   { ...FINE, at: '462 332' },
   { ...FINE, at: '236 554' },
-  { ...FINE, at: '176 218' },
+  { ...FINE, at: '175 202' },
   { ...FINE, at: '432 518' },
-  { colour: warning, shape: 'M0 -16L16 12H-16Z', glyph: 'M0 -6V1M0 7V7.1', at: '330 202' },
+  { colour: warning, shape: 'M0 -16L16 12H-16Z', glyph: 'M0 -6V1M0 7V7.1', at: '328 196' },
   { colour: alarm, shape: 'M-7 -16H7L16 -7V7L7 16H-7L-16 7V-7Z', glyph: 'M0 -8V2M0 8V8.1', at: '324 348' },
 ];
 

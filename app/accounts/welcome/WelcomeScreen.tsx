@@ -26,9 +26,9 @@ export function WelcomeScreen({ title, lead, children }: WelcomeScreenProps): Re
   const wide = useIsWide();
   return (
     <View style={styles.halves}>
-      {wide && <BrandPanel tall />}
+      {wide && !navigation.getParent() && <BrandPanel tall />}
       <Screen title={title} header={false}>
-        <Column gap="l" style={[styles.form, wide && styles.centred]}>
+        <Column gap="l" style={[styles.form, wide ? styles.centred : !isFirst && styles.likeAHeader]}>
           {!wide && isFirst && <BrandPanel />}
           <Column gap="xs">
             <Row gap="xs" style={!isFirst && styles.outdented}>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   halves: { flex: 1, flexDirection: 'row' },
   form: { width: '100%', maxWidth: 400, alignSelf: 'center', paddingTop: SPACE.l },
   centred: { marginVertical: 'auto' },
+  likeAHeader: { paddingTop: 6 },
   outdented: { marginLeft: -SPACE.m },
   title: { flex: 1 },
 });
