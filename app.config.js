@@ -23,6 +23,8 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    // Android gives an app a push token only with this file from the builder's own Firebase project.
+    googleServicesFile: process.env.LAPWING_GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: GROUND },
   },
   web: { output: 'single', favicon: './assets/images/icon.png', themeColor: GROUND },

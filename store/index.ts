@@ -3,6 +3,7 @@ import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit'
 import { persistReducer, persistStore, type PersistConfig } from 'redux-persist';
 
 import { connectionSlice } from './connection';
+import { layersSlice } from './layers/slice';
 import { mapSlice } from './map/slice';
 import { queueSlice } from './queue/slice';
 import { queueStorage } from './queue/storage';
@@ -29,6 +30,7 @@ const reducer = combineReducers({
   credentials: persisted(credentialsSlice, { storage: secureStorage }),
   settings: persisted(settingsSlice),
   map: persisted(mapSlice),
+  layers: persisted(layersSlice),
   queue: persisted(queueSlice, queueOptions),
   connection: connectionSlice.reducer,
   toasts: toastsSlice.reducer,

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import type { AppForm } from '@/hooks/useAppForm';
 
@@ -20,6 +21,12 @@ export function LeaveGuard({
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (!active || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [active]);
   return (
     leaving && (
       <ConfirmDialog

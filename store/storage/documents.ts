@@ -22,6 +22,11 @@ export async function writeDocument(key: string, text: string): Promise<void> {
   draft.moveSync(file, { overwrite: true });
 }
 
+export async function removeDocument(key: string): Promise<void> {
+  const file = await fileOf(key);
+  if (file.exists) file.delete();
+}
+
 export async function clearDocuments(): Promise<void> {
   if (folder().exists) folder().delete();
 }

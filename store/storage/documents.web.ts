@@ -1,4 +1,4 @@
-import { clear, createStore, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, set } from 'idb-keyval';
 
 const documents = createStore('lapwing', 'documents');
 
@@ -8,6 +8,10 @@ export function readDocument(key: string): Promise<string | undefined> {
 
 export function writeDocument(key: string, text: string): Promise<void> {
   return set(key, text, documents);
+}
+
+export function removeDocument(key: string): Promise<void> {
+  return del(key, documents);
 }
 
 export function clearDocuments(): Promise<void> {
