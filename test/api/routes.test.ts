@@ -38,10 +38,10 @@ const WITHOUT_A_ROLE = {
 };
 
 /** Calls that are no GET, and yet change nothing of the organisation's. */
-const OPEN_TO_VIEWERS = ['POST /exports'];
+const OPEN_TO_VIEWERS = ['POST /exports', 'POST /notifications/test'];
 
 /** What an operator may write. All else is for admins. */
-const OPERATORS_WRITE = /^\/(alerts|rules|group-rules|dashboards|graphs|annotations|reports|exports)\b/;
+const OPERATORS_WRITE = /^\/(alerts|rules|group-rules|dashboards|graphs|annotations|reports|map-views)\b/;
 
 let server, admin;
 beforeAll(async () => {
