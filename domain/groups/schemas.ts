@@ -7,9 +7,9 @@ import { idField, idListField, nameField, textField } from '../fields';
 import { QUANTITY_NAMES } from '../measures/quantities';
 import { USE_NAMES } from '../sites/uses';
 
-/** A device passes when it matches one value of every list that is not empty. */
+/** A device passes when it matches one value of every list that is not empty. A misspelt key is refused, as it would let all pass. */
 export const deviceFilterSchema = z
-  .object({
+  .strictObject({
     types: z.array(z.enum(DEVICE_TYPE_NAMES)).max(DEVICE_TYPE_NAMES.length),
     site_ids: idListField,
     project_ids: idListField,

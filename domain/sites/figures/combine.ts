@@ -39,7 +39,7 @@ const COMBINERS: Record<Combine, Combiner> = {
   lowest: { rank: ascending, merge: first },
   highest: { rank: descending, merge: first },
   worst: { rank: (source) => -badness(source), merge: first },
-  mean: { rank: descending, merge: (sorted) => ({ value: sumBy(sorted, ascending) / sorted.length }) },
+  mean: { rank: ascending, merge: (sorted) => ({ value: sumBy(sorted, ascending) / sorted.length }) },
   sum: { rank: descending, merge: (sorted) => ({ value: sumBy(sorted, ascending) }) },
   count: { rank: ascending, merge: (sorted) => ({ value: sorted.filter(({ value }) => value !== 0).length }) },
   range: { rank: ascending, merge: (sorted) => ({ value: sorted[0].value, high: sorted[sorted.length - 1].value }) },

@@ -1,0 +1,344 @@
+import { keyBy, range, sum } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { DAY, HOUR, MINUTE } from '@/domain/time';
+
+import { newAdmin } from '../support/people';
+import { startTestServer } from '../support/server';
+import { square } from '../support/shapes';
+import { addDevice, addSite } from '../support/things';
+
+// Madrid's clocks went back that night, so at noon its day is 13 hours old.
+const NOON = Date.parse('2027-10-31T12:00+01:00');
+const MIDNIGHT = Date.parse('2027-10-31T00:00+02:00');
+
+let server, admin;
+beforeAll(async () => (admin = await newAdmin((server = await startTestServer({ startAt: NOON })))));
+afterAll(() => server.stop());
+
+/** Readings from `from` up to and including `to`. */
+const every = (step, from, valueAt, to = NOON) =>
+  range(from, to + 1, step).map((ts, index) => [ts, valueAt(ts, index)]);
+
+async function siteFor(use: string) {
+  const site = await addSite(admin, { use, lat: 40.4, lon: -3.7 });
+  return {
+    ...site,
+    /** A device with one channel, and its history or just its value now. */
+    async measure(quantity, unit, history, { kind, ...fields } = {}) {
+      const device = await addDevice(admin, {
+        site_id: site.id,
+        expected_interval_s: 300,
+        channels: [{ key: 'v', quantity, unit, kind }],
+        ...fields,
+      });
+      const points = Array.isArray(history) ? history : [[NOON, history]];
+      if (points.length > 0) {
+        const { body } = await device.send({ readings: points.map(([ts, value]) => ({ channel: 'v', ts, value })) });
+        expect(body.accepted).toBe(points.length);
+      }
+      return device;
+    },
+    figures: async (query = '') =>
+      keyBy((await admin.get(`/sites/${site.id}/figures${query}`)).figures, ({ id }) => id),
+  };
+}
+
+test.each(['agriculture', 'environmental', 'industrial', 'remote_asset'])(
+  '%s has no figures until something is measured',
+  async (use) => {
+    const site = await siteFor(use);
+    await site.measure('rain', 'mm', []);
+    expect(await site.figures()).toEqual({});
+  },
+);
+
+describe('agriculture', () => {
+  test('the driest probe is found across units, without stale, unknown or archived ones', async () => {
+    const site = await siteFor('agriculture');
+    const wet = await site.measure('soil_moisture', '%', 24);
+    const dry = await site.measure('soil_moisture', 'm³/m³', 0.178);
+    const stale = await site.measure('soil_moisture', '%', [[NOON - 16 * MINUTE, 3]]);
+    const unknown = await site.measure('soil_moisture', 'counts', 2);
+    await admin.patch(`/devices/${(await site.measure('soil_moisture', '%', 1)).id}`, { archived: true });
+
+    const { driest_probe: figure, ...others } = await site.figures();
+    expect(others).toEqual({});
+    expect(figure).toMatchObject({
+      value: expect.closeTo(17.8),
+      unit: '%',
+      sources: [{ device_id: dry.id }, { device_id: wet.id }],
+    });
+    expect(Object.fromEntries(figure.left_out.map((each) => [each.device_id, each.reason]))).toEqual({
+      [stale.id]: 'stale',
+      [unknown.id]: 'unknown_unit',
+    });
+  });
+
+  test('a silent gauge gives no value, not 0 mm', async () => {
+    const site = await siteFor('agriculture');
+    await site.measure('rain', 'mm', [[NOON - HOUR, 0]]);
+    expect((await site.figures()).rain_today).toMatchObject({ value: null, left_out_count: 1 });
+  });
+
+  test("last night's low is that of the site's own night, and outlasts a station that fell silent after it", async () => {
+    const site = await siteFor('agriculture');
+    const colder = {
+      [MIDNIGHT - 6 * HOUR - 5 * MINUTE]: 10,
+      [MIDNIGHT + 9.5 * HOUR]: 28.4,
+      [MIDNIGHT + 10 * HOUR]: 14,
+    };
+    await site.measure(
+      'air_temperature',
+      '°F',
+      every(5 * MINUTE, NOON - DAY, (ts) => colder[ts] ?? 50, NOON - HOUR),
+    );
+    await site.measure(
+      'air_temperature',
+      '°C',
+      every(5 * MINUTE, NOON - DAY, () => 8),
+    );
+    const { night_low: low, air_temperature: current } = await site.figures();
+    expect(low).toMatchObject({ value: expect.closeTo(-2), unit: '°C', gaps: false, source_count: 2 });
+    expect(current).toMatchObject({ value: 8, left_out_count: 1 });
+  });
+
+  test('a night that was only partly recorded says so', async () => {
+    const site = await siteFor('agriculture');
+    await site.measure('air_temperature', '°C', [...every(5 * MINUTE, NOON - DAY, () => 15, MIDNIGHT), [NOON, 18]]);
+    expect((await site.figures()).night_low).toMatchObject({ value: 15, gaps: true });
+  });
+
+  test("rain today runs from the site's midnight across a clock change, from amounts and counters alike", async () => {
+    const site = await siteFor('agriculture');
+    await site.measure(
+      'rain',
+      'mm',
+      every(HOUR, MIDNIGHT - 2.5 * HOUR, () => 1),
+      { expected_interval_s: 3600 },
+    );
+    await site.measure(
+      'rain',
+      'in',
+      [
+        [MIDNIGHT - MINUTE, 2],
+        [MIDNIGHT + 4 * MINUTE, 0.1],
+        [NOON, 0.5],
+      ],
+      { kind: 'counter' },
+    );
+    await site.measure('rain', 'mm', 99, { kind: 'gauge' });
+    expect((await site.figures()).rain_today).toMatchObject({
+      value: expect.closeTo(12.85),
+      sources: [{ value: expect.closeTo(12.7) }, { value: 13 }],
+      left_out: [{ reason: 'not_a_total' }],
+    });
+  });
+
+  test('water applied adds meters and flows, and does not count the pump that feeds them', async () => {
+    const site = await siteFor('agriculture');
+    await site.measure(
+      'water_volume',
+      'm³',
+      [
+        [MIDNIGHT, 0],
+        [NOON, 500],
+      ],
+      { type: 'pump' },
+    );
+    expect((await site.figures()).water_today.value).toBe(500);
+    await site.measure(
+      'water_volume',
+      'L',
+      [
+        [MIDNIGHT, 70_000],
+        [NOON, 72_000],
+      ],
+      { type: 'irrigation' },
+    );
+    const forTwoHours = (ts) => (ts >= NOON - 3 * HOUR + 5 * MINUTE && ts < NOON - HOUR + 5 * MINUTE ? 600 : 0);
+    await site.measure('flow', 'L/min', every(5 * MINUTE, MIDNIGHT - HOUR, forTwoHours), { type: 'irrigation' });
+    expect((await site.figures()).water_today).toMatchObject({
+      value: expect.closeTo(2 + 72),
+      unit: 'm³',
+      source_count: 2,
+    });
+  });
+
+  test('an area has the figures of the devices that stand in it', async () => {
+    const site = await siteFor('agriculture');
+    const area = await admin.post('/areas', { site_id: site.id, name: 'Block 4', geometry: square(41, -3, 0.1) });
+    await site.measure('soil_moisture', '%', 30, { lat: 41.05, lon: -2.95 });
+    await site.measure('soil_moisture', '%', 10);
+    expect((await site.figures(`?area_id=${area.id}`)).driest_probe).toMatchObject({ value: 30, source_count: 1 });
+    expect((await admin.send('GET', `/sites/${(await addSite(admin)).id}/figures?area_id=${area.id}`)).status).toBe(
+      404,
+    );
+  });
+
+  test('a figure lists its first 20 sources, and all of them on request', async () => {
+    const site = await siteFor('agriculture');
+    for (const value of range(22)) await site.measure('soil_moisture', '%', 40 - value);
+    expect((await site.figures()).driest_probe.sources.map(({ value }) => value)).toEqual(range(19, 39));
+    expect((await site.figures('?figure=driest_probe')).driest_probe.sources).toHaveLength(22);
+  });
+});
+
+describe('environmental', () => {
+  test('water level, its trend, and rain in the last 24 hours', async () => {
+    const site = await siteFor('environmental');
+    await site.measure(
+      'water_level',
+      'ft',
+      every(5 * MINUTE, NOON - 6 * HOUR, (ts) => 10 + (ts - NOON) / HOUR),
+    );
+    await site.measure('water_level', 'm', 3);
+    await site.measure(
+      'rain',
+      'mm',
+      every(15 * MINUTE, NOON - 2 * DAY, () => 0.5),
+      { expected_interval_s: 900 },
+    );
+    expect(await site.figures()).toMatchObject({
+      water_level: { value: expect.closeTo(3.048), trend: expect.closeTo(0.3048, 6) },
+      rain_24h: { value: 48 },
+    });
+  });
+
+  test('the worst quality is the reading furthest from good, whatever it measures', async () => {
+    const site = await siteFor('environmental');
+    await site.measure('turbidity', 'NTU', 30);
+    await site.measure('pm25', 'µg/m³', 8);
+    await site.measure('dissolved_oxygen', 'mg/L', 4.2);
+    await site.measure('ph', 'pH', 8.9);
+    expect((await site.figures()).worst_quality.sources.map(({ quantity }) => quantity)).toEqual([
+      'dissolved_oxygen',
+      'ph',
+      'turbidity',
+      'pm25',
+    ]);
+  });
+
+  test('data received counts silences, which a burst does not make up for, but not the time before a device began', async () => {
+    const site = await siteFor('environmental');
+    await site.measure(
+      'ph',
+      'pH',
+      every(5 * MINUTE, NOON - 2 * DAY, () => 7),
+    );
+    await site.measure(
+      'ph',
+      'pH',
+      every(5 * MINUTE, NOON - 2 * HOUR, () => 7),
+    );
+    await site.measure(
+      'ph',
+      'pH',
+      every(MINUTE, NOON - 8 * HOUR, () => 7, NOON - 6 * HOUR - 1),
+    );
+    const { data_received: figure } = await site.figures();
+    expect(figure).toMatchObject({ value: 75, sources: [{ value: 25 }, { value: 100 }, { value: 100 }] });
+  });
+});
+
+describe('industrial', () => {
+  test('machines running, their hours since midnight, and the range of pressure', async () => {
+    const site = await siteFor('industrial');
+    await site.measure(
+      'running',
+      '',
+      every(5 * MINUTE, MIDNIGHT - 62 * MINUTE, () => 1),
+    );
+    await site.measure(
+      'running',
+      '',
+      every(MINUTE, MIDNIGHT, (_ts, minute) => Number(minute % 60 >= 3 && minute % 60 < 9)),
+    );
+    await site.measure('running', '', [
+      [MIDNIGHT + HOUR, 1],
+      [NOON, 0],
+    ]);
+    await site.measure('pressure', 'bar', 4.8);
+    await site.measure('pressure', 'psi', 30);
+    expect(await site.figures()).toMatchObject({
+      machines_running: { value: 1, source_count: 3 },
+      run_hours_today: {
+        value: expect.closeTo(14.55),
+        sources: [
+          { value: expect.closeTo(13), gaps: false },
+          { value: expect.closeTo(1.3) },
+          { value: 0.25, gaps: true },
+        ],
+      },
+      pressure_range: { value: expect.closeTo(206.84), high: 480 },
+    });
+  });
+
+  test('energy today is exact wherever in the day the meter was reset', async () => {
+    const usage = fc.array(fc.integer({ min: 1, max: 9 }), { minLength: 780, maxLength: 780 });
+    const resets = fc.uniqueArray(fc.integer({ min: 1, max: 779 }), {
+      maxLength: 4,
+      comparator: (a, b) => Math.abs(a - b) < 30,
+    });
+    const property = fc.asyncProperty(usage, resets, async (used, resetAt) => {
+      const site = await siteFor('industrial');
+      let register = 50_000;
+      const readings = used.map((amount, minute) => [
+        MIDNIGHT + (minute + 1) * MINUTE,
+        (register = amount + (resetAt.includes(minute) ? 0 : register)),
+      ]);
+      await site.measure('energy', 'Wh', [[MIDNIGHT - 5 * MINUTE, 49_000], [MIDNIGHT, 50_000], ...readings]);
+      expect((await site.figures()).energy_today).toMatchObject({
+        value: expect.closeTo(sum(used) / 1000, 6),
+        unit: 'kWh',
+      });
+    });
+    await fc.assert(property, { seed: 7, numRuns: 12 });
+  });
+
+  test("a meter that was silent over midnight does not count other days' energy as today's", async () => {
+    const site = await siteFor('industrial');
+    await site.measure('energy', 'kWh', [
+      [NOON - 2 * DAY, 100],
+      [NOON - HOUR, 900],
+      [NOON, 910],
+    ]);
+    await site.measure(
+      'power',
+      'W',
+      every(5 * MINUTE, MIDNIGHT - HOUR, () => 2000),
+    );
+    expect((await site.figures()).energy_today).toMatchObject({ value: expect.closeTo(26 + 10), gaps: true });
+  });
+});
+
+// This one moves the clock, so it comes last.
+test('remote assets: the lowest tank, the first to run dry, batteries, and the longest silence', async () => {
+  const site = await siteFor('remote_asset');
+  const hourly = { expected_interval_s: 3600 };
+  const low = await site.measure(
+    'tank_level',
+    '%',
+    every(HOUR, NOON - DAY, () => 20),
+    hourly,
+  );
+  const draining = await site.measure(
+    'tank_level',
+    'fraction',
+    every(HOUR, NOON - 2 * DAY, (_ts, hour) => (hour < 24 ? 0.3 : (120 - hour) / 100)),
+    hourly,
+  );
+  const battery = await site.measure('battery_level', '%', 41, hourly);
+  const silent = await site.measure('battery_voltage', 'mV', 3310, hourly);
+  await server.advance(40 * MINUTE);
+  for (const device of [low, draining, battery]) await device.report({ heartbeat: 1 });
+  const figures = await site.figures();
+  expect(figures).toMatchObject({
+    lowest_tank: { value: 20 },
+    days_until_empty: { value: expect.closeTo(3), sources: [{ device_id: draining.id }] },
+    lowest_battery: { value: 41 },
+    lowest_voltage: { value: expect.closeTo(3.31) },
+    longest_silence: { value: 40 * 60 },
+  });
+  expect(figures.longest_silence.sources[0].device_id).toBe(silent.id);
+});
