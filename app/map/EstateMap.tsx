@@ -59,16 +59,16 @@ export function EstateMap({ map, pinStyle, past, ...canvas }: EstateMapProps): R
   const [sitesInSight, setSitesInSight] = useState(NO_SITES);
   const focused = useIsFocused();
 
-  // With no view to return to, the map is fitted once, when there is first something to show.
   const [initialView] = useState(() => recallMap().camera);
-  const placed = useRef(initialView !== null);
-  const hasSites = useEstate('sites').sites.size > 0;
-  const hasSelection = Boolean(canvas.selected);
+
+  // An empty map has no view worth keeping, so it goes to its first site.
+  const { sites, loaded } = useEstate('sites');
+  const hasSites = sites.size > 0;
+  const wasEmpty = useRef(false);
   useEffect(() => {
-    if (placed.current || !hasSites || !focused) return;
-    placed.current = true;
-    if (!hasSelection) map.current?.fit();
-  }, [hasSites, hasSelection, focused, map]);
+    if (wasEmpty.current && hasSites) map.current?.fit();
+    wasEmpty.current = loaded && !hasSites;
+  }, [loaded, hasSites, map]);
 
   return (
     <MapCanvas
@@ -81,7 +81,7 @@ export function EstateMap({ map, pinStyle, past, ...canvas }: EstateMapProps): R
       weather={useWeatherLabels(past || !focused ? NO_SITES : sitesInSight)}
       trail={useTrail(past ? null : canvas.selected)}
       onInSight={({ siteIds }) => setSitesInSight(siteIds)}
-      onViewChange={(camera) => placed.current && rememberMap({ camera })}
+      onViewChange={(camera) => hasSites && rememberMap({ camera })}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -52,4 +52,13 @@ export function MapButtons({ map, onReplay }: MapButtonsProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { alignSelf: 'flex-start', pointerEvents: 'box-none' } });
+// On a short screen the buttons run on into a second column.
+const styles = StyleSheet.create({
+  buttons: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    pointerEvents: 'box-none',
+  },
+});

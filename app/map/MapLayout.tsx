@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsWide, usePalette } from '@/hooks/useTheme';
@@ -12,6 +12,9 @@ import { MOST_COVERED_AT_REST, SheetRoom } from './sheets/Sheet';
 const PANEL_WIDTH = 400;
 /** In a narrower window two panels would leave no map, so a sheet takes the place of the list. */
 const TWO_PANELS_FROM = 1280;
+
+/** Stands in until the list has been measured. */
+const USUAL_LIST_SHARE = 0.25;
 
 interface MapLayoutProps {
   header: ReactNode;
@@ -55,10 +58,13 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
   const atRight = window.width >= TWO_PANELS_FROM && sheet;
   const atBottom = !wide && !parts.bar && (sheet || list);
   const crowded = !wide && Boolean(sheet || results);
+  const covered = atBottom ? (sheetHeight ?? room * (sheet ? MOST_COVERED_AT_REST : USUAL_LIST_SHARE)) : 0;
+  const legend = !crowded && parts.legend;
+  const bar = parts.bar || (!wide && parts.prompt);
   const insets = {
     top: wide ? 0 : topHeight,
     right: (atRight ? PANEL_WIDTH : 0) + (crowded ? 0 : TOUCH_TARGET),
-    bottom: bottomInset + (atBottom ? (sheetHeight ?? room * (sheet ? MOST_COVERED_AT_REST : 0.25)) : barHeight),
+    bottom: bottomInset + covered + barHeight,
     left: 0,
   };
   const ground = { backgroundColor: palette.background, borderColor: palette.border };
@@ -82,21 +88,25 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
             {!wide && (
               <Column gap="xs" style={[styles.top, !!results && ground]} onLayout={onTopLayout}>
                 {search}
-                {!crowded && summary}
+                <Column gap="xs" style={[styles.passive, crowded && styles.away]}>
+                  {summary}
+                </Column>
               </Column>
             )}
             {!wide && results ? (
               <View style={[styles.stage, ground]}>{results}</View>
             ) : (
               <>
-                <Row style={styles.middle}>
-                  <View style={styles.legend}>{!crowded && parts.legend}</View>
-                  {!crowded && parts.buttons}
-                </Row>
-                <View style={[styles.bar, !!parts.bar && styles.padded]} onLayout={onBarLayout}>
-                  {parts.bar}
-                </View>
-                {!!parts.prompt && <View style={styles.prompt}>{parts.prompt}</View>}
+                <View style={styles.middle}>{!crowded && parts.buttons}</View>
+                <Column
+                  gap="s"
+                  style={[styles.bar, { marginBottom: covered }, !!(legend || bar) && styles.padded]}
+                  onLayout={onBarLayout}
+                >
+                  {legend}
+                  {bar}
+                </Column>
+                {wide && !!parts.prompt && <View style={styles.prompt}>{parts.prompt}</View>}
                 <SheetRoom value={sheetRoom}>{atBottom}</SheetRoom>
               </>
             )}
@@ -123,12 +133,14 @@ const styles = StyleSheet.create({
   top: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s, pointerEvents: 'box-none' },
   middle: {
     flex: 1,
-    alignItems: 'stretch',
+    alignItems: 'flex-end',
     paddingHorizontal: SPACE.m,
     paddingTop: SPACE.s,
+    paddingBottom: SPACE.xl,
     pointerEvents: 'box-none',
   },
-  legend: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'box-none' },
+  away: { display: 'none' },
   bar: { width: '100%', maxWidth: 760, alignSelf: 'center', pointerEvents: 'box-none' },
   padded: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.m },
   prompt: { ...FILL, alignItems: 'center', justifyContent: 'center', padding: SPACE.l, pointerEvents: 'box-none' },

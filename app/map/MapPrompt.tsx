@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { EstatePlaceholder } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
-import { Card, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/States';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEstateLoaded } from '@/hooks/useEstate';
 import { useHasRole } from '@/hooks/useSession';
+
+import { MapCard } from './MapCard';
 
 function NoSites(): ReactNode {
   const navigation = useAppNavigation();
@@ -36,9 +38,9 @@ function NoSites(): ReactNode {
 /** What the map says while it has no sites to show. */
 export function MapPrompt(): ReactNode {
   return (
-    <Card flush style={styles.card}>
+    <MapCard flush style={styles.card}>
       <ScrollView>{useEstateLoaded() ? <NoSites /> : <EstatePlaceholder />}</ScrollView>
-    </Card>
+    </MapCard>
   );
 }
 

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import type { MapHandle } from '@/components/map/MapCanvas';
 import { OrgHeader } from '@/components/OrgHeader';
@@ -35,18 +34,8 @@ import { useReplay } from './replay/useReplay';
 import { SpotSheet } from './sheets/SpotSheet';
 import { TargetSheet } from './sheets/TargetSheet';
 import { SurveyProvider } from './SurveyProvider';
+import { useBackToClose } from './useBackToClose';
 import { useMapRoute } from './useMapRoute';
-
-/** Android's Back closes what is open on the map before it leaves the app. */
-function useBackToClose(close: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !close) return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => (close(), true));
-      return () => listener.remove();
-    }, [close]),
-  );
-}
 
 export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode {
   const map = useRef<MapHandle>(null);
@@ -102,12 +91,14 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
         header={replay ? <ReplayHeader replay={replay} /> : <OrgHeader />}
         search={browsing && <SearchBar value={search} onChange={setSearch} />}
         summary={
-          hasSites &&
-          !editing && (
+          hasSites && (
             <>
-              {(!replay || replay.history) && <CountChips />}
+              {(browsing || replay?.history) && <CountChips />}
               <FilterNotice />
-              {!replay && <UnheardRulesNotice />}
+              {/* Hidden rather than removed, so that once closed it stays closed. */}
+              <View style={!browsing && { display: 'none' }}>
+                <UnheardRulesNotice />
+              </View>
             </>
           )
         }

@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
 
+import { createDevices } from '@/api/devices/create';
+import { ownScope } from '@/api/platform/scope';
 import { MAX_REPLAYED_CHANNELS, standingAt } from '@/domain/map/replay';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
 
@@ -76,8 +78,13 @@ describe('replay', () => {
   test('gives every status but only the nearest values, also across 180°', async () => {
     const far = await addSite(admin, { lat: -17, lon: 170 });
     const near = await addDevice(admin, { site_id: (await addSite(admin, { lat: -17, lon: -179.9 })).id });
-    for (let made = 0; made < MAX_REPLAYED_CHANNELS; made += 50)
-      await Promise.all(range(50).map(() => addDevice(admin, { site_id: far.id })));
+    const crowd = range(MAX_REPLAYED_CHANNELS).map(() => ({
+      name: 'Probe',
+      site_id: far.id,
+      channels: [SOIL_MOISTURE],
+    }));
+    const nobody = { notify: [], recipient_user_ids: [], repeat_s: 3600 };
+    await server.services.database.write((tx) => createDevices(tx, ownScope(admin.orgId), crowd, nobody));
 
     const { values, complete } = await admin.get('/replay/values?lat=-17&lon=179.9');
     expect([Object.keys(values).length, near.id in values, complete]).toEqual([MAX_REPLAYED_CHANNELS, true, false]);

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Card, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useIsPending } from '@/hooks/useEstate';
 
+import { MapCard } from '../MapCard';
 import type { Move } from './useMove';
 
 export function MoveBar({ move: { id, name, undo, finish } }: { move: Move }): ReactNode {
   const outcome = useIsPending(id) ? 'Moved. Saving is pending.' : 'Moved and saved.';
   return (
-    <Card role="group" aria-label="Moving" gap="s">
+    <MapCard role="group" aria-label="Moving">
       <Text variant="strong" numberOfLines={1}>
         Move {name}
       </Text>
@@ -21,6 +22,6 @@ export function MoveBar({ move: { id, name, undo, finish } }: { move: Move }): R
         <Button fill kind="secondary" icon="undo" label="Undo" disabled={!undo} onPress={() => undo?.()} />
         <Button fill label="Done" onPress={finish} />
       </Row>
-    </Card>
+    </MapCard>
   );
 }

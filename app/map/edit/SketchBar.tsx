@@ -5,7 +5,7 @@ import { emptySketch, shapeOf as outlineOf } from '@/components/map/sketch';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { ConfirmDialog } from '@/components/ui/Dialog';
-import { Card, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatHectares } from '@/domain/measures/format';
 import { shapeOf } from '@/domain/sites/geometry';
@@ -14,6 +14,7 @@ import { useUnits } from '@/hooks/useSession';
 import type { MapTarget, Sketch } from '@/map/protocol';
 import { changeArea } from '@/store/sites';
 
+import { MapCard } from '../MapCard';
 import { NewAreaDialog } from './NewAreaDialog';
 import type { Drawing } from './useDrawing';
 
@@ -53,7 +54,7 @@ export function SketchBar({ drawing, onEnd }: { drawing: Drawing; onEnd(selected
     />
   );
   return (
-    <Card role="group" aria-label="Drawing" gap="s">
+    <MapCard role="group" aria-label="Drawing">
       <Row>
         <Text variant="strong" numberOfLines={1} style={styles.fill}>
           {area ? `Reshape ${area.name}` : `New area at ${site.name}`}
@@ -93,7 +94,7 @@ export function SketchBar({ drawing, onEnd }: { drawing: Drawing; onEnd(selected
           onClose={() => setDialog(undefined)}
         />
       )}
-    </Card>
+    </MapCard>
   );
 }
 

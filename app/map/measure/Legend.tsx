@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { IconButton } from '@/components/ui/Button';
-import { Card, Column, Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { withUnit } from '@/domain/measures/format';
@@ -12,12 +12,14 @@ import { usePalette } from '@/hooks/useTheme';
 import type { ColourScale } from '@/map/protocol';
 import { rememberMap } from '@/store/map/memory';
 
+import { MapCard } from '../MapCard';
 import type { Colouring } from './useColouring';
 
 function Ramp({ min, max, unit, colours }: ColourScale): ReactNode {
-  const ends = [withUnit(min, unit), withUnit(max, unit)];
+  const [low, high] = [withUnit(min, unit), withUnit(max, unit)];
   return (
-    <View role="img" aria-label={`Scale from ${ends.join(' to ')}`}>
+    <Row role="img" aria-label={`Scale from ${low} to ${high}`}>
+      <Text variant="value">{low}</Text>
       <View style={[styles.ramp, { borderColor: usePalette().outline }]}>
         <Svg width="100%" height={10}>
           <Defs>
@@ -30,14 +32,8 @@ function Ramp({ min, max, unit, colours }: ColourScale): ReactNode {
           <Rect width="100%" height={10} fill="url(#legend)" />
         </Svg>
       </View>
-      <Row style={styles.ends}>
-        {ends.map((end) => (
-          <Text key={end} variant="value">
-            {end}
-          </Text>
-        ))}
-      </Row>
-    </View>
+      <Text variant="value">{high}</Text>
+    </Row>
   );
 }
 
@@ -46,13 +42,15 @@ const MOST_NAMED = 3;
 export function Legend({ colouring: { quantity, scale, hasValues, leftOut } }: { colouring: Colouring }): ReactNode {
   const unnamed = leftOut.length - MOST_NAMED;
   return (
-    <Card flush role="group" aria-label="Legend" style={styles.legend}>
-      <Column fill gap="xs" style={styles.content}>
-        <Text variant="label">{QUANTITIES[quantity].label}</Text>
+    <MapCard flush gap="none" role="group" aria-label="Legend" style={styles.legend}>
+      <Column fill gap="none" style={styles.content}>
+        <Row wrap gap="none" style={styles.titles}>
+          <Text variant="label">{QUANTITIES[quantity].label}</Text>
+          <Text variant="caption" colour="muted">
+            {hasValues ? 'Grey: no fresh value' : 'No fresh values'}
+          </Text>
+        </Row>
         {hasValues && <Ramp {...scale} />}
-        <Text variant="caption" colour="muted">
-          {hasValues ? 'Grey has no fresh value' : 'No device shown has a fresh value'}
-        </Text>
         {leftOut.length > 0 && (
           <Text variant="caption" colour="warning">
             Unknown unit, left out: {leftOut.slice(0, MOST_NAMED).join(', ')}
@@ -66,13 +64,13 @@ export function Legend({ colouring: { quantity, scale, hasValues, leftOut } }: {
         label="Colour by status"
         onPress={() => rememberMap({ quantity: null })}
       />
-    </Card>
+    </MapCard>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'flex-start', width: 232, maxWidth: '100%' },
-  content: { paddingLeft: SPACE.m, paddingVertical: SPACE.s },
-  ramp: { borderRadius: 6, borderWidth: 1, overflow: 'hidden' },
-  ends: { justifyContent: 'space-between' },
+  legend: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', width: '100%', maxWidth: 420 },
+  content: { paddingLeft: SPACE.m, paddingVertical: 6 },
+  ramp: { flex: 1, borderRadius: 6, borderWidth: 1, overflow: 'hidden' },
+  titles: { justifyContent: 'space-between', columnGap: SPACE.s },
 });

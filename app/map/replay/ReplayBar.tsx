@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choices';
-import { Card, Column, Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Notice, Progress } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { formatClock } from '@/domain/clockText';
@@ -12,6 +12,7 @@ import { countOf } from '@/domain/measures/format';
 import { useEntity } from '@/hooks/useEstate';
 import type { MapTarget } from '@/map/protocol';
 
+import { MapCard } from '../MapCard';
 import { PastRow } from './ReplayList';
 import { Timeline } from './Timeline';
 import type { Replay } from './useReplay';
@@ -27,7 +28,7 @@ export function ReplayBar({ replay, selected }: { replay: Replay; selected: MapT
   const atEnd = frame === window.frames - 1;
   const step = (by: number): void => change({ frame: frame + by, playing: false });
   return (
-    <Card role="group" aria-label="Replay controls" gap="s">
+    <MapCard role="group" aria-label="Replay controls">
       {history && device && <PastRow replay={replay} device={device} style={styles.device} />}
       {failure && (
         <Notice tone="warning" text={failure.message}>
@@ -71,7 +72,7 @@ export function ReplayBar({ replay, selected }: { replay: Replay; selected: MapT
           Values are shown for the {countOf(MAX_REPLAYED_CHANNELS, 'device')} nearest the middle of the map.
         </Text>
       )}
-    </Card>
+    </MapCard>
   );
 }
 

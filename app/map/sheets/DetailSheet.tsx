@@ -51,10 +51,14 @@ export function SheetTitle({ title, detail, leading, actions = [], onClose }: Sh
   );
 }
 
-export function DetailSheet({ children, ...title }: SheetTitleProps & { children: ReactNode }): ReactNode {
+export function DetailSheet({
+  children,
+  peekHeight,
+  ...title
+}: SheetTitleProps & { children: ReactNode; peekHeight?: number }): ReactNode {
   const [contentHeight, setContentHeight] = useState<number>();
   return (
-    <Sheet label={title.title} header={<SheetTitle {...title} />} contentHeight={contentHeight}>
+    <Sheet label={title.title} header={<SheetTitle {...title} />} contentHeight={contentHeight} peekHeight={peekHeight}>
       <ScrollView
         style={{ backgroundColor: usePalette().card }}
         contentContainerStyle={styles.content}

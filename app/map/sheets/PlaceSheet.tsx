@@ -26,6 +26,8 @@ import { DirectionsButton } from './DirectionsButton';
 import { SiteWeather } from './SiteWeather';
 
 const MOST_PROBLEMS = 5;
+/** Leaves most of a phone's map to the place itself. */
+const PEEK_HEIGHT = 250;
 
 interface Place {
   site: Site;
@@ -96,12 +98,12 @@ export function PlaceSheet({ site, area, onShow, onMove, onDraw, onClose }: Plac
       detail={[...facts, ...remarks].filter(Boolean).join(' · ')}
       leading={<IconTile name={area ? 'vector-polygon' : use.icon} />}
       actions={useMayManage({ site_id: site.id }) ? edits : []}
+      peekHeight={PEEK_HEIGHT}
       onClose={onClose}
     >
       <Health site={site} area={area} />
       <KeyFigures sunken siteId={site.id} areaId={area?.id} />
       <SiteWeather siteId={site.id} />
-      <Problems site={site} area={area} onShow={onShow} />
       <Row wrap>
         {area ? (
           <Button
@@ -122,6 +124,7 @@ export function PlaceSheet({ site, area, onShow, onMove, onDraw, onClose }: Plac
           onPress={() => navigate('SiteDetail', { id: site.id })}
         />
       </Row>
+      <Problems site={site} area={area} onShow={onShow} />
     </DetailSheet>
   );
 }
