@@ -74,9 +74,8 @@ export function DeviceRow({ device, showSite, ...row }: DeviceRowProps): ReactNo
   const badge = state && badgeOf(device, state, alerts, now);
   const channel =
     device.channels.find(({ slot }) => channelIdOf(device.id, slot) === alerts[0]?.channel_id) ?? device.channels[0];
-  const remark = device.archived
-    ? 'Archived'
-    : badge && badge !== 'alarm' && badge !== 'warning' && BADGES[badge].label;
+  const isNamedByAlert = badge === 'alarm' || badge === 'warning' || badge === alerts[0]?.condition;
+  const remark = device.archived ? 'Archived' : badge && !isNamedByAlert && BADGES[badge].label;
   const detail = [
     alerts[0]?.name ?? (!remark && DEVICE_TYPES[device.type].label),
     remark,

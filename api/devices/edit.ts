@@ -1,9 +1,10 @@
-import { isEqual, uniq } from 'es-toolkit';
+import { chunk, isEqual, pick, uniq } from 'es-toolkit';
 
 import { deleteRules, updateRules } from '@/api/alerts/rules';
 import { reviewAlerts } from '@/api/alerts/timers';
 import { syncGroupRules } from '@/api/groups/sync';
 import { reconfigureDevices } from '@/api/monitor/monitors';
+import { locked } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
@@ -25,6 +26,15 @@ interface Edit {
   after: StoredDevice;
   heirSlot: number | undefined;
 }
+
+/** Bounds the memory of a change to many devices, and lets the server answer others in between. */
+const DEVICES_AT_A_TIME = 2000;
+
+function withNew(edits: Edit[], ...fields: (keyof StoredDevice)[]): Edit[] {
+  return edits.filter(({ before, after }) => fields.some((field) => before[field] !== after[field]));
+}
+
+const idsOf = (edits: Edit[]): string[] => edits.map(({ after }) => after.id);
 
 function deedsOf({ before, after }: Edit): { site_id: string; name: string; deed: string }[] {
   const changed = (...fields: (keyof StoredDevice)[]): boolean =>
@@ -73,6 +83,20 @@ async function followChannels(tx: Tx, orgId: string, edits: Edit[]): Promise<voi
   await purgeReadings(tx, gone);
 }
 
+/** Reads devices under the lock that ingest takes to add a channel, so that neither loses what the other wrote. */
+async function lockDevices(tx: Tx, ids: string[]): Promise<StoredDevice[]> {
+  await locked(
+    tx,
+    tx.db.selectFrom('device_states').select('version').where('device_id', 'in', ids).orderBy('device_id'),
+  ).execute();
+  const devices: StoredDevice[] = [];
+  for (const part of chunk(ids, DEVICES_AT_A_TIME)) {
+    const rows = await tx.db.selectFrom('devices').selectAll().where('id', 'in', part).execute();
+    for (const row of rows) devices.push(Object.assign(toProfile(row), pick(row, ['no', 'key_hash', 'next_slot'])));
+  }
+  return devices;
+}
+
 /** Changes all of these devices or none. `change` sees each one as it is once locked, so no other edit is lost. */
 export async function editDevices(
   tx: Tx,
@@ -81,43 +105,35 @@ export async function editDevices(
   change: (device: StoredDevice) => Changes,
 ): Promise<void> {
   const { org_id: orgId } = scope;
-  const ids = uniq(deviceIds);
-  await requireOwned(tx.db, scope, 'device', ids);
-  const edits = await reconfigureDevices(tx, ids, async () => {
-    const rows = await tx.db.selectFrom('devices').selectAll().where('id', 'in', ids).execute();
-    const made = rows.map((row): Edit => {
-      const { no, next_slot: nextSlot } = row;
-      const before = Object.assign(toProfile(row), { no, key_hash: row.key_hash, next_slot: nextSlot });
-      const { key_hash = row.key_hash, heir_slot: heirSlot, ...changes } = change(before);
-      const profile = applyChanges(before, changes, nextSlot);
-      const after = { ...profile, no, key_hash, next_slot: Math.max(nextSlot, slotAfter(profile.channels)) };
-      return { before, after, heirSlot };
-    });
-    await requireOwned(
-      tx.db,
-      scope,
-      'site',
-      made.map(({ after }) => after.site_id),
-      'site_id',
-    );
-    await writeDevices(
-      tx,
-      orgId,
-      'update',
-      made.map(({ after }) => after),
-    );
-    await followChannels(
-      tx,
-      orgId,
-      made.filter(({ before, after }) => before.channels !== after.channels),
-    );
-    return made;
+  await requireOwned(tx.db, scope, 'device', deviceIds);
+  const edits = (await lockDevices(tx, uniq(deviceIds))).map((before): Edit => {
+    const { key_hash = before.key_hash, heir_slot: heirSlot, ...changes } = change(before);
+    const profile = applyChanges(before, changes, before.next_slot);
+    const next_slot = Math.max(before.next_slot, slotAfter(profile.channels));
+    return { before, after: Object.assign(profile, { no: before.no, key_hash, next_slot }), heirSlot };
   });
-  const idsWithNew = (...fields: (keyof StoredDevice)[]): string[] =>
-    edits
-      .filter(({ before, after }) => fields.some((field) => before[field] !== after[field]))
-      .map(({ after }) => after.id);
-  await syncGroupRules(tx, orgId, idsWithNew('site_id', 'type', 'tags', 'channels', 'archived'));
-  await reviewAlerts(tx, idsWithNew('maintenance_until'));
+  await requireOwned(
+    tx.db,
+    scope,
+    'site',
+    withNew(edits, 'site_id').map(({ after }) => after.site_id),
+    'site_id',
+  );
+  for (const part of chunk(edits, DEVICES_AT_A_TIME)) {
+    const reconfigured = withNew(part, 'key_hash', 'channels', 'expected_interval_s', 'archived');
+    await reconfigureDevices(tx, idsOf(reconfigured), async () => {
+      await writeDevices(
+        tx,
+        orgId,
+        'update',
+        part.map(({ after }) => after),
+      );
+      await followChannels(tx, orgId, withNew(part, 'channels'));
+    });
+  }
+  await syncGroupRules(tx, orgId, idsOf(withNew(edits, 'site_id', 'type', 'tags', 'channels', 'archived')));
+  await reviewAlerts(tx, idsOf(withNew(edits, 'maintenance_until')));
+  // Whom a rule reaches depends on who sees its device's site.
+  if (withNew(edits, 'site_id', 'archived').length > 0) tx.announce({ topic: 'rules', org_id: orgId });
   await recordDeeds(tx, scope, edits.flatMap(deedsOf));
 }

@@ -55,7 +55,6 @@ function Arrival({ device }: { device: DeviceProfile }): ReactNode {
   if (lastSeenAt === null || lastSeenAt < since)
     return (
       <Notice
-        tone="offline"
         text={`Waiting for the ${lastSeenAt === null ? 'first' : 'next'} reading. It appears here when it comes.`}
       />
     );

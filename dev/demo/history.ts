@@ -30,7 +30,12 @@ function stepOf(device: SimulatedDevice): number {
 
 /** A device's week, in batches that end at each moment when one of its alerts is due to open or resolve. */
 function uploadsOf(device: SimulatedDevice, until: number): Upload[] {
-  const samples = range(until - HISTORY, until + 1, stepOf(device)).flatMap((ts) => device.measure(ts) ?? []);
+  // Before the last day only every other report is played, which shortens the start and draws no gaps.
+  const times = [
+    ...range(until - HISTORY, until - DAY, 2 * stepOf(device)),
+    ...range(until - DAY, until + 1, stepOf(device)),
+  ];
+  const samples = times.flatMap((ts) => device.measure(ts) ?? []);
   const ends = new Set([0, samples.length - 1]);
   for (const { channel, ...rule } of templateOf(device).rules) {
     if (channel === null || rule.condition === 'rate_change') continue;

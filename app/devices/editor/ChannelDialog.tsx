@@ -116,7 +116,7 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
         form={form}
         name="expected_interval_s"
         label="Sent every"
-        options={[{ value: null, label: 'Report of the device' }, ...intervalOptions(channel.expected_interval_s)]}
+        options={[{ value: null, label: 'Time the device reports' }, ...intervalOptions(channel.expected_interval_s)]}
       />
       {aliases.length > 0 && (
         <Field label="Other keys that feed it">
