@@ -1,4 +1,4 @@
-import { centreOf, nearestCopy, scaleAt, type Box, type Point } from './geo';
+import { centreOf, nearestCopy, scaleAt, type Box, type Point } from '@/domain/layers/mercator';
 
 /** The part of the world that one drawing covers, which is the view and a margin around it. */
 export interface Frame {

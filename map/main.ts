@@ -1,6 +1,8 @@
 import { debounce } from 'es-toolkit';
 import { map as createMap } from 'leaflet';
 
+import { centreOf, MAX_ZOOM, unproject, type Point } from '@/domain/layers/mercator';
+
 import { emit, onCommand } from './bridge';
 import { COLOURS } from './draw/colours';
 import type { Place } from './draw/labels';
@@ -8,7 +10,6 @@ import type { Pen } from './draw/pen';
 import { drawScene, type Scene, type Touching } from './draw/scene';
 import { Editor } from './editing/editor';
 import type { Frame } from './frame';
-import { centreOf, MAX_ZOOM, unproject, type Point } from './geo';
 import { drawBaseMap, townsIn } from './ground/baseMap';
 import { drawGrid } from './ground/grid';
 import { LayerFiles } from './ground/layerFiles';
@@ -128,6 +129,7 @@ function setOptions(changed: Partial<MapOptions>): void {
   allowGestures(map, options);
   if (changed.insets) camera.roomChanged();
   if ('selected' in changed) touching.draggedTo = undefined;
+  if (changed.selected === null) camera.holdAim();
   const selected = changed.selected && world.find(changed.selected);
   if (selected) camera.reveal(selected.kind === 'area' ? centreOf(selected.box) : selected);
   if (changed.theme ?? changed.units ?? changed.layers) groundCanvas.invalidate();

@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
-
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import { feature, mesh } from 'topojson-client';
 
-import { project, scaleAt, type Point } from '@/map/geo';
+import { project, scaleAt, type Point } from '@/domain/layers/mercator';
 import { GROUND_EXTENT, GROUND_LEVELS, groundTileId, type GroundLayer, type GroundTile } from '@/map/ground/format';
 
 type Topology = Parameters<typeof mesh>[0];

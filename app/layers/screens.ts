@@ -1,3 +1,17 @@
 import type { ScreenList } from '../navigation/screenList';
+import { AddLayerScreen } from './AddLayerScreen';
+import { LayerEditorScreen } from './LayerEditorScreen';
+import { MapLayersScreen } from './MapLayersScreen';
 
-export const layerScreens: ScreenList = {};
+declare module '@/constants/screens' {
+  interface ScreenParams {
+    AddLayer: undefined;
+    LayerEditor: { id: string };
+  }
+}
+
+export const layerScreens: ScreenList = {
+  MapLayers: { component: MapLayersScreen, path: 'layers' },
+  AddLayer: { component: AddLayerScreen, path: 'add-layer' },
+  LayerEditor: { component: LayerEditorScreen, path: 'layer/:id' },
+};

@@ -7,6 +7,7 @@ import { usePalette } from '@/hooks/useTheme';
 import { IconButton } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { MapCanvas, type MapCanvasProps, type MapHandle } from './MapCanvas';
+import { useMapLayers } from './useMapLayers';
 
 interface InsetMapProps extends MapCanvasProps {
   height: number;
@@ -19,7 +20,7 @@ export function InsetMap({ ref, height, gestures = 'embedded', children, ...prop
   useImperativeHandle(ref, () => map.current as MapHandle, []);
   return (
     <View style={[styles.frame, { height, borderColor: usePalette().border }]}>
-      <MapCanvas ref={map} gestures={gestures} {...props} />
+      <MapCanvas ref={map} gestures={gestures} {...useMapLayers()} {...props} />
       {gestures !== 'none' && (
         <Column gap="s" style={styles.zoom}>
           <IconButton raised icon="plus" label="Zoom in" onPress={() => map.current?.zoomBy(2)} />

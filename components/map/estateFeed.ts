@@ -140,7 +140,7 @@ export class EstateFeed implements MapSource {
     const { devices, sites, states } = replica.maps;
     const device = devices.get(id);
     const site = device && this.sent.site.has(device.site_id) && sites.get(device.site_id);
-    if (!device || !site) return this.remove('device', id);
+    if (!device || !site || device.archived) return this.remove('device', id);
     const state = states.get(id) ?? UNHEARD;
     const look = this.lookOf(device, state, now);
     const measure = look === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);

@@ -1,8 +1,8 @@
 import { worstStatus } from '@/domain/devices/status';
+import { boxAt, centreOf, overlapsAnyCopy, spanOf, type Box } from '@/domain/layers/mercator';
 import { formatHectares } from '@/domain/measures/format';
 
 import { toCanvas, toWorld } from '../frame';
-import { boxAt, centreOf, overlapsAnyCopy, spanOf, type Box } from '../geo';
 import { meanOf, type Tally } from '../model/tally';
 import { areaContains, extentOf, type Area } from '../model/things';
 import type { World } from '../model/world';

@@ -1,4 +1,5 @@
-import { centreOf, type Box } from '../geo';
+import { centreOf, type Box } from '@/domain/layers/mercator';
+
 import { icon, stroke, text, widthOf, type Pen } from './pen';
 
 export const CHIP_HEIGHT = 20;

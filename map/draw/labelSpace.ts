@@ -1,4 +1,4 @@
-import { overlaps, type Box } from '../geo';
+import { overlaps, type Box } from '@/domain/layers/mercator';
 
 /** Hands out room on the canvas, first come first served, so that no label covers a marker or another label. */
 export class LabelSpace {

@@ -1,9 +1,9 @@
 import { STATUSES, worstStatus } from '@/domain/devices/status';
+import { boxAt, centreOf, grown, overlaps, type Box, type Point } from '@/domain/layers/mercator';
 import { formatNumber, withUnit } from '@/domain/measures/format';
 import { USES } from '@/domain/sites/uses';
 
 import { toCanvas } from '../frame';
-import { boxAt, centreOf, grown, overlaps, type Box, type Point } from '../geo';
 import type { Marker } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
 import { extentOf, type Member, type Site } from '../model/things';

@@ -1,8 +1,8 @@
 import { BADGES, type Badge } from '@/domain/devices/badge';
 import { STATUSES, worstStatus } from '@/domain/devices/status';
+import type { Box } from '@/domain/layers/mercator';
 import { USES } from '@/domain/sites/uses';
 
-import type { Box } from '../geo';
 import { countIn, PIN_RADIUS, type Fan, type Marker } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
 import type { Member, Pin } from '../model/things';

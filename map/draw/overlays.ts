@@ -1,10 +1,10 @@
+import { boxAt, centreOf, extend, metresPerUnit, project, type Point } from '@/domain/layers/mercator';
 import { formatHectares, formatNumber, withUnit } from '@/domain/measures/format';
 import { convertValue } from '@/domain/measures/units';
 import { hectaresOf } from '@/domain/sites/geometry';
 import type { Circle } from '@/domain/sites/schemas';
 
 import { toCanvas } from '../frame';
-import { boxAt, centreOf, extend, metresPerUnit, project, type Point } from '../geo';
 import { shapeOf, type LonLat, type Sketch } from '../protocol';
 import { CHIP_HEIGHT, chipWidth, drawChip } from './chips';
 import type { LabelSpace } from './labelSpace';

@@ -1,5 +1,6 @@
+import type { Point } from '@/domain/layers/mercator';
+
 import type { Frame } from '../frame';
-import type { Point } from '../geo';
 import type { MapOptions } from '../protocol';
 import type { Colours } from './colours';
 

@@ -1,4 +1,5 @@
-import type { Box, Point } from '../geo';
+import type { Box, Point } from '@/domain/layers/mercator';
+
 import { arrange, type Marker } from '../model/markers';
 import type { Area, Member, Site } from '../model/things';
 import type { World } from '../model/world';

@@ -1,9 +1,10 @@
 import type { Map as LeafletMap } from 'leaflet';
 
+import { project, unproject, type Point } from '@/domain/layers/mercator';
+
 import { emit } from '../bridge';
 import type { Scene, Touching } from '../draw/scene';
 import { toWorld } from '../frame';
-import { project, unproject, type Point } from '../geo';
 import type { MapOptions, Sketch } from '../protocol';
 import { Handles, type Handle } from './handles';
 import { sketchAfterTap, sketchHandles } from './sketch';

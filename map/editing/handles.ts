@@ -1,8 +1,8 @@
 import { divIcon, marker, type Map as LeafletMap, type Marker } from 'leaflet';
 
 import { TOUCH_TARGET } from '@/constants/theme';
+import type { Point } from '@/domain/layers/mercator';
 
-import type { Point } from '../geo';
 import { fromLatLng, toLatLng } from '../view/leaflet';
 
 /** Something to take hold of. */

@@ -1,9 +1,18 @@
 import { clamp } from 'es-toolkit';
 
+import {
+  boxAt,
+  distance,
+  metresPerUnit,
+  nearestCopy,
+  overlaps,
+  project,
+  unproject,
+  type Point,
+} from '@/domain/layers/mercator';
 import type { Circle } from '@/domain/sites/schemas';
 
 import { toCanvas, type Frame } from '../frame';
-import { boxAt, distance, metresPerUnit, nearestCopy, overlaps, project, unproject, type Point } from '../geo';
 import type { LonLat, Sketch } from '../protocol';
 import type { Handle } from './handles';
 

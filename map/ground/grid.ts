@@ -1,8 +1,8 @@
+import { centreOf, metresPerUnit, unproject } from '@/domain/layers/mercator';
 import { convertValue, type UnitSystem } from '@/domain/measures/units';
 
 import type { Pen } from '../draw/pen';
 import type { Frame } from '../frame';
-import { centreOf, metresPerUnit, unproject } from '../geo';
 
 export const GRID_ZOOM = 12;
 const LONGEST_STEP = 120;

@@ -1,11 +1,12 @@
+import { TILE_SIZE } from '@/domain/layers/mercator';
 import type { Layer, TileAddress } from '@/domain/layers/schemas';
 import { SECOND } from '@/domain/time';
 
 import { emit } from '../bridge';
 import { readVectorTile, type VectorDrawing } from './vectorTile';
 
-/** So many files stay decoded besides those on the screen. */
-const SPARE_FILES = 96;
+/** So many tiles, or a plan of as many pixels, stay decoded besides what is on the screen. */
+const SPARE_TILES = 160;
 /** Few enough that tiles which have left the view are never waited for. */
 const MAX_REQUESTS = 6;
 /** A missing file is asked for again after this long, as it may have been the signal that was missing. */
@@ -62,7 +63,10 @@ export class LayerFiles {
 
   finishDrawing(): void {
     const spare = [...this.entries].filter(([, entry]) => entry.lastDrawing < this.drawing);
-    for (const [key, { file }] of spare.sort(([, a], [, b]) => b.lastDrawing - a.lastDrawing).slice(SPARE_FILES)) {
+    let room = SPARE_TILES;
+    for (const [key, { file }] of spare.sort(([, a], [, b]) => b.lastDrawing - a.lastDrawing)) {
+      room -= file instanceof ImageBitmap ? (file.width * file.height) / TILE_SIZE ** 2 : 1;
+      if (room >= 0) continue;
       if (file instanceof ImageBitmap) file.close();
       this.entries.delete(key);
     }

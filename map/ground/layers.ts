@@ -1,20 +1,18 @@
-import type { Corners, Layer } from '@/domain/layers/schemas';
+import { distance, grown, overlapsAnyCopy, project, spanOf, type Box } from '@/domain/layers/mercator';
+import type { Corners, Layer, TileSet } from '@/domain/layers/schemas';
+import { reachOf, tileBox } from '@/domain/layers/tiles';
 
 import type { Place } from '../draw/labels';
 import type { Pen } from '../draw/pen';
-import { tilesIn, toCanvas, type PlacedTile } from '../frame';
-import { overlapsAnyCopy, project, type Box } from '../geo';
+import { tilesIn, toCanvas, type Frame, type PlacedTile } from '../frame';
 import type { LayerFile, LayerFiles } from './layerFiles';
 import { paintShapes } from './shapes';
 import { VECTOR_EXTENT } from './vectorTile';
 
 /** A pack shows from this many levels below its coarsest tiles. */
 const UNDERZOOM = 2;
-
-function boxOf({ bounds: [west, south, east, north] }: Layer): Box {
-  const [from, to] = [project(north, west), project(south, east)];
-  return { left: from.x, top: from.y, right: to.x + (east < west ? 1 : 0), bottom: to.y };
-}
+/** In pixels. A layer that would be a speck is not worth fetching. */
+const SMALLEST_SHOWN = 32;
 
 function parentOf({ z, x, y, box }: PlacedTile): PlacedTile {
   const size = box.right - box.left;
@@ -23,9 +21,14 @@ function parentOf({ z, x, y, box }: PlacedTile): PlacedTile {
 }
 
 /** The tile itself, or a coarser one while it is on its way or where the pack or the phone lacks it. */
-function bestFile(files: LayerFiles, layer: Layer, wanted: PlacedTile): [PlacedTile, LayerFile] | undefined {
+function bestFile(
+  files: LayerFiles,
+  layer: Layer,
+  wanted: PlacedTile,
+  coarsest: number,
+): [PlacedTile, LayerFile] | undefined {
   let ask = true;
-  for (let tile = wanted; tile.z >= layer.min_zoom; tile = parentOf(tile)) {
+  for (let tile = wanted; tile.z >= coarsest; tile = parentOf(tile)) {
     const file: LayerFile | null | undefined = files.get(layer, { z: tile.z, x: tile.x, y: tile.y }, ask);
     if (file) return [tile, file];
     ask &&= file === null;
@@ -43,17 +46,16 @@ function snapped({ left, top, right, bottom }: Box): [x: number, y: number, widt
   ];
 }
 
-function drawPack(pen: Pen, files: LayerFiles, layer: Layer): Place[] {
+function drawPack(pen: Pen, files: LayerFiles, layer: Layer, tiles: TileSet): Place[] {
   const { context, frame } = pen;
   // Vector tiles are made to be drawn twice as large as pictures.
   const ideal = Math.round(frame.zoom) - (layer.kind === 'vector' ? 1 : 0);
-  if (ideal < layer.min_zoom - UNDERZOOM) return [];
-  const z = Math.min(layer.max_zoom, Math.max(layer.min_zoom, ideal));
-  const bounds = boxOf(layer);
+  if (ideal < tiles.min_zoom - UNDERZOOM) return [];
+  const z = Math.min(tiles.max_zoom, Math.max(tiles.min_zoom, ideal));
+  const reach = grown(reachOf(layer), -1e-9);
   const places = new Map<LayerFile, Place[]>();
   for (const wanted of tilesIn(frame, z)) {
-    const [left, top, right, bottom] = [wanted.x, wanted.y, wanted.x + 1, wanted.y + 1].map((edge) => edge / 2 ** z);
-    const best = overlapsAnyCopy({ left, top, right, bottom }, bounds) && bestFile(files, layer, wanted);
+    const best = overlapsAnyCopy(tileBox(wanted), reach) && bestFile(files, layer, wanted, tiles.min_zoom);
     if (!best) continue;
     const [tile, file] = best;
     context.save();
@@ -72,23 +74,32 @@ function drawPack(pen: Pen, files: LayerFiles, layer: Layer): Place[] {
   return [...places.values()].flat();
 }
 
+/** Turns and scales the image so that its diagonal runs from one corner to the other. */
 function drawPlan({ context, frame }: Pen, image: ImageBitmap, corners: Corners): void {
-  const [origin, right, down] = [corners.top_left, corners.top_right, corners.bottom_left].map(({ lat, lon }) =>
-    toCanvas(frame, project(lat, lon)),
-  );
+  const [from, to] = [corners.top_left, corners.bottom_right].map(({ lat, lon }) => toCanvas(frame, project(lat, lon)));
+  const size = distance(from, to) / Math.hypot(image.width, image.height);
   context.save();
-  context.transform(right.x - origin.x, right.y - origin.y, down.x - origin.x, down.y - origin.y, origin.x, origin.y);
-  context.drawImage(image, 0, 0, 1, 1);
+  context.translate(from.x, from.y);
+  context.rotate(Math.atan2(to.y - from.y, to.x - from.x) - Math.atan2(image.height, image.width));
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(image, 0, 0, image.width * size, image.height * size);
   context.restore();
+}
+
+export function layersIn(frame: Frame, layers: Layer[]): Layer[] {
+  return layers.filter((layer) => {
+    const reach = reachOf(layer);
+    return overlapsAnyCopy(reach, frame.world) && spanOf(reach) * frame.scale >= SMALLEST_SHOWN;
+  });
 }
 
 /** Draws the organisation's own layers, and returns the named places in them for the labels to make room for. */
 export function drawLayers(pen: Pen, files: LayerFiles): Place[] {
-  const inView = pen.options.layers.filter((layer) => overlapsAnyCopy(boxOf(layer), pen.frame.world));
+  const inView = layersIn(pen.frame, pen.options.layers);
   const places = inView.flatMap((layer) => {
-    if (!layer.corners) return drawPack(pen, files, layer);
+    if (layer.tiles) return drawPack(pen, files, layer, layer.tiles);
     const image = files.get(layer, null, true);
-    if (image instanceof ImageBitmap) drawPlan(pen, image, layer.corners);
+    if (image instanceof ImageBitmap && layer.corners) drawPlan(pen, image, layer.corners);
     return [];
   });
   files.finishDrawing();

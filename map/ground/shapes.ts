@@ -1,6 +1,7 @@
+import type { Box } from '@/domain/layers/mercator';
+
 import type { Colours } from '../draw/colours';
 import type { Pen } from '../draw/pen';
-import type { Box } from '../geo';
 
 /** A line of this many pixels, or without a width a fill. */
 export interface ShapeStyle {

@@ -1,4 +1,5 @@
-import { grown, MAX_ZOOM, nearestCopy, overlapsAnyCopy, scaleAt, type Box, type Point } from '../geo';
+import { grown, MAX_ZOOM, nearestCopy, overlapsAnyCopy, scaleAt, type Box, type Point } from '@/domain/layers/mercator';
+
 import { addTally, countPin, emptyTally } from './tally';
 import { extentOf, openingZoom, siteOf, type Cluster, type Member, type Site } from './things';
 

@@ -1,4 +1,5 @@
-import { boxAround, centreOf, distance, MAX_ZOOM, zoomFor, type Box, type Point } from '../geo';
+import { boxAround, centreOf, distance, MAX_ZOOM, zoomFor, type Box, type Point } from '@/domain/layers/mercator';
+
 import { isOneSpot, spacingOf } from './clusters';
 import { extentOf, openingZoom, type Cluster, type Pin, type Thing } from './things';
 

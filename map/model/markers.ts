@@ -1,5 +1,6 @@
+import { boxAt, distance, grown, overlaps, type Point } from '@/domain/layers/mercator';
+
 import { toCanvas, type Frame } from '../frame';
-import { boxAt, distance, grown, overlaps, type Point } from '../geo';
 import { isOneSpot, MINIATURE_SIZE, PIN_SPACING } from './clusters';
 import type { Cluster, Member } from './things';
 import type { World } from './world';

@@ -2,9 +2,19 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { minBy } from 'es-toolkit';
 
 import type { DeviceIcon } from '@/domain/devices/view';
+import {
+  boxAt,
+  centreOf,
+  extend,
+  nearestCopy,
+  project,
+  spanOf,
+  zoomFor,
+  type Box,
+  type Point,
+} from '@/domain/layers/mercator';
 import type { Use } from '@/domain/sites/uses';
 
-import { boxAt, centreOf, extend, nearestCopy, project, spanOf, zoomFor, type Box, type Point } from '../geo';
 import type { AreaRow, PinLook } from '../protocol';
 import type { Tally } from './tally';
 

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
-import { project, type Box } from '../geo';
+import { project, type Box } from '@/domain/layers/mercator';
+
 import { LOOKS, type AreaRow, type Batch, type MapTarget, type PinRow, type SiteRow } from '../protocol';
 import { Clusters } from './clusters';
 import { countPin, emptyTally, type Tally } from './tally';

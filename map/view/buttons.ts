@@ -2,11 +2,11 @@ import { compact, uniq } from 'es-toolkit';
 
 import { BADGES } from '@/domain/devices/badge';
 import { STATUS_INFO } from '@/domain/devices/status';
+import { boxAt, centreOf, encloses } from '@/domain/layers/mercator';
 import { countOf, formatHectares } from '@/domain/measures/format';
 
 import type { Scene } from '../draw/scene';
 import type { Frame } from '../frame';
-import { boxAt, centreOf, encloses } from '../geo';
 import type { Tally } from '../model/tally';
 import type { Cluster, Thing } from '../model/things';
 import type { World } from '../model/world';

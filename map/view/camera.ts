@@ -1,9 +1,21 @@
 import { clamp } from 'es-toolkit';
 import type { Map as LeafletMap } from 'leaflet';
 
+import {
+  boxAt,
+  centreOf,
+  distance,
+  encloses,
+  grown,
+  MAX_ZOOM,
+  nearestCopy,
+  project,
+  scaleAt,
+  zoomFor,
+} from '@/domain/layers/mercator';
+import type { Box, Point } from '@/domain/layers/mercator';
+
 import { toCanvas } from '../frame';
-import { boxAt, centreOf, distance, encloses, grown, MAX_ZOOM, nearestCopy, project, scaleAt, zoomFor } from '../geo';
-import type { Box, Point } from '../geo';
 import { aimAt, aimInto, type Aim } from '../model/framing';
 import type { Cluster } from '../model/things';
 import type { World } from '../model/world';
@@ -25,11 +37,14 @@ export class Camera {
   private last: { repeat(): void; until: number } | undefined;
   /** A fit that was asked for before there was anything to fit, or any room to do it in. */
   private owed: CameraMove | undefined;
+  /** What the last move looked at, until the user takes over. */
+  private aimed: Point | undefined;
 
   constructor(map: LeafletMap, world: World, options: MapOptions) {
     this.map = map;
     this.world = world;
     this.options = options;
+    map.on('dragstart zoomanim', () => (this.aimed = undefined));
     for (const gesture of ['pointerdown', 'wheel', 'keydown'])
       map.getContainer().addEventListener(gesture, () => (this.last = this.owed = undefined), { passive: true });
   }
@@ -41,7 +56,7 @@ export class Camera {
 
   move(move: CameraMove, animate: boolean): void {
     const { map, world } = this;
-    this.last = this.owed = undefined;
+    this.last = this.owed = this.aimed = undefined;
     if (move.to === 'zoom') return void map.setZoomAround(this.middle(), map.getZoom() + move.by);
     if (move.to === 'view') return this.go(project(move.view.lat, move.view.lon), move.view.zoom, animate);
     const things = move.targets?.flatMap((target) => world.find(target) ?? []) ?? world.everything();
@@ -70,6 +85,16 @@ export class Camera {
       if (encloses(clear, boxAt(at)) || !encloses(frame.canvas, boxAt(at))) return;
       this.map.panBy([at.x - clamp(at.x, clear.left, clear.right), at.y - clamp(at.y, clear.top, clear.bottom)]);
     };
+    this.remember(pan);
+    pan();
+  }
+
+  /** For when a sheet closes: what was brought to the middle of the room above it goes to the middle of the new room. */
+  holdAim(): void {
+    const { aimed } = this;
+    if (!aimed) return;
+    const pan = (): void =>
+      void this.map.panBy([0, toCanvas(frameAround(this.map), aimed).y - centreOf(this.fitBox()).y]);
     this.remember(pan);
     pan();
   }
@@ -106,16 +131,22 @@ export class Camera {
   }
 
   /** What is left of the clear box once markers and their labels have room at its edges. */
+  private fitBox(): Box {
+    const clear = this.clearBox();
+    if (this.options.gestures === 'none') return grown(clear, -20);
+    const edge = Math.min(48, (clear.bottom - clear.top) / 5, (clear.right - clear.left) / 4);
+    return { ...grown(clear, -edge), bottom: clear.bottom - 1.9 * edge };
+  }
+
   private room(): Point {
-    const { left, top, right, bottom } = this.clearBox();
-    const edges = this.options.gestures === 'none' ? 28 : 104;
-    const inner = (length: number): number => Math.max(length - edges, length / 2);
-    return { x: inner(right - left), y: inner(bottom - top) };
+    const { left, top, right, bottom } = this.fitBox();
+    return { x: right - left, y: bottom - top };
   }
 
   private look(aim: Aim, animate: boolean): void {
     const zoom = clamp(aim.zoom, this.map.getMinZoom(), MAX_ZOOM);
-    const clear = centreOf(this.clearBox());
+    const clear = centreOf(this.fitBox());
+    this.aimed = aim.centre;
     const offset = this.map.getSize().divideBy(2).subtract([clear.x, clear.y]).divideBy(scaleAt(zoom));
     this.go({ x: aim.centre.x + offset.x, y: aim.centre.y + offset.y }, zoom, animate);
   }

@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import type { Frame } from '../frame';
 import { GRID_ZOOM, stepOf } from '../ground/grid';
+import { layersIn } from '../ground/layers';
 import type { MapOptions } from '../protocol';
 
 const BASE_CREDIT = 'Natural Earth · GeoNames';
@@ -18,5 +19,8 @@ export function showScaleAndCredits(frame: Frame, { units, layers }: MapOptions)
   const { pixels, words } = stepOf(frame, units);
   element('scale').style.width = `${Math.round(pixels)}px`;
   write('scale', frame.zoom >= GRID_ZOOM ? `${words} grid` : words);
-  write('credits', uniq(compact([...layers.map(({ attribution }) => attribution), BASE_CREDIT])).join(' · '));
+  write(
+    'credits',
+    uniq(compact([...layersIn(frame, layers).map(({ attribution }) => attribution), BASE_CREDIT])).join(' · '),
+  );
 }

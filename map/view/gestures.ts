@@ -1,6 +1,7 @@
 import type { Map as LeafletMap } from 'leaflet';
 
-import type { Point } from '../geo';
+import type { Point } from '@/domain/layers/mercator';
+
 import type { MapOptions } from '../protocol';
 import { fromLatLng } from './leaflet';
 

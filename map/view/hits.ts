@@ -1,10 +1,10 @@
 import { minBy } from 'es-toolkit';
 
 import { TOUCH_TARGET } from '@/constants/theme';
+import { boxAt, distance, overlaps, type Point } from '@/domain/layers/mercator';
 
 import type { Scene } from '../draw/scene';
 import { toCanvas } from '../frame';
-import { boxAt, distance, overlaps, type Point } from '../geo';
 import type { Marker } from '../model/markers';
 import { areaContains, siteOf, type Area, type Cluster, type Thing } from '../model/things';
 

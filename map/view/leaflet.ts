@@ -1,7 +1,8 @@
 import { point, type LatLng, type Map as LeafletMap } from 'leaflet';
 
+import { centreOf, nearestCopy, scaleAt, TILE_SIZE, type Point } from '@/domain/layers/mercator';
+
 import { frameOf, type Frame } from '../frame';
-import { centreOf, nearestCopy, scaleAt, TILE_SIZE, type Point } from '../geo';
 
 /** The view, with a margin of so many pixels. */
 export function frameAround(map: LeafletMap, margin = 0): Frame {

@@ -1,9 +1,10 @@
 import { isEqual, uniq } from 'es-toolkit';
 import type { Map as LeafletMap } from 'leaflet';
 
+import { unproject } from '@/domain/layers/mercator';
+
 import { emit } from '../bridge';
 import type { Scene } from '../draw/scene';
-import { unproject } from '../geo';
 import { siteOf } from '../model/things';
 import type { World } from '../model/world';
 import type { InSight } from '../protocol';

@@ -1,7 +1,8 @@
 import { DomUtil, point, type Map as LeafletMap, type ZoomAnimEvent } from 'leaflet';
 
+import { encloses, scaleAt } from '@/domain/layers/mercator';
+
 import type { Frame } from '../frame';
-import { encloses, scaleAt } from '../geo';
 import { frameAround } from './leaflet';
 
 interface CanvasSpec {

@@ -1,6 +1,6 @@
-// The page works in Web Mercator with the world one unit wide. An x outside 0 to 1 is in a neighbouring copy.
+// Web Mercator, with the world one unit wide. An x outside 0 to 1 is in a neighbouring copy.
 
-import type { Position } from '@/domain/devices/view';
+import type { Position } from '../devices/view';
 
 export const TILE_SIZE = 256;
 export const MAX_ZOOM = 21;

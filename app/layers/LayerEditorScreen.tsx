@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+
+import { FormSelect, FormText } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { ReadView } from '@/components/ReadView';
+import { IconButton } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { deleteLayer, getLayer, updateLayer } from '@/domain/layers/calls';
+import type { Layer } from '@/domain/layers/schemas';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useRead } from '@/hooks/useRead';
+import { submit } from '@/store/queue/sender';
+
+import { describeLayer } from './describe';
+import { LayerMap } from './LayerMap';
+import { PlanPlacer } from './PlanPlacer';
+import { useSiteField } from './useSiteField';
+
+export function LayerEditorScreen({ route: { params } }: ScreenProps<'LayerEditor'>): ReactNode {
+  const read = useRead(getLayer, { params }, { keep: true });
+  // A stored copy may come first. The form starts again when the server's differs.
+  if (read.data) return <LayerForm key={JSON.stringify(read.data)} layer={read.data} />;
+  return (
+    <Screen title="Map layer">
+      <ReadView read={read}>{() => null}</ReadView>
+    </Screen>
+  );
+}
+
+function LayerForm({ layer }: { layer: Layer }): ReactNode {
+  const navigation = useAppNavigation();
+  const [deleting, setDeleting] = useState(false);
+  const params = { id: layer.id };
+  const form = useAppForm(updateLayer.body, { ...layer, corners: layer.corners ?? undefined }, async (body) => {
+    await submit(updateLayer, { params, body }, { label: `Change the layer ${layer.name}` });
+    navigation.popTo('MapLayers');
+  });
+  const [corners, attribution = ''] = form.watch(['corners', 'attribution']);
+  const siteField = useSiteField(layer.kind === 'plan');
+
+  async function remove(): Promise<void> {
+    form.reset();
+    await submit(deleteLayer, { params }, { label: `Delete the layer ${layer.name}` });
+    navigation.popTo('MapLayers');
+  }
+
+  return (
+    <FormScreen
+      title={layer.name}
+      form={form}
+      actions={<IconButton icon="trash-can-outline" label="Delete layer" onPress={() => setDeleting(true)} />}
+    >
+      <Text variant="caption" colour="muted">
+        {describeLayer(layer)}
+      </Text>
+      {corners ? (
+        <PlanPlacer
+          layer={{ ...layer, attribution }}
+          corners={corners}
+          error={form.formState.errors.corners?.message}
+          onChange={(moved) => form.setValue('corners', moved, { shouldDirty: true, shouldValidate: true })}
+        />
+      ) : (
+        <LayerMap layer={{ ...layer, attribution }} />
+      )}
+      <FormText form={form} name="name" label="Name" />
+      <FormSelect form={form} name="site_id" {...siteField} />
+      <FormText
+        form={form}
+        name="attribution"
+        label="Credit"
+        hint="Shown in the corner of the map. Many map licences ask for it."
+      />
+      {deleting && (
+        <ConfirmDialog
+          danger
+          title={`Delete ${layer.name}?`}
+          message="It leaves the map for every member. To get it back, upload the file again."
+          confirmLabel="Delete"
+          onConfirm={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,116 @@
+import { isEqual } from 'es-toolkit';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+import { formatBytes, type Layer } from '@/domain/layers/schemas';
+import { countOf } from '@/domain/measures/format';
+import { useAction } from '@/hooks/useAction';
+import { useEstate } from '@/hooks/useEstate';
+import { useAppSelector } from '@/hooks/useStore';
+import { keepSiteOffline, offlinePlanFor, readKeptSites, recordKeptSite, type KeptSite } from '@/store/layers/offline';
+import { selectOwner } from '@/store/selectors';
+
+import { Button, IconButton } from '../ui/Button';
+import { Card, Row } from '../ui/Layout';
+import { ListRow, SectionHeader } from '../ui/ListRow';
+import { PickerDialog } from '../ui/Select';
+import { Progress } from '../ui/States';
+import { useOwnSiteOptions } from './useOwnSiteOptions';
+
+const idsOf = ({ layers }: KeptSite): string[] => layers.map(({ id }) => id).sort();
+
+/** Which sites have their tiles and plans on this device. `siteId` is the one to offer first. */
+export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: string }): ReactNode {
+  const owner = useAppSelector(selectOwner);
+  const estate = useEstate('sites');
+  const options = useOwnSiteOptions();
+  const [keptSites, setKeptSites] = useState<Record<string, KeptSite>>({});
+  const [choosing, setChoosing] = useState(false);
+  const [fraction, setFraction] = useState<number>();
+
+  const [setKept, busy] = useAction(async (id: string, wanted: boolean) => {
+    const site = estate.sites.get(id);
+    setFraction(undefined);
+    if (!owner) return;
+    if (!wanted || !site) return recordKeptSite(owner, id, null);
+    const plan = offlinePlanFor(site, layers);
+    if (plan.layers.length === 0) throw new Error(`No layer covers ${site.name}, so there is nothing to keep.`);
+    await keepSiteOffline(owner, id, plan, (done) => setFraction(Math.round(done * 50) / 50));
+  });
+  useEffect(() => void (owner && !busy && readKeptSites(owner).then(setKeptSites)), [owner, busy]);
+
+  const rows = useMemo(
+    () =>
+      Object.entries(keptSites).map(([id, kept]) => {
+        const site = estate.sites.get(id);
+        const current = site && isEqual(idsOf(kept), idsOf(offlinePlanFor(site, layers)));
+        const problem = kept.bytes === null ? 'Only partly kept' : current ? undefined : 'Its layers have changed';
+        const detail = problem ?? `${countOf(kept.layers.length, 'layer')} · ${formatBytes(kept.bytes ?? 0)}`;
+        return { id, name: site?.name ?? 'A deleted site', detail, canUpdate: site && problem !== undefined };
+      }),
+    [keptSites, estate, layers],
+  );
+  const offered = siteId && !(siteId in keptSites) ? estate.sites.get(siteId) : undefined;
+
+  if (layers.length + rows.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Kept offline" detail={rows.length === 0 ? 'Layers need a signal until kept' : undefined} />
+      {rows.length > 0 && (
+        <Card flush>
+          {rows.map(({ id, name, detail, canUpdate }) => (
+            <ListRow
+              key={id}
+              icon={canUpdate ? 'cloud-alert-outline' : 'cloud-check-outline'}
+              title={name}
+              detail={detail}
+              trailing={
+                <Row gap="none">
+                  {canUpdate && (
+                    <IconButton
+                      icon="refresh"
+                      label={`Update ${name}`}
+                      disabled={busy}
+                      onPress={() => setKept(id, true)}
+                    />
+                  )}
+                  <IconButton
+                    icon="close"
+                    colour="muted"
+                    label={`Stop keeping ${name}`}
+                    disabled={busy}
+                    onPress={() => setKept(id, false)}
+                  />
+                </Row>
+              }
+            />
+          ))}
+        </Card>
+      )}
+      {busy ? (
+        <View style={styles.progress}>
+          <Progress label="Updating what this device keeps" fraction={fraction} />
+        </View>
+      ) : (
+        <Button
+          kind="secondary"
+          icon="cloud-download-outline"
+          label={offered ? `Keep ${offered.name} offline` : 'Keep a site offline'}
+          onPress={() => (offered ? setKept(offered.id, true) : setChoosing(true))}
+        />
+      )}
+      {choosing && (
+        <PickerDialog
+          title="Keep a site offline"
+          options={options}
+          selected={[]}
+          onPick={(id) => void setKept(id, true)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { paddingVertical: SPACE.xs } });

@@ -1,0 +1,48 @@
+import { fromByteArray } from 'base64-js';
+
+import { getLayerImage, getLayerTile } from '@/domain/layers/calls';
+import type { TileAddress } from '@/domain/layers/schemas';
+
+import { send, urlOf } from '../http';
+import { store } from '../index';
+import { download } from '../request';
+import { selectOwner } from '../selectors';
+import { readDocument } from '../storage/documents';
+import type { Owner } from '../storage/kept';
+
+/** One tile of a pack, or without a tile the image of a plan. */
+export interface LayerFile {
+  layerId: string;
+  tile: TileAddress | null;
+}
+
+function urlOfFile({ layerId: id, tile }: LayerFile): string {
+  if (!tile) return urlOf(getLayerImage, { params: { id } });
+  return urlOf(getLayerTile, { params: { id, z: String(tile.z), x: String(tile.x), y: String(tile.y) } });
+}
+
+export function documentKeyOf({ userId }: Owner, file: LayerFile): string {
+  return userId + urlOfFile(file);
+}
+
+/** As base64, which is how it crosses to the map page. Empty where the pack has no such tile. */
+export async function fetchLayerFile(file: LayerFile): Promise<string> {
+  const url = urlOfFile(file);
+  const bytes = await (file.tile
+    ? send<ArrayBuffer | null>(store, { url, responseType: 'arraybuffer' })
+    : download(url));
+  return bytes ? fromByteArray(new Uint8Array(bytes)) : '';
+}
+
+/** The copy on the phone if there is one, since a layer's content never changes. Null when it cannot be had. */
+export async function loadLayerFile(layerId: string, tile: TileAddress | null): Promise<string | null> {
+  const state = store.getState();
+  const owner = selectOwner(state);
+  if (!owner) return null;
+  try {
+    const kept = await readDocument(documentKeyOf(owner, { layerId, tile }));
+    return (kept ?? (state.connection.status === 'offline' ? null : await fetchLayerFile({ layerId, tile }))) || null;
+  } catch {
+    return null;
+  }
+}
