@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { chunk, countBy, sumBy } from 'es-toolkit';
+
+import { insertDevices, prepareDevices, type PreparedDevice } from '@/api/devices/create';
+import { editDevices } from '@/api/devices/edit';
+import { addToGroups } from '@/api/groups/members';
+import { syncGroupRules } from '@/api/groups/sync';
+import { given } from '@/domain/devices/channels';
+import type { Skipped } from '@/domain/imports/calls';
+import { deviceTypeIn, keepUsable } from '@/domain/imports/cells';
+import type { Entry } from '@/domain/imports/entries';
+import { matchRows, positionKey } from '@/domain/imports/match';
+import { countOf } from '@/domain/measures/format';
+
+import { groupChoice } from './groupChoice';
+import { actionFor, nameFor, ROWS_AT_A_TIME, type Planner } from './plan';
+import { SiteDirectory } from './siteDirectory';
+import { TemplateChoice } from './templateChoice';
+
+const MOST_UNKNOWN_TEMPLATES = 30;
+
+/** Readings find their device by its external id, so no two devices may share one. */
+function idRegister(devices: { id: string; external_id: string | null }[]) {
+  const owners = new Map(devices.map((device) => [device.external_id?.toLowerCase(), device.id]));
+  const refusedRows: number[] = [];
+  return {
+    claim({ external_id: externalId, row }: Entry, deviceId: string): string | undefined {
+      if (!externalId) return undefined;
+      const key = externalId.toLowerCase();
+      if (!owners.has(key)) owners.set(key, deviceId);
+      if (owners.get(key) === deviceId) return externalId;
+      refusedRows.push(row);
+    },
+    notes: (): string[] =>
+      refusedRows.length > 0
+        ? [
+            `The external id was left out of ${countOf(refusedRows.length, 'row')}, starting with row ${refusedRows[0]}, as another device has it.`,
+          ]
+        : [],
+  };
+}
+
+export const planDevices: Planner = async (db, job) => {
+  const {
+    scope,
+    file: { entries, idsAreLocal },
+  } = job;
+  const { org_id: orgId } = scope;
+  const sites = await SiteDirectory.open(db, job);
+  const groups = await groupChoice(db, orgId);
+  const templates = new TemplateChoice(job);
+  const existing = await db
+    .selectFrom('devices')
+    .select(['id', 'external_id', 'name', 'site_id', 'lat', 'lon', 'type', 'tags', 'expected_interval_s'])
+    .where('org_id', '=', orgId)
+    .orderBy('no')
+    .execute();
+  const externalIds = idRegister(existing);
+  const homes = entries.map((entry) => sites.find(entry));
+  const matches = matchRows(
+    entries.map(({ lapwing_id: id, external_id: externalId, name, unnamed, position }, index) => ({
+      id,
+      externalId,
+      name,
+      unnamed,
+      home: homes[index]?.id,
+      spot: position && positionKey(position),
+    })),
+    existing.map(({ id, external_id: externalId, name, site_id: home, lat, lon }) => ({
+      id,
+      externalId,
+      name,
+      home,
+      spot: lat === null || lon === null ? undefined : positionKey({ lat, lon }),
+    })),
+    idsAreLocal,
+  );
+  await nextTurn();
+
+  const skipped: Skipped[] = [];
+  const rows = keepUsable(entries, skipped, (entry, index) => {
+    const before = existing.at(matches[index] ?? Infinity);
+    const id = before?.id ?? randomUUID();
+    const template = before ? undefined : templates.templateOf(entry);
+    const site = sites.settle(entry, homes[index], before?.site_id);
+    const fields = {
+      name: nameFor(entry, before),
+      site_id: site.id,
+      external_id: externalIds.claim(entry, id),
+      lat: entry.position?.lat,
+      lon: entry.position?.lon,
+      type: entry.type ?? (before || template || !entry.template ? undefined : deviceTypeIn(entry.template)),
+      tags: entry.tags,
+      expected_interval_s: entry.expected_interval_s,
+    };
+    const groupIds = groups.idsToJoin(entry, id);
+    const action =
+      before && groupIds.length > 0
+        ? 'update'
+        : actionFor(before && { ...before, tags: JSON.parse(before.tags) as string[] }, before ? given(fields) : {});
+    return { entry, id, fields, template, groupIds, site: site.name, action };
+  });
+
+  const created = rows.filter(({ action }) => action === 'create');
+  const batches: PreparedDevice[][] = [];
+  for (const part of chunk(created, ROWS_AT_A_TIME)) {
+    await nextTurn();
+    const devices = part.map(({ entry, id, fields, template, groupIds }) =>
+      Object.assign(fields, {
+        id,
+        template_id: template?.id,
+        channels: entry.channels,
+        rules: templates.rulesOf(entry, template),
+        group_ids: groupIds,
+      }),
+    );
+    batches.push(prepareDevices(devices, job.templates, job.audience));
+  }
+  const prepared = batches.flat();
+
+  return {
+    rows,
+    skipped,
+    notes: [...externalIds.notes(), ...groups.notes()],
+    also_created: {
+      sites: sites.added.size,
+      groups: groups.list.added.length,
+      rules: sumBy(prepared, ({ rules }) => rules.length),
+    },
+    keys: prepared.map(({ id, name, external_id, key }, index) => ({
+      id,
+      name,
+      site: created[index].site,
+      external_id,
+      key,
+    })),
+    templates: {
+      template_counts: Object.entries(countBy(prepared, (device) => device.template_id ?? '')).map(([id, devices]) => ({
+        template_id: id || null,
+        devices,
+      })),
+      rows_without_template: templates.rowsWithout,
+      unknown_templates: [...templates.unknown].slice(0, MOST_UNKNOWN_TEMPLATES),
+    },
+    async write(tx) {
+      await sites.write(tx);
+      await groups.list.write(tx, orgId);
+      for (const batch of batches) await insertDevices(tx, scope, batch);
+      for (const part of chunk(
+        rows.filter(({ action }) => action === 'update'),
+        ROWS_AT_A_TIME,
+      )) {
+        const changes = new Map(part.map(({ id, fields }) => [id, fields]));
+        const members = part.flatMap(({ id, groupIds }) => groupIds.map((group_id) => ({ group_id, device_id: id })));
+        await editDevices(tx, scope, [...changes.keys()], ({ id }) => changes.get(id) ?? {});
+        await addToGroups(tx, orgId, members);
+        await syncGroupRules(
+          tx,
+          orgId,
+          members.map((member) => member.device_id),
+        );
+      }
+    },
+  };
+};

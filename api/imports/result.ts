@@ -1,0 +1,44 @@
+import { countBy, sortBy } from 'es-toolkit';
+
+import type { ImportResult, Preview, PreviewRow } from '@/domain/imports/calls';
+import type { Interpretation } from '@/domain/imports/interpret';
+import { outlineOf } from '@/domain/imports/shapes';
+import type { Boundary } from '@/domain/sites/schemas';
+
+import type { Plan } from './plan';
+
+/** Past either of these, areas are previewed as points. */
+const MOST_OUTLINES = 2000;
+const MOST_OUTLINE_TEXT = 5_000_000;
+
+export function resultOf(file: Interpretation, plan: Plan): ImportResult {
+  const { create = 0, update = 0, keep = 0 } = countBy(plan.rows, ({ action }) => action);
+  return {
+    total: file.total,
+    created: create,
+    updated: update + keep,
+    unchanged: keep,
+    skipped: sortBy([...file.skipped, ...(plan.skipped ?? [])], ['row']),
+    mapping: file.mapping,
+    notes: [...file.notes, ...(plan.notes ?? [])],
+    also_created: plan.also_created,
+  };
+}
+
+export function previewOf({ layout, entries }: Interpretation, plan: Plan): Preview {
+  let textLeft = MOST_OUTLINE_TEXT;
+  const rows = plan.rows.map(({ entry: { row, name, position, shape }, action, site }, index): PreviewRow => {
+    const drawn = shape && index < MOST_OUTLINES && (textLeft -= shape.geometry.length) > 0;
+    const geometry = drawn ? outlineOf(JSON.parse(shape.geometry) as Boundary) : undefined;
+    return { row, action, name, site, lat: position?.lat, lon: position?.lon, hectares: shape?.hectares, geometry };
+  });
+  return {
+    ...layout,
+    rows,
+    rows_without_site: entries.filter(({ site }) => !site).length,
+    template_counts: [],
+    rows_without_template: 0,
+    unknown_templates: [],
+    ...plan.templates,
+  };
+}

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+
+import { memoize, once } from 'es-toolkit';
+
+import type { Db, Tx } from '@/api/platform/database/types';
+import { recordActivity } from '@/api/sites/activity';
+import { ownSite } from '@/api/sites/load';
+import type { Position } from '@/domain/devices/view';
+import { NEAREST_SITE } from '@/domain/imports/calls';
+import { nameKey, quoted, RowFault } from '@/domain/imports/cells';
+import type { Entry } from '@/domain/imports/entries';
+import { NEAREST_WITHIN_KM, siteNameOfFile } from '@/domain/imports/fields';
+import { positionKey } from '@/domain/imports/match';
+import { nearestFinder, sitePositionFor } from '@/domain/imports/places';
+import { completeSite } from '@/domain/sites/defaults';
+
+import type { ImportJob } from './plan';
+import { upsert } from './upsert';
+
+export interface Home {
+  id: string;
+  name: string;
+}
+
+type KnownSite = Home & Position & { external_id: string | null };
+
+/** Finds the site of each device or area, and gathers those that have to be made. */
+export class SiteDirectory {
+  private readonly byKey = new Map<string, KnownSite[]>();
+  private readonly proposed = new Map<string, Home>();
+  /** Where the rows of each site that does not exist yet lie. */
+  private readonly positions = new Map<Home, Position[]>();
+  readonly added = new Set<Home>();
+
+  static async open(db: Db, job: ImportJob): Promise<SiteDirectory> {
+    const {
+      scope,
+      options: { site_id: siteId },
+    } = job;
+    const sites = await db
+      .selectFrom('sites')
+      .select(['id', 'name', 'external_id', 'lat', 'lon'])
+      .where('org_id', '=', scope.org_id)
+      .orderBy('id')
+      .execute();
+    return new SiteDirectory(
+      job,
+      sites,
+      siteId && siteId !== NEAREST_SITE ? await ownSite(db, scope, siteId, 'site_id') : undefined,
+    );
+  }
+
+  private constructor(
+    private readonly job: ImportJob,
+    private readonly sites: KnownSite[],
+    private readonly chosen: Home | undefined,
+  ) {
+    for (const site of sites) {
+      const key = nameKey(site.name);
+      if (!this.byKey.get(key)?.push(site)) this.byKey.set(key, [site]);
+    }
+    for (const site of sites) {
+      for (const key of [site.id, nameKey(site.external_id ?? site.id)])
+        if (!this.byKey.has(key)) this.byKey.set(key, [site]);
+    }
+  }
+
+  private readonly nearestNamed = memoize((key: string) => nearestFinder(this.byKey.get(key) ?? []));
+  private readonly nearestOfAll = once(() => nearestFinder(this.sites, NEAREST_WITHIN_KM));
+
+  /** Every farm has a "fields.kml", and fields do not move: one that lies far away is another farm's. */
+  private readonly siteOfFile = once((): Home | undefined => {
+    const namesakes = this.byKey.get(nameKey(siteNameOfFile(this.job.options.filename))) ?? [];
+    const nearby = nearestFinder(namesakes, NEAREST_WITHIN_KM);
+    for (const { position, shape } of this.job.file.entries) {
+      const site = (position && nearby(position)) ?? (shape ? undefined : namesakes[0]);
+      if (site) return site;
+    }
+  });
+
+  private propose(name: string, entry: Entry): Home {
+    // An export can hold two sites of one name, and tells them apart by position.
+    const key = nameKey(name) + (entry.lapwing_id && entry.site_position ? positionKey(entry.site_position) : '');
+    const site = this.proposed.get(key) ?? { id: randomUUID(), name };
+    if (!this.proposed.has(key)) this.positions.set(site, []);
+    this.proposed.set(key, site);
+    const position = entry.site_position ?? entry.position;
+    if (position) this.positions.get(site)?.push(position);
+    return site;
+  }
+
+  /** Where the row would go. Undefined when it names several sites alike and has no position to choose by. */
+  find(entry: Entry): Home | undefined {
+    const position = entry.site_position ?? entry.position;
+    if (entry.site) {
+      const namesakes = this.byKey.get(nameKey(entry.site));
+      if (!namesakes) return this.propose(entry.site, entry);
+      return namesakes.length === 1 ? namesakes[0] : position && this.nearestNamed(nameKey(entry.site))(position);
+    }
+    const { site_id: siteId, filename } = this.job.options;
+    const nearest = siteId === NEAREST_SITE && position ? this.nearestOfAll()(position) : undefined;
+    return this.chosen ?? nearest ?? this.siteOfFile() ?? this.propose(siteNameOfFile(filename), entry);
+  }
+
+  /** Where it does go, once every row has been through `find`. A thing is moved only to a site that was asked for. */
+  settle(entry: Entry, found: Home | undefined, presentSiteId: string | undefined): Home {
+    const present = this.byKey.get(presentSiteId ?? '')?.[0];
+    if (present && (entry.site ? nameKey(entry.site) === nameKey(present.name) : !this.chosen)) return present;
+    if (!found)
+      throw new RowFault(`Several sites are named ${quoted(entry.site ?? '')}. Give the row a position, or rename one`);
+    const positions = this.positions.get(found);
+    if (positions?.length === 0) {
+      throw new RowFault(
+        entry.site
+          ? `There is no site ${quoted(found.name)}, and no row gives a position for it. Add the site first`
+          : 'It has no position and names no site. Choose a site for the import',
+      );
+    }
+    if (positions) this.added.add(found);
+    return found;
+  }
+
+  async write(tx: Tx): Promise<void> {
+    const { scope, options } = this.job;
+    const sites = Array.from(this.added, (site) =>
+      completeSite({
+        ...site,
+        ...sitePositionFor(this.positions.get(site) ?? []),
+        org_id: scope.org_id,
+        use: options.use,
+      }),
+    );
+    await upsert(tx, scope.org_id, 'sites', sites);
+    await recordActivity(
+      tx,
+      scope,
+      sites.map(({ id }) => ({ site_id: id, text: `created the site from ${options.filename}` })),
+    );
+  }
+}

@@ -1,0 +1,85 @@
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { clearTimeout, setTimeout } from 'node:timers';
+import type { Worker } from 'node:worker_threads';
+
+import { Semaphore } from 'es-toolkit';
+
+import { ApiError, unavailable } from '@/api/platform/http/errors';
+import { startThread } from '@/api/platform/threads';
+import type { Kind, Mapping } from '@/domain/imports/fields';
+import type { Interpretation } from '@/domain/imports/interpret';
+import { MINUTE } from '@/domain/time';
+
+const READ_AT_ONCE = 2;
+const MOST_IN_HAND = 10;
+const HEAP_MB = 1024;
+const LONGEST_READ = MINUTE;
+const LONGEST_REST = MINUTE;
+
+export interface FileJob {
+  bytes: Uint8Array;
+  kind: Kind;
+  sheet: string | undefined;
+  mapping: Mapping;
+  templateKeys: string[];
+}
+
+export type FileReply = Interpretation | { refusal: string };
+
+export function badFile(message: string): ApiError {
+  return new ApiError(400, 'bad_file', message, [{ field: 'file', message }]);
+}
+
+/** A preview is soon followed by another or by the import, so a thread waits a while before it frees its memory. */
+const resting = new Map<Worker, NodeJS.Timeout>();
+
+function takeThread(): Worker {
+  for (const [thread, timer] of resting) {
+    clearTimeout(timer);
+    resting.delete(thread);
+    return thread;
+  }
+  return startThread(join(__dirname, 'importWorker'), { resourceLimits: { maxOldGenerationSizeMb: HEAP_MB } });
+}
+
+function rest(thread: Worker): void {
+  thread.unref();
+  resting.set(thread, setTimeout(() => resting.delete(thread) && void thread.terminate(), LONGEST_REST).unref());
+}
+
+async function readOnThread(job: FileJob): Promise<FileReply> {
+  const thread = takeThread();
+  try {
+    thread.postMessage(job);
+    const [reply] = (await once(thread, 'message', { signal: AbortSignal.timeout(LONGEST_READ) })) as [FileReply];
+    rest(thread);
+    return reply;
+  } catch (error) {
+    void thread.terminate();
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ABORT_ERR') return { refusal: 'The file took over a minute to read. Split or simplify it.' };
+    if (code === 'ERR_WORKER_OUT_OF_MEMORY')
+      return { refusal: 'The file takes too much memory to read. Split or simplify it.' };
+    throw error;
+  }
+}
+
+/** Files are read on threads with limits of their own, so that no file can stall ingest or bring the server down. */
+export function fileReader(): (job: FileJob) => Promise<Interpretation> {
+  const turns = new Semaphore(READ_AT_ONCE);
+  let inHand = 0;
+  return async (job) => {
+    if (inHand >= MOST_IN_HAND) throw unavailable('The server is busy with other imports. Try again shortly.');
+    inHand++;
+    await turns.acquire();
+    try {
+      const reply = await readOnThread(job);
+      if ('refusal' in reply) throw badFile(reply.refusal);
+      return reply;
+    } finally {
+      inHand--;
+      turns.release();
+    }
+  };
+}

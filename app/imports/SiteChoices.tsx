@@ -1,0 +1,64 @@
+import { useMemo, type ReactNode } from 'react';
+
+import type { Option } from '@/components/ui/Choices';
+import { SectionHeader } from '@/components/ui/ListRow';
+import { Select } from '@/components/ui/Select';
+import { NEAREST_SITE } from '@/domain/imports/calls';
+import { NEAREST_WITHIN_KM, siteNameOfFile } from '@/domain/imports/fields';
+import { USE_NAMES, USES } from '@/domain/sites/uses';
+
+import { useSiteOptions } from '../devices/options';
+import type { Choices, Draft, Finish, Previewed } from './draft';
+
+const USE_OPTIONS = USE_NAMES.map((value) => ({ value, label: USES[value].label, icon: USES[value].icon }));
+
+interface SiteChoicesProps {
+  draft: Draft;
+  result: Previewed;
+  finish: Finish;
+  onChoose(choices: Choices): void;
+  onEdit(changes: Finish): void;
+}
+
+export function SiteChoices({
+  draft: { kind, file, choices },
+  result,
+  finish,
+  onChoose,
+  onEdit,
+}: SiteChoicesProps): ReactNode {
+  const sites = useSiteOptions();
+  const options = useMemo((): Option<string>[] => {
+    const own = { value: '', label: `A site named "${siteNameOfFile(file.name)}"`, icon: 'plus' } as const;
+    const nearest = {
+      value: NEAREST_SITE,
+      label: 'The nearest site to each',
+      detail: `Within ${NEAREST_WITHIN_KM} km`,
+      icon: 'map-marker-radius',
+    } as const;
+    return sites.length > 0 ? [own, nearest, ...sites] : [own];
+  }, [sites, file]);
+  const asksSite = kind !== 'sites' && result.preview.rows_without_site > 0;
+  const asksUse = !result.mapping.use && !!(kind === 'sites' ? result.created : result.also_created.sites);
+  return (
+    <>
+      {(asksSite || asksUse) && <SectionHeader title="Sites" />}
+      {asksSite && (
+        <Select
+          label={result.mapping.site ? 'Site for rows that name none' : 'Put them on'}
+          options={options}
+          value={(sites.length > 0 && choices.site_id) || ''}
+          onChange={(id) => onChoose({ site_id: id || undefined })}
+        />
+      )}
+      {asksUse && (
+        <Select
+          label="Use of the new sites"
+          options={USE_OPTIONS}
+          value={finish.use ?? USE_NAMES[0]}
+          onChange={(use) => onEdit({ use })}
+        />
+      )}
+    </>
+  );
+}

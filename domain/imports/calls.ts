@@ -1,0 +1,133 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+import { audienceSchema } from '../alerts/schemas';
+import { defineCall } from '../call';
+import { templateRulesField } from '../devices/templates';
+import { idField, textField } from '../fields';
+import { areaSchema } from '../sites/schemas';
+import { USE_NAMES } from '../sites/uses';
+import { mappingSchema, type Kind } from './fields';
+
+export const NEAREST_SITE = 'nearest';
+
+/** The body is the file, so choices with a structure travel in the query as JSON. */
+function jsonText<Value>(schema: z.ZodType<Value>, description: string) {
+  return z
+    .string()
+    .transform((text, context) => {
+      const [error, value] = attempt((): unknown => JSON.parse(text));
+      if (error) context.addIssue('Must be JSON');
+      return value;
+    })
+    .pipe(schema)
+    .optional()
+    .describe(`JSON. ${description}`);
+}
+
+const importQuery = z.object({
+  filename: textField(255).min(1).default('Import'),
+  dry_run: z.stringbool().optional().describe('Answer as the import would, and change nothing'),
+  preview: z.stringbool().optional().describe('A dry run whose answer also has `preview`'),
+  mapping: jsonText(mappingSchema, 'Fields that are left out keep their proposed column'),
+  sheet: textField(255).optional().describe('The sheet of a workbook; by default the one whose header fits best'),
+  site_id: z
+    .union([idField, z.literal(NEAREST_SITE)], `Use a site's id, or "${NEAREST_SITE}"`)
+    .optional()
+    .describe('For rows that name no site'),
+  use: z.enum(USE_NAMES).optional().describe('For new sites that name none'),
+  template_id: textField(120).optional().describe('For new devices that name none'),
+  templates: jsonText(z.record(z.string(), z.string().nullable()), 'The template id, or null, for a name in the file'),
+  rules: jsonText(z.record(z.string(), templateRulesField), "By template id, rules to make in place of the template's"),
+  audience: jsonText(
+    audienceSchema.partial(),
+    'Who is told and how; by default the caller, by the senders that are set up',
+  ),
+});
+export type ImportOptions = z.output<typeof importQuery>;
+
+const skippedSchema = z.object({ row: z.number(), reason: z.string() });
+export type Skipped = z.infer<typeof skippedSchema>;
+
+const previewRowSchema = z.object({
+  row: z.number(),
+  action: z.enum(['create', 'update', 'keep']),
+  name: z.string(),
+  site: z.string().optional(),
+  lat: z.number().optional(),
+  lon: z.number().optional(),
+  hectares: z.number().optional(),
+  geometry: areaSchema.shape.geometry.optional(),
+});
+export type PreviewRow = z.infer<typeof previewRowSchema>;
+
+const previewSchema = z.object({
+  problem: z.string().nullable().describe('What must be chosen before the file can be imported'),
+  sheets: z.array(z.string()),
+  sheet: z.string().nullable(),
+  has_geometry: z.boolean().describe('The file itself holds points or boundaries, so no column has to'),
+  columns: z.array(z.object({ header: z.string(), examples: z.array(z.string()) })),
+  rows: z.array(previewRowSchema),
+  template_counts: z.array(z.object({ template_id: z.string().nullable(), devices: z.number() })),
+  rows_without_template: z.number(),
+  rows_without_site: z.number(),
+  unknown_templates: z.array(z.string()),
+});
+export type Preview = z.infer<typeof previewSchema>;
+
+const importResultSchema = z.object({
+  total: z.number(),
+  created: z.number(),
+  updated: z.number().describe('Rows that matched something, whether or not they changed it'),
+  unchanged: z.number(),
+  skipped: z.array(skippedSchema),
+  mapping: mappingSchema,
+  notes: z.array(z.string()).describe('How the file was read, where that is worth checking'),
+  also_created: z.object({ sites: z.number(), projects: z.number(), groups: z.number(), rules: z.number() }).partial(),
+  keys: z
+    .array(
+      z.object({
+        id: idField,
+        name: z.string(),
+        site: z.string(),
+        external_id: z.string().nullable(),
+        key: z.string(),
+      }),
+    )
+    .optional()
+    .describe('The keys of new devices, shown only in this answer'),
+  preview: previewSchema.optional(),
+});
+export type ImportResult = z.infer<typeof importResultSchema>;
+
+function forEachKind<Value>(make: (kind: Kind) => Value): Record<Kind, Value> {
+  return { sites: make('sites'), devices: make('devices'), areas: make('areas') };
+}
+
+export const importCalls = forEachKind((kind) =>
+  defineCall({
+    method: 'POST',
+    path: `/imports/${kind}`,
+    summary: `Create and update ${kind} from a CSV, TSV, XLSX, GeoJSON, KML, KMZ or zipped shapefile`,
+    access: 'admin',
+    query: importQuery,
+    body: 'file',
+    response: importResultSchema,
+    secrets: ['keys'],
+  }),
+);
+
+export const ASSET_FORMATS = ['csv', 'geojson'] as const;
+export type AssetFormat = (typeof ASSET_FORMATS)[number];
+export const ASSET_TYPES: Record<AssetFormat, string> = { csv: 'text/csv', geojson: 'application/geo+json' };
+
+export const exportAssetCalls = forEachKind((kind) =>
+  defineCall({
+    method: 'GET',
+    path: `/${kind}/export`,
+    summary: `Download the organisation's own ${kind} as a file that imports back unchanged`,
+    access: 'viewer',
+    query: z.object({ format: z.enum(ASSET_FORMATS).default('csv') }),
+    response: 'file',
+  }),
+);

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+export const FIELD_LABELS = {
+  name: 'Name',
+  external_id: 'External id',
+  lapwing_id: 'Lapwing id',
+  lat: 'Latitude',
+  lon: 'Longitude',
+  position: 'Position in one column',
+  geometry: 'Boundary (WKT)',
+  radius_m: 'Radius in metres',
+  site: 'Site',
+  site_lat: 'Site latitude',
+  site_lon: 'Site longitude',
+  project: 'Project',
+  location_label: 'Location',
+  use: 'Use',
+  timezone: 'Time zone',
+  notes: 'Notes',
+  type: 'Type',
+  template: 'Template',
+  groups: 'Groups',
+  tags: 'Tags',
+  expected_interval_s: 'Reporting interval',
+  channels: 'Channels',
+  purpose: 'Crop or purpose',
+} as const;
+export type Field = keyof typeof FIELD_LABELS;
+export const FIELD_NAMES = Object.keys(FIELD_LABELS) as [Field, ...Field[]];
+
+export const KIND_NAMES = ['sites', 'devices', 'areas'] as const;
+export type Kind = (typeof KIND_NAMES)[number];
+
+/** The fields are in the order of an export's columns. */
+export const KINDS: Record<Kind, { label: string; noun: string; fields: Field[] }> = {
+  sites: {
+    label: 'Sites',
+    noun: 'site',
+    fields: [
+      'name',
+      'external_id',
+      'lat',
+      'lon',
+      'position',
+      'project',
+      'location_label',
+      'use',
+      'timezone',
+      'notes',
+      'lapwing_id',
+    ],
+  },
+  devices: {
+    label: 'Devices',
+    noun: 'device',
+    fields: [
+      'name',
+      'external_id',
+      'lat',
+      'lon',
+      'position',
+      'site',
+      'template',
+      'groups',
+      'tags',
+      'type',
+      'expected_interval_s',
+      'channels',
+      'site_lat',
+      'site_lon',
+      'lapwing_id',
+    ],
+  },
+  areas: {
+    label: 'Areas',
+    noun: 'area',
+    fields: [
+      'name',
+      'external_id',
+      'site',
+      'purpose',
+      'geometry',
+      'lat',
+      'lon',
+      'radius_m',
+      'site_lat',
+      'site_lon',
+      'lapwing_id',
+    ],
+  },
+};
+
+export const mappingSchema = z
+  .partialRecord(z.enum(FIELD_NAMES), z.union([z.string(), z.array(z.string()).max(20)]).nullable())
+  .describe('For each field the header of its column, a list of headers whose cells are joined, or null for none');
+export type Mapping = z.infer<typeof mappingSchema>;
+
+export function headersOf(mapping: Mapping, field: Field): string[] {
+  return [mapping[field] ?? []].flat();
+}
+
+/** Beyond this a site is not near, and a row that asks for the nearest goes to the file's own. */
+export const NEAREST_WITHIN_KM = 25;
+
+export function siteNameOfFile(filename: string): string {
+  return (
+    filename
+      .replace(/^.*[\\/]|(\.shp)?\.\w+$/gi, '')
+      .slice(0, 120)
+      .trim() || 'Import'
+  );
+}

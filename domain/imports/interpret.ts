@@ -1,0 +1,64 @@
+import { uniq } from 'es-toolkit';
+
+import type { Preview, Skipped } from './calls';
+import { columnsOf } from './columns';
+import { entriesOf, type Entry } from './entries';
+import type { Kind, Mapping } from './fields';
+import { FileError } from './limits';
+import { chooseColumns, mappingOf } from './propose';
+import { notesOn, problemWith } from './review';
+import type { Table } from './table';
+
+const EXAMPLES = 3;
+const LONGEST_EXAMPLE = 40;
+const LONGEST_FIELD_NUMBER = 6;
+
+/** All that can be said of a file without looking at what the organisation already has. */
+export interface Interpretation {
+  total: number;
+  entries: Entry[];
+  skipped: Skipped[];
+  mapping: Mapping;
+  notes: string[];
+  /** The ids mean something only within this file or its site, so another file's "1" is another thing. */
+  idsAreLocal: boolean;
+  layout: Pick<Preview, 'problem' | 'sheets' | 'sheet' | 'has_geometry' | 'columns'>;
+}
+
+function idsAreLocal(kind: Kind, entries: Entry[]): boolean {
+  const ids = entries.flatMap((entry) => entry.external_id ?? []);
+  if (kind === 'areas') return ids.every((id) => id.length <= LONGEST_FIELD_NUMBER);
+  return ids.includes('1') && ids.every((id) => /^\d{1,6}$/.test(id));
+}
+
+export function interpret(table: Table, kind: Kind, given: Mapping, templateKeys: string[]): Interpretation {
+  if (table.rows.length === 0)
+    throw new FileError(
+      table.hasGeometry ? 'The file holds no points or boundaries.' : 'The file has no rows below its header.',
+    );
+  const columns = columnsOf(table, kind);
+  const chosen = chooseColumns(table, columns, kind, given, templateKeys);
+  const problem = problemWith(table, columns, kind, chosen, given);
+  const { entries, skipped } = problem ? { entries: [], skipped: [] } : entriesOf(table, kind, chosen);
+  const mapping = mappingOf(chosen);
+  return {
+    total: table.rows.length,
+    entries,
+    skipped,
+    mapping,
+    notes: [...table.notes, ...notesOn(columns, chosen)],
+    idsAreLocal: !/external/i.test(String(mapping.external_id)) && idsAreLocal(kind, entries),
+    layout: {
+      problem,
+      sheets: table.sheets ?? [],
+      sheet: table.sheet ?? null,
+      has_geometry: table.hasGeometry,
+      columns: columns.map(({ header, sample }) => ({
+        header,
+        examples: uniq(sample)
+          .slice(0, EXAMPLES)
+          .map((cell) => cell.slice(0, LONGEST_EXAMPLE)),
+      })),
+    },
+  };
+}

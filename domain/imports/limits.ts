@@ -1,0 +1,27 @@
+const MEGABYTE = 2 ** 20;
+
+export const MAX_FILE_BYTES = 50 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
+
+const MOST = {
+  rows: 100_000,
+  columns: 1000,
+  'boundary points': 1_000_000,
+  'files inside it': 10_000,
+  'levels of nesting': 64,
+};
+export const MAX_ROWS = MOST.rows;
+
+/** A fault of the file as a whole. Its message names the cause and is shown to the user. */
+export class FileError extends Error {}
+
+export function checkLimit(things: keyof typeof MOST, count: number): void {
+  if (count > MOST[things])
+    throw new FileError(
+      `The file has more than ${MOST[things].toLocaleString('en')} ${things}, which is the limit. Split or simplify it.`,
+    );
+}
+
+export function megabytes(bytes: number): string {
+  return `${Math.ceil(bytes / MEGABYTE)} MB`;
+}

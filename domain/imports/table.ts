@@ -1,0 +1,130 @@
+import { countBy, maxBy, range } from 'es-toolkit';
+
+import type { Kind } from './fields';
+import { fitsOf, PLAIN_FIT } from './headers';
+import { checkLimit } from './limits';
+
+export interface Row {
+  /** As a spreadsheet shows it, or the place of a feature in its file. */
+  row: number;
+  cells: string[];
+  /** Unchecked GeoJSON, for a file of features. */
+  geometry?: unknown;
+  /** Why the row cannot be used, whichever columns are chosen. */
+  fault?: string;
+}
+
+/** What every format is read into. */
+export interface Table {
+  headers: string[];
+  rows: Row[];
+  hasGeometry: boolean;
+  notes: string[];
+  sheets?: string[];
+  sheet?: string;
+}
+
+/** Added to a shapefile's attributes. */
+export const LAYER_COLUMN = 'File name';
+
+/** Some agencies put hundreds of comment lines above the header. */
+export const HEADER_SEARCH_ROWS = 1000;
+
+const DECIMAL = /^[+\-−]?\d+[.,]\d+$/;
+const TOTALS = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
+
+function filledCount(cells: string[]): number {
+  return cells.reduce((count, cell) => (cell ? count + 1 : count), 0);
+}
+
+function isComment(cells: string[]): boolean {
+  return /^(#|\/\/)/.test(cells[0] ?? '');
+}
+
+export interface Header {
+  /** The header's row or, when there is none, the first row of data. */
+  index: number;
+  exists: boolean;
+  /** Higher for a grid that looks more like a list of this kind. It chooses between separators, and between sheets. */
+  merit: number;
+}
+
+/** The row that names the most fields. Failing that, the first that is as wide as most. */
+export function findHeader(grid: string[][], kind: Kind): Header {
+  const rows = grid
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map((cells, index) => ({
+      cells,
+      index,
+      filled: filledCount(cells),
+      isData: cells.some((cell) => DECIMAL.test(cell)),
+    }))
+    .filter(({ filled }) => filled > 0);
+  const body = rows.filter(({ cells }) => !isComment(cells));
+  const widths = Object.entries(countBy(body, ({ filled }) => filled));
+  const width = Number(maxBy(widths, ([filled, count]) => count * Math.sqrt(Number(filled)))?.[0] ?? 1);
+  checkLimit('columns', width);
+
+  const candidates = rows
+    .filter(({ isData, filled }) => !isData && filled >= width / 2)
+    .map(({ cells, index, filled }) => {
+      const fits = cells.flatMap((cell) => (cell ? Object.entries(fitsOf(cell, kind)) : []));
+      return { index, filled, named: new Set(fits.filter(([, fit]) => fit >= PLAIN_FIT).map(([field]) => field)).size };
+    });
+  const best = maxBy(candidates, ({ named, filled }) => Math.min(named, filled));
+  if (best && Math.min(best.named, best.filled) >= 2)
+    return { index: best.index, exists: true, merit: 1000 * best.named + width };
+
+  const first = body.find(({ filled }) => filled >= width);
+  if (!first) return { index: 0, exists: false, merit: 0 };
+  if (best?.named && (best.index <= first.index || width === 1))
+    return { index: best.index, exists: true, merit: 1000 + best.filled };
+  return { index: first.index, exists: !first.isData, merit: width };
+}
+
+function distinctHeaders(cells: string[], width: number): string[] {
+  const seen = new Map<string, number>();
+  return range(width).map((index) => {
+    const header = cells[index]?.replace(/^#\s*(?=\S)/, '').replace(/\s+/g, ' ') || `Column ${index + 1}`;
+    const count = (seen.get(header) ?? 0) + 1;
+    seen.set(header, count);
+    return count === 1 ? header : `${header} (${count})`;
+  });
+}
+
+/** Finds the table in a sheet of trimmed cells, among its title, notes, empty rows and totals. */
+export function tableOf(grid: string[][], kind: Kind): Table {
+  const { index, exists } = findHeader(grid, kind);
+  const headerCells = exists ? grid[index] : [];
+  const rows: Row[] = grid
+    .map((cells, place) => ({ row: place + 1, cells }))
+    .slice(exists ? index + 1 : index)
+    .filter(({ cells }) => cells.some(Boolean));
+  checkLimit('rows', rows.length);
+  const width = grid[index]?.length ?? 0;
+  checkLimit('columns', width);
+
+  const lastFull = rows.findLast(({ cells }) => filledCount(cells) > 1);
+  const gapAfterTable = lastFull && grid.findIndex((cells, place) => place >= lastFull.row && !cells.some(Boolean));
+  for (const row of rows) {
+    const { cells, row: number } = row;
+    const standsAlone = filledCount(cells) === 1 && lastFull !== undefined;
+    if ((standsAlone && isComment(cells)) || (gapAfterTable && gapAfterTable > 0 && number > gapAfterTable))
+      row.fault = 'It is a note';
+    else if (exists && cells.every((cell, column) => cell === headerCells[column])) row.fault = 'It repeats the header';
+    else if (
+      number >= (lastFull?.row ?? Infinity) &&
+      cells.filter((cell) => /\p{L}/u.test(cell)).length === 1 &&
+      TOTALS.test(cells.find(Boolean) ?? '')
+    )
+      row.fault = 'It is a total';
+    else if (cells.length > width && cells.slice(width).some(Boolean))
+      row.fault = `It has ${cells.length} cells where the header has ${width}. Put quotes around a value that holds the separator`;
+  }
+  const notes = exists
+    ? index > 0
+      ? [`Row ${index + 1} was taken as the header.`]
+      : []
+    : ['No header was found, so the columns are numbered.'];
+  return { headers: distinctHeaders(headerCells, width), rows, hasGeometry: false, notes };
+}
