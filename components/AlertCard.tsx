@@ -7,6 +7,7 @@ import { describeAlert, watchedChannel } from '@/domain/alerts/describe';
 import { SEVERITY_TONES, type Alert } from '@/domain/alerts/schemas';
 import { describeResponse } from '@/domain/alerts/standing';
 import { formatClock } from '@/domain/clockText';
+import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { MINUTE } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending } from '@/hooks/useEstate';
@@ -15,6 +16,7 @@ import { useHasRole, useMembership, useUnits } from '@/hooks/useSession';
 import { usePalette } from '@/hooks/useTheme';
 
 import { AlertActions } from './alerts/AlertActions';
+import { useShownValue } from './DeviceRow';
 import { Icon } from './ui/Icon';
 import { Card, Column, Row } from './ui/Layout';
 import { TONE_ICONS } from './ui/States';
@@ -36,6 +38,21 @@ interface AlertCardProps {
   leading?: boolean;
 }
 
+/** An alert holds the value at which it opened, and a frost can have deepened since. */
+function ValueNow({
+  device,
+  channel,
+  unless,
+}: {
+  device: DeviceProfile;
+  channel: ChannelSpec;
+  unless: number | null;
+}): ReactNode {
+  const value = useEntity('states', device.id)?.values[channel.slot] ?? unless;
+  const { text, stale, age } = useShownValue(device, channel);
+  return value !== unless && <Text variant="label">{stale ? ` · ${text} ${age}` : ` · now ${text}`}</Text>;
+}
+
 /** An alert, what has been done about it, and for operators what can be done. */
 export function AlertCard({ alert, showDevice, leading = !showDevice }: AlertCardProps): ReactNode {
   const navigation = useAppNavigation();
@@ -46,7 +63,8 @@ export function AlertCard({ alert, showDevice, leading = !showDevice }: AlertCar
   const mayRespond = useHasRole('operator') && isOwn;
   const pending = useIsPending(alert.id);
   const now = useNow(MINUTE);
-  const problem = describeAlert(alert, watchedChannel(device, alert.channel_id), useUnits());
+  const channel = watchedChannel(device, alert.channel_id);
+  const problem = describeAlert(alert, channel, useUnits());
   const response = describeResponse(alert, now);
   const isOpen = alert.state !== 'resolved';
   const tone = isOpen ? SEVERITY_TONES[alert.severity] : 'offline';
@@ -69,7 +87,10 @@ export function AlertCard({ alert, showDevice, leading = !showDevice }: AlertCar
           {[device?.name, site?.name].filter(Boolean).join(' · ')}
         </Text>
       )}
-      <Text variant="small">{`${problem} ${isOpen ? 'since' : 'at'} ${formatClock(alert.opened_at, now)}`}</Text>
+      <Text variant="small">
+        {`${problem} ${isOpen ? 'since' : 'at'} ${formatClock(alert.opened_at, now)}`}
+        {isOpen && device && channel && <ValueNow device={device} channel={channel} unless={alert.value} />}
+      </Text>
       {!!response && (
         <Row gap="xs">
           <Icon name={pending ? 'timer-sand' : STATE_ICONS[alert.state]} size={16} colour={isOpen ? 'info' : 'ok'} />

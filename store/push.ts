@@ -10,6 +10,7 @@ export const PUSH_DENIED =
   'Notifications are not allowed on this device, so push alerts will not arrive. Allow them in its settings.';
 
 let installed: PushService | undefined;
+let registeredToken: string | undefined;
 
 export function installPushService(service: PushService): void {
   installed = service;
@@ -18,7 +19,9 @@ export function installPushService(service: PushService): void {
   store.subscribe(() => {
     const wasSignedIn = signedIn;
     signedIn = store.getState().credentials.token !== null;
-    if (wasSignedIn && !signedIn) service.dropToken?.().catch(() => {});
+    if (!wasSignedIn || signedIn) return;
+    registeredToken = undefined;
+    service.dropToken?.().catch(() => {});
   });
 }
 
@@ -30,7 +33,11 @@ export function pushService(): PushService | undefined {
 export async function registerPushToken(): Promise<void> {
   if ((await installed?.getPermission()) !== 'granted') return;
   const token = await installed?.getToken().catch(() => null);
-  if (token) await request(setPushToken, { body: { token } }).catch(() => {});
+  if (!token || token === registeredToken) return;
+  registeredToken = await request(setPushToken, { body: { token } }).then(
+    () => token,
+    () => undefined,
+  );
 }
 
 export async function askForPush(): Promise<PushPermission> {

@@ -1,7 +1,7 @@
 import { alertTimers } from '@/api/notifications/alertTimers';
 import { blindNotices } from '@/api/notifications/blindNotices';
 import { deliveries, messageCleanup } from '@/api/notifications/delivery';
-import { notificationRoutes } from '@/api/notifications/routes';
+import { notificationRoutes, testMessageRoute } from '@/api/notifications/routes';
 import { route, type Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 import { acknowledgeAlert, getAlert, listAlerts, resolveAlert, snoozeAlert } from '@/domain/alerts/calls';
@@ -36,7 +36,7 @@ const alertRoutes = [
 
 export function alertFeature(services: Services): Feature {
   return {
-    routes: [...ruleRoutes, ...alertRoutes, ...notificationRoutes],
+    routes: [...ruleRoutes, ...alertRoutes, ...notificationRoutes, testMessageRoute()],
     jobs: [
       alertTimers(services),
       blindNotices(services),

@@ -41,6 +41,12 @@ export async function lockMonitors(tx: Tx, deviceIds: string[]): Promise<DeviceM
   });
 }
 
+/** The same lock, for work that needs nothing from the engine. */
+export function lockDevices(tx: Tx, deviceIds: string[]): Promise<{ device_id: string; version: number }[]> {
+  const states = tx.db.selectFrom('device_states').select(['device_id', 'version']);
+  return locked(tx, states.where('device_id', 'in', deviceIds).orderBy('device_id')).execute();
+}
+
 /** Whatever changes a device's alerts goes through here, or through `reconfigureDevices`. */
 export async function withMonitors<Result>(
   tx: Tx,
@@ -62,14 +68,7 @@ export async function reconfigureDevices<Result>(
   deviceIds: string[],
   edit: () => Promise<Result>,
 ): Promise<Result> {
-  const rows = await locked(
-    tx,
-    tx.db
-      .selectFrom('device_states')
-      .select(['device_id', 'version'])
-      .where('device_id', 'in', deviceIds)
-      .orderBy('device_id'),
-  ).execute();
+  const rows = await lockDevices(tx, deviceIds);
   const result = await edit();
   await tx.db
     .updateTable('device_states')

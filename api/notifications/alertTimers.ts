@@ -4,7 +4,7 @@ import type { Updateable } from 'kysely';
 import { audienceOf } from '@/api/alerts/load';
 import type { AlertTables } from '@/api/alerts/tables';
 import { ALERT_TIMER } from '@/api/alerts/timers';
-import { lockMonitors } from '@/api/monitor/monitors';
+import { lockDevices } from '@/api/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
@@ -23,7 +23,7 @@ async function lockAlerts(tx: Tx, ids: string[]) {
     .execute();
   const silences = due.filter((alert) => alert.condition === 'offline' && alert.notified_at === null);
   const all = [...due, ...(await untoldSilences(tx.db, uniq(silences.map((alert) => alert.site_id))))];
-  await lockMonitors(tx, uniq(all.map((alert) => alert.device_id)));
+  await lockDevices(tx, uniq(all.map((alert) => alert.device_id)));
   return alerts
     .innerJoin('rules', 'rules.id', 'alerts.rule_id')
     .selectAll('alerts')
@@ -80,7 +80,7 @@ async function takeSteps(tx: Tx, ids: string[]): Promise<void> {
 export function alertTimers({ database }: Services): JobHandler {
   return {
     kind: ALERT_TIMER,
-    batchSize: 2000,
+    batchSize: 5000,
     run: (jobs) =>
       database.write((tx) =>
         takeSteps(

@@ -1,16 +1,18 @@
+import { limit } from '@/api/accounts/limits';
 import { loadAlert } from '@/api/alerts/load';
 import { paginate } from '@/api/platform/database/queries';
-import { route } from '@/api/platform/http/route';
-import { found } from '@/api/platform/scope';
+import { route, type Route } from '@/api/platform/http/route';
+import { found, type Scope } from '@/api/platform/scope';
 import { listDeliveries, listRecentPushes, sendTestNotification } from '@/domain/alerts/calls';
 import { TEST_WORDING } from '@/domain/alerts/wording';
-import { MINUTE, toIso } from '@/domain/time';
+import { HOUR, MINUTE, toIso } from '@/domain/time';
 
 import { attemptSending } from './attempt';
 import { compose } from './compose';
 import { IN_MAINTENANCE } from './outbox';
 import { loadPeople } from './people';
 
+const TESTS_AN_HOUR = 20;
 const RECENT = 5 * MINUTE;
 const MOST_RECENT_PUSHES = 10;
 
@@ -29,16 +31,6 @@ export const notificationRoutes = [
       created_at: toIso(row.created_at),
       retry_at: toIso(row.retry_at),
     }));
-  }),
-
-  route(sendTestNotification, async ({ db, scope, body: { way }, services }) => {
-    const { status, reason } = await attemptSending(services, {
-      person: found((await loadPeople(db, scope.org_id, [scope.user_id]))[0], 'member'),
-      way,
-      wording: { ...TEST_WORDING, link: `${services.publicUrl}/app/alerts?org=${scope.org_id}` },
-      allowance: { org_id: scope.org_id, purpose: 'routine' },
-    });
-    return { status, reason };
   }),
 
   route(listRecentPushes, async ({ db, scope, services }) => {
@@ -61,3 +53,20 @@ export const notificationRoutes = [
     return { items };
   }),
 ];
+
+export function testMessageRoute(): Route {
+  const perUser = limit(TESTS_AN_HOUR, 'calls', (_request, { locals }) => (locals.scope as Scope).user_id ?? '', HOUR);
+  return route(
+    sendTestNotification,
+    async ({ db, scope, body: { way }, services }) => {
+      const { status, reason } = await attemptSending(services, {
+        person: found((await loadPeople(db, scope.org_id, [scope.user_id]))[0], 'member'),
+        way,
+        wording: { ...TEST_WORDING, link: `${services.publicUrl}/app/alerts?org=${scope.org_id}` },
+        allowance: { org_id: scope.org_id, purpose: 'routine' },
+      });
+      return { status, reason };
+    },
+    { before: [perUser] },
+  );
+}

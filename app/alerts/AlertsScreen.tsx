@@ -10,7 +10,7 @@ import { Chip } from '@/components/ui/Choices';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { SPACE } from '@/constants/theme';
-import { ALERT_STATES, SEVERITIES, type Severity } from '@/domain/alerts/schemas';
+import { SEVERITIES, type Severity } from '@/domain/alerts/schemas';
 import { useEstate } from '@/hooks/useEstate';
 import { useIsLive } from '@/hooks/useSession';
 
@@ -18,7 +18,7 @@ import { AlertList } from './AlertList';
 import { ResolvedAlerts } from './ResolvedAlerts';
 import { SeverityCounts } from './SeverityCounts';
 
-const VIEWS = ['open', ...ALERT_STATES] as const;
+const VIEWS = ['open', 'active', 'snoozed', 'resolved', 'acknowledged'] as const;
 
 function AllClear(): ReactNode {
   return useIsLive() ? (

@@ -27,14 +27,16 @@ export function RuleEntry({ rule, showDevice }: { rule: ShownRule; showDevice?: 
   ];
   const warnings =
     rule.channel_id && !channel ? ['Its channel has been removed, so it watches nothing.'] : rule.warnings;
+  const edit = (): void =>
+    rule.group_rule_id
+      ? navigation.navigate('GroupRuleEditor', { id: rule.group_rule_id })
+      : navigation.navigate('RuleEditor', { deviceId: rule.device_id, id: rule.id });
   return (
     <Card flush edge={rule.enabled ? SEVERITY_TONES[rule.severity] : 'offline'}>
       <ListRow
         title={showDevice && device ? `${rule.name} · ${device.name}` : rule.name}
         detail={`${trigger}\n${remarks.filter(Boolean).join(' · ')}`}
-        onPress={
-          mayEdit ? () => navigation.navigate('RuleEditor', { deviceId: rule.device_id, id: rule.id }) : undefined
-        }
+        onPress={mayEdit ? edit : undefined}
       />
       {rule.enabled && warnings.length > 0 && (
         <Text variant="caption" colour="warning" style={styles.warnings}>

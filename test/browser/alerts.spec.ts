@@ -1,0 +1,156 @@
+import { recordingSenders } from '@/dev/recordingSenders';
+import { MINUTE, SECOND } from '@/domain/time';
+
+import { addRule, alertsOf, givePhone } from '../support/alerts';
+import { button, choose, expect, openTab, shown, signIn, test } from '../support/browser';
+import { drawn, tapDrawn } from '../support/map';
+import { inOrg } from '../support/people';
+import { addDevice } from '../support/things';
+
+const senders = recordingSenders();
+test.use({ serverOptions: { adapters: senders } });
+
+const card = (page, name: string) => page.getByRole('group', { name });
+const dialog = (page) => page.getByRole('dialog');
+
+test('181 s of silence turns the pin offline and opens the offline alert', async ({ page, server, admin }) => {
+  const device = await addDevice(admin);
+  await addRule(admin, device, { condition: 'offline', notify: ['widget'] });
+  await signIn(page, admin, '/app/alerts');
+  await expect(page.getByRole('heading', { name: 'All clear', exact: true })).toBeVisible();
+  await openTab(page, 'Map');
+  await device.report({ moisture: 25 });
+  await expect(drawn(page, 'Block 4 probe, OK')).toBeVisible();
+
+  await server.advance(181 * SECOND);
+  await expect(shown(page, 'Not reporting: Block 4 probe')).toBeVisible();
+  await expect(drawn(page, 'Block 4 probe, Offline')).toBeVisible();
+  await openTab(page, 'Alerts, 1 active');
+  await expect(card(page, 'Not reporting')).toContainText('Offline since');
+});
+
+test.describe('with notifications allowed', () => {
+  test.use({ serviceWorkers: 'allow', permissions: ['notifications'] });
+
+  test('dry soil for 5 minutes opens the alert, pushes and turns the pin red; a tap opens the device', async ({
+    page,
+    context,
+    server,
+    admin,
+  }) => {
+    const device = await addDevice(admin);
+    const { pushToken } = await givePhone(admin);
+    await addDevice(inOrg(admin, (await admin.post('/orgs', { name: 'Weir Trust', timezone: 'UTC' })).id), {
+      name: 'Weir gauge',
+    });
+    await signIn(page, admin, `/app/sites/device/${device.id}?org=${admin.orgId}`);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await button(page, 'Add rule').click();
+    await button(page, 'Save rule').click();
+    await expect(shown(page, 'Enter a number')).toBeVisible();
+    await page.getByLabel('Threshold').fill('20');
+    await choose(page, 'Duration', '5 min');
+    await page.getByRole('tab', { name: 'Critical' }).click();
+    await expect(
+      shown(page, /^When soil moisture is below 20 % for 5 min, open a critical alert\. Tell .* by push/),
+    ).toBeVisible();
+    await button(page, 'Save rule').click();
+    await expect(button(page, /^Low soil moisture/)).toBeVisible();
+
+    await openTab(page, 'Map');
+    for (let minute = 0; minute < 5; minute++) {
+      await device.report({ moisture: 18 });
+      expect(await alertsOf(admin, device)).toEqual([]);
+      await server.advance(MINUTE);
+    }
+    await expect(drawn(page, 'Block 4 probe, Alarm')).toBeVisible();
+    const title = 'Critical: Low soil moisture - Block 4 probe at Home Orchard';
+    expect(senders.push.to(pushToken)).toMatchObject([{ title }]);
+    const [worker] = context.serviceWorkers();
+    await expect
+      .poll(() => worker.evaluate(async () => (await self.registration.getNotifications()).map((each) => each.title)))
+      .toEqual([title]);
+
+    await button(page, /^Switch organisation/).click();
+    await button(page, /^Weir Trust/).click();
+    await expect(drawn(page, 'Weir gauge')).toBeVisible();
+    await worker.evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      // A browser lets only a real tap keep the worker alive or raise a window.
+      self.dispatchEvent(
+        Object.assign(new Event('notificationclick'), { notification, waitUntil: (work) => work.catch(() => {}) }),
+      );
+    });
+    await expect(page.getByRole('heading', { name: 'Block 4 probe' })).toBeVisible();
+  });
+});
+
+test('a snooze from the pin sheet stops the repeats for 15 minutes, and the alert is then active again', async ({
+  page,
+  server,
+  admin,
+}) => {
+  const device = await addDevice(admin);
+  const { pushToken } = await givePhone(admin);
+  await addRule(admin, device, { notify: ['push'], repeat_s: 300 });
+  await device.report({ moisture: 18 });
+  await signIn(page, admin);
+  await tapDrawn(page, 'Block 4 probe');
+  await button(page, 'Snooze').click();
+  await button(page, /^15 min/).click();
+  await openTab(page, 'Alerts');
+  await expect(shown(page, /^Snoozed until [^·]+$/)).toBeVisible();
+
+  const stayDry = () => server.advance(2 * MINUTE).then(() => device.report({ moisture: 18 }));
+  for (let minute = 0; minute < 14; minute += 2) await stayDry();
+  expect(senders.push.to(pushToken)).toHaveLength(1);
+  await stayDry();
+  await expect(button(page, 'Active 1')).toBeVisible();
+  expect(senders.push.to(pushToken)).toHaveLength(2);
+});
+
+test('a rule with SMS warns of a user without a phone, who is then skipped', async ({ page, admin }) => {
+  await admin.patch('/me', { display_name: 'Ana', preferences: { units: 'us' } });
+  const device = await addDevice(admin, {
+    channels: [{ key: 'air', label: 'Air temperature', unit: '°C', quantity: 'air_temperature' }],
+  });
+  await signIn(page, admin, `/app/alerts/rule/${device.id}`);
+  await page.getByLabel('Threshold').pressSequentially('35.6');
+  await page.getByLabel('Rule name').fill('Frost risk');
+  await button(page, 'SMS').click();
+  await expect(shown(page, 'Ana has no phone number and will be skipped for SMS.')).toBeVisible();
+  await button(page, 'Save rule').click();
+  await expect(shown(page, /^Rule saved.*Ana has no phone number/)).toBeVisible();
+  await expect(shown(page, /push alerts will not arrive/)).toBeVisible();
+  expect((await admin.get('/rules')).items).toMatchObject([{ threshold: 2 }]);
+
+  await device.report({ air: 1 });
+  await expect(card(page, 'Frost risk')).toContainText('33.8 °F, below 35.6 °F');
+  await button(page, 'More for Frost risk').click();
+  await button(page, /^Deliveries/).click();
+  await expect(dialog(page)).toContainText(/SMS to Ana.*Ana has no phone numberSkipped/s);
+});
+
+test('resolving by hand warns that the condition holds, and keeps the note', async ({ page, admin }) => {
+  const device = await addDevice(admin);
+  await addRule(admin, device);
+  await device.report({ moisture: 18 });
+  await signIn(page, admin, '/app/alerts');
+  await button(page, 'Acknowledge').click();
+  await button(page, 'Resolve').click();
+  await expect(dialog(page)).toContainText('The condition still holds');
+  await page.getByLabel('Note').fill('Opened valve 4');
+  await button(dialog(page), 'Resolve').click();
+  await expect(shown(page, 'All clear')).toBeVisible();
+  await button(page, 'Resolved').click();
+  await expect(card(page, 'Low soil moisture')).toContainText('Opened valve 4');
+
+  await card(page, 'Low soil moisture').getByRole('link').click();
+  await button(page, /^Low soil moisture/).click();
+  await page.getByLabel('Threshold').fill('15');
+  await button(page, 'Save rule').click();
+  await button(page, /^Low soil moisture.*below 15 %/).click();
+  await button(page, 'Delete rule').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'No rule watches this device')).toBeVisible();
+});
