@@ -51,12 +51,18 @@ export async function readGraphData(
     .orderBy('start_ts', 'desc')
     .limit(MOST_EVENTS)
     .execute();
+  const states = await db
+    .selectFrom('device_states')
+    .select(['device_id', 'version'])
+    .where('device_id', 'in', deviceIds)
+    .execute();
   const series: GraphSeries[] = [];
   for (const channel of channels) {
     series.push({
       ...pick(channel, ['device_id', 'device_name', 'site_id', 'site_name']),
       ...pick(channel, ['unit', 'kind', 'quantity', 'expected_interval_s']),
       channel_id: channel.id,
+      device_version: states.find((state) => state.device_id === channel.device_id)?.version ?? 0,
       label: channel.label || channel.key,
       thresholds: rules
         .filter((rule) => rule.device_id === channel.device_id && rule.slot === channel.slot)

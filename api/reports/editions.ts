@@ -33,20 +33,28 @@ async function wholeEdition(db: Db, report: ReportRow): Promise<Edition> {
 
 /**
  * Sorts the recipients by what they may see now. The first edition is the whole report, which also goes to addresses
- * outside the organisation. A viewer gets one of their own sites only, and a former member gets none.
+ * outside the organisation. A viewer gets one of their own sites, once they have joined. A former member gets none.
  */
 export async function planEditions(
   db: Db,
   report: ReportRow,
   recipients: Recipient[],
-): Promise<{ editions: Edition[]; formerMembers: string[] }> {
+): Promise<{ editions: Edition[]; skipped: string[] }> {
   const whole = await wholeEdition(db, report);
   const editions = [whole];
-  const formerMembers: string[] = [];
+  const skipped: string[] = [];
+  const invitedToSomeSites = await db
+    .selectFrom('memberships')
+    .select('invited_email')
+    .where('org_id', '=', report.org_id)
+    .where('user_id', 'is', null)
+    .where('role', '=', 'viewer')
+    .where('site_ids', 'is not', null)
+    .execute();
   for (const { email, user_id: userId } of recipients) {
     const scope = userId ? await memberScope(db, userId, report.org_id) : whole.scope;
-    if (!scope) {
-      formerMembers.push(email);
+    if (!scope || (!userId && invitedToSomeSites.some((invitation) => invitation.invited_email === email))) {
+      skipped.push(`Skipped ${email}: ${scope ? 'their invitation is not yet accepted' : 'no longer a member'}.`);
       continue;
     }
     const [{ widgets }] = await narrowViews(db, scope, [whole]);
@@ -55,5 +63,5 @@ export async function planEditions(
     edition.emails.push(email);
     if (userId) edition.user_ids.push(userId);
   }
-  return { editions, formerMembers };
+  return { editions, skipped };
 }

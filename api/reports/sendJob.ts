@@ -24,8 +24,7 @@ async function buildAndSend(services: Services, building: Building, runId: strin
     await discardFiles(tx, [runId]);
     return linkRecipients(tx, report);
   });
-  const { editions, formerMembers } = await planEditions(database.read, report, recipients);
-  const skipped = formerMembers.map((email) => `Skipped ${email}: no longer a member.`);
+  const { editions, skipped } = await planEditions(database.read, report, recipients);
   const problems: string[] = [];
   let sent = 0;
   for (const edition of editions) {

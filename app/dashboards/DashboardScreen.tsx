@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PendingNotice } from '@/components/PendingNotice';
-import { FloatingButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { ConfirmDialog, type MenuActions } from '@/components/ui/Dialog';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
@@ -49,18 +49,21 @@ function DashboardView({ dashboard }: { dashboard: MaybePending<Dashboard> }): R
     },
   ];
 
+  const addButton = mayEdit && widgets.length < MAX_WIDGETS && (
+    <Button
+      kind={widgets.length > 0 ? 'secondary' : 'primary'}
+      icon="plus"
+      label="Add widget"
+      onPress={() => navigate('WidgetEditor', { dashboardId })}
+    />
+  );
+
   return (
     <Screen
       title={name}
       broad
       actions={
         <ViewActions kind="dashboard" view={dashboard} channelIds={widgets.flatMap((widget) => widget.channel_ids)} />
-      }
-      floating={
-        mayEdit &&
-        widgets.length < MAX_WIDGETS && (
-          <FloatingButton label="Add widget" onPress={() => navigate('WidgetEditor', { dashboardId })} />
-        )
       }
     >
       <PendingNotice of={dashboard} />
@@ -73,7 +76,9 @@ function DashboardView({ dashboard }: { dashboard: MaybePending<Dashboard> }): R
               ? 'Add a line graph, a value tile or a status list.'
               : 'Nothing from your sites is on this dashboard.'
           }
-        />
+        >
+          {addButton}
+        </EmptyState>
       )}
       <View style={styles.grid}>
         {widgets.map((widget, index) => (
@@ -82,6 +87,7 @@ function DashboardView({ dashboard }: { dashboard: MaybePending<Dashboard> }): R
           </View>
         ))}
       </View>
+      {widgets.length > 0 && addButton}
       {removal && (
         <ConfirmDialog
           danger

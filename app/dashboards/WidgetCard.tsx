@@ -26,13 +26,14 @@ function LatestValues({ widget }: { widget: Widget }): ReactNode {
       {widget.type === 'value' ? (
         <Row wrap style={styles.tiles}>
           {channels.map(({ id, device, channel }) => (
-            <ValueTile
-              key={id}
-              sunken
-              device={device}
-              channel={{ ...channel, label: channelName(device, channel) }}
-              onPress={() => navigation.navigate('DeviceDetail', { id: device.id })}
-            />
+            <View key={id} style={styles.tile}>
+              <ValueTile
+                sunken
+                device={device}
+                channel={{ ...channel, label: channelName(device, channel) }}
+                onPress={() => navigation.navigate('DeviceDetail', { id: device.id })}
+              />
+            </View>
           ))}
         </Row>
       ) : (
@@ -67,5 +68,6 @@ const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, marginRight: -SPACE.m },
   title: { flex: 1 },
   tiles: { alignItems: 'stretch' },
+  tile: { flexGrow: 1, flexBasis: 140 },
   rows: { marginHorizontal: -SPACE.m },
 });

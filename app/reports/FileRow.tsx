@@ -23,8 +23,8 @@ export function FileRow({ file, atOnce }: { file: Download; atOnce?: boolean }):
     <ListRow
       aria-label={`Download ${file.name}`}
       aria-busy={busy}
-      title={file.name}
-      detail={[busy && 'Downloading', file.rows !== null && countOf(file.rows, 'row'), formatSize(file.size)]
+      title={busy ? 'Downloading…' : 'Download'}
+      detail={[file.name, file.rows !== null && countOf(file.rows, 'row'), formatSize(file.size)]
         .filter(Boolean)
         .join(' · ')}
       trailing={

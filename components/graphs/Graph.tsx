@@ -12,7 +12,7 @@ import { MINUTE, toIso } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
 import { useHasRole } from '@/hooks/useSession';
-import { usePalette } from '@/hooks/useTheme';
+import { useIsWide, usePalette } from '@/hooks/useTheme';
 
 import { ReadView } from '../ReadView';
 import { Icon } from '../ui/Icon';
@@ -23,9 +23,11 @@ import { Touchable } from '../ui/Touchable';
 import { Drawing, useGraphLayout } from './Drawing';
 import { EventRow } from './EventRow';
 import { Legend } from './Legend';
+import { useCursor } from './useCursor';
 import { useGraph, type GraphContent } from './useGraph';
 
 const PANEL_HEIGHT = 170;
+const WIDE_PANEL_HEIGHT = 240;
 /** Events closer than this share one icon, and are listed together. */
 const MARKER_SPACING = 24;
 
@@ -41,7 +43,7 @@ function Canvas({ content: { lines, period, subject }, layout, deviceIds }: Canv
   const mayAnnotate = useHasRole('operator');
   const palette = usePalette();
   const now = useNow(MINUTE);
-  const [cursor, setCursor] = useState<number>();
+  const [cursor, cursorHandlers] = useCursor(x.invert);
   const [openId, setOpenId] = useState<string>();
   const openAt = markers.find(({ annotation }) => annotation.id === openId)?.left ?? Infinity;
   const plotBox = { top: frame.top, height: frame.bottom - frame.top };
@@ -57,10 +59,7 @@ function Canvas({ content: { lines, period, subject }, layout, deviceIds }: Canv
           role="img"
           aria-label={`Graph of ${lines.map(({ name }) => name).join(', ')}`}
           tabIndex={-1}
-          onPressIn={({ nativeEvent }) => setCursor(x.invert(nativeEvent.locationX))}
-          onPressMove={({ nativeEvent }) => setCursor(x.invert(nativeEvent.locationX))}
-          onPointerMove={({ nativeEvent }) => setCursor(x.invert(nativeEvent.offsetX))}
-          onHoverOut={() => setCursor(undefined)}
+          {...cursorHandlers}
           onLongPress={mayAnnotate ? ({ nativeEvent }) => addEventAt(nativeEvent.locationX) : undefined}
         >
           <Drawing layout={layout} />
@@ -99,7 +98,7 @@ function Canvas({ content: { lines, period, subject }, layout, deviceIds }: Canv
           {subject}
         </Text>
         <Text variant="caption" colour={cursor === undefined ? 'muted' : 'text'}>
-          {cursor === undefined ? 'Latest' : `At ${formatClock(cursor, now)}`}
+          {cursor === undefined ? 'Last point' : `At ${formatClock(cursor, now)}`}
         </Text>
       </Row>
       <Legend lines={lines} period={period} cursor={cursor} />
@@ -109,7 +108,11 @@ function Canvas({ content: { lines, period, subject }, layout, deviceIds }: Canv
 
 function LiveGraph({ plot }: { plot: Plot }): ReactNode {
   const read = useGraph(plot);
-  const { layout, onLayout } = useGraphLayout(read.data, PANEL_HEIGHT, FONT_SIZE.caption);
+  const { layout, onLayout } = useGraphLayout(
+    read.data,
+    useIsWide() ? WIDE_PANEL_HEIGHT : PANEL_HEIGHT,
+    FONT_SIZE.caption,
+  );
   const deviceIds = deviceIdsOf(plot.channel_ids);
   if (read.data?.lines.length === 0) return <NoChannels />;
   return (

@@ -1,7 +1,6 @@
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
-import { splitChannelId } from '@/domain/devices/channelId';
 import { appliesTo, type Annotation } from '@/domain/graphs/annotations';
 import { getGraphData, listAnnotations } from '@/domain/graphs/calls';
 import { linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
@@ -22,22 +21,22 @@ export interface GraphContent {
   period: Period;
 }
 
-/** Reads again when one of the devices has reported, but no more often than the picture can change. */
-function useReloadOnReadings(channelIds: string[], read: Read<GraphData>): void {
+/** Reads again while a device is ahead of its line, but no more often than the picture can change. */
+function useCatchUp({ data, asOf, reload }: Read<GraphData>): void {
   const { states } = useEstate('states');
-  const heardAt = Math.max(0, ...channelIds.map((id) => states.get(splitChannelId(id).deviceId)?.last_seen_at ?? 0));
-  const finestBucket = Math.min(...(read.data?.series.map((series) => series.bucket_s * SECOND) ?? [0]));
-  const spacing = clamp(finestBucket, 3 * SECOND, MINUTE);
-  const loaded = useRef({ heardAt, at: -Infinity });
-  const reload = useEffectEvent(() => {
-    loaded.current = { heardAt, at: performance.now() };
-    read.reload();
+  const series = data?.series ?? [];
+  const lag = sumBy(series, (line) => Math.max(0, (states.get(line.device_id)?.version ?? 0) - line.device_version));
+  const spacing = clamp(Math.min(...series.map((line) => line.bucket_s * SECOND)), 3 * SECOND, MINUTE);
+  const lastTry = useRef(-Infinity);
+  const catchUp = useEffectEvent(() => {
+    lastTry.current = performance.now();
+    reload();
   });
   useEffect(() => {
-    if (heardAt === loaded.current.heardAt) return;
-    const timer = setTimeout(() => reload(), Math.max(0, loaded.current.at + spacing - performance.now()));
+    if (lag === 0) return;
+    const timer = setTimeout(() => catchUp(), Math.max(0, lastTry.current + spacing - performance.now()));
     return () => clearTimeout(timer);
-  }, [heardAt, spacing]);
+  }, [lag, asOf, spacing]);
 }
 
 /** A plot's lines and events, kept current and stored for offline use. A rolling range moves with the clock. */
@@ -45,7 +44,7 @@ export function useGraph(plot: Plot): Read<GraphContent> {
   const { channel_ids: channelIds, range, aggregation: agg, show_annotations: showsEvents } = plot;
   const query = { channel_ids: channelIds.join(), agg, ...rangeParams(range) };
   const read = useRead(getGraphData, { query }, { keep: true });
-  useReloadOnReadings(channelIds, read);
+  useCatchUp(read);
 
   const { series, annotations } = read.data ?? {};
   const system = useUnits();

@@ -49,20 +49,45 @@ export interface GraphLayout {
   markers: Marker[];
 }
 
+interface Panel {
+  /** The left one, then the right. */
+  axes: ValueAxis[];
+  top: number;
+  bottom: number;
+}
+
+/** Back to front. */
+const LAYERS: Shape['part'][] = ['grid', 'event', 'bars', 'band', 'threshold', 'line', 'dots'];
+/** Under other panels, on and off need little height. */
+const STATE_PANEL_SHARE = 0.25;
 const EDGE = 4;
 const DIGIT_WIDTH = 0.64;
 
-function gutterFor(axes: (ValueAxis | undefined)[], fontSize: number): number {
-  const longest = Math.max(0, ...axes.flatMap((axis) => axis?.ticks.map(({ label }) => label.length) ?? []));
+function stackPanels({ lines, panelHeight, fontSize }: GraphInput): Panel[] {
+  const pairs = chunk(valueAxes(lines), 2);
+  let top = EDGE + 2 * fontSize;
+  return (pairs.length > 0 ? pairs : [[]]).map((axes, index) => {
+    const isLow = index > 0 && axes.every((axis) => axis.lines[0].kind === 'state');
+    const panel = { axes, top, bottom: top + panelHeight * (isLow ? STATE_PANEL_SHARE : 1) };
+    top = panel.bottom + 3 * fontSize;
+    return panel;
+  });
+}
+
+function gutterFor(panels: Panel[], side: number, fontSize: number): number {
+  const longest = Math.max(
+    0,
+    ...panels.flatMap(({ axes }) => axes[side]?.ticks.map(({ label }) => label.length) ?? []),
+  );
   return EDGE + (longest && (Math.min(longest, 10) * DIGIT_WIDTH + 0.5) * fontSize);
 }
 
-function drawTimeAxis({ frame, x, shapes, labels }: GraphLayout, input: GraphInput, tops: number[]): void {
-  const { period, timeZone, width, panelHeight, fontSize, colours } = input;
+function drawTimeAxis({ frame, x, shapes, labels }: GraphLayout, input: GraphInput, panels: Panel[]): void {
+  const { period, timeZone, width, fontSize, colours } = input;
   const most = Math.max(2, Math.floor((frame.right - frame.left) / (fontSize * 4.5)));
   for (const { time, label } of timeTicks(period, timeZone, most)) {
     const half = (label.length * DIGIT_WIDTH * fontSize) / 2;
-    const path = tops.map((top) => `M${x(time)},${top}v${panelHeight}`).join('');
+    const path = panels.map(({ top, bottom }) => `M${x(time)},${top}V${bottom}`).join('');
     shapes.push({ part: 'grid', path, stroke: colours.grid, opacity: 0.5 });
     labels.push({
       text: label,
@@ -88,10 +113,10 @@ function drawEvents({ frame, x, shapes, markers }: GraphLayout, { annotations, p
   }
 }
 
-function drawValueAxis(layout: GraphLayout, input: GraphInput, axis: ValueAxis, top: number, isLeft: boolean): void {
+function drawValueAxis(layout: GraphLayout, input: GraphInput, axis: ValueAxis, { axes, top, bottom }: Panel): void {
   const { frame, x, shapes, labels } = layout;
-  const { lines, width, panelHeight, fontSize, colours } = input;
-  const y = scaleLinear(axis.domain, [top + panelHeight, top]);
+  const { lines, width, fontSize, colours } = input;
+  const y = scaleLinear(axis.domain, [bottom, top]);
   const level = (value: number): string => `M${frame.left},${y(value).toFixed(1)}H${frame.right}`;
   const colourOf = (line: Line): string => colours.lines[lines.indexOf(line)];
   for (const { value, severity } of axis.thresholds)
@@ -99,35 +124,32 @@ function drawValueAxis(layout: GraphLayout, input: GraphInput, axis: ValueAxis, 
   for (const line of axis.lines) shapes.push(...lineShapes(line, axis.lines, x, y, colourOf(line)));
   if (!fontSize) return;
 
+  const isLeft = axis === axes[0];
   const colour = axis.lines.length === 1 && lines.length > 1 ? colourOf(axis.lines[0]) : colours.text;
   const [inward, outward] = isLeft ? (['end', 'start'] as const) : (['start', 'end'] as const);
   const tickX = isLeft ? frame.left - fontSize / 2 : frame.right + fontSize / 2;
   labels.push({ text: axis.unit, x: isLeft ? 0 : width, y: top - fontSize, anchor: outward, colour });
   for (const { value, label } of axis.ticks) {
     labels.push({ text: label, x: tickX, y: y(value) + fontSize / 3, anchor: inward, colour });
-    if (isLeft) shapes.unshift({ part: 'grid', path: level(value), stroke: colours.grid });
+    if (isLeft) shapes.push({ part: 'grid', path: level(value), stroke: colours.grid });
   }
 }
 
 /** Everything to draw, as paths and labels. Two units share a panel; further ones stack on the same time axis. */
 export function layOutGraph(given: GraphInput): GraphLayout {
-  const { period, width, panelHeight, fontSize } = given;
+  const { period, width, fontSize } = given;
   const lines = given.lines.map((line) => ({
     ...line,
     points: line.points.filter(({ ts }) => ts + line.bucket >= period.from && ts < period.to),
   }));
   const input = { ...given, lines };
-  const axes = valueAxes(lines);
-  const panels = axes.length > 0 ? chunk(axes, 2) : [[]];
-  const headroom = EDGE + 2 * fontSize;
-  const tops = panels.map((_panel, index) => headroom + index * (panelHeight + headroom + fontSize / 2));
-  const [left, rightGutter] = [0, 1].map((side) =>
-    gutterFor(
-      panels.map((panel) => panel[side]),
-      fontSize,
-    ),
-  );
-  const frame = { left, right: width - rightGutter, top: headroom, bottom: tops[tops.length - 1] + panelHeight };
+  const panels = stackPanels(input);
+  const frame = {
+    left: gutterFor(panels, 0, fontSize),
+    right: width - gutterFor(panels, 1, fontSize),
+    top: panels[0].top,
+    bottom: panels[panels.length - 1].bottom,
+  };
   const layout: GraphLayout = {
     height: frame.bottom + EDGE + 1.5 * fontSize,
     frame,
@@ -136,9 +158,10 @@ export function layOutGraph(given: GraphInput): GraphLayout {
     labels: [],
     markers: [],
   };
-  if (fontSize) drawTimeAxis(layout, input, tops);
+  if (fontSize) drawTimeAxis(layout, input, panels);
   drawEvents(layout, input);
-  axes.forEach((axis, index) => drawValueAxis(layout, input, axis, tops[Math.floor(index / 2)], index % 2 === 0));
+  for (const panel of panels) for (const axis of panel.axes) drawValueAxis(layout, input, axis, panel);
+  layout.shapes.sort((a, b) => LAYERS.indexOf(a.part) - LAYERS.indexOf(b.part));
   return layout;
 }
 

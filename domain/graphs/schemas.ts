@@ -35,6 +35,7 @@ export const PLOT_DEFAULTS = { range: '24h', aggregation: 'raw', show_annotation
 const graphSeriesSchema = z.object({
   channel_id: channelIdField,
   device_id: idField,
+  device_version: z.number().describe("That of the device's state when the points were read"),
   device_name: z.string(),
   site_id: idField,
   site_name: z.string(),

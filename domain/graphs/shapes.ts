@@ -42,7 +42,7 @@ function barsPath(line: Line, neighbours: Line[], x: Scale, y: Scale): string {
 /** `neighbours` are the lines of the same axis, this one among them. */
 export function lineShapes(line: Line, neighbours: Line[], x: Scale, y: Scale, colour: string): Shape[] {
   if (line.kind === 'amount')
-    return [{ part: 'bars', path: barsPath(line, neighbours, x, y), fill: colour, opacity: 0.75 }];
+    return [{ part: 'bars', path: barsPath(line, neighbours, x, y), fill: colour, opacity: 0.55 }];
   const middle = ({ ts }: LinePoint): number => x(ts + line.bucket / 2);
   const curve = line.kind === 'state' ? curveStepAfter : curveLinear;
   const trace = polyline<LinePoint>(middle, ({ value }) => y(value)).curve(curve);

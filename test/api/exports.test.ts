@@ -96,7 +96,7 @@ test('an export survives a restart, and its file expires after a day', async () 
   const device = await addDevice(admin);
   await postHistory(device, evenly(server.now(), SECOND, 5000));
   const { id } = await admin.post('/exports', exportOf([device], { wait: false }));
-  await server.restart();
+  await server.restart(HOUR);
   await server.settle();
   const { files } = await admin.get(`/exports/${id}`);
   expect(files).toMatchObject([{ rows: 5000 }]);

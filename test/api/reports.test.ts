@@ -5,6 +5,7 @@ import { newAdmin, newMember } from '../support/people';
 import { evenly, postHistory } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { addDevice } from '../support/things';
+import { eventually } from '../support/waiting';
 
 const OUTSIDER = 'consultant@example.test';
 
@@ -112,12 +113,15 @@ test('runs keep their local time over a clock change, and downtime makes one run
 
 test('a viewer sees only reports addressed to them, holding only their sites', async () => {
   const [viewer, bystander] = [await newMember(admin, 'viewer', [orchard.site_id]), await newMember(admin, 'viewer')];
-  const report = await addReport(admin, { recipients: [OUTSIDER, viewer.email] });
+  const invited = { email: 'invited@example.test', role: 'viewer', site_ids: [orchard.site_id] };
+  await admin.post('/members', invited);
+  const report = await addReport(admin, { recipients: [OUTSIDER, viewer.email, invited.email] });
   const whole = await runNow(admin, report);
   const [own] = await runsOf(viewer, report);
   const text = (await viewer.get(own.file_url)).toString();
   expect(text).toContain('Orchard probe');
   expect(text).not.toContain('Vineyard probe');
+  expect(filesMailedTo(invited.email)).toEqual([]);
   expect(filesMailedTo(viewer.email)).toEqual([text]);
   expect(filesMailedTo(OUTSIDER)[0]).toContain('Vineyard probe');
   expect((await viewer.get('/reports')).items).toMatchObject([{ recipients: [viewer.email] }]);
@@ -178,6 +182,7 @@ test('an empty range, deleted channels or a deleted source fail with the reason,
 
 test('a mail server that refuses or is down fails the run, whose file can still be downloaded', async () => {
   const report = await addReport(admin);
+  await eventually(() => expect(mailbox.to(admin.email)).toHaveLength(1));
   mailbox.refusing = true;
   expect(await runNow(admin, report)).toMatchObject({
     status: 'failed',

@@ -11,6 +11,7 @@ import { evenly, postHistory } from '../support/readings';
 import { addDevice } from '../support/things';
 
 const test = base.extend<{ mailbox: Awaited<ReturnType<typeof startMailbox>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
   mailbox: async ({}, provide) => {
     const mailbox = await startMailbox();
     await provide(mailbox);
