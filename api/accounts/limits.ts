@@ -1,11 +1,15 @@
+import { once, Semaphore } from 'es-toolkit';
 import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit, type AugmentedRequest } from 'express-rate-limit';
+import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '@/api/platform/http/errors';
 import type { Session } from '@/api/platform/scope';
 import { emailField } from '@/domain/fields';
 import { countOf } from '@/domain/measures/format';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
+
+const LONGEST_TURN = 5 * SECOND;
 
 type KeyOf = (request: Request, response: Response) => string;
 
@@ -32,6 +36,21 @@ export function limit(most: number, counted: 'calls' | 'failures', keyOf: KeyOf,
   });
 }
 
+/** A try counts as failed until it has succeeded, so a burst of good ones waits here and does not reach a limit. */
+function fewAtATime(): RequestHandler {
+  const queues = new LRUCache<string, Semaphore>({ max: 10_000, memoMethod: () => new Semaphore(4) });
+  return async (request, response, next) => {
+    const places = queues.memo(address(request, response));
+    await places.acquire();
+    if (request.socket.destroyed) return places.release();
+    const release = once(() => places.release());
+    response.once('close', release);
+    // A pipelined response never closes if its connection drops first.
+    setTimeout(release, LONGEST_TURN).unref();
+    next();
+  };
+}
+
 export type Limits = Record<
   'signUp' | 'password' | 'code' | 'magicMail' | 'confirmationMail' | 'passwordChange' | 'newOrg',
   RequestHandler[]
@@ -44,6 +63,7 @@ export type Limits = Record<
 export function createLimits(): Limits {
   const failuresAtAddress = limit(300, 'failures', address, HOUR);
   const guesses = (): RequestHandler[] => [
+    fewAtATime(),
     limit(10, 'failures', emailAtAddress, 15 * MINUTE),
     failuresAtAddress,
     limit(60, 'failures', email, HOUR),

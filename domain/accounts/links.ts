@@ -35,6 +35,9 @@ const TOKEN_LINK = /^(\S*)\/app\/(magic|confirm|invite)(?:\?server=([^#]+))?#([\
 
 export function parseTokenLink(url: string): TokenLink | undefined {
   const [, origin, kind, named, token] = TOKEN_LINK.exec(url.trim()) ?? [];
-  const [, server] = attempt(() => serverAddressField.parse(named ? decodeURIComponent(named) : origin));
+  // A web link is for the server that it leads to, whatever its query claims.
+  const [, server] = attempt(() =>
+    serverAddressField.parse(/^https?:/i.test(origin) ? origin : decodeURIComponent(named ?? '')),
+  );
   return server ? { kind: kind as TokenLink['kind'], token, server } : undefined;
 }

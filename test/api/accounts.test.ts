@@ -154,6 +154,16 @@ describe('rate limits', () => {
     for (let count = 0; count < 15; count++) expect((await logIn(workmate, '192.0.2.7')).status).toBe(200);
   });
 
+  test('good sign-ins that arrive together all pass, also after callers who gave up waiting', async () => {
+    const [person, { email, password }] = [await signUp(server), await signUp(server)];
+    const impatience = new AbortController();
+    const call = { method: 'POST', body: JSON.stringify({ email, password }), signal: impatience.signal };
+    await Promise.any(Array.from({ length: 30 }, () => fetch(`${server.url}/auth/login`, call)));
+    impatience.abort();
+    const answers = await Promise.all(Array.from({ length: 30 }, () => logIn(person)));
+    expect(answers.map(({ status }) => status)).toEqual(Array(30).fill(200));
+  });
+
   test('guesses at one account are counted across addresses', async () => {
     const owner = await signUp(server);
     for (let host = 1; host <= 6; host++) await guess(owner, `198.51.100.${host}`, 10);

@@ -7,6 +7,7 @@ import { addDevice, addSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   mailbox: async ({}, provide) => {
     const mailbox = await startMailbox();
     await provide(mailbox);

@@ -22,7 +22,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     <FormScreen title="Change password" form={form}>
       <FormPassword form={form} name="current_password" label="Current password" />
       <FormPassword isNew form={form} name="new_password" label="New password" onSubmitEditing={form.submit} />
-      <Notice text="Your other phones and browsers are signed out. They get no push alerts until you sign in on them again." />
+      <Notice text="This signs out your other phones and browsers. They get no push alerts until you sign in on them again." />
     </FormScreen>
   );
 }

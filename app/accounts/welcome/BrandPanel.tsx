@@ -32,9 +32,7 @@ export function BrandPanel({ tall }: { tall?: boolean }): ReactNode {
               Lapwing
             </Text>
             <Text variant={tall ? 'body' : 'small'} colour="muted">
-              {tall
-                ? 'Every sensor, pump and tank on one live map, and word when something is wrong.'
-                : 'Every sensor on one live map'}
+              {tall ? 'Every sensor, pump and tank on one live map' : 'Every sensor on one live map'}
             </Text>
           </Column>
         </Row>
