@@ -10,37 +10,17 @@ import { syncGroupRules } from '@/api/groups/sync';
 import { given } from '@/domain/devices/channels';
 import type { Skipped } from '@/domain/imports/calls';
 import { deviceTypeIn, keepUsable } from '@/domain/imports/cells';
-import type { Entry } from '@/domain/imports/entries';
+import { idRegister } from '@/domain/imports/idRegister';
 import { matchRows, positionKey } from '@/domain/imports/match';
-import { countOf } from '@/domain/measures/format';
 
 import { groupChoice } from './groupChoice';
 import { actionFor, nameFor, ROWS_AT_A_TIME, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
 import { TemplateChoice } from './templateChoice';
+import { badFile } from './thread';
 
 const MOST_UNKNOWN_TEMPLATES = 30;
-
-/** Readings find their device by its external id, so no two devices may share one. */
-function idRegister(devices: { id: string; external_id: string | null }[]) {
-  const owners = new Map(devices.map((device) => [device.external_id?.toLowerCase(), device.id]));
-  const refusedRows: number[] = [];
-  return {
-    claim({ external_id: externalId, row }: Entry, deviceId: string): string | undefined {
-      if (!externalId) return undefined;
-      const key = externalId.toLowerCase();
-      if (!owners.has(key)) owners.set(key, deviceId);
-      if (owners.get(key) === deviceId) return externalId;
-      refusedRows.push(row);
-    },
-    notes: (): string[] =>
-      refusedRows.length > 0
-        ? [
-            `The external id was left out of ${countOf(refusedRows.length, 'row')}, starting with row ${refusedRows[0]}, as another device has it.`,
-          ]
-        : [],
-  };
-}
+const MOST_PARTS = 1_000_000;
 
 export const planDevices: Planner = async (db, job) => {
   const {
@@ -104,6 +84,17 @@ export const planDevices: Planner = async (db, job) => {
   });
 
   const created = rows.filter(({ action }) => action === 'create');
+  const parts = {
+    channels: sumBy(created, ({ entry, template }) => (entry.channels ?? template?.channels)?.length ?? 0),
+    'alert rules': sumBy(created, ({ template }) => templates.rulesOf(template).length),
+    'group memberships': sumBy(rows, ({ groupIds }) => groupIds.length),
+  };
+  for (const [things, count] of Object.entries(parts)) {
+    if (count > MOST_PARTS)
+      throw badFile(
+        `The file would make more than ${MOST_PARTS.toLocaleString('en')} ${things}, which is the limit. Split it.`,
+      );
+  }
   const batches: PreparedDevice[][] = [];
   for (const part of chunk(created, ROWS_AT_A_TIME)) {
     await nextTurn();
@@ -112,7 +103,7 @@ export const planDevices: Planner = async (db, job) => {
         id,
         template_id: template?.id,
         channels: entry.channels,
-        rules: templates.rulesOf(entry, template),
+        rules: templates.rulesOf(template, entry.channels),
         group_ids: groupIds,
       }),
     );

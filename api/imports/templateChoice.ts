@@ -55,7 +55,7 @@ export class TemplateChoice {
   }
 
   /** A row that lists its own channels gets the rules that those can carry, in their units. */
-  rulesOf({ channels }: Entry, template: Template | undefined): TemplateRule[] {
+  rulesOf(template: Template | undefined, channels?: Entry['channels']): TemplateRule[] {
     const rules = template ? (this.job.options.rules?.[template.id] ?? template.rules) : [];
     if (!channels) return rules;
     return rules.flatMap((rule) => {

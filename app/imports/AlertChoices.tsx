@@ -3,60 +3,32 @@ import { Fragment, type ReactNode } from 'react';
 import { AudienceFields } from '@/components/rules/AudienceFields';
 import { TemplateRules } from '@/components/rules/TemplateRules';
 import { SectionHeader } from '@/components/ui/ListRow';
-import { Select } from '@/components/ui/Select';
 import type { Audience } from '@/domain/alerts/schemas';
 import type { Preview } from '@/domain/imports/calls';
 import { countOf } from '@/domain/measures/format';
-import { USES } from '@/domain/sites/uses';
 import { useTemplates } from '@/hooks/useTemplates';
 
-import type { Choices, Finish } from './draft';
+import type { Finish } from './draft';
 
 interface AlertChoicesProps {
-  preview: Preview;
-  choices: Choices;
+  counts: Preview['template_counts'];
   finish: Finish & { audience: Audience };
-  onChoose(choices: Choices): void;
   onEdit(changes: Finish): void;
 }
 
-/** The templates of new devices, the rules that those bring, and who is told. */
-export function AlertChoices({ preview, choices, finish, onChoose, onEdit }: AlertChoicesProps): ReactNode {
-  const { template_counts: counts, unknown_templates: unknown, rows_without_template: without } = preview;
-  const templates = useTemplates();
-  const options = [
-    { value: null, label: 'No template', detail: 'No channels or alert rules for now' },
-    ...templates.map(({ id, name, use }) => ({ value: id, label: name, detail: use ? USES[use].label : 'Your own' })),
-  ];
-  const used = templates.flatMap((template) => {
+/** Who is told, and the rules that the templates of the new devices bring. */
+export function AlertChoices({ counts, finish, onEdit }: AlertChoicesProps): ReactNode {
+  const used = useTemplates().flatMap((template) => {
     const devices = counts.find((count) => count.template_id === template.id)?.devices;
     return devices ? { ...template, devices, rules: finish.rules?.[template.id] ?? template.rules } : [];
   });
   return (
     <>
-      {without + unknown.length > 0 && <SectionHeader title="Templates" />}
-      {unknown.map((name) => (
-        <Select
-          key={name}
-          label={`Template for "${name}"`}
-          options={options}
-          value={choices.templates?.[name]}
-          hint="No template has this name."
-          onChange={(id) => onChoose({ templates: { ...choices.templates, [name]: id } })}
-        />
-      ))}
-      {without > 0 && (
-        <Select
-          label={`Template for ${countOf(without, 'device')} without one`}
-          hint="A template brings channels and alert rules."
-          options={options}
-          value={choices.template_id ?? null}
-          onChange={(id) => onChoose({ template_id: id ?? undefined })}
-        />
-      )}
+      <SectionHeader title="Who is told" />
+      <AudienceFields value={finish.audience} onChange={(audience) => onEdit({ audience })} />
       {used.map(({ id, name, devices, channels, rules }) => (
         <Fragment key={id}>
-          <SectionHeader title={`${name} rules`} detail={countOf(devices, 'device')} />
+          <SectionHeader title={name} detail={countOf(devices, 'device')} />
           <TemplateRules
             channels={channels}
             rules={rules}
@@ -64,12 +36,6 @@ export function AlertChoices({ preview, choices, finish, onChoose, onEdit }: Ale
           />
         </Fragment>
       ))}
-      {used.some(({ rules }) => rules.length > 0) && (
-        <>
-          <SectionHeader title="Who is told" />
-          <AudienceFields value={finish.audience} onChange={(audience) => onEdit({ audience })} />
-        </>
-      )}
     </>
   );
 }

@@ -15,7 +15,7 @@ import { countOf, formatHectares } from '@/domain/measures/format';
 import { useUnits } from '@/hooks/useSession';
 import { useIsWide } from '@/hooks/useTheme';
 
-import { RowsDialog, type ListedRow } from './RowsDialog';
+import { byReason, RowsDialog, type ListedRow } from './RowsDialog';
 
 const ALSO_CREATED = { sites: 'site', projects: 'project', groups: 'group', rules: 'alert rule' } as const;
 
@@ -77,6 +77,7 @@ export function Outcome({ kind, result }: { kind: Kind; result: ImportResult }):
   const units = useUnits();
   const { created, updated, unchanged, skipped, notes, also_created: also, preview } = result;
   const byAction = useMemo(() => groupBy(preview?.rows ?? [], (row) => row.action), [preview]);
+  const reasons = useMemo(() => byReason(skipped), [skipped]);
   if (preview?.problem) return <Notice tone="warning" text={preview.problem} />;
 
   // Rules are edited without a new preview, so their number is known only afterwards.
@@ -98,7 +99,7 @@ export function Outcome({ kind, result }: { kind: Kind; result: ImportResult }):
       <Row wrap>
         <Count label="New" colour="ok" count={created} rows={byAction.create} />
         <Count label="Updated" colour="info" count={updated - unchanged} rows={byAction.update} />
-        <Count label="Skipped" colour="warning" count={skipped.length} rows={skipped} />
+        <Count label="Skipped" colour="warning" count={skipped.length} rows={reasons} />
       </Row>
       {sentences.length > 0 && (
         <Text variant="small" colour="muted">

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LeaveGuard } from '@/components/form/FormScreen';
 import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
 import { Button } from '@/components/ui/Button';
-import { Card, Column } from '@/components/ui/Layout';
+import { Card, Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Notice, Progress } from '@/components/ui/States';
@@ -22,10 +22,13 @@ import { ColumnChoices } from './ColumnChoices';
 import { sendDraft, type Choices, type Draft, type Finish, type PickedFile } from './draft';
 import { Outcome } from './Outcome';
 import { SiteChoices } from './SiteChoices';
+import { TemplateChoices } from './TemplateChoices';
 import { usePreview } from './usePreview';
 
 const CUT_OFF =
   'The connection was lost, so the import may or may not have landed. It is safe to import again. Devices that did land need new keys, from the Devices list.';
+
+const STILL_RUNNING = 'The import is still running. If you leave, you will not see its result or its keys.';
 
 interface ReviewStepProps extends StepProps {
   file: PickedFile;
@@ -51,6 +54,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
   const [edited, setEdited] = useState<Finish>({});
   const edit = (changes: Finish): void => setEdited({ ...edited, ...changes });
   const finish = { audience: useDefaultAudience(), ...edited };
+  const [atRules, setAtRules] = useState(false);
   const [uploaded, setUploaded] = useState(0);
   const [refusal, setRefusal] = useState<string>();
   const [run, running] = useAction(async () => {
@@ -67,6 +71,8 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
   });
 
   const changes = result ? result.created + result.updated - result.unchanged : 0;
+  const templateCounts = result?.preview.template_counts ?? [];
+  const rulesAreNext = !atRules && templateCounts.some((count) => count.template_id);
   const retry = failure && failure.code !== 'bad_file' && (
     <Button kind="secondary" label="Try again" onPress={() => choose({})} />
   );
@@ -80,14 +86,45 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
       {!!refusal && <Notice tone="alarm" text={refusal} />}
       {loading && <Sending fraction={sent} then="Updating the preview" />}
       {running && <Sending fraction={uploaded} then="Importing" />}
-      <Button
-        label={changes > 0 ? `Import ${countOf(changes, KINDS[kind].noun)}` : 'Nothing to import'}
-        disabled={loading || !!failure || changes === 0}
-        busy={running}
-        onPress={run}
+      <Row>
+        {atRules && (
+          <Button
+            kind="secondary"
+            label="Preview"
+            icon="arrow-left"
+            disabled={running}
+            onPress={() => setAtRules(false)}
+          />
+        )}
+        <Button
+          fill
+          label={
+            rulesAreNext
+              ? 'Next: alert rules'
+              : changes > 0
+                ? `Import ${countOf(changes, KINDS[kind].noun)}`
+                : 'Nothing to import'
+          }
+          disabled={loading || !!failure || changes === 0}
+          busy={running}
+          onPress={rulesAreNext ? () => setAtRules(true) : run}
+        />
+      </Row>
+      <LeaveGuard
+        active={running || atRules || !!draft.choices.mapping}
+        message={running ? STILL_RUNNING : 'Nothing has been imported yet.'}
       />
     </>
   );
+  if (atRules) {
+    return (
+      <Screen key="rules" title="Alert rules" footer={footer}>
+        <Column style={running && styles.frozen}>
+          <AlertChoices counts={templateCounts} finish={finish} onEdit={edit} />
+        </Column>
+      </Screen>
+    );
+  }
   return (
     <Screen broad={!!result} title="Import" footer={footer}>
       <Column gap={wide ? 'xl' : 'm'} style={[wide && styles.sideBySide, running && styles.frozen]}>
@@ -114,21 +151,11 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
             <ColumnChoices kind={kind} result={result} choices={draft.choices} onChoose={choose} />
             <SiteChoices draft={draft} result={result} finish={finish} onChoose={choose} onEdit={edit} />
             {kind === 'devices' && (
-              <AlertChoices
-                preview={result.preview}
-                choices={draft.choices}
-                finish={finish}
-                onChoose={choose}
-                onEdit={edit}
-              />
+              <TemplateChoices preview={result.preview} choices={draft.choices} onChoose={choose} />
             )}
           </Column>
         )}
       </Column>
-      <LeaveGuard
-        active={running}
-        message="The import is still running. If you leave, you will not see its result or its keys."
-      />
     </Screen>
   );
 }

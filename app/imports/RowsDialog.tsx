@@ -1,15 +1,37 @@
 import { FlashList } from '@shopify/flash-list';
+import { chunk, groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Dialog, type DialogProps } from '@/components/ui/Dialog';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
 import type { PreviewRow, Skipped } from '@/domain/imports/calls';
 import { formatHectares } from '@/domain/measures/format';
 import type { UnitSystem } from '@/domain/measures/units';
 import { formatPosition } from '@/domain/sites/coordinates';
 import { useUnits } from '@/hooks/useSession';
 
-export type ListedRow = PreviewRow | Skipped;
+export type ListedRow = PreviewRow | { reason: string; rows: number[] };
+
+const NUMBERS_IN_AN_ENTRY = 100;
+
+/** A thousand rows are often skipped for one reason, which would hide the few that have another. */
+export function byReason(skipped: Skipped[]): ListedRow[] {
+  return Object.entries(groupBy(skipped, ({ reason }) => reason)).flatMap(([reason, alike]) =>
+    chunk(alike, NUMBERS_IN_AN_ENTRY).map((part) => ({ reason, rows: part.map(({ row }) => row) })),
+  );
+}
+
+/** "Rows 4, 9–12" */
+function rowsText(rows: number[]): string {
+  const parts = rows.map((row, index) =>
+    rows[index - 1] !== row - 1 ? `, ${row}` : rows[index + 1] === row + 1 ? '' : `–${row}`,
+  );
+  return `${rows.length === 1 ? 'Row' : 'Rows'}${parts.join('').slice(1)}`;
+}
 
 function detailOf({ row, site, lat, lon, hectares }: PreviewRow, units: UnitSystem): string {
   const place = hectares
@@ -30,7 +52,12 @@ export function RowsDialog({
         tabIndex={0}
         renderItem={({ item }) =>
           'reason' in item ? (
-            <ListRow title={`Row ${item.row}`} detail={item.reason} />
+            <Column gap="xs" style={styles.reason}>
+              <Text variant="label">{item.reason}</Text>
+              <Text variant="caption" colour="muted">
+                {rowsText(item.rows)}
+              </Text>
+            </Column>
           ) : (
             <ListRow title={item.name} detail={detailOf(item, units)} />
           )
@@ -39,3 +66,5 @@ export function RowsDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ reason: { padding: SPACE.m } });

@@ -94,6 +94,7 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
       'was rounded by a spreadsheet. Format the column as text and enter it again',
     );
     const name = text('name');
+    if (!name && !externalId && !place.position) throw new RowFault('It has no name, id or position');
     const interval = read(
       'expected_interval_s',
       (value) => intervalIn(value, chosen.expected_interval_s?.[0].header ?? ''),

@@ -28,7 +28,7 @@ function geometryIn(cell: string): unknown {
 }
 
 function circleIn(cell: Cell, centre: Position | undefined): Circle | undefined {
-  const radius = cell('radius_m');
+  const radius = cell('radius_m').replace(/\s?m$/, '');
   if (isBlank(radius) || !centre) return undefined;
   if (/^\d{1,2},\d{3}$/.test(radius))
     throw new RowFault(`Radius ${quoted(radius)} can be read in two ways. Leave out the comma`);

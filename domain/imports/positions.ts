@@ -9,6 +9,7 @@ export type Axis = keyof Position;
 const WKT_POINT = /^(?:SRID=4326;)?POINT ?Z? ?\( ?(\S+) ([^\s)]+)[^)]*\)$/i;
 const EXPONENT = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
 const PACKED = /^(\d{2,3})(\d\d)(\d\d(?:\.\d+)?) ?([NSEW])$/i;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const NEGATIVE_HEADER = { lat: /^(s|south|sur|sud|sul)$/, lon: /^(w|west|oeste|ouest)$/ };
 
 export function numberIn(cell: string): number {
@@ -17,7 +18,10 @@ export function numberIn(cell: string): number {
 
 /** Beyond what people type, programs write exponents, and some agencies 394924N for 39°49'24"N. */
 export function coordinateIn(cell: string, axis: Axis): number | null {
-  return parseCoordinate(EXPONENT.test(cell) ? numberIn(cell).toFixed(30) : cell.replace(PACKED, '$1 $2 $3 $4'), axis);
+  const text = cell.replace(FULL_WIDTH, (character) => character.normalize('NFKC'));
+  // An accounting format writes -34.2 as (34.2), but so do people who mean 34.2.
+  if (/^\([\d.,]+\)$/.test(text)) return null;
+  return parseCoordinate(EXPONENT.test(text) ? numberIn(text).toFixed(30) : text.replace(PACKED, '$1 $2 $3 $4'), axis);
 }
 
 /** True for a header such as "Longitude (°W)", under which 97.1 means -97.1. */

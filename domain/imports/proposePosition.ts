@@ -8,6 +8,8 @@ import { wordsOf } from './vocabulary';
 const LETTERS = { lat: /^[NS]$/i, lon: /^[EW]$/i };
 const FINE_ANGLE = /[.,]\d{3}|\d ?[°ºNSEW]|^[NSEW] ?\d+[.,° ]/;
 
+const TWO_FINE_ANGLES = /\d[.,°]\s?\d.*[\s,;/NS].*\d[.,°]\s?\d|POINT/i;
+
 export function readableShare(column: Column, axis: Axis): number {
   return shareOf(column, (cell) => coordinateIn(cell, axis) !== null);
 }
@@ -57,7 +59,7 @@ export function axisByHeader(columns: Column[], axis: Axis): Column[] {
 export function pairByValues(columns: Column[]): Column | undefined {
   return columns.find(
     (column) =>
-      shareOf(column, /(\d[.,°]\s?\d.*[\s,;/NS].*\d[.,°]\s?\d)|^POINT/i) > 0.5 &&
+      shareOf(column, (cell) => TWO_FINE_ANGLES.test(cell.slice(0, 100))) > 0.5 &&
       shareOf(column, (cell) => pairIn(cell, putsLongitudeFirst(column.header))) > 0.5,
   );
 }

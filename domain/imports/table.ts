@@ -30,7 +30,11 @@ export const LAYER_COLUMN = 'File name';
 /** Some agencies put hundreds of comment lines above the header. */
 export const HEADER_SEARCH_ROWS = 1000;
 
+const MOST_CANDIDATES = 50;
+const LONGEST_HEADER = 200;
+
 const DECIMAL = /^[+\-−]?\d+[.,]\d+$/;
+const UNIT = /^(|-|[([].*[)\]]|°|deg(rees)?|dd|m|s|min)$/i;
 const TOTALS = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
 
 function filledCount(cells: string[]): number {
@@ -38,7 +42,7 @@ function filledCount(cells: string[]): number {
 }
 
 function isComment(cells: string[]): boolean {
-  return /^(#|\/\/)/.test(cells[0] ?? '');
+  return /^(#|\/\/|```|---|===)/.test(cells[0] ?? '');
 }
 
 export interface Header {
@@ -66,7 +70,12 @@ export function findHeader(grid: string[][], kind: Kind): Header {
   checkLimit('columns', width);
 
   const candidates = rows
+    // Of a run of comments, only the last can be the header.
+    .filter(
+      ({ cells }, place) => !(isComment(cells) && isComment(rows[place + 1]?.cells ?? []) && !rows[place + 1].isData),
+    )
     .filter(({ isData, filled }) => !isData && filled >= width / 2)
+    .slice(0, MOST_CANDIDATES)
     .map(({ cells, index, filled }) => {
       const fits = cells.flatMap((cell) => (cell ? Object.entries(fitsOf(cell, kind)) : []));
       return { index, filled, named: new Set(fits.filter(([, fit]) => fit >= PLAIN_FIT).map(([field]) => field)).size };
@@ -85,7 +94,11 @@ export function findHeader(grid: string[][], kind: Kind): Header {
 function distinctHeaders(cells: string[], width: number): string[] {
   const seen = new Map<string, number>();
   return range(width).map((index) => {
-    const header = cells[index]?.replace(/^#\s*(?=\S)/, '').replace(/\s+/g, ' ') || `Column ${index + 1}`;
+    const header =
+      cells[index]
+        ?.slice(0, LONGEST_HEADER)
+        .replace(/^#\s*(?=\S)/, '')
+        .replace(/\s+/g, ' ') || `Column ${index + 1}`;
     const count = (seen.get(header) ?? 0) + 1;
     seen.set(header, count);
     return count === 1 ? header : `${header} (${count})`;
@@ -112,6 +125,7 @@ export function tableOf(grid: string[][], kind: Kind): Table {
     if ((standsAlone && isComment(cells)) || (gapAfterTable && gapAfterTable > 0 && number > gapAfterTable))
       row.fault = 'It is a note';
     else if (exists && cells.every((cell, column) => cell === headerCells[column])) row.fault = 'It repeats the header';
+    else if (row === rows[0] && cells.every((cell) => UNIT.test(cell))) row.fault = 'It holds units';
     else if (
       number >= (lastFull?.row ?? Infinity) &&
       cells.filter((cell) => /\p{L}/u.test(cell)).length === 1 &&

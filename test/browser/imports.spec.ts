@@ -58,6 +58,7 @@ test('a spreadsheet of 500 devices and a file of boundaries become an organised 
   await page.keyboard.press('Escape');
   await choose(page, 'Template for "Bore"', 'Bore pump');
   await expect(shown(page, 'Also creates 5 sites and 3 groups.')).toBeVisible();
+  await button(page, 'Next: alert rules').click();
   await button(page, /Low soil moisture/).click();
   await page.getByRole('textbox', { name: /^Threshold/ }).fill('24');
   await button(page, 'Done').click();

@@ -38,6 +38,7 @@ test.each([
   ['one cell, longitude first', 'name,lon/lat\nAlto,"-142.25,-34.5"\nBajo,"8.5,12.75"'],
   ['WKT points', 'WKT,name\nPOINT (-142.25 -34.5),Alto\nPOINT Z (8.5 12.75 3),Bajo'],
   ['exponents and a typeset minus', 'name,lat,lon\nAlto,-3.45E+01,−142.25\nBajo,1.275e1,8.5'],
+  ['full-width digits and a stray NUL', 'name,lat,lon\nAlto\0,－３４．５,-142.25\nBajo,12.75,8.5'],
   [
     'names of other things',
     'Owner Name,countyName,Facility Name,lat,lon\nAna,Kern,Alto,-34.5,-142.25\nBen,Inyo,Bajo,12.75,8.5',
@@ -89,7 +90,7 @@ test('each unusable row is skipped with its number and reason', async () => {
     'far,3,95.5,2',
     'none,4,,N/A',
     'half,5,1.5,',
-    'odd,6,north,2',
+    'odd,6,(34.2),2',
     'a,b,7,1.5,2.5',
     `${'x'.repeat(121)},8,1,2`,
     'imei,8.6123E+14,1,2',
@@ -104,7 +105,7 @@ test('each unusable row is skipped with its number and reason', async () => {
     '4 Latitude "95.5" is out of range',
     '5 It has no position',
     '6 Longitude is missing',
-    '7 Latitude "north" cannot be read',
+    '7 Latitude "(34.2)" cannot be read',
     '8 It has 5 cells where the header has 4',
     '9 Name: Use at most 120 characters',
     '10 External id "8.6123E+14" was rounded by a spreadsheet',
@@ -142,7 +143,7 @@ test("a device's columns are told from their values too", async () => {
 });
 
 test('an interval without a unit is left out, with a note', async () => {
-  const { entries, notes } = await read('Name,Interval\nP1,15', 'devices');
+  const { entries, notes } = await read('Name,Interval\n(text),-\nP1,15\n,30\n```', 'devices');
   expect(entries).toEqual([{ row: 2, name: 'P1' }]);
   expect(notes).toEqual([expect.stringContaining('no unit')]);
 });

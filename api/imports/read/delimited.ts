@@ -12,11 +12,16 @@ const LINES_PER_ROW = 11;
 
 /** After ", " the parser takes a quote for text. */
 function tidy(cell: string): string {
-  return withoutFormulaGuard(cell.replace(/^ +"(.*)" *$/, '$1').trim());
+  return withoutFormulaGuard(
+    cell
+      .replaceAll('\0', '')
+      .replace(/^ +"(.*)" *$/, '$1')
+      .trim(),
+  );
 }
 
 export function readDelimited(text: string, kind: Kind): Table {
-  if (/[\0-\x08]/.test(text))
+  if (/[\x01-\x08]|\0\0\0/.test(text.slice(0, 1000)))
     throw new FileError(
       'This kind of file cannot be imported. Use CSV, TSV, XLSX, GeoJSON, KML, KMZ or a zipped shapefile.',
     );
