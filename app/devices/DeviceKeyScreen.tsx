@@ -3,50 +3,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { MissingScreen } from '@/components/ReadView';
 import { SecretBox } from '@/components/SecretBox';
 import { Button } from '@/components/ui/Button';
-import { Segmented } from '@/components/ui/Choices';
-import { SectionHeader } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Loading, Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { ValueTiles } from '@/components/ValueTile';
-import { getServerInfo } from '@/domain/accounts/calls';
 import { getDevice } from '@/domain/devices/calls';
 import type { DeviceProfile } from '@/domain/devices/schemas';
-import { SNIPPETS, type SnippetName } from '@/domain/devices/snippets';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { useRead } from '@/hooks/useRead';
-import { useAppSelector } from '@/hooks/useStore';
 import { serverNow } from '@/store/clock';
 import { forgetKey, heldKey } from '@/store/deviceKeys';
 
 import { NewKeyDialog } from './DeviceDialogs';
 import { LastMessagePanel } from './LastMessagePanel';
+import { Snippets } from './Snippets';
 import { useMayManage } from './useMayManage';
-
-const SNIPPET_OPTIONS = Object.keys(SNIPPETS).map((name) => ({ value: name as SnippetName, label: name }));
-const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1])(:|\/|$)/;
-
-function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceKey: string }): ReactNode {
-  const [name, setName] = useState<SnippetName>('curl');
-  const appUrl = useAppSelector((state) => state.session.serverUrl);
-  const publicUrl = useRead(getServerInfo, {}, { keep: true }).data?.public_url;
-  const serverUrl = publicUrl && !LOOPBACK.test(publicUrl) ? publicUrl : appUrl || location.origin;
-  return (
-    <>
-      <SectionHeader title="Send a reading" />
-      <Segmented<SnippetName> label="Language" options={SNIPPET_OPTIONS} value={name} onChange={setName} />
-      <SecretBox
-        label="Code"
-        hint="The values in it are examples. Running it stores them."
-        value={SNIPPETS[name]({ serverUrl, key: deviceKey, device })}
-      />
-      {LOOPBACK.test(serverUrl) && (
-        <Notice text="This address works only on the server's own computer. For devices elsewhere, start Lapwing with LAPWING_HOST and LAPWING_PUBLIC_URL set." />
-      )}
-    </>
-  );
-}
 
 /** Only what comes after the screen opened counts: an earlier reading says nothing of a new key. */
 function Arrival({ device }: { device: DeviceProfile }): ReactNode {
@@ -87,7 +59,7 @@ export function DeviceKeyScreen({ navigation, route }: ScreenProps<'DeviceKey'>)
   return (
     <Screen
       title={`Connect ${device.name}`}
-      footer={<Button kind="secondary" label="Done" onPress={() => navigation.popTo('DeviceDetail', { id })} />}
+      footer={<Button label="Done" onPress={() => navigation.popTo('DeviceDetail', { id })} />}
     >
       {key ? (
         <SecretBox label="Device key" value={key} />

@@ -18,14 +18,18 @@ export function NoDevices(): ReactNode {
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState icon="access-point" title="No devices yet" text="Anything that can make an HTTP request can report.">
         <Card flush style={styles.steps}>
-          <ListRow icon="numeric-1" title="Add a device" detail="A template brings its channels and alert rules." />
           <ListRow
-            icon="numeric-2"
+            icon="numeric-1-circle"
+            title="Add a device"
+            detail="A template brings its channels and alert rules."
+          />
+          <ListRow
+            icon="numeric-2-circle"
             title="Copy its device key"
             detail="It is shown once, with code for curl, ESP32 and Python."
           />
           <ListRow
-            icon="numeric-3"
+            icon="numeric-3-circle"
             title="Send a reading"
             detail="The device posts to /ingest with its key, and its pin goes live."
           />

@@ -51,7 +51,7 @@ async function main(): Promise<void> {
 
   const { admin, operator } = await addPeople(`http://127.0.0.1:${server.port}`);
   const audience: Audience = {
-    notify: ['push', 'sms', 'widget'],
+    notify: ['sms', 'widget'],
     recipient_user_ids: [admin.userId, operator.userId],
     repeat_s: DAY / SECOND,
   };

@@ -37,7 +37,7 @@ export async function respondToAlerts({ admin, operator, devices, now }: Workpla
 }
 
 const EVENTS = [
-  ['device', 'Block 4 probe west', 41, 0, 'maintenance', 'Dripper line cut by the slasher. Section shut off.'],
+  ['device', 'Block 4 probe west', 18, 0, 'maintenance', 'Dripper line cut by the slasher. Section shut off.'],
   ['site', 'Block 4 probe west', 62, 6, 'irrigation', 'Six-hour set with fertigation'],
   ['site', 'Gully weather', 18, 3, 'spraying', 'Sulphur on the Chardonnay and Shiraz'],
   ['site', 'Pivot 4', 120, 9, 'harvest', 'First cut of lucerne'],

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CopyButton } from '@/components/CopyButton';
+import { Segmented } from '@/components/ui/Choices';
+import { Card } from '@/components/ui/Layout';
+import { SectionHeader } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { FONT_SIZE } from '@/constants/theme';
+import { getServerInfo } from '@/domain/accounts/calls';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+import { SNIPPETS, type SnippetName } from '@/domain/devices/snippets';
+import { useRead } from '@/hooks/useRead';
+import { useAppSelector } from '@/hooks/useStore';
+
+const OPTIONS = Object.keys(SNIPPETS).map((name) => ({ value: name as SnippetName, label: name }));
+const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1])(:|\/|$)/;
+
+export function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceKey: string }): ReactNode {
+  const [name, setName] = useState<SnippetName>('curl');
+  const appUrl = useAppSelector((state) => state.session.serverUrl);
+  const publicUrl = useRead(getServerInfo, {}, { keep: true }).data?.public_url;
+  const serverUrl = publicUrl && !LOOPBACK.test(publicUrl) ? publicUrl : appUrl || location.origin;
+  const code = SNIPPETS[name]({ serverUrl, key: deviceKey, device });
+  return (
+    <>
+      <SectionHeader title="Send a reading" />
+      <Segmented<SnippetName> label="Language" options={OPTIONS} value={name} onChange={setName} />
+      <Card>
+        <CopyButton label="Copy code" value={code} />
+        <ScrollView horizontal tabIndex={0} role="group" aria-label={`Code for ${name}`}>
+          <Text selectable variant="value" style={styles.code}>
+            {code}
+          </Text>
+        </ScrollView>
+        <Text variant="caption" colour="muted">
+          The values are examples. Running the code stores them.
+        </Text>
+      </Card>
+      {LOOPBACK.test(serverUrl) && (
+        <Notice text="This address works only on the server's own computer. For devices elsewhere, start Lapwing with LAPWING_HOST and LAPWING_PUBLIC_URL set." />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ code: { fontSize: FONT_SIZE.caption, lineHeight: 18 } });
