@@ -57,7 +57,7 @@ function GroupContent({ group }: { group: Group }): ReactNode {
     </>
   );
   const header = (
-    <Column gap="s" onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
+    <Column onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
       <Text variant="small" colour="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>

@@ -55,6 +55,7 @@ export function GroupRules({ groupId }: { groupId: string }): ReactNode {
             kind="quiet"
             icon="plus"
             label="Add rule"
+            style={{ paddingRight: 0 }}
             onPress={() => navigation.navigate('GroupRuleEditor', { groupId })}
           />
         }

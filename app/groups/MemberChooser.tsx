@@ -100,6 +100,7 @@ export function MemberChooser({ filter, picked, onPick, children }: MemberChoose
               shown.length > 1 && (
                 <Button
                   kind="quiet"
+                  style={{ paddingRight: 0 }}
                   label={`${allChosen ? 'Clear' : 'Pick'} all ${shown.length.toLocaleString('en')}`}
                   onPress={toggleAll}
                 />

@@ -72,7 +72,10 @@ export function describeMembership({ filter }: Pick<Group, 'filter'>, estate: Na
   const parts = FILTER_PARTS.map(({ key, nameOf }) => {
     const values = filter[key] ?? [];
     const names = values.slice(0, NAMES_IN_SUMMARY).map((value) => nameOf(value, estate));
-    return names.concat(values.length > names.length ? `${values.length - names.length} more` : []).join(' or ');
+    return (
+      (key === 'tags' && names.length > 0 ? 'Tagged ' : '') +
+      names.concat(values.length > names.length ? `${values.length - names.length} more` : []).join(' or ')
+    );
   });
   return parts.filter(Boolean).join(' · ') || 'Every device';
 }

@@ -10,8 +10,9 @@ import { useEstate } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { rollups } from '@/store/estate/rollups';
 
-const NAME_WIDTH = 190;
-const VALUE_WIDTH = 112;
+const NARROW = { name: 180, value: 86 };
+const ROOMY = { name: 220, value: 104 };
+const ROOMY_FROM = 540;
 
 export const NAME_COLUMN: TableColumn = { id: 'name', label: 'Device' };
 
@@ -32,7 +33,8 @@ export interface MemberTable {
 export function useMemberTable(groupId: string, status: Status | undefined, width: number): MemberTable {
   const estate = useEstate('groups', 'devices', 'states', 'sites');
   const now = useNow();
-  const columnWidth = VALUE_WIDTH * Math.min(useWindowDimensions().fontScale, 1.5);
+  const widths = width < ROOMY_FROM ? NARROW : ROOMY;
+  const columnWidth = widths.value * Math.min(useWindowDimensions().fontScale, 1.5);
   const [order, setOrder] = useState<TableOrder>();
   const [asked, setAsked] = useState<string[]>([]);
   const { devices } = rollups.group(groupId);
@@ -47,7 +49,7 @@ export function useMemberTable(groupId: string, status: Status | undefined, widt
     return order.descending ? [...wanted].reverse() : wanted;
   }, [byName, status, order, estate, now]);
 
-  const room = Math.max(1, Math.floor((width - NAME_WIDTH) / columnWidth));
+  const room = Math.max(1, Math.floor((width - widths.name) / columnWidth));
   const inSight = [...allColumns].sort((a, b) => asked.lastIndexOf(b.id) - asked.lastIndexOf(a.id)).slice(0, room);
   return {
     members,

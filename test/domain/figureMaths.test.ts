@@ -12,6 +12,7 @@ test.each([
   ['a reset to zero', [100, 110, 0, 0, 4], 14],
   ['a reset between readings', [100, 110, 3, 5], 15],
   ['two resets', [100, 2, 30, 1], 31],
+  ['a used meter put in its place', [50_000, 50_004, 12_000, 12_003], 7],
   ['a wobble', [1000.5, 1000.25, 1000.5, 1001], 0.5],
   ['a logger that sent 0 for a while', [1000, 0, 0, 1002], 2],
   ['a 16-bit register that wraps', [65_530, 65_535, 4], 9],

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HealthLabel } from '@/components/HealthBar';
 import { KeyFigures } from '@/components/KeyFigures';
 import { MiniMap } from '@/components/map/MiniMap';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -13,7 +12,6 @@ import { USES } from '@/domain/sites/uses';
 import { MINUTE } from '@/domain/time';
 import { useEstate, useIsPending } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
-import { useCounts } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
 import { useIsWide } from '@/hooks/useTheme';
@@ -48,12 +46,9 @@ export const SiteSummary = memo(function SiteSummary({ site }: { site: Site }): 
   return (
     <Column>
       <MiniMap siteId={site.id} height={useIsWide() ? 260 : 170} onPress={() => showOnMap({ siteId: site.id })} />
-      <Row>
-        <Text variant="caption" colour="muted" style={styles.fill}>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-        <HealthLabel counts={useCounts('site', site.id)} />
-      </Row>
+      <Text variant="caption" colour="muted">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
       <KeyFigures key={site.id} siteId={site.id} />
       {!!site.shared_by && <Remark icon="share-variant-outline" text={`Shared by ${site.shared_by}, to read only`} />}
       {!!site.notes && <Remark icon="note-text-outline" text={site.notes} />}

@@ -7,9 +7,14 @@ import type { Span } from './periods';
 
 /** A counter that falls by less than this share has wobbled or run backwards a little; it has not been reset. */
 const WOBBLE = 0.1;
+/** After a reset, a value of more than this many ordinary steps is a new meter's starting count, not use. */
+const MOST_STEPS_AT_ONCE = 10;
 
 /** How much a running total has grown over the points, through resets. */
 export function counterGrowth(points: readonly Point[]): number {
+  const largestStep = points
+    .slice(1)
+    .reduce((most, { value }, index) => Math.max(most, value - points[index].value), 0);
   let growth = 0;
   let mark = points[0]?.value;
   for (let index = 1; index < points.length; index++) {
@@ -19,7 +24,7 @@ export function counterGrowth(points: readonly Point[]): number {
       growth += value - mark;
       mark = value;
     } else if (value < mark - tolerance && value !== 0) {
-      growth += Math.max(0, value);
+      if (value > 0 && value <= (largestStep * MOST_STEPS_AT_ONCE || tolerance)) growth += value;
       mark = value;
     } else if (value === 0) {
       // A logger that cannot reach its meter sends 0, and then carries on from where it was.
