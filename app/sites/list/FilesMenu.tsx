@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Menu } from '@/components/ui/Dialog';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasRole } from '@/hooks/useSession';
 
+import { ExportAssetsDialog } from '../../imports/ExportAssetsDialog';
 import type { SitesParams } from '../shared/opening';
 
 export function FilesMenu({ list }: Pick<SitesParams, 'list'>): ReactNode {
   const navigation = useAppNavigation();
   const isAdmin = useHasRole('admin');
+  const [exporting, setExporting] = useState(false);
   const kind = list === 'devices' ? 'devices' : undefined;
   return (
     <>
@@ -21,8 +23,15 @@ export function FilesMenu({ list }: Pick<SitesParams, 'list'>): ReactNode {
             icon: 'file-import-outline',
             onPress: () => navigation.navigate('Import', { kind }),
           },
+          {
+            label: 'Export',
+            detail: 'As CSV or GeoJSON',
+            icon: 'file-export-outline',
+            onPress: () => setExporting(true),
+          },
         ]}
       />
+      {exporting && <ExportAssetsDialog onClose={() => setExporting(false)} />}
     </>
   );
 }
