@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Role } from '@/domain/accounts/roles';
 
@@ -34,8 +34,9 @@ export function inScope(
   siteColumn = table === 'sites' ? 'id' : 'site_id',
 ): Expression<SqlBool> {
   const site = `${table}.${siteColumn}`;
+  const ownOrg = expressionBuilder<Record<string, { org_id: string }>, string>()(`${table}.org_id`, '=', scope.org_id);
   const ownSites = among(site, scope.site_ids === 'all' ? undefined : scope.site_ids);
-  const own = sql<SqlBool>`(${sql.id(table, 'org_id')} = ${scope.org_id} and ${ownSites})`;
+  const own = sql<SqlBool>`(${ownOrg} and ${ownSites})`;
   return scope.shared_site_ids.length > 0 ? sql`(${own} or ${among(site, scope.shared_site_ids)})` : own;
 }
 

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: SPACE.m },
   content: { flexGrow: 1, gap: SPACE.m, paddingHorizontal: SPACE.l },
   footer: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
-  floating: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', top: 0, height: '100%', pointerEvents: 'box-none' },
 });

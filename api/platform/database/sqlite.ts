@@ -1,6 +1,7 @@
-import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteIntrospector } from 'kysely';
 
 import { listAsOneParameter } from './listParameter';
+import { OrgAwareCompiler } from './sqliteCompiler';
 import { SqliteThreadDriver, type SqliteQuery } from './sqliteDriver';
 import { ROWS_MARK } from './sqliteProtocol';
 import type { Db, Engine } from './types';
@@ -21,7 +22,7 @@ function connect(driver: SqliteThreadDriver): Db {
       createDriver: () => driver,
       createAdapter: () => new TransactionalAdapter(),
       createIntrospector: (db) => new SqliteIntrospector(db),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new OrgAwareCompiler(),
     },
     plugins: [
       listAsOneParameter((operator, values) => [
