@@ -51,9 +51,9 @@ export async function readLastMessage(db: Db, scope: Scope, id: string): Promise
   return (JSON.parse(state) as MonitorState).last_message ?? null;
 }
 
-export async function readChannel(db: Db, scope: Scope, id: string, now: number, field?: string): Promise<Channel> {
+export async function readChannel(db: Db, scope: Scope, id: string, now: number): Promise<Channel> {
   const row = await findRow(db, scope, splitChannelId(id).deviceId);
-  return found(row && toDevice(row, now).channels.find((channel) => channel.id === id), 'channel', field);
+  return found(row && toDevice(row, now).channels.find((channel) => channel.id === id), 'channel');
 }
 
 export function pageOfDevices(
