@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { once, throttle } from 'es-toolkit';
 import { map as createMap } from 'leaflet';
 
 import { centreOf, MAX_ZOOM, unproject, type Point } from '@/domain/layers/mercator';
@@ -7,7 +7,7 @@ import { emit, onCommand } from './bridge';
 import { COLOURS } from './draw/colours';
 import type { Place } from './draw/labels';
 import type { Pen } from './draw/pen';
-import { drawScene, type Scene, type Touching } from './draw/scene';
+import { drawPatches, drawScene, outdatedIn, type Scene, type Touching } from './draw/scene';
 import { Editor } from './editing/editor';
 import type { Frame } from './frame';
 import { drawBaseMap, townsIn } from './ground/baseMap';
@@ -27,8 +27,9 @@ import { frameAround } from './view/leaflet';
 import { reportInSight, reportView } from './view/reporter';
 import { ViewCanvas } from './view/viewCanvas';
 
-/** The map counts as at rest when it has stood still for this long. */
+/** How long the buttons over the canvas may lag behind it. */
 const REST_MS = 60;
+const GROUND_DELAY_MS = 16;
 
 const options: MapOptions = { ...DEFAULT_OPTIONS };
 const touching: Touching = {};
@@ -37,6 +38,8 @@ let scene: Scene | undefined;
 let inSight: InSight | undefined;
 let layerPlaces: Place[] = [];
 let moving = false;
+let groundCanvas: ViewCanvas | undefined;
+const pageRead = new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));
 
 const map = createMap('map', {
   maxZoom: MAX_ZOOM,
@@ -49,26 +52,36 @@ const map = createMap('map', {
 });
 const camera = new Camera(map, world, options);
 const editor = new Editor(map, options, touching, () => markerCanvas.invalidate());
-const files = new LayerFiles(() => groundCanvas.invalidate());
+const files = new LayerFiles(() => groundCanvas?.invalidate());
 const buttons = new Buttons(element('things'), (hit) => press(hit, 'kind' in hit ? centreOf(extentOf(hit)) : hit));
 
-function penFor(context: CanvasRenderingContext2D, frame: Frame): Pen {
+function penFor(context: Pen['context'], frame: Frame): Pen {
   return { context, frame, options, colours: COLOURS[options.theme] };
 }
 
-const groundCanvas = new ViewCanvas(map, {
-  pane: 'tilePane',
-  margin: 160,
-  maxPixelRatio: 2,
-  opaque: true,
-  paint(context, frame) {
-    const pen = penFor(context, frame);
-    drawBaseMap(pen);
-    drawGrid(pen);
-    layerPlaces = drawLayers(pen, files);
-    if (options.layers.length > 0) markerCanvas.invalidate();
-    showScaleAndCredits(frame, options);
-  },
+function paintGround(context: Pen['context'], frame: Frame): void {
+  const pen = penFor(context, frame);
+  drawBaseMap(pen);
+  drawGrid(pen);
+  const hadPlaces = layerPlaces.length > 0;
+  layerPlaces = drawLayers(pen, files);
+  if (hadPlaces || layerPlaces.length > 0) markerCanvas.invalidate();
+  showScaleAndCredits(frame, options);
+  rest();
+}
+
+/** The ground waits until the pins are on the screen, and the rest of the page has been read. */
+const startGround = once(async () => {
+  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, GROUND_DELAY_MS)));
+  await pageRead;
+  groundCanvas = new ViewCanvas(map, {
+    pane: 'tilePane',
+    margin: 160,
+    maxPixelRatio: 2,
+    opaque: true,
+    paint: paintGround,
+  });
+  markerCanvas.invalidate();
 });
 
 const markerCanvas = new ViewCanvas(map, {
@@ -77,18 +90,24 @@ const markerCanvas = new ViewCanvas(map, {
   maxPixelRatio: 3,
   opaque: false,
   paint(context, frame) {
-    scene = drawScene(penFor(context, frame), world, touching, layerPlaces.length > 0 ? layerPlaces : townsIn(frame));
+    const places = layerPlaces.length > 0 || !groundCanvas ? layerPlaces : townsIn(frame);
+    scene = drawScene(penFor(context, frame), world, touching, places);
+    void startGround();
     inSight = reportInSight(scene, world, inSight);
     editor.follow(scene);
     if (!moving) rest();
   },
 });
 
-const rest = debounce(() => {
-  if (moving || !scene) return;
-  buttons.update(scene, frameAround(map), world, options);
-  element('things').setAttribute('aria-busy', String(files.waiting));
-}, REST_MS);
+const rest = throttle(
+  () => {
+    if (moving || !scene) return;
+    buttons.update(scene, frameAround(map), world, options);
+    element('things').setAttribute('aria-busy', String(files.waiting));
+  },
+  REST_MS,
+  { edges: ['trailing'] },
+);
 
 map.on('movestart', () => {
   moving = true;
@@ -132,16 +151,21 @@ function setOptions(changed: Partial<MapOptions>): void {
   if (changed.selected === null) camera.holdAim();
   const selected = changed.selected && world.find(changed.selected);
   if (selected) camera.reveal(selected.kind === 'area' ? centreOf(selected.box) : selected);
-  if (changed.theme ?? changed.units ?? changed.layers) groundCanvas.invalidate();
+  if (changed.theme ?? changed.units ?? changed.layers) groundCanvas?.invalidate();
   markerCanvas.invalidate();
 }
 
 function applyBatch(batch: Batch): void {
-  world.apply(batch);
+  const rearranged = world.apply(batch);
   // A new source has yet to be told what is in sight.
   if (batch.reset) inSight = undefined;
   if (batch.sites ?? batch.areas ?? batch.pins) camera.thingsChanged();
-  markerCanvas.invalidate();
+  const drawn = scene;
+  const outdated = rearranged || !drawn ? 'all' : outdatedIn(drawn, world, options);
+  if (outdated === 'all') markerCanvas.invalidate();
+  else if (drawn && outdated.length > 0)
+    markerCanvas.touchUp((context, frame) => drawPatches(penFor(context, frame), world, drawn, outdated));
+  if (!moving) rest();
 }
 
 onCommand((command) => {
@@ -158,11 +182,5 @@ window.addEventListener('resize', () => {
   camera.roomChanged();
 });
 
-function redrawAll(): void {
-  groundCanvas.invalidate();
-  markerCanvas.invalidate();
-}
-
-document.addEventListener('DOMContentLoaded', redrawAll);
 document.fonts.forEach((font) => void font.load().then(() => markerCanvas.invalidate()));
 emit({ type: 'ready' });

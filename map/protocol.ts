@@ -140,8 +140,8 @@ export interface Batch {
   hideEmptySites?: boolean;
   sites?: SiteRow[];
   areas?: AreaRow[];
-  /** New and moved pins, by site id. */
-  pins?: Record<string, PinRow[]>;
+  /** New and moved pins. */
+  pins?: [siteId: string, pins: PinRow[]][];
   looks?: LookRow[];
   /** Only for the pins in sight, so that the readings of all the others never cross the bridge. */
   labels?: LabelRow[];

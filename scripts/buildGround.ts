@@ -106,7 +106,7 @@ function rankedTowns(): (Point & { name: string; fromZoom: number })[] {
       cells.set(cell, [...(cells.get(cell) ?? []), town]);
     }
   }
-  return towns.filter(({ fromZoom }) => fromZoom < Infinity);
+  return towns.filter(({ fromZoom }) => fromZoom < Infinity).sort((a, b) => a.fromZoom - b.fromZoom);
 }
 
 /** The world base map, cut into tiles, by the id of each tile's element. */

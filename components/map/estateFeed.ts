@@ -44,6 +44,8 @@ export class EstateFeed implements MapSource {
   private units: UnitSystem = 'metric';
   private send: ((batch: Batch) => void) | undefined;
   private batch: Batch = {};
+  /** The batch's new and moved pins, by site id. */
+  private readonly placed = new Map<string, PinRow[]>();
   private readonly sent = {
     site: new Map<string, SiteRow>(),
     area: new Map<string, AreaRow>(),
@@ -104,6 +106,8 @@ export class EstateFeed implements MapSource {
       change.alerts?.flatMap((id) => this.noteAlert(id) ?? []).forEach(syncPin);
     }
     for (const id of this.labels.keys()) this.syncLabel(id, now);
+    if (this.placed.size > 0) this.batch.pins = [...this.placed];
+    this.placed.clear();
     if (Object.keys(this.batch).length > 0) this.send?.(this.batch);
     this.batch = {};
   }
@@ -150,7 +154,7 @@ export class EstateFeed implements MapSource {
     if (known?.siteId !== site.id || known.row[3] !== lat || known.row[4] !== lon || known.row[5] !== icon) {
       const row: PinRow = [id, look, measure, lat, lon, icon];
       this.sent.device.set(id, { siteId: site.id, row });
-      ((this.batch.pins ??= {})[site.id] ??= []).push(row);
+      if (!this.placed.get(site.id)?.push(row)) this.placed.set(site.id, [row]);
     } else if (known.row[1] !== look || known.row[2] !== measure) {
       known.row = [id, look, measure, lat, lon, icon];
       (this.batch.looks ??= []).push([id, look, measure]);

@@ -43,7 +43,7 @@ function trace({ context, frame }: Pen, { box, polygons }: Area): void {
   }
 }
 
-function drawArea(pen: Pen, { area, tally }: DrawnArea): void {
+export function drawArea(pen: Pen, { area, tally }: DrawnArea): void {
   const { context, colours, options } = pen;
   const mean = meanOf(tally);
   const measured = options.scale && mean !== null && colourOn(options.scale, mean);

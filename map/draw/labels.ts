@@ -76,7 +76,7 @@ export function drawMarkerLabels(
 ): void {
   for (const marker of [...markers].sort((a, b) => urgencyOf(a, selected) - urgencyOf(b, selected))) {
     const { x, y, fan } = marker;
-    const { left, top, right, bottom } = grown(footprintOf(marker), selected && marker.member === selected ? 5 : 2);
+    const { left, top, right, bottom } = grown(footprintOf(marker), selected && marker.member === selected ? 4 : 1);
     const atTopOfFan = fan && y < fan.y - 0.6 * fan.radius;
     drawStack(pen, space, chipsOf(pen, world, marker), (halfWidth, halfHeight) => {
       const [below, above] = [

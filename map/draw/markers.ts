@@ -7,20 +7,26 @@ import { countIn, PIN_RADIUS, type Fan, type Marker } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
 import type { Member, Pin } from '../model/things';
 import { colourOn, inkOn } from './colours';
+import { groupBadge, RING_STEPS, ringEnds } from './faces';
 import { disc, FONTS, FULL_TURN, icon, line, ring, text, type Pen } from './pen';
 
-/** The least share of a ring that a status takes, so that one alarm among thousands shows. */
-const LEAST_SHARE = 0.09;
+/** Just past the badge, which would otherwise hide the worst status. */
+const RING_START = 0.195;
 const SEGMENT_GAP = 0.012;
 
 function shortCount(count: number): string {
   return count < 1000 ? String(count) : `${Number((count / 1000).toFixed(count < 9950 ? 1 : 0))}k`;
 }
 
-/** The room that a marker needs, with a badge at its upper right. */
+/** The whole pixels that a marker can cover, with a badge at its upper right. */
 export function footprintOf({ x, y, radius }: Marker): Box {
-  const withBadge = radius * 0.8 + (radius < PIN_RADIUS ? 7 : 10);
-  return { left: x - radius - 2, top: y - withBadge, right: x + withBadge, bottom: y + radius + 2 };
+  const [plain, badged] = [radius + 2, radius * 0.8 + (radius < PIN_RADIUS ? 8 : 10.5)];
+  return {
+    left: Math.floor(x - plain),
+    top: Math.floor(y - badged),
+    right: Math.ceil(x + badged),
+    bottom: Math.ceil(y + plain + 1),
+  };
 }
 
 function drawBadge(pen: Pen, { x, y, radius }: Marker, name: Badge): void {
@@ -33,7 +39,7 @@ function drawBadge(pen: Pen, { x, y, radius }: Marker, name: Badge): void {
 }
 
 function drawPlate(pen: Pen, marker: Marker): void {
-  disc(pen, { x: marker.x, y: marker.y + 1 }, marker.radius + 2.5, pen.colours.shadow);
+  if (pen.options.theme === 'light') disc(pen, { x: marker.x, y: marker.y + 1 }, marker.radius + 2, pen.colours.shadow);
   disc(pen, marker, marker.radius + 1.5, pen.colours.plate);
 }
 
@@ -65,17 +71,13 @@ function drawPin(pen: Pen, marker: Marker, { look, measure, icon: symbol }: Pin)
 function drawStatusRing(pen: Pen, marker: Marker, tally: Tally): void {
   const width = pen.options.live && marker.radius >= PIN_RADIUS ? 4.5 : 2;
   const radius = marker.radius - width / 2;
-  const present = STATUSES.filter((status) => tally[status] > 0);
-  const counted = tally.alarm + tally.warning + tally.offline + tally.ok;
-  const gap = present.length > 1 ? SEGMENT_GAP : 0;
-  // The ring starts just past the badge, which would otherwise hide the worst status.
-  let from = 0.195;
-  for (const status of present) {
-    const to = from + LEAST_SHARE + ((1 - LEAST_SHARE * present.length) * tally[status]) / counted;
-    const dash = status === 'offline' ? [3, 1.5] : undefined;
-    ring(pen, marker, radius, { colour: pen.colours[status], width, dash }, from, to - gap);
-    from = to;
-  }
+  const ends = ringEnds(tally);
+  STATUSES.forEach((status, index) => {
+    const [from, to] = [(ends[index - 1] ?? 0) / RING_STEPS, ends[index] / RING_STEPS];
+    const style = { colour: pen.colours[status], width, dash: status === 'offline' ? [3, 1.5] : undefined };
+    if (to > from)
+      ring(pen, marker, radius, style, RING_START + from, RING_START + to - (to - from < 1 ? SEGMENT_GAP : 0));
+  });
 }
 
 /** A site or a cluster: a ring of its statuses, or the colour of its mean, with a badge for the worst. */
@@ -93,9 +95,8 @@ function drawGroup(pen: Pen, marker: Marker, tally: Tally, content: { icon: stri
   if ('icon' in content) icon(pen, content.icon, marker, Math.max(marker.radius, 18), ink);
   else text(pen, shortCount(content.count), marker, marker.radius < 19 ? FONTS.name : FONTS.count, ink);
 
-  const worst = worstStatus(tally);
-  if (worst && worst !== 'ok') drawBadge(pen, marker, worst);
-  else if (tally.blind > 0) drawBadge(pen, marker, 'no_data');
+  const badge = groupBadge(tally);
+  if (badge) drawBadge(pen, marker, badge);
 }
 
 function drawFan(pen: Pen, fan: Fan, markers: Marker[]): void {

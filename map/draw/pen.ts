@@ -9,7 +9,7 @@ declare const ICON_PATHS: Record<string, string>;
 
 /** What every drawing function is handed. */
 export interface Pen {
-  context: CanvasRenderingContext2D;
+  context: OffscreenCanvasRenderingContext2D;
   frame: Frame;
   colours: Colours;
   options: MapOptions;

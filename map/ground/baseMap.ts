@@ -1,4 +1,4 @@
-import { clamp, mapValues } from 'es-toolkit';
+import { clamp, mapValues, takeWhile } from 'es-toolkit';
 
 import type { Place } from '../draw/labels';
 import type { Pen } from '../draw/pen';
@@ -25,10 +25,10 @@ interface ReadTile {
 
 const read = new Map<string, ReadTile>();
 
-/** Undefined until the whole page has loaded: the ground comes last in it, so that pins need not wait. */
-function readTile({ z, x, y }: PlacedTile): ReadTile | undefined {
+function readTile({ z, x, y }: PlacedTile): ReadTile {
   const id = groundTileId(z, x, y);
-  if (read.has(id) || document.readyState === 'loading') return read.get(id);
+  const known = read.get(id);
+  if (known) return known;
   const { towns = [], ...shapes } = JSON.parse(document.getElementById(id)?.textContent ?? '{}') as GroundTile;
   const inWorld = (tile: number, offset: number): number => (tile + offset / GROUND_EXTENT) / 2 ** z;
   const tile = {
@@ -61,7 +61,7 @@ export function drawBaseMap(pen: Pen): void {
     flood(colours.water, 1);
     const tiles = groundTiles(frame);
     for (const layer of Object.keys(STYLES) as GroundLayer[])
-      for (const tile of tiles) paintShapes(pen, readTile(tile)?.paths[layer], tile.box, GROUND_EXTENT, STYLES[layer]);
+      for (const tile of tiles) paintShapes(pen, readTile(tile).paths[layer], tile.box, GROUND_EXTENT, STYLES[layer]);
   }
   if (faded > 0) flood(colours.land, faded);
 }
@@ -69,6 +69,6 @@ export function drawBaseMap(pen: Pen): void {
 export function townsIn(frame: Frame): Place[] {
   if (frame.zoom > LAST_TOWN_ZOOM) return [];
   return groundTiles(frame)
-    .flatMap((tile) => readTile(tile)?.towns.filter(({ fromZoom }) => fromZoom <= frame.zoom) ?? [])
+    .flatMap((tile) => takeWhile(readTile(tile).towns, ({ fromZoom }) => fromZoom <= frame.zoom))
     .sort((a, b) => a.fromZoom - b.fromZoom);
 }

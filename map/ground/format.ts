@@ -14,7 +14,7 @@ export type GroundLayer = 'land' | 'lakes' | 'rivers' | 'provinces' | 'frontiers
 
 export type Town = [name: string, x: number, y: number, fromZoom: number];
 
-/** Shapes are SVG paths. Towns come largest first. */
+/** Shapes are SVG paths. Towns come in the order in which they appear. */
 export type GroundTile = Partial<Record<GroundLayer, string>> & { towns?: Town[] };
 
 export function groundTileId(z: number, x: number, y: number): string {

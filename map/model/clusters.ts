@@ -1,4 +1,14 @@
-import { grown, MAX_ZOOM, nearestCopy, overlapsAnyCopy, scaleAt, type Box, type Point } from '@/domain/layers/mercator';
+import {
+  encloses,
+  grown,
+  MAX_ZOOM,
+  nearestCopy,
+  overlapsAnyCopy,
+  scaleAt,
+  spanOf,
+  type Box,
+  type Point,
+} from '@/domain/layers/mercator';
 
 import { addTally, countPin, emptyTally } from './tally';
 import { extentOf, openingZoom, siteOf, type Cluster, type Member, type Site } from './things';
@@ -20,7 +30,7 @@ export interface ClusterRules {
 export const MINIATURE_SIZE = 0.62;
 
 export function spacingOf(member: Member, zoom: number): number {
-  const crowded = member.kind === 'site' || (member.site.pins.size > CROWD && zoom < CROWDS_PART_ZOOM);
+  const crowded = member.kind === 'site' || (member.site.pins.length > CROWD && zoom < CROWDS_PART_ZOOM);
   return crowded ? WIDE_SPACING : PIN_SPACING;
 }
 
@@ -36,16 +46,19 @@ export function isOneSpot(apart: number): boolean {
  */
 export class Clusters {
   readonly rules: ClusterRules;
-  private readonly unplaced: Set<Site>;
+  private readonly sites: ReadonlyMap<string, Site>;
+  /** Every site in this box has been placed, or is among the unplaced. It spares a pass over them all at each pan. */
+  private searched: Box | undefined;
+  private readonly unplaced = new Set<Site>();
   private readonly open = new Set<Site>();
   private readonly cells = new Map<number, Cluster[]>();
   private readonly scale: number;
   /** Each cell is at least twice the widest spacing, so a search looks in four. */
   private readonly cellsAcross: number;
 
-  constructor(sites: Iterable<Site>, rules: ClusterRules) {
+  constructor(sites: ReadonlyMap<string, Site>, rules: ClusterRules) {
     this.rules = rules;
-    this.unplaced = new Set(sites);
+    this.sites = sites;
     this.scale = scaleAt(rules.zoom) / (rules.miniature ? MINIATURE_SIZE : 1);
     this.cellsAcross = Math.max(1, Math.floor(this.scale / (2 * WIDE_SPACING)));
   }
@@ -53,6 +66,7 @@ export class Clusters {
   /** The clusters in a box, and some just outside it. */
   near(box: Box): Set<Cluster> {
     const feeding = grown(box, WIDE_SPACING / this.scale);
+    if (!this.searched || !encloses(this.searched, feeding)) this.search(grown(feeding, spanOf(feeding) / 2));
     for (const site of this.unplaced) if (overlapsAnyCopy(extentOf(site), feeding)) this.place(site);
     const found = new Set<Cluster>();
     const across = this.cellsAcross;
@@ -79,6 +93,13 @@ export class Clusters {
   release(): void {
     for (const cell of this.cells.values())
       for (const { members } of cell) for (const member of members) member.cluster = undefined;
+  }
+
+  private search(box: Box): void {
+    this.searched = box;
+    this.sites.forEach((site) => {
+      if (!site.cluster && overlapsAnyCopy(extentOf(site), box) && !this.open.has(site)) this.unplaced.add(site);
+    });
   }
 
   private place(site: Site): void {

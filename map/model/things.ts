@@ -26,6 +26,8 @@ export interface Pin extends Point {
   kind: 'device';
   id: string;
   site: Site;
+  /** In its site's list of pins. */
+  place: number;
   icon: DeviceIcon;
   /** Undefined while a filter hides it. */
   look: PinLook | undefined;
@@ -38,8 +40,8 @@ export interface Site extends Point {
   id: string;
   name: string;
   use: Use | null;
-  pins: Set<Pin>;
-  areas: Set<Area>;
+  pins: Pin[];
+  areas: Area[];
   tally: Tally;
   /** Cleared whenever something in the site moves. Read it through `extentOf`. */
   extent: Box | undefined;
@@ -91,7 +93,7 @@ export function areaContains({ box, polygons }: Area, point: Point): boolean {
 /** Where areas overlap, a pin belongs to the smallest, as it does in the app's lists. */
 export function areaOf(pin: Pin): Area | undefined {
   return minBy(
-    [...pin.site.areas].filter((area) => areaContains(area, pin)),
+    pin.site.areas.filter((area) => areaContains(area, pin)),
     ({ hectares }) => hectares,
   );
 }

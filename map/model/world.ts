@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import { project, type Box } from '@/domain/layers/mercator';
 
-import { LOOKS, type AreaRow, type Batch, type MapTarget, type PinRow, type SiteRow } from '../protocol';
+import { HIDDEN, LOOKS, type AreaRow, type Batch, type MapTarget, type PinRow, type SiteRow } from '../protocol';
 import { Clusters } from './clusters';
 import { countPin, emptyTally, type Tally } from './tally';
 import { areaContains, areaFrom, areaOf, type Area, type Cluster, type Pin, type Site, type Thing } from './things';
@@ -16,7 +16,10 @@ export class World {
   private hideEmptySites = false;
   private clusters: Clusters | undefined;
 
-  apply({ reset, hideEmptySites, sites, areas, pins, looks, labels, removed }: Batch): void {
+  /** False when every marker and label keeps its place, and only looks may differ. */
+  apply({ looks, ...others }: Batch): boolean {
+    const { reset, hideEmptySites, sites, areas, pins, labels, removed } = others;
+    let rearranged = Object.keys(others).length > 0;
     if (reset) {
       for (const things of [this.sites, this.areas, this.pins, this.labels]) things.clear();
       this.clusters = undefined;
@@ -24,16 +27,19 @@ export class World {
     this.hideEmptySites = hideEmptySites ?? this.hideEmptySites;
     sites?.forEach((row) => this.putSite(row));
     areas?.forEach((row) => this.putArea(row));
-    for (const [siteId, rows] of Object.entries(pins ?? {})) {
+    for (const [siteId, rows] of pins ?? []) {
       const site = this.sites.get(siteId);
       if (site) for (const row of rows) this.putPin(site, row);
     }
     for (const row of looks ?? []) {
       const pin = this.pins.get(row[0]);
-      if (pin) this.setLook(pin, LOOKS[row[1]], row[2]);
+      if (!pin) continue;
+      rearranged ||= !pin.look || row[1] === HIDDEN;
+      this.setLook(pin, LOOKS[row[1]], row[2]);
     }
     labels?.forEach(([id, name, text, stale]) => this.labels.set(id, { name, text, stale }));
     removed?.forEach((target) => this.remove(this.find(target)));
+    return rearranged;
   }
 
   find({ kind, id }: MapTarget): Thing | undefined {
@@ -64,8 +70,7 @@ export class World {
     const tally = emptyTally();
     if (!site) return tally;
     const pins =
-      site.pinsByArea?.get(area) ??
-      new Set([...site.pins].filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
+      site.pinsByArea?.get(area) ?? new Set(site.pins.filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
     (site.pinsByArea ??= new Map()).set(area, pins);
     for (const pin of pins) countPin(tally, pin, 1);
     return tally;
@@ -83,8 +88,8 @@ export class World {
           y,
           name,
           use,
-          pins: new Set(),
-          areas: new Set(),
+          pins: [],
+          areas: [],
           tally: emptyTally(),
           extent: undefined,
           pinsByArea: undefined,
@@ -99,15 +104,26 @@ export class World {
     const area = areaFrom(row);
     const site = this.sites.get(area.site_id);
     this.areas.set(area.id, area);
-    if (site?.areas.add(area)) this.redivided(site);
+    if (site?.areas.push(area)) this.redivided(site);
   }
 
   private putPin(site: Site, [id, look, measure, lat, lon, icon]: PinRow): void {
     this.remove(this.pins.get(id));
     const { x, y } = project(lat, lon);
-    const pin: Pin = { kind: 'device', id, x, y, site, icon, look: undefined, measure: null, cluster: undefined };
+    const pin: Pin = {
+      kind: 'device',
+      id,
+      x,
+      y,
+      site,
+      place: site.pins.length,
+      icon,
+      look: undefined,
+      measure: null,
+      cluster: undefined,
+    };
     this.pins.set(id, pin);
-    site.pins.add(pin);
+    site.pins.push(pin);
     const area = site.pinsByArea && areaOf(pin);
     if (area) site.pinsByArea?.get(area)?.add(pin);
     this.setLook(pin, LOOKS[look], measure);
@@ -129,15 +145,17 @@ export class World {
     if (thing?.kind === 'device') {
       this.setLook(thing, undefined, null);
       this.pins.delete(thing.id);
-      thing.site.pins.delete(thing);
+      const { pins } = thing.site;
+      pins[thing.place] = Object.assign(pins[pins.length - 1], { place: thing.place });
+      pins.pop();
       thing.site.pinsByArea?.forEach((pins) => pins.delete(thing));
       this.reshaped(thing.site);
     } else if (thing?.kind === 'area') {
       const site = this.sites.get(thing.site_id);
       this.areas.delete(thing.id);
-      if (site?.areas.delete(thing)) this.redivided(site);
+      if (site?.areas.splice(site.areas.indexOf(thing), 1)) this.redivided(site);
     } else if (thing) {
-      thing.pins.forEach((pin) => this.remove(pin));
+      [...thing.pins, ...thing.areas].forEach((part) => this.remove(part));
       this.sites.delete(thing.id);
       this.clusters?.forget(thing);
     }

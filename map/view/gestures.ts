@@ -21,8 +21,10 @@ export function listenForGestures(map: LeafletMap, { tap, longPress, isPressable
     held = true;
   });
   map.on('click', ({ latlng }) => held || tap(fromLatLng(map, latlng)));
-  map.on('mousemove', ({ latlng, originalEvent }) => {
-    if (originalEvent.buttons === 0) container.classList.toggle('pressable', isPressable(fromLatLng(map, latlng)));
+  // Leaflet's own event would measure the page for every move of a drag too.
+  container.addEventListener('mousemove', (event) => {
+    if (event.buttons > 0) return;
+    container.classList.toggle('pressable', isPressable(fromLatLng(map, map.mouseEventToLatLng(event))));
   });
 }
 

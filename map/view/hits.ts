@@ -9,7 +9,7 @@ import type { Marker } from '../model/markers';
 import { areaContains, siteOf, type Area, type Cluster, type Thing } from '../model/things';
 
 function areaAt({ areas }: Scene, point: Point): Area | undefined {
-  return areas.findLast((area) => areaContains(area, point));
+  return areas.findLast(({ area }) => areaContains(area, point))?.area;
 }
 
 /** What a tap at this point of the world means: the marker under it, else one that a thumb would cover, else an area. */

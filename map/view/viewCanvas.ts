@@ -2,6 +2,7 @@ import { DomUtil, point, type Map as LeafletMap, type ZoomAnimEvent } from 'leaf
 
 import { encloses, scaleAt } from '@/domain/layers/mercator';
 
+import type { Pen } from '../draw/pen';
 import type { Frame } from '../frame';
 import { frameAround } from './leaflet';
 
@@ -11,7 +12,7 @@ interface CanvasSpec {
   margin: number;
   maxPixelRatio: number;
   opaque: boolean;
-  paint(context: CanvasRenderingContext2D, frame: Frame): void;
+  paint(context: Pen['context'], frame: Frame): void;
 }
 
 /** A canvas that covers the view, and is drawn again only when the view leaves it or its content changes. */
@@ -19,6 +20,7 @@ export class ViewCanvas {
   private readonly map: LeafletMap;
   private readonly spec: CanvasSpec;
   private readonly canvas: HTMLCanvasElement;
+  private readonly context: Pen['context'];
   private frame: Frame | undefined;
   private scheduled = 0;
   private zooming = false;
@@ -27,8 +29,11 @@ export class ViewCanvas {
     this.map = map;
     this.spec = spec;
     this.canvas = DomUtil.create('canvas', 'leaflet-zoom-animated', map.getPane(spec.pane));
+    this.context = new OffscreenCanvas(1, 1).getContext('2d', { alpha: !spec.opaque }) as Pen['context'];
+    this.context.canvas.addEventListener('contextrestored', () => this.draw());
+    this.draw();
     map.on('move', () => this.covers() || this.draw());
-    map.on('viewreset resize', () => this.draw());
+    map.on('viewreset zoom', () => this.position());
     map.on('zoomanim', (event) => this.stretch(event));
     map.on('zoomend', () => {
       if (!this.zooming) return;
@@ -41,29 +46,52 @@ export class ViewCanvas {
     this.scheduled ||= requestAnimationFrame(() => this.draw());
   }
 
+  /** Draws over what is there, unless all of it is about to be drawn again. */
+  touchUp(paint: CanvasSpec['paint']): void {
+    const { context, frame } = this;
+    if (this.scheduled || !frame) return;
+    context.save();
+    context.resetTransform();
+    context.globalCompositeOperation = 'copy';
+    context.drawImage(this.canvas, 0, 0);
+    context.restore();
+    paint(context, frame);
+    this.present();
+  }
+
+  /** Handing over finished pictures spares a browser without a GPU from copying the canvas at every frame of a pan. */
+  private present(): void {
+    this.canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(this.context.canvas.transferToImageBitmap());
+  }
+
+  private position(): void {
+    if (!this.frame) return;
+    const corner = point(this.frame.world.left, this.frame.world.top).multiplyBy(this.frame.scale).round();
+    DomUtil.setPosition(this.canvas, corner.subtract(this.map.getPixelOrigin()));
+  }
+
   private covers(): boolean {
     return this.frame?.zoom === this.map.getZoom() && encloses(this.frame.world, frameAround(this.map).world);
   }
 
   private draw(): void {
-    const { map, canvas, spec } = this;
+    const { map, canvas, context, spec } = this;
     cancelAnimationFrame(this.scheduled);
     this.scheduled = 0;
-    const context = canvas.getContext('2d', { alpha: !spec.opaque });
-    if (!context || this.zooming || map.getZoom() === undefined) return;
+    if (this.zooming || map.getZoom() === undefined) return;
     const frame = (this.frame = frameAround(map, spec.margin));
     const { right: width, bottom: height } = frame.canvas;
     const ratio = Math.min(window.devicePixelRatio, spec.maxPixelRatio);
     if (canvas.width !== Math.round(width * ratio) || canvas.height !== Math.round(height * ratio)) {
-      Object.assign(canvas, { width: Math.round(width * ratio), height: Math.round(height * ratio) });
+      for (const sized of [canvas, context.canvas])
+        Object.assign(sized, { width: Math.round(width * ratio), height: Math.round(height * ratio) });
       Object.assign(canvas.style, { width: `${width}px`, height: `${height}px` });
     }
-    const corner = point(frame.world.left, frame.world.top).multiplyBy(frame.scale).round();
-    DomUtil.setPosition(canvas, corner.subtract(map.getPixelOrigin()));
+    this.position();
     context.setTransform(ratio, 0, 0, ratio, 0, 0);
-    if (!spec.opaque) context.clearRect(0, 0, width + 1, height + 1);
     context.lineJoin = 'round';
     spec.paint(context, frame);
+    this.present();
   }
 
   /** Follows Leaflet's own zoom animation, which is a CSS transition. */

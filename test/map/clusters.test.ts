@@ -36,7 +36,7 @@ test('after any changes and zooms, each shown pin counts once and markers keep a
     fc.tuple(siteId, lat, lon).map((row) => ({ sites: [site(...row)] })),
     {
       weight: 4,
-      arbitrary: fc.tuple(siteId, pinId, lat, lon, look).map(([at, ...row]) => ({ pins: { [at]: [pin(...row)] } })),
+      arbitrary: fc.tuple(siteId, pinId, lat, lon, look).map(([at, ...row]) => ({ pins: [[at, [pin(...row)]]] })),
     },
     { weight: 3, arbitrary: fc.tuple(pinId, look).map((row) => ({ looks: [[...row, null]] })) },
     pinId.map((id) => ({ removed: [{ kind: 'device', id }] })),
@@ -67,7 +67,7 @@ test('after any changes and zooms, each shown pin counts once and markers keep a
 
 test('one alarm among 5,000 pins shows at every zoom', () => {
   const rows = Array.from({ length: 5000 }, (_, index) => pin(index, -34 + (index % 70) / 9000, 142 + index / 630_000));
-  const world = worldOf({ sites: [site('farm', -34, 142)], pins: { farm: rows }, looks: [['2345', ALARM, null]] });
+  const world = worldOf({ sites: [site('farm', -34, 142)], pins: [['farm', rows]], looks: [['2345', ALARM, null]] });
   for (let zoom = 1; zoom <= 21; zoom++) {
     const markers = markersAt(world, world.pins.get('2345'), zoom);
     const alarms = markers.filter(
@@ -80,7 +80,7 @@ test('one alarm among 5,000 pins shows at every zoom', () => {
 test('flying to a pin brings it out of its cluster', () => {
   const world = worldOf({
     sites: [site('farm', -34, 142)],
-    pins: { farm: [pin('near', -34, 142), pin('wanted', -34.0002, 142), pin('far', -34.1, 142.1)] },
+    pins: [['farm', [pin('near', -34, 142), pin('wanted', -34.0002, 142), pin('far', -34.1, 142.1)]]],
   });
   const { centre, zoom } = aimAt([world.pins.get('wanted')], ROOM, 5);
   expect(
@@ -93,7 +93,7 @@ test('flying to a pin brings it out of its cluster', () => {
 describe('pins on one spot', () => {
   function stack(count, chosen = {}) {
     const rows = Array.from({ length: count }, (_, index) => pin(index, -34, 142));
-    const world = worldOf({ sites: [site('shed', -34, 142)], pins: { shed: rows } });
+    const world = worldOf({ sites: [site('shed', -34, 142)], pins: [['shed', rows]] });
     const arrangement = Object.fromEntries(Object.entries(chosen).map(([how, id]) => [how, world.pins.get(id)]));
     return markersAt(world, project(-34, 142), 16, arrangement);
   }
@@ -140,10 +140,10 @@ test('an area counts its own pins, as they move, but not those of an area inside
   const world = worldOf({
     sites: [site('farm', -34, 142)],
     areas: [square('block', 0.01), square('yard', 0.001)],
-    pins: { farm: [pin('pump', -34, 142, ALARM)] },
+    pins: [['farm', [pin('pump', -34, 142, ALARM)]]],
   });
   const alarms = () => [...world.areas.values()].map((area) => world.tallyOf(area).alarm);
   expect(alarms()).toEqual([0, 1]);
-  world.apply({ pins: { farm: [pin('pump', -34.005, 142, ALARM)] } });
+  world.apply({ pins: [['farm', [pin('pump', -34.005, 142, ALARM)]]] });
   expect(alarms()).toEqual([1, 0]);
 });

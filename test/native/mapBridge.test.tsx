@@ -85,7 +85,7 @@ test('the bundled page is opened as a file, and gets its options, its pins and t
   });
   expect(webView().props.allowUniversalAccessFromFileURLs).toBeUndefined();
   expect(options).toMatchObject({ type: 'options', options: { live: false } });
-  expect(batch.pins.orchard.map(([id, look, , lat]) => [id, LOOKS[look].status, lat])).toEqual([
+  expect(batch.pins[0][1].map(([id, look, , lat]) => [id, LOOKS[look].status, lat])).toEqual([
     ['west', 'ok', -34],
     ['east', 'ok', -34],
   ]);
@@ -113,7 +113,7 @@ test('only what changed crosses the bridge, and a value only for a pin in sight'
 
 test('a filter follows live changes, and leaving the organisation clears the page', async () => {
   const [, { batch }] = await startMap({ feed: { deviceFilter: (_device, { status }) => status === 'alarm' } });
-  expect(batch.pins.orchard.map(([, look]) => look)).toEqual([HIDDEN, HIDDEN]);
+  expect(batch.pins[0][1].map(([, look]) => look)).toEqual([HIDDEN, HIDDEN]);
   change({ states: [state('east', 12, 'alarm')] });
   expect(LOOKS[posted()[0].batch.looks[0][1]].status).toBe('alarm');
 
@@ -150,6 +150,6 @@ test("when the WebView's process dies, a new one comes back as the map was", asy
   await fromPage({ type: 'ready' });
   const [{ options }, { batch }, { move }] = posted();
   expect(options.selected).toEqual(selected);
-  expect(batch.pins.orchard.map(([, look]) => LOOKS[look].status)).toEqual(['ok', 'alarm']);
+  expect(batch.pins[0][1].map(([, look]) => LOOKS[look].status)).toEqual(['ok', 'alarm']);
   expect(move).toEqual({ to: 'view', view });
 });

@@ -68,3 +68,24 @@ export async function drag(page: Page, from: Point, to: Point) {
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+/** The colours of one of the map's two canvases, as `#rrggbb`, with how many pixels have each. */
+export function coloursOn(page: Page, which: 'ground' | 'markers'): Promise<Record<string, number>> {
+  const pane = which === 'ground' ? '.leaflet-tile-pane' : '.leaflet-overlay-pane';
+  return mapFrame(page)
+    .contentFrame()
+    .locator(`${pane} canvas`)
+    .evaluate((canvas: HTMLCanvasElement) => {
+      const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
+      copy.drawImage(canvas, 0, 0);
+      const pixels = new DataView(copy.getImageData(0, 0, canvas.width, canvas.height).data.buffer);
+      const counts = new Map<number, number>();
+      for (let at = 0; at < pixels.byteLength; at += 4) {
+        const colour = pixels.getUint32(at) >>> 8;
+        counts.set(colour, (counts.get(colour) ?? 0) + 1);
+      }
+      return Object.fromEntries(
+        [...counts].map(([colour, count]) => [`#${colour.toString(16).padStart(6, '0')}`, count]),
+      );
+    });
+}

@@ -1,0 +1,36 @@
+import type { Badge } from '@/domain/devices/badge';
+import { STATUSES, worstStatus } from '@/domain/devices/status';
+
+import type { Marker } from '../model/markers';
+import { meanOf, type Tally } from '../model/tally';
+import { lookCode } from '../protocol';
+
+/** A ring is divided in this many steps, so most changes to a large cluster leave its picture as it is. */
+export const RING_STEPS = 24;
+/** The least that a status takes, so that one alarm among thousands shows. */
+const LEAST_STEPS = 2;
+
+/** Where each status's part of the ring ends, in the order of `STATUSES`. */
+export function ringEnds(tally: Tally): number[] {
+  const counts = STATUSES.map((status) => tally[status]);
+  const counted = counts.reduce((sum, count) => sum + count) || 1;
+  const shared = RING_STEPS - LEAST_STEPS * counts.filter(Boolean).length;
+  let end = 0;
+  return counts.map((count) => Math.round((end += count && LEAST_STEPS + (shared * count) / counted)));
+}
+
+export function groupBadge(tally: Tally): Badge | null {
+  const worst = worstStatus(tally);
+  return worst && worst !== 'ok' ? worst : tally.blind > 0 ? 'no_data' : null;
+}
+
+/** All that a change of status or measure can alter in a marker's picture. While it is the same, so is the picture. */
+export function faceOf({ member, cluster }: Marker): string {
+  if (member?.kind === 'device') return `${member.look && lookCode(member.look)} ${member.measure}`;
+  const { tally } = member ?? cluster;
+  return `${ringEnds(tally).reduce((code, end) => code * 32 + end, Math.sign(tally.blind))} ${meanOf(tally)}`;
+}
+
+export function areaFaceOf(tally: Tally): string {
+  return `${worstStatus(tally)} ${meanOf(tally)}`;
+}

@@ -1,0 +1,68 @@
+import { range } from 'es-toolkit';
+
+import { PALETTES } from '@/constants/theme';
+
+import { button, expect, shown, signIn, test } from '../support/browser';
+import { centreOf, coloursOn, drag, drawn, mapFrame, tapDrawn } from '../support/map';
+import { addDevice, addSite } from '../support/things';
+
+test('an alarm shows on its cluster, its site and its pin, and never moves the view', async ({
+  page,
+  admin,
+  colorScheme,
+}) => {
+  const orchard = await addSite(admin, { name: '<b>Home</b> Orchard' });
+  await addSite(admin, { name: 'Hill Vineyard', lat: -34.3, lon: 142.3 });
+  await addSite(admin, { name: 'Back Country', lat: -25, lon: 133 });
+  const probe = await addDevice(admin, { site_id: orchard.id, lat: -34.181, lon: 142.158 });
+  const other = await addDevice(admin, { site_id: orchard.id, name: 'Block 5 probe', lat: -34.18, lon: 142.162 });
+  const rule = { condition: 'below', threshold: 20, duration_s: 0, severity: 'critical', notify: [] };
+  await admin.post('/rules', { ...rule, device_id: probe.id, channel_id: probe.channels[0].id });
+  for (const device of [probe, other]) await device.report({ moisture: 24 });
+  await signIn(page, admin);
+
+  const redPixels = async () => (await coloursOn(page, 'markers'))[PALETTES[colorScheme].alarm] ?? 0;
+  await expect(drawn(page, 'Back Country, site, 0 devices')).toBeVisible();
+  const start = await centreOf(page, 'Cluster, 2 devices, 2 sites');
+  await drag(page, start, { x: start.x - 20, y: start.y - 20 });
+  const before = await centreOf(page, 'Cluster');
+  expect(await redPixels()).toBe(0);
+  await probe.report({ moisture: 17.8 });
+  expect(await centreOf(page, 'Cluster, 2 devices, 1 alarm')).toEqual(before);
+  expect(await redPixels()).toBeGreaterThan(100);
+  await probe.report({ moisture: 24 });
+  await expect.poll(redPixels).toBe(0);
+
+  await probe.report({ moisture: 17.8 });
+  await tapDrawn(page, 'Cluster, 2 devices, 1 alarm');
+  await tapDrawn(page, '<b>Home</b> Orchard, site, 2 devices, 1 alarm');
+  const pin = await centreOf(page, 'Block 4 probe, Alarm, 17.8 %');
+
+  // As when a phone ends the page's process.
+  const reloaded = page.waitForEvent('framenavigated');
+  await mapFrame(page).evaluate((frame: HTMLIFrameElement) => frame.contentWindow.location.reload());
+  await reloaded;
+  const again = await centreOf(page, 'Block 4 probe, Alarm, 17.8 %');
+  expect(Math.hypot(again.x - pin.x, again.y - pin.y)).toBeLessThan(2);
+
+  await drawn(page, 'Block 5 probe').press('Enter');
+  await expect(button(page, 'Device detail')).toBeVisible();
+});
+
+test('pins on one spot fan out, or are listed when there are too many', async ({ page, admin }) => {
+  const { id } = await addSite(admin);
+  for (const index of range(10))
+    await addDevice(admin, { site_id: id, name: `Valve ${index}`, lat: -34.18, lon: 142.16 });
+  for (const index of range(13))
+    await addDevice(admin, { site_id: id, name: `Meter ${index}`, lat: -34.18, lon: 142.17 });
+  await addDevice(admin, { site_id: id, lat: -34.18, lon: 142.15 });
+  await signIn(page, admin, `/app/map?siteId=${id}`);
+
+  await tapDrawn(page, 'Cluster, 10 devices');
+  await tapDrawn(page, 'Valve 3, Offline, Awaiting first reading');
+  await expect(page.getByRole('heading', { name: 'Valve 3' })).toBeVisible();
+  await button(page, 'Close the sheet').click();
+  await expect(drawn(page, 'Cluster, 10 devices')).toBeVisible();
+  await tapDrawn(page, 'Cluster, 13 devices');
+  await expect(shown(page, 'Meter 1')).toBeVisible();
+});

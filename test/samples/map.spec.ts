@@ -1,0 +1,52 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { expect, signIn, test } from '../support/browser';
+import { uploadLayer } from '../support/layerFiles';
+import { coloursOn, drawn, mapAtRest, mapFrame } from '../support/map';
+
+const sample = (path: string) => readFileSync(join(process.env.LAPWING_SAMPLES, path));
+
+const PACKS = [
+  ['geography-class-raster.mbtiles', 'raster', 5, 1, 'ground'],
+  ['stamen-toner-raster-z0-3.pmtiles', 'raster', 85, 3, 'ground'],
+  ['protomaps-world-vector-z0-2.pmtiles', 'vector', 21, 2, 'ground'],
+  // Named points are labels, which share the markers' canvas.
+  ['world-cities-vector.mbtiles', 'vector', 196, 6, 'markers'],
+] as const;
+
+for (const [file, kind, count, max_zoom, canvas] of PACKS) {
+  test(`${file} draws`, async ({ page, admin }) => {
+    await signIn(page, admin);
+    await coloursOn(page, 'ground');
+    await mapAtRest(page);
+    const before = await coloursOn(page, canvas);
+    const { body: layer } = await uploadLayer(admin, sample(`tiles/${file}`));
+    expect(layer).toMatchObject({
+      kind,
+      tiles: { count, min_zoom: 0, max_zoom },
+      attribution: expect.not.stringContaining('<'),
+    });
+    const changedPixels = async () =>
+      Object.entries(await coloursOn(page, canvas)).reduce(
+        (sum, [colour, pixels]) => sum + Math.abs(pixels - (before[colour] ?? 0)),
+        0,
+      );
+    await expect.poll(changedPixels).toBeGreaterThan(2000);
+  });
+}
+
+test("Fiji's power plants, on both sides of 180°, fit one view", async ({ page, admin }) => {
+  await admin.post('/imports/sites?filename=fiji.csv', sample('stations/fiji-power-plants.csv'));
+  await signIn(page, admin);
+  const sitesInView = async () => {
+    const names = await drawn(page, /./).evaluateAll((buttons) => buttons.map(({ ariaLabel }) => ariaLabel));
+    return names.reduce((sum, name) => sum + Number(/(\d+) sites/.exec(name)?.[1] ?? 1), 0);
+  };
+  await expect.poll(sitesInView).toBe(13);
+  await expect(
+    mapFrame(page)
+      .contentFrame()
+      .getByText(/^(20|50|100|200) km$/),
+  ).toBeVisible();
+});
