@@ -2,7 +2,7 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import { serverNow } from './clock';
 import { failureOf, send, type Failure } from './http';
-import { keep, type Kept, type Owner } from './storage/kept';
+import { keepAnswer, type Kept, type Owner } from './storage/kept';
 
 export interface ReadRequest {
   /** Part of the cache key, so that one organisation's answers are never shown in another. */
@@ -26,7 +26,7 @@ export const reads = createApi({
             data: await send(api, { url, headers: { 'X-Org-Id': owner?.orgId }, signal: api.signal }),
             asOf: serverNow(),
           };
-          if (owner && keepAs) void keep(owner, keepAs, kept);
+          if (owner && keepAs) void keepAnswer(owner, keepAs, kept);
           return { data: kept };
         } catch (error) {
           return { error: failureOf(error) };

@@ -29,6 +29,7 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
   const seats = new Map<WebSocket, Seat>();
   const audiences = new Map<string, Audience>();
   let pending: Change[] = [];
+  let lastBeat = performance.now();
 
   // Joining and flushing take turns, so that no change of access slips between a check and a send.
   const turn = new Mutex();
@@ -95,6 +96,10 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
     for (const audience of audiences.values())
       for (const change of changes) if (change.topic !== 'access') audience.note(change);
     await Promise.all([...audiences.values()].map((audience) => audience.flush()));
+    // The heartbeat follows a flush, so that it stops when changes cannot be read.
+    if (performance.now() - lastBeat < HEARTBEAT_MS) return;
+    lastBeat = performance.now();
+    audiences.forEach((audience) => audience.send({ type: 'heartbeat', now: services.now() }));
   }
 
   services.database.onChanges((changes) => {
@@ -102,10 +107,6 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
     else for (const change of changes) pending.push(change);
   });
   const batches = setInterval(() => void (turn.isLocked || inTurn(flush)), BATCH_MS);
-  const heartbeat = setInterval(
-    () => audiences.forEach((audience) => audience.send({ type: 'heartbeat', now: services.now() })),
-    HEARTBEAT_MS,
-  );
 
   return {
     join(socket, hello) {
@@ -114,7 +115,6 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
     },
     async stop() {
       clearInterval(batches);
-      clearInterval(heartbeat);
       await inTurn(async () => dropEveryone());
     },
   };

@@ -15,6 +15,8 @@ import { forgetDeliveredBefore } from './overlay';
 import { replica } from './replica';
 
 const SILENCE_LIMIT = 2.5 * HEARTBEAT_MS;
+/** Changes that take this long to arrive are not live. The signal is too weak for them, so fewer are asked for. */
+const LAG_LIMIT = 2 * HEARTBEAT_MS;
 const LONGEST_RETRY_DELAY = 10 * SECOND;
 /** Without a socket, as behind a proxy that blocks them, the snapshot is loaded again this often. */
 const POLL_SPACING = 30 * SECOND;
@@ -32,6 +34,7 @@ export class EstateLink {
   private asOf: number | null = null;
   private loadedAt = -Infinity;
   private live = false;
+  private lagging = false;
   private stopped = false;
   private readonly keepSoon = throttle(() => this.keepNow(), 3 * SECOND, { edges: ['trailing'] });
   private readonly keepInTime = throttle(() => this.keepNow(), MINUTE, { edges: ['trailing'] });
@@ -44,7 +47,7 @@ export class EstateLink {
 
   /** Starts over, as when the network has changed or the app returns from the background. */
   reconnect(status?: LinkStatus): void {
-    this.failures = 0;
+    [this.failures, this.lagging] = [0, false];
     if (status || this.live) this.report(status ?? 'reconnecting');
     this.connect();
   }
@@ -84,7 +87,7 @@ export class EstateLink {
       type: 'hello',
       token: credentials.token ?? '',
       org_id: this.owner.orgId,
-      low_data: settings.lowData,
+      low_data: settings.lowData || this.lagging,
     };
     const socket = (this.socket = new WebSocket(
       (session.serverUrl || location.origin).replace(/^http/, 'ws') + LIVE_PATH,
@@ -96,9 +99,15 @@ export class EstateLink {
     expectWord();
     socket.onopen = () => socket.send(JSON.stringify(hello));
     socket.onclose = () => void this.lost();
+    let quickest = Infinity;
     socket.onmessage = ({ data }: { data: string }) => {
       expectWord();
-      this.receive(JSON.parse(data) as ServerMessage);
+      const message = JSON.parse(data) as ServerMessage;
+      const delay = performance.now() - message.now;
+      quickest = Math.min(quickest, delay);
+      if (delay - quickest <= LAG_LIMIT) return this.receive(message);
+      this.lagging = true;
+      void this.lost();
     };
   }
 

@@ -10,9 +10,13 @@ import type { SqliteReply, SqliteRequest, SqliteWorkerOptions } from './sqlitePr
 
 export type SqliteQuery = CompiledQuery & Pick<SqliteRequest, 'rowWidth'>;
 
+/** Not waiting for a few bulk inserts lets this thread prepare the next while SQLite works. */
+const MOST_INSERTS_AHEAD = 3;
+
 /** One SQLite connection on a thread of its own, so that no query or fsync holds up the sockets. */
 class ThreadConnection implements DatabaseConnection {
   inTransaction = false;
+  private insertsAhead = 0;
   private readonly worker: Worker;
   private readonly waiting: ((reply: SqliteReply) => void)[] = [];
 
@@ -25,7 +29,11 @@ class ThreadConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters, rowWidth }: SqliteQuery): Promise<QueryResult<Row>> {
-    this.worker.postMessage({ sql, parameters, rowWidth, inTransaction: this.inTransaction } satisfies SqliteRequest);
+    const { inTransaction } = this;
+    const silent = inTransaction && rowWidth !== undefined && this.insertsAhead < MOST_INSERTS_AHEAD;
+    this.insertsAhead = silent ? this.insertsAhead + 1 : 0;
+    this.worker.postMessage({ sql, parameters, rowWidth, inTransaction, silent } satisfies SqliteRequest);
+    if (silent) return { rows: [] };
     const reply = await new Promise<SqliteReply>((resolve) => this.waiting.push(resolve));
     if ('error' in reply) throw Object.assign(new Error(reply.error.message), { code: reply.error.code });
     if ('changes' in reply) return { rows: [], numAffectedRows: BigInt(reply.changes) };

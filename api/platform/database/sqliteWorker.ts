@@ -58,16 +58,26 @@ function execute({ sql, parameters, rowWidth, inTransaction }: SqliteRequest): S
   return { rows, columns: rows.length > 0 ? statement.columns().map(({ name }) => name) : [] };
 }
 
+let unreported: SqliteReply | undefined;
+
+function answer(request: SqliteRequest): SqliteReply {
+  if (request.sql === 'rollback') unreported = undefined;
+  try {
+    return unreported ?? execute(request);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    const failure = { error: { message, code } };
+    if (request.silent) unreported = failure;
+    return failure;
+  }
+}
+
 parentPort?.on('message', (request: SqliteRequest | 'close') => {
   if (request === 'close') {
     connection?.close();
     parentPort?.close();
     return;
   }
-  try {
-    parentPort?.postMessage(execute(request));
-  } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    parentPort?.postMessage({ error: { message, code } } satisfies SqliteReply);
-  }
+  const reply = answer(request);
+  if (!request.silent) parentPort?.postMessage(reply);
 });

@@ -19,7 +19,7 @@ function operationOf(call: Call): ZodOpenApiOperationObject {
     security: call.access === 'public' ? [] : [{ bearer: [] }],
     requestParams: {
       path: z.object(Object.fromEntries(pathNames)),
-      query: call.query,
+      ...(call.query && { query: call.query }),
       header: z.object({
         ...(isRole(call.access) && { 'X-Org-Id': z.string() }),
         ...(signedIn && call.method !== 'GET' && { 'Idempotency-Key': z.string().optional() }),

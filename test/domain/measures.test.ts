@@ -1,0 +1,55 @@
+import { formatAge, formatInterval, formatNumber, formatValue } from '@/domain/measures/format';
+import { possibleValueTest, QUANTITIES } from '@/domain/measures/quantities';
+import { convertValue, findUnit } from '@/domain/measures/units';
+
+test.each([
+  [212, 'temperature', 'deg F', '°C', 100],
+  [0, 'temperature', 'C', 'K', 273.15],
+  [0.25, 'share', 'm3/m3', '%', 25],
+  [1, 'length', 'inches', 'mm', 25.4],
+  [10, 'speed', 'm/s', 'km/h', 36],
+  [1, 'pressure', 'bar', 'psi', 14.5038],
+  [1, 'volume', 'm^3', 'gal', 264.172],
+  [1, 'flow', 'cfs', 'gpm', 448.831],
+])('%d of %s in %s is, in %s, %d', (value, dimension, from, to, expected) => {
+  expect(convertValue(value, dimension, from, to)).toBeCloseTo(expected, 3);
+});
+
+test("every quantity's units are known, and an unknown unit converts to nothing", () => {
+  expect(
+    Object.values(QUANTITIES).filter(
+      ({ dimension, metric, us }) => !findUnit(dimension, metric) || !findUnit(dimension, us),
+    ),
+  ).toEqual([]);
+  expect(convertValue(1, 'length', 'cubits', 'm')).toBeNull();
+});
+
+test.each([
+  ['air_temperature', '°F', [120, -40], [-9999, 200]],
+  ['soil_moisture', 'm³/m³', [0.005, 0.6], [-99, 35]],
+  ['soil_moisture', 'counts', [2567], [-9999]],
+  [null, '°C', [-80, 900], [-9999]],
+])('%s in %s accepts %j and refuses %j', (quantity, unit, possible, impossible) => {
+  expect([...possible, ...impossible].filter(possibleValueTest({ quantity, unit, kind: 'gauge' }))).toEqual(possible);
+});
+
+test('values read in the chosen units, with about three digits', () => {
+  expect([212.4, 17.84, 21, 3.612, 0.1671, 0, -4.9].map(formatNumber)).toEqual([
+    '212',
+    '17.8',
+    '21.0',
+    '3.61',
+    '0.167',
+    '0.0',
+    '-4.9',
+  ]);
+  expect(formatValue(32, { quantity: 'air_temperature', unit: '°F', kind: 'gauge' }, 'metric')).toBe('0.0 °C');
+  expect(formatValue(2, { quantity: 'pressure', unit: 'bar', kind: 'gauge' }, 'metric')).toBe('2.0 bar');
+  expect(formatValue(1, { quantity: 'running', unit: '', kind: 'state' }, 'us')).toBe('Running');
+  expect([formatAge(40_000), formatAge(3.9 * 3_600_000), formatInterval(300), formatInterval(90)]).toEqual([
+    '40 s',
+    '3 h',
+    '5 min',
+    '90 s',
+  ]);
+});
