@@ -50,7 +50,7 @@ export class World {
     const rules = { zoom: Math.floor(zoom + 1e-6), hideEmptySites: this.hideEmptySites, miniature };
     if (!this.clusters || !isEqual(rules, this.clusters.rules)) {
       this.clusters?.release();
-      this.clusters = new Clusters(this.sites.values(), rules);
+      this.clusters = new Clusters(this.sites, rules);
     }
     return this.clusters.near(box);
   }

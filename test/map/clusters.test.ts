@@ -77,6 +77,12 @@ test('one alarm among 5,000 pins shows at every zoom', () => {
   }
 });
 
+test('sites appear as the view pans to them', () => {
+  const world = worldOf({ sites: [site('here', -34, 142), site('there', 40, -98)] });
+  for (const id of ['here', 'there', 'here'])
+    expect(markersAt(world, world.sites.get(id), 8).map(({ member }) => member.id)).toEqual([id]);
+});
+
 test('flying to a pin brings it out of its cluster', () => {
   const world = worldOf({
     sites: [site('farm', -34, 142)],
