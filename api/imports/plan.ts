@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { isEqual } from 'es-toolkit';
+import { isEqual, once } from 'es-toolkit';
 
 import type { Db, Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
@@ -62,4 +63,11 @@ export async function mapInTurns<Item, Result>(
     results.push(work(item, index));
   }
   return results;
+}
+
+/** Random ids handed out in rising order, so that each index is filled along its pages and not all over them. */
+export function risingIds(most: number): () => string {
+  const ids = once(() => Array.from({ length: most }, () => randomUUID()).sort());
+  let taken = 0;
+  return () => ids()[taken++];
 }

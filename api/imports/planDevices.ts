@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { chunk, countBy, sumBy } from 'es-toolkit';
@@ -14,7 +13,7 @@ import { idRegister } from '@/domain/imports/idRegister';
 import { matchRows, positionKey } from '@/domain/imports/match';
 
 import { groupChoice } from './groupChoice';
-import { actionFor, nameFor, ROWS_AT_A_TIME, type Planner } from './plan';
+import { actionFor, nameFor, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
 import { TemplateChoice } from './templateChoice';
 import { badFile } from './thread';
@@ -60,9 +59,10 @@ export const planDevices: Planner = async (db, job) => {
   await nextTurn();
 
   const skipped: Skipped[] = [];
+  const newId = risingIds(entries.length);
   const rows = keepUsable(entries, skipped, (entry, index) => {
     const before = existing.at(matches[index] ?? Infinity);
-    const id = before?.id ?? randomUUID();
+    const id = before?.id ?? newId();
     const template = before ? undefined : templates.templateOf(entry);
     const site = sites.settle(entry, homes[index], before?.site_id);
     const fields = {
@@ -110,6 +110,8 @@ export const planDevices: Planner = async (db, job) => {
     batches.push(prepareDevices(devices, job.templates, job.audience));
   }
   const prepared = batches.flat();
+  const newRuleId = risingIds(parts['alert rules']);
+  for (const { rules } of prepared) for (const rule of rules) rule.id = newRuleId();
 
   return {
     rows,

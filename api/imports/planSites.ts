@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { chunk } from 'es-toolkit';
 
 import { syncGroupRules } from '@/api/groups/sync';
@@ -11,7 +9,7 @@ import { matchRows, positionKey } from '@/domain/imports/match';
 import { completeSite, timeZoneAt } from '@/domain/sites/defaults';
 
 import { NamedList } from './namedLists';
-import { actionFor, mapInTurns, nameFor, ROWS_AT_A_TIME, type Planner } from './plan';
+import { actionFor, mapInTurns, nameFor, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
 import { upsert } from './upsert';
 
 function placeOf(position: Position): { home: string; spot: string } {
@@ -43,12 +41,13 @@ export const planSites: Planner = async (db, { scope, options, file }) => {
     file.idsAreLocal,
   );
 
+  const newId = risingIds(entries.length);
   const rows = await mapInTurns(entries, (entry, index) => {
     const before = existing.at(matches[index] ?? Infinity);
     // A zone that was chosen by hand stays. One that came from the position follows it.
     const keptZone = before && before.timezone !== timeZoneAt(before) ? before.timezone : undefined;
     const after = completeSite({
-      id: before?.id ?? randomUUID(),
+      id: before?.id ?? newId(),
       org_id: orgId,
       name: nameFor(entry, before),
       lat: entry.position.lat,

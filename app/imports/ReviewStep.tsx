@@ -8,6 +8,7 @@ import { Card, Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Notice, Progress } from '@/components/ui/States';
+import { SPACE } from '@/constants/theme';
 import { NEAREST_SITE, type ImportResult } from '@/domain/imports/calls';
 import { KINDS } from '@/domain/imports/fields';
 import { countOf } from '@/domain/measures/format';
@@ -86,7 +87,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
       {!!refusal && <Notice tone="alarm" text={refusal} />}
       {loading && <Sending fraction={sent} then="Updating the preview" />}
       {running && <Sending fraction={uploaded} then="Importing" />}
-      <Row>
+      <Row style={wide && !atRules && styles.halfWidth}>
         {atRules && (
           <Button
             kind="secondary"
@@ -162,5 +163,6 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  halfWidth: { width: '50%', alignSelf: 'flex-end', paddingLeft: SPACE.m },
   frozen: { pointerEvents: 'none' },
 });

@@ -65,6 +65,8 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
   const channelsIn = memoize((cell: string) =>
     checked('channels', channelListSchema, attempt((): unknown => JSON.parse(cell))[1]),
   );
+  const groupsIn = memoize((cell: string) => listIn(cell).map((group) => checked('groups', nameField, group)));
+  const tagsIn = memoize((cell: string) => checked('tags', tagsField, listIn(cell)));
   const timeZoneIn = memoize((cell: string) => checked('timezone', timeZoneField, cell));
 
   return ({ row, cells, geometry }) => {
@@ -81,7 +83,7 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
       advice = 'cannot be read',
     ): Value | undefined => {
       // In an export, "NA" is what somebody typed.
-      if (cell('lapwing_id') ? !cell(field) : isBlank(cell(field))) return undefined;
+      if (!chosen[field] || (cell('lapwing_id') ? !cell(field) : isBlank(cell(field)))) return undefined;
       const value = reader(cell(field));
       if (value === undefined) throw new RowFault(`${FIELD_LABELS[field]} ${quoted(cell(field))} ${advice}`);
       return value;
@@ -116,8 +118,8 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
       notes: text('notes', siteSchema.shape.notes),
       type: read('type', (value) => deviceTypeIn(value) ?? 'other'),
       template: read('template', () => text('template')),
-      groups: read('groups', listIn)?.map((group) => checked('groups', nameField, group)),
-      tags: read('tags', (value) => checked('tags', tagsField, listIn(value))),
+      groups: read('groups', groupsIn),
+      tags: read('tags', tagsIn),
       expected_interval_s: interval === undefined ? undefined : checked('expected_interval_s', intervalField, interval),
       channels: read('channels', channelsIn),
       purpose: text('purpose', areaSchema.shape.purpose),

@@ -7,6 +7,7 @@ import { meaningsOf, wordsOf } from './vocabulary';
 export type Axis = keyof Position;
 
 const WKT_POINT = /^(?:SRID=4326;)?POINT ?Z? ?\( ?(\S+) ([^\s)]+)[^)]*\)$/i;
+const PLAIN_DECIMAL = /^[+-]?\d+\.\d+$/;
 const EXPONENT = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
 const PACKED = /^(\d{2,3})(\d\d)(\d\d(?:\.\d+)?) ?([NSEW])$/i;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
@@ -18,6 +19,7 @@ export function numberIn(cell: string): number {
 
 /** Beyond what people type, programs write exponents, and some agencies 394924N for 39°49'24"N. */
 export function coordinateIn(cell: string, axis: Axis): number | null {
+  if (PLAIN_DECIMAL.test(cell)) return Math.abs(Number(cell)) <= (axis === 'lat' ? 90 : 180) ? Number(cell) + 0 : null;
   const text = cell.replace(FULL_WIDTH, (character) => character.normalize('NFKC'));
   // An accounting format writes -34.2 as (34.2), but so do people who mean 34.2.
   if (/^\([\d.,]+\)$/.test(text)) return null;
