@@ -1,4 +1,5 @@
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { MapHandle } from '@/components/map/MapCanvas';
@@ -13,13 +14,17 @@ import { LayersDialog } from './measure/LayersDialog';
 
 interface MapButtonsProps {
   map: RefObject<MapHandle | null>;
+  /** The site last opened, whose layers can be kept offline. */
+  siteId: string | undefined;
   /** Absent during a replay or an edit. */
   onReplay: (() => void) | undefined;
 }
 
-export function MapButtons({ map, onReplay }: MapButtonsProps): ReactNode {
+export function MapButtons({ map, siteId, onReplay }: MapButtonsProps): ReactNode {
   const [dialog, setDialog] = useState<'layers' | 'views'>();
-  const close = (): void => setDialog(undefined);
+  const close = useCallback(() => setDialog(undefined), []);
+  // A dialog would stay on top of a screen that it opens.
+  useFocusEffect(useCallback(() => close, [close]));
   function openView({ camera, filters, quantity }: SavedView): void {
     rememberMap({ camera, filters, quantity });
     map.current?.setView(camera);
@@ -46,7 +51,7 @@ export function MapButtons({ map, onReplay }: MapButtonsProps): ReactNode {
           <IconButton raised icon="minus" label="Zoom out" onPress={() => map.current?.zoomBy(-1)} />
         </>
       )}
-      {dialog === 'layers' && <LayersDialog onClose={close} />}
+      {dialog === 'layers' && <LayersDialog siteId={siteId} onClose={close} />}
       {dialog === 'views' && <SavedViewsDialog onOpen={openView} onClose={close} />}
     </Column>
   );

@@ -27,10 +27,8 @@ interface MapLayoutProps {
   sheet: ReactNode;
   buttons: ReactNode;
   legend: ReactNode;
-  /** The controls of a replay or an edit, which take the place of the sheets on a phone. */
+  /** A prompt, or the controls of a replay or an edit. On a phone it takes the place of the sheets. */
   bar: ReactNode;
-  /** In the middle of a map that has nothing to show. */
-  prompt: ReactNode;
   /** Draws a border round a map that shows the past. */
   framed: boolean;
   map(insets: Insets): ReactNode;
@@ -60,7 +58,8 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
   const crowded = !wide && Boolean(sheet || results);
   const covered = atBottom ? (sheetHeight ?? room * (sheet ? MOST_COVERED_AT_REST : USUAL_LIST_SHARE)) : 0;
   const legend = !crowded && parts.legend;
-  const bar = parts.bar || (!wide && parts.prompt);
+  const barInPanel = wide && !list;
+  const bar = !barInPanel && parts.bar;
   const insets = {
     top: wide ? 0 : topHeight,
     right: (atRight ? PANEL_WIDTH : 0) + (crowded ? 0 : TOUCH_TARGET),
@@ -77,6 +76,7 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
           <Column gap="xs" style={styles.finder}>
             {search}
             {summary}
+            {barInPanel && parts.bar}
           </Column>
           {results || (!atRight && sheet) || list}
         </View>
@@ -106,7 +106,6 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
                   {legend}
                   {bar}
                 </Column>
-                {wide && !!parts.prompt && <View style={styles.prompt}>{parts.prompt}</View>}
                 <SheetRoom value={sheetRoom}>{atBottom}</SheetRoom>
               </>
             )}
@@ -143,6 +142,5 @@ const styles = StyleSheet.create({
   away: { display: 'none' },
   bar: { width: '100%', maxWidth: 760, alignSelf: 'center', pointerEvents: 'box-none' },
   padded: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.m },
-  prompt: { ...FILL, alignItems: 'center', justifyContent: 'center', padding: SPACE.l, pointerEvents: 'box-none' },
   frame: { ...FILL, borderWidth: 3, pointerEvents: 'none' },
 });

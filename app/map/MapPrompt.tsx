@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EstatePlaceholder } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { useEstateLoaded } from '@/hooks/useEstate';
 import { useHasRole } from '@/hooks/useSession';
 
 import { MapCard } from './MapCard';
+import { MOST_COVERED_AT_REST } from './sheets/Sheet';
 
 function NoSites(): ReactNode {
   const navigation = useAppNavigation();
@@ -38,10 +39,10 @@ function NoSites(): ReactNode {
 /** What the map says while it has no sites to show. */
 export function MapPrompt(): ReactNode {
   return (
-    <MapCard flush style={styles.card}>
+    <MapCard flush style={{ maxHeight: MOST_COVERED_AT_REST * useWindowDimensions().height }}>
       <ScrollView>{useEstateLoaded() ? <NoSites /> : <EstatePlaceholder />}</ScrollView>
     </MapCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { maxWidth: '100%', maxHeight: '100%' }, buttons: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ buttons: { alignSelf: 'stretch' } });

@@ -39,7 +39,7 @@ import { useMapRoute } from './useMapRoute';
 
 export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode {
   const map = useRef<MapHandle>(null);
-  const { selected, select, show, draw } = useMapRoute(params, map);
+  const { selected, lastSiteId, select, visit, show, draw } = useMapRoute(params, map);
   const [search, setSearch] = useState('');
   const [spot, setSpot] = useState<MapTarget[]>();
   const [pressed, setPressed] = useState<PressedSpot>();
@@ -56,7 +56,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
   function tap(target: MapTarget | null, position?: Position): void {
     if (move) return void (position && target?.id !== selected?.id && move.to(position));
     setSpot(undefined);
-    if (target?.kind === 'site') show(target);
+    if (target?.kind === 'site') visit(target);
     else select(target);
   }
   function showFound(target: MapTarget): void {
@@ -105,13 +105,12 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
         results={browsing && !!search.trim() && <SearchResults search={search} onPick={showFound} />}
         list={
           hasSites &&
-          (replay ? <ReplayList replay={replay} onShow={show} /> : !editing && <AttentionList onShow={show} />)
+          (replay ? <ReplayList replay={replay} onShow={visit} /> : !editing && <AttentionList onShow={show} />)
         }
         sheet={browsing && sheet}
-        buttons={hasSites && <MapButtons map={map} onReplay={browsing ? startReplay : undefined} />}
+        buttons={hasSites && <MapButtons map={map} siteId={lastSiteId} onReplay={browsing ? startReplay : undefined} />}
         legend={colouring && <Legend colouring={colouring} />}
-        bar={bar}
-        prompt={!hasSites && <MapPrompt />}
+        bar={hasSites ? bar : <MapPrompt />}
         framed={replay !== undefined}
         map={(insets) => (
           <EstateMap

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 
 import type { MapHandle } from '@/components/map/MapCanvas';
 import type { ScreenParams } from '@/constants/screens';
@@ -13,9 +13,13 @@ import { toastShown } from '@/store/toasts';
 
 export interface MapRoute {
   selected: MapTarget | null;
+  /** The site of whatever was selected last, also once its sheet is closed. */
+  lastSiteId: string | undefined;
   /** Opens a sheet, or with null closes it, and leaves the view where it is. */
   select(target: MapTarget | null): void;
-  /** Opens a sheet and flies there. */
+  /** Selects something that is on the map, and flies there. */
+  visit(target: MapTarget): void;
+  /** The same for something that the filters may hide, as a link does. */
   show(target: MapTarget): void;
   /** Starts a new area on the site, or reshapes the one named. */
   draw(siteId: string, areaId?: string): void;
@@ -39,12 +43,15 @@ export function useMapRoute(params: Params | undefined, map: RefObject<MapHandle
   const dispatch = useAppDispatch();
   const selected = useMemo(() => targetOf(params), [params]);
   const focused = useIsFocused();
+  const entity = useEntity(`${selected?.kind ?? 'site'}s`, selected?.id);
+  const siteId = entity && ('site_id' in entity ? entity.site_id : entity.id);
+  const [lastSiteId, setLastSiteId] = useState(siteId);
+  if (siteId && siteId !== lastSiteId) setLastSiteId(siteId);
+
   // A link can arrive before the thing that it names.
-  const hasArrived = [
-    useEntity(`${selected?.kind ?? 'site'}s`, selected?.id),
-    useEntity('groups', params?.groupId),
-    useEntity('projects', params?.projectId),
-  ].some(Boolean);
+  const hasArrived = [entity, useEntity('groups', params?.groupId), useEntity('projects', params?.projectId)].some(
+    Boolean,
+  );
   const followed = useRef<{ params?: Params; holdStill?: boolean }>({});
 
   useEffect(() => {
@@ -74,7 +81,9 @@ export function useMapRoute(params: Params | undefined, map: RefObject<MapHandle
   );
   return {
     selected,
+    lastSiteId,
     select: useCallback((target) => open(paramsOf(target), target !== null), [open]),
+    visit: (target) => (open(paramsOf(target), true), map.current?.flyTo(target)),
     show: useCallback((target) => open(paramsOf(target), false), [open]),
     draw: (siteId, areaId) => open({ drawAreaIn: siteId, ...(areaId && { areaId }) }, !areaId),
   };

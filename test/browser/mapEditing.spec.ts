@@ -4,7 +4,7 @@ import { MINUTE } from '@/domain/time';
 
 import { button, expect, shown, signIn, test } from '../support/browser';
 import { addFarm } from '../support/farm';
-import { centreOf, drag, drawn, longPressAt, mapPoint, tapAt } from '../support/map';
+import { centreOf, drag, longPressAt, mapPoint, tapAt } from '../support/map';
 import { addDevice } from '../support/things';
 
 async function sheetAction(page: Page, name: string) {

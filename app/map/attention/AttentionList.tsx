@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -14,14 +13,15 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasRole, useIsLive } from '@/hooks/useSession';
 import type { MapTarget } from '@/map/protocol';
 
-import { ROW_HEIGHT } from '../find/TargetList';
+import { ROW_HEIGHT, RowList } from '../RowList';
 import { Sheet } from '../sheets/Sheet';
 import { useSurvey } from '../SurveyProvider';
 import { useMapFilters } from '../useMapFilters';
 import { ProblemRow } from './ProblemRow';
 
-/** The edge of a third row shows that there are more. */
-const ROWS_AT_REST = 2.4;
+const SHORT_SCREEN = 700;
+/** The edge of one more row shows that the list goes on. */
+const ROWS_AT_REST = { short: 1.4, tall: 2.4 };
 
 function FirstDeviceSteps(): ReactNode {
   const { navigate } = useAppNavigation();
@@ -67,7 +67,8 @@ export function AttentionList({ onShow }: { onShow(target: MapTarget): void }): 
   const filtering = isFiltering(useMapFilters());
   const [contentHeight, setContentHeight] = useState<number>();
   const measure = (_width: number, height: number): void => void (height > 0 && setContentHeight(height));
-  const peekHeight = ROWS_AT_REST * ROW_HEIGHT * useWindowDimensions().fontScale;
+  const window = useWindowDimensions();
+  const peekHeight = ROWS_AT_REST[window.height < SHORT_SCREEN ? 'short' : 'tall'] * ROW_HEIGHT * window.fontScale;
   const hasDevices = counts.total > 0 || filtering;
   const title = hasDevices ? 'Needs attention' : 'No devices yet';
   const header = (
@@ -84,11 +85,9 @@ export function AttentionList({ onShow }: { onShow(target: MapTarget): void }): 
       peekHeight={hasDevices ? peekHeight : undefined}
     >
       {problems.length > 0 ? (
-        <FlashList
+        <RowList
           data={problems}
           keyExtractor={(problem) => problem.key}
-          // By default the list would keep its first row in place, and so hide a new alarm above it.
-          maintainVisibleContentPosition={{ disabled: true }}
           onContentSizeChange={measure}
           contentContainerStyle={styles.end}
           renderItem={({ item }) => <ProblemRow showSite problem={item} onShow={onShow} />}

@@ -28,7 +28,7 @@ export function SearchResults({ search, onPick }: { search: string; onPick(targe
           <Text role="status" variant="caption" colour="muted" style={styles.count}>
             {countOf(targets.length, 'result')}
           </Text>
-          <TargetList targets={targets} onPick={onPick} />
+          <TargetList key={settled} targets={targets} onPick={onPick} />
         </>
       )}
     </View>

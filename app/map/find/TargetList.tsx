@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { DeviceRow } from '@/components/DeviceRow';
@@ -14,7 +13,7 @@ import { useCounts } from '@/hooks/useRollups';
 import { usePalette } from '@/hooks/useTheme';
 import type { MapTarget } from '@/map/protocol';
 
-export const ROW_HEIGHT = 56;
+import { RowList } from '../RowList';
 
 interface RowProps {
   id: string;
@@ -49,19 +48,25 @@ function PinRow({ id, onPress }: RowProps): ReactNode {
   return device && <DeviceRow showSite device={device} onPress={onPress} style={styles.row} />;
 }
 
+/** The list draws its rows again as it grows, which they need not follow. */
+const TargetRow = memo(function TargetRow({
+  kind,
+  id,
+  onPick,
+}: MapTarget & { onPick(target: MapTarget): void }): ReactNode {
+  const row = { id, onPress: () => onPick({ kind, id }) };
+  return kind === 'device' ? <PinRow {...row} /> : <PlaceRow kind={kind} {...row} />;
+});
+
 export function TargetList({ targets, onPick }: { targets: MapTarget[]; onPick(target: MapTarget): void }): ReactNode {
   return (
-    <FlashList
+    <RowList
       data={targets}
       keyExtractor={({ kind, id }) => kind + id}
-      getItemType={({ kind }) => kind}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      renderItem={({ item: { kind, id } }) => {
-        const row = { id, onPress: () => onPick({ kind, id }) };
-        return kind === 'device' ? <PinRow {...row} /> : <PlaceRow kind={kind} {...row} />;
-      }}
+      renderItem={({ item }) => <TargetRow kind={item.kind} id={item.id} onPick={onPick} />}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { LayerChoices } from '@/components/map/LayerChoices';
 import { Chip } from '@/components/ui/Choices';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Layout';
@@ -24,7 +25,7 @@ function useMeasuredQuantities(): Quantity[] {
   }, [estate]);
 }
 
-export function LayersDialog({ onClose }: { onClose(): void }): ReactNode {
+export function LayersDialog({ siteId, onClose }: { siteId: string | undefined; onClose(): void }): ReactNode {
   const chosen = useColouredQuantity();
   const quantities = useMeasuredQuantities();
   return (
@@ -46,6 +47,7 @@ export function LayersDialog({ onClose }: { onClose(): void }): ReactNode {
           Once a channel says what it measures, the map can be coloured by it.
         </Text>
       )}
+      <LayerChoices siteId={siteId} />
     </Dialog>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +16,7 @@ import { useUnits } from '@/hooks/useSession';
 import type { MapTarget } from '@/map/protocol';
 
 import { useColouredQuantity } from '../measure/useColouring';
+import { RowList } from '../RowList';
 import { useSurvey } from '../SurveyProvider';
 import type { Replay } from './useReplay';
 
@@ -59,10 +59,11 @@ export function ReplayList({ replay, onShow }: { replay: Replay; onShow(target: 
           detail={problems.length > 0 ? countOf(problems.length, 'device') : 'None'}
         />
       </View>
-      <FlashList
+      <RowList
         data={problems}
+        extraData={replay}
+        windowSize={2}
         keyExtractor={(problem) => problem.key}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: { device } }) => (
           <PastRow
             replay={replay}

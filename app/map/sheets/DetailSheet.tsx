@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AsOf } from '@/components/ReadView';
 import { IconButton } from '@/components/ui/Button';
@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/useTheme';
 import type { MapTarget } from '@/map/protocol';
 
 import { Sheet } from './Sheet';
+import { takeFocus } from './takeFocus';
 
 /** What the sheet of a pin, site or area can ask of the map. */
 export interface SheetActions {
@@ -33,9 +34,11 @@ export function SheetTitle({ title, detail, leading, actions = [], onClose }: Sh
     <Row gap="m" style={[styles.title, { backgroundColor: usePalette().card }]}>
       {leading}
       <Column fill gap="none">
-        <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
+        <View accessible role="heading" aria-level={2} ref={takeFocus}>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        </View>
         {!!detail && (
           <Text variant="caption" colour="muted" numberOfLines={3}>
             {detail}

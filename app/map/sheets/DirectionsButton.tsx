@@ -22,7 +22,7 @@ export function DirectionsButton({ position }: { position: Position }): ReactNod
   }
   const [open] = useAction(() => {
     const point = coordinates.replace(' ', '');
-    const url = Platform.select({ ios: `maps://?daddr=${point}`, android: `geo:${point}?q=${point}` });
+    const url = Platform.select({ ios: `https://maps.apple.com/?daddr=${point}`, android: `geo:${point}?q=${point}` });
     return url ? openURL(url).catch(copy) : copy();
   });
   return <Button fill kind="secondary" icon="navigation-variant" label="Directions" onPress={open} />;

@@ -98,7 +98,8 @@ function RisingSheet({
           <View style={[styles.grip, { backgroundColor: palette.outline }]} />
         </Touchable>
       </View>
-      <View style={styles.fill}>{children}</View>
+      {/* The content has its final height at once, so that it is not laid out again on every frame of the rise. */}
+      <View style={[styles.fill, { minHeight: heights.rest - headerHeight }]}>{children}</View>
     </Animated.View>
   );
 }

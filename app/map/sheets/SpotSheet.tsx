@@ -11,7 +11,8 @@ import { replica } from '@/store/estate/replica';
 import { rollups } from '@/store/estate/rollups';
 import { NOT_HEARD } from '@/store/map/survey';
 
-import { ROW_HEIGHT, TargetList } from '../find/TargetList';
+import { TargetList } from '../find/TargetList';
+import { ROW_HEIGHT } from '../RowList';
 import { SheetTitle } from './DetailSheet';
 import { Sheet } from './Sheet';
 
