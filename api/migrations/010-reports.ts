@@ -55,6 +55,7 @@ create table downloads (
   made_for text not null,
   part integer not null,
   row_count bigint,
+  unpacked_size bigint not null,
   access text not null
 );
 create index downloads_made_for on downloads (made_for);

@@ -1,6 +1,5 @@
 import { pick, uniqBy } from 'es-toolkit';
 
-import { sendFile } from '@/api/files/store';
 import type { StoredFile } from '@/api/files/tables';
 import { insertMany } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
@@ -10,6 +9,8 @@ import type { Services } from '@/api/platform/services';
 import { fillPath } from '@/domain/call';
 import { getDownload } from '@/domain/reports/calls';
 import type { Download } from '@/domain/reports/schemas';
+
+import { sendPacked } from './packedFiles';
 
 export interface BuiltFile extends StoredFile {
   rows: number | null;
@@ -35,7 +36,7 @@ export async function offerDownloads(tx: Tx, madeFor: string, files: BuiltFile[]
   await insertMany(
     tx,
     'downloads',
-    files.map(({ id, rows }, part) => ({ ...shared, file_id: id, part, row_count: rows })),
+    files.map(({ id, rows, size }, part) => ({ ...shared, file_id: id, part, row_count: rows, unpacked_size: size })),
   );
 }
 
@@ -58,7 +59,15 @@ export async function visibleDownloads(
   const rows = await db
     .selectFrom('downloads')
     .innerJoin('files', 'files.id', 'downloads.file_id')
-    .select(['id', 'name', 'content_type', 'size', 'row_count as rows', 'made_for as madeFor', 'access'])
+    .select([
+      'id',
+      'name',
+      'content_type',
+      'unpacked_size as size',
+      'row_count as rows',
+      'made_for as madeFor',
+      'access',
+    ])
     .where('org_id', '=', scope.org_id)
     .where(column, 'in', ids)
     .where((where) => where('expires_at', 'is', null).or('expires_at', '>', services.now()))
@@ -74,5 +83,5 @@ export async function visibleDownloads(
 
 export const downloadRoute = route(getDownload, async (context) => {
   const [download] = await visibleDownloads(context, 'file_id', [context.params.id]);
-  await sendFile(context.db, context.response, found(download, 'file').file.id);
+  await sendPacked(context.db, context.response, found(download, 'file').file);
 });

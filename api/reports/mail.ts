@@ -2,13 +2,13 @@ import { buffer } from 'node:stream/consumers';
 
 import { sumBy } from 'es-toolkit';
 
-import { readFile } from '@/api/files/store';
 import type { Mail } from '@/api/platform/mailer';
 import { countSending } from '@/api/platform/sendingCap';
 import type { Services } from '@/api/platform/services';
 import { formatMoment } from '@/domain/graphs/timeAxis';
 
 import type { BuiltFile } from './downloads';
+import { readUnpacked } from './packedFiles';
 import type { Building } from './reportFiles';
 
 /** Once encoded, this stays under the 25 MB that large mail services accept. */
@@ -24,7 +24,7 @@ async function compose({ publicUrl }: Services, building: Building, files: Built
       `To stop receiving it, ask ${orgName} to take your address off the report.`,
     ].join('\n\n'),
     attachments: await Promise.all(
-      files.map(async ({ id, name }) => ({ filename: name, content: await buffer(readFile(database.read, id)) })),
+      files.map(async ({ id, name }) => ({ filename: name, content: await buffer(readUnpacked(database.read, id)) })),
     ),
   };
 }

@@ -1,6 +1,5 @@
 import { chunk, groupBy, zipObject } from 'es-toolkit';
 
-import { storeFile } from '@/api/files/store';
 import type { Database, Db } from '@/api/platform/database/types';
 import { ApiError } from '@/api/platform/http/errors';
 import { seriesOf } from '@/api/readings/series';
@@ -10,6 +9,7 @@ import { MAX_ROWS_IN_A_FILE, type ExportFormat } from '@/domain/reports/schemas'
 import { HOUR } from '@/domain/time';
 
 import type { BuiltFile } from './downloads';
+import { storePacked } from './packedFiles';
 import { COLUMNS, type Row, type Selection } from './rows';
 import { xlsxContent } from './xlsx';
 
@@ -89,7 +89,7 @@ export async function storeRows(
   }
   while (!next.done) {
     const fileName = `${name}${files.length > 0 ? ` part ${files.length + 1}` : ''}.${format}`;
-    const file = await storeFile(
+    const file = await storePacked(
       database,
       { org_id: orgId, name: fileName, content_type: contentType },
       content(untilFileIsFull()),

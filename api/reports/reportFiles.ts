@@ -3,7 +3,6 @@ import { join } from 'node:path';
 
 import { uniq } from 'es-toolkit';
 
-import { storeFile } from '@/api/files/store';
 import type { Database } from '@/api/platform/database/types';
 import { startThread } from '@/api/platform/threads';
 import { visibleChannels, type VisibleChannel } from '@/api/readings/series';
@@ -13,6 +12,7 @@ import { wallClockAt } from '@/domain/graphs/timeAxis';
 
 import type { BuiltFile } from './downloads';
 import type { Edition } from './editions';
+import { storePacked } from './packedFiles';
 import { hasContent, readSection, type PdfContent, type Section } from './pdfContent';
 import { expectRows, storeRows } from './readingFiles';
 import { readRows } from './rows';
@@ -63,7 +63,7 @@ async function buildPdf(building: Building, { scope, widgets }: Edition): Promis
     Uint8Array,
   ];
   const description = { org_id: report.org_id, name: `${fileName(building)}.pdf`, content_type: 'application/pdf' };
-  return [{ ...(await storeFile(database, description, pdf)), rows: null }];
+  return [{ ...(await storePacked(database, description, pdf)), rows: null }];
 }
 
 /** Gives no files when there is nothing to show. */

@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { chunk } from 'es-toolkit';
 
@@ -40,7 +40,7 @@ export async function* readRows(
       count += points.length;
       for (const slice of chunk(points, ROWS_WRITTEN_AT_ONCE)) {
         yield slice.map(({ ts, value }) => [timeText(ts), site, device, label || key, value, unit, id]);
-        await letOthersRun();
+        await sleep(1);
       }
       if (points.length < limit) break;
       from = points[limit - 1].ts + 1;

@@ -38,5 +38,12 @@ export interface ReportTables {
   report_recipients: { report_id: string; email: string; user_id: string | null };
   report_runs: RunRow;
   /** `made_for` is an export or a report's run. */
-  downloads: { file_id: string; made_for: string; part: number; row_count: number | null; access: string };
+  downloads: {
+    file_id: string;
+    made_for: string;
+    part: number;
+    row_count: number | null;
+    unpacked_size: number;
+    access: string;
+  };
 }

@@ -62,6 +62,16 @@ test('each format holds the same rows, in site time, with text as text and numbe
   expect([Object.keys(json[0]), ...json.map(Object.values)]).toEqual([header, ...rows('=1+1')]);
 });
 
+test('a client that takes no gzip gets the same bytes', async () => {
+  const device = await addDevice(admin);
+  await postHistory(device, evenly(server.now(), SECOND, 3000));
+  const [file] = (await admin.post('/exports', exportOf([device]))).files;
+  const plain = await admin.send('GET', file.url, undefined, { 'Accept-Encoding': 'identity' });
+  expect(plain.headers.get('Content-Encoding')).toBeNull();
+  expect(plain.body).toHaveLength(file.size);
+  expect(plain.body.equals(await admin.get(file.url))).toBe(true);
+});
+
 test('an empty range gives no file, and a backward one is refused', async () => {
   const device = await addDevice(admin);
   expect(await admin.post('/exports', exportOf([device]))).toMatchObject({ status: 'ok', files: [] });
