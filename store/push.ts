@@ -48,6 +48,7 @@ export async function askForPush(): Promise<PushPermission> {
 
 /** Every way of making a rule calls this, so that the permission is asked for when its purpose is plain. */
 export async function afterRuleSaved({ notify }: Pick<Audience, 'notify'>): Promise<void> {
-  const permission = await askForPush();
-  if (permission !== 'granted' && notify.includes('push')) store.dispatch(toastShown(PUSH_DENIED, 'warning'));
+  const asksNow = (await installed?.getPermission()) === 'undetermined';
+  const refused = (await askForPush()) !== 'granted';
+  if (refused && (asksNow || notify.includes('push'))) store.dispatch(toastShown(PUSH_DENIED, 'warning'));
 }

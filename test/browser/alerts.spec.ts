@@ -154,3 +154,23 @@ test('resolving by hand warns that the condition holds, and keeps the note', asy
   await button(page, 'Delete').click();
   await expect(shown(page, 'No rule watches this device')).toBeVisible();
 });
+
+test('an admin learns on the map of a rule that reaches nobody, mends it, and proves the way with a test', async ({
+  page,
+  admin,
+}) => {
+  const { phone } = await givePhone(admin);
+  await addRule(admin, await addDevice(admin), { notify: ['widget'] });
+  await signIn(page, admin);
+  await button(page, '1 rule reaches nobody outside the app').click();
+  await button(page, 'Choose who is told').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Every rule reaches someone')).toBeVisible();
+
+  await openTab(page, 'More');
+  await button(page, /^Settings/).click();
+  await button(page, 'Send me a test').click();
+  await button(dialog(page), 'SMS').click();
+  await expect(shown(page, 'SMS test sent.')).toBeVisible();
+  expect(senders.sms.to(phone)).toHaveLength(1);
+});

@@ -20,7 +20,10 @@ export async function startMailbox() {
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, { envelope }, done) {
-      const mail = await PostalMime.parse((await buffer(stream)).toString());
+      // A server that is killed breaks its message off.
+      const bytes = await buffer(stream).catch((error) => void done(error));
+      if (!bytes) return;
+      const mail = await PostalMime.parse(bytes.toString());
       if (mailbox.refusing) return done(Object.assign(new Error('Try again later'), { responseCode: 451 }));
       mailbox.received.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });
       done();

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
 
 import { SECOND, toIso } from '@/domain/time';
 
@@ -20,7 +21,7 @@ beforeAll(async () => {
   gate = createServer((socket) => {
     socket.on('error', () => {});
     if (stalled) return stalled.push(socket.resume());
-    socket.pipe(connect(Number(new URL(mailbox.url).port), '127.0.0.1').on('error', () => {})).pipe(socket);
+    pipeline(socket, connect(Number(new URL(mailbox.url).port), '127.0.0.1'), socket, () => {});
   });
   await once(gate.listen(0, '127.0.0.1'), 'listening');
   server = await spawnTestServer({ LAPWING_SMTP_URL: `smtp://127.0.0.1:${gate.address().port}` });
