@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { LiveList } from '@/components/LiveList';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/Layout';
@@ -7,7 +8,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/States';
 import { countOf } from '@/domain/measures/format';
 
-import { LiveList } from '../sites/shared/LiveList';
 import type { Coverage } from './useGroupRules';
 
 const NAMED_AT_ONCE = 3;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { LiveList } from '@/components/LiveList';
 import { AsOf, MissingScreen } from '@/components/ReadView';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
@@ -23,7 +24,6 @@ import { removeGroup } from '@/store/groups';
 import { DeleteDialog } from '../sites/shared/DeleteDialog';
 import { DetailFrame } from '../sites/shared/DetailFrame';
 import { HealthSummary } from '../sites/shared/HealthSummary';
-import { LiveList } from '../sites/shared/LiveList';
 import { useShowOnMap } from '../sites/shared/opening';
 import { describeMembership } from './filterParts';
 import { GroupRules } from './GroupRules';

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { DeviceRow } from '@/components/DeviceRow';
 import { HealthBar } from '@/components/HealthBar';
+import { LiveList } from '@/components/LiveList';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
@@ -17,7 +18,6 @@ import { searchTest, sortByName } from '@/domain/search';
 import { useEstate } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
 
-import { LiveList } from '../sites/shared/LiveList';
 import { useCardRows } from '../sites/shared/useCardRows';
 
 interface MemberChooserProps {

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AlertDialogHost } from '@/components/alerts/AlertActions';
+import { LiveList } from '@/components/LiveList';
 import { AsOf, MissingScreen, ReadView } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choices';
@@ -17,7 +18,6 @@ import { rollups } from '@/store/estate/rollups';
 
 import { useMayManage } from '../../devices/useMayManage';
 import { DetailFrame } from '../shared/DetailFrame';
-import { LiveList } from '../shared/LiveList';
 import { useShowOnMap } from '../shared/opening';
 import { SiteActions } from './SiteActions';
 import { SiteRowView } from './SiteRowView';

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { KeyFigures } from '@/components/KeyFigures';
-import { MiniMap } from '@/components/map/MiniMap';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -14,10 +13,9 @@ import { useEstate, useIsPending } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useUnits } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
-import { useIsWide } from '@/hooks/useTheme';
 
 import { sizeOf } from '../list/SiteCard';
-import { useShowOnMap } from '../shared/opening';
+import { SiteMap } from './SiteMap';
 
 function Remark({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -31,7 +29,6 @@ function Remark({ icon, text }: { icon: IconName; text: string }): ReactNode {
 }
 
 export const SiteSummary = memo(function SiteSummary({ site }: { site: Site }): ReactNode {
-  const showOnMap = useShowOnMap();
   const { projects } = useEstate('projects', 'areas');
   const storedAt = useAppSelector(({ connection }) => connection.status !== 'live' && connection.asOf);
   const now = useNow(MINUTE);
@@ -45,7 +42,7 @@ export const SiteSummary = memo(function SiteSummary({ site }: { site: Site }): 
   ];
   return (
     <Column>
-      <MiniMap siteId={site.id} height={useIsWide() ? 260 : 170} onPress={() => showOnMap({ siteId: site.id })} />
+      <SiteMap siteId={site.id} />
       <Text variant="caption" colour="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>

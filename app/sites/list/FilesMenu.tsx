@@ -15,7 +15,6 @@ export function FilesMenu({ list }: Pick<SitesParams, 'list'>): ReactNode {
   return (
     <>
       <Menu
-        label="Import and export"
         actions={[
           isAdmin && {
             label: 'Import a file',

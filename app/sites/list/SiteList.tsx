@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveList } from '@/components/LiveList';
 import { AsOf } from '@/components/ReadView';
 import { Button, IconButton } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/ListRow';
@@ -16,7 +17,6 @@ import { useEstate } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
 import { useHasRole } from '@/hooks/useSession';
 
-import { LiveList } from '../shared/LiveList';
 import { SHORT_LIST } from '../shared/NamedList';
 import { useOpenFirst, type ListProps } from '../shared/opening';
 import { SiteCard } from './SiteCard';

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { LiveList } from '@/components/LiveList';
 import { AsOf, MissingScreen } from '@/components/ReadView';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Menu } from '@/components/ui/Dialog';
@@ -22,7 +23,6 @@ import { SiteCard, sizeOf } from '../list/SiteCard';
 import { DeleteDialog } from '../shared/DeleteDialog';
 import { DetailFrame } from '../shared/DetailFrame';
 import { HealthSummary } from '../shared/HealthSummary';
-import { LiveList } from '../shared/LiveList';
 import { useShowOnMap } from '../shared/opening';
 
 function ProjectContent({ project }: { project: Project }): ReactNode {

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { LiveList } from '@/components/LiveList';
 import { AsOf } from '@/components/ReadView';
 import { EmptyState } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
@@ -7,7 +8,6 @@ import { countOf } from '@/domain/measures/format';
 import { searchTest } from '@/domain/search';
 
 import { HealthCard, type HealthCardProps } from './HealthCard';
-import { LiveList } from './LiveList';
 import { useOpenFirst, type ListProps } from './opening';
 
 /** A list this short is taken in at a glance, and needs no search or filters. */

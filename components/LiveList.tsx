@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
+import { Platform } from 'react-native';
+
+import { FLOATING_BUTTON_ROOM } from './ui/Button';
+
+const END_ROOM = { paddingBottom: FLOATING_BUTTON_ROOM };
+/** Otherwise an entry that goes into alarm would be put above the top of the view. */
+const NO_ANCHOR = { disabled: true };
+
+/** On the web a covered screen has no layout, so its rows measure 0 and FlashList mounts thousands to fill the view. */
+export const FREEZES_WHEN_COVERED = Platform.OS === 'web';
+
+/** A screen's long list, whose order may follow live statuses. It returns to its top when `scrollKey` changes. */
+export function LiveList<Item>({ scrollKey, ...props }: FlashListProps<Item> & { scrollKey?: string }): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollKey]);
+  return (
+    <Freeze freeze={!useIsFocused() && FREEZES_WHEN_COVERED}>
+      <FlashList
+        ref={list}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHOR}
+        contentContainerStyle={END_ROOM}
+        {...props}
+      />
+    </Freeze>
+  );
+}
