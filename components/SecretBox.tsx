@@ -1,9 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useAction } from '@/hooks/useAction';
-
-import { Button } from './ui/Button';
+import { CopyButton } from './CopyButton';
 import { Card } from './ui/Layout';
 import { Text } from './ui/Text';
 
@@ -18,11 +15,6 @@ interface SecretBoxProps {
 
 /** A key, link or code that the server shows only once. */
 export function SecretBox({ label, value, hint = 'Copy it now: it is shown only once.' }: SecretBoxProps): ReactNode {
-  const [copied, setCopied] = useState<string>();
-  const [copy] = useAction(async () => {
-    if (!(await setStringAsync(value))) throw new Error('It could not be copied. Select the text and copy it by hand.');
-    setCopied(value);
-  });
   const thing = label.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
   return (
     <Card gap="s">
@@ -38,12 +30,7 @@ export function SecretBox({ label, value, hint = 'Copy it now: it is shown only 
       <Text variant="caption" colour="muted">
         {hint}
       </Text>
-      <Button
-        kind="secondary"
-        icon={copied === value ? 'check' : 'content-copy'}
-        label={copied === value ? 'Copied' : `Copy ${thing}`}
-        onPress={copy}
-      />
+      <CopyButton label={`Copy ${thing}`} value={value} />
     </Card>
   );
 }

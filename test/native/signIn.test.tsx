@@ -34,6 +34,7 @@ jest.mock('@/app/navigation/screens', () => {
     }),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const FARM = 'https://farm.example.test';
@@ -77,8 +78,15 @@ async function start({ withSignIn }) {
   await screen.findByText(withSignIn ? 'Map screen' : 'Connect to your server');
 }
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function fire(element, ...event) {
+  await act(async () => {
+    fireEvent(element, ...event);
+    await jest.advanceTimersByTimeAsync(100);
+  });
+}
+
+const type = async (label, text) => fire(await screen.findByLabelText(label), 'changeText', text);
+const press = async (name) => fire(await screen.findByRole('button', { name }), 'press');
 const open = (url) => act(async () => jest.requireMock('expo-linking').arrive({ url }));
 const keychain = () => [...mockKeychain.values()].join();
 
