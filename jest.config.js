@@ -19,6 +19,7 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+      transform: { '\\.mjs$': 'babel-jest' },
       setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.ts'],
       transformIgnorePatterns: [
         `node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@reduxjs|react-redux|immer|uuid|standard-navigation|${esOnlyPackages}))`,
