@@ -131,6 +131,7 @@ test.each([
   ['larger than it states', () => statingSize(zipOf({ 'doc.kml': KML.repeat(999) }), 10), /too many bytes/],
   ['too many rows', () => `name,site\n${'a,b\n'.repeat(100_001)}`, /more than 100,000 rows/],
   ['too many columns', () => `${'a,'.repeat(2000)}\n`.repeat(2), /more than 1,000 columns/],
+  ['too many points', () => fieldsGeoJson([[{}, Array(1_000_001).fill([1, 2])]]), /1,000,000 boundary points/],
   ['deep GeoJSON', () => nested(50_000), /levels of nesting/],
   ['deep KML', () => kmlFile('<Folder>'.repeat(50_000)), /levels of nesting/],
 ])('a file that is %s is refused with its cause', async (_what, file, message) => {

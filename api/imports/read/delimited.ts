@@ -13,10 +13,7 @@ const LINES_PER_ROW = 11;
 /** After ", " the parser takes a quote for text. */
 function tidy(cell: string): string {
   return withoutFormulaGuard(
-    cell
-      .replaceAll('\0', '')
-      .replace(/^ +"(.*)" *$/, '$1')
-      .trim(),
+    cell.replace(/^ +"(.*)" *$/, '$1').trim(),
   );
 }
 
