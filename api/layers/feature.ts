@@ -13,6 +13,7 @@ import { isTileAddress, tileNumber } from '@/domain/layers/tiles';
 import { seenLayer, selectLayers, toLayer, toRow } from './load';
 import { isGzip } from './packs/pack';
 import { layerSweep } from './sweep';
+import { uploadLayer } from './upload';
 
 /** A layer's content never changes, so a phone on a poor signal need not fetch it twice with the same sign-in. */
 function allowCaching(response: Response): void {
@@ -26,7 +27,7 @@ function uploadRoute(): Route {
     if (uploading.has(orgId)) throw conflict('busy', 'Another layer is being uploaded. Try again when it is done.');
     uploading.add(orgId);
     try {
-      return await (await import('./upload')).uploadLayer(upload);
+      return await uploadLayer(upload);
     } finally {
       uploading.delete(orgId);
     }
