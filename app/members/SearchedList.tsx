@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveList } from '@/components/LiveList';
 import { ReadView } from '@/components/ReadView';
 import { Notice } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
@@ -46,7 +46,7 @@ export function SearchedList<Item extends { id: string }>({
           {!!page?.next_cursor && <Notice text={`These are the first ${items.length}. Search to find the others.`} />}
           {shown.length === 0 && (search ? <Notice text="Nothing matches this search." /> : empty)}
           {shown.length > 0 && (
-            <FlashList
+            <LiveList
               data={shown}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <View style={styles.row}>{row(item)}</View>}
