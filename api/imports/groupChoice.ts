@@ -4,7 +4,7 @@ import type { Entry } from '@/domain/imports/entries';
 
 import { NamedList } from './namedLists';
 
-export interface GroupChoice {
+interface GroupChoice {
   list: NamedList;
   /** The groups that the row names and its device is not yet in. An import never takes a device out of one. */
   idsToJoin(entry: Entry, deviceId: string): string[];

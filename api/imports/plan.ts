@@ -22,7 +22,7 @@ export interface ImportJob {
   audience: Audience;
 }
 
-export interface PlannedRow {
+interface PlannedRow {
   entry: Entry;
   action: PreviewRow['action'];
   site?: string;

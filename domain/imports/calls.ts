@@ -117,7 +117,7 @@ export const importCalls = forEachKind((kind) =>
   }),
 );
 
-export const ASSET_FORMATS = ['csv', 'geojson'] as const;
+const ASSET_FORMATS = ['csv', 'geojson'] as const;
 export type AssetFormat = (typeof ASSET_FORMATS)[number];
 export const ASSET_TYPES: Record<AssetFormat, string> = { csv: 'text/csv', geojson: 'application/geo+json' };
 

@@ -8,7 +8,7 @@ import { KINDS, type Field, type Kind } from './fields';
 export type ExportedRow = Partial<Record<Field, CsvCell>> & { boundary?: Boundary };
 
 /** A file is its start, then its pages with `between` between them, then its end. */
-export interface AssetWriter {
+interface AssetWriter {
   start: string;
   page(rows: ExportedRow[]): string;
   between: string;

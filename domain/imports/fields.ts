@@ -26,7 +26,7 @@ export const FIELD_LABELS = {
   purpose: 'Crop or purpose',
 } as const;
 export type Field = keyof typeof FIELD_LABELS;
-export const FIELD_NAMES = Object.keys(FIELD_LABELS) as [Field, ...Field[]];
+const FIELD_NAMES = Object.keys(FIELD_LABELS) as [Field, ...Field[]];
 
 export const KIND_NAMES = ['sites', 'devices', 'areas'] as const;
 export type Kind = (typeof KIND_NAMES)[number];

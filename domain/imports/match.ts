@@ -2,7 +2,7 @@ import type { Position } from '../devices/view';
 import { nameKey } from './cells';
 
 /** What a row and an existing thing are recognised by. */
-export interface Identity {
+interface Identity {
   id: string | undefined;
   externalId: string | null | undefined;
   name: string;

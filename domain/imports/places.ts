@@ -7,7 +7,7 @@ const KM_IN_A_DEGREE = 111.2;
 const FARTHEST_FROM_MIDDLE_KM = 5;
 
 /** As on a flat map, which is close enough to tell near from far. It holds across 180°. */
-export function kilometresBetween(from: Position, to: Position): number {
+function kilometresBetween(from: Position, to: Position): number {
   const east = ((to.lon - from.lon + 540) % 360) - 180;
   return KM_IN_A_DEGREE * Math.hypot(to.lat - from.lat, east * Math.cos(from.lat * RADIANS));
 }

@@ -45,7 +45,7 @@ function isComment(cells: string[]): boolean {
   return /^(#|\/\/|```|---|===)/.test(cells[0] ?? '');
 }
 
-export interface Header {
+interface Header {
   /** The header's row or, when there is none, the first row of data. */
   index: number;
   exists: boolean;

@@ -103,7 +103,7 @@ test('a wrong file is explained, unclear columns are chosen, and the result expo
   await expect(shown(page, 'Imported 2 sites')).toBeVisible();
 
   await button(page, 'Back').click();
-  await button(page, 'Import and export').click();
+  await button(page, 'More actions').click();
   await button(page, /Export/).click();
   const exported = await save(page, 'Export sites');
   expect(exported).toContain(`"'=Spring",,41.9001,12.5001`);
