@@ -2,6 +2,22 @@ import type { Intake } from '@/api/ingest/intake';
 import type { Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 
-export function integrationFeature(_services: Services, _intake: Intake): Feature {
-  return {};
+import { keyRoutes } from './keys';
+import { unknownDeviceCleanup, unknownDeviceRoutes } from './lorawan/unknownDevices';
+import { uplinkRoutes } from './lorawan/uplinks';
+import { webhookDeliveries } from './webhooks/deliver';
+import { webhookRoutes } from './webhooks/routes';
+import { stoppedNotices } from './webhooks/stoppedNotices';
+import { webhookTrimming } from './webhooks/trim';
+
+export function integrationFeature(services: Services, intake: Intake): Feature {
+  return {
+    routes: [...webhookRoutes(), ...keyRoutes, ...uplinkRoutes(services, intake), ...unknownDeviceRoutes(intake)],
+    jobs: [
+      webhookDeliveries(services),
+      stoppedNotices(services),
+      webhookTrimming(services),
+      unknownDeviceCleanup(services),
+    ],
+  };
 }

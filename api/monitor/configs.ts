@@ -4,6 +4,7 @@ import { groupBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { parseChannels } from '@/api/devices/load';
+import { subscriptionsByDevice } from '@/api/integrations/webhooks/queue';
 import type { Db } from '@/api/platform/database/types';
 
 import type { DeviceConfig } from './types';
@@ -35,6 +36,13 @@ export async function configsOf(
   const rows = await db
     .selectFrom('devices')
     .select(['id', 'no', 'org_id', 'key_hash', 'archived', 'expected_interval_s', 'channels', 'next_slot'])
+    .select(({ selectFrom }) =>
+      selectFrom('webhook_channels')
+        .select('webhook_id')
+        .whereRef('device_id', '=', 'devices.id')
+        .limit(1)
+        .as('webhook'),
+    )
     .where('id', 'in', ids)
     .execute();
   const rules = await db
@@ -44,7 +52,9 @@ export async function configsOf(
     .where('enabled', '=', 1)
     .execute();
   const rulesByDevice = groupBy(rules, (rule) => rule.device_id);
-  for (const row of rows) {
+  const followed = rows.filter((row) => row.webhook).map((row) => row.id);
+  const subscriptions = followed.length > 0 ? await subscriptionsByDevice(db, followed) : {};
+  for (const { webhook, ...row } of rows) {
     const index = missing.get(row.id) as number;
     const channels = parseChannels(row.channels);
     const inForce = row.archived ? [] : (rulesByDevice[row.id] ?? []);
@@ -53,6 +63,7 @@ export async function configsOf(
       stamp: devices[index].config_stamp,
       archived: row.archived === 1,
       channels,
+      subscriptions: subscriptions[row.id],
       rules: inForce.filter((rule) => rule.slot === null || channels.some(({ slot }) => slot === rule.slot)),
     };
     cache.set(row.id, configs[index]);

@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
 import { recordAlertEvents } from '@/api/alerts/record';
+import { queueForWebhooks } from '@/api/integrations/webhooks/queue';
 import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
 import { storeReadings } from '@/api/readings/store';
@@ -79,5 +80,6 @@ export async function saveMonitors(tx: Tx, monitors: DeviceMonitor[]): Promise<v
   await writeStates(tx, monitors);
   await recordStatusChanges(tx, eventful);
   await recordAlertEvents(tx, eventful);
+  await queueForWebhooks(tx, monitors);
   announce(tx, monitors);
 }

@@ -1,3 +1,4 @@
+import type { Subscription } from '@/api/integrations/webhooks/queue';
 import type { ChannelSpec } from '@/domain/devices/schemas';
 import type { Reading } from '@/domain/monitor/readings';
 import type { Monitor, MonitorConfig } from '@/domain/monitor/state';
@@ -12,6 +13,8 @@ export interface DeviceConfig extends MonitorConfig {
   archived: boolean;
   channels: ChannelSpec[];
   next_slot: number;
+  /** Undefined when no webhook follows the device. */
+  subscriptions: Subscription[] | undefined;
 }
 
 /** A device that the transaction has locked. */

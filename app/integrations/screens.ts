@@ -1,3 +1,17 @@
 import type { ScreenList } from '../navigation/screenList';
+import { IntegrationsScreen } from './IntegrationsScreen';
+import { WebhookEditorScreen } from './WebhookEditorScreen';
+import { WebhookScreen } from './WebhookScreen';
 
-export const integrationScreens: ScreenList = {};
+declare module '@/constants/screens' {
+  interface ScreenParams {
+    Webhook: { id: string };
+    WebhookEditor: { id?: string } | undefined;
+  }
+}
+
+export const integrationScreens: ScreenList = {
+  Integrations: { component: IntegrationsScreen, path: 'integrations' },
+  Webhook: { component: WebhookScreen, path: 'webhook/:id' },
+  WebhookEditor: { component: WebhookEditorScreen, path: 'edit-webhook' },
+};

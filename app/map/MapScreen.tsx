@@ -10,6 +10,7 @@ import { useHasRole } from '@/hooks/useSession';
 import type { MapTarget } from '@/map/protocol';
 
 import { UnheardRulesNotice } from '../alerts/UnheardRulesNotice';
+import { StoppedWebhooksNotice } from '../integrations/StoppedWebhooksNotice';
 import { AttentionList } from './attention/AttentionList';
 import { AddHereDialog, type PressedSpot } from './edit/AddHereDialog';
 import { MoveBar } from './edit/MoveBar';
@@ -97,6 +98,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
               <FilterNotice />
               {/* Hidden rather than removed, so that once closed it stays closed. */}
               <View style={!browsing && { display: 'none' }}>
+                <StoppedWebhooksNotice />
                 <UnheardRulesNotice />
               </View>
             </>

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+
+import { clamp, pick, uniqBy } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
+
+import { createDevices } from '@/api/devices/create';
+import { readDevice } from '@/api/devices/read';
+import type { Intake } from '@/api/ingest/intake';
+import { loadReach } from '@/api/notifications/people';
+import { locked, paginate } from '@/api/platform/database/queries';
+import type { Db, Tx } from '@/api/platform/database/types';
+import { route, type Route } from '@/api/platform/http/route';
+import type { JobHandler } from '@/api/platform/jobs/schedule';
+import { found, type Scope } from '@/api/platform/scope';
+import type { Services } from '@/api/platform/services';
+import { defaultAudience } from '@/domain/alerts/reach';
+import { DEFAULT_INTERVAL_S, MAX_CHANNELS } from '@/domain/devices/schemas';
+import { addUnknownDevice, dismissUnknownDevice, listUnknownDevices } from '@/domain/integrations/lorawanCalls';
+import { channelsFor, type Uplink, type UplinkReading } from '@/domain/integrations/uplinks';
+import { decodeMessage } from '@/domain/readings/decode';
+import { DAY, MINUTE, SECOND, toIso } from '@/domain/time';
+
+import { hasRoom } from '../room';
+import type { IntegrationTables } from '../tables';
+
+const LISTED_FOR = 30 * DAY;
+
+type Row = IntegrationTables['unknown_devices'];
+
+const readingsOf = (row?: Row): UplinkReading[] => JSON.parse(row?.readings ?? '[]') as UplinkReading[];
+
+/** From the last gap between uplinks, so that an hourly probe is not shown as offline once it is added. */
+function intervalOf(earlier: Row | undefined, now: number): number {
+  if (!earlier) return DEFAULT_INTERVAL_S;
+  const minutes = Math.round((now - earlier.last_seen_at) / MINUTE);
+  return minutes === 0 ? earlier.expected_interval_s : clamp(minutes * 60, DEFAULT_INTERVAL_S, DAY / SECOND);
+}
+
+export async function noteUnknownDevice(tx: Tx, orgId: string, uplink: Uplink): Promise<void> {
+  const identity = { org_id: orgId, external_id: uplink.externalId.toLowerCase() };
+  const earlier = await tx.db
+    .selectFrom('unknown_devices')
+    .selectAll()
+    .where((where) => where.and(identity))
+    .executeTakeFirst();
+  if (!earlier && !(await hasRoom(tx.db, 'unknown_devices', orgId))) return;
+  const readings = uniqBy([...uplink.readings, ...readingsOf(earlier)], ({ channel }) => channel);
+  const heard = {
+    ...uplink.position,
+    name: uplink.name,
+    expected_interval_s: intervalOf(earlier, tx.now),
+    readings: JSON.stringify(readings.slice(0, MAX_CHANNELS)),
+    last_seen_at: tx.now,
+  };
+  await tx.db
+    .insertInto('unknown_devices')
+    .values({ id: randomUUID(), ...identity, ...heard })
+    .onConflict((clash) => clash.columns(['org_id', 'external_id']).doUpdateSet(heard))
+    .execute();
+  if (!earlier) for (const topic of listUnknownDevices.topics) tx.announce({ topic, org_id: orgId });
+}
+
+/** Without those that have since been added by hand or by an import. */
+function stillUnknown(db: Db, scope: Scope) {
+  return db.selectFrom('unknown_devices').selectAll().where('org_id', '=', scope.org_id).where(sql<SqlBool>`not exists (
+    select 1 from devices where devices.org_id = unknown_devices.org_id
+      and devices.external_id in (unknown_devices.external_id, upper(unknown_devices.external_id)))`);
+}
+
+async function takeOffList(tx: Tx, scope: Scope, id: string): Promise<Row> {
+  const row = found(await locked(tx, stillUnknown(tx.db, scope).where('id', '=', id)).executeTakeFirst(), 'new device');
+  await tx.db.deleteFrom('unknown_devices').where('id', '=', id).execute();
+  return row;
+}
+
+export function unknownDeviceRoutes(intake: Intake): Route[] {
+  return [
+    route(listUnknownDevices, ({ db, scope, query }) =>
+      paginate(stillUnknown(db, scope), query, { byText: 'unknown_devices.name' }, (row) => ({
+        ...pick(row, ['id', 'external_id', 'name', 'lat', 'lon']),
+        channel_keys: channelsFor(readingsOf(row)).map(({ key }) => key),
+        last_seen_at: toIso(row.last_seen_at),
+      })),
+    ),
+
+    route(dismissUnknownDevice, ({ scope, params, write }) =>
+      write(async (tx) => void (await takeOffList(tx, scope, params.id))),
+    ),
+
+    route(addUnknownDevice, async ({ scope, params, body, services, write }) => {
+      let recent: UplinkReading[] = [];
+      const device = await write(async (tx) => {
+        const row = await takeOffList(tx, scope, params.id);
+        const profile = pick(row, ['name', 'external_id', 'lat', 'lon', 'expected_interval_s']);
+        const audience = defaultAudience(scope.user_id, await loadReach(tx.db, services, scope.org_id));
+        const [{ id }] = await createDevices(
+          tx,
+          scope,
+          [{ ...profile, ...body, channels: channelsFor(readingsOf(row)) }],
+          audience,
+        );
+        // Storing readings marks the device as heard now, which must not turn a silent one green.
+        recent = tx.now - row.last_seen_at <= row.expected_interval_s * SECOND ? readingsOf(row) : [];
+        return readDevice(tx.db, scope, id, tx.now);
+      });
+      if (recent.length > 0) {
+        await intake
+          .submit({ sender: { deviceId: device.id }, message: decodeMessage({ readings: recent }, services.now()) })
+          .catch((error: unknown) => services.log.warn({ err: error }, "A new device's last uplink was not stored"));
+      }
+      return device;
+    }),
+  ];
+}
+
+export function unknownDeviceCleanup({ database }: Services): JobHandler {
+  return {
+    kind: 'unknown-devices.cleanup',
+    batchSize: 1,
+    every: DAY,
+    run: () =>
+      database.write(async (tx) => {
+        await tx.db
+          .deleteFrom('unknown_devices')
+          .where('last_seen_at', '<', tx.now - LISTED_FOR)
+          .execute();
+      }),
+  };
+}

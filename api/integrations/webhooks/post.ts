@@ -1,0 +1,86 @@
+import { createHmac } from 'node:crypto';
+import { request as httpRequest } from 'node:http';
+import { request as httpsRequest } from 'node:https';
+import type { LookupFunction } from 'node:net';
+
+import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+
+import type { WebhookAttempt } from '@/domain/integrations/webhooks';
+import { SECOND } from '@/domain/time';
+
+import type { WebhookRow } from '../tables';
+import { PRIVATE_ADDRESS } from './address';
+
+const ANSWER_WITHIN_S = 10;
+
+const CONNECTION_FAULTS: Partial<Record<string, string>> = {
+  ABORT_ERR: `No answer within ${ANSWER_WITHIN_S} s`,
+  ECONNREFUSED: 'The connection was refused',
+  ECONNRESET: 'The connection was cut',
+  ENOTFOUND: 'The host name was not found',
+};
+
+type Target = Pick<WebhookRow, 'url' | 'secret'>;
+
+interface Network {
+  /** The private ranges that may be reached. */
+  allowed: string[];
+  /** The system's resolver unless given. */
+  lookup?: LookupFunction;
+  signal?: AbortSignal;
+}
+
+/** The agent checks the very addresses that it connects to, each time, and `node:http` follows no redirect. */
+function statusFrom({ url, secret }: Target, body: string, { allowed, lookup, signal }: Network): Promise<number> {
+  const [request, Agent] =
+    new URL(url).protocol === 'https:'
+      ? [httpsRequest, RequestFilteringHttpsAgent]
+      : [httpRequest, RequestFilteringHttpAgent];
+  const headers = {
+    'Content-Type': 'application/json',
+    'User-Agent': 'Lapwing',
+    'X-Lapwing-Signature': `sha256=${createHmac('sha256', secret).update(body).digest('hex')}`,
+  };
+  const agent = new Agent({ allowIPAddressList: allowed });
+  return new Promise((resolve, reject) => {
+    request(url, { method: 'POST', headers, agent, lookup, signal }, (response) => {
+      resolve(response.statusCode ?? 0);
+      response.destroy();
+    })
+      .on('error', reject)
+      .on('close', () => reject(new Error('Closed without an answer')))
+      .end(body);
+  });
+}
+
+function faultOfStatus(status: number): string | null {
+  if (status >= 200 && status < 300) return null;
+  return `HTTP ${status}${status >= 300 && status < 400 ? ': redirects are not followed, so use the final address' : ''}`;
+}
+
+function faultOfError({ code, message }: NodeJS.ErrnoException): string {
+  // The agent's refusals have no code.
+  if (!code) return message.includes('is not allowed') ? PRIVATE_ADDRESS : 'The request failed';
+  return CONNECTION_FAULTS[code] ?? `The connection failed (${code})`;
+}
+
+/** One attempt. It rejects only when `signal` aborts, which is no fault of the target. */
+export async function postSigned(target: Target, body: string, network: Network): Promise<Omit<WebhookAttempt, 'at'>> {
+  const began = performance.now();
+  const giveUp = new AbortController();
+  const abort = (): void => giveUp.abort();
+  const timer = setTimeout(abort, ANSWER_WITHIN_S * SECOND);
+  network.signal?.addEventListener('abort', abort);
+  const elapsed = (): number => Math.round(performance.now() - began);
+  try {
+    network.signal?.throwIfAborted();
+    const status = await statusFrom(target, body, { ...network, signal: giveUp.signal });
+    return { status, error: faultOfStatus(status), duration_ms: elapsed() };
+  } catch (error) {
+    network.signal?.throwIfAborted();
+    return { status: 0, error: faultOfError(error as Error), duration_ms: elapsed() };
+  } finally {
+    clearTimeout(timer);
+    network.signal?.removeEventListener('abort', abort);
+  }
+}

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+
+import { rateLimit } from 'express-rate-limit';
+
+import { paginate } from '@/api/platform/database/queries';
+import type { Db, Tx } from '@/api/platform/database/types';
+import { ApiError, invalid } from '@/api/platform/http/errors';
+import { route, type Route } from '@/api/platform/http/route';
+import { found, type Scope } from '@/api/platform/scope';
+import type { Services } from '@/api/platform/services';
+import {
+  createWebhook,
+  deleteWebhook,
+  getWebhook,
+  listStoppedWebhooks,
+  listWebhookDeliveries,
+  listWebhooks,
+  testWebhook,
+  updateWebhook,
+  webhookName,
+  type Webhook,
+} from '@/domain/integrations/webhooks';
+import { MINUTE, toIso } from '@/domain/time';
+
+import { requireRoom } from '../room';
+import type { DeliveryRow, WebhookRow } from '../tables';
+import { isPlainlyPrivate, PRIVATE_ADDRESS } from './address';
+import { attemptDelivery } from './deliver';
+import { lockWebhook, newDelivery, toDelivery, tryAgainNow } from './deliveries';
+import { subscribe } from './subscribe';
+
+const TESTS_IN_A_MINUTE = 30;
+
+function toWebhook({ secret, gave_up_at, created_at, ...row }: WebhookRow): Webhook {
+  const times = { failing_since: toIso(row.failing_since), stopped_at: toIso(row.stopped_at) };
+  return { ...row, ...times, channel_ids: JSON.parse(row.channel_ids) as string[], enabled: row.enabled === 1 };
+}
+
+const webhooksOf = (db: Db, scope: Scope) => db.selectFrom('webhooks').where('org_id', '=', scope.org_id);
+
+async function loadRow(db: Db, scope: Scope, id: string): Promise<WebhookRow> {
+  return found(await webhooksOf(db, scope).selectAll().where('id', '=', id).executeTakeFirst(), 'webhook');
+}
+
+async function lockOwn(tx: Tx, scope: Scope, id: string): Promise<Webhook> {
+  const row = await lockWebhook(tx, id);
+  return toWebhook(found(row?.org_id === scope.org_id ? row : undefined, 'webhook'));
+}
+
+function requireAllowed(url: string, { settings }: Services): void {
+  if (isPlainlyPrivate(url, settings.webhookAllow)) throw invalid('url', PRIVATE_ADDRESS);
+}
+
+export function webhookRoutes(): Route[] {
+  const testLimit = rateLimit({
+    windowMs: MINUTE,
+    limit: TESTS_IN_A_MINUTE,
+    keyGenerator: (_request, response) => (response.locals.scope as Scope).org_id,
+    handler: (_request, _response, next) =>
+      next(new ApiError(429, 'rate_limited', 'That is a lot of tests. Try again in a minute.')),
+  });
+
+  return [
+    route(listWebhooks, ({ db, scope, query }) =>
+      paginate(webhooksOf(db, scope).selectAll(), query, { byText: 'webhooks.name' }, toWebhook),
+    ),
+    route(listStoppedWebhooks, async ({ db, scope }) => ({
+      items: await webhooksOf(db, scope).select(['id', 'name']).where('stopped_at', 'is not', null).execute(),
+    })),
+    route(getWebhook, async ({ db, scope, params }) => toWebhook(await loadRow(db, scope, params.id))),
+    route(listWebhookDeliveries, async ({ db, scope, params, query }) => {
+      const { id } = await loadRow(db, scope, params.id);
+      const log = db.selectFrom('webhook_deliveries').selectAll().where('webhook_id', '=', id);
+      return paginate(log, query, { newestFirst: 'webhook_deliveries.created_at' }, toDelivery);
+    }),
+
+    route(createWebhook, ({ scope, body: { id = randomUUID(), ...body }, services, write }) =>
+      write(async (tx) => {
+        requireAllowed(body.url, services);
+        await requireRoom(tx.db, 'webhooks', scope.org_id, 'webhook');
+        const stored = { name: webhookName(body), channel_ids: JSON.stringify(body.channel_ids) };
+        await tx.db
+          .insertInto('webhooks')
+          .values({ ...body, ...stored, id, org_id: scope.org_id, enabled: body.enabled ? 1 : 0, created_at: tx.now })
+          .execute();
+        await subscribe(tx, scope, id, [], body.channel_ids);
+        return toWebhook(await loadRow(tx.db, scope, id));
+      }),
+    ),
+
+    route(updateWebhook, ({ scope, params: { id }, body, services, write }) =>
+      write(async (tx) => {
+        const before = await lockOwn(tx, scope, id);
+        const after = { ...before, ...body };
+        if (after.url !== before.url) requireAllowed(after.url, services);
+        const freshStart = after.url !== before.url || (after.enabled && !before.enabled);
+        await tx.db
+          .updateTable('webhooks')
+          .set({
+            ...body,
+            name: webhookName(after),
+            channel_ids: JSON.stringify(after.channel_ids),
+            enabled: after.enabled ? 1 : 0,
+            ...(after.enabled && { stopped_at: null }),
+            ...(freshStart && { failing_since: null, last_status: null }),
+          })
+          .where('id', '=', id)
+          .execute();
+        if (body.channel_ids || after.batch_s !== before.batch_s)
+          await subscribe(tx, scope, id, before.channel_ids, after.channel_ids);
+        await tryAgainNow(tx, id);
+        return toWebhook(await loadRow(tx.db, scope, id));
+      }),
+    ),
+
+    route(deleteWebhook, ({ scope, params: { id }, write }) =>
+      write(async (tx) => {
+        await subscribe(tx, scope, id, (await lockOwn(tx, scope, id)).channel_ids, []);
+        await tx.db.deleteFrom('webhooks').where('id', '=', id).execute();
+      }),
+    ),
+
+    route(
+      testWebhook,
+      async ({ db, scope, params: { id }, services, write }) => {
+        const begun = newDelivery(id, 'test', services.now());
+        const attempt = await attemptDelivery(services, await loadRow(db, scope, id), begun, []);
+        const status = attempt.error ? 'failed' : 'ok';
+        const delivery: DeliveryRow = { ...begun, status, attempts: JSON.stringify([attempt]), retry_at: null };
+        return write(async (tx) => {
+          await lockOwn(tx, scope, id);
+          await tx.db.insertInto('webhook_deliveries').values(delivery).execute();
+          if (status === 'ok') await tryAgainNow(tx, id);
+          return toDelivery(delivery);
+        });
+      },
+      { before: [testLimit] },
+    ),
+  ];
+}

@@ -1,0 +1,104 @@
+import { upperFirst } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+
+import { FormText } from '@/components/form/Fields';
+import { ReadView } from '@/components/ReadView';
+import { SecretBox } from '@/components/SecretBox';
+import { Button, IconButton } from '@/components/ui/Button';
+import { ConfirmDialog, Dialog } from '@/components/ui/Dialog';
+import { Card } from '@/components/ui/Layout';
+import { ListRow, SectionHeader } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { formatClock } from '@/domain/clockText';
+import type { KeyCalls, NamedKey } from '@/domain/integrations/keys';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useSavedList } from '@/hooks/useSavedList';
+import { useAppDispatch } from '@/hooks/useStore';
+import { serverNow } from '@/store/clock';
+import { submit } from '@/store/queue/sender';
+import { request } from '@/store/request';
+import { toastShown } from '@/store/toasts';
+
+import { Submit } from '../accounts/fields';
+
+function NewKeyDialog({ calls, onClose }: { calls: KeyCalls; onClose(): void }): ReactNode {
+  const [secret, setSecret] = useState<string>();
+  const form = useAppForm(calls.create.body, { name: '' }, async (body) =>
+    setSecret((await request(calls.create, { body }))[calls.secretField]),
+  );
+  return (
+    <Dialog
+      title={`New ${calls.noun}`}
+      onClose={onClose}
+      footer={secret ? <Button fill label="Done" onPress={onClose} /> : undefined}
+    >
+      {secret ? (
+        <SecretBox label={upperFirst(calls.noun)} value={secret} />
+      ) : (
+        <>
+          <FormText form={form} name="name" label="Name" hint="What will use it" onSubmitEditing={form.submit} />
+          <Submit form={form} label="Create" />
+        </>
+      )}
+    </Dialog>
+  );
+}
+
+export function NewKeyButton({ calls }: { calls: KeyCalls }): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button icon="key-plus" label={`New ${calls.noun}`} onPress={() => setOpen(true)} />
+      {open && <NewKeyDialog calls={calls} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function KeyList({ calls, title, emptyText }: { calls: KeyCalls; title: string; emptyText: string }): ReactNode {
+  const dispatch = useAppDispatch();
+  const read = useSavedList<NamedKey>(calls.list);
+  const [revoking, setRevoking] = useState<NamedKey>();
+
+  async function revoke({ id, name }: NamedKey): Promise<void> {
+    const { pending } = await submit(calls.revoke, { params: { id } }, { label: `Revoke ${name}` });
+    if (pending) dispatch(toastShown(`Pending: ${name} keeps working until the connection returns.`, 'warning'));
+  }
+
+  const row = (key: NamedKey): ReactNode => (
+    <ListRow
+      key={key.id}
+      icon="key"
+      title={key.name}
+      detail={`Made ${formatClock(key.created_at, serverNow())}`}
+      trailing={
+        <IconButton icon="delete" colour="muted" label={`Revoke ${key.name}`} onPress={() => setRevoking(key)} />
+      }
+    />
+  );
+  return (
+    <>
+      <SectionHeader title={title} detail={read.data?.length.toString()} />
+      <ReadView read={read}>
+        {(keys) =>
+          keys.length > 0 ? (
+            <Card flush>{keys.map(row)}</Card>
+          ) : (
+            <Text variant="small" colour="muted">
+              {emptyText}
+            </Text>
+          )
+        }
+      </ReadView>
+      {revoking && (
+        <ConfirmDialog
+          danger
+          title={`Revoke ${revoking.name}?`}
+          message={`Whatever uses this ${calls.noun} is refused from then on.`}
+          confirmLabel="Revoke"
+          onConfirm={() => revoke(revoking)}
+          onClose={() => setRevoking(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+
+import { useOwnSiteOptions } from '@/components/map/useOwnSiteOptions';
+import { ReadView } from '@/components/ReadView';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card, Row } from '@/components/ui/Layout';
+import { ListRow, SectionHeader } from '@/components/ui/ListRow';
+import { Select } from '@/components/ui/Select';
+import { Notice } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { SearchField } from '@/components/ui/TextField';
+import { formatClock } from '@/domain/clockText';
+import {
+  addUnknownDevice,
+  dismissUnknownDevice,
+  listUnknownDevices,
+  type UnknownDevice,
+} from '@/domain/integrations/lorawanCalls';
+import { countOf } from '@/domain/measures/format';
+import { searchTest } from '@/domain/search';
+import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useSavedList } from '@/hooks/useSavedList';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { MaybePending } from '@/hooks/useWithQueued';
+import { serverNow } from '@/store/clock';
+import { submit } from '@/store/queue/sender';
+import { toastShown } from '@/store/toasts';
+
+const MOST_SHOWN = 20;
+
+function UnknownRow({
+  device,
+  siteId,
+}: {
+  device: MaybePending<UnknownDevice>;
+  siteId: string | undefined;
+}): ReactNode {
+  const dispatch = useAppDispatch();
+  const { id, name } = device;
+  const [add, adding] = useAction(async () => {
+    if (!siteId) throw new Error('Choose the site to add it to first.');
+    const { pending } = await submit(
+      addUnknownDevice,
+      { params: { id }, body: { site_id: siteId } },
+      { label: `Add ${name}` },
+    );
+    if (!pending) dispatch(toastShown(`${name} is now on your map`));
+  });
+  const [dismiss] = useAction(() => submit(dismissUnknownDevice, { params: { id } }, { label: `Dismiss ${name}` }));
+  const heard = device.pending ? 'pending' : `heard ${formatClock(device.last_seen_at, serverNow())}`;
+  const disabled = adding || device.pending;
+  return (
+    <ListRow
+      title={name}
+      detail={`${device.external_id} · ${countOf(device.channel_keys.length, 'channel')} · ${heard}`}
+      trailing={
+        <Row gap="none">
+          <IconButton icon="close" colour="muted" label={`Dismiss ${name}`} disabled={disabled} onPress={dismiss} />
+          <IconButton icon="plus-circle" colour="accentText" label={`Add ${name}`} disabled={disabled} onPress={add} />
+        </Row>
+      }
+    />
+  );
+}
+
+function UnknownList({ devices }: { devices: MaybePending<UnknownDevice>[] }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const sites = useOwnSiteOptions();
+  const [chosen, setChosen] = useState<string>();
+  const [search, setSearch] = useState('');
+  const siteId = chosen ?? (sites.length === 1 ? sites[0].value : undefined);
+  const matches = searchTest(search);
+  const found = devices.filter((device) => matches(`${device.name} ${device.external_id}`));
+  return (
+    <>
+      <SectionHeader title="Heard but not added" detail={String(devices.length)} />
+      {sites.length > 0 ? (
+        <Select label="Add to site" options={sites} value={siteId} onChange={setChosen} />
+      ) : (
+        <Notice text="A device belongs to a site, and there is none yet.">
+          <Button kind="secondary" label="Add a site" onPress={() => navigate('SiteEditor')} />
+        </Notice>
+      )}
+      {(devices.length > MOST_SHOWN || !!search) && (
+        <SearchField label="Search by name or DevEUI" value={search} onChange={setSearch} />
+      )}
+      {found.slice(0, MOST_SHOWN).map((device) => (
+        <Card flush key={device.id}>
+          <UnknownRow device={device} siteId={siteId} />
+        </Card>
+      ))}
+      {(found.length === 0 || found.length > MOST_SHOWN) && (
+        <Text variant="small" colour="muted">
+          {found.length === 0
+            ? 'Nothing matches this search.'
+            : `And ${found.length - MOST_SHOWN} more. To add many at once, import a list with their DevEUIs.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function UnknownDevices(): ReactNode {
+  return (
+    <ReadView read={useSavedList(listUnknownDevices)}>
+      {(devices) => devices.length > 0 && <UnknownList devices={devices} />}
+    </ReadView>
+  );
+}

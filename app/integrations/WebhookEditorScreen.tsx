@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { CopyButton } from '@/components/CopyButton';
+import { FormSelect, FormText } from '@/components/form/Fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { ChannelPicker } from '@/components/graphs/ChannelPicker';
+import { WithSaved } from '@/components/WithSaved';
+import {
+  createWebhook,
+  DEFAULT_BATCH_S,
+  MAX_WEBHOOK_CHANNELS,
+  newWebhookSchema,
+  updateWebhook,
+  webhookName,
+  type Webhook,
+} from '@/domain/integrations/webhooks';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useHasRole } from '@/hooks/useSession';
+import { newId } from '@/store/ids';
+import { submit } from '@/store/queue/sender';
+
+import { NotAllowedScreen } from '../sites/shared/NotAllowedScreen';
+import { describeBatch, WEBHOOK } from './webhooks';
+
+const USUAL_BATCHES = [0, DEFAULT_BATCH_S, 60, 300, 900, 3600];
+const AS_TYPED = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
+
+const newSchema = newWebhookSchema.omit({ id: true, enabled: true });
+const editSchema = newSchema.extend({ secret: z.literal('').or(newSchema.shape.secret) });
+
+function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
+  const navigation = useAppNavigation();
+  const [defaults] = useState(() =>
+    webhook
+      ? { ...webhook, secret: '' }
+      : { name: '', url: '', secret: newId().replaceAll('-', ''), channel_ids: [], batch_s: DEFAULT_BATCH_S },
+  );
+  const form = useAppForm(webhook ? editSchema : newSchema, defaults, async (fields) => {
+    const id = webhook?.id ?? newId();
+    const body = { ...fields, name: webhookName(fields) };
+    const label = `Save webhook ${body.name}`;
+    if (webhook) {
+      await submit(updateWebhook, { params: { id }, body: { ...body, secret: body.secret || undefined } }, { label });
+      navigation.goBack();
+    } else {
+      await submit(createWebhook, { body: { ...body, id, enabled: true } }, { label });
+      navigation.replace('Webhook', { id });
+    }
+  });
+  const channels = useController({ control: form.control, name: 'channel_ids' });
+  const secret = useWatch({ control: form.control, name: 'secret' });
+  const batches = [...new Set([...USUAL_BATCHES, defaults.batch_s])].sort((a, b) => a - b);
+
+  return (
+    <FormScreen form={form} title={webhook ? 'Edit webhook' : 'New webhook'}>
+      <FormText form={form} name="url" label="URL" placeholder="https://" inputMode="url" {...AS_TYPED} />
+      <FormText form={form} name="name" label="Name" hint="Optional" />
+      <ChannelPicker
+        label="Channels"
+        most={MAX_WEBHOOK_CHANNELS}
+        value={channels.field.value}
+        error={channels.fieldState.error?.message}
+        onChange={channels.field.onChange}
+      />
+      <FormSelect
+        form={form}
+        name="batch_s"
+        label="Batch interval"
+        options={batches.map((value) => ({ value, label: describeBatch(value) }))}
+      />
+      <FormText
+        form={form}
+        name="secret"
+        label="Secret"
+        hint={
+          webhook
+            ? 'Leave it empty to keep the present one.'
+            : 'The receiver checks each signature with it. It is not shown again.'
+        }
+        {...AS_TYPED}
+      />
+      {!!secret && <CopyButton label="Copy secret" value={secret} />}
+    </FormScreen>
+  );
+}
+
+export function WebhookEditorScreen({ route: { params } }: ScreenProps<'WebhookEditor'>): ReactNode {
+  if (!useHasRole('admin')) return <NotAllowedScreen title={WEBHOOK.title} />;
+  if (!params?.id) return <WebhookForm />;
+  return (
+    <WithSaved kind={WEBHOOK} id={params.id}>
+      {(webhook) => <WebhookForm webhook={webhook} />}
+    </WithSaved>
+  );
+}

@@ -1,0 +1,14 @@
+import { getServerInfo } from '@/domain/accounts/calls';
+
+import { useRead } from './useRead';
+import { useAppSelector } from './useStore';
+
+const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1])(:|\/|$)/;
+
+/** The address to give to devices and other servers, and whether it works only on the server's own computer. */
+export function useServerAddress(): { serverUrl: string; isLocal: boolean } {
+  const appUrl = useAppSelector((state) => state.session.serverUrl);
+  const publicUrl = useRead(getServerInfo, {}, { keep: true }).data?.public_url;
+  const serverUrl = publicUrl && !LOOPBACK.test(publicUrl) ? publicUrl : appUrl || location.origin;
+  return { serverUrl, isLocal: LOOPBACK.test(serverUrl) };
+}
