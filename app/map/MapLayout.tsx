@@ -29,8 +29,8 @@ interface MapLayoutProps {
   legend: ReactNode;
   /** A prompt, or the controls of a replay or an edit. On a phone it takes the place of the sheets. */
   bar: ReactNode;
-  /** Draws a border round a map that shows the past. */
-  framed: boolean;
+  /** Lies over the map and under its controls. */
+  frame: ReactNode;
   map(insets: Insets): ReactNode;
 }
 
@@ -113,7 +113,7 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
           {!!atRight && <View style={[styles.rightPanel, ground]}>{atRight}</View>}
           {/* Last, so that the keyboard and screen readers reach the list of problems before the pins. */}
           {parts.map(insets)}
-          {parts.framed && <View style={[styles.frame, { borderColor: palette.info, bottom: bottomInset }]} />}
+          <View style={[styles.frame, { bottom: bottomInset }]}>{parts.frame}</View>
         </View>
       </Column>
     </View>
@@ -142,5 +142,5 @@ const styles = StyleSheet.create({
   away: { display: 'none' },
   bar: { width: '100%', maxWidth: 760, alignSelf: 'center', pointerEvents: 'box-none' },
   padded: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.m },
-  frame: { ...FILL, borderWidth: 3, pointerEvents: 'none' },
+  frame: { ...FILL, pointerEvents: 'none' },
 });

@@ -29,7 +29,7 @@ import { Legend } from './measure/Legend';
 import { useColouring } from './measure/useColouring';
 import { usePinStyle } from './measure/usePinStyle';
 import { ReplayBar } from './replay/ReplayBar';
-import { ReplayHeader } from './replay/ReplayHeader';
+import { ReplayFrame, ReplayHeader } from './replay/ReplayHeader';
 import { ReplayList } from './replay/ReplayList';
 import { useReplay } from './replay/useReplay';
 import { SpotSheet } from './sheets/SpotSheet';
@@ -113,7 +113,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
         buttons={hasSites && <MapButtons map={map} siteId={lastSiteId} onReplay={browsing ? startReplay : undefined} />}
         legend={colouring && <Legend colouring={colouring} />}
         bar={hasSites ? bar : <MapPrompt />}
-        framed={replay !== undefined}
+        frame={replay && <ReplayFrame replay={replay} />}
         map={(insets) => (
           <EstateMap
             map={map}

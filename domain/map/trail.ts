@@ -5,7 +5,7 @@ import { latField, lonField, timeField } from '../fields';
 import type { Point } from '../monitor/readings';
 import { MINUTE, toIso } from '../time';
 
-export const MAX_TRAIL_POINTS = 500;
+const MAX_TRAIL_POINTS = 500;
 
 const trailSchema = z.object({ points: z.array(z.object({ ts: timeField, lat: latField, lon: lonField })) });
 export type Trail = z.infer<typeof trailSchema>;

@@ -7,7 +7,7 @@ import { COMPARABLE_QUANTITIES } from './measuring';
 
 export const MAX_VIEWS_A_PERSON = 100;
 
-export const cameraSchema = z.object({ lat: latField, lon: lonField, zoom: z.number().min(0).max(24) });
+const cameraSchema = z.object({ lat: latField, lon: lonField, zoom: z.number().min(0).max(24) });
 export type Camera = z.infer<typeof cameraSchema>;
 
 export const savedViewSchema = z.object({

@@ -6,7 +6,7 @@ import { submit } from '../queue/sender';
 import { selectMembership, selectUserId } from '../selectors';
 import { recallMap, rememberMap } from './memory';
 
-export type ViewChanges = Partial<Omit<SavedView, 'id' | 'owner_id'>>;
+type ViewChanges = Partial<Omit<SavedView, 'id' | 'owner_id'>>;
 
 const WHOLE_WORLD = { lat: 0, lon: 0, zoom: 1 };
 

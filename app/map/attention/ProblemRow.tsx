@@ -13,6 +13,8 @@ import { useEntity, useIsPending } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import type { MapTarget } from '@/map/protocol';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ProblemRowProps {
   problem: Problem;
   showSite?: boolean;
@@ -35,7 +37,7 @@ export const ProblemRow = memo(
     const now = useNow();
     const pending = useIsPending(alert?.id ?? '');
     const channel = alert && watchedChannel(device, alert.channel_id);
-    const age = since !== null && formatAge(now - since);
+    const age = since !== null && formatAge(now - since).replace(' ', NO_BREAK_SPACE);
     const detail = [
       device.name,
       site?.name,

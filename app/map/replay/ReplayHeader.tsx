@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -41,7 +41,16 @@ export function ReplayHeader({ replay }: { replay: Replay }): ReactNode {
   );
 }
 
+/** Until the history is there the map is veiled, as its pins would seem to have been offline. */
+export function ReplayFrame({ replay }: { replay: Replay }): ReactNode {
+  const { info, background } = usePalette();
+  return (
+    <View style={[styles.frame, { borderColor: info }, !replay.history && { backgroundColor: `${background}e6` }]} />
+  );
+}
+
 const styles = StyleSheet.create({
+  frame: { flex: 1, borderWidth: 3, pointerEvents: 'none' },
   header: { minHeight: 56, paddingLeft: SPACE.l, paddingRight: SPACE.s },
   exit: { justifyContent: 'center', paddingHorizontal: SPACE.m, borderRadius: RADIUS.small },
 });
