@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -67,7 +68,7 @@ export function KeyFigures({ siteId, areaId, sunken }: KeyFiguresProps): ReactNo
   useSiteChanges(siteId, read.reload);
   // A newer server may know figures that this app does not.
   const figures = read.data?.figures.filter(({ id }) => id in FIGURES) ?? [];
-  const open = figures.find(({ id }) => id === openId);
+  const open = useIsFocused() && figures.find(({ id }) => id === openId);
   if (!read.data && read.failure && read.failure.status !== 404 && !pending) {
     return (
       <Text variant="caption" colour="muted">

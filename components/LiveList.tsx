@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 
@@ -14,17 +14,29 @@ const NO_ANCHOR = { disabled: true };
 export const FREEZES_WHEN_COVERED = Platform.OS === 'web';
 
 /** A screen's long list, whose order may follow live statuses. It returns to its top when `scrollKey` changes. */
-export function LiveList<Item>({ scrollKey, ...props }: FlashListProps<Item> & { scrollKey?: string }): ReactNode {
+export function LiveList<Item>(props: FlashListProps<Item> & { scrollKey?: string }): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollKey]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [props.scrollKey]);
+  const covered = !useIsFocused() && FREEZES_WHEN_COVERED;
+  // The rows are held at once. The freeze follows a render later, so that a dialog within the list can still close.
+  const [held, setHeld] = useState(props);
+  if (!covered && held !== props) setHeld(props);
+  const { scrollKey, ...listProps } = held;
+  const [blurred, setBlurred] = useState(true);
+  useFocusEffect(
+    useCallback(() => {
+      setBlurred(false);
+      return () => setBlurred(true);
+    }, []),
+  );
   return (
-    <Freeze freeze={!useIsFocused() && FREEZES_WHEN_COVERED}>
+    <Freeze freeze={covered && blurred}>
       <FlashList
         ref={list}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHOR}
         contentContainerStyle={END_ROOM}
-        {...props}
+        {...listProps}
       />
     </Freeze>
   );

@@ -55,8 +55,9 @@ test('a grower adds a site, watches its figures, edits a pivot, and moves its de
   await expect(button(page, 'Driest probe: 24.1 %')).toBeVisible();
   await probe.report({ moisture: 17.8 });
   await button(page, 'Driest probe: 17.8 %').click();
-  await expect(page.getByRole('dialog').getByText('Block 4 probe')).toBeVisible();
-  await button(page, 'Close').click();
+  await page.getByRole('dialog').getByText('Block 4 probe').click();
+  await expect(page).toHaveURL(new RegExp(probe.id));
+  await button(page, 'Back').click();
   await expectAccessible(page);
 
   await button(page, /^Pivot 1 .*1 alarm/).click();
@@ -190,6 +191,17 @@ test('sites are searched and filtered, and a shared one is marked and read-only'
   await expect(button(page, /^(Edit site|Add device|Draw)/)).toHaveCount(0);
   await button(page, 'More actions').click();
   await expect(page.getByRole('dialog').getByRole('button', { name: /^(?!Close)./ })).toHaveText([/Show on map/]);
+});
+
+test('a long list stays virtual behind an open screen', async ({ page, admin }) => {
+  const rows = Array.from({ length: 400 }, (_unused, index) => `Station ${index},${10 + index / 100},20`);
+  await admin.post('/imports/sites?filename=stations.csv', ['name,lat,lon', ...rows].join('\n'));
+  await signIn(page, admin, '/app/sites');
+  await button(page, /^Station 2 /).click();
+  await button(page, 'Edit site').click();
+  await expect(field(page, 'Name')).toHaveValue('Station 2');
+  await button(page, 'Back').click();
+  expect(await page.getByText(/^Station \d+$/).count()).toBeLessThan(50);
 });
 
 test('a viewer finds nothing to edit', async ({ page, admin, isMobile }) => {
