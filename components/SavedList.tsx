@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { SPACE } from '@/constants/theme';
@@ -6,8 +5,8 @@ import { searchTest, sortByName } from '@/domain/search';
 import { useSavedList, type ListCall } from '@/hooks/useSavedList';
 import type { MaybePending } from '@/hooks/useWithQueued';
 
+import { LiveList } from './LiveList';
 import { ReadView } from './ReadView';
-import { FLOATING_BUTTON_ROOM } from './ui/Button';
 import { Card } from './ui/Layout';
 import { Text } from './ui/Text';
 import { SearchField } from './ui/TextField';
@@ -33,12 +32,9 @@ export function SavedList<Item extends { id: string; name: string }>({
       {(items.length >= SEARCH_FROM || !!search) && (
         <SearchField label="Search by name" value={search} onChange={setSearch} />
       )}
-      <FlashList
+      <LiveList
         data={sortByName(items.filter(({ name }) => matches(name)))}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_ROOM }}
         ListEmptyComponent={<Text colour="muted">Nothing matches this search.</Text>}
         renderItem={({ item }) => (
           <Card flush style={{ marginBottom: SPACE.s }}>

@@ -4,6 +4,7 @@ import { newAdmin } from '../support/people';
 import { spawnTestServer } from '../support/process';
 import { evenly, postHistory } from '../support/readings';
 import { addDevice } from '../support/things';
+import { eventually } from '../support/waiting';
 
 let server;
 beforeAll(async () => void (server = await spawnTestServer()));
@@ -37,3 +38,14 @@ test('past 1,000,000 rows an export is split, with no row lost or repeated', asy
   expect(values).toHaveLength(1_000_000);
   expect(values.findIndex((value, index) => value !== index)).toBe(-1);
 }, 300_000);
+
+test('the built server finds the thread and the fonts that draw a PDF', async () => {
+  const admin = await newAdmin(server);
+  const device = await addDevice(admin);
+  await device.report({ moisture: 30 });
+  const graph = await admin.post('/graphs', { name: 'Soil', channel_ids: [device.channels[0].id] });
+  const { id } = await admin.post('/reports', { source_type: 'graph', source_id: graph.id, format: 'pdf' });
+  await admin.post(`/reports/${id}/run`);
+  const drawn = { status: 'ok', files: [{ content_type: 'application/pdf' }] };
+  await eventually(async () => expect((await admin.get(`/reports/${id}/runs`)).items).toMatchObject([drawn]));
+});
