@@ -71,18 +71,19 @@ export async function send<Data>({ getState, dispatch }: StoreAccess, config: Ax
     session,
     credentials: { token },
   } = current();
+  const headers = { Authorization: token && `Bearer ${token}`, 'X-Org-Id': session.orgId, ...config.headers };
   try {
     const { data, status } = await axios.request<Data>({
       baseURL: session.serverUrl,
       timeout: TIMEOUT,
       ...config,
-      headers: { Authorization: token && `Bearer ${token}`, 'X-Org-Id': session.orgId, ...config.headers },
+      headers,
     });
     if (status !== 204 && typeof data !== 'object') throw new CallError(UNREACHABLE);
     return data;
   } catch (error) {
     const failure = failureOf(error);
-    if (failure.code === 'unauthorized' && token && token === current().credentials.token) {
+    if (failure.code === 'unauthorized' && headers.Authorization === `Bearer ${current().credentials.token}`) {
       dispatch(signedOut());
       dispatch(toastShown('Your sign-in has ended. Sign in again; changes that were waiting are kept.', 'warning'));
     }

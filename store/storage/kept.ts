@@ -17,8 +17,12 @@ export interface Kept<Data> {
   asOf: number;
 }
 
-function keyOf({ userId, orgId }: Owner, name: string): string {
-  return `v${FORMAT_VERSION}/${userId}/${orgId}/${name}`;
+export function folderOf({ userId, orgId }: Owner): string {
+  return `${userId}_${orgId}`;
+}
+
+export function keyOf(owner: Owner, name: string): string {
+  return `${folderOf(owner)}/v${FORMAT_VERSION}/${name}`;
 }
 
 /** A copy that cannot be read is as good as none: the server has the original. */
