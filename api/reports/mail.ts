@@ -48,18 +48,27 @@ export async function mailFiles(
   const mail = await compose(services, building, files);
   const sending = { org_id: building.report.org_id, channel: 'email', purpose: 'routine' } as const;
   const problems: string[] = [];
+  let sent = 0;
   for (const to of addresses) {
     building.signal.throwIfAborted();
     if (!(await database.write((tx) => countSending(tx, settings, sending))).allowed) {
       problems.push(`Not sent to ${to}: the organisation has reached its limit of emails for this hour.`);
       continue;
     }
-    await mailer.send({ ...mail, to }).catch((error: Error & { response?: string }) => {
-      log.warn(`A report could not be mailed: ${error.message}`);
+    try {
+      await mailer.send({ ...mail, to });
+      sent++;
+    } catch (error) {
+      building.signal.throwIfAborted();
+      const { message, response } = error as Error & { response?: string };
+      log.warn(`A report could not be mailed: ${message}`);
+      // Each further address would wait out the same time-out.
+      const unsent = response ? [to] : addresses.slice(addresses.indexOf(to));
       problems.push(
-        `Not sent to ${to}: the mail server ${error.response ? `answered "${error.response}"` : 'could not be reached'}.`,
+        `Not sent to ${unsent.join(', ')}: the mail server ${response ? `answered "${response}"` : 'could not be reached'}.`,
       );
-    });
+      if (!response) break;
+    }
   }
-  return { sent: addresses.length - problems.length, problems };
+  return { sent, problems };
 }
