@@ -30,6 +30,8 @@ import { ViewCanvas } from './view/viewCanvas';
 /** How long the buttons over the canvas may lag behind it. */
 const REST_MS = 60;
 const GROUND_DELAY_MS = 16;
+/** A pan draws the markers again about this often anyway, so changes of status go along with that. */
+const LAG_WHILE_MOVING_MS = 500;
 
 const options: MapOptions = { ...DEFAULT_OPTIONS };
 const touching: Touching = {};
@@ -109,6 +111,8 @@ const rest = throttle(
   { edges: ['trailing'] },
 );
 
+const restAfterChanges = throttle(rest, 8 * REST_MS);
+
 map.on('movestart', () => {
   moving = true;
   element('things').setAttribute('aria-busy', 'true');
@@ -160,12 +164,17 @@ function applyBatch(batch: Batch): void {
   // A new source has yet to be told what is in sight.
   if (batch.reset) inSight = undefined;
   if (batch.sites ?? batch.areas ?? batch.pins) camera.thingsChanged();
-  const drawn = scene;
-  const outdated = rearranged || !drawn ? 'all' : outdatedIn(drawn, world, options);
+  if (rearranged || !scene) markerCanvas.invalidate();
+  else if (moving) markerCanvas.expireAfter(LAG_WHILE_MOVING_MS);
+  else touchUp(scene);
+}
+
+function touchUp(drawn: Scene): void {
+  const outdated = outdatedIn(drawn, world, options);
   if (outdated === 'all') markerCanvas.invalidate();
-  else if (drawn && outdated.length > 0)
+  else if (outdated.length > 0)
     markerCanvas.touchUp((context, frame) => drawPatches(penFor(context, frame), world, drawn, outdated));
-  if (!moving) rest();
+  restAfterChanges();
 }
 
 onCommand((command) => {

@@ -78,6 +78,10 @@ footer {
     sans-serif;
   pointer-events: none;
 }
+footer span {
+  padding: 0 4px;
+  background: var(--land);
+}
 footer :empty {
   display: none;
 }
@@ -86,16 +90,10 @@ footer :empty {
   box-sizing: border-box;
   border-bottom: 2px solid;
   white-space: nowrap;
-  text-shadow:
-    0 0 2px var(--land),
-    0 0 2px var(--land),
-    0 0 3px var(--land),
-    0 0 4px var(--land);
+  border-radius: 4px 4px 0 0;
 }
 #credits {
-  padding: 0 4px;
   border-radius: 4px;
-  background: color-mix(in srgb, var(--land) 80%, transparent);
   font-size: 10px;
   text-align: right;
 }

@@ -57,9 +57,10 @@ export function AddLayerScreen({ navigation }: ScreenProps<'AddLayer'>): ReactNo
       <Field label="File" hint={FILE_HINT} error={form.formState.errors.file?.message}>
         <Card flush>
           <ListRow
-            icon={file ? 'file-check-outline' : 'file-upload-outline'}
+            icon={file ? 'file-outline' : 'file-upload-outline'}
             title={file?.name ?? 'Choose a file'}
             detail={file && formatBytes(file.size)}
+            aria-label={file && `Replace the file ${file.name}`}
             disabled={form.busy}
             onPress={chooseFile}
           />

@@ -38,12 +38,14 @@ export const cornersSchema = z
   .refine(({ top_left: a, bottom_right: b }) => a.lat !== b.lat || a.lon !== b.lon, 'Move the two corners apart');
 export type Corners = z.infer<typeof cornersSchema>;
 
+const SITE_NEEDED = 'Choose a site, or all';
+
 export const layerSchema = z.object({
   id: idField,
   name: nameField,
   kind: z.enum(['raster', 'vector', 'plan']),
   site_id: z
-    .union([z.literal('all'), idField], 'Choose a site, or all')
+    .union([z.literal('all', SITE_NEEDED), idField], SITE_NEEDED)
     .describe('The layer is served to the members who see this site, or to all members'),
   attribution: textField(MAX_ATTRIBUTION_LENGTH),
   bytes: z.number(),

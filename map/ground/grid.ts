@@ -4,7 +4,7 @@ import { convertValue, type UnitSystem } from '@/domain/measures/units';
 import type { Pen } from '../draw/pen';
 import type { Frame } from '../frame';
 
-export const GRID_ZOOM = 12;
+const GRID_ZOOM = 12;
 const LONGEST_STEP = 120;
 
 export interface Step {

@@ -55,7 +55,7 @@ export class Camera {
   }
 
   move(move: CameraMove, animate: boolean): void {
-    const { map, world } = this;
+    const { map, world, waiting: wasWaiting } = this;
     this.last = this.owed = this.aimed = undefined;
     if (move.to === 'zoom') return void map.setZoomAround(this.middle(), map.getZoom() + move.by);
     if (move.to === 'view') return this.go(project(move.view.lat, move.view.lon), move.view.zoom, animate);
@@ -64,7 +64,8 @@ export class Camera {
     if (aim) this.remember(() => this.move(move, animate));
     // A picture has no view of the user's to respect, so it always fits what it shows.
     if (!aim || this.options.gestures === 'none') this.owed = move;
-    if (aim || map.getZoom() === undefined) this.look(aim ?? WHOLE_WORLD, animate);
+    if (aim || (wasWaiting && world.sites.size === 0) || map.getZoom() === undefined)
+      this.look(aim ?? WHOLE_WORLD, animate);
     else if (world.sites.size > 0 && !move.targets && map.getSize().x > 0) this.owed = undefined;
   }
 

@@ -1,11 +1,13 @@
 import { compact, uniq } from 'es-toolkit';
 
 import type { Frame } from '../frame';
-import { GRID_ZOOM, stepOf } from '../ground/grid';
+import { stepOf } from '../ground/grid';
 import { layersIn } from '../ground/layers';
 import type { MapOptions } from '../protocol';
 
 const BASE_CREDIT = 'Natural Earth · GeoNames';
+/** Farther out, no one scale holds across the view. */
+const SCALE_ZOOM = 3;
 
 export function element(id: string): HTMLElement {
   return document.getElementById(id) as HTMLElement;
@@ -18,7 +20,7 @@ function write(id: string, words: string): void {
 export function showScaleAndCredits(frame: Frame, { units, layers }: MapOptions): void {
   const { pixels, words } = stepOf(frame, units);
   element('scale').style.width = `${Math.round(pixels)}px`;
-  write('scale', frame.zoom >= GRID_ZOOM ? `${words} grid` : words);
+  write('scale', frame.zoom < SCALE_ZOOM ? '' : words);
   write(
     'credits',
     uniq(compact([...layersIn(frame, layers).map(({ attribution }) => attribution), BASE_CREDIT])).join(' · '),

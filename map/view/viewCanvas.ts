@@ -23,6 +23,8 @@ export class ViewCanvas {
   private readonly context: Pen['context'];
   private frame: Frame | undefined;
   private scheduled = 0;
+  private drawnAt = 0;
+  private deadline: ReturnType<typeof setTimeout> | undefined;
   private zooming = false;
 
   constructor(map: LeafletMap, spec: CanvasSpec) {
@@ -44,6 +46,11 @@ export class ViewCanvas {
 
   invalidate(): void {
     this.scheduled ||= requestAnimationFrame(() => this.draw());
+  }
+
+  /** Draws again when the picture is this old, unless something else has made it do so by then. */
+  expireAfter(milliseconds: number): void {
+    this.deadline ??= setTimeout(() => this.invalidate(), this.drawnAt + milliseconds - performance.now());
   }
 
   /** Draws over what is there, unless all of it is about to be drawn again. */
@@ -77,7 +84,8 @@ export class ViewCanvas {
   private draw(): void {
     const { map, canvas, context, spec } = this;
     cancelAnimationFrame(this.scheduled);
-    this.scheduled = 0;
+    clearTimeout(this.deadline);
+    [this.scheduled, this.deadline, this.drawnAt] = [0, undefined, performance.now()];
     if (this.zooming || map.getZoom() === undefined) return;
     const frame = (this.frame = frameAround(map, spec.margin));
     const { right: width, bottom: height } = frame.canvas;

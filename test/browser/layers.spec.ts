@@ -12,7 +12,7 @@ const pinkPixels = (page) => expect.poll(async () => (await coloursOn(page, 'gro
 
 async function pick(page, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
+  await button(page, /^(Choose a|Replace the) file/).click();
   await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
 

@@ -21,6 +21,7 @@ for (const [file, kind, count, max_zoom, canvas] of PACKS) {
     await coloursOn(page, 'ground');
     await mapAtRest(page);
     const before = await coloursOn(page, canvas);
+    const tile = page.waitForResponse((response) => response.url().includes('/tiles/') && response.status() === 200);
     const { body: layer } = await uploadLayer(admin, sample(`tiles/${file}`));
     expect(layer).toMatchObject({
       kind,
@@ -32,6 +33,7 @@ for (const [file, kind, count, max_zoom, canvas] of PACKS) {
         (sum, [colour, pixels]) => sum + Math.abs(pixels - (before[colour] ?? 0)),
         0,
       );
+    await tile;
     await expect.poll(changedPixels).toBeGreaterThan(2000);
   });
 }
