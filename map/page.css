@@ -66,7 +66,7 @@ body {
 footer {
   position: fixed;
   left: calc(var(--left) + 12px);
-  right: 12px;
+  right: max(var(--right), 12px);
   bottom: calc(var(--bottom) + 6px);
   display: flex;
   align-items: flex-end;

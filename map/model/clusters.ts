@@ -20,7 +20,6 @@ const CROWD = 200;
 const CROWDS_PART_ZOOM = 17;
 
 export interface ClusterRules {
-  /** A whole number. */
   zoom: number;
   hideEmptySites: boolean;
   /** Opens every site, and packs its pins closely. */

@@ -1,12 +1,18 @@
 import { boxAround, centreOf, distance, MAX_ZOOM, zoomFor, type Box, type Point } from '@/domain/layers/mercator';
 
 import { isOneSpot, spacingOf } from './clusters';
-import { extentOf, openingZoom, type Cluster, type Pin, type Thing } from './things';
+import { areaOf, extentOf, openingZoom, type Cluster, type Pin, type Thing } from './things';
 
 /** How close the map goes to something that has no size, and to something very small. */
 const POINT_ZOOM = 16;
 const CLOSEST_FIT = 19;
 const FARTHEST_FROM_PIN = 13;
+/** The pixels between a pin that is flown to and its nearest neighbour, which leave room for both their labels. */
+const ELBOW_ROOM = 84;
+/** The pixels that the area of such a pin takes, which leave its neighbours in sight. */
+const AREA_ROOM = { x: 240, y: 240 };
+/** The room leaves out edges for labels. Boundaries have none there, and may spill over by this many pixels. */
+const SPILL = 60;
 
 export interface Aim {
   centre: Point;
@@ -26,7 +32,7 @@ function zoomAlone(pin: Pin, from: number): number {
     const apart = distance(pin, other);
     if (other.look && apart < nearest && !isOneSpot(apart)) nearest = apart;
   }
-  let zoom = from;
+  let zoom = Math.max(from, Math.min(CLOSEST_FIT, Math.ceil(zoomFor(nearest, ELBOW_ROOM) * 4) / 4));
   while (zoom < MAX_ZOOM && Math.floor(zoom) < zoomFor(nearest, spacingOf(pin, zoom))) zoom = Math.floor(zoom) + 1;
   return zoom;
 }
@@ -38,9 +44,13 @@ export function aimAt(things: Thing[], room: Point, zoomNow: number): Aim | null
   const aim = fit(box, room);
   const [only] = things;
   if (things.length > 1 || only.kind === 'area') return aim;
-  if (only.kind === 'site') return { ...aim, zoom: Math.max(aim.zoom, openingZoom(only)) };
-  const amongItsSite = Math.max(fit(extentOf(only.site), room).zoom, openingZoom(only.site), FARTHEST_FROM_PIN);
-  return { centre: only, zoom: zoomAlone(only, Math.max(zoomNow, amongItsSite)) };
+  if (only.kind === 'site') {
+    const spill = only.areas.length > 0 ? SPILL : 0;
+    return { ...aim, zoom: Math.max(fit(box, { x: room.x + spill, y: room.y + spill }).zoom, openingZoom(only)) };
+  }
+  const area = areaOf(only);
+  const setting = area ? fit(area.box, AREA_ROOM).zoom : fit(extentOf(only.site), room).zoom;
+  return { centre: only, zoom: zoomAlone(only, Math.max(zoomNow, setting, openingZoom(only.site), FARTHEST_FROM_PIN)) };
 }
 
 /** Where to look to break a cluster up. Null when zooming cannot. */

@@ -7,6 +7,9 @@ import { Clusters } from './clusters';
 import { countPin, emptyTally, type Tally } from './tally';
 import { areaContains, areaFrom, areaOf, type Area, type Cluster, type Pin, type Site, type Thing } from './things';
 
+/** From here in, clusters are made for each quarter of a zoom level, so that pins part as soon as they have room. */
+const FINE_STEPS_ZOOM = 12;
+
 /** All that the app has sent, with the counts of sites and clusters kept up as each pin changes. */
 export class World {
   readonly sites = new Map<string, Site>();
@@ -47,7 +50,8 @@ export class World {
   }
 
   clustersNear(box: Box, zoom: number, miniature = false): Set<Cluster> {
-    const rules = { zoom: Math.floor(zoom + 1e-6), hideEmptySites: this.hideEmptySites, miniature };
+    const steps = zoom < FINE_STEPS_ZOOM ? 1 : 4;
+    const rules = { zoom: Math.floor(zoom * steps + 1e-6) / steps, hideEmptySites: this.hideEmptySites, miniature };
     if (!this.clusters || !isEqual(rules, this.clusters.rules)) {
       this.clusters?.release();
       this.clusters = new Clusters(this.sites, rules);

@@ -8,7 +8,7 @@ import { store } from '../index';
 import { download } from '../request';
 import { selectOwner } from '../selectors';
 import { readDocument } from '../storage/documents';
-import type { Owner } from '../storage/kept';
+import { keyOf, type Owner } from '../storage/kept';
 
 /** One tile of a pack, or without a tile the image of a plan. */
 export interface LayerFile {
@@ -21,8 +21,8 @@ function urlOfFile({ layerId: id, tile }: LayerFile): string {
   return urlOf(getLayerTile, { params: { id, z: String(tile.z), x: String(tile.x), y: String(tile.y) } });
 }
 
-export function documentKeyOf({ userId }: Owner, file: LayerFile): string {
-  return userId + urlOfFile(file);
+export function documentKeyOf(owner: Owner, file: LayerFile): string {
+  return keyOf(owner, urlOfFile(file));
 }
 
 /** As base64, which is how it crosses to the map page. Empty where the pack has no such tile. */
