@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { rateLimit } from 'express-rate-limit';
-
+import { limit } from '@/api/accounts/limits';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
-import { ApiError, invalid } from '@/api/platform/http/errors';
+import { invalid } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
@@ -52,13 +51,7 @@ function requireAllowed(url: string, { settings }: Services): void {
 }
 
 export function webhookRoutes(): Route[] {
-  const testLimit = rateLimit({
-    windowMs: MINUTE,
-    limit: TESTS_IN_A_MINUTE,
-    keyGenerator: (_request, response) => (response.locals.scope as Scope).org_id,
-    handler: (_request, _response, next) =>
-      next(new ApiError(429, 'rate_limited', 'That is a lot of tests. Try again in a minute.')),
-  });
+  const testLimit = limit(TESTS_IN_A_MINUTE, 'calls', (_request, { locals }) => (locals.scope as Scope).org_id, MINUTE);
 
   return [
     route(listWebhooks, ({ db, scope, query }) =>

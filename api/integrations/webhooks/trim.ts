@@ -3,7 +3,7 @@ import { sumBy, takeWhile } from 'es-toolkit';
 import type { Database, Tx } from '@/api/platform/database/types';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
-import { BACKLOG_LIMITS } from '@/domain/integrations/webhooks';
+import { BACKLOG_LIMITS, listWebhooks } from '@/domain/integrations/webhooks';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { lockWebhook } from './deliveries';
@@ -35,6 +35,7 @@ async function dropOldest(tx: Tx, webhookId: string, excess: number, tooOldBefor
     )
     .execute();
   if (webhook) {
+    for (const topic of listWebhooks.topics) tx.announce({ topic, org_id: webhook.org_id });
     await tx.db
       .updateTable('webhooks')
       .set({ dropped_readings: webhook.dropped_readings + dropped })
