@@ -52,6 +52,7 @@ function GroupContent({ group }: { group: Group }): ReactNode {
     <>
       <IconButton icon="pencil" label="Edit group" onPress={edit} />
       <Menu
+        label="Group actions"
         actions={[{ label: 'Delete group', icon: 'delete-outline', danger: true, onPress: () => setDeleting(true) }]}
       />
     </>

@@ -72,7 +72,7 @@ test('a grower adds a site, watches its figures, edits a pivot, and moves its de
   await expect(shown(page, 'Block 4 probe went into alarm')).toBeVisible();
 
   await addSite(admin, { name: 'Hill Vineyard' });
-  await button(page, 'More actions').click();
+  await button(page, 'Site actions').click();
   await button(page, 'Delete site').click();
   await expect(button(page, 'Move and delete')).toBeDisabled();
   await choose(page, 'Move its devices to', 'Hill Vineyard');
@@ -189,7 +189,7 @@ test('sites are searched and filtered, and a shared one is marked and read-only'
   await button(page, /^Weir gauge Shared by Water Trust/).click();
   await expect(shown(page, 'Shared by Water Trust, to read only')).toBeVisible();
   await expect(button(page, /^(Edit site|Add device|Draw)/)).toHaveCount(0);
-  await button(page, 'More actions').click();
+  await button(page, 'Site actions').click();
   await expect(page.getByRole('dialog').getByRole('button', { name: /^(?!Close)./ })).toHaveText([/Show on map/]);
 });
 

@@ -29,6 +29,7 @@ export function SiteActions({ site }: { site: Site }): ReactNode {
         <IconButton icon="pencil" label="Edit site" onPress={() => navigation.navigate('SiteEditor', { id: siteId })} />
       )}
       <Menu
+        label="Site actions"
         actions={[
           {
             label: 'Show on map',

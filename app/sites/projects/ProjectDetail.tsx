@@ -55,6 +55,7 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
     <>
       <IconButton icon="pencil" label="Edit project" onPress={edit} />
       <Menu
+        label="Project actions"
         actions={[{ label: 'Delete project', icon: 'delete-outline', danger: true, onPress: () => setDeleting(true) }]}
       />
     </>
