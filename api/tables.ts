@@ -4,7 +4,6 @@ import type { DashboardTables } from './dashboards/tables';
 import type { DeviceTables } from './devices/tables';
 import type { FileTables } from './files/tables';
 import type { GroupTables } from './groups/tables';
-import type { ImportTables } from './imports/tables';
 import type { IntegrationTables } from './integrations/tables';
 import type { LayerTables } from './layers/tables';
 import type { MapTables } from './map/tables';
@@ -21,7 +20,6 @@ export interface Tables
     DeviceTables,
     FileTables,
     GroupTables,
-    ImportTables,
     IntegrationTables,
     LayerTables,
     MapTables,

@@ -3,12 +3,11 @@ import { accounts } from './002-accounts';
 import { alerts } from './003-alerts';
 import { groups } from './004-groups';
 import { devices } from './005-devices';
-import { imports } from './006-imports';
-import { map } from './007-map';
-import { layers } from './008-layers';
-import { dashboards } from './009-dashboards';
-import { reports } from './010-reports';
-import { integrations } from './011-integrations';
+import { map } from './006-map';
+import { layers } from './007-layers';
+import { dashboards } from './008-dashboards';
+import { reports } from './009-reports';
+import { integrations } from './010-integrations';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -20,10 +19,9 @@ export const MIGRATIONS: Record<string, string> = {
   '003-alerts': alerts,
   '004-groups': groups,
   '005-devices': devices,
-  '006-imports': imports,
-  '007-map': map,
-  '008-layers': layers,
-  '009-dashboards': dashboards,
-  '010-reports': reports,
-  '011-integrations': integrations,
+  '006-map': map,
+  '007-layers': layers,
+  '008-dashboards': dashboards,
+  '009-reports': reports,
+  '010-integrations': integrations,
 };

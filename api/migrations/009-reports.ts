@@ -46,7 +46,8 @@ create table report_runs (
   report_id text not null references reports (id) on delete cascade,
   ts bigint not null,
   status text not null,
-  note text not null
+  note text not null,
+  settled text not null default '{}'
 );
 create index report_runs_report on report_runs (report_id, ts, id);
 
