@@ -21,6 +21,8 @@ const wallClockFormat = memoize(
       hour: '2-digit',
       minute: '2-digit',
     }),
+  // A zone's name is valid in any mix of cases, which would make the cache endless.
+  { getCacheKey: (timeZone) => timeZone.toLowerCase() },
 );
 
 export function isTimeZone(name: string): boolean {

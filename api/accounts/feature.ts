@@ -19,9 +19,14 @@ function cleanupJob({ database }: Services): JobHandler {
     every: DAY,
     run: () =>
       database.write(async ({ db, now }) => {
+        // Counted from the newest use, so that a clock that is years ahead for a moment signs nobody out.
+        const { newest } = await db
+          .selectFrom('sessions')
+          .select(({ fn }) => fn.max<number | null>('last_used_at').as('newest'))
+          .executeTakeFirstOrThrow();
         await db
           .deleteFrom('sessions')
-          .where('last_used_at', '<', now - SESSION_IDLE_LIMIT)
+          .where('last_used_at', '<', Math.min(now, newest ?? now) - SESSION_IDLE_LIMIT)
           .execute();
         await db.deleteFrom('mailed_links').where('expires_at', '<', now).execute();
       }),

@@ -48,7 +48,12 @@ export async function queueLinkMail(tx: Tx, { mailer }: Services, letter: Letter
 }
 
 /** The token and the code are made only now, so that they are never stored in a form that could be read. */
-async function sendLink({ database, mailer, publicUrl }: Services, letter: Letter, email: string): Promise<void> {
+async function sendLink(
+  { database, mailer, publicUrl }: Services,
+  letter: Letter,
+  email: string,
+  signal: AbortSignal,
+): Promise<void> {
   const { purpose, lasts, subject, text } = LETTERS[letter];
   const token = newSecret('link');
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
@@ -61,7 +66,10 @@ async function sendLink({ database, mailer, publicUrl }: Services, letter: Lette
       .onConflict((clash) => clash.columns(['email', 'purpose']).doUpdateSet(link))
       .execute();
   });
-  await mailer?.send({ to: email, subject, text: text(webLink({ kind: purpose, token, server: publicUrl }), code) });
+  await mailer?.send(
+    { to: email, subject, text: text(webLink({ kind: purpose, token, server: publicUrl }), code) },
+    signal,
+  );
 }
 
 export function linkMailJob(services: Services): JobHandler {
@@ -69,10 +77,10 @@ export function linkMailJob(services: Services): JobHandler {
     kind: JOB,
     batchSize: 1,
     concurrency: 4,
-    async run([{ key, attempts }]) {
+    async run([{ key, attempts }], signal) {
       const [letter, email] = key.split(' ');
-      await sendLink(services, letter as Letter, email).catch((error: Error) => {
-        if (attempts < RETRIES) throw error;
+      await sendLink(services, letter as Letter, email, signal).catch((error: Error) => {
+        if (attempts < RETRIES || signal.aborted) throw error;
         services.log.warn(`A sign-in or confirmation email was given up: ${error.message}`);
       });
     },

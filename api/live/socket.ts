@@ -22,6 +22,8 @@ export function attachLiveSocket(
   const sockets = new WebSocketServer({ server, path: LIVE_PATH, maxPayload: MAX_HELLO_BYTES });
   const unanswered = new WeakSet<WebSocket>();
 
+  // The HTTP server's errors come here, as when it runs out of files. Unheard, one would end the process.
+  sockets.on('error', (error) => services.log.error({ err: error }, 'A connection could not be accepted'));
   sockets.on('connection', (socket) => {
     const deadline = setTimeout(() => socket.close(CLOSE_CODES.badMessage), HELLO_WITHIN);
     socket.on('error', () => socket.terminate());

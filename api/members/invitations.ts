@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { withTimeout } from 'es-toolkit';
-
 import type { Tx } from '@/api/platform/database/types';
 import { ApiError, conflict } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
@@ -54,7 +52,7 @@ async function mailed({ mailer, database, settings, now, log }: Services, invite
       `The link works once, for ${OFFER_DAYS} days. If you did not expect it, ignore this email.`,
     ].join('\n\n');
     const mail = { to: invited.invited_email, subject: `Join ${org} on Lapwing`, text };
-    if (allowed) await withTimeout(() => mailer.send(mail), MAIL_PATIENCE);
+    if (allowed) await mailer.send(mail, AbortSignal.timeout(MAIL_PATIENCE));
     return { ...invited, emailed: allowed };
   } catch (error) {
     log.warn(`An invitation could not be mailed: ${(error as Error).message}`);

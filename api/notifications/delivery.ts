@@ -73,7 +73,13 @@ export function messageCleanup({ database }: Services): JobHandler {
       database.write(async (tx) => {
         for (const kind of NOTICE_KINDS) {
           const before = tx.now - KEPT_FOR[kind === 'reminder' ? kind : 'other'];
-          await tx.db.deleteFrom('messages').where('kind', '=', kind).where('created_at', '<', before).execute();
+          await tx.db
+            .deleteFrom('messages')
+            .where('kind', '=', kind)
+            .where('created_at', '<', before)
+            .where('status', '!=', 'pending')
+            .where('retry_at', 'is', null)
+            .execute();
         }
       }),
   };

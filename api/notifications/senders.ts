@@ -8,7 +8,8 @@ export function sendersIn({
   adapters: { push, sms, voice },
 }: Services): Record<Sender, MessageSender | undefined> {
   const email: MessageSender | undefined = mailer && {
-    send: ({ to, title, text, link }) => mailer.send({ to, subject: title, text: `${title}\n\n${text}\n\n${link}\n` }),
+    send: ({ to, title, text, link }, signal) =>
+      mailer.send({ to, subject: title, text: `${title}\n\n${text}\n\n${link}\n` }, signal),
   };
   return { push, email, sms, voice };
 }

@@ -12,7 +12,7 @@ import type { Services } from './services';
 const getHealth = defineCall({
   method: 'GET',
   path: '/healthz',
-  summary: 'Answer 200 while the database can be reached',
+  summary: 'Answer 200 while the database can be read and written',
   access: 'public',
   response: z.object({ status: z.literal('ok') }),
 });
@@ -30,10 +30,25 @@ export function platformFeature(
   allCalls: () => Call[],
 ): Feature {
   const describeApi = once(async () => (await import('./http/openapi')).openApiDocument(allCalls(), version));
+  let outagesOver = 0;
+  /** A full disk can still be read, so after a failure only a write shows that all is well. */
+  async function proveWritable(): Promise<void> {
+    const outages = database.outages();
+    if (outages === outagesOver) return;
+    await database.write((tx) =>
+      tx.db
+        .insertInto('counters')
+        .values({ name: 'probed_at', value: tx.now })
+        .onConflict((clash) => clash.column('name').doUpdateSet({ value: tx.now }))
+        .execute(),
+    );
+    outagesOver = outages;
+  }
   return {
     routes: [
       route(getHealth, async ({ db }) => {
         await db.selectFrom('counters').select('name').limit(1).execute();
+        await proveWritable();
         return { status: 'ok' as const };
       }),
       route(getOpenApi, describeApi),

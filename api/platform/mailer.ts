@@ -1,6 +1,9 @@
 import { createTransport } from 'nodemailer';
 
-import { SECOND } from '@/domain/time';
+import { MINUTE, SECOND } from '@/domain/time';
+
+/** Ends a send to a server that keeps the line busy without ever finishing. Long enough for a report on a poor link. */
+const LONGEST_SEND = 10 * MINUTE;
 
 export interface Mail {
   to: string;
@@ -10,7 +13,7 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  send(mail: Mail, signal?: AbortSignal): Promise<void>;
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
@@ -21,8 +24,11 @@ export function smtpMailer(url: string, from: string): Mailer {
   }
   const transport = createTransport(withTimeouts.href, { from });
   return {
-    async send(mail) {
-      await transport.sendMail(mail);
+    async send(mail, signal) {
+      const timeout = AbortSignal.timeout(LONGEST_SEND);
+      const abortable = { ...mail, signal: signal ? AbortSignal.any([signal, timeout]) : timeout };
+      // `any` holds its signals weakly, so this also keeps the time-out from being collected.
+      await transport.sendMail(abortable).catch((error: unknown) => Promise.reject(timeout.reason ?? error));
     },
   };
 }

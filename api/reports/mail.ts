@@ -56,7 +56,7 @@ export async function mailFiles(
       continue;
     }
     try {
-      await mailer.send({ ...mail, to });
+      await mailer.send({ ...mail, to }, building.signal);
       sent++;
     } catch (error) {
       building.signal.throwIfAborted();

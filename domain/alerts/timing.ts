@@ -37,7 +37,9 @@ export function stepOf(alert: TimedAlert, now: number): Step {
 
   const wakes = alert.state === 'snoozed';
   const repeat = alert.repeat_s * SECOND;
-  const dueAt = alert.notified_at === null || wakes || alert.held ? now : alert.notified_at + repeat;
+  // A notice dated well ahead was sent before the clock was set back.
+  const toldAt = alert.notified_at ?? Infinity;
+  const dueAt = toldAt > now + repeat || wakes || alert.held ? now : toldAt + repeat;
   const notice = alert.notified_at === null ? 'opened' : 'reminder';
   if (held) return { notice: dueAt <= now && !alert.held ? notice : undefined, held, wakes, next: maintenanceEnd };
   return dueAt <= now ? { notice, wakes, next: now + repeat } : { next: dueAt };

@@ -33,6 +33,7 @@ const siteClock = memoize(
       minute: '2-digit',
       timeZoneName: 'short',
     }),
+  { getCacheKey: (timeZone) => timeZone.toLowerCase() },
 );
 
 function factsOf(kind: NoticeKind, subject: Subject, units: UnitSystem): string {

@@ -1,3 +1,4 @@
+import { freshFor } from '../devices/status';
 import { inBreach, resolveAlert } from './progress';
 import type { Monitor } from './state';
 
@@ -23,6 +24,13 @@ export function reconcile(monitor: Monitor, now: number): void {
   state.values = state.values.map((value, slot) => (slots.has(slot) ? value : null));
   state.times = state.times.map((time, slot) => (slots.has(slot) ? time : null));
   if (!config.channels.some(({ quantity }) => quantity === 'latitude')) state.fix = undefined;
+}
+
+/** Once the clock has been set back, a device last heard in the future would look alive until then. */
+export function followClockBack({ config, state }: Monitor, now: number): void {
+  const latest = state.status === 'offline' ? now - freshFor(config.expected_interval_s) - 1 : now;
+  if (state.last_seen_at !== null) state.last_seen_at = Math.min(state.last_seen_at, latest);
+  for (const progress of Object.values(state.rules)) progress.blind_since &&= Math.min(progress.blind_since, now);
 }
 
 /** Undefined unless the alert was open. If its condition still holds, the next reading in breach opens a new one at once. */

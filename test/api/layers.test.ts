@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 
 import { HOUR } from '@/domain/time';
 
-import { mbTiles, png, uploadLayer } from '../support/layerFiles';
+import { mbTiles, pmTiles, png, uploadLayer } from '../support/layerFiles';
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
 import { addSite } from '../support/things';
@@ -13,22 +13,6 @@ import { addSite } from '../support/things';
 const RED = png(256, 256, [255, 0, 0]);
 const BLUE = png(256, 256, [0, 0, 255]);
 const VECTOR = Buffer.from([0x1a, 5, 0x0a, 1, 0x61, 0x78, 2]);
-
-/** Version 3, uncompressed: the root points to one leaf, whose one entry stands for a run of tiles from number 1 on. */
-function pmTiles(tile: Buffer, runLength: number, compression = 1) {
-  const leaf = Buffer.from([1, 1, runLength, tile.length, 1]);
-  const root = Buffer.from([1, 1, 0, leaf.length, 1]);
-  const sections = [root, Buffer.from('{"attribution":"District council"}'), leaf, tile];
-  const header = Buffer.alloc(127);
-  header.write('PMTiles\x03');
-  sections.reduce((offset, section, index) => {
-    header.writeUInt32LE(offset, 8 + 16 * index);
-    header.writeUInt32LE(section.length, 16 + 16 * index);
-    return offset + section.length;
-  }, header.length);
-  header.set([1, 1, compression, 1], 96);
-  return Buffer.concat([header, ...sections]);
-}
 
 let server;
 let admin;

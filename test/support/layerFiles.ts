@@ -29,6 +29,22 @@ export function mbTiles(tiles: [z: number, column: number, row: number, bytes: B
   return file.serialize();
 }
 
+/** Version 3, uncompressed: the root points to one leaf, whose one entry stands for a run of tiles from number 1 on. */
+export function pmTiles(tile: Buffer, runLength: number, compression = 1) {
+  const leaf = Buffer.from([1, 1, runLength, tile.length, 1]);
+  const root = Buffer.from([1, 1, 0, leaf.length, 1]);
+  const sections = [root, Buffer.from('{"attribution":"District council"}'), leaf, tile];
+  const header = Buffer.alloc(127);
+  header.write('PMTiles\x03');
+  sections.reduce((offset, section, index) => {
+    header.writeUInt32LE(offset, 8 + 16 * index);
+    header.writeUInt32LE(section.length, 16 + 16 * index);
+    return offset + section.length;
+  }, header.length);
+  header.set([1, 1, compression, 1], 96);
+  return Buffer.concat([header, ...sections]);
+}
+
 export function uploadLayer(admin, file: Buffer, query = {}) {
   return admin.send('POST', `/layers?${new URLSearchParams({ name: 'Drone photo', site_id: 'all', ...query })}`, file);
 }

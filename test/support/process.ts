@@ -14,7 +14,8 @@ export async function spawnTestServer(settings: Record<string, string> = {}) {
     url: running.url,
     env,
     output: () => running.output(),
-    kill: () => running.stop('SIGKILL'),
+    pid: () => running.child.pid,
+    kill: (signal: NodeJS.Signals = 'SIGKILL') => running.stop(signal),
     async start() {
       running = await startBuiltServer(env);
     },

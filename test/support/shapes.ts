@@ -12,3 +12,12 @@ export function squareRing(lat: number, lon: number, side: number): [number, num
 export function square(lat: number, lon: number, side: number) {
   return { type: 'Polygon' as const, coordinates: [squareRing(lat, lon, side)] };
 }
+
+/** A polygon of this many points, the closing one included. */
+export function roundField(points: number) {
+  const ring = Array.from({ length: points - 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / points;
+    return [142 + Math.cos(angle) / 10, -34 + Math.sin(angle) / 10].map((degrees) => Number(degrees.toFixed(7)));
+  });
+  return { type: 'Polygon' as const, coordinates: [[...ring, ring[0]]] };
+}

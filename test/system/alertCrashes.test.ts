@@ -1,35 +1,26 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
-
 import { SECOND, toIso } from '@/domain/time';
 
 import { addRule, alertsOf, deliveriesOf } from '../support/alerts';
 import { startMailbox } from '../support/mailbox';
 import { newAdmin } from '../support/people';
 import { spawnTestServer } from '../support/process';
+import { startRelay } from '../support/relay';
 import { addDevice } from '../support/things';
 import { eventually } from '../support/waiting';
 
 /** On PostgreSQL a dead process's jobs wait for their lease to run out. */
 const PATIENCE = 45 * SECOND;
 
-let server, mailbox, gate, stalled, admin, device;
+let server, mailbox, relay, admin, device;
 beforeAll(async () => {
   mailbox = await startMailbox();
-  // Passes connections on to the mailbox, or while `stalled` is a list, holds them there unanswered.
-  gate = createServer((socket) => {
-    socket.on('error', () => {});
-    if (stalled) return stalled.push(socket.resume());
-    pipeline(socket, connect(Number(new URL(mailbox.url).port), '127.0.0.1'), socket, () => {});
-  });
-  await once(gate.listen(0, '127.0.0.1'), 'listening');
-  server = await spawnTestServer({ LAPWING_SMTP_URL: `smtp://127.0.0.1:${gate.address().port}` });
+  relay = await startRelay(mailbox.url);
+  server = await spawnTestServer({ LAPWING_SMTP_URL: relay.url });
   admin = await newAdmin(server);
 });
 afterAll(async () => {
   await server.stop();
-  gate.close();
+  await relay.stop();
   await mailbox.stop();
 });
 beforeEach(async () => void (device = await addDevice(admin)));
@@ -73,11 +64,11 @@ test('kill -9 during a snooze: the alert still comes back at its end', async () 
 
 test('kill -9 during a delivery: the message is sent after the restart', async () => {
   await addRule(admin, device);
-  stalled = [];
+  relay.hanging = true;
   await device.report({ moisture: 18 });
-  await eventually(() => expect(stalled).toHaveLength(1));
+  await eventually(() => expect(relay.hung).toBe(1));
   await server.kill();
-  stalled = undefined;
+  relay.hanging = false;
   await server.start();
   await oneActiveAlertWith('opened');
   expect(subjects()).toEqual(['Critical']);

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 
 import { StartupError } from '../startupError';
 import { distributeReadings } from './citus';
+import { watchContinuity } from './continuity';
 import { databaseFault } from './faults';
 import { migrate } from './migrate';
 import { IN_MEMORY, sqliteEngine } from './sqlite';
@@ -54,22 +55,29 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const listeners: ChangeListener[] = [];
   const publish: ChangeListener = (changes) => listeners.forEach((listener) => listener(changes));
   const engine = await openEngine(location, options, publish);
-  let writableSince: number | undefined = options.now();
+  const continuity = watchContinuity(options.now());
 
   async function writeOnce<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     const changes: Change[] = [];
-    const result = await engine.writer.transaction().execute(async (db) => {
+    let committing = false;
+    const transaction = engine.writer.transaction().execute(async (db) => {
       const now = options.now();
       const outcome = await work({
         db,
         engine: engine.name,
         now,
-        writableSince: (writableSince ??= now),
+        writableSince: continuity.since(now),
         announce: (change) => void (change.ids?.length !== 0 && changes.push(change)),
         bulkInsert: async (insert, values) => (values.length > 0 ? engine.bulkInsert(db, insert, values) : undefined),
       });
       if (changes.length > 0) await engine.broadcast?.(db, changes);
+      committing = true;
       return outcome;
+    });
+    const result = await transaction.catch((error: unknown) => {
+      // Only the answer may have been lost, and this process does not hear its own broadcasts.
+      if (committing && changes.length > 0 && engine.broadcast) publish('lost');
+      throw error;
     });
     publish(changes);
     return result;
@@ -85,12 +93,17 @@ export async function openDatabase(location: DatabaseLocation, options: Database
           return await writeOnce(work);
         } catch (error) {
           const fault = databaseFault(error);
-          if (fault === 'unavailable') writableSince = undefined;
+          if (fault === 'unavailable') continuity.interrupt();
           if (fault !== 'deadlock' || tries === DEADLOCK_TRIES) throw error;
         }
       }
     },
     onChanges: (listener) => void listeners.push(listener),
-    close: engine.close,
+    noteOutage: continuity.interrupt,
+    outages: continuity.interruptions,
+    close() {
+      continuity.stop();
+      return engine.close();
+    },
   };
 }

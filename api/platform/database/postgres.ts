@@ -1,5 +1,5 @@
 import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
 
 import { SECOND } from '@/domain/time';
@@ -9,17 +9,19 @@ import { postgresFanOut } from './postgresFanOut';
 import type { BulkValue, ChangeListener, Db, Engine } from './types';
 
 const POOL_SIZE = 8;
+/** Otherwise a machine that loses power in mid-write keeps its devices locked for two hours. */
+const NOTICE_DEAD_CLIENT =
+  'set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3';
 
-function connect(connectionString: string, log: Logger): Db {
+function connect(connection: ClientConfig, log: Logger): Db {
   const numbers = new TypeOverrides();
   numbers.setTypeParser(types.builtins.INT8, Number);
   numbers.setTypeParser(types.builtins.NUMERIC, Number);
   const pool = new Pool({
-    connectionString,
+    ...connection,
     types: numbers,
     max: POOL_SIZE,
-    connectionTimeoutMillis: 15 * SECOND,
-    keepAlive: true,
+    onConnect: (client) => client.query(NOTICE_DEAD_CLIENT),
   });
   // A dropped connection also fails the query that used it; unheard, its event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -35,10 +37,16 @@ function connect(connectionString: string, log: Logger): Db {
 }
 
 export async function postgresEngine(url: string, log: Logger, onForeignChanges: ChangeListener): Promise<Engine> {
-  const fanOut = await postgresFanOut(url, log, onForeignChanges);
+  const connection: ClientConfig = {
+    connectionString: url,
+    connectionTimeoutMillis: 15 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 15 * SECOND,
+  };
+  const fanOut = await postgresFanOut(connection, log, onForeignChanges);
   // Two pools, so that a burst of writes cannot keep the map from loading.
-  const reader = connect(url, log);
-  const writer = connect(url, log);
+  const reader = connect(connection, log);
+  const writer = connect(connection, log);
   return {
     name: 'postgres',
     reader,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
-import { Client } from 'pg';
+import { Client, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
 
 import { SECOND } from '@/domain/time';
@@ -19,14 +19,14 @@ export interface FanOut {
 }
 
 /** Carries changes between the processes that share a database. */
-export async function postgresFanOut(connectionString: string, log: Logger, listener: ChangeListener): Promise<FanOut> {
+export async function postgresFanOut(connection: ClientConfig, log: Logger, listener: ChangeListener): Promise<FanOut> {
   const self = randomUUID();
   let client: Client;
   let retry: NodeJS.Timeout | undefined;
   let wanted = false;
 
   async function listen(): Promise<void> {
-    client = new Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 15 * SECOND });
+    client = new Client(connection);
     client.on('error', (error) => log.warn(`The connection that hears other processes was lost: ${error.message}`));
     client.once('end', listenAgainSoon);
     client.on('notification', ({ payload = '' }) => {
@@ -34,6 +34,7 @@ export async function postgresFanOut(connectionString: string, log: Logger, list
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
+    client.once('end', () => listener('lost'));
   }
 
   function listenAgainSoon(): void {

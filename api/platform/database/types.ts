@@ -48,6 +48,10 @@ export interface Database {
   /** SQLite runs one at a time, so keep it short. `work` is run again after a deadlock, so it must not send anything. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   onChanges(listener: ChangeListener): void;
+  /** Starts `writableSince` afresh, as a write that finds the database gone does by itself. */
+  noteOutage(): void;
+  /** How often this process has found the database gone or full. */
+  outages(): number;
   close(): Promise<void>;
 }
 

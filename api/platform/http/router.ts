@@ -6,6 +6,7 @@ import type { Call } from '@/domain/call';
 import type { Tx } from '../database/types';
 import type { Scope, Session } from '../scope';
 import type { Services } from '../services';
+import { checkBodyShape } from './bodyShape';
 import { forbidden, unauthorized } from './errors';
 import { attemptOf, earlierAnswer, runOnce } from './idempotency';
 import { bearerToken, sendJson } from './replies';
@@ -45,6 +46,7 @@ async function answer(
   const { session, scope } = response.locals as Caller;
   const { database } = services;
   const query = call.query?.parse(request.query);
+  if (typeof call.body === 'object') checkBodyShape(request.body);
   const body = typeof call.body === 'object' ? call.body.parse(request.body ?? {}) : undefined;
   const attempt = attemptOf(request, (session ?? scope)?.user_id);
   const earlier = attempt && (await earlierAnswer(database.read, attempt));

@@ -18,13 +18,15 @@ export async function dueKinds(db: Db, kinds: string[], now: number): Promise<st
   return rows.map((row) => row.kind);
 }
 
-export function claimJobs(tx: Tx, { kind, batchSize }: JobHandler, lease: string): Promise<Job[]> {
+/** `held` are the leases of runs under way, which an outage or a step of the clock can make look expired. */
+export function claimJobs(tx: Tx, { kind, batchSize }: JobHandler, lease: string, held: string[]): Promise<Job[]> {
   const due = tx.db
     .selectFrom('jobs')
     .select('key')
     .where('kind', '=', kind)
     .where('due_at', '<=', tx.now)
     .where('leased_until', '<', Date.now())
+    .where((job) => job('lease', 'is', null).or('lease', 'not in', held))
     .orderBy('due_at')
     .limit(batchSize);
   return tx.db

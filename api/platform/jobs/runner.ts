@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 
+import { throttle } from 'es-toolkit';
+
+import { toIso } from '@/domain/time';
+
+import { databaseFault } from '../database/faults';
 import type { Services } from '../services';
 import { claimJobs, dueKinds, finishJobs, LEASE_MS, releaseJobs, renewLeases, retryJobs } from './leases';
 import { scheduleJobs, type Job, type JobHandler } from './schedule';
+import { clockMark, lastMarkedTime, recoverFromSetback, SMALLEST_SETBACK } from './setback';
 
 const POLL_MS = 200;
+const OUTAGE_WARNING_MS = 10_000;
 const RECURRING_KEY = 'next';
 
 export interface JobRunner {
@@ -15,12 +22,18 @@ export interface JobRunner {
 }
 
 /** Each kind of job has its own places, so that a slow one holds up no other. */
-export async function startJobRunner({ database, now, log }: Services, handlers: JobHandler[]): Promise<JobRunner> {
+export async function startJobRunner({ database, now, log }: Services, given: JobHandler[]): Promise<JobRunner> {
+  const handlers = [...given, clockMark];
   const running = new Map<string, { kind: string; done: Promise<void> }>();
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
+  const warnOfOutage = throttle((text: string) => log.warn(text), OUTAGE_WARNING_MS, {
+    edges: ['leading'],
+    signal: shutdown.signal,
+  });
   let looking: Promise<void> | undefined;
   let runsStarted = 0;
+  let lastLookAt = await lastMarkedTime(database.read);
 
   async function run(handler: JobHandler, jobs: Job[], lease: string): Promise<void> {
     try {
@@ -41,7 +54,7 @@ export async function startJobRunner({ database, now, log }: Services, handlers:
     const taken = (): number => [...running.values()].filter(({ kind }) => kind === handler.kind).length;
     while (!shutdown.signal.aborted && taken() < (handler.concurrency ?? 1)) {
       const lease = randomUUID();
-      const jobs = await database.write((tx) => claimJobs(tx, handler, lease));
+      const jobs = await database.write((tx) => claimJobs(tx, handler, lease, [...running.keys()]));
       if (jobs.length === 0) return;
       const done = run(handler, jobs, lease)
         .catch(reportOutage)
@@ -56,6 +69,12 @@ export async function startJobRunner({ database, now, log }: Services, handlers:
 
   async function startDueJobs(): Promise<void> {
     if (shutdown.signal.aborted) return;
+    const time = now();
+    if (time < lastLookAt - SMALLEST_SETBACK) {
+      await database.write((tx) => recoverFromSetback(tx, handlers));
+      log.warn(`The clock was set back from ${toIso(lastLookAt)}, so every timer is set again`);
+    }
+    lastLookAt = time;
     const kinds = await dueKinds(
       database.read,
       handlers.map(({ kind }) => kind),
@@ -71,7 +90,8 @@ export async function startJobRunner({ database, now, log }: Services, handlers:
   }
 
   function reportOutage(error: Error): void {
-    log.warn(`Jobs are waiting for the database: ${error.message}`);
+    if (databaseFault(error) === 'unavailable') database.noteOutage();
+    warnOfOutage(`Jobs are waiting for the database: ${error.message}`);
   }
 
   await database.write(async (tx) => {

@@ -15,6 +15,8 @@ export interface JobHandler {
   concurrency?: number;
   /** Makes the runner keep one job of this kind, which comes round again after this many milliseconds. */
   every?: number;
+  /** When the clock has been set back, all jobs run at once, however early. This adds any others that are needed. */
+  afterSetback?(tx: Tx): Promise<void>;
   /**
    * Runs at least once for each job, so it must be safe to repeat. When it returns, its jobs are removed unless they
    * were scheduled again meanwhile. When it throws, they are tried again later. `signal` aborts at shutdown.

@@ -1,0 +1,34 @@
+import { range } from 'es-toolkit';
+
+import { MINUTE } from '@/domain/time';
+
+import { addRule, alertsOf, deliveriesOf } from './alerts';
+import { newAdmin } from './people';
+import { addDevice } from './things';
+import { breachesAmong, startTraffic } from './traffic';
+import { eventually } from './waiting';
+
+/** Steady traffic from devices that each have a rule, sent to `url` when that is not the server's own. */
+export async function startWatchedFleet(server: { url: string }, url = server.url) {
+  const admin = await newAdmin(server);
+  const devices = await Promise.all(range(6).map(() => addDevice(admin, { expected_interval_s: 86_400 })));
+  for (const device of devices) await addRule(admin, device);
+  const traffic = startTraffic([url], devices);
+  return {
+    admin,
+    flowing: traffic.flowing,
+    /** Every acknowledged reading is stored once, and every breach has one alert, which was mailed. */
+    async stopAndVerify() {
+      while (traffic.acknowledged.some((count) => breachesAmong(count) === 0)) await traffic.flowing();
+      await traffic.stopAndVerify(admin);
+      for (const [position, device] of devices.entries()) {
+        const alerts = await alertsOf(admin, device);
+        expect(alerts).toHaveLength(breachesAmong(traffic.acknowledged[position]));
+        for (const alert of alerts) {
+          const wasMailed = async () => expect((await deliveriesOf(admin, alert))[0]).toMatchObject({ status: 'sent' });
+          await eventually(wasMailed, 2 * MINUTE);
+        }
+      }
+    },
+  };
+}
