@@ -12,6 +12,7 @@ import type { DeliveryRow, WebhookRow } from '../tables';
 import { abandonDelivery, dueDelivery, lockWebhook, recordAttempt } from './deliveries';
 import { postSigned } from './post';
 import { WEBHOOK_SEND, type QueuedReading } from './queue';
+import { resumeAfterSetback } from './setback';
 
 /** Read afresh for each attempt, so that a share that has ended since is left out. */
 async function readingsToSend(db: Db, webhook: WebhookRow, delivery: DeliveryRow): Promise<object[]> {
@@ -70,6 +71,7 @@ export function webhookDeliveries(services: Services): JobHandler {
     kind: WEBHOOK_SEND,
     batchSize: 1,
     concurrency: 200,
+    afterSetback: resumeAfterSetback,
     run: ([{ key }], signal) => deliver(services, key, signal),
   };
 }
