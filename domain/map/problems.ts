@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import type { Alert } from '../alerts/schemas';
 import { BADGES } from '../devices/badge';
 import type { DeviceProfile, DeviceState } from '../devices/schemas';
@@ -51,4 +53,13 @@ export function problemsOf(
 /** Among equals, the one that has lasted longest. */
 export function worstFirst(a: Problem, b: Problem): number {
   return a.rank - b.rank || (a.since ?? 0) - (b.since ?? 0);
+}
+
+const MOST_AWAITING_LISTED = 2;
+
+/** An import brings hundreds of devices that have yet to report, which are one problem and not hundreds. */
+export function foldAwaiting(problems: Problem[]): { listed: Problem[]; folded: Problem[] } {
+  const awaiting = rankOf('awaiting');
+  const [folded, listed] = partition(problems, ({ rank }) => rank === awaiting);
+  return folded.length > MOST_AWAITING_LISTED ? { listed, folded } : { listed: problems, folded: [] };
 }

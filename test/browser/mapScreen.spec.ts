@@ -201,13 +201,20 @@ test('a replay shows statuses and values as they were, and never says Live', asy
   await expect(drawn(page, 'Probe west, OK, 30.0 %')).toBeVisible();
 });
 
-test('a sheet is dragged up for more, and down for the map', async ({ page, admin, isMobile }) => {
+test('new devices fold into one row, and the sheet is dragged up for more and down for the map', async ({
+  page,
+  admin,
+  isMobile,
+}) => {
   test.skip(!isMobile, 'A wide screen has panels');
   const site = await addSite(admin);
   for (let probe = 1; probe <= 20; probe++) await addDevice(admin, { site_id: site.id });
   await signIn(page, admin);
   const top = async () => (await sheet(page, 'Needs attention').boundingBox()).y;
   await mapAtRest(page);
+  await expect(button(page, /Awaiting first reading/)).toHaveCount(1);
+  await button(page, /^Awaiting first reading.*20 devices/).click();
+  await expect(button(page, /Block 4 probe/).first()).toBeVisible();
   await button(page, 'Expand the sheet').click({ trial: true });
   await drag(page, { x: 60, y: (await top()) + 24 }, { x: 60, y: 120 });
   await expect.poll(top).toBeLessThan(70);

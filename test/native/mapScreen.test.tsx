@@ -5,6 +5,9 @@ import { BackHandler, Platform } from 'react-native';
 
 import { DirectionsButton } from '@/app/map/sheets/DirectionsButton';
 import { useBackToClose } from '@/app/map/useBackToClose';
+import { store } from '@/store';
+import { recallMap, rememberMap } from '@/store/map/memory';
+import { orgChosen, signedIn, signedOut } from '@/store/session';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -48,4 +51,21 @@ test("Android's Back is taken only while something is open", () => {
   rerender(close);
   const handled = listen.mock.calls.map(([, onBack]) => onBack());
   expect([handled, close.mock.calls.length]).toEqual(Platform.OS === 'android' ? [[true], 1] : [[], 0]);
+});
+
+test('the last view is kept for each organisation, until signing out', () => {
+  const session = {
+    token: 'token',
+    me: { user: { id: 'ana' }, memberships: [{ org_id: 'farm' }, { org_id: 'plant' }] },
+  };
+  store.dispatch(signedIn(session));
+  rememberMap({ quantity: 'soil_moisture' });
+  store.dispatch(orgChosen('plant'));
+  expect(recallMap().quantity).toBeNull();
+  store.dispatch(orgChosen('farm'));
+  expect(recallMap().quantity).toBe('soil_moisture');
+
+  store.dispatch(signedOut());
+  rememberMap({ quantity: 'pressure' });
+  expect(store.getState().map.byOwner).toEqual({});
 });

@@ -8,6 +8,7 @@ import { ListRow, SectionHeader } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { isFiltering } from '@/domain/map/filters';
+import { foldAwaiting, type Problem } from '@/domain/map/problems';
 import { countOf } from '@/domain/measures/format';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasRole, useIsLive } from '@/hooks/useSession';
@@ -17,6 +18,7 @@ import { ROW_HEIGHT, RowList } from '../RowList';
 import { Sheet } from '../sheets/Sheet';
 import { useSurvey } from '../SurveyProvider';
 import { useMapFilters } from '../useMapFilters';
+import { AwaitingRow } from './AwaitingRow';
 import { ProblemRow } from './ProblemRow';
 
 const SHORT_SCREEN = 700;
@@ -64,6 +66,9 @@ function NoProblems({ filtering }: { filtering: boolean }): ReactNode {
 
 export function AttentionList({ onShow }: { onShow(target: MapTarget): void }): ReactNode {
   const { problems, troubledDevices, counts } = useSurvey();
+  const [unfolded, setUnfolded] = useState(false);
+  const { listed, folded } = foldAwaiting(problems);
+  const rows: (Problem | 'fold')[] = folded.length > 0 ? [...listed, 'fold', ...(unfolded ? folded : [])] : listed;
   const filtering = isFiltering(useMapFilters());
   const [contentHeight, setContentHeight] = useState<number>();
   const measure = (_width: number, height: number): void => void (height > 0 && setContentHeight(height));
@@ -81,16 +86,22 @@ export function AttentionList({ onShow }: { onShow(target: MapTarget): void }): 
     <Sheet
       label={title}
       header={header}
-      contentHeight={Math.max(contentHeight ?? 0, problems.length * ROW_HEIGHT)}
+      contentHeight={Math.max(contentHeight ?? 0, rows.length * ROW_HEIGHT)}
       peekHeight={hasDevices ? peekHeight : undefined}
     >
       {problems.length > 0 ? (
         <RowList
-          data={problems}
-          keyExtractor={(problem) => problem.key}
+          data={rows}
+          keyExtractor={(row) => (row === 'fold' ? row : row.key)}
           onContentSizeChange={measure}
           contentContainerStyle={styles.end}
-          renderItem={({ item }) => <ProblemRow showSite problem={item} onShow={onShow} />}
+          renderItem={({ item }) =>
+            item === 'fold' ? (
+              <AwaitingRow count={folded.length} open={unfolded} onToggle={() => setUnfolded(!unfolded)} />
+            ) : (
+              <ProblemRow showSite problem={item} onShow={onShow} />
+            )
+          }
         />
       ) : (
         <ScrollView onContentSizeChange={measure} contentContainerStyle={styles.end}>

@@ -1,18 +1,17 @@
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { DeviceRow } from '@/components/DeviceRow';
 import { HealthLabel } from '@/components/HealthBar';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACE } from '@/constants/theme';
 import { countOf } from '@/domain/measures/format';
 import { USES } from '@/domain/sites/uses';
 import { useEntity } from '@/hooks/useEstate';
 import { useCounts } from '@/hooks/useRollups';
-import { usePalette } from '@/hooks/useTheme';
 import type { MapTarget } from '@/map/protocol';
 
+import { IconDisc } from '../IconDisc';
 import { RowList } from '../RowList';
 
 interface RowProps {
@@ -24,18 +23,13 @@ function PlaceRow({ kind, id, onPress }: RowProps & { kind: 'site' | 'area' }): 
   const area = useEntity('areas', kind === 'area' ? id : null);
   const site = useEntity('sites', area?.site_id ?? id);
   const counts = useCounts(kind, id);
-  const { border } = usePalette();
   if (!site) return null;
   const detail = [...(area ? [site.name, area.purpose] : [site.location_label]), countOf(counts.total, 'device')];
   return (
     <ListRow
       title={(area ?? site).name}
       detail={detail.filter(Boolean).join(' · ')}
-      leading={
-        <View style={[styles.disc, { borderColor: border }]}>
-          <Icon name={area ? 'vector-polygon' : USES[site.use].icon} size={20} colour="accentText" />
-        </View>
-      }
+      leading={<IconDisc name={area ? 'vector-polygon' : USES[site.use].icon} colour="accentText" />}
       trailing={<HealthLabel counts={counts} />}
       onPress={onPress}
       style={styles.row}
@@ -73,5 +67,4 @@ export function TargetList({ targets, onPick }: { targets: MapTarget[]; onPick(t
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.l },
-  disc: { width: 36, height: 36, borderRadius: 18, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
 });

@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { IconTile } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
+import { foldAwaiting } from '@/domain/map/problems';
 import { countOf, formatHectares } from '@/domain/measures/format';
 import type { Area, Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
@@ -20,6 +21,7 @@ import { useUnits } from '@/hooks/useSession';
 import { surveyDevices } from '@/store/map/survey';
 
 import { useMayManage } from '../../devices/useMayManage';
+import { AwaitingRow } from '../attention/AwaitingRow';
 import { ProblemRow } from '../attention/ProblemRow';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DirectionsButton } from './DirectionsButton';
@@ -59,16 +61,18 @@ function Problems({ onShow, ...place }: Place & Pick<SheetActions, 'onShow'>): R
   useEstate('alerts');
   const { problems } = surveyDevices(usePlaceRollup(place).devices, useNow());
   if (problems.length === 0) return null;
+  const { listed, folded } = foldAwaiting(problems);
   return (
     <View style={styles.edgeToEdge}>
-      {problems.slice(0, MOST_PROBLEMS).map((problem) => (
+      {listed.slice(0, MOST_PROBLEMS).map((problem) => (
         <ProblemRow key={problem.key} problem={problem} onShow={onShow} />
       ))}
-      {problems.length > MOST_PROBLEMS && (
+      {listed.length > MOST_PROBLEMS && (
         <Text variant="caption" colour="muted" style={styles.more}>
-          And {countOf(problems.length - MOST_PROBLEMS, 'more problem')}, listed in Site detail
+          And {countOf(listed.length - MOST_PROBLEMS, 'more problem')}, listed in Site detail
         </Text>
       )}
+      {folded.length > 0 && <AwaitingRow count={folded.length} />}
     </View>
   );
 }
