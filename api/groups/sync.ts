@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 
 import { deleteRules, insertRules, updateRules, type NewRule, type RuleUpdate } from '@/api/alerts/rules';
 import type { RuleRow } from '@/api/alerts/tables';
@@ -11,6 +11,10 @@ import type { DeviceFilter } from '@/domain/groups/schemas';
 
 import { candidateTest, loadCandidates, type Candidate } from './candidates';
 import { toGroupRule } from './load';
+import type { GroupRuleRow } from './tables';
+
+/** Fifty rules on 50,000 devices are too many to hold in memory together. */
+const DEVICES_AT_ONCE = 2000;
 
 /** What a member's rule takes over from the group's. */
 const COPIED = [...triggerSchema.keyof().options, ...audienceSchema.keyof().options, 'enabled'] as const;
@@ -56,34 +60,28 @@ async function membersAmong(
   return members;
 }
 
-/**
- * Gives devices (by default all) the rules of their groups, and takes back those that no longer apply. Call it after
- * creating devices or changing their site, type, tags or channels. A rule that stays keeps its id and its open alert.
- */
-export async function syncGroupRules(tx: Tx, orgId: string, deviceIds?: string[]): Promise<void> {
-  if (deviceIds?.length === 0) return;
-  // Otherwise a device and a rule that are made at the same moment could each miss the other.
-  await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', orgId)).execute();
-  const groupRules = await tx.db.selectFrom('group_rules').selectAll().where('org_id', '=', orgId).execute();
-  const members = await membersAmong(
-    tx,
-    orgId,
-    groupRules.map((rule) => rule.group_id),
-    deviceIds,
-  );
+async function syncPart(
+  tx: Tx,
+  orgId: string,
+  groupRules: GroupRuleRow[],
+  deviceIds: string[],
+  members: Map<string, Candidate[]>,
+): Promise<void> {
   const given = await tx.db
     .selectFrom('rules')
     .selectAll()
-    .where(deviceIds ? among('device_id', deviceIds) : among('org_id', [orgId]))
+    .where('device_id', 'in', deviceIds)
     .where('group_rule_id', 'is not', null)
     .execute();
 
   const surplus = new Map(given.filter((rule) => rule.org_id === orgId).map((rule) => [placeOf(rule), rule]));
+  const inPart = new Set(deviceIds);
   const missing: NewRule[] = [];
   const outdated: RuleUpdate[] = [];
   for (const row of groupRules) {
     const { id, ...rule } = toGroupRule(row);
     for (const { device } of members.get(row.group_id) ?? []) {
+      if (!inPart.has(device.id)) continue;
       for (const fitting of fittingsOf(rule, device.channels)) {
         const copy = { ...rule, ...fitting, group_rule_id: id, device_id: device.id };
         const present = surplus.get(placeOf(copy));
@@ -102,4 +100,26 @@ export async function syncGroupRules(tx: Tx, orgId: string, deviceIds?: string[]
   );
   await updateRules(tx, orgId, outdated);
   await insertRules(tx, orgId, missing);
+}
+
+/**
+ * Gives devices (by default all) the rules of their groups, and takes back those that no longer apply. Call it after
+ * creating devices or changing their site, type, tags or channels. A rule that stays keeps its id and its open alert.
+ */
+export async function syncGroupRules(tx: Tx, orgId: string, deviceIds?: string[]): Promise<void> {
+  if (deviceIds?.length === 0) return;
+  // Otherwise a device and a rule that are made at the same moment could each miss the other.
+  await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', orgId)).execute();
+  const groupRules = await tx.db.selectFrom('group_rules').selectAll().where('org_id', '=', orgId).execute();
+  const members = await membersAmong(
+    tx,
+    orgId,
+    groupRules.map((rule) => rule.group_id),
+    deviceIds,
+  );
+  const ids =
+    deviceIds ??
+    (await tx.db.selectFrom('devices').select('id').where('org_id', '=', orgId).execute()).map(({ id }) => id);
+  // In id order, as all locks on devices are taken.
+  for (const part of chunk(ids.toSorted(), DEVICES_AT_ONCE)) await syncPart(tx, orgId, groupRules, part, members);
 }

@@ -11,7 +11,11 @@ import type { DeviceConfig } from './types';
 
 export const CACHED_DEVICES = 250_000;
 
-const cache = new LRUCache<string, DeviceConfig>({ maxSize: CACHED_DEVICES, sizeCalculation: () => 1 });
+const cache = new LRUCache<string, DeviceConfig>({
+  maxSize: CACHED_DEVICES,
+  // A device with many rules counts as several.
+  sizeCalculation: ({ rules }) => 1 + Math.floor(rules.length / 4),
+});
 
 /** Random and not counted, so that a stamp from a transaction that was rolled back is never seen again. */
 export function newConfigStamp(): number {

@@ -153,13 +153,15 @@ describe('slow', () => {
     return expectLimit(MAX_FILE_BYTES, (size) => sendImport(admin, 'sites', padded(rows.join('\n'), size, 'x')));
   });
 
-  test('a change, a group and an export each take 50,000 devices', async () => {
+  test('a change, a group with rules and an export each take 50,000 devices', async () => {
     const rows = range(MAX_IDS_IN_A_CALL).map((index) => `Probe ${index},Home Orchard,moisture`);
     expectTaken(await sendImport(admin, 'devices', ['name,site,channels', ...rows].join('\n')));
     const devices = await listAll(admin, '/devices');
     const ids = (count) => devices.slice(0, count).map(({ id }) => id);
     await expectLimit(MAX_IDS_IN_A_CALL, (count) => post('/devices/bulk', { ids: ids(count), add_tags: ['north'] }));
-    await expectLimit(MAX_IDS_IN_A_CALL, (count) => post('/groups', { device_ids: ids(count) }));
+    const group_id = randomUUID();
+    await expectLimit(MAX_IDS_IN_A_CALL, (count) => post('/groups', { id: group_id, device_ids: ids(count) }));
+    for (const name of 'ABCDEF') expectTaken(await post('/group-rules', { group_id, name, condition: 'offline' }));
     const period = { from: toIso(Date.now() - HOUR), to: toIso(Date.now()) };
     await expectLimit(MAX_EXPORT_CHANNELS, (count) =>
       post('/exports', { ...period, channel_ids: devices.slice(0, count).map(({ channels }) => channels[0].id) }),
