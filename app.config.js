@@ -25,6 +25,11 @@ module.exports = {
     package: APP_ID,
     // Android gives an app a push token only with this file from the builder's own Firebase project.
     googleServicesFile: process.env.LAPWING_GOOGLE_SERVICES_FILE || undefined,
+    allowBackup: false,
+    // Expo's template and file module ask for these. Files come through the system's picker, which needs none.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: GROUND },
   },
   web: { output: 'single', favicon: './assets/images/icon.png', themeColor: GROUND },
@@ -34,9 +39,15 @@ module.exports = {
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [
       'expo-location',
-      { locationWhenInUsePermission: 'Lapwing uses your location only to place a site where you stand.' },
+      {
+        locationWhenInUsePermission: 'Lapwing uses your location only to place a site where you stand.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/images/notification.png', color: '#a16207', defaultChannel: 'alerts' }],
+    './scripts/withoutCloudBackup',
   ],
 };

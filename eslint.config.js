@@ -2,6 +2,18 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+// Node and browsers have these, so no test would notice that the phones' engine does not.
+const ABSENT_FROM_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|isWellFormed|toWellFormed|throwIfAborted|toBase64|fromBase64)$/]',
+  'CallExpression[callee.object.name!="z"][callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  'CallExpression[callee.object.arguments.length=0][callee.object.callee.property.name=/^(keys|values|entries)$/][callee.property.name!="next"]',
+  'CallExpression[callee.object.callee.property.name="matchAll"]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name=/^(Array|Error|Math|Promise|RegExp)$/][property.name=/^(fromAsync|isError|sumPrecise|try|withResolvers|escape)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]',
+];
+const NOT_ON_PHONES = 'Hermes, which runs the app on phones, lacks this. es-toolkit has most of what it lacks.';
+
 module.exports = defineConfig([
   expoConfig,
   { ignores: ['dist', 'data', '.cache', '.expo', 'assets/generated', 'test-results'] },
@@ -17,6 +29,22 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['{app,components,constants,domain,hooks,store}/**/*.{ts,tsx}', 'adapters/push.ts', 'map/protocol.ts'],
+    ignores: ['**/*.web.*', 'app/offline/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...ABSENT_FROM_HERMES.map((selector) => ({ selector, message: NOT_ON_PHONES })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto', 'document', 'FinalizationRegistry', 'indexedDB', 'Iterator', 'localStorage'].map(
+          (name) => ({ name, message: NOT_ON_PHONES }),
+        ),
+      ],
     },
   },
   {

@@ -8,6 +8,8 @@ import { showQueuedEdits } from './estate/overlay';
 import { store, type RootState } from './index';
 import { sendQueue } from './queue/sender';
 import { selectOwner, selectPendingWrites } from './selectors';
+import { clearDocuments } from './storage/documents';
+import { folderOf } from './storage/kept';
 
 function watch<Value>(select: (state: RootState) => Value, onChange: (value: Value) => void): void {
   let seen = select(store.getState());
@@ -17,24 +19,36 @@ function watch<Value>(select: (state: RootState) => Value, onChange: (value: Val
   });
 }
 
+function selectOwnFolders({ session: { me } }: RootState): string[] | undefined {
+  return me?.memberships.map(({ org_id: orgId }) => folderOf({ userId: me.user.id, orgId }));
+}
+
+/** Whatever is stored of an organisation that the user has left, or of the user before, goes. */
+function forgetOthers(): void {
+  const ownFolders = selectOwnFolders(store.getState());
+  if (ownFolders) clearDocuments(ownFolders).catch(() => {});
+}
+
 /** Ties the estate's link to whoever is signed in, and to the phone's network and foreground. Call once, after rehydration. */
 export function startSync(): void {
   let link: EstateLink | undefined;
   const follow = (): void => {
     const owner = selectOwner(store.getState());
-    if (owner) link?.keepNow();
+    if (link && selectOwnFolders(store.getState())?.includes(folderOf(link.owner))) link.keepNow();
     link?.stop();
     link = owner ? new EstateLink(owner) : undefined;
     showQueuedEdits();
     void sendQueue();
   };
   watch(selectOwner, follow);
+  watch((state) => selectOwnFolders(state)?.join(), forgetOthers);
   watch(selectPendingWrites, showQueuedEdits);
   watch(
     (state) => state.settings.lowData,
     () => link?.reconnect(),
   );
   follow();
+  forgetOthers();
 
   // Whether the internet is reachable does not matter: a server on the farm's own network is live.
   let network: string | undefined;

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Modal from 'react-native-modal';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -8,6 +7,7 @@ import { useIsWide, usePalette } from '@/hooks/useTheme';
 import { failureOf } from '@/store/http';
 
 import { Button, IconButton } from './Button';
+import { DialogWindow } from './DialogWindow';
 import type { IconName } from './Icon';
 import { Card, Column, Row } from './Layout';
 import { ListRow } from './ListRow';
@@ -28,23 +28,10 @@ export interface DialogProps {
 export function Dialog({ title, onClose, children, footer, holdsList }: DialogProps): ReactNode {
   const palette = usePalette();
   const wide = useIsWide();
-  const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const ground = { backgroundColor: palette.background, borderColor: palette.border, paddingBottom: wide ? 0 : bottom };
   return (
-    <Modal
-      isVisible
-      aria-label={title}
-      avoidKeyboard
-      deviceWidth={width}
-      deviceHeight={height}
-      animationIn={wide ? 'fadeIn' : 'slideInUp'}
-      animationInTiming={180}
-      backdropOpacity={0.6}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      style={[styles.modal, !wide && styles.atBottom]}
-    >
+    <DialogWindow title={title} centred={wide} onClose={onClose}>
       <View style={[styles.panel, wide && styles.card, holdsList && styles.tall, ground]}>
         <Row style={styles.header}>
           <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
@@ -67,7 +54,7 @@ export function Dialog({ title, onClose, children, footer, holdsList }: DialogPr
           </Row>
         )}
       </View>
-    </Modal>
+    </DialogWindow>
   );
 }
 
@@ -171,8 +158,6 @@ export function Menu({ label = 'More actions', actions }: { label?: string; acti
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  atBottom: { justifyContent: 'flex-end' },
   panel: {
     width: '100%',
     maxWidth: 520,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -46,55 +45,61 @@ export function Screen({
   const column = [styles.column, { maxWidth: broad ? BROAD_COLUMN_WIDTH : COLUMN_WIDTH }];
   const endRoom = (floating ? FLOATING_BUTTON_ROOM : SPACE.l) + (footer ? 0 : bottom);
   return (
-    <SafeAreaProvider style={{ backgroundColor: usePalette().background }}>
-      <ClearOfKeyboard>
-        <View style={column}>
-          {header ?? (
-            <Row gap="xs" style={styles.header}>
-              {navigation.canGoBack() && (
-                <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
-              )}
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                style={[styles.fill, !navigation.canGoBack() && styles.indented]}
-              >
-                {title}
-              </Text>
-              {actions}
-            </Row>
-          )}
-        </View>
-        {holdsList ? (
-          <Column fill style={[column, styles.content, !footer && { paddingBottom: bottom }]}>
-            {children}
-          </Column>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content, { paddingBottom: endRoom }]}
-          >
-            {children}
-          </ScrollView>
+    <ClearOfKeyboard bottomInset={bottom}>
+      <View style={column}>
+        {header ?? (
+          <Row gap="xs" style={styles.header}>
+            {navigation.canGoBack() && (
+              <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+            )}
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              style={[styles.fill, !navigation.canGoBack() && styles.indented]}
+            >
+              {title}
+            </Text>
+            {actions}
+          </Row>
         )}
-        {footer && (
-          <Column gap="s" style={[column, styles.footer, { paddingBottom: SPACE.m + bottom }]}>
-            {footer}
-          </Column>
-        )}
-        {floating && <View style={[column, styles.floating]}>{floating}</View>}
-      </ClearOfKeyboard>
-    </SafeAreaProvider>
+      </View>
+      {holdsList ? (
+        <Column fill style={[column, styles.content, !footer && { paddingBottom: bottom }]}>
+          {children}
+        </Column>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content, { paddingBottom: endRoom }]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <Column gap="s" style={[column, styles.footer, { paddingBottom: SPACE.m + bottom }]}>
+          {footer}
+        </Column>
+      )}
+      {floating && <View style={[column, styles.floating]}>{floating}</View>}
+    </ClearOfKeyboard>
   );
 }
 
-/** The keyboard's position is given from the top of the window, and a banner can push the screen down from there. */
-function ClearOfKeyboard({ children }: { children: ReactNode }): ReactNode {
+/**
+ * The keyboard's position is given from the top of the window, and the status bar and banners push the screen down from
+ * there. The keyboard covers the tab bar and home bar, so the room left for those may go behind it.
+ */
+function ClearOfKeyboard({ bottomInset, children }: { bottomInset: number; children: ReactNode }): ReactNode {
+  const frame = useRef<View>(null);
+  const [top, setTop] = useState(0);
+  const findTop = (): void => frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTop(pageY ?? 0));
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useSafeAreaFrame().y} style={styles.fill}>
-      {children}
-    </KeyboardAvoidingView>
+    <View ref={frame} onLayout={findTop} style={[styles.fill, { backgroundColor: usePalette().background }]}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top - bottomInset} style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -55,6 +55,9 @@ export function formatInterval(seconds: number): string {
   return `${seconds} s`;
 }
 
+// On Hermes, `toLocaleString` builds a native formatter on every call, and list rows call this.
+const countFormat = new Intl.NumberFormat('en');
+
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }

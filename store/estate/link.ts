@@ -1,5 +1,3 @@
-import { throttle } from 'es-toolkit';
-
 import { HEARTBEAT_MS, LIVE_PATH, type Changes, type Hello, type ServerMessage } from '@/domain/live/protocol';
 import { getSnapshot, packSnapshot, unpackSnapshot, type Snapshot } from '@/domain/live/snapshot';
 import { MINUTE, SECOND } from '@/domain/time';
@@ -11,7 +9,7 @@ import { store } from '../index';
 import { sendQueue } from '../queue/sender';
 import { refreshTopics } from '../request';
 import { keep, readKept, type Owner } from '../storage/kept';
-import { forgetDeliveredBefore } from './overlay';
+import { forgetDeliveredBefore, SOCKET_LAG } from './overlay';
 import { replica } from './replica';
 
 const SILENCE_LIMIT = 2.5 * HEARTBEAT_MS;
@@ -22,6 +20,9 @@ const LONGEST_RETRY_DELAY = 10 * SECOND;
 const POLL_SPACING = 30 * SECOND;
 const SNAPSHOT_TIMEOUT = 3 * MINUTE;
 const KEPT_NAME = 'estate';
+/** Storing the estate holds up the screen, and a large one for longer, so that is stored less often. */
+const KEEP_SPACING = 3 * SECOND;
+const KEEP_SPACING_A_DEVICE = 3;
 
 /** Keeps the replica current for one user in one organisation: from the phone first, then over the live socket. */
 export class EstateLink {
@@ -36,10 +37,9 @@ export class EstateLink {
   private live = false;
   private lagging = false;
   private stopped = false;
-  private readonly keepSoon = throttle(() => this.keepNow(), 3 * SECOND, { edges: ['trailing'] });
-  private readonly keepInTime = throttle(() => this.keepNow(), MINUTE, { edges: ['trailing'] });
+  private keeping?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly owner: Owner) {
+  constructor(readonly owner: Owner) {
     this.report('connecting');
     void this.restore();
     this.connect();
@@ -53,6 +53,8 @@ export class EstateLink {
   }
 
   keepNow(): void {
+    clearTimeout(this.keeping);
+    this.keeping = undefined;
     if (this.stopped || this.asOf === null) return;
     void keep(this.owner, KEPT_NAME, { data: packSnapshot(replica.confirmedEstate(), this.asOf), asOf: this.asOf });
   }
@@ -105,23 +107,27 @@ export class EstateLink {
       const message = JSON.parse(data) as ServerMessage;
       const delay = performance.now() - message.now;
       quickest = Math.min(quickest, delay);
-      if (delay - quickest <= LAG_LIMIT) return this.receive(message);
+      if (delay - quickest <= LAG_LIMIT) return this.receive(message, delay - quickest);
       this.lagging = true;
       void this.lost();
     };
   }
 
-  private receive(message: ServerMessage): void {
+  private receive(message: ServerMessage, lateness: number): void {
     noteServerTime(message.now);
     if (message.type === 'ready') return void this.goLive();
-    if (this.live) this.asOf = message.now;
-    if (message.type === 'heartbeat') return;
+    if (message.type === 'changes') this.take(message);
+    if (!this.live) return;
+    this.asOf = message.now;
+    forgetDeliveredBefore(performance.now() - lateness - SOCKET_LAG);
+  }
+
+  private take(message: Changes): void {
     if (this.loading) this.early.push(message);
     if (message.stale.length > 0) void refreshTopics(message.stale);
     if (!this.live) return;
     replica.apply(message);
-    const { states: _values, ...edits } = { ...message.upserts, ...message.removed };
-    (Object.keys(edits).length > 0 || replica.maps.devices.size < 1000 ? this.keepSoon : this.keepInTime)();
+    this.keeping ??= setTimeout(() => this.keepNow(), KEEP_SPACING + KEEP_SPACING_A_DEVICE * replica.maps.devices.size);
   }
 
   private async goLive(): Promise<void> {

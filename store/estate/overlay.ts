@@ -1,7 +1,12 @@
+import { SECOND } from '@/domain/time';
+
 import { store } from '../index';
 import type { QueuedWrite } from '../queue/slice';
 import { selectPendingWrites } from '../selectors';
 import { replica } from './replica';
+
+/** A live socket has reported a write by this long after its answer. */
+export const SOCKET_LAG = 2 * SECOND;
 
 /** Writes that the server has taken but the socket may not have reported yet. Hiding them sooner would flicker. */
 let delivered: { write: QueuedWrite; at: number }[] = [];

@@ -1,7 +1,7 @@
 import type { Call, ResponseOf } from '@/domain/call';
 import { SECOND } from '@/domain/time';
 
-import { forgetDeliveredBefore, noteDelivered } from '../estate/overlay';
+import { forgetDeliveredBefore, noteDelivered, SOCKET_LAG } from '../estate/overlay';
 import type { Edit } from '../estate/replica';
 import { CallError, failureOf, send, urlOf, type CallInput, type Failure } from '../http';
 import { newId } from '../ids';
@@ -14,7 +14,6 @@ import { isSaved } from './storage';
 /** How long a screen waits for the answer before it moves on and shows the write as pending. */
 const PATIENCE = 4 * SECOND;
 const RETRY_AFTER = 5 * SECOND;
-const SOCKET_LAG = 2 * SECOND;
 
 export type Submitted<Data> = { pending: false; data: Data } | { pending: true };
 

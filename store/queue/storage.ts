@@ -5,7 +5,7 @@ import type { QueuedWrite } from './slice';
 
 const PREFIX = 'lapwing.queue.v1.';
 /** Android stores a longer entry, but cannot read it back. */
-const LONGEST_ENTRY = 2_000_000;
+const MOST_ENTRY_BYTES = 2_000_000;
 
 const saved = new Map<string, QueuedWrite>();
 let lastSave: Promise<unknown> = Promise.resolve();
@@ -17,7 +17,7 @@ export function isSaved(writeId: string): boolean {
 /** The edits only show what is pending, so a very large write is kept without them. */
 function entryOf(write: QueuedWrite): string {
   const text = JSON.stringify(write);
-  if (text.length <= LONGEST_ENTRY) return text;
+  if (new TextEncoder().encode(text).length <= MOST_ENTRY_BYTES) return text;
   if (write.edits.length === 0) throw new RangeError('The write is too large to keep');
   return entryOf({ ...write, edits: [] });
 }

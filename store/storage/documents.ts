@@ -2,10 +2,11 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-const folder = (): Directory => new Directory(Paths.document, 'stored');
+const root = (): Directory => new Directory(Paths.document, 'stored');
 
+/** What comes before a key's first slash names its folder. */
 async function fileOf(key: string): Promise<File> {
-  return new File(folder(), `${await digestStringAsync(CryptoDigestAlgorithm.SHA256, key)}.json`);
+  return new File(root(), key.split('/')[0], `${await digestStringAsync(CryptoDigestAlgorithm.SHA256, key)}.json`);
 }
 
 export async function readDocument(key: string): Promise<string | undefined> {
@@ -16,7 +17,7 @@ export async function readDocument(key: string): Promise<string | undefined> {
 /** Written beside the old file and then moved, so that a phone that dies meanwhile keeps the old one. */
 export async function writeDocument(key: string, text: string): Promise<void> {
   const file = await fileOf(key);
-  folder().create({ idempotent: true });
+  file.parentDirectory.create({ idempotent: true, intermediates: true });
   const draft = new File(`${file.uri}.draft`);
   draft.write(text);
   draft.moveSync(file, { overwrite: true });
@@ -27,6 +28,6 @@ export async function removeDocument(key: string): Promise<void> {
   if (file.exists) file.delete();
 }
 
-export async function clearDocuments(): Promise<void> {
-  if (folder().exists) folder().delete();
+export async function clearDocuments(sparedFolders: readonly string[] = []): Promise<void> {
+  for (const folder of root().exists ? root().list() : []) if (!sparedFolders.includes(folder.name)) folder.delete();
 }

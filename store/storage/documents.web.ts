@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 const documents = createStore('lapwing', 'documents');
 
@@ -14,6 +14,7 @@ export function removeDocument(key: string): Promise<void> {
   return del(key, documents);
 }
 
-export function clearDocuments(): Promise<void> {
-  return clear(documents);
+export async function clearDocuments(sparedFolders: readonly string[] = []): Promise<void> {
+  const others = (await keys<string>(documents)).filter((key) => !sparedFolders.includes(key.split('/')[0]));
+  await delMany(others, documents);
 }
