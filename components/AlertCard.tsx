@@ -50,7 +50,8 @@ function ValueNow({
 }): ReactNode {
   const value = useEntity('states', device.id)?.values[channel.slot] ?? unless;
   const { text, stale, age } = useShownValue(device, channel);
-  return value !== unless && <Text variant="label">{stale ? ` · ${text} ${age}` : ` · now ${text}`}</Text>;
+  const unbroken = (stale ? `${text} ${age}` : `now ${text}`).replaceAll(' ', '\u00a0');
+  return value !== unless && <Text variant="label">{` · ${unbroken}`}</Text>;
 }
 
 /** An alert, what has been done about it, and for operators what can be done. */

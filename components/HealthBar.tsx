@@ -40,13 +40,13 @@ export function HealthBar({ counts }: { counts: StatusCounts }): ReactNode {
   );
 }
 
-/** The worst status in a word or two: "2 warnings", "All ok". Nothing when there are no devices. */
+/** The worst status in a word or two: "2 warnings", "All OK". Nothing when there are no devices. */
 export function HealthLabel({ counts }: { counts: StatusCounts }): ReactNode {
   const live = useIsLive();
   const worst = worstStatus(counts);
   if (!worst) return null;
   const colour = worst === 'ok' && !live ? 'muted' : worst;
-  const allOk = live ? 'All ok' : 'Was ok';
+  const allOk = live ? 'All OK' : 'Was OK';
   return (
     <Row gap="xs">
       <Icon name={STATUS_INFO[worst].icon} size={16} colour={colour} />

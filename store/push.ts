@@ -6,8 +6,11 @@ import type { PushPermission, PushService } from './pushService';
 import { request } from './request';
 import { toastShown } from './toasts';
 
+/** On plain HTTP a browser has no setting that would allow them. */
 export const PUSH_DENIED =
-  'Notifications are not allowed on this device, so push alerts will not arrive. Allow them in its settings.';
+  globalThis.isSecureContext === false
+    ? 'Browsers show notifications only over HTTPS, so push alerts will not arrive here. Use the phone app, or email.'
+    : 'Notifications are not allowed on this device, so push alerts will not arrive. Allow them in its settings.';
 
 let installed: PushService | undefined;
 let registeredToken: string | undefined;

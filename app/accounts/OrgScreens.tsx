@@ -33,7 +33,7 @@ function OrgFields({ form }: { form: OrgForm }): ReactNode {
         autoComplete="organization"
         onSubmitEditing={form.submit}
       />
-      <FormTimeZone form={form} name="timezone" hint="For reports. Each site keeps the zone of its own position" />
+      <FormTimeZone form={form} name="timezone" hint="For reports. Each site keeps the zone of its own position." />
     </>
   );
 }

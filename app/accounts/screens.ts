@@ -31,5 +31,5 @@ export const accountScreens: ScreenList = {
   Profile: { component: ProfileScreen, path: 'profile' },
   ChangePassword: { component: ChangePasswordScreen, path: 'password' },
   CreateOrg: { component: CreateOrgScreen, path: 'new-organisation' },
-  EditOrg: { component: EditOrgScreen, path: 'organisation' },
+  EditOrg: { component: EditOrgScreen, path: 'organisation', role: 'admin' },
 };

@@ -1,19 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertCard } from '@/components/AlertCard';
+import { LiveList } from '@/components/LiveList';
 import { SPACE } from '@/constants/theme';
 import type { Alert } from '@/domain/alerts/schemas';
 
 export function AlertList({ alerts, footer }: { alerts: Alert[]; footer?: ReactElement }): ReactNode {
   const firstActive = alerts.find(({ state }) => state === 'active');
   return (
-    <FlashList
+    <LiveList
       data={alerts}
       keyExtractor={({ id }) => id}
-      // Holding the scroll position would leave a new alert out of sight above the first.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={footer}
       renderItem={({ item }) => (
         <View style={styles.entry}>

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { SPACE } from '@/constants/theme';
 import { SEVERITIES, type Severity } from '@/domain/alerts/schemas';
+import { withThousands } from '@/domain/measures/format';
 import { useEstate } from '@/hooks/useEstate';
 import { useIsLive } from '@/hooks/useSession';
 
@@ -88,7 +89,7 @@ export function AlertsScreen(): ReactNode {
             {VIEWS.map((name) => (
               <Chip
                 key={name}
-                label={[capitalize(name), counts[name]].filter(Boolean).join(' ')}
+                label={counts[name] ? `${capitalize(name)} ${withThousands(counts[name])}` : capitalize(name)}
                 selected={name === view}
                 onPress={() => setView(name)}
               />

@@ -1,18 +1,17 @@
 import { useState, type ReactNode } from 'react';
 
+import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { MissingScreen, ReadView } from '@/components/ReadView';
 import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
-import { useHasRole } from '@/hooks/useSession';
 
 import { RuleForm } from './RuleForm';
 import { useDeviceRules } from './useDeviceRules';
 
 export function RuleEditorScreen({ route: { params } }: ScreenProps<'RuleEditor'>): ReactNode {
-  const mayEdit = useHasRole('operator');
   const device = useEntity('devices', params.deviceId);
+  const site = useEntity('sites', device?.site_id);
   const rules = useDeviceRules(params.deviceId);
   const current = rules.data?.find(({ id }) => id === params.id);
   // A queued delete hides the rule at once, and the form has to stay to show a refusal.
@@ -20,17 +19,7 @@ export function RuleEditorScreen({ route: { params } }: ScreenProps<'RuleEditor'
   if (current && current.id !== first?.id) setFirst(current);
   const rule = current ?? (first?.id === params.id ? first : undefined);
   if (!device) return <MissingScreen thing="Device" />;
-  if (!mayEdit) {
-    return (
-      <Screen title="Alert rule">
-        <EmptyState
-          icon="lock-outline"
-          title="Rules are read-only for you"
-          text="Ask an operator or admin to change them."
-        />
-      </Screen>
-    );
-  }
+  if (site?.shared_by) return <SharedWithYouScreen sharedBy={site.shared_by} />;
   if (rule || !params.id) return <RuleForm key={params.id} device={device} rule={rule} />;
   if (rules.data) return <MissingScreen thing="Rule" />;
   return (

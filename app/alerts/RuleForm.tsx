@@ -91,8 +91,7 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
 
   return (
     <FormScreen
-      title={rule ? 'Edit rule' : 'New rule'}
-      submitLabel="Save rule"
+      title={rule ? 'Edit rule' : 'Add rule'}
       form={{ ...form, unsaved: form.unsaved && !deleting }}
       actions={rule && <IconButton icon="delete-outline" label="Delete rule" onPress={() => setDeleting(true)} />}
     >

@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Card, Row } from '@/components/ui/Layout';
 import { TONE_ICONS } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
+import { FIXED_TEXT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { SEVERITIES, SEVERITY_TONES, type Alert, type Severity } from '@/domain/alerts/schemas';
+import { withThousands } from '@/domain/measures/format';
 import { usePalette } from '@/hooks/useTheme';
 
 interface SeverityCountsProps {
@@ -39,11 +40,11 @@ export function SeverityCounts({ alerts, selected, onSelect }: SeverityCountsPro
             <Card gap="none" style={[styles.card, chosen && { borderColor: palette.accentText }]}>
               <Row>
                 <Icon name={TONE_ICONS[tone]} size={18} colour={count > 0 ? tone : 'muted'} />
-                <Text variant="figure" colour={count > 0 ? tone : 'muted'}>
-                  {count}
+                <Text maxFontSizeMultiplier={FIXED_TEXT_SCALE} variant="figure" colour={count > 0 ? tone : 'muted'}>
+                  {withThousands(count)}
                 </Text>
               </Row>
-              <Text variant="caption" colour={chosen ? 'accentText' : 'muted'}>
+              <Text maxFontSizeMultiplier={FIXED_TEXT_SCALE} variant="caption" colour={chosen ? 'accentText' : 'muted'}>
                 {chosen ? `${capitalize(severity)} only` : capitalize(severity)}
               </Text>
             </Card>

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveList } from '@/components/LiveList';
 import { ReadView } from '@/components/ReadView';
 import { AudienceFields } from '@/components/rules/AudienceFields';
 import { useDefaultAudience, useReach } from '@/components/rules/useDefaultAudience';
@@ -59,7 +59,7 @@ export function UnheardRulesScreen(): ReactNode {
               text="Settings can send you a test."
             />
           ) : (
-            <FlashList
+            <LiveList
               data={items}
               keyExtractor={({ id }) => id}
               ListHeaderComponent={

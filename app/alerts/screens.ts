@@ -5,6 +5,6 @@ import { UnheardRulesScreen } from './UnheardRulesScreen';
 
 export const alertScreens: ScreenList = {
   Alerts: { component: AlertsScreen, path: '' },
-  RuleEditor: { component: RuleEditorScreen, path: 'rule/:deviceId' },
-  UnheardRules: { component: UnheardRulesScreen, path: 'unheard-rules' },
+  RuleEditor: { component: RuleEditorScreen, path: 'rule/:deviceId', role: 'operator' },
+  UnheardRules: { component: UnheardRulesScreen, path: 'unheard-rules', role: 'operator' },
 };

@@ -21,7 +21,7 @@ function DashboardForm({ dashboard }: { dashboard?: Dashboard }): ReactNode {
     navigation.goBack();
   });
   return (
-    <FormScreen form={form} title={dashboard ? 'Edit dashboard' : 'New dashboard'}>
+    <FormScreen form={form} title={dashboard ? 'Edit dashboard' : 'Add dashboard'}>
       <FormProvider {...form}>
         <NameFields ownerId={dashboard?.owner_id} />
       </FormProvider>

@@ -43,7 +43,7 @@ function DashboardView({ dashboard }: { dashboard: MaybePending<Dashboard> }): R
     index < widgets.length - 1 && { label: 'Move later', icon: 'arrow-down', onPress: () => move(index, index + 1) },
     {
       label: 'Remove widget',
-      icon: 'delete',
+      icon: 'delete-outline',
       danger: true,
       onPress: () => setRemoval({ title: widgetTitle(widgets[index]), others: without(index) }),
     },

@@ -48,7 +48,7 @@ export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>): Rea
       title="Dashboards"
       header={<OrgHeader />}
       holdsList
-      floating={mayEdit && <FloatingButton label={`New ${kind}`} onPress={() => navigation.navigate(editor)} />}
+      floating={mayEdit && <FloatingButton label={`Add ${kind}`} onPress={() => navigation.navigate(editor)} />}
     >
       <Segmented<ViewKind>
         label="List"

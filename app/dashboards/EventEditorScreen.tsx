@@ -49,7 +49,7 @@ function EventForm({ event, deviceIds = '', at }: { event?: Annotation; deviceId
     <FormScreen
       form={form}
       title={event ? 'Edit event' : 'Add event'}
-      actions={event && <IconButton icon="delete" label="Delete event" onPress={() => setDeleting(true)} />}
+      actions={event && <IconButton icon="delete-outline" label="Delete event" onPress={() => setDeleting(true)} />}
     >
       <Field label="Category">
         <Row wrap style={{ rowGap: 0 }}>

@@ -22,7 +22,7 @@ function GraphForm({ graph }: { graph: Partial<SavedGraph> }): ReactNode {
     else navigation.replace('Graph', { id });
   });
   return (
-    <FormScreen form={form} title={graph.id ? 'Edit graph' : 'New graph'}>
+    <FormScreen form={form} title={graph.id ? 'Edit graph' : 'Add graph'}>
       <FormProvider {...form}>
         <NameFields ownerId={graph.owner_id} />
         <ChannelsField most={MAX_LINES} />

@@ -43,7 +43,7 @@ export function ViewActions({ kind, view, channelIds }: ViewActionsProps): React
             onPress: () => navigate('ReportEditor', { ...source, name: view.name }),
           },
           exportReadings,
-          { label: `Delete ${kind}`, icon: 'delete', danger: true, onPress: () => setDeleting(true) },
+          { label: `Delete ${kind}`, icon: 'delete-outline', danger: true, onPress: () => setDeleting(true) },
         ]}
       />
       {deleting && (

@@ -24,10 +24,10 @@ declare module '@/constants/screens' {
 export const dashboardScreens: ScreenList = {
   Dashboards: { component: DashboardsScreen, path: '' },
   Dashboard: { component: DashboardScreen, path: 'dashboard/:id' },
-  DashboardEditor: { component: DashboardEditorScreen, path: 'edit-dashboard' },
-  WidgetEditor: { component: WidgetEditorScreen, path: 'edit-widget/:dashboardId' },
+  DashboardEditor: { component: DashboardEditorScreen, path: 'edit-dashboard', role: 'operator' },
+  WidgetEditor: { component: WidgetEditorScreen, path: 'edit-widget/:dashboardId', role: 'operator' },
   Graph: { component: GraphScreen, path: 'graph/:id' },
-  GraphEditor: { component: GraphEditorScreen, path: 'edit-graph' },
-  EventEditor: { component: EventEditorScreen, path: 'event' },
+  GraphEditor: { component: GraphEditorScreen, path: 'edit-graph', role: 'operator' },
+  EventEditor: { component: EventEditorScreen, path: 'event', role: 'operator' },
   Compare: { component: CompareScreen, path: 'compare' },
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
+import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { MissingScreen } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { useEntity, useEstateLoaded } from '@/hooks/useEstate';
 import { EditDeviceForm } from './editor/EditDeviceForm';
 import { NewDeviceForm } from './editor/NewDeviceForm';
 import { useSiteOptions } from './options';
-import { useMayManage } from './useMayManage';
 
 const positionSchema = z.object({ lat: latField, lon: lonField });
 
@@ -22,20 +22,10 @@ export function DeviceEditorScreen({ navigation, route }: ScreenProps<'DeviceEdi
   const device = useEntity('devices', id);
   const sites = useSiteOptions();
   const site = useEntity('sites', sites.length === 1 ? sites[0].value : siteId);
-  const mayManage = useMayManage(device);
+  const sharedBy = useEntity('sites', device?.site_id)?.shared_by;
 
   if (!loaded || (id && !device)) return <MissingScreen thing="Device" />;
-  if (!mayManage) {
-    return (
-      <Screen title="Device">
-        <EmptyState
-          icon="lock-outline"
-          title="For admins"
-          text="Ask an admin of the site's organisation to make this change."
-        />
-      </Screen>
-    );
-  }
+  if (sharedBy) return <SharedWithYouScreen sharedBy={sharedBy} />;
   if (device) return <EditDeviceForm key={id} device={device} />;
   if (sites.length === 0) {
     return (

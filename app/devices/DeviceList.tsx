@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DeviceRow } from '@/components/DeviceRow';
+import { LiveList } from '@/components/LiveList';
 import { EstatePlaceholder } from '@/components/ReadView';
-import { Button, FLOATING_BUTTON_ROOM, FloatingButton } from '@/components/ui/Button';
+import { Button, FloatingButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -122,14 +122,11 @@ export function DeviceList(): ReactNode {
           text={search ? 'Search by name, site, type, tag or external id.' : 'Tap "Archived" to see the others.'}
         />
       ) : (
-        <FlashList
+        <LiveList
           data={shown}
+          scrollKey={`${search} ${order} ${archived}`}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => row(item, index)}
-          keyboardShouldPersistTaps="handled"
-          // Otherwise a device that goes into alarm would be put above the top of the view.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.rows}
         />
       )}
       {isAdmin && !selection && (
@@ -153,7 +150,6 @@ export function DeviceList(): ReactNode {
 const styles = StyleSheet.create({
   first: { borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
   last: { borderBottomLeftRadius: RADIUS.medium, borderBottomRightRadius: RADIUS.medium },
-  rows: { paddingBottom: FLOATING_BUTTON_ROOM },
   select: { marginLeft: 'auto', paddingHorizontal: SPACE.s },
   corner: { position: 'absolute', top: 0, left: 0, right: -SPACE.l, pointerEvents: 'box-none' },
 });

@@ -12,5 +12,5 @@ declare module '@/constants/screens' {
 export const deviceScreens: ScreenList = {
   DeviceDetail: { component: DeviceDetailScreen, path: 'device/:id' },
   DeviceKey: { component: DeviceKeyScreen, path: 'device/:id/connect' },
-  DeviceEditor: { component: DeviceEditorScreen, path: 'edit-device' },
+  DeviceEditor: { component: DeviceEditorScreen, path: 'edit-device', role: 'admin' },
 };

@@ -12,13 +12,11 @@ import { groupSchema, type Group } from '@/domain/groups/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
-import { useHasRole } from '@/hooks/useSession';
 import { replica } from '@/store/estate/replica';
 import { rollups } from '@/store/estate/rollups';
 import { addGroup, changeGroup } from '@/store/groups';
 
 import { changedFields } from '../sites/shared/changedFields';
-import { NotAllowedScreen } from '../sites/shared/NotAllowedScreen';
 import { useShowAdded } from '../sites/shared/opening';
 import { FilterFields } from './FilterFields';
 import { MemberChooser } from './MemberChooser';
@@ -89,6 +87,5 @@ function GroupForm({ group }: { group: Group | undefined }): ReactNode {
 export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactNode {
   const id = route.params?.id;
   const group = useEntity('groups', id);
-  if (!useHasRole('admin')) return <NotAllowedScreen title="Group" />;
   return id && !group ? <MissingScreen thing="Group" /> : <GroupForm key={id} group={group} />;
 }

@@ -27,12 +27,11 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { useRead } from '@/hooks/useRead';
-import { useHasRole, useUnits } from '@/hooks/useSession';
+import { useUnits } from '@/hooks/useSession';
 import { rollups } from '@/store/estate/rollups';
 import { removeGroupRule, saveGroupRule } from '@/store/groups';
 
 import { DeleteDialog } from '../sites/shared/DeleteDialog';
-import { NotAllowedScreen } from '../sites/shared/NotAllowedScreen';
 import { CoverageNotice } from './CoverageNotice';
 import { QUANTITY_OPTIONS } from './filterParts';
 import { useCoverage, useGroupRules } from './useGroupRules';
@@ -155,7 +154,6 @@ export function GroupRuleEditorScreen({ route }: ScreenProps<'GroupRuleEditor'>)
   const { rules, read } = useGroupRules(group?.id);
   const rule = rules.find((each) => each.id === id);
   const awaited = group ? read : lookUp;
-  if (!useHasRole('operator')) return <NotAllowedScreen title="Rule" />;
   if (group && (rule || !id)) return <RuleForm key={id} group={group} rule={rule} />;
   if (awaited.data || !id || (groupId && !group)) return <MissingScreen thing="Rule" />;
   return (

@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { Segmented } from '@/components/ui/Choices';
-import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
 import type { ImportResult } from '@/domain/imports/calls';
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 import { MAX_FILE_BYTES, megabytes } from '@/domain/imports/limits';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useHasRole } from '@/hooks/useSession';
 import { pickFile } from '@/store/files';
 
 import { ChooseStep } from './ChooseStep';
@@ -30,17 +27,6 @@ export function ImportScreen({ route: { params } }: ScreenProps<'Import'>): Reac
     setPicked((last) => ({ file, count: (last?.count ?? 0) + 1 }));
   });
 
-  if (!useHasRole('admin')) {
-    return (
-      <Screen title="Import">
-        <EmptyState
-          icon="lock"
-          title="Only admins can import"
-          text="Ask an admin of this organisation to import the file."
-        />
-      </Screen>
-    );
-  }
   if (result) {
     return (
       <DoneStep

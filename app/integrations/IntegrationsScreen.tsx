@@ -10,9 +10,7 @@ import { apiTokenCalls, integrationKeyCalls } from '@/domain/integrations/keys';
 import { listWebhooks } from '@/domain/integrations/webhooks';
 import { countOf } from '@/domain/measures/format';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useHasRole } from '@/hooks/useSession';
 
-import { NotAllowedScreen } from '../sites/shared/NotAllowedScreen';
 import { Addresses } from './Addresses';
 import { KeyList, NewKeyButton } from './Keys';
 import { UnknownDevices } from './UnknownDevices';
@@ -55,10 +53,9 @@ function WebhookList(): ReactNode {
 
 export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>): ReactNode {
   const [part, setPart] = useState<(typeof PARTS)[number]['value']>('webhooks');
-  if (!useHasRole('admin')) return <NotAllowedScreen title="Integrations" />;
   const footer =
     part === 'webhooks' ? (
-      <Button icon="plus" label="New webhook" onPress={() => navigation.navigate('WebhookEditor')} />
+      <Button icon="plus" label="Add webhook" onPress={() => navigation.navigate('WebhookEditor')} />
     ) : (
       <NewKeyButton calls={part === 'lorawan' ? integrationKeyCalls : apiTokenCalls} />
     );

@@ -28,7 +28,7 @@ function NewKeyDialog({ calls, onClose }: { calls: KeyCalls; onClose(): void }):
   );
   return (
     <Dialog
-      title={`New ${calls.noun}`}
+      title={`Add ${calls.noun}`}
       onClose={onClose}
       footer={secret ? <Button fill label="Done" onPress={onClose} /> : undefined}
     >
@@ -48,7 +48,7 @@ export function NewKeyButton({ calls }: { calls: KeyCalls }): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button icon="key-plus" label={`New ${calls.noun}`} onPress={() => setOpen(true)} />
+      <Button icon="key-plus" label={`Add ${calls.noun}`} onPress={() => setOpen(true)} />
       {open && <NewKeyDialog calls={calls} onClose={() => setOpen(false)} />}
     </>
   );
@@ -71,7 +71,12 @@ export function KeyList({ calls, title, emptyText }: { calls: KeyCalls; title: s
       title={key.name}
       detail={`Made ${formatClock(key.created_at, serverNow())}`}
       trailing={
-        <IconButton icon="delete" colour="muted" label={`Revoke ${key.name}`} onPress={() => setRevoking(key)} />
+        <IconButton
+          icon="delete-outline"
+          colour="muted"
+          label={`Revoke ${key.name}`}
+          onPress={() => setRevoking(key)}
+        />
       }
     />
   );

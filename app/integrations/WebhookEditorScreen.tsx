@@ -18,11 +18,9 @@ import {
 } from '@/domain/integrations/webhooks';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useHasRole } from '@/hooks/useSession';
 import { newId } from '@/store/ids';
 import { submit } from '@/store/queue/sender';
 
-import { NotAllowedScreen } from '../sites/shared/NotAllowedScreen';
 import { describeBatch, WEBHOOK } from './webhooks';
 
 const USUAL_BATCHES = [0, DEFAULT_BATCH_S, 60, 300, 900, 3600];
@@ -55,7 +53,7 @@ function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
   const batches = [...new Set([...USUAL_BATCHES, defaults.batch_s])].sort((a, b) => a - b);
 
   return (
-    <FormScreen form={form} title={webhook ? 'Edit webhook' : 'New webhook'}>
+    <FormScreen form={form} title={webhook ? 'Edit webhook' : 'Add webhook'}>
       <FormText form={form} name="url" label="URL" placeholder="https://" inputMode="url" {...AS_TYPED} />
       <FormText form={form} name="name" label="Name" hint="Optional" />
       <ChannelPicker
@@ -88,7 +86,6 @@ function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
 }
 
 export function WebhookEditorScreen({ route: { params } }: ScreenProps<'WebhookEditor'>): ReactNode {
-  if (!useHasRole('admin')) return <NotAllowedScreen title={WEBHOOK.title} />;
   if (!params?.id) return <WebhookForm />;
   return (
     <WithSaved kind={WEBHOOK} id={params.id}>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { PendingNotice } from '@/components/PendingNotice';
 import { Button, IconButton } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/Dialog';
+import { ConfirmDialog, Menu } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/Layout';
 import { IconTile, ListRow, ToggleRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +19,6 @@ import {
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useHasRole } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MaybePending } from '@/hooks/useWithQueued';
 import { serverNow } from '@/store/clock';
@@ -27,7 +26,6 @@ import { submit } from '@/store/queue/sender';
 import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
 
-import { NotAllowedScreen } from '../sites/shared/NotAllowedScreen';
 import { DeliveryLog } from './DeliveryLog';
 import { describeBatch, standingOf, WEBHOOK } from './webhooks';
 
@@ -75,7 +73,9 @@ function WebhookView({ webhook }: { webhook: MaybePending<Webhook> }): ReactNode
   const actions = (
     <>
       <IconButton icon="pencil" label="Edit webhook" onPress={() => navigate('WebhookEditor', params)} />
-      <IconButton icon="delete" label="Delete webhook" onPress={() => setDeleting(true)} />
+      <Menu
+        actions={[{ label: 'Delete webhook', icon: 'delete-outline', danger: true, onPress: () => setDeleting(true) }]}
+      />
     </>
   );
   return (
@@ -113,7 +113,6 @@ function WebhookView({ webhook }: { webhook: MaybePending<Webhook> }): ReactNode
 }
 
 export function WebhookScreen({ route }: ScreenProps<'Webhook'>): ReactNode {
-  if (!useHasRole('admin')) return <NotAllowedScreen title={WEBHOOK.title} />;
   return (
     <WithSaved kind={WEBHOOK} id={route.params.id}>
       {(webhook) => <WebhookView webhook={webhook} />}

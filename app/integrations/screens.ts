@@ -11,7 +11,7 @@ declare module '@/constants/screens' {
 }
 
 export const integrationScreens: ScreenList = {
-  Integrations: { component: IntegrationsScreen, path: 'integrations' },
-  Webhook: { component: WebhookScreen, path: 'webhook/:id' },
-  WebhookEditor: { component: WebhookEditorScreen, path: 'edit-webhook' },
+  Integrations: { component: IntegrationsScreen, path: 'integrations', role: 'admin' },
+  Webhook: { component: WebhookScreen, path: 'webhook/:id', role: 'admin' },
+  WebhookEditor: { component: WebhookEditorScreen, path: 'edit-webhook', role: 'admin' },
 };

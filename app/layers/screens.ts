@@ -12,6 +12,6 @@ declare module '@/constants/screens' {
 
 export const layerScreens: ScreenList = {
   MapLayers: { component: MapLayersScreen, path: 'layers' },
-  AddLayer: { component: AddLayerScreen, path: 'add-layer' },
-  LayerEditor: { component: LayerEditorScreen, path: 'layer/:id' },
+  AddLayer: { component: AddLayerScreen, path: 'add-layer', role: 'admin' },
+  LayerEditor: { component: LayerEditorScreen, path: 'layer/:id', role: 'admin' },
 };

@@ -9,12 +9,10 @@ import { inviteMember } from '@/domain/members/calls';
 import { OFFER_DAYS, type Invited } from '@/domain/members/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useHasRole } from '@/hooks/useSession';
 import { request } from '@/store/request';
 
 import { FormEmail } from '../accounts/fields';
 import { AccessFields, memberFormSchema } from './AccessFields';
-import { AdminsOnly } from './AdminsOnly';
 
 export function InvitedDialog({ invited, onClose }: { invited: Invited; onClose(): void }): ReactNode {
   return (
@@ -42,7 +40,6 @@ export function InviteScreen({ navigation }: ScreenProps<'InviteMember'>): React
   const form = useAppForm(memberFormSchema, { email: '', role: 'operator', site_ids: [] }, async (body) =>
     setInvited(await request(inviteMember, { body })),
   );
-  if (!useHasRole('admin')) return <AdminsOnly />;
   return (
     <FormScreen title="Invite someone" form={form} submitLabel="Invite">
       <FormEmail form={form} name="email" autoComplete="off" />

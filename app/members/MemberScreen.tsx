@@ -17,13 +17,12 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEstate, useEstateLoaded } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
-import { useHasRole, useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
 import { submit } from '@/store/queue/sender';
 import { request } from '@/store/request';
 
 import { AccessFields, memberFormSchema } from './AccessFields';
-import { AdminsOnly } from './AdminsOnly';
 import { InvitedDialog } from './InviteScreen';
 import { describeOffer } from './offers';
 
@@ -103,7 +102,6 @@ export function MemberScreen({ route: { params } }: ScreenProps<'Member'>): Reac
   const stored = useWithQueued(listMembers.path, list.data?.items, list.asOf);
   const data = read.data ?? stored.find(({ id }) => id === params.id);
   const sitesKnown = useEstateLoaded();
-  if (!useHasRole('admin')) return <AdminsOnly />;
   if (data && sitesKnown) return <MemberForm key={data.id} member={data} />;
   return (
     <Screen title="Member">

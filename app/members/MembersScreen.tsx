@@ -11,10 +11,9 @@ import { listMembers } from '@/domain/members/calls';
 import type { Member } from '@/domain/members/schemas';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
-import { useHasRole, useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/useSession';
 import type { MaybePending } from '@/hooks/useWithQueued';
 
-import { AdminsOnly } from './AdminsOnly';
 import { describeOffer } from './offers';
 import { ROLE_ICONS } from './roleIcons';
 import { SearchedList } from './SearchedList';
@@ -51,7 +50,6 @@ function MemberRow({ member }: { member: MaybePending<Member> }): ReactNode {
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode {
   const [list, setList] = useState<'people' | 'shares'>('people');
-  if (!useHasRole('admin')) return <AdminsOnly />;
   const invite = (
     <Button icon="account-plus" label="Invite someone" onPress={() => navigation.navigate('InviteMember')} />
   );

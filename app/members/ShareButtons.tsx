@@ -66,7 +66,7 @@ function AcceptDialog({ onClose }: { onClose(): void }): ReactNode {
         form={form}
         name="code"
         label="Share code"
-        hint="From an admin of the organisation that owns the site"
+        hint="From an admin of the organisation that owns the site."
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -11,7 +11,7 @@ declare module '@/constants/screens' {
 }
 
 export const memberScreens: ScreenList = {
-  Members: { component: MembersScreen, path: 'members' },
-  InviteMember: { component: InviteScreen, path: 'invite-member' },
-  Member: { component: MemberScreen, path: 'member/:id' },
+  Members: { component: MembersScreen, path: 'members', role: 'admin' },
+  InviteMember: { component: InviteScreen, path: 'invite-member', role: 'admin' },
+  Member: { component: MemberScreen, path: 'member/:id', role: 'admin' },
 };

@@ -44,6 +44,7 @@ export function Tabs(): ReactNode {
         tabBarActiveTintColor: palette.accentText,
         tabBarInactiveTintColor: palette.muted,
         tabBarActiveBackgroundColor: 'transparent',
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: [styles.badge, { backgroundColor: palette.alarm, color: palette.onStatus }],
         tabBarStyle: wide ? styles.rail : [{ height: BAR_HEIGHT + bottom }, blurred && styles.overContent],

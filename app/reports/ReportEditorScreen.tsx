@@ -70,7 +70,7 @@ function ReportForm({ report }: { report: Partial<Report> }): ReactNode {
   }
 
   return (
-    <FormScreen form={form} title={report.id ? 'Edit report' : 'New report'}>
+    <FormScreen form={form} title={report.id ? 'Edit report' : 'Add report'}>
       <Select
         label="Source"
         hint={

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { PendingNotice } from '@/components/PendingNotice';
 import { ReadView } from '@/components/ReadView';
 import { Button, IconButton } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/Dialog';
+import { ConfirmDialog, Menu } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { Card, Row } from '@/components/ui/Layout';
 import { ListRow, SectionHeader } from '@/components/ui/ListRow';
@@ -81,7 +81,9 @@ function ReportView({ report }: { report: MaybePending<Report> }): ReactNode {
   const actions = (
     <>
       <IconButton icon="pencil" label="Edit report" onPress={() => navigate('ReportEditor', { id })} />
-      <IconButton icon="delete" label="Delete report" onPress={() => setDeleting(true)} />
+      <Menu
+        actions={[{ label: 'Delete report', icon: 'delete-outline', danger: true, onPress: () => setDeleting(true) }]}
+      />
     </>
   );
   return (

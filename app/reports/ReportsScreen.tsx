@@ -19,7 +19,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
     <Screen
       title="Reports"
       holdsList
-      floating={mayEdit && <FloatingButton label="New report" onPress={() => navigation.navigate('ReportEditor')} />}
+      floating={mayEdit && <FloatingButton label="Add report" onPress={() => navigation.navigate('ReportEditor')} />}
     >
       <SavedList call={listReports} empty={<EmptyState icon="file-chart" title="No reports yet" text={emptyText} />}>
         {(report) => {

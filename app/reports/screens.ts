@@ -17,7 +17,7 @@ declare module '@/constants/screens' {
 export const reportScreens: ScreenList = {
   Reports: { component: ReportsScreen, path: 'reports' },
   Report: { component: ReportScreen, path: 'report/:id' },
-  ReportEditor: { component: ReportEditorScreen, path: 'edit-report' },
+  ReportEditor: { component: ReportEditorScreen, path: 'edit-report', role: 'operator' },
   Export: { component: ExportScreen, path: 'export' },
   ExportView: { component: ExportViewScreen, path: 'export/:sourceType/:sourceId' },
 };

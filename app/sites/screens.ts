@@ -22,11 +22,11 @@ declare module '@/constants/screens' {
 export const siteScreens: ScreenList = {
   Sites: { component: SitesScreen, path: '' },
   SiteDetail: { component: SiteDetailScreen, path: 'site/:id' },
-  SiteEditor: { component: SiteEditorScreen, path: 'site-editor' },
-  AreaEditor: { component: AreaEditorScreen, path: 'area/:id' },
+  SiteEditor: { component: SiteEditorScreen, path: 'site-editor', role: 'admin' },
+  AreaEditor: { component: AreaEditorScreen, path: 'area/:id', role: 'admin' },
   GroupDetail: { component: GroupDetailScreen, path: 'group/:id' },
-  GroupEditor: { component: GroupEditorScreen, path: 'group-editor' },
-  GroupRuleEditor: { component: GroupRuleEditorScreen, path: 'group-rule' },
+  GroupEditor: { component: GroupEditorScreen, path: 'group-editor', role: 'admin' },
+  GroupRuleEditor: { component: GroupRuleEditorScreen, path: 'group-rule', role: 'operator' },
   ProjectDetail: { component: ProjectDetailScreen, path: 'project/:id' },
-  ProjectEditor: { component: ProjectEditorScreen, path: 'project-editor' },
+  ProjectEditor: { component: ProjectEditorScreen, path: 'project-editor', role: 'admin' },
 };

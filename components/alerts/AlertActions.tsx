@@ -66,6 +66,6 @@ function Buttons({ alert, leading }: AlertActionsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  narrow: { flexBasis: 80 },
+  narrow: { flexBasis: 'auto' },
   link: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -10 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { channelName, channelSearch, findChannels, type ChannelMatch } from '@/domain/graphs/channelSearch';
-import { countOf } from '@/domain/measures/format';
+import { countOf, withThousands } from '@/domain/measures/format';
 import { useEstate } from '@/hooks/useEstate';
 
 import { Button, IconButton } from '../ui/Button';
@@ -72,10 +72,10 @@ function ChannelDialog({ label, value, onChange, most, onClose }: ChoiceProps & 
       <SearchField label="Search sites, devices, channels" value={typed} onChange={setTyped} />
       <Row gap="none">
         <Text role="status" variant="small" colour="muted" style={styles.count}>
-          {value.length.toLocaleString('en')} chosen{isFull && ', the most allowed'}
+          {withThousands(value.length)} chosen{isFull && ', the most allowed'}
         </Text>
         {total > 1 && value.length + total <= most && (
-          <Button kind="quiet" label={`Choose all ${total}`} onPress={chooseAll} />
+          <Button kind="quiet" label={`Choose all ${withThousands(total)}`} onPress={chooseAll} />
         )}
         <Button kind="quiet" label="Clear" disabled={value.length === 0} onPress={() => onChange([])} />
       </Row>

@@ -6,6 +6,7 @@ import type { DeviceProfile } from '@/domain/devices/schemas';
 import type { Range } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOpenAlerts } from '@/hooks/useEstate';
 import { useHasRole } from '@/hooks/useSession';
 
 import { ReadView } from '../ReadView';
@@ -25,7 +26,9 @@ const EVENTS_IN_A_STEP = 25;
 
 function Trend({ device }: { device: DeviceProfile }): ReactNode {
   const [range, setRange] = useState<Range>(PLOT_DEFAULTS.range);
-  const [picked, setPicked] = useState<string[]>([]);
+  const alerts = useOpenAlerts(device.id);
+  // Chosen once, so that the graph stays as it is when an alert opens or resolves.
+  const [picked, setPicked] = useState(() => alerts.flatMap((alert) => alert.channel_id ?? []).slice(0, 1));
   const options = device.channels.map(({ slot, label, key }) => ({
     value: channelIdOf(device.id, slot),
     label: label || key,

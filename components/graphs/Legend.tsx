@@ -34,7 +34,7 @@ function LegendValue({ line, cursor, period }: LegendProps & { line: Line }): Re
     <>
       <Text variant="caption" colour="muted">
         {stale && formatClock(point.ts, now)}
-        {spread && `${formatNumber(point.min)} to ${formatNumber(point.max)}`}
+        {spread && `${formatNumber(point.min, line.unit)} to ${formatNumber(point.max, line.unit)}`}
       </Text>
       <Text variant="value" colour={stale ? 'muted' : 'text'}>
         {formatLineValue(line, point.value)}

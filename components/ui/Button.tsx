@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE, type Palette } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -8,6 +8,9 @@ import { usePalette } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this width, which grows with the text, buttons that share a row go on separate lines. */
+const FILL_WIDTH = 120;
 
 const KINDS = {
   primary: { fill: 'accent', edge: 'accent', ink: 'onAccent' },
@@ -39,6 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const share = { flexBasis: FILL_WIDTH * useWindowDimensions().fontScale };
   const look = KINDS[kind];
   const colours = {
     backgroundColor: look.fill && palette[look.fill],
@@ -50,7 +54,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, colours, fill && styles.fill, style]}
+      style={[styles.button, colours, fill && [styles.fill, share], style]}
     >
       {busy ? (
         <ActivityIndicator size={18} color={palette[look.ink]} aria-hidden />
@@ -108,7 +112,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  fill: { flexGrow: 1, flexBasis: 120, flexShrink: 1, paddingHorizontal: SPACE.s },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.s },
   icon: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.medium },
   floating: {
     position: 'absolute',

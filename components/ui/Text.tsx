@@ -17,11 +17,23 @@ const variants = StyleSheet.create({
   figure: { fontFamily: FONT.value, fontSize: FONT_SIZE.heading, lineHeight: 24, letterSpacing: -0.8 },
 });
 
+/** In a browser one long word would otherwise push its neighbours in a row off the screen. */
+const { shrinkable } = StyleSheet.create({ shrinkable: { minWidth: 0 } });
+
+/** How far the system's text size enlarges what does not scroll, so that room is left for what does. */
+export const FIXED_TEXT_SCALE = 1.4;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   colour?: keyof Palette;
 }
 
 export function Text({ variant = 'body', colour = 'text', style, ...props }: TextProps): ReactNode {
-  return <NativeText style={[variants[variant], { color: usePalette()[colour] }, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? FIXED_TEXT_SCALE : undefined}
+      style={[shrinkable, variants[variant], { color: usePalette()[colour] }, style]}
+      {...props}
+    />
+  );
 }

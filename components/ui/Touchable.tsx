@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
@@ -8,8 +8,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onPress?: () => unknown;
 }
 
+/** React Native Web gives the space bar to buttons only, and keyboard users expect it of these too. */
+const CHOICE_ROLES: PressableProps['role'][] = ['switch', 'checkbox', 'radio', 'tab'];
+
 /** Anything that can be tapped: large enough for a thumb, and it shows that it was pressed. */
 export function Touchable({ style, disabled, onPress, ...props }: TouchableProps): ReactNode {
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress?.();
+  }
+  const keys: object = Platform.OS === 'web' && CHOICE_ROLES.includes(props.role) ? { onKeyDown } : {};
   return (
     <Pressable
       role="button"
@@ -19,6 +28,7 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
         { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, opacity: disabled ? 0.5 : pressed ? 0.65 : 1 },
         style,
       ]}
+      {...keys}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import { splitChannelId } from '../devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '../devices/schemas';
-import { formatInterval, formatNumber, formatValue, withUnit } from '../measures/format';
+import { formatInterval, formatNumber, formatValue, withThousands, withUnit } from '../measures/format';
 import type { Measure } from '../measures/quantities';
 import type { UnitSystem } from '../measures/units';
 import { inBreach } from '../monitor/progress';
@@ -35,7 +35,8 @@ function watchedState(test: Test, measure: Measure | undefined): string | undefi
 function describeTest(test: Test, measure: Measure | undefined, units: UnitSystem): string {
   const { condition, threshold } = test;
   const { toShown, unit } = thresholdScale(condition, measure, units);
-  const amount = (stored: number): string => withUnit(Number.isNaN(stored) ? '…' : toShown(stored), unit);
+  const amount = (stored: number): string =>
+    withUnit(Number.isNaN(stored) ? '…' : withThousands(toShown(stored)), unit);
   if (condition === 'rate_change')
     return `${threshold < 0 ? 'falling' : 'rising'} faster than ${amount(Math.abs(threshold))}`;
   return watchedState(test, measure) ?? `${condition} ${amount(threshold)}`;
@@ -72,7 +73,8 @@ export function describeAlert(
   const { toShown, unit } = thresholdScale(alert.condition, measure, units);
   const value = toShown(alert.value);
   // Rounded, 19.99 would read "20.0 %, below 20 %".
-  const amount = Number(formatNumber(value)) === toShown(alert.threshold) ? value : formatNumber(value);
+  const rounded = formatNumber(value, unit);
+  const amount = rounded === formatNumber(toShown(alert.threshold), unit) ? withThousands(value) : rounded;
   return `${withUnit(amount, unit)}, ${test}`;
 }
 

@@ -2,12 +2,19 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time';
 import { QUANTITIES, type Measure } from './quantities';
 import { convertValue, findUnit, type UnitSystem } from './units';
 
-/** About three significant digits: 212, 17.8, 3.61, 0.167. */
-export function formatNumber(value: number): string {
+/** 12345.678 reads 12,345.678. */
+export function withThousands(amount: string | number): string {
+  return String(amount).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+/** About three significant digits (2,226, 17.8, 3.61, 0.167), but tenths at most of degrees and whole percentages. */
+export function formatNumber(value: number, unit?: string): string {
   const size = Math.abs(value);
-  if (size >= 1e9 || (size > 0 && size < 0.0005)) return value.toExponential(2);
-  if (size >= 100) return value.toFixed(0);
-  return value.toFixed(size >= 10 ? 1 : size >= 1 ? 2 : 3).replace(/(\.\d+?)0+$/, '$1');
+  const inTenths = size >= 10 || unit === '°C' || unit === '°F' || (unit === '%' && size >= 1);
+  if (size >= 1e9 || (!inTenths && size > 0 && size < 0.0005)) return value.toExponential(2);
+  if (size >= 100) return withThousands(value.toFixed(0));
+  if (inTenths) return (size < 0.05 ? 0 : value).toFixed(1);
+  return value.toFixed(size >= 1 ? 2 : 3).replace(/(\.\d+?)0+$/, '$1');
 }
 
 export function withUnit(amount: string | number, unit: string): string {
@@ -31,7 +38,7 @@ export function formatValue(value: number, measure: Measure, system: UnitSystem)
   }
   const shown = displayValue(value, measure, system);
   const isPosition = measure.quantity === 'latitude' || measure.quantity === 'longitude';
-  return withUnit(isPosition ? shown.value.toFixed(5) : formatNumber(shown.value), shown.unit);
+  return withUnit(isPosition ? shown.value.toFixed(5) : formatNumber(shown.value, shown.unit), shown.unit);
 }
 
 export function formatHectares(hectares: number, system: UnitSystem): string {

@@ -46,7 +46,7 @@ test.describe('with notifications allowed', () => {
     await signIn(page, admin, `/app/sites/device/${device.id}?org=${admin.orgId}`);
     await page.evaluate(() => navigator.serviceWorker.ready);
     await button(page, 'Add rule').click();
-    await button(page, 'Save rule').click();
+    await button(page, 'Save').click();
     await expect(shown(page, 'Enter a number')).toBeVisible();
     await page.getByLabel('Threshold').fill('20');
     await choose(page, 'Duration', '5 min');
@@ -54,7 +54,7 @@ test.describe('with notifications allowed', () => {
     await expect(
       shown(page, /^When soil moisture is below 20 % for 5 min, open a critical alert\. Tell .* by push/),
     ).toBeVisible();
-    await button(page, 'Save rule').click();
+    await button(page, 'Save').click();
     await expect(button(page, /^Low soil moisture/)).toBeVisible();
 
     await openTab(page, 'Map');
@@ -119,7 +119,7 @@ test('a rule with SMS warns of a user without a phone, who is then skipped', asy
   await page.getByLabel('Rule name').fill('Frost risk');
   await button(page, 'SMS').click();
   await expect(shown(page, 'Ana has no phone number and will be skipped for SMS.')).toBeVisible();
-  await button(page, 'Save rule').click();
+  await button(page, 'Save').click();
   await expect(shown(page, /^Rule saved.*Ana has no phone number/)).toBeVisible();
   await expect(shown(page, /push alerts will not arrive/)).toBeVisible();
   expect((await admin.get('/rules')).items).toMatchObject([{ threshold: 2 }]);
@@ -148,7 +148,7 @@ test('resolving by hand warns that the condition holds, and keeps the note', asy
   await card(page, 'Low soil moisture').getByRole('link').click();
   await button(page, /^Low soil moisture/).click();
   await page.getByLabel('Threshold').fill('15');
-  await button(page, 'Save rule').click();
+  await button(page, 'Save').click();
   await button(page, /^Low soil moisture.*below 15 %/).click();
   await button(page, 'Delete rule').click();
   await button(page, 'Delete').click();

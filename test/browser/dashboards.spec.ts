@@ -32,7 +32,7 @@ test('a line widget draws channels of two sites on one time axis, live and offli
 }) => {
   const [orchard] = await twoProbes(admin, server);
   await signIn(page, admin, '/app/dashboards');
-  await button(page, 'New dashboard').click();
+  await button(page, 'Add dashboard').click();
   await page.getByLabel('Name').fill('Soil');
   await button(page, 'Save').click();
   await button(page, 'Add widget').click();

@@ -16,7 +16,7 @@ test('acceptance check 11: a target that answers 500 shows five retries and a fa
   await signIn(page, admin, '/app/more');
   await button(page, /^Integrations/).click();
   await expect(shown(page, 'No webhooks yet')).toBeVisible();
-  await button(page, 'New webhook').click();
+  await button(page, 'Add webhook').click();
   await page.getByLabel('URL', { exact: true }).fill(target.url);
   await page.getByLabel('Name', { exact: true }).fill('Pivot control');
   await choose(page, 'Channels', 'Soil moisture');
@@ -39,6 +39,7 @@ test('acceptance check 11: a target that answers 500 shows five retries and a fa
   await button(page, 'Save').click();
   await expect(button(page, 'Send test')).toBeVisible();
   await expect(shown(page, 'Every 5 min')).toBeVisible();
+  await button(page, 'More actions').click();
   await button(page, 'Delete webhook').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No webhooks yet')).toBeVisible();

@@ -122,7 +122,7 @@ test('a rule made offline is listed as pending until it has been sent', async ({
   await context.setOffline(true);
   await button(page, 'Add rule').click();
   await page.getByLabel('Threshold').fill('10');
-  await button(page, 'Save rule').click();
+  await button(page, 'Save').click();
   await expect(button(page, /below 10 %/)).toContainText('pending');
   await context.setOffline(false);
   await expect(button(page, /below 10 %/)).not.toContainText('pending');

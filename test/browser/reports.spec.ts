@@ -38,7 +38,7 @@ test('a daily CSV report that is run now arrives by email and is logged as ok', 
 
   await signIn(page, admin, '/app/more');
   await button(page, /^Reports/).click();
-  await button(page, 'New report').click();
+  await button(page, 'Add report').click();
   await choose(page, 'Source', 'Block 4 soil');
   await choose(page, 'Format', 'CSV');
   await choose(page, 'Schedule', 'Daily');

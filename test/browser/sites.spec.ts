@@ -145,7 +145,7 @@ test('offline, figures stay readable and edits wait as pending', async ({ page, 
   const probe = await addDevice(admin, { expected_interval_s: 600 });
   await probe.report({ moisture: 24.1 });
   await signIn(page, admin, '/app/sites');
-  await button(page, /^Home Orchard All ok/).click();
+  await button(page, /^Home Orchard All OK/).click();
   await expect(button(page, 'Driest probe: 24.1 %')).toBeVisible();
 
   await server.halt();
@@ -163,7 +163,7 @@ test('offline, figures stay readable and edits wait as pending', async ({ page, 
   await expect(shown(page, '1 site · 1 device · pending')).toBeVisible();
   if (isMobile) await button(page, 'Back').click();
   await segment(page, 'List', 'Sites').click();
-  await button(page, /^Home Orchard Was ok/).click();
+  await button(page, /^Home Orchard Was OK/).click();
   await expect(button(page, 'Driest probe: 24.1 %')).toBeVisible();
 
   await server.resume();

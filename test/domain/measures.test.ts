@@ -34,7 +34,7 @@ test.each([
 });
 
 test('values read in the chosen units, with about three digits', () => {
-  expect([212.4, 17.84, 21, 3.612, 0.1671, 0, -4.9].map(formatNumber)).toEqual([
+  expect([212.4, 17.84, 21, 3.612, 0.1671, 0, -4.9].map((value) => formatNumber(value))).toEqual([
     '212',
     '17.8',
     '21.0',
@@ -52,4 +52,15 @@ test('values read in the chosen units, with about three digits', () => {
     '5 min',
     '90 s',
   ]);
+});
+
+test.each([
+  [2226.4, 'ha', '2,226'],
+  [-1_234_567, 'kWh', '-1,234,567'],
+  [-1.44, '°C', '-1.4'],
+  [-0.0001, '°C', '0.0'],
+  [8.46, '%', '8.5'],
+  [0.042, '%', '0.042'],
+])('%d %s reads %s', (value, unit, text) => {
+  expect(formatNumber(value, unit)).toBe(text);
 });

@@ -77,7 +77,7 @@ export function DisplaySection(): ReactNode {
       <Field label="Units">
         <Segmented label="Units" options={UNITS} value={useUnits()} onChange={(units) => save({ units })} />
       </Field>
-      <Field label="Theme" hint="Light is easier to read in sunlight">
+      <Field label="Theme" hint="Light is easier to read in sunlight.">
         <Segmented
           label="Theme"
           options={THEMES}

@@ -24,7 +24,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       <FormPhone
         form={form}
         name="phone"
-        hint="For alerts by SMS and voice call. Start with + and the country code"
+        hint="For alerts by SMS and voice call. Start with + and the country code."
         onSubmitEditing={form.submit}
       />
     </FormScreen>

@@ -35,7 +35,7 @@ export function ServerScreen({ navigation }: ScreenProps<'Server'>): ReactNode {
         name="address"
         label="Server address"
         placeholder="lapwing.example.com"
-        hint="Start with http:// if the server has no certificate"
+        hint="Start with http:// if the server has no certificate."
         inputMode="url"
         returnKeyType="go"
         onSubmitEditing={form.submit}

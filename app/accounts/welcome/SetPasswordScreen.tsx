@@ -25,7 +25,7 @@ export function SetPasswordScreen(): ReactNode {
     >
       <FormPassword isNew form={form} name="new_password" label="New password" onSubmitEditing={form.submit} />
       {!!user?.phone && (
-        <FormPhone form={form} name="phone" hint="Your SMS alerts and calls go here. Clear it if it is not yours" />
+        <FormPhone form={form} name="phone" hint="Your SMS alerts and calls go here. Clear it if it is not yours." />
       )}
       <Submit form={form} label="Save password" />
       <SignOutButton kind="quiet" />

@@ -35,7 +35,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
         form={form}
         name="display_name"
         label="Your name"
-        hint="Your team sees it on the alerts that you answer"
+        hint="Your team sees it on the alerts that you answer."
         autoComplete="name"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('email')}

@@ -71,7 +71,7 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
 
   return (
     <Dialog
-      title={channel.label || 'New channel'}
+      title={channel.label || 'Add channel'}
       onClose={onClose}
       footer={<Button fill label="Done" onPress={form.submit} />}
     >

@@ -6,6 +6,7 @@ import { FormSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { HealthLabel } from '@/components/HealthBar';
 import { PreviewMap } from '@/components/map/PreviewMap';
+import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { MissingScreen } from '@/components/ReadView';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Layout';
@@ -20,13 +21,12 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { useCounts } from '@/hooks/useRollups';
-import { useHasRole, useUnits } from '@/hooks/useSession';
+import { useUnits } from '@/hooks/useSession';
 import { changeArea, removeArea } from '@/store/sites';
 
 import { useSiteOptions } from '../../devices/options';
 import { changedFields } from '../shared/changedFields';
 import { DeleteDialog } from '../shared/DeleteDialog';
-import { NotAllowedScreen } from '../shared/NotAllowedScreen';
 import { useShowOnMap } from '../shared/opening';
 
 const formSchema = areaSchema
@@ -121,6 +121,6 @@ function AreaForm({ area, site }: { area: Area; site: Site }): ReactNode {
 export function AreaEditorScreen({ route }: ScreenProps<'AreaEditor'>): ReactNode {
   const area = useEntity('areas', route.params.id);
   const site = useEntity('sites', area?.site_id);
-  if (!useHasRole('admin') || site?.shared_by) return <NotAllowedScreen title="Area" sharedBy={site?.shared_by} />;
+  if (site?.shared_by) return <SharedWithYouScreen sharedBy={site.shared_by} />;
   return area && site ? <AreaForm key={area.id} area={area} site={site} /> : <MissingScreen thing="Area" />;
 }

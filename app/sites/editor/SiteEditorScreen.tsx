@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { FormSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { MissingScreen } from '@/components/ReadView';
 import { TimeZoneSelect } from '@/components/TimeZoneSelect';
 import { Button } from '@/components/ui/Button';
@@ -15,11 +16,9 @@ import { USES } from '@/domain/sites/uses';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
-import { useHasRole } from '@/hooks/useSession';
 import { addSite, changeSite } from '@/store/sites';
 
 import { changedFields } from '../shared/changedFields';
-import { NotAllowedScreen } from '../shared/NotAllowedScreen';
 import { useShowAdded } from '../shared/opening';
 import { USE_OPTIONS } from '../shared/options';
 import { ProjectField } from './ProjectField';
@@ -140,7 +139,7 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
 export function SiteEditorScreen({ route }: ScreenProps<'SiteEditor'>): ReactNode {
   const { id, lat, lon } = route.params ?? {};
   const site = useEntity('sites', id);
-  if (!useHasRole('admin') || site?.shared_by) return <NotAllowedScreen title="Site" sharedBy={site?.shared_by} />;
+  if (site?.shared_by) return <SharedWithYouScreen sharedBy={site.shared_by} />;
   if (id && !site) return <MissingScreen thing="Site" />;
   const startAt = parsePosition(`${lat}, ${lon}`);
   return <SiteForm key={id} site={site} position={startAt ? formatPosition(startAt) : ''} />;

@@ -8,11 +8,9 @@ import type { Project } from '@/domain/sites/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useEstate } from '@/hooks/useEstate';
-import { useHasRole } from '@/hooks/useSession';
 import { addProject, changeProject } from '@/store/sites';
 
 import { changedFields } from '../shared/changedFields';
-import { NotAllowedScreen } from '../shared/NotAllowedScreen';
 import { useShowAdded } from '../shared/opening';
 import { namedOptions } from '../shared/options';
 
@@ -55,6 +53,5 @@ function ProjectForm({ project }: { project: Project | undefined }): ReactNode {
 export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): ReactNode {
   const id = route.params?.id;
   const project = useEntity('projects', id);
-  if (!useHasRole('admin')) return <NotAllowedScreen title="Project" />;
   return id && !project ? <MissingScreen thing="Project" /> : <ProjectForm key={id} project={project} />;
 }

@@ -27,9 +27,8 @@ export function figureText(figure: Figure, system: UnitSystem): string {
   if (value === null) return '—';
   if (FIGURES[figure.id].combine === 'count') return `${value} of ${figure.source_count}`;
   const [lowText, highText] = [value, high ?? value].map((end) => sourceText({ ...figure, value: end }, system));
-  return lowText === highText
-    ? lowText
-    : `${formatNumber(displayValue(value, measureOf(figure), system).value)}–${highText}`;
+  const low = displayValue(value, measureOf(figure), system);
+  return lowText === highText ? lowText : `${formatNumber(low.value, low.unit)}–${highText}`;
 }
 
 export function trendText(source: Source, system: UnitSystem): string | undefined {
