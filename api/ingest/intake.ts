@@ -1,3 +1,4 @@
+import { isolateFailure } from '@/api/platform/database/isolate';
 import { forbidden, invalid, unauthorized, unavailable } from '@/api/platform/http/errors';
 import type { Services } from '@/api/platform/services';
 import type { IngestResult } from '@/domain/readings/calls';
@@ -45,15 +46,22 @@ export function createIntake({ database, log }: Services): Intake {
     return queue.splice(0, count);
   }
 
+  async function commit(batch: () => Waiting[]): Promise<void> {
+    const outcomes = await database.write((tx) => ingest(tx, batch()));
+    batch().forEach((waiting, index) => waiting.settle(outcomes[index]));
+  }
+
   async function commitAll(): Promise<void> {
     committing = true;
     while (queue.length > 0) {
       let batch: Waiting[] | undefined;
       // The batch is taken once the transaction has begun, to gather all that came meanwhile.
-      const outcomes = await database
-        .write((tx) => ingest(tx, (batch ??= takeBatch())))
-        .catch((error: unknown) => log.error({ err: error }, 'Readings could not be stored'));
-      (batch ?? takeBatch()).forEach((waiting, index) => waiting.settle(outcomes ? outcomes[index] : 'not_stored'));
+      const take = (): Waiting[] => (batch ??= takeBatch());
+      await commit(take).catch(async (error: unknown) => {
+        const failures = await isolateFailure({ items: take(), error }, (part) => commit(() => part));
+        log.error({ err: failures.at(0)?.error ?? error }, 'Readings could not be stored');
+        for (const waiting of failures.flatMap(({ items }) => items)) waiting.settle('not_stored');
+      });
     }
     committing = false;
   }

@@ -17,12 +17,14 @@ export interface Mailer {
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const withTimeouts = new URL(url);
+  const address = new URL(url);
   // Nodemailer reads its options from the URL, and would otherwise wait ten minutes on a server that hangs.
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!withTimeouts.searchParams.has(option)) withTimeouts.searchParams.set(option, String(20 * SECOND));
+    if (!address.searchParams.has(option)) address.searchParams.set(option, String(20 * SECOND));
   }
-  const transport = createTransport(withTimeouts.href, { from });
+  // Otherwise the password goes out in the clear whenever the server, or someone in between, offers no STARTTLS.
+  if (address.password && !address.searchParams.has('requireTLS')) address.searchParams.set('requireTLS', 'true');
+  const transport = createTransport(address.href, { from });
   return {
     async send(mail, signal) {
       const timeout = AbortSignal.timeout(LONGEST_SEND);

@@ -154,7 +154,7 @@ describe('slow', () => {
   });
 
   test('a change, a group with rules and an export each take 50,000 devices', async () => {
-    const rows = range(MAX_IDS_IN_A_CALL).map((index) => `Probe ${index},Home Orchard,moisture`);
+    const rows = range(MAX_IDS_IN_A_CALL).map((index) => `Probe ${index},Home Orchard,"[{""key"":""moisture""}]"`);
     expectTaken(await sendImport(admin, 'devices', ['name,site,channels', ...rows].join('\n')));
     const devices = await listAll(admin, '/devices');
     const ids = (count) => devices.slice(0, count).map(({ id }) => id);

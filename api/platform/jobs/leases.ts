@@ -64,12 +64,19 @@ export async function finishJobs(tx: Tx, lease: string): Promise<void> {
   await releaseJobs(tx, lease);
 }
 
-export async function retryJobs(tx: Tx, lease: string, attempts: number): Promise<void> {
+/** Follow with `finishJobs`, which keeps these. */
+export async function retryJobs(tx: Tx, lease: string, jobs: Job[]): Promise<void> {
+  const attempts = Math.min(...jobs.map((job) => job.attempts));
+  const keys = jobs.map(({ key }) => key);
   await tx.db
     .updateTable('jobs')
-    .set({ attempts: attempts + 1, due_at: tx.now + Math.min(SECOND * 2 ** attempts, LONGEST_RETRY_DELAY) })
+    .set({
+      attempts: attempts + 1,
+      due_at: tx.now + Math.min(SECOND * 2 ** attempts, LONGEST_RETRY_DELAY),
+      rescheduled: 1,
+    })
     .where('lease', '=', lease)
+    .where('key', 'in', keys)
     .where('rescheduled', '=', 0)
     .execute();
-  await releaseJobs(tx, lease);
 }

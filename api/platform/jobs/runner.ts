@@ -6,6 +6,7 @@ import { throttle } from 'es-toolkit';
 import { toIso } from '@/domain/time';
 
 import { databaseFault } from '../database/faults';
+import { isolateFailure, type Failure } from '../database/isolate';
 import type { Services } from '../services';
 import { claimJobs, dueKinds, finishJobs, LEASE_MS, releaseJobs, renewLeases, retryJobs } from './leases';
 import { scheduleJobs, type Job, type JobHandler } from './schedule';
@@ -36,16 +37,20 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
   let lastLookAt = await lastMarkedTime(database.read);
 
   async function run(handler: JobHandler, jobs: Job[], lease: string): Promise<void> {
+    const work = (part: Job[]): Promise<void> => handler.run(part, shutdown.signal);
+    let failures: Failure<Job>[] = [];
     try {
-      await handler.run(jobs, shutdown.signal);
+      await work(jobs);
     } catch (error) {
       if (!shutdown.signal.aborted)
         log.error({ err: error, kind: handler.kind }, 'A job failed and will be tried again');
-      await database.write((tx) => retryJobs(tx, lease, Math.min(...jobs.map((job) => job.attempts))));
-      return;
+      failures = await isolateFailure({ items: jobs, error }, work, shutdown.signal);
     }
+    const failed = failures.flatMap(({ items }) => items);
     await database.write(async (tx) => {
-      if (handler.every) await scheduleJobs(tx, handler.kind, [{ key: RECURRING_KEY, due_at: tx.now + handler.every }]);
+      if (failed.length > 0) await retryJobs(tx, lease, failed);
+      else if (handler.every)
+        await scheduleJobs(tx, handler.kind, [{ key: RECURRING_KEY, due_at: tx.now + handler.every }]);
       await finishJobs(tx, lease);
     });
   }
