@@ -30,6 +30,8 @@ import { StartupError } from './platform/startupError';
 const SHUTDOWN_GRACE = 5 * SECOND;
 /** Longer than proxies keep an idle connection, so that they never reuse one that is being closed. */
 const KEEP_ALIVE = 75 * SECOND;
+/** An import's body is its file, so its edited rules and their recipients travel in the query. */
+const MOST_HEADER_BYTES = 256 * 1024;
 
 export interface ServerOptions {
   settings: Settings;
@@ -47,7 +49,11 @@ export interface RunningServer {
 }
 
 async function listen({ host, port }: Settings): Promise<Server> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }).listen({ port, host, backlog: 4096 });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE, maxHeaderSize: MOST_HEADER_BYTES }).listen({
+    port,
+    host,
+    backlog: 4096,
+  });
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       error.code === 'EADDRINUSE'

@@ -1,11 +1,11 @@
 import { alertTimers } from '@/api/notifications/alertTimers';
 import { blindNotices } from '@/api/notifications/blindNotices';
 import { deliveries, messageCleanup } from '@/api/notifications/delivery';
+import { SEND_QUEUES } from '@/api/notifications/outbox';
 import { notificationRoutes, testMessageRoute } from '@/api/notifications/routes';
 import { route, type Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 import { acknowledgeAlert, getAlert, listAlerts, resolveAlert, snoozeAlert } from '@/domain/alerts/calls';
-import { SENDERS } from '@/domain/alerts/schemas';
 
 import { loadAlert, pageOfAlerts } from './load';
 import { acknowledge, resolve, snooze } from './responses';
@@ -40,7 +40,7 @@ export function alertFeature(services: Services): Feature {
     jobs: [
       alertTimers(services),
       blindNotices(services),
-      ...SENDERS.map((way) => deliveries(services, way)),
+      ...SEND_QUEUES.map((queue) => deliveries(services, queue)),
       messageCleanup(services),
     ],
   };

@@ -3,8 +3,7 @@ import { chunk, isEqual, pick, uniq } from 'es-toolkit';
 import { deleteRules, updateRules } from '@/api/alerts/rules';
 import { reviewAlerts } from '@/api/alerts/timers';
 import { syncGroupRules } from '@/api/groups/sync';
-import { reconfigureDevices } from '@/api/monitor/monitors';
-import { locked } from '@/api/platform/database/queries';
+import { lockDevices, reconfigureDevices } from '@/api/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
@@ -84,11 +83,8 @@ async function followChannels(tx: Tx, orgId: string, edits: Edit[]): Promise<voi
 }
 
 /** Reads devices under the lock that ingest takes to add a channel, so that neither loses what the other wrote. */
-async function lockDevices(tx: Tx, ids: string[]): Promise<StoredDevice[]> {
-  await locked(
-    tx,
-    tx.db.selectFrom('device_states').select('version').where('device_id', 'in', ids).orderBy('device_id'),
-  ).execute();
+async function readLocked(tx: Tx, ids: string[]): Promise<StoredDevice[]> {
+  await lockDevices(tx, ids);
   const devices: StoredDevice[] = [];
   for (const part of chunk(ids, DEVICES_AT_A_TIME)) {
     const rows = await tx.db.selectFrom('devices').selectAll().where('id', 'in', part).execute();
@@ -106,7 +102,7 @@ export async function editDevices(
 ): Promise<void> {
   const { org_id: orgId } = scope;
   await requireOwned(tx.db, scope, 'device', deviceIds);
-  const edits = (await lockDevices(tx, uniq(deviceIds))).map((before): Edit => {
+  const edits = (await readLocked(tx, uniq(deviceIds))).map((before): Edit => {
     const { key_hash = before.key_hash, heir_slot: heirSlot, ...changes } = change(before);
     const profile = applyChanges(before, changes, before.next_slot);
     const next_slot = Math.max(before.next_slot, slotAfter(profile.channels));

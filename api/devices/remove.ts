@@ -28,4 +28,5 @@ export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<vo
   await recordDeeds(tx, scope, [{ ...devices[0], deed: 'deleted %' }]);
   for (const [topic, rows] of Object.entries({ alerts, groups, devices }))
     tx.announce({ topic, org_id: scope.org_id, ids: rows.map((row) => row.id) });
+  tx.announce({ topic: 'rules', org_id: scope.org_id });
 }

@@ -22,6 +22,12 @@ export interface Attempt {
   signal?: AbortSignal;
 }
 
+export interface AttemptOutcome extends Outcome {
+  reached?: string[];
+  /** When the hourly cap that stopped it has room again. */
+  cappedUntil?: number;
+}
+
 /** Returns why it failed. The sender's own words go only to the log, as they can name the server's private hosts. */
 async function handOver(
   { log }: Services,
@@ -41,16 +47,18 @@ async function handOver(
 }
 
 /** One try at telling one person in one way, at each of their addresses. `reason` is set while any has failed. */
-export async function attemptSending(services: Services, attempt: Attempt): Promise<Outcome & { reached?: string[] }> {
+export async function attemptSending(services: Services, attempt: Attempt): Promise<AttemptOutcome> {
   const { person, way, wording, allowance } = attempt;
   const sender = sendersIn(services)[way];
   const obstacle = way === 'push' && !sender ? undefined : obstacleOf(person, way);
   if (obstacle || !sender) return { status: 'skipped', reason: obstacle ?? notSetUp(way) };
   if (allowance && way !== 'push') {
     const { database, settings } = services;
-    const { allowed } = await database.write((tx) => countSending(tx, settings, { ...allowance, channel: way }));
+    const { allowed, resetsAt } = await database.write((tx) =>
+      countSending(tx, settings, { ...allowance, channel: way }),
+    );
     const reason = `The organisation has reached its limit for ${WAY_INFO[way].noun}, ${settings.hourlyCaps[way]} an hour`;
-    if (!allowed) return { status: 'skipped', reason };
+    if (!allowed) return { status: 'skipped', reason, cappedUntil: resetsAt };
   }
 
   const reached = [...(attempt.reached ?? [])];

@@ -34,7 +34,7 @@ const INSERT_SUBJECTS: BulkInsert = {
 };
 
 /** Something that a rule's audience is to hear of. */
-export interface Notice extends Pick<Trigger, 'name' | 'condition'> {
+export interface Notice extends Pick<Trigger, 'name' | 'condition' | 'severity'> {
   kind: NoticeKind;
   org_id: string;
   site_id: string;
@@ -51,8 +51,19 @@ interface Message {
   notices: Notice[];
 }
 
-export function sendJobKind(way: Sender): string {
-  return `notify.${way}`;
+export interface SendQueue {
+  way: Sender;
+  urgency: 'critical' | 'lesser';
+  jobKind: string;
+}
+
+/** Each is a kind of job of its own, so that neither a sender that hangs nor a flood of warnings holds up another. */
+export const SEND_QUEUES: SendQueue[] = SENDERS.flatMap((way) =>
+  (['critical', 'lesser'] as const).map((urgency) => ({ way, urgency, jobKind: `notify.${way}.${urgency}` })),
+);
+
+function urgencyOf({ notices }: Message): SendQueue['urgency'] {
+  return notices.some(({ severity }) => severity === 'critical') ? 'critical' : 'lesser';
 }
 
 function bundle(notices: Notice[], userIds: Set<string>): Message[] {
@@ -106,11 +117,13 @@ export async function queueMessages(tx: Tx, notices: Notice[]): Promise<void> {
     INSERT_SUBJECTS,
     messages.flatMap((message) => message.notices.flatMap((notice) => [message.id, notice.rule_id, notice.alert_id])),
   );
-  for (const way of SENDERS) {
-    const due = messages.filter((message) => message.way === way && !message.notices[0].held);
+  for (const { way, urgency, jobKind } of SEND_QUEUES) {
+    const due = messages.filter(
+      (message) => message.way === way && urgencyOf(message) === urgency && !message.notices[0].held,
+    );
     await scheduleJobs(
       tx,
-      sendJobKind(way),
+      jobKind,
       due.map(({ id }) => ({ key: id, due_at: tx.now })),
     );
   }

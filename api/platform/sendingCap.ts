@@ -8,15 +8,8 @@ import type { Settings } from './settings';
 export interface Sending {
   org_id: string;
   channel: keyof Settings['hourlyCaps'];
-  /** Each has a count of its own, so that invitations, reports and tests never use up what alerts need. */
-  purpose: 'alert' | 'routine';
-}
-
-export interface CapAnswer {
-  allowed: boolean;
-  /** True once an hour at most, so that admins can be told without a flood. */
-  firstRefusal: boolean;
-  resetsAt: number;
+  /** Each has a count of its own, so that nothing less urgent uses up what the first notice of a critical alert needs. */
+  purpose: `${'critical' | 'lesser'} ${'notice' | 'reminder'}` | 'routine';
 }
 
 /** Counts one message against the organisation's cap for this hour of the clock. Call it before sending. */
@@ -24,7 +17,7 @@ export async function countSending(
   tx: Tx,
   { hourlyCaps }: Settings,
   { org_id, channel, purpose }: Sending,
-): Promise<CapAnswer> {
+): Promise<{ allowed: boolean; resetsAt: number }> {
   const hour = Math.floor(tx.now / HOUR);
   const { used } = await tx.db
     .insertInto('sending_counts')
@@ -37,6 +30,5 @@ export async function countSending(
     )
     .returning('used')
     .executeTakeFirstOrThrow();
-  const cap = hourlyCaps[channel];
-  return { allowed: used <= cap, firstRefusal: used === cap + 1, resetsAt: (hour + 1) * HOUR };
+  return { allowed: used <= hourlyCaps[channel], resetsAt: (hour + 1) * HOUR };
 }

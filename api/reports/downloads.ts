@@ -22,7 +22,7 @@ export interface Reader {
   services: Services;
 }
 
-interface FileAccess {
+export interface FileAccess {
   user_ids: string[];
   /** Admins and operators may download it too. */
   team: boolean;

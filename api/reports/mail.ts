@@ -29,46 +29,56 @@ async function compose({ publicUrl }: Services, building: Building, files: Built
   };
 }
 
-/** Mails the files to each address on its own, and returns what went wrong, as sentences. */
+interface Mailing {
+  addresses: string[];
+  /** Called as soon as an address needs no further try: it has the mail, or was refused for good. */
+  settle(address: string, refusal: string | null): Promise<void>;
+}
+
+export interface Obstacle {
+  sentence: string;
+  mayPass?: boolean;
+}
+
+/** Mails the files to each address on its own, and returns what kept any from being settled. */
 export async function mailFiles(
   services: Services,
   building: Building,
   files: BuiltFile[],
-  addresses: string[],
-): Promise<{ sent: number; problems: string[] }> {
+  { addresses, settle }: Mailing,
+): Promise<Obstacle[]> {
   const { mailer, database, settings, log } = services;
-  if (addresses.length === 0) return { sent: 0, problems: [] };
-  if (!mailer) return { sent: 0, problems: ['Not emailed: this server has no mail server set up.'] };
+  if (addresses.length === 0) return [];
+  if (!mailer) return [{ sentence: 'Not emailed: this server has no mail server set up.' }];
   if (sumBy(files, ({ size }) => size) > MOST_ATTACHED_MB * 1e6)
-    return {
-      sent: 0,
-      problems: [`Not emailed: it is over ${MOST_ATTACHED_MB} MB. Download it, or shorten its range.`],
-    };
+    return [{ sentence: `Not emailed: it is over ${MOST_ATTACHED_MB} MB. Download it, or shorten its range.` }];
 
   const mail = await compose(services, building, files);
   const sending = { org_id: building.report.org_id, channel: 'email', purpose: 'routine' } as const;
-  const problems: string[] = [];
-  let sent = 0;
-  for (const to of addresses) {
-    building.signal.throwIfAborted();
-    if (!(await database.write((tx) => countSending(tx, settings, sending))).allowed) {
-      problems.push(`Not sent to ${to}: the organisation has reached its limit of emails for this hour.`);
-      continue;
-    }
+  const obstacles: Obstacle[] = [];
+  for (const [index, to] of addresses.entries()) {
+    // Each further address would meet the same cap, or wait out the same time-out.
+    const stop = (cause: string): Obstacle[] => [
+      ...obstacles,
+      { sentence: `Not sent to ${addresses.slice(index).join(', ')}: ${cause}.`, mayPass: true },
+    ];
+    const { allowed } = await database.write((tx) => countSending(tx, settings, sending));
+    if (!allowed) return stop('the organisation has reached its limit of emails for this hour');
+    let refusal = null;
     try {
       await mailer.send({ ...mail, to }, building.signal);
-      sent++;
     } catch (error) {
       building.signal.throwIfAborted();
       const { message, response } = error as Error & { response?: string };
       log.warn(`A report could not be mailed: ${message}`);
-      // Each further address would wait out the same time-out.
-      const unsent = response ? [to] : addresses.slice(addresses.indexOf(to));
-      problems.push(
-        `Not sent to ${unsent.join(', ')}: the mail server ${response ? `answered "${response}"` : 'could not be reached'}.`,
-      );
-      if (!response) break;
+      if (!response) return stop('the mail server could not be reached');
+      refusal = `Not sent to ${to}: the mail server answered "${response}".`;
+      if (!response.startsWith('5')) {
+        obstacles.push({ sentence: refusal, mayPass: true });
+        continue;
+      }
     }
+    await settle(to, refusal);
   }
-  return { sent, problems };
+  return obstacles;
 }

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import { checkRoomInList } from '@/api/dashboards/views';
 import { paginate } from '@/api/platform/database/queries';
 import { route } from '@/api/platform/http/route';
@@ -20,7 +22,7 @@ import { DUE_JOB, startRun, trimRuns } from './runs';
 import type { RunRow } from './tables';
 
 function toRun(run: RunRow, files: Download[]): ReportRun {
-  return { ...run, ts: toIso(run.ts), file_url: files.at(0)?.url ?? null, files };
+  return { ...omit(run, ['settled']), ts: toIso(run.ts), file_url: files.at(0)?.url ?? null, files };
 }
 
 export const reportRoutes = [

@@ -41,7 +41,7 @@ export async function startRun(tx: Tx, reportId: string): Promise<RunRow> {
   const underWay = await runs.where('status', '=', 'running').executeTakeFirst();
   if (underWay) return underWay;
   await trimRuns(tx, reportId, RUNS_KEPT - 1);
-  const run: RunRow = { id: randomUUID(), report_id: reportId, ts: tx.now, status: 'running', note: '' };
+  const run: RunRow = { id: randomUUID(), report_id: reportId, ts: tx.now, status: 'running', note: '', settled: '{}' };
   await tx.db.insertInto('report_runs').values(run).execute();
   await scheduleJobs(tx, SEND_JOB, [{ key: run.id, due_at: tx.now }]);
   return run;

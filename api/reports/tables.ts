@@ -29,6 +29,8 @@ export interface RunRow {
   ts: number;
   status: Progress;
   note: string;
+  /** JSON, by address: null once it has been mailed, or the mail server's final refusal. */
+  settled: string;
 }
 
 export interface ReportTables {

@@ -133,6 +133,15 @@ test('deleting removes the readings, and open apps lose the device, its alerts a
   expect((await device.send({ values: { rain: 1 } })).status).toBe(401);
 });
 
+test('deleting a device has open apps read the rules again', async () => {
+  const live = await listen(admin);
+  const reloads = () => live.messages.filter(({ stale }) => stale?.includes('rules'));
+  const device = await addStation({});
+  await eventually(() => expect(reloads()).toHaveLength(1));
+  await admin.delete(`/devices/${device.id}`);
+  await eventually(() => expect(reloads()).toHaveLength(2));
+});
+
 test('changes to many devices keep group rules in step and are noted at both sites', async () => {
   const other = await addSite(admin, { name: 'Hill' });
   const picked = await admin.post('/groups', { name: 'Picked', device_ids: [] });

@@ -30,6 +30,12 @@ const DRY = {
 const namesOf = async (path: string) => (await listAll(admin, path)).map(({ name }) => name);
 const report = (key: string, values: object) => new Client(server.url, key).post('/ingest', { values });
 
+test('the most rules that a template can have fit in the query', async () => {
+  const rules = range(200).map((threshold) => ({ ...DRY, threshold: threshold / 4 }));
+  const result = await importFile(admin, 'devices', FLEET, { rules: { soil_probe: rules, tank: [] } });
+  expect(result.also_created.rules).toBe(400);
+});
+
 test('a device file makes its sites, groups and rules, and its keys raise alerts', async () => {
   const operator = await newMember(admin, 'operator');
   const audience = { notify: ['sms'], recipient_user_ids: [operator.userId], repeat_s: 600 };

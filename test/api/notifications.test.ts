@@ -101,6 +101,20 @@ test('a sender that hangs holds up no other', async () => {
   hanging.mockRestore();
 });
 
+test('a critical alert does not queue behind warnings', async () => {
+  const line = new EventTarget();
+  const free = once(line, 'free');
+  const slow = jest.spyOn(senders.sms, 'send').mockImplementation(() => free);
+  for (const name of 'abcdef') await addRule(admin, device, { name, severity: 'warning', notify: ['sms'] });
+  await addRule(admin, device, { name: 'Frost', threshold: 10, notify: ['sms'] });
+  await device.report({ moisture: 18 });
+  await eventually(() => expect(slow).toHaveBeenCalledTimes(4));
+  await device.report({ moisture: 5 });
+  await eventually(() => expect(slow.mock.lastCall[0].title).toContain('Critical: Frost'));
+  line.dispatchEvent(new Event('free'));
+  slow.mockRestore();
+});
+
 test('access is checked when a message is sent', async () => {
   const [leaver, viewer] = [await newMember(admin, 'operator'), await newMember(admin, 'viewer')];
   rig.mailbox.refusing = true;
@@ -115,13 +129,36 @@ test('access is checked when a message is sent', async () => {
   expect(rig.mailbox.received.filter(({ text }) => text.includes(device.id))).toEqual([]);
 });
 
-test("past the organisation's hourly cap calls are skipped, until the next hour", async () => {
-  await server.advance(HOUR - (server.now() % HOUR));
-  const alert = await raise({ notify: ['voice'], repeat_s: 1200 });
-  for (let round = 0; round < 3; round++) await server.advance(20 * MINUTE);
-  const deliveries = await deliveriesOf(admin, alert);
-  expect(deliveries.map(({ status }) => status)).toEqual(['sent', 'sent', 'skipped', 'sent']);
-  expect(deliveries[2].reason).toBe('The organisation has reached its limit for voice calls, 2 an hour');
+describe('the hourly cap', () => {
+  const byCall = { notify: ['voice'], repeat_s: 86_400 };
+  const calls = () => senders.voice.to(admin.phone).map(({ title }) => title.split(' - ')[0]);
+  beforeEach(() => server.advance(HOUR - (server.now() % HOUR)));
+
+  test('skips reminders until the next hour, and they take nothing from a first notice', async () => {
+    const alert = await raise({ ...byCall, repeat_s: 900 });
+    for (let round = 0; round < 3; round++) await server.advance(15 * MINUTE);
+    await raise({ ...byCall, name: 'Frost' });
+    expect(calls().at(-1)).toBe('Critical: Frost');
+    await server.advance(15 * MINUTE);
+    const deliveries = await deliveriesOf(admin, alert);
+    expect(deliveries.map(({ status }) => status)).toEqual(['sent', 'sent', 'sent', 'skipped', 'sent']);
+    expect(deliveries[3].reason).toBe('The organisation has reached its limit for voice calls, 2 an hour');
+  });
+
+  test('makes a first notice wait, and lesser alerts take nothing from a critical one', async () => {
+    await raise({ ...byCall, name: 'Door', severity: 'info' });
+    await raise({ ...byCall, name: 'Wind', severity: 'warning' });
+    await server.advance(MINUTE);
+    await raise({ ...byCall, name: 'Battery', severity: 'warning' });
+    const waiting = (await alertsOf(admin, device)).at(-1);
+    await raise({ ...byCall, name: 'Frost' });
+    expect(calls()).toEqual(['Info: Door', 'Warning: Wind', 'Critical: Frost']);
+    expect(await deliveriesOf(admin, waiting)).toMatchObject([
+      { status: 'pending', reason: expect.stringContaining('limit'), retry_at: toIso(server.now() + 59 * MINUTE) },
+    ]);
+    await server.advance(59 * MINUTE);
+    expect(calls().slice(3)).toEqual(['Warning: Battery']);
+  });
 });
 
 test('a test goes to the caller, or says why it cannot, and is limited', async () => {

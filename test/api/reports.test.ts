@@ -194,11 +194,42 @@ test('a mail server that refuses or is down fails the run, whose file can still 
   expect((await admin.send('GET', run.file_url)).status).toBe(200);
 });
 
-test('report mail stops at the hourly cap', async () => {
+test('failed mail is tried again for whoever may still have it, unless it was refused for good', async () => {
+  const leaver = await newMember(admin, 'operator');
+  const report = await addReport(admin, { recipients: [OUTSIDER, leaver.email, 'typo@example.test'] });
+  Object.assign(mailbox, { refusing: true, unknown: ['typo@example.test'] });
+  const first = await runNow(admin, report);
+  expect(first.note).toMatch(/It will be tried again.$/);
+  await remove(leaver);
+  await server.advance(5 * MINUTE);
+  Object.assign(mailbox, { refusing: false, unknown: [] });
+  for (const wait of [5 * MINUTE, HOUR]) await server.advance(wait);
+  expect(report.recipients.flatMap(filesMailedTo)).toEqual([(await admin.get(first.file_url)).toString()]);
+  expect(await runsOf(admin, report)).toEqual([
+    {
+      ...first,
+      note: `Sent to 1 address. Not sent to typo@example.test: the mail server answered "550 No such user". Skipped ${leaver.email}: no longer a member.`,
+    },
+  ]);
+});
+
+test('failed mail is given up within a day', async () => {
+  const report = await addReport(admin, { schedule: 'weekly' });
+  await eventually(() => expect(mailbox.to(admin.email)).toHaveLength(1));
+  await mailbox.stop();
+  await runNow(admin, report);
+  await server.advance(13 * HOUR);
+  expect(await runsOf(admin, report)).toMatchObject([{ note: expect.stringMatching(/could not be reached.$/) }]);
+});
+
+test('report mail stops at the hourly cap, and the rest follows in the next hour', async () => {
   const recipients = Array.from({ length: 10 }, (_unused, index) => `reader${index}@example.test`);
   const run = await runNow(admin, await addReport(admin, { recipients }));
   expect(run).toMatchObject({ status: 'failed', note: expect.stringMatching(/^Sent to 8 addresses.*limit of emails/) });
   expect(recipients.flatMap(filesMailedTo)).toHaveLength(8);
+  await server.advance(HOUR);
+  expect(recipients.map((address) => filesMailedTo(address).length)).toEqual(Array(10).fill(1));
+  expect((await admin.get(`/reports/${run.report_id}`)).last_status).toBe('ok');
 });
 
 test('bad schedules and addresses are refused with their field', async () => {

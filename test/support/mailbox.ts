@@ -10,6 +10,8 @@ export async function startMailbox() {
     url: '',
     /** While true, every message gets a temporary refusal. */
     refusing: false,
+    /** These addresses are refused for good. */
+    unknown: [],
     received: [],
     to: (address: string) => mailbox.received.filter((mail) => mail.recipients.includes(address)),
     stop: () => new Promise((resolve) => server.close(resolve)),
@@ -19,6 +21,8 @@ export async function startMailbox() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(mailbox.unknown.includes(address) ? new Error('No such user') : null),
     async onData(stream, { envelope }, done) {
       // A server that is killed breaks its message off.
       const bytes = await buffer(stream).catch((error) => void done(error));
