@@ -71,7 +71,7 @@ async function checkChannels(db: Db, scope: Scope, kind: ViewKind, widgets: Widg
 }
 
 /** The app reads each of these lists as one page. */
-export function checkRoomInList(existing: unknown[], thing: string): void {
+function checkRoomInList(existing: unknown[], thing: string): void {
   if (existing.length >= MAX_PAGE_SIZE)
     throw conflict('too_many', `An organisation keeps at most ${countOf(MAX_PAGE_SIZE, thing)}. Delete one first.`);
 }

@@ -2,21 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
-import { conflict, invalid } from '@/api/platform/http/errors';
+import { invalid } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
+import { requireRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { createTemplate, deleteTemplate, getTemplate, listTemplates, renameTemplate } from '@/domain/devices/calls';
 import { NOT_REPORTING, type Template } from '@/domain/devices/templates';
-import { MAX_PAGE_SIZE } from '@/domain/fields';
 import { foldText } from '@/domain/search';
 
 import { loadProfiles } from './load';
 import { requireOwned } from './store';
 import type { DeviceTables } from './tables';
-
-/** The app reads them as one page. */
-const MAX_OWN_TEMPLATES = MAX_PAGE_SIZE;
 
 type Content = Omit<Template, 'id' | 'name' | 'use'>;
 
@@ -63,8 +60,7 @@ export const templateRoutes: Route[] = [
       const content = JSON.stringify(await contentOf(db, scope, device_id));
       const templates = await loadTemplates(db, scope.org_id);
       requireFreeName(templates, name, id);
-      if (templates.length - BUILT_IN_TEMPLATES.length >= MAX_OWN_TEMPLATES)
-        throw conflict('too_many', `An organisation has at most ${MAX_OWN_TEMPLATES} templates. Delete one first.`);
+      await requireRoom(db, 'device_templates', scope.org_id);
       const row = { id, org_id: scope.org_id, name, content };
       await db.insertInto('device_templates').values(row).execute();
       return toTemplate(row);

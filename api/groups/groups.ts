@@ -6,8 +6,8 @@ import { among, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid, notFound } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
+import { checkCount } from '@/api/platform/quotas';
 import { found, inScope, type Scope } from '@/api/platform/scope';
-import { checkCount } from '@/api/sites/limits';
 import { loadProjects, loadSites } from '@/api/sites/load';
 import type { BodyOf } from '@/domain/call';
 import { createGroup, deleteGroup, getGroup, listGroups, updateGroup } from '@/domain/groups/calls';
@@ -97,7 +97,7 @@ export const groupRoutes = [
     write(async (tx) => {
       const empty = { id, org_id: scope.org_id, name: body.name, filter: null };
       await tx.db.insertInto('device_groups').values(empty).execute();
-      await checkCount(tx, scope.org_id, 'device_groups');
+      await checkCount(tx.db, 'device_groups', scope.org_id);
       return changeGroup(tx, scope, { ...empty, device_ids: [] }, body);
     }),
   ),

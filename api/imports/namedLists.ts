@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { insertMany } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
-import { checkCount } from '@/api/sites/limits';
+import { checkCount } from '@/api/platform/quotas';
 import { nameKey } from '@/domain/imports/cells';
 
 interface Named {
@@ -39,7 +39,7 @@ export class NamedList {
       TABLES[this.kind],
       this.added.map((named) => ({ ...named, org_id: orgId })),
     );
-    await checkCount(tx, orgId, TABLES[this.kind]);
+    await checkCount(tx.db, TABLES[this.kind], orgId);
     tx.announce({ topic: this.kind, org_id: orgId, ids: this.added.map(({ id }) => id) });
   }
 }

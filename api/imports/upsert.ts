@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
-import { checkCount } from '@/api/sites/limits';
+import { checkCount } from '@/api/platform/quotas';
 
 import { ROWS_AT_A_TIME } from './plan';
 
@@ -41,6 +41,6 @@ export async function upsert<Table extends keyof typeof COLUMNS>(
       part.flatMap((thing) => [thing.id, orgId, tx.now, order++, ...names.map((name) => thing[name])]),
     );
   }
-  await checkCount(tx, orgId, table);
+  await checkCount(tx.db, table, orgId);
   tx.announce({ topic: table, org_id: orgId, ids: things.map(({ id }) => id) });
 }

@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route, type Route } from '@/api/platform/http/route';
+import { requireRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
 import { apiTokenCalls, integrationKeyCalls, type KeyCalls, type NamedKey } from '@/domain/integrations/keys';
 import { toIso } from '@/domain/time';
-
-import { requireRoom } from './room';
 
 function toKey(row: { id: string; name: string; created_at: number }): NamedKey {
   return { ...row, created_at: toIso(row.created_at) };
@@ -30,7 +29,7 @@ function routesOf(
 
     route(calls.create, ({ scope, body: { id = randomUUID(), name }, write }) =>
       write(async (tx) => {
-        await requireRoom(tx.db, table, scope.org_id, calls.noun);
+        await requireRoom(tx.db, table, scope.org_id);
         const secret = newSecret(kind);
         await tx.db
           .insertInto(table)

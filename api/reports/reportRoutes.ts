@@ -1,9 +1,9 @@
 import { omit } from 'es-toolkit';
 
-import { checkRoomInList } from '@/api/dashboards/views';
 import { paginate } from '@/api/platform/database/queries';
 import { route } from '@/api/platform/http/route';
 import { cancelJobs } from '@/api/platform/jobs/schedule';
+import { requireRoom } from '@/api/platform/quotas';
 import {
   createReport,
   deleteReport,
@@ -28,7 +28,7 @@ function toRun(run: RunRow, files: Download[]): ReportRun {
 export const reportRoutes = [
   route(createReport, ({ body, scope, write }) =>
     write(async (tx) => {
-      checkRoomInList(await reportsInScope(tx.db, scope).clearSelect().select('id').execute(), 'report');
+      await requireRoom(tx.db, 'reports', scope.org_id);
       return saveReport(tx, scope, body, 'insert');
     }),
   ),

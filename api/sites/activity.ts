@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { isEqual } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
+import { listOf } from '@/domain/names';
 
 const INSERT_ACTIVITY: BulkInsert = {
   table: 'activity',
@@ -23,8 +24,6 @@ export async function recordActivity(
   tx.announce({ topic: 'activity', org_id: scope.org_id });
 }
 
-const wordList = new Intl.ListFormat('en-GB');
-
 /** The names of the parts that differ, as in "name, position and notes"; empty when none does. */
 export function changedParts<Key extends string>(
   before: Record<NoInfer<Key>, unknown>,
@@ -32,5 +31,5 @@ export function changedParts<Key extends string>(
   names: Record<Key, string>,
 ): string {
   const changed = (Object.keys(names) as Key[]).filter((key) => !isEqual(before[key], after[key]));
-  return wordList.format(new Set(changed.map((key) => names[key])));
+  return listOf(uniq(changed.map((key) => names[key])));
 }

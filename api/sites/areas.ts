@@ -4,6 +4,7 @@ import { among, locked, paginate } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
+import { checkCount } from '@/api/platform/quotas';
 import { found, owned, type Scope } from '@/api/platform/scope';
 import { createArea, deleteArea, getArea, listAreas, updateArea } from '@/domain/sites/calls';
 import { shapeOf } from '@/domain/sites/geometry';
@@ -11,7 +12,6 @@ import type { Area } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 
 import { changedParts, recordActivity } from './activity';
-import { checkCount } from './limits';
 import { loadAreas, ownSite, selectAreas, toArea } from './load';
 
 const PART_NAMES = {
@@ -43,7 +43,7 @@ export const areaRoutes = [
         .insertInto('areas')
         .values({ ...columnsOf(area), org_id: scope.org_id, created_at: tx.now })
         .execute();
-      await checkCount(tx, scope.org_id, 'areas');
+      await checkCount(tx.db, 'areas', scope.org_id);
       await recordActivity(tx, scope, [
         { site_id: site.id, text: `added the ${USES[site.use].areaWord} ${area.name}` },
       ]);

@@ -6,12 +6,12 @@ import { syncGroupRules } from '@/api/groups/sync';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
+import { checkCount } from '@/api/platform/quotas';
 import { found, owned, type Scope } from '@/api/platform/scope';
 import { createProject, deleteProject, getProject, listProjects, updateProject } from '@/domain/sites/calls';
 import type { Project } from '@/domain/sites/schemas';
 
 import { recordActivity } from './activity';
-import { checkCount } from './limits';
 import { deviceIdsAt, loadProjects, loadSites, selectProjects } from './load';
 
 async function seenProject(db: Db, scope: Scope, id: string): Promise<Project> {
@@ -42,7 +42,7 @@ export const projectRoutes = [
     write(async (tx) => {
       const project = { id, org_id: scope.org_id, name };
       await tx.db.insertInto('projects').values(project).execute();
-      await checkCount(tx, scope.org_id, 'projects');
+      await checkCount(tx.db, 'projects', scope.org_id);
       if (siteIds) await setSites(tx, scope, project, siteIds);
       tx.announce({ topic: 'projects', org_id: scope.org_id, ids: [id] });
       return project;

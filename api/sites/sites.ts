@@ -6,6 +6,7 @@ import { among, containsText, paginate } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { conflict, invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
+import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import { countOf } from '@/domain/measures/format';
 import { createSite, deleteSite, getSite, listSites, updateSite } from '@/domain/sites/calls';
@@ -13,7 +14,6 @@ import { completeSite, timeZoneAt } from '@/domain/sites/defaults';
 import type { Site } from '@/domain/sites/schemas';
 
 import { changedParts, recordActivity } from './activity';
-import { checkCount } from './limits';
 import { deviceIdsAt, loadProjects, loadSites, ownSite, selectSites, toSite } from './load';
 
 const PART_NAMES = {
@@ -51,7 +51,7 @@ export const siteRoutes = [
         .insertInto('sites')
         .values({ ...site, created_at: tx.now })
         .execute();
-      await checkCount(tx, scope.org_id, 'sites');
+      await checkCount(tx.db, 'sites', scope.org_id);
       await recordActivity(tx, scope, [{ site_id: id, text: 'created the site' }]);
       tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
       return { ...site, shared_by: null };

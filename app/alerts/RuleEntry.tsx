@@ -6,14 +6,15 @@ import { Card } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
+import type { WarnedRule } from '@/domain/alerts/calls';
 import { describeTrigger, watchedChannel } from '@/domain/alerts/describe';
 import { SEVERITY_TONES, WAY_INFO } from '@/domain/alerts/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { useHasRole, useUnits } from '@/hooks/useSession';
-import type { ShownRule } from '@/store/rules';
+import type { MaybePending } from '@/hooks/useWithQueued';
 
-export function RuleEntry({ rule, showDevice }: { rule: ShownRule; showDevice?: boolean }): ReactNode {
+export function RuleEntry({ rule, showDevice }: { rule: MaybePending<WarnedRule>; showDevice?: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const mayEdit = useHasRole('operator');
   const device = useEntity('devices', rule.device_id);

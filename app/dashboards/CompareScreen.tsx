@@ -11,6 +11,7 @@ import { rangeParams, type Range } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { countOf } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
+import { shortListOf } from '@/domain/names';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEstate } from '@/hooks/useEstate';
 import { useHasRole } from '@/hooks/useSession';
@@ -19,8 +20,7 @@ import { rollups } from '@/store/estate/rollups';
 const MOST_NAMED = 10;
 
 function leftOutText(names: string[]): string {
-  const others = names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : '';
-  return `Left out, as the unit is not known: ${names.slice(0, MOST_NAMED).join(', ')}${others}.`;
+  return `Left out, as the unit is not known: ${shortListOf(names, MOST_NAMED)}.`;
 }
 
 function Comparer({ comparisons, place }: { comparisons: Comparison[]; place: string }): ReactNode {

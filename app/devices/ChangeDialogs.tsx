@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
+import { useSiteOptions } from '@/components/options';
 import { Chip, Segmented } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { ConfirmDialog } from '@/components/ui/Dialog';
@@ -14,7 +15,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { changeDevices } from '@/store/devices';
 import { toastShown } from '@/store/toasts';
 
-import { INTERVAL_HINT, intervalOptions, useGroupOptions, useSiteOptions } from './options';
+import { INTERVAL_HINT, intervalOptions, useGroupOptions } from './options';
 import { TagsField } from './TagsField';
 
 /** Each dialog serves one device or many. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
+import { useSiteOptions } from '@/components/options';
 import { MissingScreen } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { useEntity, useEstateLoaded } from '@/hooks/useEstate';
 
 import { EditDeviceForm } from './editor/EditDeviceForm';
 import { NewDeviceForm } from './editor/NewDeviceForm';
-import { useSiteOptions } from './options';
 
 const positionSchema = z.object({ lat: latField, lon: lonField });
 

@@ -8,20 +8,15 @@ import { SectionHeader } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { FONT_SIZE } from '@/constants/theme';
-import { getServerInfo } from '@/domain/accounts/calls';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { SNIPPETS, type SnippetName } from '@/domain/devices/snippets';
-import { useRead } from '@/hooks/useRead';
-import { useAppSelector } from '@/hooks/useStore';
+import { useServerAddress } from '@/hooks/useServerAddress';
 
 const OPTIONS = Object.keys(SNIPPETS).map((name) => ({ value: name as SnippetName, label: name }));
-const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1])(:|\/|$)/;
 
 export function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceKey: string }): ReactNode {
   const [name, setName] = useState<SnippetName>('curl');
-  const appUrl = useAppSelector((state) => state.session.serverUrl);
-  const publicUrl = useRead(getServerInfo, {}, { keep: true }).data?.public_url;
-  const serverUrl = publicUrl && !LOOPBACK.test(publicUrl) ? publicUrl : appUrl || location.origin;
+  const { serverUrl, isLocal } = useServerAddress();
   const code = SNIPPETS[name]({ serverUrl, key: deviceKey, device });
   return (
     <>
@@ -38,7 +33,7 @@ export function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceK
           The values are examples. Running the code stores them.
         </Text>
       </Card>
-      {LOOPBACK.test(serverUrl) && (
+      {isLocal && (
         <Notice text="This address works only on the server's own computer. For devices elsewhere, start Lapwing with LAPWING_HOST and LAPWING_PUBLIC_URL set." />
       )}
     </>

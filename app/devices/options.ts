@@ -1,10 +1,9 @@
 import { sortBy, union } from 'es-toolkit';
 import { useMemo } from 'react';
 
+import { namedOptions } from '@/components/options';
 import type { Option } from '@/components/ui/Choices';
 import { formatInterval } from '@/domain/measures/format';
-import { sortByName } from '@/domain/search';
-import { USES } from '@/domain/sites/uses';
 import { useEstate } from '@/hooks/useEstate';
 
 export const INTERVAL_HINT = 'A device counts as offline after three missed reports.';
@@ -21,26 +20,8 @@ export function intervalOptions(current?: number | null): Option<number>[] {
   return sortBy(options, ['value']);
 }
 
-/** The sites that a device can be put on: not those that another organisation shares. */
-export function useSiteOptions(): Option<string>[] {
-  const estate = useEstate('sites');
-  return useMemo(
-    () =>
-      sortByName(estate.sites.values())
-        .filter((site) => !site.shared_by)
-        .map((site) => ({ value: site.id, label: site.name, detail: site.location_label, icon: USES[site.use].icon })),
-    [estate],
-  );
-}
-
 /** The groups whose members are picked by hand. The others follow their filters. */
 export function useGroupOptions(): Option<string>[] {
   const estate = useEstate('groups');
-  return useMemo(
-    () =>
-      sortByName(estate.groups.values())
-        .filter((group) => !group.filter)
-        .map((group) => ({ value: group.id, label: group.name })),
-    [estate],
-  );
+  return useMemo(() => namedOptions([...estate.groups.values()].filter((group) => !group.filter)), [estate]);
 }

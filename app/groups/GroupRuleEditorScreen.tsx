@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormScreen } from '@/components/form/FormScreen';
+import { QUANTITY_OPTIONS } from '@/components/options';
 import { MissingScreen, ReadView } from '@/components/ReadView';
 import { AudienceFields } from '@/components/rules/AudienceFields';
 import { TriggerFields } from '@/components/rules/TriggerFields';
@@ -33,7 +34,6 @@ import { removeGroupRule, saveGroupRule } from '@/store/groups';
 
 import { DeleteDialog } from '../sites/shared/DeleteDialog';
 import { CoverageNotice } from './CoverageNotice';
-import { QUANTITY_OPTIONS } from './filterParts';
 import { useCoverage, useGroupRules } from './useGroupRules';
 
 const formSchema = z.object({

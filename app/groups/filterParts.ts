@@ -1,12 +1,9 @@
 import { uniqBy } from 'es-toolkit';
 
+import { DEVICE_TYPE_OPTIONS, namedOptions, QUANTITY_OPTIONS, STATUS_OPTIONS, USE_OPTIONS } from '@/components/options';
 import type { Option } from '@/components/ui/Choices';
-import { DEVICE_TYPE_NAMES, DEVICE_TYPES } from '@/domain/devices/schemas';
 import type { DeviceFilter, Group } from '@/domain/groups/schemas';
-import { QUANTITIES, QUANTITY_NAMES } from '@/domain/measures/quantities';
 import type { EstateMaps } from '@/store/estate/replica';
-
-import { namedOptions, STATUS_OPTIONS, USE_OPTIONS } from '../sites/shared/options';
 
 export type Named = Pick<EstateMaps, 'sites' | 'projects' | 'devices'>;
 
@@ -18,12 +15,6 @@ export interface FilterPart {
 }
 
 const NAMES_IN_SUMMARY = 3;
-
-export const QUANTITY_OPTIONS = QUANTITY_NAMES.map((value) => ({
-  value,
-  label: QUANTITIES[value].label,
-  icon: QUANTITIES[value].icon,
-}));
 
 function fixed(key: keyof DeviceFilter, label: string, options: readonly Option<string>[]): FilterPart {
   return {
@@ -43,11 +34,7 @@ function tagOptions({ devices }: Named): Option<string>[] {
 }
 
 export const FILTER_PARTS: FilterPart[] = [
-  fixed(
-    'types',
-    'Type',
-    DEVICE_TYPE_NAMES.map((value) => ({ value, ...DEVICE_TYPES[value] })),
-  ),
+  fixed('types', 'Type', DEVICE_TYPE_OPTIONS),
   fixed('quantities', 'Measures', QUANTITY_OPTIONS),
   {
     key: 'site_ids',

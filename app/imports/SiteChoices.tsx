@@ -1,16 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { USE_OPTIONS, useSiteOptions } from '@/components/options';
 import type { Option } from '@/components/ui/Choices';
 import { SectionHeader } from '@/components/ui/ListRow';
 import { Select } from '@/components/ui/Select';
 import { NEAREST_SITE } from '@/domain/imports/calls';
 import { NEAREST_WITHIN_KM, siteNameOfFile } from '@/domain/imports/fields';
-import { USE_NAMES, USES } from '@/domain/sites/uses';
+import { USE_NAMES } from '@/domain/sites/uses';
 
-import { useSiteOptions } from '../devices/options';
 import type { Choices, Draft, Finish, Previewed } from './draft';
-
-const USE_OPTIONS = USE_NAMES.map((value) => ({ value, label: USES[value].label, icon: USES[value].icon }));
 
 interface SiteChoicesProps {
   draft: Draft;

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { useOwnSiteOptions } from '@/components/map/useOwnSiteOptions';
+import { useSiteOptions } from '@/components/options';
 import { ReadView } from '@/components/ReadView';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Row } from '@/components/ui/Layout';
@@ -66,7 +66,7 @@ function UnknownRow({
 
 function UnknownList({ devices }: { devices: MaybePending<UnknownDevice>[] }): ReactNode {
   const { navigate } = useAppNavigation();
-  const sites = useOwnSiteOptions();
+  const sites = useSiteOptions();
   const [chosen, setChosen] = useState<string>();
   const [search, setSearch] = useState('');
   const siteId = chosen ?? (sites.length === 1 ? sites[0].value : undefined);

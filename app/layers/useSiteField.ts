@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
-import { useOwnSiteOptions } from '@/components/map/useOwnSiteOptions';
+import { useSiteOptions } from '@/components/options';
 import type { SelectProps } from '@/components/ui/Select';
 
 const ALL_SITES = { value: 'all', label: 'All sites', detail: 'Every member sees it, also viewers of a single site' };
 
 export function useSiteField(isPlan: boolean): SelectProps<string> {
-  const sites = useOwnSiteOptions();
+  const sites = useSiteOptions();
   return {
     label: 'Site',
     hint: 'Only members who can see the site get its layers.',

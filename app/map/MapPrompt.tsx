@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { NoSitesGiven } from '@/components/NoSitesGiven';
 import { EstatePlaceholder } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -14,14 +15,7 @@ import { MOST_COVERED_AT_REST } from './sheets/Sheet';
 
 function NoSites(): ReactNode {
   const navigation = useAppNavigation();
-  if (!useHasRole('admin'))
-    return (
-      <EmptyState
-        icon="map-marker-outline"
-        title="No sites yet"
-        text="Ask an admin to add a site, or to share one with you."
-      />
-    );
+  if (!useHasRole('admin')) return <NoSitesGiven />;
   return (
     <EmptyState
       icon="map-marker-plus"

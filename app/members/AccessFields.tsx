@@ -1,9 +1,8 @@
-import { sortBy } from 'es-toolkit';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { Option } from '@/components/ui/Choices';
+import { useSiteOptions } from '@/components/options';
 import { Icon } from '@/components/ui/Icon';
 import { Card } from '@/components/ui/Layout';
 import { ListRow, ToggleRow } from '@/components/ui/ListRow';
@@ -12,7 +11,6 @@ import { Field } from '@/components/ui/TextField';
 import { ROLE_WORDS, ROLES } from '@/domain/accounts/roles';
 import { inviteMember } from '@/domain/members/calls';
 import { siteAccessField } from '@/domain/members/schemas';
-import { useEstate } from '@/hooks/useEstate';
 
 import { ROLE_ICONS } from './roleIcons';
 
@@ -24,21 +22,6 @@ export const memberFormSchema = inviteMember.body
     error: 'Choose at least one site',
   });
 type MemberValues = z.output<typeof memberFormSchema>;
-
-export function useSiteOptions(which: 'own' | 'all'): Option<string>[] {
-  const estate = useEstate('sites');
-  return useMemo(
-    () =>
-      sortBy([...estate.sites.values()], ['name'])
-        .filter((site) => which === 'all' || !site.shared_by)
-        .map((site) => ({
-          value: site.id,
-          label: site.name,
-          detail: site.shared_by ? `Shared by ${site.shared_by}` : site.location_label,
-        })),
-    [estate, which],
-  );
-}
 
 export function AccessFields({ control }: { control: Control<MemberValues, unknown, MemberValues> }): ReactNode {
   const { field: chosen } = useController({ control, name: 'role' });

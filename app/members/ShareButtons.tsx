@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { FormSelect, FormText } from '@/components/form/Fields';
+import { useSiteOptions } from '@/components/options';
 import { SecretBox } from '@/components/SecretBox';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -15,12 +16,11 @@ import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
 
 import { Submit } from '../accounts/fields';
-import { useSiteOptions } from './AccessFields';
 
 const offerSchema = z.object({ site_id: z.string('Choose a site') });
 
 function OfferDialog({ onClose }: { onClose(): void }): ReactNode {
-  const options = useSiteOptions('own');
+  const options = useSiteOptions();
   const [offer, setOffer] = useState<{ code: string; site_name: string }>();
   const form = useAppForm(offerSchema, {}, async (body) => setOffer(await request(offerShare, { body })));
   if (offer) {

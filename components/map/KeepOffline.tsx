@@ -11,12 +11,12 @@ import { useAppSelector } from '@/hooks/useStore';
 import { keepSiteOffline, offlinePlanFor, readKeptSites, recordKeptSite, type KeptSite } from '@/store/layers/offline';
 import { selectOwner } from '@/store/selectors';
 
+import { useSiteOptions } from '../options';
 import { Button, IconButton } from '../ui/Button';
 import { Card, Row } from '../ui/Layout';
 import { ListRow, SectionHeader } from '../ui/ListRow';
 import { PickerDialog } from '../ui/Select';
 import { Progress } from '../ui/States';
-import { useOwnSiteOptions } from './useOwnSiteOptions';
 
 const idsOf = ({ layers }: KeptSite): string[] => layers.map(({ id }) => id).sort();
 
@@ -24,7 +24,7 @@ const idsOf = ({ layers }: KeptSite): string[] => layers.map(({ id }) => id).sor
 export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: string }): ReactNode {
   const owner = useAppSelector(selectOwner);
   const estate = useEstate('sites');
-  const options = useOwnSiteOptions();
+  const options = useSiteOptions();
   const [keptSites, setKeptSites] = useState<Record<string, KeptSite>>({});
   const [choosing, setChoosing] = useState(false);
   const [fraction, setFraction] = useState<number>();

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { shortListOf } from '@/domain/names';
 import { searchTest } from '@/domain/search';
 
 import { Button } from './Button';
@@ -142,10 +143,13 @@ function SelectField<Value>({
   const names = selected
     .slice(0, NAMES_IN_SUMMARY)
     .flatMap((value) => options.find((option) => option.value === value)?.label ?? []);
-  const others = selected.length > NAMES_IN_SUMMARY ? ` and ${selected.length - names.length} more` : '';
   return (
     <>
-      <PickerField {...field} text={names.join(', ') + others} onPress={() => setOpen(true)} />
+      <PickerField
+        {...field}
+        text={shortListOf(names, NAMES_IN_SUMMARY, selected.length)}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <PickerDialog
           title={field.label}

@@ -91,8 +91,3 @@ export function defaultRuleName(test: Test, watched: Watched | undefined): strin
   if (state) return `${label === 'Running' ? 'Device' : label} ${state}`;
   return `${test.condition === 'above' ? 'High' : 'Low'} ${midSentence(label)}`;
 }
-
-/** "Ana, Ben and Caz". */
-export function listOf(names: string[]): string {
-  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}` : names.join();
-}

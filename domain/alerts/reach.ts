@@ -1,5 +1,5 @@
 import { formatInterval } from '../measures/format';
-import { listOf } from './describe';
+import { listOf } from '../names';
 import { DEFAULT_REPEAT_S, SENDERS, WAY_INFO, type Audience, type Reach, type Recipient, type Sender } from './schemas';
 
 type Told = Pick<Audience, 'notify' | 'recipient_user_ids'>;

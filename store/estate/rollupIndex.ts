@@ -1,7 +1,9 @@
+import { memoize } from 'es-toolkit';
+
 import type { Standing } from '@/domain/devices/status';
 import { positionOf, type Position } from '@/domain/devices/view';
 import { membershipTest, type DeviceTest } from '@/domain/groups/filter';
-import { areaFinder } from '@/domain/sites/geometry';
+import { areaFinder, hectaresTogether } from '@/domain/sites/geometry';
 import type { Area } from '@/domain/sites/schemas';
 
 import type { EstateMaps, ReplicaChange } from './replica';
@@ -23,6 +25,7 @@ export class RollupIndex {
   readonly bySite = new Map<string, Tally>();
   readonly byProject = new Map<string, Tally>();
   readonly areasBySite = new Map<string, Set<Area>>();
+  readonly hectaresAt = memoize((siteId: string) => hectaresTogether([...(this.areasBySite.get(siteId) ?? [])]));
   private readonly areas = new Map<string, Area>();
   private readonly placings = new Map<string, Placing>();
   private readonly groups = new Map<string, { isMember: DeviceTest; tally: Tally }>();
@@ -70,6 +73,7 @@ export class RollupIndex {
 
   private fileArea(id: string): void {
     const [before, after] = [this.areas.get(id), this.estate.areas.get(id)];
+    for (const area of [before, after]) if (area) this.hectaresAt.cache.delete(area.site_id);
     if (before) {
       this.areas.delete(id);
       this.areasBySite.get(before.site_id)?.delete(before);

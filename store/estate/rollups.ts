@@ -60,6 +60,10 @@ export class Rollups {
     return [...(this.index.areasBySite.get(siteId) ?? [])];
   }
 
+  hectaresAt(siteId: string): number {
+    return this.index.hectaresAt(siteId);
+  }
+
   /** The area of its own site that the device stands in. */
   areaOf({ id }: Pick<DeviceProfile, 'id'>): Area | undefined {
     const entry = this.index.counted.get(id);

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
 import { addRule, alertsOf, statusOf } from '../support/alerts';
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
-import { addDevice } from '../support/things';
+import { addDevice, shareSite } from '../support/things';
 
 let server, admin, device, path;
 beforeAll(async () => {
@@ -79,7 +79,7 @@ test('archiving a device closes its alerts', async () => {
 test('a share shows the state of an alert and nothing of its people; only its own operators respond', async () => {
   await admin.post(`${path}/acknowledge`);
   const partner = await newAdmin(server);
-  await partner.post('/shares/accept', { code: (await admin.post('/shares', { site_id: device.site_id })).code });
+  await shareSite(admin, device.site_id, partner);
   expect((await partner.get('/alerts')).items).toMatchObject([
     { state: 'acknowledged', rule_id: null, ack_by: null, ack_by_name: null },
   ]);

@@ -8,16 +8,16 @@ import { HOUR, MINUTE, toIso } from '@/domain/time';
 import { addRule, givePhone } from '../support/alerts';
 import { mbTiles, png, uploadLayer } from '../support/layerFiles';
 import { listen } from '../support/live';
+import { CIRCLE, writesNaming } from '../support/namingWrites';
 import { startNotifyingServer } from '../support/notifying';
-import { newAdmin, newMember } from '../support/people';
+import { membershipPath, newAdmin, newMember } from '../support/people';
 import { addWebhook, ALLOW_LOOPBACK, startTarget } from '../support/target';
-import { addDevice, addSite } from '../support/things';
+import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 jest.setTimeout(180_000);
 
 const TILE_PACK = mbTiles([[0, 0, 0, png(256, 256)]]);
-const CIRCLE = { lat: -34.18, lon: 142.16, radius_m: 300 };
 
 let seed = 7;
 const some = (items, count) =>
@@ -66,11 +66,7 @@ async function connect(org) {
     sites.filter((other) => other.org !== org),
     3,
   );
-  for (const site of org.foreign.slice(0, 2))
-    org.shares.set(
-      site,
-      await admin.post('/shares/accept', await site.org.admin.post('/shares', { site_id: site.id })),
-    );
+  for (const site of org.foreign.slice(0, 2)) org.shares.set(site, await shareSite(site.org.admin, site.id, admin));
   const own = sites.filter((site) => site.org === org);
   const members = [{ name: 'admin', org, client: admin }];
   for (const name of ['narrowed viewer', 'removed viewer']) {
@@ -131,10 +127,10 @@ async function connect(org) {
 async function withdrawAccess() {
   for (const reader of readers.filter(({ given }) => given)) {
     const { admin } = reader.org;
-    const { id } = (await admin.get('/members')).items.find((member) => member.user_id === reader.client.userId);
+    const path = await membershipPath(admin, reader.client);
     reader.given = reader.name === 'removed viewer' ? [] : reader.given.slice(1);
-    if (reader.given.length === 0) await admin.delete(`/members/${id}`);
-    else await admin.patch(`/members/${id}`, { site_ids: reader.given.map((site) => site.id) });
+    if (reader.given.length === 0) await admin.delete(path);
+    else await admin.patch(path, { site_ids: reader.given.map((site) => site.id) });
   }
   for (const org of orgs) {
     const [site] = some([...org.shares.keys()], 1);
@@ -165,45 +161,6 @@ async function everyList({ client }) {
       answers[path + search] = (await client.send('GET', `${path}?${new URLSearchParams(all)}${search}`)).body;
   }
   return answers;
-}
-
-/** Writes with the id of one of the site's things in their body or query, and whether reading it is enough. */
-function writesNaming({ id, device, channel, group, project, rule }, home) {
-  const event = { text: 'Note', start_ts: span.from };
-  const watch = { condition: 'above', threshold: 99, notify: ['widget'] };
-  return [
-    ['POST', '/graphs', { channel_ids: [channel] }, 'read'],
-    ['POST', '/dashboards', { widgets: [{ type: 'value', channel_ids: [channel] }] }, 'read'],
-    ['POST', '/webhooks', { url: home.org.target.url, secret: 'x', enabled: false, channel_ids: [channel] }, 'read'],
-    ['POST', '/exports', { ...span, channel_ids: [channel] }, 'read'],
-    ['POST', '/members', { email: `${id}.${seed}@example.test`, role: 'viewer', site_ids: [id] }, 'read'],
-    ['POST', '/annotations', { ...event, scope: 'site', scope_id: id }, 'read'],
-    ['POST', '/annotations', { ...event, scope: 'device', scope_id: device.id }, 'read'],
-    ['POST', '/groups', { device_ids: [device.id] }, 'read'],
-    ['POST', '/shares', { site_id: id }],
-    ['POST', '/devices', { site_id: id }],
-    ['POST', '/areas', { site_id: id, circle: CIRCLE }],
-    ['POST', '/channels', { device_id: device.id, key: `extra${seed}` }],
-    ['POST', '/device-templates', { name: `Template ${seed}`, device_id: device.id }],
-    ['POST', '/devices/bulk', { ids: [device.id], add_tags: ['x'] }],
-    ['POST', '/devices/bulk', { ids: [home.device.id], add_group_ids: [group] }],
-    ['POST', '/rules', { ...watch, device_id: device.id, channel_id: channel }],
-    ['POST', '/rules', { ...watch, device_id: home.device.id, channel_id: channel }],
-    ['POST', '/group-rules', { ...watch, group_id: group, quantity: 'soil_moisture' }],
-    ['POST', `/imports/devices?filename=list.csv&dry_run=true&site_id=${id}`, 'name,lat,lon\nProbe,1,2'],
-    ['PATCH', `/devices/${home.device.id}`, { site_id: id }],
-    ['PATCH', `/sites/${home.id}`, { project_id: project }],
-    ['PATCH', `/projects/${home.project}`, { site_ids: [id] }],
-    ['PATCH', `/layers/${home.layer}`, { site_id: id }],
-    // These would disturb the home site, so they are tried only on others'.
-    ...(id === home.id
-      ? []
-      : [
-          ['POST', '/devices/keys', { ids: [device.id] }],
-          ['POST', '/rules/audience', { rule_ids: [rule], notify: ['widget'], recipient_user_ids: [], repeat_s: 3600 }],
-          ['POST', `/channels/${home.channel}/merge`, { into: channel }],
-        ]),
-  ];
 }
 
 describe.each([
@@ -301,7 +258,7 @@ describe.each([
     for (const org of orgs) {
       const home = sites.find((site) => site.org === org);
       for (const site of [home, ...org.foreign]) {
-        for (const [method, path, body, need] of writesNaming(site, home)) {
+        for (const [method, path, body, need] of writesNaming(site, home, span, seed)) {
           const named = method === 'POST' && typeof body === 'object' ? { name: 'New', ...body } : body;
           const { status } = await org.admin.send(method, path, named);
           const relation = site === home ? 'own' : org.shares.has(site) ? 'shared' : 'hidden';

@@ -7,7 +7,7 @@ import { HOUR, SECOND, toIso } from '@/domain/time';
 import { listen } from '../support/live';
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
-import { addDevice, addSite } from '../support/things';
+import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin, site;
@@ -170,7 +170,7 @@ test("one device that is not the organisation's own stops the whole change", asy
   const neighbour = await newAdmin(server);
   const theirs = await addDevice(neighbour);
   expect((await bulk([own, theirs], { archived: true })).status).toBe(404);
-  await admin.post('/shares/accept', await neighbour.post('/shares', { site_id: theirs.site_id }));
+  await shareSite(neighbour, theirs.site_id, admin);
   const attempts = [
     await bulk([own, theirs], { archived: true }),
     await bulk([own], { site_id: theirs.site_id }),

@@ -3,7 +3,7 @@ import { MINUTE } from '@/domain/time';
 import { listen } from '../support/live';
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
-import { addDevice, addSite } from '../support/things';
+import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin, site;
@@ -132,7 +132,7 @@ describe('a rule of a group', () => {
       name: 'Theirs',
       channels: [{ key: 't', quantity: 'air_temperature', unit: '°C' }],
     });
-    await admin.post('/shares/accept', { code: (await neighbour.post('/shares', { site_id: borrowed.site_id })).code });
+    await shareSite(neighbour, borrowed.site_id, admin);
     const [celsius, fahrenheit] = [await station(), await station('degF')];
     await station('counts', { name: 'Raw logger' });
     await addDevice(admin, { name: 'Probe' });

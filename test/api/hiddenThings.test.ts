@@ -3,7 +3,7 @@ import { HOUR, toIso } from '@/domain/time';
 
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
-import { addDevice, addSite } from '../support/things';
+import { addDevice, addSite, shareSite } from '../support/things';
 
 const name = 'Unmentionable';
 const VALUE = 13.5791;
@@ -67,8 +67,7 @@ beforeAll(async () => {
   [hidden, given] = [await furnishSite(name, VALUE), await furnishSite('Home Orchard', 18)];
   outsiders.viewer = await newMember(owner, 'viewer', [given.sites]);
   outsiders.receiver = await newAdmin(server);
-  const share = async ({ sites }) =>
-    outsiders.receiver.post('/shares/accept', await owner.post('/shares', { site_id: sites }));
+  const share = async ({ sites }) => shareSite(owner, sites, outsiders.receiver);
   await share(given);
   await owner.delete(`/shares/${(await share(hidden)).id}`);
 });

@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@/domain/time';
 
 import { newAdmin } from '../support/people';
 import { startTestServer } from '../support/server';
-import { addDevice, addSite } from '../support/things';
+import { addDevice, addSite, shareSite } from '../support/things';
 
 const EUI = '70b3d57ed0001a2b';
 
@@ -117,7 +117,7 @@ test('a device leaves the list when it is dismissed or added by hand, and an arc
 test("a key reads nothing, never writes to a shared site's device, and stops when revoked", async () => {
   const owner = await newAdmin(server);
   const theirs = await addDevice(owner, { external_id: EUI });
-  await admin.post('/shares/accept', await owner.post('/shares', { site_id: theirs.site_id }));
+  await shareSite(owner, theirs.site_id, admin);
   expect((await chirp({ object: { moisture: 1 } })).status).toBe(202);
   expect((await read(theirs)).last_seen_at).toBeNull();
   expect((await new Client(server.url, key.key, admin.orgId).send('GET', '/devices')).status).toBe(401);

@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
 
 import { addRule, alertsOf, deliveriesOf } from '../support/alerts';
 import { startNotifyingServer } from '../support/notifying';
-import { inOrg, newMember } from '../support/people';
+import { inOrg, membershipPath, newMember } from '../support/people';
 import { addDevice, addSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
@@ -119,10 +119,8 @@ test('access is checked when a message is sent', async () => {
   const [leaver, viewer] = [await newMember(admin, 'operator'), await newMember(admin, 'viewer')];
   rig.mailbox.refusing = true;
   const alert = await raise({ recipient_user_ids: [leaver.userId, viewer.userId] });
-  const { items } = await admin.get('/members');
-  const pathOf = ({ userId }) => `/members/${items.find((member) => member.user_id === userId).id}`;
-  await admin.delete(pathOf(leaver));
-  await admin.patch(pathOf(viewer), { site_ids: [(await addSite(admin)).id] });
+  await admin.delete(await membershipPath(admin, leaver));
+  await admin.patch(await membershipPath(admin, viewer), { site_ids: [(await addSite(admin)).id] });
   rig.mailbox.refusing = false;
   await server.advance(MINUTE);
   expect(await deliveriesOf(admin, alert)).toMatchObject([{ status: 'skipped' }, { status: 'skipped' }]);

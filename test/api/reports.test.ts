@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, toIso } from '@/domain/time';
 
 import { startMailbox } from '../support/mailbox';
-import { newAdmin, newMember } from '../support/people';
+import { membershipPath, newAdmin, newMember } from '../support/people';
 import { evenly, postHistory } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { addDevice } from '../support/things';
@@ -60,10 +60,7 @@ async function runNow(person, report) {
 const filesMailedTo = (address: string) =>
   mailbox.to(address).flatMap(({ attachments }) => attachments.map(({ content }) => Buffer.from(content).toString()));
 
-async function remove({ userId }) {
-  const { items } = await admin.get('/members');
-  await admin.delete(`/members/${items.find((member) => member.user_id === userId).id}`);
-}
+const remove = async (member) => admin.delete(await membershipPath(admin, member));
 
 test('run now mails each reading once, logs the run and leaves the schedule alone', async () => {
   const report = await addReport(admin, {}, { widgets: [widget('line'), widget('line', '1h')] });

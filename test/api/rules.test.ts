@@ -6,7 +6,7 @@ import { SECOND } from '@/domain/time';
 import { addRule, alertsOf, givePhone, statusOf } from '../support/alerts';
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
-import { addDevice } from '../support/things';
+import { addDevice, shareSite } from '../support/things';
 
 let server, admin, device;
 beforeAll(async () => void (server = await startTestServer({ adapters: { sms: recordingSenders().sms } })));
@@ -116,7 +116,7 @@ test('viewers read rules without recipients; other sites, strangers and shares g
   expect((await viewer.send('GET', '/rules/recipients')).status).toBe(403);
 
   const partner = await newAdmin(server);
-  await partner.post('/shares/accept', { code: (await admin.post('/shares', { site_id: device.site_id })).code });
+  await shareSite(admin, device.site_id, partner);
   const elsewhere = await newMember(admin, 'viewer', [(await addDevice(admin)).site_id]);
   for (const outsider of [partner, elsewhere, await newAdmin(server)]) {
     expect((await outsider.send('GET', path)).status).toBe(404);

@@ -9,7 +9,7 @@ import { listen } from '../support/live';
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
 import { square, squareRing } from '../support/shapes';
-import { addDevice, addSite } from '../support/things';
+import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin;
@@ -185,7 +185,7 @@ test('only its own admins change a site or its areas, and those who may not see 
     await newAdmin(server),
   ];
   const elsewhere = await newMember(admin, 'viewer', [(await addSite(admin)).id]);
-  await neighbour.post('/shares/accept', { code: (await admin.post('/shares', { site_id: site.id })).code });
+  await shareSite(admin, site.id, neighbour);
 
   const things = [`/sites/${site.id}`, `/areas/${area.id}`];
   const reads = [...things, `/sites/${site.id}/figures`, `/sites/${site.id}/activity`].map((path) => ['GET', path]);

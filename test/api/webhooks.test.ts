@@ -9,7 +9,7 @@ import { startNotifyingServer } from '../support/notifying';
 import { newAdmin, newMember } from '../support/people';
 import { evenly, postHistory } from '../support/readings';
 import { addWebhook, ALLOW_LOOPBACK, startTarget } from '../support/target';
-import { addDevice } from '../support/things';
+import { addDevice, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let rig, server, admin, device, target;
@@ -179,7 +179,7 @@ test('a target that never answers holds up neither ingest nor another webhook', 
 test('readings of a shared site that are queued or being retried stay behind when the share ends', async () => {
   const owner = await newAdmin(server);
   const shared = await addDevice(owner);
-  const share = await admin.post('/shares/accept', await owner.post('/shares', { site_id: shared.site_id }));
+  const share = await shareSite(owner, shared.site_id, admin);
   await addWebhook(admin, target, [device, shared]);
   await report(1, shared);
   target.status = 500;

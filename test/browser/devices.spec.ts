@@ -4,7 +4,7 @@ import { Client } from '@/dev/client';
 
 import { button, choose, expect, shown, signIn, test } from '../support/browser';
 import { newAdmin, newMember } from '../support/people';
-import { addDevice, addSite } from '../support/things';
+import { addDevice, addSite, shareSite } from '../support/things';
 
 test('an admin adds a device from a template, connects it, sorts out its keys, edits and deletes it', async ({
   page,
@@ -107,8 +107,7 @@ for (const reader of ['a viewer', 'the admin of another organisation']) {
     const device = await addDevice(admin, { template_id: 'weather_station', channels: undefined });
     await device.report({ air_temperature: 1.5 });
     const person = reader === 'a viewer' ? await newMember(admin, 'viewer') : await newAdmin(server);
-    if (reader !== 'a viewer')
-      await person.post('/shares/accept', await admin.post('/shares', { site_id: device.site_id }));
+    if (reader !== 'a viewer') await shareSite(admin, device.site_id, person);
 
     await signIn(page, person, `/app/sites/device/${device.id}`);
     await expect(shown(page, /1.5 °C, below 2 °C/)).toBeVisible();

@@ -28,3 +28,8 @@ export async function newMember(admin: Person, role: string, siteIds: string[] |
   await person.post('/invites/accept', { token });
   return inOrg(person, admin.orgId);
 }
+
+export async function membershipPath(admin: Client, { userId }: Person) {
+  const { items } = await admin.get('/members');
+  return `/members/${items.find((member) => member.user_id === userId).id}`;
+}

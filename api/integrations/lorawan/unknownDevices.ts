@@ -11,6 +11,7 @@ import { locked, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { route, type Route } from '@/api/platform/http/route';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
+import { hasRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { defaultAudience } from '@/domain/alerts/reach';
@@ -20,7 +21,6 @@ import { channelsFor, type Uplink, type UplinkReading } from '@/domain/integrati
 import { decodeMessage } from '@/domain/readings/decode';
 import { DAY, MINUTE, SECOND, toIso } from '@/domain/time';
 
-import { hasRoom } from '../room';
 import type { IntegrationTables } from '../tables';
 
 const LISTED_FOR = 30 * DAY;

@@ -5,6 +5,7 @@ import { paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
+import { requireRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import {
@@ -21,7 +22,6 @@ import {
 } from '@/domain/integrations/webhooks';
 import { MINUTE, toIso } from '@/domain/time';
 
-import { requireRoom } from '../room';
 import type { DeliveryRow, WebhookRow } from '../tables';
 import { isPlainlyPrivate, PRIVATE_ADDRESS } from './address';
 import { attemptDelivery } from './deliver';
@@ -70,7 +70,7 @@ export function webhookRoutes(): Route[] {
     route(createWebhook, ({ scope, body: { id = randomUUID(), ...body }, services, write }) =>
       write(async (tx) => {
         requireAllowed(body.url, services);
-        await requireRoom(tx.db, 'webhooks', scope.org_id, 'webhook');
+        await requireRoom(tx.db, 'webhooks', scope.org_id);
         const stored = { name: webhookName(body), channel_ids: JSON.stringify(body.channel_ids) };
         await tx.db
           .insertInto('webhooks')

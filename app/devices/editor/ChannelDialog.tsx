@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormSelect, FormText } from '@/components/form/Fields';
+import { QUANTITY_OPTIONS } from '@/components/options';
 import { Button } from '@/components/ui/Button';
 import { Chip, type Option } from '@/components/ui/Choices';
 import { Dialog } from '@/components/ui/Dialog';
@@ -10,7 +11,7 @@ import { Select } from '@/components/ui/Select';
 import { Notice } from '@/components/ui/States';
 import { Field } from '@/components/ui/TextField';
 import { channelDraftSchema, suggestQuantity } from '@/domain/devices/channels';
-import { QUANTITIES, QUANTITY_NAMES, type ChannelKind, type Quantity } from '@/domain/measures/quantities';
+import { QUANTITIES, type ChannelKind, type Quantity } from '@/domain/measures/quantities';
 import { DIMENSIONS, findUnit } from '@/domain/measures/units';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUnits } from '@/hooks/useSession';
@@ -18,9 +19,9 @@ import { useUnits } from '@/hooks/useSession';
 import { intervalOptions } from '../options';
 import type { EditedChannel } from './form';
 
-const QUANTITY_OPTIONS: Option<Quantity | null>[] = [
+const QUANTITY_OR_NONE: Option<Quantity | null>[] = [
   { value: null, label: 'Something else', icon: 'dots-horizontal' },
-  ...QUANTITY_NAMES.map((value) => ({ value, label: QUANTITIES[value].label, icon: QUANTITIES[value].icon })),
+  ...QUANTITY_OPTIONS,
 ];
 
 const KIND_OPTIONS: Option<ChannelKind>[] = [
@@ -78,7 +79,7 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
       <Select
         label="Measures"
         hint="Lets it be compared with other makes, and a failed probe be noticed."
-        options={QUANTITY_OPTIONS}
+        options={QUANTITY_OR_NONE}
         value={quantity}
         onChange={measure}
       />

@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FormMultiSelect, FormSelect, FormText } from '@/components/form/Fields';
-import { DEVICE_TYPE_NAMES, DEVICE_TYPES, MAX_TAGS } from '@/domain/devices/schemas';
+import { DEVICE_TYPE_OPTIONS, useSiteOptions } from '@/components/options';
+import { MAX_TAGS } from '@/domain/devices/schemas';
 
-import { INTERVAL_HINT, intervalOptions, useGroupOptions, useSiteOptions } from '../options';
+import { INTERVAL_HINT, intervalOptions, useGroupOptions } from '../options';
 import { TagsField } from '../TagsField';
 import { ChannelList } from './ChannelList';
 import type { DeviceForm } from './form';
 import { OwnPosition } from './OwnPosition';
-
-const TYPE_OPTIONS = DEVICE_TYPE_NAMES.map((value) => ({ value, ...DEVICE_TYPES[value] }));
 
 /** All that someone with one probe needs to fill in. */
 export function BasicFields({ form }: { form: DeviceForm }): ReactNode {
@@ -37,7 +36,7 @@ export function FurtherFields({ form }: { form: DeviceForm }): ReactNode {
   return (
     <>
       <ChannelList form={form} />
-      <FormSelect form={form} name="type" label="Type" options={TYPE_OPTIONS} />
+      <FormSelect form={form} name="type" label="Type" options={DEVICE_TYPE_OPTIONS} />
       {groups.length > 0 && (
         <FormMultiSelect form={form} name="group_ids" label="Groups" placeholder="None" options={groups} />
       )}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { withUnit } from '@/domain/measures/format';
 import { QUANTITIES } from '@/domain/measures/quantities';
+import { shortListOf } from '@/domain/names';
 import { usePalette } from '@/hooks/useTheme';
 import type { ColourScale } from '@/map/protocol';
 import { rememberMap } from '@/store/map/memory';
@@ -40,7 +41,6 @@ function Ramp({ min, max, unit, colours }: ColourScale): ReactNode {
 const MOST_NAMED = 3;
 
 export function Legend({ colouring: { quantity, scale, hasValues, leftOut } }: { colouring: Colouring }): ReactNode {
-  const unnamed = leftOut.length - MOST_NAMED;
   return (
     <MapCard flush gap="none" role="group" aria-label="Legend" style={styles.legend}>
       <Column fill gap="none" style={styles.content}>
@@ -53,8 +53,7 @@ export function Legend({ colouring: { quantity, scale, hasValues, leftOut } }: {
         {hasValues && <Ramp {...scale} />}
         {leftOut.length > 0 && (
           <Text variant="caption" colour="warning">
-            Unknown unit, left out: {leftOut.slice(0, MOST_NAMED).join(', ')}
-            {unnamed > 0 && ` and ${unnamed} more`}
+            Unknown unit, left out: {shortListOf(leftOut, MOST_NAMED)}
           </Text>
         )}
       </Column>

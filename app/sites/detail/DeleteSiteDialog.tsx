@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { useSiteOptions } from '@/components/options';
 import { Select } from '@/components/ui/Select';
 import { Notice } from '@/components/ui/States';
 import { countOf } from '@/domain/measures/format';
@@ -9,7 +10,6 @@ import { useEstate } from '@/hooks/useEstate';
 import { rollups } from '@/store/estate/rollups';
 import { removeSite } from '@/store/sites';
 
-import { useSiteOptions } from '../../devices/options';
 import { DeleteDialog } from '../shared/DeleteDialog';
 
 export function DeleteSiteDialog({ site, onClose }: { site: Site; onClose(): void }): ReactNode {

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { HealthLabel } from '@/components/HealthBar';
 import { PreviewMap } from '@/components/map/PreviewMap';
 import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
+import { useSiteOptions } from '@/components/options';
 import { MissingScreen } from '@/components/ReadView';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Layout';
@@ -24,7 +25,6 @@ import { useCounts } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
 import { changeArea, removeArea } from '@/store/sites';
 
-import { useSiteOptions } from '../../devices/options';
 import { changedFields } from '../shared/changedFields';
 import { DeleteDialog } from '../shared/DeleteDialog';
 import { useShowOnMap } from '../shared/opening';

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { namedOptions } from '@/components/options';
 import type { Option } from '@/components/ui/Choices';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Select } from '@/components/ui/Select';
@@ -7,8 +8,6 @@ import { TextField } from '@/components/ui/TextField';
 import { nameField } from '@/domain/fields';
 import { useEstate } from '@/hooks/useEstate';
 import { addProject } from '@/store/sites';
-
-import { namedOptions } from '../shared/options';
 
 const NEW_PROJECT = 'new';
 

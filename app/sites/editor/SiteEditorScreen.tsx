@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { FormSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
+import { USE_OPTIONS } from '@/components/options';
 import { MissingScreen } from '@/components/ReadView';
 import { TimeZoneSelect } from '@/components/TimeZoneSelect';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +21,6 @@ import { addSite, changeSite } from '@/store/sites';
 
 import { changedFields } from '../shared/changedFields';
 import { useShowAdded } from '../shared/opening';
-import { USE_OPTIONS } from '../shared/options';
 import { ProjectField } from './ProjectField';
 import { SitePositionField } from './SitePositionField';
 

@@ -12,7 +12,7 @@ import { HealthCard, type HealthCardProps } from '../shared/HealthCard';
 
 /** The size of the sites' areas together; false when none is drawn. */
 export function sizeOf(sites: readonly Site[], units: UnitSystem): string | false {
-  const hectares = sumBy(sites, ({ id }) => sumBy(rollups.areasAt(id), (area) => area.hectares));
+  const hectares = sumBy(sites, ({ id }) => rollups.hectaresAt(id));
   return hectares > 0 && formatHectares(hectares, units);
 }
 

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveList } from '@/components/LiveList';
+import { NoSitesGiven } from '@/components/NoSitesGiven';
 import { AsOf } from '@/components/ReadView';
 import { Button, IconButton } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/ListRow';
@@ -24,14 +25,7 @@ import { SiteViewDialog } from './SiteViewDialog';
 
 function NoSites(): ReactNode {
   const navigation = useAppNavigation();
-  if (!useHasRole('admin'))
-    return (
-      <EmptyState
-        icon="map-marker-outline"
-        title="No sites yet"
-        text="Ask an admin to add a site, or to share one with you."
-      />
-    );
+  if (!useHasRole('admin')) return <NoSitesGiven />;
   return (
     <EmptyState
       icon="map-marker-plus-outline"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { STATUS_OPTIONS, USE_OPTIONS } from '@/components/options';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Choices';
 import { Dialog } from '@/components/ui/Dialog';
@@ -8,7 +9,6 @@ import { countOf } from '@/domain/measures/format';
 import { DEFAULT_SITE_VIEW, type SiteView } from '@/domain/sites/listing';
 
 import { ChipsField } from '../shared/ChipsField';
-import { STATUS_OPTIONS, USE_OPTIONS } from '../shared/options';
 
 const ORDERS = [
   { value: 'worst', label: 'Worst first' },

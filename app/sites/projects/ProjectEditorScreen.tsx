@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { FormMultiSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { namedOptions } from '@/components/options';
 import { MissingScreen } from '@/components/ReadView';
 import { createProject } from '@/domain/sites/calls';
 import type { Project } from '@/domain/sites/schemas';
@@ -12,7 +13,6 @@ import { addProject, changeProject } from '@/store/sites';
 
 import { changedFields } from '../shared/changedFields';
 import { useShowAdded } from '../shared/opening';
-import { namedOptions } from '../shared/options';
 
 function ProjectForm({ project }: { project: Project | undefined }): ReactNode {
   const navigation = useAppNavigation();

@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+
+import { DEVICE_TYPE_NAMES, DEVICE_TYPES } from '@/domain/devices/schemas';
+import { STATUS_INFO, STATUSES } from '@/domain/devices/status';
+import { QUANTITIES, QUANTITY_NAMES } from '@/domain/measures/quantities';
+import { sortByName } from '@/domain/search';
+import { USE_NAMES, USES } from '@/domain/sites/uses';
+import { useEstate } from '@/hooks/useEstate';
+
+import type { Option } from './ui/Choices';
+
+export const USE_OPTIONS = USE_NAMES.map((value) => ({
+  value,
+  label: USES[value].label,
+  icon: USES[value].icon,
+  detail: USES[value].examples,
+}));
+
+export const STATUS_OPTIONS = STATUSES.map((value) => ({ value, tone: value, ...STATUS_INFO[value] }));
+
+export const DEVICE_TYPE_OPTIONS = DEVICE_TYPE_NAMES.map((value) => ({ value, ...DEVICE_TYPES[value] }));
+
+export const QUANTITY_OPTIONS = QUANTITY_NAMES.map((value) => ({
+  value,
+  label: QUANTITIES[value].label,
+  icon: QUANTITIES[value].icon,
+}));
+
+export function namedOptions<Item extends { id: string; name: string }>(
+  items: Iterable<Item>,
+  detailOf?: (item: Item) => string | undefined,
+): Option<string>[] {
+  return sortByName(items).map((item) => ({ value: item.id, label: item.name, detail: detailOf?.(item) }));
+}
+
+/** Sites that another organisation shares are left out unless asked for, since nothing can be put on them. */
+export function useSiteOptions(which: 'own' | 'all' = 'own'): Option<string>[] {
+  const estate = useEstate('sites');
+  return useMemo(
+    () =>
+      sortByName(estate.sites.values())
+        .filter((site) => which === 'all' || !site.shared_by)
+        .map((site) => ({
+          value: site.id,
+          label: site.name,
+          detail: site.shared_by ? `Shared by ${site.shared_by}` : site.location_label,
+          icon: USES[site.use].icon,
+        })),
+    [estate, which],
+  );
+}
