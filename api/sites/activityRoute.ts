@@ -52,6 +52,6 @@ export const activityRoute = route(listActivity, async ({ params, query, scope, 
   return paginate(entries, query, { newestFirst: 'entries.at' }, ({ subject, text, at, ...entry }) => ({
     ...entry,
     at: toIso(at),
-    text: `${subject || 'Someone'} ${entry.status ? STATUS_PHRASES[entry.status] : text}`,
+    text: `${subject ?? 'An integration'} ${entry.status ? STATUS_PHRASES[entry.status] : text}`,
   }));
 });

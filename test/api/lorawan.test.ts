@@ -50,6 +50,8 @@ test("an uplink is stored at its own time with the best signal, once, and withou
       { key: 'snr', last_value: 7 },
     ],
   });
+  const { items } = await admin.get(`/sites/${device.site_id}/activity`);
+  expect(items.map(({ text }) => text)).toContain('An integration changed the channels of Block 4 probe');
 });
 
 test('a decoded fix moves the pin, the registry never replaces a position, and the battery keeps its own time', async () => {

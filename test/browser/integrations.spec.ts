@@ -11,7 +11,7 @@ let target;
 test.beforeEach(async () => (target = await startTarget(500)));
 test.afterEach(() => target.stop());
 
-test('acceptance check 11: a target that answers 500 shows five retries and a failure', async ({ page, admin }) => {
+test('a target that answers 500 shows five retries and a failure', async ({ page, admin }) => {
   const device = await addDevice(admin);
   await signIn(page, admin, '/app/more');
   await button(page, /^Integrations/).click();
