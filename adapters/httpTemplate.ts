@@ -34,7 +34,7 @@ const headersSetting = z.string().transform((text, context) => {
   }
 });
 
-export function readSetting<Value>(environment: Environment, name: string, schema: z.ZodType<Value>): Value {
+function readSetting<Value>(environment: Environment, name: string, schema: z.ZodType<Value>): Value {
   return parseEnvironment(z.object({ [name]: schema }), environment)[name];
 }
 

@@ -72,7 +72,7 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const log = pino({ level: settings.logLevel, base: undefined });
   const location = locationOf(settings);
-  const metrics = settings.metricsToken ? await import('./operations/metrics') : undefined;
+  const metricsRouter = settings.metricsToken ? (await import('./operations/metrics')).metricsRouter : undefined;
   const database = await openDatabase(location, { log, now });
   const server = await listen(settings);
   const letGoOfData = claimDataFolder(location);
@@ -89,7 +89,7 @@ export async function startServer({
   const authenticator = createAuthenticator(services);
   const live = attachLiveSocket(server, services, authenticator);
   const app = createHttpApp(services, [
-    ...(metrics ? [metrics.metricsRouter(services, intake, live.count)] : []),
+    ...(metricsRouter ? [metricsRouter(services, intake, live.count)] : []),
     createRouter(routes, services, authenticator),
     webAppRouter(webDirectory),
   ]);

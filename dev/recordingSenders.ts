@@ -1,7 +1,7 @@
 import type { MessageSender, OutgoingMessage } from '@/api/platform/adapters';
 
 /** Keeps its messages in a list in place of sending them. */
-export class RecordingSender implements MessageSender {
+class RecordingSender implements MessageSender {
   readonly sent: OutgoingMessage[] = [];
   /** Messages to these addresses are refused. */
   readonly refusing = new Set<string>();

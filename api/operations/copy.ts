@@ -8,7 +8,7 @@ type Row = Record<string, BulkValue>;
 export type OnProgress = (table: string, copied: number, total: number) => void;
 
 /** In the order of their making, in which each refers only to those before it. */
-export const TABLE_NAMES = [
+const TABLE_NAMES = [
   ...Object.values(MIGRATIONS)
     .join()
     .matchAll(/create table (\w+)/g),

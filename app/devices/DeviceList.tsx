@@ -5,13 +5,14 @@ import { DeviceRow } from '@/components/DeviceRow';
 import { LiveList } from '@/components/LiveList';
 import { EstatePlaceholder } from '@/components/ReadView';
 import { Button, FloatingButton } from '@/components/ui/Button';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Chip } from '@/components/ui/Choices';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { PickerDialog } from '@/components/ui/Select';
 import { EmptyState } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { useCardRows } from '@/components/ui/useCardRows';
+import { SPACE } from '@/constants/theme';
 import { DEVICE_ORDERS, type DeviceOrder } from '@/domain/devices/order';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { countOf } from '@/domain/measures/format';
@@ -19,7 +20,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useEstateLoaded } from '@/hooks/useEstate';
 import { useHasRole } from '@/hooks/useSession';
-import { usePalette } from '@/hooks/useTheme';
 import { replica } from '@/store/estate/replica';
 
 import { NoDevices } from './NoDevices';
@@ -33,7 +33,7 @@ const isOwn = (device: DeviceProfile): boolean => !replica.maps.sites.get(device
 /** Every device, with its own search and Add button. It fills a screen that `holdsList`. */
 export function DeviceList(): ReactNode {
   const navigation = useAppNavigation();
-  const palette = usePalette();
+  const cardRow = useCardRows();
   const bottomInset = useBottomInset();
   const isAdmin = useHasRole('admin');
   const loaded = useEstateLoaded();
@@ -59,11 +59,7 @@ export function DeviceList(): ReactNode {
   }
 
   function row(device: DeviceProfile, index: number): ReactElement {
-    const style = [
-      { backgroundColor: palette.card },
-      index === 0 && styles.first,
-      index === shown.length - 1 && styles.last,
-    ];
+    const style = cardRow(index === 0, index === shown.length - 1);
     if (!selection) return <DeviceRow showSite device={device} style={style} />;
     const checked = selection.has(device.id);
     return (
@@ -74,12 +70,7 @@ export function DeviceList(): ReactNode {
         role="checkbox"
         aria-checked={checked}
         disabled={!isOwn(device)}
-        trailing={
-          <Icon
-            name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            colour={checked ? 'accentText' : 'muted'}
-          />
-        }
+        trailing={<CheckMark checked={checked} />}
         onPress={() => toggle([device])}
       />
     );
@@ -148,8 +139,6 @@ export function DeviceList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  first: { borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
-  last: { borderBottomLeftRadius: RADIUS.medium, borderBottomRightRadius: RADIUS.medium },
   select: { marginLeft: 'auto', paddingHorizontal: SPACE.s },
   corner: { position: 'absolute', top: 0, left: 0, right: -SPACE.l, pointerEvents: 'box-none' },
 });

@@ -5,11 +5,12 @@ import { DeviceRow } from '@/components/DeviceRow';
 import { HealthBar } from '@/components/HealthBar';
 import { LiveList } from '@/components/LiveList';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Column } from '@/components/ui/Layout';
 import { SectionHeader } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SearchField } from '@/components/ui/TextField';
+import { useCardRows } from '@/components/ui/useCardRows';
 import { SPACE } from '@/constants/theme';
 import { DEVICE_TYPES, type DeviceProfile } from '@/domain/devices/schemas';
 import type { DeviceFilter } from '@/domain/groups/schemas';
@@ -17,8 +18,6 @@ import { countOf } from '@/domain/measures/format';
 import { searchTest, sortByName } from '@/domain/search';
 import { useEstate } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
-
-import { useCardRows } from '../sites/shared/useCardRows';
 
 interface MemberChooserProps {
   /** With a filter, the list is a live preview of its members. Without one, it is for picking them. */
@@ -67,9 +66,6 @@ export function MemberChooser({ filter, picked, onPick, children }: MemberChoose
     const style = cardRow(index === 0, index === shown.length - 1);
     if (preview) return <DeviceRow showSite device={device} style={style} onPress={undefined} />;
     const checked = chosen.has(device.id);
-    const box = (
-      <Icon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} colour={checked ? 'accentText' : 'muted'} />
-    );
     return (
       <DeviceRow
         showSite
@@ -77,7 +73,7 @@ export function MemberChooser({ filter, picked, onPick, children }: MemberChoose
         style={style}
         role="checkbox"
         aria-checked={checked}
-        trailing={box}
+        trailing={<CheckMark checked={checked} />}
         onPress={() => onPick(xor(picked, [device.id]))}
       />
     );

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCardRows } from '@/components/ui/useCardRows';
 import { SPACE } from '@/constants/theme';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { cellText, columnChannels, type TableColumn } from '@/domain/groups/table';
@@ -15,7 +16,6 @@ import { useEntity } from '@/hooks/useEstate';
 import { useUnits } from '@/hooks/useSession';
 import { usePalette } from '@/hooks/useTheme';
 
-import { useCardRows } from '../sites/shared/useCardRows';
 import { NAME_COLUMN, type MemberTable } from './useMemberTable';
 
 function ColumnHeading({

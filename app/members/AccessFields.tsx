@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useSiteOptions } from '@/components/options';
-import { Icon } from '@/components/ui/Icon';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Card } from '@/components/ui/Layout';
 import { ListRow, ToggleRow } from '@/components/ui/ListRow';
 import { MultiSelect } from '@/components/ui/Select';
@@ -41,12 +41,7 @@ export function AccessFields({ control }: { control: Control<MemberValues, unkno
                 icon={ROLE_ICONS[role]}
                 title={ROLE_WORDS[role].name}
                 detail={ROLE_WORDS[role].can}
-                trailing={
-                  <Icon
-                    name={checked ? 'radiobox-marked' : 'radiobox-blank'}
-                    colour={checked ? 'accentText' : 'muted'}
-                  />
-                }
+                trailing={<CheckMark kind="radio" checked={checked} />}
                 onPress={() => chosen.onChange(role)}
               />
             );

@@ -9,8 +9,8 @@ import { countOf, withThousands } from '@/domain/measures/format';
 import { useEstate } from '@/hooks/useEstate';
 
 import { Button, IconButton } from '../ui/Button';
+import { CheckMark } from '../ui/CheckMark';
 import { Dialog } from '../ui/Dialog';
-import { Icon } from '../ui/Icon';
 import { Card, Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { PickerField } from '../ui/Select';
@@ -51,12 +51,7 @@ function ChannelDialog({ label, value, onChange, most, onClose }: ChoiceProps & 
         disabled={isFull && !checked}
         title={channelName(device, channel)}
         detail={[siteName, channel.unit, device.archived && 'Archived'].filter(Boolean).join(' · ')}
-        trailing={
-          <Icon
-            name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            colour={checked ? 'accentText' : 'muted'}
-          />
-        }
+        trailing={<CheckMark checked={checked} />}
         onPress={() => onChange(xor(value, [id]))}
       />
     );

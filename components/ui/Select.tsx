@@ -8,6 +8,7 @@ import { shortListOf } from '@/domain/names';
 import { searchTest } from '@/domain/search';
 
 import { Button } from './Button';
+import { CheckMark } from './CheckMark';
 import type { Option } from './Choices';
 import { Dialog } from './Dialog';
 import { Icon, type IconName } from './Icon';
@@ -48,18 +49,16 @@ export function PickerDialog<Value>({
 
   function row({ value, label, ...option }: Option<Value>): ReactElement {
     const checked = chosen.has(value);
-    const marks: IconName[] = multiple
-      ? ['checkbox-blank-outline', 'checkbox-marked']
-      : ['radiobox-blank', 'radiobox-marked'];
+    const kind = multiple ? 'checkbox' : 'radio';
     return (
       <ListRow
         key={String(value)}
-        role={multiple ? 'checkbox' : 'radio'}
+        role={kind}
         aria-checked={checked}
         title={label}
         detail={option.detail}
         icon={option.icon}
-        trailing={<Icon name={marks[Number(checked)]} colour={checked ? 'accentText' : 'muted'} />}
+        trailing={<CheckMark kind={kind} checked={checked} />}
         onPress={() => (onPick(value), multiple || onClose())}
       />
     );

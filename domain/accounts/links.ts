@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-export const APP_SCHEME = 'lapwing://';
+const APP_SCHEME = 'lapwing://';
 export const MAGIC_LINK_MINUTES = 10;
 
 /** A link that carries a one-time token, and the server that issued it. */

@@ -6,7 +6,7 @@ import { ROLES } from './roles';
 
 export const passwordField = z.string().min(8, 'Use at least 8 characters').max(200, 'Use at most 200 characters');
 
-export const phoneField = z
+const phoneField = z
   .string()
   .overwrite((phone) => phone.replace(/[\s().-]/g, ''))
   .regex(/^\+[1-9]\d{6,14}$/, 'Start with + and the country code, like +64 21 555 0100');

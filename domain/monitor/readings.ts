@@ -20,7 +20,7 @@ export interface Reading extends Point {
  */
 export type RateHistory = Map<number, Point[]>;
 
-export function changePerHour(history: Point[], { ts, value }: Point): number {
+function changePerHour(history: Point[], { ts, value }: Point): number {
   let low = 0;
   for (let high = history.length - 1; low < high;) {
     const middle = Math.ceil((low + high) / 2);

@@ -17,7 +17,7 @@ export function hectaresOf(boundary: Boundary): number {
   return squareMetresOf(boundary) / SQUARE_METRES_IN_A_HECTARE;
 }
 
-export function circleBoundary({ lat, lon, radius_m: radius }: Circle): Boundary {
+function circleBoundary({ lat, lon, radius_m: radius }: Circle): Boundary {
   const [ring] = circleAround([lon, lat], radius, { steps: CIRCLE_CORNERS, units: 'meters' }).geometry.coordinates;
   return { type: 'Polygon', coordinates: [ring.map(([x, y]) => [round(x, 7), round(y, 7)])] };
 }

@@ -21,7 +21,7 @@ export interface PastOutlook extends Outlook {
   pinValueOf(device: DeviceProfile): number | null;
 }
 
-export function standingLabel({ status, alert_level: level }: Standing): string {
+function standingLabel({ status, alert_level: level }: Standing): string {
   return status === 'offline' && level === 'alarm' ? 'Offline in alarm' : STATUS_INFO[status].label;
 }
 

@@ -16,7 +16,7 @@ export interface Outlook {
   problemsOf(device: DeviceProfile, state: DeviceState | undefined, now: number): readonly Problem[];
 }
 
-export const PRESENT: Outlook = {
+const PRESENT: Outlook = {
   standingOf: (_device, state) => state ?? NOT_HEARD,
   problemsOf: (device, state, now) => problemsOf(device, state, openAlertsOf(device.id), now),
 };

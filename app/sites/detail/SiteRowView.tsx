@@ -9,6 +9,7 @@ import { Card, Column, Row } from '@/components/ui/Layout';
 import { SectionHeader } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCardRows } from '@/components/ui/useCardRows';
 import { SPACE } from '@/constants/theme';
 import { formatClock } from '@/domain/clockText';
 import { STATUS_INFO } from '@/domain/devices/status';
@@ -23,7 +24,6 @@ import { useUnits } from '@/hooks/useSession';
 
 import { useMayManage } from '../../devices/useMayManage';
 import { useShowOnMap } from '../shared/opening';
-import { useCardRows } from '../shared/useCardRows';
 import type { SiteRow } from './rows';
 
 function AreaHeading({ area }: { area: Area }): ReactNode {
