@@ -44,6 +44,10 @@ async function planSteps(tx: Tx, ids: string[]) {
     ({ condition, step }) => condition === 'offline' && step.notice === 'opened' && !step.held,
   );
   const waits = await sitesStillGoingSilent(tx, silences);
+  // On PostgreSQL another device's alert can have opened since these were read. Its site is taken again, with it.
+  const planned = new Set(plans.map(({ id }) => id));
+  for (const alert of await untoldSilences(tx.db, uniq(silences.map((plan) => plan.site_id))))
+    if (!planned.has(alert.id)) waits.set(alert.site_id, tx.now);
   for (const plan of silences)
     if (waits.has(plan.site_id)) plan.step = { wakes: plan.step.wakes, next: waits.get(plan.site_id) };
   return plans;

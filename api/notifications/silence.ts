@@ -5,11 +5,14 @@ import { longestWaitForOthers, waitForOthers } from '@/domain/alerts/timing';
 import type { MonitorState } from '@/domain/monitor/state';
 
 /** The offline alerts at these sites of which nobody has been told yet. */
-export function untoldSilences(db: Db, siteIds: string[]): Promise<{ id: string; device_id: string }[]> {
+export function untoldSilences(
+  db: Db,
+  siteIds: string[],
+): Promise<{ id: string; device_id: string; site_id: string }[]> {
   return db
     .selectFrom('devices')
     .innerJoin('alerts', 'alerts.device_id', 'devices.id')
-    .select(['alerts.id', 'device_id'])
+    .select(['alerts.id', 'device_id', 'site_id'])
     .where('site_id', 'in', siteIds)
     .where('condition', '=', 'offline')
     .where('notified_at', 'is', null)
