@@ -10,7 +10,7 @@ import { backUp, restore, transfer, withExistingDatabase } from '@/api/operation
 import { locationOf } from '@/api/platform/database/open';
 import { readSettings } from '@/api/platform/settings';
 import { StartupError } from '@/api/platform/startupError';
-import { countOf } from '@/domain/measures/format';
+import { countOf, withThousands } from '@/domain/measures/format';
 import { SECOND } from '@/domain/time';
 import { description, version } from '@/package.json';
 
@@ -19,7 +19,7 @@ import { serve } from './serve';
 const REPLACE = ['--replace', 'overwrite a database that already holds data'] as const;
 
 const printProgress: OnProgress = (table, copied, total) =>
-  console.log(`${table}: ${copied.toLocaleString('en')} of ${countOf(total, 'row')}`);
+  console.log(`${table}: ${withThousands(copied)} of ${countOf(total, 'row')}`);
 const printNowAndThen = throttle(printProgress, 2 * SECOND, { edges: ['leading'] });
 const onProgress: OnProgress = (table, copied, total) =>
   (copied === total ? printProgress : printNowAndThen)(table, copied, total);

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
 import { splitChannelId } from '@/domain/devices/channelId';
+import { withThousands } from '@/domain/measures/format';
 import { getFigures, LEFT_OUT_REASONS, type Figure, type LeftOut, type Source } from '@/domain/sites/figures/calls';
 import { figureText, sourceText, trendText } from '@/domain/sites/figures/describe';
 import { FIGURES } from '@/domain/sites/figures/specs';
@@ -74,7 +75,7 @@ export function FigureSources({ siteId, areaId, brief, onClose }: FigureSourcesP
       </Card>
       {missing > 0 && (
         <Text variant="caption" colour="muted">
-          {missing.toLocaleString('en')} more {whole.failure ? 'need a connection.' : 'are loading.'}
+          {withThousands(missing)} more {whole.failure ? 'need a connection.' : 'are loading.'}
         </Text>
       )}
     </Dialog>

@@ -11,6 +11,7 @@ import type { Skipped } from '@/domain/imports/calls';
 import { deviceTypeIn, keepUsable } from '@/domain/imports/cells';
 import { idRegister } from '@/domain/imports/idRegister';
 import { matchRows, positionKey } from '@/domain/imports/match';
+import { withThousands } from '@/domain/measures/format';
 
 import { groupChoice } from './groupChoice';
 import { actionFor, nameFor, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
@@ -92,7 +93,7 @@ export const planDevices: Planner = async (db, job) => {
   for (const [things, count] of Object.entries(parts)) {
     if (count > MOST_PARTS)
       throw badFile(
-        `The file would make more than ${MOST_PARTS.toLocaleString('en')} ${things}, which is the limit. Split it.`,
+        `The file would make more than ${withThousands(MOST_PARTS)} ${things}, which is the limit. Split it.`,
       );
   }
   const batches: PreparedDevice[][] = [];

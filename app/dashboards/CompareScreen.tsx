@@ -9,7 +9,7 @@ import { EmptyState, Notice } from '@/components/ui/States';
 import { comparisonsOf, type Comparison } from '@/domain/graphs/compare';
 import { rangeParams, type Range } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
-import { countOf } from '@/domain/measures/format';
+import { countOf, withThousands } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import { shortListOf } from '@/domain/names';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
@@ -53,7 +53,7 @@ function Comparer({ comparisons, place }: { comparisons: Comparison[]; place: st
       {channels.length > 1 && (
         <MultiSelect
           label="Devices"
-          hint={`${shown.length} of ${channels.length.toLocaleString('en')} shown. A graph holds up to ${MAX_LINES}.`}
+          hint={`${shown.length} of ${withThousands(channels.length)} shown. A graph holds up to ${MAX_LINES}.`}
           options={options}
           value={shown}
           onChange={(ids) => setChoice({ quantity, ids: ids.slice(-MAX_LINES) })}

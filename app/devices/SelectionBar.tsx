@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { inMaintenance } from '@/domain/devices/view';
+import { withThousands } from '@/domain/measures/format';
 import { serverNow } from '@/store/clock';
 
 import {
@@ -57,7 +58,7 @@ interface SelectionBarProps {
 export function SelectionBar({ selected, allShownSelected, onToggleAll, onStop }: SelectionBarProps): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const [open, setOpen] = useState<BulkAction & { devices: DeviceProfile[] }>();
-  const count = `${selected.length.toLocaleString('en')} selected`;
+  const count = `${withThousands(selected.length)} selected`;
   return (
     <Row gap="xs" wrap>
       <IconButton icon="close" label="Stop selecting" onPress={onStop} />

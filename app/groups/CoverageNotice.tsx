@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/States';
-import { countOf } from '@/domain/measures/format';
+import { countOf, withThousands } from '@/domain/measures/format';
 
 import type { Coverage } from './useGroupRules';
 
@@ -20,7 +20,7 @@ export function CoverageNotice({ members, unfit }: Coverage): ReactNode {
       <Notice text={`Goes to ${countOf(members, 'member')} now and to all that join later, each in its own unit.`} />
     );
   const lines = unfit.slice(0, NAMED_AT_ONCE).map(({ device, reason }) => `${device.name}: ${reason}`);
-  const heading = `${unfit.length.toLocaleString('en')} of ${countOf(members, 'member')} cannot have this rule`;
+  const heading = `${withThousands(unfit.length)} of ${countOf(members, 'member')} cannot have this rule`;
   return (
     <Notice tone="warning" text={[`${heading}.`, ...lines].join('\n')}>
       {unfit.length > NAMED_AT_ONCE && (

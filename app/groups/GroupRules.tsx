@@ -9,7 +9,7 @@ import { describeTrigger } from '@/domain/alerts/describe';
 import { SEVERITY_TONES } from '@/domain/alerts/schemas';
 import { watchedBy } from '@/domain/groups/rules';
 import type { GroupRule } from '@/domain/groups/schemas';
-import { countOf } from '@/domain/measures/format';
+import { countOf, withThousands } from '@/domain/measures/format';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnits } from '@/hooks/useSession';
 import type { MaybePending } from '@/hooks/useWithQueued';
@@ -20,7 +20,7 @@ function RuleRow({ rule }: { rule: MaybePending<GroupRule> }): ReactNode {
   const navigation = useAppNavigation();
   const { members, unfit } = useCoverage(rule.group_id, rule);
   const tone = SEVERITY_TONES[rule.severity];
-  const reach = `on ${unfit.length > 0 ? `${(members - unfit.length).toLocaleString('en')} of ` : ''}${countOf(members, 'device')}`;
+  const reach = `on ${unfit.length > 0 ? `${withThousands(members - unfit.length)} of ` : ''}${countOf(members, 'device')}`;
   const detail = [
     describeTrigger(rule, watchedBy(rule), useUnits()),
     rule.enabled ? reach : 'turned off',

@@ -14,7 +14,7 @@ import { useCardRows } from '@/components/ui/useCardRows';
 import { SPACE } from '@/constants/theme';
 import { DEVICE_TYPES, type DeviceProfile } from '@/domain/devices/schemas';
 import type { DeviceFilter } from '@/domain/groups/schemas';
-import { countOf } from '@/domain/measures/format';
+import { countOf, withThousands } from '@/domain/measures/format';
 import { searchTest, sortByName } from '@/domain/search';
 import { useEstate } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
@@ -97,7 +97,7 @@ export function MemberChooser({ filter, picked, onPick, children }: MemberChoose
                 <Button
                   kind="quiet"
                   style={{ paddingRight: 0 }}
-                  label={`${allChosen ? 'Clear' : 'Pick'} all ${shown.length.toLocaleString('en')}`}
+                  label={`${allChosen ? 'Clear' : 'Pick'} all ${withThousands(shown.length)}`}
                   onPress={toggleAll}
                 />
               )

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Palette } from '@/constants/theme';
 import type { ImportResult, PreviewRow } from '@/domain/imports/calls';
 import type { Kind } from '@/domain/imports/fields';
-import { countOf, formatHectares } from '@/domain/measures/format';
+import { countOf, formatHectares, withThousands } from '@/domain/measures/format';
 import { useUnits } from '@/hooks/useSession';
 import { useIsWide } from '@/hooks/useTheme';
 
@@ -36,7 +36,7 @@ function Count({ label, count, colour, rows = [] }: CountProps): ReactNode {
       </Text>
       <Row gap="none" style={styles.spread}>
         <Text variant="figure" colour={count > 0 ? colour : 'muted'}>
-          {count.toLocaleString('en')}
+          {withThousands(count)}
         </Text>
         {rows.length > 0 && <Icon name="chevron-right" size={18} colour="muted" />}
       </Row>

@@ -16,7 +16,6 @@ export const SENDERS = ['push', 'email', 'sms', 'voice'] as const;
 export type Sender = (typeof SENDERS)[number];
 
 export const NOTIFY_WAYS = [...SENDERS, 'widget'] as const;
-export type NotifyWay = (typeof NOTIFY_WAYS)[number];
 
 export const WAY_INFO = {
   push: { label: 'Push', noun: 'push', icon: 'cellphone-message' },

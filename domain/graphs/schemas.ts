@@ -4,6 +4,7 @@ import { SEVERITIES } from '../alerts/schemas';
 import { channelIdField } from '../devices/channelId';
 import { channelSpecSchema } from '../devices/schemas';
 import { idField, timeField } from '../fields';
+import { withThousands } from '../measures/format';
 import { seriesSchema } from '../readings/calls';
 import { annotationSchema } from './annotations';
 import { rangeSchema } from './ranges';
@@ -17,7 +18,7 @@ export const aggregationField = z.enum(['raw', 'avg', 'min', 'max']);
 export function channelListField(most: number): z.ZodArray<z.ZodString> {
   return z
     .array(channelIdField)
-    .max(most, `Choose at most ${most.toLocaleString('en')} channels`)
+    .max(most, `Choose at most ${withThousands(most)} channels`)
     .overwrite((ids) => [...new Set(ids)]);
 }
 

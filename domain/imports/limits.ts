@@ -1,3 +1,5 @@
+import { withThousands } from '../measures/format';
+
 const MEGABYTE = 2 ** 20;
 
 export const MAX_FILE_BYTES = 50 * MEGABYTE;
@@ -18,7 +20,7 @@ export class FileError extends Error {}
 export function checkLimit(things: keyof typeof MOST, count: number): void {
   if (count > MOST[things])
     throw new FileError(
-      `The file has more than ${MOST[things].toLocaleString('en')} ${things}, which is the limit. Split or simplify it.`,
+      `The file has more than ${withThousands(MOST[things])} ${things}, which is the limit. Split or simplify it.`,
     );
 }
 

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import type { Position } from '../devices/view';
+import { withThousands } from '../measures/format';
 import { MAX_BOUNDARY_POINTS, type Boundary } from '../sites/schemas';
 import { RowFault } from './cells';
 import { checkLimit } from './limits';
@@ -74,7 +75,7 @@ export function pointCount({ polygons }: Parts): number {
 export function boundaryOf(parts: Parts): Boundary | undefined {
   const { polygons } = parts;
   if (pointCount(parts) > MAX_BOUNDARY_POINTS)
-    throw new RowFault(`Its boundary has more than ${MAX_BOUNDARY_POINTS.toLocaleString('en')} points`);
+    throw new RowFault(`Its boundary has more than ${withThousands(MAX_BOUNDARY_POINTS)} points`);
   if (polygons.length === 0) return undefined;
   return polygons.length === 1 && !parts.isMultiPolygon
     ? { type: 'Polygon', coordinates: polygons[0] }

@@ -51,7 +51,7 @@ test("an uplink is stored at its own time with the best signal, once, and withou
     ],
   });
   const { items } = await admin.get(`/sites/${device.site_id}/activity`);
-  expect(items.map(({ text }) => text)).toContain('An integration changed the channels of Block 4 probe');
+  expect(items.map(({ text }) => text)).toContain('An integration changed the channels of the device Block 4 probe');
 });
 
 test('a decoded fix moves the pin, the registry never replaces a position, and the battery keeps its own time', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Layout';
 import { STATUS_INFO, STATUSES } from '@/domain/devices/status';
+import { withThousands } from '@/domain/measures/format';
 import { useIsLive } from '@/hooks/useSession';
 import { rememberMap } from '@/store/map/memory';
 
@@ -20,7 +21,7 @@ export function CountChips(): ReactNode {
       {STATUSES.map((status) => (
         <Chip
           key={status}
-          label={counts[status].toLocaleString('en')}
+          label={withThousands(counts[status])}
           name={`${STATUS_INFO[status].label}: ${counts[status]}`}
           icon={STATUS_INFO[status].icon}
           iconColour={counts[status] === 0 || (status === 'ok' && !live) ? 'muted' : status}

@@ -5,6 +5,7 @@ import { HealthBar } from '@/components/HealthBar';
 import { Chip } from '@/components/ui/Choices';
 import { Column, Row } from '@/components/ui/Layout';
 import { STATUS_INFO, STATUSES, type Status, type StatusCounts } from '@/domain/devices/status';
+import { withThousands } from '@/domain/measures/format';
 
 interface HealthSummaryProps {
   counts: StatusCounts;
@@ -23,7 +24,7 @@ export function HealthSummary({ counts, status: chosen, onChange }: HealthSummar
         {STATUSES.filter((status) => counts[status] > 0 || status === chosen).map((status) => (
           <Chip
             key={status}
-            label={counts[status].toLocaleString('en')}
+            label={withThousands(counts[status])}
             name={`${counts[status]} ${STATUS_INFO[status].label}`}
             icon={STATUS_INFO[status].icon}
             iconColour={status}

@@ -1,4 +1,4 @@
-import { displayValue, formatAge, formatNumber, formatValue, withUnit } from '../../measures/format';
+import { displayValue, formatAge, formatNumber, formatValue, withThousands, withUnit } from '../../measures/format';
 import { QUANTITIES, type Measure } from '../../measures/quantities';
 import type { UnitSystem } from '../../measures/units';
 import { DAY, SECOND } from '../../time';
@@ -48,7 +48,7 @@ export function figureRemarks(figure: Figure, system: UnitSystem): string[] {
   if (figure.value === null) return [figure.left_out[0]?.reason === 'stale' ? 'No fresh data' : 'Check channels'];
   const remarks = [
     lead && (FIGURES[figure.id].combine === 'worst' ? gradeOf(lead) : trendText(lead, system)),
-    figure.left_out_count > 0 ? `${figure.left_out_count.toLocaleString('en')} left out` : figure.gaps && 'Has gaps',
+    figure.left_out_count > 0 ? `${withThousands(figure.left_out_count)} left out` : figure.gaps && 'Has gaps',
   ];
   return remarks.filter((remark) => typeof remark === 'string');
 }
