@@ -17,6 +17,7 @@ import { fillPath } from '@/domain/call';
 import { store } from '@/store';
 
 jest.mock('expo-linking', () => ({ getLinkingURL: () => null, addEventListener() {} }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-safe-area-context', () => {
   const { View } = jest.requireActual('react-native');
@@ -113,6 +114,7 @@ function webOnlyIn(node) {
   return [
     ...strays.map((stray) => `"${stray}" is outside a Text`),
     ...styles.filter((name) => !(name in nativeStyles)).map((name) => `${name} is not a native style`),
+    ...(/NaN|Infinity/.test(node.props.d) ? [`The path ${node.props.d} would crash the native parser`] : []),
     ...children.flatMap(webOnlyIn),
   ];
 }
