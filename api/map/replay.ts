@@ -91,7 +91,8 @@ async function nearestChannels(
   scope: Scope,
   { lat, lon, quantity }: QueryOf<typeof getReplayValues>,
 ): Promise<{ channels: (SeriesRef & { intervalS: number })[]; complete: boolean }> {
-  const north = sql`(coalesce(devices.lat, sites.lat) - ${lat})`;
+  // PostgreSQL fails a product that is too small to represent.
+  const north = sql`(abs(coalesce(devices.lat, sites.lat) - ${lat}) + 1e-9)`;
   const east = sql`((180 - abs(180 - abs(coalesce(devices.lon, sites.lon) - ${lon}))) * ${Math.cos((lat * Math.PI) / 180)})`;
   const rows = await mappedDevices(db, scope)
     .innerJoin('sites', 'sites.id', 'devices.site_id')
