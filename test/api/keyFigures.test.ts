@@ -1,4 +1,4 @@
-import { range, sum } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { DAY, HOUR, MINUTE } from '@/domain/time';
