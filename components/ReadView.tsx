@@ -11,6 +11,7 @@ import { Screen } from './ui/Screen';
 import { EmptyState, Loading } from './ui/States';
 import { Text } from './ui/Text';
 
+const MISSING_ICON = 'map-marker-question-outline';
 const NOT_STORED = {
   icon: 'cloud-off-outline',
   tone: 'offline',
@@ -43,6 +44,8 @@ export function ReadView<Data>({ read, children }: { read: Read<Data>; children(
   }
   if (!read.failure) return <Loading />;
   if (read.failure.status === 0) return <EmptyState {...NOT_STORED} />;
+  if (read.failure.status === 404)
+    return <EmptyState icon={MISSING_ICON} title="Not found" text={read.failure.message} />;
   return (
     <EmptyState icon="alert-circle-outline" tone="warning" title="This could not be loaded" text={read.failure.message}>
       <Button kind="secondary" label="Try again" onPress={read.reload} />
@@ -65,7 +68,7 @@ export function MissingScreen({ thing }: { thing: string }): ReactNode {
     <Screen title={thing}>
       {useEstateLoaded() ? (
         <EmptyState
-          icon="map-marker-question-outline"
+          icon={MISSING_ICON}
           title={`${thing} not found`}
           text="It has been deleted, or is not shared with you in this organisation."
         />

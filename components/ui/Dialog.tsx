@@ -172,5 +172,5 @@ const styles = StyleSheet.create({
   header: { paddingLeft: SPACE.l, padding: SPACE.s },
   title: { flex: 1 },
   content: { gap: SPACE.m, paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
-  footer: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
+  footer: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.l },
 });

@@ -106,7 +106,7 @@ function ClearOfKeyboard({ bottomInset, children }: { bottomInset: number; child
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: 56, paddingHorizontal: SPACE.xs },
+  header: { minHeight: 56, padding: SPACE.xs },
   indented: { paddingLeft: SPACE.m },
   content: { flexGrow: 1, gap: SPACE.m, paddingHorizontal: SPACE.l },
   footer: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },

@@ -1,5 +1,5 @@
 import type { KeyboardEvent, ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 
@@ -24,12 +24,14 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
       role="button"
       disabled={disabled}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, opacity: disabled ? 0.5 : pressed ? 0.65 : 1 },
-        style,
-      ]}
+      style={({ pressed }) => [styles.target, { opacity: disabled ? 0.5 : pressed ? 0.65 : 1 }, style]}
       {...keys}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The focus ring is drawn inside, since a card clips what is around its rows.
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, outlineOffset: -2 },
+});
