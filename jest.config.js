@@ -2,7 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/.cache/'];
 // Jest cannot require packages that ship only ES modules, so it compiles these too.
 const esOnlyPackages =
-  'd3-|internmap|supercluster|kdbush|geojson-vt|request-filtering-agent|iconv-lite|nodemailer|smtp-server|mailparser|shpjs|but-unzip';
+  'd3-|internmap|geojson-vt|request-filtering-agent|iconv-lite|nodemailer|smtp-server|shpjs|but-unzip';
 
 module.exports = {
   testTimeout: 60_000,

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Camera, SavedView } from '@/domain/map/views';
 
-import { signedOut } from '../session';
+import { meLoaded, signedOut } from '../session';
 
 /** What the map remembers of one user in one organisation. */
 export interface MapMemory extends Pick<SavedView, 'filters' | 'quantity'> {
@@ -21,6 +21,13 @@ export const mapSlice = createSlice({
       byOwner[payload.owner] = { ...NOTHING_REMEMBERED, ...byOwner[payload.owner], ...payload.changes };
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, (state) => void (state.byOwner = {})),
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, (state) => void (state.byOwner = {}))
+      .addCase(meLoaded, ({ byOwner }, { payload: { memberships } }) => {
+        for (const owner of Object.keys(byOwner)) {
+          if (!memberships.some(({ org_id: orgId }) => owner.endsWith(orgId))) delete byOwner[owner];
+        }
+      }),
 });
 export const { mapRemembered } = mapSlice.actions;

@@ -8,6 +8,7 @@ import { store } from '@/store';
 import { completeSignIn, signOut } from '@/store/account';
 import { snooze } from '@/store/alerts';
 import { replica } from '@/store/estate/replica';
+import { rememberMap } from '@/store/map/memory';
 import { orgChosen, serverChosen, signedIn, signedOut } from '@/store/session';
 import { keep, readKept } from '@/store/storage/kept';
 import { startSync } from '@/store/sync';
@@ -184,10 +185,11 @@ test('removal from an organisation deletes what was stored of it, and of it alon
   await keep(WATER, 'estate', { data: snapshotOf(pump('warning', 1)), asOf: 1 });
   await keep(ORCHARD, '/dashboards', { data: [], asOf: 1 });
   await goLive();
+  rememberMap({ quantity: 'soil_moisture' });
   server.me = meOf('mara', 'water');
   FakeSocket.latest.onclose();
   await pass(5 * SECOND);
-  expect(shown()).toBe('connecting: warning');
+  expect([shown(), store.getState().map.byOwner]).toEqual(['connecting: warning', {}]);
   expect([await readKept(ORCHARD, 'estate'), await readKept(ORCHARD, '/dashboards')]).toEqual([undefined, undefined]);
 });
 

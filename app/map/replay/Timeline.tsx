@@ -62,6 +62,8 @@ export function Timeline({ replay, history }: { replay: Replay; history: StatusH
       <TroubleBars history={history} />
       <Slider
         aria-label="Replay time"
+        // The slider hands its props straight to the native view, which knows no `aria-` names.
+        accessibilityLabel="Replay time"
         aria-valuemin={0}
         aria-valuemax={lastFrame}
         aria-valuenow={replay.frame}
