@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { sharingFolder } from './storage/documents';
 
 /** Undefined when the user chose nothing. */
 export async function pickFile(): Promise<
@@ -12,9 +14,9 @@ export async function pickFile(): Promise<
 
 /** Opens the system's share sheet. Only the last file is kept, since it can hold keys or another user's data. */
 export async function saveFile(name: string, mimeType: string, content: ArrayBuffer | string): Promise<void> {
-  const folder = new Directory(Paths.cache, 'shared');
+  const folder = sharingFolder();
   if (folder.exists) folder.delete();
-  folder.create();
+  folder.create({ intermediates: true });
   const file = new File(folder, name.replace(/[\\/:*?"<>|#%]/g, '_'));
   file.write(typeof content === 'string' ? content : new Uint8Array(content));
   await shareAsync(file.uri, { mimeType, dialogTitle: name });

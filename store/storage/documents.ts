@@ -4,6 +4,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const root = (): Directory => new Directory(Paths.document, 'stored');
 
+/** Among the documents, so that signing out clears it too. */
+export const sharingFolder = (): Directory => new Directory(root(), 'shared');
+
 /** What comes before a key's first slash names its folder. */
 async function fileOf(key: string): Promise<File> {
   return new File(root(), key.split('/')[0], `${await digestStringAsync(CryptoDigestAlgorithm.SHA256, key)}.json`);
