@@ -68,7 +68,7 @@ test('without mail, an admin learns of a disabled webhook on the map and enables
 
 test('a LoRaWAN device is added with one tap, and a token is made and revoked', async ({ page, server, admin }) => {
   async function makeKey(noun: string, name: string) {
-    await button(page, `New ${noun}`).click();
+    await button(page, `Add ${noun}`).click();
     await page.getByLabel('Name', { exact: true }).fill(name);
     await button(page, 'Create').click();
     const secret = await shown(page, /^lw\w_/).innerText();
