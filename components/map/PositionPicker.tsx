@@ -9,6 +9,7 @@ import type { MapHandle } from './MapCanvas';
 import { useEstateFeed } from './useEstateFeed';
 
 const DISTRICT_ZOOM = 9;
+const SITE_ZOOM = 14;
 const FIELD_ZOOM = 16;
 
 interface PositionPickerProps {
@@ -43,7 +44,7 @@ export function PositionPicker({ value, onChange, siteId, height = 260 }: Positi
       label="Position on the map"
       source={source}
       height={height}
-      initialView={value && { lat: value.lat, lon: value.lon, zoom }}
+      initialView={value && { lat: value.lat, lon: value.lon, zoom: Math.max(zoom, SITE_ZOOM) }}
       marker={value}
       onTap={(_target, position) => pick(position)}
       onMarkerMove={pick}
