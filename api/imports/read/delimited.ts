@@ -12,9 +12,7 @@ const LINES_PER_ROW = 11;
 
 /** After ", " the parser takes a quote for text. */
 function tidy(cell: string): string {
-  return withoutFormulaGuard(
-    cell.replace(/^ +"(.*)" *$/, '$1').trim(),
-  );
+  return withoutFormulaGuard(cell.replace(/^ +"(.*)" *$/, '$1').trim());
 }
 
 export function readDelimited(text: string, kind: Kind): Table {
