@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 
 import type { Palette } from '@/constants/theme';
 import { SEVERITY_TONES } from '@/domain/alerts/schemas';
@@ -64,7 +64,7 @@ interface DeviceRowProps extends Partial<ComponentProps<typeof ListRow>> {
 }
 
 /** A live row with a device's problem and its main value, or the value in breach. It opens Device Detail. */
-export function DeviceRow({ device, showSite, ...row }: DeviceRowProps): ReactNode {
+export const DeviceRow = memo(function DeviceRow({ device, showSite, ...row }: DeviceRowProps): ReactNode {
   const navigation = useAppNavigation();
   const site = useEntity('sites', device.site_id);
   const state = useEntity('states', device.id);
@@ -92,4 +92,4 @@ export function DeviceRow({ device, showSite, ...row }: DeviceRowProps): ReactNo
       {...row}
     />
   );
-}
+});

@@ -7,6 +7,10 @@ import { Platform } from 'react-native';
 import { FLOATING_BUTTON_ROOM } from './ui/Button';
 
 const END_ROOM = { paddingBottom: FLOATING_BUTTON_ROOM };
+/** As on phones. FlashList's default for the web draws twice as many rows out of sight. */
+const DRAW_DISTANCE = 250;
+/** Otherwise the first screenful is drawn and measured two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 /** Otherwise an entry that goes into alarm would be put above the top of the view. */
 const NO_ANCHOR = { disabled: true };
 
@@ -33,6 +37,8 @@ export function LiveList<Item>(props: FlashListProps<Item> & { scrollKey?: strin
     <Freeze freeze={covered && blurred}>
       <FlashList
         ref={list}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHOR}
         contentContainerStyle={END_ROOM}

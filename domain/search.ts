@@ -5,14 +5,16 @@ export function foldText(text: string): string {
   return (PLAIN_ASCII.test(text) ? text : text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')).toLowerCase();
 }
 
+/** For long lists, which fold their texts once and not at every key. */
+export function foldedSearchTest(search: string): (folded: string, moreFolded?: string) => boolean {
+  const words = foldText(search).split(/\s+/).filter(Boolean);
+  return (folded, moreFolded = '') => words.every((word) => folded.includes(word) || moreFolded.includes(word));
+}
+
 /** A text passes when it holds every word of the search, in any order. */
 export function searchTest(search: string): (text: string) => boolean {
-  const words = foldText(search).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return () => true;
-  return (text) => {
-    const folded = foldText(text);
-    return words.every((word) => folded.includes(word));
-  };
+  const matches = foldedSearchTest(search);
+  return search ? (text) => matches(foldText(text)) : () => true;
 }
 
 /** Sorts by name, with "Block 2" before "Block 10". Keys are built once, as a collator is slow on 50,000 names. */

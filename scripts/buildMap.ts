@@ -77,7 +77,7 @@ export async function buildMap(): Promise<void> {
 <div id="things" role="group" aria-label="On the map" aria-busy="true"></div>
 <footer role="none"><span id="scale"></span><span id="credits"></span></footer>
 <script>${script}</script>
-${ground.join('')}
+<div hidden>${ground.join('')}</div>
 </html>`,
   );
 }

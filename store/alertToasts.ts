@@ -6,20 +6,28 @@ import { replica } from './estate/replica';
 import { store } from './index';
 import { toastShown } from './toasts';
 
+function toastedAmong(ids: string[]): Alert[] {
+  return ids
+    .flatMap((id) => replica.maps.alerts.get(id) ?? [])
+    .filter((alert) => alert.widget && alert.state === 'active');
+}
+
 /** The `widget` way: a toast whenever alerts become active while the app is open. Returns how to stop. */
 export function toastActiveAlerts(): () => void {
-  const isToasted = (alert: Alert): boolean => alert.widget && alert.state === 'active';
   const activeIds = (): Set<string> | undefined =>
-    replica.loaded ? new Set([...replica.maps.alerts.values()].filter(isToasted).map(({ id }) => id)) : undefined;
+    replica.loaded ? new Set(toastedAmong([...replica.maps.alerts.keys()]).map(({ id }) => id)) : undefined;
   let known = activeIds();
 
   return replica.subscribe((change) => {
-    if (change !== 'all' && !change.alerts) return;
-    const before = known;
-    known = activeIds();
+    const changed = change === 'all' ? [...replica.maps.alerts.keys()] : (change.alerts ?? []);
+    const toasted = toastedAmong(changed);
     // What was already wrong when the app opened is for the tab's badge to show.
-    if (!before || !known) return;
-    const fresh = [...known].flatMap((id) => (before.has(id) ? [] : (replica.maps.alerts.get(id) ?? [])));
+    const fresh = toasted.filter(({ id }) => known?.has(id) === false);
+    if (change === 'all') known = activeIds();
+    else {
+      for (const id of changed) known?.delete(id);
+      for (const { id } of toasted) known?.add(id);
+    }
     const worst = minBy(fresh, ({ severity }) => SEVERITIES.indexOf(severity));
     if (!worst) return;
     const where = replica.maps.devices.get(worst.device_id)?.name ?? 'a new device';

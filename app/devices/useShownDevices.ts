@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { orderDevices, type DeviceOrder } from '@/domain/devices/order';
 import { DEVICE_TYPES, type DeviceProfile } from '@/domain/devices/schemas';
-import { searchTest, sortByName } from '@/domain/search';
+import { foldedSearchTest, foldText, sortByName } from '@/domain/search';
 import { useEstate } from '@/hooks/useEstate';
 
 interface ShownDevices {
@@ -20,11 +20,11 @@ export function useShownDevices(search: string, order: DeviceOrder, archived: bo
   const { listed, searchTexts } = useMemo(() => {
     const byName = sortByName([...estate.devices.values()].filter((device) => device.archived === archived));
     const textOf = ({ name, site_id, type, external_id, tags }: DeviceProfile): string =>
-      [name, estate.sites.get(site_id)?.name, DEVICE_TYPES[type].label, external_id, ...tags].join(' ');
+      foldText([name, estate.sites.get(site_id)?.name, DEVICE_TYPES[type].label, external_id, ...tags].join(' '));
     return { listed: byName, searchTexts: once(() => byName.map(textOf)) };
   }, [estate, archived]);
   const matching = useMemo(() => {
-    const matches = searchTest(search);
+    const matches = foldedSearchTest(search);
     return search ? listed.filter((_device, index) => matches(searchTexts()[index])) : listed;
   }, [listed, searchTexts, search]);
   const shown = useMemo(() => orderDevices(matching, order, live), [matching, order, live]);

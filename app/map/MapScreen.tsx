@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { MapHandle } from '@/components/map/MapCanvas';
@@ -60,12 +60,15 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
     if (target?.kind === 'site') visit(target);
     else select(target);
   }
-  function showFound(target: MapTarget): void {
-    Keyboard.dismiss();
-    setSearch('');
-    setSpot(undefined);
-    show(target);
-  }
+  const showFound = useCallback(
+    (target: MapTarget) => {
+      Keyboard.dismiss();
+      setSearch('');
+      setSpot(undefined);
+      show(target);
+    },
+    [show],
+  );
   const closeSheet = selected || spot ? () => tap(null) : undefined;
   useBackToClose(search ? () => setSearch('') : (replay?.stop ?? move?.finish ?? drawing?.undo ?? closeSheet));
 

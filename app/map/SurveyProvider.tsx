@@ -4,11 +4,12 @@ import { SECOND } from '@/domain/time';
 import { useEstate } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRollups } from '@/hooks/useRollups';
-import { surveyDevices, type Outlook, type Survey } from '@/store/map/survey';
+import { surveyDevices, surveyEstate, type Outlook, type Survey } from '@/store/map/survey';
 
 import { useMapFilters } from './useMapFilters';
 
-const SurveyContext = createContext(surveyDevices([], 0));
+const NO_DEVICES = surveyDevices([], 0);
+const SurveyContext = createContext(NO_DEVICES);
 
 /** One pass over the estate serves the chips, the list and the notices. A new value alone does not cause one. */
 export function SurveyProvider({ outlook, children }: { outlook?: Outlook; children: ReactNode }): ReactNode {
@@ -17,7 +18,7 @@ export function SurveyProvider({ outlook, children }: { outlook?: Outlook; child
   const alerts = useEstate('alerts');
   const now = useNow(5 * SECOND);
   const survey = useMemo(
-    () => surveyDevices(alerts.loaded ? estate.devices.values() : [], now, filters, outlook),
+    () => (alerts.loaded ? surveyEstate(estate.rollups, now, filters, outlook) : NO_DEVICES),
     [estate, alerts, now, filters, outlook],
   );
   return <SurveyContext value={survey}>{children}</SurveyContext>;

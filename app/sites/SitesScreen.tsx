@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OrgHeader } from '@/components/OrgHeader';
@@ -56,7 +56,11 @@ export function SitesScreen({ route }: ScreenProps<'Sites'>): ReactNode {
   const hasEntries = !!part && estate[part.kind].size > 0;
   const split = wide && hasEntries;
   const openId = split && estate[part.kind].has(params.open ?? '') ? params.open : undefined;
-  const show = (shown: SitesParams): void => navigation.setParams(shown);
+  const show = useCallback((shown: SitesParams) => navigation.setParams(shown), [navigation]);
+  const open = useCallback(
+    (id: string) => (wide ? show({ open: id }) : part && navigation.navigate(DETAIL_SCREENS[part.kind], { id })),
+    [wide, part, show, navigation],
+  );
 
   return (
     <View style={styles.panes}>
@@ -85,13 +89,7 @@ export function SitesScreen({ route }: ScreenProps<'Sites'>): ReactNode {
           />
           {!part && <DeviceList />}
           {part && !estate.loaded && <EstatePlaceholder />}
-          {part && estate.loaded && (
-            <part.List
-              openId={openId}
-              opensFirst={split && !openId}
-              onOpen={(id) => (wide ? show({ open: id }) : navigation.navigate(DETAIL_SCREENS[part.kind], { id }))}
-            />
-          )}
+          {part && estate.loaded && <part.List openId={openId} opensFirst={split && !openId} onOpen={open} />}
         </Screen>
       </View>
       {split && (

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import { badgeOf } from '@/domain/devices/badge';
 import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
-import { iconOf, positionOf } from '@/domain/devices/view';
+import { iconOf } from '@/domain/devices/view';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { Site } from '@/domain/sites/schemas';
 import { SECOND } from '@/domain/time';
@@ -11,6 +11,7 @@ import type { AreaRow, Batch, LabelRow, MapTarget, PinRow, SiteRow } from '@/map
 import { serverNow } from '@/store/clock';
 import { openAlertsOf } from '@/store/estate/alertIndex';
 import { replica, type ReplicaChange } from '@/store/estate/replica';
+import { rollups } from '@/store/estate/rollups';
 
 import { liveLabel, type PinStyle } from './pinStyle';
 import type { MapSource } from './source';
@@ -141,14 +142,11 @@ export class EstateFeed implements MapSource {
   }
 
   private syncPin(id: string, now: number): void {
-    const { devices, sites, states } = replica.maps;
-    const device = devices.get(id);
-    const site = device && this.sent.site.has(device.site_id) && sites.get(device.site_id);
-    if (!device || !site || device.archived) return this.remove('device', id);
-    const state = states.get(id) ?? UNHEARD;
+    const entry = rollups.counted.get(id);
+    if (!entry || !this.sent.site.has(entry.site.id)) return this.remove('device', id);
+    const { device, site, state = UNHEARD, lat, lon } = entry;
     const look = this.lookOf(device, state, now);
     const measure = look === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);
-    const { lat, lon } = positionOf(device, state, site);
     const icon = iconOf(device);
     const known = this.sent.device.get(id);
     if (known?.siteId !== site.id || known.row[3] !== lat || known.row[4] !== lon || known.row[5] !== icon) {
@@ -156,7 +154,8 @@ export class EstateFeed implements MapSource {
       this.sent.device.set(id, { siteId: site.id, row });
       if (!this.placed.get(site.id)?.push(row)) this.placed.set(site.id, [row]);
     } else if (known.row[1] !== look || known.row[2] !== measure) {
-      known.row = [id, look, measure, lat, lon, icon];
+      known.row[1] = look;
+      known.row[2] = measure;
       (this.batch.looks ??= []).push([id, look, measure]);
     }
   }

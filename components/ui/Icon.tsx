@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Palette } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
@@ -9,7 +9,7 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 export const ICON_FONT = MaterialCommunityIcons.font;
 
 /** Decoration only: whatever an icon means is also said in text or in a label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   colour = 'text',
@@ -19,4 +19,4 @@ export function Icon({
   colour?: keyof Palette;
 }): ReactNode {
   return <MaterialCommunityIcons name={name} size={size} color={usePalette()[colour]} aria-hidden />;
-}
+});

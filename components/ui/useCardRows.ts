@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
@@ -6,8 +7,15 @@ import { usePalette, useThemeName } from '@/hooks/useTheme';
 /** Styles the rows of a virtual list so that together they look like one `Card`. */
 export function useCardRows(): (first: boolean, last: boolean) => StyleProp<ViewStyle> {
   const { card, border } = usePalette();
-  const ground = { backgroundColor: card, borderColor: useThemeName() === 'light' ? border : card };
-  return (first, last) => [styles.row, ground, first && styles.first, last && styles.last];
+  const borderColor = useThemeName() === 'light' ? border : card;
+  // A row whose style is the same object is not drawn again.
+  return useMemo(() => {
+    const middle = [styles.row, { backgroundColor: card, borderColor }];
+    const top = [middle, styles.first];
+    const bottom = [middle, styles.last];
+    const only = [top, styles.last];
+    return (first, last) => (first ? (last ? only : top) : last ? bottom : middle);
+  }, [card, borderColor]);
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { sortByName } from '../search';
 import type { DeviceProfile, DeviceState } from './schemas';
 import { countsAs, STATUSES } from './status';
@@ -31,6 +33,8 @@ function rankingFor(order: DeviceOrder, { states, sites }: Surroundings): (devic
 export function orderDevices(byName: DeviceProfile[], order: DeviceOrder, estate: Surroundings): DeviceProfile[] {
   if (order === 'name') return byName;
   const rankOf = rankingFor(order, estate);
+  // Whole-number keys are walked in rising order, which spares a sort where there are only a few ranks.
+  if (order === 'worst') return ([] as DeviceProfile[]).concat(...Object.values(groupBy(byName, rankOf)));
   return byName
     .map((device) => ({ device, rank: rankOf(device) }))
     .sort((a, b) => a.rank - b.rank)

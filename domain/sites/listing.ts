@@ -1,5 +1,5 @@
 import { STATUSES, type Status, type StatusCounts } from '../devices/status';
-import { foldText, searchTest, sortByName } from '../search';
+import { foldedSearchTest, foldText, sortByName } from '../search';
 import type { Project, Site } from './schemas';
 import { USES, type Use } from './uses';
 
@@ -66,7 +66,7 @@ export function arrangeSites(
   countsOf: (site: Site) => StatusCounts,
 ): SiteSection[] {
   const { order, statuses, uses } = view;
-  const matches = searchTest(search);
+  const matches = foldedSearchTest(search);
   const shown = index.filter(
     ({ site, searchText }) =>
       (uses.length === 0 || uses.includes(site.use)) &&

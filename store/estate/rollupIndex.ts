@@ -10,7 +10,7 @@ import type { EstateMaps, ReplicaChange } from './replica';
 import { Tally, tallyIn, type Counted } from './tally';
 
 const NEVER_HEARD: Standing = { status: 'offline', alert_level: 'ok' };
-const COUNTED_FIELDS = ['status', 'alert_level', 'device', 'site', 'lat', 'lon'] as const;
+const COUNTED_FIELDS = ['status', 'alert_level', 'blind', 'device', 'site', 'lat', 'lon'] as const;
 /** The key under which a site's devices that stand in no area are counted. */
 export const NO_AREA = '';
 
@@ -22,6 +22,8 @@ interface Placing {
 /** The counts of one estate. A change costs only the devices it touches; areas and groups are counted once asked for. */
 export class RollupIndex {
   readonly counted = new Map<string, Counted>();
+  /** The devices that are not simply OK. */
+  readonly unwell = new Set<Counted>();
   readonly bySite = new Map<string, Tally>();
   readonly byProject = new Map<string, Tally>();
   readonly areasBySite = new Map<string, Set<Area>>();
@@ -88,9 +90,12 @@ export class RollupIndex {
 
   private recount(id: string): boolean {
     const [before, after] = [this.counted.get(id), this.entryOf(id)];
+    if (before) before.state = after?.state;
     if (COUNTED_FIELDS.every((field) => before?.[field] === after?.[field])) return false;
     if (before) this.count(before, -1);
     if (after) this.count(after, 1);
+    if (after) this.counted.set(id, after);
+    else this.counted.delete(id);
     return true;
   }
 
@@ -103,13 +108,22 @@ export class RollupIndex {
     const state = this.estate.states.get(id);
     const standing = state ?? NEVER_HEARD;
     const { lat, lon } = positionOf(device, state, site);
-    return { device, site, status: standing.status, alert_level: standing.alert_level, lat, lon };
+    return {
+      device,
+      site,
+      state,
+      blind: state?.blind,
+      status: standing.status,
+      alert_level: standing.alert_level,
+      lat,
+      lon,
+    };
   }
 
   private count(entry: Counted, sign: 1 | -1): void {
     const { device, site } = entry;
-    if (sign === 1) this.counted.set(device.id, entry);
-    else this.counted.delete(device.id);
+    if (entry.status !== 'ok' || entry.alert_level !== 'ok' || entry.blind)
+      this.unwell[sign === 1 ? 'add' : 'delete'](entry);
     tallyIn(this.bySite, site.id).count(entry, sign);
     if (site.project_id) tallyIn(this.byProject, site.project_id).count(entry, sign);
     this.countInArea(entry, sign);

@@ -5,9 +5,9 @@ import type { Area } from '@/domain/sites/schemas';
 
 import { replica, type Replica } from './replica';
 import { NO_AREA, RollupIndex } from './rollupIndex';
-import { Tally } from './tally';
+import { Tally, type Counted } from './tally';
 
-export type Rollup = Pick<Tally, 'counts' | 'devices'>;
+export type Rollup = Pick<Tally, 'counts' | 'devices'> & { members: ReadonlySet<Counted> };
 
 const EMPTY: Rollup = new Tally();
 
@@ -28,6 +28,15 @@ export class Rollups {
     return (this.built ??= new RollupIndex(this.source.maps));
   }
 
+  /** By device id. */
+  get counted(): ReadonlyMap<string, Counted> {
+    return this.index.counted;
+  }
+
+  get unwell(): ReadonlySet<Counted> {
+    return this.index.unwell;
+  }
+
   site(id: string): Rollup {
     return this.index.bySite.get(id) ?? EMPTY;
   }
@@ -43,7 +52,7 @@ export class Rollups {
   /** Counted afresh, for the preview of a filter that is not saved yet. */
   passing(filter: DeviceFilter): Rollup {
     const [passes, tally] = [filterTest(filter), new Tally()];
-    for (const entry of this.index.counted.values()) if (passes(entry.device, entry.site, entry)) tally.count(entry, 1);
+    for (const entry of this.counted.values()) if (passes(entry.device, entry.site, entry)) tally.count(entry, 1);
     return tally;
   }
 

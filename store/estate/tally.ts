@@ -1,4 +1,4 @@
-import type { DeviceProfile } from '@/domain/devices/schemas';
+import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
 import { addToCounts, countStatuses, type Standing, type StatusCounts } from '@/domain/devices/status';
 import type { Position } from '@/domain/devices/view';
 import type { Site } from '@/domain/sites/schemas';
@@ -7,6 +7,9 @@ import type { Site } from '@/domain/sites/schemas';
 export interface Counted extends Standing, Position {
   device: DeviceProfile;
   site: Site;
+  blind: boolean | undefined;
+  /** Kept current, so that a pass over every device need look nothing up. */
+  state: DeviceState | undefined;
 }
 
 /** Some devices and their counts. What it hands out stays the same object until it changes, as React needs. */

@@ -1,6 +1,6 @@
-import { partition } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
-import { searchTest, sortByName } from '@/domain/search';
+import { foldedSearchTest, foldText, sortByName } from '@/domain/search';
 import type { MapTarget } from '@/map/protocol';
 
 import type { EstateMaps } from '../estate/replica';
@@ -17,27 +17,32 @@ export function searchEstate(
   { sites, areas, devices }: Pick<EstateMaps, 'sites' | 'areas' | 'devices'>,
   search: string,
 ): MapTarget[] {
-  const matches = searchTest(search);
-  const siteName = (siteId: string): string => sites.get(siteId)?.name ?? '';
+  const matches = foldedSearchTest(search);
+  const siteName = memoize((siteId?: string) => foldText(sites.get(siteId ?? '')?.name ?? ''));
 
-  function find<Item extends { id: string; name: string; external_id: string | null }>(
+  function find<Item extends { id: string; name: string; external_id: string | null; site_id?: string }>(
     kind: MapTarget['kind'],
     items: Iterable<Item>,
-    otherWords: (item: Item) => string,
+    wordsOf: (item: Item) => string,
   ): Match[][] {
-    const found = [...items]
-      .filter((item) => matches(`${item.name} ${item.external_id ?? ''} ${otherWords(item)}`))
-      .map(({ id, name }) => ({ kind, id, name }));
-    return partition(found, ({ name }) => matches(name)).map((part) =>
-      part.length > MOST_SORTED ? part : sortByName(part),
-    );
+    function otherWords(item: Item): string {
+      const own = item.external_id ? `${item.external_id} ${wordsOf(item)}` : wordsOf(item);
+      return own ? `${foldText(own)} ${siteName(item.site_id)}` : siteName(item.site_id);
+    }
+    const [byName, byOtherWords]: Match[][] = [[], []];
+    for (const item of items) {
+      const name = foldText(item.name);
+      const found = matches(name) ? byName : matches(name, otherWords(item)) && byOtherWords;
+      if (found) found.push({ kind, id: item.id, name: item.name });
+    }
+    return [byName, byOtherWords].map((part) => (part.length > MOST_SORTED ? part : sortByName(part)));
   }
 
   const mapped = [...devices.values()].filter((device) => !device.archived);
   const kinds = [
     find('site', sites.values(), (site) => site.location_label),
-    find('area', areas.values(), (area) => `${area.purpose} ${siteName(area.site_id)}`),
-    find('device', mapped, (device) => `${device.tags.join(' ')} ${siteName(device.site_id)}`),
+    find('area', areas.values(), (area) => area.purpose),
+    find('device', mapped, (device) => device.tags.join(' ')),
   ];
-  return [...kinds.flatMap(([byName]) => byName), ...kinds.flatMap(([, byOtherWords]) => byOtherWords)];
+  return ([] as Match[]).concat(...kinds.map(([byName]) => byName), ...kinds.map(([, byOtherWords]) => byOtherWords));
 }

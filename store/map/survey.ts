@@ -1,12 +1,14 @@
 import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
 import { addToCounts, countsAs, countStatuses, type Standing, type StatusCounts } from '@/domain/devices/status';
-import { deviceShownTest, filtersDevices, siteShownTest, type MapFilters } from '@/domain/map/filters';
+import type { DeviceTest } from '@/domain/groups/filter';
+import { deviceShownTest, filtersDevices, isFiltering, siteShownTest, type MapFilters } from '@/domain/map/filters';
 import { problemsOf, worstFirst, type Problem } from '@/domain/map/problems';
 import type { MapTarget } from '@/map/protocol';
 
-import { openAlertsOf } from '../estate/alertIndex';
+import { alertedDeviceIds, openAlertsOf } from '../estate/alertIndex';
 import { replica } from '../estate/replica';
-import { rollups } from '../estate/rollups';
+import { rollups, type Rollups } from '../estate/rollups';
+import type { Counted } from '../estate/tally';
 
 export const NOT_HEARD: Standing = { status: 'offline', alert_level: 'ok' };
 
@@ -21,11 +23,15 @@ const PRESENT: Outlook = {
   problemsOf: (device, state, now) => problemsOf(device, state, openAlertsOf(device.id), now),
 };
 
+function passesTest(filters: MapFilters): DeviceTest {
+  return deviceShownTest(filters, filters.group_ids?.flatMap((id) => replica.maps.groups.get(id) ?? []) ?? []);
+}
+
 export function shownTest(
   filters: MapFilters,
   outlook = PRESENT,
 ): (device: DeviceProfile, state: DeviceState | undefined) => boolean {
-  const passes = deviceShownTest(filters, filters.group_ids?.flatMap((id) => replica.maps.groups.get(id) ?? []) ?? []);
+  const passes = passesTest(filters);
   return (device, state) => {
     const site = replica.maps.sites.get(device.site_id);
     return !device.archived && site !== undefined && passes(device, site, outlook.standingOf(device, state));
@@ -57,25 +63,34 @@ export interface Survey {
 }
 
 export function surveyDevices(
-  devices: Iterable<DeviceProfile>,
+  devices: Iterable<Counted>,
   now: number,
   filters: MapFilters = {},
   outlook = PRESENT,
 ): Survey {
   const { statuses = [], ...others } = filters;
-  const isCounted = shownTest(others, outlook);
+  const isCounted = passesTest(others);
   const survey: Survey = { counts: countStatuses([]), problems: [], troubledDevices: 0, hiddenAlarms: 0 };
-  for (const device of devices) {
-    const state = replica.maps.states.get(device.id);
+  for (const { device, site, state } of devices) {
     const standing = outlook.standingOf(device, state);
-    const counted = isCounted(device, state);
+    const counted = isCounted(device, site, standing);
     if (counted) addToCounts(survey.counts, standing, 1);
     if (counted && (statuses.length === 0 || statuses.some((status) => countsAs(standing, status)))) {
       const problems = outlook.problemsOf(device, state, now);
       if (problems.length > 0) survey.troubledDevices++;
       for (const problem of problems) survey.problems.push(problem);
-    } else if (!device.archived && countsAs(standing, 'alarm')) survey.hiddenAlarms++;
+    } else if (countsAs(standing, 'alarm')) survey.hiddenAlarms++;
   }
   survey.problems.sort(worstFirst);
+  return survey;
+}
+
+/** Most devices are OK and have no alert. Where no filter or replay could tell those apart, they are only counted. */
+export function surveyEstate({ counted, unwell }: Rollups, now: number, filters: MapFilters, past?: Outlook): Survey {
+  if (past || isFiltering({ ...filters, statuses: [] })) return surveyDevices(counted.values(), now, filters, past);
+  const alerted = [...alertedDeviceIds()].flatMap((id) => counted.get(id) ?? []);
+  const survey = surveyDevices([...unwell, ...alerted.filter((entry) => !unwell.has(entry))], now, filters);
+  survey.counts.ok += counted.size - survey.counts.total;
+  survey.counts.total = counted.size;
   return survey;
 }

@@ -6,8 +6,9 @@ import { ALERT_LEVELS, countStatuses, STATUSES } from '@/domain/devices/status';
 import { positionOf } from '@/domain/devices/view';
 import { membershipTest } from '@/domain/groups/filter';
 import { shapeOf } from '@/domain/sites/geometry';
-import { Replica } from '@/store/estate/replica';
-import { Rollups } from '@/store/estate/rollups';
+import { replica as appReplica, Replica } from '@/store/estate/replica';
+import { rollups as appRollups, Rollups } from '@/store/estate/rollups';
+import { surveyDevices, surveyEstate } from '@/store/map/survey';
 
 import { square } from '../support/shapes';
 
@@ -62,8 +63,15 @@ const ENTITIES = {
       fc.constantFrom(...ALERT_LEVELS),
       fc.boolean(),
       fc.option(fc.tuple(degrees, degrees), { freq: 2 }),
+      fc.record({ blind: fc.boolean(), last_seen_at: fc.integer({ min: 1, max: 9 }) }),
     )
-    .map(([id, level, silent, fix]) => ({ id, alert_level: level, status: silent ? 'offline' : level, fix })),
+    .map(([id, level, silent, fix, heard]) => ({
+      id,
+      ...heard,
+      alert_level: level,
+      status: silent ? 'offline' : level,
+      fix,
+    })),
 };
 
 const upsert = fc.oneof(
@@ -192,4 +200,26 @@ test('a new value alone changes no roll-up, and a new status changes only those 
   expect(rollups.revision).toBeGreaterThan(revision);
   expect(rollups.site('s0').counts).toEqual({ alarm: 1, warning: 0, offline: 1, ok: 0, total: 1 });
   expect(rollups.site('s1').counts).toBe(other);
+});
+
+test('the survey that skips healthy devices finds what a look at each of them does', () => {
+  const inOrder = (survey) => ({ ...survey, problems: sortBy(survey.problems, ['key']) });
+  fc.assert(
+    fc.property(fc.array(step, { minLength: 20, maxLength: 40 }), fc.subarray([...STATUSES]), (steps, statuses) => {
+      const note = { id: 'n', device_id: 'd0', severity: 'info', state: 'active', opened_at: '2027-01-01T00:00Z' };
+      appReplica.replace();
+      appReplica.apply({ upserts: { alerts: [note] }, removed: {} });
+      for (const each of steps) {
+        play(appReplica, each);
+        const { devices, sites, states } = appReplica.maps;
+        const shown = [...devices.values()]
+          .map((device) => ({ device, site: sites.get(device.site_id), state: states.get(device.id) }))
+          .filter(({ device, site }) => site && !device.archived);
+        expect(inOrder(surveyEstate(appRollups, 10, { statuses }))).toEqual(
+          inOrder(surveyDevices(shown, 10, { statuses })),
+        );
+      }
+    }),
+    { seed: 1, numRuns: 100 },
+  );
 });

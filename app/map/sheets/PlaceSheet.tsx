@@ -59,7 +59,7 @@ function Health(place: Place): ReactNode {
 
 function Problems({ onShow, ...place }: Place & Pick<SheetActions, 'onShow'>): ReactNode {
   useEstate('alerts');
-  const { problems } = surveyDevices(usePlaceRollup(place).devices, useNow());
+  const { problems } = surveyDevices(usePlaceRollup(place).members, useNow());
   if (problems.length === 0) return null;
   const { listed, folded } = foldAwaiting(problems);
   return (

@@ -1,14 +1,15 @@
 import { sumBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { formatHectares } from '@/domain/measures/format';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
+import { useEstate } from '@/hooks/useEstate';
 import { useUnits } from '@/hooks/useSession';
 import { rollups } from '@/store/estate/rollups';
 
-import { HealthCard, type HealthCardProps } from '../shared/HealthCard';
+import { HealthCard } from '../shared/HealthCard';
 
 /** The size of the sites' areas together; false when none is drawn. */
 export function sizeOf(sites: readonly Site[], units: UnitSystem): string | false {
@@ -16,12 +17,29 @@ export function sizeOf(sites: readonly Site[], units: UnitSystem): string | fals
   return hectares > 0 && formatHectares(hectares, units);
 }
 
-export function SiteCard({ site, ...card }: { site: Site } & Pick<HealthCardProps, 'selected' | 'onPress'>): ReactNode {
+interface SiteCardProps {
+  site: Site;
+  selected?: boolean;
+  onOpen(id: string): void;
+}
+
+/** It follows its own counts, so a list that is put in order again need not draw it again. */
+export const SiteCard = memo(function SiteCard({ site, selected, onOpen }: SiteCardProps): ReactNode {
+  useEstate('areas');
   const { icon, label } = USES[site.use];
   const facts = [
     site.shared_by && `Shared by ${site.shared_by}`,
     site.location_label || label,
     sizeOf([site], useUnits()),
   ];
-  return <HealthCard kind="site" entity={site} icon={icon} facts={facts} {...card} />;
-}
+  return (
+    <HealthCard
+      kind="site"
+      entity={site}
+      icon={icon}
+      facts={facts}
+      selected={selected}
+      onPress={() => onOpen(site.id)}
+    />
+  );
+});

@@ -60,8 +60,7 @@ export function SiteList(list: ListProps): ReactNode {
   if (index.length === 0) return <NoSites />;
 
   function row(item: SiteSection | Site): ReactElement {
-    if ('id' in item)
-      return <SiteCard site={item} selected={item.id === list.openId} onPress={() => list.onOpen(item.id)} />;
+    if ('id' in item) return <SiteCard site={item} selected={item.id === list.openId} onOpen={list.onOpen} />;
     return (
       <View style={styles.section}>
         <SectionHeader

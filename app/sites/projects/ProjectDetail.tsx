@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { LiveList } from '@/components/LiveList';
 import { AsOf, MissingScreen } from '@/components/ReadView';
@@ -49,6 +49,7 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
     countOf(counts.total, 'device'),
     useIsPending(id) && 'pending',
   ];
+  const openSite = useCallback((siteId: string) => navigation.navigate('SiteDetail', { id: siteId }), [navigation]);
   const edit = (): void => navigation.navigate('ProjectEditor', { id });
 
   const actions = isAdmin && (
@@ -88,9 +89,7 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
       <LiveList
         data={shown}
         keyExtractor={(site) => site.id}
-        renderItem={({ item }) => (
-          <SiteCard site={item} onPress={() => navigation.navigate('SiteDetail', { id: item.id })} />
-        )}
+        renderItem={({ item }) => <SiteCard site={item} onOpen={openSite} />}
         ListHeaderComponent={header}
         ListEmptyComponent={nothing}
       />
