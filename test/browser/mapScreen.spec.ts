@@ -66,6 +66,7 @@ test('filters own up to the alarms that they hide, outlive a reload and can be s
   const farm = await addFarm(admin);
   await farm.report();
   await signIn(page, admin);
+  await centreOf(page, 'Hill Vineyard');
   await button(page, 'Warning: 1').click();
   await expect(drawn(page, 'Hill Vineyard')).toBeHidden();
   await expect(sheet(page, 'Needs attention')).not.toContainText('Low soil moisture');
