@@ -35,13 +35,30 @@ export function isTimeZone(name: string): boolean {
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-/** How far the zone's clocks are ahead of UTC at this instant, in milliseconds. */
-export function zoneOffset(time: number, timeZone: string): number {
+function lookUpOffset(time: number, timeZone: string): number {
   const wallClock = wallClockFormat(timeZone).format(time);
   const [hour, minute] = wallClock.slice(-5).split(':').map(Number);
   const utc = new Date(time);
   const daysAhead = ((WEEKDAYS.indexOf(wallClock.slice(0, 3)) - utc.getUTCDay() + 8) % 7) - 1;
   return daysAhead * DAY + ((hour % 24) - utc.getUTCHours()) * HOUR + (minute - utc.getUTCMinutes()) * MINUTE;
+}
+
+const MOST_REMEMBERED_DAYS = 5000;
+const dayOffsets = memoize((_timeZone: string) => new Map<number, number>());
+
+function offsetAtStartOf(utcDay: number, timeZone: string): number {
+  const remembered = dayOffsets(timeZone);
+  if (remembered.size > MOST_REMEMBERED_DAYS) remembered.clear();
+  const offset = remembered.get(utcDay) ?? lookUpOffset(utcDay * DAY, timeZone);
+  remembered.set(utcDay, offset);
+  return offset;
+}
+
+/** How far the zone's clocks are ahead of UTC at this instant, in milliseconds. */
+export function zoneOffset(time: number, timeZone: string): number {
+  const utcDay = Math.floor(time / DAY);
+  const offset = offsetAtStartOf(utcDay, timeZone);
+  return offset === offsetAtStartOf(utcDay + 1, timeZone) ? offset : lookUpOffset(time, timeZone);
 }
 
 /** The first instant of the local day that lies `daysLater` days after the one holding `time`. */

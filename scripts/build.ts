@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
+import { dependencies } from '../package.json';
 import { buildMap, MAP_PAGE } from './buildMap';
 import { buildServiceWorker } from './buildServiceWorker';
 import { expoExport } from './expoExport';
@@ -31,6 +32,9 @@ const APP_INPUTS = [
   'metro.config.js',
 ];
 
+/** Loaded as hundreds of small files, these would take 15 MB more of the server's memory. */
+const BUNDLED = ['es-toolkit', 'kysely'];
+
 const STEPS: Record<string, Step> = {
   server: {
     title: 'the server',
@@ -43,7 +47,7 @@ const STEPS: Record<string, Step> = {
         entryNames: '[name]',
         outdir: 'dist/server',
         bundle: true,
-        packages: 'external',
+        external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
         platform: 'node',
         target: 'node20',
       }),

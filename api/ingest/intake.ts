@@ -48,7 +48,8 @@ export function createIntake({ database, log }: Services): Intake {
 
   async function commit(batch: () => Waiting[]): Promise<void> {
     const outcomes = await database.write((tx) => ingest(tx, batch()));
-    batch().forEach((waiting, index) => waiting.settle(outcomes[index]));
+    // The answers go out while the database is already at work on the next batch.
+    setImmediate(() => batch().forEach((waiting, index) => waiting.settle(outcomes[index])));
   }
 
   async function commitAll(): Promise<void> {

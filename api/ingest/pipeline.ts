@@ -47,6 +47,7 @@ async function receive(tx: Tx, monitor: DeviceMonitor, message: DecodedMessage):
   }
   // Whatever fell due before this message comes first, whether or not its timer has run.
   if ((monitor.state.check_at ?? Infinity) < tx.now) advance(monitor, tx);
+  if (monitor.state.last_seen_at === null) monitor.state.day_zone = monitor.config.timezone;
   monitor.state.last_seen_at = tx.now;
 
   const newKeys = unknownKeys(monitor, message);

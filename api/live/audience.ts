@@ -18,6 +18,9 @@ const MAX_UNSENT_BYTES = 16 * 2 ** 20;
 /** Past this many edits at once, as after an import, the compressed snapshot is the smaller download. */
 const MOST_EDITS_IN_A_MESSAGE = 2000;
 
+/** About 2,000 a second. Beyond what a phone can take in, routine values wait their turn and only the newest is sent. */
+const MOST_VALUES_IN_A_MESSAGE = 200;
+
 /** The sockets that see the same things. Their changes are read and written out once for all of them. */
 export class Audience {
   readonly sockets = new Set<WebSocket>();
@@ -52,18 +55,14 @@ export class Audience {
     if (!kind || !ids) return void (isOwn && this.stale.add(topic));
     const seesAll = isOwn && this.scope.site_ids === 'all';
     const relevant = seesAll || kind !== 'states' ? ids : ids.filter((id) => this.known.has(id));
-    if (topic === 'states' && this.lowData) return relevant.forEach((id) => this.heldBack.add(id));
+    if (topic === 'states') return relevant.forEach((id) => this.heldBack.add(id));
     if (!seesAll) relevant.forEach((id) => this.doubtful.add(id));
     this.mark(kind, relevant);
     if (kind === 'devices') this.mark('states', relevant);
   }
 
   async flush(): Promise<void> {
-    if (performance.now() - this.heldSince >= LOW_DATA_SPACING_MS) {
-      this.mark('states', [...this.heldBack]);
-      this.heldBack.clear();
-      this.heldSince = performance.now();
-    }
+    this.releaseValues();
     const { changed, doubtful, stale } = this;
     if (changed.size + stale.size === 0) return;
     [this.changed, this.doubtful, this.stale] = [new Map(), new Set(), new Set()];
@@ -103,6 +102,17 @@ export class Audience {
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
       else socket.send(bytes, { binary: false });
     }
+  }
+
+  private releaseValues(): void {
+    if (this.lowData && performance.now() - this.heldSince < LOW_DATA_SPACING_MS) return;
+    const longestHeld: string[] = [];
+    for (const id of this.heldBack) {
+      this.heldBack.delete(id);
+      if (longestHeld.push(id) === MOST_VALUES_IN_A_MESSAGE && !this.lowData) break;
+    }
+    this.mark('states', longestHeld);
+    this.heldSince = performance.now();
   }
 
   private async reload(): Promise<void> {

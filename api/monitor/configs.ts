@@ -39,7 +39,9 @@ export async function configsOf(
   const ids = [...missing.keys()];
   const rows = await db
     .selectFrom('devices')
-    .select(['id', 'no', 'org_id', 'key_hash', 'archived', 'expected_interval_s', 'channels', 'next_slot'])
+    .innerJoin('sites', 'sites.id', 'devices.site_id')
+    .select(['devices.id', 'devices.org_id', 'timezone'])
+    .select(['no', 'key_hash', 'archived', 'expected_interval_s', 'channels', 'next_slot'])
     .select(({ selectFrom }) =>
       selectFrom('webhook_channels')
         .select('webhook_id')
@@ -47,7 +49,7 @@ export async function configsOf(
         .limit(1)
         .as('webhook'),
     )
-    .where('id', 'in', ids)
+    .where('devices.id', 'in', ids)
     .execute();
   const rules = await db
     .selectFrom('rules')

@@ -10,6 +10,8 @@ export interface DeviceConfig extends MonitorConfig {
   no: number;
   org_id: string;
   key_hash: string;
+  /** The site's, when this was read. */
+  timezone: string;
   archived: boolean;
   channels: ChannelSpec[];
   next_slot: number;

@@ -2,8 +2,9 @@ import type { Db } from '@/api/platform/database/types';
 import { bucketsFor } from '@/domain/readings/buckets';
 import { MAX_GRAPH_POINTS, type Aggregation, type Series } from '@/domain/readings/calls';
 import type { Totals } from '@/domain/readings/summaries';
-import { SECOND, toIso } from '@/domain/time';
+import { DAY, SECOND, toIso } from '@/domain/time';
 
+import { readDayTotals } from './dayTotals';
 import { readPoints, type TimeRange } from './read';
 import type { VisibleChannel } from './series';
 import { readTotals } from './totals';
@@ -27,7 +28,7 @@ export async function readSeries(
       return { bucket_s: 0, points: points.map(({ ts, value }) => ({ ts: toIso(ts), value })) };
   }
   const { width, edges } = bucketsFor(range.from, range.to, channel.timezone, bucketS && bucketS * SECOND);
-  const totals = await readTotals(db, channel, range, edges);
+  const totals = await (width % DAY === 0 ? readDayTotals : readTotals)(db, channel, range, edges);
   return {
     bucket_s: width / SECOND,
     points: totals.flatMap((bucket, index) =>

@@ -1,7 +1,7 @@
-// Everything that reads readings goes through this file or `totals.ts`, which add what is still in the tails.
+// Everything that reads readings goes through this folder, which adds what is still in the tails.
 // Give them the `db` of a snapshot or a write, so that a tail moved meanwhile is counted exactly once.
 import type { Db } from '@/api/platform/database/types';
-import type { Point } from '@/domain/monitor/readings';
+import type { Point, Reading } from '@/domain/monitor/readings';
 import { summarise, type Summary } from '@/domain/readings/summaries';
 
 import { seriesOf, type SeriesRef } from './series';
@@ -17,8 +17,12 @@ export function byTime(a: Point, b: Point): number {
   return a.ts - b.ts;
 }
 
+export function pointsInTail(tail: Reading[], channelSlot: number, { from, to }: TimeRange): Point[] {
+  return tail.filter(({ slot, ts }) => slot === channelSlot && ts >= from && ts < to);
+}
+
 /** One list for each channel, in the order given. */
-export async function readTails(db: Db, channels: SeriesRef[], { from, to }: TimeRange): Promise<Point[][]> {
+export async function readTails(db: Db, channels: SeriesRef[], range: TimeRange): Promise<Point[][]> {
   const rows = await db
     .selectFrom('device_states')
     .select(['device_id', 'tail'])
@@ -29,9 +33,7 @@ export async function readTails(db: Db, channels: SeriesRef[], { from, to }: Tim
     )
     .execute();
   const tails = new Map(rows.map((row) => [row.device_id, readTail(row.tail)]));
-  return channels.map((channel) =>
-    (tails.get(channel.device_id) ?? []).filter(({ slot, ts }) => slot === channel.slot && ts >= from && ts < to),
-  );
+  return channels.map((channel) => pointsInTail(tails.get(channel.device_id) ?? [], channel.slot, range));
 }
 
 /** The first `limit` readings of a range, or the last, always in time order. Page by moving `from` past the last. */

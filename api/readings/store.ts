@@ -1,7 +1,8 @@
 import type { DeviceMonitor } from '@/api/monitor/types';
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
 import type { Reading } from '@/domain/monitor/readings';
-import { summarise, SUMMARY_WIDTHS } from '@/domain/readings/summaries';
+import { summarise, summariseDays, SUMMARY_WIDTHS } from '@/domain/readings/summaries';
+import { DAY } from '@/domain/time';
 
 import { seriesOf } from './series';
 import { appendToTail, EMPTY_TAIL, readTail, TAIL_CAPACITY, tailLength } from './tail';
@@ -42,7 +43,7 @@ export async function storeReadings(tx: Tx, monitors: DeviceMonitor[]): Promise<
   const readingValues: number[] = [];
   const summaryValues: number[] = [];
   for (const monitor of monitors) {
-    const { config, accepted, tail } = monitor;
+    const { config, state, accepted, tail } = monitor;
     if (accepted.length === 0) continue;
     if (tailLength(tail) + accepted.length <= TAIL_CAPACITY) {
       monitor.tail = appendToTail(tail, accepted);
@@ -54,8 +55,10 @@ export async function storeReadings(tx: Tx, monitors: DeviceMonitor[]): Promise<
     bySlot.forEach((readings, slot) => {
       const series = seriesOf({ device_no: config.no, slot });
       for (const { ts, value } of readings) readingValues.push(series, ts, value);
-      for (const width of SUMMARY_WIDTHS) {
-        for (const part of summarise(readings, width).values()) {
+      const levels = SUMMARY_WIDTHS.map((width) => ({ width, parts: summarise(readings, width) }));
+      if (state.day_zone) levels.push({ width: DAY, parts: summariseDays(readings, state.day_zone) });
+      for (const { width, parts } of levels) {
+        for (const part of parts.values()) {
           summaryValues.push(series, width, part.start, part.count, part.sum, part.min, part.max);
           summaryValues.push(part.first_ts, part.first, part.last_ts, part.last);
         }

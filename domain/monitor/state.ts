@@ -43,6 +43,8 @@ export interface MonitorState extends Standing {
   rules: Record<string, RuleProgress>;
   fix?: [number, number];
   last_message?: LastMessage;
+  /** The zone by whose days all of the device's readings are summarised: its site's, when it first reported. */
+  day_zone?: string;
   /** When the device's check is scheduled. */
   check_at?: number;
   /** After the server's clock was set back: the newest time that any stored reading may have. */

@@ -1,5 +1,5 @@
 import type { Point } from '../monitor/readings';
-import { HOUR, MINUTE } from '../time';
+import { HOUR, MINUTE, startOfLocalDay } from '../time';
 
 export const QUARTER_HOUR = 15 * MINUTE;
 /** Finest first. Every time zone's midnight falls on a quarter of an hour. */
@@ -29,9 +29,26 @@ export function addTotals(into: Totals, other: Totals): void {
 
 /** Adds points, in any order, to the summaries of the given width, which are keyed by their start. */
 export function summarise(points: Point[], width: number, into = new Map<number, Summary>()): Map<number, Summary> {
+  return summariseBy(points, (ts) => Math.floor(ts / width) * width, into);
+}
+
+export function summariseDays(points: Point[], timeZone: string): Map<number, Summary> {
+  let [start, end] = [0, 0];
+  const dayOf = (ts: number): number => {
+    if (ts < start || ts >= end) [start, end] = [startOfLocalDay(ts, timeZone), startOfLocalDay(ts, timeZone, 1)];
+    return start;
+  };
+  return summariseBy(points, dayOf, new Map());
+}
+
+function summariseBy(
+  points: Point[],
+  startOf: (ts: number) => number,
+  into: Map<number, Summary>,
+): Map<number, Summary> {
   let summary: Summary | undefined;
   for (const { ts, value } of points) {
-    const start = Math.floor(ts / width) * width;
+    const start = startOf(ts);
     if (summary?.start !== start) summary = into.get(start);
     if (!summary) {
       summary = {

@@ -1,7 +1,7 @@
 import { chunk, groupBy, sum, uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { DAY, MINUTE, SECOND, toIso } from '@/domain/time';
+import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
 
 import { newAdmin } from '../support/people';
 import { evenly, postHistory } from '../support/readings';
@@ -124,4 +124,20 @@ test('buckets equal a direct calculation, whatever the order in which readings a
     { seed: 2027, numRuns: 20, endOnFailure: true },
   );
   expect(envelopes).toBeGreaterThan(10);
+});
+
+test("days follow a site's new time zone, for earlier readings too", async () => {
+  const device = await deviceIn('UTC');
+  const from = Date.parse('2026-02-01T00:00:00Z');
+  const readings = Array.from({ length: 72 }, (_, hour) => ({
+    channel: device.channels[0].key,
+    value: 1,
+    ts: from + hour * HOUR,
+  }));
+  await device.send({ readings });
+  const dailySums = async () =>
+    (await read(device, from - DAY, from + 5 * DAY, 'sum', 86_400)).points.map(({ value }) => value);
+  expect(await dailySums()).toEqual([24, 24, 24]);
+  await admin.patch(`/sites/${device.site_id}`, { timezone: 'Asia/Tokyo' });
+  expect(await dailySums()).toEqual([15, 24, 24, 9]);
 });

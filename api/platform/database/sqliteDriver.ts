@@ -46,6 +46,11 @@ class ThreadConnection implements DatabaseConnection {
     return { rows };
   }
 
+  begin(sql: string): void {
+    this.worker.postMessage({ sql, parameters: [], inTransaction: false, silent: true } satisfies SqliteRequest);
+    this.inTransaction = true;
+  }
+
   streamQuery(): never {
     throw new Error('Read long results in pages, so that no connection is held meanwhile');
   }
@@ -83,8 +88,7 @@ export class SqliteThreadDriver implements Driver {
   }
 
   async beginTransaction(connection: ThreadConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw(this.options.readonly ? 'begin' : 'begin immediate'));
-    connection.inTransaction = true;
+    connection.begin(this.options.readonly ? 'begin' : 'begin immediate');
   }
 
   async commitTransaction(connection: ThreadConnection): Promise<void> {

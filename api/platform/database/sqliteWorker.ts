@@ -20,7 +20,7 @@ function connect(): Sqlite.Database {
     opened.pragma('wal_autocheckpoint = 16000');
     opened.pragma('journal_size_limit = 134217728');
   }
-  opened.pragma(`cache_size = ${readonly ? -4000 : -24_000}`);
+  opened.pragma(`cache_size = ${readonly ? -2000 : -16_000}`);
   opened.pragma('temp_store = MEMORY');
   // The built-in function folds only ASCII.
   opened.function('lower', { deterministic: true }, (text: unknown) =>
