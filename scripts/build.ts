@@ -32,7 +32,7 @@ const APP_INPUTS = [
   'metro.config.js',
 ];
 
-/** Loaded as hundreds of small files, these would take 15 MB more of the server's memory. */
+/** Loaded as hundreds of small files, these would take more of the server's memory. */
 const BUNDLED = ['es-toolkit', 'kysely'];
 
 const STEPS: Record<string, Step> = {
