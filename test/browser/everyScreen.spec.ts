@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { addressOf, registeredScreens, screenParameters } from '@/dev/screens';
+
 import { button, expect, shown, signIn, test } from '../support/browser';
 import { addFarm } from '../support/farm';
 import { png, uploadLayer } from '../support/layerFiles';
 import { newMember, signUp, type Person } from '../support/people';
-import { accessFaults, overflowing, registeredScreens, visit } from '../support/screens';
+import { accessFaults, overflowing, visit } from '../support/screens';
 import { addWebhook, ALLOW_LOOPBACK } from '../support/target';
 
 const SCREENS = registeredScreens();
@@ -18,7 +20,7 @@ test.use({
 });
 
 /** One of everything, with long names. Returns the parameters of the screens that take any. */
-async function addEverything(admin: Person): Promise<Record<string, Record<string, string>>> {
+async function addEverything(admin: Person) {
   const { project, orchard, area, west, group, report } = await addFarm(admin);
   await report();
   const name = LONG_NAME;
@@ -34,42 +36,8 @@ async function addEverything(admin: Person): Promise<Record<string, Record<strin
   const webhook = await addWebhook(admin, admin, [west], { enabled: false });
   const member = await admin.post('/members', { email: `${name.split(' ')[0]}@example.test`, role: 'operator' });
   const { body: layer } = await uploadLayer(admin, png(60, 40, [0, 0, 0]), { name, site_id: orchard.id });
-  return {
-    SiteDetail: { id: orchard.id },
-    SiteEditor: { id: orchard.id },
-    AreaEditor: { id: area.id },
-    GroupDetail: { id: group.id },
-    GroupEditor: { id: group.id },
-    GroupRuleEditor: { groupId: group.id },
-    ProjectDetail: { id: project.id },
-    DeviceDetail: { id: west.id },
-    DeviceKey: { id: west.id },
-    DeviceEditor: { id: west.id },
-    RuleEditor: { deviceId: west.id },
-    Dashboard: { id: dashboard.id },
-    DashboardEditor: { id: dashboard.id },
-    WidgetEditor: { dashboardId: dashboard.id, index: '0' },
-    Graph: { id: graph.id },
-    GraphEditor: { id: graph.id },
-    EventEditor: { deviceIds: west.id },
-    Compare: { siteId: orchard.id },
-    Report: { id: mailed.id },
-    ReportEditor: { id: mailed.id },
-    ExportView: { sourceType: 'graph', sourceId: graph.id },
-    Webhook: { id: webhook.id },
-    Member: { id: member.id },
-    LayerEditor: { id: layer.id },
-  };
-}
-
-function addressOf(path: string, params: Record<string, string> = {}): string {
-  const query = new URLSearchParams(params);
-  const filled = path.replace(/:(\w+)/g, (_, key) => {
-    expect(params, `The parameters of ${path}`).toHaveProperty(key);
-    query.delete(key);
-    return params[key];
-  });
-  return `${filled}?${query}`;
+  const things = { site: orchard, device: west, report: mailed };
+  return screenParameters({ ...things, area, group, project, dashboard, graph, webhook, member, layer });
 }
 
 async function expectFinished(page: Page, name: string) {

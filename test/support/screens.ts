@@ -1,27 +1,5 @@
-import { runInNewContext } from 'node:vm';
-
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { buildSync } from 'esbuild';
-
-/** The app's own list of screens, built without the components, which Node cannot load. */
-export function registeredScreens(): { name: string; path: string; role?: string }[] {
-  const { outputFiles } = buildSync({
-    entryPoints: ['app/navigation/screens.ts'],
-    loader: { '.tsx': 'empty' },
-    bundle: true,
-    globalName: 'registry',
-    write: false,
-    logLevel: 'error',
-  });
-  const { TABS, screensOf } = runInNewContext(`${outputFiles[0].text}; registry`);
-  const inTab = (tab: string, name: string) => {
-    const { path, role } = screensOf(tab)[name];
-    return { name, role, path: `/app/${tab.toLowerCase()}/${path}` };
-  };
-  const pushed = Object.keys(screensOf('More')).filter((name) => name !== 'More');
-  return [...pushed.map((name) => inTab('More', name)), ...TABS.map(({ name }) => inTab(name, name))];
-}
 
 /** Goes to an address as the browser's Back and Forward do, which is far quicker than loading the app again. */
 export function visit(page: Page, path: string) {
