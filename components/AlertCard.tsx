@@ -1,5 +1,5 @@
 import { capitalize } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { tint } from '@/constants/theme';
@@ -55,7 +55,11 @@ function ValueNow({
 }
 
 /** An alert, what has been done about it, and for operators what can be done. */
-export function AlertCard({ alert, showDevice, leading = !showDevice }: AlertCardProps): ReactNode {
+export const AlertCard = memo(function AlertCard({
+  alert,
+  showDevice,
+  leading = !showDevice,
+}: AlertCardProps): ReactNode {
   const navigation = useAppNavigation();
   const palette = usePalette();
   const device = useEntity('devices', alert.device_id);
@@ -121,6 +125,6 @@ export function AlertCard({ alert, showDevice, leading = !showDevice }: AlertCar
       {mayRespond && <AlertActions key={alert.id} alert={alert} leading={leading} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
 import { splitChannelId } from '@/domain/devices/channelId';
@@ -16,6 +15,7 @@ import { StatusPin } from './StatusPin';
 import { Dialog } from './ui/Dialog';
 import { Card } from './ui/Layout';
 import { ListRow } from './ui/ListRow';
+import { LongList } from './ui/LongList';
 import { Text } from './ui/Text';
 
 const LONG_LIST = 8;
@@ -71,7 +71,7 @@ export function FigureSources({ siteId, areaId, brief, onClose }: FigureSourcesP
         {about}
       </Text>
       <Card flush fill={long}>
-        {long ? <FlashList data={entries} renderItem={({ item }) => row(item)} /> : entries.map(row)}
+        {long ? <LongList data={entries} renderItem={({ item }) => row(item)} /> : entries.map(row)}
       </Card>
       {missing > 0 && (
         <Text variant="caption" colour="muted">

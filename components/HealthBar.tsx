@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { STATUS_INFO, STATUSES, worstStatus, type Status, type StatusCounts } from '@/domain/devices/status';
 import { countOf } from '@/domain/measures/format';
@@ -17,8 +18,15 @@ const NOUNS: Record<Status, [singular: string, plural: string]> = {
   ok: ['ok', 'ok'],
 };
 
+interface HealthProps {
+  counts: StatusCounts;
+}
+
+/** A list reuses a row for another site, which often has the same counts. */
+const sameCounts = (a: HealthProps, b: HealthProps): boolean => shallowEqual(a.counts, b.counts);
+
 /** The shares of each status, worst first. Like a pin, it is filled in only while it is live. */
-export function HealthBar({ counts }: { counts: StatusCounts }): ReactNode {
+export const HealthBar = memo(function HealthBar({ counts }: HealthProps): ReactNode {
   const palette = usePalette();
   const live = useIsLive();
   const present = STATUSES.filter((status) => counts[status] > 0);
@@ -38,10 +46,10 @@ export function HealthBar({ counts }: { counts: StatusCounts }): ReactNode {
       ))}
     </View>
   );
-}
+}, sameCounts);
 
 /** The worst status in a word or two: "2 warnings", "All OK". Nothing when there are no devices. */
-export function HealthLabel({ counts }: { counts: StatusCounts }): ReactNode {
+export const HealthLabel = memo(function HealthLabel({ counts }: HealthProps): ReactNode {
   const live = useIsLive();
   const worst = worstStatus(counts);
   if (!worst) return null;
@@ -55,7 +63,7 @@ export function HealthLabel({ counts }: { counts: StatusCounts }): ReactNode {
       </Text>
     </Row>
   );
-}
+}, sameCounts);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, height: 6 },

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { badgeOf, BADGES } from '@/domain/devices/badge';
 import type { DeviceProfile } from '@/domain/devices/schemas';
-import { STATUS_INFO } from '@/domain/devices/status';
-import { iconOf } from '@/domain/devices/view';
+import { STATUS_INFO, type Status } from '@/domain/devices/status';
+import { iconOf, type DeviceIcon } from '@/domain/devices/view';
 import { MINUTE } from '@/domain/time';
 import { useEntity, useOpenAlerts } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
@@ -13,18 +13,30 @@ import { usePalette } from '@/hooks/useTheme';
 
 import { Icon } from './ui/Icon';
 
+interface PinProps {
+  status: Status;
+  icon: DeviceIcon;
+  badge: (typeof BADGES)[keyof typeof BADGES] | null;
+  archived: boolean;
+}
+
 /** A device as the map draws it. Only a live status is filled in; a stored one is an outline. */
 export function StatusPin({ device }: { device: DeviceProfile }): ReactNode {
-  const palette = usePalette();
   const state = useEntity('states', device.id);
   const alerts = useOpenAlerts(device.id);
   const now = useNow(MINUTE);
-  const live = useIsLive();
   const status = state && !device.archived ? state.status : 'offline';
   const badgeName = state ? badgeOf(device, state, alerts, now) : 'awaiting';
   const badge = badgeName && !device.archived ? BADGES[badgeName] : null;
+  return <Pin status={status} icon={iconOf(device)} badge={badge} archived={device.archived} />;
+}
+
+/** Apart, so that neither a new value nor another device that looks the same draws it again. */
+const Pin = memo(function Pin({ status, icon, badge, archived }: PinProps): ReactNode {
+  const palette = usePalette();
+  const live = useIsLive();
   const filled = live && status !== 'offline';
-  const words = new Set([device.archived ? 'Archived' : STATUS_INFO[status].label, badge?.label, !live && 'not live']);
+  const words = new Set([archived ? 'Archived' : STATUS_INFO[status].label, badge?.label, !live && 'not live']);
   return (
     <View role="img" aria-label={[...words].filter(Boolean).join(', ')}>
       <View
@@ -35,7 +47,7 @@ export function StatusPin({ device }: { device: DeviceProfile }): ReactNode {
           status === 'offline' && styles.dashed,
         ]}
       >
-        <Icon name={iconOf(device)} size={20} colour={filled ? 'onStatus' : status} />
+        <Icon name={icon} size={20} colour={filled ? 'onStatus' : status} />
       </View>
       {badge && (
         <View style={[styles.badge, { backgroundColor: palette[badge.tone], borderColor: palette.card }]}>
@@ -44,7 +56,7 @@ export function StatusPin({ device }: { device: DeviceProfile }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pin: { width: 36, height: 36, borderRadius: 18, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },

@@ -5,7 +5,7 @@ import { STATUS_INFO, STATUSES } from '@/domain/devices/status';
 import { QUANTITIES, QUANTITY_NAMES } from '@/domain/measures/quantities';
 import { sortByName } from '@/domain/search';
 import { USE_NAMES, USES } from '@/domain/sites/uses';
-import { useEstate } from '@/hooks/useEstate';
+import { useListing } from '@/hooks/useEstate';
 
 import type { Option } from './ui/Choices';
 
@@ -26,19 +26,16 @@ export const QUANTITY_OPTIONS = QUANTITY_NAMES.map((value) => ({
   icon: QUANTITIES[value].icon,
 }));
 
-export function namedOptions<Item extends { id: string; name: string }>(
-  items: Iterable<Item>,
-  detailOf?: (item: Item) => string | undefined,
-): Option<string>[] {
-  return sortByName(items).map((item) => ({ value: item.id, label: item.name, detail: detailOf?.(item) }));
+export function namedOptions(items: Iterable<{ id: string; name: string }>): Option<string>[] {
+  return sortByName(items).map((item) => ({ value: item.id, label: item.name }));
 }
 
 /** Sites that another organisation shares are left out unless asked for, since nothing can be put on them. */
 export function useSiteOptions(which: 'own' | 'all' = 'own'): Option<string>[] {
-  const estate = useEstate('sites');
+  const { all } = useListing('sites');
   return useMemo(
     () =>
-      sortByName(estate.sites.values())
+      all
         .filter((site) => which === 'all' || !site.shared_by)
         .map((site) => ({
           value: site.id,
@@ -46,6 +43,6 @@ export function useSiteOptions(which: 'own' | 'all' = 'own'): Option<string>[] {
           detail: site.shared_by ? `Shared by ${site.shared_by}` : site.location_label,
           icon: USES[site.use].icon,
         })),
-    [estate, which],
+    [all, which],
   );
 }

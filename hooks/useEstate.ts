@@ -6,6 +6,7 @@ import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { Alert } from '@/domain/alerts/schemas';
 import type { EstateKind } from '@/domain/live/protocol';
 import { openAlertsOf } from '@/store/estate/alertIndex';
+import { directories, type ListedKind, type Listing } from '@/store/estate/directory';
 import { replica, type Entity, type EstateMaps } from '@/store/estate/replica';
 import { selectPendingWrites } from '@/store/selectors';
 
@@ -14,11 +15,8 @@ import { useAppSelector } from './useStore';
 /** Views over the whole estate work at most this often, however fast readings arrive. */
 const REDRAW_SPACING_MS = 400;
 
-/**
- * The estate, as a new object whenever one of the named kinds has changed, so it can be a dependency of `useMemo`.
- * A screen that is out of sight catches up when it is shown again.
- */
-export function useEstate<Kind extends EstateKind>(...kinds: Kind[]): Pick<EstateMaps, Kind> & { loaded: boolean } {
+/** Something worked out from the replica. A screen that is out of sight catches up when it is shown again. */
+export function useFromEstate<Value>(select: () => Value): Value {
   const navigation = use(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
@@ -32,7 +30,17 @@ export function useEstate<Kind extends EstateKind>(...kinds: Kind[]): Pick<Estat
     },
     [navigation],
   );
-  const revision = useSyncExternalStore(subscribe, () => kinds.reduce((sum, kind) => sum + replica.revisions[kind], 0));
+  return useSyncExternalStore(subscribe, select);
+}
+
+/** Every site or device by name, ready to be searched. */
+export function useListing<Kind extends ListedKind>(kind: Kind): Listing<Entity<Kind>> {
+  return useFromEstate(() => directories[kind].listing);
+}
+
+/** The estate, as a new object whenever one of the named kinds has changed, so it can be a dependency of `useMemo`. */
+export function useEstate<Kind extends EstateKind>(...kinds: Kind[]): Pick<EstateMaps, Kind> & { loaded: boolean } {
+  const revision = useFromEstate(() => kinds.reduce((sum, kind) => sum + replica.revisions[kind], 0));
   return useMemo(() => ({ ...replica.maps, loaded: replica.loaded, revision }), [revision]);
 }
 

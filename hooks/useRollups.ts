@@ -4,7 +4,7 @@ import type { StatusCounts } from '@/domain/devices/status';
 import { replica, type EstateMaps } from '@/store/estate/replica';
 import { rollups, type Rollups } from '@/store/estate/rollups';
 
-import { useEstate } from './useEstate';
+import { useFromEstate } from './useEstate';
 
 export type RollupKind = 'site' | 'area' | 'project' | 'group';
 
@@ -17,7 +17,6 @@ export type CountedEstate = EstateMaps & { rollups: Rollups };
 
 /** The estate with its roll-ups, as a new object when anything but a value has changed. */
 export function useRollups(): CountedEstate {
-  useEstate('projects', 'sites', 'areas', 'groups', 'devices', 'states');
-  const { revision } = rollups;
+  const revision = useFromEstate(() => rollups.revision);
   return useMemo(() => ({ ...replica.maps, rollups, revision }), [revision]);
 }

@@ -1,13 +1,18 @@
+import { debounce } from 'es-toolkit';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 import { HEARTBEAT_MS } from '@/domain/live/protocol';
+import { SECOND } from '@/domain/time';
 
+import { directories } from './estate/directory';
 import { EstateLink } from './estate/link';
 import { showQueuedEdits } from './estate/overlay';
+import { replica } from './estate/replica';
 import { store, type RootState } from './index';
 import { sendQueue } from './queue/sender';
 import { selectOwner, selectPendingWrites } from './selectors';
+import { runInSlices } from './slices';
 import { clearDocuments } from './storage/documents';
 import { folderOf } from './storage/kept';
 
@@ -29,12 +34,17 @@ function forgetOthers(): void {
   if (ownFolders) clearDocuments(ownFolders).catch(() => {});
 }
 
+/** Once the screen has drawn a new estate, its lists are made ready for when the user opens one. */
+const prepareLists = debounce(async () => {
+  for (const directory of Object.values(directories)) await runInSlices(directory.prepare());
+}, SECOND);
+
 /** Ties the estate's link to whoever is signed in, and to the phone's network and foreground. Call once, after rehydration. */
 export function startSync(): void {
   let link: EstateLink | undefined;
   const follow = (): void => {
     const owner = selectOwner(store.getState());
-    if (link && selectOwnFolders(store.getState())?.includes(folderOf(link.owner))) link.keepNow();
+    if (link && selectOwnFolders(store.getState())?.includes(folderOf(link.owner))) link.keeper.keepNow();
     link?.stop();
     link = owner ? new EstateLink(owner) : undefined;
     showQueuedEdits();
@@ -47,6 +57,7 @@ export function startSync(): void {
     (state) => state.settings.lowData,
     () => link?.reconnect(),
   );
+  replica.subscribe((change) => (change === 'all' || change.sites || change.devices) && prepareLists());
   follow();
   forgetOthers();
 
@@ -61,7 +72,7 @@ export function startSync(): void {
   AppState.addEventListener('change', (state) => {
     if (state === 'background') {
       leftAt = Date.now();
-      link?.keepNow();
+      link?.keeper.keepNow();
     } else if (state === 'active') {
       // A phone suspends the app without closing its socket, which would go on looking live.
       if (Date.now() - leftAt > HEARTBEAT_MS) link?.reconnect();

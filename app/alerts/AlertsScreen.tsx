@@ -1,4 +1,4 @@
-import { capitalize, countBy, orderBy } from 'es-toolkit';
+import { capitalize, countBy } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -10,7 +10,8 @@ import { Chip } from '@/components/ui/Choices';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { SPACE } from '@/constants/theme';
-import { SEVERITIES, type Severity } from '@/domain/alerts/schemas';
+import type { Severity } from '@/domain/alerts/schemas';
+import { byUrgency } from '@/domain/alerts/standing';
 import { withThousands } from '@/domain/measures/format';
 import { useEstate } from '@/hooks/useEstate';
 import { useIsLive } from '@/hooks/useSession';
@@ -44,16 +45,7 @@ export function AlertsScreen(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>('open');
   const [severity, setSeverity] = useState<Severity>();
 
-  // Not by state, so that no card moves away under the thumb that acknowledged it.
-  const alerts = useMemo(
-    () =>
-      orderBy(
-        [...estate.alerts.values()],
-        [(alert) => SEVERITIES.indexOf(alert.severity), 'opened_at', 'id'],
-        ['asc', 'desc'],
-      ),
-    [estate],
-  );
+  const alerts = useMemo(() => [...estate.alerts.values()].sort(byUrgency), [estate]);
   const open = alerts.filter(({ state }) => state !== 'resolved');
   const ofSeverity = alerts.filter((alert) => !severity || alert.severity === severity);
   const { resolved = 0, ...openCounts } = countBy(ofSeverity, ({ state }) => state);

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { once, union } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
@@ -6,8 +6,7 @@ import { FormSelect } from '@/components/form/Fields';
 import { Segmented, type Option } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/TextField';
 import type { Annotation } from '@/domain/graphs/annotations';
-import { sortByName } from '@/domain/search';
-import { useEstate } from '@/hooks/useEstate';
+import { useEstate, useListing } from '@/hooks/useEstate';
 
 const SCOPES: Option<Annotation['scope']>[] = [
   { value: 'device', label: 'Device' },
@@ -20,26 +19,28 @@ export function EventScopeFields({ deviceIds }: { deviceIds: string }): ReactNod
   const form = useFormContext<Pick<Annotation, 'scope'> & { scope_id: string | null }>();
   const { field: scope } = useController({ control: form.control, name: 'scope' });
   const estate = useEstate('devices', 'sites');
-  const options = useMemo(() => {
-    const { devices, sites } = estate;
-    const near = deviceIds.split(',').flatMap((id) => devices.get(id) ?? []);
-    const nearSites = near.flatMap((device) => sites.get(device.site_id) ?? []);
+  const [devices, sites] = [useListing('devices'), useListing('sites')];
+  const optionsOf = useMemo(() => {
+    const near = deviceIds.split(',').flatMap((id) => estate.devices.get(id) ?? []);
+    const nearSites = near.flatMap((device) => estate.sites.get(device.site_id) ?? []);
     return {
-      device: union(near, sortByName(devices.values())).map((device) => ({
-        value: device.id,
-        label: device.name,
-        detail: sites.get(device.site_id)?.name,
-      })),
-      site: union(nearSites, sortByName(sites.values())).map(({ id, name }) => ({ value: id, label: name })),
-      org: [],
+      device: once(() =>
+        union(near, devices.all).map((device) => ({
+          value: device.id,
+          label: device.name,
+          detail: estate.sites.get(device.site_id)?.name,
+        })),
+      ),
+      site: once(() => union(nearSites, sites.all).map(({ id, name }) => ({ value: id, label: name }))),
+      org: () => [],
     };
-  }, [estate, deviceIds]);
+  }, [estate, devices, sites, deviceIds]);
 
   function choose(chosen: Annotation['scope']): void {
     if (chosen === scope.value) return;
     const siteOfDevice = estate.devices.get(form.getValues('scope_id') ?? '')?.site_id;
     scope.onChange(chosen);
-    form.setValue('scope_id', (chosen === 'site' && siteOfDevice) || (options[chosen].at(0)?.value ?? null));
+    form.setValue('scope_id', (chosen === 'site' && siteOfDevice) || (optionsOf[chosen]().at(0)?.value ?? null));
   }
 
   return (
@@ -52,7 +53,7 @@ export function EventScopeFields({ deviceIds }: { deviceIds: string }): ReactNod
           form={form}
           name="scope_id"
           label={scope.value === 'site' ? 'Site' : 'Device'}
-          options={options[scope.value]}
+          options={optionsOf[scope.value]()}
         />
       )}
     </>

@@ -43,7 +43,7 @@ export function DeviceList(): ReactNode {
   const [archived, setArchived] = useState(false);
   const [selection, setSelection] = useState<ReadonlySet<string>>();
   const { listed, shown, archivedCount } = useShownDevices(search, order, archived);
-  const selected = useMemo(() => listed.filter(({ id }) => selection?.has(id)), [listed, selection]);
+  const selected = useMemo(() => (selection ? listed.filter(({ id }) => selection.has(id)) : []), [listed, selection]);
 
   if (!loaded) return <EstatePlaceholder />;
   if (!archived && listed.length + archivedCount === 0) return <NoDevices />;

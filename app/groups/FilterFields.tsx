@@ -20,8 +20,9 @@ function PartField({ part, value: filter, onChange }: FilterFieldsProps & { part
   const known = useMemo(() => part.optionsIn(estate), [part, estate]);
   // A tag or a site that has since gone must still be listed, to be taken out.
   const options = useMemo(() => {
+    if (!chosen?.length) return known;
     const gone = difference(
-      chosen ?? [],
+      chosen,
       known.map(({ value }) => value),
     );
     return [...gone.map((value) => ({ value, label: part.nameOf(value, estate) })), ...known];

@@ -1,4 +1,4 @@
-import { countBy, sortBy, uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -22,6 +22,7 @@ import { textField } from '@/domain/fields';
 import { getGroupRule } from '@/domain/groups/calls';
 import { watchedBy } from '@/domain/groups/rules';
 import { groupRuleSchema, type Group, type GroupRule } from '@/domain/groups/schemas';
+import { countMakes } from '@/domain/groups/table';
 import { countOf } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -45,10 +46,10 @@ const formSchema = z.object({
 
 /** What most members measure comes first. */
 function quantityOptions(groupId: string): Option<Quantity>[] {
-  const measured = rollups
-    .group(groupId)
-    .devices.flatMap(({ channels }) => uniq(channels.map(({ quantity }) => quantity)));
-  const counts: Partial<Record<string, number>> = countBy(measured, String);
+  const counts: Partial<Record<Quantity, number>> = {};
+  for (const [channels, count] of countMakes(rollups.group(groupId).devices))
+    for (const measured of uniq(channels.flatMap(({ quantity }) => quantity ?? [])))
+      counts[measured] = (counts[measured] ?? 0) + count;
   return sortBy(QUANTITY_OPTIONS, [({ value }) => -(counts[value] ?? 0)]).map((option) => ({
     ...option,
     detail: countOf(counts[option.value] ?? 0, 'member'),

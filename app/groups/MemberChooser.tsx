@@ -1,4 +1,4 @@
-import { difference, union, xor } from 'es-toolkit';
+import { difference, partition, union, xor } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { DeviceRow } from '@/components/DeviceRow';
@@ -12,11 +12,10 @@ import { Text } from '@/components/ui/Text';
 import { SearchField } from '@/components/ui/TextField';
 import { useCardRows } from '@/components/ui/useCardRows';
 import { SPACE } from '@/constants/theme';
-import { DEVICE_TYPES, type DeviceProfile } from '@/domain/devices/schemas';
+import type { DeviceProfile } from '@/domain/devices/schemas';
 import type { DeviceFilter } from '@/domain/groups/schemas';
 import { countOf, withThousands } from '@/domain/measures/format';
-import { searchTest, sortByName } from '@/domain/search';
-import { useEstate } from '@/hooks/useEstate';
+import { useListing } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
 
 interface MemberChooserProps {
@@ -30,30 +29,20 @@ interface MemberChooserProps {
 
 export function MemberChooser({ filter, picked, onPick, children }: MemberChooserProps): ReactNode {
   const cardRow = useCardRows();
-  const named = useEstate('devices', 'sites');
+  const { find, sort } = useListing('devices');
   const counted = useRollups();
   const [search, setSearch] = useState('');
   // Those who were members at the start come first, and no row jumps when it is ticked.
   const [pickedAtStart] = useState(() => new Set(picked));
   const chosen = useMemo(() => new Set(picked), [picked]);
-  const devices = useMemo(() => {
-    const byName = sortByName(named.devices.values());
-    return [
-      ...byName.filter(({ id }) => pickedAtStart.has(id)),
-      ...byName.filter(({ id, archived }) => !pickedAtStart.has(id) && !archived),
-    ];
-  }, [named, pickedAtStart]);
   const preview = useMemo(() => filter && counted.rollups.passing(filter), [filter, counted]);
   const shown = useMemo(() => {
-    const [passing, matches] = [new Set(preview?.devices), searchTest(search)];
-    if (preview) return devices.filter((device) => passing.has(device));
-    return devices.filter(
-      ({ name, type, tags, site_id: siteId }) =>
-        !search || matches(`${name} ${named.sites.get(siteId)?.name} ${DEVICE_TYPES[type].label} ${tags.join(' ')}`),
-    );
-  }, [devices, preview, search, named]);
+    if (preview) return sort(preview.devices);
+    const [members, others] = partition(find(search), ({ id }) => pickedAtStart.has(id));
+    return members.concat(others.filter(({ archived }) => !archived));
+  }, [find, sort, preview, search, pickedAtStart]);
 
-  const allChosen = shown.every(({ id }) => chosen.has(id));
+  const allChosen = !preview && shown.every(({ id }) => chosen.has(id));
   const toggleAll = (): void =>
     onPick(
       (allChosen ? difference : union)(

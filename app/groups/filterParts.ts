@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { DEVICE_TYPE_OPTIONS, namedOptions, QUANTITY_OPTIONS, STATUS_OPTIONS, USE_OPTIONS } from '@/components/options';
 import type { Option } from '@/components/ui/Choices';
 import type { DeviceFilter, Group } from '@/domain/groups/schemas';
+import { directories } from '@/store/estate/directory';
 import type { EstateMaps } from '@/store/estate/replica';
 
 export type Named = Pick<EstateMaps, 'sites' | 'projects' | 'devices'>;
@@ -39,7 +40,8 @@ export const FILTER_PARTS: FilterPart[] = [
   {
     key: 'site_ids',
     label: 'Site',
-    optionsIn: ({ sites }) => namedOptions(sites.values(), (site) => site.location_label),
+    optionsIn: () =>
+      directories.sites.listing.all.map((site) => ({ value: site.id, label: site.name, detail: site.location_label })),
     nameOf: (id, { sites }) => sites.get(id)?.name ?? 'A site that is gone',
   },
   {

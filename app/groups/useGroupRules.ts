@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import type { DeviceProfile } from '@/domain/devices/schemas';
@@ -32,14 +33,14 @@ export function useCoverage(
   const estate = useEstate('devices', 'sites', 'groups');
   return useMemo(() => {
     const { devices } = rollups.group(groupId);
-    const unfit = devices.flatMap((device) => {
-      const reason = whyUnfit(
-        { quantity, unit, condition, threshold: 0 },
-        device.channels,
-        estate.sites.get(device.site_id)?.shared_by ?? null,
-      );
-      return reason ? [{ device, reason }] : [];
-    });
+    const watch = { quantity, unit, condition, threshold: 0 };
+    const whyMakeIsUnfit = memoize((channels: DeviceProfile['channels']) => whyUnfit(watch, channels, null));
+    const unfit: Coverage['unfit'] = [];
+    for (const device of devices) {
+      const sharedBy = estate.sites.get(device.site_id)?.shared_by;
+      const reason = sharedBy ? whyUnfit(watch, device.channels, sharedBy) : whyMakeIsUnfit(device.channels);
+      if (reason) unfit.push({ device, reason });
+    }
     return { members: devices.length, unfit };
   }, [estate, groupId, quantity, unit, condition]);
 }

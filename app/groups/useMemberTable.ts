@@ -5,8 +5,7 @@ import { orderDevices } from '@/domain/devices/order';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { countsAs, type Status } from '@/domain/devices/status';
 import { orderByColumn, tableColumns, type TableColumn, type TableOrder } from '@/domain/groups/table';
-import { sortByName } from '@/domain/search';
-import { useEstate } from '@/hooks/useEstate';
+import { useEstate, useListing } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { rollups } from '@/store/estate/rollups';
 
@@ -38,7 +37,8 @@ export function useMemberTable(groupId: string, status: Status | undefined, widt
   const [order, setOrder] = useState<TableOrder>();
   const [asked, setAsked] = useState<string[]>([]);
   const { devices } = rollups.group(groupId);
-  const byName = useMemo(() => sortByName(devices), [devices]);
+  const { sort } = useListing('devices');
+  const byName = useMemo(() => sort(devices), [sort, devices]);
   const allColumns = useMemo(() => tableColumns(byName), [byName]);
   const members = useMemo(() => {
     const wanted = status

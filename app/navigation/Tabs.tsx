@@ -1,16 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { FONT } from '@/constants/fonts';
 import type { TabParams } from '@/constants/screens';
+import { useFromEstate } from '@/hooks/useEstate';
 import { useIsWide, usePalette, useThemeName } from '@/hooks/useTheme';
 import { activeAlertCount } from '@/store/estate/alertIndex';
-import { replica } from '@/store/estate/replica';
 
 import { screensOf, TABS } from './screens';
 import { ScreenStack } from './ScreenStack';
@@ -24,12 +24,17 @@ const STACKS = TABS.map((tab) => {
   return { ...tab, Stack: (): ReactNode => <ScreenStack screens={screens} first={tab.name} /> };
 });
 
+/** The navigator is drawn again when this changes, so not at all while a flood of alerts comes and goes. */
+function alertBadge(): number | string | undefined {
+  return activeAlertCount() > 99 ? '99+' : activeAlertCount() || undefined;
+}
+
 export function Tabs(): ReactNode {
   const palette = usePalette();
   const theme = useThemeName();
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
-  const activeAlerts = useSyncExternalStore(replica.subscribe, activeAlertCount);
+  const badge = useFromEstate(alertBadge);
   const blurred = Platform.OS === 'ios' && !wide;
   return (
     <Tab.Navigator
@@ -54,7 +59,7 @@ export function Tabs(): ReactNode {
       }}
     >
       {STACKS.map(({ name, icon, Stack }) => {
-        const count = name === 'Alerts' ? activeAlerts : 0;
+        const count = name === 'Alerts' ? badge : undefined;
         return (
           <Tab.Screen
             key={name}
@@ -62,9 +67,9 @@ export function Tabs(): ReactNode {
             component={Stack}
             options={{
               title: name,
-              tabBarAccessibilityLabel: count > 0 ? `${name}, ${count} active` : name,
+              tabBarAccessibilityLabel: count ? `${name}, ${count} active` : name,
               tabBarIcon: ({ focused }) => <Icon name={icon} size={24} colour={focused ? 'accentText' : 'muted'} />,
-              tabBarBadge: count > 99 ? '99+' : count || undefined,
+              tabBarBadge: count,
             }}
           />
         );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { union, xor } from 'es-toolkit';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,13 +5,14 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { channelName, channelSearch, findChannels, type ChannelMatch } from '@/domain/graphs/channelSearch';
 import { countOf, withThousands } from '@/domain/measures/format';
-import { useEstate } from '@/hooks/useEstate';
+import { useEstate, useListing } from '@/hooks/useEstate';
 
 import { Button, IconButton } from '../ui/Button';
 import { CheckMark } from '../ui/CheckMark';
 import { Dialog } from '../ui/Dialog';
 import { Card, Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
+import { LongList } from '../ui/LongList';
 import { PickerField } from '../ui/Select';
 import { Text } from '../ui/Text';
 import { SearchField, type FieldProps } from '../ui/TextField';
@@ -29,8 +29,9 @@ interface ChoiceProps {
 }
 
 function ChannelDialog({ label, value, onChange, most, onClose }: ChoiceProps & { onClose(): void }): ReactNode {
-  const estate = useEstate('devices', 'sites');
-  const find = useMemo(() => channelSearch(estate.devices.values(), estate.sites), [estate]);
+  const { all } = useListing('devices');
+  const { sites } = useEstate('sites');
+  const find = useMemo(() => channelSearch(all, sites), [all, sites]);
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
   const { matches, total } = useMemo(() => find(search, MOST_LISTED), [find, search]);
@@ -75,12 +76,11 @@ function ChannelDialog({ label, value, onChange, most, onClose }: ChoiceProps & 
         <Button kind="quiet" label="Clear" disabled={value.length === 0} onPress={() => onChange([])} />
       </Row>
       <Card flush fill>
-        <FlashList
+        <LongList
+          scrollKey={search}
           data={matches}
           extraData={chosen}
           keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => row(item)}
           ListEmptyComponent={remark(search ? 'No channel matches this search.' : 'No device has a channel yet.')}
           ListFooterComponent={

@@ -7,11 +7,12 @@ import { linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
 import { periodOf, rangeParams, type Period } from '@/domain/graphs/ranges';
 import type { GraphData, Plot } from '@/domain/graphs/schemas';
 import { MINUTE, SECOND } from '@/domain/time';
-import { useEstate } from '@/hooks/useEstate';
+import { useFromEstate } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRead, type Read } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
+import { replica } from '@/store/estate/replica';
 
 export interface GraphContent {
   /** The site, device or channel label that all the lines share. */
@@ -23,9 +24,10 @@ export interface GraphContent {
 
 /** Reads again while a device is ahead of its line, but no more often than the picture can change. */
 function useCatchUp({ data, asOf, reload }: Read<GraphData>): void {
-  const { states } = useEstate('states');
   const series = data?.series ?? [];
-  const lag = sumBy(series, (line) => Math.max(0, (states.get(line.device_id)?.version ?? 0) - line.device_version));
+  const lag = useFromEstate(() =>
+    sumBy(series, (line) => Math.max(0, (replica.maps.states.get(line.device_id)?.version ?? 0) - line.device_version)),
+  );
   const spacing = clamp(Math.min(...series.map((line) => line.bucket_s * SECOND)), 3 * SECOND, MINUTE);
   const lastTry = useRef(-Infinity);
   const catchUp = useEffectEvent(() => {

@@ -1,8 +1,9 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
-import { usePalette, useThemeName } from '@/hooks/useTheme';
+import { themedStyles, usePalette } from '@/hooks/useTheme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
@@ -11,7 +12,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'm', fill, style, ...props }: StackProps): ReactNode {
-  return <View style={[gap !== 'none' && { gap: SPACE[gap] }, fill && styles.fill, style]} {...props} />;
+  return <View style={[gap !== 'none' && gaps[gap], fill && styles.fill, style]} {...props} />;
 }
 
 export function Row({ gap = 's', wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
@@ -27,10 +28,7 @@ interface CardProps extends StackProps {
 
 export function Card({ edge, flush, style, ...props }: CardProps): ReactNode {
   const palette = usePalette();
-  const ground = {
-    backgroundColor: palette.card,
-    borderColor: useThemeName() === 'light' ? palette.border : palette.card,
-  };
+  const { ground } = useStyles();
   return (
     <Column
       gap={flush ? 'none' : 'm'}
@@ -45,6 +43,12 @@ export function Card({ edge, flush, style, ...props }: CardProps): ReactNode {
     />
   );
 }
+
+const useStyles = themedStyles(({ card, border }, theme) => ({
+  ground: { backgroundColor: card, borderColor: theme === 'light' ? border : card },
+}));
+
+const gaps = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

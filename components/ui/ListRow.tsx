@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, type Palette } from '@/constants/theme';
@@ -9,13 +9,19 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export function IconTile({ name, colour = 'accentText' }: { name: IconName; colour?: keyof Palette }): ReactNode {
+export const IconTile = memo(function IconTile({
+  name,
+  colour = 'accentText',
+}: {
+  name: IconName;
+  colour?: keyof Palette;
+}): ReactNode {
   return (
     <View style={[styles.tile, { backgroundColor: usePalette().background }]}>
       <Icon name={name} colour={colour} />
     </View>
   );
-}
+});
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;

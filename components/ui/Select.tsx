@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { shortListOf } from '@/domain/names';
-import { searchTest } from '@/domain/search';
+import { searchOf } from '@/domain/search';
 
 import { Button } from './Button';
 import { CheckMark } from './CheckMark';
@@ -14,6 +13,7 @@ import { Dialog } from './Dialog';
 import { Icon, type IconName } from './Icon';
 import { Card } from './Layout';
 import { ListRow } from './ListRow';
+import { LongList } from './LongList';
 import { Text } from './Text';
 import { Field, SearchField, useFieldBox, type FieldProps } from './TextField';
 import { Touchable } from './Touchable';
@@ -42,10 +42,8 @@ export function PickerDialog<Value>({
 }: PickerProps<Value>): ReactNode {
   const [search, setSearch] = useState('');
   const chosen = useMemo(() => new Set(selected), [selected]);
-  const shown = useMemo(() => {
-    const matches = searchTest(search);
-    return options.filter(({ label, detail = '' }) => matches(`${label} ${detail}`));
-  }, [options, search]);
+  const find = useMemo(() => searchOf(options, ({ label, detail = '' }) => `${label} ${detail}`), [options]);
+  const shown = useMemo(() => find(search), [find, search]);
 
   function row({ value, label, ...option }: Option<Value>): ReactElement {
     const checked = chosen.has(value);
@@ -81,12 +79,7 @@ export function PickerDialog<Value>({
       <Card flush fill={long}>
         {shown.length === 0 && nothing}
         {long ? (
-          <FlashList
-            data={shown}
-            extraData={chosen}
-            keyboardShouldPersistTaps="handled"
-            renderItem={({ item }) => row(item)}
-          />
+          <LongList scrollKey={search} data={shown} extraData={chosen} renderItem={({ item }) => row(item)} />
         ) : (
           shown.map(row)
         )}

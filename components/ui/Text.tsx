@@ -1,9 +1,10 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { FONT } from '@/constants/fonts';
 import { FONT_SIZE, type Palette } from '@/constants/theme';
-import { usePalette } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/useTheme';
 
 const variants = StyleSheet.create({
   title: { fontFamily: FONT.strong, fontSize: FONT_SIZE.title, lineHeight: 26 },
@@ -16,6 +17,8 @@ const variants = StyleSheet.create({
   value: { fontFamily: FONT.value, fontSize: FONT_SIZE.small, lineHeight: 20, letterSpacing: -0.5 },
   figure: { fontFamily: FONT.value, fontSize: FONT_SIZE.heading, lineHeight: 24, letterSpacing: -0.8 },
 });
+
+const useInks = themedStyles((palette) => mapValues(palette, (color) => ({ color })));
 
 /** In a browser one long word would otherwise push its neighbours in a row off the screen. */
 const { shrinkable } = StyleSheet.create({ shrinkable: { minWidth: 0 } });
@@ -32,7 +35,7 @@ export function Text({ variant = 'body', colour = 'text', style, ...props }: Tex
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? FIXED_TEXT_SCALE : undefined}
-      style={[shrinkable, variants[variant], { color: usePalette()[colour] }, style]}
+      style={[shrinkable, variants[variant], useInks()[colour], style]}
       {...props}
     />
   );

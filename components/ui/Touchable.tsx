@@ -24,7 +24,7 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
       role="button"
       disabled={disabled}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [styles.target, { opacity: disabled ? 0.5 : pressed ? 0.65 : 1 }, style]}
+      style={({ pressed }) => [styles.target, disabled ? styles.disabled : pressed && styles.pressed, style]}
       {...keys}
       {...props}
     />
@@ -34,4 +34,6 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
 const styles = StyleSheet.create({
   // The focus ring is drawn inside, since a card clips what is around its rows.
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, outlineOffset: -2 },
+  disabled: { opacity: 0.5 },
+  pressed: { opacity: 0.65 },
 });

@@ -2,7 +2,7 @@ import { formatClock } from '../clockText';
 import { splitChannelId } from '../devices/channelId';
 import type { DeviceState } from '../devices/schemas';
 import { inBreach } from '../monitor/progress';
-import type { Alert } from './schemas';
+import { SEVERITIES, type Alert } from './schemas';
 
 export const STILL_HOLDS_WARNINGS = {
   breach: 'The condition still holds, so the next reading in breach opens a new alert.',
@@ -16,6 +16,12 @@ export function resolveWarning(alert: Alert, state: DeviceState | undefined): st
   if (alert.condition === 'rate_change') return STILL_HOLDS_WARNINGS.unknown;
   const value = state?.values[splitChannelId(alert.channel_id ?? '').slot] ?? alert.value;
   return value !== null && inBreach(alert, value) ? STILL_HOLDS_WARNINGS.breach : undefined;
+}
+
+/** The worst first, then the newest. Not by state, so that no card moves away under the thumb that acknowledged it. */
+export function byUrgency(a: Alert, b: Alert): number {
+  if (a.severity !== b.severity) return SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity);
+  return (a.opened_at === b.opened_at ? a.id > b.id : a.opened_at > b.opened_at) ? -1 : 1;
 }
 
 /** What has been done about an alert: "Acknowledged by Ana", "Snoozed until 07:15". Nothing while it is active. */

@@ -1,8 +1,8 @@
-import { memoize, uniq } from 'es-toolkit';
+import { memoize, once, uniq } from 'es-toolkit';
 
 import { channelIdOf, splitChannelId } from '../devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '../devices/schemas';
-import { foldText, sortByName } from '../search';
+import { foldText } from '../search';
 
 export interface ChannelMatch {
   id: string;
@@ -15,25 +15,26 @@ export type ChannelSearch = (search: string, most: number) => { matches: Channel
 
 /** Finds channels by words of their site, device and label. It indexes devices, and builds only the matches asked for. */
 export function channelSearch(
-  devices: Iterable<DeviceProfile>,
+  byName: readonly DeviceProfile[],
   sites: ReadonlyMap<string, { name: string }>,
 ): ChannelSearch {
-  const foldRepeated = memoize(foldText);
-  const index = sortByName(devices).map((device) => {
-    const siteName = sites.get(device.site_id)?.name ?? '';
-    return { device, siteName, text: `${foldText(device.name)} ${foldRepeated(siteName)}` };
-  });
+  const siteNameOf = (device: DeviceProfile): string => sites.get(device.site_id)?.name ?? '';
+  const foldDevices = once(() => byName.map((device) => foldText(`${device.name} ${siteNameOf(device)}`)));
+  // Devices of one make share their list of channels.
+  const labelsOf = memoize((channels: ChannelSpec[]) => channels.map(({ label, key }) => foldText(label || key)));
   return (search, most) => {
-    const words = foldText(search).split(/\s+/);
+    const words = foldText(search).split(/\s+/).filter(Boolean);
+    const texts = words.length > 0 ? foldDevices() : [];
     const matches: ChannelMatch[] = [];
     let total = 0;
-    for (const { device, siteName, text } of index) {
-      const unmatched = words.filter((word) => !text.includes(word));
-      for (const channel of device.channels) {
-        if (!unmatched.every((word) => foldRepeated(channel.label || channel.key).includes(word))) continue;
-        if (total++ < most) matches.push({ id: channelIdOf(device.id, channel.slot), device, channel, siteName });
-      }
-    }
+    byName.forEach((device, index) => {
+      const unmatched = words.filter((word) => !texts[index].includes(word));
+      labelsOf(device.channels).forEach((label, place) => {
+        if (!unmatched.every((word) => label.includes(word)) || total++ >= most) return;
+        const channel = device.channels[place];
+        matches.push({ id: channelIdOf(device.id, channel.slot), device, channel, siteName: siteNameOf(device) });
+      });
+    });
     return { matches, total };
   };
 }

@@ -29,14 +29,21 @@ export function columnChannels({ channels }: Pick<DeviceProfile, 'channels'>): R
   return columns;
 }
 
+/** How many of the devices share each list of channels. */
+export function countMakes(devices: readonly DeviceProfile[]): Map<ChannelSpec[], number> {
+  const makes = new Map<ChannelSpec[], number>();
+  for (const { channels } of devices) makes.set(channels, (makes.get(channels) ?? 0) + 1);
+  return makes;
+}
+
 /** What most members measure comes first, and a main channel counts double. */
 export function tableColumns(devices: readonly DeviceProfile[]): TableColumn[] {
   const columns = new Map<string, TableColumn & { weight: number }>();
-  for (const device of devices) {
-    for (const [id, channel] of columnChannels(device)) {
+  for (const [channels, count] of countMakes(devices)) {
+    for (const [id, channel] of columnChannels({ channels })) {
       const label = id === channel.quantity ? QUANTITIES[channel.quantity].label : channel.label || channel.key;
       const column = columns.get(id) ?? { id, label, weight: 0 };
-      column.weight += channel === device.channels[0] ? 2 : 1;
+      column.weight += channel === channels[0] ? 2 * count : count;
       columns.set(id, column);
     }
   }

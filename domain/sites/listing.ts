@@ -1,5 +1,5 @@
 import { STATUSES, type Status, type StatusCounts } from '../devices/status';
-import { foldedSearchTest, foldText, sortByName } from '../search';
+import { sortByName } from '../search';
 import type { Project, Site } from './schemas';
 import { USES, type Use } from './uses';
 
@@ -13,13 +13,6 @@ export interface SiteView {
 
 export const DEFAULT_SITE_VIEW: SiteView = { order: 'worst', sections: 'project', statuses: [], uses: [] };
 
-export interface ListedSite {
-  site: Site;
-  /** Its project, or who shares it. */
-  project: string;
-  searchText: string;
-}
-
 export interface SiteSection {
   name: string;
   sites: Site[];
@@ -28,16 +21,11 @@ export interface SiteSection {
 
 const UNSORTED_TITLES = { project: 'No project', location: 'No location', use: '', none: '' };
 
-/** What searching and sorting need of each site. It is worked out when sites change, not for each key that is typed. */
-export function indexSites(sites: Iterable<Site>, projects: ReadonlyMap<string, Project>): ListedSite[] {
-  return sortByName(sites).map((site) => {
-    const project = site.shared_by ? `Shared by ${site.shared_by}` : (projects.get(site.project_id ?? '')?.name ?? '');
-    return {
-      site,
-      project,
-      searchText: foldText(`${site.name} ${site.location_label} ${project} ${site.external_id ?? ''}`),
-    };
-  });
+type Projects = ReadonlyMap<string, Project>;
+
+/** Its project, or who shares it. */
+export function projectNameOf(site: Site, projects: Projects): string {
+  return site.shared_by ? `Shared by ${site.shared_by}` : (projects.get(site.project_id ?? '')?.name ?? '');
 }
 
 /** 0 for an alarm, up to 4 for no devices at all. */
@@ -52,34 +40,34 @@ export function worstFirst<Item>(items: readonly Item[], countsOf: (item: Item) 
   return ([] as Item[]).concat(...ranks);
 }
 
-function sectionName({ site, project }: ListedSite, by: SiteView['sections']): string {
-  if (by === 'project') return project;
+function sectionName(site: Site, by: SiteView['sections'], projects: Projects): string {
+  if (by === 'project') return projectNameOf(site, projects);
   if (by === 'location') return site.location_label;
   return by === 'use' ? USES[site.use].label : '';
 }
 
 /** With the worst first, a section comes where its worst site would, so that no alarm hides at the end of the list. */
 export function arrangeSites(
-  index: readonly ListedSite[],
-  search: string,
+  sitesByName: readonly Site[],
+  projects: Projects,
   view: SiteView,
   countsOf: (site: Site) => StatusCounts,
 ): SiteSection[] {
   const { order, statuses, uses } = view;
-  const matches = foldedSearchTest(search);
-  const shown = index.filter(
-    ({ site, searchText }) =>
-      (uses.length === 0 || uses.includes(site.use)) &&
-      (statuses.length === 0 || statuses.some((status) => countsOf(site)[status] > 0)) &&
-      matches(searchText),
-  );
+  const shown = sitesByName
+    .map((site) => ({ site, counts: countsOf(site) }))
+    .filter(
+      ({ site, counts }) =>
+        (uses.length === 0 || uses.includes(site.use)) &&
+        (statuses.length === 0 || statuses.some((status) => counts[status] > 0)),
+    );
   const sections = new Map<string, SiteSection>();
-  for (const listed of order === 'worst' ? worstFirst(shown, ({ site }) => countsOf(site)) : shown) {
-    const name = sectionName(listed, view.sections);
+  for (const { site, counts } of order === 'worst' ? worstFirst(shown, (listed) => listed.counts) : shown) {
+    const name = sectionName(site, view.sections, projects);
     let section = sections.get(name);
     if (!section) sections.set(name, (section = { name, sites: [], devices: 0 }));
-    section.sites.push(listed.site);
-    section.devices += countsOf(listed.site).total;
+    section.sites.push(site);
+    section.devices += counts.total;
   }
   const unsorted = sections.get('');
   sections.delete('');

@@ -1,5 +1,5 @@
 import { HEARTBEAT_MS, LIVE_PATH, type Changes, type Hello, type ServerMessage } from '@/domain/live/protocol';
-import { getSnapshot, packSnapshot, unpackSnapshot, type Snapshot } from '@/domain/live/snapshot';
+import { getSnapshot, unpackSnapshot, type Snapshot } from '@/domain/live/snapshot';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import { noteServerTime } from '../clock';
@@ -8,7 +8,9 @@ import { failureOf, send } from '../http';
 import { store } from '../index';
 import { sendQueue } from '../queue/sender';
 import { refreshTopics } from '../request';
-import { keep, readKept, type Owner } from '../storage/kept';
+import { runInSlices } from '../slices';
+import type { Owner } from '../storage/kept';
+import { EstateKeeper } from './keeper';
 import { forgetDeliveredBefore, SOCKET_LAG } from './overlay';
 import { replica } from './replica';
 
@@ -19,10 +21,8 @@ const LONGEST_RETRY_DELAY = 10 * SECOND;
 /** Without a socket, as behind a proxy that blocks them, the snapshot is loaded again this often. */
 const POLL_SPACING = 30 * SECOND;
 const SNAPSHOT_TIMEOUT = 3 * MINUTE;
-const KEPT_NAME = 'estate';
-/** Storing the estate holds up the screen, and a large one for longer, so that is stored less often. */
-const KEEP_SPACING = 3 * SECOND;
-const KEEP_SPACING_A_DEVICE = 3;
+/** What a new snapshot changed is drawn before it is stored. */
+const KEEP_DELAY = 300;
 
 /** Keeps the replica current for one user in one organisation: from the phone first, then over the live socket. */
 export class EstateLink {
@@ -37,9 +37,10 @@ export class EstateLink {
   private live = false;
   private lagging = false;
   private stopped = false;
-  private keeping?: ReturnType<typeof setTimeout>;
+  readonly keeper: EstateKeeper;
 
   constructor(readonly owner: Owner) {
+    this.keeper = new EstateKeeper(owner, () => (this.stopped ? null : this.asOf));
     this.report('connecting');
     void this.restore();
     this.connect();
@@ -52,22 +53,16 @@ export class EstateLink {
     this.connect();
   }
 
-  keepNow(): void {
-    clearTimeout(this.keeping);
-    this.keeping = undefined;
-    if (this.stopped || this.asOf === null) return;
-    void keep(this.owner, KEPT_NAME, { data: packSnapshot(replica.confirmedEstate(), this.asOf), asOf: this.asOf });
-  }
-
   stop(): void {
     this.stopped = true;
+    this.keeper.cancel();
     this.hangUp();
     forgetDeliveredBefore(Infinity);
     replica.replace();
   }
 
   private async restore(): Promise<void> {
-    const kept = await readKept<Snapshot>(this.owner, KEPT_NAME);
+    const kept = await this.keeper.read();
     if (!kept || this.stopped || this.asOf !== null) return;
     this.asOf = kept.asOf;
     store.dispatch(connectionChanged({ asOf: kept.asOf }));
@@ -127,7 +122,7 @@ export class EstateLink {
     if (message.stale.length > 0) void refreshTopics(message.stale);
     if (!this.live) return;
     replica.apply(message);
-    this.keeping ??= setTimeout(() => this.keepNow(), KEEP_SPACING + KEEP_SPACING_A_DEVICE * replica.maps.devices.size);
+    this.keeper.noteChange();
   }
 
   private async goLive(): Promise<void> {
@@ -148,14 +143,16 @@ export class EstateLink {
     const snapshot = await send<Snapshot>(store, { url: getSnapshot.path, timeout: SNAPSHOT_TIMEOUT, signal }).catch(
       () => undefined,
     );
+    const estate = snapshot && unpackSnapshot(snapshot);
+    if (estate) await runInSlices(replica.reuseUnchanged(estate), signal);
     if (signal.aborted) return 'superseded';
     this.loading = undefined;
-    if (!snapshot) return 'failed';
+    if (!estate) return 'failed';
     [this.asOf, this.loadedAt] = [snapshot.now, startedAt];
-    replica.replace(unpackSnapshot(snapshot));
+    replica.replace(estate);
     this.early.splice(0).forEach((changes) => replica.apply(changes));
     forgetDeliveredBefore(startedAt);
-    setTimeout(() => this.keepNow(), 300);
+    this.keeper.keepAfter(KEEP_DELAY);
     return 'loaded';
   }
 
@@ -181,7 +178,7 @@ export class EstateLink {
   }
 
   private report(status: LinkStatus): void {
-    if (this.live && status !== 'live') this.keepNow();
+    if (this.live && status !== 'live') this.keeper.keepAfter(0);
     this.live = status === 'live';
     store.dispatch(connectionChanged({ status, asOf: this.asOf }));
   }

@@ -1,4 +1,8 @@
+import isEqual from 'fast-deep-equal';
+
 import { ESTATE_KINDS, type Changes, type Estate, type EstateKind } from '@/domain/live/protocol';
+
+const COMPARED_A_STEP = 500;
 
 export type Entity<Kind extends EstateKind> = Estate[Kind][number];
 export type EstateMaps = { readonly [Kind in EstateKind]: ReadonlyMap<string, Entity<Kind>> };
@@ -10,7 +14,7 @@ export type Edit = {
   );
 }[EstateKind];
 
-/** The ids that changed, or `'all'` when the whole estate was replaced. */
+/** The ids that changed, or `'all'` when the replica was filled or emptied. */
 export type ReplicaChange = Partial<Record<EstateKind, string[]>> | 'all';
 
 type AnyEntity = { id: string; version?: number };
@@ -46,8 +50,21 @@ export class Replica {
     return () => this.listeners.delete(listener);
   };
 
+  /** Puts the replica's own objects into a new estate wherever they are equal, so that `replace` passes them over. */
+  *reuseUnchanged(estate: Estate): Generator<void> {
+    for (const kind of this.loaded ? ESTATE_KINDS : []) {
+      const entities: AnyEntity[] = estate[kind];
+      for (let index = 0; index < entities.length; index++) {
+        const held = this.confirmed(kind, entities[index].id);
+        if (held && isEqual(held, entities[index])) entities[index] = held;
+        if (index % COMPARED_A_STEP === 0) yield;
+      }
+    }
+  }
+
   /** Without an estate, empties the replica. */
   replace(estate?: Estate): void {
+    if (estate && this.loaded) return this.reconcile(estate);
     this.loaded = estate !== undefined;
     this.shown = mapsOf(estate);
     if (!estate) this.covered.clear();
@@ -61,10 +78,7 @@ export class Replica {
       const newer = ((upserts[kind] ?? []) as AnyEntity[]).filter(
         ({ id, version = 0 }) => version >= (this.shown[kind].get(id)?.version ?? 0),
       );
-      const gone = removed[kind === 'states' ? 'devices' : kind] ?? [];
-      for (const entity of newer) this.confirm(kind, entity.id, entity);
-      for (const id of gone) this.confirm(kind, id, undefined);
-      if (newer.length + gone.length > 0) change[kind] = newer.map(({ id }) => id).concat(gone);
+      this.take(change, kind, newer, removed[kind === 'states' ? 'devices' : kind] ?? []);
     }
     this.notify(change);
   }
@@ -88,12 +102,54 @@ export class Replica {
 
   /** The server's data alone, as it is kept for offline use. */
   confirmedEstate(): Estate {
-    const entries = ESTATE_KINDS.map((kind) => {
-      const entities = new Map<string, AnyEntity | undefined>(this.shown[kind]);
-      for (const entry of this.covered.values()) if (entry.kind === kind) entities.set(entry.id, entry.confirmed);
-      return [kind, [...entities.values()].filter(Boolean)];
-    });
-    return Object.fromEntries(entries) as Estate;
+    return Object.fromEntries(ESTATE_KINDS.map((kind) => [kind, this.allConfirmed(kind)])) as Estate;
+  }
+
+  private allConfirmed(kind: EstateKind): AnyEntity[] {
+    const shown = [...this.shown[kind].values()];
+    const edited = [...this.covered.values()].filter((entry) => entry.kind === kind);
+    if (edited.length === 0) return shown;
+    const editedIds = new Set(edited.map(({ id }) => id));
+    return shown.filter(({ id }) => !editedIds.has(id)).concat(edited.flatMap(({ confirmed }) => confirmed ?? []));
+  }
+
+  private confirmed(kind: EstateKind, id: string): AnyEntity | undefined {
+    const entry = this.covered.size > 0 ? this.covered.get(kind + id) : undefined;
+    return entry ? entry.confirmed : this.shown[kind].get(id);
+  }
+
+  /** The estate is loaded again each time the app is opened, and little of it has changed. Only that is announced. */
+  private reconcile(estate: Estate): void {
+    const change: ReplicaChange = {};
+    for (const kind of ESTATE_KINDS) {
+      const entities: AnyEntity[] = estate[kind];
+      this.take(
+        change,
+        kind,
+        entities.filter((entity) => entity !== this.confirmed(kind, entity.id)),
+        [],
+      );
+      const held = this.allConfirmed(kind);
+      if (held.length === entities.length) continue;
+      const staying = new Set(entities);
+      this.take(
+        change,
+        kind,
+        [],
+        held.filter((entity) => !staying.has(entity)).map(({ id }) => id),
+      );
+    }
+    this.notify(change);
+  }
+
+  private take(change: Exclude<ReplicaChange, 'all'>, kind: EstateKind, entities: AnyEntity[], gone: string[]): void {
+    for (const entity of entities) this.confirm(kind, entity.id, entity);
+    for (const id of gone) this.confirm(kind, id, undefined);
+    if (entities.length + gone.length > 0)
+      change[kind] = (change[kind] ?? []).concat(
+        entities.map(({ id }) => id),
+        gone,
+      );
   }
 
   private confirm(kind: EstateKind, id: string, confirmed: AnyEntity | undefined): void {

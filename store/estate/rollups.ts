@@ -70,7 +70,7 @@ export class Rollups {
   }
 
   hectaresAt(siteId: string): number {
-    return this.index.hectaresAt(siteId);
+    return this.index.areasBySite.has(siteId) ? this.index.hectaresAt(siteId) : 0;
   }
 
   /** The area of its own site that the device stands in. */

@@ -17,13 +17,31 @@ export async function readDocument(key: string): Promise<string | undefined> {
   return file.exists ? file.text() : undefined;
 }
 
+/** A document being written in parts. The old one stays until it is finished. A key has one draft at a time. */
+export interface Draft {
+  append(text: string): void;
+  finish(): Promise<void>;
+}
+
 /** Written beside the old file and then moved, so that a phone that dies meanwhile keeps the old one. */
-export async function writeDocument(key: string, text: string): Promise<void> {
+export async function draftDocument(key: string): Promise<Draft> {
   const file = await fileOf(key);
-  file.parentDirectory.create({ idempotent: true, intermediates: true });
   const draft = new File(`${file.uri}.draft`);
-  draft.write(text);
-  draft.moveSync(file, { overwrite: true });
+  let started = false;
+  return {
+    append(text) {
+      if (!started) file.parentDirectory.create({ idempotent: true, intermediates: true });
+      draft.write(text, { append: started });
+      started = true;
+    },
+    finish: async () => draft.moveSync(file, { overwrite: true }),
+  };
+}
+
+export async function writeDocument(key: string, text: string): Promise<void> {
+  const draft = await draftDocument(key);
+  draft.append(text);
+  await draft.finish();
 }
 
 export async function removeDocument(key: string): Promise<void> {

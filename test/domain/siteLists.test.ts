@@ -1,8 +1,10 @@
 import { countStatuses } from '@/domain/devices/status';
 import { cellText, orderByColumn, tableColumns } from '@/domain/groups/table';
 import { timeZoneAt } from '@/domain/sites/defaults';
-import { arrangeSites, DEFAULT_SITE_VIEW, indexSites } from '@/domain/sites/listing';
+import { arrangeSites, DEFAULT_SITE_VIEW } from '@/domain/sites/listing';
 import { isTimeZone, MINUTE } from '@/domain/time';
+import { directoriesOf } from '@/store/estate/directory';
+import { Replica } from '@/store/estate/replica';
 
 describe('the list of sites', () => {
   const site = (name, status, fields) => ({
@@ -15,23 +17,31 @@ describe('the list of sites', () => {
     shared_by: null,
     ...fields,
   });
-  const index = indexSites(
-    [
-      site('Block 10', 'ok', { project_id: 'a' }),
-      site('Block 2', 'ok', { project_id: 'a', location_label: 'Mérida' }),
-      site('Block 30', 'warning', { project_id: 'a' }),
-      site('Weir', 'alarm', { project_id: 'w', use: 'environmental' }),
-      site('Next door', 'offline', { shared_by: 'Hillside' }),
-      site('Empty paddock', null, { external_id: '0042' }),
-    ],
-    new Map([
-      ['a', { name: 'Almonds' }],
-      ['w', { name: 'Water' }],
-    ]),
-  );
+  const replica = new Replica();
+  const directory = directoriesOf(replica).sites;
+  replica.apply({
+    removed: {},
+    upserts: {
+      sites: [
+        site('Block 10', 'ok', { project_id: 'a' }),
+        site('Block 2', 'ok', { project_id: 'a', location_label: 'Mérida' }),
+        site('Block 30', 'warning', { project_id: 'a' }),
+        site('Weir', 'alarm', { project_id: 'w', use: 'environmental' }),
+        site('Next door', 'offline', { shared_by: 'Hillside' }),
+        site('Empty paddock', null, { external_id: '0042' }),
+      ],
+      projects: [
+        { id: 'a', name: 'Almonds' },
+        { id: 'w', name: 'Water' },
+      ],
+    },
+  });
   const arranged = (search, view = {}) =>
-    arrangeSites(index, search, { ...DEFAULT_SITE_VIEW, ...view }, ({ status }) =>
-      countStatuses(status ? [{ status, alert_level: 'ok' }] : []),
+    arrangeSites(
+      directory.listing.find(search),
+      replica.maps.projects,
+      { ...DEFAULT_SITE_VIEW, ...view },
+      ({ status }) => countStatuses(status ? [{ status, alert_level: 'ok' }] : []),
     ).map(({ name, sites }) => `${name}: ${sites.map(({ id }) => id).join(', ')}`);
 
   test('puts the worst section first, and the worst site within it', () => {

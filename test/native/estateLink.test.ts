@@ -163,6 +163,56 @@ test('after a time in the background, during which timers stand still, nothing i
   expect(shown()).toBe('live: alarm');
 });
 
+test('loading the estate again announces only what has changed or gone', async () => {
+  const site = (id, name = id) => ({ id, name });
+  server.estate = { ...server.estate, sites: [site('same'), site('renamed'), site('sold')] };
+  await goLive();
+  const changes = [];
+  const stop = replica.subscribe((announced) => changes.push(announced));
+  server.estate = { ...pump('ok', 5), alerts: [], sites: [site('same'), site('renamed', 'Weir'), site('bought')] };
+  FakeSocket.latest.receive({ type: 'ready' });
+  await pass();
+  stop();
+  expect(changes).toEqual([{ sites: ['renamed', 'bought', 'sold'], alerts: ['frost'] }]);
+  expect(replica.confirmedEstate()).toMatchObject(server.estate);
+});
+
+describe('a large estate is stored in slices', () => {
+  const states = Array.from({ length: 5001 }, (_unused, index) => ({ id: `Ñ ${index}`, status: 'ok', version: 1 }));
+  const stored = async () => (await readKept(ORCHARD, 'estate'))?.data.states;
+  let clock;
+  beforeEach(async () => {
+    server.estate = { states: [...pump('ok', 5).states, ...states] };
+    await goLive();
+    // Each step seems slow, so each is a slice.
+    let now = performance.now();
+    clock = jest.spyOn(performance, 'now').mockImplementation(() => (now += 10));
+    await pass(302);
+    expect(await stored()).toBeUndefined();
+  });
+  afterEach(() => clock.mockRestore());
+
+  test('as it stood when the storing began', async () => {
+    change({ states: [{ ...states[5000], status: 'alarm', version: 2 }] });
+    await pass(100);
+    expect(await stored()).toEqual(server.estate.states);
+  });
+
+  test('which give way to the copy made as the app is left', async () => {
+    change(pump('alarm', 6));
+    setAppState('background');
+    await pass(100);
+    setAppState('active');
+    expect(await stored()).toEqual([...pump('alarm', 6).states, ...states]);
+  });
+
+  test('which end with the sign-in', async () => {
+    await signOut();
+    await pass(100);
+    expect(await stored()).toBeUndefined();
+  });
+});
+
 test('losing the network shows at once', async () => {
   await goLive();
   setNetwork('NONE');

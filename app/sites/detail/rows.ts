@@ -1,6 +1,7 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
-import { SEVERITIES, type Alert } from '@/domain/alerts/schemas';
+import type { Alert } from '@/domain/alerts/schemas';
+import { byUrgency } from '@/domain/alerts/standing';
 import { orderDevices } from '@/domain/devices/order';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { countOf } from '@/domain/measures/format';
@@ -67,10 +68,9 @@ export function alertRows(
   { alerts, devices }: Pick<EstateMaps, 'alerts' | 'devices'>,
   resolved: Alert[] = [],
 ): SiteRow[] {
-  const current = sortBy(
-    [...alerts.values()].filter((alert) => devices.get(alert.device_id)?.site_id === site.id),
-    [({ severity }) => SEVERITIES.indexOf(severity), (alert) => -Date.parse(alert.opened_at)],
-  );
+  const current = [...alerts.values()]
+    .filter((alert) => devices.get(alert.device_id)?.site_id === site.id)
+    .sort(byUrgency);
   const rowOf = (alert: Alert): SiteRow => ({ type: 'alert', id: alert.id, alert, first: alert === current[0] });
   const past = resolved.filter(({ id }) => !alerts.has(id)).map(rowOf);
   const heading: SiteRow[] =

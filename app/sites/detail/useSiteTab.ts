@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 
 import { listAlerts } from '@/domain/alerts/calls';
 import { MAX_PAGE_SIZE } from '@/domain/fields';
-import { sortByName } from '@/domain/search';
 import { listActivity } from '@/domain/sites/calls';
 import type { Site } from '@/domain/sites/schemas';
-import { useEstate } from '@/hooks/useEstate';
+import { useEstate, useListing } from '@/hooks/useEstate';
 import { useRead, type Read } from '@/hooks/useRead';
 import { useRollups } from '@/hooks/useRollups';
 import { useSiteChanges } from '@/hooks/useSiteChanges';
+import { rollups } from '@/store/estate/rollups';
 
 import { alertRows, deviceRows, type SiteRow } from './rows';
 
@@ -30,7 +30,7 @@ interface SiteTabContent {
 export function useSiteTab(site: Site, tab: SiteTab, search: string): SiteTabContent {
   const { id } = site;
   const counted = useRollups();
-  const named = useEstate('devices');
+  const { sort } = useListing('devices');
   const alerted = useEstate('alerts', 'devices');
   const [limit, setLimit] = useState(PAGE_SIZE);
   const activity = useRead(listActivity, tab === 'activity' ? { params: { id }, query: { limit } } : null, {
@@ -41,10 +41,7 @@ export function useSiteTab(site: Site, tab: SiteTab, search: string): SiteTabCon
   });
   useSiteChanges(id, activity.reload);
 
-  const byName = useMemo(
-    () => sortByName([...named.devices.values()].filter((device) => device.site_id === id && !device.archived)),
-    [named, id],
-  );
+  const byName = useMemo(() => sort(rollups.site(id).devices), [sort, id]);
   const rows = useMemo((): SiteRow[] => {
     if (tab === 'devices') return deviceRows(site, byName, search, counted);
     if (tab === 'alerts') return alertRows(site, alerted, resolved.data?.items);

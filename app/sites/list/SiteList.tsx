@@ -11,10 +11,10 @@ import { EmptyState } from '@/components/ui/States';
 import { SearchField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/theme';
 import { countOf } from '@/domain/measures/format';
-import { arrangeSites, DEFAULT_SITE_VIEW, indexSites, type SiteSection } from '@/domain/sites/listing';
+import { arrangeSites, DEFAULT_SITE_VIEW, type SiteSection } from '@/domain/sites/listing';
 import type { Site } from '@/domain/sites/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useEstate } from '@/hooks/useEstate';
+import { useListing } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
 import { useHasRole } from '@/hooks/useSession';
 
@@ -39,15 +39,15 @@ function NoSites(): ReactNode {
 }
 
 export function SiteList(list: ListProps): ReactNode {
-  const named = useEstate('sites', 'projects');
+  const { all, find } = useListing('sites');
   const counted = useRollups();
   const [search, setSearch] = useState('');
   const [view, setView] = useState(DEFAULT_SITE_VIEW);
   const [choosing, setChoosing] = useState(false);
-  const index = useMemo(() => indexSites(named.sites.values(), named.projects), [named]);
+  const found = useMemo(() => find(search), [find, search]);
   const sections = useMemo(
-    () => arrangeSites(index, search, view, ({ id }) => counted.rollups.site(id).counts),
-    [index, search, view, counted],
+    () => arrangeSites(found, counted.projects, view, ({ id }) => counted.rollups.site(id).counts),
+    [found, view, counted],
   );
   const rows = useMemo(
     () =>
@@ -57,7 +57,7 @@ export function SiteList(list: ListProps): ReactNode {
     [sections],
   );
   useOpenFirst(list, sections[0]?.sites[0].id);
-  if (index.length === 0) return <NoSites />;
+  if (all.length === 0) return <NoSites />;
 
   function row(item: SiteSection | Site): ReactElement {
     if ('id' in item) return <SiteCard site={item} selected={item.id === list.openId} onOpen={list.onOpen} />;
@@ -74,9 +74,9 @@ export function SiteList(list: ListProps): ReactNode {
   const filtered = view.statuses.length + view.uses.length > 0;
   return (
     <>
-      {(index.length > SHORT_LIST || filtered || !!search) && (
+      {(all.length > SHORT_LIST || filtered || !!search) && (
         <SearchField
-          label={`Search ${countOf(index.length, 'site')}`}
+          label={`Search ${countOf(all.length, 'site')}`}
           value={search}
           onChange={setSearch}
           trailing={

@@ -10,11 +10,10 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import type { Status } from '@/domain/devices/status';
 import { countOf } from '@/domain/measures/format';
-import { sortByName } from '@/domain/search';
 import { worstFirst } from '@/domain/sites/listing';
 import type { Project } from '@/domain/sites/schemas';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useEntity, useEstate, useIsPending } from '@/hooks/useEstate';
+import { useEntity, useIsPending, useListing } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
 import { useHasRole, useUnits } from '@/hooks/useSession';
 import { removeProject } from '@/store/sites';
@@ -30,14 +29,11 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
   const navigation = useAppNavigation();
   const showOnMap = useShowOnMap();
   const isAdmin = useHasRole('admin');
-  const named = useEstate('sites');
+  const { all } = useListing('sites');
   const counted = useRollups();
   const [status, setStatus] = useState<Status>();
   const [deleting, setDeleting] = useState(false);
-  const sites = useMemo(
-    () => sortByName([...named.sites.values()].filter((site) => site.project_id === id)),
-    [named, id],
-  );
+  const sites = useMemo(() => all.filter((site) => site.project_id === id), [all, id]);
   const shown = useMemo(() => {
     const ordered = worstFirst(sites, (site) => counted.rollups.site(site.id).counts);
     return status ? ordered.filter((site) => counted.rollups.site(site.id).counts[status] > 0) : ordered;

@@ -2,13 +2,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { FormMultiSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { namedOptions } from '@/components/options';
 import { MissingScreen } from '@/components/ReadView';
 import { createProject } from '@/domain/sites/calls';
 import type { Project } from '@/domain/sites/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useEntity, useEstate } from '@/hooks/useEstate';
+import { useEntity, useEstate, useListing } from '@/hooks/useEstate';
 import { addProject, changeProject } from '@/store/sites';
 
 import { changedFields } from '../shared/changedFields';
@@ -17,14 +16,17 @@ import { useShowAdded } from '../shared/opening';
 function ProjectForm({ project }: { project: Project | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const showAdded = useShowAdded('projects');
-  const estate = useEstate('sites', 'projects');
-  const ownSites = useMemo(() => [...estate.sites.values()].filter((site) => !site.shared_by), [estate]);
+  const { projects } = useEstate('projects');
+  const { all } = useListing('sites');
+  const ownSites = useMemo(() => all.filter((site) => !site.shared_by), [all]);
   const options = useMemo(
     () =>
-      namedOptions(ownSites, (site) =>
-        [site.location_label, estate.projects.get(site.project_id ?? '')?.name].filter(Boolean).join(' · '),
-      ),
-    [ownSites, estate],
+      ownSites.map((site) => ({
+        value: site.id,
+        label: site.name,
+        detail: [site.location_label, projects.get(site.project_id ?? '')?.name].filter(Boolean).join(' · '),
+      })),
+    [ownSites, projects],
   );
   const [start] = useState(() => ({
     name: project?.name ?? '',
