@@ -1,5 +1,5 @@
 import { escape as escapeMarkup, mapValues } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseEnvironment, type Environment } from '@/api/platform/settings';
 import { StartupError } from '@/api/platform/startupError';

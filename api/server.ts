@@ -3,7 +3,7 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { once as onlyOnce } from 'es-toolkit';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 
 import type { Call } from '@/domain/call';
 import { postReadings } from '@/domain/readings/calls';
@@ -22,11 +22,11 @@ import { createHttpApp } from './platform/http/app';
 import { createRouter } from './platform/http/router';
 import { webAppRouter } from './platform/http/webApp';
 import { startJobRunner, type JobRunner } from './platform/jobs/runner';
-import { smtpMailer } from './platform/mailer';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
 import { StartupError } from './platform/startupError';
 
+const STANDARD_OUTPUT = 1;
 const SHUTDOWN_GRACE = 5 * SECOND;
 /** Longer than proxies keep an idle connection, so that they never reuse one that is being closed. */
 const KEEP_ALIVE = 75 * SECOND;
@@ -70,16 +70,17 @@ export async function startServer({
   webDirectory,
   now = Date.now,
 }: ServerOptions): Promise<RunningServer> {
-  const log = pino({ level: settings.logLevel, base: undefined });
+  const log = pino({ level: settings.logLevel, base: undefined }, destination(STANDARD_OUTPUT));
   const location = locationOf(settings);
   const metricsRouter = settings.metricsToken ? (await import('./operations/metrics')).metricsRouter : undefined;
+  const mail = settings.smtpUrl ? await import('./platform/mailer') : undefined;
   const database = await openDatabase(location, { log, now });
   const server = await listen(settings);
   const letGoOfData = claimDataFolder(location);
   const { port } = server.address() as AddressInfo;
   const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
   const sender = settings.mailFrom ?? `Lapwing <lapwing@${new URL(publicUrl).hostname}>`;
-  const mailer = settings.smtpUrl ? smtpMailer(settings.smtpUrl, sender) : undefined;
+  const mailer = settings.smtpUrl ? mail?.smtpMailer(settings.smtpUrl, sender) : undefined;
   const services: Services = { settings, publicUrl, database, now, log, mailer, adapters };
 
   const intake = createIntake(services);

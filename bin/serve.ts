@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { parentPort } from 'node:worker_threads';
 
 import { readSettings } from '@/api/platform/settings';
 import { startServer } from '@/api/server';
@@ -12,6 +13,7 @@ export async function serve(): Promise<void> {
     adapters: await loadAdapters(process.env),
     webDirectory: join(__dirname, '../web'),
   });
+  parentPort?.on('message', () => void server.stop().then(() => process.exit())).postMessage(['SIGINT', 'SIGTERM']);
   console.log(`Lapwing is ready at ${server.services.publicUrl}/app/`);
   if (!settings.publicUrl) {
     console.log(
@@ -19,5 +21,4 @@ export async function serve(): Promise<void> {
         `LAPWING_HOST=0.0.0.0 and LAPWING_PUBLIC_URL=http://THIS-COMPUTER:${server.port}`,
     );
   }
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop().then(() => process.exit()));
 }

@@ -5,10 +5,33 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+const MOST_REMEMBERED = 5000;
+
+/** For look-ups that are slow, and mostly repeat. */
+function remembering<Value>(lookUp: (key: number) => Value): (key: number) => Value {
+  const known = new Map<number, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size >= MOST_REMEMBERED) known.clear();
+      known.set(key, (value = lookUp(key)));
+    }
+    return value;
+  };
+}
+
+const dateText = remembering((utcDay) => new Date(utcDay * DAY).toISOString().slice(0, -13));
+const minuteText = remembering((minute) => new Date(minute * MINUTE).toISOString().slice(-13, -7));
+
 export function toIso(time: number): string;
 export function toIso(time: number | null): string | null;
+/** `toISOString`, which alone would be the larger part of writing a graph or an export. */
 export function toIso(time: number | null): string | null {
-  return time === null ? null : new Date(time).toISOString();
+  if (time === null) return null;
+  const utcDay = Math.floor(time / DAY);
+  const inDay = Math.floor(time - utcDay * DAY);
+  const digits = String(100_000 + (inDay % MINUTE));
+  return `${dateText(utcDay)}${minuteText(Math.floor(inDay / MINUTE))}${digits.slice(1, 3)}.${digits.slice(3)}Z`;
 }
 
 // dayjs's `tz()` builds a formatter on every call, too slow for a year of day edges or a million export rows.
@@ -43,22 +66,14 @@ function lookUpOffset(time: number, timeZone: string): number {
   return daysAhead * DAY + ((hour % 24) - utc.getUTCHours()) * HOUR + (minute - utc.getUTCMinutes()) * MINUTE;
 }
 
-const MOST_REMEMBERED_DAYS = 5000;
-const dayOffsets = memoize((_timeZone: string) => new Map<number, number>());
-
-function offsetAtStartOf(utcDay: number, timeZone: string): number {
-  const remembered = dayOffsets(timeZone);
-  if (remembered.size > MOST_REMEMBERED_DAYS) remembered.clear();
-  const offset = remembered.get(utcDay) ?? lookUpOffset(utcDay * DAY, timeZone);
-  remembered.set(utcDay, offset);
-  return offset;
-}
+const offsetsByDay = memoize((timeZone: string) => remembering((utcDay) => lookUpOffset(utcDay * DAY, timeZone)));
 
 /** How far the zone's clocks are ahead of UTC at this instant, in milliseconds. */
 export function zoneOffset(time: number, timeZone: string): number {
+  const offsetAtStartOf = offsetsByDay(timeZone);
   const utcDay = Math.floor(time / DAY);
-  const offset = offsetAtStartOf(utcDay, timeZone);
-  return offset === offsetAtStartOf(utcDay + 1, timeZone) ? offset : lookUpOffset(time, timeZone);
+  const offset = offsetAtStartOf(utcDay);
+  return offset === offsetAtStartOf(utcDay + 1) ? offset : lookUpOffset(time, timeZone);
 }
 
 /** The first instant of the local day that lies `daysLater` days after the one holding `time`. */

@@ -33,7 +33,7 @@ const APP_INPUTS = [
 ];
 
 /** Loaded as hundreds of small files, these would take more of the server's memory. */
-const BUNDLED = ['es-toolkit', 'kysely'];
+const BUNDLED = ['d3-scale', 'es-toolkit', 'kysely', 'lru-cache', 'zod'];
 
 const STEPS: Record<string, Step> = {
   server: {
@@ -43,13 +43,18 @@ const STEPS: Record<string, Step> = {
     run: () =>
       build({
         // A thread's script is a file of its own beside the server.
-        entryPoints: ['bin/lapwing.ts', 'api/**/*Worker.ts'],
+        entryPoints: ['bin/lapwing.ts', 'bin/*Worker.ts', 'api/**/*Worker.ts'],
         entryNames: '[name]',
         outdir: 'dist/server',
         bundle: true,
         external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
         platform: 'node',
         target: 'node20',
+        // A process keeps its source in memory. Names stay, for stack traces.
+        minifyWhitespace: true,
+        minifySyntax: true,
+        lineLimit: 200,
+        supported: { 'dynamic-import': false },
       }),
   },
   map: { title: 'the map', inputs: ['map', 'domain', 'constants'], output: MAP_PAGE, run: buildMap },

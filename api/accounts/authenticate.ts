@@ -11,7 +11,7 @@ import { memberScope, orgScope } from './scopes';
 export const SESSION_IDLE_LIMIT = 400 * DAY;
 
 export function createAuthenticator({ database, now, log }: Services): Authenticator {
-  const db = database.read;
+  const db = database.brief.read;
 
   async function session(token: string): Promise<Session> {
     const tokenHash = hashSecret(token);

@@ -11,7 +11,8 @@ import { DAY, HOUR } from '@/domain/time';
 
 import type { StoredFile } from './tables';
 
-const PART_BYTES = 256 * 1024;
+/** Readings wait while a part is written. */
+const PART_BYTES = 64 * 1024;
 
 /**
  * Files live in the database, so that every process reaches them and a backup holds them. Each part is a short write

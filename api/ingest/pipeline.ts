@@ -1,6 +1,4 @@
-import { LRUCache } from 'lru-cache';
-
-import { CACHED_DEVICES } from '@/api/monitor/configs';
+import { findKeyHolders } from '@/api/monitor/configs';
 import { withMonitors } from '@/api/monitor/monitors';
 import type { DeviceMonitor } from '@/api/monitor/types';
 import type { Db, Tx } from '@/api/platform/database/types';
@@ -23,18 +21,11 @@ export interface Delivery {
 
 export type Outcome = IngestResult | 'unknown_key' | 'archived';
 
-/** Only a hint: the key is checked again once the device is locked. */
-const deviceIdsByKey = new LRUCache<string, string>({ maxSize: CACHED_DEVICES, sizeCalculation: () => 1 });
-
 async function findDevices(db: Db, deliveries: Delivery[]): Promise<(string | undefined)[]> {
-  const unseen = deliveries.flatMap(({ sender }) =>
-    'keyHash' in sender && !deviceIdsByKey.get(sender.keyHash) ? [sender.keyHash] : [],
-  );
-  if (unseen.length > 0) {
-    const rows = await db.selectFrom('devices').select(['id', 'key_hash']).where('key_hash', 'in', unseen).execute();
-    for (const row of rows) deviceIdsByKey.set(row.key_hash, row.id);
-  }
-  return deliveries.map(({ sender }) => ('keyHash' in sender ? deviceIdsByKey.get(sender.keyHash) : sender.deviceId));
+  const senders = deliveries.map(({ sender }) => sender);
+  const keyHashes = senders.filter((sender) => 'keyHash' in sender).map(({ keyHash }) => keyHash);
+  const holders = await findKeyHolders(db, keyHashes);
+  return senders.map((sender) => ('keyHash' in sender ? holders.get(sender.keyHash) : sender.deviceId));
 }
 
 async function receive(tx: Tx, monitor: DeviceMonitor, message: DecodedMessage): Promise<IngestResult> {

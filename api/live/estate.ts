@@ -11,7 +11,7 @@ type Loaders = {
   [Kind in EstateKind]: (db: Db, scope: Scope, ids: string[] | undefined, now: number) => Promise<Estate[Kind]>;
 };
 
-const LOADERS: Loaders = {
+export const LOADERS: Loaders = {
   projects: loadProjects,
   sites: loadSites,
   areas: loadAreas,
@@ -21,11 +21,14 @@ const LOADERS: Loaders = {
   alerts: loadOpenAlerts,
 };
 
+const MOST_IN_A_BRIEF_READ: Partial<Record<EstateKind, number>> = { states: 400, alerts: 200 };
+
 export type IdsByKind = Partial<Record<EstateKind, string[]>>;
 
 /** What the scope may see of the estate: all of it, or those of the given ids. */
 export function loadEstate({ database, now }: Services, scope: Scope, only?: IdsByKind): Promise<Estate> {
-  return database.snapshot(async (db) => {
+  const isBrief = only && ESTATE_KINDS.every((kind) => (only[kind]?.length ?? 0) <= (MOST_IN_A_BRIEF_READ[kind] ?? 0));
+  return (isBrief ? database.brief : database).snapshot(async (db) => {
     const entries = [];
     for (const kind of ESTATE_KINDS)
       entries.push([kind, only && !only[kind] ? [] : await LOADERS[kind](db, scope, only?.[kind], now())]);

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { parseChannels } from '@/api/devices/load';
@@ -9,17 +9,33 @@ import type { Db } from '@/api/platform/database/types';
 
 import type { DeviceConfig } from './types';
 
-export const CACHED_DEVICES = 250_000;
+const CACHED_DEVICES = 250_000;
 
+const deviceIdsByKey = new Map<string, string>();
 const cache = new LRUCache<string, DeviceConfig>({
   maxSize: CACHED_DEVICES,
   // A device with many rules counts as several.
   sizeCalculation: ({ rules }) => 1 + Math.floor(rules.length / 4),
+  dispose: (config) => deviceIdsByKey.delete(config.key_hash),
 });
+
+/** The database gives each row its own copy of a text that thousands of devices have in common. */
+const shared = memoize(<Text extends string>(text: Text) => text);
 
 /** Random and not counted, so that a stamp from a transaction that was rolled back is never seen again. */
 export function newConfigStamp(): number {
   return randomInt(2 ** 47);
+}
+
+/** The device that holds each key. Only a hint: the key must be checked again once the device is locked. */
+export async function findKeyHolders(db: Db, keyHashes: string[]): Promise<Map<string, string | undefined>> {
+  const holders = new Map(keyHashes.map((keyHash) => [keyHash, deviceIdsByKey.get(keyHash)]));
+  const unseen = keyHashes.filter((keyHash) => !holders.get(keyHash));
+  if (unseen.length > 0) {
+    const rows = await db.selectFrom('devices').select(['id', 'key_hash']).where('key_hash', 'in', unseen).execute();
+    for (const row of rows) holders.set(row.key_hash, row.id);
+  }
+  return holders;
 }
 
 /** The configurations of locked devices, in the order given. Only those whose stamp has changed are read. */
@@ -60,19 +76,36 @@ export async function configsOf(
   const rulesByDevice = groupBy(rules, (rule) => rule.device_id);
   const followed = rows.filter((row) => row.webhook).map((row) => row.id);
   const subscriptions = followed.length > 0 ? await subscriptionsByDevice(db, followed) : {};
-  for (const { webhook, ...row } of rows) {
+  for (const row of rows) {
     const index = missing.get(row.id) as number;
     const channels = parseChannels(row.channels);
     const inForce = row.archived ? [] : (rulesByDevice[row.id] ?? []);
+    // Spelled out, because a spread would give each of these a hidden class of its own: twice the memory, and slow.
     configs[index] = {
-      ...row,
       stamp: devices[index].config_stamp,
+      id: row.id,
+      no: row.no,
+      org_id: shared(row.org_id),
+      key_hash: row.key_hash,
+      timezone: shared(row.timezone),
       archived: row.archived === 1,
+      expected_interval_s: row.expected_interval_s,
       channels,
+      next_slot: row.next_slot,
       subscriptions: subscriptions[row.id],
-      rules: inForce.filter((rule) => rule.slot === null || channels.some(({ slot }) => slot === rule.slot)),
+      rules: inForce
+        .filter((rule) => rule.slot === null || channels.some(({ slot }) => slot === rule.slot))
+        .map(({ id, slot, condition, threshold, duration_s, severity }) => ({
+          id,
+          slot,
+          condition: shared(condition),
+          threshold,
+          duration_s,
+          severity: shared(severity),
+        })),
     };
     cache.set(row.id, configs[index]);
+    deviceIdsByKey.set(row.key_hash, row.id);
   }
   return configs;
 }

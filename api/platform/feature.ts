@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { getServerInfo } from '@/domain/accounts/calls';
 import { defineCall, type Call } from '@/domain/call';

@@ -2,16 +2,21 @@ import type { Db } from '@/api/platform/database/types';
 import { bucketsFor } from '@/domain/readings/buckets';
 import { MAX_GRAPH_POINTS, type Aggregation, type Series } from '@/domain/readings/calls';
 import type { Totals } from '@/domain/readings/summaries';
-import { DAY, SECOND, toIso } from '@/domain/time';
+import { SECOND, toIso } from '@/domain/time';
 
-import { readDayTotals } from './dayTotals';
-import { readPoints, type TimeRange } from './read';
+import { readPoints, selectStored, type TimeRange } from './read';
 import type { VisibleChannel } from './series';
 import { readTotals } from './totals';
 
-function figuresOf({ count, sum, min, max }: Totals, aggregation: Aggregation): Omit<Series['points'][number], 'ts'> {
-  if (aggregation === 'raw') return { value: sum / count, min, max };
-  return { value: { avg: sum / count, sum, min, max }[aggregation] };
+function pointOf(start: number, totals: Totals, aggregation: Aggregation): Series['points'][number] {
+  const [ts, mean] = [toIso(start), totals.sum / totals.count];
+  if (aggregation === 'raw') return { ts, value: mean, min: totals.min, max: totals.max };
+  return { ts, value: aggregation === 'avg' ? mean : totals[aggregation] };
+}
+
+/** Spares a long range the fetching of 500 readings that it will not show. */
+async function storesTooMany(db: Db, channel: VisibleChannel, range: TimeRange): Promise<boolean> {
+  return !!(await selectStored(db, channel, range).limit(1).offset(MAX_GRAPH_POINTS).executeTakeFirst());
 }
 
 /** A channel as at most 500 points. Too many raw readings become an envelope, so that a short frost stays visible. */
@@ -22,17 +27,13 @@ export async function readSeries(
   aggregation: Aggregation,
   bucketS?: number,
 ): Promise<Series> {
-  if (aggregation === 'raw') {
+  if (aggregation === 'raw' && !(await storesTooMany(db, channel, range))) {
     const points = await readPoints(db, channel, range, MAX_GRAPH_POINTS + 1);
     if (points.length <= MAX_GRAPH_POINTS)
       return { bucket_s: 0, points: points.map(({ ts, value }) => ({ ts: toIso(ts), value })) };
   }
-  const { width, edges } = bucketsFor(range.from, range.to, channel.timezone, bucketS && bucketS * SECOND);
-  const totals = await (width % DAY === 0 ? readDayTotals : readTotals)(db, channel, range, edges);
-  return {
-    bucket_s: width / SECOND,
-    points: totals.flatMap((bucket, index) =>
-      bucket ? [{ ts: toIso(edges[index]), ...figuresOf(bucket, aggregation) }] : [],
-    ),
-  };
+  const buckets = bucketsFor(range.from, range.to, channel.timezone, bucketS && bucketS * SECOND);
+  const totals = await readTotals(db, channel, range, buckets);
+  const points = totals.map((bucket, index) => bucket && pointOf(buckets.edges[index], bucket, aggregation));
+  return { bucket_s: buckets.width / SECOND, points: points.filter((point) => point !== undefined) };
 }

@@ -1,6 +1,9 @@
 // Everything that reads readings goes through this folder, which adds what is still in the tails.
 // Give them the `db` of a snapshot or a write, so that a tail moved meanwhile is counted exactly once.
+import type { SelectQueryBuilder } from 'kysely';
+
 import type { Db } from '@/api/platform/database/types';
+import type { Tables } from '@/api/tables';
 import type { Point, Reading } from '@/domain/monitor/readings';
 import { summarise, type Summary } from '@/domain/readings/summaries';
 
@@ -36,6 +39,20 @@ export async function readTails(db: Db, channels: SeriesRef[], range: TimeRange)
   return channels.map((channel) => pointsInTail(tails.get(channel.device_id) ?? [], channel.slot, range));
 }
 
+/** Leaves out the tail. */
+export function selectStored(
+  db: Db,
+  channel: SeriesRef,
+  { from, to }: TimeRange,
+): SelectQueryBuilder<Tables, 'readings', Point> {
+  return db
+    .selectFrom('readings')
+    .select(['ts', 'value'])
+    .where('series', '=', seriesOf(channel))
+    .where('ts', '>=', from)
+    .where('ts', '<', to);
+}
+
 /** The first `limit` readings of a range, or the last, always in time order. Page by moving `from` past the last. */
 export async function readPoints(
   db: Db,
@@ -45,12 +62,7 @@ export async function readPoints(
   end: 'first' | 'last' = 'first',
 ): Promise<Point[]> {
   const [recent] = await readTails(db, [channel], range);
-  const stored = await db
-    .selectFrom('readings')
-    .select(['ts', 'value'])
-    .where('series', '=', seriesOf(channel))
-    .where('ts', '>=', range.from)
-    .where('ts', '<', range.to)
+  const stored = await selectStored(db, channel, range)
     .orderBy('ts', end === 'first' ? 'asc' : 'desc')
     .limit(limit)
     .execute();

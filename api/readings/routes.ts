@@ -6,14 +6,20 @@ import { getReadings } from '@/domain/readings/calls';
 import { DAY } from '@/domain/time';
 
 import { readSeries } from './graph';
+import type { TimeRange } from './read';
 import { visibleChannels } from './series';
+
+/** Left to choose its buckets, such a range comes from summaries. Any other may add up a great many readings. */
+function isBrief({ from, to }: TimeRange, bucketS: number | undefined): boolean {
+  return bucketS === undefined && to - from >= 4 * DAY && to - from <= 400 * DAY;
+}
 
 export const readingRoutes = [
   route(getReadings, async ({ params, query, scope, services: { database, now } }) => {
     const to = query.to ? Date.parse(query.to) : now() + FUTURE_ALLOWANCE + 1;
     const from = query.from ? Date.parse(query.from) : Math.min(to, now()) - DAY;
     if (from >= to) throw invalid('to', 'Must be later than from');
-    return database.snapshot(async (db) => {
+    return (isBrief({ from, to }, query.bucket) ? database.brief : database).snapshot(async (db) => {
       const [channel] = await visibleChannels(db, scope, [params.id]);
       return readSeries(db, found(channel, 'channel'), { from, to }, query.agg, query.bucket);
     });

@@ -1,10 +1,15 @@
-import { sql } from 'kysely';
+import { chunk } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Db } from '@/api/platform/database/types';
+import type { MonitorState } from '@/domain/monitor/state';
+import type { Buckets } from '@/domain/readings/buckets';
 import { addTotals, SUMMARY_WIDTHS, type Totals } from '@/domain/readings/summaries';
+import { DAY, startOfLocalDay } from '@/domain/time';
 
-import { readTails, type TimeRange } from './read';
-import { seriesOf, type SeriesRef } from './series';
+import { pointsInTail, type TimeRange } from './read';
+import { seriesOf, type VisibleChannel } from './series';
+import { readTail } from './tail';
 
 /** Neighbouring buckets of one length, which a single division tells apart. A clock change starts a new run. */
 interface Run {
@@ -36,15 +41,9 @@ function cover({ from, to }: TimeRange, widths: number[]): (TimeRange & { width?
   return [...cover({ from, to: whole.from }, narrower), whole, ...cover({ from: whole.to, to }, narrower)];
 }
 
-/** The totals of each bucket between `edges`, counting only readings within the range. An empty bucket is undefined. */
-export async function readTotals(
-  db: Db,
-  channel: SeriesRef,
-  range: TimeRange,
-  edges: number[],
-): Promise<(Totals | undefined)[]> {
-  const series = seriesOf(channel);
-  const parts = runsOf(edges).flatMap(({ firstIndex, origin, length, count }) => {
+/** Selects that together give the totals of a range, each row with its bucket. */
+function selectsFor(series: number, range: TimeRange, runs: Run[]): RawBuilder<unknown>[] {
+  return runs.flatMap(({ firstIndex, origin, length, count }) => {
     const usable = SUMMARY_WIDTHS.filter((width) => count === 1 || (origin % width === 0 && length % width === 0));
     const span = { from: Math.max(range.from, origin), to: Math.min(range.to, origin + length * count) };
     return cover(span, usable).map(({ from, to, width }) => {
@@ -56,17 +55,69 @@ export async function readTotals(
       return sql`select ${bucket} as bucket, ${source} series = ${series} and ${time} >= ${from} and ${time} < ${to} group by 1`;
     });
   });
+}
 
+function wholeDaysOf({ from, to }: TimeRange, timeZone: string): TimeRange | undefined {
+  const days = { from: startOfLocalDay(from - 1, timeZone, 1), to: startOfLocalDay(to, timeZone) };
+  return days.from < days.to ? days : undefined;
+}
+
+function readDays(db: Db, series: number, { from, to }: TimeRange): Promise<(Totals & { start: number })[]> {
+  return db
+    .selectFrom('summaries')
+    .select(['start', 'count', 'sum', 'min', 'max'])
+    .where('series', '=', series)
+    .where('width', '=', DAY)
+    .where('start', '>=', from)
+    .where('start', '<', to)
+    .orderBy('start')
+    .execute();
+}
+
+/** The totals of each bucket, counting only readings within the range. An empty bucket is undefined. */
+export async function readTotals(
+  db: Db,
+  channel: VisibleChannel,
+  range: TimeRange,
+  { width, edges }: Buckets,
+): Promise<(Totals | undefined)[]> {
   const totals = new Array<Totals | undefined>(edges.length - 1).fill(undefined);
   const add = (index: number, part: Totals): void =>
     addTotals((totals[index] ??= { count: 0, sum: 0, min: Infinity, max: -Infinity }), part);
+  const device = await db
+    .selectFrom('device_states')
+    .select(['state', 'tail'])
+    .where('device_id', '=', channel.device_id)
+    .executeTakeFirst();
+  if (!device) return totals;
+
+  const series = seriesOf(channel);
+  // The daily summaries serve only while they follow the site's zone.
+  const byDay = width % DAY === 0 && (JSON.parse(device.state) as MonitorState).day_zone === channel.timezone;
+  const days = byDay ? wholeDaysOf(range, channel.timezone) : undefined;
+  let bucket = 0;
+  for (const day of days ? await readDays(db, series, days) : []) {
+    while (edges[bucket + 1] <= day.start) bucket++;
+    add(bucket, day);
+  }
+
+  const rest = days
+    ? [
+        { from: range.from, to: days.from },
+        { from: days.to, to: range.to },
+      ]
+    : [range];
+  const runs = runsOf(edges);
   // SQLite joins at most 500 selects into one.
-  for (let first = 0; first < parts.length; first += 400) {
-    const query = sql<Totals & { bucket: number }>`${sql.join(parts.slice(first, first + 400), sql` union all `)}`;
+  for (const selects of chunk(
+    rest.flatMap((span) => selectsFor(series, span, runs)),
+    400,
+  )) {
+    const query = sql<Totals & { bucket: number }>`${sql.join(selects, sql` union all `)}`;
     for (const row of (await query.execute(db)).rows) add(row.bucket, row);
   }
-  const [recent] = await readTails(db, [channel], range);
-  for (const { ts, value } of recent)
+
+  for (const { ts, value } of pointsInTail(readTail(device.tail), channel.slot, range))
     add(
       edges.findLastIndex((edge) => edge <= ts),
       { count: 1, sum: value, min: value, max: value },

@@ -10,7 +10,7 @@ import { wallClockAt } from '@/domain/graphs/timeAxis';
 import { offerDownloads } from './downloads';
 import { reasonOfFailure } from './failure';
 import { storeRows } from './readingFiles';
-import { readRows, type Row } from './rows';
+import { readSlices, type Slice } from './slices';
 import type { ExportRow } from './tables';
 
 export const EXPORT_JOB = 'exports.build';
@@ -32,11 +32,11 @@ async function buildExport({ database }: Services, job: ExportRow, signal: Abort
   const channels = await exportedChannels(database.read, scope, JSON.parse(job.channel_ids) as string[]);
   const selections = channels.map((channel) => ({ channel, period: { from: job.from_ts, to: job.to_ts } }));
   let written = 0;
-  async function* notingProgress(): AsyncGenerator<Row[]> {
+  async function* notingProgress(): AsyncGenerator<Slice> {
     let noted = 0;
-    for await (const rows of readRows(database, selections, signal)) {
-      yield rows;
-      written += rows.length;
+    for await (const slice of readSlices(database, selections, signal)) {
+      yield slice;
+      written += slice.times.length;
       if (written - noted < ROWS_BETWEEN_PROGRESS_NOTES) continue;
       noted = written;
       await database.write((tx) => updateExport(tx.db, job.id, { written_rows: written }));

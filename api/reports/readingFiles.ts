@@ -1,50 +1,30 @@
-import { chunk, groupBy, zipObject } from 'es-toolkit';
+import { on } from 'node:events';
+import { join } from 'node:path';
 
+import { chunk, groupBy } from 'es-toolkit';
+
+import { storeFile } from '@/api/files/store';
 import type { Database, Db } from '@/api/platform/database/types';
 import { ApiError } from '@/api/platform/http/errors';
+import { startThread } from '@/api/platform/threads';
 import { seriesOf } from '@/api/readings/series';
-import { CSV_TYPE, csvFile, csvLines } from '@/domain/csv';
+import { CSV_TYPE } from '@/domain/csv';
 import { countOf } from '@/domain/measures/format';
 import { MAX_ROWS_IN_A_FILE, type ExportFormat } from '@/domain/reports/schemas';
 import { HOUR } from '@/domain/time';
 
 import type { BuiltFile } from './downloads';
-import { storePacked } from './packedFiles';
-import { COLUMNS, type Row, type Selection } from './rows';
-import { xlsxContent } from './xlsx';
+import type { RowsMessage } from './rowsWorker';
+import type { Selection, Slice } from './slices';
 
 const MOST_ROWS = 50 * MAX_ROWS_IN_A_FILE;
 const TOO_MANY_ROWS = `That is over the limit of ${countOf(MOST_ROWS, 'reading')}. Choose fewer channels or a shorter range.`;
 const CHANNELS_COUNTED_AT_ONCE = 100;
 
-interface Format {
-  contentType: string;
-  content(slices: AsyncIterable<Row[]>): AsyncGenerator<string | Uint8Array>;
-}
-
-const FORMATS: Record<ExportFormat, Format> = {
-  csv: {
-    contentType: CSV_TYPE,
-    async *content(slices) {
-      yield csvFile(COLUMNS);
-      for await (const rows of slices) yield csvLines(rows);
-    },
-  },
-  json: {
-    contentType: 'application/json',
-    async *content(slices) {
-      let before = '[\n';
-      for await (const rows of slices) {
-        yield before + rows.map((row) => JSON.stringify(zipObject(COLUMNS, row))).join(',\n');
-        before = ',\n';
-      }
-      yield '\n]\n';
-    },
-  },
-  xlsx: {
-    contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    content: xlsxContent,
-  },
+const CONTENT_TYPES: Record<ExportFormat, string> = {
+  csv: CSV_TYPE,
+  json: 'application/json',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
 /** About how many readings there are, from the hourly summaries. Refuses as soon as they are more than a job may write. */
@@ -71,30 +51,41 @@ export async function expectRows(db: Db, selections: Selection[]): Promise<numbe
   return total;
 }
 
-/** Streams rows into as many files as they need, and into none when there are no rows. */
+/** Streams rows into as many files as they need, and into none when there are no rows. A thread writes each file. */
 export async function storeRows(
   database: Database,
   { orgId, name, format }: { orgId: string; name: string; format: ExportFormat },
-  slices: AsyncIterator<Row[]>,
+  slices: AsyncIterator<Slice>,
 ): Promise<BuiltFile[]> {
-  const { contentType, content } = FORMATS[format];
-  const files: BuiltFile[] = [];
   let next = await slices.next();
-  let rows = 0;
-  async function* untilFileIsFull(): AsyncGenerator<Row[]> {
-    for (rows = 0; !next.done && rows < MAX_ROWS_IN_A_FILE; next = await slices.next()) {
-      rows += next.value.length;
-      yield next.value;
+  async function* packedFile(counts: { rows: number; size: number }): AsyncGenerator<Uint8Array> {
+    const thread = startThread(join(__dirname, 'rowsWorker'), {
+      workerData: format,
+      resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
+    });
+    try {
+      for await (const [message] of on(thread, 'message') as AsyncIterable<[RowsMessage]>) {
+        if (message !== 'more') {
+          if ('size' in message) return void (counts.size = message.size);
+          yield message.packed;
+        } else if (next.done || counts.rows === MAX_ROWS_IN_A_FILE) {
+          thread.postMessage(undefined);
+        } else {
+          thread.postMessage(next.value);
+          counts.rows += next.value.times.length;
+          next = await slices.next();
+        }
+      }
+    } finally {
+      await thread.terminate();
     }
   }
+  const files: BuiltFile[] = [];
   while (!next.done) {
     const fileName = `${name}${files.length > 0 ? ` part ${files.length + 1}` : ''}.${format}`;
-    const file = await storePacked(
-      database,
-      { org_id: orgId, name: fileName, content_type: contentType },
-      content(untilFileIsFull()),
-    );
-    files.push({ ...file, rows });
+    const counts = { rows: 0, size: 0 };
+    const description = { org_id: orgId, name: fileName, content_type: CONTENT_TYPES[format] };
+    files.push({ ...(await storeFile(database, description, packedFile(counts))), ...counts });
   }
   return files;
 }

@@ -15,7 +15,7 @@ import type { Edition } from './editions';
 import { storePacked } from './packedFiles';
 import { hasContent, readSection, type PdfContent, type Section } from './pdfContent';
 import { expectRows, storeRows } from './readingFiles';
-import { readRows } from './rows';
+import { readSlices } from './slices';
 import type { ReportRow } from './tables';
 
 export interface Building {
@@ -43,7 +43,7 @@ async function buildCsv(building: Building, { widgets }: Edition, channels: Visi
   return storeRows(
     database,
     { orgId: report.org_id, name: fileName(building), format: 'csv' },
-    readRows(database, selections, signal),
+    readSlices(database, selections, signal),
   );
 }
 

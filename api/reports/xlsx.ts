@@ -1,6 +1,9 @@
-import { escape } from 'es-toolkit';
+import { Readable } from 'node:stream';
 
-import { COLUMNS, type Row } from './rows';
+import { escape } from 'es-toolkit';
+import { ZipFile } from 'yazl';
+
+import { COLUMNS, rowsOf, type FileContent } from './rows';
 
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -32,44 +35,38 @@ const FIXED_PARTS = {
 /** XML has no way to hold these characters, so the format spells them `_x0001_`, and guards that spelling likewise. */
 const SPELLED_OUT = /[\x00-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[\dA-Fa-f]{4}_)/g;
 
-/** An inline string is never read as a formula. */
-function cellXml(cell: Row[number], address: string): string {
-  if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
-  const text = escape(cell).replace(
+function escapeText(text: string): string {
+  return escape(text).replace(
     SPELLED_OUT,
     (match) => `_x${match.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
   );
-  return `<c r="${address}" t="inlineStr"><is><t>${text}</t></is></c>`;
 }
 
-/** A workbook of one sheet, compressed as it is pulled. The XLSX libraries' writers push, and buffer what is not taken. */
-export async function* xlsxContent(slices: AsyncIterable<Row[]>): AsyncGenerator<Uint8Array> {
-  const { Zip, ZipDeflate } = await import('fflate');
-  const ready: Uint8Array[] = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    ready.push(bytes);
-  });
-  function startPart(name: string): (xml: string, isLast?: boolean) => void {
-    const part = new ZipDeflate(name, { level: 1 });
-    zip.add(part);
-    return (xml, isLast) => part.push(Buffer.from(xml), isLast);
-  }
-  for (const [name, xml] of Object.entries(FIXED_PARTS)) startPart(name)(PROLOGUE + xml, true);
+/** An inline string is never read as a formula. */
+function cellXml(cell: string | number, address: string): string {
+  if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+  return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+}
 
+const sheetXml: FileContent = async function* (slices) {
   let rowNumber = 0;
-  const rowXml = (row: Row): string =>
+  const rowXml = (row: (string | number)[]): string =>
     `<row r="${++rowNumber}">${row.map((cell, column) => cellXml(cell, COLUMN_LETTERS[column] + rowNumber)).join('')}</row>`;
   const columns = COLUMN_WIDTHS.map(
     (width, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
   );
-  const write = startPart('xl/worksheets/sheet1.xml');
-  write(`${PROLOGUE}<worksheet xmlns="${SPREADSHEET}"><cols>${columns.join('')}</cols><sheetData>${rowXml(COLUMNS)}`);
-  for await (const rows of slices) {
-    write(rows.map(rowXml).join(''));
-    yield* ready.splice(0);
-  }
-  write('</sheetData></worksheet>', true);
+  yield `${PROLOGUE}<worksheet xmlns="${SPREADSHEET}"><cols>${columns.join('')}</cols><sheetData>${rowXml(COLUMNS)}`;
+  for await (const slice of slices) yield rowsOf(slice, escapeText).map(rowXml).join('');
+  yield '</sheetData></worksheet>';
+};
+
+/** A workbook of one sheet, compressed as it is pulled. The XLSX libraries' writers push, and buffer what is not taken. */
+export const xlsxContent: FileContent = (slices) => {
+  const zip = new ZipFile();
+  for (const [name, xml] of Object.entries(FIXED_PARTS)) zip.addBuffer(Buffer.from(PROLOGUE + xml), name);
+  zip.addReadStream(Readable.from(sheetXml(slices), { highWaterMark: 1 }), 'xl/worksheets/sheet1.xml', {
+    compressionLevel: 1,
+  });
   zip.end();
-  yield* ready;
-}
+  return zip.outputStream;
+};

@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 
 import { pick } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseEnvironment, readSettings, type Environment } from '@/api/platform/settings';
 import type { Audience } from '@/domain/alerts/schemas';

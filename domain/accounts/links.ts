@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const APP_SCHEME = 'lapwing://';
 export const MAGIC_LINK_MINUTES = 10;

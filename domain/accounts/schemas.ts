@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { emailField, idField, nameField, timeField, timeZoneField } from '../fields';
 import { UNIT_SYSTEMS } from '../measures/units';

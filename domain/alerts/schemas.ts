@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { channelIdField } from '../devices/channelId';
 import { idField, nameField, textField, timeField } from '../fields';

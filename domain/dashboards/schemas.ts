@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { idField, nameField, textField } from '../fields';
 import { channelListField, MAX_LINES, PLOT_DEFAULTS, plotSchema } from '../graphs/schemas';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { audienceSchema } from '../alerts/schemas';
 import { defineCall } from '../call';

@@ -1,5 +1,5 @@
 import { omitBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { QUANTITIES, QUANTITY_NAMES, type Quantity } from '../measures/quantities';
 import { foldText } from '../search';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { idField, latField, lonField, nameField, textField, timeField } from '../fields';
 import { CHANNEL_KINDS, QUANTITY_NAMES } from '../measures/quantities';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { triggerSchema, type Trigger } from '../alerts/schemas';
 import { nameField } from '../fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { SEVERITIES } from '../alerts/schemas';
 import { channelIdField } from '../devices/channelId';

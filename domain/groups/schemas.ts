@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { audienceSchema, triggerSchema } from '../alerts/schemas';
 import { DEVICE_TYPE_NAMES, tagsField } from '../devices/schemas';

@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { audienceSchema } from '../alerts/schemas';
 import { defineCall } from '../call';

@@ -1,5 +1,5 @@
 import { attempt, capitalize, memoize } from 'es-toolkit';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { channelListSchema, given, type ChannelInput } from '../devices/channels';
 import { intervalField, tagsField, type DeviceType } from '../devices/schemas';

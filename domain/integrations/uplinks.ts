@@ -1,5 +1,5 @@
 import { maxBy, uniqBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ChannelInput } from '../devices/channels';
 import type { Position } from '../devices/view';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCall } from '../call';
 import { idField, pageOf, pageQuery, textField, timeField } from '../fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { alertSchema } from '../alerts/schemas';
 import { deviceProfileSchema, deviceStateSchema } from '../devices/schemas';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCall } from '../call';
-import { channelSpecSchema, deviceProfileSchema, type ChannelSpec } from '../devices/schemas';
+import { channelSpecSchema, deviceProfileSchema, type ChannelSpec, type DeviceProfile } from '../devices/schemas';
 import { estateSchema, type Estate } from './protocol';
 
 /** An estate in which each distinct list of channels is written once. */
@@ -20,7 +20,11 @@ export const getSnapshot = defineCall({
   response: snapshotSchema,
 });
 
-export function packSnapshot(estate: Estate, now: number): Snapshot {
+/** `channelSets` grows as devices are packed. */
+export function devicePacker(): {
+  channelSets: ChannelSpec[][];
+  packDevice: (device: DeviceProfile) => Snapshot['devices'][number];
+} {
   const channelSets: ChannelSpec[][] = [];
   const indexes = new Map<string | ChannelSpec[], number>();
   const indexOf = (channels: ChannelSpec[]): number => {
@@ -31,7 +35,12 @@ export function packSnapshot(estate: Estate, now: number): Snapshot {
     indexes.set(text, index).set(channels, index);
     return index;
   };
-  const devices = estate.devices.map((device) => ({ ...device, channels: indexOf(device.channels) }));
+  return { channelSets, packDevice: (device) => ({ ...device, channels: indexOf(device.channels) }) };
+}
+
+export function packSnapshot(estate: Estate, now: number): Snapshot {
+  const { channelSets, packDevice } = devicePacker();
+  const devices = estate.devices.map(packDevice);
   return { ...estate, now, channel_sets: channelSets, devices };
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { idField } from '../fields';
 import { filterTest, membershipTest, type DeviceTest } from '../groups/filter';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCall } from '../call';
 import { countsAs, isFresh, type Standing, type Status } from '../devices/status';

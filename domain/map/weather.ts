@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { defineCall } from '../call';
 import type { DeviceProfile, DeviceState } from '../devices/schemas';

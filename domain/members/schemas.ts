@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ROLES } from '../accounts/roles';
 import { emailField, idField, idListField, pageQuery, textField, timeField } from '../fields';

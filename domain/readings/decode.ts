@@ -1,5 +1,5 @@
 import { isPlainObject } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_CHANNEL_KEY_LENGTH } from '../devices/schemas';
 import { FUTURE_ALLOWANCE } from '../monitor/readings';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { VIEW_KINDS } from '../dashboards/schemas';
 import { emailField, idField, nameField, timeField, timeZoneField } from '../fields';

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { STATUSES } from '../devices/status';
 import { idField, latField, lonField, nameField, textField, timeField, timeZoneField } from '../fields';

@@ -31,7 +31,7 @@ function whatIsNew(device: Pick<DeviceProfile, 'channels' | 'lat'>, { readings, 
 
 export function uplinkRoutes({ database, now }: Services, intake: Intake): Route[] {
   const checkKey: RequestHandler = async (request, response, next) => {
-    const key = await database.read
+    const key = await database.brief.read
       .selectFrom('integration_keys')
       .select('org_id')
       .where('token_hash', '=', hashSecret(bearerToken(request) ?? ''))
@@ -51,7 +51,7 @@ export function uplinkRoutes({ database, now }: Services, intake: Intake): Route
       ...sent,
       readings: message.readings.map(({ index, ts }) => ({ ...sent.readings[index], ts: ts ?? now() })),
     };
-    const device = await database.read
+    const device = await database.brief.read
       .selectFrom('devices')
       .select(['id', 'archived', 'channels', 'lat'])
       .where('external_id', 'in', [externalId, externalId.toLowerCase(), externalId.toUpperCase()])

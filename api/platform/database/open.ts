@@ -56,6 +56,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const publish: ChangeListener = (changes) => listeners.forEach((listener) => listener(changes));
   const engine = await openEngine(location, options, publish);
   const continuity = watchContinuity(options.now());
+  let lastWriteAt = 0;
 
   async function writeOnce<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     const changes: Change[] = [];
@@ -79,14 +80,15 @@ export async function openDatabase(location: DatabaseLocation, options: Database
       if (committing && changes.length > 0 && engine.broadcast) publish('lost');
       throw error;
     });
+    lastWriteAt = performance.now();
     publish(changes);
     return result;
   }
 
   return {
     engine: engine.name,
-    read: engine.reader,
-    snapshot: engine.snapshot,
+    ...engine.reader,
+    brief: engine.brief,
     async write(work) {
       for (let tries = 1; ; tries++) {
         try {
@@ -98,6 +100,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
         }
       }
     },
+    lastWriteAt: () => lastWriteAt,
     onChanges: (listener) => void listeners.push(listener),
     noteOutage: continuity.interrupt,
     outages: continuity.interruptions,

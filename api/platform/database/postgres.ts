@@ -1,17 +1,33 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, PostgresQueryCompiler, sql, type BinaryOperationNode } from 'kysely';
 import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
 
 import { SECOND } from '@/domain/time';
 
-import { listAsOneParameter } from './listParameter';
+import { withListAsParameter } from './listParameter';
 import { postgresFanOut } from './postgresFanOut';
-import type { BulkValue, ChangeListener, Db, Engine } from './types';
+import type { BulkValue, ChangeListener, Db, Engine, Reader } from './types';
 
 const POOL_SIZE = 8;
 /** Otherwise a machine that loses power in mid-write keeps its devices locked for two hours. */
 const NOTICE_DEAD_CLIENT =
   'set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3';
+
+class Compiler extends PostgresQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    super.visitBinaryOperation(
+      withListAsParameter(node, (operator, values) =>
+        operator === 'in' ? ['=', sql`any(${values})`] : ['<>', sql`all(${values})`],
+      ),
+    );
+  }
+}
+
+class Dialect extends PostgresDialect {
+  override createQueryCompiler(): Compiler {
+    return new Compiler();
+  }
+}
 
 function connect(connection: ClientConfig, log: Logger): Db {
   const numbers = new TypeOverrides();
@@ -26,14 +42,7 @@ function connect(connection: ClientConfig, log: Logger): Db {
   // A dropped connection also fails the query that used it; unheard, its event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`));
-  return new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [
-      listAsOneParameter((operator, values) =>
-        operator === 'in' ? ['=', sql`any(${values})`] : ['<>', sql`all(${values})`],
-      ),
-    ],
-  });
+  return new Kysely({ dialect: new Dialect({ pool }) });
 }
 
 export async function postgresEngine(url: string, log: Logger, onForeignChanges: ChangeListener): Promise<Engine> {
@@ -45,13 +54,17 @@ export async function postgresEngine(url: string, log: Logger, onForeignChanges:
   };
   const fanOut = await postgresFanOut(connection, log, onForeignChanges);
   // Two pools, so that a burst of writes cannot keep the map from loading.
-  const reader = connect(connection, log);
+  const read = connect(connection, log);
   const writer = connect(connection, log);
+  const reader: Reader = {
+    read,
+    snapshot: (work) => read.transaction().setIsolationLevel('repeatable read').execute(work),
+  };
   return {
     name: 'postgres',
     reader,
+    brief: reader,
     writer,
-    snapshot: (work) => reader.transaction().setIsolationLevel('repeatable read').execute(work),
     async bulkInsert(db, { table, columns, onConflict = '' }, values) {
       const names = Object.keys(columns).map((name) => `"${name}"`);
       const arrays: BulkValue[][] = names.map(() => []);
@@ -66,7 +79,7 @@ export async function postgresEngine(url: string, log: Logger, onForeignChanges:
     },
     broadcast: fanOut.broadcast,
     async close() {
-      await Promise.all([fanOut.close(), reader.destroy(), writer.destroy()]);
+      await Promise.all([fanOut.close(), read.destroy(), writer.destroy()]);
     },
   };
 }

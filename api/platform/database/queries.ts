@@ -7,7 +7,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Tables } from '@/api/tables';
 import type { Page, PageQuery } from '@/domain/fields';

@@ -1,10 +1,12 @@
-import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteIntrospector } from 'kysely';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteIntrospector } from 'kysely';
 
-import { listAsOneParameter } from './listParameter';
-import { OrgAwareCompiler } from './sqliteCompiler';
-import { SqliteThreadDriver, type SqliteQuery } from './sqliteDriver';
+import { checkpointAhead } from './sqliteCheckpoints';
+import { SqliteCompiler } from './sqliteCompiler';
+import type { SqliteQuery } from './sqliteDriver';
+import { onOwnThread, onThisThread, type OpenLine } from './sqliteLines';
+import { SqlitePool } from './sqlitePool';
 import { ROWS_MARK } from './sqliteProtocol';
-import type { Db, Engine } from './types';
+import type { Db, Engine, Reader } from './types';
 
 export const IN_MEMORY = ':memory:';
 const READERS = 3;
@@ -16,31 +18,31 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-function connect(driver: SqliteThreadDriver): Db {
+function connect(driver: SqlitePool): Db {
   return new Kysely({
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new TransactionalAdapter(),
       createIntrospector: (db) => new SqliteIntrospector(db),
-      createQueryCompiler: () => new OrgAwareCompiler(),
+      createQueryCompiler: () => new SqliteCompiler(),
     },
-    plugins: [
-      listAsOneParameter((operator, values) => [
-        operator,
-        sql`(select value from json_each(${JSON.stringify(values)}))`,
-      ]),
-    ],
   });
 }
 
 export function sqliteEngine(file: string): Engine {
-  const writer = connect(new SqliteThreadDriver({ file, readonly: false }, 1));
-  const reader = file === IN_MEMORY ? writer : connect(new SqliteThreadDriver({ file, readonly: true }, READERS));
+  const writer = connect(new SqlitePool(onOwnThread({ file, readonly: false }), 'begin immediate', 1));
+  function readerOn(openLine: OpenLine, size: number): Reader {
+    const read = file === IN_MEMORY ? writer : connect(new SqlitePool(openLine, 'begin', size));
+    return { read, snapshot: (work) => read.transaction().execute(work) };
+  }
+  const reader = readerOn(onOwnThread({ file, readonly: true }), READERS);
+  const brief = readerOn(onThisThread({ file, readonly: true }), 1);
+  const stopCheckpoints = checkpointAhead(brief.read, reader.read);
   return {
     name: 'sqlite',
     reader,
+    brief,
     writer,
-    snapshot: (work) => reader.transaction().execute(work),
     async bulkInsert(db, { table, columns, onConflict = '' }, values) {
       const names = Object.keys(columns).map((name) => `"${name}"`);
       // `or fail` spares SQLite a journal for each statement; a failure rolls the whole transaction back anyway.
@@ -51,8 +53,8 @@ export function sqliteEngine(file: string): Engine {
       await db.executeQuery(query);
     },
     async close() {
-      if (reader !== writer) await reader.destroy();
-      await writer.destroy();
+      stopCheckpoints();
+      for (const db of new Set([brief.read, reader.read, writer])) await db.destroy();
     },
   };
 }

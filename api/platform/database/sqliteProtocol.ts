@@ -1,7 +1,9 @@
-export interface SqliteWorkerOptions {
+export interface SqliteOptions {
   file: string;
   readonly: boolean;
 }
+
+export const LONGEST_LOG_PAGES = 16_000;
 
 export interface SqliteRequest {
   sql: string;
@@ -15,5 +17,6 @@ export interface SqliteRequest {
 
 export const ROWS_MARK = '/* rows */';
 
+/** `values` holds the rows one after another, which crosses between threads faster than a list for each. */
 export type SqliteReply =
-  { columns: string[]; rows: unknown[][] } | { changes: number } | { error: { message: string; code?: string } };
+  { columns: string[]; values: unknown[] } | { changes: number } | { error: { message: string; code?: string } };

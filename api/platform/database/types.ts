@@ -39,14 +39,21 @@ export interface Tx {
 /** `'lost'` means that changes may have been missed, so listeners must load afresh. */
 export type ChangeListener = (changes: Change[] | 'lost') => void;
 
-export interface Database {
-  engine: EngineName;
+export interface Reader {
   /** For reads outside a write. Inside one, use `tx.db`, which sees what it has written. */
   read: Db;
   /** Several reads that see the same moment. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+}
+
+export interface Database extends Reader {
+  engine: EngineName;
+  /** Quicker, but only for reads that can never take more than a few milliseconds: SQLite runs them on this thread. */
+  brief: Reader;
   /** SQLite runs one at a time, so keep it short. `work` is run again after a deadlock, so it must not send anything. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** When this process last committed, by `performance.now()`. */
+  lastWriteAt(): number;
   onChanges(listener: ChangeListener): void;
   /** Starts `writableSince` afresh, as a write that finds the database gone does by itself. */
   noteOutage(): void;
@@ -58,9 +65,9 @@ export interface Database {
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   name: EngineName;
-  reader: Db;
+  reader: Reader;
+  brief: Reader;
   writer: Db;
-  snapshot: Database['snapshot'];
   bulkInsert(db: Db, insert: BulkInsert, values: BulkValue[]): Promise<void>;
   /** Tells the other processes, as part of the transaction. */
   broadcast?(db: Db, changes: Change[]): Promise<void>;

@@ -25,6 +25,9 @@ export interface RouteContext<C extends Call> {
   response: Response;
 }
 
+/** What a handler returns when it has written its JSON out by itself. */
+export const ANSWERED = Symbol('answered');
+
 export interface RouteOptions {
   /** Runs once the caller is known and a JSON body is read: rate limits, or `express.raw` for a file. */
   before?: RequestHandler[];
@@ -37,7 +40,7 @@ export interface Route extends RouteOptions {
 
 export function route<C extends Call>(
   call: C,
-  handle: (context: RouteContext<C>) => Promise<ResponseOf<C>>,
+  handle: (context: RouteContext<C>) => Promise<ResponseOf<C> | typeof ANSWERED>,
   options: RouteOptions = {},
 ): Route {
   return { call, handle, ...options };

@@ -81,7 +81,7 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
     }
     lastLookAt = time;
     const kinds = await dueKinds(
-      database.read,
+      database.brief.read,
       handlers.map(({ kind }) => kind),
       now(),
     );

@@ -1,0 +1,65 @@
+import { chunk } from 'es-toolkit';
+
+import type { Db } from '@/api/platform/database/types';
+import { ANSWERED, route } from '@/api/platform/http/route';
+import { inScope, type Scope } from '@/api/platform/scope';
+import { ESTATE_KINDS, type EstateKind } from '@/domain/live/protocol';
+import { devicePacker, getSnapshot } from '@/domain/live/snapshot';
+
+import { LOADERS } from './estate';
+
+const IDS_IN_A_PAGE = 500;
+
+async function pagesOfIds(db: Db, scope: Scope, table: 'sites' | 'areas' | 'devices'): Promise<string[][]> {
+  const rows = await db.selectFrom(table).select('id').where(inScope(scope, table)).execute();
+  return chunk(
+    rows.map(({ id }) => id),
+    IDS_IN_A_PAGE,
+  );
+}
+
+/** The next page is already being read while one is written out. */
+async function* listText(
+  pages: (string[] | undefined)[],
+  load: (ids?: string[]) => Promise<object[]>,
+): AsyncGenerator<string> {
+  let reading = pages.length > 0 ? load(pages[0]) : undefined;
+  for (let index = 1; reading; index++) {
+    const items = await reading;
+    reading = index < pages.length ? load(pages[index]) : undefined;
+    yield JSON.stringify(items).slice(1, -1) + (reading ? ',' : '');
+  }
+}
+
+/** In pieces, so that 50,000 devices neither fill the heap nor keep readings waiting. */
+async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGenerator<string> {
+  const devices = await pagesOfIds(db, scope, 'devices');
+  const paged: Partial<Record<EstateKind, string[][]>> = {
+    sites: await pagesOfIds(db, scope, 'sites'),
+    areas: await pagesOfIds(db, scope, 'areas'),
+    devices,
+    states: devices,
+  };
+  const { channelSets, packDevice } = devicePacker();
+  yield `{"now":${now}`;
+  for (const kind of ESTATE_KINDS) {
+    yield `,"${kind}":[`;
+    yield* listText(paged[kind] ?? [undefined], async (ids) =>
+      kind === 'devices'
+        ? (await LOADERS.devices(db, scope, ids, now)).map(packDevice)
+        : LOADERS[kind](db, scope, ids, now),
+    );
+    yield ']';
+  }
+  yield `,"channel_sets":${JSON.stringify(channelSets)}}`;
+}
+
+export const snapshotRoute = route(getSnapshot, async ({ scope, services: { database, now }, response }) => {
+  response.type('json');
+  await database.snapshot(async (db) => {
+    // Nothing waits for the socket, so a slow phone holds no connection to the database.
+    for await (const text of snapshotText(db, scope, now())) response.write(text);
+  });
+  response.end();
+  return ANSWERED;
+});

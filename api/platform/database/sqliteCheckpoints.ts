@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+
+import { LONGEST_LOG_PAGES } from './sqliteProtocol';
+import type { Db } from './types';
+
+const LOOK_EVERY_MS = 100;
+const BEGIN_AT_PAGES = 0.75 * LONGEST_LOG_PAGES;
+
+/**
+ * The writer empties a full log into the database, and readings wait meanwhile. A reader's thread does nearly all of
+ * that copying shortly before. Returns the way to stop.
+ */
+export function checkpointAhead(brief: Db, reader: Db): () => void {
+  let busy = false;
+  async function look(): Promise<void> {
+    const [{ log, checkpointed }] = (
+      await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(brief)
+    ).rows;
+    if (log >= BEGIN_AT_PAGES && checkpointed < log) await sql`pragma wal_checkpoint(passive)`.execute(reader);
+  }
+  const timer = setInterval(() => {
+    if (busy) return;
+    busy = true;
+    // What fails here, such as a full disk, the writer meets and reports.
+    void look()
+      .catch(() => {})
+      .finally(() => (busy = false));
+  }, LOOK_EVERY_MS);
+  return () => clearInterval(timer);
+}
