@@ -36,8 +36,8 @@ function alertsIn(db: Db, scope: Scope) {
 function toAlert(row: Selectable<AlertTables['alerts']> & Pick<Alert, 'ack_by_name'>, scope: Scope): Alert {
   const { org_id: orgId, slot, recorded_at, resolve_cause, notified_at, held, ...shown } = row;
   return {
-    ...shown,
     channel_id: slot === null ? null : channelIdOf(row.device_id, slot),
+    ...shown,
     widget: row.widget === 1,
     opened_at: toIso(row.opened_at),
     snooze_until: toIso(row.snooze_until),

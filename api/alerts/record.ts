@@ -4,6 +4,7 @@ import type { DeviceMonitor } from '@/api/monitor/types';
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
 import { toFlag } from '@/api/platform/tables';
 import { ALERT_HISTORY } from '@/domain/alerts/calls';
+import { extended } from '@/domain/objects';
 
 import { audienceOf } from './load';
 import { ALERT_TIMER, BLIND_NOTICE, runSoon } from './timers';
@@ -61,7 +62,7 @@ export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Prom
   const opened = openings.map(({ alert_id: id, rule_id, at, value }) => {
     const [rule] = rules[rule_id];
     const widget = toFlag(audienceOf(rule).notify.includes('widget'));
-    return { ...rule, id, rule_id, widget, value, opened_at: at, recorded_at: tx.now };
+    return extended(rule, { id, rule_id, widget, value, opened_at: at, recorded_at: tx.now });
   });
   const earlier = await tx.db
     .selectFrom('alerts')

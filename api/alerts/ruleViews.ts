@@ -4,7 +4,7 @@ import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { found, inScope, type Scope } from '@/api/platform/scope';
 import type { WarnedRule } from '@/domain/alerts/calls';
-import { audienceWarnings, reachedBy, seesSite } from '@/domain/alerts/reach';
+import { audienceWarnings, reachedBy } from '@/domain/alerts/reach';
 import type { Reach } from '@/domain/alerts/schemas';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { Page, PageQuery } from '@/domain/fields';
@@ -56,30 +56,38 @@ export function pageOfRules(reader: RuleReader, query: PageQuery & { device_id?:
   return paginate(rules, query, BY_NAME, (row) => toRule(row, reader));
 }
 
-/** Thousands of rules share a few audiences, so each audience is judged once for each site. */
+/** Thousands of rules share a few audiences, so each audience is judged once. */
 export async function pageOfUnheardRules(
   reader: RuleReader,
   query: PageQuery,
 ): Promise<Page<WarnedRule> & { total: number }> {
-  const inForce = rulesIn(reader).where('enabled', '=', 1).where('archived', '=', 0);
-  const audienceAtSite = sql<string>`site_id || notify || recipient_user_ids`;
-  const audiences = await inForce
-    .select(['site_id', 'notify', 'recipient_user_ids', audienceAtSite.as('key'), sql<number>`count(*)`.as('rules')])
-    .groupBy(['site_id', 'notify', 'recipient_user_ids'])
+  const { db, scope, reach } = reader;
+  const audiences = await db
+    .selectFrom('rules')
+    .select(['notify', 'recipient_user_ids'])
+    .distinct()
+    .where('org_id', '=', scope.org_id)
     .execute();
-  const unheard = audiences.filter(
-    (row) =>
-      !reachedBy(audienceOf({ ...row, repeat_s: 0 }), reader.reach).some((person) => seesSite(person, row.site_id)),
+  const doubtful = audiences
+    .map((row) => ({
+      key: row.notify + row.recipient_user_ids,
+      people: reachedBy(audienceOf({ ...row, repeat_s: 0 }), reach),
+    }))
+    .filter(({ people }) => people.every((person) => person.site_ids !== null));
+  if (doubtful.length === 0) return { total: 0, items: [], next_cursor: null };
+  const heardAtSites = doubtful.flatMap(({ key, people }) =>
+    people.flatMap((person) => person.site_ids ?? []).map((siteId) => key + siteId),
   );
-  const total = unheard.reduce((sum, { rules }) => sum + rules, 0);
-  if (total === 0) return { total, items: [], next_cursor: null };
-  const rules = inForce
-    .selectAll('rules')
-    .select('site_id')
+  const unheard = rulesIn(reader)
+    .where('enabled', '=', 1)
+    .where('archived', '=', 0)
     .where(
-      audienceAtSite,
+      sql<string>`notify || recipient_user_ids`,
       'in',
-      unheard.map(({ key }) => key),
-    );
+      doubtful.map(({ key }) => key),
+    )
+    .where(sql<string>`notify || recipient_user_ids || site_id`, 'not in', heardAtSites);
+  const { total } = await unheard.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
+  const rules = unheard.selectAll('rules').select('site_id').where('rules.org_id', '=', scope.org_id);
   return { total, ...(await paginate(rules, query, BY_NAME, (row) => toRule(row, reader))) };
 }

@@ -8,6 +8,7 @@ import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { toFlag } from '@/api/platform/tables';
 import type { Audience, Trigger } from '@/domain/alerts/schemas';
+import { extended } from '@/domain/objects';
 
 import { audienceOf } from './load';
 import type { RuleRow } from './tables';
@@ -52,8 +53,7 @@ const REPLACE_RULES: BulkInsert = {
 };
 
 function valuesOf(rule: NewRule, orgId: string, createdAt: number): RuleRow[keyof RuleRow][] {
-  const row: RuleRow = {
-    ...rule,
+  const row: RuleRow = extended(rule, {
     id: rule.id ?? randomUUID(),
     org_id: orgId,
     group_rule_id: rule.group_rule_id ?? null,
@@ -61,7 +61,7 @@ function valuesOf(rule: NewRule, orgId: string, createdAt: number): RuleRow[keyo
     recipient_user_ids: JSON.stringify(uniq(rule.recipient_user_ids)),
     enabled: toFlag(rule.enabled ?? true),
     created_at: createdAt,
-  };
+  });
   return COLUMN_NAMES.map((name) => row[name]);
 }
 
@@ -129,7 +129,7 @@ export async function updateRules(tx: Tx, orgId: string, updates: RuleUpdate[]):
       .filter((row) => row.org_id === orgId)
       .flatMap((row) => {
         const before = { ...row, ...audienceOf(row), enabled: row.enabled === 1 };
-        const rule = { ...before, ...changes.get(row.id) };
+        const rule = Object.assign({}, before, changes.get(row.id));
         if (!rule.group_rule_id) newRecipients.push(...difference(rule.recipient_user_ids, before.recipient_user_ids));
         return valuesOf(rule, orgId, row.created_at);
       });

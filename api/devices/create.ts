@@ -16,6 +16,7 @@ import { distinctTags } from '@/domain/devices/changes';
 import { completeChannel, type ChannelInput } from '@/domain/devices/channels';
 import { DEFAULT_INTERVAL_S } from '@/domain/devices/schemas';
 import type { Template, TemplateRule } from '@/domain/devices/templates';
+import { extended } from '@/domain/objects';
 
 import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from './store';
 import { loadTemplates } from './templates';
@@ -42,7 +43,7 @@ export function prepareDevices(devices: NewDevice[], templates: Template[], audi
     const channels = complete(device.channels ?? template?.channels ?? []);
     const rules = (device.rules ?? template?.rules ?? []).map((rule, index): NewRule => {
       const { channel, ...trigger } = rule;
-      return { ...trigger, ...audience, device_id: id, slot: slotWatched(rule, index, channels) };
+      return { device_id: id, slot: slotWatched(rule, index, channels), ...trigger, ...audience };
     });
     const key = newSecret('deviceKey');
     return {
@@ -95,7 +96,7 @@ export async function insertDevices(tx: Tx, scope: Scope, devices: PreparedDevic
     tx,
     orgId,
     'insert',
-    devices.map((device, index) => ({ ...device, no: firstNo + index })),
+    devices.map((device, index) => extended(device, { no: firstNo + index })),
   );
   await insertInitialStates(tx, ids);
   await insertRules(

@@ -9,6 +9,7 @@ import { recordActivity } from '@/api/sites/activity';
 import { repeatedKey, repeatedKeyMessage } from '@/domain/devices/channels';
 import { MAX_ALIASES, MAX_CHANNELS, MAX_TAGS, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
 import { countOf } from '@/domain/measures/format';
+import { extended } from '@/domain/objects';
 
 import type { DeviceRow } from './tables';
 
@@ -63,15 +64,14 @@ export async function writeDevices(
     if (device.tags.length > MAX_TAGS) throw invalid('tags', `${device.name} would have more than ${MAX_TAGS} tags`);
     const channels = channelTexts.get(device.channels) ?? checkedChannels(device);
     channelTexts.set(device.channels, channels);
-    const row: DeviceRow = {
-      ...device,
+    const row: DeviceRow = extended(device, {
       channels,
       tags: JSON.stringify(device.tags),
       archived: toFlag(device.archived),
       maintenance_until: device.maintenance_until === null ? null : Date.parse(device.maintenance_until),
       org_id: orgId,
       created_at: tx.now,
-    };
+    });
     return COLUMN_NAMES.map((column) => row[column]);
   });
   await tx.bulkInsert(STATEMENTS[action], values);

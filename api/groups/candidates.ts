@@ -1,26 +1,58 @@
-import { loadProfiles, loadStates } from '@/api/devices/load';
+import { sql } from 'kysely';
+
+import { loadStates, parseChannels } from '@/api/devices/load';
+import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
-import type { Scope } from '@/api/platform/scope';
-import { loadSites } from '@/api/sites/load';
+import { inScope, type Scope } from '@/api/platform/scope';
 import type { DeviceProfile } from '@/domain/devices/schemas';
-import { filterTest, membershipTest } from '@/domain/groups/filter';
+import { filterTest, membershipTest, type FilteredDevice } from '@/domain/groups/filter';
 import type { Group } from '@/domain/groups/schemas';
 import type { Site } from '@/domain/sites/schemas';
 
 /** A device with all that a filter asks of it, apart from its status. */
 export interface Candidate {
-  device: DeviceProfile;
-  site: Site;
+  device: FilteredDevice & Pick<DeviceProfile, 'name' | 'archived'>;
+  site: Pick<Site, 'id' | 'use' | 'project_id' | 'shared_by'>;
 }
 
-export async function loadCandidates(db: Db, scope: Scope, deviceIds?: string[]): Promise<Candidate[]> {
-  const devices = await loadProfiles(db, scope, deviceIds);
-  const sites = await loadSites(db, scope, [...new Set(devices.map((device) => device.site_id))]);
-  const siteById = new Map(sites.map((site) => [site.id, site]));
-  return devices.flatMap((device) => {
-    const site = siteById.get(device.site_id);
-    return site ? [{ device, site }] : [];
-  });
+/** Channels are most of a device's bytes, so a caller that will not look at them can leave them empty. */
+export async function loadCandidates(
+  db: Db,
+  scope: Scope,
+  deviceIds?: string[],
+  withChannels = true,
+): Promise<Candidate[]> {
+  const rows = await db
+    .selectFrom('devices')
+    .innerJoin('sites', 'sites.id', 'site_id')
+    .leftJoin('orgs', (owner) => owner.onRef('orgs.id', '=', 'sites.org_id').on('sites.org_id', '!=', scope.org_id))
+    .select([
+      'devices.id',
+      'devices.name',
+      'site_id',
+      'type',
+      'tags',
+      'archived',
+      'use',
+      'project_id',
+      'orgs.name as owner',
+    ])
+    .select((withChannels ? sql<string>`channels` : sql.lit('[]')).as('channels'))
+    .where(inScope(scope, 'devices'))
+    .where(among('devices.id', deviceIds))
+    .execute();
+  return rows.map(({ id, name, site_id, type, tags, archived, channels, use, project_id, owner }) => ({
+    device: {
+      id,
+      name,
+      site_id,
+      type,
+      tags: JSON.parse(tags) as string[],
+      archived: archived === 1,
+      channels: parseChannels(channels),
+    },
+    site: { id: site_id, use, project_id, shared_by: owner },
+  }));
 }
 
 /** Whether a device is a member, or would be if it had the status that the filter asks for. */
@@ -33,8 +65,15 @@ export function candidateTest({
 }
 
 /** The members at this moment, without archived devices. */
-export async function presentMembers(db: Db, scope: Scope, group: Group, now: number): Promise<Candidate[]> {
-  const candidates = await loadCandidates(db, scope, group.filter ? undefined : group.device_ids);
+export async function presentMembers(
+  db: Db,
+  scope: Scope,
+  group: Group,
+  now: number,
+  { withChannels = false } = {},
+): Promise<Candidate[]> {
+  const ids = group.filter ? undefined : group.device_ids;
+  const candidates = await loadCandidates(db, scope, ids, withChannels || !!group.filter?.quantities?.length);
   const possible = candidates.filter(({ device }) => !device.archived).filter(candidateTest(group));
   if (!group.filter?.statuses?.length) return possible;
   const states = await loadStates(

@@ -17,7 +17,7 @@ import type { Group } from '@/domain/groups/schemas';
 import { presentMembers } from './candidates';
 import { loadGroups } from './load';
 import { addToGroups } from './members';
-import { syncGroupRules } from './sync';
+import { syncEveryDevice } from './syncAll';
 
 export async function seenGroup(db: Db, scope: Scope, id: string, field?: string): Promise<Group> {
   return found((await loadGroups(db, scope, [id]))[0], 'group', field);
@@ -86,7 +86,7 @@ async function changeGroup(tx: Tx, scope: Scope, before: Group, body: BodyOf<typ
       scope.org_id,
       after.device_ids.map((deviceId) => ({ group_id: id, device_id: deviceId })),
     );
-    if (hasRules) await syncGroupRules(tx, scope.org_id);
+    if (hasRules) await syncEveryDevice(tx, scope.org_id);
   }
   tx.announce({ topic: 'groups', org_id: scope.org_id, ids: [id] });
   return withMembers(tx.db, scope, after, tx.now);
@@ -131,7 +131,7 @@ export const groupRoutes = [
     write(async (tx) => {
       await seenGroup(tx.db, scope, id);
       await tx.db.deleteFrom('device_groups').where('id', '=', id).execute();
-      await syncGroupRules(tx, scope.org_id);
+      await syncEveryDevice(tx, scope.org_id);
       tx.announce({ topic: 'groups', org_id: scope.org_id, ids: [id] });
     }),
   ),

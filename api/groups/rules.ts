@@ -23,7 +23,7 @@ import { sortByName } from '@/domain/search';
 import { presentMembers } from './candidates';
 import { countRules, seenGroup } from './groups';
 import { toGroupRule } from './load';
-import { syncGroupRules } from './sync';
+import { syncEveryDevice } from './syncAll';
 import type { GroupRuleRow } from './tables';
 
 function toRow(rule: GroupRule, orgId: string): GroupRuleRow {
@@ -62,7 +62,9 @@ async function seenRule(db: Db, scope: Scope, id: string): Promise<GroupRule> {
 }
 
 async function withOutcome(db: Db, scope: Scope, services: Services, rule: GroupRule): Promise<calls.AppliedRule> {
-  const members = await presentMembers(db, scope, await seenGroup(db, scope, rule.group_id), services.now());
+  const members = await presentMembers(db, scope, await seenGroup(db, scope, rule.group_id), services.now(), {
+    withChannels: true,
+  });
   const skipped = members.flatMap(({ device, site }) => {
     const reason = whyUnfit(rule, device.channels, site.shared_by);
     return reason ? [{ device_id: device.id, name: device.name, reason }] : [];
@@ -106,7 +108,7 @@ export const groupRuleRoutes = [
       };
       await checkRecipients(tx.db, scope.org_id, rule.recipient_user_ids);
       await tx.db.insertInto('group_rules').values(toRow(rule, scope.org_id)).execute();
-      await syncGroupRules(tx, scope.org_id);
+      await syncEveryDevice(tx, scope.org_id);
       return withOutcome(tx.db, scope, services, rule);
     }),
   ),
@@ -132,7 +134,7 @@ export const groupRuleRoutes = [
       const rule = { ...before, ...body, ...targetOf({ ...before, ...kept, ...body }) };
       await checkRecipients(tx.db, scope.org_id, difference(rule.recipient_user_ids, before.recipient_user_ids));
       await tx.db.updateTable('group_rules').set(toRow(rule, scope.org_id)).where('id', '=', id).execute();
-      await syncGroupRules(tx, scope.org_id);
+      await syncEveryDevice(tx, scope.org_id);
       return withOutcome(tx.db, scope, services, rule);
     }),
   ),
@@ -141,7 +143,7 @@ export const groupRuleRoutes = [
     write(async (tx) => {
       await seenRule(tx.db, scope, id);
       await tx.db.deleteFrom('group_rules').where('id', '=', id).execute();
-      await syncGroupRules(tx, scope.org_id);
+      await syncEveryDevice(tx, scope.org_id);
     }),
   ),
 ];

@@ -1,11 +1,12 @@
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, memoize } from 'es-toolkit';
 
 import { deleteRules, insertRules, updateRules, type NewRule, type RuleUpdate } from '@/api/alerts/rules';
 import type { RuleRow } from '@/api/alerts/tables';
-import { among, locked } from '@/api/platform/database/queries';
+import { lockOrg } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { ownScope } from '@/api/platform/scope';
 import { audienceSchema, triggerSchema } from '@/domain/alerts/schemas';
+import type { ChannelSpec } from '@/domain/devices/schemas';
 import { fittingsOf } from '@/domain/groups/rules';
 import type { DeviceFilter } from '@/domain/groups/schemas';
 
@@ -19,22 +20,27 @@ const DEVICES_AT_ONCE = 2000;
 /** What a member's rule takes over from the group's. */
 const COPIED = [...triggerSchema.keyof().options, ...audienceSchema.keyof().options, 'enabled'] as const;
 
+type Changed = 'devices' | 'groups';
+
 function placeOf(rule: Pick<RuleRow, 'group_rule_id' | 'device_id' | 'slot'>): string {
   return `${rule.group_rule_id} ${rule.device_id} ${rule.slot}`;
 }
 
-/** For each group that has a filter or a rule, which of the devices are its members. */
+/** For each group that has a rule, which of the devices are its members. */
 async function membersAmong(
   tx: Tx,
   orgId: string,
   ruledIds: string[],
-  deviceIds?: string[],
+  deviceIds: string[],
+  changed: Changed,
 ): Promise<Map<string, Candidate[]>> {
   const groups = await tx.db
     .selectFrom('device_groups')
     .select(['id', 'filter'])
     .where('org_id', '=', orgId)
-    .where((where) => where.or([where('id', 'in', ruledIds), ...(deviceIds ? [where('filter', 'is not', null)] : [])]))
+    .where((where) =>
+      where.or([where('id', 'in', ruledIds), ...(changed === 'devices' ? [where('filter', 'is not', null)] : [])]),
+    )
     .execute();
   if (groups.length === 0) return new Map();
   const candidates = await loadCandidates(tx.db, ownScope(orgId), deviceIds);
@@ -42,7 +48,7 @@ async function membersAmong(
     .selectFrom('group_members')
     .selectAll()
     .where('group_id', 'in', ruledIds)
-    .where(among('device_id', deviceIds))
+    .where('device_id', 'in', deviceIds)
     .execute();
   const picksByGroup = groupBy(picks, (pick) => pick.group_id);
   const members = new Map<string, Candidate[]>();
@@ -53,7 +59,7 @@ async function membersAmong(
       device_ids: (picksByGroup[id] ?? []).map((pick) => pick.device_id),
     });
     if (ruledIds.includes(id)) members.set(id, candidates.filter(isMember));
-    if (deviceIds && filter && candidates.some(isMember)) joined.push(id);
+    if (changed === 'devices' && filter && candidates.some(isMember)) joined.push(id);
   }
   // What a viewer of some sites sees of a filter depends on its members there.
   if (joined.length > 0) tx.announce({ topic: 'groups', org_id: orgId, ids: joined });
@@ -75,21 +81,21 @@ async function syncPart(
     .execute();
 
   const surplus = new Map(given.filter((rule) => rule.org_id === orgId).map((rule) => [placeOf(rule), rule]));
-  const inPart = new Set(deviceIds);
   const missing: NewRule[] = [];
   const outdated: RuleUpdate[] = [];
   for (const row of groupRules) {
     const { id, ...rule } = toGroupRule(row);
+    // Devices of one make share their list of channels.
+    const fittingsFor = memoize((channels: ChannelSpec[]) => fittingsOf(rule, channels));
     for (const { device } of members.get(row.group_id) ?? []) {
-      if (!inPart.has(device.id)) continue;
-      for (const fitting of fittingsOf(rule, device.channels)) {
-        const copy = { ...rule, ...fitting, group_rule_id: id, device_id: device.id };
+      for (const { slot, threshold } of fittingsFor(device.channels)) {
+        const copy = { group_rule_id: id, device_id: device.id, slot, ...rule, threshold };
         const present = surplus.get(placeOf(copy));
-        const wanted = { ...row, ...fitting };
+        const wanted = { ...row, threshold };
         surplus.delete(placeOf(copy));
         if (!present) missing.push(copy);
         else if (COPIED.some((column) => present[column] !== wanted[column]))
-          outdated.push({ ...copy, id: present.id });
+          outdated.push({ id: present.id, ...copy });
       }
     }
   }
@@ -103,23 +109,21 @@ async function syncPart(
 }
 
 /**
- * Gives devices (by default all) the rules of their groups, and takes back those that no longer apply. Call it after
+ * Gives devices the rules of their groups, and takes back those that no longer apply. Call it after
  * creating devices or changing their site, type, tags or channels. A rule that stays keeps its id and its open alert.
  */
-export async function syncGroupRules(tx: Tx, orgId: string, deviceIds?: string[]): Promise<void> {
-  if (deviceIds?.length === 0) return;
+export async function syncGroupRules(
+  tx: Tx,
+  orgId: string,
+  deviceIds: string[],
+  changed: Changed = 'devices',
+): Promise<void> {
+  if (deviceIds.length === 0) return;
   // Otherwise a device and a rule that are made at the same moment could each miss the other.
-  await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', orgId)).execute();
+  await lockOrg(tx, orgId);
   const groupRules = await tx.db.selectFrom('group_rules').selectAll().where('org_id', '=', orgId).execute();
-  const members = await membersAmong(
-    tx,
-    orgId,
-    groupRules.map((rule) => rule.group_id),
-    deviceIds,
-  );
-  const ids =
-    deviceIds ??
-    (await tx.db.selectFrom('devices').select('id').where('org_id', '=', orgId).execute()).map(({ id }) => id);
+  const ruledIds = groupRules.map((rule) => rule.group_id);
   // In id order, as all locks on devices are taken.
-  for (const part of chunk(ids.toSorted(), DEVICES_AT_ONCE)) await syncPart(tx, orgId, groupRules, part, members);
+  for (const part of chunk(deviceIds.toSorted(), DEVICES_AT_ONCE))
+    await syncPart(tx, orgId, groupRules, part, await membersAmong(tx, orgId, ruledIds, part, changed));
 }

@@ -13,6 +13,7 @@ import type { AssetFormat } from '@/domain/imports/calls';
 import { listCell } from '@/domain/imports/cells';
 import { assetWriter, type ExportedRow } from '@/domain/imports/export';
 import type { Kind } from '@/domain/imports/fields';
+import { extended } from '@/domain/objects';
 
 type PageLoader = (db: Db, scope: Scope, query: PageQuery) => Promise<Page<ExportedRow>>;
 
@@ -36,7 +37,7 @@ const LOADERS: Record<Kind, PageLoader> = {
       .selectAll('sites')
       .select('projects.name as project')
       .where(inScope(scope, 'sites'));
-    return paginate(sites, query, { byText: 'sites.name' }, (site) => ({ ...site, lapwing_id: site.id }));
+    return paginate(sites, query, { byText: 'sites.name' }, (site) => extended(site, { lapwing_id: site.id }));
   },
 
   areas(db, scope, query) {
@@ -83,14 +84,13 @@ const LOADERS: Record<Kind, PageLoader> = {
     const items = page.items.map((row): ExportedRow => {
       const { tags, channels } = toProfile(row);
       const template = templates.get(row.template_id);
-      return {
-        ...row,
+      return extended(row, {
         lapwing_id: row.id,
         template: template?.name,
         groups: listCell((groups[row.id] ?? []).map(({ name }) => name)),
         tags: listCell(tags),
         channels: cellOf(channels) === (template?.cell ?? '[]') ? null : cellOf(channels),
-      };
+      });
     });
     return { ...page, items };
   },

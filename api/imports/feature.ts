@@ -4,7 +4,7 @@ import express from 'express';
 
 import { loadTemplates } from '@/api/devices/templates';
 import { loadReach } from '@/api/notifications/people';
-import { locked } from '@/api/platform/database/queries';
+import { lockOrg } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route, type Feature, type Route } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
@@ -65,7 +65,7 @@ export function importFeature(services: Services): Feature {
 
         return write(async (tx) => {
           // The plan was made ahead to keep this short. It is made again only if something got in between.
-          await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', scope.org_id)).execute();
+          await lockOrg(tx, scope.org_id);
           const plan = stamp === (await estateStamp(tx.db, scope.org_id)) ? draft : await PLANNERS[kind](tx.db, job);
           await plan.write(tx);
           return { ...resultOf(file, plan), keys: plan.keys };

@@ -7,7 +7,7 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
 import { setFileExpiry, storeFile } from '@/api/files/store';
-import { locked } from '@/api/platform/database/queries';
+import { lockOrg } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { conflict, invalid, tooLarge } from '@/api/platform/http/errors';
 import type { RouteContext } from '@/api/platform/http/route';
@@ -95,7 +95,7 @@ export async function uploadLayer(upload: Upload): Promise<Layer> {
       : await storePlan(upload, length <= LAYER_LIMITS.planBytes ? await readFile(path) : null, site);
     const layer = { id, ...query, ...content };
     return await write(async (tx) => {
-      await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', scope.org_id)).execute();
+      await lockOrg(tx, scope.org_id);
       await checkRoom(tx.db, scope.org_id, layer.bytes);
       await tx.db.insertInto('layers').values(toRow(scope, layer)).execute();
       await tx.db

@@ -1,21 +1,16 @@
 import { uniq } from 'es-toolkit';
 
 import { memberScope } from '@/api/accounts/scopes';
-import { locked } from '@/api/platform/database/queries';
+import { lockOrg } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { conflict, forbidden, invalid, notFound } from '@/api/platform/http/errors';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { Role } from '@/domain/accounts/roles';
 import type { Member, SiteAccess } from '@/domain/members/schemas';
 
-/** Changes to one organisation's members take turns, so that two admins cannot each remove the other. */
-export async function lockMembers(tx: Tx, orgId: string): Promise<void> {
-  await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', orgId)).execute();
-}
-
-/** The caller's role is read again under the lock, because it may have been taken away while they waited. */
+/** The caller's role is read again under the lock, so that two admins cannot each remove the other. */
 export async function lockAsAdmin(tx: Tx, scope: Scope & { user_id: string }): Promise<void> {
-  await lockMembers(tx, scope.org_id);
+  await lockOrg(tx, scope.org_id);
   const current = await memberScope(tx.db, scope.user_id, scope.org_id);
   if (current?.role !== 'admin') throw forbidden('You are no longer an admin of this organisation.');
 }

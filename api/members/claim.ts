@@ -1,10 +1,10 @@
+import { lockOrg } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { ApiError, conflict } from '@/api/platform/http/errors';
 import { hashSecret } from '@/api/platform/secrets';
 import { memberScope } from '@/api/accounts/scopes';
 import type { Invitation, Member } from '@/domain/members/schemas';
 
-import { lockMembers } from './access';
 import { loadMember } from './load';
 
 function invitationGone(): ApiError {
@@ -33,7 +33,7 @@ export async function readInvitation(db: Db, now: number, token: string): Promis
 export async function claimInvitation(tx: Tx, userId: string, token: string): Promise<Member> {
   const byToken = tx.db.selectFrom('memberships').selectAll().where('invite_token_hash', '=', hashSecret(token));
   const { org_id } = await byToken.executeTakeFirstOrThrow(invitationGone);
-  await lockMembers(tx, org_id);
+  await lockOrg(tx, org_id);
   const { id, user_id: holder } = await byToken.executeTakeFirstOrThrow(invitationGone);
   if (holder !== userId) {
     const { org_name: orgName } = await readInvitation(tx.db, tx.now, token);

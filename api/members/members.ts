@@ -1,8 +1,9 @@
+import { lockOrg } from '@/api/platform/database/queries';
 import { route } from '@/api/platform/http/route';
 import { found } from '@/api/platform/scope';
 import { getMember, leaveOrg, listMembers, removeMember, updateMember } from '@/domain/members/calls';
 
-import { lockAsAdmin, lockMembers, setAccess, storedSites } from './access';
+import { lockAsAdmin, setAccess, storedSites } from './access';
 import { loadMember, pageOfMembers } from './load';
 
 export const memberRoutes = [
@@ -31,7 +32,7 @@ export const memberRoutes = [
 
   route(leaveOrg, ({ session, params, write }) =>
     write(async (tx) => {
-      await lockMembers(tx, params.id);
+      await lockOrg(tx, params.id);
       const own = await tx.db
         .selectFrom('memberships')
         .selectAll()

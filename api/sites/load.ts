@@ -4,6 +4,7 @@ import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, owned, type Scope } from '@/api/platform/scope';
 import type { Tables } from '@/api/tables';
+import { extended } from '@/domain/objects';
 import type { Area, Boundary, Circle, Project, Site } from '@/domain/sites/schemas';
 
 type SiteRow = Selectable<Tables['sites']> & { owner: string };
@@ -21,8 +22,8 @@ export function selectSites(db: Db, scope: Scope): SelectQueryBuilder<Tables, 's
 /** The notes can hold a gate code, so they stay with the owner. */
 export function toSite({ owner, created_at, import_order, ...site }: SiteRow, scope: Scope): Site {
   return site.org_id === scope.org_id
-    ? { ...site, shared_by: null }
-    : { ...site, shared_by: owner, project_id: null, notes: '' };
+    ? extended(site, { shared_by: null })
+    : extended(site, { shared_by: owner, project_id: null, notes: '' });
 }
 
 export async function loadSites(db: Db, scope: Scope, ids?: string[]): Promise<Site[]> {

@@ -3,7 +3,12 @@ import { countsAs, type Standing } from '../devices/status';
 import type { Site } from '../sites/schemas';
 import type { DeviceFilter, Group } from './schemas';
 
-export type DeviceTest = (device: DeviceProfile, site: Pick<Site, 'use' | 'project_id'>, standing: Standing) => boolean;
+export type FilteredDevice = Pick<DeviceProfile, 'id' | 'site_id' | 'type' | 'tags' | 'channels'>;
+export type DeviceTest = (
+  device: FilteredDevice,
+  site: Pick<Site, 'use' | 'project_id'>,
+  standing: Standing,
+) => boolean;
 
 export function filterTest(filter: DeviceFilter): DeviceTest {
   const { types = [], uses = [], quantities = [], statuses = [] } = filter;

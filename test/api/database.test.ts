@@ -34,6 +34,18 @@ test('a list in a query may be empty, or longer than an engine allows parameters
   ]);
 });
 
+test('a long read holds up no other', async () => {
+  const inner = await database.snapshot(() => database.snapshot(() => namesAmong(['device_no'])));
+  expect(inner).toEqual(['device_no']);
+});
+
+test('a brief read sees the write that has just committed', async () => {
+  const read = () => database.brief.read.selectFrom('counters').select('value').where('name', '=', 'brief').execute();
+  expect(await read()).toEqual([]);
+  await database.write((tx) => tx.bulkInsert(INSERT, ['brief', 7]));
+  expect(await read()).toEqual([{ value: 7 }]);
+});
+
 test('the OpenAPI document describes every call', async () => {
   const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
   const missing = server.calls.filter(

@@ -83,6 +83,15 @@ test('rules in force that reach nobody are listed until they are given an audien
   expect((await admin.get('/rules/unheard')).total).toBe(0);
 });
 
+test('a rule that tells only a viewer is unheard outside their sites', async () => {
+  const viewer = await newMember(admin, 'viewer', [device.site_id]);
+  await givePhone(viewer);
+  const audience = { notify: ['sms'], recipient_user_ids: [viewer.userId] };
+  await addRule(admin, device, audience);
+  const { id } = await addRule(admin, await addDevice(admin), audience);
+  expect(await admin.get('/rules/unheard')).toMatchObject({ total: 1, items: [{ id }] });
+});
+
 test("an open alert follows its rule's name, severity and threshold", async () => {
   const rule = await addRule(admin, device);
   await device.report({ moisture: 18 });

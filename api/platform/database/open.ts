@@ -9,7 +9,7 @@ import { watchContinuity } from './continuity';
 import { databaseFault } from './faults';
 import { migrate } from './migrate';
 import { IN_MEMORY, sqliteEngine } from './sqlite';
-import type { Change, ChangeListener, Database, Engine, Tx } from './types';
+import type { Change, ChangeListener, Database, Engine, FollowUp, Tx } from './types';
 
 const DEADLOCK_TRIES = 5;
 
@@ -58,7 +58,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const continuity = watchContinuity(options.now());
   let lastWriteAt = 0;
 
-  async function writeOnce<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  async function writeOnce<Result>(work: (tx: Tx) => Promise<Result>, followUps: FollowUp[]): Promise<Result> {
     const changes: Change[] = [];
     let committing = false;
     const transaction = engine.writer.transaction().execute(async (db) => {
@@ -69,6 +69,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
         now,
         writableSince: continuity.since(now),
         announce: (change) => void (change.ids?.length !== 0 && changes.push(change)),
+        afterCommit: (followUp) => void followUps.push(followUp),
         bulkInsert: async (insert, values) => (values.length > 0 ? engine.bulkInsert(db, insert, values) : undefined),
       });
       if (changes.length > 0) await engine.broadcast?.(db, changes);
@@ -85,20 +86,28 @@ export async function openDatabase(location: DatabaseLocation, options: Database
     return result;
   }
 
-  return {
+  async function writeAgainAfterDeadlock<Result>(work: (tx: Tx) => Promise<Result>): Promise<[Result, FollowUp[]]> {
+    for (let tries = 1; ; tries++) {
+      const followUps: FollowUp[] = [];
+      try {
+        return [await writeOnce(work, followUps), followUps];
+      } catch (error) {
+        const fault = databaseFault(error);
+        if (fault === 'unavailable') continuity.interrupt();
+        if (fault !== 'deadlock' || tries === DEADLOCK_TRIES) throw error;
+      }
+    }
+  }
+
+  const database: Database = {
     engine: engine.name,
     ...engine.reader,
     brief: engine.brief,
     async write(work) {
-      for (let tries = 1; ; tries++) {
-        try {
-          return await writeOnce(work);
-        } catch (error) {
-          const fault = databaseFault(error);
-          if (fault === 'unavailable') continuity.interrupt();
-          if (fault !== 'deadlock' || tries === DEADLOCK_TRIES) throw error;
-        }
-      }
+      const [result, followUps] = await writeAgainAfterDeadlock(work);
+      for (const followUp of followUps)
+        await followUp(database).catch((error: unknown) => options.log.warn({ err: error }, 'Work was left to a job'));
+      return result;
     },
     lastWriteAt: () => lastWriteAt,
     onChanges: (listener) => void listeners.push(listener),
@@ -109,4 +118,5 @@ export async function openDatabase(location: DatabaseLocation, options: Database
       return engine.close();
     },
   };
+  return database;
 }

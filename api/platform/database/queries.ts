@@ -37,6 +37,11 @@ export function locked<Schema, Table extends keyof Schema, Row>(
   return tx.engine === 'postgres' ? query.forNoKeyUpdate() : query;
 }
 
+/** Makes the changes to one organisation that must not miss each other take turns. */
+export async function lockOrg(tx: Tx, orgId: string): Promise<void> {
+  await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', orgId)).execute();
+}
+
 /** A search that ignores case and takes `%` and `_` as text. Without search text every row passes. */
 export function containsText(column: string, text: string | undefined): Expression<SqlBool> {
   if (!text) return sql`true`;

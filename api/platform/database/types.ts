@@ -23,6 +23,8 @@ export interface BulkInsert {
   onConflict?: string;
 }
 
+export type FollowUp = (database: Database) => Promise<void>;
+
 export interface Tx {
   db: Db;
   engine: EngineName;
@@ -32,6 +34,8 @@ export interface Tx {
   writableSince: number;
   /** Published once the transaction has committed. */
   announce(change: Change): void;
+  /** Runs once the transaction has committed. The write waits for it but cannot fail by it, so back it with a job. */
+  afterCommit(work: FollowUp): void;
   /** The fast path for many rows. `values` holds them one after another, in column order. */
   bulkInsert(insert: BulkInsert, values: BulkValue[]): Promise<void>;
 }

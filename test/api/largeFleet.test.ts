@@ -1,0 +1,73 @@
+import { countBy, range } from 'es-toolkit';
+
+import { csvFile } from '@/domain/csv';
+import { snapshotSchema, unpackSnapshot } from '@/domain/live/snapshot';
+import { MINUTE } from '@/domain/time';
+
+import { newAdmin } from '../support/people';
+import { startTestServer } from '../support/server';
+
+const DEVICES = 2300;
+const SITES = 700;
+
+let server, database, admin, group, keys;
+beforeAll(async () => {
+  server = await startTestServer();
+  database = server.services.database;
+  admin = await newAdmin(server);
+  const rows = range(DEVICES).map((row) => [
+    `Probe ${row}`,
+    `Farm ${row % SITES}`,
+    -35,
+    140 + row / 1000,
+    row % 2 ? 'Soil probe' : '',
+  ]);
+  ({ keys } = await admin.post('/imports/devices', csvFile(['Name', 'Site', 'Lat', 'Lon', 'Template'], rows)));
+  group = await admin.post('/groups', { name: 'All', filter: { types: ['sensor'] } });
+});
+afterEach(() => jest.restoreAllMocks());
+afterAll(() => server.stop());
+
+const severitiesOf = async ({ id }) =>
+  countBy(
+    await database.read.selectFrom('rules').select('severity').where('group_rule_id', '=', id).execute(),
+    (rule) => rule.severity,
+  );
+
+test('a snapshot of several pages holds everything once', async () => {
+  const estate = unpackSnapshot(snapshotSchema.parse(await admin.get('/snapshot')));
+  const idsOf = (things) => things.map(({ id }) => id).sort();
+  expect(idsOf(estate.devices)).toEqual(idsOf(keys));
+  expect(idsOf(estate.states)).toEqual(idsOf(keys));
+  expect(estate.sites.map(({ name }) => name).sort()).toEqual(
+    range(SITES)
+      .map((site) => `Farm ${site}`)
+      .sort(),
+  );
+  expect(estate.devices.filter(({ channels }) => channels.length > 0)).toHaveLength(DEVICES / 2);
+});
+
+test("a group's rule has reached every member when its call answers", async () => {
+  const rule = await admin.post('/group-rules', { group_id: group.id, condition: 'offline' });
+  expect(await severitiesOf(rule)).toEqual({ warning: DEVICES });
+  await admin.patch(`/group-rules/${rule.id}`, { severity: 'critical' });
+  expect(await severitiesOf(rule)).toEqual({ critical: DEVICES });
+  await admin.delete(`/group-rules/${rule.id}`);
+  expect(await severitiesOf(rule)).toEqual({});
+});
+
+test('a rule that was cut short on its way reaches the other members after a restart', async () => {
+  const { write } = database;
+  let partsDone = 0;
+  database.onChanges((changes) => (partsDone += Number(changes.some(({ topic }) => topic === 'rules'))));
+  jest
+    .spyOn(database, 'write')
+    .mockImplementation((work) => (partsDone < 2 ? write(work) : Promise.reject(new Error('The power failed'))));
+  const rule = await admin.post('/group-rules', { group_id: group.id, condition: 'offline' });
+  expect((await severitiesOf(rule)).warning).toBeLessThan(DEVICES);
+
+  await server.restart();
+  database = server.services.database;
+  await server.advance(MINUTE);
+  expect(await severitiesOf(rule)).toEqual({ warning: DEVICES });
+});
