@@ -76,10 +76,14 @@ export function zoneOffset(time: number, timeZone: string): number {
   return offset === offsetAtStartOf(utcDay + 1) ? offset : lookUpOffset(time, timeZone);
 }
 
-/** The first instant of the local day that lies `daysLater` days after the one holding `time`. */
+/** Gives the first instant of the local day that lies `daysLater` days after the one holding `time`. */
+export function localDaysFrom(time: number, timeZone: string): (daysLater: number) => number {
+  const day = Math.floor((time + zoneOffset(time, timeZone)) / DAY);
+  return (daysLater) => instantOfWallClock((day + daysLater) * DAY, timeZone);
+}
+
 export function startOfLocalDay(time: number, timeZone: string, daysLater = 0): number {
-  const midnight = (Math.floor((time + zoneOffset(time, timeZone)) / DAY) + daysLater) * DAY;
-  return instantOfWallClock(midnight, timeZone);
+  return localDaysFrom(time, timeZone)(daysLater);
 }
 
 /**

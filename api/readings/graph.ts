@@ -33,7 +33,7 @@ export async function readSeries(
       return { bucket_s: 0, points: points.map(({ ts, value }) => ({ ts: toIso(ts), value })) };
   }
   const buckets = bucketsFor(range.from, range.to, channel.timezone, bucketS && bucketS * SECOND);
-  const totals = await readTotals(db, channel, range, buckets);
+  const totals = await readTotals(db, channel, range, buckets, aggregation !== 'avg' && aggregation !== 'sum');
   const points = totals.map((bucket, index) => bucket && pointOf(buckets.edges[index], bucket, aggregation));
   return { bucket_s: buckets.width / SECOND, points: points.filter((point) => point !== undefined) };
 }

@@ -62,10 +62,16 @@ function wholeDaysOf({ from, to }: TimeRange, timeZone: string): TimeRange | und
   return days.from < days.to ? days : undefined;
 }
 
-function readDays(db: Db, series: number, { from, to }: TimeRange): Promise<(Totals & { start: number })[]> {
+function readDays(
+  db: Db,
+  series: number,
+  { from, to }: TimeRange,
+  withExtremes: boolean,
+): Promise<(Partial<Totals> & { start: number; count: number; sum: number })[]> {
   return db
     .selectFrom('summaries')
-    .select(['start', 'count', 'sum', 'min', 'max'])
+    .select(['start', 'count', 'sum'])
+    .$if(withExtremes, (query) => query.select(['min', 'max']))
     .where('series', '=', series)
     .where('width', '=', DAY)
     .where('start', '>=', from)
@@ -74,12 +80,16 @@ function readDays(db: Db, series: number, { from, to }: TimeRange): Promise<(Tot
     .execute();
 }
 
-/** The totals of each bucket, counting only readings within the range. An empty bucket is undefined. */
+/**
+ * The totals of each bucket, counting only readings within the range. An empty bucket is undefined. `min` and `max`
+ * may be NaN unless `withExtremes`, since fetching them is a tenth of a year's graph.
+ */
 export async function readTotals(
   db: Db,
   channel: VisibleChannel,
   range: TimeRange,
   { width, edges }: Buckets,
+  withExtremes: boolean,
 ): Promise<(Totals | undefined)[]> {
   const totals = new Array<Totals | undefined>(edges.length - 1).fill(undefined);
   const add = (index: number, part: Totals): void =>
@@ -96,9 +106,11 @@ export async function readTotals(
   const byDay = width % DAY === 0 && (JSON.parse(device.state) as MonitorState).day_zone === channel.timezone;
   const days = byDay ? wholeDaysOf(range, channel.timezone) : undefined;
   let bucket = 0;
-  for (const day of days ? await readDays(db, series, days) : []) {
-    while (edges[bucket + 1] <= day.start) bucket++;
-    add(bucket, day);
+  for (const { start, count, sum, min = NaN, max = NaN } of days
+    ? await readDays(db, series, days, withExtremes)
+    : []) {
+    while (edges[bucket + 1] <= start) bucket++;
+    add(bucket, { count, sum, min, max });
   }
 
   const rest = days

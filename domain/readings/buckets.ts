@@ -1,4 +1,4 @@
-import { DAY, SECOND, startOfLocalDay } from '../time';
+import { DAY, localDaysFrom, SECOND } from '../time';
 import { MAX_GRAPH_POINTS } from './calls';
 
 const ROUND_WIDTHS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 21_600, 43_200].map(
@@ -13,9 +13,10 @@ export interface Buckets {
 
 function edgesOf(from: number, to: number, width: number, timeZone: string): number[] {
   const days = width / DAY;
+  const midnightAfter = localDaysFrom(from, timeZone);
   // Buckets within a day are counted from the epoch; whole days follow the site's midnights, over clock changes too.
   const edgeAt = Number.isInteger(days)
-    ? (index: number): number => startOfLocalDay(from, timeZone, index * days)
+    ? (index: number): number => midnightAfter(index * days)
     : (index: number): number => (Math.floor(from / width) + index) * width;
   const edges = [edgeAt(0)];
   while (edges[edges.length - 1] < to) edges.push(edgeAt(edges.length));

@@ -1,6 +1,8 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
+import { gzipSync } from 'node:zlib';
 
-import type { Request } from 'express';
+import { inRange } from 'es-toolkit';
+import type { Request, Response } from 'express';
 import type { Logger } from 'pino';
 
 import type { ErrorBody } from '@/domain/fields';
@@ -16,13 +18,27 @@ export function routePattern(request: Request): string {
   return (request.route as { path: string } | undefined)?.path ?? 'other';
 }
 
-export function sendJson(response: ServerResponse, status: number, body: unknown): void {
-  const text = JSON.stringify(body);
+/** Below this, packing saves nothing. Above, it is left to the middleware, which packs on other threads. */
+const PACKED_AT_ONCE = { from: 1024, to: 64 * 1024 };
+
+function sendAsJson(response: ServerResponse, status: number, content: string | Buffer): void {
   response.writeHead(status, {
     'Content-Type': 'application/json; charset=utf-8',
-    'Content-Length': Buffer.byteLength(text),
+    'Content-Length': Buffer.byteLength(content),
   });
-  response.end(text);
+  response.end(content);
+}
+
+export function sendJson(response: ServerResponse, status: number, body: unknown): void {
+  sendAsJson(response, status, JSON.stringify(body));
+}
+
+/** Packing a reply the size of a graph takes less time than handing it to another thread and back. */
+export function sendAnswer(response: Response, body: unknown): void {
+  const text = JSON.stringify(body);
+  const packNow = inRange(text.length, PACKED_AT_ONCE.from, PACKED_AT_ONCE.to) && response.req.acceptsEncodings('gzip');
+  if (packNow) response.vary('Accept-Encoding').setHeader('Content-Encoding', 'gzip');
+  sendAsJson(response, response.statusCode, packNow ? gzipSync(text, { level: 2 }) : text);
 }
 
 export function sendError(response: ServerResponse, cause: unknown, log: Logger): void {

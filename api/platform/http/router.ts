@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { checkBodyShape } from './bodyShape';
 import { forbidden, unauthorized } from './errors';
 import { attemptOf, earlierAnswer, runOnce } from './idempotency';
-import { bearerToken, sendJson } from './replies';
+import { bearerToken, sendAnswer } from './replies';
 import { ANSWERED, type Route } from './route';
 
 export const MAX_JSON_BYTES = 4 * 2 ** 20;
@@ -88,7 +88,7 @@ export function createRouter(routes: Route[], services: Services, authenticator:
     const respond: RequestHandler = async (request, response) => {
       const result = await answer(entry, services, request, response);
       if (!call.response) response.status(204).end();
-      else if (call.response !== 'file' && result !== ANSWERED) sendJson(response, response.statusCode, result);
+      else if (call.response !== 'file' && result !== ANSWERED) sendAnswer(response, result);
     };
     const method = call.method.toLowerCase() as Lowercase<Call['method']>;
     router[method](call.path, admit, ...(typeof call.body === 'object' ? [readJson] : []), ...before, respond);
