@@ -44,16 +44,18 @@ export function useShownValue(device: DeviceProfile, channel: ChannelSpec): Show
 
 function TrailingValue({ device, channel }: { device: DeviceProfile; channel: ChannelSpec }): ReactNode {
   const { text, colour, age, stale } = useShownValue(device, channel);
+  const value = (
+    <Text variant="value" colour={colour}>
+      {text}
+    </Text>
+  );
+  if (!stale) return value;
   return (
     <Column gap="none" style={{ alignItems: 'flex-end' }}>
-      <Text variant="value" colour={colour}>
-        {text}
+      {value}
+      <Text variant="caption" colour="muted">
+        {age}
       </Text>
-      {stale && (
-        <Text variant="caption" colour="muted">
-          {age}
-        </Text>
-      )}
     </Column>
   );
 }

@@ -5,8 +5,8 @@ import { shallowEqual } from 'react-redux';
 import { STATUS_INFO, STATUSES, worstStatus, type Status, type StatusCounts } from '@/domain/devices/status';
 import { countOf } from '@/domain/measures/format';
 import { useIsLive } from '@/hooks/useSession';
-import { usePalette } from '@/hooks/useTheme';
 
+import { useEdges, useFills } from './ui/colours';
 import { Icon } from './ui/Icon';
 import { Row } from './ui/Layout';
 import { Text } from './ui/Text';
@@ -27,22 +27,15 @@ const sameCounts = (a: HealthProps, b: HealthProps): boolean => shallowEqual(a.c
 
 /** The shares of each status, worst first. Like a pin, it is filled in only while it is live. */
 export const HealthBar = memo(function HealthBar({ counts }: HealthProps): ReactNode {
-  const palette = usePalette();
+  const [fills, edges] = [useFills(), useEdges()];
   const live = useIsLive();
   const present = STATUSES.filter((status) => counts[status] > 0);
   const words = present.map((status) => countOf(counts[status], ...NOUNS[status])).join(', ') || 'No devices';
   return (
     <View role="img" aria-label={live ? words : `${words}, not live`} style={styles.bar}>
-      {present.length === 0 && <View style={[styles.share, { flexGrow: 1, borderColor: palette.border }]} />}
+      {present.length === 0 && <View style={[styles.share, edges.border, { flexGrow: 1 }]} />}
       {present.map((status) => (
-        <View
-          key={status}
-          style={[
-            styles.share,
-            { flexGrow: counts[status], borderColor: palette[status] },
-            live && { backgroundColor: palette[status] },
-          ]}
-        />
+        <View key={status} style={[styles.share, { flexGrow: counts[status] }, edges[status], live && fills[status]]} />
       ))}
     </View>
   );

@@ -9,8 +9,8 @@ import { MINUTE } from '@/domain/time';
 import { useEntity, useOpenAlerts } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useIsLive } from '@/hooks/useSession';
-import { usePalette } from '@/hooks/useTheme';
 
+import { useEdges, useFills } from './ui/colours';
 import { Icon } from './ui/Icon';
 
 interface PinProps {
@@ -33,24 +33,19 @@ export function StatusPin({ device }: { device: DeviceProfile }): ReactNode {
 
 /** Apart, so that neither a new value nor another device that looks the same draws it again. */
 const Pin = memo(function Pin({ status, icon, badge, archived }: PinProps): ReactNode {
-  const palette = usePalette();
+  const [fills, edges] = [useFills(), useEdges()];
   const live = useIsLive();
   const filled = live && status !== 'offline';
   const words = new Set([archived ? 'Archived' : STATUS_INFO[status].label, badge?.label, !live && 'not live']);
   return (
-    <View role="img" aria-label={[...words].filter(Boolean).join(', ')}>
-      <View
-        style={[
-          styles.pin,
-          { borderColor: palette[status] },
-          filled && { backgroundColor: palette[status] },
-          status === 'offline' && styles.dashed,
-        ]}
-      >
-        <Icon name={icon} size={20} colour={filled ? 'onStatus' : status} />
-      </View>
+    <View
+      role="img"
+      aria-label={[...words].filter(Boolean).join(', ')}
+      style={[styles.pin, edges[status], filled && fills[status], status === 'offline' && styles.dashed]}
+    >
+      <Icon name={icon} size={20} colour={filled ? 'onStatus' : status} />
       {badge && (
-        <View style={[styles.badge, { backgroundColor: palette[badge.tone], borderColor: palette.card }]}>
+        <View style={[styles.badge, fills[badge.tone], edges.card]}>
           <Icon name={badge.icon} size={11} colour="onStatus" />
         </View>
       )}
@@ -63,8 +58,8 @@ const styles = StyleSheet.create({
   dashed: { borderStyle: 'dashed' },
   badge: {
     position: 'absolute',
-    top: -6,
-    right: -7,
+    top: -8,
+    right: -9,
     width: 20,
     height: 20,
     borderRadius: 10,

@@ -7,15 +7,14 @@ export function foldText(text: string): string {
   return (PLAIN_ASCII.test(text) ? text : text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')).toLowerCase();
 }
 
+function wordsOf(search: string): string[] {
+  return foldText(search).split(/\s+/).filter(Boolean);
+}
+
 /** For long lists, which fold their texts once and not at every key. */
 export function foldedSearchTest(search: string): (folded: string, moreFolded?: string) => boolean {
-  const words = foldText(search).split(/\s+/).filter(Boolean);
-  return (folded, moreFolded) => {
-    // The last word is the newest, and most often the one that tells rows apart.
-    for (let index = words.length - 1; index >= 0; index--)
-      if (!folded.includes(words[index]) && !moreFolded?.includes(words[index])) return false;
-    return true;
-  };
+  const words = wordsOf(search);
+  return (folded, moreFolded = '') => words.every((word) => folded.includes(word) || moreFolded.includes(word));
 }
 
 /** A text passes when it holds every word of the search, in any order. */
@@ -24,17 +23,37 @@ export function searchTest(search: string): (text: string) => boolean {
   return search ? (text) => matches(foldText(text)) : () => true;
 }
 
-/** Searches a long list, whose texts are folded at the first search. */
-export function searchOf<Item>(
-  items: readonly Item[],
-  textOf: (item: Item) => string,
-): (search: string) => readonly Item[] {
-  const foldAll = once(() => items.map((item) => foldText(textOf(item))));
+type Search<Item> = (search: string) => readonly Item[];
+
+/**
+ * Searches items by their folded texts. The word being typed is looked for in all of them joined, which the engine does
+ * far sooner than a loop over them, and only the texts that hold it are tested for the other words.
+ */
+export function searchOfFolded<Item>(items: readonly Item[], folded: readonly string[]): Search<Item> {
+  const joined = folded.join('\n');
+  let length = 0;
+  const ends = folded.map((text) => (length += text.length + 1));
   return (search) => {
-    if (!search) return items;
-    const [texts, matches] = [foldAll(), foldedSearchTest(search)];
-    return items.filter((_item, index) => matches(texts[index]));
+    const [word, matches] = [wordsOf(search).pop(), foldedSearchTest(search)];
+    if (!word) return items;
+    const found: Item[] = [];
+    for (let index = 0, at = joined.indexOf(word); at !== -1; at = joined.indexOf(word, ends[index])) {
+      while (ends[index] <= at) index++;
+      if (matches(folded[index])) found.push(items[index]);
+    }
+    return found;
   };
+}
+
+/** Searches a long list, whose texts are folded at the first search. */
+export function searchOf<Item>(items: readonly Item[], textOf: (item: Item) => string): Search<Item> {
+  const prepared = once(() =>
+    searchOfFolded(
+      items,
+      items.map((item) => foldText(textOf(item))),
+    ),
+  );
+  return (search) => (search ? prepared()(search) : items);
 }
 
 /** Puts "Block 2" before "Block 10". Keys are built once, as a collator is slow on 50,000 names. */

@@ -1,18 +1,14 @@
-import { debounce } from 'es-toolkit';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 import { HEARTBEAT_MS } from '@/domain/live/protocol';
-import { SECOND } from '@/domain/time';
 
-import { directories } from './estate/directory';
 import { EstateLink } from './estate/link';
 import { showQueuedEdits } from './estate/overlay';
-import { replica } from './estate/replica';
+import { keepListsReady } from './estate/readyLists';
 import { store, type RootState } from './index';
 import { sendQueue } from './queue/sender';
 import { selectOwner, selectPendingWrites } from './selectors';
-import { runInSlices } from './slices';
 import { clearDocuments } from './storage/documents';
 import { folderOf } from './storage/kept';
 
@@ -34,11 +30,6 @@ function forgetOthers(): void {
   if (ownFolders) clearDocuments(ownFolders).catch(() => {});
 }
 
-/** Once the screen has drawn a new estate, its lists are made ready for when the user opens one. */
-const prepareLists = debounce(async () => {
-  for (const directory of Object.values(directories)) await runInSlices(directory.prepare());
-}, SECOND);
-
 /** Ties the estate's link to whoever is signed in, and to the phone's network and foreground. Call once, after rehydration. */
 export function startSync(): void {
   let link: EstateLink | undefined;
@@ -57,7 +48,7 @@ export function startSync(): void {
     (state) => state.settings.lowData,
     () => link?.reconnect(),
   );
-  replica.subscribe((change) => (change === 'all' || change.sites || change.devices) && prepareLists());
+  keepListsReady();
   follow();
   forgetOthers();
 

@@ -13,7 +13,7 @@ import { countOf, withThousands } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import { shortListOf } from '@/domain/names';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useEstate } from '@/hooks/useEstate';
+import { useEstate, useListing } from '@/hooks/useEstate';
 import { useHasRole } from '@/hooks/useSession';
 import { rollups } from '@/store/estate/rollups';
 
@@ -72,13 +72,14 @@ function Comparer({ comparisons, place }: { comparisons: Comparison[]; place: st
 }
 
 export function CompareScreen({ route: { params: { siteId = '', groupId } = {} } }: ScreenProps<'Compare'>): ReactNode {
-  const estate = useEstate('sites', 'groups', 'devices');
+  const estate = useEstate('sites', 'groups');
+  const { sort } = useListing('devices');
   const { place, comparisons } = useMemo(
     () => ({
       place: groupId ? estate.groups.get(groupId) : estate.sites.get(siteId),
-      comparisons: comparisonsOf((groupId ? rollups.group(groupId) : rollups.site(siteId)).devices),
+      comparisons: comparisonsOf(sort((groupId ? rollups.group(groupId) : rollups.site(siteId)).devices)),
     }),
-    [estate, siteId, groupId],
+    [estate, sort, siteId, groupId],
   );
   if (!place) return <MissingScreen thing={groupId ? 'Group' : 'Site'} />;
   return (

@@ -18,8 +18,11 @@ export function DeviceFacts({ device, site }: { device: DeviceProfile; site: Sit
   const state = useEntity('states', device.id);
   const estate = useEstate('groups');
   const groups = useMemo(
-    () => sortByName(estate.groups.values()).map((group) => ({ name: group.name, holds: membershipTest(group) })),
-    [estate],
+    () =>
+      sortByName(
+        [...estate.groups.values()].filter((group) => group.filter || group.device_ids.includes(device.id)),
+      ).map((group) => ({ name: group.name, holds: membershipTest(group) })),
+    [estate, device.id],
   );
   const source = state?.fix ? ' (reported)' : device.lat === null ? " (the site's)" : '';
   const facts = {

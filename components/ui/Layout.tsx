@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
-import { themedStyles, usePalette } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/useTheme';
+
+import { useCardStyles } from './useCardRows';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
@@ -28,7 +30,7 @@ interface CardProps extends StackProps {
 
 export function Card({ edge, flush, style, ...props }: CardProps): ReactNode {
   const palette = usePalette();
-  const { ground } = useStyles();
+  const { ground } = useCardStyles();
   return (
     <Column
       gap={flush ? 'none' : 'm'}
@@ -43,10 +45,6 @@ export function Card({ edge, flush, style, ...props }: CardProps): ReactNode {
     />
   );
 }
-
-const useStyles = themedStyles(({ card, border }, theme) => ({
-  ground: { backgroundColor: card, borderColor: theme === 'light' ? border : card },
-}));
 
 const gaps = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 

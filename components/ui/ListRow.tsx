@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, type Palette } from '@/constants/theme';
-import { usePalette } from '@/hooks/useTheme';
 
+import { useFills } from './colours';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ export const IconTile = memo(function IconTile({
   colour?: keyof Palette;
 }): ReactNode {
   return (
-    <View style={[styles.tile, { backgroundColor: usePalette().background }]}>
+    <View style={[styles.tile, useFills().background]}>
       <Icon name={name} colour={colour} />
     </View>
   );

@@ -1,10 +1,10 @@
-import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { FONT } from '@/constants/fonts';
 import { FONT_SIZE, type Palette } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+
+import { useInks } from './colours';
 
 const variants = StyleSheet.create({
   title: { fontFamily: FONT.strong, fontSize: FONT_SIZE.title, lineHeight: 26 },
@@ -17,8 +17,6 @@ const variants = StyleSheet.create({
   value: { fontFamily: FONT.value, fontSize: FONT_SIZE.small, lineHeight: 20, letterSpacing: -0.5 },
   figure: { fontFamily: FONT.value, fontSize: FONT_SIZE.heading, lineHeight: 24, letterSpacing: -0.8 },
 });
-
-const useInks = themedStyles((palette) => mapValues(palette, (color) => ({ color })));
 
 /** In a browser one long word would otherwise push its neighbours in a row off the screen. */
 const { shrinkable } = StyleSheet.create({ shrinkable: { minWidth: 0 } });

@@ -1,25 +1,25 @@
 import { useMemo } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
-import { usePalette, useThemeName } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/useTheme';
+
+export const useCardStyles = themedStyles(({ card, border }, theme) => ({
+  ground: { backgroundColor: card, borderColor: theme === 'light' ? border : card },
+  row: { borderLeftWidth: 1, borderRightWidth: 1 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.medium, borderBottomRightRadius: RADIUS.medium },
+}));
 
 /** Styles the rows of a virtual list so that together they look like one `Card`. */
 export function useCardRows(): (first: boolean, last: boolean) => StyleProp<ViewStyle> {
-  const { card, border } = usePalette();
-  const borderColor = useThemeName() === 'light' ? border : card;
+  const styles = useCardStyles();
   // A row whose style is the same object is not drawn again.
   return useMemo(() => {
-    const middle = [styles.row, { backgroundColor: card, borderColor }];
+    const middle = [styles.row, styles.ground];
     const top = [middle, styles.first];
     const bottom = [middle, styles.last];
     const only = [top, styles.last];
     return (first, last) => (first ? (last ? only : top) : last ? bottom : middle);
-  }, [card, borderColor]);
+  }, [styles]);
 }
-
-const styles = StyleSheet.create({
-  row: { borderLeftWidth: 1, borderRightWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.medium, borderBottomRightRadius: RADIUS.medium },
-});

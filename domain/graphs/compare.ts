@@ -1,7 +1,8 @@
+import { memoize } from 'es-toolkit';
+
 import { channelIdOf } from '../devices/channelId';
-import type { DeviceProfile } from '../devices/schemas';
+import type { ChannelSpec, DeviceProfile } from '../devices/schemas';
 import { toMetric, type Quantity } from '../measures/quantities';
-import { sortByName } from '../search';
 
 export interface Comparison {
   quantity: Quantity;
@@ -11,16 +12,18 @@ export interface Comparison {
 }
 
 /** What can be compared across these devices, the most widely measured quantity first. */
-export function comparisonsOf(devices: Iterable<DeviceProfile>): Comparison[] {
+export function comparisonsOf(byName: readonly DeviceProfile[]): Comparison[] {
   const found = new Map<Quantity, Comparison & { asMain: number }>();
-  for (const device of sortByName(devices)) {
+  // Devices of one make share their channels.
+  const hasKnownUnit = memoize((channel: ChannelSpec) => toMetric(0, channel) !== null);
+  for (const device of byName) {
     for (const channel of device.channels) {
       const { quantity, slot, label, key, unit } = channel;
       if (!quantity) continue;
       const comparison = found.get(quantity) ?? { quantity, channels: [], leftOut: [], asMain: 0 };
       found.set(quantity, comparison);
       if (channel === device.channels[0]) comparison.asMain++;
-      if (toMetric(0, channel) === null) comparison.leftOut.push(`${device.name} (${unit || 'no unit'})`);
+      if (!hasKnownUnit(channel)) comparison.leftOut.push(`${device.name} (${unit || 'no unit'})`);
       else comparison.channels.push({ id: channelIdOf(device.id, slot), deviceName: device.name, label: label || key });
     }
   }

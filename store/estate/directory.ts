@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import { DEVICE_TYPES } from '@/domain/devices/schemas';
-import { byKey, foldedSearchTest, foldText, nameKey, sortByName } from '@/domain/search';
+import { byKey, foldText, nameKey, searchOfFolded, sortByName } from '@/domain/search';
 import { projectNameOf } from '@/domain/sites/listing';
 
 import { replica, type Entity, type EstateMaps, type Replica, type ReplicaChange } from './replica';
@@ -30,10 +30,10 @@ function listingOf<Item extends { name: string }>(entries: Entry<Item>[]): Listi
   const all = entries.map(({ item }) => item);
   return {
     all,
-    find(search) {
-      const matches = foldedSearchTest(search);
-      return search ? all.filter((_item, index) => matches(entries[index].searchText)) : all;
-    },
+    find: searchOfFolded(
+      all,
+      entries.map(({ searchText }) => searchText),
+    ),
     sort(some) {
       if (some.length < FEW) return sortByName(some);
       const wanted = new Set(some);

@@ -21,7 +21,11 @@ type AnyEntity = { id: string; version?: number };
 type Maps = Record<EstateKind, Map<string, AnyEntity>>;
 
 function mapsOf(estate?: Estate): Maps {
-  const entries = ESTATE_KINDS.map((kind) => [kind, new Map(estate?.[kind].map((entity) => [entity.id, entity]))]);
+  const entries = ESTATE_KINDS.map((kind) => {
+    const entities = new Map<string, AnyEntity>();
+    for (const entity of estate?.[kind] ?? []) entities.set(entity.id, entity);
+    return [kind, entities];
+  });
   return Object.fromEntries(entries) as Maps;
 }
 

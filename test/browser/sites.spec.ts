@@ -193,7 +193,7 @@ test('sites are searched and filtered, and a shared one is marked and read-only'
   await expect(page.getByRole('dialog').getByRole('button', { name: /^(?!Close)./ })).toHaveText([/Show on map/]);
 });
 
-test('a long list stays virtual behind an open screen', async ({ page, admin }) => {
+test('a long list stays virtual behind an open screen, and scrolls to its end', async ({ page, admin }) => {
   const rows = Array.from({ length: 400 }, (_unused, index) => `Station ${index},${10 + index / 100},20`);
   await admin.post('/imports/sites?filename=stations.csv', ['name,lat,lon', ...rows].join('\n'));
   await signIn(page, admin, '/app/sites');
@@ -202,6 +202,34 @@ test('a long list stays virtual behind an open screen', async ({ page, admin }) 
   await expect(field(page, 'Name')).toHaveValue('Station 2');
   await button(page, 'Back').click();
   expect(await page.getByText(/^Station \d+$/).count()).toBeLessThan(50);
+
+  await page.goto('/app/sites');
+  await button(page, /^Station 2 /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(button(page, /^Station 399 /)).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await page.getByRole('searchbox').fill('station 1');
+  await expect(button(page, /^Station 1 /)).toBeInViewport();
+});
+
+test('an estate too large to be stored in one piece opens from the stored copy', async ({ page, admin }) => {
+  const rows = Array.from({ length: 3000 }, (_unused, index) => `Viña ${index},${10 + index / 1000},20`);
+  await admin.post('/imports/sites?filename=vineyards.csv', ['name,lat,lon', ...rows].join('\n'));
+  await signIn(page, admin, '/app/sites');
+  const storedBlobs = () =>
+    page.evaluate(async () => {
+      const answer = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await answer(indexedDB.open('lapwing'));
+      const documents = await answer(database.transaction('documents').objectStore('documents').getAll());
+      return documents.filter((stored) => stored instanceof Blob).length;
+    });
+  await expect.poll(storedBlobs).toBe(1);
+  await page.route('**/snapshot', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('searchbox', { name: 'Search 3,000 sites' }).fill('vina 2999');
+  await expect(button(page, /^Viña 2999 /)).toBeVisible();
+  await expect(shown(page, /^As of /)).toBeVisible();
 });
 
 test('a viewer finds nothing to edit', async ({ page, admin, isMobile }) => {

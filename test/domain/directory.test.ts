@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { ESTATE_KINDS } from '@/domain/live/protocol';
-import { searchOf, sortByName } from '@/domain/search';
+import { searchOf, searchTest, sortByName } from '@/domain/search';
 import { directoriesOf } from '@/store/estate/directory';
 import { Replica } from '@/store/estate/replica';
 
@@ -99,6 +99,16 @@ test('devices are listed by name, found by their site, and not listed again for 
     expect(listing.sort(part.toReversed())).toEqual(part);
   replica.apply({ upserts: { states: [{ id: 'd7', version: 1 }] }, removed: {} });
   expect(directory.listing).toBe(listing);
+});
+
+test('a search of a whole list finds what testing each text does', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'abÁİ7 \n'), maxLength: 6 });
+  fc.assert(
+    fc.property(fc.array(text), text, (texts, search) => {
+      expect(searchOf(texts, String)(search)).toEqual(texts.filter(searchTest(search)));
+    }),
+    { seed: 8, numRuns: 1000 },
+  );
 });
 
 test("a picker's texts are folded once, and only when it is searched", () => {

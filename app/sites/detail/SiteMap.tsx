@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { FREEZES_WHEN_COVERED } from '@/components/LiveList';
 import { MiniMap } from '@/components/map/MiniMap';
+import { afterPaint } from '@/components/ui/afterPaint';
 import { Card } from '@/components/ui/Layout';
 import { useIsWide } from '@/hooks/useTheme';
 
@@ -16,13 +17,10 @@ export function SiteMap({ siteId }: { siteId: string }): ReactNode {
   const height = useIsWide() ? 260 : 170;
   const [starts, setStarts] = useState(0);
   useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(
-        () => setStarts((count) => (FREEZES_WHEN_COVERED ? count + 1 : 1)),
-        AFTER_FIRST_PAINT_MS,
-      );
-      return () => clearTimeout(timer);
-    }, []),
+    useCallback(
+      () => afterPaint(AFTER_FIRST_PAINT_MS, () => setStarts((count) => (FREEZES_WHEN_COVERED ? count + 1 : 1))),
+      [],
+    ),
   );
   if (starts === 0) return <Card style={{ height }} />;
   return <MiniMap key={starts} siteId={siteId} height={height} onPress={() => showOnMap({ siteId })} />;
