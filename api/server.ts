@@ -22,6 +22,7 @@ import { createHttpApp } from './platform/http/app';
 import { createRouter } from './platform/http/router';
 import { webAppRouter } from './platform/http/webApp';
 import { startJobRunner, type JobRunner } from './platform/jobs/runner';
+import { smtpMailer } from './platform/mailer';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
 import { StartupError } from './platform/startupError';
@@ -73,14 +74,13 @@ export async function startServer({
   const log = pino({ level: settings.logLevel, base: undefined }, destination(STANDARD_OUTPUT));
   const location = locationOf(settings);
   const metricsRouter = settings.metricsToken ? (await import('./operations/metrics')).metricsRouter : undefined;
-  const mail = settings.smtpUrl ? await import('./platform/mailer') : undefined;
   const database = await openDatabase(location, { log, now });
   const server = await listen(settings);
   const letGoOfData = claimDataFolder(location);
   const { port } = server.address() as AddressInfo;
   const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
   const sender = settings.mailFrom ?? `Lapwing <lapwing@${new URL(publicUrl).hostname}>`;
-  const mailer = settings.smtpUrl ? mail?.smtpMailer(settings.smtpUrl, sender) : undefined;
+  const mailer = settings.smtpUrl ? smtpMailer(settings.smtpUrl, sender) : undefined;
   const services: Services = { settings, publicUrl, database, now, log, mailer, adapters };
 
   const intake = createIntake(services);

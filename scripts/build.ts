@@ -33,7 +33,7 @@ const APP_INPUTS = [
 ];
 
 /** Loaded as hundreds of small files, these would take more of the server's memory. */
-const BUNDLED = ['d3-scale', 'es-toolkit', 'kysely', 'lru-cache', 'zod'];
+const BUNDLED = ['d3-scale', 'es-toolkit', 'image-size', 'kysely', 'lru-cache', 'zod'];
 
 const STEPS: Record<string, Step> = {
   server: {

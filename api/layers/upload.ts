@@ -21,6 +21,7 @@ import { DAY } from '@/domain/time';
 import { toRow } from './load';
 import type { PackFormat } from './packs/pack';
 import { storePack } from './packs/store';
+import { pictureSize } from './pictures';
 import { discardContent } from './sweep';
 
 type Upload = RouteContext<typeof createLayer>;
@@ -52,7 +53,7 @@ function cornersAround(site: Position, { width, height }: { width: number; heigh
 }
 
 async function storePlan({ services, scope, query }: Upload, image: Buffer | null, site: Position | null) {
-  const size = image && (await import('./pictures')).pictureSize(image);
+  const size = image && pictureSize(image);
   if (!image || !size?.width || !size.height) throw invalid('file', NOT_A_LAYER);
   if (size.width * size.height > LAYER_LIMITS.planMegapixels * 1e6) {
     const limit = `${LAYER_LIMITS.planMegapixels} megapixels`;

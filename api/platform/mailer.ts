@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { once } from 'es-toolkit';
 
 import { MINUTE, SECOND } from '@/domain/time';
 
@@ -24,9 +24,10 @@ export function smtpMailer(url: string, from: string): Mailer {
   }
   // Otherwise the password goes out in the clear whenever the server, or someone in between, offers no STARTTLS.
   if (address.password && !address.searchParams.has('requireTLS')) address.searchParams.set('requireTLS', 'true');
-  const transport = createTransport(address.href, { from });
+  const loadTransport = once(async () => (await import('nodemailer')).createTransport(address.href, { from }));
   return {
     async send(mail, signal) {
+      const transport = await loadTransport();
       const timeout = AbortSignal.timeout(LONGEST_SEND);
       const abortable = { ...mail, signal: signal ? AbortSignal.any([signal, timeout]) : timeout };
       // `any` holds its signals weakly, so this also keeps the time-out from being collected.

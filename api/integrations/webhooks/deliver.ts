@@ -10,6 +10,7 @@ import { toIso } from '@/domain/time';
 
 import type { DeliveryRow, WebhookRow } from '../tables';
 import { abandonDelivery, dueDelivery, lockWebhook, recordAttempt } from './deliveries';
+import { postSigned } from './post';
 import { WEBHOOK_SEND, type QueuedReading } from './queue';
 import { resumeAfterSetback } from './setback';
 
@@ -47,7 +48,6 @@ export async function attemptDelivery(
     type,
     readings,
   });
-  const { postSigned } = await import('./post');
   return { at: toIso(now()), ...(await postSigned(webhook, body, { allowed: settings.webhookAllow, signal })) };
 }
 

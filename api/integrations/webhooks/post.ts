@@ -3,8 +3,6 @@ import { request as httpRequest } from 'node:http';
 import { request as httpsRequest } from 'node:https';
 import type { LookupFunction } from 'node:net';
 
-import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
-
 import type { WebhookAttempt } from '@/domain/integrations/webhooks';
 import { SECOND } from '@/domain/time';
 
@@ -31,7 +29,12 @@ interface Network {
 }
 
 /** The agent checks the very addresses that it connects to, each time, and `node:http` follows no redirect. */
-function statusFrom({ url, secret }: Target, body: string, { allowed, lookup, signal }: Network): Promise<number> {
+async function statusFrom(
+  { url, secret }: Target,
+  body: string,
+  { allowed, lookup, signal }: Network,
+): Promise<number> {
+  const { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } = await import('request-filtering-agent');
   const [request, Agent] =
     new URL(url).protocol === 'https:'
       ? [httpsRequest, RequestFilteringHttpsAgent]
