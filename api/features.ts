@@ -8,7 +8,7 @@ import { importFeature } from './imports/feature';
 import type { Intake } from './ingest/intake';
 import { integrationFeature } from './integrations/feature';
 import { layerFeature } from './layers/feature';
-import { snapshotRoute } from './live/snapshot';
+import { snapshotRoute } from './live/snapshotRoute';
 import { mapFeature } from './map/feature';
 import { memberFeature } from './members/feature';
 import { deviceChecks } from './monitor/checks';
@@ -21,7 +21,7 @@ import { siteFeature } from './sites/feature';
 
 export function createFeatures(services: Services, intake: Intake): Feature[] {
   return [
-    { routes: [snapshotRoute], jobs: [deviceChecks(services), fileCleanup(services)] },
+    { routes: [snapshotRoute(services)], jobs: [deviceChecks(services), fileCleanup(services)] },
     { routes: readingRoutes, jobs: [readingPurges(services)] },
     accountFeature(services),
     memberFeature(services),

@@ -4,7 +4,7 @@ import type { WebSocket } from 'ws';
 import type { Change } from '@/api/platform/database/types';
 import { toApiError } from '@/api/platform/http/errors';
 import type { Authenticator } from '@/api/platform/http/router';
-import type { Scope } from '@/api/platform/scope';
+import { viewKey, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { CLOSE_CODES, HEARTBEAT_MS, type Hello, type ServerMessage } from '@/domain/live/protocol';
 
@@ -61,13 +61,7 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
   async function seat(socket: WebSocket, hello: Hello): Promise<void> {
     try {
       const scope = await authenticator.scope(hello.token, hello.org_id);
-      const audienceKey = JSON.stringify([
-        scope.org_id,
-        scope.role,
-        scope.site_ids,
-        scope.shared_site_ids,
-        !!hello.low_data,
-      ]);
+      const audienceKey = `${viewKey(scope)} ${!!hello.low_data}`;
       if (seats.get(socket)?.audienceKey === audienceKey) return;
       leave(socket);
       const audience =

@@ -1,10 +1,9 @@
 import { chunk } from 'es-toolkit';
 
 import type { Db } from '@/api/platform/database/types';
-import { ANSWERED, route } from '@/api/platform/http/route';
 import { inScope, type Scope } from '@/api/platform/scope';
 import { ESTATE_KINDS, type EstateKind } from '@/domain/live/protocol';
-import { devicePacker, getSnapshot } from '@/domain/live/snapshot';
+import { devicePacker } from '@/domain/live/snapshot';
 
 import { LOADERS } from './estate';
 
@@ -32,7 +31,7 @@ async function* listText(
 }
 
 /** In pieces, so that 50,000 devices neither fill the heap nor keep readings waiting. */
-async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGenerator<string> {
+export async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGenerator<string> {
   const devices = await pagesOfIds(db, scope, 'devices');
   const paged: Partial<Record<EstateKind, string[][]>> = {
     sites: await pagesOfIds(db, scope, 'sites'),
@@ -53,13 +52,3 @@ async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGenerator<
   }
   yield `,"channel_sets":${JSON.stringify(channelSets)}}`;
 }
-
-export const snapshotRoute = route(getSnapshot, async ({ scope, services: { database, now }, response }) => {
-  response.type('json');
-  await database.snapshot(async (db) => {
-    // Nothing waits for the socket, so a slow phone holds no connection to the database.
-    for await (const text of snapshotText(db, scope, now())) response.write(text);
-  });
-  response.end();
-  return ANSWERED;
-});

@@ -27,6 +27,11 @@ export function ownScope(orgId: string): Scope {
   return { org_id: orgId, role: 'admin', user_id: null, site_ids: 'all', shared_site_ids: [] };
 }
 
+/** The same for all callers who see the same estate. */
+export function viewKey(scope: Scope): string {
+  return JSON.stringify([scope.org_id, scope.role, scope.site_ids, scope.shared_site_ids]);
+}
+
 /** The condition for rows of a table that has an `org_id` and belongs to a site. */
 export function inScope(
   scope: Scope,

@@ -4,7 +4,7 @@ import { csvFile } from '@/domain/csv';
 import { snapshotSchema, unpackSnapshot } from '@/domain/live/snapshot';
 import { MINUTE } from '@/domain/time';
 
-import { newAdmin } from '../support/people';
+import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
 
 const DEVICES = 2300;
@@ -45,6 +45,25 @@ test('a snapshot of several pages holds everything once', async () => {
       .sort(),
   );
   expect(estate.devices.filter(({ channels }) => channels.length > 0)).toHaveLength(DEVICES / 2);
+});
+
+test('snapshots asked for together each hold what their caller may see, as of the asking', async () => {
+  const [site] = (await admin.get('/sites?limit=1')).items;
+  const viewer = await newMember(admin, 'viewer', [site.id]);
+  const hangUp = new AbortController();
+  const headers = { Authorization: `Bearer ${admin.token}`, 'X-Org-Id': admin.orgId };
+  const asked = [];
+  for (const turn of range(8)) {
+    await admin.patch(`/sites/${site.id}`, { notes: String(turn) });
+    asked.push(Promise.all([admin.get('/snapshot'), viewer.get('/snapshot')]));
+    fetch(`${server.url}/snapshot`, { headers, signal: hangUp.signal }).catch(() => {});
+  }
+  hangUp.abort();
+  for (const [turn, [all, partial]] of (await Promise.all(asked)).entries()) {
+    expect(all.devices).toHaveLength(DEVICES);
+    expect(Number(all.sites.find(({ id }) => id === site.id).notes)).toBeGreaterThanOrEqual(turn);
+    expect(partial.sites.map(({ id }) => id)).toEqual([site.id]);
+  }
 });
 
 test("a group's rule has reached every member when its call answers", async () => {
