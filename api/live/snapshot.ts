@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import type { Db } from '@/api/platform/database/types';
+import { readAhead } from '@/api/platform/readAhead';
 import { inScope, type Scope } from '@/api/platform/scope';
 import { ESTATE_KINDS, type EstateKind } from '@/domain/live/protocol';
 import { devicePacker } from '@/domain/live/snapshot';
@@ -17,19 +18,6 @@ async function pagesOfIds(db: Db, scope: Scope, table: 'sites' | 'areas' | 'devi
   );
 }
 
-/** The next page is already being read while one is written out. */
-async function* listText(
-  pages: (string[] | undefined)[],
-  load: (ids?: string[]) => Promise<object[]>,
-): AsyncGenerator<string> {
-  let reading = pages.length > 0 ? load(pages[0]) : undefined;
-  for (let index = 1; reading; index++) {
-    const items = await reading;
-    reading = index < pages.length ? load(pages[index]) : undefined;
-    yield JSON.stringify(items).slice(1, -1) + (reading ? ',' : '');
-  }
-}
-
 /** In pieces, so that 50,000 devices neither fill the heap nor keep readings waiting. */
 export async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGenerator<string> {
   const devices = await pagesOfIds(db, scope, 'devices');
@@ -40,14 +28,20 @@ export async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGen
     states: devices,
   };
   const { channelSets, packDevice } = devicePacker();
+  async function* pagesOf(kind: EstateKind): AsyncGenerator<object[]> {
+    for (const ids of paged[kind] ?? [undefined])
+      yield kind === 'devices'
+        ? (await LOADERS.devices(db, scope, ids, now)).map(packDevice)
+        : LOADERS[kind](db, scope, ids, now);
+  }
   yield `{"now":${now}`;
   for (const kind of ESTATE_KINDS) {
     yield `,"${kind}":[`;
-    yield* listText(paged[kind] ?? [undefined], async (ids) =>
-      kind === 'devices'
-        ? (await LOADERS.devices(db, scope, ids, now)).map(packDevice)
-        : LOADERS[kind](db, scope, ids, now),
-    );
+    let separator = '';
+    for await (const items of readAhead(pagesOf(kind))) {
+      yield separator + JSON.stringify(items).slice(1, -1);
+      separator = ',';
+    }
     yield ']';
   }
   yield `,"channel_sets":${JSON.stringify(channelSets)}}`;

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type ColumnMetadata } from 'kysely';
 
 import { MIGRATIONS } from '@/api/migrations';
-import type { BulkInsert, BulkValue, Database, Db, EngineName } from '@/api/platform/database/types';
+import type { BulkInsert, BulkValue, Database, Db, EngineName, Tx } from '@/api/platform/database/types';
+import { readAhead } from '@/api/platform/readAhead';
 import { StartupError } from '@/api/platform/startupError';
 
 type Row = Record<string, BulkValue>;
@@ -26,9 +27,10 @@ async function* sqlitePages(db: Db, table: string, size: number): AsyncGenerator
   }>`select name from pragma_table_info(${table}) where pk > 0 order by pk`.execute(db);
   const names = primary.rows.length > 0 ? primary.rows.map(({ name }) => name) : ['rowid'];
   const key = sql.join(names.map((name) => sql.id(name)));
+  const selection = primary.rows.length > 0 ? sql`*` : sql`rowid, *`;
   for (let rest = sql`true`; ;) {
     const { rows } =
-      await sql<Row>`select ${key}, * from ${sql.id(table)} where ${rest} order by ${key} limit ${size}`.execute(db);
+      await sql<Row>`select ${selection} from ${sql.id(table)} where ${rest} order by ${key} limit ${size}`.execute(db);
     if (rows.length === 0) return;
     yield rows;
     rest = sql`(${key}) > (${sql.join(names.map((name) => rows[rows.length - 1][name]))})`;
@@ -47,25 +49,49 @@ async function countRows(db: Db, table: string): Promise<number> {
   return (await sql<{ count: number }>`select count(*) as count from ${sql.id(table)}`.execute(db)).rows[0].count;
 }
 
+/** Yields how many rows it has copied so far. */
+async function* copyPages(
+  tx: Tx,
+  table: BulkInsert['table'],
+  pagesOf: (size: number) => AsyncGenerator<Row[]>,
+  fields: ColumnMetadata[],
+): AsyncGenerator<number> {
+  const columns = Object.fromEntries(fields.map(({ name, dataType }) => [name, bulkTypeOf(dataType)]));
+  let copied = 0;
+  for await (const rows of readAhead(pagesOf(Object.values(columns).includes('bytea') ? 50 : 5000))) {
+    const values: BulkValue[] = [];
+    for (const row of rows) for (const { name } of fields) values.push(row[name]);
+    await tx.bulkInsert({ table, columns }, values);
+    yield (copied += rows.length);
+  }
+}
+
+/** Between two of its own files, SQLite copies ten times faster by itself. Returns whether it can. */
+async function attachSource(tx: Tx, engine: EngineName, from: Db): Promise<boolean> {
+  if (engine !== 'sqlite' || tx.engine !== 'sqlite') return false;
+  const [{ file }] = (await sql<{ file: string }>`pragma database_list`.execute(from)).rows;
+  await sql`attach ${file} as source`.execute(tx.db);
+  return true;
+}
+
 /** Makes the target hold what the source held at one moment. It is one transaction, so a failure changes nothing. */
 export function copyDatabase(source: Database, target: Database, onProgress: OnProgress): Promise<number> {
   return source.snapshot((from) =>
     target.write(async (tx) => {
       const described = await tx.db.introspection.getTables();
+      const attached = await attachSource(tx, source.engine, from);
       let allRows = 0;
       for (const table of TABLE_NAMES.toReversed()) await tx.db.deleteFrom(table).execute();
       for (const table of TABLE_NAMES) {
-        const fields = described.find(({ name }) => name === table)?.columns ?? [];
-        const columns = Object.fromEntries(fields.map(({ name, dataType }) => [name, bulkTypeOf(dataType)]));
-        const pageSize = Object.values(columns).includes('bytea') ? 50 : 10_000;
         const total = await countRows(from, table);
-        let copied = 0;
-        for await (const rows of PAGES[source.engine](from, table, pageSize)) {
-          await tx.bulkInsert(
-            { table, columns },
-            rows.flatMap((row) => fields.map(({ name }) => row[name])),
-          );
-          onProgress(table, (copied += rows.length), total);
+        if (total === 0) continue;
+        if (attached) {
+          await sql`insert into ${sql.id('main', table)} select * from ${sql.id('source', table)}`.execute(tx.db);
+          onProgress(table, total, total);
+        } else {
+          const fields = described.find(({ name }) => name === table)?.columns ?? [];
+          for await (const copied of copyPages(tx, table, (size) => PAGES[source.engine](from, table, size), fields))
+            onProgress(table, copied, total);
         }
         const arrived = await countRows(tx.db, table);
         if (arrived !== total)
