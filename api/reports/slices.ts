@@ -22,12 +22,12 @@ export interface Slice {
 const ROWS_IN_A_SLICE = 500;
 const LONGEST_REST_MS = 20;
 
-/** While others are writing, each call rests for as long as the work since the last one took. */
+/** While others are writing, each call rests for twice as long as the work since the last one took. */
 function wayGiver(database: Database): () => Promise<void> {
   let resumedAt = performance.now();
   return async () => {
     const now = performance.now();
-    if (now - database.lastWriteAt() < LONGEST_REST_MS) await sleep(Math.min(now - resumedAt, LONGEST_REST_MS));
+    if (now - database.lastWriteAt() < LONGEST_REST_MS) await sleep(Math.min(2 * (now - resumedAt), LONGEST_REST_MS));
     resumedAt = performance.now();
   };
 }

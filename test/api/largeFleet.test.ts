@@ -78,7 +78,9 @@ test("a group's rule has reached every member when its call answers", async () =
 test('a rule that was cut short on its way reaches the other members after a restart', async () => {
   const { write } = database;
   let partsDone = 0;
-  database.onChanges((changes) => (partsDone += Number(changes.some(({ topic }) => topic === 'rules'))));
+  database.onChanges((changes) => {
+    if (changes !== 'lost' && changes.some(({ topic }) => topic === 'rules')) partsDone += 1;
+  });
   jest
     .spyOn(database, 'write')
     .mockImplementation((work) => (partsDone < 2 ? write(work) : Promise.reject(new Error('The power failed'))));
