@@ -7,7 +7,7 @@ import { emit, onCommand } from './bridge';
 import { COLOURS } from './draw/colours';
 import type { Place } from './draw/labels';
 import type { Pen } from './draw/pen';
-import { drawPatches, drawScene, outdatedIn, type Scene, type Touching } from './draw/scene';
+import { drawPatches, drawScene, misleads, outdatedIn, type Scene, type Touching } from './draw/scene';
 import { Editor } from './editing/editor';
 import type { Frame } from './frame';
 import { drawBaseMap, townsIn } from './ground/baseMap';
@@ -30,7 +30,7 @@ import { ViewCanvas } from './view/viewCanvas';
 /** How long the buttons over the canvas may lag behind it. */
 const REST_MS = 60;
 const GROUND_DELAY_MS = 16;
-/** A pan draws the markers again about this often anyway, so changes of status go along with that. */
+/** While the view moves, changes of status are gathered for this long. Lesser changes wait until it stops. */
 const LAG_WHILE_MOVING_MS = 500;
 
 const options: MapOptions = { ...DEFAULT_OPTIONS };
@@ -40,6 +40,8 @@ let scene: Scene | undefined;
 let inSight: InSight | undefined;
 let layerPlaces: Place[] = [];
 let moving = false;
+/** Changes came while the view moved, and have not been drawn. */
+let behind = false;
 let groundCanvas: ViewCanvas | undefined;
 const pageRead = new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));
 
@@ -86,7 +88,13 @@ const startGround = once(async () => {
   markerCanvas.invalidate();
 });
 
-const markerCanvas = new ViewCanvas(map, {
+const correctWhileMoving = throttle(
+  () => scene && misleads(scene, world) && markerCanvas.invalidate(),
+  LAG_WHILE_MOVING_MS,
+  { edges: ['trailing'] },
+);
+
+const markerCanvas: ViewCanvas = new ViewCanvas(map, {
   pane: 'overlayPane',
   margin: 96,
   maxPixelRatio: 3,
@@ -94,6 +102,8 @@ const markerCanvas = new ViewCanvas(map, {
   paint(context, frame) {
     const places = layerPlaces.length > 0 || !groundCanvas ? layerPlaces : townsIn(frame);
     scene = drawScene(penFor(context, frame), world, touching, places);
+    behind = false;
+    correctWhileMoving.cancel();
     void startGround();
     inSight = reportInSight(scene, world, inSight);
     editor.follow(scene);
@@ -104,6 +114,7 @@ const markerCanvas = new ViewCanvas(map, {
 const rest = throttle(
   () => {
     if (moving || !scene) return;
+    if (behind) touchUp(scene);
     buttons.update(scene, frameAround(map), world, options);
     element('things').setAttribute('aria-busy', String(files.waiting));
   },
@@ -165,16 +176,21 @@ function applyBatch(batch: Batch): void {
   if (batch.reset) inSight = undefined;
   if (batch.sites ?? batch.areas ?? batch.pins) camera.thingsChanged();
   if (rearranged || !scene) markerCanvas.invalidate();
-  else if (moving) markerCanvas.expireAfter(LAG_WHILE_MOVING_MS);
-  else touchUp(scene);
+  else if (moving) {
+    behind = true;
+    correctWhileMoving();
+  } else {
+    touchUp(scene);
+    restAfterChanges();
+  }
 }
 
 function touchUp(drawn: Scene): void {
+  behind = false;
   const outdated = outdatedIn(drawn, world, options);
   if (outdated === 'all') markerCanvas.invalidate();
   else if (outdated.length > 0)
     markerCanvas.touchUp((context, frame) => drawPatches(penFor(context, frame), world, drawn, outdated));
-  restAfterChanges();
 }
 
 onCommand((command) => {

@@ -129,8 +129,9 @@ export function lookCode({ status, alert_level, badge }: PinLook): number {
 
 export type SiteRow = [id: string, lat: number, lon: number, name: string, use: Use | null];
 export type AreaRow = Pick<Area, 'id' | 'site_id' | 'name' | 'hectares' | 'geometry'>;
-export type LookRow = [id: string, look: number, measure: number | null];
-export type PinRow = [...LookRow, lat: number, lon: number, icon: DeviceIcon];
+/** A source numbers its pins from 0 up. That slot crosses the bridge, and is looked up, far more cheaply than an id. */
+export type LookRow = [slot: number, look: number, measure: number | null];
+export type PinRow = [...LookRow, lat: number, lon: number, icon: DeviceIcon, id: string];
 export type LabelRow = [id: string, name: string, text: string, stale: boolean];
 
 /** What has changed since the last batch. */

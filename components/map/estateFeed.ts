@@ -52,13 +52,14 @@ export class EstateFeed implements MapSource {
     area: new Map<string, AreaRow>(),
     device: new Map<string, { siteId: string; row: PinRow }>(),
   };
+  private readonly slots = new Map<string, number>();
   private labels = new Map<string, LabelRow | undefined>();
   /** A removed alert no longer says whose it was. */
   private readonly deviceOfAlert = new Map<string, string>();
 
   connect(send: (batch: Batch) => void): () => void {
     this.send = send;
-    for (const known of [...Object.values(this.sent), this.labels]) known.clear();
+    for (const known of [...Object.values(this.sent), this.slots, this.labels]) known.clear();
     this.batch = { reset: true, hideEmptySites: this.options.deviceFilter !== undefined };
     this.follow('all');
     const unsubscribe = replica.subscribe((change) => this.follow(change));
@@ -150,13 +151,15 @@ export class EstateFeed implements MapSource {
     const icon = iconOf(device);
     const known = this.sent.device.get(id);
     if (known?.siteId !== site.id || known.row[3] !== lat || known.row[4] !== lon || known.row[5] !== icon) {
-      const row: PinRow = [id, look, measure, lat, lon, icon];
+      const slot = this.slots.get(id) ?? this.slots.size;
+      const row: PinRow = [slot, look, measure, lat, lon, icon, id];
+      this.slots.set(id, slot);
       this.sent.device.set(id, { siteId: site.id, row });
       if (!this.placed.get(site.id)?.push(row)) this.placed.set(site.id, [row]);
     } else if (known.row[1] !== look || known.row[2] !== measure) {
       known.row[1] = look;
       known.row[2] = measure;
-      (this.batch.looks ??= []).push([id, look, measure]);
+      (this.batch.looks ??= []).push([known.row[0], look, measure]);
     }
   }
 

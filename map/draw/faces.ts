@@ -3,7 +3,7 @@ import { STATUSES, worstStatus } from '@/domain/devices/status';
 
 import type { Marker } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
-import { lookCode } from '../protocol';
+import { lookCode, type PinLook } from '../protocol';
 
 /** A ring is divided in this many steps, so most changes to a large cluster leave its picture as it is. */
 export const RING_STEPS = 24;
@@ -22,6 +22,11 @@ export function ringEnds(tally: Tally): number[] {
 export function groupBadge(tally: Tally): Badge | null {
   const worst = worstStatus(tally);
   return worst && worst !== 'ok' ? worst : tally.blind > 0 ? 'no_data' : null;
+}
+
+/** What a marker says at a glance: a pin's look, or the worst of several. */
+export function gistOf({ member, cluster }: Marker): PinLook | Badge | null | undefined {
+  return member?.kind === 'device' ? member.look : groupBadge((member ?? cluster).tally);
 }
 
 /** All that a change of status or measure can alter in a marker's picture. While it is the same, so is the picture. */

@@ -6,7 +6,7 @@ import type { Area, Member, Site } from '../model/things';
 import type { World } from '../model/world';
 import type { MapOptions } from '../protocol';
 import { drawArea, drawAreaName, drawAreas, type DrawnArea } from './areas';
-import { areaFaceOf, faceOf } from './faces';
+import { areaFaceOf, faceOf, gistOf } from './faces';
 import { drawMarkerLabels, drawPlaces, drawSiteTitle, type Place } from './labels';
 import { LabelSpace } from './labelSpace';
 import { drawMarkers, footprintOf } from './markers';
@@ -18,6 +18,7 @@ export interface Scene extends Pick<Pen, 'frame'> {
   markers: Marker[];
   /** Of each marker, as it is on the canvas. */
   faces: string[];
+  gists: ReturnType<typeof gistOf>[];
   areas: DrawnArea[];
   /** The written names of areas, and of sites that have given way to their pins. */
   names: { thing: Site | Area; box: Box }[];
@@ -53,14 +54,24 @@ export function drawScene(pen: Pen, world: World, touching: Touching, places: Pl
   }
   for (const drawn of areas) note(drawn.area, drawAreaName(pen, space, drawn));
   drawPlaces(pen, space, places);
-  return { frame, markers, faces: markers.map(faceOf), areas, names };
+  return { frame, markers, faces: markers.map(faceOf), gists: markers.map(gistOf), areas, names };
+}
+
+function areasDiffer({ areas }: Scene, world: World): boolean {
+  return areas.some(({ area, tally }) => areaFaceOf(tally) !== areaFaceOf(world.tallyOf(area)));
+}
+
+/** Whether a status on the canvas is wrong, and not just the shares of a ring or a shade of the scale. */
+export function misleads(scene: Scene, world: World): boolean {
+  return scene.markers.some((marker, index) => gistOf(marker) !== scene.gists[index]) || areasDiffer(scene, world);
 }
 
 /** What changes of status have made out of date: the footprints of some markers, or the whole scene. */
 export function outdatedIn(scene: Scene, world: World, options: MapOptions): Box[] | 'all' {
-  if (scene.areas.some(({ area, tally }) => areaFaceOf(tally) !== areaFaceOf(world.tallyOf(area)))) return 'all';
+  if (areasDiffer(scene, world)) return 'all';
   const before = scene.faces;
   scene.faces = scene.markers.map(faceOf);
+  scene.gists = scene.markers.map(gistOf);
   const patches = scene.markers.filter((_marker, index) => scene.faces[index] !== before[index]).map(footprintOf);
   return patches.length > 0 && (options.scale ?? options.sketch) ? 'all' : patches;
 }

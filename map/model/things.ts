@@ -25,6 +25,7 @@ const ALWAYS_OPEN_ZOOM = 15;
 export interface Pin extends Point {
   kind: 'device';
   id: string;
+  slot: number;
   site: Site;
   /** In its site's list of pins. */
   place: number;

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 
 import { project, type Box } from '@/domain/layers/mercator';
 
@@ -14,18 +14,25 @@ const FINE_STEPS_ZOOM = 12;
 export class World {
   readonly sites = new Map<string, Site>();
   readonly areas = new Map<string, Area>();
-  readonly pins = new Map<string, Pin>();
   readonly labels = new Map<string, { name: string; text: string; stale: boolean }>();
+  private readonly slots: (Pin | undefined)[] = [];
+  private pinsById: Map<string, Pin> | undefined;
   private hideEmptySites = false;
   private clusters: Clusters | undefined;
+
+  /** Indexed at the first need, which drawing and changes of status never have. */
+  get pins(): ReadonlyMap<string, Pin> {
+    return (this.pinsById ??= new Map(compact(this.slots).map((pin) => [pin.id, pin])));
+  }
 
   /** False when every marker and label keeps its place, and only looks may differ. */
   apply({ looks, ...others }: Batch): boolean {
     const { reset, hideEmptySites, sites, areas, pins, labels, removed } = others;
     let rearranged = Object.keys(others).length > 0;
     if (reset) {
-      for (const things of [this.sites, this.areas, this.pins, this.labels]) things.clear();
-      this.clusters = undefined;
+      for (const things of [this.sites, this.areas, this.labels]) things.clear();
+      this.slots.length = 0;
+      this.clusters = this.pinsById = undefined;
     }
     this.hideEmptySites = hideEmptySites ?? this.hideEmptySites;
     sites?.forEach((row) => this.putSite(row));
@@ -35,7 +42,7 @@ export class World {
       if (site) for (const row of rows) this.putPin(site, row);
     }
     for (const row of looks ?? []) {
-      const pin = this.pins.get(row[0]);
+      const pin = this.slots[row[0]];
       if (!pin) continue;
       rearranged ||= !pin.look || row[1] === HIDDEN;
       this.setLook(pin, LOOKS[row[1]], row[2]);
@@ -65,7 +72,7 @@ export class World {
 
   /** What a view of everything takes in: under a device filter the pins that pass, else the sites and their areas. */
   everything(): Thing[] {
-    if (this.hideEmptySites) return [...this.pins.values()].filter(({ look }) => look);
+    if (this.hideEmptySites) return compact(this.slots).filter(({ look }) => look);
     return [...this.sites.values(), ...this.areas.values()];
   }
 
@@ -111,12 +118,15 @@ export class World {
     if (site?.areas.push(area)) this.redivided(site);
   }
 
-  private putPin(site: Site, [id, look, measure, lat, lon, icon]: PinRow): void {
-    this.remove(this.pins.get(id));
+  private putPin(site: Site, [slot, look, measure, lat, lon, icon, id]: PinRow): void {
+    // Growing without gaps keeps the list a plain array, in whatever order the pins come.
+    while (this.slots.length <= slot) this.slots.push(undefined);
+    this.remove(this.slots[slot]);
     const { x, y } = project(lat, lon);
     const pin: Pin = {
       kind: 'device',
       id,
+      slot,
       x,
       y,
       site,
@@ -126,7 +136,8 @@ export class World {
       measure: null,
       cluster: undefined,
     };
-    this.pins.set(id, pin);
+    this.slots[slot] = pin;
+    this.pinsById?.set(id, pin);
     site.pins.push(pin);
     const area = site.pinsByArea && areaOf(pin);
     if (area) site.pinsByArea?.get(area)?.add(pin);
@@ -148,7 +159,8 @@ export class World {
   private remove(thing: Thing | undefined): void {
     if (thing?.kind === 'device') {
       this.setLook(thing, undefined, null);
-      this.pins.delete(thing.id);
+      this.slots[thing.slot] = undefined;
+      this.pinsById?.delete(thing.id);
       const { pins } = thing.site;
       pins[thing.place] = Object.assign(pins[pins.length - 1], { place: thing.place });
       pins.pop();

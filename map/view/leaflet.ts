@@ -1,12 +1,18 @@
-import { point, type LatLng, type Map as LeafletMap } from 'leaflet';
+import { DomUtil, point, type LatLng, type Map as LeafletMap } from 'leaflet';
 
 import { centreOf, nearestCopy, scaleAt, TILE_SIZE, type Point } from '@/domain/layers/mercator';
 
 import { frameOf, type Frame } from '../frame';
 
-/** The view, with a margin of so many pixels. */
-export function frameAround(map: LeafletMap, margin = 0): Frame {
-  const { x, y } = map.getPixelBounds().getTopLeft();
+/** The view's top left, in the pixels of its zoom. This is asked at every frame of a pan, so it goes the short way. */
+export function cornerOf(map: LeafletMap): Point {
+  const origin = map.getPixelOrigin();
+  const slid = DomUtil.getPosition(map.getPanes().mapPane);
+  return { x: origin.x - slid.x, y: origin.y - slid.y };
+}
+
+/** The view, or one like it with another corner, with a margin of so many pixels. */
+export function frameAround(map: LeafletMap, margin = 0, { x, y } = cornerOf(map)): Frame {
   const size = map.getSize();
   const scale = scaleAt(map.getZoom());
   const origin = { x: Math.round(x - margin) / scale, y: Math.round(y - margin) / scale };

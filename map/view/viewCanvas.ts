@@ -1,10 +1,11 @@
+import { clamp } from 'es-toolkit';
 import { DomUtil, point, type Map as LeafletMap, type ZoomAnimEvent } from 'leaflet';
 
-import { encloses, scaleAt } from '@/domain/layers/mercator';
+import { boxAt, scaleAt, type Box, type Point } from '@/domain/layers/mercator';
 
 import type { Pen } from '../draw/pen';
 import type { Frame } from '../frame';
-import { frameAround } from './leaflet';
+import { cornerOf, frameAround } from './leaflet';
 
 interface CanvasSpec {
   pane: string;
@@ -15,6 +16,9 @@ interface CanvasSpec {
   paint(context: Pen['context'], frame: Frame): void;
 }
 
+/** How much of the margin behind a pan is moved ahead of it. */
+const LEAD = 0.9;
+
 /** A canvas that covers the view, and is drawn again only when the view leaves it or its content changes. */
 export class ViewCanvas {
   private readonly map: LeafletMap;
@@ -22,9 +26,10 @@ export class ViewCanvas {
   private readonly canvas: HTMLCanvasElement;
   private readonly context: Pen['context'];
   private frame: Frame | undefined;
+  /** Where the view's corner was at the last drawing, and where it can go without leaving the canvas. */
+  private corner: Point = { x: 0, y: 0 };
+  private leeway: Box = boxAt(this.corner);
   private scheduled = 0;
-  private drawnAt = 0;
-  private deadline: ReturnType<typeof setTimeout> | undefined;
   private zooming = false;
 
   constructor(map: LeafletMap, spec: CanvasSpec) {
@@ -35,6 +40,7 @@ export class ViewCanvas {
     this.context.canvas.addEventListener('contextrestored', () => this.draw());
     this.draw();
     map.on('move', () => this.covers() || this.draw());
+    map.on('resize', () => this.draw());
     map.on('viewreset zoom', () => this.position());
     map.on('zoomanim', (event) => this.stretch(event));
     map.on('zoomend', () => {
@@ -46,11 +52,6 @@ export class ViewCanvas {
 
   invalidate(): void {
     this.scheduled ||= requestAnimationFrame(() => this.draw());
-  }
-
-  /** Draws again when the picture is this old, unless something else has made it do so by then. */
-  expireAfter(milliseconds: number): void {
-    this.deadline ??= setTimeout(() => this.invalidate(), this.drawnAt + milliseconds - performance.now());
   }
 
   /** Draws over what is there, unless all of it is about to be drawn again. */
@@ -78,16 +79,29 @@ export class ViewCanvas {
   }
 
   private covers(): boolean {
-    return this.frame?.zoom === this.map.getZoom() && encloses(this.frame.world, frameAround(this.map).world);
+    const { x, y } = cornerOf(this.map);
+    const { left, top, right, bottom } = this.leeway;
+    return x >= left && x <= right && y >= top && y <= bottom && this.frame?.zoom === this.map.getZoom();
+  }
+
+  /** A pan mostly goes on as it went, so the margin is put ahead of it, where it lasts twice as long. */
+  private nextFrame(): Frame {
+    const { map, corner: before } = this;
+    const { margin } = this.spec;
+    const { x, y } = (this.corner = cornerOf(map));
+    const reach = this.frame?.zoom === map.getZoom() ? LEAD * margin : 0;
+    const ahead = (from: number, to: number): number => Math.round(to + clamp(to - from, -reach, reach));
+    const expected = { x: ahead(before.x, x), y: ahead(before.y, y) };
+    this.leeway = boxAt(expected, margin);
+    return frameAround(map, margin, expected);
   }
 
   private draw(): void {
     const { map, canvas, context, spec } = this;
     cancelAnimationFrame(this.scheduled);
-    clearTimeout(this.deadline);
-    [this.scheduled, this.deadline, this.drawnAt] = [0, undefined, performance.now()];
+    this.scheduled = 0;
     if (this.zooming || map.getZoom() === undefined) return;
-    const frame = (this.frame = frameAround(map, spec.margin));
+    const frame = (this.frame = this.nextFrame());
     const { right: width, bottom: height } = frame.canvas;
     const ratio = Math.min(window.devicePixelRatio, spec.maxPixelRatio);
     if (canvas.width !== Math.round(width * ratio) || canvas.height !== Math.round(height * ratio)) {

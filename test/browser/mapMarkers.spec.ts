@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { PALETTES } from '@/constants/theme';
 
 import { button, expect, shown, signIn, test } from '../support/browser';
-import { centreOf, coloursOn, drag, drawn, mapFrame, tapDrawn } from '../support/map';
+import { centreOf, coloursOn, drag, drawn, mapFrame, mapPoint, tapDrawn } from '../support/map';
 import { addDevice, addSite } from '../support/things';
 
 test('an alarm shows on its cluster, its site and its pin, and never moves the view', async ({
@@ -47,6 +47,38 @@ test('an alarm shows on its cluster, its site and its pin, and never moves the v
 
   await drawn(page, 'Block 5 probe').press('Enter');
   await expect(button(page, 'Device detail')).toBeVisible();
+});
+
+test('an alarm shows while the map is still being dragged, and the canvas keeps up with the pan', async ({
+  page,
+  admin,
+  colorScheme,
+}) => {
+  const probe = await addDevice(admin, { site_id: (await addSite(admin)).id });
+  const rule = { condition: 'below', threshold: 20, duration_s: 0, severity: 'critical', notify: [] };
+  await admin.post('/rules', { ...rule, device_id: probe.id, channel_id: probe.channels[0].id });
+  await probe.report({ moisture: 24 });
+  await signIn(page, admin);
+  const redPixels = async () => (await coloursOn(page, 'markers'))[PALETTES[colorScheme].alarm] ?? 0;
+  const canvases = mapFrame(page).contentFrame().locator('canvas');
+  await expect(canvases).toHaveCount(2);
+
+  const { x, y } = await mapPoint(page, 0.1, 0.4);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  for (const away of [100, 290, 170, 0, 300]) {
+    await page.mouse.move(x + away, y + away / 2, { steps: 3 });
+    const covering = await canvases.evaluateAll((all) =>
+      all
+        .map((canvas) => canvas.getBoundingClientRect())
+        .map(({ left, top, right, bottom }) => left <= 0 && top <= 0 && right >= innerWidth && bottom >= innerHeight),
+    );
+    expect(covering).toEqual([true, true]);
+  }
+  await page.mouse.move(x + 10, y);
+  expect(await redPixels()).toBe(0);
+  await probe.report({ moisture: 17.8 });
+  await expect.poll(redPixels).toBeGreaterThan(100);
 });
 
 test('pins on one spot fan out, or are listed when there are too many', async ({ page, admin }) => {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { countStatuses } from '@/domain/devices/status';
@@ -14,7 +15,8 @@ const ALARM = lookCode({ status: 'alarm', alert_level: 'alarm', badge: 'alarm' }
 const ROOM = { x: 290, y: 400 };
 
 const site = (id, lat, lon) => [id, lat, lon, id, 'agriculture'];
-const pin = (id, lat, lon, look = OK) => [String(id), look, null, lat, lon, 'pump'];
+const slotOf = memoize((_id) => slotOf.cache.size);
+const pin = (id, lat, lon, look = OK) => [slotOf(String(id)), look, null, lat, lon, 'pump', String(id)];
 
 function worldOf(batch) {
   const world = new World();
@@ -38,7 +40,7 @@ test('after any changes and zooms, each shown pin counts once and markers keep a
       weight: 4,
       arbitrary: fc.tuple(siteId, pinId, lat, lon, look).map(([at, ...row]) => ({ pins: [[at, [pin(...row)]]] })),
     },
-    { weight: 3, arbitrary: fc.tuple(pinId, look).map((row) => ({ looks: [[...row, null]] })) },
+    { weight: 3, arbitrary: fc.tuple(pinId, look).map(([id, code]) => ({ looks: [[slotOf(id), code, null]] })) },
     pinId.map((id) => ({ removed: [{ kind: 'device', id }] })),
     fc.constant({ removed: [{ kind: 'site', id: 'd' }] }),
     fc.boolean().map((hideEmptySites) => ({ hideEmptySites })),
@@ -67,7 +69,11 @@ test('after any changes and zooms, each shown pin counts once and markers keep a
 
 test('one alarm among 5,000 pins shows at every zoom', () => {
   const rows = Array.from({ length: 5000 }, (_, index) => pin(index, -34 + (index % 70) / 9000, 142 + index / 630_000));
-  const world = worldOf({ sites: [site('farm', -34, 142)], pins: [['farm', rows]], looks: [['2345', ALARM, null]] });
+  const world = worldOf({
+    sites: [site('farm', -34, 142)],
+    pins: [['farm', rows]],
+    looks: [[slotOf('2345'), ALARM, null]],
+  });
   for (let zoom = 1; zoom <= 21; zoom++) {
     const markers = markersAt(world, world.pins.get('2345'), zoom);
     const alarms = markers.filter(

@@ -85,9 +85,9 @@ test('the bundled page is opened as a file, and gets its options, its pins and t
   });
   expect(webView().props.allowUniversalAccessFromFileURLs).toBeUndefined();
   expect(options).toMatchObject({ type: 'options', options: { live: false } });
-  expect(batch.pins[0][1].map(([id, look, , lat]) => [id, LOOKS[look].status, lat])).toEqual([
-    ['west', 'ok', -34],
-    ['east', 'ok', -34],
+  expect(batch.pins[0][1].map(([slot, look, , lat, , , id]) => [slot, id, LOOKS[look].status, lat])).toEqual([
+    [0, 'west', 'ok', -34],
+    [1, 'east', 'ok', -34],
   ]);
   expect(camera).toEqual({ type: 'camera', move: { to: 'fit' }, animate: false });
 });
@@ -101,7 +101,7 @@ test('only what changed crosses the bridge, and a value only for a pin in sight'
   expect(posted()).toEqual([]);
 
   change({ states: [state('west', 23), state('east', 12, 'alarm')] });
-  const batch = { labels: [['west', 'west', '23.0 %', false]], looks: [['east', expect.any(Number), null]] };
+  const batch = { labels: [['west', 'west', '23.0 %', false]], looks: [[1, expect.any(Number), null]] };
   expect(posted()).toEqual([{ type: 'batch', batch }]);
 
   const badgeSent = () => LOOKS[posted()[0].batch.looks[0][1]].badge;
