@@ -146,7 +146,7 @@ function press(hit: Thing | Cluster | undefined, point: Point): void {
   else emit({ type: 'list', targets: hit.members.map(({ kind, id }) => ({ kind, id })) });
 }
 
-listenForGestures(map, {
+listenForGestures(map, options, {
   tap: (point) => scene && !editor.takeTap(point, scene) && press(hitAt(scene, point), point),
   longPress(point) {
     if (scene && !options.sketch)

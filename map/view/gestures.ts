@@ -1,6 +1,7 @@
 import type { Map as LeafletMap } from 'leaflet';
 
-import type { Point } from '@/domain/layers/mercator';
+import { TOUCH_TARGET } from '@/constants/theme';
+import { distance, type Point } from '@/domain/layers/mercator';
 
 import type { MapOptions } from '../protocol';
 import { fromLatLng } from './leaflet';
@@ -11,7 +12,11 @@ interface GestureHandlers {
   isPressable(point: Point): boolean;
 }
 
-export function listenForGestures(map: LeafletMap, { tap, longPress, isPressable }: GestureHandlers): void {
+export function listenForGestures(
+  map: LeafletMap,
+  options: MapOptions,
+  { tap, longPress, isPressable }: GestureHandlers,
+): void {
   // Android reports a long press as well as Leaflet does, and lifting the finger afterwards can count as a click.
   let held = false;
   const container = map.getContainer();
@@ -20,7 +25,14 @@ export function listenForGestures(map: LeafletMap, { tap, longPress, isPressable
     if (!held) longPress(fromLatLng(map, latlng));
     held = true;
   });
-  map.on('click', ({ latlng }) => held || tap(fromLatLng(map, latlng)));
+  let lastTap: Point | undefined;
+  map.on('click', ({ latlng, containerPoint }) => {
+    // Leaflet takes any two quick taps for a double tap, even on two pins, or for two corners of a sketch.
+    const zooms = !options.sketch && lastTap && distance(lastTap, containerPoint) < TOUCH_TARGET;
+    map.doubleClickZoom[zooms ? 'enable' : 'disable']();
+    lastTap = containerPoint;
+    if (!held) tap(fromLatLng(map, latlng));
+  });
   // Leaflet's own event would measure the page for every move of a drag too.
   container.addEventListener('mousemove', (event) => {
     if (event.buttons > 0) return;
@@ -30,7 +42,5 @@ export function listenForGestures(map: LeafletMap, { tap, longPress, isPressable
 
 export function allowGestures(map: LeafletMap, { gestures, sketch }: MapOptions): void {
   map.scrollWheelZoom[gestures === 'all' ? 'enable' : 'disable']();
-  // Two quick taps are two corners.
-  map.doubleClickZoom[sketch ? 'disable' : 'enable']();
   map.getContainer().classList.toggle('sketching', sketch !== null);
 }

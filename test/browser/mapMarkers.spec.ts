@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { PALETTES } from '@/constants/theme';
 
 import { button, expect, shown, signIn, test } from '../support/browser';
-import { centreOf, coloursOn, drag, drawn, mapFrame, mapPoint, tapDrawn } from '../support/map';
+import { centreOf, coloursOn, drag, drawn, mapFrame, mapPoint, tapAt, tapDrawn } from '../support/map';
 import { addDevice, addSite } from '../support/things';
 
 test('an alarm shows on its cluster, its site and its pin, and never moves the view', async ({
@@ -79,6 +79,21 @@ test('an alarm shows while the map is still being dragged, and the canvas keeps 
   expect(await redPixels()).toBe(0);
   await probe.report({ moisture: 17.8 });
   await expect.poll(redPixels).toBeGreaterThan(100);
+});
+
+test('two quick taps zoom in only when they are on one spot', async ({ page, admin }) => {
+  await addDevice(admin, { site_id: (await addSite(admin)).id });
+  await signIn(page, admin);
+  const before = await centreOf(page, 'Block 4 probe');
+  const [left, right] = [await mapPoint(page, 0.3, 0.35), await mapPoint(page, 0.7, 0.35)];
+  for (const point of [left, right]) await tapAt(page, point);
+  await page.waitForTimeout(600);
+  expect(await centreOf(page, 'Block 4 probe')).toEqual(before);
+
+  await page.mouse.dblclick(left.x, left.y);
+  await expect
+    .poll(async () => (await centreOf(page, 'Block 4 probe')).x - left.x)
+    .toBeCloseTo(2 * (before.x - left.x), -1);
 });
 
 test('pins on one spot fan out, or are listed when there are too many', async ({ page, admin }) => {
