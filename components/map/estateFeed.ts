@@ -24,6 +24,13 @@ export interface FeedOptions {
   pinStyle?: PinStyle;
 }
 
+interface SentPin {
+  siteId: string;
+  row: PinRow;
+  device: DeviceProfile;
+  state: DeviceState;
+}
+
 /** Ages count up, values go stale and maintenance ends with no word from the server. */
 const CLOCK_TICK = 10 * SECOND;
 
@@ -50,7 +57,7 @@ export class EstateFeed implements MapSource {
   private readonly sent = {
     site: new Map<string, SiteRow>(),
     area: new Map<string, AreaRow>(),
-    device: new Map<string, { siteId: string; row: PinRow }>(),
+    device: new Map<string, SentPin>(),
   };
   private readonly slots = new Map<string, number>();
   private labels = new Map<string, LabelRow | undefined>();
@@ -76,7 +83,10 @@ export class EstateFeed implements MapSource {
     this.options = options;
     this.units = units;
     this.batch.hideEmptySites = options.deviceFilter !== undefined;
-    if (this.send) this.follow(sameSites ? { devices: [...this.sent.device.keys()] } : 'all');
+    if (!this.send) return;
+    const now = serverNow();
+    if (sameSites) this.sent.device.forEach((pin) => this.syncLook(pin, now));
+    this.follow(sameSites ? {} : 'all');
   }
 
   watch(deviceIds: string[]): void {
@@ -146,21 +156,33 @@ export class EstateFeed implements MapSource {
     const entry = rollups.counted.get(id);
     if (!entry || !this.sent.site.has(entry.site.id)) return this.remove('device', id);
     const { device, site, state = UNHEARD, lat, lon } = entry;
-    const look = this.lookOf(device, state, now);
-    const measure = look === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);
     const icon = iconOf(device);
     const known = this.sent.device.get(id);
-    if (known?.siteId !== site.id || known.row[3] !== lat || known.row[4] !== lon || known.row[5] !== icon) {
-      const slot = this.slots.get(id) ?? this.slots.size;
-      const row: PinRow = [slot, look, measure, lat, lon, icon, id];
-      this.slots.set(id, slot);
-      this.sent.device.set(id, { siteId: site.id, row });
-      if (!this.placed.get(site.id)?.push(row)) this.placed.set(site.id, [row]);
-    } else if (known.row[1] !== look || known.row[2] !== measure) {
-      known.row[1] = look;
-      known.row[2] = measure;
-      (this.batch.looks ??= []).push([known.row[0], look, measure]);
+    if (known?.siteId === site.id && known.row[3] === lat && known.row[4] === lon && known.row[5] === icon) {
+      known.device = device;
+      known.state = state;
+      return this.syncLook(known, now);
     }
+    const slot = this.slots.get(id) ?? this.slots.size;
+    const pin: SentPin = { siteId: site.id, row: [slot, HIDDEN, null, lat, lon, icon, id], device, state };
+    this.dress(pin, now);
+    this.slots.set(id, slot);
+    this.sent.device.set(id, pin);
+    if (!this.placed.get(site.id)?.push(pin.row)) this.placed.set(site.id, [pin.row]);
+  }
+
+  private syncLook(pin: SentPin, now: number): void {
+    if (this.dress(pin, now)) (this.batch.looks ??= []).push([pin.row[0], pin.row[1], pin.row[2]]);
+  }
+
+  /** Gives the row its look and measure, and says whether they are new. */
+  private dress({ row, device, state }: SentPin, now: number): boolean {
+    const look = this.lookOf(device, state, now);
+    const measure = look === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);
+    if (row[1] === look && row[2] === measure) return false;
+    row[1] = look;
+    row[2] = measure;
+    return true;
   }
 
   private lookOf(device: DeviceProfile, state: DeviceState, now: number): number {

@@ -53,7 +53,7 @@ export class World {
   }
 
   find({ kind, id }: MapTarget): Thing | undefined {
-    return { site: this.sites, area: this.areas, device: this.pins }[kind].get(id);
+    return (kind === 'device' ? this.pins : kind === 'site' ? this.sites : this.areas).get(id);
   }
 
   clustersNear(box: Box, zoom: number, miniature = false): Set<Cluster> {

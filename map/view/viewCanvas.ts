@@ -39,12 +39,13 @@ export class ViewCanvas {
     this.context = new OffscreenCanvas(1, 1).getContext('2d', { alpha: !spec.opaque }) as Pen['context'];
     this.context.canvas.addEventListener('contextrestored', () => this.draw());
     this.draw();
-    map.on('move', () => this.covers() || this.draw());
+    // A pinch or a flight is drawn afresh at every frame, so it has no use for a margin.
+    map.on('move', () => (this.frame?.zoom === map.getZoom() ? this.covers() || this.draw() : this.draw(0)));
     map.on('resize', () => this.draw());
     map.on('viewreset zoom', () => this.position());
     map.on('zoomanim', (event) => this.stretch(event));
     map.on('zoomend', () => {
-      if (!this.zooming) return;
+      if (!this.zooming) return this.invalidate();
       this.zooming = false;
       this.draw();
     });
@@ -81,13 +82,12 @@ export class ViewCanvas {
   private covers(): boolean {
     const { x, y } = cornerOf(this.map);
     const { left, top, right, bottom } = this.leeway;
-    return x >= left && x <= right && y >= top && y <= bottom && this.frame?.zoom === this.map.getZoom();
+    return x >= left && x <= right && y >= top && y <= bottom;
   }
 
   /** A pan mostly goes on as it went, so the margin is put ahead of it, where it lasts twice as long. */
-  private nextFrame(): Frame {
+  private nextFrame(margin: number): Frame {
     const { map, corner: before } = this;
-    const { margin } = this.spec;
     const { x, y } = (this.corner = cornerOf(map));
     const reach = this.frame?.zoom === map.getZoom() ? LEAD * margin : 0;
     const ahead = (from: number, to: number): number => Math.round(to + clamp(to - from, -reach, reach));
@@ -96,12 +96,12 @@ export class ViewCanvas {
     return frameAround(map, margin, expected);
   }
 
-  private draw(): void {
+  private draw(margin = this.spec.margin): void {
     const { map, canvas, context, spec } = this;
     cancelAnimationFrame(this.scheduled);
     this.scheduled = 0;
     if (this.zooming || map.getZoom() === undefined) return;
-    const frame = (this.frame = this.nextFrame());
+    const frame = (this.frame = this.nextFrame(margin));
     const { right: width, bottom: height } = frame.canvas;
     const ratio = Math.min(window.devicePixelRatio, spec.maxPixelRatio);
     if (canvas.width !== Math.round(width * ratio) || canvas.height !== Math.round(height * ratio)) {

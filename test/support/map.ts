@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 type Point = { x: number; y: number };
 
+const SETTLING_MS = 150;
+
 /** The map that can be seen. Screens behind the open one keep theirs. */
 export function mapFrame(page: Page) {
   return page.locator('iframe').filter({ visible: true }).last();
@@ -23,9 +25,13 @@ export async function mapAtRest(page: Page) {
 
 export async function centreOf(page: Page, name: string | RegExp): Promise<Point> {
   await expect(drawn(page, name).first()).toBeVisible();
-  await mapAtRest(page);
-  const { x, y, width, height } = await drawn(page, name).first().boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  // A sheet that has just opened or closed moves the map a moment later.
+  for (let before; ; await page.waitForTimeout(SETTLING_MS)) {
+    await mapAtRest(page);
+    const { x, y, width, height } = await drawn(page, name).first().boundingBox();
+    if (before?.x === x && before.y === y) return { x: x + width / 2, y: y + height / 2 };
+    before = { x, y };
+  }
 }
 
 /** A point of the page, from fractions of the map's width and height. */
