@@ -93,6 +93,7 @@ footer :empty {
   border-radius: 4px 4px 0 0;
 }
 #credits {
+  margin-left: auto;
   border-radius: 4px;
   font-size: 10px;
   text-align: right;

@@ -14,6 +14,7 @@ import { footprintOf } from './markers';
 import { disc, FONTS, text, widthOf, type Pen } from './pen';
 
 const LINE = CHIP_HEIGHT + 2;
+const PIN_NAMES_ZOOM = 16.5;
 
 export function meanText({ options: { scale } }: Pen, tally: Tally): string | undefined {
   const mean = meanOf(tally);
@@ -89,6 +90,18 @@ export function drawMarkerLabels(
         { x: left - halfWidth, y },
       ];
     });
+  }
+}
+
+/** Close in, where the names of sites and areas have left the view, pins get theirs in what room is left. */
+export function drawPinNames(pen: Pen, space: LabelSpace, world: World, markers: Marker[]): void {
+  if (pen.frame.zoom < PIN_NAMES_ZOOM) return;
+  for (const marker of markers) {
+    const name = marker.member?.kind === 'device' && !marker.fan && world.labels.get(marker.member.id)?.name;
+    if (!name) continue;
+    drawStack(pen, space, [{ words: shortened(name), font: FONTS.name }], (_halfWidth, halfHeight) => [
+      { x: marker.x, y: footprintOf(marker).top - 4 - halfHeight },
+    ]);
   }
 }
 

@@ -7,7 +7,7 @@ import type { World } from '../model/world';
 import type { MapOptions } from '../protocol';
 import { drawArea, drawAreaName, drawAreas, type DrawnArea } from './areas';
 import { areaFaceOf, faceOf, gistOf } from './faces';
-import { drawMarkerLabels, drawPlaces, drawSiteTitle, type Place } from './labels';
+import { drawMarkerLabels, drawPinNames, drawPlaces, drawSiteTitle, type Place } from './labels';
 import { LabelSpace } from './labelSpace';
 import { drawMarkers, footprintOf } from './markers';
 import { drawSketch, drawTrail } from './overlays';
@@ -53,6 +53,7 @@ export function drawScene(pen: Pen, world: World, touching: Touching, places: Pl
     for (const site of openSites) note(site, drawSiteTitle(pen, space, site));
   }
   for (const drawn of areas) note(drawn.area, drawAreaName(pen, space, drawn));
+  if (!miniature) drawPinNames(pen, space, world, markers);
   drawPlaces(pen, space, places);
   return { frame, markers, faces: markers.map(faceOf), gists: markers.map(gistOf), areas, names };
 }
