@@ -124,7 +124,9 @@ const rest = throttle(
 
 const restAfterChanges = throttle(rest, 8 * REST_MS);
 
-map.on('movestart', () => {
+// When one pan cuts another short, Leaflet reports the end of the first after the start of the second.
+map.on('movestart move', () => {
+  if (moving) return;
   moving = true;
   element('things').setAttribute('aria-busy', 'true');
 });

@@ -39,8 +39,8 @@ export class ViewCanvas {
     this.context = new OffscreenCanvas(1, 1).getContext('2d', { alpha: !spec.opaque }) as Pen['context'];
     this.context.canvas.addEventListener('contextrestored', () => this.draw());
     this.draw();
-    // A pinch or a flight is drawn afresh at every frame, so it has no use for a margin.
-    map.on('move', () => (this.frame?.zoom === map.getZoom() ? this.covers() || this.draw() : this.draw(0)));
+    // A pinch or a flight is drawn afresh at every frame, so it gets only enough margin never to be empty.
+    map.on('move', () => (this.frame?.zoom === map.getZoom() ? this.covers() || this.draw() : this.draw(1)));
     map.on('resize', () => this.draw());
     map.on('viewreset zoom', () => this.position());
     map.on('zoomanim', (event) => this.stretch(event));
