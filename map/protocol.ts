@@ -144,6 +144,8 @@ export interface Batch {
   /** New and moved pins. */
   pins?: [siteId: string, pins: PinRow[]][];
   looks?: LookRow[];
+  /** The slots of pins that a filter now leaves out, which can be nearly all of them at once. */
+  hidden?: number[];
   /** Only for the pins in sight, so that the readings of all the others never cross the bridge. */
   labels?: LabelRow[];
   removed?: MapTarget[];

@@ -20,13 +20,13 @@ export interface FeedOptions {
   /** A site that fails is left out with its areas and devices. */
   siteFilter?(site: Site): boolean;
   /** While there is one, a site with no device that passes is left out too. */
-  deviceFilter?(device: DeviceProfile, state: DeviceState): boolean;
+  deviceFilter?(device: DeviceProfile, state: DeviceState, site: Site): boolean;
   pinStyle?: PinStyle;
 }
 
 interface SentPin {
-  siteId: string;
   row: PinRow;
+  site: Site;
   device: DeviceProfile;
   state: DeviceState;
 }
@@ -158,13 +158,14 @@ export class EstateFeed implements MapSource {
     const { device, site, state = UNHEARD, lat, lon } = entry;
     const icon = iconOf(device);
     const known = this.sent.device.get(id);
-    if (known?.siteId === site.id && known.row[3] === lat && known.row[4] === lon && known.row[5] === icon) {
+    if (known?.site.id === site.id && known.row[3] === lat && known.row[4] === lon && known.row[5] === icon) {
+      known.site = site;
       known.device = device;
       known.state = state;
       return this.syncLook(known, now);
     }
     const slot = this.slots.get(id) ?? this.slots.size;
-    const pin: SentPin = { siteId: site.id, row: [slot, HIDDEN, null, lat, lon, icon, id], device, state };
+    const pin: SentPin = { row: [slot, HIDDEN, null, lat, lon, icon, id], site, device, state };
     this.dress(pin, now);
     this.slots.set(id, slot);
     this.sent.device.set(id, pin);
@@ -172,12 +173,15 @@ export class EstateFeed implements MapSource {
   }
 
   private syncLook(pin: SentPin, now: number): void {
-    if (this.dress(pin, now)) (this.batch.looks ??= []).push([pin.row[0], pin.row[1], pin.row[2]]);
+    const { row } = pin;
+    if (!this.dress(pin, now)) return;
+    if (row[1] === HIDDEN) (this.batch.hidden ??= []).push(row[0]);
+    else (this.batch.looks ??= []).push([row[0], row[1], row[2]]);
   }
 
   /** Gives the row its look and measure, and says whether they are new. */
-  private dress({ row, device, state }: SentPin, now: number): boolean {
-    const look = this.lookOf(device, state, now);
+  private dress({ row, site, device, state }: SentPin, now: number): boolean {
+    const look = this.options.deviceFilter?.(device, state, site) === false ? HIDDEN : this.lookOf(device, state, now);
     const measure = look === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);
     if (row[1] === look && row[2] === measure) return false;
     row[1] = look;
@@ -186,8 +190,7 @@ export class EstateFeed implements MapSource {
   }
 
   private lookOf(device: DeviceProfile, state: DeviceState, now: number): number {
-    const { deviceFilter, pinStyle } = this.options;
-    if (deviceFilter && !deviceFilter(device, state)) return HIDDEN;
+    const { pinStyle } = this.options;
     if (pinStyle?.look) return lookCode(pinStyle.look(device, state));
     const badge = badgeOf(device, state, openAlertsOf(device.id), now);
     return lookCode({ status: state.status, alert_level: state.alert_level, badge });

@@ -2,7 +2,7 @@ import { compact, isEqual } from 'es-toolkit';
 
 import { project, type Box } from '@/domain/layers/mercator';
 
-import { HIDDEN, LOOKS, type AreaRow, type Batch, type MapTarget, type PinRow, type SiteRow } from '../protocol';
+import { LOOKS, type AreaRow, type Batch, type MapTarget, type PinRow, type SiteRow } from '../protocol';
 import { Clusters } from './clusters';
 import { countPin, emptyTally, type Tally } from './tally';
 import { areaContains, areaFrom, areaOf, type Area, type Cluster, type Pin, type Site, type Thing } from './things';
@@ -27,14 +27,18 @@ export class World {
 
   /** False when every marker and label keeps its place, and only looks may differ. */
   apply({ looks, ...others }: Batch): boolean {
-    const { reset, hideEmptySites, sites, areas, pins, labels, removed } = others;
+    const { reset, hideEmptySites, sites, areas, pins, hidden, labels, removed } = others;
     let rearranged = Object.keys(others).length > 0;
     if (reset) {
       for (const things of [this.sites, this.areas, this.labels]) things.clear();
       this.slots.length = 0;
       this.clusters = this.pinsById = undefined;
     }
-    this.hideEmptySites = hideEmptySites ?? this.hideEmptySites;
+    if (hideEmptySites === !this.hideEmptySites) {
+      this.hideEmptySites = hideEmptySites;
+      this.clusters?.release();
+      this.clusters = undefined;
+    }
     sites?.forEach((row) => this.putSite(row));
     areas?.forEach((row) => this.putArea(row));
     for (const [siteId, rows] of pins ?? []) {
@@ -44,8 +48,12 @@ export class World {
     for (const row of looks ?? []) {
       const pin = this.slots[row[0]];
       if (!pin) continue;
-      rearranged ||= !pin.look || row[1] === HIDDEN;
+      rearranged ||= !pin.look;
       this.setLook(pin, LOOKS[row[1]], row[2]);
+    }
+    for (const slot of hidden ?? []) {
+      const pin = this.slots[slot];
+      if (pin) this.setLook(pin, undefined, null);
     }
     labels?.forEach(([id, name, text, stale]) => this.labels.set(id, { name, text, stale }));
     removed?.forEach((target) => this.remove(this.find(target)));

@@ -3,6 +3,7 @@ import { addToCounts, countsAs, countStatuses, type Standing, type StatusCounts 
 import type { DeviceTest } from '@/domain/groups/filter';
 import { deviceShownTest, filtersDevices, isFiltering, siteShownTest, type MapFilters } from '@/domain/map/filters';
 import { problemsOf, worstFirst, type Problem } from '@/domain/map/problems';
+import type { Site } from '@/domain/sites/schemas';
 import type { MapTarget } from '@/map/protocol';
 
 import { alertedDeviceIds, openAlertsOf } from '../estate/alertIndex';
@@ -30,12 +31,10 @@ function passesTest(filters: MapFilters): DeviceTest {
 export function shownTest(
   filters: MapFilters,
   outlook = PRESENT,
-): (device: DeviceProfile, state: DeviceState | undefined) => boolean {
+): (device: DeviceProfile, state: DeviceState | undefined, site?: Site) => boolean {
   const passes = passesTest(filters);
-  return (device, state) => {
-    const site = replica.maps.sites.get(device.site_id);
-    return !device.archived && site !== undefined && passes(device, site, outlook.standingOf(device, state));
-  };
+  return (device, state, site = replica.maps.sites.get(device.site_id)) =>
+    !device.archived && site !== undefined && passes(device, site, outlook.standingOf(device, state));
 }
 
 export function hiddenByFilters({ kind, id }: MapTarget, filters: MapFilters): boolean {

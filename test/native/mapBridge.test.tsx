@@ -116,6 +116,8 @@ test('a filter follows live changes, and leaving the organisation clears the pag
   expect(batch.pins[0][1].map(([, look]) => look)).toEqual([HIDDEN, HIDDEN]);
   change({ states: [state('east', 12, 'alarm')] });
   expect(LOOKS[posted()[0].batch.looks[0][1]].status).toBe('alarm');
+  change({ states: [state('east', 25)] });
+  expect(posted()[0].batch).toEqual({ hidden: [1] });
 
   replica.replace();
   expect(posted()[0].batch.removed.map(({ id }) => id)).toEqual(['orchard', 'west', 'east']);
