@@ -1,5 +1,5 @@
 import { STATUSES, worstStatus } from '@/domain/devices/status';
-import { boxAt, centreOf, grown, overlaps, type Box, type Point } from '@/domain/layers/mercator';
+import { boxAt, centreOf, distance, grown, overlaps, type Box, type Point } from '@/domain/layers/mercator';
 import { formatNumber, withUnit } from '@/domain/measures/format';
 import { USES } from '@/domain/sites/uses';
 
@@ -15,6 +15,8 @@ import { disc, FONTS, text, widthOf, type Pen } from './pen';
 
 const LINE = CHIP_HEIGHT + 2;
 const PIN_NAMES_ZOOM = 16.5;
+/** With another marker this near, a pin's name could be taken for that one's. */
+const PIN_NAME_ROOM = 90;
 
 export function meanText({ options: { scale } }: Pen, tally: Tally): string | undefined {
   const mean = meanOf(tally);
@@ -97,8 +99,8 @@ export function drawMarkerLabels(
 export function drawPinNames(pen: Pen, space: LabelSpace, world: World, markers: Marker[]): void {
   if (pen.frame.zoom < PIN_NAMES_ZOOM) return;
   for (const marker of markers) {
-    const name = marker.member?.kind === 'device' && !marker.fan && world.labels.get(marker.member.id)?.name;
-    if (!name) continue;
+    const name = marker.member?.kind === 'device' && world.labels.get(marker.member.id)?.name;
+    if (!name || markers.some((other) => other !== marker && distance(other, marker) < PIN_NAME_ROOM)) continue;
     drawStack(pen, space, [{ words: shortened(name), font: FONTS.name }], (_halfWidth, halfHeight) => [
       { x: marker.x, y: footprintOf(marker).top - 4 - halfHeight },
     ]);
