@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { afterPaint } from '@/components/ui/afterPaint';
@@ -18,12 +19,27 @@ import { screensOf, TABS } from './screens';
 import { ScreenStack } from './ScreenStack';
 
 const BAR_HEIGHT = 60;
+const UNSEEN = { visibility: 'hidden' } as ViewStyle;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/** On the web, a tab that is built early lies behind the open one, where the keyboard would wander into it. */
+function HiddenUntilOpened({ children }: { children: ReactNode }): ReactNode {
+  const [hidden, setHidden] = useState(Platform.OS === 'web');
+  if (useIsFocused() && hidden) setHidden(false);
+  return <View style={[styles.scene, hidden && UNSEEN]}>{children}</View>;
+}
+
 const STACKS = TABS.map((tab) => {
   const screens = screensOf(tab.name);
-  return { ...tab, Stack: (): ReactNode => <ScreenStack screens={screens} first={tab.name} /> };
+  return {
+    ...tab,
+    Stack: (): ReactNode => (
+      <HiddenUntilOpened>
+        <ScreenStack screens={screens} first={tab.name} />
+      </HiddenUntilOpened>
+    ),
+  };
 });
 
 /** The navigator is drawn again when this changes, so not at all while a flood of alerts comes and goes. */
@@ -92,6 +108,7 @@ export function Tabs(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  scene: { flex: 1 },
   label: { fontFamily: FONT.regular, fontSize: 11, lineHeight: 16, marginHorizontal: -10, maxWidth: 88 },
   badge: { fontFamily: FONT.strong, fontSize: 11 },
   rail: { width: 88, minWidth: 88, paddingStart: 0, paddingEnd: 0 },

@@ -55,6 +55,8 @@ test('the worst problem leads to its pin, whose sheet and view hold still throug
   await pin.getByRole('button', { name: 'Directions' }).click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('-34.1785, 142.156');
 
+  // For this long after a flight starts, it still makes room for its sheet.
+  await page.waitForTimeout(1200);
   const before = await centreOf(page, 'Probe west');
   await addDevice(admin, { name: 'Far probe', site_id: (await addSite(admin, { name: 'Far away', lat: 50 })).id });
   await farm.west.report({ moisture: 26.5 });
