@@ -67,6 +67,8 @@ test.describe('with notifications allowed', () => {
     const title = 'Critical: Low soil moisture - Block 4 probe at Home Orchard';
     expect(senders.push.to(pushToken)).toMatchObject([{ title }]);
     const [worker] = context.serviceWorkers();
+    // Lets the browser finish showing it before it is asked for.
+    await page.waitForTimeout(1000);
     await expect
       .poll(() => worker.evaluate(async () => (await self.registration.getNotifications()).map((each) => each.title)))
       .toEqual([title]);
