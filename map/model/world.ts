@@ -34,6 +34,7 @@ export class World {
       this.slots.length = 0;
       this.clusters = this.pinsById = undefined;
     }
+    // The next drawing would start afresh anyway. Doing so now spares unsettling the clusters pin by pin.
     if (hideEmptySites === !this.hideEmptySites) {
       this.hideEmptySites = hideEmptySites;
       this.clusters?.release();

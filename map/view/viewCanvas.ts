@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { DomUtil, point, type Map as LeafletMap, type ZoomAnimEvent } from 'leaflet';
 
-import { boxAt, scaleAt, type Box, type Point } from '@/domain/layers/mercator';
+import { boxAt, encloses, scaleAt, type Box, type Point } from '@/domain/layers/mercator';
 
 import type { Pen } from '../draw/pen';
 import type { Frame } from '../frame';
@@ -80,9 +80,7 @@ export class ViewCanvas {
   }
 
   private covers(): boolean {
-    const { x, y } = cornerOf(this.map);
-    const { left, top, right, bottom } = this.leeway;
-    return x >= left && x <= right && y >= top && y <= bottom;
+    return encloses(this.leeway, boxAt(cornerOf(this.map)));
   }
 
   /** A pan mostly goes on as it went, so the margin is put ahead of it, where it lasts twice as long. */
