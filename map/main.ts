@@ -1,29 +1,26 @@
+import { proxy } from 'comlink';
 import { once, throttle } from 'es-toolkit';
 import { map as createMap } from 'leaflet';
 
-import { centreOf, MAX_ZOOM, unproject, type Point } from '@/domain/layers/mercator';
+import { centreOf, encloses, MAX_ZOOM, unproject, type Point } from '@/domain/layers/mercator';
 
 import { emit, onCommand } from './bridge';
 import { COLOURS } from './draw/colours';
-import type { Place } from './draw/labels';
-import type { Pen } from './draw/pen';
-import { drawPatches, drawScene, misleads, outdatedIn, type Scene, type Touching } from './draw/scene';
 import { Editor } from './editing/editor';
 import type { Frame } from './frame';
-import { drawBaseMap, townsIn } from './ground/baseMap';
-import { drawGrid } from './ground/grid';
-import { LayerFiles } from './ground/layerFiles';
-import { drawLayers } from './ground/layers';
 import { FAN_LIMIT } from './model/markers';
+import { misleads, outdatedIn, planOf, sceneOf, type Scene, type Touching } from './model/scene';
 import { extentOf, type Cluster, type Thing } from './model/things';
 import { World } from './model/world';
 import { DEFAULT_OPTIONS, type Batch, type InSight, type MapOptions } from './protocol';
 import { Buttons } from './view/buttons';
 import { Camera } from './view/camera';
-import { element, showScaleAndCredits } from './view/footer';
+import { element, showScaleAndCredits } from './view/notices';
+import { askForFile, handOverFile } from './view/files';
 import { allowGestures, listenForGestures } from './view/gestures';
 import { hitAt, siteIdNear } from './view/hits';
 import { frameAround } from './view/leaflet';
+import { abridged, handOverGround, painter } from './view/painter';
 import { reportInSight, reportView } from './view/reporter';
 import { ViewCanvas } from './view/viewCanvas';
 
@@ -36,13 +33,15 @@ const LAG_WHILE_MOVING_MS = 500;
 const options: MapOptions = { ...DEFAULT_OPTIONS };
 const touching: Touching = {};
 const world = new World();
+/** The last scene that the painter was given, and the last that came back as a picture. */
 let scene: Scene | undefined;
+let shown: Scene | undefined;
 let inSight: InSight | undefined;
-let layerPlaces: Place[] = [];
+let awaitingGround = true;
 let moving = false;
 /** Changes came while the view moved, and have not been drawn. */
 let behind = false;
-let groundCanvas: ViewCanvas | undefined;
+let groundStarted = false;
 const pageRead = new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));
 
 const map = createMap('map', {
@@ -55,68 +54,54 @@ const map = createMap('map', {
   tapHold: true,
 });
 const camera = new Camera(map, world, options);
-const editor = new Editor(map, options, touching, () => markerCanvas.invalidate());
-const files = new LayerFiles(() => groundCanvas?.invalidate());
+const editor = new Editor(map, options, touching, () => canvas.invalidate());
+const canvas = new ViewCanvas(map, options, paint);
 const buttons = new Buttons(element('things'), (hit) => press(hit, 'kind' in hit ? centreOf(extentOf(hit)) : hit));
-
-function penFor(context: Pen['context'], frame: Frame): Pen {
-  return { context, frame, options, colours: COLOURS[options.theme] };
-}
-
-function paintGround(context: Pen['context'], frame: Frame): void {
-  const pen = penFor(context, frame);
-  drawBaseMap(pen);
-  drawGrid(pen);
-  const hadPlaces = layerPlaces.length > 0;
-  layerPlaces = drawLayers(pen, files);
-  if (hadPlaces || layerPlaces.length > 0) markerCanvas.invalidate();
-  showScaleAndCredits(frame, options);
-  rest();
-}
 
 /** The ground waits until the pins are on the screen, and the rest of the page has been read. */
 const startGround = once(async () => {
   await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, GROUND_DELAY_MS)));
   await pageRead;
-  groundCanvas = new ViewCanvas(map, {
-    pane: 'tilePane',
-    margin: 160,
-    maxPixelRatio: 2,
-    opaque: true,
-    paint: paintGround,
-  });
-  markerCanvas.invalidate();
+  groundStarted = true;
+  canvas.invalidate();
 });
 
-const correctWhileMoving = throttle(
-  () => scene && misleads(scene, world) && markerCanvas.invalidate(),
-  LAG_WHILE_MOVING_MS,
-  { edges: ['trailing'] },
-);
-
-const markerCanvas: ViewCanvas = new ViewCanvas(map, {
-  pane: 'overlayPane',
-  margin: 96,
-  maxPixelRatio: 3,
-  opaque: false,
-  paint(context, frame) {
-    const places = layerPlaces.length > 0 || !groundCanvas ? layerPlaces : townsIn(frame);
-    scene = drawScene(penFor(context, frame), world, touching, places);
-    behind = false;
-    correctWhileMoving.cancel();
-    void startGround();
-    inSight = reportInSight(scene, world, inSight);
-    editor.follow(scene);
-    if (!moving) rest();
-  },
+const correctWhileMoving = throttle(() => scene && misleads(scene, world) && canvas.invalidate(), LAG_WHILE_MOVING_MS, {
+  edges: ['trailing'],
 });
+
+async function paint(frame: Frame, pixelRatio: number): Promise<ImageBitmap> {
+  const drawn = (scene = sceneOf(world, frame, options, touching));
+  const withGround = groundStarted;
+  if (withGround) handOverGround(frame);
+  const painted = painter.paint(abridged(planOf(drawn, world, options)), pixelRatio, withGround);
+  behind = false;
+  correctWhileMoving.cancel();
+  inSight = reportInSight(drawn, world, inSight);
+  editor.follow(drawn);
+  const { picture, names, requests, awaitsFiles } = await painted;
+  requests.forEach(askForFile);
+  awaitingGround = awaitsFiles || !withGround;
+  if (withGround) showScaleAndCredits(frame, options);
+  for (const { box, ...target } of names) {
+    const thing = world.find(target);
+    if (thing) drawn.names.push({ thing, box });
+  }
+  shown = drawn;
+  void startGround();
+  if (!moving) rest();
+  return picture;
+}
 
 const rest = throttle(
   () => {
     if (moving || !scene) return;
     if (behind) touchUp(scene);
-    buttons.update(scene, frameAround(map), world, options);
-    element('things').setAttribute('aria-busy', String(files.waiting));
+    const view = frameAround(map);
+    // The picture of this view is still on its way.
+    if (shown?.frame.zoom !== view.zoom || !encloses(shown.frame.world, view.world)) return;
+    buttons.update(shown, view, world, options);
+    buttons.setBusy(awaitingGround);
   },
   REST_MS,
   { edges: ['trailing'] },
@@ -128,7 +113,8 @@ const restAfterChanges = throttle(rest, 8 * REST_MS);
 map.on('movestart move', () => {
   if (moving) return;
   moving = true;
-  element('things').setAttribute('aria-busy', 'true');
+  rest.cancel();
+  buttons.outdate();
 });
 map.on('moveend', () => {
   moving = false;
@@ -139,7 +125,7 @@ map.on('zoomstart', () => (touching.fanned = undefined));
 
 function press(hit: Thing | Cluster | undefined, point: Point): void {
   touching.fanned = undefined;
-  markerCanvas.invalidate();
+  canvas.invalidate();
   if (!hit || 'kind' in hit) {
     return emit({ type: 'tap', target: hit ? { kind: hit.kind, id: hit.id } : null, position: unproject(point) });
   }
@@ -149,12 +135,12 @@ function press(hit: Thing | Cluster | undefined, point: Point): void {
 }
 
 listenForGestures(map, options, {
-  tap: (point) => scene && !editor.takeTap(point, scene) && press(hitAt(scene, point), point),
+  tap: (point) => shown && !editor.takeTap(point, shown) && press(hitAt(shown, point), point),
   longPress(point) {
-    if (scene && !options.sketch)
-      emit({ type: 'longPress', position: unproject(point), siteId: siteIdNear(scene, point) });
+    if (shown && !options.sketch)
+      emit({ type: 'longPress', position: unproject(point), siteId: siteIdNear(shown, point) });
   },
-  isPressable: (point) => !!scene && hitAt(scene, point) !== undefined,
+  isPressable: (point) => !!shown && hitAt(shown, point) !== undefined,
 });
 
 function setOptions(changed: Partial<MapOptions>): void {
@@ -168,8 +154,7 @@ function setOptions(changed: Partial<MapOptions>): void {
   if (changed.selected === null) camera.holdAim();
   const selected = changed.selected && world.find(changed.selected);
   if (selected) camera.reveal(selected.kind === 'area' ? centreOf(selected.box) : selected);
-  if (changed.theme ?? changed.units ?? changed.layers) groundCanvas?.invalidate();
-  markerCanvas.invalidate();
+  canvas.invalidate();
 }
 
 function applyBatch(batch: Batch): void {
@@ -177,7 +162,7 @@ function applyBatch(batch: Batch): void {
   // A new source has yet to be told what is in sight.
   if (batch.reset) inSight = undefined;
   if (batch.sites ?? batch.areas ?? batch.pins) camera.thingsChanged();
-  if (rearranged || !scene) markerCanvas.invalidate();
+  if (rearranged || !scene) canvas.invalidate();
   else if (moving) {
     behind = true;
     correctWhileMoving();
@@ -190,16 +175,15 @@ function applyBatch(batch: Batch): void {
 function touchUp(drawn: Scene): void {
   behind = false;
   const outdated = outdatedIn(drawn, world, options);
-  if (outdated === 'all') markerCanvas.invalidate();
-  else if (outdated.length > 0)
-    markerCanvas.touchUp((context, frame) => drawPatches(penFor(context, frame), world, drawn, outdated));
+  if (outdated === 'all') canvas.invalidate();
+  else if (outdated.length > 0) canvas.touchUp(() => painter.patch(abridged(planOf(drawn, world, options)), outdated));
 }
 
 onCommand((command) => {
   if (command.type === 'options') setOptions(command.options);
   else if (command.type === 'batch') applyBatch(command.batch);
   else if (command.type === 'camera') camera.move(command.move, command.animate);
-  else void files.receive(command.request, command.base64);
+  else void handOverFile(command.request, command.base64).then(() => canvas.invalidate());
 });
 
 window.addEventListener('resize', () => {
@@ -209,5 +193,5 @@ window.addEventListener('resize', () => {
   camera.roomChanged();
 });
 
-document.fonts.forEach((font) => void font.load().then(() => markerCanvas.invalidate()));
+void painter.start(proxy(() => canvas.invalidate()));
 emit({ type: 'ready' });

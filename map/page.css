@@ -5,18 +5,6 @@
   font-weight: 400;
   src: url('@fontsource/inter/files/inter-latin-400-normal.woff2');
 }
-@font-face {
-  font-family: Inter;
-  font-weight: 600;
-  src: url('@fontsource/inter/files/inter-latin-600-normal.woff2');
-}
-@font-face {
-  font-family: 'Space Mono';
-  font-weight: 700;
-  src: url('@fontsource/space-mono/files/space-mono-latin-700-normal.woff2');
-  /* Spaces come from Inter, whose narrow ones keep a unit beside its number. */
-  unicode-range: U+21-FFFF;
-}
 
 html,
 body {
@@ -41,6 +29,13 @@ body {
 #map.sketching {
   cursor: crosshair;
 }
+.leaflet-map-pane {
+  will-change: transform;
+}
+.leaflet-pane:empty,
+.leaflet-control-container {
+  display: none;
+}
 #map canvas {
   pointer-events: none;
 }
@@ -50,6 +45,9 @@ body {
   inset: 0;
   contain: strict;
   pointer-events: none;
+}
+#things.outdated {
+  opacity: 0;
 }
 #things button {
   position: absolute;
@@ -61,6 +59,19 @@ body {
 }
 :focus-visible {
   outline: 2px solid var(--accentText);
+}
+
+#failure {
+  position: fixed;
+  inset: 0;
+  margin: 0;
+  padding: 36vh calc(var(--right, 0px) + 32px) 0 calc(var(--left, 0px) + 32px);
+  background: var(--land);
+  color: var(--text);
+  font:
+    400 16px/24px Inter,
+    sans-serif;
+  text-align: center;
 }
 
 footer {

@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 
 import * as materialIcons from '@mdi/js';
 import { camelCase } from 'es-toolkit';
-import { build, type Plugin } from 'esbuild';
+import { build, type BuildOptions, type Plugin } from 'esbuild';
 
 import { BADGES } from '@/domain/devices/badge';
 import { DEVICE_TYPES } from '@/domain/devices/schemas';
@@ -17,7 +17,7 @@ export const MAP_PAGE = 'assets/generated/map.html';
 
 /** The page may use what is inside it, and can reach nothing else. */
 const POLICY =
-  "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:; connect-src data:";
+  "default-src 'none'; script-src 'unsafe-inline'; worker-src blob:; style-src 'unsafe-inline'; font-src data:; connect-src data:";
 
 function iconPaths(): Record<string, string> {
   const worn = [BADGES, DEVICE_TYPES, QUANTITIES, USES].flatMap((table) => Object.values<{ icon: string }>(table));
@@ -42,15 +42,15 @@ const pureDomain: Plugin = {
   },
 };
 
-async function bundle(entryPoint: string): Promise<string> {
+async function bundle(entryPoint: string, { loader, define }: BuildOptions): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entryPoint],
     bundle: true,
     minify: true,
     write: false,
     target: ['chrome100', 'safari16'],
-    loader: { '.woff2': 'dataurl', '.png': 'empty' },
-    define: { ICON_PATHS: JSON.stringify(iconPaths()) },
+    loader,
+    define,
     plugins: [pureDomain],
   });
   return outputFiles[0].text;
@@ -58,7 +58,12 @@ async function bundle(entryPoint: string): Promise<string> {
 
 /** One file that needs no network. The ground comes after the script, so that pins are drawn without waiting for it. */
 export async function buildMap(): Promise<void> {
-  const [script, style] = await Promise.all([bundle('map/main.ts'), bundle('map/page.css')]);
+  const painter = await bundle('map/painter/paintWorker.ts', {
+    loader: { '.woff2': 'binary' },
+    define: { ICON_PATHS: JSON.stringify(iconPaths()) },
+  });
+  const script = await bundle('map/main.ts', { define: { PAINTER_SCRIPT: JSON.stringify(painter) } });
+  const style = await bundle('map/page.css', { loader: { '.woff2': 'dataurl', '.png': 'empty' } });
   const ground = Object.entries(buildGround()).map(
     ([id, tile]) =>
       `<script type="application/json" id="${id}">${JSON.stringify(tile).replaceAll('<', '\\u003c')}</script>`,
@@ -75,6 +80,7 @@ export async function buildMap(): Promise<void> {
 <style>${style}</style>
 <div id="map" role="application" aria-label="Map. Arrow keys pan; plus and minus zoom."></div>
 <div id="things" role="group" aria-label="On the map" aria-busy="true"></div>
+<p id="failure" role="alert" hidden>The map cannot be drawn. The Sites and Alerts tabs still show every status.</p>
 <footer role="none"><span id="scale"></span><span id="credits"></span></footer>
 <script>${script}</script>
 <div hidden>${ground.join('')}</div>

@@ -1,29 +1,22 @@
 import { worstStatus } from '@/domain/devices/status';
-import { boxAt, centreOf, overlapsAnyCopy, spanOf, type Box } from '@/domain/layers/mercator';
+import { boxAt, centreOf, spanOf, type Box } from '@/domain/layers/mercator';
 import { formatHectares } from '@/domain/measures/format';
 
 import { toCanvas, toWorld } from '../frame';
-import { meanOf, type Tally } from '../model/tally';
-import { areaContains, extentOf, type Area } from '../model/things';
-import type { World } from '../model/world';
+import { meanOf } from '../model/tally';
+import { areaContains, type Area } from '../model/things';
 import { shortened } from './chips';
 import { colourOn } from './colours';
 import { meanText } from './labels';
 import type { LabelSpace } from './labelSpace';
 import { FONTS, stroke, text, widthOf, type Pen } from './pen';
+import type { DrawnArea } from './plan';
 
 /** In pixels. */
-const SMALLEST_DRAWN = 5;
-const SMALLEST_SITE = 80;
 const SMALLEST_NAMED = 56;
 /** Where a name is tried, from the edges in, as fractions of the area's height and of its width from the middle. */
 const NAME_ROWS = [0.1, 0.14, 0.18, 0.22, 0.27, 0.33, 0.4, 0.47].flatMap((row) => [row, 1 - row]);
 const NAME_SPOTS = [0, -0.2, 0.2].flatMap((column) => NAME_ROWS.map((row) => ({ column, row })));
-
-export interface DrawnArea {
-  area: Area;
-  tally: Tally;
-}
 
 function trace({ context, frame }: Pen, { box, polygons }: Area): void {
   const corner = toCanvas(frame, { x: box.left, y: box.top });
@@ -55,23 +48,6 @@ export function drawArea(pen: Pen, { area, tally }: DrawnArea): void {
   if (options.selected?.id === area.id) return stroke(pen, { colour: colours.text, width: 3 });
   const dash = status === 'offline' ? [6, 4] : undefined;
   stroke(pen, { colour: status === 'ok' ? `${colour}99` : colour, width: status === 'alarm' ? 2.5 : 1.5, dash });
-}
-
-/** Largest first, so that an area inside another can be seen and tapped. */
-export function drawAreas(pen: Pen, world: World): DrawnArea[] {
-  const { frame, options } = pen;
-  const beingReshaped = options.sketch && options.selected?.id;
-  const pixelsAcross = (box: Box): number => spanOf(box) * frame.scale;
-  const drawn: DrawnArea[] = [];
-  for (const area of world.areas.values()) {
-    if (!overlapsAnyCopy(area.box, frame.world) || area.id === beingReshaped) continue;
-    const site = world.sites.get(area.site_id);
-    // From far off, a site's marker stands for its areas.
-    const tooSmall = site && (pixelsAcross(area.box) < SMALLEST_DRAWN || pixelsAcross(extentOf(site)) < SMALLEST_SITE);
-    if (!tooSmall && (!site || world.isShown(site))) drawn.push({ area, tally: world.tallyOf(area) });
-  }
-  drawn.sort((a, b) => b.area.hectares - a.area.hectares).forEach((entry) => drawArea(pen, entry));
-  return drawn;
 }
 
 /** Writes the name wholly inside the area, with its size or mean where there is room. */

@@ -4,14 +4,12 @@ import { formatNumber, withUnit } from '@/domain/measures/format';
 import { USES } from '@/domain/sites/uses';
 
 import { toCanvas } from '../frame';
-import type { Marker } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
-import { extentOf, type Member, type Site } from '../model/things';
-import type { World } from '../model/world';
 import { CHIP_HEIGHT, chipWidth, drawChip, shortened, type Chip } from './chips';
 import type { LabelSpace } from './labelSpace';
 import { footprintOf } from './markers';
 import { disc, FONTS, text, widthOf, type Pen } from './pen';
+import type { OpenSite, PlannedMarker, PlannedSite } from './plan';
 
 const LINE = CHIP_HEIGHT + 2;
 const PIN_NAMES_ZOOM = 16.5;
@@ -24,16 +22,16 @@ export function meanText({ options: { scale } }: Pen, tally: Tally): string | un
   return withUnit(formatNumber(mean), scale.unit);
 }
 
-function weatherChips({ options, colours }: Pen, site: Site): Chip[] {
+function weatherChips({ options, colours }: Pen, site: PlannedSite): Chip[] {
   const weather = options.weather[site.id];
   if (!weather) return [];
   const colour = /sunny|partly/.test(weather.icon) ? colours.accentText : colours.info;
   return [{ words: weather.text, font: FONTS.plain, icon: { name: weather.icon, colour } }];
 }
 
-function chipsOf(pen: Pen, world: World, { member, cluster }: Marker): Chip[] {
+function chipsOf(pen: Pen, { member, cluster }: PlannedMarker): Chip[] {
   if (member?.kind === 'device') {
-    const label = world.labels.get(member.id);
+    const { label } = member;
     const colour = label?.stale ? pen.colours.muted : undefined;
     return label?.text ? [{ words: label.text, font: FONTS.value, colour }] : [];
   }
@@ -63,25 +61,19 @@ function drawStack(
   return box;
 }
 
-function urgencyOf({ member, cluster }: Marker, selected: Member | undefined): number {
-  if (member && member === selected) return -1;
+function urgencyOf({ member, cluster, selected }: PlannedMarker): number {
+  if (selected) return -1;
   const status = member?.kind === 'device' ? member.look?.status : worstStatus((member ?? cluster).tally);
   return status ? STATUSES.indexOf(status) : STATUSES.length;
 }
 
 /** Where there is not room for all, the selected marker keeps its label, and then the worst off. */
-export function drawMarkerLabels(
-  pen: Pen,
-  space: LabelSpace,
-  world: World,
-  markers: Marker[],
-  selected: Member | undefined,
-): void {
-  for (const marker of [...markers].sort((a, b) => urgencyOf(a, selected) - urgencyOf(b, selected))) {
+export function drawMarkerLabels(pen: Pen, space: LabelSpace, markers: PlannedMarker[]): void {
+  for (const marker of [...markers].sort((a, b) => urgencyOf(a) - urgencyOf(b))) {
     const { x, y, fan } = marker;
-    const { left, top, right, bottom } = grown(footprintOf(marker), selected && marker.member === selected ? 4 : 1);
+    const { left, top, right, bottom } = grown(footprintOf(marker), marker.selected ? 4 : 1);
     const atTopOfFan = fan && y < fan.y - 0.6 * fan.radius;
-    drawStack(pen, space, chipsOf(pen, world, marker), (halfWidth, halfHeight) => {
+    drawStack(pen, space, chipsOf(pen, marker), (halfWidth, halfHeight) => {
       const [below, above] = [
         { x, y: bottom + halfHeight },
         { x, y: top - halfHeight },
@@ -96,10 +88,10 @@ export function drawMarkerLabels(
 }
 
 /** Close in, where the names of sites and areas have left the view, pins get theirs in what room is left. */
-export function drawPinNames(pen: Pen, space: LabelSpace, world: World, markers: Marker[]): void {
+export function drawPinNames(pen: Pen, space: LabelSpace, markers: PlannedMarker[]): void {
   if (pen.frame.zoom < PIN_NAMES_ZOOM) return;
   for (const marker of markers) {
-    const name = marker.member?.kind === 'device' && world.labels.get(marker.member.id)?.name;
+    const name = marker.member?.kind === 'device' && marker.member.label?.name;
     if (!name || markers.some((other) => other !== marker && distance(other, marker) < PIN_NAME_ROOM)) continue;
     drawStack(pen, space, [{ words: shortened(name), font: FONTS.name }], (_halfWidth, halfHeight) => [
       { x: marker.x, y: footprintOf(marker).top - 4 - halfHeight },
@@ -108,8 +100,8 @@ export function drawPinNames(pen: Pen, space: LabelSpace, world: World, markers:
 }
 
 /** A site that has given way to its pins keeps its name above them. */
-export function drawSiteTitle(pen: Pen, space: LabelSpace, site: Site): Box | undefined {
-  const extent = extentOf(site);
+export function drawSiteTitle(pen: Pen, space: LabelSpace, site: OpenSite): Box | undefined {
+  const { extent } = site;
   const { x, y } = toCanvas(pen.frame, { x: centreOf(extent).x, y: extent.top });
   if (!overlaps(boxAt({ x, y }), pen.frame.canvas)) return undefined;
   const icon = site.use ? { name: USES[site.use].icon, colour: pen.colours.accentText } : undefined;

@@ -3,12 +3,12 @@ import { STATUSES, worstStatus } from '@/domain/devices/status';
 import type { Box } from '@/domain/layers/mercator';
 import { USES } from '@/domain/sites/uses';
 
-import { countIn, PIN_RADIUS, type Fan, type Marker } from '../model/markers';
+import { countIn, PIN_RADIUS, type Fan } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
-import type { Member, Pin } from '../model/things';
 import { colourOn, inkOn } from './colours';
 import { groupBadge, RING_STEPS, ringEnds } from './faces';
 import { disc, FONTS, FULL_TURN, icon, line, ring, text, type Pen } from './pen';
+import type { PlannedMarker, PlannedPin } from './plan';
 
 /** Just past the badge, which would otherwise hide the worst status. */
 const RING_START = 0.195;
@@ -19,7 +19,7 @@ function shortCount(count: number): string {
 }
 
 /** The whole pixels that a marker can cover, with a badge at its upper right. */
-export function footprintOf({ x, y, radius }: Marker): Box {
+export function footprintOf({ x, y, radius }: PlannedMarker): Box {
   const [plain, badged] = [radius + 2, radius * 0.8 + (radius < PIN_RADIUS ? 8 : 10.5)];
   return {
     left: Math.floor(x - plain),
@@ -29,7 +29,7 @@ export function footprintOf({ x, y, radius }: Marker): Box {
   };
 }
 
-function drawBadge(pen: Pen, { x, y, radius }: Marker, name: Badge): void {
+function drawBadge(pen: Pen, { x, y, radius }: PlannedMarker, name: Badge): void {
   const { icon: symbol, tone } = BADGES[name];
   const at = { x: x + radius * 0.8, y: y - radius * 0.8 };
   const size = radius < PIN_RADIUS ? 6 : 8.5;
@@ -38,18 +38,18 @@ function drawBadge(pen: Pen, { x, y, radius }: Marker, name: Badge): void {
   icon(pen, symbol, at, size * 1.4, pen.colours.onStatus);
 }
 
-function drawPlate(pen: Pen, marker: Marker): void {
+function drawPlate(pen: Pen, marker: PlannedMarker): void {
   if (pen.options.theme === 'light') disc(pen, { x: marker.x, y: marker.y + 1 }, marker.radius + 2, pen.colours.shadow);
   disc(pen, marker, marker.radius + 1.5, pen.colours.plate);
 }
 
 /** The ends of a scale can be as dark or as pale as the ground, hence the edge. */
-function drawMeasured(pen: Pen, marker: Marker, colour: string): void {
+function drawMeasured(pen: Pen, marker: PlannedMarker, colour: string): void {
   disc(pen, marker, pen.options.live ? marker.radius : marker.radius - 3.5, colour);
   ring(pen, marker, marker.radius - 0.5, { colour: pen.colours.text, width: 1.25 });
 }
 
-function drawPin(pen: Pen, marker: Marker, { look, measure, icon: symbol }: Pin): void {
+function drawPin(pen: Pen, marker: PlannedMarker, { look, measure, icon: symbol }: PlannedPin): void {
   if (!look) return;
   const { colours, options } = pen;
   const { radius } = marker;
@@ -68,7 +68,7 @@ function drawPin(pen: Pen, marker: Marker, { look, measure, icon: symbol }: Pin)
   if (look.badge) drawBadge(pen, marker, look.badge);
 }
 
-function drawStatusRing(pen: Pen, marker: Marker, tally: Tally): void {
+function drawStatusRing(pen: Pen, marker: PlannedMarker, tally: Tally): void {
   const width = pen.options.live && marker.radius >= PIN_RADIUS ? 4.5 : 2;
   const radius = marker.radius - width / 2;
   const ends = ringEnds(tally);
@@ -81,7 +81,7 @@ function drawStatusRing(pen: Pen, marker: Marker, tally: Tally): void {
 }
 
 /** A site or a cluster: a ring of its statuses, or the colour of its mean, with a badge for the worst. */
-function drawGroup(pen: Pen, marker: Marker, tally: Tally, content: { icon: string } | { count: number }): void {
+function drawGroup(pen: Pen, marker: PlannedMarker, tally: Tally, content: { icon: string } | { count: number }): void {
   const { colours, options } = pen;
   const mean = meanOf(tally);
   const measured = options.scale && mean !== null && colourOn(options.scale, mean);
@@ -99,7 +99,7 @@ function drawGroup(pen: Pen, marker: Marker, tally: Tally, content: { icon: stri
   if (badge) drawBadge(pen, marker, badge);
 }
 
-function drawFan(pen: Pen, fan: Fan, markers: Marker[]): void {
+function drawFan(pen: Pen, fan: Fan, markers: PlannedMarker[]): void {
   const { plate, outline } = pen.colours;
   if (fan.raised) disc(pen, fan, fan.radius + 34, `${plate}d9`);
   for (const marker of markers)
@@ -107,15 +107,15 @@ function drawFan(pen: Pen, fan: Fan, markers: Marker[]): void {
   disc(pen, fan, 3.5, outline);
 }
 
-export function drawMarkers(pen: Pen, markers: Marker[], selected: Member | undefined): void {
+export function drawMarkers(pen: Pen, markers: PlannedMarker[]): void {
   const fans = new Set<Fan>();
   for (const marker of markers) {
-    const { member, cluster, fan } = marker;
+    const { member, cluster, fan, selected } = marker;
     if (fan && !fans.has(fan)) {
       fans.add(fan);
       drawFan(pen, fan, markers);
     }
-    if (member && member === selected) {
+    if (member && selected) {
       const status = member.kind === 'site' ? worstStatus(member.tally) : member.look?.status;
       disc(pen, marker, marker.radius + 11, `${pen.colours[status ?? 'offline']}45`);
       disc(pen, marker, marker.radius + 4.5, pen.colours.text);

@@ -1,9 +1,11 @@
 import { clamp, mapValues, takeWhile } from 'es-toolkit';
 
+import type { TileAddress } from '@/domain/layers/schemas';
+
 import type { Place } from '../draw/labels';
 import type { Pen } from '../draw/pen';
-import { tilesIn, type Frame, type PlacedTile } from '../frame';
-import { GROUND_EXTENT, GROUND_LEVELS, groundTileId, type GroundLayer, type GroundTile } from './format';
+import type { Frame } from '../frame';
+import { GROUND_EXTENT, groundTileId, groundTiles, type GroundLayer, type GroundTile } from './format';
 import { paintShapes, type ShapeStyle } from './shapes';
 
 /** Coasts are good to about a kilometre, so they fade before they could put a field in the sea. */
@@ -25,13 +27,10 @@ interface ReadTile {
 
 const read = new Map<string, ReadTile>();
 
-function readTile({ z, x, y }: PlacedTile): ReadTile {
-  const id = groundTileId(z, x, y);
-  const known = read.get(id);
-  if (known) return known;
-  const { towns = [], ...shapes } = JSON.parse(document.getElementById(id)?.textContent ?? '{}') as GroundTile;
+export function addBaseTile({ z, x, y }: TileAddress, json: string): void {
+  const { towns = [], ...shapes } = JSON.parse(json) as GroundTile;
   const inWorld = (tile: number, offset: number): number => (tile + offset / GROUND_EXTENT) / 2 ** z;
-  const tile = {
+  read.set(groundTileId(z, x, y), {
     paths: mapValues(shapes, (path) => new Path2D(path)),
     towns: towns.map(([name, across, down, fromZoom]) => ({
       name,
@@ -39,13 +38,11 @@ function readTile({ z, x, y }: PlacedTile): ReadTile {
       y: inWorld(y, down),
       fromZoom,
     })),
-  };
-  read.set(id, tile);
-  return tile;
+  });
 }
 
-function groundTiles(frame: Frame): PlacedTile[] {
-  return tilesIn(frame, GROUND_LEVELS.find(({ until }) => frame.zoom < until)?.z ?? 0);
+function readTile({ z, x, y }: TileAddress): ReadTile {
+  return read.get(groundTileId(z, x, y)) ?? { paths: {}, towns: [] };
 }
 
 export function drawBaseMap(pen: Pen): void {

@@ -1,8 +1,9 @@
+import { attempt } from 'es-toolkit';
+
 import { TILE_SIZE } from '@/domain/layers/mercator';
 import type { Layer, TileAddress } from '@/domain/layers/schemas';
 import { SECOND } from '@/domain/time';
 
-import { emit } from '../bridge';
 import { readVectorTile, type VectorDrawing } from './vectorTile';
 
 /** So many tiles, or a plan of as many pixels, stay decoded besides what is on the screen. */
@@ -14,6 +15,13 @@ const RETRY_AFTER = 30 * SECOND;
 
 export type LayerFile = ImageBitmap | VectorDrawing;
 
+export interface FileRequest {
+  request: number;
+  layerId: string;
+  kind: Layer['kind'];
+  tile: TileAddress | null;
+}
+
 interface Entry {
   file?: LayerFile;
   missingSince?: number;
@@ -22,15 +30,12 @@ interface Entry {
 
 /** Asks the app for tiles and plans, and keeps the latest ones decoded. */
 export class LayerFiles {
+  /** Requests that the page has yet to pass on. */
+  readonly unsent: FileRequest[] = [];
   private readonly entries = new Map<string, Entry>();
-  private readonly requests = new Map<number, { entry: Entry; kind: Layer['kind'] }>();
-  private readonly onArrival: () => void;
+  private readonly requests = new Map<number, Entry>();
   private nextRequest = 0;
   private drawing = 0;
-
-  constructor(onArrival: () => void) {
-    this.onArrival = onArrival;
-  }
 
   get waiting(): boolean {
     return this.requests.size > 0;
@@ -44,21 +49,20 @@ export class LayerFiles {
     if (due && ask && this.requests.size < MAX_REQUESTS) {
       entry = { lastDrawing: this.drawing, missingSince: entry && Date.now() };
       this.entries.set(key, entry);
-      this.requests.set(++this.nextRequest, { entry, kind: layer.kind });
-      emit({ type: 'needFile', request: this.nextRequest, layerId: layer.id, tile });
+      this.requests.set(++this.nextRequest, entry);
+      this.unsent.push({ request: this.nextRequest, layerId: layer.id, kind: layer.kind, tile });
     }
     if (entry) entry.lastDrawing = this.drawing;
     return entry?.missingSince ? null : entry?.file;
   }
 
-  async receive(request: number, base64: string | null): Promise<void> {
-    const asked = this.requests.get(request);
-    if (!asked) return;
-    // A damaged tile leaves a gap, as a missing one does.
-    asked.entry.file = base64 ? await decode(base64, asked.kind).catch(() => undefined) : undefined;
-    asked.entry.missingSince = asked.entry.file ? undefined : Date.now();
+  /** A picture, or the bytes of a vector tile. */
+  receive(request: number, file: ImageBitmap | ArrayBuffer | undefined): void {
+    const entry = this.requests.get(request);
+    if (!entry) return;
+    entry.file = file instanceof ArrayBuffer ? (attempt(() => readVectorTile(file))[1] ?? undefined) : file;
+    entry.missingSince = entry.file ? undefined : Date.now();
     this.requests.delete(request);
-    this.onArrival();
   }
 
   finishDrawing(): void {
@@ -72,9 +76,4 @@ export class LayerFiles {
     }
     this.drawing++;
   }
-}
-
-async function decode(base64: string, kind: Layer['kind']): Promise<LayerFile> {
-  const body = await fetch(`data:application/octet-stream;base64,${base64}`);
-  return kind === 'vector' ? readVectorTile(await body.arrayBuffer()) : createImageBitmap(await body.blob());
 }

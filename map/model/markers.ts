@@ -14,8 +14,8 @@ export const FAN_LIMIT = 12;
 const OVERHANG = 40;
 
 /** Something to draw, in canvas pixels. */
-export type Marker = Point & { radius: number; fan?: Fan } & (
-    { member: Member; cluster?: undefined } | { member?: undefined; cluster: Cluster }
+export type Marker<One = Member, Many = Cluster> = Point & { radius: number; fan?: Fan } & (
+    { member: One; cluster?: undefined } | { member?: undefined; cluster: Many }
   );
 
 export interface Fan extends Point {
@@ -38,7 +38,7 @@ function radiusOf(member: Member): number {
 }
 
 /** Devices, or sites when there are more of those. */
-export function countIn({ tally, siteCount }: Cluster): number {
+export function countIn({ tally, siteCount }: Pick<Cluster, 'tally' | 'siteCount'>): number {
   return Math.max(tally.total, siteCount);
 }
 

@@ -1,6 +1,6 @@
-import { addToCounts, STATUSES, type StatusCounts } from '@/domain/devices/status';
+import { addToCounts, type StatusCounts } from '@/domain/devices/status';
 
-import type { PinLook } from '../protocol';
+import { LOOKS, type PinLook } from '../protocol';
 
 /** What a set of pins adds up to. */
 export interface Tally extends StatusCounts {
@@ -13,19 +13,38 @@ export function emptyTally(): Tally {
   return { alarm: 0, warning: 0, offline: 0, ok: 0, total: 0, blind: 0, measured: 0, measureSum: 0 };
 }
 
-export function countPin(tally: Tally, pin: { look?: PinLook; measure: number | null }, sign: 1 | -1): void {
-  if (!pin.look) return;
-  addToCounts(tally, pin.look, sign);
-  if (pin.look.badge === 'no_data') tally.blind += sign;
-  if (pin.measure === null) return;
-  tally.measured += sign;
-  tally.measureSum = tally.measured === 0 ? 0 : tally.measureSum + sign * pin.measure;
+/** A look with what one pin of it counts as, worked out once. */
+export interface CountedLook extends PinLook {
+  tally: Tally;
+}
+
+export const COUNTED_LOOKS = LOOKS.map(({ status, alert_level, badge }): CountedLook => {
+  const tally = emptyTally();
+  addToCounts(tally, { status, alert_level }, 1);
+  if (badge === 'no_data') tally.blind = 1;
+  return { status, alert_level, badge, tally };
+});
+
+const NOTHING = emptyTally();
+
+/** Every change of status comes through here, and naming each count is quicker than a loop over them. */
+export function recount(tally: Tally, added = NOTHING, taken = NOTHING): void {
+  tally.alarm += added.alarm - taken.alarm;
+  tally.warning += added.warning - taken.warning;
+  tally.offline += added.offline - taken.offline;
+  tally.ok += added.ok - taken.ok;
+  tally.total += added.total - taken.total;
+  tally.blind += added.blind - taken.blind;
+}
+
+export function remeasure(tally: Tally, added: number | null, taken: number | null = null): void {
+  if (added === taken) return;
+  tally.measured += Number(added !== null) - Number(taken !== null);
+  tally.measureSum = tally.measured === 0 ? 0 : tally.measureSum - (taken ?? 0) + (added ?? 0);
 }
 
 export function addTally(tally: Tally, other: Tally): void {
-  for (const status of STATUSES) tally[status] += other[status];
-  tally.total += other.total;
-  tally.blind += other.blind;
+  recount(tally, other);
   tally.measured += other.measured;
   tally.measureSum += other.measureSum;
 }

@@ -15,8 +15,8 @@ import {
 } from '@/domain/layers/mercator';
 import type { Use } from '@/domain/sites/uses';
 
-import type { AreaRow, PinLook } from '../protocol';
-import type { Tally } from './tally';
+import type { AreaRow } from '../protocol';
+import type { CountedLook, Tally } from './tally';
 
 /** A site gives way to its pins once they spread over this many pixels, and at field zoom whatever their spread. */
 const OPEN_SPAN = 90;
@@ -31,9 +31,15 @@ export interface Pin extends Point {
   place: number;
   icon: DeviceIcon;
   /** Undefined while a filter hides it. */
-  look: PinLook | undefined;
+  look: CountedLook | undefined;
   measure: number | null;
   cluster: Cluster | undefined;
+}
+
+export interface Label {
+  name: string;
+  text: string;
+  stale: boolean;
 }
 
 export interface Site extends Point {

@@ -2,10 +2,20 @@ import { compact, isEqual } from 'es-toolkit';
 
 import { project, type Box } from '@/domain/layers/mercator';
 
-import { LOOKS, type AreaRow, type Batch, type MapTarget, type PinRow, type SiteRow } from '../protocol';
+import type { AreaRow, Batch, MapTarget, PinRow, SiteRow } from '../protocol';
 import { Clusters } from './clusters';
-import { countPin, emptyTally, type Tally } from './tally';
-import { areaContains, areaFrom, areaOf, type Area, type Cluster, type Pin, type Site, type Thing } from './things';
+import { COUNTED_LOOKS, emptyTally, recount, remeasure, type Tally } from './tally';
+import {
+  areaContains,
+  areaFrom,
+  areaOf,
+  type Area,
+  type Cluster,
+  type Label,
+  type Pin,
+  type Site,
+  type Thing,
+} from './things';
 
 /** From here in, clusters are made for each quarter of a zoom level, so that pins part as soon as they have room. */
 const FINE_STEPS_ZOOM = 12;
@@ -14,7 +24,7 @@ const FINE_STEPS_ZOOM = 12;
 export class World {
   readonly sites = new Map<string, Site>();
   readonly areas = new Map<string, Area>();
-  readonly labels = new Map<string, { name: string; text: string; stale: boolean }>();
+  readonly labels = new Map<string, Label>();
   private readonly slots: (Pin | undefined)[] = [];
   private pinsById: Map<string, Pin> | undefined;
   private hideEmptySites = false;
@@ -50,7 +60,7 @@ export class World {
       const pin = this.slots[row[0]];
       if (!pin) continue;
       rearranged ||= !pin.look;
-      this.setLook(pin, LOOKS[row[1]], row[2]);
+      this.setLook(pin, COUNTED_LOOKS[row[1]], row[2]);
     }
     for (const slot of hidden ?? []) {
       const pin = this.slots[slot];
@@ -92,7 +102,10 @@ export class World {
     const pins =
       site.pinsByArea?.get(area) ?? new Set(site.pins.filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
     (site.pinsByArea ??= new Map()).set(area, pins);
-    for (const pin of pins) countPin(tally, pin, 1);
+    for (const { look, measure } of pins) {
+      recount(tally, look?.tally);
+      remeasure(tally, measure);
+    }
     return tally;
   }
 
@@ -150,19 +163,21 @@ export class World {
     site.pins.push(pin);
     const area = site.pinsByArea && areaOf(pin);
     if (area) site.pinsByArea?.get(area)?.add(pin);
-    this.setLook(pin, LOOKS[look], measure);
+    this.setLook(pin, COUNTED_LOOKS[look], measure);
     this.reshaped(site);
   }
 
   private setLook(pin: Pin, look: Pin['look'], measure: number | null): void {
     if (!look !== !pin.look) this.clusters?.unsettle(pin);
     const cluster = pin.cluster ?? pin.site.cluster;
-    countPin(pin.site.tally, pin, -1);
-    if (cluster) countPin(cluster.tally, pin, -1);
+    recount(pin.site.tally, look?.tally, pin.look?.tally);
+    remeasure(pin.site.tally, measure, pin.measure);
+    if (cluster) {
+      recount(cluster.tally, look?.tally, pin.look?.tally);
+      remeasure(cluster.tally, measure, pin.measure);
+    }
     pin.look = look;
     pin.measure = measure;
-    countPin(pin.site.tally, pin, 1);
-    if (cluster) countPin(cluster.tally, pin, 1);
   }
 
   private remove(thing: Thing | undefined): void {

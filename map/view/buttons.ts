@@ -5,7 +5,7 @@ import { STATUS_INFO } from '@/domain/devices/status';
 import { boxAt, centreOf, encloses } from '@/domain/layers/mercator';
 import { countOf, formatHectares } from '@/domain/measures/format';
 
-import type { Scene } from '../draw/scene';
+import type { Scene } from '../model/scene';
 import type { Frame } from '../frame';
 import type { Tally } from '../model/tally';
 import type { Cluster, Thing } from '../model/things';
@@ -46,6 +46,16 @@ export class Buttons {
     this.onPress = onPress;
   }
 
+  setBusy(busy: boolean): void {
+    this.holder.setAttribute('aria-busy', String(busy));
+  }
+
+  /** For when the map starts to move from under them. */
+  outdate(): void {
+    this.holder.classList.add('outdated');
+    this.setBusy(true);
+  }
+
   update({ frame, markers, names }: Scene, view: Frame, world: World, options: MapOptions): void {
     const shiftX = (frame.world.left - view.world.left) * frame.scale;
     const shiftY = (frame.world.top - view.world.top) * frame.scale;
@@ -73,5 +83,6 @@ export class Buttons {
       });
     }
     earlier.forEach((button) => button.remove());
+    this.holder.classList.remove('outdated');
   }
 }

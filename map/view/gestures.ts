@@ -1,4 +1,4 @@
-import type { Map as LeafletMap } from 'leaflet';
+import type { Map as LeafletMap, LeafletMouseEvent } from 'leaflet';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 import { distance, type Point } from '@/domain/layers/mercator';
@@ -33,11 +33,12 @@ export function listenForGestures(
     lastTap = containerPoint;
     if (!held) tap(fromLatLng(map, latlng));
   });
-  // Leaflet's own event would measure the page for every move of a drag too.
-  container.addEventListener('mousemove', (event) => {
-    if (event.buttons > 0) return;
-    container.classList.toggle('pressable', isPressable(fromLatLng(map, map.mouseEventToLatLng(event))));
-  });
+  const hover = ({ latlng }: LeafletMouseEvent): unknown =>
+    container.classList.toggle('pressable', isPressable(fromLatLng(map, latlng)));
+  map.on('mousemove', hover);
+  // While anything listens, Leaflet measures the page for every move of a drag too.
+  map.on('dragstart', () => map.off('mousemove', hover));
+  map.on('dragend', () => map.on('mousemove', hover));
 }
 
 export function allowGestures(map: LeafletMap, { gestures, sketch }: MapOptions): void {

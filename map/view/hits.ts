@@ -3,7 +3,7 @@ import { minBy } from 'es-toolkit';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { boxAt, distance, overlaps, type Point } from '@/domain/layers/mercator';
 
-import type { Scene } from '../draw/scene';
+import type { Scene } from '../model/scene';
 import { toCanvas } from '../frame';
 import type { Marker } from '../model/markers';
 import { areaContains, siteOf, type Area, type Cluster, type Thing } from '../model/things';

@@ -4,7 +4,7 @@ import type { Map as LeafletMap } from 'leaflet';
 import { unproject } from '@/domain/layers/mercator';
 
 import { emit } from '../bridge';
-import type { Scene } from '../draw/scene';
+import type { Scene } from '../model/scene';
 import { siteOf } from '../model/things';
 import type { World } from '../model/world';
 import type { InSight } from '../protocol';

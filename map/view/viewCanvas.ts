@@ -1,127 +1,154 @@
-import { clamp } from 'es-toolkit';
-import { DomUtil, point, type Map as LeafletMap, type ZoomAnimEvent } from 'leaflet';
+import { clamp, debounce } from 'es-toolkit';
+import { DomUtil, point, type LeafletEvent, type Map as LeafletMap } from 'leaflet';
 
 import { boxAt, encloses, scaleAt, type Box, type Point } from '@/domain/layers/mercator';
 
-import type { Pen } from '../draw/pen';
 import type { Frame } from '../frame';
+import type { MapOptions } from '../protocol';
+import { showFailure } from './notices';
 import { cornerOf, frameAround } from './leaflet';
 
-interface CanvasSpec {
-  pane: string;
-  /** Pixels drawn beyond each edge. Within them a pan only slides the canvas. */
-  margin: number;
-  maxPixelRatio: number;
-  opaque: boolean;
-  paint(context: Pen['context'], frame: Frame): void;
-}
+type Paint = (frame: Frame, pixelRatio: number) => Promise<ImageBitmap>;
 
+/** Leaflet tells its layers which moves are the steps of a pinch or a flight. */
+type MoveEvent = LeafletEvent & { pinch?: boolean; flyTo?: boolean };
+
+const MAX_PIXEL_RATIO = 3;
+/** For so many pixels each way, a pan only slides the canvas. */
+const MARGIN = 144;
 /** How much of the margin behind a pan is moved ahead of it. */
 const LEAD = 0.9;
+/** Pixels drawn beyond the margin, which a pan uses up while the next picture is on its way. */
+const RESERVE = 48;
+const RETRY_MS = 1000;
 
-/** A canvas that covers the view, and is drawn again only when the view leaves it or its content changes. */
+/** A canvas that covers the view, and gets a new picture only when the view leaves it or its content changes. */
 export class ViewCanvas {
+  /** One picture is asked for at a time, so a slow phone skips some and never falls behind. */
+  painting = false;
   private readonly map: LeafletMap;
-  private readonly spec: CanvasSpec;
+  private readonly options: MapOptions;
+  private readonly paint: Paint;
   private readonly canvas: HTMLCanvasElement;
-  private readonly context: Pen['context'];
-  private frame: Frame | undefined;
-  /** Where the view's corner was at the last drawing, and where it can go without leaving the canvas. */
+  private shown: Frame | undefined;
+  /** The last frame asked for, unless the view has since jumped or begun an animated zoom. */
+  private wanted: Frame | undefined;
+  /** The margin of a drawing that waits its turn. */
+  private owed: number | undefined;
+  /** Where the view's corner was at the last drawing, and where it can go without needing another. */
   private corner: Point = { x: 0, y: 0 };
   private leeway: Box = boxAt(this.corner);
   private scheduled = 0;
   private zooming = false;
+  private pinching = false;
+  private readonly retry = debounce(() => this.invalidate(), RETRY_MS);
 
-  constructor(map: LeafletMap, spec: CanvasSpec) {
+  constructor(map: LeafletMap, options: MapOptions, paint: Paint) {
     this.map = map;
-    this.spec = spec;
-    this.canvas = DomUtil.create('canvas', 'leaflet-zoom-animated', map.getPane(spec.pane));
-    this.context = new OffscreenCanvas(1, 1).getContext('2d', { alpha: !spec.opaque }) as Pen['context'];
-    this.context.canvas.addEventListener('contextrestored', () => this.draw());
-    this.draw();
-    // A pinch or a flight is drawn afresh at every frame, so it gets only enough margin never to be empty.
-    map.on('move', () => (this.frame?.zoom === map.getZoom() ? this.covers() || this.draw() : this.draw(1)));
+    this.options = options;
+    this.paint = paint;
+    this.canvas = DomUtil.create('canvas', 'leaflet-zoom-animated', map.getPanes().overlayPane);
+    map.on('move', ({ pinch = false, flyTo = false }: MoveEvent) => {
+      this.pinching = pinch;
+      if (pinch) this.stretch();
+      if (pinch || flyTo) this.draw(0);
+      else if (!this.covers()) this.draw();
+    });
     map.on('resize', () => this.draw());
-    map.on('viewreset zoom', () => this.position());
-    map.on('zoomanim', (event) => this.stretch(event));
+    map.on('zoomanim', ({ center, zoom }) => {
+      this.zooming = true;
+      this.wanted = undefined;
+      this.stretch(center, zoom);
+    });
     map.on('zoomend', () => {
-      if (!this.zooming) return this.invalidate();
+      if (!this.zooming) return;
       this.zooming = false;
       this.draw();
     });
+    this.holdStillThroughJumps();
   }
 
   invalidate(): void {
     this.scheduled ||= requestAnimationFrame(() => this.draw());
   }
 
-  /** Draws over what is there, unless all of it is about to be drawn again. */
-  touchUp(paint: CanvasSpec['paint']): void {
-    const { context, frame } = this;
-    if (this.scheduled || !frame) return;
-    context.save();
-    context.resetTransform();
-    context.globalCompositeOperation = 'copy';
-    context.drawImage(this.canvas, 0, 0);
-    context.restore();
-    paint(context, frame);
-    this.present();
-  }
-
-  /** Handing over finished pictures spares a browser without a GPU from copying the canvas at every frame of a pan. */
-  private present(): void {
-    this.canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(this.context.canvas.transferToImageBitmap());
-  }
-
-  private position(): void {
-    if (!this.frame) return;
-    const corner = point(this.frame.world.left, this.frame.world.top).multiplyBy(this.frame.scale).round();
-    DomUtil.setPosition(this.canvas, corner.subtract(this.map.getPixelOrigin()));
+  /** Shows a corrected picture of the same frame, unless all of it has to be drawn again. */
+  touchUp(correct: () => Promise<ImageBitmap>): void {
+    if (this.scheduled || this.painting || !this.wanted) this.invalidate();
+    else void this.show(this.wanted, correct());
   }
 
   private covers(): boolean {
-    return encloses(this.leeway, boxAt(cornerOf(this.map)));
+    return this.wanted?.zoom === this.map.getZoom() && encloses(this.leeway, boxAt(cornerOf(this.map)));
   }
 
   /** A pan mostly goes on as it went, so the margin is put ahead of it, where it lasts twice as long. */
   private nextFrame(margin: number): Frame {
     const { map, corner: before } = this;
     const { x, y } = (this.corner = cornerOf(map));
-    const reach = this.frame?.zoom === map.getZoom() ? LEAD * margin : 0;
+    const reach = this.wanted?.zoom === map.getZoom() ? LEAD * margin : 0;
     const ahead = (from: number, to: number): number => Math.round(to + clamp(to - from, -reach, reach));
     const expected = { x: ahead(before.x, x), y: ahead(before.y, y) };
     this.leeway = boxAt(expected, margin);
-    return frameAround(map, margin, expected);
+    return frameAround(map, margin + RESERVE, expected);
   }
 
-  private draw(margin = this.spec.margin): void {
-    const { map, canvas, context, spec } = this;
+  private draw(margin = this.options.gestures === 'none' ? 0 : MARGIN): void {
     cancelAnimationFrame(this.scheduled);
     this.scheduled = 0;
-    if (this.zooming || map.getZoom() === undefined) return;
-    const frame = (this.frame = this.nextFrame(margin));
-    const { right: width, bottom: height } = frame.canvas;
-    const ratio = Math.min(window.devicePixelRatio, spec.maxPixelRatio);
-    if (canvas.width !== Math.round(width * ratio) || canvas.height !== Math.round(height * ratio)) {
-      for (const sized of [canvas, context.canvas])
-        Object.assign(sized, { width: Math.round(width * ratio), height: Math.round(height * ratio) });
-      Object.assign(canvas.style, { width: `${width}px`, height: `${height}px` });
-    }
-    this.position();
-    context.setTransform(ratio, 0, 0, ratio, 0, 0);
-    context.lineJoin = 'round';
-    spec.paint(context, frame);
-    this.present();
+    this.owed = this.painting ? margin : undefined;
+    if (this.painting || this.zooming || this.map.getZoom() === undefined) return;
+    this.wanted = this.nextFrame(margin);
+    void this.show(this.wanted, this.paint(this.wanted, Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO)));
   }
 
-  /** Follows Leaflet's own zoom animation, which is a CSS transition. */
-  private stretch({ center, zoom }: ZoomAnimEvent): void {
-    const { map, frame } = this;
-    if (!frame) return;
-    this.zooming = true;
+  private async show(frame: Frame, coming: Promise<ImageBitmap>): Promise<void> {
+    // Worked out before the wait, so that each picture of a flight fills the screen as the view it was made for did.
+    const corner = point(frame.world.left, frame.world.top).multiplyBy(frame.scale).round();
+    const position = corner.subtract(this.map.getPixelOrigin());
+    this.painting = true;
+    const picture = await coming.catch(reportError);
+    this.painting = false;
+    showFailure(!picture);
+    if (!picture) {
+      this.wanted = undefined;
+      this.retry();
+    } else if (frame !== this.wanted) picture.close();
+    else {
+      this.present(frame, picture);
+      DomUtil.setPosition(this.canvas, position);
+      if (this.pinching) this.stretch();
+    }
+    if (this.owed !== undefined) this.draw(this.owed);
+  }
+
+  private present(frame: Frame, picture: ImageBitmap): void {
+    const { canvas } = this;
+    const { width, height } = picture;
+    if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+    Object.assign(canvas.style, { width: `${frame.canvas.right}px`, height: `${frame.canvas.bottom}px` });
+    canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(picture);
+    this.shown = frame;
+  }
+
+  /** Fits the picture to another zoom. In Leaflet's own zoom animation, a CSS transition takes it there. */
+  private stretch(centre = this.map.getCenter(), zoom = this.map.getZoom()): void {
+    const { map, shown } = this;
+    if (!shown) return;
     const middle = map.containerPointToLayerPoint(map.getSize().divideBy(2));
-    const corner = point(frame.world.left, frame.world.top).multiplyBy(scaleAt(zoom));
-    const offset = corner.subtract(map.project(center, zoom)).add(middle);
-    DomUtil.setTransform(this.canvas, offset, scaleAt(zoom) / frame.scale);
+    const corner = point(shown.world.left, shown.world.top).multiplyBy(scaleAt(zoom));
+    const offset = corner.subtract(map.project(centre, zoom)).add(middle);
+    DomUtil.setTransform(this.canvas, offset, scaleAt(zoom) / shown.scale);
+  }
+
+  /** Before a jump, Leaflet undoes all panning. The old picture stays where it is until the new one comes. */
+  private holdStillThroughJumps(): void {
+    const { map, canvas } = this;
+    let panned = point(0, 0);
+    map.on('moveend', () => (panned = DomUtil.getPosition(map.getPanes().mapPane)));
+    map.on('viewprereset', () => {
+      this.wanted = undefined;
+      DomUtil.setPosition(canvas, DomUtil.getPosition(canvas).add(panned));
+    });
   }
 }

@@ -75,12 +75,39 @@ export async function drag(page: Page, from: Point, to: Point) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-/** The colours of one of the map's two canvases, as `#rrggbb`, with how many pixels have each. */
-export function coloursOn(page: Page, which: 'ground' | 'markers'): Promise<Record<string, number>> {
-  const pane = which === 'ground' ? '.leaflet-tile-pane' : '.leaflet-overlay-pane';
+/** Puts two fingers down either side of a point. They can then be spread to a distance from it, and lifted. */
+export async function pinchAt(page: Page, { x, y }: Point, from: number) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, away?: number) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: away ? [-away, away].map((side, id) => ({ id, x: x + side, y })) : [],
+    });
+  await touch('touchStart', from);
+  return { spread: (to: number) => touch('touchMove', to), lift: () => touch('touchEnd') };
+}
+
+/** Holds the map's pictures back as a slow phone does, or fails them, until the returned function is called. */
+export async function stallPainter(page: Page, error?: string) {
+  const release = await page
+    .workers()
+    .at(-1)
+    .evaluateHandle((message) => {
+      const { promise, resolve } = Promise.withResolvers<void>();
+      const original = createImageBitmap;
+      self.createImageBitmap = (source) =>
+        message ? Promise.reject(new Error(message)) : promise.then(() => original(source));
+      void promise.then(() => (self.createImageBitmap = original));
+      return resolve;
+    }, error);
+  return () => release.evaluate((resolve) => resolve());
+}
+
+/** The colours of the map's canvas, as `#rrggbb`, with how many pixels have each. */
+export function coloursOn(page: Page): Promise<Record<string, number>> {
   return mapFrame(page)
     .contentFrame()
-    .locator(`${pane} canvas`)
+    .locator('canvas')
     .evaluate((canvas: HTMLCanvasElement) => {
       const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
       copy.drawImage(canvas, 0, 0);

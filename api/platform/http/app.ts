@@ -7,6 +7,11 @@ import type { Services } from '../services';
 import { ApiError } from './errors';
 import { routePattern, sendError } from './replies';
 
+/** The map is one bundled page, with its script and its worker inside. */
+function onlyForTheMap(source: string): (request: { url?: string }) => string {
+  return ({ url = '' }) => (/^\/app\/assets\/[^?]*\.html(\?|$)/.test(url) ? source : "'self'");
+}
+
 function securityHeaders(overTls: boolean): RequestHandler {
   return helmet({
     // Plain HTTP on a farm's own network must work, and browsers warn about these headers there.
@@ -15,11 +20,8 @@ function securityHeaders(overTls: boolean): RequestHandler {
     originAgentCluster: overTls,
     contentSecurityPolicy: {
       directives: {
-        // The map is one bundled page with its script inside.
-        scriptSrc: [
-          "'self'",
-          (request) => (/^\/app\/assets\/[^?]*\.html(\?|$)/.test(request.url ?? '') ? "'unsafe-inline'" : "'self'"),
-        ],
+        scriptSrc: ["'self'", onlyForTheMap("'unsafe-inline'")],
+        workerSrc: ["'self'", onlyForTheMap('blob:')],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'", 'data:'],
         imgSrc: ["'self'", 'data:', 'blob:'],

@@ -26,3 +26,8 @@ export function showScaleAndCredits(frame: Frame, { units, layers }: MapOptions)
     uniq(compact([...layersIn(frame, layers).map(({ attribution }) => attribution), BASE_CREDIT])).join(' · '),
   );
 }
+
+/** Covers the map, since an empty or an old picture would pass for one with nothing wrong on it. */
+export function showFailure(failed: boolean): void {
+  element('failure').hidden = !failed;
+}
