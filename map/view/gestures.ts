@@ -1,4 +1,4 @@
-import type { Map as LeafletMap, LeafletMouseEvent } from 'leaflet';
+import { DomEvent, type Map as LeafletMap } from 'leaflet';
 
 import { TOUCH_TARGET } from '@/constants/theme';
 import { distance, type Point } from '@/domain/layers/mercator';
@@ -33,12 +33,15 @@ export function listenForGestures(
     lastTap = containerPoint;
     if (!held) tap(fromLatLng(map, latlng));
   });
-  const hover = ({ latlng }: LeafletMouseEvent): unknown =>
-    container.classList.toggle('pressable', isPressable(fromLatLng(map, latlng)));
-  map.on('mousemove', hover);
-  // While anything listens, Leaflet measures the page for every move of a drag too.
-  map.on('dragstart', () => map.off('mousemove', hover));
-  map.on('dragend', () => map.on('mousemove', hover));
+  const hover = (event: MouseEvent): void => {
+    if (event.buttons > 0) return;
+    container.classList.toggle('pressable', isPressable(fromLatLng(map, map.mouseEventToLatLng(event))));
+  };
+  // Leaflet's own event is not used, and would look for its listeners at every move of a drag.
+  // @ts-expect-error -- Leaflet documents this form, but its types lack it.
+  DomEvent.off(container, 'mousemove');
+  map.on('load dragend', () => (container.onmousemove = hover));
+  map.on('dragstart', () => (container.onmousemove = null));
 }
 
 export function allowGestures(map: LeafletMap, { gestures, sketch }: MapOptions): void {
