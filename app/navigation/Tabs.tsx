@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,10 +23,12 @@ const UNSEEN = { visibility: 'hidden' } as ViewStyle;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-/** On the web, a tab that is built early lies behind the open one, where the keyboard would wander into it. */
-function HiddenUntilOpened({ children }: { children: ReactNode }): ReactNode {
-  const [hidden, setHidden] = useState(Platform.OS === 'web');
-  if (useIsFocused() && hidden) setHidden(false);
+/** On the web, the other tabs lie behind the open one, where the keyboard would wander into them. */
+function HiddenWhileCovered({ children }: { children: ReactNode }): ReactNode {
+  const open = useIsFocused();
+  // The tab that is opened is painted first.
+  const justOpen = useDeferredValue(open);
+  const hidden = Platform.OS === 'web' && !open && !justOpen;
   return <View style={[styles.scene, hidden && UNSEEN]}>{children}</View>;
 }
 
@@ -35,9 +37,9 @@ const STACKS = TABS.map((tab) => {
   return {
     ...tab,
     Stack: (): ReactNode => (
-      <HiddenUntilOpened>
+      <HiddenWhileCovered>
         <ScreenStack screens={screens} first={tab.name} />
-      </HiddenUntilOpened>
+      </HiddenWhileCovered>
     ),
   };
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { localWeather } from '@/dev/localWeather';
 import { HOUR } from '@/domain/time';
 
-import { button, choose, expect, shown, signIn, test } from '../support/browser';
+import { button, choose, expect, openTab, shown, signIn, test } from '../support/browser';
 import { addFarm } from '../support/farm';
 import { centreOf, drag, drawn, mapAtRest, tapAt, tapDrawn } from '../support/map';
 import { newMember } from '../support/people';
@@ -275,4 +275,15 @@ test.describe('installed', () => {
     await button(reopened, /Low soil moisture/).click();
     await expect(drawn(reopened, 'Probe west, Alarm')).toBeVisible();
   });
+});
+
+test('the keyboard does not reach the map behind another tab', async ({ page, admin }) => {
+  await addSite(admin);
+  await signIn(page, admin);
+  const fit = page.locator('[aria-label="Fit everything in view"]');
+  const takesFocus = () => fit.evaluate((control) => (control.focus(), document.activeElement === control));
+  await openTab(page, 'Sites');
+  await expect.poll(takesFocus).toBe(false);
+  await openTab(page, 'Map');
+  await expect.poll(takesFocus).toBe(true);
 });
