@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit';
+
 import { boxAt, centreOf, overlaps, overlapsAnyCopy, spanOf, type Box } from '@/domain/layers/mercator';
 
 import { toWorld } from '../frame';
@@ -35,9 +37,12 @@ export function drawScene(pen: Pen, { markers, areas, openSites }: Plan, places:
 /** Draws the footprints of the markers at these indexes again. No label lies on one, so none is harmed. */
 export function drawPatches(pen: Pen, { markers, areas }: Plan, outdated: number[], layGround: () => void): void {
   const { context, frame } = pen;
+  const pixelRatio = context.getTransform().a;
   const footprints = markers.map(footprintOf);
   for (const patch of outdated.map((index) => footprints[index])) {
-    const rectangle = [patch.left, patch.top, patch.right - patch.left, patch.bottom - patch.top] as const;
+    // An edge that splits a pixel of the screen would leave a seam.
+    const { left, top, right, bottom } = mapValues(patch, (edge) => Math.round(edge * pixelRatio) / pixelRatio);
+    const rectangle = [left, top, right - left, bottom - top] as const;
     const around = boxAt(toWorld(frame, centreOf(patch)), spanOf(patch) / frame.scale);
     // A fan and a halo reach beyond their markers' footprints.
     const reaches = ({ fan, selected }: PlannedMarker, index: number): unknown =>

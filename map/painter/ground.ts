@@ -52,7 +52,11 @@ export class Ground {
     this.places = layerPlaces.length > 0 ? layerPlaces : townsIn(frame);
   }
 
-  layUnder({ context, frame }: Pen): void {
-    if (this.drawnFrom) context.drawImage(this.surface.canvas, 0, 0, frame.canvas.right, frame.canvas.bottom);
+  layUnder({ context }: Pen): void {
+    if (!this.drawnFrom) return;
+    context.save();
+    context.resetTransform();
+    context.drawImage(this.surface.canvas, 0, 0, context.canvas.width, context.canvas.height);
+    context.restore();
   }
 }

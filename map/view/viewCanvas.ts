@@ -82,6 +82,14 @@ export class ViewCanvas {
     return this.wanted?.zoom === this.map.getZoom() && encloses(this.leeway, boxAt(cornerOf(this.map)));
   }
 
+  /** A marker is drawn in one copy of the world only, so the view must not slide on to another. */
+  private usefulMargin(): number {
+    const { map, options } = this;
+    return options.gestures === 'none'
+      ? 0
+      : clamp(Math.floor((scaleAt(map.getZoom()) - map.getSize().x) / 2), 0, MARGIN);
+  }
+
   /** A pan mostly goes on as it went, so the margin is put ahead of it, where it lasts twice as long. */
   private nextFrame(margin: number): Frame {
     const { map, corner: before } = this;
@@ -93,7 +101,7 @@ export class ViewCanvas {
     return frameAround(map, margin + RESERVE, expected);
   }
 
-  private draw(margin = this.options.gestures === 'none' ? 0 : MARGIN): void {
+  private draw(margin = this.usefulMargin()): void {
     cancelAnimationFrame(this.scheduled);
     this.scheduled = 0;
     this.owed = this.painting ? margin : undefined;

@@ -118,6 +118,29 @@ test('an alarm that comes while a slow picture is being drawn shows in the next'
   await expect.poll(redPixels).toBeGreaterThan(100);
 });
 
+test('with the whole world in view, a site that leaves at one edge comes in at the other', async ({
+  page,
+  admin,
+  hasTouch,
+}) => {
+  test.skip(!hasTouch);
+  await addSite(admin, { lat: 0, lon: 133 });
+  await signIn(page, admin);
+  await centreOf(page, /, site, /);
+  await mapFrame(page).evaluate((frame: HTMLIFrameElement) => {
+    const move = { to: 'view', view: { lat: 0, lon: 0, zoom: 1 } };
+    frame.contentWindow.postMessage(JSON.stringify({ type: 'camera', move, animate: false }));
+  });
+  await expect.poll(async () => (await centreOf(page, /, site, /)).x).toBeGreaterThan(370);
+
+  const { x, y } = await mapPoint(page, 0.2, 0.4);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 140, y);
+  await page.mouse.up();
+  expect((await centreOf(page, /, site, /)).x).toBeLessThan(20);
+});
+
 test('a pinch follows the fingers without waiting for a picture', async ({ page, admin, hasTouch }) => {
   test.skip(!hasTouch);
   await addDevice(admin, { site_id: (await addSite(admin)).id });
