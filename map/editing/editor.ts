@@ -3,8 +3,8 @@ import type { Map as LeafletMap } from 'leaflet';
 import { project, unproject, type Point } from '@/domain/layers/mercator';
 
 import { emit } from '../bridge';
-import type { Scene, Touching } from '../model/scene';
 import { toWorld } from '../frame';
+import type { Scene, Touching } from '../model/scene';
 import type { MapOptions, Sketch } from '../protocol';
 import { Handles, type Handle } from './handles';
 import { sketchAfterTap, sketchHandles } from './sketch';

@@ -5,8 +5,8 @@ import { STATUS_INFO } from '@/domain/devices/status';
 import { boxAt, centreOf, encloses } from '@/domain/layers/mercator';
 import { countOf, formatHectares } from '@/domain/measures/format';
 
-import type { Scene } from '../model/scene';
 import type { Frame } from '../frame';
+import type { Scene } from '../model/scene';
 import type { Tally } from '../model/tally';
 import type { Cluster, Thing } from '../model/things';
 import type { World } from '../model/world';

@@ -3,9 +3,9 @@ import { minBy } from 'es-toolkit';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { boxAt, distance, overlaps, type Point } from '@/domain/layers/mercator';
 
-import type { Scene } from '../model/scene';
 import { toCanvas } from '../frame';
 import type { Marker } from '../model/markers';
+import type { Scene } from '../model/scene';
 import { areaContains, siteOf, type Area, type Cluster, type Thing } from '../model/things';
 
 function areaAt({ areas }: Scene, point: Point): Area | undefined {

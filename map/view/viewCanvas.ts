@@ -5,8 +5,8 @@ import { boxAt, encloses, scaleAt, type Box, type Point } from '@/domain/layers/
 
 import type { Frame } from '../frame';
 import type { MapOptions } from '../protocol';
-import { showFailure } from './notices';
 import { cornerOf, frameAround } from './leaflet';
+import { showFailure } from './notices';
 
 type Paint = (frame: Frame, pixelRatio: number) => Promise<ImageBitmap>;
 
@@ -25,7 +25,7 @@ const RETRY_MS = 1000;
 /** A canvas that covers the view, and gets a new picture only when the view leaves it or its content changes. */
 export class ViewCanvas {
   /** One picture is asked for at a time, so a slow phone skips some and never falls behind. */
-  painting = false;
+  private painting = false;
   private readonly map: LeafletMap;
   private readonly options: MapOptions;
   private readonly paint: Paint;
