@@ -10,7 +10,7 @@ import {
   type Point,
 } from '@/domain/layers/mercator';
 
-import { addTally, emptyTally, recount, remeasure } from './tally';
+import { addTally, countPin, emptyTally } from './tally';
 import { extentOf, openingZoom, siteOf, type Cluster, type Member, type Site } from './things';
 
 /** The least distance between markers, in pixels. Sites and crowds have wider rings than pins do. */
@@ -130,13 +130,9 @@ export class Clusters {
     const cluster = nearest ?? this.start(member);
     cluster.members.push(member);
     member.cluster = cluster;
-    if (member.kind === 'device') {
-      recount(cluster.tally, member.look?.tally);
-      remeasure(cluster.tally, member.measure);
-    } else {
-      addTally(cluster.tally, member.tally);
-      cluster.siteCount++;
-    }
+    if (member.kind === 'device') return countPin(cluster.tally, member.look, member.measure);
+    addTally(cluster.tally, member.tally);
+    cluster.siteCount++;
   }
 
   private start({ x, y }: Point): Cluster {

@@ -28,7 +28,7 @@ export const COUNTED_LOOKS = LOOKS.map(({ status, alert_level, badge }): Counted
 const NOTHING = emptyTally();
 
 /** Every change of status comes through here, and naming each count is quicker than a loop over them. */
-export function recount(tally: Tally, added = NOTHING, taken = NOTHING): void {
+function recount(tally: Tally, added = NOTHING, taken = NOTHING): void {
   tally.alarm += added.alarm - taken.alarm;
   tally.warning += added.warning - taken.warning;
   tally.offline += added.offline - taken.offline;
@@ -37,7 +37,16 @@ export function recount(tally: Tally, added = NOTHING, taken = NOTHING): void {
   tally.blind += added.blind - taken.blind;
 }
 
-export function remeasure(tally: Tally, added: number | null, taken: number | null = null): void {
+/** Adds one pin, in place of what it was counted as `before`. */
+export function countPin(
+  tally: Tally,
+  look: CountedLook | undefined,
+  measure: number | null,
+  before?: { look: CountedLook | undefined; measure: number | null },
+): void {
+  recount(tally, look?.tally, before?.look?.tally);
+  const added = look ? measure : null;
+  const taken = before?.look ? before.measure : null;
   if (added === taken) return;
   tally.measured += Number(added !== null) - Number(taken !== null);
   tally.measureSum = tally.measured === 0 ? 0 : tally.measureSum - (taken ?? 0) + (added ?? 0);

@@ -4,7 +4,7 @@ import { project, type Box } from '@/domain/layers/mercator';
 
 import type { AreaRow, Batch, MapTarget, PinRow, SiteRow } from '../protocol';
 import { Clusters } from './clusters';
-import { COUNTED_LOOKS, emptyTally, recount, remeasure, type Tally } from './tally';
+import { COUNTED_LOOKS, countPin, emptyTally, type Tally } from './tally';
 import {
   areaContains,
   areaFrom,
@@ -102,10 +102,7 @@ export class World {
     const pins =
       site.pinsByArea?.get(area) ?? new Set(site.pins.filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
     (site.pinsByArea ??= new Map()).set(area, pins);
-    for (const { look, measure } of pins) {
-      recount(tally, look?.tally);
-      remeasure(tally, measure);
-    }
+    for (const { look, measure } of pins) countPin(tally, look, measure);
     return tally;
   }
 
@@ -170,12 +167,8 @@ export class World {
   private setLook(pin: Pin, look: Pin['look'], measure: number | null): void {
     if (!look !== !pin.look) this.clusters?.unsettle(pin);
     const cluster = pin.cluster ?? pin.site.cluster;
-    recount(pin.site.tally, look?.tally, pin.look?.tally);
-    remeasure(pin.site.tally, measure, pin.measure);
-    if (cluster) {
-      recount(cluster.tally, look?.tally, pin.look?.tally);
-      remeasure(cluster.tally, measure, pin.measure);
-    }
+    countPin(pin.site.tally, look, measure, pin);
+    if (cluster) countPin(cluster.tally, look, measure, pin);
     pin.look = look;
     pin.measure = measure;
   }
