@@ -7,14 +7,15 @@ import { coloursOn, drawn, mapAtRest, mapFrame } from '../support/map';
 
 const sample = (path: string) => readFileSync(join(process.env.LAPWING_SAMPLES, path));
 
+// Any layer gives the names of towns a halo, so a pack that covers the ground must change far more pixels than that.
 const PACKS = [
-  ['geography-class-raster.mbtiles', 'raster', 5, 1],
-  ['stamen-toner-raster-z0-3.pmtiles', 'raster', 85, 3],
-  ['protomaps-world-vector-z0-2.pmtiles', 'vector', 21, 2],
-  ['world-cities-vector.mbtiles', 'vector', 196, 6],
+  ['geography-class-raster.mbtiles', 'raster', 5, 1, 100_000],
+  ['stamen-toner-raster-z0-3.pmtiles', 'raster', 85, 3, 100_000],
+  ['protomaps-world-vector-z0-2.pmtiles', 'vector', 21, 2, 100_000],
+  ['world-cities-vector.mbtiles', 'vector', 196, 6, 2000],
 ] as const;
 
-for (const [file, kind, count, max_zoom] of PACKS) {
+for (const [file, kind, count, max_zoom, leastChange] of PACKS) {
   test(`${file} draws`, async ({ page, admin }) => {
     await signIn(page, admin);
     await mapAtRest(page);
@@ -32,7 +33,7 @@ for (const [file, kind, count, max_zoom] of PACKS) {
         0,
       );
     await tile;
-    await expect.poll(changedPixels).toBeGreaterThan(2000);
+    await expect.poll(changedPixels).toBeGreaterThan(leastChange);
   });
 }
 
