@@ -1,9 +1,9 @@
-import { omitBy } from 'es-toolkit';
+import { isNil, omitBy, pick } from 'es-toolkit';
 import * as z from 'zod';
 
 import { QUANTITIES, QUANTITY_NAMES, type Quantity } from '../measures/quantities';
 import { foldText } from '../search';
-import { channelSpecSchema, MAX_CHANNELS, type ChannelSpec } from './schemas';
+import { channelExtrasSchema, channelSpecSchema, MAX_CHANNELS, type ChannelSpec } from './schemas';
 
 /** A channel as it is sent: only its key is needed. */
 export const channelInputSchema = channelSpecSchema.partial().required({ key: true });
@@ -39,10 +39,13 @@ export function given<Fields extends object>(fields: Fields): Fields {
   return omitBy(fields, (value) => value === undefined) as Fields;
 }
 
+const EXTRA_FIELDS = channelExtrasSchema.keyof().options;
+
 export function completeChannel(channel: ChannelInput, slot: number): ChannelSpec {
   const { key, label, unit = '', quantity = null, expected_interval_s = null, aliases = [] } = channel;
   const kind = channel.kind ?? (quantity ? QUANTITIES[quantity].kind : 'gauge');
-  return { slot, key, label: label || key, unit, kind, quantity, expected_interval_s, aliases };
+  const extras = omitBy(pick(channel, EXTRA_FIELDS), isNil);
+  return { slot, key, label: label || key, unit, kind, quantity, expected_interval_s, aliases, ...extras };
 }
 
 /**

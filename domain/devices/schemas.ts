@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
 import { idField, latField, lonField, nameField, textField, timeField } from '../fields';
+import { MARK_STYLE_NAMES } from '../marks/marks';
 import { CHANNEL_KINDS, QUANTITY_NAMES } from '../measures/quantities';
+import { channelIdField } from './channelId';
 import { ALERT_LEVELS, STATUSES } from './status';
 
 export const MAX_CHANNELS = 200;
@@ -27,6 +29,20 @@ export const intervalField = z
   .max(31 * 86_400, 'Use at most 31 days');
 export const tagsField = z.array(textField(40).min(1)).max(MAX_TAGS, `Use at most ${MAX_TAGS} tags`);
 
+/** What only some channels have. Null clears one, and one that is not set is neither stored nor sent. */
+export const channelExtrasSchema = z.object({
+  depth_cm: z.number().min(0, 'Use a depth of 0 or more').max(100_000).nullish().describe('How deep the sensor lies'),
+  low_mark: z.number().nullish().describe("Refill, empty or normal, in the channel's unit"),
+  high_mark: z.number().nullish().describe("Full or flood, in the channel's unit"),
+  mark_style: z.enum(MARK_STYLE_NAMES).nullish().describe('Names the marks and their bad side, if not by the quantity'),
+  max_rise_per_hour: z
+    .number()
+    .positive('Use more than 0')
+    .nullish()
+    .describe("A counter's faster rise is flagged and not counted, in the channel's unit"),
+  part_of: channelIdField.nullish().describe('The meter that counts this water or energy too'),
+});
+
 /** A channel without its id, so that devices of one make share a single list. See `channelIdOf`. */
 export const channelSpecSchema = z.object({
   slot: z.number().int().describe('The number of the channel within its device; never used twice'),
@@ -40,6 +56,7 @@ export const channelSpecSchema = z.object({
     .array(textField(MAX_CHANNEL_KEY_LENGTH).min(1))
     .max(MAX_ALIASES)
     .describe('Other keys that feed this channel'),
+  ...channelExtrasSchema.shape,
 });
 export type ChannelSpec = z.infer<typeof channelSpecSchema>;
 

@@ -33,6 +33,7 @@ export const QUANTITIES = {
   humidity: quantity('Humidity', 'cloud-percent', 'share', ['%'], [-5, 120]),
   rain: quantity('Rain', 'weather-pouring', 'length', ['mm', 'in'], [0, Infinity], 'amount'),
   wind_speed: quantity('Wind speed', 'weather-windy', 'speed', ['km/h', 'mph'], [-1, 500]),
+  wind_direction: quantity('Wind direction', 'compass-outline', 'angle', ['°'], [0, 360]),
   air_pressure: quantity('Air pressure', 'gauge-low', 'pressure', ['hPa', 'inHg'], [250, 1200]),
   solar_radiation: quantity('Solar radiation', 'white-balance-sunny', 'irradiance', ['W/m²'], [-50, 2500]),
   water_level: quantity('Water level', 'waves', 'length', ['m', 'ft'], [-900, 6500]),
