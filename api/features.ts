@@ -3,6 +3,8 @@ import { alertFeature } from './alerts/feature';
 import { dashboardFeature } from './dashboards/feature';
 import { deviceFeature } from './devices/feature';
 import { fileCleanup } from './files/store';
+import { deviceChecks } from './fleet/monitor/checks';
+import { readingRoutes } from './graphs/routes';
 import { groupFeature } from './groups/feature';
 import { importFeature } from './imports/feature';
 import type { Intake } from './ingest/intake';
@@ -11,11 +13,10 @@ import { layerFeature } from './layers/feature';
 import { snapshotRoute } from './live/snapshotRoute';
 import { mapFeature } from './map/feature';
 import { memberFeature } from './members/feature';
-import { deviceChecks } from './monitor/checks';
+import { notificationFeature } from './notifications/feature';
 import type { Feature } from './platform/http/route';
 import type { Services } from './platform/services';
 import { readingPurges } from './readings/purge';
-import { readingRoutes } from './readings/routes';
 import { reportFeature } from './reports/feature';
 import { siteFeature } from './sites/feature';
 
@@ -29,7 +30,8 @@ export function createFeatures(services: Services, intake: Intake): Feature[] {
     groupFeature(services),
     deviceFeature(services),
     importFeature(services),
-    alertFeature(services),
+    alertFeature,
+    notificationFeature(services),
     mapFeature(services),
     layerFeature(services),
     dashboardFeature(services),

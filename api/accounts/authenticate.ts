@@ -1,11 +1,10 @@
+import { memberScope, orgScope } from '@/api/members/scopes';
 import { ApiError, invalid, unauthorized } from '@/api/platform/http/errors';
 import type { Authenticator } from '@/api/platform/http/router';
 import type { Scope, Session } from '@/api/platform/scope';
 import { hashSecret, SECRET_PREFIXES } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
 import { DAY } from '@/domain/time';
-
-import { memberScope, orgScope } from './scopes';
 
 /** Longer than a year, because a phone that is opened only in the frost season must still get its alerts. */
 export const SESSION_IDLE_LIMIT = 400 * DAY;

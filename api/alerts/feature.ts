@@ -1,10 +1,4 @@
-import { alertTimers } from '@/api/notifications/alertTimers';
-import { blindNotices } from '@/api/notifications/blindNotices';
-import { deliveries, messageCleanup } from '@/api/notifications/delivery';
-import { SEND_QUEUES } from '@/api/notifications/outbox';
-import { notificationRoutes, testMessageRoute } from '@/api/notifications/routes';
 import { route, type Feature } from '@/api/platform/http/route';
-import type { Services } from '@/api/platform/services';
 import { acknowledgeAlert, getAlert, listAlerts, resolveAlert, snoozeAlert } from '@/domain/alerts/calls';
 
 import { loadAlert, pageOfAlerts } from './load';
@@ -34,14 +28,4 @@ const alertRoutes = [
   ),
 ];
 
-export function alertFeature(services: Services): Feature {
-  return {
-    routes: [...ruleRoutes, ...alertRoutes, ...notificationRoutes, testMessageRoute()],
-    jobs: [
-      alertTimers(services),
-      blindNotices(services),
-      ...SEND_QUEUES.map((queue) => deliveries(services, queue)),
-      messageCleanup(services),
-    ],
-  };
-}
+export const alertFeature: Feature = { routes: [...ruleRoutes, ...alertRoutes] };

@@ -1,17 +1,17 @@
 import type { Updateable } from 'kysely';
 
-import { withMonitors } from '@/api/monitor/monitors';
+import { ALERT_TIMER, runSoon } from '@/api/fleet/monitor/alertTimers';
+import { withMonitors } from '@/api/fleet/monitor/monitors';
+import { recordActivity } from '@/api/places/activity';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { inScope, owned, type Scope } from '@/api/platform/scope';
-import { recordActivity } from '@/api/sites/activity';
-import { STILL_HOLDS_WARNINGS } from '@/domain/alerts/standing';
 import { MAX_PERIOD_S, type AlertState } from '@/domain/alerts/schemas';
+import { STILL_HOLDS_WARNINGS } from '@/domain/alerts/standing';
 import { resolveByHand } from '@/domain/monitor/edits';
 import { SECOND } from '@/domain/time';
 
 import type { AlertTables } from './tables';
-import { ALERT_TIMER, runSoon } from './timers';
 
 async function ownAlert(tx: Tx, scope: Scope, id: string) {
   const row = await tx.db

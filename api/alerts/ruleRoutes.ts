@@ -1,23 +1,22 @@
 import { randomUUID } from 'node:crypto';
-
 import { uniq } from 'es-toolkit';
 
-import { parseChannels } from '@/api/devices/load';
-import { loadReach } from '@/api/notifications/people';
+import { parseChannels } from '@/api/fleet/load';
+import { loadReach } from '@/api/members/people';
+import { recordActivity } from '@/api/places/activity';
 import type { Db } from '@/api/platform/database/types';
 import { conflict, invalid, notFound } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { inScope, owned, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { recordActivity } from '@/api/sites/activity';
 import * as calls from '@/domain/alerts/calls';
 import { defaultRuleName, watchedChannel } from '@/domain/alerts/describe';
 import { defaultAudience } from '@/domain/alerts/reach';
 import { splitChannelId } from '@/domain/devices/channelId';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 
-import { deleteRules, insertRules, updateRules, type NewRule } from './rules';
 import { loadRule, pageOfRules, pageOfUnheardRules, type RuleReader } from './ruleViews';
+import { deleteRules, insertRules, updateRules, type NewRule } from './rules';
 
 /** Every reading is held against all of its device's rules. */
 const MAX_RULES_A_DEVICE = 500;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-
 import { difference, isUndefined, omitBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { reconfigureDevices } from '@/api/monitor/monitors';
+import { reviewAlerts } from '@/api/fleet/monitor/alertTimers';
+import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { toFlag } from '@/api/platform/tables';
@@ -12,7 +12,6 @@ import { extended } from '@/domain/objects';
 
 import { audienceOf } from './load';
 import type { RuleRow } from './tables';
-import { reviewAlerts } from './timers';
 
 export interface NewRule extends Trigger, Audience {
   id?: string;

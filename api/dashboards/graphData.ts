@@ -1,10 +1,10 @@
 import { pick } from 'es-toolkit';
 
+import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
+import { readSeries } from '@/api/graphs/series';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import type { Scope } from '@/api/platform/scope';
-import { readSeries } from '@/api/readings/graph';
-import { visibleChannels, type VisibleChannel } from '@/api/readings/series';
 import { getGraphData } from '@/domain/graphs/calls';
 import { fixedRangeSchema, periodOf, type Period } from '@/domain/graphs/ranges';
 import type { GraphData, GraphSeries, Plot } from '@/domain/graphs/schemas';

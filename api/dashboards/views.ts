@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
 import type { SelectQueryBuilder } from 'kysely';
 
+import { visibleChannels } from '@/api/fleet/channels';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { conflict, forbidden, notFound } from '@/api/platform/http/errors';
 import { found, type Scope } from '@/api/platform/scope';
-import { visibleChannels } from '@/api/readings/series';
 import type { Tables } from '@/api/tables';
 import type { Dashboard, ViewKind, Widget } from '@/domain/dashboards/schemas';
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@/domain/fields';

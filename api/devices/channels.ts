@@ -1,3 +1,4 @@
+import { pageOfChannels, readChannel, readDevice } from '@/api/fleet/read';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
@@ -17,7 +18,6 @@ import type { ChannelSpec } from '@/domain/devices/schemas';
 
 import { editDevices } from './edit';
 import { mergeChannels } from './merge';
-import { pageOfChannels, readChannel, readDevice } from './read';
 
 function editChannel(
   tx: Tx,

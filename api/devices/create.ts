@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
 import { memoize } from 'es-toolkit';
 
 import { insertRules, type NewRule } from '@/api/alerts/rules';
+import { insertInitialStates } from '@/api/fleet/monitor/monitors';
+import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
 import { addToGroups } from '@/api/groups/members';
 import { syncGroupRules } from '@/api/groups/sync';
-import { insertInitialStates } from '@/api/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { found, type Scope } from '@/api/platform/scope';
@@ -18,7 +18,6 @@ import { DEFAULT_INTERVAL_S } from '@/domain/devices/schemas';
 import type { Template, TemplateRule } from '@/domain/devices/templates';
 import { extended } from '@/domain/objects';
 
-import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from './store';
 import { loadTemplates } from './templates';
 
 export interface PreparedDevice extends Omit<StoredDevice, 'no'> {

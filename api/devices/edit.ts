@@ -1,18 +1,17 @@
 import { chunk, isEqual, pick, uniq } from 'es-toolkit';
 
 import { deleteRules, updateRules } from '@/api/alerts/rules';
-import { reviewAlerts } from '@/api/alerts/timers';
+import { toProfile } from '@/api/fleet/load';
+import { reviewAlerts } from '@/api/fleet/monitor/alertTimers';
+import { lockDevices, reconfigureDevices } from '@/api/fleet/monitor/monitors';
+import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
 import { syncGroupRules } from '@/api/groups/sync';
-import { lockDevices, reconfigureDevices } from '@/api/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
 import type { DeviceChanges } from '@/domain/devices/calls';
 import { applyChanges, slotAfter } from '@/domain/devices/changes';
 import { thresholdInNewUnit } from '@/domain/devices/templates';
-
-import { toProfile } from './load';
-import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from './store';
 
 interface Changes extends DeviceChanges {
   key_hash?: string;

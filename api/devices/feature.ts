@@ -1,6 +1,7 @@
+import { pageOfDevices, readDevice, readLastMessage } from '@/api/fleet/read';
 import { addToGroups, removeFromGroups } from '@/api/groups/members';
 import { syncGroupRules } from '@/api/groups/sync';
-import { loadReach } from '@/api/notifications/people';
+import { loadReach } from '@/api/members/people';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { route, type Feature, type Route } from '@/api/platform/http/route';
@@ -27,7 +28,6 @@ import { channelRoutes } from './channels';
 import { createDevices } from './create';
 import { editDevices } from './edit';
 import { channelMerges } from './merge';
-import { pageOfDevices, readDevice, readLastMessage } from './read';
 import { removeDevice } from './remove';
 import { templateRoutes } from './templates';
 

@@ -1,6 +1,7 @@
-import { rateHistoryFor, withoutDuplicates } from '@/api/ingest/history';
-import { withMonitors } from '@/api/monitor/monitors';
-import type { DeviceMonitor } from '@/api/monitor/types';
+import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
+import { withMonitors } from '@/api/fleet/monitor/monitors';
+import type { DeviceMonitor } from '@/api/fleet/monitor/types';
+import { requireOwned } from '@/api/fleet/store';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
@@ -16,7 +17,6 @@ import { possibleValueTest } from '@/domain/measures/quantities';
 import { observe } from '@/domain/monitor/readings';
 
 import { editDevices } from './edit';
-import { requireOwned } from './store';
 
 const MERGE = 'channel.merge';
 const READINGS_PER_WRITE = 10_000;

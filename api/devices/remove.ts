@@ -1,11 +1,10 @@
-import { lockMonitors } from '@/api/monitor/monitors';
-import { DEVICE_CHECK } from '@/api/monitor/save';
+import { lockMonitors } from '@/api/fleet/monitor/monitors';
+import { DEVICE_CHECK } from '@/api/fleet/monitor/save';
+import { recordDeeds, requireOwned } from '@/api/fleet/store';
 import type { Tx } from '@/api/platform/database/types';
 import { cancelJobs } from '@/api/platform/jobs/schedule';
 import { found, type Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
-
-import { recordDeeds, requireOwned } from './store';
 
 export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<void> {
   const { db } = tx;

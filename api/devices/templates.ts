@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { loadProfiles } from '@/api/fleet/load';
+import { requireOwned } from '@/api/fleet/store';
+import type { DeviceTables } from '@/api/fleet/tables';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
@@ -10,10 +13,6 @@ import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { createTemplate, deleteTemplate, getTemplate, listTemplates, renameTemplate } from '@/domain/devices/calls';
 import { NOT_REPORTING, type Template } from '@/domain/devices/templates';
 import { foldText } from '@/domain/search';
-
-import { loadProfiles } from './load';
-import { requireOwned } from './store';
-import type { DeviceTables } from './tables';
 
 type Content = Omit<Template, 'id' | 'name' | 'use'>;
 

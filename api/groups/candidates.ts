@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { loadStates, parseChannels } from '@/api/devices/load';
+import { loadStates, parseChannels } from '@/api/fleet/load';
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';

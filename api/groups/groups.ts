@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-
 import { difference, uniq } from 'es-toolkit';
 
+import { loadProjects, loadSites } from '@/api/places/load';
 import { among, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid, notFound } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { checkCount } from '@/api/platform/quotas';
 import { found, inScope, type Scope } from '@/api/platform/scope';
-import { loadProjects, loadSites } from '@/api/sites/load';
 import type { BodyOf } from '@/domain/call';
 import { createGroup, deleteGroup, getGroup, listGroups, updateGroup } from '@/domain/groups/calls';
 import { canCarryRules, NO_RULES_BY_STATUS } from '@/domain/groups/rules';

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import { difference, uniq } from 'es-toolkit';
 
 import { checkRecipients } from '@/api/alerts/rules';
-import { loadReach } from '@/api/notifications/people';
+import { loadReach } from '@/api/members/people';
 import { among, locked, paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { conflict, invalid } from '@/api/platform/http/errors';

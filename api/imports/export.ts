@@ -1,11 +1,11 @@
 import { groupBy, isEqual, memoize, omitBy } from 'es-toolkit';
 
-import { toProfile } from '@/api/devices/load';
 import { loadTemplates } from '@/api/devices/templates';
+import { toProfile } from '@/api/fleet/load';
+import { toArea } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
-import { toArea } from '@/api/sites/load';
 import { completeChannel } from '@/domain/devices/channels';
 import type { ChannelSpec } from '@/domain/devices/schemas';
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@/domain/fields';

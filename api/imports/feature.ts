@@ -1,9 +1,8 @@
 import { pipeline } from 'node:stream/promises';
-
 import express from 'express';
 
 import { loadTemplates } from '@/api/devices/templates';
-import { loadReach } from '@/api/notifications/people';
+import { loadReach } from '@/api/members/people';
 import { lockOrg } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route, type Feature, type Route } from '@/api/platform/http/route';

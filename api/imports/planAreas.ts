@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-
 import { bbox } from '@turf/bbox';
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { recordActivity } from '@/api/sites/activity';
+import { recordActivity } from '@/api/places/activity';
 import type { Skipped } from '@/domain/imports/calls';
 import { keepUsable } from '@/domain/imports/cells';
 import type { Entry } from '@/domain/imports/entries';

@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit';
 
 import { syncGroupRules } from '@/api/groups/sync';
-import { recordActivity } from '@/api/sites/activity';
-import { deviceIdsAt, loadProjects } from '@/api/sites/load';
+import { recordActivity } from '@/api/places/activity';
+import { deviceIdsAt, loadProjects } from '@/api/places/load';
 import type { Position } from '@/domain/devices/view';
 import type { Entry } from '@/domain/imports/entries';
 import { matchRows, positionKey } from '@/domain/imports/match';

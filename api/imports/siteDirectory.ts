@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-
 import { memoize, once } from 'es-toolkit';
 
+import { recordActivity } from '@/api/places/activity';
+import { ownSite } from '@/api/places/load';
 import type { Db, Tx } from '@/api/platform/database/types';
-import { recordActivity } from '@/api/sites/activity';
-import { ownSite } from '@/api/sites/load';
 import type { Position } from '@/domain/devices/view';
 import { NEAREST_SITE } from '@/domain/imports/calls';
 import { nameKey, quoted, RowFault } from '@/domain/imports/cells';

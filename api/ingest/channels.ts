@@ -1,5 +1,6 @@
-import { newConfigStamp } from '@/api/monitor/configs';
-import type { DeviceMonitor } from '@/api/monitor/types';
+import { parseChannels } from '@/api/fleet/load';
+import { newConfigStamp } from '@/api/fleet/monitor/configs';
+import type { DeviceMonitor } from '@/api/fleet/monitor/types';
 import type { Tx } from '@/api/platform/database/types';
 import { SLOTS_PER_DEVICE } from '@/api/readings/series';
 import { MAX_CHANNELS, type ChannelSpec } from '@/domain/devices/schemas';
@@ -8,7 +9,6 @@ import { possibleValueTest, QUANTITIES } from '@/domain/measures/quantities';
 import { FUTURE_ALLOWANCE, type Reading } from '@/domain/monitor/readings';
 import type { Rejection } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
-import { parseChannels } from '@/api/devices/load';
 
 type Inlets = Map<string, { channel: ChannelSpec; isPossible: (value: number) => boolean }>;
 

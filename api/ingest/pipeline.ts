@@ -1,6 +1,7 @@
-import { findKeyHolders } from '@/api/monitor/configs';
-import { withMonitors } from '@/api/monitor/monitors';
-import type { DeviceMonitor } from '@/api/monitor/types';
+import { findKeyHolders } from '@/api/fleet/monitor/configs';
+import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
+import { withMonitors } from '@/api/fleet/monitor/monitors';
+import type { DeviceMonitor } from '@/api/fleet/monitor/types';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { byTime } from '@/api/readings/read';
 import { advance } from '@/domain/monitor/clockwork';
@@ -9,7 +10,6 @@ import type { IngestResult } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
 
 import { addChannels, assignChannels, unknownKeys } from './channels';
-import { rateHistoryFor, withoutDuplicates } from './history';
 
 const REJECTIONS_KEPT = 5;
 

@@ -1,12 +1,12 @@
 import type { Response } from 'express';
 
 import { sendFile } from '@/api/files/store';
+import { ownSite } from '@/api/places/load';
 import { locked, paginate } from '@/api/platform/database/queries';
 import { conflict, invalid } from '@/api/platform/http/errors';
 import { route, type Feature, type Route } from '@/api/platform/http/route';
 import { found } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { ownSite } from '@/api/sites/load';
 import * as calls from '@/domain/layers/calls';
 import { isTileAddress, tileNumber } from '@/domain/layers/tiles';
 

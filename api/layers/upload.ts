@@ -7,11 +7,11 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
 import { setFileExpiry, storeFile } from '@/api/files/store';
+import { ownSite } from '@/api/places/load';
 import { lockOrg } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { conflict, invalid, tooLarge } from '@/api/platform/http/errors';
 import type { RouteContext } from '@/api/platform/http/route';
-import { ownSite } from '@/api/sites/load';
 import type { Position } from '@/domain/devices/view';
 import type { createLayer } from '@/domain/layers/calls';
 import { metresPerUnit, project, unproject } from '@/domain/layers/mercator';

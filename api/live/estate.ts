@@ -1,10 +1,10 @@
 import { loadOpenAlerts } from '@/api/alerts/load';
-import { loadProfiles, loadStates } from '@/api/devices/load';
+import { loadProfiles, loadStates } from '@/api/fleet/load';
 import { loadGroups } from '@/api/groups/load';
+import { loadAreas, loadProjects, loadSites } from '@/api/places/load';
 import type { Db } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { loadAreas, loadProjects, loadSites } from '@/api/sites/load';
 import { ESTATE_KINDS, type Estate, type EstateKind } from '@/domain/live/protocol';
 
 type Loaders = {

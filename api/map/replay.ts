@@ -1,7 +1,7 @@
 import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { parseChannels } from '@/api/devices/load';
+import { parseChannels } from '@/api/fleet/load';
 import { containsText } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
-import { parseChannels } from '@/api/devices/load';
+import { parseChannels } from '@/api/fleet/load';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { found, inScope } from '@/api/platform/scope';

@@ -1,13 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-
 import { groupBy } from 'es-toolkit';
 
-import { PROFILE_COLUMNS, toProfile, toState } from '@/api/devices/load';
+import { PROFILE_COLUMNS, toProfile, toState } from '@/api/fleet/load';
+import { loadSites } from '@/api/places/load';
 import type { Db } from '@/api/platform/database/types';
 import { route, type Route } from '@/api/platform/http/route';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { loadSites } from '@/api/sites/load';
 import { getWeather, isFrostRisk, stationWeather, type Weather } from '@/domain/map/weather';
 import type { Site } from '@/domain/sites/schemas';
 import { HOUR, toIso } from '@/domain/time';

@@ -1,12 +1,13 @@
 import { uniq } from 'es-toolkit';
 
-import { memberScope } from '@/api/accounts/scopes';
 import { lockOrg } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { conflict, forbidden, invalid, notFound } from '@/api/platform/http/errors';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { Role } from '@/domain/accounts/roles';
 import type { Member, SiteAccess } from '@/domain/members/schemas';
+
+import { memberScope } from './scopes';
 
 /** The caller's role is read again under the lock, so that two admins cannot each remove the other. */
 export async function lockAsAdmin(tx: Tx, scope: Scope & { user_id: string }): Promise<void> {

@@ -2,10 +2,10 @@ import { lockOrg } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { ApiError, conflict } from '@/api/platform/http/errors';
 import { hashSecret } from '@/api/platform/secrets';
-import { memberScope } from '@/api/accounts/scopes';
 import type { Invitation, Member } from '@/domain/members/schemas';
 
 import { loadMember } from './load';
+import { memberScope } from './scopes';
 
 function invitationGone(): ApiError {
   const message = 'This invitation has been used, withdrawn or replaced, or has expired. Ask for a new one.';

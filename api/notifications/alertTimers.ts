@@ -3,8 +3,8 @@ import type { Updateable } from 'kysely';
 
 import { audienceOf } from '@/api/alerts/load';
 import type { AlertTables } from '@/api/alerts/tables';
-import { ALERT_TIMER } from '@/api/alerts/timers';
-import { lockDevices } from '@/api/monitor/monitors';
+import { ALERT_TIMER } from '@/api/fleet/monitor/alertTimers';
+import { lockDevices } from '@/api/fleet/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';

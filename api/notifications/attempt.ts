@@ -1,13 +1,12 @@
+import type { Person } from '@/api/members/people';
 import type { MessageSender, OutgoingMessage } from '@/api/platform/adapters';
 import { hashSecret } from '@/api/platform/secrets';
+import { sendersIn } from '@/api/platform/senders';
 import { countSending, type Sending } from '@/api/platform/sendingCap';
 import type { Services } from '@/api/platform/services';
 import { notSetUp, obstacleOf } from '@/domain/alerts/reach';
 import { WAY_INFO, type Outcome, type Sender, type Wording } from '@/domain/alerts/schemas';
 import { SECOND } from '@/domain/time';
-
-import type { Person } from './people';
-import { sendersIn } from './senders';
 
 const SEND_TIMEOUT = 30 * SECOND;
 

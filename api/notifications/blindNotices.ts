@@ -1,8 +1,8 @@
 import { partition, uniq } from 'es-toolkit';
 
 import { audienceOf } from '@/api/alerts/load';
-import { BLIND_NOTICE } from '@/api/alerts/timers';
-import { lockMonitors } from '@/api/monitor/monitors';
+import { BLIND_NOTICE } from '@/api/fleet/monitor/alertTimers';
+import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import { cancelJobs, scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';

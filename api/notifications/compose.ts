@@ -1,7 +1,8 @@
 import type { Selectable } from 'kysely';
 
 import type { AlertTables } from '@/api/alerts/tables';
-import { parseChannels } from '@/api/devices/load';
+import { parseChannels } from '@/api/fleet/load';
+import { loadPeople, type Person } from '@/api/members/people';
 import type { Db } from '@/api/platform/database/types';
 import type { Services } from '@/api/platform/services';
 import { seesSite } from '@/domain/alerts/reach';
@@ -10,7 +11,6 @@ import { wordingOf, type Subject } from '@/domain/alerts/wording';
 import type { MonitorState } from '@/domain/monitor/state';
 
 import { IN_MAINTENANCE } from './outbox';
-import { loadPeople, type Person } from './people';
 
 export type MessageRow = Selectable<AlertTables['messages']>;
 

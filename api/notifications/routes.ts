@@ -1,5 +1,6 @@
 import { limit } from '@/api/accounts/limits';
 import { loadAlert } from '@/api/alerts/load';
+import { loadPeople } from '@/api/members/people';
 import { paginate } from '@/api/platform/database/queries';
 import { route, type Route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
@@ -10,7 +11,6 @@ import { HOUR, MINUTE, toIso } from '@/domain/time';
 import { attemptSending } from './attempt';
 import { compose } from './compose';
 import { IN_MAINTENANCE } from './outbox';
-import { loadPeople } from './people';
 
 const TESTS_AN_HOUR = 20;
 const RECENT = 5 * MINUTE;

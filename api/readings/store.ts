@@ -1,4 +1,3 @@
-import type { DeviceMonitor } from '@/api/monitor/types';
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
 import type { Reading } from '@/domain/monitor/readings';
 import { summarise, summariseDays, SUMMARY_WIDTHS } from '@/domain/readings/summaries';
@@ -6,6 +5,13 @@ import { DAY } from '@/domain/time';
 
 import { seriesOf } from './series';
 import { appendToTail, EMPTY_TAIL, readTail, TAIL_CAPACITY, tailLength } from './tail';
+
+interface LockedDevice {
+  config: { no: number };
+  state: { day_zone?: string };
+  accepted: Reading[];
+  tail: Uint8Array;
+}
 
 const INSERT_READINGS: BulkInsert = { table: 'readings', columns: { series: 'bigint', ts: 'bigint', value: 'float8' } };
 
@@ -39,7 +45,7 @@ const MERGE_SUMMARIES: BulkInsert = {
 };
 
 /** Adds each device's accepted readings to its tail, and moves a tail that is full into the readings and summaries. */
-export async function storeReadings(tx: Tx, monitors: DeviceMonitor[]): Promise<void> {
+export async function storeReadings(tx: Tx, monitors: LockedDevice[]): Promise<void> {
   const readingValues: number[] = [];
   const summaryValues: number[] = [];
   for (const monitor of monitors) {

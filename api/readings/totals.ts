@@ -8,7 +8,7 @@ import { addTotals, SUMMARY_WIDTHS, type Totals } from '@/domain/readings/summar
 import { DAY, startOfLocalDay } from '@/domain/time';
 
 import { pointsInTail, type TimeRange } from './read';
-import { seriesOf, type VisibleChannel } from './series';
+import { seriesOf, type SeriesRef } from './series';
 import { readTail } from './tail';
 
 /** Neighbouring buckets of one length, which a single division tells apart. A clock change starts a new run. */
@@ -86,7 +86,7 @@ function readDays(
  */
 export async function readTotals(
   db: Db,
-  channel: VisibleChannel,
+  channel: SeriesRef & { timezone: string },
   range: TimeRange,
   { width, edges }: Buckets,
   withExtremes: boolean,

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
-import { memberScope } from '@/api/accounts/scopes';
 import { findView, narrowViews } from '@/api/dashboards/views';
+import { memberScope } from '@/api/members/scopes';
 import type { Db } from '@/api/platform/database/types';
 import { conflict } from '@/api/platform/http/errors';
 import type { Scope } from '@/api/platform/scope';

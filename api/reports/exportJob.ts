@@ -1,10 +1,10 @@
-import { memberScope } from '@/api/accounts/scopes';
-import type { JobHandler } from '@/api/platform/jobs/schedule';
-import { found, type Scope } from '@/api/platform/scope';
+import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
+import { memberScope } from '@/api/members/scopes';
 import type { Db } from '@/api/platform/database/types';
 import { notFound } from '@/api/platform/http/errors';
+import type { JobHandler } from '@/api/platform/jobs/schedule';
+import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { visibleChannels, type VisibleChannel } from '@/api/readings/series';
 import { wallClockAt } from '@/domain/graphs/timeAxis';
 
 import { offerDownloads } from './downloads';

@@ -1,10 +1,10 @@
 import { uniqBy } from 'es-toolkit';
 
 import { readGraphData } from '@/api/dashboards/graphData';
-import { loadStates } from '@/api/devices/load';
+import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
+import { loadStates } from '@/api/fleet/load';
 import type { Db } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
-import { visibleChannels, type VisibleChannel } from '@/api/readings/series';
 import type { Widget } from '@/domain/dashboards/schemas';
 import type { Status } from '@/domain/devices/status';
 import { latestOf, type LatestValue } from '@/domain/devices/view';

@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
-
 import { uniq } from 'es-toolkit';
 
+import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
 import type { Database } from '@/api/platform/database/types';
 import { startThread } from '@/api/platform/threads';
-import { visibleChannels, type VisibleChannel } from '@/api/readings/series';
 import type { Preferences } from '@/domain/accounts/schemas';
 import { mergePeriods, periodOf } from '@/domain/graphs/ranges';
 import { wallClockAt } from '@/domain/graphs/timeAxis';

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { VisibleChannel } from '@/api/fleet/channels';
 import type { Database } from '@/api/platform/database/types';
 import { readPoints } from '@/api/readings/read';
-import type { VisibleChannel } from '@/api/readings/series';
 import type { Period } from '@/domain/graphs/ranges';
 import { MAX_ROWS_IN_A_FILE } from '@/domain/reports/schemas';
 

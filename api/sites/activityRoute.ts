@@ -1,13 +1,12 @@
 import { sql } from 'kysely';
 
+import { loadSites } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
 import { route } from '@/api/platform/http/route';
 import { found } from '@/api/platform/scope';
 import type { Status } from '@/domain/devices/status';
 import { listActivity } from '@/domain/sites/calls';
 import { DAY, toIso } from '@/domain/time';
-
-import { loadSites } from './load';
 
 /** Status changes are sorted for each request, so a site of thousands of devices must not bring years of them. */
 const STATUS_HISTORY = 30 * DAY;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { changedParts, recordActivity } from '@/api/places/activity';
+import { loadAreas, ownSite, selectAreas, toArea } from '@/api/places/load';
 import { among, locked, paginate } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
@@ -10,9 +12,6 @@ import { createArea, deleteArea, getArea, listAreas, updateArea } from '@/domain
 import { shapeOf } from '@/domain/sites/geometry';
 import type { Area } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
-
-import { changedParts, recordActivity } from './activity';
-import { loadAreas, ownSite, selectAreas, toArea } from './load';
 
 const PART_NAMES = {
   name: 'name',

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-
 import { difference, uniq } from 'es-toolkit';
 
 import { syncGroupRules } from '@/api/groups/sync';
+import { recordActivity } from '@/api/places/activity';
+import { deviceIdsAt, loadProjects, loadSites, selectProjects } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
@@ -10,9 +11,6 @@ import { checkCount } from '@/api/platform/quotas';
 import { found, owned, type Scope } from '@/api/platform/scope';
 import { createProject, deleteProject, getProject, listProjects, updateProject } from '@/domain/sites/calls';
 import type { Project } from '@/domain/sites/schemas';
-
-import { recordActivity } from './activity';
-import { deviceIdsAt, loadProjects, loadSites, selectProjects } from './load';
 
 async function seenProject(db: Db, scope: Scope, id: string): Promise<Project> {
   return found((await loadProjects(db, scope, [id]))[0], 'project');

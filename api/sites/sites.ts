@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { editDevices } from '@/api/devices/edit';
 import { syncGroupRules } from '@/api/groups/sync';
+import { changedParts, recordActivity } from '@/api/places/activity';
+import { deviceIdsAt, loadProjects, loadSites, ownSite, selectSites, toSite } from '@/api/places/load';
 import { among, containsText, paginate } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { conflict, invalid } from '@/api/platform/http/errors';
@@ -12,9 +14,6 @@ import { countOf } from '@/domain/measures/format';
 import { createSite, deleteSite, getSite, listSites, updateSite } from '@/domain/sites/calls';
 import { completeSite, timeZoneAt } from '@/domain/sites/defaults';
 import type { Site } from '@/domain/sites/schemas';
-
-import { changedParts, recordActivity } from './activity';
-import { deviceIdsAt, loadProjects, loadSites, ownSite, selectSites, toSite } from './load';
 
 const PART_NAMES = {
   name: 'name',

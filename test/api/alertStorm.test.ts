@@ -1,6 +1,6 @@
 import { insertRules } from '@/api/alerts/rules';
 import { createDevices } from '@/api/devices/create';
-import { withMonitors } from '@/api/monitor/monitors';
+import { withMonitors } from '@/api/fleet/monitor/monitors';
 import { ownScope } from '@/api/platform/scope';
 import { observe } from '@/domain/monitor/readings';
 import { MINUTE } from '@/domain/time';

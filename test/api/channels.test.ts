@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
-import { readPoints, readSummaries } from '@/api/readings/read';
-import { visibleChannels } from '@/api/readings/series';
+import { visibleChannels } from '@/api/fleet/channels';
 import { ownScope } from '@/api/platform/scope';
+import { readPoints, readSummaries } from '@/api/readings/read';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { newAdmin } from '../support/people';

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-
 import { clamp, pick, uniqBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 
 import { createDevices } from '@/api/devices/create';
-import { readDevice } from '@/api/devices/read';
+import { readDevice } from '@/api/fleet/read';
 import type { Intake } from '@/api/ingest/intake';
-import { loadReach } from '@/api/notifications/people';
+import { loadReach } from '@/api/members/people';
 import { locked, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { route, type Route } from '@/api/platform/http/route';

@@ -1,7 +1,7 @@
 import type { RequestHandler, Response } from 'express';
 
 import { editDevices } from '@/api/devices/edit';
-import { parseChannels } from '@/api/devices/load';
+import { parseChannels } from '@/api/fleet/load';
 import { ingestStatus, type Intake } from '@/api/ingest/intake';
 import { invalid, unauthorized } from '@/api/platform/http/errors';
 import { bearerToken } from '@/api/platform/http/replies';

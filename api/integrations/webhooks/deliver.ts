@@ -1,17 +1,17 @@
 import { uniq } from 'es-toolkit';
 
-import { orgScope } from '@/api/accounts/scopes';
+import { visibleChannels } from '@/api/fleet/channels';
+import { WEBHOOK_SEND, type QueuedReading } from '@/api/fleet/monitor/webhookQueue';
+import { orgScope } from '@/api/members/scopes';
 import type { Db } from '@/api/platform/database/types';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
-import { visibleChannels } from '@/api/readings/series';
 import type { WebhookAttempt } from '@/domain/integrations/webhooks';
 import { toIso } from '@/domain/time';
 
 import type { DeliveryRow, WebhookRow } from '../tables';
 import { abandonDelivery, dueDelivery, lockWebhook, recordAttempt } from './deliveries';
 import { postSigned } from './post';
-import { WEBHOOK_SEND, type QueuedReading } from './queue';
 import { resumeAfterSetback } from './setback';
 
 /** Read afresh for each attempt, so that a share that has ended since is left out. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import { takeWhile } from 'es-toolkit';
 
+import { backlogOf, READINGS_IN_A_DELIVERY, WEBHOOK_SEND } from '@/api/fleet/monitor/webhookQueue';
 import { locked } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
@@ -15,7 +15,6 @@ import {
 import { DAY, MINUTE, SECOND, toIso } from '@/domain/time';
 
 import type { DeliveryRow, WebhookRow } from '../tables';
-import { backlogOf, READINGS_IN_A_DELIVERY, WEBHOOK_SEND } from './queue';
 import { queueStoppedNotices } from './stoppedNotices';
 
 const REST_AFTER_FAILING = 15 * MINUTE;

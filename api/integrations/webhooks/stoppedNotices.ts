@@ -1,5 +1,5 @@
+import { loadPeople } from '@/api/members/people';
 import { attemptSending } from '@/api/notifications/attempt';
-import { loadPeople } from '@/api/notifications/people';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { scheduleJobs, type Job, type JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';

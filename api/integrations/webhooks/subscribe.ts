@@ -1,11 +1,11 @@
 import { difference, uniq } from 'es-toolkit';
 
-import { reconfigureDevices } from '@/api/monitor/monitors';
+import { visibleChannels } from '@/api/fleet/channels';
+import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import { insertMany } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { notFound } from '@/api/platform/http/errors';
 import type { Scope } from '@/api/platform/scope';
-import { visibleChannels } from '@/api/readings/series';
 import { splitChannelId } from '@/domain/devices/channelId';
 
 /**

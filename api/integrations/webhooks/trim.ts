@@ -1,5 +1,6 @@
 import { sumBy, takeWhile } from 'es-toolkit';
 
+import { backlogOf } from '@/api/fleet/monitor/webhookQueue';
 import type { Database, Tx } from '@/api/platform/database/types';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
@@ -7,7 +8,6 @@ import { BACKLOG_LIMITS, listWebhooks } from '@/domain/integrations/webhooks';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { lockWebhook } from './deliveries';
-import { backlogOf } from './queue';
 
 const ROWS_AT_A_TIME = 500;
 const DELIVERIES_KEPT = 1000;

@@ -1,4 +1,4 @@
-import { parseChannels, toState } from '@/api/devices/load';
+import { parseChannels, toState } from '@/api/fleet/load';
 import type { Db } from '@/api/platform/database/types';
 import type { SeriesRef } from '@/api/readings/series';
 import type { DeviceType } from '@/domain/devices/schemas';

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { loadSites, selectAreas, toArea } from '@/api/places/load';
 import { route, type Route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
@@ -9,7 +10,6 @@ import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { SECOND, toIso } from '@/domain/time';
 
-import { loadSites, selectAreas, toArea } from '../load';
 import { loadSiteDevices } from './channels';
 import { workOutFigure } from './workOut';
 

@@ -2,12 +2,11 @@ import { groupBy, mapValues, pick, uniq } from 'es-toolkit';
 
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
+import { sendersIn } from '@/api/platform/senders';
 import type { Services } from '@/api/platform/services';
 import type { Preferences } from '@/domain/accounts/schemas';
 import { SENDERS, type Reach, type Recipient, type Sender } from '@/domain/alerts/schemas';
 import type { UnitSystem } from '@/domain/measures/units';
-
-import { sendersIn } from './senders';
 
 export interface Person extends Recipient {
   addresses: Record<Sender, string[]>;

@@ -1,13 +1,13 @@
 import { groupBy } from 'es-toolkit';
 
-import type { DeviceMonitor } from '@/api/monitor/types';
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
 import { toFlag } from '@/api/platform/tables';
 import { ALERT_HISTORY } from '@/domain/alerts/calls';
+import type { Audience } from '@/domain/alerts/schemas';
 import { extended } from '@/domain/objects';
 
-import { audienceOf } from './load';
-import { ALERT_TIMER, BLIND_NOTICE, runSoon } from './timers';
+import { ALERT_TIMER, BLIND_NOTICE, runSoon } from './alertTimers';
+import type { DeviceMonitor } from './types';
 
 const COLUMNS = {
   id: 'text',
@@ -61,7 +61,7 @@ export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Prom
   const rules = groupBy(ruleRows, ({ id }) => id);
   const opened = openings.map(({ alert_id: id, rule_id, at, value }) => {
     const [rule] = rules[rule_id];
-    const widget = toFlag(audienceOf(rule).notify.includes('widget'));
+    const widget = toFlag((JSON.parse(rule.notify) as Audience['notify']).includes('widget'));
     return extended(rule, { id, rule_id, widget, value, opened_at: at, recorded_at: tx.now });
   });
   const earlier = await tx.db

@@ -1,7 +1,8 @@
-import type { Subscription } from '@/api/integrations/webhooks/queue';
 import type { ChannelSpec } from '@/domain/devices/schemas';
 import type { Reading } from '@/domain/monitor/readings';
 import type { Monitor, MonitorConfig } from '@/domain/monitor/state';
+
+import type { Subscription } from './webhookQueue';
 
 /** What the path of a reading needs to know of a device. Cached and shared, so never changed in place. */
 export interface DeviceConfig extends MonitorConfig {

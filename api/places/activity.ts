@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { isEqual, uniq } from 'es-toolkit';
 
 import type { BulkInsert, Tx } from '@/api/platform/database/types';

@@ -1,13 +1,12 @@
 import { randomInt } from 'node:crypto';
-
 import { groupBy, memoize } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
-import { parseChannels } from '@/api/devices/load';
-import { subscriptionsByDevice } from '@/api/integrations/webhooks/queue';
 import type { Db } from '@/api/platform/database/types';
 
+import { parseChannels } from '../load';
 import type { DeviceConfig } from './types';
+import { subscriptionsByDevice } from './webhookQueue';
 
 const CACHED_DEVICES = 250_000;
 

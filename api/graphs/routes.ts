@@ -1,13 +1,13 @@
+import { visibleChannels } from '@/api/fleet/channels';
 import { invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { found } from '@/api/platform/scope';
+import type { TimeRange } from '@/api/readings/read';
 import { FUTURE_ALLOWANCE } from '@/domain/monitor/readings';
 import { getReadings } from '@/domain/readings/calls';
 import { DAY } from '@/domain/time';
 
-import { readSeries } from './graph';
-import type { TimeRange } from './read';
-import { visibleChannels } from './series';
+import { readSeries } from './series';
 
 /** Left to choose its buckets, such a range comes from summaries. Any other may add up a great many readings. */
 function isBrief({ from, to }: TimeRange, bucketS: number | undefined): boolean {

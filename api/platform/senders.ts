@@ -1,6 +1,7 @@
-import type { MessageSender } from '@/api/platform/adapters';
-import type { Services } from '@/api/platform/services';
 import type { Sender } from '@/domain/alerts/schemas';
+
+import type { MessageSender } from './adapters';
+import type { Services } from './services';
 
 /** Every way of sending behind one interface. Those that are not set up are undefined. */
 export function sendersIn({

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-
 import { chunk, groupBy } from 'es-toolkit';
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { DeviceMonitor } from '@/api/monitor/types';
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import type { Tables } from '@/api/tables';
 import { channelIdOf } from '@/domain/devices/channelId';
 import { SECOND } from '@/domain/time';
+
+import type { DeviceMonitor } from './types';
 
 export const WEBHOOK_SEND = 'webhook.send';
 export const READINGS_IN_A_DELIVERY = 1000;

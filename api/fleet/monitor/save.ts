@@ -1,14 +1,14 @@
 import { groupBy } from 'es-toolkit';
 
-import { recordAlertEvents } from '@/api/alerts/record';
-import { queueForWebhooks } from '@/api/integrations/webhooks/queue';
 import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
 import { storeReadings } from '@/api/readings/store';
 import { advance, nextDeadline } from '@/domain/monitor/clockwork';
 import { isBlind } from '@/domain/monitor/state';
 
+import { recordAlertEvents } from './alertEvents';
 import type { DeviceMonitor } from './types';
+import { queueForWebhooks } from './webhookQueue';
 
 export const DEVICE_CHECK = 'device.check';
 

@@ -1,12 +1,11 @@
+import type { VisibleChannel } from '@/api/fleet/channels';
 import type { Db } from '@/api/platform/database/types';
+import { readPoints, selectStored, type TimeRange } from '@/api/readings/read';
+import { readTotals } from '@/api/readings/totals';
 import { bucketsFor } from '@/domain/readings/buckets';
 import { MAX_GRAPH_POINTS, type Aggregation, type Series } from '@/domain/readings/calls';
 import type { Totals } from '@/domain/readings/summaries';
 import { SECOND, toIso } from '@/domain/time';
-
-import { readPoints, selectStored, type TimeRange } from './read';
-import type { VisibleChannel } from './series';
-import { readTotals } from './totals';
 
 function pointOf(start: number, totals: Totals, aggregation: Aggregation): Series['points'][number] {
   const [ts, mean] = [toIso(start), totals.sum / totals.count];

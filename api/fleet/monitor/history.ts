@@ -1,12 +1,13 @@
 import { groupBy } from 'es-toolkit';
 
-import type { DeviceMonitor } from '@/api/monitor/types';
 import type { Db } from '@/api/platform/database/types';
 import { byTime, readPoints } from '@/api/readings/read';
 import { seriesOf } from '@/api/readings/series';
 import { readTail } from '@/api/readings/tail';
 import type { RateHistory, Reading } from '@/domain/monitor/readings';
 import { HOUR } from '@/domain/time';
+
+import type { DeviceMonitor } from './types';
 
 /** Drops readings whose channel already has one at that time. Only late ones need the database. Takes them in time order. */
 export async function withoutDuplicates(

@@ -1,11 +1,11 @@
 import { groupBy, uniq } from 'es-toolkit';
 
+import { recordActivity } from '@/api/places/activity';
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { inScope, owned, type Scope } from '@/api/platform/scope';
 import { toFlag } from '@/api/platform/tables';
 import { SLOTS_PER_DEVICE } from '@/api/readings/series';
-import { recordActivity } from '@/api/sites/activity';
 import { repeatedKey, repeatedKeyMessage } from '@/domain/devices/channels';
 import { MAX_ALIASES, MAX_CHANNELS, MAX_TAGS, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
 import { countOf } from '@/domain/measures/format';
