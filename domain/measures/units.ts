@@ -10,8 +10,14 @@ export interface Unit {
   spellings: string[];
 }
 
+/** Also writes a negative power as a division: `W⋅m⁻²` is `w/m2`. */
 function fold(spelling: string): string {
-  return spelling.normalize('NFKC').toLowerCase().replace(/[\s^]/g, '').replace('μ', 'u');
+  return spelling
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[⋅·. ]([a-z]+)\^?[−-](?:1|(\d))$/, '/$1$2')
+    .replace(/[\s^]/g, '')
+    .replace('μ', 'u');
 }
 
 function unit(symbol: string, factor: number, system?: UnitSystem, otherSpellings = '', offset = 0): Unit {
@@ -55,6 +61,8 @@ export const DIMENSIONS = {
     unit('hPa', 0.1, 'metric', 'mbar mb'),
     unit('Pa', 0.001, 'metric'),
     unit('bar', 100, 'metric'),
+    unit('MPa', 1000, 'metric'),
+    unit('mmHg', 0.133322387, 'metric'),
     unit('psi', 6.894757293, 'us'),
     unit('inHg', 3.386389, 'us'),
   ],
@@ -79,10 +87,13 @@ export const DIMENSIONS = {
   current: [unit('A', 1, undefined, 'amp amps'), unit('mA', 0.001)],
   power: [unit('kW', 1), unit('W', 0.001)],
   energy: [unit('kWh', 1), unit('Wh', 0.001), unit('MWh', 1000)],
+  gasShare: [unit('ppm', 1), unit('ppb', 0.001)],
   concentration: [unit('mg/L', 1, undefined, 'ppm g/m3'), unit('µg/m³', 1e-6)],
   conductivity: [unit('µS/cm', 1), unit('mS/cm', 1000, undefined, 'ds/m')],
   turbidity: [unit('NTU', 1, undefined, 'fnu')],
   acidity: [unit('pH', 1), unit('', 1)],
+  rainRate: [unit('mm/h', 1, 'metric', 'mm/hr mm/hour'), unit('cm/h', 10, 'metric'), unit('in/h', 25.4, 'us', 'in/hr')],
+  illuminance: [unit('lx', 1, undefined, 'lux'), unit('klx', 1000, undefined, 'klux')],
   irradiance: [unit('W/m²', 1)],
   vibration: [unit('mm/s', 1, 'metric'), unit('in/s', 25.4, 'us', 'ips')],
   signal: [unit('dBm', 1)],
@@ -96,6 +107,21 @@ export function findUnit(dimension: Dimension, spelling: string): Unit | undefin
   return (
     units.find(({ symbol }) => symbol === spelling) ?? units.find(({ spellings }) => spellings.includes(fold(spelling)))
   );
+}
+
+const UNITS_BY_SPELLING = new Map(
+  Object.entries(DIMENSIONS)
+    .flatMap(([dimension, units]) =>
+      units.flatMap(({ symbol, spellings }) =>
+        spellings.filter(Boolean).map((spelling) => [spelling, { symbol, dimension: dimension as Dimension }] as const),
+      ),
+    )
+    .reverse(),
+);
+
+/** The unit that a spelling stands for where no quantity says which dimension is meant. The first one listed wins. */
+export function recogniseUnit(spelling: string): { symbol: string; dimension: Dimension } | undefined {
+  return UNITS_BY_SPELLING.get(fold(spelling));
 }
 
 /** Null when either unit is not one of the dimension's. */
