@@ -1,7 +1,8 @@
+import { nextScheduledTime } from '../alerts/schedule';
 import { freshFor, isFresh, statusAt, type AlertLevel } from '../devices/status';
 import { MINUTE, SECOND } from '../time';
-import { breachDueAt, channelFreshFor, openAlert, progressOf, resolveAlert } from './progress';
-import type { Monitor, WatchedRule } from './state';
+import { breachDueAt, freshUntil, openAlert, openIfDue, progressOf, resolveAlert } from './progress';
+import type { Monitor, RuleProgress, WatchedRule } from './state';
 
 export interface Moment {
   now: number;
@@ -18,7 +19,12 @@ function offlineAlertDueAt(monitor: Monitor, rule: WatchedRule, { writableSince,
   if (rule.condition !== 'offline' || progress?.alert || progress?.dismissed) return Infinity;
   // A start that lies ahead of now means that the clock was set back since.
   const graceEnd = writableSince > now ? now : writableSince + monitor.config.expected_interval_s * SECOND;
-  return Math.max(offlineAt(monitor), graceEnd);
+  return nextScheduledTime(rule.schedule, Math.max(offlineAt(monitor), graceEnd), monitor.config.timezone);
+}
+
+function openOfflineAlert(monitor: Monitor, rule: WatchedRule): void {
+  const at = nextScheduledTime(rule.schedule, offlineAt(monitor), monitor.config.timezone);
+  openAlert(monitor, rule, at, monitor.state.last_seen_at ?? at);
 }
 
 /** The short wait lets a device that sends each channel in its own message finish. */
@@ -29,13 +35,18 @@ function blindNoticeDueAt({ config, state }: Monitor, rule: WatchedRule): number
 }
 
 /**
- * When the rule's channel counts as silent although its device reports. A channel fed by the device's latest message
+ * When a channel counts as silent although its device reports. A channel fed by the device's latest message
  * goes stale together with the device, which is then offline and not blind.
  */
-function blindAt({ config, state }: Monitor, { slot }: WatchedRule): number {
+function silentAt(monitor: Monitor, slot: number | null): number {
+  const { config, state } = monitor;
   if (slot === null || state.last_seen_at === null) return Infinity;
-  const staleAt = (state.times[slot] ?? -Infinity) + channelFreshFor(config, slot) + 1;
+  const staleAt = freshUntil(monitor, slot) + 1;
   return staleAt <= state.last_seen_at + 2 * config.expected_interval_s * SECOND ? staleAt : Infinity;
+}
+
+function blindAt(monitor: Monitor, rule: WatchedRule): number {
+  return Math.min(silentAt(monitor, rule.slot), silentAt(monitor, rule.only_while?.slot ?? null));
 }
 
 function watchSight(monitor: Monitor, rule: WatchedRule, online: boolean, now: number): void {
@@ -72,27 +83,25 @@ function settleStatus(monitor: Monitor, now: number): void {
   monitor.events.push({ type: 'status', at, status, alert_level: level });
 }
 
+function isIdle({ alert, breach_since, only_while_since, dismissed, blind_since }: RuleProgress): boolean {
+  return (alert ?? breach_since ?? only_while_since ?? dismissed ?? blind_since) === undefined;
+}
+
 /** Does all that the passing of time brings about, and brings the status up to date. Safe to repeat. */
 export function advance(monitor: Monitor, moment: Moment): void {
   const { config, state } = monitor;
   const { now } = moment;
   const online = isFresh(state.last_seen_at, config.expected_interval_s, now);
   for (const rule of config.rules) {
-    const breachDue = breachDueAt(monitor, rule);
-    if (breachDue <= now) openAlert(monitor, rule, breachDue);
-    if (offlineAlertDueAt(monitor, rule, moment) <= now) openAlert(monitor, rule, offlineAt(monitor));
+    openIfDue(monitor, rule, now);
+    if (offlineAlertDueAt(monitor, rule, moment) <= now) openOfflineAlert(monitor, rule);
     if (rule.condition === 'offline' && online && state.rules[rule.id]) {
       resolveAlert(monitor, rule.id, now, 'recovered');
       state.rules[rule.id].dismissed = undefined;
     }
     watchSight(monitor, rule, online, now);
     const progress = state.rules[rule.id];
-    if (
-      progress &&
-      (progress.alert ?? progress.breach_since ?? progress.dismissed ?? progress.blind_since) === undefined
-    ) {
-      delete state.rules[rule.id];
-    }
+    if (progress && isIdle(progress)) delete state.rules[rule.id];
   }
   settleStatus(monitor, now);
 }

@@ -1,9 +1,14 @@
+import { nextScheduledTime } from '../alerts/schedule';
 import { freshFor } from '../devices/status';
 import { SECOND } from '../time';
 import type { Monitor, MonitorConfig, ResolveCause, RuleProgress, WatchedRule } from './state';
 
-export function progressOf({ state }: Monitor, { id, slot, condition, threshold }: WatchedRule): RuleProgress {
-  return (state.rules[id] ??= { watched: { slot, condition, threshold } });
+type Test = Pick<WatchedRule, 'condition' | 'threshold' | 'clear_threshold'>;
+
+export function progressOf({ state }: Monitor, rule: WatchedRule): RuleProgress {
+  const { id, slot, condition, threshold, only_while } = rule;
+  state.rules[id] ??= { watched: { slot, condition, threshold, only_while } };
+  return state.rules[id];
 }
 
 export function channelFreshFor(config: MonitorConfig, slot: number | null): number {
@@ -12,32 +17,71 @@ export function channelFreshFor(config: MonitorConfig, slot: number | null): num
   );
 }
 
-/** Strict. A negative `rate_change` threshold means a fall faster than that. */
-export function inBreach(
-  { condition, threshold }: Pick<WatchedRule, 'condition' | 'threshold'>,
-  measure: number,
-): boolean {
-  const watchesLow = condition === 'below' || (condition === 'rate_change' && threshold < 0);
-  return watchesLow ? measure < threshold : measure > threshold;
+/** The last moment at which rules may trust the channel's newest value. */
+export function freshUntil({ config, state }: Monitor, slot: number): number {
+  return (state.times[slot] ?? -Infinity) + channelFreshFor(config, slot);
 }
 
-/** When a breach under way opens its alert with no further reading. Never, if the last value is stale by then. */
-export function breachDueAt({ config, state }: Monitor, rule: WatchedRule): number {
-  const since = state.rules[rule.id]?.breach_since;
-  if (since === undefined || rule.slot === null) return Infinity;
-  const due = since + rule.duration_s * SECOND;
-  return due <= (state.times[rule.slot] ?? -Infinity) + channelFreshFor(config, rule.slot) ? due : Infinity;
+/** A negative `rate_change` threshold means a fall faster than that. */
+export function watchesLow({ condition, threshold }: Test): boolean {
+  return condition === 'below' || (condition === 'rate_change' && threshold < 0);
 }
 
-export function openAlert(monitor: Monitor, rule: WatchedRule, at: number): void {
+/** Strict: the threshold itself is no breach. */
+export function inBreach(test: Test, measure: number): boolean {
+  return watchesLow(test) ? measure < test.threshold : measure > test.threshold;
+}
+
+/** Between the threshold and "Clears at" a value is neither in breach nor clear. */
+export function isClear(test: Test, measure: number): boolean {
+  const level = test.clear_threshold ?? test.threshold;
+  return !inBreach(test, measure) && (watchesLow(test) ? measure >= level : measure <= level);
+}
+
+/** Since when the rule's "Only while" has held: always, if it has none, and Infinity while it does not hold. */
+export function onlyWhileHeldSince({ state }: Monitor, { id, only_while: onlyWhile }: WatchedRule): number {
+  if (!onlyWhile) return -Infinity;
+  const value = state.values[onlyWhile.slot];
+  if (typeof value !== 'number' || !inBreach(onlyWhile, value)) return Infinity;
+  return state.rules[id]?.only_while_since ?? state.times[onlyWhile.slot] ?? Infinity;
+}
+
+/** A pump that has just started has had no flow for hours, so a breach counts from when "Only while" held too. */
+function breachStart(monitor: Monitor, rule: WatchedRule): number {
+  const since = monitor.state.rules[rule.id]?.breach_since;
+  return since === undefined ? Infinity : Math.max(since, onlyWhileHeldSince(monitor, rule));
+}
+
+/** When a breach under way opens its alert with no further reading. Never, if a value is stale by then. */
+export function breachDueAt(monitor: Monitor, rule: WatchedRule): number {
+  const { config, state } = monitor;
+  const start = breachStart(monitor, rule);
+  if (start === Infinity || rule.slot === null) return Infinity;
+  const duration = state.rules[rule.id].dismissed ? 0 : rule.duration_s * SECOND;
+  // Not before the newest reading, so that a shorter duration or longer hours do not date an alert back.
+  const earliest = Math.max(start + duration, state.times[rule.slot] ?? start);
+  const due = nextScheduledTime(rule.schedule, earliest, config.timezone);
+  const isFresh =
+    due <= freshUntil(monitor, rule.slot) && due <= freshUntil(monitor, rule.only_while?.slot ?? rule.slot);
+  return isFresh ? due : Infinity;
+}
+
+export function openIfDue(monitor: Monitor, rule: WatchedRule, time: number): void {
+  const due = breachDueAt(monitor, rule);
+  if (due <= time) openAlert(monitor, rule, due, breachStart(monitor, rule));
+}
+
+export function openAlert(monitor: Monitor, rule: WatchedRule, at: number, startedAt: number): void {
   const progress = progressOf(monitor, rule);
   progress.alert = { id: monitor.newAlertId(), opened_at: at };
-  progress.breach_since = progress.dismissed = undefined;
+  progress.breach_since = undefined;
+  progress.dismissed = undefined;
   monitor.events.push({
     type: 'opened',
     rule_id: rule.id,
     alert_id: progress.alert.id,
     at,
+    started_at: startedAt,
     value: progress.measure ?? null,
   });
 }
@@ -53,5 +97,6 @@ export function resolveAlert({ state, events }: Monitor, ruleId: string, at: num
     at: Math.max(at, progress.alert.opened_at),
     cause,
   });
-  progress.alert = progress.clear_since = undefined;
+  progress.alert = undefined;
+  progress.clear_since = undefined;
 }

@@ -1,6 +1,15 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
-import { breachDueAt, channelFreshFor, inBreach, openAlert, progressOf, resolveAlert } from './progress';
-import type { Monitor, WatchedRule } from './state';
+import {
+  channelFreshFor,
+  freshUntil,
+  inBreach,
+  isClear,
+  onlyWhileHeldSince,
+  openIfDue,
+  progressOf,
+  resolveAlert,
+} from './progress';
+import type { Monitor, OnlyWhile, WatchedRule } from './state';
 
 /** How far ahead of the server's clock a reading may be dated. */
 export const FUTURE_ALLOWANCE = 10 * MINUTE;
@@ -37,23 +46,42 @@ function evaluate(monitor: Monitor, rule: WatchedRule, { slot, ts }: Reading, me
   if (!breached && !monitor.state.rules[rule.id]) return;
 
   // A batch must give the alerts that its readings would have given had each arrived on time.
-  const due = breachDueAt(monitor, rule);
-  if (due < ts) openAlert(monitor, rule, due);
+  openIfDue(monitor, rule, ts - 1);
 
   const progress = progressOf(monitor, rule);
-  const wentStale = ts - (monitor.state.times[slot] ?? ts) > channelFreshFor(monitor.config, slot);
+  const clear = isClear(rule, measure);
+  const wentStale = ts > freshUntil(monitor, slot);
   if (wentStale || !breached) progress.breach_since = undefined;
-  if (wentStale || breached) progress.clear_since = undefined;
+  if (wentStale || !clear) progress.clear_since = undefined;
   if (!breached) progress.dismissed = undefined;
   progress.measure = measure;
 
-  const duration = rule.duration_s * SECOND;
   if (breached && !progress.alert) {
     progress.breach_since = Math.min(progress.breach_since ?? ts, ts);
-    if (progress.dismissed || ts - progress.breach_since >= duration) openAlert(monitor, rule, ts);
-  } else if (!breached && progress.alert) {
+  } else if (clear && progress.alert) {
     progress.clear_since = Math.min(progress.clear_since ?? ts, ts);
-    if (ts - progress.clear_since >= duration) resolveAlert(monitor, rule.id, ts, 'recovered');
+    if (ts - progress.clear_since >= rule.duration_s * SECOND) resolveAlert(monitor, rule.id, ts, 'recovered');
+  }
+}
+
+function evaluateOnlyWhile(monitor: Monitor, rule: WatchedRule, test: OnlyWhile, { ts, value }: Reading): void {
+  openIfDue(monitor, rule, ts - 1);
+  const heldSince = ts > freshUntil(monitor, test.slot) ? ts : Math.min(onlyWhileHeldSince(monitor, rule), ts);
+  const holds = inBreach(test, value);
+  const progress = progressOf(monitor, rule);
+  progress.only_while_since = holds ? heldSince : undefined;
+  if (!holds) progress.dismissed = undefined;
+}
+
+/** History is not judged, so no duration may run across it. */
+function cancelDurations({ state }: Monitor, rule: WatchedRule, slot: number): void {
+  const progress = state.rules[rule.id];
+  if (!progress) return;
+  if (slot === rule.slot) {
+    progress.breach_since = undefined;
+    progress.clear_since = undefined;
+  } else {
+    progress.only_while_since = undefined;
   }
 }
 
@@ -66,34 +94,46 @@ function followPosition({ config, state }: Monitor): void {
   if (typeof lat === 'number' && typeof lon === 'number' && (lat !== 0 || lon !== 0)) state.fix = [lat, lon];
 }
 
+/** Judges one reading and makes it its channel's newest. Rules left with a breach under way are added to `breached`. */
+function takeReading(
+  monitor: Monitor,
+  reading: Reading,
+  now: number,
+  rateHistory: RateHistory | undefined,
+  breached: WatchedRule[],
+): void {
+  const { config, state } = monitor;
+  const { slot, ts, value } = reading;
+  const newest = state.times[slot] ?? -Infinity;
+  if (ts <= newest) {
+    if (newest <= now + FUTURE_ALLOWANCE) return;
+    // The server's clock has been set back. Waiting for it to reach `newest` again would silence the rules.
+    state.high_water = Math.max(state.high_water ?? newest, newest);
+  }
+  const isHistory = now - ts > DAY && now - ts > channelFreshFor(config, slot);
+  for (const rule of config.rules) {
+    const onlyWhile = rule.only_while?.slot === slot ? rule.only_while : undefined;
+    if (rule.slot !== slot && !onlyWhile) continue;
+    if (isHistory) cancelDurations(monitor, rule, slot);
+    else if (onlyWhile) evaluateOnlyWhile(monitor, rule, onlyWhile, reading);
+    else if (rule.condition !== 'rate_change') evaluate(monitor, rule, reading, value);
+    else evaluate(monitor, rule, reading, changePerHour(rateHistory?.get(slot) ?? [reading], reading));
+    if (state.rules[rule.id]?.breach_since !== undefined) breached.push(rule);
+  }
+  state.values[slot] = value;
+  state.times[slot] = ts;
+}
+
 /** Takes in newly stored readings, which must be in time order. */
 export function observe(monitor: Monitor, readings: Reading[], now: number, rateHistory?: RateHistory): void {
-  const { config, state } = monitor;
-  const tracked = config.channels.some(({ quantity }) => quantity === 'latitude');
+  const tracked = monitor.config.channels.some(({ quantity }) => quantity === 'latitude');
+  const breached: WatchedRule[] = [];
   for (let index = 0; index < readings.length; index++) {
-    const reading = readings[index];
-    const { slot, ts, value } = reading;
-    const newest = state.times[slot] ?? -Infinity;
-    if (ts <= newest) {
-      if (newest <= now + FUTURE_ALLOWANCE) continue;
-      // The server's clock has been set back. Waiting for it to reach `newest` again would silence the rules.
-      state.high_water = Math.max(state.high_water ?? newest, newest);
-    }
-    const isHistory = now - ts > DAY && now - ts > channelFreshFor(config, slot);
-    for (const rule of config.rules) {
-      if (rule.slot !== slot) continue;
-      if (isHistory) {
-        // History is not judged, so no duration may run across it.
-        const progress = state.rules[rule.id];
-        if (progress) progress.breach_since = progress.clear_since = undefined;
-        continue;
-      }
-      const measure =
-        rule.condition === 'rate_change' ? changePerHour(rateHistory?.get(slot) ?? [reading], reading) : value;
-      evaluate(monitor, rule, reading, measure);
-    }
-    state.values[slot] = value;
-    state.times[slot] = ts;
-    if (tracked && readings[index + 1]?.ts !== ts) followPosition(monitor);
+    const { ts } = readings[index];
+    takeReading(monitor, readings[index], now, rateHistory, breached);
+    if (readings[index + 1]?.ts === ts) continue;
+    // Readings of one instant count together: a pump that stops sends "no flow" and "not running" in either order.
+    if (breached.length > 0) for (const rule of breached.splice(0)) openIfDue(monitor, rule, ts);
+    if (tracked) followPosition(monitor);
   }
 }

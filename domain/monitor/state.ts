@@ -1,7 +1,15 @@
+import type { Schedule } from '../alerts/schedule';
 import type { Condition, Severity } from '../alerts/schemas';
 import type { ChannelSpec } from '../devices/schemas';
 import type { Standing } from '../devices/status';
 import type { LastMessage } from '../readings/calls';
+
+/** Another channel of the device, which must be above or below its threshold for an alert to open. */
+export interface OnlyWhile {
+  slot: number;
+  condition: 'above' | 'below';
+  threshold: number;
+}
 
 export interface WatchedRule {
   id: string;
@@ -9,13 +17,18 @@ export interface WatchedRule {
   slot: number | null;
   condition: Condition;
   threshold: number;
+  clear_threshold?: number | null;
   duration_s: number;
   severity: Severity;
+  only_while?: OnlyWhile;
+  schedule?: Schedule;
 }
 
 /** Only the rules in force: none that is disabled, and none at all for an archived device. */
 export interface MonitorConfig {
   expected_interval_s: number;
+  /** The site's. */
+  timezone: string;
   channels: Pick<ChannelSpec, 'slot' | 'expected_interval_s' | 'quantity'>[];
   rules: WatchedRule[];
 }
@@ -23,11 +36,12 @@ export interface MonitorConfig {
 /** Where a rule stands. A rule with nothing under way has no entry. */
 export interface RuleProgress {
   /** What the rule watched when this was noted, so that an edit can be recognised. */
-  watched: Pick<WatchedRule, 'slot' | 'condition' | 'threshold'>;
+  watched: Pick<WatchedRule, 'slot' | 'condition' | 'threshold' | 'only_while'>;
   /** The last number held against the threshold: a value, or a change per hour. */
   measure?: number;
   breach_since?: number;
   clear_since?: number;
+  only_while_since?: number;
   alert?: { id: string; opened_at: number };
   /** The alert was resolved by hand while its condition still held. */
   dismissed?: true;
@@ -54,7 +68,7 @@ export interface MonitorState extends Standing {
 export type ResolveCause = 'recovered' | 'by_hand' | 'rule_changed' | 'rule_removed';
 
 export type MonitorEvent =
-  | { type: 'opened'; rule_id: string; alert_id: string; at: number; value: number | null }
+  | { type: 'opened'; rule_id: string; alert_id: string; at: number; started_at: number; value: number | null }
   | { type: 'resolved'; rule_id: string; alert_id: string; at: number; cause: ResolveCause }
   | { type: 'blind'; rule_id: string; at: number }
   | ({ type: 'status'; at: number } & Standing);

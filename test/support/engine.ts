@@ -4,6 +4,8 @@ import { advance, nextDeadline } from '@/domain/monitor/clockwork';
 import { observe } from '@/domain/monitor/readings';
 import { initialState } from '@/domain/monitor/state';
 
+import { SITE_ZONE } from './alertModel';
+
 /** One device in the pure engine, woken only at the deadlines that the engine itself asks for. */
 export function engineDevice(rules, intervalS: number, startAt: number) {
   let alertCount = 0;
@@ -12,6 +14,7 @@ export function engineDevice(rules, intervalS: number, startAt: number) {
   const monitor = {
     config: {
       expected_interval_s: intervalS,
+      timezone: SITE_ZONE,
       channels: [0, 1].map((slot) => ({ slot, expected_interval_s: null, quantity: null })),
       rules: rules.map((rule) => ({
         id: rule.condition,
@@ -48,7 +51,8 @@ export function engineDevice(rules, intervalS: number, startAt: number) {
     alerts: (ruleId = monitor.config.rules[0].id) =>
       monitor.events
         .filter((event) => event.type === 'opened' && event.rule_id === ruleId)
-        .map(({ at, alert_id: id }) => ({
+        .map(({ at, started_at, alert_id: id }) => ({
+          started_at,
           opened_at: at,
           resolved_at: monitor.events.find((event) => event.type === 'resolved' && event.alert_id === id)?.at ?? null,
         })),
