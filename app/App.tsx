@@ -18,8 +18,9 @@ import { selectOwner } from '@/store/selectors';
 import { startSync } from '@/store/sync';
 
 import { AlertWatcher } from './alerts/AlertWatcher';
-import { ConnectivityBanner, QueueBanner } from './navigation/ConnectivityBanner';
+import { ConnectivityBanner } from './navigation/ConnectivityBanner';
 import { Navigation } from './navigation/Navigation';
+import { QueueBanner } from './navigation/QueueBanner';
 import { Toasts } from './navigation/Toasts';
 
 void SplashScreen.preventAutoHideAsync();

@@ -1,28 +1,14 @@
-import { union } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
-import type { QueuedWrite } from '@/store/queue/slice';
+import { countDeliveries, deliveredSince } from '@/store/estate/overlay';
+import { listWithEdits, type ListedEdit, type MaybePending } from '@/store/queue/edits';
 import { selectPendingWrites } from '@/store/selectors';
 
 import { useAppSelector } from './useStore';
 
-/** A pending item that the server has never seen holds only the fields that were sent. */
-export type MaybePending<Item> = Item & { pending?: boolean };
+export type { MaybePending };
 
-function applyWrite<Item extends { id: string }>(
-  items: MaybePending<Item>[],
-  path: string,
-  { method, url, body }: QueuedWrite,
-  pending: boolean,
-): MaybePending<Item>[] {
-  const sent = { ...(body as Item), pending };
-  const isTarget = ({ id }: Item): boolean => url === `${path}/${id}`;
-  if (url === path) return items.some(({ id }) => id === sent.id) ? items : [sent, ...items];
-  if (method === 'DELETE') return items.filter((item) => !isTarget(item));
-  return items.map((item) => (isTarget(item) ? { ...item, ...sent } : item));
-}
-
-/** The items of the resource at `path`, as they will be once the queued writes have gone through. */
+/** The items of the list at `path`, with the edits of the writes that were not yet made when it was read. */
 export function useWithQueued<Item extends { id: string }>(
   path: string,
   items: Item[] | undefined,
@@ -30,15 +16,14 @@ export function useWithQueued<Item extends { id: string }>(
 ): MaybePending<Item>[] {
   const orgId = useAppSelector((state) => state.session.orgId);
   const queue = useAppSelector(selectPendingWrites);
-  // A write that has left the queue is shown until the items have been read again, so that nothing blinks.
-  const [shown, setShown] = useState({ asOf, queue, writes: queue });
-  if (shown.asOf !== asOf || shown.queue !== queue)
-    setShown({ asOf, queue, writes: shown.asOf === asOf ? union(shown.writes, queue) : queue });
-  return useMemo(
-    () =>
-      shown.writes
-        .filter((write) => write.orgId === orgId && write.url.startsWith(path))
-        .reduce((list, write) => applyWrite(list, path, write, shown.queue.includes(write)), items ?? []),
-    [shown, orgId, path, items],
-  );
+  const [read, setRead] = useState({ asOf, deliveries: countDeliveries() });
+  if (read.asOf !== asOf) setRead({ asOf, deliveries: countDeliveries() });
+  return useMemo(() => {
+    const [delivered, pending] = [deliveredSince(read.deliveries), queue].map((writes) =>
+      writes
+        .filter((write) => write.orgId === orgId)
+        .flatMap(({ edits }) => edits.filter(({ kind }) => kind === path) as ListedEdit<Item>[]),
+    );
+    return listWithEdits(items ?? [], delivered, pending);
+  }, [read, queue, orgId, path, items]);
 }

@@ -1,9 +1,11 @@
 import type { BodyInputOf } from '@/domain/call';
 import * as calls from '@/domain/groups/calls';
 import type { Group, GroupRule } from '@/domain/groups/schemas';
+import { changesBetween } from '@/domain/patches';
 
 import { newId } from './ids';
 import { afterRuleSaved } from './push';
+import { submitChange, submitNew, submitRemoval } from './queue/listed';
 import { submit } from './queue/sender';
 import { newIdentity } from './sites';
 
@@ -34,18 +36,18 @@ export async function removeGroup({ id, name }: Group): Promise<void> {
   );
 }
 
-/** Without an id, the rule is new. */
-export async function saveGroupRule({
-  id,
-  group_id: groupId,
-  ...body
-}: Omit<GroupRule, 'id'> & { id?: string }): Promise<void> {
-  const options = { label: `Save the rule ${body.name}` };
-  if (id) await submit(calls.updateGroupRule, { params: { id }, body }, options);
-  else await submit(calls.createGroupRule, { body: { ...body, id: newId(), group_id: groupId } }, options);
+/** A threshold means something only with its quantity, unit and condition. */
+const WATCH = ['quantity', 'unit', 'condition', 'threshold'] as const;
+
+/** Makes a new rule, or sends how the fields differ from the `original` that the form showed. */
+export async function saveGroupRule(fields: Omit<GroupRule, 'id'>, original?: GroupRule): Promise<void> {
+  const body = fields.condition === 'offline' ? { ...fields, quantity: null, unit: '', threshold: 0 } : fields;
+  const label = `Save the rule ${body.name}`;
+  if (original) await submitChange(calls.updateGroupRule, original.id, changesBetween(original, body, [WATCH]), label);
+  else await submitNew(calls.createGroupRule, { ...body, id: newId() }, label);
   void afterRuleSaved(body);
 }
 
 export async function removeGroupRule({ id, name }: GroupRule): Promise<void> {
-  await submit(calls.deleteGroupRule, { params: { id } }, { label: `Delete the rule ${name}` });
+  await submitRemoval(calls.deleteGroupRule, id, `Delete the rule ${name}`);
 }

@@ -1,19 +1,27 @@
 import { createRule, deleteRule, setRuleAudiences, updateRule } from '@/domain/alerts/calls';
 import type { Audience, Rule } from '@/domain/alerts/schemas';
 import { countOf } from '@/domain/measures/format';
+import { changesBetween } from '@/domain/patches';
 
 import { newId } from './ids';
 import { store } from './index';
 import { afterRuleSaved } from './push';
+import { submitChange, submitNew, submitRemoval } from './queue/listed';
 import { submit } from './queue/sender';
 import { toastShown } from './toasts';
 
-/** Creates the rule unless an id is given. */
-export async function saveRule(body: Omit<Rule, 'id' | 'group_rule_id'>, id?: string): Promise<void> {
-  const options = { label: `Save the rule ${body.name}` };
-  const saved = id
-    ? await submit(updateRule, { params: { id }, body }, options)
-    : await submit(createRule, { body: { ...body, id: newId() } }, options);
+type RuleFields = Omit<Rule, 'id' | 'group_rule_id'>;
+
+/** A threshold means something only with its channel and condition. */
+const WATCH = ['channel_id', 'condition', 'threshold'] as const;
+
+/** Makes a new rule, or sends how the fields differ from the `original` that the form showed. */
+export async function saveRule(fields: RuleFields, original?: Rule): Promise<void> {
+  const body = fields.condition === 'offline' ? { ...fields, channel_id: null, threshold: 0 } : fields;
+  const label = `Save the rule ${body.name}`;
+  const saved = original
+    ? await submitChange(updateRule, original.id, changesBetween(original, body, [WATCH]), label)
+    : await submitNew(createRule, { ...body, id: newId() }, label);
   const warnings = saved.pending ? [] : saved.data.warnings;
   store.dispatch(
     saved.pending
@@ -30,5 +38,5 @@ export async function saveAudiences(ruleIds: string[], audience: Audience): Prom
 }
 
 export async function removeRule({ id, name }: Rule): Promise<void> {
-  await submit(deleteRule, { params: { id } }, { label: `Delete the rule ${name}` });
+  await submitRemoval(deleteRule, id, `Delete the rule ${name}`);
 }

@@ -14,6 +14,7 @@ import { defaultRuleName, watchedChannel } from '@/domain/alerts/describe';
 import { defaultAudience } from '@/domain/alerts/reach';
 import { splitChannelId } from '@/domain/devices/channelId';
 import type { DeviceProfile } from '@/domain/devices/schemas';
+import { resolvePatch } from '@/domain/patches';
 
 import { loadRule, pageOfRules, pageOfUnheardRules, type RuleReader } from './ruleViews';
 import { deleteRules, insertRules, updateRules, type NewRule } from './rules';
@@ -87,12 +88,13 @@ export const ruleRoutes = [
     }),
   ),
 
-  route(calls.updateRule, ({ params: { id }, body, scope, services, write }) =>
+  route(calls.updateRule, ({ params: { id }, body: patch, scope, services, write }) =>
     write(async (tx) => {
       const reader = await readerOf(tx.db, scope, services);
       const rule = await loadRule(reader, id);
       refuseGroupCopies([rule]);
       const device = await ownDevice(tx.db, scope, rule.device_id);
+      const body = resolvePatch(calls.updateRule, rule, patch);
       const retargeted = [body.condition, body.channel_id, body.threshold].some((field) => field !== undefined);
       const threshold = rule.condition === 'offline' ? null : rule.threshold;
       const target = retargeted && targetOf(device, { ...rule, threshold, ...body });

@@ -12,6 +12,7 @@ import type { BodyOf } from '@/domain/call';
 import { createGroup, deleteGroup, getGroup, listGroups, updateGroup } from '@/domain/groups/calls';
 import { canCarryRules, NO_RULES_BY_STATUS } from '@/domain/groups/rules';
 import type { Group } from '@/domain/groups/schemas';
+import { isListChange, resolvePatch } from '@/domain/patches';
 
 import { presentMembers } from './candidates';
 import { loadGroups } from './load';
@@ -63,7 +64,10 @@ async function checkReferences(db: Db, scope: Scope, before: Group, after: Group
   );
 }
 
-async function changeGroup(tx: Tx, scope: Scope, before: Group, body: BodyOf<typeof updateGroup>): Promise<Group> {
+async function changeGroup(tx: Tx, scope: Scope, before: Group, patch: BodyOf<typeof updateGroup>): Promise<Group> {
+  if (before.filter && isListChange(patch.device_ids))
+    throw invalid('device_ids', `${before.name} now picks its members by a filter`);
+  const body = resolvePatch(updateGroup, before, patch);
   if (body.filter && body.device_ids?.length)
     throw invalid('device_ids', 'Give a list of devices or a filter, not both');
   const { id } = before;

@@ -17,6 +17,7 @@ import { canCarryRules, NO_RULES_BY_STATUS, watchedBy, whyUnfit } from '@/domain
 import type { GroupRule } from '@/domain/groups/schemas';
 import { QUANTITIES } from '@/domain/measures/quantities';
 import { findUnit } from '@/domain/measures/units';
+import { resolvePatch } from '@/domain/patches';
 import { sortByName } from '@/domain/search';
 
 import { presentMembers } from './candidates';
@@ -125,9 +126,10 @@ export const groupRuleRoutes = [
     withOutcome(db, scope, services, await seenRule(db, scope, params.id)),
   ),
 
-  route(calls.updateGroupRule, ({ params: { id }, body, scope, services, write }) =>
+  route(calls.updateGroupRule, ({ params: { id }, body: patch, scope, services, write }) =>
     write(async (tx) => {
       const { unit, threshold, ...before } = await seenRule(tx.db, scope, id);
+      const body = resolvePatch(calls.updateGroupRule, before, patch);
       // A threshold means nothing for another quantity.
       const kept = before.quantity && (body.quantity ?? before.quantity) === before.quantity ? { unit, threshold } : {};
       const rule = { ...before, ...body, ...targetOf({ ...before, ...kept, ...body }) };

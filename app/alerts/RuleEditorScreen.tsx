@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { MissingScreen, ReadView } from '@/components/ReadView';
@@ -13,11 +13,7 @@ export function RuleEditorScreen({ route: { params } }: ScreenProps<'RuleEditor'
   const device = useEntity('devices', params.deviceId);
   const site = useEntity('sites', device?.site_id);
   const rules = useDeviceRules(params.deviceId);
-  const current = rules.data?.find(({ id }) => id === params.id);
-  // A queued delete hides the rule at once, and the form has to stay to show a refusal.
-  const [first, setFirst] = useState(current);
-  if (current && current.id !== first?.id) setFirst(current);
-  const rule = current ?? (first?.id === params.id ? first : undefined);
+  const rule = rules.data?.find(({ id }) => id === params.id);
   if (!device) return <MissingScreen thing="Device" />;
   if (site?.shared_by) return <SharedWithYouScreen sharedBy={site.shared_by} />;
   if (rule || !params.id) return <RuleForm key={params.id} device={device} rule={rule} />;

@@ -1,5 +1,5 @@
-import { isEqual, pick } from 'es-toolkit';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { pick } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -20,8 +20,8 @@ import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { textField } from '@/domain/fields';
-import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useUnits } from '@/hooks/useSession';
 import { removeRule, saveRule } from '@/store/rules';
 
@@ -63,19 +63,18 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
   const { data: reach } = useReach();
   const usualAudience = useDefaultAudience();
   const [deleting, setDeleting] = useState(false);
-  const saved = draftOf(device, rule);
 
-  const form = useAppForm(draftSchema, saved, async ({ trigger, audience, ...values }) => {
-    const name = trigger.name || defaultRuleName(trigger, watchedChannel(device, values.channel_id));
-    await saveRule({ ...values, ...trigger, ...(audience ?? usualAudience), name, device_id: device.id }, rule?.id);
-    navigation.goBack();
-  });
+  const form = useEditForm(
+    draftSchema,
+    rule,
+    draftOf(device, rule),
+    async ({ trigger, audience, ...values }, original) => {
+      const name = trigger.name || defaultRuleName(trigger, watchedChannel(device, values.channel_id));
+      await saveRule({ ...values, ...trigger, ...(audience ?? usualAudience), name, device_id: device.id }, original);
+      navigation.goBack();
+    },
+  );
   const draft = useWatch({ control: form.control }) as Draft;
-  // The form can open on a stored copy of the rule, a moment before the server's arrives.
-  const shown = useRef(saved);
-  useEffect(() => {
-    if (!isEqual(shown.current, saved) && isEqual(shown.current, draft)) form.reset((shown.current = saved));
-  });
 
   const { trigger } = draft;
   const { errors, isSubmitted } = form.formState;

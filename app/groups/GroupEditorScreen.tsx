@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/States';
 import { Field } from '@/components/ui/TextField';
 import { canCarryRules, NO_RULES_BY_STATUS } from '@/domain/groups/rules';
 import { groupSchema, type Group } from '@/domain/groups/schemas';
+import { changesBetween } from '@/domain/patches';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
@@ -16,7 +17,6 @@ import { replica } from '@/store/estate/replica';
 import { rollups } from '@/store/estate/rollups';
 import { addGroup, changeGroup } from '@/store/groups';
 
-import { changedFields } from '../sites/shared/changedFields';
 import { useShowAdded } from '../sites/shared/opening';
 import { FilterFields } from './FilterFields';
 import { MemberChooser } from './MemberChooser';
@@ -45,7 +45,9 @@ function GroupForm({ group }: { group: Group | undefined }): ReactNode {
   const [lastFilter, setLastFilter] = useState(start.filter ?? {});
   const form = useAppForm(formSchema, start, async (values) => {
     if (!group) return showAdded(await addGroup(values));
-    await changeGroup(group, changedFields(start.filter ? { ...start, device_ids: [] } : start, values));
+    const before = start.filter ? { ...start, device_ids: [] } : start;
+    const sameWay = !start.filter === !values.filter;
+    await changeGroup(group, changesBetween(before, values, sameWay ? [] : [['filter', 'device_ids']]));
     navigation.goBack();
   });
   const { field: picked } = useController({ control: form.control, name: 'device_ids' });

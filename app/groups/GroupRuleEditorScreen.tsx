@@ -25,8 +25,8 @@ import { groupRuleSchema, type Group, type GroupRule } from '@/domain/groups/sch
 import { countMakes } from '@/domain/groups/table';
 import { countOf } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
-import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useEntity } from '@/hooks/useEstate';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
@@ -78,16 +78,12 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
       ? rule
       : { quantity: commonest, unit: QUANTITIES[commonest][units], enabled: rule?.enabled ?? true },
   };
-  const form = useAppForm(formSchema, start, async ({ trigger, audience, setting }) => {
+  const form = useEditForm(formSchema, rule, start, async ({ trigger, audience, setting }, original) => {
     const name = trigger.name || defaultRuleName(trigger, watchedBy(setting));
-    await saveGroupRule({
-      ...trigger,
-      ...(audience ?? defaultAudience),
-      ...setting,
-      name,
-      id: rule?.id,
-      group_id: group.id,
-    });
+    await saveGroupRule(
+      { ...trigger, ...(audience ?? defaultAudience), ...setting, name, group_id: group.id },
+      original,
+    );
     navigation.goBack();
   });
   const { field: trigger } = useController({ control: form.control, name: 'trigger' });

@@ -24,6 +24,7 @@ import { useSavedList } from '@/hooks/useSavedList';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MaybePending } from '@/hooks/useWithQueued';
 import { serverNow } from '@/store/clock';
+import { submitRemoval } from '@/store/queue/listed';
 import { submit } from '@/store/queue/sender';
 import { toastShown } from '@/store/toasts';
 
@@ -43,13 +44,13 @@ function UnknownRow({
     const { pending } = await submit(
       addUnknownDevice,
       { params: { id }, body: { site_id: siteId } },
-      { label: `Add ${name}` },
+      { label: `Add ${name}`, edits: [{ kind: listUnknownDevices.path, id, remove: true }] },
     );
     if (!pending) dispatch(toastShown(`${name} is now on your map`));
   });
-  const [dismiss] = useAction(() => submit(dismissUnknownDevice, { params: { id } }, { label: `Dismiss ${name}` }));
+  const [dismiss] = useAction(() => submitRemoval(dismissUnknownDevice, id, `Dismiss ${name}`));
   const heard = device.pending ? 'pending' : `heard ${formatClock(device.last_seen_at, serverNow())}`;
-  const disabled = adding || device.pending;
+  const disabled = adding || !!device.pending;
   return (
     <ListRow
       title={name}

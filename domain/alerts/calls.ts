@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { defineCall } from '../call';
 import { idField, idListField, pageOf, pageQuery, textField, timeField } from '../fields';
+import { patchOf } from '../patches';
 import {
   ALERT_STATES,
   alertSchema,
@@ -62,7 +63,7 @@ export const updateRule = defineCall({
   path: '/rules/:id',
   summary: 'Change an alert rule',
   access: 'operator',
-  body: ruleChanges,
+  body: patchOf(ruleChanges),
   response: warnedRuleSchema,
   topics: ['rules'],
 });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { defineCall } from '../call';
 import { idField, pageOf, pageQuery } from '../fields';
+import { patchOf } from '../patches';
 import { groupRuleSchema, groupSchema } from './schemas';
 
 export const MAX_RULES_IN_A_GROUP = 50;
@@ -38,9 +39,9 @@ export const getGroup = defineCall({
 export const updateGroup = defineCall({
   method: 'PATCH',
   path: '/groups/:id',
-  summary: 'Change a group. A list of devices or a filter replaces its members, and its rules follow',
+  summary: 'Change a group. A whole list of devices or a filter replaces its members, and its rules follow',
   access: 'admin',
-  body: groupFields.omit({ id: true }),
+  body: patchOf(groupFields.omit({ id: true })),
   response: groupSchema,
 });
 
@@ -98,7 +99,7 @@ export const updateGroupRule = defineCall({
   path: '/group-rules/:id',
   summary: "Change a group's rule on every member",
   access: 'operator',
-  body: ruleFields.omit({ id: true, group_id: true }),
+  body: patchOf(ruleFields.omit({ id: true, group_id: true })),
   response: appliedRuleSchema,
   topics: ['group_rules'],
 });

@@ -2,17 +2,14 @@ import isEqual from 'fast-deep-equal';
 
 import { ESTATE_KINDS, type Changes, type Estate, type EstateKind } from '@/domain/live/protocol';
 
+import { applyEdit, type EditOf } from '../queue/edits';
+
 const COMPARED_A_STEP = 500;
 
 export type Entity<Kind extends EstateKind> = Estate[Kind][number];
 export type EstateMaps = { readonly [Kind in EstateKind]: ReadonlyMap<string, Entity<Kind>> };
 
-/** What a queued write is expected to do, shown until the server has answered. */
-export type Edit = {
-  [Kind in EstateKind]: { kind: Kind; id: string } & (
-    { create: Entity<Kind> } | { patch: Partial<Entity<Kind>> } | { remove: true }
-  );
-}[EstateKind];
+export type Edit = { [Kind in EstateKind]: { kind: Kind } & EditOf<Entity<Kind>> }[EstateKind];
 
 /** The ids that changed, or `'all'` when the replica was filled or emptied. */
 export type ReplicaChange = Partial<Record<EstateKind, string[]>> | 'all';
@@ -160,10 +157,7 @@ export class Replica {
     let shown = confirmed;
     const entry = this.covered.size > 0 ? this.covered.get(kind + id) : undefined;
     if (entry) entry.confirmed = confirmed;
-    for (const edit of entry?.edits ?? []) {
-      if ('create' in edit) shown ??= edit.create;
-      else shown = 'patch' in edit && shown ? { ...shown, ...edit.patch } : undefined;
-    }
+    for (const edit of entry?.edits ?? []) shown = applyEdit<AnyEntity>(shown, edit);
     if (shown) this.shown[kind].set(id, shown);
     else this.shown[kind].delete(id);
   }

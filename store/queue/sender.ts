@@ -2,18 +2,20 @@ import type { Call, ResponseOf } from '@/domain/call';
 import { SECOND } from '@/domain/time';
 
 import { forgetDeliveredBefore, noteDelivered, SOCKET_LAG } from '../estate/overlay';
-import type { Edit } from '../estate/replica';
 import { CallError, failureOf, send, urlOf, type CallInput, type Failure } from '../http';
 import { newId } from '../ids';
 import { persistor, store } from '../index';
 import { refreshTopics } from '../request';
 import { selectOwner, selectPendingWrites } from '../selectors';
-import { writeQueued, writeRefused, writesRemoved, type QueuedWrite } from './slice';
+import { nextToSend } from './order';
+import { writeFailed, writeQueued, writeRefused, writesRemoved, type QueuedWrite } from './slice';
 import { isSaved } from './storage';
 
 /** How long a screen waits for the answer before it moves on and shows the write as pending. */
 const PATIENCE = 4 * SECOND;
 const RETRY_AFTER = 5 * SECOND;
+/** A fault of the server seldom mends itself in seconds. */
+const RETRY_FAULT_AFTER = 30 * SECOND;
 
 export type Submitted<Data> = { pending: false; data: Data } | { pending: true };
 
@@ -52,21 +54,40 @@ function settle(write: QueuedWrite, reply: Exclude<Reply, 'later'>): void {
   screen?.(reply);
 }
 
+/** Sends what can be sent, and tells how long to wait before the rest is tried again. */
+async function sendInOrder(): Promise<number | undefined> {
+  const failed = new Set<string>();
+  for (;;) {
+    const write = nextToSend(selectPendingWrites(store.getState()), failed);
+    if (!write || !isSaved(write.id)) return failed.size > 0 ? RETRY_FAULT_AFTER : undefined;
+    const reply = await deliver(write);
+    if (reply === 'later') return RETRY_AFTER;
+    if ('failure' in reply && reply.failure.status === 500) {
+      failed.add(write.id);
+      store.dispatch(writeFailed(write.id));
+    } else {
+      settle(write, reply);
+    }
+  }
+}
+
 /** Sends the signed-in user's saved writes, one at a time and in order. */
 export async function sendQueue(): Promise<void> {
   if (sending) return;
   sending = true;
   clearTimeout(retry);
-  for (let write; (write = selectPendingWrites(store.getState())[0]) && isSaved(write.id);) {
-    const reply = await deliver(write);
-    if (reply === 'later') {
-      waiting.forEach((screen) => screen(reply));
-      retry = setTimeout(sendQueue, RETRY_AFTER);
-      break;
-    }
-    settle(write, reply);
-  }
+  const pause = await sendInOrder();
   sending = false;
+  if (pause === undefined) return;
+  waiting.forEach((screen) => screen('later'));
+  retry = setTimeout(sendQueue, pause);
+}
+
+/** Gives up a write that the server keeps failing on, which lets those behind it go. */
+export function discardWrite({ id, topics }: QueuedWrite): void {
+  store.dispatch(writesRemoved([id]));
+  void refreshTopics(topics);
+  void sendQueue();
 }
 
 /**
@@ -76,7 +97,7 @@ export async function sendQueue(): Promise<void> {
 export async function submit<C extends Call>(
   call: C,
   input: CallInput<C>,
-  { label, edits = [] }: { label: string; edits?: Edit[] },
+  { label, edits = [] }: { label: string; edits?: QueuedWrite['edits'] },
 ): Promise<Submitted<ResponseOf<C>>> {
   const state = store.getState();
   const owner = selectOwner(state);

@@ -4,6 +4,7 @@ import type { Call } from '@/domain/call';
 
 import type { Edit } from '../estate/replica';
 import type { Owner } from '../storage/kept';
+import type { ListedEdit } from './edits';
 
 /** Stored on the phone, so its fields are part of the data format. */
 export interface QueuedWrite extends Owner {
@@ -17,8 +18,10 @@ export interface QueuedWrite extends Owner {
   url: string;
   body?: unknown;
   topics: string[];
-  /** How the estate looks once the write has gone through. */
-  edits: Edit[];
+  /** How things look once the write has gone through. */
+  edits: (Edit | ListedEdit)[];
+  /** The server answered with a fault of its own. The write is tried again until it passes or the user discards it. */
+  serverFailed?: boolean;
   /** Why the server refused. A refused write is no longer sent, and is kept only until the user has seen it. */
   refusal?: string;
 }
@@ -31,9 +34,12 @@ export const queueSlice = createSlice({
     writeRefused: (state, { payload }: PayloadAction<{ id: string; refusal: string }>) => {
       Object.assign(state.writes.find(({ id }) => id === payload.id) ?? {}, payload);
     },
+    writeFailed: (state, { payload }: PayloadAction<string>) => {
+      Object.assign(state.writes.find(({ id }) => id === payload) ?? {}, { serverFailed: true });
+    },
     writesRemoved: (state, { payload }: PayloadAction<string[]>) => {
       state.writes = state.writes.filter(({ id }) => !payload.includes(id));
     },
   },
 });
-export const { writeQueued, writeRefused, writesRemoved } = queueSlice.actions;
+export const { writeQueued, writeRefused, writeFailed, writesRemoved } = queueSlice.actions;

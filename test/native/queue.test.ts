@@ -129,3 +129,48 @@ test('a write that the phone cannot keep, or could not read back, is reported an
   expect([requests, app.store.getState().queue.writes]).toEqual([[], []]);
   expect(await write('many edits', ['x'.repeat(2_100_000)])).toMatchObject({ pending: false });
 });
+
+describe('a write that the server answers with 500', () => {
+  const [PUMP, TANK, GROUP] = [1, 2, 3].map((number) => `00000000-0000-4000-8000-00000000000${number}`);
+  const sentTexts = () => [...new Set(requests.map(({ text }) => text))];
+
+  async function change(id: string, text: string) {
+    const outcome = app.submit(
+      { method: 'PATCH', path: '/notes/:id' },
+      { params: { id }, body: { text } },
+      { label: text },
+    );
+    await pass(100);
+    return outcome;
+  }
+
+  beforeEach(async () => {
+    answer = () => (requests.at(-1).text === 'first' ? refusal(500, 'internal')() : accepted());
+    expect(await change(PUMP, 'first')).toEqual({ pending: true });
+    await change(PUMP, 'same thing');
+    await change(GROUP, PUMP);
+    await change(GROUP, 'behind the one that names it');
+    expect(await change(TANK, 'other thing')).toMatchObject({ pending: false });
+  });
+
+  test('is kept through a restart, and holds back only the changes that depend on it', async () => {
+    expect(sentTexts()).toEqual(['first', 'other thing']);
+    await launch();
+    expect(app.store.getState().queue.writes[0]).toMatchObject({ label: 'first', serverFailed: true });
+    await reconnect();
+    expect(sentTexts()).toEqual(['first', 'same thing', PUMP, 'behind the one that names it']);
+  });
+
+  test('is tried again unasked', async () => {
+    answer = accepted;
+    await pass(31_000);
+    expect(await storedCount()).toBe(0);
+  });
+
+  test('can be discarded, which lets the rest go', async () => {
+    requests = [];
+    app.discardWrite(app.store.getState().queue.writes[0]);
+    await pass(100);
+    expect([sentTexts(), await storedCount()]).toEqual([['same thing', PUMP, 'behind the one that names it'], 0]);
+  });
+});

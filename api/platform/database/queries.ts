@@ -42,6 +42,11 @@ export async function lockOrg(tx: Tx, orgId: string): Promise<void> {
   await locked(tx, tx.db.selectFrom('orgs').select('id').where('id', '=', orgId)).execute();
 }
 
+/** Makes the transactions that name the same thing take turns, whichever rows hold it. */
+export async function lockName(tx: Tx, name: string): Promise<void> {
+  if (tx.engine === 'postgres') await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx.db);
+}
+
 /** A search that ignores case and takes `%` and `_` as text. Without search text every row passes. */
 export function containsText(column: string, text: string | undefined): Expression<SqlBool> {
   if (!text) return sql`true`;

@@ -1,8 +1,9 @@
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 
 import { isRole, roleAllows } from '@/domain/accounts/roles';
-import type { Call } from '@/domain/call';
+import { fillPath, type Call } from '@/domain/call';
 
+import { lockName } from '../database/queries';
 import type { Tx } from '../database/types';
 import type { Scope, Session } from '../scope';
 import type { Services } from '../services';
@@ -53,7 +54,10 @@ async function answer(
   if (earlier) return earlier.answer;
 
   const write = (work: (tx: Tx) => Promise<unknown>): Promise<unknown> =>
-    database.write((tx) => {
+    database.write(async (tx) => {
+      // Edits of one thing take turns, so that each reads what the one before it wrote.
+      if (scope && (call.method === 'PATCH' || call.method === 'DELETE'))
+        await lockName(tx, scope.org_id + fillPath(call.path, request.params as Record<string, string>));
       if (scope) call.topics?.forEach((topic) => tx.announce({ topic, org_id: scope.org_id }));
       return attempt ? runOnce(tx, call, attempt, () => work(tx)) : work(tx);
     });
