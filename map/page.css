@@ -1,11 +1,5 @@
 @import 'leaflet/dist/leaflet.css';
 
-@font-face {
-  font-family: Inter;
-  font-weight: 400;
-  src: url('@fontsource/inter/files/inter-latin-400-normal.woff2');
-}
-
 html,
 body {
   height: 100%;
@@ -40,16 +34,16 @@ body {
   pointer-events: none;
 }
 
-#things {
+#features {
   position: fixed;
   inset: 0;
   contain: strict;
   pointer-events: none;
 }
-#things.outdated {
+#features.outdated {
   opacity: 0;
 }
-#things button {
+#features button {
   position: absolute;
   padding: 0;
   border: 0;

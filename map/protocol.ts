@@ -108,21 +108,21 @@ export const DEFAULT_OPTIONS: MapOptions = {
   layers: [],
 };
 
-export interface PinLook extends Standing {
+export interface PinAppearance extends Standing {
   badge: Badge | null;
 }
 
 const BADGE_NAMES = [null, ...(Object.keys(BADGES) as Badge[])];
 
-/** Every look there is. A pin's crosses the bridge as its place in this list. */
-export const LOOKS: readonly PinLook[] = STATUSES.flatMap((status) =>
+/** Every appearance there is. A pin's crosses the bridge as its place in this list. */
+export const APPEARANCES: readonly PinAppearance[] = STATUSES.flatMap((status) =>
   ALERT_LEVELS.flatMap((alert_level) => BADGE_NAMES.map((badge) => ({ status, alert_level, badge }))),
 );
 
-/** The look of a pin that a filter leaves out. */
+/** The appearance of a pin that a filter leaves out. */
 export const HIDDEN = -1;
 
-export function lookCode({ status, alert_level, badge }: PinLook): number {
+export function appearanceCode({ status, alert_level, badge }: PinAppearance): number {
   const standing = STATUSES.indexOf(status) * ALERT_LEVELS.length + ALERT_LEVELS.indexOf(alert_level);
   return standing * BADGE_NAMES.length + BADGE_NAMES.indexOf(badge);
 }
@@ -130,8 +130,8 @@ export function lookCode({ status, alert_level, badge }: PinLook): number {
 export type SiteRow = [id: string, lat: number, lon: number, name: string, use: Use | null];
 export type AreaRow = Pick<Area, 'id' | 'site_id' | 'name' | 'hectares' | 'geometry'>;
 /** A source numbers its pins from 0 up. That slot crosses the bridge, and is looked up, far more cheaply than an id. */
-export type LookRow = [slot: number, look: number, measure: number | null];
-export type PinRow = [...LookRow, lat: number, lon: number, icon: DeviceIcon, id: string];
+export type AppearanceRow = [slot: number, appearance: number, measure: number | null];
+export type PinRow = [...AppearanceRow, lat: number, lon: number, icon: DeviceIcon, id: string];
 export type LabelRow = [id: string, name: string, text: string, stale: boolean];
 
 /** What has changed since the last batch. */
@@ -143,7 +143,7 @@ export interface Batch {
   areas?: AreaRow[];
   /** New and moved pins. */
   pins?: [siteId: string, pins: PinRow[]][];
-  looks?: LookRow[];
+  appearances?: AppearanceRow[];
   /** The slots of pins that a filter now leaves out, which can be nearly all of them at once. */
   hidden?: number[];
   /** Only for the pins in sight, so that the readings of all the others never cross the bridge. */

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
-import { buildMap, MAP_PAGE } from './buildMap';
+import { BASE_MAP_FOLDER, buildMap, MAP_FOLDER } from './buildMap';
 import { buildServiceWorker } from './buildServiceWorker';
 import { expoExport } from './expoExport';
 
@@ -57,13 +57,14 @@ const STEPS: Record<string, Step> = {
         supported: { 'dynamic-import': false },
       }),
   },
-  map: { title: 'the map', inputs: ['map', 'domain', 'constants'], output: MAP_PAGE, run: buildMap },
+  map: { title: 'the map', inputs: ['map', 'domain', 'constants'], output: MAP_FOLDER, run: buildMap },
   web: {
     title: 'the web app',
     inputs: APP_INPUTS,
     output: 'dist/web',
     async run() {
       expoExport('dist/web', ['--platform', 'web']);
+      cpSync(BASE_MAP_FOLDER, 'dist/web/basemap', { recursive: true });
       await buildServiceWorker('dist/web');
     },
   },

@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { join } from 'node:path';
 
 import * as materialIcons from '@mdi/js';
 import { camelCase } from 'es-toolkit';
@@ -11,13 +12,15 @@ import { QUANTITIES } from '@/domain/measures/quantities';
 import { USES } from '@/domain/sites/uses';
 import { WEATHER_ICONS } from '@/map/protocol';
 
-import { buildGround } from './buildGround';
+import { buildBaseMap } from './buildBaseMap';
 
-export const MAP_PAGE = 'assets/generated/map.html';
+export const MAP_FOLDER = 'assets/generated/map';
+export const MAP_PAGE = join(MAP_FOLDER, 'map.html');
+export const BASE_MAP_FOLDER = join(MAP_FOLDER, 'basemap');
+const WEB_MAP_PAGE = join(MAP_FOLDER, 'map-web.html');
 
-/** The page may use what is inside it, and can reach nothing else. */
-const POLICY =
-  "default-src 'none'; script-src 'unsafe-inline'; worker-src blob:; style-src 'unsafe-inline'; font-src data:; connect-src data:";
+/** The page may use what is inside it, and can reach no other host. */
+const POLICY = "default-src 'none'; script-src 'unsafe-inline'; worker-src blob:; style-src 'unsafe-inline'";
 
 function iconPaths(): Record<string, string> {
   const worn = [BADGES, DEVICE_TYPES, QUANTITIES, USES].flatMap((table) => Object.values<{ icon: string }>(table));
@@ -56,34 +59,47 @@ async function bundle(entryPoint: string, { loader, define }: BuildOptions): Pro
   return outputFiles[0].text;
 }
 
-/** One file that needs no network. The ground comes after the script, so that pins are drawn without waiting for it. */
-export async function buildMap(): Promise<void> {
-  const painter = await bundle('map/painter/paintWorker.ts', {
-    loader: { '.woff2': 'binary' },
-    define: { ICON_PATHS: JSON.stringify(iconPaths()) },
-  });
-  const script = await bundle('map/main.ts', { define: { PAINTER_SCRIPT: JSON.stringify(painter) } });
-  const style = await bundle('map/page.css', { loader: { '.woff2': 'dataurl', '.png': 'empty' } });
-  const ground = Object.entries(buildGround()).map(
-    ([id, tile]) =>
-      `<script type="application/json" id="${id}">${JSON.stringify(tile).replaceAll('<', '\\u003c')}</script>`,
-  );
-  mkdirSync(dirname(MAP_PAGE), { recursive: true });
-  writeFileSync(
-    MAP_PAGE,
-    `<!doctype html>
+function pageWith(style: string, script: string, connectTo: string, data = ''): string {
+  return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}; connect-src ${connectTo}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Map</title>
 <style>${style}</style>
 <div id="map" role="application" aria-label="Map. Arrow keys pan; plus and minus zoom."></div>
-<div id="things" role="group" aria-label="On the map" aria-busy="true"></div>
+<div id="features" role="group" aria-label="On the map" aria-busy="true"></div>
 <p id="failure" role="alert" hidden>The map cannot be drawn. The Sites and Alerts tabs still show every status.</p>
 <footer role="none"><span id="scale"></span><span id="credits"></span></footer>
 <script>${script}</script>
-<div hidden>${ground.join('')}</div>
-</html>`,
-  );
+<div hidden>${data}</div>
+</html>`;
+}
+
+/**
+ * Builds the page twice. The phones' needs no network, and holds the base map after its script. The web app's fetches
+ * the base map's files from its own server. Both draw the pins without waiting for it.
+ */
+export async function buildMap(): Promise<void> {
+  const painter = await bundle('map/painter/paintWorker.ts', { define: { ICON_PATHS: JSON.stringify(iconPaths()) } });
+  const style = await bundle('map/page.css', { loader: { '.png': 'empty' } });
+  const scriptFor = (baseMapUrl: string | null): Promise<string> =>
+    bundle('map/main.ts', {
+      loader: { '.woff2': 'binary' },
+      define: { PAINTER_SCRIPT: JSON.stringify(painter), BASE_MAP_URL: JSON.stringify(baseMapUrl) },
+    });
+  const files = Object.entries(buildBaseMap()).map(([name, file]) => ({ name, json: JSON.stringify(file) }));
+  const elements = files
+    .map(
+      ({ name, json }) =>
+        `<script type="application/json" id="basemap-${name}">${json.replaceAll('<', '\\u003c')}</script>`,
+    )
+    .join('');
+  // A hash in their names lets browsers cache the files for good.
+  const ending = `${createHash('md5').update(elements).digest('hex')}.json`;
+
+  mkdirSync(BASE_MAP_FOLDER, { recursive: true });
+  for (const { name, json } of files) writeFileSync(join(BASE_MAP_FOLDER, `${name}.${ending}`), json);
+  writeFileSync(MAP_PAGE, pageWith(style, await scriptFor(null), 'data:', elements));
+  writeFileSync(WEB_MAP_PAGE, pageWith(style, await scriptFor(`/app/basemap/*.${ending}`), "data: 'self'"));
 }

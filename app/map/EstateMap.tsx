@@ -16,7 +16,7 @@ import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import type { MapTarget, WeatherLabel } from '@/map/protocol';
 import { recallMap, rememberMap } from '@/store/map/memory';
-import { shownTest, type Outlook } from '@/store/map/survey';
+import { shownTest, type StatusReader } from '@/store/map/overview';
 
 import { useMapFilters } from './useMapFilters';
 import { useWeather } from './useWeather';
@@ -44,7 +44,7 @@ interface EstateMapProps extends Omit<MapCanvasProps, 'ref'> {
   map: RefObject<MapHandle | null>;
   pinStyle: PinStyle | undefined;
   /** Set during a replay, which shows nothing of the present. */
-  past: Outlook | undefined;
+  past: StatusReader | undefined;
 }
 
 /** The organisation on the map, through the user's filters, opening where they left it. */

@@ -66,12 +66,12 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
     bottom: bottomInset + covered + barHeight,
     left: 0,
   };
-  const ground = { backgroundColor: palette.background, borderColor: palette.border };
+  const background = { backgroundColor: palette.background, borderColor: palette.border };
 
   return (
-    <View style={[styles.screen, ground]}>
+    <View style={[styles.screen, background]}>
       {wide && (
-        <View style={[styles.leftPanel, ground]}>
+        <View style={[styles.leftPanel, background]}>
           {header}
           <Column gap="xs" style={styles.finder}>
             {search}
@@ -86,7 +86,7 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
         <View style={styles.stage} onLayout={onStageLayout}>
           <View style={[styles.overlay, { bottom: bottomInset, right: atRight ? PANEL_WIDTH : 0 }]}>
             {!wide && (
-              <Column gap="xs" style={[styles.top, !!results && ground]} onLayout={onTopLayout}>
+              <Column gap="xs" style={[styles.top, !!results && background]} onLayout={onTopLayout}>
                 {search}
                 <Column gap="xs" style={[styles.passive, crowded && styles.away]}>
                   {summary}
@@ -94,7 +94,7 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
               </Column>
             )}
             {!wide && results ? (
-              <View style={[styles.stage, ground]}>{results}</View>
+              <View style={[styles.stage, background]}>{results}</View>
             ) : (
               <>
                 <View style={styles.middle}>{!crowded && parts.buttons}</View>
@@ -110,7 +110,7 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
               </>
             )}
           </View>
-          {!!atRight && <View style={[styles.rightPanel, ground]}>{atRight}</View>}
+          {!!atRight && <View style={[styles.rightPanel, background]}>{atRight}</View>}
           {/* Last, so that the keyboard and screen readers reach the list of problems before the pins. */}
           {parts.map(insets)}
           <View style={[styles.frame, { bottom: bottomInset }]}>{parts.frame}</View>

@@ -34,7 +34,7 @@ import { ReplayList } from './replay/ReplayList';
 import { useReplay } from './replay/useReplay';
 import { SpotSheet } from './sheets/SpotSheet';
 import { TargetSheet } from './sheets/TargetSheet';
-import { SurveyProvider } from './SurveyProvider';
+import { OverviewProvider } from './OverviewProvider';
 import { useBackToClose } from './useBackToClose';
 import { useMapRoute } from './useMapRoute';
 
@@ -90,7 +90,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
     (replay && <ReplayBar replay={replay} selected={selected} />);
 
   return (
-    <SurveyProvider outlook={replay?.outlook}>
+    <OverviewProvider statusReader={replay?.statusReader}>
       <MapLayout
         header={replay ? <ReplayHeader replay={replay} /> : <OrgHeader />}
         search={browsing && <SearchBar value={search} onChange={setSearch} />}
@@ -122,7 +122,7 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
             map={map}
             insets={insets}
             pinStyle={pinStyle}
-            past={replay?.outlook}
+            past={replay?.statusReader}
             scale={colouring?.scale}
             selected={selected}
             movable={move !== undefined}
@@ -137,6 +137,6 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
         )}
       />
       {pressed && <AddHereDialog {...pressed} onDraw={draw} onClose={() => setPressed(undefined)} />}
-    </SurveyProvider>
+    </OverviewProvider>
   );
 }

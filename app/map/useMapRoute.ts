@@ -8,7 +8,7 @@ import { useEntity } from '@/hooks/useEstate';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MapTarget } from '@/map/protocol';
 import { recallMap, rememberMap } from '@/store/map/memory';
-import { hiddenByFilters } from '@/store/map/survey';
+import { hiddenByFilters } from '@/store/map/overview';
 import { toastShown } from '@/store/toasts';
 
 export interface MapRoute {

@@ -3,17 +3,19 @@
 import './notificationTaps';
 
 declare const SHELL_FILES: string[];
+declare const BASE_MAP_FILES: string[];
 declare const BUILD_ID: string;
 
 interface WorkerEvent {
   request: Request;
+  data: unknown;
   waitUntil(work: Promise<unknown>): void;
   respondWith(response: Promise<Response>): void;
 }
 
 // The worker's own types cannot be loaded beside the DOM's.
 declare const self: {
-  addEventListener(type: 'install' | 'activate' | 'fetch', listener: (event: WorkerEvent) => void): void;
+  addEventListener(type: 'install' | 'activate' | 'fetch' | 'message', listener: (event: WorkerEvent) => void): void;
   skipWaiting(): Promise<void>;
   clients: { claim(): Promise<void> };
 };
@@ -35,6 +37,21 @@ self.addEventListener('activate', (event) => {
   event.waitUntil(
     outdated.then((names) => Promise.all(names.map((name) => caches.delete(name)))).then(() => self.clients.claim()),
   );
+});
+
+/** One file at a time, which leaves a slow connection to the app, and goes on next time from where it broke off. */
+async function storeBaseMap(): Promise<void> {
+  const cache = await caches.open(CACHE);
+  for (const file of BASE_MAP_FILES) {
+    if (await cache.match(file, { ignoreVary: true })) continue;
+    const fromLastBuild = await caches.match(file, { ignoreVary: true });
+    await (fromLastBuild ? cache.put(file, fromLastBuild) : cache.add(file));
+  }
+}
+
+// The map asks for this once it has been drawn.
+self.addEventListener('message', (event) => {
+  if (event.data === 'store-base-map') event.waitUntil(storeBaseMap().catch(() => {}));
 });
 
 self.addEventListener('fetch', (event) => {

@@ -19,7 +19,7 @@ export function LayerChoices({ siteId }: { siteId?: string }): ReactNode {
   const who = useHasRole('admin') ? 'You' : 'An admin';
   return (
     <>
-      <SectionHeader title="Ground" />
+      <SectionHeader title="Layers" />
       <ReadView read={useLayers()}>
         {(layers) => (
           <>

@@ -1,10 +1,11 @@
+import { Asset } from 'expo-asset';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/States';
-import { mapPage, type FrameProps } from './frame';
+import type { FrameProps } from './frame';
 
 export function MapFrame({ ref, label, interactive, onMessage }: FrameProps): ReactNode {
   const webView = useRef<WebView>(null);
@@ -16,7 +17,7 @@ export function MapFrame({ ref, label, interactive, onMessage }: FrameProps): Re
 
   // In an Android release the page is a resource inside the app, which this copies to a file. No network is used.
   useEffect(() => {
-    mapPage()
+    Asset.fromModule(require('@/assets/generated/map/map.html') as number)
       .downloadAsync()
       .then(({ localUri, uri }) => setPage({ uri: localUri ?? uri }))
       .catch(() => setPage('failed'));

@@ -1,6 +1,7 @@
+import { Asset } from 'expo-asset';
 import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
 
-import { mapPage, type FrameProps } from './frame';
+import type { FrameProps } from './frame';
 
 export function MapFrame({ ref, label, interactive, onMessage }: FrameProps): ReactNode {
   const frame = useRef<HTMLIFrameElement>(null);
@@ -16,7 +17,8 @@ export function MapFrame({ ref, label, interactive, onMessage }: FrameProps): Re
     return () => window.removeEventListener('message', listener);
   }, []);
 
-  return <iframe ref={frame} title={label} src={mapPage().uri} inert={!interactive} style={FILL} />;
+  const page = Asset.fromModule(require('@/assets/generated/map/map-web.html') as number);
+  return <iframe ref={frame} title={label} src={page.uri} inert={!interactive} style={FILL} />;
 }
 
 const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;

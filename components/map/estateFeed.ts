@@ -6,7 +6,7 @@ import { iconOf } from '@/domain/devices/view';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { Site } from '@/domain/sites/schemas';
 import { SECOND } from '@/domain/time';
-import { HIDDEN, lookCode } from '@/map/protocol';
+import { HIDDEN, appearanceCode } from '@/map/protocol';
 import type { AreaRow, Batch, LabelRow, MapTarget, PinRow, SiteRow } from '@/map/protocol';
 import { serverNow } from '@/store/clock';
 import { openAlertsOf } from '@/store/estate/alertIndex';
@@ -85,7 +85,7 @@ export class EstateFeed implements MapSource {
     this.batch.hideEmptySites = options.deviceFilter !== undefined;
     if (!this.send) return;
     const now = serverNow();
-    if (sameSites) this.sent.device.forEach((pin) => this.syncLook(pin, now));
+    if (sameSites) this.sent.device.forEach((pin) => this.syncAppearance(pin, now));
     this.follow(sameSites ? {} : 'all');
   }
 
@@ -162,38 +162,39 @@ export class EstateFeed implements MapSource {
       known.site = site;
       known.device = device;
       known.state = state;
-      return this.syncLook(known, now);
+      return this.syncAppearance(known, now);
     }
     const slot = this.slots.get(id) ?? this.slots.size;
     const pin: SentPin = { row: [slot, HIDDEN, null, lat, lon, icon, id], site, device, state };
-    this.dress(pin, now);
+    this.restyle(pin, now);
     this.slots.set(id, slot);
     this.sent.device.set(id, pin);
     if (!this.placed.get(site.id)?.push(pin.row)) this.placed.set(site.id, [pin.row]);
   }
 
-  private syncLook(pin: SentPin, now: number): void {
+  private syncAppearance(pin: SentPin, now: number): void {
     const { row } = pin;
-    if (!this.dress(pin, now)) return;
+    if (!this.restyle(pin, now)) return;
     if (row[1] === HIDDEN) (this.batch.hidden ??= []).push(row[0]);
-    else (this.batch.looks ??= []).push([row[0], row[1], row[2]]);
+    else (this.batch.appearances ??= []).push([row[0], row[1], row[2]]);
   }
 
-  /** Gives the row its look and measure, and says whether they are new. */
-  private dress({ row, site, device, state }: SentPin, now: number): boolean {
-    const look = this.options.deviceFilter?.(device, state, site) === false ? HIDDEN : this.lookOf(device, state, now);
-    const measure = look === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);
-    if (row[1] === look && row[2] === measure) return false;
-    row[1] = look;
+  /** Gives the row its appearance and measure, and says whether they are new. */
+  private restyle({ row, site, device, state }: SentPin, now: number): boolean {
+    const appearance =
+      this.options.deviceFilter?.(device, state, site) === false ? HIDDEN : this.appearanceOf(device, state, now);
+    const measure = appearance === HIDDEN ? null : (this.options.pinStyle?.measure?.(device, state, now) ?? null);
+    if (row[1] === appearance && row[2] === measure) return false;
+    row[1] = appearance;
     row[2] = measure;
     return true;
   }
 
-  private lookOf(device: DeviceProfile, state: DeviceState, now: number): number {
+  private appearanceOf(device: DeviceProfile, state: DeviceState, now: number): number {
     const { pinStyle } = this.options;
-    if (pinStyle?.look) return lookCode(pinStyle.look(device, state));
+    if (pinStyle?.appearance) return appearanceCode(pinStyle.appearance(device, state));
     const badge = badgeOf(device, state, openAlertsOf(device.id), now);
-    return lookCode({ status: state.status, alert_level: state.alert_level, badge });
+    return appearanceCode({ status: state.status, alert_level: state.alert_level, badge });
   }
 
   private syncLabel(id: string, now: number): void {

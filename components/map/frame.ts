@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import type { Ref } from 'react';
 
 export interface FrameHandle {
@@ -12,8 +11,4 @@ export interface FrameProps {
   /** False keeps touches, the keyboard and screen readers out. */
   interactive: boolean;
   onMessage(message: string): void;
-}
-
-export function mapPage(): Asset {
-  return Asset.fromModule(require('@/assets/generated/map.html') as number);
 }

@@ -2,7 +2,7 @@ import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
 import { latestOf } from '@/domain/devices/view';
 import { formatAge, formatValue } from '@/domain/measures/format';
 import type { UnitSystem } from '@/domain/measures/units';
-import type { PinLook } from '@/map/protocol';
+import type { PinAppearance } from '@/map/protocol';
 
 export interface PinLabel {
   text: string;
@@ -12,7 +12,7 @@ export interface PinLabel {
 
 /** Overrides how pins look, as for a measurement or a replay. What it leaves out stays as it is live. */
 export interface PinStyle {
-  look?(device: DeviceProfile, state: DeviceState): PinLook;
+  appearance?(device: DeviceProfile, state: DeviceState): PinAppearance;
   /** In the unit of the map's colour scale. Null draws the pin grey. */
   measure?(device: DeviceProfile, state: DeviceState, now: number): number | null;
   /** Asked only for the pins in sight. */

@@ -4,13 +4,13 @@ import { formatHectares } from '@/domain/measures/format';
 
 import { toCanvas, toWorld } from '../frame';
 import { meanOf } from '../model/tally';
-import { areaContains, type Area } from '../model/things';
+import { areaContains, type Area } from '../model/features';
 import { shortened } from './chips';
 import { colourOn } from './colours';
 import { meanText } from './labels';
 import type { LabelSpace } from './labelSpace';
 import { FONTS, stroke, text, widthOf, type Pen } from './pen';
-import type { DrawnArea } from './plan';
+import type { DrawnArea } from './drawList';
 
 /** In pixels. */
 const SMALLEST_NAMED = 56;
@@ -67,8 +67,8 @@ export function drawAreaName(pen: Pen, space: LabelSpace, { area, tally }: Drawn
     );
     const box = space.claim(places, isInside);
     if (!box) continue;
-    const onBusyGround = options.scale !== null || options.layers.length > 0;
-    if (onBusyGround) text(pen, words, centreOf(box), FONTS.plain, colours.text, colours.plate);
+    const onBusyBackground = options.scale !== null || options.layers.length > 0;
+    if (onBusyBackground) text(pen, words, centreOf(box), FONTS.plain, colours.text, colours.plate);
     else text(pen, words, centreOf(box), FONTS.plain, `${colours.text}c4`);
     return box;
   }

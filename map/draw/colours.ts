@@ -2,7 +2,7 @@ import { PALETTES, type Palette, type ThemeName } from '@/constants/theme';
 
 import type { ColourScale } from '../protocol';
 
-const DARK_GROUND = {
+const DARK_MAP_COLOURS = {
   water: '#091426',
   land: '#1a263d',
   green: '#1a2d38',
@@ -12,15 +12,15 @@ const DARK_GROUND = {
   frontier: '#3c4c69',
   province: '#2b3953',
   grid: '#94a3b817',
-  /** The inside of a ring, and the ground of a label. */
+  /** The inside of a ring, and the background of a label. */
   plate: '#0d1526',
   shadow: '#02061766',
 };
 
-export type Colours = Palette & typeof DARK_GROUND;
+export type Colours = Palette & typeof DARK_MAP_COLOURS;
 
 export const COLOURS: Record<ThemeName, Colours> = {
-  dark: { ...PALETTES.dark, ...DARK_GROUND },
+  dark: { ...PALETTES.dark, ...DARK_MAP_COLOURS },
   light: {
     ...PALETTES.light,
     water: '#c3dcef',

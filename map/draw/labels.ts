@@ -9,7 +9,7 @@ import { CHIP_HEIGHT, chipWidth, drawChip, shortened, type Chip } from './chips'
 import type { LabelSpace } from './labelSpace';
 import { footprintOf } from './markers';
 import { disc, FONTS, text, widthOf, type Pen } from './pen';
-import type { OpenSite, PlannedMarker, PlannedSite } from './plan';
+import type { OpenSite, DrawnMarker, DrawnSite } from './drawList';
 
 const LINE = CHIP_HEIGHT + 2;
 const PIN_NAMES_ZOOM = 16.5;
@@ -22,14 +22,14 @@ export function meanText({ options: { scale } }: Pen, tally: Tally): string | un
   return withUnit(formatNumber(mean), scale.unit);
 }
 
-function weatherChips({ options, colours }: Pen, site: PlannedSite): Chip[] {
+function weatherChips({ options, colours }: Pen, site: DrawnSite): Chip[] {
   const weather = options.weather[site.id];
   if (!weather) return [];
   const colour = /sunny|partly/.test(weather.icon) ? colours.accentText : colours.info;
   return [{ words: weather.text, font: FONTS.plain, icon: { name: weather.icon, colour } }];
 }
 
-function chipsOf(pen: Pen, { member, cluster }: PlannedMarker): Chip[] {
+function chipsOf(pen: Pen, { member, cluster }: DrawnMarker): Chip[] {
   if (member?.kind === 'device') {
     const { label } = member;
     const colour = label?.stale ? pen.colours.muted : undefined;
@@ -61,14 +61,14 @@ function drawStack(
   return box;
 }
 
-function urgencyOf({ member, cluster, selected }: PlannedMarker): number {
+function urgencyOf({ member, cluster, selected }: DrawnMarker): number {
   if (selected) return -1;
-  const status = member?.kind === 'device' ? member.look?.status : worstStatus((member ?? cluster).tally);
+  const status = member?.kind === 'device' ? member.appearance?.status : worstStatus((member ?? cluster).tally);
   return status ? STATUSES.indexOf(status) : STATUSES.length;
 }
 
 /** Where there is not room for all, the selected marker keeps its label, and then the worst off. */
-export function drawMarkerLabels(pen: Pen, space: LabelSpace, markers: PlannedMarker[]): void {
+export function drawMarkerLabels(pen: Pen, space: LabelSpace, markers: DrawnMarker[]): void {
   for (const marker of [...markers].sort((a, b) => urgencyOf(a) - urgencyOf(b))) {
     const { x, y, fan } = marker;
     const { left, top, right, bottom } = grown(footprintOf(marker), marker.selected ? 4 : 1);
@@ -88,7 +88,7 @@ export function drawMarkerLabels(pen: Pen, space: LabelSpace, markers: PlannedMa
 }
 
 /** Close in, where the names of sites and areas have left the view, pins get theirs in what room is left. */
-export function drawPinNames(pen: Pen, space: LabelSpace, markers: PlannedMarker[]): void {
+export function drawPinNames(pen: Pen, space: LabelSpace, markers: DrawnMarker[]): void {
   if (pen.frame.zoom < PIN_NAMES_ZOOM) return;
   for (const marker of markers) {
     const name = marker.member?.kind === 'device' && marker.member.label?.name;

@@ -6,9 +6,9 @@ import { USES } from '@/domain/sites/uses';
 import { countIn, PIN_RADIUS, type Fan } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
 import { colourOn, inkOn } from './colours';
-import { groupBadge, RING_STEPS, ringEnds } from './faces';
+import { groupBadge, RING_STEPS, ringEnds } from './signatures';
 import { disc, FONTS, FULL_TURN, icon, line, ring, text, type Pen } from './pen';
-import type { PlannedMarker, PlannedPin } from './plan';
+import type { DrawnMarker, DrawnPin } from './drawList';
 
 /** Just past the badge, which would otherwise hide the worst status. */
 const RING_START = 0.195;
@@ -19,7 +19,7 @@ function shortCount(count: number): string {
 }
 
 /** The whole pixels that a marker can cover, with a badge at its upper right. */
-export function footprintOf({ x, y, radius }: PlannedMarker): Box {
+export function footprintOf({ x, y, radius }: DrawnMarker): Box {
   const [plain, badged] = [radius + 2, radius * 0.8 + (radius < PIN_RADIUS ? 8 : 10.5)];
   return {
     left: Math.floor(x - plain),
@@ -29,7 +29,7 @@ export function footprintOf({ x, y, radius }: PlannedMarker): Box {
   };
 }
 
-function drawBadge(pen: Pen, { x, y, radius }: PlannedMarker, name: Badge): void {
+function drawBadge(pen: Pen, { x, y, radius }: DrawnMarker, name: Badge): void {
   const { icon: symbol, tone } = BADGES[name];
   const at = { x: x + radius * 0.8, y: y - radius * 0.8 };
   const size = radius < PIN_RADIUS ? 6 : 8.5;
@@ -38,37 +38,37 @@ function drawBadge(pen: Pen, { x, y, radius }: PlannedMarker, name: Badge): void
   icon(pen, symbol, at, size * 1.4, pen.colours.onStatus);
 }
 
-function drawPlate(pen: Pen, marker: PlannedMarker): void {
+function drawPlate(pen: Pen, marker: DrawnMarker): void {
   if (pen.options.theme === 'light') disc(pen, { x: marker.x, y: marker.y + 1 }, marker.radius + 2, pen.colours.shadow);
   disc(pen, marker, marker.radius + 1.5, pen.colours.plate);
 }
 
-/** The ends of a scale can be as dark or as pale as the ground, hence the edge. */
-function drawMeasured(pen: Pen, marker: PlannedMarker, colour: string): void {
+/** The ends of a scale can be as dark or as pale as the background, hence the edge. */
+function drawMeasured(pen: Pen, marker: DrawnMarker, colour: string): void {
   disc(pen, marker, pen.options.live ? marker.radius : marker.radius - 3.5, colour);
   ring(pen, marker, marker.radius - 0.5, { colour: pen.colours.text, width: 1.25 });
 }
 
-function drawPin(pen: Pen, marker: PlannedMarker, { look, measure, icon: symbol }: PlannedPin): void {
-  if (!look) return;
+function drawPin(pen: Pen, marker: DrawnMarker, { appearance, measure, icon: symbol }: DrawnPin): void {
+  if (!appearance) return;
   const { colours, options } = pen;
   const { radius } = marker;
   const measured = options.scale && measure !== null && colourOn(options.scale, measure);
-  const colour = options.scale ? colours.offline : colours[look.status];
-  const filled = options.live && !options.scale && look.status !== 'offline';
+  const colour = options.scale ? colours.offline : colours[appearance.status];
+  const filled = options.live && !options.scale && appearance.status !== 'offline';
   drawPlate(pen, marker);
   if (measured) drawMeasured(pen, marker, measured);
   else if (filled) disc(pen, marker, radius, colour);
   else {
     const step = ((radius - 1) * FULL_TURN) / 11;
-    const dash = look.status === 'offline' ? [step * 0.6, step * 0.4] : undefined;
+    const dash = appearance.status === 'offline' ? [step * 0.6, step * 0.4] : undefined;
     ring(pen, marker, radius - 1, { colour, width: 2, dash });
   }
   icon(pen, symbol, marker, radius * 1.15, measured ? inkOn(measured) : filled ? colours.onStatus : colour);
-  if (look.badge) drawBadge(pen, marker, look.badge);
+  if (appearance.badge) drawBadge(pen, marker, appearance.badge);
 }
 
-function drawStatusRing(pen: Pen, marker: PlannedMarker, tally: Tally): void {
+function drawStatusRing(pen: Pen, marker: DrawnMarker, tally: Tally): void {
   const width = pen.options.live && marker.radius >= PIN_RADIUS ? 4.5 : 2;
   const radius = marker.radius - width / 2;
   const ends = ringEnds(tally);
@@ -81,7 +81,7 @@ function drawStatusRing(pen: Pen, marker: PlannedMarker, tally: Tally): void {
 }
 
 /** A site or a cluster: a ring of its statuses, or the colour of its mean, with a badge for the worst. */
-function drawGroup(pen: Pen, marker: PlannedMarker, tally: Tally, content: { icon: string } | { count: number }): void {
+function drawGroup(pen: Pen, marker: DrawnMarker, tally: Tally, content: { icon: string } | { count: number }): void {
   const { colours, options } = pen;
   const mean = meanOf(tally);
   const measured = options.scale && mean !== null && colourOn(options.scale, mean);
@@ -99,7 +99,7 @@ function drawGroup(pen: Pen, marker: PlannedMarker, tally: Tally, content: { ico
   if (badge) drawBadge(pen, marker, badge);
 }
 
-function drawFan(pen: Pen, fan: Fan, markers: PlannedMarker[]): void {
+function drawFan(pen: Pen, fan: Fan, markers: DrawnMarker[]): void {
   const { plate, outline } = pen.colours;
   if (fan.raised) disc(pen, fan, fan.radius + 34, `${plate}d9`);
   for (const marker of markers)
@@ -107,7 +107,7 @@ function drawFan(pen: Pen, fan: Fan, markers: PlannedMarker[]): void {
   disc(pen, fan, 3.5, outline);
 }
 
-export function drawMarkers(pen: Pen, markers: PlannedMarker[]): void {
+export function drawMarkers(pen: Pen, markers: DrawnMarker[]): void {
   const fans = new Set<Fan>();
   for (const marker of markers) {
     const { member, cluster, fan, selected } = marker;
@@ -116,7 +116,7 @@ export function drawMarkers(pen: Pen, markers: PlannedMarker[]): void {
       drawFan(pen, fan, markers);
     }
     if (member && selected) {
-      const status = member.kind === 'site' ? worstStatus(member.tally) : member.look?.status;
+      const status = member.kind === 'site' ? worstStatus(member.tally) : member.appearance?.status;
       disc(pen, marker, marker.radius + 11, `${pen.colours[status ?? 'offline']}45`);
       disc(pen, marker, marker.radius + 4.5, pen.colours.text);
     }

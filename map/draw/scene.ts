@@ -10,9 +10,9 @@ import { LabelSpace } from './labelSpace';
 import { drawMarkers, footprintOf } from './markers';
 import { drawSketch, drawTrail } from './overlays';
 import type { Pen } from './pen';
-import type { Plan, PlannedMarker, WrittenName } from './plan';
+import type { DrawList, DrawnMarker, WrittenName } from './drawList';
 
-export function drawScene(pen: Pen, { markers, areas, openSites }: Plan, places: Place[]): WrittenName[] {
+export function drawScene(pen: Pen, { markers, areas, openSites }: DrawList, places: Place[]): WrittenName[] {
   const { gestures, sketch } = pen.options;
   const miniature = gestures === 'none';
   for (const drawn of areas) drawArea(pen, drawn);
@@ -35,7 +35,12 @@ export function drawScene(pen: Pen, { markers, areas, openSites }: Plan, places:
 }
 
 /** Draws the footprints of the markers at these indexes again. No label lies on one, so none is harmed. */
-export function drawPatches(pen: Pen, { markers, areas }: Plan, outdated: number[], layGround: () => void): void {
+export function drawPatches(
+  pen: Pen,
+  { markers, areas }: DrawList,
+  outdated: number[],
+  layBackground: () => void,
+): void {
   const { context, frame } = pen;
   const pixelRatio = context.getTransform().a;
   const footprints = markers.map(footprintOf);
@@ -45,14 +50,14 @@ export function drawPatches(pen: Pen, { markers, areas }: Plan, outdated: number
     const rectangle = [left, top, right - left, bottom - top] as const;
     const around = boxAt(toWorld(frame, centreOf(patch)), spanOf(patch) / frame.scale);
     // A fan and a halo reach beyond their markers' footprints.
-    const reaches = ({ fan, selected }: PlannedMarker, index: number): unknown =>
+    const reaches = ({ fan, selected }: DrawnMarker, index: number): unknown =>
       overlaps(footprints[index], patch) || (fan ?? selected);
     context.save();
     context.beginPath();
     context.rect(...rectangle);
     context.clip();
     context.clearRect(...rectangle);
-    layGround();
+    layBackground();
     for (const drawn of areas) if (overlapsAnyCopy(drawn.area.box, around)) drawArea(pen, drawn);
     drawTrail(pen);
     drawMarkers(pen, markers.filter(reaches));

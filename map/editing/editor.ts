@@ -4,7 +4,7 @@ import { project, unproject, type Point } from '@/domain/layers/mercator';
 
 import { emit } from '../bridge';
 import { toWorld } from '../frame';
-import type { Scene, Touching } from '../model/scene';
+import type { Scene, Interaction } from '../model/scene';
 import type { MapOptions, Sketch } from '../protocol';
 import { Handles, type Handle } from './handles';
 import { sketchAfterTap, sketchHandles } from './sketch';
@@ -16,13 +16,13 @@ const DROP_GRACE_MS = 600;
 export class Editor {
   private readonly handles: Handles;
   private readonly options: MapOptions;
-  private readonly touching: Touching;
+  private readonly interaction: Interaction;
   private readonly redraw: () => void;
 
-  constructor(map: LeafletMap, options: MapOptions, touching: Touching, redraw: () => void) {
+  constructor(map: LeafletMap, options: MapOptions, interaction: Interaction, redraw: () => void) {
     this.handles = new Handles(map);
     this.options = options;
-    this.touching = touching;
+    this.interaction = interaction;
     this.redraw = redraw;
   }
 
@@ -52,7 +52,7 @@ export class Editor {
       options.marker = unproject(to);
       emit({ type: 'markerMoved', position: options.marker });
     };
-    return [{ name: 'Chosen position', look: 'marker', at: project(options.marker.lat, options.marker.lon), onDrop }];
+    return [{ name: 'Chosen position', kind: 'marker', at: project(options.marker.lat, options.marker.lon), onDrop }];
   }
 
   private gripHandle({ frame, markers }: Scene): Handle[] {
@@ -60,14 +60,14 @@ export class Editor {
     const marker = movable && selected && markers.findLast(({ member }) => member?.id === selected.id);
     if (!marker) return [];
     const onDrag = (to: Point | undefined): void => {
-      this.touching.draggedTo = to;
+      this.interaction.draggedTo = to;
       this.redraw();
     };
     const onDrop = (to: Point): void => {
       onDrag(to);
       emit({ type: 'moved', target: selected, position: unproject(to) });
-      setTimeout(() => this.touching.draggedTo === to && onDrag(undefined), DROP_GRACE_MS);
+      setTimeout(() => this.interaction.draggedTo === to && onDrag(undefined), DROP_GRACE_MS);
     };
-    return [{ name: 'Drag to move', look: 'grip', at: toWorld(frame, marker), onDrag, onDrop }];
+    return [{ name: 'Drag to move', kind: 'grip', at: toWorld(frame, marker), onDrag, onDrop }];
   }
 }

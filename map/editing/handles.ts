@@ -9,7 +9,7 @@ import { fromLatLng, toLatLng } from '../view/leaflet';
 export interface Handle {
   /** Its accessible name, which also tells it from the others. */
   name: string;
-  look: 'corner' | 'midpoint' | 'marker' | 'grip';
+  kind: 'corner' | 'midpoint' | 'marker' | 'grip';
   at: Point;
   onDrag?(to: Point): void;
   onDrop(to: Point): void;
@@ -39,10 +39,10 @@ export class Handles {
   }
 
   private add(handle: Handle): { marker: Marker; handle: Handle } {
-    const { name, look, at } = handle;
-    const iconAnchor: [number, number] = [TOUCH_TARGET / 2, look === 'marker' ? TOUCH_TARGET : TOUCH_TARGET / 2];
-    const icon = divIcon({ className: `handle ${look}`, iconSize: [TOUCH_TARGET, TOUCH_TARGET], iconAnchor });
-    const zIndexOffset = look === 'midpoint' ? -1000 : 0;
+    const { name, kind, at } = handle;
+    const iconAnchor: [number, number] = [TOUCH_TARGET / 2, kind === 'marker' ? TOUCH_TARGET : TOUCH_TARGET / 2];
+    const icon = divIcon({ className: `handle ${kind}`, iconSize: [TOUCH_TARGET, TOUCH_TARGET], iconAnchor });
+    const zIndexOffset = kind === 'midpoint' ? -1000 : 0;
     const options = { icon, title: name, draggable: true, autoPan: true, autoPanOnFocus: false, zIndexOffset };
     const entry = { marker: marker(toLatLng(this.map, at), options).addTo(this.map), handle };
     const position = (): Point => fromLatLng(this.map, entry.marker.getLatLng());

@@ -69,8 +69,8 @@ function circleHandles(circle: Circle, change: Change): Handle[] {
     circle: circleAt(centre, distance(centre, { x: nearestCopy(x, centre.x), y })),
   });
   return [
-    { name: 'Centre', look: 'corner', at: centre, ...dragging(change, moved) },
-    { name: 'Radius', look: 'corner', at: edge, ...dragging(change, resized) },
+    { name: 'Centre', kind: 'corner', at: centre, ...dragging(change, moved) },
+    { name: 'Radius', kind: 'corner', at: edge, ...dragging(change, resized) },
   ];
 }
 
@@ -93,14 +93,14 @@ function ringHandles(polygons: LonLat[][][], ring: LonLat[], first: number, fram
       // A tap removes a corner, but not the first, which people tap to close the outline.
       const onTap = (): unknown => ring.length > 3 && index > 0 && change(spliced(index, 1), true);
       const drags = dragging(change, (to) => spliced(index, 1, to));
-      handles.push({ name: `Corner ${first + index}`, look: 'corner', at, onTap, ...drags });
+      handles.push({ name: `Corner ${first + index}`, kind: 'corner', at, onTap, ...drags });
     }
     const next = corners[(index + 1) % corners.length];
     const middle = { x: (at.x + nearestCopy(next.x, at.x)) / 2, y: (at.y + next.y) / 2 };
     if (ring.length < 3 || 2 * distance(at, middle) * frame.scale < SHORTEST_SPLIT || !inView(middle)) return;
     const onTap = (): void => change(spliced(index + 1, 0, middle), true);
     const drags = dragging(change, (to) => spliced(index + 1, 0, to));
-    handles.push({ name: `Split side ${first + index}`, look: 'midpoint', at: middle, onTap, ...drags });
+    handles.push({ name: `Split side ${first + index}`, kind: 'midpoint', at: middle, onTap, ...drags });
   });
   return handles;
 }

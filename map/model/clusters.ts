@@ -11,7 +11,7 @@ import {
 } from '@/domain/layers/mercator';
 
 import { addTally, countPin, emptyTally } from './tally';
-import { extentOf, openingZoom, siteOf, type Cluster, type Member, type Site } from './things';
+import { extentOf, openingZoom, siteOf, type Cluster, type Member, type Site } from './features';
 
 /** The least distance between markers, in pixels. Sites and crowds have wider rings than pins do. */
 export const PIN_SPACING = 44;
@@ -33,7 +33,7 @@ export function spacingOf(member: Member, zoom: number): number {
   return crowded ? WIDE_SPACING : PIN_SPACING;
 }
 
-/** Whether no amount of zooming would part things that are this far apart. */
+/** Whether no amount of zooming would part features that are this far apart. */
 export function isOneSpot(apart: number): boolean {
   return apart * scaleAt(MAX_ZOOM - 1) < PIN_SPACING;
 }
@@ -105,7 +105,7 @@ export class Clusters {
     const { zoom, hideEmptySites, miniature } = this.rules;
     if (site.tally.total > 0 && (miniature || zoom >= openingZoom(site))) {
       this.open.add(site);
-      for (const pin of site.pins) if (pin.look && !pin.cluster) this.add(pin);
+      for (const pin of site.pins) if (pin.appearance && !pin.cluster) this.add(pin);
     } else {
       if (this.open.delete(site)) for (const pin of site.pins) this.dissolve(pin.cluster);
       if (!site.cluster && (site.tally.total > 0 || !hideEmptySites)) this.add(site);
@@ -130,7 +130,7 @@ export class Clusters {
     const cluster = nearest ?? this.start(member);
     cluster.members.push(member);
     member.cluster = cluster;
-    if (member.kind === 'device') return countPin(cluster.tally, member.look, member.measure);
+    if (member.kind === 'device') return countPin(cluster.tally, member.appearance, member.measure);
     addTally(cluster.tally, member.tally);
     cluster.siteCount++;
   }

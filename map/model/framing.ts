@@ -1,7 +1,7 @@
 import { boxAround, centreOf, distance, MAX_ZOOM, zoomFor, type Box, type Point } from '@/domain/layers/mercator';
 
 import { isOneSpot, spacingOf } from './clusters';
-import { areaOf, extentOf, openingZoom, type Cluster, type Pin, type Thing } from './things';
+import { areaOf, extentOf, openingZoom, type Cluster, type Pin, type Feature } from './features';
 
 /** How close the map goes to something that has no size, and to something very small. */
 const POINT_ZOOM = 16;
@@ -30,20 +30,20 @@ function zoomAlone(pin: Pin, from: number): number {
   let nearest = Infinity;
   for (const other of pin.site.pins) {
     const apart = distance(pin, other);
-    if (other.look && apart < nearest && !isOneSpot(apart)) nearest = apart;
+    if (other.appearance && apart < nearest && !isOneSpot(apart)) nearest = apart;
   }
   let zoom = Math.max(from, Math.min(CLOSEST_FIT, Math.ceil(zoomFor(nearest, ELBOW_ROOM) * 4) / 4));
   while (zoom < MAX_ZOOM && Math.floor(zoom) < zoomFor(nearest, spacingOf(pin, zoom))) zoom = Math.floor(zoom) + 1;
   return zoom;
 }
 
-/** Where to look so that these things fill `room`, in pixels. One site or pin is always brought out of its cluster. */
-export function aimAt(things: Thing[], room: Point, zoomNow: number): Aim | null {
-  const box = boxAround(things.map(extentOf));
+/** Where to look so that these features fill `room`, in pixels. One site or pin is always brought out of its cluster. */
+export function aimAt(features: Feature[], room: Point, zoomNow: number): Aim | null {
+  const box = boxAround(features.map(extentOf));
   if (!box) return null;
   const aim = fit(box, room);
-  const [only] = things;
-  if (things.length > 1 || only.kind === 'area') return aim;
+  const [only] = features;
+  if (features.length > 1 || only.kind === 'area') return aim;
   if (only.kind === 'site') {
     const spill = only.areas.length > 0 ? SPILL : 0;
     return { ...aim, zoom: Math.max(fit(box, { x: room.x + spill, y: room.y + spill }).zoom, openingZoom(only)) };

@@ -2,7 +2,7 @@ import { boxAt, distance, grown, overlaps, type Point } from '@/domain/layers/me
 
 import { toCanvas, type Frame } from '../frame';
 import { isOneSpot, MINIATURE_SIZE, PIN_SPACING } from './clusters';
-import type { Cluster, Member } from './things';
+import type { Cluster, Member } from './features';
 import type { World } from './world';
 
 export const PIN_RADIUS = 16;

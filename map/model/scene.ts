@@ -2,12 +2,12 @@ import { uniq } from 'es-toolkit';
 
 import { overlapsAnyCopy, spanOf, type Box, type Point } from '@/domain/layers/mercator';
 
-import { areaFaceOf, faceOf, gistOf } from '../draw/faces';
-import type { DrawnArea, Plan, PlannedMarker, PlannedSite } from '../draw/plan';
+import { areaSignatureOf, signatureOf, statusShownBy } from '../draw/signatures';
+import type { DrawnArea, DrawList, DrawnMarker, DrawnSite } from '../draw/drawList';
 import type { Frame } from '../frame';
 import type { MapOptions } from '../protocol';
 import { arrange, type Marker } from './markers';
-import { extentOf, type Member, type Site, type Thing } from './things';
+import { extentOf, type Member, type Site, type Feature } from './features';
 import type { World } from './world';
 
 /** In pixels. */
@@ -20,28 +20,36 @@ export interface Scene {
   markers: Marker[];
   selected: Member | undefined;
   /** Of each marker, as it is on the canvas. */
-  faces: string[];
-  gists: ReturnType<typeof gistOf>[];
+  signatures: string[];
+  statuses: ReturnType<typeof statusShownBy>[];
   areas: DrawnArea[];
   /** The written names of areas, and of sites that have given way to their pins. They come with the picture. */
-  names: { thing: Thing; box: Box }[];
+  names: { feature: Feature; box: Box }[];
 }
 
 /** What the user's fingers are doing, which the app need not know. */
-export interface Touching {
+export interface Interaction {
   draggedTo?: Point;
   fanned?: Member;
 }
 
-export function sceneOf(world: World, frame: Frame, options: MapOptions, touching: Touching): Scene {
+export function sceneOf(world: World, frame: Frame, options: MapOptions, interaction: Interaction): Scene {
   const miniature = options.gestures === 'none';
   const found = options.selected ? world.find(options.selected) : undefined;
   const selected = found?.kind === 'area' ? undefined : found;
   // A site that can be moved needs a marker to take hold of, even where its pins are drawn.
-  const draggedTo = touching.draggedTo ?? (options.movable && selected?.kind === 'site' ? selected : undefined);
-  const markers = arrange(world, frame, { miniature, selected, draggedTo, fanned: touching.fanned });
+  const draggedTo = interaction.draggedTo ?? (options.movable && selected?.kind === 'site' ? selected : undefined);
+  const markers = arrange(world, frame, { miniature, selected, draggedTo, fanned: interaction.fanned });
   const areas = areasIn(world, frame, options);
-  return { frame, markers, selected, faces: markers.map(faceOf), gists: markers.map(gistOf), areas, names: [] };
+  return {
+    frame,
+    markers,
+    selected,
+    signatures: markers.map(signatureOf),
+    statuses: markers.map(statusShownBy),
+    areas,
+    names: [],
+  };
 }
 
 /** Largest first, so that an area inside another can be seen and tapped. */
@@ -60,35 +68,37 @@ function areasIn(world: World, frame: Frame, { sketch, selected }: MapOptions): 
 }
 
 function areasDiffer({ areas }: Scene, world: World): boolean {
-  return areas.some(({ area, tally }) => areaFaceOf(tally) !== areaFaceOf(world.tallyOf(area)));
+  return areas.some(({ area, tally }) => areaSignatureOf(tally) !== areaSignatureOf(world.tallyOf(area)));
 }
 
 /** Whether a status on the canvas is wrong, and not just the shares of a ring or a shade of the scale. */
 export function misleads(scene: Scene, world: World): boolean {
-  return scene.markers.some((marker, index) => gistOf(marker) !== scene.gists[index]) || areasDiffer(scene, world);
+  return (
+    scene.markers.some((marker, index) => statusShownBy(marker) !== scene.statuses[index]) || areasDiffer(scene, world)
+  );
 }
 
 /** What changes of status have made out of date: the markers at some indexes, or the whole scene. */
 export function outdatedIn(scene: Scene, world: World, options: MapOptions): number[] | 'all' {
   if (areasDiffer(scene, world)) return 'all';
-  const before = scene.faces;
-  scene.faces = scene.markers.map(faceOf);
-  scene.gists = scene.markers.map(gistOf);
-  const outdated = [...before.keys()].filter((index) => scene.faces[index] !== before[index]);
+  const before = scene.signatures;
+  scene.signatures = scene.markers.map(signatureOf);
+  scene.statuses = scene.markers.map(statusShownBy);
+  const outdated = [...before.keys()].filter((index) => scene.signatures[index] !== before[index]);
   return outdated.length > 0 && (options.scale ?? options.sketch) ? 'all' : outdated;
 }
 
-export function planOf({ frame, markers, selected, areas }: Scene, world: World, options: MapOptions): Plan {
-  const plannedSite = ({ kind, id, name, use, tally }: Site): PlannedSite => ({ kind, id, name, use, tally });
-  const planned = ({ x, y, radius, fan, member, cluster }: Marker): PlannedMarker => {
+export function drawListOf({ frame, markers, selected, areas }: Scene, world: World, options: MapOptions): DrawList {
+  const drawnSite = ({ kind, id, name, use, tally }: Site): DrawnSite => ({ kind, id, name, use, tally });
+  const drawnMarker = ({ x, y, radius, fan, member, cluster }: Marker): DrawnMarker => {
     if (cluster) return { x, y, radius, cluster: { tally: cluster.tally, siteCount: cluster.siteCount } };
     const place = { x, y, radius, fan, selected: member === selected };
-    if (member.kind === 'site') return { ...place, member: plannedSite(member) };
-    const { kind, id, icon, look, measure } = member;
-    return { ...place, member: { kind, icon, look, measure, label: world.labels.get(id) } };
+    if (member.kind === 'site') return { ...place, member: drawnSite(member) };
+    const { kind, id, icon, appearance, measure } = member;
+    return { ...place, member: { kind, icon, appearance, measure, label: world.labels.get(id) } };
   };
-  const openSites = uniq(markers.flatMap(pinnedSite)).map((site) => ({ ...plannedSite(site), extent: extentOf(site) }));
-  return { frame, options, markers: markers.map(planned), areas, openSites };
+  const openSites = uniq(markers.flatMap(pinnedSite)).map((site) => ({ ...drawnSite(site), extent: extentOf(site) }));
+  return { frame, options, markers: markers.map(drawnMarker), areas, openSites };
 }
 
 function pinnedSite({ member, cluster }: Marker): Site[] {

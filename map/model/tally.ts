@@ -1,6 +1,6 @@
 import { addToCounts, type StatusCounts } from '@/domain/devices/status';
 
-import { LOOKS, type PinLook } from '../protocol';
+import { APPEARANCES, type PinAppearance } from '../protocol';
 
 /** What a set of pins adds up to. */
 export interface Tally extends StatusCounts {
@@ -13,12 +13,12 @@ export function emptyTally(): Tally {
   return { alarm: 0, warning: 0, offline: 0, ok: 0, total: 0, blind: 0, measured: 0, measureSum: 0 };
 }
 
-/** A look with what one pin of it counts as, worked out once. */
-export interface CountedLook extends PinLook {
+/** An appearance with what one pin of it counts as, worked out once. */
+export interface CountedAppearance extends PinAppearance {
   tally: Tally;
 }
 
-export const COUNTED_LOOKS = LOOKS.map(({ status, alert_level, badge }): CountedLook => {
+export const COUNTED_APPEARANCES = APPEARANCES.map(({ status, alert_level, badge }): CountedAppearance => {
   const tally = emptyTally();
   addToCounts(tally, { status, alert_level }, 1);
   if (badge === 'no_data') tally.blind = 1;
@@ -40,13 +40,13 @@ function recount(tally: Tally, added = NOTHING, taken = NOTHING): void {
 /** Adds one pin, in place of what it was counted as `before`. */
 export function countPin(
   tally: Tally,
-  look: CountedLook | undefined,
+  appearance: CountedAppearance | undefined,
   measure: number | null,
-  before?: { look: CountedLook | undefined; measure: number | null },
+  before?: { appearance: CountedAppearance | undefined; measure: number | null },
 ): void {
-  recount(tally, look?.tally, before?.look?.tally);
-  const added = look ? measure : null;
-  const taken = before?.look ? before.measure : null;
+  recount(tally, appearance?.tally, before?.appearance?.tally);
+  const added = appearance ? measure : null;
+  const taken = before?.appearance ? before.measure : null;
   if (added === taken) return;
   tally.measured += Number(added !== null) - Number(taken !== null);
   tally.measureSum = tally.measured === 0 ? 0 : tally.measureSum - (taken ?? 0) + (added ?? 0);

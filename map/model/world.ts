@@ -4,7 +4,7 @@ import { project, type Box } from '@/domain/layers/mercator';
 
 import type { AreaRow, Batch, MapTarget, PinRow, SiteRow } from '../protocol';
 import { Clusters } from './clusters';
-import { COUNTED_LOOKS, countPin, emptyTally, type Tally } from './tally';
+import { COUNTED_APPEARANCES, countPin, emptyTally, type Tally } from './tally';
 import {
   areaContains,
   areaFrom,
@@ -14,8 +14,8 @@ import {
   type Label,
   type Pin,
   type Site,
-  type Thing,
-} from './things';
+  type Feature,
+} from './features';
 
 /** From here in, clusters are made for each quarter of a zoom level, so that pins part as soon as they have room. */
 const FINE_STEPS_ZOOM = 12;
@@ -35,12 +35,12 @@ export class World {
     return (this.pinsById ??= new Map(compact(this.slots).map((pin) => [pin.id, pin])));
   }
 
-  /** False when every marker and label keeps its place, and only looks may differ. */
-  apply({ looks, ...others }: Batch): boolean {
+  /** False when every marker and label keeps its place, and only appearances may differ. */
+  apply({ appearances, ...others }: Batch): boolean {
     const { reset, hideEmptySites, sites, areas, pins, hidden, labels, removed } = others;
     let rearranged = Object.keys(others).length > 0;
     if (reset) {
-      for (const things of [this.sites, this.areas, this.labels]) things.clear();
+      for (const features of [this.sites, this.areas, this.labels]) features.clear();
       this.slots.length = 0;
       this.clusters = this.pinsById = undefined;
     }
@@ -56,22 +56,22 @@ export class World {
       const site = this.sites.get(siteId);
       if (site) for (const row of rows) this.putPin(site, row);
     }
-    for (const row of looks ?? []) {
+    for (const row of appearances ?? []) {
       const pin = this.slots[row[0]];
       if (!pin) continue;
-      rearranged ||= !pin.look;
-      this.setLook(pin, COUNTED_LOOKS[row[1]], row[2]);
+      rearranged ||= !pin.appearance;
+      this.setAppearance(pin, COUNTED_APPEARANCES[row[1]], row[2]);
     }
     for (const slot of hidden ?? []) {
       const pin = this.slots[slot];
-      if (pin) this.setLook(pin, undefined, null);
+      if (pin) this.setAppearance(pin, undefined, null);
     }
     labels?.forEach(([id, name, text, stale]) => this.labels.set(id, { name, text, stale }));
     removed?.forEach((target) => this.remove(this.find(target)));
     return rearranged;
   }
 
-  find({ kind, id }: MapTarget): Thing | undefined {
+  find({ kind, id }: MapTarget): Feature | undefined {
     return (kind === 'device' ? this.pins : kind === 'site' ? this.sites : this.areas).get(id);
   }
 
@@ -90,8 +90,8 @@ export class World {
   }
 
   /** What a view of everything takes in: under a device filter the pins that pass, else the sites and their areas. */
-  everything(): Thing[] {
-    if (this.hideEmptySites) return compact(this.slots).filter(({ look }) => look);
+  everything(): Feature[] {
+    if (this.hideEmptySites) return compact(this.slots).filter(({ appearance }) => appearance);
     return [...this.sites.values(), ...this.areas.values()];
   }
 
@@ -102,7 +102,7 @@ export class World {
     const pins =
       site.pinsByArea?.get(area) ?? new Set(site.pins.filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
     (site.pinsByArea ??= new Map()).set(area, pins);
-    for (const { look, measure } of pins) countPin(tally, look, measure);
+    for (const { appearance, measure } of pins) countPin(tally, appearance, measure);
     return tally;
   }
 
@@ -137,7 +137,7 @@ export class World {
     if (site?.areas.push(area)) this.redivided(site);
   }
 
-  private putPin(site: Site, [slot, look, measure, lat, lon, icon, id]: PinRow): void {
+  private putPin(site: Site, [slot, appearance, measure, lat, lon, icon, id]: PinRow): void {
     // Growing without gaps keeps the list a plain array, in whatever order the pins come.
     while (this.slots.length <= slot) this.slots.push(undefined);
     this.remove(this.slots[slot]);
@@ -151,7 +151,7 @@ export class World {
       site,
       place: site.pins.length,
       icon,
-      look: undefined,
+      appearance: undefined,
       measure: null,
       cluster: undefined,
     };
@@ -160,37 +160,37 @@ export class World {
     site.pins.push(pin);
     const area = site.pinsByArea && areaOf(pin);
     if (area) site.pinsByArea?.get(area)?.add(pin);
-    this.setLook(pin, COUNTED_LOOKS[look], measure);
+    this.setAppearance(pin, COUNTED_APPEARANCES[appearance], measure);
     this.reshaped(site);
   }
 
-  private setLook(pin: Pin, look: Pin['look'], measure: number | null): void {
-    if (!look !== !pin.look) this.clusters?.unsettle(pin);
+  private setAppearance(pin: Pin, appearance: Pin['appearance'], measure: number | null): void {
+    if (!appearance !== !pin.appearance) this.clusters?.unsettle(pin);
     const cluster = pin.cluster ?? pin.site.cluster;
-    countPin(pin.site.tally, look, measure, pin);
-    if (cluster) countPin(cluster.tally, look, measure, pin);
-    pin.look = look;
+    countPin(pin.site.tally, appearance, measure, pin);
+    if (cluster) countPin(cluster.tally, appearance, measure, pin);
+    pin.appearance = appearance;
     pin.measure = measure;
   }
 
-  private remove(thing: Thing | undefined): void {
-    if (thing?.kind === 'device') {
-      this.setLook(thing, undefined, null);
-      this.slots[thing.slot] = undefined;
-      this.pinsById?.delete(thing.id);
-      const { pins } = thing.site;
-      pins[thing.place] = Object.assign(pins[pins.length - 1], { place: thing.place });
+  private remove(feature: Feature | undefined): void {
+    if (feature?.kind === 'device') {
+      this.setAppearance(feature, undefined, null);
+      this.slots[feature.slot] = undefined;
+      this.pinsById?.delete(feature.id);
+      const { pins } = feature.site;
+      pins[feature.place] = Object.assign(pins[pins.length - 1], { place: feature.place });
       pins.pop();
-      thing.site.pinsByArea?.forEach((pins) => pins.delete(thing));
-      this.reshaped(thing.site);
-    } else if (thing?.kind === 'area') {
-      const site = this.sites.get(thing.site_id);
-      this.areas.delete(thing.id);
-      if (site?.areas.splice(site.areas.indexOf(thing), 1)) this.redivided(site);
-    } else if (thing) {
-      [...thing.pins, ...thing.areas].forEach((part) => this.remove(part));
-      this.sites.delete(thing.id);
-      this.clusters?.forget(thing);
+      feature.site.pinsByArea?.forEach((pins) => pins.delete(feature));
+      this.reshaped(feature.site);
+    } else if (feature?.kind === 'area') {
+      const site = this.sites.get(feature.site_id);
+      this.areas.delete(feature.id);
+      if (site?.areas.splice(site.areas.indexOf(feature), 1)) this.redivided(site);
+    } else if (feature) {
+      [...feature.pins, ...feature.areas].forEach((part) => this.remove(part));
+      this.sites.delete(feature.id);
+      this.clusters?.forget(feature);
     }
   }
 

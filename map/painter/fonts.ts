@@ -1,12 +1,7 @@
-import regular from '@fontsource/inter/files/inter-latin-400-normal.woff2';
-import strong from '@fontsource/inter/files/inter-latin-600-normal.woff2';
-import figures from '@fontsource/space-mono/files/space-mono-latin-700-normal.woff2';
-
-/** A worker cannot use the page's fonts, and has a set of its own. */
-declare const fonts: FontFaceSet;
+export type FontFiles = Record<'regular' | 'strong' | 'figures', Uint8Array<ArrayBuffer>>;
 
 /** Where a font is refused, as in iOS's Lockdown Mode, the system's takes its place. */
-export async function loadFonts(): Promise<void> {
+export async function loadFonts(fonts: FontFaceSet, { regular, strong, figures }: FontFiles): Promise<void> {
   const faces = [
     new FontFace('Inter', regular, { weight: '400' }),
     new FontFace('Inter', strong, { weight: '600' }),

@@ -2,12 +2,12 @@
 
 import { expose, transfer } from 'comlink';
 
-import type { Plan, SentPlan, WrittenName } from '../draw/plan';
+import type { DrawList, SentDrawList, WrittenName } from '../draw/drawList';
 import { drawPatches, drawScene } from '../draw/scene';
-import type { FileRequest } from '../ground/layerFiles';
-import type { Area } from '../model/things';
-import { loadFonts } from './fonts';
-import { Ground } from './ground';
+import type { FileRequest } from '../background/layerFiles';
+import type { Area } from '../model/features';
+import { loadFonts, type FontFiles } from './fonts';
+import { Background } from './background';
 import { Surface } from './surface';
 
 interface Painting {
@@ -17,11 +17,14 @@ interface Painting {
   awaitsFiles: boolean;
 }
 
-const ground = new Ground();
+/** A worker cannot use the page's fonts, and has a set of its own. */
+declare const fonts: FontFaceSet;
+
+const background = new Background();
 const surface = new Surface({ alpha: true });
 let lastAreas = new Map<string, Area>();
 
-function completed(sent: SentPlan): Plan {
+function completed(sent: SentDrawList): DrawList {
   const areas = sent.areas.map(({ area, tally }) => ({
     area: typeof area === 'string' ? (lastAreas.get(area) as Area) : area,
     tally,
@@ -32,30 +35,30 @@ function completed(sent: SentPlan): Plan {
 
 const painter = {
   /** `redraw` is called whenever the last picture will no longer do. */
-  async start(redraw: () => unknown): Promise<void> {
-    for (const kept of [ground, surface]) kept.onLoss(() => redraw());
-    await loadFonts();
+  async start(fontFiles: FontFiles, redraw: () => unknown): Promise<void> {
+    for (const canvas of [background, surface]) canvas.onLoss(() => redraw());
+    await loadFonts(fonts, fontFiles);
     redraw();
   },
 
-  addBaseTile: ground.addBaseTile.bind(ground),
-  receiveFile: ground.receiveFile.bind(ground),
+  addBaseMapFile: background.addBaseMapFile.bind(background),
+  receiveFile: background.receiveFile.bind(background),
 
-  async paint(sent: SentPlan, pixelRatio: number, withGround: boolean): Promise<Painting> {
-    const plan = completed(sent);
-    const pen = surface.penFor(plan);
-    surface.clear(plan.frame, pixelRatio);
-    if (withGround) ground.prepare(plan, pixelRatio);
-    ground.layUnder(pen);
-    const names = drawScene(pen, plan, ground.places);
+  async paint(sent: SentDrawList, pixelRatio: number, withBackground: boolean): Promise<Painting> {
+    const drawList = completed(sent);
+    const pen = surface.penFor(drawList);
+    surface.clear(drawList.frame, pixelRatio);
+    if (withBackground) background.prepare(drawList, pixelRatio);
+    background.layUnder(pen);
+    const names = drawScene(pen, drawList, background.places);
     const picture = await surface.picture();
-    const { unsent, waiting } = ground.files;
+    const { unsent, waiting } = background.files;
     return transfer({ picture, names, requests: unsent.splice(0), awaitsFiles: waiting }, [picture]);
   },
 
-  async patch(sent: SentPlan, outdated: number[]): Promise<ImageBitmap> {
+  async patch(sent: SentDrawList, outdated: number[]): Promise<ImageBitmap> {
     const pen = surface.penFor(sent);
-    drawPatches(pen, completed(sent), outdated, () => ground.layUnder(pen));
+    drawPatches(pen, completed(sent), outdated, () => background.layUnder(pen));
     const picture = await surface.picture();
     return transfer(picture, [picture]);
   },

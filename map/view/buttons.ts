@@ -8,11 +8,11 @@ import { countOf, formatHectares } from '@/domain/measures/format';
 import type { Frame } from '../frame';
 import type { Scene } from '../model/scene';
 import type { Tally } from '../model/tally';
-import type { Cluster, Thing } from '../model/things';
+import type { Cluster, Feature } from '../model/features';
 import type { World } from '../model/world';
 import type { MapOptions } from '../protocol';
 
-type Subject = Thing | Cluster;
+type Subject = Feature | Cluster;
 
 function tallyWords({ total, alarm, warning, offline }: Tally): (string | 0)[] {
   return [
@@ -29,13 +29,16 @@ function wordsFor(subject: Subject, world: World, options: MapOptions): (string 
   if (subject.kind === 'area') return [subject.name, 'area', formatHectares(subject.hectares, options.units)];
   if (subject.kind === 'site')
     return [subject.name, 'site', ...tallyWords(subject.tally), options.weather[subject.id]?.text];
-  const { look } = subject;
+  const { appearance } = subject;
   const label = world.labels.get(subject.id);
-  const standing = uniq([look && STATUS_INFO[look.status].label, look?.badge && BADGES[look.badge].label]);
+  const standing = uniq([
+    appearance && STATUS_INFO[appearance.status].label,
+    appearance?.badge && BADGES[appearance.badge].label,
+  ]);
   return [label?.name ?? 'Device', ...standing, label?.text, !options.live && 'not live'];
 }
 
-/** An unseen button over each thing on the canvas, for the keyboard and for screen readers. */
+/** An unseen button over each feature on the canvas, for the keyboard and for screen readers. */
 export class Buttons {
   private readonly holder: HTMLElement;
   private readonly onPress: (subject: Subject) => void;
@@ -60,21 +63,21 @@ export class Buttons {
     const shiftX = (frame.world.left - view.world.left) * frame.scale;
     const shiftY = (frame.world.top - view.world.top) * frame.scale;
     const drawn = [
-      ...markers.map((marker) => ({ thing: marker.member ?? marker.cluster, box: boxAt(marker, marker.radius) })),
+      ...markers.map((marker) => ({ feature: marker.member ?? marker.cluster, box: boxAt(marker, marker.radius) })),
       ...names,
     ];
     const earlier = this.buttons;
     this.buttons = new Map();
-    for (const { thing, box } of drawn) {
+    for (const { feature, box } of drawn) {
       const { x, y } = centreOf(box);
-      const key = 'kind' in thing ? `${thing.kind} ${thing.id}` : `cluster ${thing.members[0].id}`;
+      const key = 'kind' in feature ? `${feature.kind} ${feature.id}` : `cluster ${feature.members[0].id}`;
       if (this.buttons.has(key) || !encloses(view.canvas, boxAt({ x: x + shiftX, y: y + shiftY }))) continue;
       // Keeping the element keeps the focus through live updates.
       const button = earlier.get(key) ?? this.holder.appendChild(document.createElement('button'));
       earlier.delete(key);
       this.buttons.set(key, button);
-      button.onclick = () => this.onPress(thing);
-      button.setAttribute('aria-label', compact(wordsFor(thing, world, options)).join(', '));
+      button.onclick = () => this.onPress(feature);
+      button.setAttribute('aria-label', compact(wordsFor(feature, world, options)).join(', '));
       Object.assign(button.style, {
         left: `${Math.round(box.left + shiftX)}px`,
         top: `${Math.round(box.top + shiftY)}px`,

@@ -17,7 +17,7 @@ import type { Box, Point } from '@/domain/layers/mercator';
 
 import { toCanvas } from '../frame';
 import { aimAt, aimInto, type Aim } from '../model/framing';
-import type { Cluster } from '../model/things';
+import type { Cluster } from '../model/features';
 import type { World } from '../model/world';
 import type { CameraMove, MapOptions } from '../protocol';
 import { frameAround, toLatLng } from './leaflet';
@@ -36,7 +36,7 @@ export class Camera {
   private readonly options: MapOptions;
   private last: { repeat(): void; until: number } | undefined;
   /** A fit that was asked for before there was anything to fit, or any room to do it in. */
-  private owed: CameraMove | undefined;
+  private pendingFit: CameraMove | undefined;
   /** What the last move looked at, until the user takes over. */
   private aimed: Point | undefined;
 
@@ -46,33 +46,33 @@ export class Camera {
     this.options = options;
     map.on('dragstart zoomanim', () => (this.aimed = undefined));
     for (const gesture of ['pointerdown', 'wheel', 'keydown'])
-      map.getContainer().addEventListener(gesture, () => (this.last = this.owed = undefined), { passive: true });
+      map.getContainer().addEventListener(gesture, () => (this.last = this.pendingFit = undefined), { passive: true });
   }
 
   /** The view is only a stand-in, and not one to come back to. */
   get waiting(): boolean {
-    return this.owed !== undefined;
+    return this.pendingFit !== undefined;
   }
 
   move(move: CameraMove, animate: boolean): void {
     const { map, world, waiting: wasWaiting } = this;
-    this.last = this.owed = this.aimed = undefined;
+    this.last = this.pendingFit = this.aimed = undefined;
     if (move.to === 'zoom') return void map.setZoomAround(this.middle(), map.getZoom() + move.by);
     if (move.to === 'view') return this.go(project(move.view.lat, move.view.lon), move.view.zoom, animate);
-    const things = move.targets?.flatMap((target) => world.find(target) ?? []) ?? world.everything();
-    const aim = map.getSize().x > 0 ? aimAt(things, this.room(), map.getZoom() ?? 0) : null;
+    const features = move.targets?.flatMap((target) => world.find(target) ?? []) ?? world.everything();
+    const aim = map.getSize().x > 0 ? aimAt(features, this.room(), map.getZoom() ?? 0) : null;
     if (aim) this.remember(() => this.move(move, animate));
     // A picture has no view of the user's to respect, so it always fits what it shows.
-    if (!aim || this.options.gestures === 'none') this.owed = move;
+    if (!aim || this.options.gestures === 'none') this.pendingFit = move;
     if (aim || (wasWaiting && world.sites.size === 0) || map.getZoom() === undefined)
-      this.look(aim ?? WHOLE_WORLD, animate);
-    else if (world.sites.size > 0 && !move.targets && map.getSize().x > 0) this.owed = undefined;
+      this.centreOn(aim ?? WHOLE_WORLD, animate);
+    else if (world.sites.size > 0 && !move.targets && map.getSize().x > 0) this.pendingFit = undefined;
   }
 
   /** False when zooming cannot break the cluster up. */
   enter(cluster: Cluster): boolean {
     const aim = aimInto(cluster, this.room(), this.map.getZoom());
-    if (aim) this.look(aim, true);
+    if (aim) this.centreOn(aim, true);
     return aim !== null;
   }
 
@@ -100,8 +100,8 @@ export class Camera {
     pan();
   }
 
-  thingsChanged(): void {
-    if (this.owed) this.move(this.owed, false);
+  featuresChanged(): void {
+    if (this.pendingFit) this.move(this.pendingFit, false);
   }
 
   roomChanged(): void {
@@ -109,7 +109,7 @@ export class Camera {
     const { x, y } = map.getSize();
     // Any farther out, and the world would repeat across the screen.
     map.options.minZoom = Math.max(0, Math.floor(zoomFor(1, Math.min(x, 2 * y)) * 4) / 4);
-    if (this.owed) return this.move(this.owed, false);
+    if (this.pendingFit) return this.move(this.pendingFit, false);
     if (!last || Date.now() > last.until) return;
     last.repeat();
     this.last = last;
@@ -144,7 +144,7 @@ export class Camera {
     return { x: right - left, y: bottom - top };
   }
 
-  private look(aim: Aim, animate: boolean): void {
+  private centreOn(aim: Aim, animate: boolean): void {
     const zoom = clamp(aim.zoom, this.map.getMinZoom(), MAX_ZOOM);
     const clear = centreOf(this.fitBox());
     this.aimed = aim.centre;

@@ -5,7 +5,7 @@ import { transfer } from 'comlink';
 import type { Layer } from '@/domain/layers/schemas';
 
 import { emit } from '../bridge';
-import type { FileRequest } from '../ground/layerFiles';
+import type { FileRequest } from '../background/layerFiles';
 import { painter } from './painter';
 
 const kinds = new Map<number, Layer['kind']>();

@@ -6,21 +6,21 @@ import { boxAt, distance, overlaps, type Point } from '@/domain/layers/mercator'
 import { toCanvas } from '../frame';
 import type { Marker } from '../model/markers';
 import type { Scene } from '../model/scene';
-import { areaContains, siteOf, type Area, type Cluster, type Thing } from '../model/things';
+import { areaContains, siteOf, type Area, type Cluster, type Feature } from '../model/features';
 
 function areaAt({ areas }: Scene, point: Point): Area | undefined {
   return areas.findLast(({ area }) => areaContains(area, point))?.area;
 }
 
 /** What a tap at this point of the world means: the marker under it, else one that a thumb would cover, else an area. */
-export function hitAt(scene: Scene, point: Point): Thing | Cluster | undefined {
+export function hitAt(scene: Scene, point: Point): Feature | Cluster | undefined {
   const at = toCanvas(scene.frame, point);
   const away = (marker: Marker): number => distance(marker, at);
   const withinThumb = scene.markers.filter((marker) => away(marker) <= Math.max(marker.radius + 6, TOUCH_TARGET / 2));
   const marker = withinThumb.findLast((candidate) => away(candidate) <= candidate.radius) ?? minBy(withinThumb, away);
   if (marker) return marker.member ?? marker.cluster;
-  const title = scene.names.find(({ thing, box }) => thing.kind === 'site' && overlaps(box, boxAt(at, 12)));
-  return title?.thing ?? areaAt(scene, point);
+  const title = scene.names.find(({ feature, box }) => feature.kind === 'site' && overlaps(box, boxAt(at, 12)));
+  return title?.feature ?? areaAt(scene, point);
 }
 
 export function siteIdNear(scene: Scene, point: Point): string | null {

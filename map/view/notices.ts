@@ -1,8 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
 
 import type { Frame } from '../frame';
-import { stepOf } from '../ground/grid';
-import { layersIn } from '../ground/layers';
+import { stepOf } from '../background/grid';
+import { layersIn } from '../background/layers';
 import type { MapOptions } from '../protocol';
 
 const BASE_CREDIT = 'Natural Earth · GeoNames';

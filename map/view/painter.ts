@@ -1,9 +1,7 @@
 import { wrap } from 'comlink';
 
-import type { Plan, SentPlan } from '../draw/plan';
-import type { Frame } from '../frame';
-import { groundTileId, groundTiles } from '../ground/format';
-import type { Area } from '../model/things';
+import type { DrawList, SentDrawList } from '../draw/drawList';
+import type { Area } from '../model/features';
 import type { Painter } from '../painter/paintWorker';
 import { showFailure } from './notices';
 
@@ -17,18 +15,9 @@ export const painter = wrap<Painter>(worker);
 
 let sentAreas = new Set<Area>();
 
-/** Every plan must come through here, in the order in which the worker gets them. */
-export function abridged(plan: Plan): SentPlan {
-  const areas = plan.areas.map(({ area, tally }) => ({ area: sentAreas.has(area) ? area.id : area, tally }));
-  sentAreas = new Set(plan.areas.map(({ area }) => area));
-  return { ...plan, areas };
-}
-
-/** Moves the base map's tiles for this frame out of the page, which a worker cannot read. */
-export function handOverGround(frame: Frame): void {
-  for (const { z, x, y } of groundTiles(frame)) {
-    const holder = document.getElementById(groundTileId(z, x, y));
-    if (holder) void painter.addBaseTile({ z, x, y }, holder.textContent);
-    holder?.remove();
-  }
+/** Every draw list must come through here, in the order in which the worker gets them. */
+export function abridged(drawList: DrawList): SentDrawList {
+  const areas = drawList.areas.map(({ area, tally }) => ({ area: sentAreas.has(area) ? area.id : area, tally }));
+  sentAreas = new Set(drawList.areas.map(({ area }) => area));
+  return { ...drawList, areas };
 }

@@ -5,7 +5,7 @@ import { unproject } from '@/domain/layers/mercator';
 
 import { emit } from '../bridge';
 import type { Scene } from '../model/scene';
-import { siteOf } from '../model/things';
+import { siteOf } from '../model/features';
 import type { World } from '../model/world';
 import type { InSight } from '../protocol';
 import { fromLatLng } from './leaflet';

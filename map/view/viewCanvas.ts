@@ -34,7 +34,7 @@ export class ViewCanvas {
   /** The last frame asked for, unless the view has since jumped or begun an animated zoom. */
   private wanted: Frame | undefined;
   /** The margin of a drawing that waits its turn. */
-  private owed: number | undefined;
+  private pendingMargin: number | undefined;
   /** Where the view's corner was at the last drawing, and where it can go without needing another. */
   private corner: Point = { x: 0, y: 0 };
   private leeway: Box = boxAt(this.corner);
@@ -104,7 +104,7 @@ export class ViewCanvas {
   private draw(margin = this.usefulMargin()): void {
     cancelAnimationFrame(this.scheduled);
     this.scheduled = 0;
-    this.owed = this.painting ? margin : undefined;
+    this.pendingMargin = this.painting ? margin : undefined;
     if (this.painting || this.zooming || this.map.getZoom() === undefined) return;
     this.wanted = this.nextFrame(margin);
     void this.show(this.wanted, this.paint(this.wanted, Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO)));
@@ -127,7 +127,7 @@ export class ViewCanvas {
       DomUtil.setPosition(this.canvas, position);
       if (this.pinching) this.stretch();
     }
-    if (this.owed !== undefined) this.draw(this.owed);
+    if (this.pendingMargin !== undefined) this.draw(this.pendingMargin);
   }
 
   private present(frame: Frame, picture: ImageBitmap): void {

@@ -9,15 +9,15 @@ import {
   type getReplayStatuses,
   type getReplayValues,
 } from '@/domain/map/replay';
-import type { PinLook } from '@/map/protocol';
+import type { PinAppearance } from '@/map/protocol';
 
-import { NOT_HEARD, type Outlook } from './survey';
+import { NOT_HEARD, type StatusReader } from './overview';
 
 export type StatusHistory = ResponseOf<typeof getReplayStatuses>;
 export type ValueHistory = ResponseOf<typeof getReplayValues>;
 
-export interface PastOutlook extends Outlook {
-  lookOf(device: DeviceProfile): PinLook;
+export interface PastStatuses extends StatusReader {
+  appearanceOf(device: DeviceProfile): PinAppearance;
   pinValueOf(device: DeviceProfile): number | null;
 }
 
@@ -26,15 +26,15 @@ function standingLabel({ status, alert_level: level }: Standing): string {
 }
 
 /** The devices as they stood in one frame. Until the history has loaded, none has been heard. */
-export function pastOutlook(
+export function pastStatuses(
   history: StatusHistory | undefined,
   values: ValueHistory['values'],
   frame: number,
-): PastOutlook {
+): PastStatuses {
   return {
     standingOf: ({ id }) => standingAt(history?.runs[id], frame) ?? NOT_HEARD,
     pinValueOf: ({ id }) => values[id]?.[frame] ?? null,
-    lookOf({ id }) {
+    appearanceOf({ id }) {
       const standing = standingAt(history?.runs[id], frame);
       if (!standing) return { ...NOT_HEARD, badge: history ? 'awaiting' : null };
       const status = countsAs(standing, 'alarm') ? 'alarm' : standing.status;

@@ -8,7 +8,7 @@ import { membershipTest } from '@/domain/groups/filter';
 import { shapeOf } from '@/domain/sites/geometry';
 import { replica as appReplica, Replica } from '@/store/estate/replica';
 import { rollups as appRollups, Rollups } from '@/store/estate/rollups';
-import { surveyDevices, surveyEstate } from '@/store/map/survey';
+import { overviewOfDevices, overviewOfEstate } from '@/store/map/overview';
 
 import { square } from '../support/shapes';
 
@@ -202,8 +202,8 @@ test('a new value alone changes no roll-up, and a new status changes only those 
   expect(rollups.site('s1').counts).toBe(other);
 });
 
-test('the survey that skips healthy devices finds what a look at each of them does', () => {
-  const inOrder = (survey) => ({ ...survey, problems: sortBy(survey.problems, ['key']) });
+test('the overview that skips healthy devices finds what a look at each of them does', () => {
+  const inOrder = (overview) => ({ ...overview, problems: sortBy(overview.problems, ['key']) });
   fc.assert(
     fc.property(fc.array(step, { minLength: 20, maxLength: 40 }), fc.subarray([...STATUSES]), (steps, statuses) => {
       const note = { id: 'n', device_id: 'd0', severity: 'info', state: 'active', opened_at: '2027-01-01T00:00Z' };
@@ -215,8 +215,8 @@ test('the survey that skips healthy devices finds what a look at each of them do
         const shown = [...devices.values()]
           .map((device) => ({ device, site: sites.get(device.site_id), state: states.get(device.id) }))
           .filter(({ device, site }) => site && !device.archived);
-        expect(inOrder(surveyEstate(appRollups, 10, { statuses }))).toEqual(
-          inOrder(surveyDevices(shown, 10, { statuses })),
+        expect(inOrder(overviewOfEstate(appRollups, 10, { statuses }))).toEqual(
+          inOrder(overviewOfDevices(shown, 10, { statuses })),
         );
       }
     }),

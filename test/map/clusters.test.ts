@@ -8,15 +8,15 @@ import { PIN_SPACING } from '@/map/model/clusters';
 import { aimAt, aimInto } from '@/map/model/framing';
 import { arrange } from '@/map/model/markers';
 import { World } from '@/map/model/world';
-import { HIDDEN, lookCode, LOOKS } from '@/map/protocol';
+import { HIDDEN, appearanceCode, APPEARANCES } from '@/map/protocol';
 
-const OK = lookCode({ status: 'ok', alert_level: 'ok', badge: null });
-const ALARM = lookCode({ status: 'alarm', alert_level: 'alarm', badge: 'alarm' });
+const OK = appearanceCode({ status: 'ok', alert_level: 'ok', badge: null });
+const ALARM = appearanceCode({ status: 'alarm', alert_level: 'alarm', badge: 'alarm' });
 const ROOM = { x: 290, y: 400 };
 
 const site = (id, lat, lon) => [id, lat, lon, id, 'agriculture'];
 const slotOf = memoize((_id) => slotOf.cache.size);
-const pin = (id, lat, lon, look = OK) => [slotOf(String(id)), look, null, lat, lon, 'pump', String(id)];
+const pin = (id, lat, lon, appearance = OK) => [slotOf(String(id)), appearance, null, lat, lon, 'pump', String(id)];
 
 function worldOf(batch) {
   const world = new World();
@@ -33,18 +33,20 @@ test('after any changes and zooms, each shown pin counts once and markers keep a
   const lat = fc.integer({ min: -30, max: 30 }).map((step) => -17 + step / 2000);
   const lon = fc.integer({ min: -30, max: 30 }).map((step) => (step > 0 ? -180 : 180) + step / 2000);
   const [siteId, pinId] = [fc.constantFrom('a', 'b', 'c', 'd'), fc.integer({ min: 0, max: 15 }).map(String)];
-  const look = fc.oneof(fc.constant(HIDDEN), fc.nat(LOOKS.length - 1), fc.nat(LOOKS.length - 1));
+  const appearance = fc.oneof(fc.constant(HIDDEN), fc.nat(APPEARANCES.length - 1), fc.nat(APPEARANCES.length - 1));
   const step = fc.oneof(
     fc.tuple(siteId, lat, lon).map((row) => ({ sites: [site(...row)] })),
     {
       weight: 4,
-      arbitrary: fc.tuple(siteId, pinId, lat, lon, look).map(([at, ...row]) => ({ pins: [[at, [pin(...row)]]] })),
+      arbitrary: fc.tuple(siteId, pinId, lat, lon, appearance).map(([at, ...row]) => ({ pins: [[at, [pin(...row)]]] })),
     },
     {
       weight: 3,
       arbitrary: fc
-        .tuple(pinId, look)
-        .map(([id, code]) => (code === HIDDEN ? { hidden: [slotOf(id)] } : { looks: [[slotOf(id), code, null]] })),
+        .tuple(pinId, appearance)
+        .map(([id, code]) =>
+          code === HIDDEN ? { hidden: [slotOf(id)] } : { appearances: [[slotOf(id), code, null]] },
+        ),
     },
     pinId.map((id) => ({ removed: [{ kind: 'device', id }] })),
     fc.constant({ removed: [{ kind: 'site', id: 'd' }] }),
@@ -59,11 +61,11 @@ test('after any changes and zooms, each shown pin counts once and markers keep a
       zoom = change.zoom ?? zoom;
       const clusters = [...world.clustersNear(boxAt(project(-17, 180), 0.0001), zoom)];
       const pinsOf = ({ members }) =>
-        members.flatMap((member) => [...(member.pins ?? [member])]).filter((one) => one.look);
+        members.flatMap((member) => [...(member.pins ?? [member])]).filter((one) => one.appearance);
       const ids = (pins) => pins.map(({ id }) => id).sort();
-      expect(ids(clusters.flatMap(pinsOf))).toEqual(ids([...world.pins.values()].filter((one) => one.look)));
+      expect(ids(clusters.flatMap(pinsOf))).toEqual(ids([...world.pins.values()].filter((one) => one.appearance)));
       for (const cluster of clusters) {
-        expect(cluster.tally).toMatchObject(countStatuses(pinsOf(cluster).map((one) => one.look)));
+        expect(cluster.tally).toMatchObject(countStatuses(pinsOf(cluster).map((one) => one.appearance)));
         const gaps = clusters.map(({ x, y }) => distance(cluster, { x: nearestCopy(x, cluster.x), y }) * scaleAt(zoom));
         expect(gaps.filter((gap) => gap < PIN_SPACING)).toEqual([0]);
       }
@@ -77,12 +79,12 @@ test('one alarm among 5,000 pins shows at every zoom', () => {
   const world = worldOf({
     sites: [site('farm', -34, 142)],
     pins: [['farm', rows]],
-    looks: [[slotOf('2345'), ALARM, null]],
+    appearances: [[slotOf('2345'), ALARM, null]],
   });
   for (let zoom = 1; zoom <= 21; zoom++) {
     const markers = markersAt(world, world.pins.get('2345'), zoom);
     const alarms = markers.filter(
-      ({ member, cluster }) => (member ?? cluster).tally?.alarm ?? member.look.status === 'alarm',
+      ({ member, cluster }) => (member ?? cluster).tally?.alarm ?? member.appearance.status === 'alarm',
     );
     expect(alarms).toHaveLength(1);
   }

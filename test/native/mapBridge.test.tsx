@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { useEstateFeed } from '@/components/map/useEstateFeed';
-import { HIDDEN, LOOKS } from '@/map/protocol';
+import { HIDDEN, APPEARANCES } from '@/map/protocol';
 import { store } from '@/store';
 import { replica } from '@/store/estate/replica';
 
@@ -85,7 +85,9 @@ test('the bundled page is opened as a file, and gets its options, its pins and t
   });
   expect(webView().props.allowUniversalAccessFromFileURLs).toBeUndefined();
   expect(options).toMatchObject({ type: 'options', options: { live: false } });
-  expect(batch.pins[0][1].map(([slot, look, , lat, , , id]) => [slot, id, LOOKS[look].status, lat])).toEqual([
+  expect(
+    batch.pins[0][1].map(([slot, appearance, , lat, , , id]) => [slot, id, APPEARANCES[appearance].status, lat]),
+  ).toEqual([
     [0, 'west', 'ok', -34],
     [1, 'east', 'ok', -34],
   ]);
@@ -101,10 +103,10 @@ test('only what changed crosses the bridge, and a value only for a pin in sight'
   expect(posted()).toEqual([]);
 
   change({ states: [state('west', 23), state('east', 12, 'alarm')] });
-  const batch = { labels: [['west', 'west', '23.0 %', false]], looks: [[1, expect.any(Number), null]] };
+  const batch = { labels: [['west', 'west', '23.0 %', false]], appearances: [[1, expect.any(Number), null]] };
   expect(posted()).toEqual([{ type: 'batch', batch }]);
 
-  const badgeSent = () => LOOKS[posted()[0].batch.looks[0][1]].badge;
+  const badgeSent = () => APPEARANCES[posted()[0].batch.appearances[0][1]].badge;
   change({ alerts: [{ id: 'dry', device_id: 'east', severity: 'critical', state: 'acknowledged' }] });
   expect(badgeSent()).toBe('acknowledged');
   change({}, { alerts: ['dry'] });
@@ -113,9 +115,9 @@ test('only what changed crosses the bridge, and a value only for a pin in sight'
 
 test('a filter follows live changes, and leaving the organisation clears the page', async () => {
   const [, { batch }] = await startMap({ feed: { deviceFilter: (_device, { status }) => status === 'alarm' } });
-  expect(batch.pins[0][1].map(([, look]) => look)).toEqual([HIDDEN, HIDDEN]);
+  expect(batch.pins[0][1].map(([, appearance]) => appearance)).toEqual([HIDDEN, HIDDEN]);
   change({ states: [state('east', 12, 'alarm')] });
-  expect(LOOKS[posted()[0].batch.looks[0][1]].status).toBe('alarm');
+  expect(APPEARANCES[posted()[0].batch.appearances[0][1]].status).toBe('alarm');
   change({ states: [state('east', 25)] });
   expect(posted()[0].batch).toEqual({ hidden: [1] });
 
@@ -152,6 +154,6 @@ test("when the WebView's process dies, a new one comes back as the map was", asy
   await fromPage({ type: 'ready' });
   const [{ options }, { batch }, { move }] = posted();
   expect(options.selected).toEqual(selected);
-  expect(batch.pins[0][1].map(([, look]) => LOOKS[look].status)).toEqual(['ok', 'alarm']);
+  expect(batch.pins[0][1].map(([, appearance]) => APPEARANCES[appearance].status)).toEqual(['ok', 'alarm']);
   expect(move).toEqual({ to: 'view', view });
 });

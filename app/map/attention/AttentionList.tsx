@@ -16,7 +16,7 @@ import type { MapTarget } from '@/map/protocol';
 
 import { ROW_HEIGHT, RowList } from '../RowList';
 import { Sheet } from '../sheets/Sheet';
-import { useSurvey } from '../SurveyProvider';
+import { useOverview } from '../OverviewProvider';
 import { useMapFilters } from '../useMapFilters';
 import { AwaitingRow } from './AwaitingRow';
 import { ProblemRow } from './ProblemRow';
@@ -47,7 +47,7 @@ function FirstDeviceSteps(): ReactNode {
 
 /** Green only when it is true of every device, right now. */
 function NoProblems({ filtering }: { filtering: boolean }): ReactNode {
-  const { total, ok } = useSurvey().counts;
+  const { total, ok } = useOverview().counts;
   const live = useIsLive();
   if (filtering) {
     const title = total > 0 ? 'Nothing within these filters' : 'No devices match these filters';
@@ -65,7 +65,7 @@ function NoProblems({ filtering }: { filtering: boolean }): ReactNode {
 }
 
 export function AttentionList({ onShow }: { onShow(target: MapTarget): void }): ReactNode {
-  const { problems, troubledDevices, counts } = useSurvey();
+  const { problems, troubledDevices, counts } = useOverview();
   const [unfolded, setUnfolded] = useState(false);
   const { listed, folded } = foldAwaiting(problems);
   const rows: (Problem | 'fold')[] = folded.length > 0 ? [...listed, 'fold', ...(unfolded ? folded : [])] : listed;

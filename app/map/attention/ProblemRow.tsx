@@ -30,7 +30,7 @@ function ValueInBreach({ device, channel }: { device: DeviceProfile; channel: Ch
   );
 }
 
-/** What is wrong, where, and for how long. Each survey makes its problems anew, so they are compared by content. */
+/** What is wrong, where, and for how long. Each overview makes its problems anew, so they are compared by content. */
 export const ProblemRow = memo(
   function ProblemRow({ problem: { device, title, since, alert }, showSite, onShow }: ProblemRowProps): ReactNode {
     const site = useEntity('sites', showSite ? device.site_id : null);

@@ -9,11 +9,11 @@ import { withThousands } from '@/domain/measures/format';
 import { useIsLive } from '@/hooks/useSession';
 import { rememberMap } from '@/store/map/memory';
 
-import { useSurvey } from '../SurveyProvider';
+import { useOverview } from '../OverviewProvider';
 import { useMapFilters } from '../useMapFilters';
 
 export function CountChips(): ReactNode {
-  const { counts } = useSurvey();
+  const { counts } = useOverview();
   const { statuses = [], ...others } = useMapFilters();
   const live = useIsLive();
   return (

@@ -12,14 +12,14 @@ import { USES } from '@/domain/sites/uses';
 import { useEstate } from '@/hooks/useEstate';
 import { rememberMap } from '@/store/map/memory';
 
-import { useSurvey } from '../SurveyProvider';
+import { useOverview } from '../OverviewProvider';
 import { useMapFilters } from '../useMapFilters';
 
 /** Filters outlive the visit in which they were set, so the map names them and owns up to the alarms that they hide. */
 export function FilterNotice(): ReactNode {
   const { group_ids: groupIds = [], project_ids: projectIds = [], uses = [], types = [] } = useMapFilters();
   const { groups, projects } = useEstate('groups', 'projects');
-  const { hiddenAlarms } = useSurvey();
+  const { hiddenAlarms } = useOverview();
   const names = [
     ...groupIds.map((id) => groups.get(id)?.name),
     ...projectIds.map((id) => projects.get(id)?.name),

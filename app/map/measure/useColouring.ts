@@ -12,7 +12,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { ColourScale } from '@/map/protocol';
 import { replica } from '@/store/estate/replica';
 import { selectMapMemory } from '@/store/map/memory';
-import { shownTest } from '@/store/map/survey';
+import { shownTest } from '@/store/map/overview';
 
 import type { Replay } from '../replay/useReplay';
 import { useMapFilters } from '../useMapFilters';

@@ -6,7 +6,7 @@ import { formatNumber, formatValue, withUnit } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import type { UnitSystem } from '@/domain/measures/units';
 import { useUnits } from '@/hooks/useSession';
-import type { PastOutlook } from '@/store/map/past';
+import type { PastStatuses } from '@/store/map/past';
 
 import type { Replay } from '../replay/useReplay';
 import { freshValues, useColouredQuantity } from './useColouring';
@@ -22,9 +22,9 @@ function measuredPins(quantity: Quantity, units: UnitSystem, pastValues: ValueRe
   };
 }
 
-function replayedPins(past: PastOutlook, units: UnitSystem): PinStyle {
+function replayedPins(past: PastStatuses, units: UnitSystem): PinStyle {
   return {
-    look: past.lookOf,
+    appearance: past.appearanceOf,
     label(device) {
       const value = past.pinValueOf(device);
       const [channel] = device.channels;
@@ -33,11 +33,11 @@ function replayedPins(past: PastOutlook, units: UnitSystem): PinStyle {
   };
 }
 
-/** How pins differ from their live look: by a measurement, by a replay, or by both. */
+/** How pins differ from their live appearance: by a measurement, by a replay, or by both. */
 export function usePinStyle(replay: Replay | undefined): PinStyle {
   const quantity = useColouredQuantity();
   const units = useUnits();
-  const past = replay?.outlook;
+  const past = replay?.statusReader;
   return useMemo(
     () => ({
       ...(past && replayedPins(past, units)),

@@ -17,7 +17,7 @@ import type { MapTarget } from '@/map/protocol';
 
 import { useColouredQuantity } from '../measure/useColouring';
 import { RowList } from '../RowList';
-import { useSurvey } from '../SurveyProvider';
+import { useOverview } from '../OverviewProvider';
 import type { Replay } from './useReplay';
 
 interface PastRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'style'> {
@@ -26,21 +26,21 @@ interface PastRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 
 }
 
 /** A device as it was in the frame. It shares no part with the live rows, which would show the present. */
-export function PastRow({ replay: { outlook, window }, device, ...row }: PastRowProps): ReactNode {
+export function PastRow({ replay: { statusReader, window }, device, ...row }: PastRowProps): ReactNode {
   const site = useEntity('sites', device.site_id);
   const units = useUnits();
   const channel = pinChannel(device.channels, useColouredQuantity());
-  const value = outlook.pinValueOf(device);
-  const { badge } = outlook.lookOf(device);
-  const look = badge ? BADGES[badge] : ({ ...STATUS_INFO.ok, tone: 'ok' } as const);
-  const [problem] = outlook.problemsOf(device, undefined, window.to);
+  const value = statusReader.pinValueOf(device);
+  const { badge } = statusReader.appearanceOf(device);
+  const appearance = badge ? BADGES[badge] : ({ ...STATUS_INFO.ok, tone: 'ok' } as const);
+  const [problem] = statusReader.problemsOf(device, undefined, window.to);
   const began =
     problem?.since && `${problem.since === window.from ? 'at least ' : ''}${formatClock(problem.since, window.to)}`;
   return (
     <ListRow
       title={device.name}
-      detail={[began ? `${problem.title} since ${began}` : look.label, site?.name].join(' · ')}
-      leading={<Icon name={look.icon} colour={look.tone} />}
+      detail={[began ? `${problem.title} since ${began}` : appearance.label, site?.name].join(' · ')}
+      leading={<Icon name={appearance.icon} colour={appearance.tone} />}
       trailing={<Text variant="value">{channel && value !== null && formatValue(value, channel, units)}</Text>}
       {...row}
     />
@@ -49,7 +49,7 @@ export function PastRow({ replay: { outlook, window }, device, ...row }: PastRow
 
 /** Worst first and then earliest first, so the top row is where the trouble began. */
 export function ReplayList({ replay, onShow }: { replay: Replay; onShow(target: MapTarget): void }): ReactNode {
-  const { problems } = useSurvey();
+  const { problems } = useOverview();
   if (!replay.history) return null;
   return (
     <View role="region" aria-label="Problems at that time" style={styles.list}>

@@ -8,7 +8,7 @@ import { countsByFrame } from '@/domain/map/replay';
 import { usePalette } from '@/hooks/useTheme';
 import { replica } from '@/store/estate/replica';
 import type { StatusHistory } from '@/store/map/past';
-import { shownTest } from '@/store/map/survey';
+import { shownTest } from '@/store/map/overview';
 
 import { useMapFilters } from '../useMapFilters';
 import { frameLabel } from './ReplayHeader';

@@ -18,7 +18,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { serverNow } from '@/store/clock';
 import type { Failure } from '@/store/http';
 import { recallMap, selectMapMemory } from '@/store/map/memory';
-import { pastOutlook, type PastOutlook, type StatusHistory, type ValueHistory } from '@/store/map/past';
+import { pastStatuses, type PastStatuses, type StatusHistory, type ValueHistory } from '@/store/map/past';
 
 const FRAME_MS = 250;
 const NO_VALUES: ValueHistory['values'] = {};
@@ -35,7 +35,7 @@ export interface Replay extends Playhead {
   values: ValueHistory['values'];
   /** Only the devices nearest to the middle of the map have values. */
   partial: boolean;
-  outlook: PastOutlook;
+  statusReader: PastStatuses;
   failure: Failure | undefined;
   change(changes: Partial<Playhead>): void;
   reload(): void;
@@ -62,7 +62,7 @@ export function useReplay(): [replay: Replay | undefined, start: () => void] {
   const readings = useValueHistory(query, session?.camera);
   const [history, values] = [statuses.data, readings.data?.values ?? NO_VALUES];
   const { frame = 0, playing } = session ?? {};
-  const outlook = useMemo(() => pastOutlook(history, values, frame), [history, values, frame]);
+  const statusReader = useMemo(() => pastStatuses(history, values, frame), [history, values, frame]);
   const change = useCallback(
     (changes: Partial<Playhead>) => setSession((current) => current && { ...current, ...changes }),
     [],
@@ -95,7 +95,7 @@ export function useReplay(): [replay: Replay | undefined, start: () => void] {
     history,
     values,
     partial: readings.data?.complete === false,
-    outlook,
+    statusReader,
     failure: statuses.failure ?? readings.failure,
     change,
     reload: () => (statuses.reload(), readings.reload()),

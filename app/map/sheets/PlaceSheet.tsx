@@ -18,7 +18,7 @@ import { useEstate, useIsPending } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRollups } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
-import { surveyDevices } from '@/store/map/survey';
+import { overviewOfDevices } from '@/store/map/overview';
 
 import { useMayManage } from '../../devices/useMayManage';
 import { AwaitingRow } from '../attention/AwaitingRow';
@@ -59,7 +59,7 @@ function Health(place: Place): ReactNode {
 
 function Problems({ onShow, ...place }: Place & Pick<SheetActions, 'onShow'>): ReactNode {
   useEstate('alerts');
-  const { problems } = surveyDevices(usePlaceRollup(place).members, useNow());
+  const { problems } = overviewOfDevices(usePlaceRollup(place).members, useNow());
   if (problems.length === 0) return null;
   const { listed, folded } = foldAwaiting(problems);
   return (

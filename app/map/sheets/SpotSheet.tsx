@@ -9,7 +9,7 @@ import { usePalette } from '@/hooks/useTheme';
 import type { MapTarget } from '@/map/protocol';
 import { replica } from '@/store/estate/replica';
 import { rollups } from '@/store/estate/rollups';
-import { NOT_HEARD } from '@/store/map/survey';
+import { NOT_HEARD } from '@/store/map/overview';
 
 import { TargetList } from '../find/TargetList';
 import { ROW_HEIGHT } from '../RowList';

@@ -14,12 +14,12 @@ import type { Counted } from '../estate/tally';
 export const NOT_HEARD: Standing = { status: 'offline', alert_level: 'ok' };
 
 /** How devices stand at one time: now, or in a frame of a replay. */
-export interface Outlook {
+export interface StatusReader {
   standingOf(device: DeviceProfile, state: DeviceState | undefined): Standing;
   problemsOf(device: DeviceProfile, state: DeviceState | undefined, now: number): readonly Problem[];
 }
 
-const PRESENT: Outlook = {
+const PRESENT: StatusReader = {
   standingOf: (_device, state) => state ?? NOT_HEARD,
   problemsOf: (device, state, now) => problemsOf(device, state, openAlertsOf(device.id), now),
 };
@@ -30,11 +30,11 @@ function passesTest(filters: MapFilters): DeviceTest {
 
 export function shownTest(
   filters: MapFilters,
-  outlook = PRESENT,
+  statusReader = PRESENT,
 ): (device: DeviceProfile, state: DeviceState | undefined, site?: Site) => boolean {
   const passes = passesTest(filters);
   return (device, state, site = replica.maps.sites.get(device.site_id)) =>
-    !device.archived && site !== undefined && passes(device, site, outlook.standingOf(device, state));
+    !device.archived && site !== undefined && passes(device, site, statusReader.standingOf(device, state));
 }
 
 export function hiddenByFilters({ kind, id }: MapTarget, filters: MapFilters): boolean {
@@ -52,7 +52,7 @@ export function hiddenByFilters({ kind, id }: MapTarget, filters: MapFilters): b
   );
 }
 
-export interface Survey {
+export interface Overview {
   /** The status filter is not applied, so that each chip says what choosing it would show. */
   counts: StatusCounts;
   /** Of the devices shown, worst first. */
@@ -61,35 +61,40 @@ export interface Survey {
   hiddenAlarms: number;
 }
 
-export function surveyDevices(
+export function overviewOfDevices(
   devices: Iterable<Counted>,
   now: number,
   filters: MapFilters = {},
-  outlook = PRESENT,
-): Survey {
+  statusReader = PRESENT,
+): Overview {
   const { statuses = [], ...others } = filters;
   const isCounted = passesTest(others);
-  const survey: Survey = { counts: countStatuses([]), problems: [], troubledDevices: 0, hiddenAlarms: 0 };
+  const overview: Overview = { counts: countStatuses([]), problems: [], troubledDevices: 0, hiddenAlarms: 0 };
   for (const { device, site, state } of devices) {
-    const standing = outlook.standingOf(device, state);
+    const standing = statusReader.standingOf(device, state);
     const counted = isCounted(device, site, standing);
-    if (counted) addToCounts(survey.counts, standing, 1);
+    if (counted) addToCounts(overview.counts, standing, 1);
     if (counted && (statuses.length === 0 || statuses.some((status) => countsAs(standing, status)))) {
-      const problems = outlook.problemsOf(device, state, now);
-      if (problems.length > 0) survey.troubledDevices++;
-      for (const problem of problems) survey.problems.push(problem);
-    } else if (countsAs(standing, 'alarm')) survey.hiddenAlarms++;
+      const problems = statusReader.problemsOf(device, state, now);
+      if (problems.length > 0) overview.troubledDevices++;
+      for (const problem of problems) overview.problems.push(problem);
+    } else if (countsAs(standing, 'alarm')) overview.hiddenAlarms++;
   }
-  survey.problems.sort(worstFirst);
-  return survey;
+  overview.problems.sort(worstFirst);
+  return overview;
 }
 
 /** Most devices are OK and have no alert. Where no filter or replay could tell those apart, they are only counted. */
-export function surveyEstate({ counted, unwell }: Rollups, now: number, filters: MapFilters, past?: Outlook): Survey {
-  if (past || isFiltering({ ...filters, statuses: [] })) return surveyDevices(counted.values(), now, filters, past);
+export function overviewOfEstate(
+  { counted, unwell }: Rollups,
+  now: number,
+  filters: MapFilters,
+  past?: StatusReader,
+): Overview {
+  if (past || isFiltering({ ...filters, statuses: [] })) return overviewOfDevices(counted.values(), now, filters, past);
   const alerted = [...alertedDeviceIds()].flatMap((id) => counted.get(id) ?? []);
-  const survey = surveyDevices([...unwell, ...alerted.filter((entry) => !unwell.has(entry))], now, filters);
-  survey.counts.ok += counted.size - survey.counts.total;
-  survey.counts.total = counted.size;
-  return survey;
+  const overview = overviewOfDevices([...unwell, ...alerted.filter((entry) => !unwell.has(entry))], now, filters);
+  overview.counts.ok += counted.size - overview.counts.total;
+  overview.counts.total = counted.size;
+  return overview;
 }

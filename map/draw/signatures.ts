@@ -3,7 +3,7 @@ import { STATUSES, worstStatus } from '@/domain/devices/status';
 
 import type { Marker } from '../model/markers';
 import { meanOf, type Tally } from '../model/tally';
-import { lookCode, type PinLook } from '../protocol';
+import { appearanceCode, type PinAppearance } from '../protocol';
 
 /** A ring is divided in this many steps, so most changes to a large cluster leave its picture as it is. */
 export const RING_STEPS = 24;
@@ -24,18 +24,18 @@ export function groupBadge(tally: Tally): Badge | null {
   return worst && worst !== 'ok' ? worst : tally.blind > 0 ? 'no_data' : null;
 }
 
-/** What a marker says at a glance: a pin's look, or the worst of several. */
-export function gistOf({ member, cluster }: Marker): PinLook | Badge | null | undefined {
-  return member?.kind === 'device' ? member.look : groupBadge((member ?? cluster).tally);
+/** What a marker says at a glance: a pin's appearance, or the worst of several. */
+export function statusShownBy({ member, cluster }: Marker): PinAppearance | Badge | null | undefined {
+  return member?.kind === 'device' ? member.appearance : groupBadge((member ?? cluster).tally);
 }
 
 /** All that a change of status or measure can alter in a marker's picture. While it is the same, so is the picture. */
-export function faceOf({ member, cluster }: Marker): string {
-  if (member?.kind === 'device') return `${member.look && lookCode(member.look)} ${member.measure}`;
+export function signatureOf({ member, cluster }: Marker): string {
+  if (member?.kind === 'device') return `${member.appearance && appearanceCode(member.appearance)} ${member.measure}`;
   const { tally } = member ?? cluster;
   return `${ringEnds(tally).reduce((code, end) => code * 32 + end, Math.sign(tally.blind))} ${meanOf(tally)}`;
 }
 
-export function areaFaceOf(tally: Tally): string {
+export function areaSignatureOf(tally: Tally): string {
   return `${worstStatus(tally)} ${meanOf(tally)}`;
 }

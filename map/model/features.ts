@@ -16,7 +16,7 @@ import {
 import type { Use } from '@/domain/sites/uses';
 
 import type { AreaRow } from '../protocol';
-import type { CountedLook, Tally } from './tally';
+import type { CountedAppearance, Tally } from './tally';
 
 /** A site gives way to its pins once they spread over this many pixels, and at field zoom whatever their spread. */
 const OPEN_SPAN = 90;
@@ -31,7 +31,7 @@ export interface Pin extends Point {
   place: number;
   icon: DeviceIcon;
   /** Undefined while a filter hides it. */
-  look: CountedLook | undefined;
+  appearance: CountedAppearance | undefined;
   measure: number | null;
   cluster: Cluster | undefined;
 }
@@ -64,7 +64,7 @@ export interface Area extends Omit<AreaRow, 'geometry'> {
 }
 
 export type Member = Pin | Site;
-export type Thing = Member | Area;
+export type Feature = Member | Area;
 
 /** One marker: the members that are too close to draw apart. It stands where the first of them does. */
 export interface Cluster extends Point {
@@ -105,18 +105,18 @@ export function areaOf(pin: Pin): Area | undefined {
   );
 }
 
-export function extentOf(thing: Thing): Box {
-  if (thing.kind === 'area') return thing.box;
-  if (thing.kind === 'device') return boxAt(thing);
-  if (thing.extent) return thing.extent;
-  const extent = boxAt(thing);
-  for (const pin of thing.pins) extend(extent, nearestCopy(pin.x, thing.x), pin.y);
-  for (const { box } of thing.areas) {
-    const shift = -Math.round(centreOf(box).x - thing.x);
+export function extentOf(feature: Feature): Box {
+  if (feature.kind === 'area') return feature.box;
+  if (feature.kind === 'device') return boxAt(feature);
+  if (feature.extent) return feature.extent;
+  const extent = boxAt(feature);
+  for (const pin of feature.pins) extend(extent, nearestCopy(pin.x, feature.x), pin.y);
+  for (const { box } of feature.areas) {
+    const shift = -Math.round(centreOf(box).x - feature.x);
     extend(extent, box.left + shift, box.top);
     extend(extent, box.right + shift, box.bottom);
   }
-  return (thing.extent = extent);
+  return (feature.extent = extent);
 }
 
 export function openingZoom(site: Site): number {

@@ -1,21 +1,19 @@
 import { isEqual } from 'es-toolkit';
 
-import type { TileAddress } from '@/domain/layers/schemas';
-
 import type { Place } from '../draw/labels';
 import type { Pen } from '../draw/pen';
-import type { Plan } from '../draw/plan';
-import { addBaseTile, drawBaseMap, townsIn } from '../ground/baseMap';
-import { drawGrid } from '../ground/grid';
-import { LayerFiles } from '../ground/layerFiles';
-import { drawLayers } from '../ground/layers';
+import type { DrawList } from '../draw/drawList';
+import { addBaseMapFile, drawBaseMap, townsIn } from '../background/baseMap';
+import { drawGrid } from '../background/grid';
+import { LayerFiles } from '../background/layerFiles';
+import { drawLayers } from '../background/layers';
 import { Surface } from './surface';
 
-/** The ground has no text, so more pixels would only cost memory. */
+/** The background has no text, so more pixels would only cost memory. */
 const MAX_PIXEL_RATIO = 2;
 
 /** All that lies under the markers. It is kept, since they change far more often. */
-export class Ground {
+export class Background {
   readonly files = new LayerFiles();
   places: Place[] = [];
   private readonly surface = new Surface({ alpha: false });
@@ -29,8 +27,8 @@ export class Ground {
     });
   }
 
-  addBaseTile(tile: TileAddress, json: string): void {
-    addBaseTile(tile, json);
+  addBaseMapFile(name: string, json: string): void {
+    addBaseMapFile(name, json);
     this.outdated = true;
   }
 
@@ -39,7 +37,7 @@ export class Ground {
     this.outdated = true;
   }
 
-  prepare({ frame, options }: Plan, pixelRatio: number): void {
+  prepare({ frame, options }: DrawList, pixelRatio: number): void {
     const from = [frame, pixelRatio, options.theme, options.units, options.layers];
     if (!this.outdated && isEqual(from, this.drawnFrom)) return;
     this.drawnFrom = from;

@@ -5,14 +5,21 @@ import type { TileAddress } from '@/domain/layers/schemas';
 import type { Place } from '../draw/labels';
 import type { Pen } from '../draw/pen';
 import type { Frame } from '../frame';
-import { GROUND_EXTENT, groundTileId, groundTiles, type GroundLayer, type GroundTile } from './format';
+import {
+  BASE_MAP_EXTENT,
+  baseMapFileOf,
+  baseTileId,
+  baseTilesIn,
+  type BaseMapFile,
+  type BaseMapLayer,
+  type BaseTile,
+} from './baseMapFormat';
 import { paintShapes, type ShapeStyle } from './shapes';
 
 /** Coasts are good to about a kilometre, so they fade before they could put a field in the sea. */
 const FADE = { from: 10.5, to: 12.5 };
-const LAST_TOWN_ZOOM = 14;
 
-const STYLES: Record<GroundLayer, ShapeStyle> = {
+const STYLES: Record<BaseMapLayer, ShapeStyle> = {
   land: { colour: 'land' },
   rivers: { colour: 'river', width: 1.25 },
   lakes: { colour: 'water' },
@@ -21,16 +28,20 @@ const STYLES: Record<GroundLayer, ShapeStyle> = {
 };
 
 interface ReadTile {
-  paths: Partial<Record<GroundLayer, Path2D>>;
+  paths: Partial<Record<BaseMapLayer, Path2D>>;
   towns: (Place & { fromZoom: number })[];
 }
 
-const read = new Map<string, ReadTile>();
+const files = new Map<string, BaseMapFile>();
+const read = new Map<BaseTile, ReadTile>();
 
-export function addBaseTile({ z, x, y }: TileAddress, json: string): void {
-  const { towns = [], ...shapes } = JSON.parse(json) as GroundTile;
-  const inWorld = (tile: number, offset: number): number => (tile + offset / GROUND_EXTENT) / 2 ** z;
-  read.set(groundTileId(z, x, y), {
+export function addBaseMapFile(name: string, json: string): void {
+  files.set(name, JSON.parse(json) as BaseMapFile);
+}
+
+function decode({ z, x, y }: TileAddress, { towns = [], ...shapes }: BaseTile): ReadTile {
+  const inWorld = (tile: number, offset: number): number => (tile + offset / BASE_MAP_EXTENT) / 2 ** z;
+  return {
     paths: mapValues(shapes, (path) => new Path2D(path)),
     towns: towns.map(([name, across, down, fromZoom]) => ({
       name,
@@ -38,11 +49,21 @@ export function addBaseTile({ z, x, y }: TileAddress, json: string): void {
       y: inWorld(y, down),
       fromZoom,
     })),
-  });
+  };
 }
 
-function readTile({ z, x, y }: TileAddress): ReadTile {
-  return read.get(groundTileId(z, x, y)) ?? { paths: {}, towns: [] };
+/** Until its file has come a tile is all land, so that no farm seems to lie at sea. */
+const NOT_LOADED: ReadTile = {
+  paths: { land: new Path2D(`M-16 -16H${BASE_MAP_EXTENT + 16}V${BASE_MAP_EXTENT + 16}H-16z`) },
+  towns: [],
+};
+
+function readTile(address: TileAddress): ReadTile {
+  const tile = files.get(baseMapFileOf(address))?.[baseTileId(address)];
+  if (!tile) return NOT_LOADED;
+  const decoded = read.get(tile) ?? decode(address, tile);
+  read.set(tile, decoded);
+  return decoded;
 }
 
 export function drawBaseMap(pen: Pen): void {
@@ -56,16 +77,15 @@ export function drawBaseMap(pen: Pen): void {
   const faded = clamp((frame.zoom - FADE.from) / (FADE.to - FADE.from), 0, 1);
   if (faded < 1) {
     flood(colours.water, 1);
-    const tiles = groundTiles(frame);
-    for (const layer of Object.keys(STYLES) as GroundLayer[])
-      for (const tile of tiles) paintShapes(pen, readTile(tile).paths[layer], tile.box, GROUND_EXTENT, STYLES[layer]);
+    const tiles = baseTilesIn(frame);
+    for (const layer of Object.keys(STYLES) as BaseMapLayer[])
+      for (const tile of tiles) paintShapes(pen, readTile(tile).paths[layer], tile.box, BASE_MAP_EXTENT, STYLES[layer]);
   }
   if (faded > 0) flood(colours.land, faded);
 }
 
 export function townsIn(frame: Frame): Place[] {
-  if (frame.zoom > LAST_TOWN_ZOOM) return [];
-  return groundTiles(frame)
+  return baseTilesIn(frame)
     .flatMap((tile) => takeWhile(readTile(tile).towns, ({ fromZoom }) => fromZoom <= frame.zoom))
     .sort((a, b) => a.fromZoom - b.fromZoom);
 }
