@@ -16,14 +16,14 @@ import { memberFeature } from './members/feature';
 import { notificationFeature } from './notifications/feature';
 import type { Feature } from './platform/http/route';
 import type { Services } from './platform/services';
-import { readingPurges } from './readings/purge';
+import { readingJobs } from './readings/jobs';
 import { reportFeature } from './reports/feature';
 import { siteFeature } from './sites/feature';
 
 export function createFeatures(services: Services, intake: Intake): Feature[] {
   return [
     { routes: [snapshotRoute(services)], jobs: [deviceChecks(services), fileCleanup(services)] },
-    { routes: readingRoutes, jobs: [readingPurges(services)] },
+    { routes: readingRoutes, jobs: readingJobs(services) },
     accountFeature(services),
     memberFeature(services),
     siteFeature(services),

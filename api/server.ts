@@ -26,6 +26,7 @@ import { smtpMailer } from './platform/mailer';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
 import { StartupError } from './platform/startupError';
+import { beginConversion } from './readings/conversion';
 
 const STANDARD_OUTPUT = 1;
 const SHUTDOWN_GRACE = 5 * SECOND;
@@ -75,8 +76,9 @@ export async function startServer({
   const location = locationOf(settings);
   const metricsRouter = settings.metricsToken ? (await import('./operations/metrics')).metricsRouter : undefined;
   const database = await openDatabase(location, { log, now });
-  const server = await listen(settings);
   const letGoOfData = claimDataFolder(location);
+  await beginConversion(database, log);
+  const server = await listen(settings);
   const { port } = server.address() as AddressInfo;
   const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
   const sender = settings.mailFrom ?? `Lapwing <lapwing@${new URL(publicUrl).hostname}>`;

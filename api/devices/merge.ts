@@ -8,8 +8,9 @@ import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { purgeReadings } from '@/api/readings/purge';
-import { byTime, readPoints, readTails } from '@/api/readings/read';
-import { seriesOf, type SeriesRef } from '@/api/readings/series';
+import { readPoints } from '@/api/readings/read';
+import type { SeriesRef } from '@/api/readings/series';
+import { replaceRange } from '@/api/readings/write';
 import { splitChannelId } from '@/domain/devices/channelId';
 import { keysOf, mergeChanges } from '@/domain/devices/channels';
 import type { ChannelSpec } from '@/domain/devices/schemas';
@@ -34,22 +35,18 @@ interface Merge {
  */
 async function moveReadings(tx: Tx, monitor: DeviceMonitor, source: SeriesRef, target: ChannelSpec): Promise<boolean> {
   const newest = await readPoints(tx.db, source, ALL_TIME, READINGS_PER_WRITE, 'last');
-  const [tail] = await readTails(tx.db, [source], ALL_TIME);
   const isPossible = possibleValueTest(target);
-  const readings = [...newest, ...tail]
+  const readings = newest
     .filter(({ value }) => isPossible(value))
     .map(({ ts, value }) => ({ slot: target.slot, ts, value }));
-  const moved = await withoutDuplicates(tx.db, monitor, readings.sort(byTime));
+  const moved = await withoutDuplicates(tx, monitor, readings);
   // Rules see only the latest: a frost that holds now opens an alert, and one that is over wakes nobody.
   const latest = moved.slice(-1);
   observe(monitor, latest, tx.now, await rateHistoryFor(tx.db, monitor, latest));
   monitor.accepted = moved;
-  await tx.db
-    .deleteFrom('readings')
-    .where('series', '=', seriesOf(source))
-    .where('ts', '>=', newest.at(0)?.ts ?? 0)
-    .execute();
-  return newest.length === READINGS_PER_WRITE;
+  const anyRemain = newest.length === READINGS_PER_WRITE;
+  await replaceRange(tx, monitor, source.slot, anyRemain ? { ...ALL_TIME, from: newest[0].ts } : ALL_TIME, []);
+  return anyRemain;
 }
 
 export async function mergeChannels(tx: Tx, scope: Scope, sourceId: string, targetId: string): Promise<void> {

@@ -7,14 +7,16 @@ import { FUTURE_ALLOWANCE } from '@/domain/monitor/readings';
 import { getReadings } from '@/domain/readings/calls';
 import { DAY } from '@/domain/time';
 
+import { rawRoute } from './rawRoute';
 import { readSeries } from './series';
 
 /** Left to choose its buckets, such a range comes from summaries. Any other may add up a great many readings. */
 function isBrief({ from, to }: TimeRange, bucketS: number | undefined): boolean {
-  return bucketS === undefined && to - from >= 4 * DAY && to - from <= 400 * DAY;
+  return bucketS === undefined && to - from >= 11 * DAY && to - from <= 400 * DAY;
 }
 
 export const readingRoutes = [
+  rawRoute,
   route(getReadings, async ({ params, query, scope, services: { database, now } }) => {
     const to = query.to ? Date.parse(query.to) : now() + FUTURE_ALLOWANCE + 1;
     const from = query.from ? Date.parse(query.from) : Math.min(to, now()) - DAY;

@@ -1,6 +1,6 @@
 import type { VisibleChannel } from '@/api/fleet/channels';
 import type { Db } from '@/api/platform/database/types';
-import { readPoints, selectStored, type TimeRange } from '@/api/readings/read';
+import { readPoints, type TimeRange } from '@/api/readings/read';
 import { readTotals } from '@/api/readings/totals';
 import { bucketsFor } from '@/domain/readings/buckets';
 import { MAX_GRAPH_POINTS, type Aggregation, type Series } from '@/domain/readings/calls';
@@ -13,11 +13,6 @@ function pointOf(start: number, totals: Totals, aggregation: Aggregation): Serie
   return { ts, value: aggregation === 'avg' ? mean : totals[aggregation] };
 }
 
-/** Spares a long range the fetching of 500 readings that it will not show. */
-async function storesTooMany(db: Db, channel: VisibleChannel, range: TimeRange): Promise<boolean> {
-  return !!(await selectStored(db, channel, range).limit(1).offset(MAX_GRAPH_POINTS).executeTakeFirst());
-}
-
 /** A channel as at most 500 points. Too many raw readings become an envelope, so that a short frost stays visible. */
 export async function readSeries(
   db: Db,
@@ -26,13 +21,13 @@ export async function readSeries(
   aggregation: Aggregation,
   bucketS?: number,
 ): Promise<Series> {
-  if (aggregation === 'raw' && !(await storesTooMany(db, channel, range))) {
+  if (aggregation === 'raw') {
     const points = await readPoints(db, channel, range, MAX_GRAPH_POINTS + 1);
     if (points.length <= MAX_GRAPH_POINTS)
       return { bucket_s: 0, points: points.map(({ ts, value }) => ({ ts: toIso(ts), value })) };
   }
   const buckets = bucketsFor(range.from, range.to, channel.timezone, bucketS && bucketS * SECOND);
-  const totals = await readTotals(db, channel, range, buckets, aggregation !== 'avg' && aggregation !== 'sum');
+  const totals = await readTotals(db, channel, range, buckets.edges);
   const points = totals.map((bucket, index) => bucket && pointOf(buckets.edges[index], bucket, aggregation));
   return { bucket_s: buckets.width / SECOND, points: points.filter((point) => point !== undefined) };
 }

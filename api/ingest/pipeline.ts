@@ -38,14 +38,14 @@ async function receive(tx: Tx, monitor: DeviceMonitor, message: DecodedMessage):
   }
   // Whatever fell due before this message comes first, whether or not its timer has run.
   if ((monitor.state.check_at ?? Infinity) < tx.now) advance(monitor, tx);
-  if (monitor.state.last_seen_at === null) monitor.state.day_zone = monitor.config.timezone;
   monitor.state.last_seen_at = tx.now;
 
   const newKeys = unknownKeys(monitor, message);
   if (newKeys.length > 0) await addChannels(tx, monitor, newKeys);
   const { readings, rejected } = assignChannels(monitor, message, tx.now);
-  const fresh = await withoutDuplicates(tx.db, monitor, readings.sort(byTime));
-  observe(monitor, fresh, tx.now, await rateHistoryFor(tx.db, monitor, fresh));
+  const fresh = await withoutDuplicates(tx, monitor, readings.sort(byTime));
+  // Duplicates too: one that only an import has brought is still news to the rules, which pass over the others.
+  observe(monitor, readings, tx.now, await rateHistoryFor(tx.db, monitor, readings));
   monitor.accepted = monitor.accepted.concat(fresh);
   return { accepted: fresh.length, duplicates: readings.length - fresh.length, rejected };
 }

@@ -8,6 +8,7 @@ import { layers } from './007-layers';
 import { dashboards } from './008-dashboards';
 import { reports } from './009-reports';
 import { integrations } from './010-integrations';
+import { blocks } from './011-blocks';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, string> = {
   '008-dashboards': dashboards,
   '009-reports': reports,
   '010-integrations': integrations,
+  '011-blocks': blocks,
 };

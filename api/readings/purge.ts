@@ -1,13 +1,12 @@
-import { sql } from 'kysely';
-
 import type { Tx } from '@/api/platform/database/types';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
+import { MINUTE } from '@/domain/time';
 
 import { seriesOf, type SeriesRef } from './series';
 
 const PURGE = 'readings.purge';
-const ROWS_PER_WRITE = 20_000;
+const BLOCKS_PER_WRITE = 2000;
 
 /** Deletes the readings of channels that are gone, afterwards and in small writes, so that years of them block nothing. */
 export function purgeReadings(tx: Tx, channels: Omit<SeriesRef, 'device_id'>[]): Promise<void> {
@@ -18,23 +17,26 @@ export function purgeReadings(tx: Tx, channels: Omit<SeriesRef, 'device_id'>[]):
   );
 }
 
-/** Returns whether any rows remain. */
-async function deleteOldest(tx: Tx, table: 'readings' | 'summaries', series: number): Promise<boolean> {
-  const time = sql.ref<number>(table === 'readings' ? 'ts' : 'start');
-  const next = await tx.db
-    .selectFrom(table)
-    .select(time.as('time'))
+/** Returns whether any blocks may remain. */
+async function deleteSome(tx: Tx, series: number): Promise<boolean> {
+  const { db } = tx;
+  if (await db.selectFrom('unconverted_series').select('series').where('series', '=', series).executeTakeFirst()) {
+    await scheduleJobs(tx, PURGE, [{ key: String(series), due_at: tx.now + MINUTE }]);
+    return false;
+  }
+  for (const table of ['reading_undo', 'reading_summaries'] as const)
+    await db.deleteFrom(table).where('series', '=', series).execute();
+  const newest = await db
+    .selectFrom('reading_blocks')
+    .select('last_ts')
     .where('series', '=', series)
-    .orderBy(time)
-    .limit(1)
-    .offset(ROWS_PER_WRITE)
-    .executeTakeFirst();
-  await tx.db
-    .deleteFrom(table)
-    .where('series', '=', series)
-    .where(time, '<', next?.time ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('last_ts', 'desc')
+    .limit(BLOCKS_PER_WRITE)
     .execute();
-  return next !== undefined;
+  if (newest.length === 0) return false;
+  const oldest = newest[newest.length - 1].last_ts;
+  await db.deleteFrom('reading_blocks').where('series', '=', series).where('last_ts', '>=', oldest).execute();
+  return newest.length === BLOCKS_PER_WRITE;
 }
 
 export function readingPurges({ database }: Services): JobHandler {
@@ -43,10 +45,8 @@ export function readingPurges({ database }: Services): JobHandler {
     batchSize: 100,
     async run(jobs, signal) {
       for (const { key } of jobs) {
-        for (const table of ['readings', 'summaries'] as const) {
-          do signal.throwIfAborted();
-          while (await database.write((tx) => deleteOldest(tx, table, Number(key))));
-        }
+        do signal.throwIfAborted();
+        while (await database.write((tx) => deleteSome(tx, Number(key))));
       }
     },
   };

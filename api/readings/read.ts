@@ -1,76 +1,85 @@
-// Everything that reads readings goes through this folder, which adds what is still in the tails.
-// Give them the `db` of a snapshot or a write, so that a tail moved meanwhile is counted exactly once.
-import type { SelectQueryBuilder } from 'kysely';
+// Give these the `db` of a snapshot or a write, so that a tail moved meanwhile is read exactly once.
+import { chunk, groupBy, sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { Db } from '@/api/platform/database/types';
-import type { Tables } from '@/api/tables';
-import type { Point, Reading } from '@/domain/monitor/readings';
+import type { Point } from '@/domain/monitor/readings';
 import { summarise, type Summary } from '@/domain/readings/summaries';
 
-import { seriesOf, type SeriesRef } from './series';
-import { readTail } from './tail';
+import { BLOCK_SIZE, blocksWithin, unpackBlock } from './blocks';
+import { sliceRows, toPoints, within, join, type Columns, type TimeRange } from './columns';
+import type { SeriesRef } from './series';
+import { columnsOf, openSources, pagesOf } from './source';
 
-/** From `from`, included, to `to`, excluded. */
-export interface TimeRange {
-  from: number;
-  to: number;
-}
+export { byTime, type TimeRange } from './columns';
 
-export function byTime(a: Point, b: Point): number {
-  return a.ts - b.ts;
-}
-
-export function pointsInTail(tail: Reading[], channelSlot: number, { from, to }: TimeRange): Point[] {
-  return tail.filter(({ slot, ts }) => slot === channelSlot && ts >= from && ts < to);
-}
-
-/** One list for each channel, in the order given. */
-export async function readTails(db: Db, channels: SeriesRef[], range: TimeRange): Promise<Point[][]> {
-  const rows = await db
-    .selectFrom('device_states')
-    .select(['device_id', 'tail'])
-    .where(
-      'device_id',
-      'in',
-      channels.map((channel) => channel.device_id),
-    )
-    .execute();
-  const tails = new Map(rows.map((row) => [row.device_id, readTail(row.tail)]));
-  return channels.map((channel) => pointsInTail(tails.get(channel.device_id) ?? [], channel.slot, range));
-}
-
-/** Leaves out the tail. */
-export function selectStored(
-  db: Db,
-  channel: SeriesRef,
-  { from, to }: TimeRange,
-): SelectQueryBuilder<Tables, 'readings', Point> {
-  return db
-    .selectFrom('readings')
-    .select(['ts', 'value'])
-    .where('series', '=', seriesOf(channel))
-    .where('ts', '>=', from)
-    .where('ts', '<', to);
-}
+const CHANNELS_A_QUERY = 100;
 
 /** The first `limit` readings of a range, or the last, always in time order. Page by moving `from` past the last. */
 export async function readPoints(
   db: Db,
   channel: SeriesRef,
   range: TimeRange,
-  limit: number,
+  limit = Infinity,
   end: 'first' | 'last' = 'first',
 ): Promise<Point[]> {
-  const [recent] = await readTails(db, [channel], range);
-  const stored = await selectStored(db, channel, range)
-    .orderBy('ts', end === 'first' ? 'asc' : 'desc')
-    .limit(limit)
-    .execute();
-  const points = stored.concat(recent.map(({ ts, value }) => ({ ts, value }))).sort(byTime);
-  return end === 'first' ? points.slice(0, limit) : points.slice(-limit);
+  const [source] = await openSources(db, [channel]);
+  const pages: Columns[] = [];
+  let wanted = limit;
+  for await (const page of pagesOf(db, source, range, { end, blocks: Math.ceil(limit / BLOCK_SIZE) + 1 })) {
+    if (end === 'first') pages.push(sliceRows(page, 0, wanted));
+    else pages.unshift(sliceRows(page, -wanted));
+    wanted -= page.times.length;
+    if (wanted <= 0) break;
+  }
+  return toPoints(join(pages));
 }
 
-/** For each channel, in time order, the summaries that start within the range. `width` is one of `SUMMARY_WIDTHS`. */
+/** A range of any length, oldest first, in pages that are never empty. */
+export async function* scanPoints(db: Db, channel: SeriesRef, range: TimeRange): AsyncGenerator<Point[]> {
+  const [source] = await openSources(db, [channel]);
+  for await (const page of pagesOf(db, source, range)) yield toPoints(page);
+}
+
+/** Many channels over a short range, in the order given. Only one of them is unpacked at a time. */
+export async function* pointsOfEach<Channel extends SeriesRef>(
+  db: Db,
+  channels: Channel[],
+  range: TimeRange,
+): AsyncGenerator<[Channel, Point[]]> {
+  for (const part of chunk(channels, CHANNELS_A_QUERY)) {
+    const sources = await openSources(db, part);
+    const series = sources.map((source) => source.series);
+    const rows = await blocksWithin(db, series, range)
+      .select(['series', 'packed'])
+      .orderBy('series')
+      .orderBy('last_ts')
+      .execute();
+    const blocks = groupBy(rows, (row) => row.series);
+    for (const [index, source] of sources.entries())
+      yield [part[index], toPoints(columnsOf(source, blocks[source.series] ?? [], range))];
+  }
+}
+
+/** How many readings the channels have in all, as sent. Only the blocks at the range's ends are unpacked. */
+export async function countReadings(db: Db, channels: SeriesRef[], range: TimeRange): Promise<number> {
+  const sources = await openSources(db, channels);
+  const series = sources.map((source) => source.series);
+  const blocks = blocksWithin(db, series, range);
+  const isInside = sql<boolean>`(first_ts >= ${range.from} and last_ts < ${range.to})`;
+  const inside = await blocks
+    .select(({ fn }) => fn.sum('count').as('count'))
+    .where(isInside)
+    .executeTakeFirstOrThrow();
+  const ends = await blocks
+    .select('packed')
+    .where(({ not }) => not(isInside))
+    .execute();
+  const rest = [...ends.map(unpackBlock), ...sources.map(({ tail }) => tail)];
+  return Number(inside.count) + sumBy(rest, (readings) => within(readings, range).times.length);
+}
+
+/** For each channel, in time order, the summaries that start within the range. */
 export async function readSummaries(
   db: Db,
   channels: SeriesRef[],
@@ -78,24 +87,8 @@ export async function readSummaries(
   width: number,
 ): Promise<Summary[][]> {
   const whole = { from: Math.ceil(range.from / width) * width, to: Math.ceil(range.to / width) * width };
-  const tails = await readTails(db, channels, whole);
-  const rows = await db
-    .selectFrom('summaries')
-    .select(['series', 'start', 'count', 'sum', 'min', 'max', 'first_ts', 'first', 'last_ts', 'last'])
-    .where('series', 'in', channels.map(seriesOf))
-    .where('width', '=', width)
-    .where('start', '>=', whole.from)
-    .where('start', '<', whole.to)
-    .execute();
-  const bySeries = new Map(
-    channels.map((channel, index) => [
-      seriesOf(channel),
-      { recent: tails[index], summaries: new Map<number, Summary>() },
-    ]),
-  );
-  for (const row of rows) bySeries.get(row.series)?.summaries.set(row.start, row);
-  for (const { recent, summaries } of bySeries.values()) summarise(recent, width, summaries);
-  return channels.map((channel) =>
-    [...(bySeries.get(seriesOf(channel))?.summaries.values() ?? [])].sort((a, b) => a.start - b.start),
-  );
+  const summaries: Summary[][] = [];
+  for await (const [, points] of pointsOfEach(db, channels, whole))
+    summaries.push([...summarise(points, width).values()]);
+  return summaries;
 }

@@ -11,3 +11,21 @@ export interface SeriesRef {
 export function seriesOf({ device_no: deviceNo, slot }: Omit<SeriesRef, 'device_id'>): number {
   return deviceNo * SLOTS_PER_DEVICE + slot;
 }
+
+export function deviceNoOf(series: number): number {
+  return Math.floor(series / SLOTS_PER_DEVICE);
+}
+
+export function slotOf(series: number): number {
+  return series % SLOTS_PER_DEVICE;
+}
+
+/** A device whose state row the transaction has locked. That lock guards all of its readings. */
+export interface LockedDevice {
+  config: { id: string; no: number; timezone: string };
+  tail: Uint8Array;
+}
+
+export function channelOf({ config }: LockedDevice, slot: number): SeriesRef {
+  return { device_id: config.id, device_no: config.no, slot };
+}

@@ -1,7 +1,35 @@
-import type { Summary } from '@/domain/readings/summaries';
+/** `series` is a channel's number: see `seriesOf`. */
+export interface Block {
+  series: number;
+  last_ts: number;
+  first_ts: number;
+  count: number;
+  packed: Uint8Array;
+}
 
-/** `series` is a channel's number (see `seriesOf`), so `(series, ts)` is the unique key of a reading. */
+/** The hours of a span that begins at `start`. What it says of times from `valid_to` on is out of date. */
+export interface SummaryRow {
+  series: number;
+  start: number;
+  valid_to: number;
+  packed: Uint8Array;
+}
+
+/** Times that one import added to one channel. */
+interface UndoRow {
+  undo_id: string;
+  series: number;
+  first_ts: number;
+  last_ts: number;
+  device_id: string;
+  expires_at: number;
+  packed: Uint8Array;
+}
+
 export interface ReadingTables {
-  readings: { series: number; ts: number; value: number };
-  summaries: Summary & { series: number; width: number };
+  reading_blocks: Block;
+  reading_summaries: SummaryRow;
+  reading_undo: UndoRow;
+  /** Channels that still have readings in the layout of 0.1, all of them older than `before_ts`. */
+  unconverted_series: { series: number; device_id: string; timezone: string; before_ts: number };
 }

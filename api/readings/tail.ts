@@ -1,8 +1,10 @@
 import type { Reading } from '@/domain/monitor/readings';
 
+import { byTime, toColumns, type Columns } from './columns';
+
 /**
  * A device's newest readings are kept in its state row, so that a small message writes one page instead of one for
- * each channel and summary. An entry is little-endian: the slot as a uint16, then the time and the value as float64s.
+ * each channel. An entry is little-endian: the slot as a uint16, then the time and the value as float64s.
  */
 const ENTRY_BYTES = 18;
 /** Keeps the row under the 2 kB from which PostgreSQL moves values out of it. */
@@ -38,6 +40,11 @@ export function readTail(tail: Uint8Array): Reading[] {
     });
   }
   return readings;
+}
+
+export function channelInTail(tail: Uint8Array, channelSlot: number): Columns {
+  const readings = readTail(tail).filter(({ slot }) => slot === channelSlot);
+  return toColumns(readings.sort(byTime));
 }
 
 export function withoutSlots(tail: Uint8Array, isGone: (slot: number) => boolean): Uint8Array {

@@ -1,138 +1,98 @@
-import { chunk } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
-
 import type { Db } from '@/api/platform/database/types';
-import type { MonitorState } from '@/domain/monitor/state';
-import type { Buckets } from '@/domain/readings/buckets';
-import { addTotals, SUMMARY_WIDTHS, type Totals } from '@/domain/readings/summaries';
-import { DAY, startOfLocalDay } from '@/domain/time';
+import type { Totals } from '@/domain/readings/summaries';
+import { HOUR } from '@/domain/time';
 
-import { pointsInTail, type TimeRange } from './read';
-import { seriesOf, type SeriesRef } from './series';
-import { readTail } from './tail';
+import { countBefore, within, type Columns, type TimeRange } from './columns';
+import type { SeriesRef } from './series';
+import { openSources, pagesOf, type Source } from './source';
+import { spanStartOf, SUMMARY_SPAN, unpackHours } from './summaries';
+import type { SummaryRow } from './tables';
 
-/** Neighbouring buckets of one length, which a single division tells apart. A clock change starts a new run. */
-interface Run {
-  firstIndex: number;
-  origin: number;
-  length: number;
-  count: number;
+interface Buckets {
+  edges: number[];
+  totals: Totals[];
 }
 
-function runsOf(edges: number[]): Run[] {
-  const runs: Run[] = [];
-  for (let index = 0; index + 1 < edges.length; index++) {
-    const length = edges[index + 1] - edges[index];
-    const run = runs.at(-1);
-    if (run?.length === length) run.count++;
-    else runs.push({ firstIndex: index, origin: edges[index], length, count: 1 });
-  }
-  return runs;
+function add(totals: Totals, count: number, sum: number, min: number, max: number): void {
+  totals.count += count;
+  totals.sum += sum;
+  if (min < totals.min) totals.min = min;
+  if (max > totals.max) totals.max = max;
 }
 
-/** Covers a range with the widest summaries that fit, and its ragged ends with narrower ones and then raw readings. */
-function cover({ from, to }: TimeRange, widths: number[]): (TimeRange & { width?: number })[] {
-  if (from >= to) return [];
-  const width = widths.at(-1);
-  if (!width) return [{ from, to }];
-  const narrower = widths.slice(0, -1);
-  const whole = { from: Math.ceil(from / width) * width, to: Math.floor(to / width) * width, width };
-  if (whole.from >= whole.to) return cover({ from, to }, narrower);
-  return [...cover({ from, to: whole.from }, narrower), whole, ...cover({ from: whole.to, to }, narrower)];
-}
-
-/** Selects that together give the totals of a range, each row with its bucket. */
-function selectsFor(series: number, range: TimeRange, runs: Run[]): RawBuilder<unknown>[] {
-  return runs.flatMap(({ firstIndex, origin, length, count }) => {
-    const usable = SUMMARY_WIDTHS.filter((width) => count === 1 || (origin % width === 0 && length % width === 0));
-    const span = { from: Math.max(range.from, origin), to: Math.min(range.to, origin + length * count) };
-    return cover(span, usable).map(({ from, to, width }) => {
-      const time = sql.ref(width ? 'start' : 'ts');
-      const bucket = sql`cast(${firstIndex} as bigint) + (${time} - cast(${origin} as bigint)) / cast(${length} as bigint)`;
-      const source = width
-        ? sql`sum(count) as count, sum(sum) as sum, min(min) as min, max(max) as max from summaries where width = ${width} and`
-        : sql`count(*) as count, sum(value) as sum, min(value) as min, max(value) as max from readings where`;
-      return sql`select ${bucket} as bucket, ${source} series = ${series} and ${time} >= ${from} and ${time} < ${to} group by 1`;
-    });
+function addReadings({ edges, totals }: Buckets, { times, values }: Columns): void {
+  let bucket = 0;
+  values.forEach((value, row) => {
+    while (edges[bucket + 1] <= times[row]) bucket++;
+    add(totals[bucket], 1, value, value, value);
   });
 }
 
-function wholeDaysOf({ from, to }: TimeRange, timeZone: string): TimeRange | undefined {
-  const days = { from: startOfLocalDay(from - 1, timeZone, 1), to: startOfLocalDay(to, timeZone) };
-  return days.from < days.to ? days : undefined;
+/** Adds the hours that lie wholly in the range and in one bucket. Returns the others. */
+function addHours({ edges, totals }: Buckets, row: SummaryRow, range: TimeRange): TimeRange[] {
+  const { starts, counts, sums, mins, maxes } = unpackHours(row.packed);
+  const others: TimeRange[] = [];
+  let bucket = 0;
+  for (let hour = countBefore(starts, range.from - HOUR + 1); hour < starts.length && starts[hour] < range.to; hour++) {
+    const from = Math.max(starts[hour], row.start);
+    const to = Math.min(starts[hour] + HOUR, row.start + SUMMARY_SPAN);
+    while (edges[bucket + 1] <= from) bucket++;
+    if (from >= range.from && to <= range.to && to <= edges[bucket + 1])
+      add(totals[bucket], counts[hour], sums[hour], mins[hour], maxes[hour]);
+    else others.push({ from: Math.max(from, range.from), to: Math.min(to, range.to) });
+  }
+  return others;
 }
 
-function readDays(
-  db: Db,
-  series: number,
-  { from, to }: TimeRange,
-  withExtremes: boolean,
-): Promise<(Partial<Totals> & { start: number; count: number; sum: number })[]> {
-  return db
-    .selectFrom('summaries')
-    .select(['start', 'count', 'sum'])
-    .$if(withExtremes, (query) => query.select(['min', 'max']))
-    .where('series', '=', series)
-    .where('width', '=', DAY)
-    .where('start', '>=', from)
-    .where('start', '<', to)
+/** A late reading that is still in the tail makes a hole in a summary. */
+function splitAround({ from, to }: TimeRange, holes: number[]): TimeRange[] {
+  const starts = [from, ...holes.map((time) => time + 1)];
+  return [...holes, to].map((end, index) => ({ from: starts[index], to: end })).filter((part) => part.from < part.to);
+}
+
+/** Adds what the summaries know of the range, and returns the parts of it that must be read from the blocks. */
+async function addSummaries(db: Db, buckets: Buckets, source: Source, range: TimeRange): Promise<TimeRange[]> {
+  const rows = await db
+    .selectFrom('reading_summaries')
+    .selectAll()
+    .where('series', '=', source.series)
+    .where('start', '>=', spanStartOf(range.from))
+    .where('start', '<', range.to)
+    .where('valid_to', '>', range.from)
     .orderBy('start')
     .execute();
+  const rest: TimeRange[] = [];
+  function leave({ from, to }: TimeRange): void {
+    const previous = rest.at(-1);
+    if (previous?.to === from) previous.to = to;
+    else if (from < to) rest.push({ from, to });
+  }
+  let reached = range.from;
+  for (const row of rows) {
+    const valid = { from: Math.max(range.from, row.start), to: Math.min(range.to, row.valid_to) };
+    for (const covered of splitAround(valid, within(source.tail, valid).times)) {
+      leave({ from: reached, to: covered.from });
+      addHours(buckets, row, covered).forEach(leave);
+      reached = covered.to;
+    }
+  }
+  leave({ from: reached, to: range.to });
+  return rest;
 }
 
-/**
- * The totals of each bucket, counting only readings within the range. An empty bucket is undefined. `min` and `max`
- * may be NaN unless `withExtremes`, since fetching them is a tenth of a year's graph.
- */
+/** The totals from each edge up to the next, counting only readings within the range. An empty bucket is undefined. */
 export async function readTotals(
   db: Db,
-  channel: SeriesRef & { timezone: string },
-  range: TimeRange,
-  { width, edges }: Buckets,
-  withExtremes: boolean,
+  channel: SeriesRef,
+  { from, to }: TimeRange,
+  edges: number[],
 ): Promise<(Totals | undefined)[]> {
-  const totals = new Array<Totals | undefined>(edges.length - 1).fill(undefined);
-  const add = (index: number, part: Totals): void =>
-    addTotals((totals[index] ??= { count: 0, sum: 0, min: Infinity, max: -Infinity }), part);
-  const device = await db
-    .selectFrom('device_states')
-    .select(['state', 'tail'])
-    .where('device_id', '=', channel.device_id)
-    .executeTakeFirst();
-  if (!device) return totals;
-
-  const series = seriesOf(channel);
-  // The daily summaries serve only while they follow the site's zone.
-  const byDay = width % DAY === 0 && (JSON.parse(device.state) as MonitorState).day_zone === channel.timezone;
-  const days = byDay ? wholeDaysOf(range, channel.timezone) : undefined;
-  let bucket = 0;
-  for (const { start, count, sum, min = NaN, max = NaN } of days
-    ? await readDays(db, series, days, withExtremes)
-    : []) {
-    while (edges[bucket + 1] <= start) bucket++;
-    add(bucket, { count, sum, min, max });
-  }
-
-  const rest = days
-    ? [
-        { from: range.from, to: days.from },
-        { from: days.to, to: range.to },
-      ]
-    : [range];
-  const runs = runsOf(edges);
-  // SQLite joins at most 500 selects into one.
-  for (const selects of chunk(
-    rest.flatMap((span) => selectsFor(series, span, runs)),
-    400,
-  )) {
-    const query = sql<Totals & { bucket: number }>`${sql.join(selects, sql` union all `)}`;
-    for (const row of (await query.execute(db)).rows) add(row.bucket, row);
-  }
-
-  for (const { ts, value } of pointsInTail(readTail(device.tail), channel.slot, range))
-    add(
-      edges.findLastIndex((edge) => edge <= ts),
-      { count: 1, sum: value, min: value, max: value },
-    );
-  return totals;
+  const totals = edges.slice(1).map(() => ({ count: 0, sum: 0, min: Infinity, max: -Infinity }));
+  const buckets = { edges, totals };
+  const range = { from: Math.max(from, edges[0]), to: Math.min(to, edges[totals.length]) };
+  const [source] = await openSources(db, [channel]);
+  const holdsHours = range.to - range.from >= HOUR && edges[totals.length] - edges[0] >= totals.length * HOUR;
+  for (const part of holdsHours ? await addSummaries(db, buckets, source, range) : [range])
+    for await (const page of pagesOf(db, source, part)) addReadings(buckets, page);
+  return totals.map((bucket) => (bucket.count > 0 ? bucket : undefined));
 }

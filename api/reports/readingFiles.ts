@@ -7,11 +7,11 @@ import { storeFile } from '@/api/files/store';
 import type { Database, Db } from '@/api/platform/database/types';
 import { ApiError } from '@/api/platform/http/errors';
 import { startThread } from '@/api/platform/threads';
-import { seriesOf } from '@/api/readings/series';
+import { countReadings } from '@/api/readings/read';
+import { requireConverted } from '@/api/readings/unconverted';
 import { CSV_TYPE } from '@/domain/csv';
 import { countOf } from '@/domain/measures/format';
 import { MAX_ROWS_IN_A_FILE, type ExportFormat } from '@/domain/reports/schemas';
-import { HOUR } from '@/domain/time';
 
 import type { BuiltFile } from './downloads';
 import type { RowsMessage } from './rowsWorker';
@@ -27,25 +27,15 @@ const CONTENT_TYPES: Record<ExportFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-/** About how many readings there are, from the hourly summaries. Refuses as soon as they are more than a job may write. */
+/** How many readings there are. Refuses as soon as they are more than a job may write. */
 export async function expectRows(db: Db, selections: Selection[]): Promise<number> {
   const byPeriod = Object.values(groupBy(selections, ({ period }) => `${period.from} ${period.to}`));
   let total = 0;
   for (const group of byPeriod.flatMap((alike) => chunk(alike, CHANNELS_COUNTED_AT_ONCE))) {
-    const { from, to } = group[0].period;
-    const { count } = await db
-      .selectFrom('summaries')
-      .select(({ fn }) => fn.sum('count').as('count'))
-      .where(
-        'series',
-        'in',
-        group.map(({ channel }) => seriesOf(channel)),
-      )
-      .where('width', '=', HOUR)
-      .where('start', '>', from - HOUR)
-      .where('start', '<', to)
-      .executeTakeFirstOrThrow();
-    total += Number(count);
+    const { period } = group[0];
+    const channels = group.map(({ channel }) => channel);
+    await requireConverted(db, channels, period.from);
+    total += await countReadings(db, channels, period);
     if (total > MOST_ROWS) throw new ApiError(413, 'too_large', TOO_MANY_ROWS);
   }
   return total;

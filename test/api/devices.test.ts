@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { readPoints } from '@/api/readings/read';
 import { Client } from '@/dev/client';
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { HOUR, SECOND, toIso } from '@/domain/time';
 
 import { listen } from '../support/live';
 import { newAdmin, newMember } from '../support/people';
+import { storedChannel } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
@@ -119,8 +121,8 @@ test('deleting removes the readings, and open apps lose the device, its alerts a
   await device.send({
     readings: Array.from({ length: 100 }, (_, age) => ({ channel: 'air_temperature', value, ts: server.now() - age })),
   });
-  const stored = () =>
-    server.services.database.read.selectFrom('readings').selectAll().where('value', '=', value).execute();
+  const channel = await storedChannel(server, device);
+  const stored = () => readPoints(server.services.database.read, channel, { from: 0, to: server.now() + 1 });
   expect(await stored()).toHaveLength(100);
   const [alert] = await items('/alerts');
   const live = await listen(admin);

@@ -1,42 +1,26 @@
-import { groupBy } from 'es-toolkit';
-
-import type { Db } from '@/api/platform/database/types';
+import type { Db, Tx } from '@/api/platform/database/types';
 import { byTime, readPoints } from '@/api/readings/read';
-import { seriesOf } from '@/api/readings/series';
-import { readTail } from '@/api/readings/tail';
+import { noteRepeats } from '@/api/readings/write';
 import type { RateHistory, Reading } from '@/domain/monitor/readings';
 import { HOUR } from '@/domain/time';
 
 import type { DeviceMonitor } from './types';
 
 /** Drops readings whose channel already has one at that time. Only late ones need the database. Takes them in time order. */
-export async function withoutDuplicates(
-  db: Db,
-  { config, state, tail, accepted }: DeviceMonitor,
-  readings: Reading[],
-): Promise<Reading[]> {
+export async function withoutDuplicates(tx: Tx, monitor: DeviceMonitor, readings: Reading[]): Promise<Reading[]> {
+  const { state, accepted } = monitor;
   const previous: number[] = [];
-  const distinct = readings.filter(({ slot, ts }) => previous[slot] !== (previous[slot] = ts));
+  const distinct = readings.filter(({ slot, ts }) => {
+    const isFirst = previous[slot] !== ts;
+    previous[slot] = ts;
+    return isFirst;
+  });
   const late = distinct.filter(({ slot, ts }) => ts <= (state.times[slot] ?? 0) || ts <= (state.high_water ?? 0));
   if (late.length === 0) return distinct;
 
-  const taken: Set<number>[] = [];
-  for (const ofChannel of Object.values(groupBy(late, ({ slot }) => slot))) {
-    const { slot } = ofChannel[0];
-    const rows = await db
-      .selectFrom('readings')
-      .select('ts')
-      .where('series', '=', seriesOf({ device_no: config.no, slot }))
-      .where(
-        'ts',
-        'in',
-        ofChannel.map(({ ts }) => ts),
-      )
-      .execute();
-    taken[slot] = new Set(rows.map(({ ts }) => ts));
-  }
-  for (const { slot, ts } of readTail(tail).concat(accepted)) taken[slot]?.add(ts);
-  return distinct.filter(({ slot, ts }) => !taken[slot]?.has(ts));
+  const repeats = await noteRepeats(tx, monitor, late);
+  for (const { slot, ts } of accepted) repeats.get(slot)?.add(ts);
+  return distinct.filter(({ slot, ts }) => !repeats.get(slot)?.has(ts));
 }
 
 /** The earlier readings against which `rate_change` rules measure these new ones, which are in time order. */

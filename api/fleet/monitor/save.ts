@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 
 import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
-import { storeReadings } from '@/api/readings/store';
+import { appendReadings } from '@/api/readings/append';
 import { advance, nextDeadline } from '@/domain/monitor/clockwork';
 import { isBlind } from '@/domain/monitor/state';
 
@@ -75,7 +75,7 @@ function announce(tx: Tx, monitors: DeviceMonitor[]): void {
 export async function saveMonitors(tx: Tx, monitors: DeviceMonitor[]): Promise<void> {
   for (const monitor of monitors) advance(monitor, tx);
   const eventful = monitors.filter(({ events }) => events.length > 0);
-  await storeReadings(tx, monitors);
+  await appendReadings(tx, monitors);
   await scheduleChecks(tx, monitors);
   await writeStates(tx, monitors);
   await recordStatusChanges(tx, eventful);

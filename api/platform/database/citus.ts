@@ -10,7 +10,8 @@ export async function distributeReadings(db: Db): Promise<void> {
     // Several processes can start at once.
     await sql`select pg_advisory_xact_lock(hashtext('lapwing.distribute'))`.execute(tx);
     await sql`
-      select create_distributed_table(name, 'series') from unnest(array['readings', 'summaries']::regclass[]) as name
+      select create_distributed_table(name, 'series')
+      from unnest(array['reading_blocks', 'reading_summaries']::regclass[]) as name
       where name not in (select logicalrelid from pg_dist_partition)`.execute(tx);
   });
 }

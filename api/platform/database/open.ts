@@ -7,6 +7,7 @@ import { StartupError } from '../startupError';
 import { distributeReadings } from './citus';
 import { watchContinuity } from './continuity';
 import { databaseFault } from './faults';
+import { requireRoomToUpgrade } from './freeSpace';
 import { migrate } from './migrate';
 import { IN_MEMORY, sqliteEngine } from './sqlite';
 import type { Change, ChangeListener, Database, Engine, FollowUp, Tx } from './types';
@@ -37,6 +38,7 @@ async function openEngine(
     } else {
       await mkdir(dirname(location.file), { recursive: true, mode: 0o700 });
       engine = sqliteEngine(location.file);
+      await requireRoomToUpgrade(engine.writer, location.file);
     }
     await migrate(engine);
     if (engine.name === 'postgres') await distributeReadings(engine.writer);
@@ -113,6 +115,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
     onChanges: (listener) => void listeners.push(listener),
     noteOutage: continuity.interrupt,
     outages: continuity.interruptions,
+    giveBackSpace: engine.giveBackSpace,
     close() {
       continuity.stop();
       return engine.close();

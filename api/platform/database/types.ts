@@ -63,6 +63,8 @@ export interface Database extends Reader {
   noteOutage(): void;
   /** How often this process has found the database gone or full. */
   outages(): number;
+  /** Returns to the disk what these emptied tables took up. SQLite rewrites its whole file, and writes wait meanwhile. */
+  giveBackSpace(tables: string[]): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -73,6 +75,7 @@ export interface Engine {
   brief: Reader;
   writer: Db;
   bulkInsert(db: Db, insert: BulkInsert, values: BulkValue[]): Promise<void>;
+  giveBackSpace: Database['giveBackSpace'];
   /** Tells the other processes, as part of the transaction. */
   broadcast?(db: Db, changes: Change[]): Promise<void>;
   close(): Promise<void>;

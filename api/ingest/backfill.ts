@@ -1,0 +1,33 @@
+// The second way in, for history. It leaves a device's liveness, latest values, alerts and webhooks as they are.
+import { withMonitors } from '@/api/fleet/monitor/monitors';
+import type { Tx } from '@/api/platform/database/types';
+import { found } from '@/api/platform/scope';
+import { nextDeviceToUndo, undoStep, type Undone } from '@/api/readings/undo';
+import { addMissing } from '@/api/readings/write';
+import type { Reading } from '@/domain/monitor/readings';
+
+/** Adds readings, in any order, at the times that have none. With an `undoId` they can be taken away for 30 days. */
+export function backfill(
+  tx: Tx,
+  deviceId: string,
+  readings: Reading[],
+  undoId?: string,
+): Promise<{ added: Reading[]; duplicates: number }> {
+  return withMonitors(tx, [deviceId], async (monitors) => {
+    const monitor = found(monitors.at(0), 'device');
+    const added = await addMissing(tx, monitor, readings, undoId);
+    monitor.state.high_water = added.reduce((newest, { ts }) => Math.max(newest, ts), monitor.state.high_water ?? 0);
+    return { added, duplicates: readings.length - added.length };
+  });
+}
+
+/** Takes away one part of what was added under this id. Call it, a write at a time, until it returns undefined. */
+export async function undoBackfill(tx: Tx, undoId: string): Promise<Undone | undefined> {
+  const deviceId = await nextDeviceToUndo(tx.db, undoId);
+  if (!deviceId) return undefined;
+  const undone = await withMonitors(tx, [deviceId], (monitors) =>
+    monitors.length > 0 ? undoStep(tx, monitors[0], undoId) : undefined,
+  );
+  // Another process may have taken that part while this one waited for the device.
+  return undone ?? undoBackfill(tx, undoId);
+}

@@ -1,0 +1,38 @@
+export const blocks = `
+create table reading_blocks (
+  series bigint not null,
+  last_ts bigint not null,
+  first_ts bigint not null,
+  count integer not null,
+  packed bytea not null,
+  primary key (series, last_ts)
+);
+
+create table reading_summaries (
+  series bigint not null,
+  start bigint not null,
+  valid_to bigint not null,
+  packed bytea not null,
+  primary key (series, start)
+);
+
+create table reading_undo (
+  undo_id text not null,
+  device_id text not null,
+  series bigint not null,
+  first_ts bigint not null,
+  last_ts bigint not null,
+  expires_at bigint not null,
+  packed bytea not null,
+  primary key (series, first_ts, undo_id)
+);
+create index reading_undo_import on reading_undo (undo_id, device_id);
+
+create table unconverted_series (
+  series bigint primary key,
+  device_id text not null,
+  timezone text not null,
+  before_ts bigint not null
+) without rowid;
+create index unconverted_series_newest on unconverted_series (before_ts);
+`;

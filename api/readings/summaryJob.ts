@@ -1,0 +1,106 @@
+import type { Tx } from '@/api/platform/database/types';
+import type { JobHandler } from '@/api/platform/jobs/schedule';
+import type { Services } from '@/api/platform/services';
+import { HOUR, zoneOffset } from '@/domain/time';
+
+import { OPEN } from './blocks';
+import { countBefore, type Columns } from './columns';
+import { lockTails } from './lock';
+import { channelOf, slotOf } from './series';
+import { openSources, pagesOf } from './source';
+import { packHours, SUMMARISE, SUMMARY_SPAN, unpackHours, type Hours, type SummaryJob } from './summaries';
+
+const PAGES_A_WRITE = 3;
+
+function hoursBefore({ starts, counts, sums, mins, maxes }: Hours, time: number): Hours {
+  const cut = (column: number[]): number[] => column.slice(0, countBefore(starts, time));
+  return { starts: cut(starts), counts: cut(counts), sums: cut(sums), mins: cut(mins), maxes: cut(maxes) };
+}
+
+function addReadings(hours: Hours, { times, values }: Columns, hourOf: (time: number) => number): void {
+  const { starts, counts, sums, mins, maxes } = hours;
+  values.forEach((value, row) => {
+    const start = hourOf(times[row]);
+    if (starts.at(-1) !== start) {
+      starts.push(start);
+      counts.push(0);
+      sums.push(0);
+      mins.push(value);
+      maxes.push(value);
+    }
+    const hour = starts.length - 1;
+    counts[hour]++;
+    sums[hour] += value;
+    mins[hour] = Math.min(mins[hour], value);
+    maxes[hour] = Math.max(maxes[hour], value);
+  });
+}
+
+/** 0.1 + 0.2 would take nine bytes. A sum is rounded only by as much as adding it up may have put it out. */
+function withRoundSums(hours: Hours): Hours {
+  const { counts, mins, maxes } = hours;
+  const sums = hours.sums.map((sum, hour) => {
+    const rounded = Math.round(sum * 1e6) / 1e6;
+    const error = counts[hour] ** 2 * Math.max(-mins[hour], maxes[hour]) * Number.EPSILON;
+    return Math.abs(rounded - sum) <= error ? rounded : sum;
+  });
+  return { ...hours, sums };
+}
+
+/** Adds some pages of readings to a span's summary, up to the open block. Returns whether any remain. */
+async function extendSummary(tx: Tx, job: SummaryJob): Promise<boolean> {
+  const { series, start } = job;
+  const device = (await lockTails(tx, [job])).get(job.device_id);
+  const open = await tx.db
+    .selectFrom('reading_blocks')
+    .select('first_ts')
+    .where(({ and }) => and({ series, last_ts: OPEN }))
+    .executeTakeFirst();
+  if (!device || !open) return false;
+  const row = await tx.db
+    .selectFrom('reading_summaries')
+    .select(['valid_to', 'packed'])
+    .where(({ and }) => and({ series, start }))
+    .executeTakeFirst();
+  const known = row ? unpackHours(row.packed) : { starts: [], counts: [], sums: [], mins: [], maxes: [] };
+
+  // A span keeps the hours that it began with, should the site's zone change.
+  const origin = known.starts.at(0) ?? -zoneOffset(start, job.timezone);
+  const hourOf = (time: number): number => origin + Math.floor((time - origin) / HOUR) * HOUR;
+  const resumeAt = hourOf(row?.valid_to ?? start);
+  const range = { from: Math.max(start, resumeAt), to: Math.min(start + SUMMARY_SPAN, hourOf(open.first_ts)) };
+  if (range.from >= range.to) return false;
+
+  const hours = hoursBefore(known, resumeAt);
+  const [source] = await openSources(tx.db, [channelOf(device, slotOf(series))]);
+  let validTo = range.to;
+  let pages = 0;
+  for await (const page of pagesOf(tx.db, source, range)) {
+    if (pages >= PAGES_A_WRITE && hourOf(page.times[0]) > range.from) {
+      validTo = hourOf(page.times[0]);
+      break;
+    }
+    addReadings(hours, page, hourOf);
+    pages++;
+  }
+  const built = { valid_to: validTo, packed: packHours(withRoundSums(hoursBefore(hours, validTo))) };
+  await tx.db
+    .insertInto('reading_summaries')
+    .values({ series, start, ...built })
+    .onConflict((clash) => clash.columns(['series', 'start']).doUpdateSet(built))
+    .execute();
+  return validTo < range.to;
+}
+
+export function summaryBuilding({ database }: Services): JobHandler {
+  return {
+    kind: SUMMARISE,
+    batchSize: 20,
+    async run(jobs, signal) {
+      for (const { key } of jobs) {
+        do signal.throwIfAborted();
+        while (await database.write((tx) => extendSummary(tx, JSON.parse(key) as SummaryJob)));
+      }
+    },
+  };
+}
