@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { fromMetric, type Measure, type Quantity } from '../measures/quantities';
 
 export const MARK_SIDES = ['low', 'high'] as const;
@@ -20,6 +22,7 @@ export const MARK_STYLE_NAMES = Object.keys(MARK_STYLES) as [MarkStyle, ...MarkS
 
 const USUAL_STYLES: Partial<Record<Quantity, MarkStyle>> = {
   soil_moisture: 'soil',
+  soil_moisture_index: 'soil',
   tank_level: 'tank',
   water_level: 'river',
 };
@@ -31,9 +34,12 @@ export interface MarkedChannel extends Pick<Measure, 'quantity' | 'unit'> {
 }
 
 /** In the channel's unit. At least one of the two is set. */
-export interface Marks extends Record<MarkSide, number | null> {
-  style: MarkStyle;
-}
+export const marksSchema = z.object({
+  low: z.number().nullable(),
+  high: z.number().nullable(),
+  style: z.enum(MARK_STYLE_NAMES),
+});
+export type Marks = z.infer<typeof marksSchema>;
 
 export function markStyleOf(channel: MarkedChannel): MarkStyle {
   return channel.mark_style ?? (channel.quantity && USUAL_STYLES[channel.quantity]) ?? 'limits';
