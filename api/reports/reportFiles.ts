@@ -8,6 +8,7 @@ import { startThread } from '@/api/platform/threads';
 import type { Preferences } from '@/domain/accounts/schemas';
 import { mergePeriods, periodOf } from '@/domain/graphs/ranges';
 import { wallClockAt } from '@/domain/graphs/timeAxis';
+import { stepBefore } from '@/domain/reports/schedule';
 
 import type { BuiltFile } from './downloads';
 import type { Edition } from './editions';
@@ -34,9 +35,12 @@ function fileName({ report, time }: Building): string {
 /** A channel that several widgets show is written once, over all the time that they cover. */
 async function buildCsv(building: Building, { widgets }: Edition, channels: VisibleChannel[]): Promise<BuiltFile[]> {
   const { database, report, time, signal } = building;
+  // Tiles and lists have no range of their own, and so cover the report's.
+  const sinceLastRun = { from: stepBefore(report, time) + 1, to: time + 1 };
   const selections = channels.flatMap((channel) => {
     const showing = widgets.filter((widget) => widget.channel_ids.includes(channel.id));
-    return mergePeriods(showing.map(({ range }) => periodOf(range, time))).map((period) => ({ channel, period }));
+    const periods = showing.map(({ type, range }) => (type === 'line' ? periodOf(range, time) : sinceLastRun));
+    return mergePeriods(periods).map((period) => ({ channel, period }));
   });
   await expectRows(database.read, selections);
   return storeRows(

@@ -29,9 +29,15 @@ function recipientsInScope(db: Db, scope: Scope): SelectQueryBuilder<Tables, 're
 
 export function reportsInScope(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'reports', ReportRow> {
   const reports = db.selectFrom('reports').selectAll().where('org_id', '=', scope.org_id);
-  return scope.role === 'viewer'
-    ? reports.where('id', 'in', recipientsInScope(db, scope).select('report_id'))
-    : reports;
+  if (scope.role === 'viewer') return reports.where('id', 'in', recipientsInScope(db, scope).select('report_id'));
+  const privateToOthers = db
+    .selectFrom('views')
+    .select('views.id')
+    .where('views.org_id', '=', scope.org_id)
+    .where('visibility', '=', 'private')
+    .where('views.owner_id', 'is distinct from', scope.user_id);
+  // Whoever saved a report keeps it when its source is made private, so as to give it another.
+  return reports.where((where) => where('source_id', 'not in', privateToOthers).or('owner_id', '=', scope.user_id));
 }
 
 export async function presentReports(db: Db, scope: Scope, rows: ReportRow[]): Promise<Report[]> {

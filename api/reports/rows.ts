@@ -8,11 +8,14 @@ export const COLUMNS = ['time', 'site', 'device', 'channel', 'value', 'unit', 'c
 export type FileContent = (slices: AsyncIterable<Slice>) => AsyncIterable<string | Uint8Array>;
 
 /** Each row has a cell for each of `COLUMNS`. Users' text is the same in all of them, and so is escaped only once. */
-export function rowsOf({ channel, times, values }: Slice, escape: (text: string) => string): (string | number)[][] {
+export function rowsOf(
+  { channel, times, values }: Slice,
+  escape: (text: string) => string,
+  timeCell: (ts: number) => string | number = isoWithOffset(channel.timezone),
+): (string | number)[][] {
   const texts = [channel.site_name, channel.device_name, channel.label || channel.key, channel.unit, channel.id];
   const [site, device, label, unit, id] = texts.map(escape);
-  const timeText = isoWithOffset(channel.timezone);
-  return Array.from(times, (ts, index) => [timeText(ts), site, device, label, values[index], unit, id]);
+  return Array.from(times, (ts, index) => [timeCell(ts), site, device, label, values[index], unit, id]);
 }
 
 export const csvContent: FileContent = async function* (slices) {

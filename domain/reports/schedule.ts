@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { wallClockAt } from '../graphs/timeAxis';
 import { formatInterval } from '../measures/format';
 import { DAY, HOUR, instantOfWallClock, MINUTE } from '../time';
 
@@ -28,15 +29,27 @@ export interface Timing {
   timezone: string;
 }
 
+function stepOf({ schedule, custom_interval_min: minutes }: Timing): number {
+  return schedule === 'custom' && minutes ? minutes * MINUTE : SCHEDULES[schedule].longest;
+}
+
+/** One step of the schedule before `time`: the same time last week, for a weekly report. */
+export function stepBefore(timing: Timing, time: number): number {
+  const { months } = SCHEDULES[timing.schedule];
+  const step = stepOf(timing);
+  if (step <= HOUR) return time - step;
+  const onWall = wallClockAt(time, timing.timezone);
+  return instantOfWallClock(months ? +onWall.subtract(months, 'month') : +onWall - step, timing.timezone);
+}
+
 /**
  * The first run later than `after`. Each run is counted from the first on the wall clock, never from the one before,
  * so 07:00 stays 07:00 and the 31st returns after February. Steps of up to an hour follow real time instead, so that
  * a clock change neither skips nor doubles one.
  */
 export function nextRunAfter(timing: Timing, after: number): number {
-  const { months, longest } = SCHEDULES[timing.schedule];
-  const step =
-    timing.schedule === 'custom' && timing.custom_interval_min ? timing.custom_interval_min * MINUTE : longest;
+  const { months } = SCHEDULES[timing.schedule];
+  const step = stepOf(timing);
   const firstOnWall = dayjs.utc(timing.first_run_local);
   const first = instantOfWallClock(+firstOnWall, timing.timezone);
   const runAt = (index: number): number =>

@@ -57,7 +57,10 @@ test('each format holds the same rows, in site time, with text as text and numbe
     header,
     ...rows("'=1+1").map((row) => row.map(String)),
   ]);
-  expect(await readSheet(await download('xlsx'))).toEqual([header, ...rows('=1+1')]);
+  expect(await readSheet(await download('xlsx'))).toEqual([
+    [...header, 'utc_offset_h'],
+    ...rows('=1+1').map(([, ...cells], index) => [new Date('2026-10-25T02:00Z'), ...cells, 2 - index]),
+  ]);
   const json = await download('json');
   expect([Object.keys(json[0]), ...json.map(Object.values)]).toEqual([header, ...rows('=1+1')]);
 });

@@ -142,11 +142,23 @@ test('a removed member is no longer mailed, even after the report is saved again
   expect(filesMailedTo(operator.email)).toEqual([]);
 });
 
-test("a report does not open another person's private dashboard", async () => {
+test("the report of a private dashboard is its maker's alone", async () => {
   const operator = await newMember(admin, 'operator');
   const report = await addReport(admin, {}, { visibility: 'private' });
-  expect(await runNow(operator, report)).toMatchObject({ status: 'ok', files: [] });
-  expect((await operator.send('PATCH', `/reports/${report.id}`, { recipients: [operator.email] })).status).toBe(404);
+  expect((await operator.get('/reports')).items).toEqual([]);
+  for (const [method, end = '', body] of [['GET'], ['GET', '/runs'], ['POST', '/run'], ['PATCH', '', {}], ['DELETE']])
+    expect((await operator.send(method, `/reports/${report.id}${end}`, body)).status).toBe(404);
+  expect(await runNow(admin, report)).toMatchObject({ status: 'ok' });
+  await admin.patch(`/dashboards/${report.source_id}`, { visibility: 'team' });
+  expect((await operator.get('/reports')).items).toHaveLength(1);
+});
+
+test.each([
+  ['weekly', 96],
+  ['hourly', 2],
+])('a %s CSV of value tiles holds the readings since the run before', async (schedule, rows) => {
+  const report = await addReport(admin, { schedule }, { widgets: [widget('value')] });
+  expect((await runNow(admin, report)).files).toMatchObject([{ rows }]);
 });
 
 test('when a share ends, its site leaves the report and earlier files are refused', async () => {
