@@ -34,6 +34,8 @@ const APP_INPUTS = [
 
 /** Loaded as hundreds of small files, these would take more of the server's memory. */
 const BUNDLED = ['d3-scale', 'es-toolkit', 'image-size', 'kysely', 'lru-cache', 'zod'];
+/** The server is built as CommonJS, and that build of these runs only in browsers. */
+const ES_MODULES = ['shpjs'];
 
 const STEPS: Record<string, Step> = {
   server: {
@@ -47,7 +49,7 @@ const STEPS: Record<string, Step> = {
         entryNames: '[name]',
         outdir: 'dist/server',
         bundle: true,
-        external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
+        external: Object.keys(dependencies).filter((name) => ![...BUNDLED, ...ES_MODULES].includes(name)),
         platform: 'node',
         target: 'node20',
         // A process keeps its source in memory. Names stay, for stack traces.

@@ -6,9 +6,9 @@ import { FileError } from '@/domain/imports/limits';
 import { readFile } from './read/file';
 import type { FileJob, FileReply } from './thread';
 
-async function answer({ bytes, kind, sheet, mapping, templateKeys }: FileJob): Promise<FileReply> {
+async function answer({ bytes, kind, sheet, encoding, mapping, templateKeys }: FileJob): Promise<FileReply> {
   try {
-    const table = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), kind, sheet);
+    const table = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), kind, { sheet, encoding });
     return interpret(table, kind, mapping, templateKeys);
   } catch (error) {
     if (error instanceof FileError) return { refusal: error.message };

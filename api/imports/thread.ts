@@ -11,16 +11,17 @@ import type { Kind, Mapping } from '@/domain/imports/fields';
 import type { Interpretation } from '@/domain/imports/interpret';
 import { MINUTE } from '@/domain/time';
 
+import type { ReadOptions } from './read/file';
+
 const READ_AT_ONCE = 2;
 const MOST_IN_HAND = 10;
 const HEAP_MB = 1024;
 const LONGEST_READ = MINUTE;
 const LONGEST_REST = MINUTE;
 
-export interface FileJob {
+export interface FileJob extends ReadOptions {
   bytes: Uint8Array;
   kind: Kind;
-  sheet: string | undefined;
   mapping: Mapping;
   templateKeys: string[];
 }

@@ -31,6 +31,7 @@ const importQuery = z.object({
   preview: z.stringbool().optional().describe('A dry run whose answer also has `preview`'),
   mapping: jsonText(mappingSchema, 'Fields that are left out keep their proposed column'),
   sheet: textField(255).optional().describe('The sheet of a workbook; by default the one whose header fits best'),
+  encoding: textField(40).optional().describe('Of the text, such as windows-1252; by default it is told from the file'),
   site_id: z
     .union([idField, z.literal(NEAREST_SITE)], `Use a site's id, or "${NEAREST_SITE}"`)
     .optional()
@@ -65,6 +66,10 @@ const previewSchema = z.object({
   problem: z.string().nullable().describe('What must be chosen before the file can be imported'),
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),
+  encoding: z
+    .object({ name: z.string(), example: z.string() })
+    .nullable()
+    .describe('How the text was read, with a cell to check it by. Null where it makes no difference'),
   has_geometry: z.boolean().describe('The file itself holds points or boundaries, so no column has to'),
   columns: z.array(z.object({ header: z.string(), examples: z.array(z.string()) })),
   rows: z.array(previewRowSchema),

@@ -22,13 +22,20 @@ export interface Interpretation {
   notes: string[];
   /** The ids mean something only within this file or its site, so another file's "1" is another thing. */
   idsAreLocal: boolean;
-  layout: Pick<Preview, 'problem' | 'sheets' | 'sheet' | 'has_geometry' | 'columns'>;
+  layout: Pick<Preview, 'problem' | 'sheets' | 'sheet' | 'encoding' | 'has_geometry' | 'columns'>;
 }
 
 function idsAreLocal(kind: Kind, entries: Entry[]): boolean {
   const ids = entries.flatMap((entry) => entry.external_id ?? []);
   if (kind === 'areas') return ids.every((id) => id.length <= LONGEST_FIELD_NUMBER);
   return ids.includes('1') && ids.every((id) => /^\d{1,6}$/.test(id));
+}
+
+function encodingShown({ encoding: name, headers, rows }: Table): Preview['encoding'] {
+  if (!name || name === 'ascii') return null;
+  const isBeyondAscii = (cell: string): boolean => /[^\0-\x7f]/.test(cell);
+  const cells = rows.find((row) => row.cells.some(isBeyondAscii))?.cells ?? headers;
+  return { name, example: (cells.find(isBeyondAscii) ?? '').slice(0, LONGEST_EXAMPLE) };
 }
 
 export function interpret(table: Table, kind: Kind, given: Mapping, templateKeys: string[]): Interpretation {
@@ -52,6 +59,7 @@ export function interpret(table: Table, kind: Kind, given: Mapping, templateKeys
       problem,
       sheets: table.sheets ?? [],
       sheet: table.sheet ?? null,
+      encoding: encodingShown(table),
       has_geometry: table.hasGeometry,
       columns: columns.map(({ header, sample }) => ({
         header,

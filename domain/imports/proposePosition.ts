@@ -8,7 +8,7 @@ import { wordsOf } from './vocabulary';
 const LETTERS = { lat: /^[NS]$/i, lon: /^[EW]$/i };
 const FINE_ANGLE = /[.,]\d{3}|\d ?[°ºNSEW]|^[NSEW] ?\d+[.,° ]/;
 
-const TWO_FINE_ANGLES = /\d[.,°]\s?\d.*[\s,;/NS].*\d[.,°]\s?\d|POINT/i;
+const TWO_FINE_ANGLES = /\d[.,°]\s?\d.*[\s,;/NS].*\d[.,°]\s?\d|\d ?[NS][\s,;/]*\d.*[EW]|POINT/i;
 
 export function readableShare(column: Column, axis: Axis): number {
   return shareOf(column, (cell) => coordinateIn(cell, axis) !== null);

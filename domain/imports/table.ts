@@ -22,6 +22,8 @@ export interface Table {
   notes: string[];
   sheets?: string[];
   sheet?: string;
+  /** Absent for a workbook, which states its own. */
+  encoding?: string;
 }
 
 /** Added to a shapefile's attributes. */
@@ -33,7 +35,9 @@ export const HEADER_SEARCH_ROWS = 1000;
 const MOST_CANDIDATES = 50;
 const LONGEST_HEADER = 200;
 
-const DECIMAL = /^[+\-−]?\d+[.,]\d+$/;
+/** No header is a decimal, a negative number or an angle such as 34-10S. */
+const MEASUREMENT = /^([+\-−]?\d+[.,]\d+|[-−]\d+|\d+[-°º: ][-\d.,°º:'"′″ ]{1,20}[NSEW]|\d{6,7}[NSEW])$/;
+const YEAR = /^(19|20)\d\d$/;
 const UNIT = /^(|-|[([].*[)\]]|°|deg(rees)?|dd|m|s|min)$/i;
 const TOTALS = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
 
@@ -43,6 +47,14 @@ function filledCount(cells: string[]): number {
 
 function isComment(cells: string[]): boolean {
   return /^(#|\/\/|```|---|===)/.test(cells[0] ?? '');
+}
+
+/** Whether a row is of a piece with the next: 12 above 13, or "Tank 1" above "Tank 2". A year may head numbers. */
+function resembles(cells: string[], next: string[]): boolean {
+  const withoutDigits = (cell: string): string => cell.replace(/\d+/g, '0');
+  return cells.some(
+    (cell, column) => /\d/.test(cell) && !YEAR.test(cell) && withoutDigits(cell) === withoutDigits(next[column] ?? ''),
+  );
 }
 
 interface Header {
@@ -61,7 +73,7 @@ export function findHeader(grid: string[][], kind: Kind): Header {
       cells,
       index,
       filled: filledCount(cells),
-      isData: cells.some((cell) => DECIMAL.test(cell)),
+      isData: cells.some((cell) => MEASUREMENT.test(cell)),
     }))
     .filter(({ filled }) => filled > 0);
   const body = rows.filter(({ cells }) => !isComment(cells));
@@ -86,9 +98,10 @@ export function findHeader(grid: string[][], kind: Kind): Header {
 
   const first = body.find(({ filled }) => filled >= width);
   if (!first) return { index: 0, exists: false, merit: 0 };
-  if (best?.named && (best.index <= first.index || width === 1))
+  const startsWithData = first.isData || resembles(first.cells, body[body.indexOf(first) + 1]?.cells ?? []);
+  if (best?.named && (best.index < first.index || width === 1 || (best.index === first.index && !startsWithData)))
     return { index: best.index, exists: true, merit: 1000 + best.filled };
-  return { index: first.index, exists: !first.isData, merit: width };
+  return { index: first.index, exists: !startsWithData, merit: width };
 }
 
 function distinctHeaders(cells: string[], width: number): string[] {

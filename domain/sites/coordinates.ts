@@ -34,8 +34,11 @@ function tidy(text: string): string {
     .trim();
 }
 
+/** Weather services and aviation write 142-06-10E. Without its letter, 34-10 could be a date or a range. */
+const HYPHENATED = /^([NSEW] ?\d+(-[\d.,]+){1,2}|\d+(-[\d.,]+){1,2} ?[NSEW])$/;
+
 function angleOf(text: string): Angle | null {
-  const match = ANGLE.exec(text.trim());
+  const match = ANGLE.exec(text.trim().replace(HYPHENATED, (angle) => angle.replaceAll('-', ':')));
   if (!match) return null;
   const [, before, sign, whole, minutes, seconds, after] = match;
   const letter = before ?? after;

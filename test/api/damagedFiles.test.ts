@@ -70,8 +70,8 @@ test.each([
 
 test.each(['f.shp', 'f.dbf'])('a sound zip with a damaged %s is imported or refused', async (name) => {
   const files = { 'f.shp': shp, 'f.dbf': dbf };
-  await expectTakenOrRefused(files[name], CASES, (bytes) =>
-    sendImport(admin, 'areas', zipOf({ ...files, [name]: bytes })),
+  await expectTakenOrRefused(files[name], CASES, async (bytes) =>
+    sendImport(admin, 'areas', await zipOf({ ...files, [name]: bytes })),
   );
 });
 

@@ -1,3 +1,8 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { range } from 'es-toolkit';
+
 import { MAX_FILE_BYTES } from '@/domain/imports/limits';
 import { SAMPLE_FILES } from '@/domain/imports/samples';
 
@@ -33,18 +38,70 @@ test.each([
   ['shapefile', zipOf({ 'a/f.shp': shp, 'a/f.DBF': dbf, 'a/f.prj': UTM_31N, '__MACOSX/a/._f.shp': 'x' })],
   ['GeoJSON', fieldsGeoJson([[{ NOM: 'Prés du château', AREA: 100.2 }, IN_METRES]], crs(25831))],
 ])('a projected %s lands in degrees', async (_format, file) => {
-  await importFile(admin, 'areas', file);
+  await importFile(admin, 'areas', await file);
   const [area] = await listAll(admin, '/areas');
   expect(area.name).toBe('Prés du château');
   expect(area.geometry.coordinates[0][0]).toEqual([3, 0]);
   expect(Math.abs(area.hectares - 100)).toBeLessThan(1);
 });
 
+async function areasIn(fixture: string) {
+  await importFile(admin, 'areas', readFileSync(join(__dirname, '../fixtures/imports', fixture)));
+  return listAll(admin, '/areas');
+}
+
+// Positions are from pyproj 3.7.2, and are met within 5 m.
+const near = (lon: number, lat: number) => [expect.closeTo(lon, 4), expect.closeTo(lat, 4)];
+
+test.each([
+  ['shp-belgian-lambert72.zip', 4.499993, 50.800001],
+  ['shp-nz-map-grid.zip', 175.499995, -40.200003],
+])('%s is placed by its datum', async (fixture, lon, lat) => {
+  expect((await areasIn(fixture))[0].geometry.coordinates[0][0]).toEqual(near(lon, lat));
+});
+
+test.each([
+  ['Irish Grid', 29903, 207_000, 239_000, -7.895499, 53.401332],
+  ['Gauss-Krüger', 31467, 3_515_000, 5_407_000, 9.203152, 48.800306],
+  ['Lambert II étendu', 27572, 567_000, 2_322_000, 1.89522, 47.896516],
+  ['Greek Grid', 2100, 362_000, 4_384_000, 22.394507, 39.597235],
+  ['RT90', 3021, 1_466_000, 6_576_000, 15.208335, 59.303497],
+  ['AMG66', 20255, 356_000, 5_970_000, 145.395379, -36.402738],
+  ['NAD27', 26714, 544_000, 4_261_000, -98.495788, 38.498155],
+  ['Lo19', 2048, 9_000, 3_753_000, 18.902691, -33.903845],
+])('%s is placed by its code', async (_name, code, x, y, lon, lat) => {
+  await importFile(admin, 'areas', fieldsGeoJson([[{}, square(x, y, 100)]], crs(code)));
+  expect((await listAll(admin, '/areas'))[0].geometry.coordinates[0][0]).toEqual(near(lon, lat));
+});
+
+test.each(['kml-one-spaced-corner.kml', 'kml-all-spaced.kml'])('%s keeps every corner', async (fixture) => {
+  expect(await areasIn(fixture)).toMatchObject([{ hectares: expect.closeTo(79.47, 1) }]);
+});
+
+test('a row that a shapefile marks as deleted is left out', async () => {
+  expect(await areasIn('shp-deleted-row.zip')).toHaveLength(2);
+});
+
+test("a shapefile's names are read in the code page that it states", async () => {
+  expect(await areasIn('shp-cpg-88591.zip')).toMatchObject([{ name: 'Prés Étang' }]);
+});
+
+test('a KML of 24 MB, with a million small elements, is read', async () => {
+  const data = range(26).map((column) => `<Data name="c${column}"><value>1</value></Data>`);
+  const placemarks = range(20_000).map(
+    (index) =>
+      `<Placemark><name>Bore ${index}</name><ExtendedData>${data.join('\n')}</ExtendedData><Point><coordinates>142.1,${-34 - index / 1e4}</coordinates></Point></Placemark>`,
+  );
+  const file = kmlFile(placemarks.join('\n'));
+  expect(file.length).toBeGreaterThan(23e6);
+  expect(await importFile(admin, 'devices', file, { dry_run: true })).toMatchObject({ created: 20_000 });
+});
+
 test('a KMZ gives boundaries as areas and points as devices, with names from attributes', async () => {
   const described = (name: string) =>
     `<name>0</name><description><![CDATA[<table><tr><td>Paddock</td><td>${name}</td></tr><tr><td>Crop</td><td>Oats</td></tr></table>]]></description>`;
   const point = '<Placemark><name>0</name><Point><coordinates>142.001,-34.001</coordinates></Point></Placemark>';
-  const file = zipOf({
+  const file = await zipOf({
     'doc.kml': kmlFile(
       kmlPolygon(described('Creek &amp; flat'), square(142, -34)),
       kmlPolygon(described('Top'), square(142.01, -34).slice(0, -1)),
@@ -118,24 +175,39 @@ test.each([
   ['an open quote', () => 'name,site\nA,B\n"C,D\nE,F', /Row 3 has a quotation mark/],
   ['cut GeoJSON', () => fieldsGeoJson([[{}, square(1, 2)]]).slice(0, -9), /GeoJSON is damaged/],
   ['cut KML', () => KML.slice(0, -20), /KML is damaged/],
-  ['a cut zip', () => zipOf({ 'doc.kml': KML }).subarray(0, 99), /file is damaged/],
+  ['a cut zip', async () => (await zipOf({ 'doc.kml': KML })).subarray(0, 99), /file is damaged/],
   [
     'a zip with a changed byte',
-    () => Buffer.from(zipOf({ 'doc.kml': KML }, 0).toString('latin1').replace('142', '143'), 'latin1'),
-    /checksum/,
+    async () => Buffer.from((await zipOf({ 'doc.kml': KML }, 0)).toString('latin1').replace('142', '143'), 'latin1'),
+    /file is damaged/,
   ],
   ['a cut shapefile', () => zipOf({ 'f.shp': shp.subarray(0, 200), 'f.dbf': dbf }), /cut short/],
   ['metres without a .prj', () => zipOf({ 'f.shp': shp, 'f.dbf': dbf }), /does not name its projection/],
-  ['in an unknown projection', () => fieldsGeoJson([[{}, IN_METRES]], crs(2193)), /"EPSG:2193" is not known/],
-  ['too large unpacked', () => statingSize(zipOf({ 'doc.kml': KML }), 2 ** 30), /unpacks to 1024 MB/],
-  ['larger than it states', () => statingSize(zipOf({ 'doc.kml': KML.repeat(999) }), 10), /too many bytes/],
+  ['in an unknown projection', () => fieldsGeoJson([[{}, IN_METRES]], crs(999_999)), /"EPSG:999999" is not known/],
+  [
+    'on a datum with no known shift',
+    () => fieldsGeoJson([[{}, square(500_000, 4_400_000, 100)]], crs(2436)),
+    /"EPSG:2436" has no known conversion/,
+  ],
+  [
+    'on a local grid',
+    () => zipOf({ 'f.shp': shp, 'f.prj': 'LOCAL_CS["Mine grid",UNIT["Meter",1]]' }),
+    /"Mine grid" is not known/,
+  ],
+  ['a shapefile with a cut table', () => zipOf({ 'f.shp': shp, 'f.dbf': dbf.subarray(0, 80) }), /dbf is cut short/],
+  ['too large unpacked', async () => statingSize(await zipOf({ 'doc.kml': KML }), 2 ** 30), /unpacks to 1024 MB/],
+  [
+    'larger than it states',
+    async () => statingSize(await zipOf({ 'doc.kml': KML.repeat(999) }), 10),
+    /uncompressed size/,
+  ],
   ['too many rows', () => `name,site\n${'a,b\n'.repeat(100_001)}`, /more than 100,000 rows/],
   ['too many columns', () => `${'a,'.repeat(2000)}\n`.repeat(2), /more than 1,000 columns/],
   ['too many points', () => fieldsGeoJson([[{}, Array(1_000_001).fill([1, 2])]]), /1,000,000 boundary points/],
   ['deep GeoJSON', () => nested(50_000), /levels of nesting/],
   ['deep KML', () => kmlFile('<Folder>'.repeat(50_000)), /levels of nesting/],
 ])('a file that is %s is refused with its cause', async (_what, file, message) => {
-  expect(await sendImport(admin, 'areas', file())).toMatchObject({
+  expect(await sendImport(admin, 'areas', await file())).toMatchObject({
     status: 400,
     body: { code: 'bad_file', message: expect.stringMatching(message) },
   });

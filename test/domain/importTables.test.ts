@@ -1,5 +1,6 @@
 import iconv from 'iconv-lite';
 
+import { parsing } from '@/api/imports/read/faults';
 import { readFile } from '@/api/imports/read/file';
 import { interpret } from '@/domain/imports/interpret';
 
@@ -43,6 +44,9 @@ test.each([
     'names of other things',
     'Owner Name,countyName,Facility Name,lat,lon\nAna,Kern,Alto,-34.5,-142.25\nBen,Inyo,Bajo,12.75,8.5',
   ],
+  ['hyphens and letters', 'name,lat,lon\nAlto,34-30S,142-15-00W\nBajo,12-45-00.0N,008-30E'],
+  ['hyphens in one cell', 'name,position\nAlto,34-30S 142-15W\nBajo,12-45N 008-30E'],
+  ['no header and no decimals', 'Alto,34-30S,142-15W\nBajo,12-45N,008-30E'],
   ['no header', 'Alto,-34.5000,-142.2500\nBajo,12.7500,8.5000'],
   ['an unknown language', 'Jina,Mashariki,Kaskazini\nAlto,-142.2500,-34.5000\nBajo,8.5000,12.7500'],
 ])('a list with %s gives the same sites', async (_what, file) => {
@@ -59,6 +63,27 @@ test.each([
   ['shift_jis', '地点名;緯度;経度', '東京'],
 ])('text in %s keeps its letters', async (encoding, header, name) => {
   expect(placesOf(await read(iconv.encode(`${header}\n${name};10,5;20,5`, encoding)))).toEqual([[name, 10.5, 20.5]]);
+});
+
+test.each(['Tank 1,Home\nTank 2,Home', 'Ridge,4411\nCreek,4502', 'Ridge,-34,142\nCreek,-35,143', 'Tank 1\nTank 2'])(
+  'a table with no header and no decimals keeps its first row: %j',
+  async (file) => {
+    expect(await read(file, 'devices')).toMatchObject({ total: 2, notes: [expect.stringContaining('No header')] });
+  },
+);
+
+test('the encoding is shown with a cell to check it by, and can be chosen', async () => {
+  const file = iconv.encode('name,lat,lon\nforêt,1.5,2.5', 'windows-1252');
+  expect((await read(file)).layout.encoding).toMatchObject({ example: expect.stringMatching(/^for.t$/) });
+  const chosen = interpret(await readFile(file, 'sites', { encoding: 'windows-1252' }), 'sites', {}, []);
+  expect(chosen.layout.encoding).toEqual({ name: 'windows-1252', example: 'forêt' });
+  await expect(readFile(file, 'sites', { encoding: 'runes' })).rejects.toThrow('"runes" is not known');
+  expect((await read('name,lat,lon\nplain,1.5,2.5')).layout.encoding).toBeNull();
+});
+
+test('a fault of our own is not blamed on the file', async () => {
+  const fault = new ReferenceError('self is not defined');
+  await expect(parsing('shapefile', () => Promise.reject(fault))).rejects.toBe(fault);
 });
 
 test('a header that says west makes its longitudes negative, and says so', async () => {

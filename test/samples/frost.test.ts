@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { addRule, alertsOf } from '../support/alerts';
+import { startInstalledServer } from '../support/installed';
 import { inOrg, newAdmin } from '../support/people';
-import { startTestServer } from '../support/server';
 import { addDevice } from '../support/things';
 
 test('a year of hourly air temperatures in Nevada, failed-probe rows included, gives 17 frost alerts', async () => {
@@ -15,8 +15,7 @@ test('a year of hourly air temperatures in Nevada, failed-probe rows included, g
       ts: Date.parse((cells[1] + cells[2]).replace(/(....)(..)(..)(..)(..)/, '$1-$2-$3T$4:$5:00Z')),
       value: Number(cells[9]),
     }));
-  let now = hours[0].ts;
-  const server = await startTestServer({ now: () => now });
+  const server = await startInstalledServer({ startAt: hours[0].ts });
   try {
     const admin = await newAdmin(server);
     const device = await addDevice(admin, {
@@ -26,7 +25,7 @@ test('a year of hourly air temperatures in Nevada, failed-probe rows included, g
     await addRule(admin, device, { threshold: 0 });
     let rejected = 0;
     for (const { ts, value } of hours) {
-      now = ts;
+      server.setTime(ts);
       rejected += (await device.send({ values: { air: value }, ts })).body.rejected.length;
     }
     const { token } = await admin.post('/auth/login', { email: admin.email, password: admin.password });

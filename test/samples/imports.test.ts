@@ -6,11 +6,11 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { sumBy } from 'es-toolkit';
 
 import { importFile, listAll } from '../support/importing';
+import { startInstalledServer } from '../support/installed';
 import { newAdmin } from '../support/people';
-import { startTestServer } from '../support/server';
 
 let server;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => (server = await startInstalledServer()));
 afterAll(() => server.stop());
 
 const near = (degrees: number) => expect.closeTo(degrees, 3.7);

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, signIn, test } from '../support/browser';
+import { expect, signIn } from '../support/browser';
+import { test } from '../support/installedBrowser';
 import { uploadLayer } from '../support/layerFiles';
 import { coloursOn, drawn, mapAtRest, mapFrame } from '../support/map';
 

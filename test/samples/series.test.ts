@@ -3,12 +3,12 @@ import { join } from 'node:path';
 
 import { chunk } from 'es-toolkit';
 
+import { startInstalledServer } from '../support/installed';
 import { newAdmin } from '../support/people';
-import { startTestServer } from '../support/server';
 import { addDevice, addSite } from '../support/things';
 
 test("a year of a weather station's readings comes back as at most 500 points, with its lowest temperature", async () => {
-  const server = await startTestServer({ startAt: Date.parse('2026-02-01T00:00:00Z') });
+  const server = await startInstalledServer({ startAt: Date.parse('2026-02-01T00:00:00Z') });
   try {
     const admin = await newAdmin(server);
     const device = await addDevice(admin, {

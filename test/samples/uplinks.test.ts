@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { Client } from '@/dev/client';
 
+import { startInstalledServer } from '../support/installed';
 import { newAdmin } from '../support/people';
-import { startTestServer } from '../support/server';
 import { addDevice, addSite } from '../support/things';
 
 const FOLDER = join(process.env.LAPWING_SAMPLES, 'uplinks');
@@ -71,7 +71,7 @@ const SAMPLES = [
 ];
 
 let server;
-beforeAll(async () => (server = await startTestServer({ startAt: Date.parse('2026-02-01T00:00:00Z') })));
+beforeAll(async () => (server = await startInstalledServer({ startAt: Date.parse('2026-02-01T00:00:00Z') })));
 afterAll(() => server.stop());
 
 test('every file is covered', () => {

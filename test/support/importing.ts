@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 
 import type { Client } from '@/dev/client';
 
@@ -56,13 +56,10 @@ export function kmlFile(...placemarks: string[]) {
   return `<?xml version="1.0" encoding="UTF-8"?><kml xmlns="http://www.opengis.net/kml/2.2"><Document xsi:schemaLocation="x">${placemarks.join('')}</Document></kml>`;
 }
 
-export function zipOf(files: Record<string, string | Uint8Array>, level = 1) {
-  return Buffer.from(
-    zipSync(
-      Object.fromEntries(Object.entries(files).map(([name, content]) => [name, new Uint8Array(Buffer.from(content))])),
-      { level },
-    ),
-  );
+export async function zipOf(files: Record<string, string | Uint8Array>, level = 6) {
+  const zip = new ZipWriter(new Uint8ArrayWriter(), { level });
+  for (const [name, content] of Object.entries(files)) await zip.add(name, new Uint8ArrayReader(Buffer.from(content)));
+  return Buffer.from(await zip.close());
 }
 
 export async function workbookOf(sheets: Record<string, unknown[][]>, style = (_sheet) => {}) {

@@ -6,10 +6,10 @@ import { BUILT_COMMAND, environmentWith, freePort, startBuiltServer } from '@/de
 import { emptyStorage } from './storage';
 
 /** The built server on empty storage, as a process that can be killed and started again on the same port. */
-export async function spawnTestServer(settings: Record<string, string> = {}) {
+export async function spawnTestServer(settings: Record<string, string> = {}, command = BUILT_COMMAND) {
   const storage = await emptyStorage();
   const env = { ...storage.env, PORT: String(await freePort()), ...settings };
-  let running = await startBuiltServer(env);
+  let running = await startBuiltServer(env, command);
   return {
     url: running.url,
     env,
@@ -17,7 +17,7 @@ export async function spawnTestServer(settings: Record<string, string> = {}) {
     pid: () => running.child.pid,
     kill: (signal: NodeJS.Signals = 'SIGKILL') => running.stop(signal),
     async start() {
-      running = await startBuiltServer(env);
+      running = await startBuiltServer(env, command);
     },
     async stop() {
       await running.stop();

@@ -1,10 +1,9 @@
-import { buffer } from 'node:stream/consumers';
-import { crc32 } from 'node:zlib';
-
+import { Uint8ArrayReader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { sumBy } from 'es-toolkit';
-import { fromBufferPromise, type Entry } from 'yauzl';
 
 import { checkLimit, FileError, MAX_UNPACKED_BYTES, megabytes } from '@/domain/imports/limits';
+
+import { parsing } from './faults';
 
 /** Contents by path. */
 export type Archive = Map<string, Buffer>;
@@ -12,14 +11,25 @@ export type Archive = Map<string, Buffer>;
 const WANTED = /\.(xml|rels|kml|shp|dbf|prj|cpg|(geo)?json|[ct]sv)$/i;
 const MACOS_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
 
+/** Windows PowerShell writes backslashes. */
+function pathOf(entry: FileEntry): string {
+  return entry.filename.replaceAll('\\', '/');
+}
+
+async function wantedEntries(bytes: Buffer): Promise<FileEntry[]> {
+  const entries: FileEntry[] = [];
+  let count = 0;
+  for await (const entry of new ZipReader(new Uint8ArrayReader(new Uint8Array(bytes))).getEntriesGenerator()) {
+    count++;
+    checkLimit('files inside it', count);
+    if (!entry.directory && WANTED.test(pathOf(entry)) && !MACOS_EXTRAS.test(pathOf(entry))) entries.push(entry);
+  }
+  return entries;
+}
+
 /** Sizes are checked before anything is unpacked, and the reader stops at an entry that outgrows its stated size. */
 export async function unpack(bytes: Buffer): Promise<Archive> {
-  const zip = await fromBufferPromise(bytes);
-  checkLimit('files inside it', zip.entryCount);
-  const entries: Entry[] = [];
-  for await (const entry of zip.eachEntry()) {
-    if (WANTED.test(entry.fileName) && !MACOS_EXTRAS.test(entry.fileName)) entries.push(entry);
-  }
+  const entries = await parsing('file', () => wantedEntries(bytes));
   const size = sumBy(entries, (entry) => entry.uncompressedSize);
   if (size > MAX_UNPACKED_BYTES)
     throw new FileError(
@@ -28,10 +38,9 @@ export async function unpack(bytes: Buffer): Promise<Archive> {
 
   const archive: Archive = new Map();
   for (const entry of entries) {
-    if (entry.isEncrypted()) throw new FileError('The file is protected by a password. Save it without one.');
-    const content = await buffer(await zip.openReadStreamPromise(entry));
-    if (crc32(content) !== entry.crc32) throw new Error(`${entry.fileName} fails its checksum`);
-    archive.set(entry.fileName, content);
+    if (entry.encrypted) throw new FileError('The file is protected by a password. Save it without one.');
+    const content = await parsing('file', () => entry.arrayBuffer({ checkSignature: true }));
+    archive.set(pathOf(entry), Buffer.from(content));
   }
   return archive;
 }

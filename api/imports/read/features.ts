@@ -8,6 +8,13 @@ export interface RawFeature {
   geometry: unknown;
 }
 
+export interface Layer {
+  features: RawFeature[];
+  /** The text of a .prj, or a name such as EPSG:32755. Without one, coordinates are degrees. */
+  projection?: string;
+  encoding?: string;
+}
+
 /** Each attribute that any feature has becomes a column. */
 export function tableOfFeatures(features: RawFeature[]): Table {
   checkLimit('rows', features.length);

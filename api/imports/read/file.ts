@@ -4,14 +4,14 @@ import type { Table } from '@/domain/imports/table';
 
 import { unpack, type Archive } from './archive';
 import { readDelimited } from './delimited';
-import { tableOfFeatures, type RawFeature } from './features';
+import { tableOfFeatures, type Layer } from './features';
 import { readGeoJson } from './geojson';
 import { readKml } from './kml';
+import { convertToDegrees } from './projection';
 import { readShapefile } from './shapefile';
-import { textOf } from './text';
+import { encodingOf, textOf } from './text';
 import { readWorkbook } from './workbook';
 
-const LONGEST_DETAIL = 160;
 const ZIP_IT = 'A shapefile is several files. Zip the .shp together with its .dbf and .prj, and import the zip.';
 
 /** How files that people try by mistake begin. */
@@ -25,67 +25,73 @@ const ADVICE: [string, string][] = [
   ['%PDF', 'A PDF cannot be imported. Use the spreadsheet or map file that it was made from.'],
 ];
 
-/** Whatever a library throws on bad input becomes a message that names the format. */
-async function reading<Result>(format: string, read: () => Result | Promise<Result>): Promise<Result> {
-  try {
-    return await read();
-  } catch (error) {
-    if (error instanceof FileError) throw error;
-    const detail = error instanceof Error ? error.message : String(error);
-    throw new FileError(
-      `The ${format} is damaged or incomplete (${detail.slice(0, LONGEST_DETAIL)}). Save or download it again.`,
-    );
-  }
+/** What the user chose in the preview. Each is otherwise told from the file. */
+export interface ReadOptions {
+  sheet?: string;
+  encoding?: string;
 }
 
 function isMarkup(text: string): boolean {
   return /^\s*(<[?!a-z]|\{\s*["}]|\[\s*[[{\]])/i.test(text);
 }
 
-function readFeatures(text: string): Promise<RawFeature[]> {
-  return text.trimStart().startsWith('<')
-    ? reading('KML', () => readKml(text))
-    : reading('GeoJSON', () => readGeoJson(text));
+async function readMarkup(text: string, encoding: string): Promise<Layer> {
+  const layer = text.trimStart().startsWith('<') ? { features: readKml(text) } : await readGeoJson(text);
+  return { ...layer, encoding };
+}
+
+async function tableOfLayers(layers: Layer[]): Promise<Table> {
+  await convertToDegrees(layers);
+  return {
+    ...tableOfFeatures(layers.flatMap((layer) => layer.features)),
+    encoding: layers.find(({ encoding }) => encoding !== 'ascii')?.encoding,
+    notes: layers.length > 1 ? [`The ${layers.length} layers were read as one.`] : [],
+  };
+}
+
+async function readText(bytes: Buffer, kind: Kind, encoding = encodingOf(bytes)): Promise<Table> {
+  const text = textOf(bytes, encoding);
+  if (isMarkup(text)) return tableOfLayers([await readMarkup(text, encoding)]);
+  return { ...readDelimited(text, kind), encoding };
+}
+
+function readLayer(archive: Archive, [path, bytes]: [string, Buffer], chosenEncoding?: string): Promise<Layer> {
+  if (/\.shp$/i.test(path)) return readShapefile(archive, path, bytes, chosenEncoding);
+  const encoding = chosenEncoding ?? encodingOf(bytes);
+  return readMarkup(textOf(bytes, encoding), encoding);
 }
 
 /** Farm software exports a shapefile for each field, so all the layers of an archive are read as one. */
-async function readArchive(archive: Archive, kind: Kind, sheet: string | undefined): Promise<Table> {
-  if (archive.has('xl/workbook.xml')) return reading('workbook', () => readWorkbook(archive, kind, sheet));
+async function readArchive(archive: Archive, kind: Kind, { sheet, encoding }: ReadOptions): Promise<Table> {
+  if (archive.has('xl/workbook.xml')) return readWorkbook(archive, kind, sheet);
   const ending = (pattern: RegExp): [string, Buffer][] => [...archive].filter(([path]) => pattern.test(path));
   const [shapefiles, tables] = [ending(/\.shp$/i), ending(/\.[ct]sv$/i)];
-  const layers = [shapefiles, ending(/\.(kml|geojson)$/i), tables.length > 0 ? [] : ending(/\.json$/i)].find(
+  const layerFiles = [shapefiles, ending(/\.(kml|geojson)$/i), tables.length > 0 ? [] : ending(/\.json$/i)].find(
     ({ length }) => length > 0,
   );
-  if (layers) {
-    const features: RawFeature[][] = [];
+  if (layerFiles) {
+    const layers: Layer[] = [];
     let count = 0;
-    for (const [path, bytes] of layers) {
-      const layer = await (layers === shapefiles
-        ? reading('shapefile', () => readShapefile(archive, path, bytes))
-        : readFeatures(textOf(bytes)));
-      checkLimit('rows', (count += layer.length));
-      features.push(layer);
+    for (const file of layerFiles) {
+      const layer = await readLayer(archive, file, encoding);
+      count += layer.features.length;
+      checkLimit('rows', count);
+      layers.push(layer);
     }
-    return {
-      ...tableOfFeatures(features.flat()),
-      notes: layers.length > 1 ? [`The ${layers.length} layers were read as one.`] : [],
-    };
+    return tableOfLayers(layers);
   }
-  if (tables.length === 1) return readDelimited(textOf(tables[0][1]), kind);
+  if (tables.length === 1) return readText(tables[0][1], kind, encoding);
   if (tables.length > 1) throw new FileError('The zip holds several tables. Unpack it, and import them one at a time.');
   if (archive.has('content.xml')) throw new FileError('This is an OpenDocument file. Save it as .xlsx or CSV.');
   throw new FileError(ending(/\.dbf$/i).length > 0 ? ZIP_IT : 'The zip holds no shapefile, KML, GeoJSON or CSV.');
 }
 
 /** The format is told from the content, as names mislead: GeoJSON often ends in .json, and CSV in .txt or .xls. */
-export async function readFile(bytes: Buffer, kind: Kind, sheet?: string): Promise<Table> {
+export async function readFile(bytes: Buffer, kind: Kind, options: ReadOptions = {}): Promise<Table> {
   if (bytes.length === 0) throw new FileError('The file is empty.');
   const start = bytes.toString('latin1', 0, 16);
   const advice = ADVICE.find(([signature]) => start.startsWith(signature));
   if (advice) throw new FileError(advice[1]);
-  if (/^PK[\x03\x05]/.test(start)) {
-    return readArchive(await reading('file', () => unpack(bytes)), kind, sheet);
-  }
-  const text = await reading('text', () => textOf(bytes));
-  return isMarkup(text) ? tableOfFeatures(await readFeatures(text)) : readDelimited(text, kind);
+  if (/^PK[\x03\x05]/.test(start)) return readArchive(await unpack(bytes), kind, options);
+  return readText(bytes, kind, options.encoding);
 }

@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import { checkLimit, FileError } from '@/domain/imports/limits';
 
-import type { RawFeature } from './features';
-import { inDegrees } from './projection';
+import { parsing } from './faults';
+import type { Layer } from './features';
 
 /** WGS 84, and the datums of Europe, the Americas, Australia and New Zealand that lie within two metres of it. */
 const DEGREE_CODES = new Set([84, 4326, 4979, 4258, 4269, 4674, 4283, 7844, 4167]);
@@ -24,15 +24,8 @@ const documentSchema = z.object({
     .catch(undefined),
 });
 
-/** The projection library knows the UTM zones only by their WGS 84 codes. These datums' zones lie on those. */
-function projectionOf(code: number): string {
-  const within = (first: number, last: number): boolean => code >= first && code <= last;
-  if (within(25828, 25838) || within(26901, 26923)) return `EPSG:${32600 + (code % 100)}`;
-  return `EPSG:${within(28348, 28358) || within(7846, 7859) ? 32700 + (code % 100) : code}`;
-}
-
-export function readGeoJson(text: string): RawFeature[] {
-  const json: unknown = JSON.parse(text);
+export async function readGeoJson(text: string): Promise<Layer> {
+  const json = await parsing('GeoJSON', (): unknown => JSON.parse(text));
   const document = documentSchema.safeParse(json).data;
   if (!document)
     throw new FileError('The file is JSON, but not GeoJSON: it has no FeatureCollection, Feature or geometry.');
@@ -46,5 +39,5 @@ export function readGeoJson(text: string): RawFeature[] {
 
   // Before 2016 GeoJSON could name a projection, and GIS programs still write one.
   const code = Number(/\d+$/.exec(document.crs?.properties.name.slice(-20) ?? '')?.[0] ?? 4326);
-  return DEGREE_CODES.has(code) ? features : inDegrees(features, projectionOf(code));
+  return { features, projection: DEGREE_CODES.has(code) ? undefined : `EPSG:${code}` };
 }

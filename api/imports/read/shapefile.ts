@@ -1,39 +1,34 @@
 import { basename } from 'node:path';
 
-import { checkLimit } from '@/domain/imports/limits';
 import { LAYER_COLUMN } from '@/domain/imports/table';
 
 import type { Archive } from './archive';
-import type { RawFeature } from './features';
-import { inDegrees } from './projection';
-import { encodingOf } from './text';
+import { encodingInCpg, readDbf } from './dbf';
+import { damaged, parsing } from './faults';
+import type { Layer } from './features';
 
-const SHP_LENGTH_AT = 24;
-const DBF_COUNT_AT = 4;
-const DBF_HEADER_LENGTH_AT = 8;
+const HEADER_LENGTH = 100;
+const FILE_LENGTH_AT = 24;
 
 /** Reads the .shp at `path` with the files that lie beside it. */
-export async function readShapefile(archive: Archive, path: string, shp: Buffer): Promise<RawFeature[]> {
+export async function readShapefile(archive: Archive, path: string, shp: Buffer, encoding?: string): Promise<Layer> {
   // Its CommonJS build runs only in browsers.
-  const { parseDbf, parseShp } = await import('shpjs');
+  const { parseShp } = await import('shpjs');
   const stem = path.slice(0, -'.shp'.length);
   const beside = (ending: string): Buffer | undefined =>
     archive.get(stem + ending) ?? archive.get(stem + ending.toUpperCase());
   // The library stops without a word where a file is cut short.
-  if (shp.readInt32BE(SHP_LENGTH_AT) * 2 > shp.length) throw new Error(`${path} is cut short`);
+  if (shp.length < HEADER_LENGTH || shp.readInt32BE(FILE_LENGTH_AT) * 2 > shp.length)
+    throw damaged('shapefile', `${path} is cut short`);
   const dbf = beside('.dbf');
-  checkLimit('rows', dbf?.readUInt32LE(DBF_COUNT_AT) ?? 0);
-  const attributes =
-    dbf &&
-    parseDbf(dbf, beside('.cpg')?.toString() ?? encodingOf(dbf.subarray(dbf.readUInt16LE(DBF_HEADER_LENGTH_AT))));
-  const geometries = parseShp(shp);
-  if (attributes && attributes.length !== geometries.length)
-    throw new Error(`${path} has ${geometries.length} shapes, but its .dbf has ${attributes.length} rows`);
+  const table = dbf && readDbf(dbf, encoding ?? encodingInCpg(beside('.cpg')?.toString() ?? ''));
+  const geometries = await parsing('shapefile', () => parseShp(shp));
+  if (table && table.rows.length !== geometries.length)
+    throw damaged('shapefile', `${path} has ${geometries.length} shapes, but its .dbf has ${table.rows.length} rows`);
 
-  const features = geometries.map((geometry, index) => ({
-    attributes: { ...attributes?.[index], [LAYER_COLUMN]: basename(stem) },
-    geometry,
-  }));
-  const projection = beside('.prj')?.toString().trim();
-  return projection ? inDegrees(features, projection) : features;
+  const features = geometries.flatMap((geometry, index) => {
+    const attributes = table?.rows[index];
+    return attributes === null ? [] : { attributes: { ...attributes, [LAYER_COLUMN]: basename(stem) }, geometry };
+  });
+  return { features, projection: beside('.prj')?.toString().trim() || undefined, encoding: table?.encoding };
 }

@@ -1,5 +1,5 @@
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import { orderBy } from 'es-toolkit';
-import { zipSync } from 'fflate';
 import readSheets from 'read-excel-file/node';
 
 import { choiceKey, quoted } from '@/domain/imports/cells';
@@ -8,15 +8,24 @@ import { FileError } from '@/domain/imports/limits';
 import { findHeader, tableOf, type Table } from '@/domain/imports/table';
 
 import type { Archive } from './archive';
+import { parsing } from './faults';
 import { withLeadingZeros } from './padding';
 import { cellOf } from './text';
 
+/** The workbook library unpacks without a limit, so it is given only what has passed ours. */
+async function repack(archive: Archive): Promise<Buffer> {
+  const zip = new ZipWriter(new Uint8ArrayWriter(), { level: 0, dataDescriptor: false });
+  for (const [path, bytes] of archive) await zip.add(path, new Uint8ArrayReader(bytes));
+  return Buffer.from(await zip.close());
+}
+
+function parseNumber(text: string): string | number {
+  return /^\d+$/.test(text) ? text : Number(text);
+}
+
 export async function readWorkbook(archive: Archive, kind: Kind, wanted: string | undefined): Promise<Table> {
-  // The library unpacks without a limit, so it is given only what has passed ours.
-  const checked = zipSync(Object.fromEntries(withLeadingZeros(archive)), { level: 0 });
-  const sheets = (
-    await readSheets(Buffer.from(checked.buffer), { parseNumber: (text) => (/^\d+$/.test(text) ? text : Number(text)) })
-  )
+  const checked = await repack(withLeadingZeros(archive));
+  const sheets = (await parsing('workbook', () => readSheets(checked, { parseNumber })))
     .map(({ sheet, data }) => ({ sheet, grid: data.map((cells) => cells.map(cellOf)) }))
     .filter(({ grid }) => grid.length > 0);
   const [best] = orderBy(
