@@ -3,6 +3,7 @@ import axios from 'axios';
 import { getMe, getServerInfo, updateMe, updateOrg } from '@/domain/accounts/calls';
 import { serverInfoSchema, type Me, type Org, type SignedIn } from '@/domain/accounts/schemas';
 import type { BodyOf } from '@/domain/call';
+import { changesBetween } from '@/domain/patches';
 import { SECOND } from '@/domain/time';
 
 import { endSignIn } from './endedSignIns';
@@ -72,11 +73,16 @@ export async function saveProfile(body: BodyOf<typeof updateMe>): Promise<void> 
   await submit(updateMe, { body }, { label: 'Change your settings' });
 }
 
-export async function saveOrg(id: string, body: Pick<Org, 'name' | 'timezone'>): Promise<void> {
+type OrgFields = Pick<Org, 'name' | 'timezone'>;
+
+export async function saveOrg(id: string, fields: OrgFields, original: Partial<OrgFields>): Promise<void> {
+  const body = changesBetween(original, fields);
   foresee(({ memberships }) => ({
     memberships: memberships.map((own) =>
-      own.org_id === id ? { ...own, org_name: body.name, timezone: body.timezone } : own,
+      own.org_id === id
+        ? { ...own, org_name: body.name ?? own.org_name, timezone: body.timezone ?? own.timezone }
+        : own,
     ),
   }));
-  await submit(updateOrg, { params: { id }, body }, { label: `Change ${body.name}` });
+  await submit(updateOrg, { params: { id }, body }, { label: `Change ${fields.name}` });
 }

@@ -1,4 +1,4 @@
-import type { BodyInputOf } from '@/domain/call';
+import type { BodyInputOf, BodyOf } from '@/domain/call';
 import {
   createDashboard,
   createGraph,
@@ -7,49 +7,60 @@ import {
   updateDashboard,
   updateGraph,
 } from '@/domain/dashboards/calls';
-import type { Dashboard, ViewKind } from '@/domain/dashboards/schemas';
+import type { Dashboard, SavedGraph, ViewKind } from '@/domain/dashboards/schemas';
+import { changeWidgets } from '@/domain/dashboards/widgetChanges';
 import type { Annotation } from '@/domain/graphs/annotations';
 import { createAnnotation, deleteAnnotation, updateAnnotation } from '@/domain/graphs/calls';
+import { changesBetween } from '@/domain/patches';
 
 import { newId } from './ids';
+import type { ListedEdit } from './queue/edits';
+import { submitChange, submitNew, submitRemoval } from './queue/listed';
 import { submit } from './queue/sender';
 
 export async function addDashboard(fields: Pick<Dashboard, 'name' | 'visibility'>): Promise<string> {
   const id = newId();
-  await submit(createDashboard, { body: { ...fields, id, widgets: [] } }, { label: `Create dashboard ${fields.name}` });
+  await submitNew(createDashboard, { ...fields, id, widgets: [] }, `Create dashboard ${fields.name}`);
   return id;
 }
 
 export async function changeDashboard(
-  { id, name }: Dashboard,
-  body: BodyInputOf<typeof updateDashboard>,
+  { id, name, widgets }: Dashboard,
+  body: Omit<BodyOf<typeof updateDashboard>, 'widgets'>,
 ): Promise<void> {
-  await submit(updateDashboard, { params: { id }, body }, { label: `Change dashboard ${name}` });
+  const patch = { name: body.name, visibility: body.visibility, widgets: changeWidgets(widgets, body) };
+  const edit: ListedEdit<Dashboard> = { kind: createDashboard.path, id, patch };
+  await submit(updateDashboard, { params: { id }, body }, { label: `Change dashboard ${name}`, edits: [edit] });
 }
 
-/** Without an id, makes a new graph. */
-export async function saveGraph(body: Required<BodyInputOf<typeof updateGraph>>, existingId?: string): Promise<string> {
-  const id = existingId ?? newId();
-  const label = `Save graph ${body.name}`;
-  if (existingId) await submit(updateGraph, { params: { id }, body }, { label });
-  else await submit(createGraph, { body: { ...body, id } }, { label });
+/** Makes a new graph, or sends how the fields differ from the `original` that the form showed. */
+export async function saveGraph(
+  fields: Omit<SavedGraph, 'id' | 'org_id' | 'owner_id'>,
+  original: Partial<SavedGraph> = {},
+): Promise<string> {
+  const id = original.id ?? newId();
+  const label = `Save graph ${fields.name}`;
+  if (original.id) await submitChange(updateGraph, id, changesBetween(original, fields), label);
+  else await submitNew(createGraph, { ...fields, id }, label);
   return id;
 }
 
 export async function removeView(kind: ViewKind, { id, name }: Pick<Dashboard, 'id' | 'name'>): Promise<void> {
-  await submit(
-    kind === 'graph' ? deleteGraph : deleteDashboard,
-    { params: { id } },
-    { label: `Delete ${kind} ${name}` },
-  );
+  await submitRemoval(kind === 'graph' ? deleteGraph : deleteDashboard, id, `Delete ${kind} ${name}`);
 }
 
-export async function saveEvent(body: Required<BodyInputOf<typeof updateAnnotation>>, id?: string): Promise<void> {
-  const label = `Save ${body.category} event`;
-  if (id) await submit(updateAnnotation, { params: { id }, body }, { label });
-  else await submit(createAnnotation, { body: { ...body, id: newId() } }, { label });
+const EVENT_PLACE = ['scope', 'scope_id'] as const;
+
+export async function saveEvent(
+  fields: Required<BodyInputOf<typeof updateAnnotation>>,
+  original?: Annotation,
+): Promise<void> {
+  const label = `Save ${fields.category} event`;
+  if (original)
+    await submitChange(updateAnnotation, original.id, changesBetween(original, fields, [EVENT_PLACE]), label);
+  else await submitNew(createAnnotation, { ...fields, id: newId() }, label);
 }
 
 export async function removeEvent({ id, category }: Annotation): Promise<void> {
-  await submit(deleteAnnotation, { params: { id } }, { label: `Delete ${category} event` });
+  await submitRemoval(deleteAnnotation, id, `Delete ${category} event`);
 }

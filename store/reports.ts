@@ -1,4 +1,5 @@
 import type { BodyOf } from '@/domain/call';
+import { changesBetween } from '@/domain/patches';
 import { createReport, deleteReport, getDownload, runReport, updateReport } from '@/domain/reports/calls';
 import type { Download, Report } from '@/domain/reports/schemas';
 
@@ -6,21 +7,27 @@ import { saveFile } from './files';
 import { urlOf } from './http';
 import { newId } from './ids';
 import { store } from './index';
+import { submitChange, submitNew, submitRemoval } from './queue/listed';
 import { submit } from './queue/sender';
 import { download } from './request';
 import { toastShown } from './toasts';
 
-/** Without an id, makes a new report. */
-export async function saveReport(body: BodyOf<typeof createReport>, existingId?: string): Promise<string> {
-  const id = existingId ?? newId();
-  const label = `Save report ${body.name}`;
-  if (existingId) await submit(updateReport, { params: { id }, body }, { label });
-  else await submit(createReport, { body: { ...body, id } }, { label });
+const TOGETHER = [
+  ['source_type', 'source_id'],
+  ['schedule', 'custom_interval_min'],
+] as const;
+
+/** Makes a new report, or sends how the fields differ from the `original` that the form showed. */
+export async function saveReport(fields: BodyOf<typeof createReport>, original: Partial<Report>): Promise<string> {
+  const id = original.id ?? newId();
+  const label = `Save report ${fields.name}`;
+  if (original.id) await submitChange(updateReport, id, changesBetween(original, fields, TOGETHER), label);
+  else await submitNew(createReport, { ...fields, id }, label);
   return id;
 }
 
 export async function removeReport({ id, name }: Report): Promise<void> {
-  await submit(deleteReport, { params: { id } }, { label: `Delete report ${name}` });
+  await submitRemoval(deleteReport, id, `Delete report ${name}`);
 }
 
 export async function runReportNow({ id, name }: Report): Promise<void> {

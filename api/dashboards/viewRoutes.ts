@@ -1,5 +1,7 @@
+import { conflict } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { found } from '@/api/platform/scope';
+import type { BodyOf } from '@/domain/call';
 import {
   createDashboard,
   createGraph,
@@ -12,9 +14,18 @@ import {
   updateDashboard,
   updateGraph,
 } from '@/domain/dashboards/calls';
-import type { Dashboard, SavedGraph } from '@/domain/dashboards/schemas';
+import { dashboardFields, type Dashboard, type SavedGraph } from '@/domain/dashboards/schemas';
+import { changeWidgets } from '@/domain/dashboards/widgetChanges';
+import { resolvePatch } from '@/domain/patches';
 
-import { deleteView, findView, insertView, listViews, updateView } from './views';
+import { deleteView, findView, insertView, listViews, updateView, withNewIds } from './views';
+
+function dashboardChanges(dashboard: Dashboard, body: BodyOf<typeof updateDashboard>): Partial<Dashboard> {
+  const { name, visibility, widgets = dashboard.widgets, change_widget: changed } = body;
+  if (changed && !widgets.some(({ id }) => id === changed.id))
+    throw conflict('changed_meanwhile', 'Someone has removed this widget from the dashboard.');
+  return dashboardFields.partial().parse({ name, visibility, widgets: changeWidgets(withNewIds(widgets), body) });
+}
 
 export const dashboardRoutes = [
   route(createDashboard, ({ body, scope, write }) => write((tx) => insertView(tx, scope, 'dashboard', body))),
@@ -23,12 +34,12 @@ export const dashboardRoutes = [
     found(await findView(db, scope, 'dashboard', params.id), 'dashboard'),
   ),
   route(updateDashboard, ({ params, body, scope, write }) =>
-    write((tx) => updateView(tx, scope, 'dashboard', params.id, () => body)),
+    write((tx) => updateView(tx, scope, 'dashboard', params.id, (dashboard) => dashboardChanges(dashboard, body))),
   ),
   route(deleteDashboard, ({ params, scope, write }) => write((tx) => deleteView(tx, scope, 'dashboard', params.id))),
 ];
 
-function toGraph({ widgets: [{ type, title, ...plot }], ...view }: Dashboard): SavedGraph {
+function toGraph({ widgets: [{ id, type, title, ...plot }], ...view }: Dashboard): SavedGraph {
   return { ...view, ...plot };
 }
 
@@ -52,7 +63,7 @@ export const graphRoutes = [
       updateView(tx, scope, 'graph', params.id, ({ widgets }) => ({
         name,
         visibility,
-        widgets: [{ ...widgets[0], ...plot }],
+        widgets: [{ ...widgets[0], ...resolvePatch(updateGraph, widgets[0], plot) }],
       })).then(toGraph),
     ),
   ),

@@ -8,6 +8,7 @@ import { conflict, forbidden, notFound } from '@/api/platform/http/errors';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Tables } from '@/api/tables';
 import type { Dashboard, ViewKind, Widget } from '@/domain/dashboards/schemas';
+import { withWidgetIds } from '@/domain/dashboards/widgetChanges';
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@/domain/fields';
 import { countOf } from '@/domain/measures/format';
 
@@ -46,7 +47,7 @@ export async function narrowViews<View extends { widgets: Widget[] }>(
 }
 
 function toView({ kind, created_at, widgets, ...row }: ViewRow): Dashboard {
-  return { ...row, widgets: JSON.parse(widgets) as Widget[] };
+  return { ...row, widgets: withWidgetIds(JSON.parse(widgets) as Widget[]) };
 }
 
 async function present(db: Db, scope: Scope, kind: ViewKind, views: Dashboard[]): Promise<Dashboard[]> {
@@ -63,10 +64,20 @@ export async function findView(db: Db, scope: Scope, kind: ViewKind, id: string)
   return (await present(db, scope, kind, rows.map(toView)))[0];
 }
 
-async function checkChannels(db: Db, scope: Scope, kind: ViewKind, widgets: Widget[]): Promise<void> {
-  const seen = await seenChannelIds(db, scope, widgets);
-  const index = widgets.findIndex((widget) => widget.channel_ids.some((id) => !seen.has(id)));
+/** Only channels that the view did not have are checked, so that one deleted meanwhile refuses no edit. */
+async function checkChannels(db: Db, scope: Scope, kind: ViewKind, id: string, widgets: Widget[]): Promise<void> {
+  const stored = (await viewsInScope(db, scope, kind).where('id', '=', id).execute()).map(toView);
+  const allowed = await seenChannelIds(db, scope, widgets);
+  for (const widget of stored.flatMap((view) => view.widgets)) widget.channel_ids.forEach((old) => allowed.add(old));
+  const index = widgets.findIndex((widget) => widget.channel_ids.some((channelId) => !allowed.has(channelId)));
   if (index >= 0) throw notFound('channel', kind === 'graph' ? 'channel_ids' : `widgets.${index}.channel_ids`);
+}
+
+/** Gives an id to each widget that has none, or the same as an earlier one. */
+export function withNewIds(widgets: Widget[]): Widget[] {
+  return widgets.map((widget, index) =>
+    widget.id && widgets.findIndex(({ id }) => id === widget.id) === index ? widget : { ...widget, id: randomUUID() },
+  );
 }
 
 /** The app reads each of these lists as one page. */
@@ -81,12 +92,12 @@ export async function insertView(
   kind: ViewKind,
   { id = randomUUID(), ...fields }: ViewFields & { id?: string },
 ): Promise<Dashboard> {
-  await checkChannels(tx.db, scope, kind, fields.widgets);
+  await checkChannels(tx.db, scope, kind, id, fields.widgets);
   checkRoomInList(
     await tx.db.selectFrom('views').select('id').where('org_id', '=', scope.org_id).where('kind', '=', kind).execute(),
     kind,
   );
-  const view = { ...fields, id, org_id: scope.org_id, owner_id: scope.user_id };
+  const view = { ...fields, widgets: withNewIds(fields.widgets), id, org_id: scope.org_id, owner_id: scope.user_id };
   await tx.db
     .insertInto('views')
     .values({ ...view, kind, widgets: JSON.stringify(view.widgets), created_at: tx.now })
@@ -105,10 +116,10 @@ export async function updateView(
   const { name, visibility, widgets } = changeOf(before);
   if (visibility === 'private' && before.owner_id !== scope.user_id)
     throw forbidden(`Only the person who made this ${kind} can make it private.`);
-  if (widgets) await checkChannels(tx.db, scope, kind, widgets);
+  if (widgets) await checkChannels(tx.db, scope, kind, id, widgets);
   await tx.db
     .updateTable('views')
-    .set({ name: name ?? before.name, visibility, widgets: widgets && JSON.stringify(widgets) })
+    .set({ name: name ?? before.name, visibility, widgets: widgets && JSON.stringify(withNewIds(widgets)) })
     .where('id', '=', id)
     .execute();
   return found(await findView(tx.db, scope, kind, id), kind);

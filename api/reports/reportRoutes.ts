@@ -4,6 +4,7 @@ import { paginate } from '@/api/platform/database/queries';
 import { route } from '@/api/platform/http/route';
 import { cancelJobs } from '@/api/platform/jobs/schedule';
 import { requireRoom } from '@/api/platform/quotas';
+import { resolvePatch } from '@/domain/patches';
 import {
   createReport,
   deleteReport,
@@ -39,7 +40,8 @@ export const reportRoutes = [
   route(getReport, ({ params, scope, db }) => loadReport(db, scope, params.id)),
   route(updateReport, ({ params, body, scope, write }) =>
     write(async (tx) => {
-      const changed = newReportSchema.parse({ ...(await loadReport(tx.db, scope, params.id)), ...body });
+      const report = await loadReport(tx.db, scope, params.id);
+      const changed = newReportSchema.parse({ ...report, ...resolvePatch(updateReport, report, body) });
       return saveReport(tx, scope, changed, 'update');
     }),
   ),

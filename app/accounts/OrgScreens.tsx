@@ -8,6 +8,7 @@ import { createOrg } from '@/domain/accounts/calls';
 import type { Org } from '@/domain/accounts/schemas';
 import { useAppForm, type AppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useMembership } from '@/hooks/useSession';
 import { enterOrg, saveOrg } from '@/store/account';
 import { failureOf } from '@/store/http';
@@ -75,8 +76,9 @@ export function CreateOrgScreen(): ReactNode {
 
 export function EditOrgScreen({ navigation }: ScreenProps<'EditOrg'>): ReactNode {
   const own = useMembership();
-  const form = useAppForm(schema, { name: own?.org_name, timezone: own?.timezone }, async (values) => {
-    if (own) await saveOrg(own.org_id, values);
+  const org = { name: own?.org_name, timezone: own?.timezone };
+  const form = useEditForm(schema, org, org, async (values, original) => {
+    if (own) await saveOrg(own.org_id, values, original);
     navigation.goBack();
   });
   return (

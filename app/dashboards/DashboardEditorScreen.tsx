@@ -4,20 +4,22 @@ import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { WithSaved } from '@/components/WithSaved';
 import { dashboardFields, type Dashboard } from '@/domain/dashboards/schemas';
-import { useAppForm } from '@/hooks/useAppForm';
+import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { addDashboard, changeDashboard } from '@/store/dashboards';
 
 import { NameFields } from './fields';
 import { DASHBOARD } from './kinds';
 
 const formSchema = dashboardFields.omit({ widgets: true });
+const NEW_DASHBOARD = { name: '', visibility: 'team' } as const;
 
 function DashboardForm({ dashboard }: { dashboard?: Dashboard }): ReactNode {
   const navigation = useAppNavigation();
-  const form = useAppForm(formSchema, dashboard ?? { name: '', visibility: 'team' }, async (fields) => {
-    if (!dashboard) return navigation.replace('Dashboard', { id: await addDashboard(fields) });
-    await changeDashboard(dashboard, fields);
+  const form = useEditForm(formSchema, dashboard, dashboard ?? NEW_DASHBOARD, async (fields, original) => {
+    if (!dashboard || !original) return navigation.replace('Dashboard', { id: await addDashboard(fields) });
+    await changeDashboard(dashboard, changesBetween(original, fields));
     navigation.goBack();
   });
   return (

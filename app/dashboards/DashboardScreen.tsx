@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PendingNotice } from '@/components/PendingNotice';
@@ -8,7 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { WithSaved } from '@/components/WithSaved';
 import { SPACE } from '@/constants/theme';
-import { MAX_WIDGETS, widgetTitle, type Dashboard, type Widget } from '@/domain/dashboards/schemas';
+import { MAX_WIDGETS, widgetTitle, type Dashboard } from '@/domain/dashboards/schemas';
+import { withWidgetIds, type PlacedWidget } from '@/domain/dashboards/widgetChanges';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useHasRole } from '@/hooks/useSession';
@@ -21,31 +22,29 @@ import { ViewActions } from './ViewActions';
 import { WidgetCard } from './WidgetCard';
 
 function DashboardView({ dashboard }: { dashboard: MaybePending<Dashboard> }): ReactNode {
-  const { id: dashboardId, name, widgets } = dashboard;
+  const { id: dashboardId, name } = dashboard;
+  const widgets = useMemo(() => withWidgetIds(dashboard.widgets), [dashboard.widgets]);
   const { navigate } = useAppNavigation();
   const mayEdit = useHasRole('operator');
   const isGrid = useIsWide() && widgets.length > 1;
-  const [removal, setRemoval] = useState<{ title: string; others: Widget[] }>();
-  const without = (index: number): Widget[] => widgets.filter((_widget, other) => other !== index);
-  const [move] = useAction((from: number, to: number) => {
-    const moved = without(from);
-    moved.splice(to, 0, widgets[from]);
-    return changeDashboard(dashboard, { widgets: moved });
-  });
+  const [removal, setRemoval] = useState<PlacedWidget>();
+  const [move] = useAction(({ id }: PlacedWidget, by: number) =>
+    changeDashboard(dashboard, { move_widget: { id, by } }),
+  );
 
-  const actionsOf = (index: number): MenuActions => [
+  const actionsOf = (widget: PlacedWidget, index: number): MenuActions => [
     {
       label: 'Edit widget',
       icon: 'pencil',
-      onPress: () => navigate('WidgetEditor', { dashboardId, index: String(index) }),
+      onPress: () => navigate('WidgetEditor', { dashboardId, id: widget.id }),
     },
-    index > 0 && { label: 'Move earlier', icon: 'arrow-up', onPress: () => move(index, index - 1) },
-    index < widgets.length - 1 && { label: 'Move later', icon: 'arrow-down', onPress: () => move(index, index + 1) },
+    index > 0 && { label: 'Move earlier', icon: 'arrow-up', onPress: () => move(widget, -1) },
+    index < widgets.length - 1 && { label: 'Move later', icon: 'arrow-down', onPress: () => move(widget, 1) },
     {
       label: 'Remove widget',
       icon: 'delete-outline',
       danger: true,
-      onPress: () => setRemoval({ title: widgetTitle(widgets[index]), others: without(index) }),
+      onPress: () => setRemoval(widget),
     },
   ];
 
@@ -82,8 +81,8 @@ function DashboardView({ dashboard }: { dashboard: MaybePending<Dashboard> }): R
       )}
       <View style={styles.grid}>
         {widgets.map((widget, index) => (
-          <View key={index} style={[styles.cell, isGrid && styles.half]}>
-            <WidgetCard widget={widget} actions={mayEdit ? actionsOf(index) : []} />
+          <View key={widget.id} style={[styles.cell, isGrid && styles.half]}>
+            <WidgetCard widget={widget} actions={mayEdit ? actionsOf(widget, index) : []} />
           </View>
         ))}
       </View>
@@ -91,10 +90,10 @@ function DashboardView({ dashboard }: { dashboard: MaybePending<Dashboard> }): R
       {removal && (
         <ConfirmDialog
           danger
-          title={`Remove ${removal.title}?`}
+          title={`Remove ${widgetTitle(removal)}?`}
           message="Its readings are kept."
           confirmLabel="Remove"
-          onConfirm={() => changeDashboard(dashboard, { widgets: removal.others })}
+          onConfirm={() => changeDashboard(dashboard, { remove_widget: { id: removal.id } })}
           onClose={() => setRemoval(undefined)}
         />
       )}

@@ -35,7 +35,7 @@ const LISTS = {
 
 function describe(view: MaybePending<Dashboard | SavedGraph>): string {
   const size = 'widgets' in view ? countOf(view.widgets.length, 'widget') : countOf(view.channel_ids.length, 'channel');
-  return [size, VISIBILITIES[view.visibility].label, view.pending && 'pending'].filter(Boolean).join(' · ');
+  return [size, VISIBILITIES[view.visibility].label, view.pending].filter(Boolean).join(' · ');
 }
 
 export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>): ReactNode {

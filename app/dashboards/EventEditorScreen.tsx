@@ -16,8 +16,8 @@ import { timeField } from '@/domain/fields';
 import { CATEGORIES, CATEGORY_NAMES, newAnnotationSchema, type Annotation } from '@/domain/graphs/annotations';
 import { getAnnotation, listAnnotations } from '@/domain/graphs/calls';
 import { HOUR, toIso } from '@/domain/time';
-import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useRead } from '@/hooks/useRead';
 import { useMembership } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
@@ -38,8 +38,8 @@ function EventForm({ event, deviceIds = '', at }: { event?: Annotation; deviceId
     text: '',
     category: CATEGORY_NAMES[0],
   }));
-  const form = useAppForm(newAnnotationSchema, event ?? draft, async ({ id, ...fields }) => {
-    await saveEvent({ ...fields, scope_id: fields.scope_id ?? orgId }, id);
+  const form = useEditForm(newAnnotationSchema, event, event ?? draft, async ({ id, ...fields }, original) => {
+    await saveEvent({ ...fields, scope_id: fields.scope_id ?? orgId }, original);
     navigation.goBack();
   });
   const { field: category } = useController({ control: form.control, name: 'category' });
@@ -96,7 +96,7 @@ function ExistingEvent({ id, deviceIds }: { id: string; deviceIds?: string }): R
   const ofDevice = useDeviceEvents(read.failure?.status === 0 ? deviceIds?.split(',')[0] : undefined).data;
   const known = useWithQueued(listAnnotations.path, read.data ? [read.data] : ofDevice, read.asOf);
   const event = known.find((other) => other.id === id);
-  if (event) return <EventForm key={JSON.stringify(read.data)} event={event} deviceIds={deviceIds} />;
+  if (event) return <EventForm key={id} event={event} deviceIds={deviceIds} />;
   return (
     <Screen title="Event">
       <ReadView read={read}>{() => null}</ReadView>

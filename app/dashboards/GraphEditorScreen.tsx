@@ -6,8 +6,8 @@ import { WithSaved } from '@/components/WithSaved';
 import { graphFields, type SavedGraph } from '@/domain/dashboards/schemas';
 import { rangeSchema } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
-import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { saveGraph } from '@/store/dashboards';
 
 import { ChannelsField, GraphOptionFields, NameFields } from './fields';
@@ -16,8 +16,9 @@ import { Preview } from './Preview';
 
 function GraphForm({ graph }: { graph: Partial<SavedGraph> }): ReactNode {
   const navigation = useAppNavigation();
-  const form = useAppForm(graphFields, { ...PLOT_DEFAULTS, visibility: 'team', ...graph }, async (fields) => {
-    const id = await saveGraph(fields, graph.id);
+  const values = { ...PLOT_DEFAULTS, visibility: 'team' as const, ...graph };
+  const form = useEditForm(graphFields, graph, values, async (fields, original) => {
+    const id = await saveGraph(fields, original);
     if (graph.id) navigation.goBack();
     else navigation.replace('Graph', { id });
   });

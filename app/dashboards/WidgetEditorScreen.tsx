@@ -1,5 +1,4 @@
-import { isEqual } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 
 import { FormText } from '@/components/form/Fields';
@@ -7,10 +6,13 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Segmented } from '@/components/ui/Choices';
 import { WithSaved } from '@/components/WithSaved';
 import { WIDGET_TYPES, widgetSchema, widgetTypeField, type Dashboard, type Widget } from '@/domain/dashboards/schemas';
+import { withWidgetIds } from '@/domain/dashboards/widgetChanges';
 import { PLOT_DEFAULTS } from '@/domain/graphs/schemas';
-import { useAppForm } from '@/hooks/useAppForm';
+import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { changeDashboard } from '@/store/dashboards';
+import { newId } from '@/store/ids';
 
 import { ChannelsField, GraphOptionFields } from './fields';
 import { DASHBOARD } from './kinds';
@@ -24,19 +26,19 @@ const formSchema = widgetSchema.refine((widget) => widget.channel_ids.length > 0
   error: 'Choose a channel',
 });
 
-function WidgetForm({ dashboard, index }: { dashboard: Dashboard; index: number }): ReactNode {
+function WidgetForm({ dashboard, id }: { dashboard: Dashboard; id?: string }): ReactNode {
   const navigation = useAppNavigation();
-  const [original] = useState<Widget | undefined>(dashboard.widgets[index]);
-  const form = useAppForm(formSchema, original ?? NEW_WIDGET, async (widget) => {
-    const widgets = [...dashboard.widgets];
-    // If someone has moved or changed the widget meanwhile, this one is added, so that neither's work is lost.
-    widgets[original && isEqual(widgets[index], original) ? index : widgets.length] = widget;
-    await changeDashboard(dashboard, { widgets });
+  const widget = withWidgetIds(dashboard.widgets).find((each) => each.id === id);
+  const form = useEditForm(formSchema, widget, widget ?? NEW_WIDGET, async (fields, original) => {
+    const change = original
+      ? { change_widget: { ...changesBetween(original, fields), id: original.id } }
+      : { add_widget: { ...fields, id: newId() } };
+    await changeDashboard(dashboard, change);
     navigation.goBack();
   });
   const { field: type } = useController({ control: form.control, name: 'type' });
   return (
-    <FormScreen form={form} title={original ? 'Edit widget' : 'Add widget'}>
+    <FormScreen form={form} title={widget ? 'Edit widget' : 'Add widget'}>
       <FormProvider {...form}>
         <Segmented label="Type of widget" options={TYPE_OPTIONS} value={type.value} onChange={type.onChange} />
         <FormText form={form} name="title" label="Title" placeholder={WIDGET_TYPES[type.value].label} />
@@ -51,7 +53,7 @@ function WidgetForm({ dashboard, index }: { dashboard: Dashboard; index: number 
 export function WidgetEditorScreen({ route: { params } }: ScreenProps<'WidgetEditor'>): ReactNode {
   return (
     <WithSaved kind={DASHBOARD} id={params.dashboardId}>
-      {(dashboard) => <WidgetForm dashboard={dashboard} index={Number(params.index ?? -1)} />}
+      {(dashboard) => <WidgetForm dashboard={dashboard} id={params.id} />}
     </WithSaved>
   );
 }

@@ -13,7 +13,7 @@ declare module '@/constants/screens' {
   interface ScreenParams {
     Dashboard: { id: string };
     DashboardEditor: { id?: string } | undefined;
-    WidgetEditor: { dashboardId: string; index?: string };
+    WidgetEditor: { dashboardId: string; id?: string };
     Graph: { id: string };
     GraphEditor:
       { id?: string; name?: string; channelIds?: string; range?: string; from?: string; to?: string } | undefined;

@@ -13,11 +13,10 @@ import { formatClock } from '@/domain/clockText';
 import type { KeyCalls, NamedKey } from '@/domain/integrations/keys';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSavedList } from '@/hooks/useSavedList';
-import { useAppDispatch } from '@/hooks/useStore';
+import type { MaybePending } from '@/hooks/useWithQueued';
 import { serverNow } from '@/store/clock';
-import { submit } from '@/store/queue/sender';
+import { submitRemoval } from '@/store/queue/listed';
 import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
 
 import { Submit } from '../accounts/fields';
 
@@ -55,26 +54,25 @@ export function NewKeyButton({ calls }: { calls: KeyCalls }): ReactNode {
 }
 
 export function KeyList({ calls, title, emptyText }: { calls: KeyCalls; title: string; emptyText: string }): ReactNode {
-  const dispatch = useAppDispatch();
   const read = useSavedList<NamedKey>(calls.list);
   const [revoking, setRevoking] = useState<NamedKey>();
 
-  async function revoke({ id, name }: NamedKey): Promise<void> {
-    const { pending } = await submit(calls.revoke, { params: { id } }, { label: `Revoke ${name}` });
-    if (pending) dispatch(toastShown(`Pending: ${name} keeps working until the connection returns.`, 'warning'));
-  }
-
-  const row = (key: NamedKey): ReactNode => (
+  const row = (key: MaybePending<NamedKey>): ReactNode => (
     <ListRow
       key={key.id}
       icon="key"
       title={key.name}
-      detail={`Made ${formatClock(key.created_at, serverNow())}`}
+      detail={
+        key.pending
+          ? 'Removal pending: it works until the connection returns'
+          : `Made ${formatClock(key.created_at, serverNow())}`
+      }
       trailing={
         <IconButton
           icon="delete-outline"
           colour="muted"
           label={`Revoke ${key.name}`}
+          disabled={!!key.pending}
           onPress={() => setRevoking(key)}
         />
       }
@@ -100,7 +98,7 @@ export function KeyList({ calls, title, emptyText }: { calls: KeyCalls; title: s
           title={`Revoke ${revoking.name}?`}
           message={`Whatever uses this ${calls.noun} is refused from then on.`}
           confirmLabel="Revoke"
-          onConfirm={() => revoke(revoking)}
+          onConfirm={() => submitRemoval(calls.revoke, revoking.id, `Revoke ${revoking.name}`)}
           onClose={() => setRevoking(undefined)}
         />
       )}

@@ -16,10 +16,11 @@ import {
   webhookName,
   type Webhook,
 } from '@/domain/integrations/webhooks';
-import { useAppForm } from '@/hooks/useAppForm';
+import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { newId } from '@/store/ids';
-import { submit } from '@/store/queue/sender';
+import { submitChange, submitNew } from '@/store/queue/listed';
 
 import { describeBatch, WEBHOOK } from './webhooks';
 
@@ -31,20 +32,19 @@ const editSchema = newSchema.extend({ secret: z.literal('').or(newSchema.shape.s
 
 function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
   const navigation = useAppNavigation();
-  const [defaults] = useState(() =>
-    webhook
-      ? { ...webhook, secret: '' }
-      : { name: '', url: '', secret: newId().replaceAll('-', ''), channel_ids: [], batch_s: DEFAULT_BATCH_S },
-  );
-  const form = useAppForm(webhook ? editSchema : newSchema, defaults, async (fields) => {
+  const [newSecret] = useState(() => newId().replaceAll('-', ''));
+  const defaults = webhook
+    ? { ...webhook, secret: '' }
+    : { name: '', url: '', secret: newSecret, channel_ids: [], batch_s: DEFAULT_BATCH_S };
+  const form = useEditForm(webhook ? editSchema : newSchema, defaults, defaults, async (fields, original) => {
     const id = webhook?.id ?? newId();
     const body = { ...fields, name: webhookName(fields) };
     const label = `Save webhook ${body.name}`;
     if (webhook) {
-      await submit(updateWebhook, { params: { id }, body: { ...body, secret: body.secret || undefined } }, { label });
+      await submitChange(updateWebhook, id, changesBetween(original, body), label);
       navigation.goBack();
     } else {
-      await submit(createWebhook, { body: { ...body, id, enabled: true } }, { label });
+      await submitNew(createWebhook, { ...body, id, enabled: true }, label);
       navigation.replace('Webhook', { id });
     }
   });

@@ -22,17 +22,24 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MaybePending } from '@/hooks/useWithQueued';
 import { serverNow } from '@/store/clock';
-import { submit } from '@/store/queue/sender';
+import { submitChange, submitRemoval } from '@/store/queue/listed';
 import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
 
 import { DeliveryLog } from './DeliveryLog';
-import { describeBatch, standingOf, WEBHOOK } from './webhooks';
+import { countLostChannels, describeBatch, standingOf, WEBHOOK } from './webhooks';
 
 function Troubles({ webhook }: { webhook: Webhook }): ReactNode {
   const { enabled, failing_since: failingSince, stopped_at: stoppedAt, dropped_readings: dropped } = webhook;
+  const lost = countLostChannels(webhook);
   return (
     <>
+      {lost > 0 && (
+        <Notice
+          tone="warning"
+          text={`${countOf(lost, 'channel')} ${lost === 1 ? 'is' : 'are'} deleted or no longer shared with you. Edit the webhook to choose others.`}
+        />
+      )}
       {enabled && !!failingSince && (
         <Notice
           tone="warning"
@@ -59,11 +66,7 @@ function WebhookView({ webhook }: { webhook: MaybePending<Webhook> }): ReactNode
   const dispatch = useAppDispatch();
   const [deleting, setDeleting] = useState(false);
   const [setEnabled] = useAction((enabled: boolean) =>
-    submit(
-      updateWebhook,
-      { params, body: { enabled } },
-      { label: `${enabled ? 'Enable' : 'Disable'} webhook ${name}` },
-    ),
+    submitChange(updateWebhook, id, { enabled }, `${enabled ? 'Enable' : 'Disable'} webhook ${name}`),
   );
   const [sendTest, testing] = useAction(async () => {
     const [{ error, status }] = (await request(testWebhook, { params })).attempts;
@@ -104,7 +107,7 @@ function WebhookView({ webhook }: { webhook: MaybePending<Webhook> }): ReactNode
           title={`Delete ${name}?`}
           message="Nothing more is sent to it, and its delivery log is deleted."
           confirmLabel="Delete"
-          onConfirm={() => submit(deleteWebhook, { params }, { label: `Delete webhook ${name}` }).then(goBack)}
+          onConfirm={() => submitRemoval(deleteWebhook, id, `Delete webhook ${name}`).then(goBack)}
           onClose={() => setDeleting(false)}
         />
       )}

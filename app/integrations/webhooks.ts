@@ -1,3 +1,5 @@
+import { upperFirst } from 'es-toolkit';
+
 import type { Tone } from '@/constants/theme';
 import { getWebhook, listWebhooks, type Webhook } from '@/domain/integrations/webhooks';
 import { formatInterval } from '@/domain/measures/format';
@@ -5,10 +7,20 @@ import type { MaybePending } from '@/hooks/useWithQueued';
 
 export const WEBHOOK = { title: 'Webhook', list: listWebhooks, get: getWebhook };
 
+/** One that waits in the queue, or was stored by an earlier release, has no such list. */
+export function countLostChannels({ lost_channel_ids: lost = [] }: Partial<Webhook>): number {
+  return lost.length;
+}
+
+function hasNothingToSend(webhook: Webhook): boolean {
+  return countLostChannels(webhook) > 0 && countLostChannels(webhook) === webhook.channel_ids.length;
+}
+
 export function standingOf(webhook: MaybePending<Webhook>): { label: string; tone: Tone } {
-  if (webhook.pending) return { label: 'Pending', tone: 'info' };
+  if (webhook.pending) return { label: upperFirst(webhook.pending), tone: 'info' };
   if (!webhook.enabled)
     return webhook.stopped_at ? { label: 'Disabled after failures', tone: 'alarm' } : { label: 'Off', tone: 'offline' };
+  if (hasNothingToSend(webhook)) return { label: 'Nothing to send', tone: 'warning' };
   if (webhook.failing_since) return { label: 'Failing', tone: 'warning' };
   return webhook.last_status ? { label: 'Delivering', tone: 'ok' } : { label: 'Awaiting readings', tone: 'info' };
 }

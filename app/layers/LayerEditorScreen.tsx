@@ -9,10 +9,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { deleteLayer, getLayer, updateLayer } from '@/domain/layers/calls';
 import type { Layer } from '@/domain/layers/schemas';
-import { useAppForm } from '@/hooks/useAppForm';
+import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useRead } from '@/hooks/useRead';
-import { submit } from '@/store/queue/sender';
+import { submitChange, submitRemoval } from '@/store/queue/listed';
 
 import { describeLayer } from './describe';
 import { LayerMap } from './LayerMap';
@@ -21,8 +22,7 @@ import { useSiteField } from './useSiteField';
 
 export function LayerEditorScreen({ route: { params } }: ScreenProps<'LayerEditor'>): ReactNode {
   const read = useRead(getLayer, { params }, { keep: true });
-  // A stored copy may come first. The form starts again when the server's differs.
-  if (read.data) return <LayerForm key={JSON.stringify(read.data)} layer={read.data} />;
+  if (read.data) return <LayerForm key={params.id} layer={read.data} />;
   return (
     <Screen title="Map layer">
       <ReadView read={read}>{() => null}</ReadView>
@@ -33,9 +33,9 @@ export function LayerEditorScreen({ route: { params } }: ScreenProps<'LayerEdito
 function LayerForm({ layer }: { layer: Layer }): ReactNode {
   const navigation = useAppNavigation();
   const [deleting, setDeleting] = useState(false);
-  const params = { id: layer.id };
-  const form = useAppForm(updateLayer.body, { ...layer, corners: layer.corners ?? undefined }, async (body) => {
-    await submit(updateLayer, { params, body }, { label: `Change the layer ${layer.name}` });
+  const values = { ...layer, corners: layer.corners ?? undefined };
+  const form = useEditForm(updateLayer.body, layer, values, async (fields, original) => {
+    await submitChange(updateLayer, layer.id, changesBetween(original, fields), `Change the layer ${layer.name}`);
     navigation.popTo('MapLayers');
   });
   const [corners, attribution = ''] = form.watch(['corners', 'attribution']);
@@ -43,7 +43,7 @@ function LayerForm({ layer }: { layer: Layer }): ReactNode {
 
   async function remove(): Promise<void> {
     form.reset();
-    await submit(deleteLayer, { params }, { label: `Delete the layer ${layer.name}` });
+    await submitRemoval(deleteLayer, layer.id, `Delete the layer ${layer.name}`);
     navigation.popTo('MapLayers');
   }
 

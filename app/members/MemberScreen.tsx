@@ -11,15 +11,16 @@ import { Text } from '@/components/ui/Text';
 import { MAX_PAGE_SIZE } from '@/domain/fields';
 import { getMember, listMembers, removeMember, resendInvitation, updateMember } from '@/domain/members/calls';
 import type { Invited, Member } from '@/domain/members/schemas';
+import { changesBetween } from '@/domain/patches';
 import { useAction } from '@/hooks/useAction';
-import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useEstate, useEstateLoaded } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useUser } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
-import { submit } from '@/store/queue/sender';
+import { submitChange, submitRemoval } from '@/store/queue/listed';
 import { request } from '@/store/request';
 
 import { AccessFields, memberFormSchema } from './AccessFields';
@@ -47,19 +48,18 @@ function MemberForm({ member }: { member: Member }): ReactNode {
   const removal = REMOVAL[member.status];
 
   const stillThere = member.site_ids === 'all' ? 'all' : member.site_ids.filter((id) => sites.has(id));
-  const form = useAppForm(
-    memberFormSchema,
-    { email: member.email, role: member.role, site_ids: stillThere },
-    async ({ email, ...body }) => {
-      await submit(updateMember, { params, body }, { label: `Change the access of ${name}` });
-      navigation.goBack();
-    },
-  );
+  const access = { email: member.email, role: member.role, site_ids: stillThere } as const;
+  const form = useEditForm(memberFormSchema, access, access, async ({ email, ...values }, original) => {
+    // A new role comes with its sites, since a viewer would otherwise see all of them.
+    const body = values.role === original.role ? changesBetween(original, values) : values;
+    await submitChange(updateMember, member.id, body, `Change the access of ${name}`);
+    navigation.goBack();
+  });
   const role = useWatch({ control: form.control, name: 'role' });
   const [resend, resending] = useAction(async () => setInvited(await request(resendInvitation, { params })));
   async function remove(): Promise<void> {
     form.reset();
-    await submit(removeMember, { params }, { label: `Remove ${name}` });
+    await submitRemoval(removeMember, member.id, `Remove ${name}`);
     navigation.goBack();
   }
 

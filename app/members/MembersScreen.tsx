@@ -25,6 +25,8 @@ const LISTS = [
   { value: 'shares', label: 'Shared sites' },
 ] as const;
 
+const PENDING_WORDS = { pending: 'Change pending', 'removal pending': 'Removal pending: still has access' };
+
 function MemberRow({ member }: { member: MaybePending<Member> }): ReactNode {
   const { navigate } = useAppNavigation();
   const now = useNow();
@@ -34,7 +36,7 @@ function MemberRow({ member }: { member: MaybePending<Member> }): ReactNode {
     ROLE_WORDS[role].name,
     role === 'viewer' && (sites === 'all' ? 'All sites' : countOf(sites.length, 'site')),
     expiry ? describeOffer(expiry, now) : email,
-    member.pending && 'Change pending',
+    member.pending && PENDING_WORDS[member.pending],
   ];
   return (
     <Card flush>

@@ -8,26 +8,29 @@ import { EmptyState } from '@/components/ui/States';
 import type { Share } from '@/domain/members/schemas';
 import { endShare, listShares } from '@/domain/members/shareCalls';
 import { useMembership } from '@/hooks/useSession';
+import type { MaybePending } from '@/hooks/useWithQueued';
 import { serverNow } from '@/store/clock';
-import { submit } from '@/store/queue/sender';
+import { submitRemoval } from '@/store/queue/listed';
 
 import { describeOffer } from './offers';
 import { SearchedList } from './SearchedList';
 
-function ShareRow({ share, onEnd }: { share: Share; onEnd(): void }): ReactNode {
+function ShareRow({ share, onEnd }: { share: MaybePending<Share>; onEnd(): void }): ReactNode {
   const received = share.to_org_id === useMembership()?.org_id;
   const otherSide = received ? `Shared by ${share.from_org_name}` : `Shared with ${share.to_org_name}`;
+  const standing = share.code_expires_at ? describeOffer(share.code_expires_at, serverNow()) : otherSide;
   return (
     <Card flush>
       <ListRow
         icon={received ? 'tray-arrow-down' : 'share-variant'}
         title={share.site_name}
-        detail={share.code_expires_at ? describeOffer(share.code_expires_at, serverNow()) : otherSide}
+        detail={share.pending ? `${standing} · ${share.pending}` : standing}
         trailing={
           <IconButton
             icon="link-variant-off"
             colour="muted"
             label={`End the share of ${share.site_name}`}
+            disabled={!!share.pending}
             onPress={onEnd}
           />
         }
@@ -62,9 +65,7 @@ export function ShareList(): ReactNode {
               : 'Its code stops working.'
           }
           confirmLabel="End share"
-          onConfirm={() =>
-            submit(endShare, { params: { id: ending.id } }, { label: `End the share of ${ending.site_name}` })
-          }
+          onConfirm={() => submitRemoval(endShare, ending.id, `End the share of ${ending.site_name}`)}
           onClose={() => setEnding(undefined)}
         />
       )}

@@ -11,8 +11,8 @@ import { WithSaved } from '@/components/WithSaved';
 import { wallClockAt } from '@/domain/graphs/timeAxis';
 import { LOCAL_TIME_FORMAT, SCHEDULE_NAMES, SCHEDULES, type ScheduleName } from '@/domain/reports/schedule';
 import { newReportSchema, type Report } from '@/domain/reports/schemas';
-import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useMembership } from '@/hooks/useSession';
 import { serverNow } from '@/store/clock';
 import { saveReport } from '@/store/reports';
@@ -44,9 +44,9 @@ function ReportForm({ report }: { report: Partial<Report> }): ReactNode {
   const navigation = useAppNavigation();
   const orgZone = useMembership()?.timezone ?? deviceTimeZone();
   const sources = useSources();
-  const [defaults] = useState(() => ({ ...dailyFromTomorrow(orgZone), ...report }));
-  const form = useAppForm(newReportSchema, defaults, async (fields) => {
-    const id = await saveReport(fields, report.id);
+  const [defaults] = useState(() => dailyFromTomorrow(orgZone));
+  const form = useEditForm(newReportSchema, report, { ...defaults, ...report }, async (fields, original) => {
+    const id = await saveReport(fields, original);
     if (report.id) navigation.goBack();
     else navigation.replace('Report', { id });
   });

@@ -28,7 +28,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
             describeSchedule(report),
             report.format.toUpperCase(),
             failed && 'last run failed',
-            report.pending && 'pending',
+            report.pending,
           ];
           return (
             <ListRow

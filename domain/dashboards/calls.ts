@@ -1,5 +1,6 @@
 import { defineCall } from '../call';
 import { pageOf, pageQuery } from '../fields';
+import { patchOf } from '../patches';
 import {
   dashboardFields,
   dashboardSchema,
@@ -8,6 +9,7 @@ import {
   newGraphSchema,
   savedGraphSchema,
 } from './schemas';
+import { widgetChangesSchema } from './widgetChanges';
 
 export const createDashboard = defineCall({
   method: 'POST',
@@ -41,9 +43,9 @@ export const getDashboard = defineCall({
 export const updateDashboard = defineCall({
   method: 'PATCH',
   path: '/dashboards/:id',
-  summary: 'Change a dashboard',
+  summary: 'Change a dashboard, or one of its widgets. A list of widgets replaces them all',
   access: 'operator',
-  body: dashboardFields.partial(),
+  body: dashboardFields.partial().extend(widgetChangesSchema.shape),
   response: dashboardSchema,
   topics: ['dashboards'],
 });
@@ -90,7 +92,7 @@ export const updateGraph = defineCall({
   path: '/graphs/:id',
   summary: 'Change a saved graph',
   access: 'operator',
-  body: graphFields.partial(),
+  body: patchOf(graphFields),
   response: savedGraphSchema,
   topics: ['graphs'],
 });

@@ -30,12 +30,19 @@ const plotOptions = {
   show_annotations: z.boolean().default(PLOT_DEFAULTS.show_annotations),
 };
 
+export const widgetIdField = textField(40).min(1);
+
+export const widgetFields = plotSchema.extend({
+  type: widgetTypeField,
+  title: textField(120),
+  channel_ids: channelListField(MAX_LISTED_CHANNELS),
+});
+
 /** It may be left without channels, when they are deleted or their share ends. */
-export const widgetSchema = z
-  .object({
-    type: widgetTypeField,
-    title: textField(120).default(''),
-    channel_ids: channelListField(MAX_LISTED_CHANNELS),
+export const widgetSchema = widgetFields
+  .extend({
+    id: widgetIdField.optional().describe('Given by the server when it is left out'),
+    title: widgetFields.shape.title.default(''),
     ...plotOptions,
   })
   .refine((widget) => widget.type !== 'line' || widget.channel_ids.length <= MAX_LINES, {

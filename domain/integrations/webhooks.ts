@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { defineCall } from '../call';
 import { idField, pageOf, pageQuery, textField, timeField } from '../fields';
 import { channelListField } from '../graphs/schemas';
+import { patchOf } from '../patches';
 
 export const MAX_WEBHOOK_CHANNELS = 10_000;
 export const WEBHOOK_RETRIES = 5;
@@ -39,6 +40,7 @@ const webhookSchema = webhookFields.omit({ secret: true }).extend({
   last_status: z.number().nullable().describe('The HTTP status of the last attempt; 0 when there was no answer'),
   failing_since: timeField.nullable(),
   stopped_at: timeField.nullable().describe('When it was disabled for failing'),
+  lost_channel_ids: z.array(z.string()).describe('Those of its channels that are deleted, or no longer shared'),
   dropped_readings: z.number().describe('Readings that waited beyond the limits and were never sent'),
 });
 export type Webhook = z.infer<typeof webhookSchema>;
@@ -114,7 +116,7 @@ export const updateWebhook = defineCall({
   path: '/webhooks/:id',
   summary: 'Change a webhook. Enabling it sends the readings that have waited',
   access: 'admin',
-  body: webhookFields.partial(),
+  body: patchOf(webhookFields),
   response: webhookSchema,
   topics,
 });

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { ROLES } from '../accounts/roles';
 import { defineCall } from '../call';
 import { emailField, idField, pageOf, textField } from '../fields';
+import { listChangeOf } from '../patches';
 import { invitationSchema, invitedSchema, memberSchema, searchQuery, siteAccessField } from './schemas';
 
 const topics = ['members'];
@@ -12,6 +13,10 @@ const accessFields = z.object({
   role: z.enum(ROLES),
   site_ids: siteAccessField.optional().describe('Needed for a viewer. Other roles see every site'),
 });
+const siteAccessOrChange = z.union(
+  [siteAccessField, listChangeOf(idField)],
+  'Give a list of site ids, "all", or those to add and remove',
+);
 const tokenBody = z.object({ token: textField(200) });
 
 export const inviteMember = defineCall({
@@ -59,7 +64,7 @@ export const updateMember = defineCall({
   path: '/members/:id',
   summary: "Change a role, or a viewer's sites",
   access: 'admin',
-  body: accessFields.partial(),
+  body: accessFields.extend({ site_ids: siteAccessOrChange }).partial(),
   response: memberSchema,
   topics,
 });

@@ -1,5 +1,6 @@
 import { defineCall } from '../call';
 import { pageOf, pageQuery } from '../fields';
+import { patchOf } from '../patches';
 import { exportSchema, newExportSchema, newReportSchema, reportFields, reportRunSchema, reportSchema } from './schemas';
 
 export const createExport = defineCall({
@@ -61,7 +62,7 @@ export const updateReport = defineCall({
   path: '/reports/:id',
   summary: 'Change a report',
   access: 'operator',
-  body: reportFields.partial(),
+  body: patchOf(reportFields),
   response: reportSchema,
   topics: ['reports'],
 });

@@ -1,8 +1,9 @@
 import { createView, deleteView, updateView, type SavedView } from '@/domain/map/views';
+import { changesBetween } from '@/domain/patches';
 
 import { newId } from '../ids';
 import { store } from '../index';
-import { submit } from '../queue/sender';
+import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { selectMembership, selectUserId } from '../selectors';
 import { recallMap, rememberMap } from './memory';
 
@@ -19,18 +20,18 @@ export async function saveCurrentView(fields: Pick<SavedView, 'name' | 'shared'>
   const state = store.getState();
   const view = { ...currentView(), ...fields, id: newId(), owner_id: selectUserId(state) ?? '' };
   if (selectMembership(state)?.role === 'viewer') rememberMap({ localViews: [...recallMap().localViews, view] });
-  else await submit(createView, { body: view }, { label: `Save the view ${view.name}` });
+  else await submitNew(createView, view, `Save the view ${view.name}`);
 }
 
 export async function changeView(view: SavedView, body: ViewChanges): Promise<void> {
   const { localViews } = recallMap();
   if (localViews.includes(view))
     rememberMap({ localViews: localViews.map((own) => (own === view ? { ...own, ...body } : own)) });
-  else await submit(updateView, { params: { id: view.id }, body }, { label: `Change the view ${view.name}` });
+  else await submitChange(updateView, view.id, changesBetween(view, body), `Change the view ${view.name}`);
 }
 
 export async function removeView(view: SavedView): Promise<void> {
   const { localViews } = recallMap();
   if (localViews.includes(view)) rememberMap({ localViews: localViews.filter((own) => own !== view) });
-  else await submit(deleteView, { params: { id: view.id } }, { label: `Delete the view ${view.name}` });
+  else await submitRemoval(deleteView, view.id, `Delete the view ${view.name}`);
 }

@@ -77,13 +77,19 @@ describe('changes to one list', () => {
     things = await addThings();
     devices = [await addDevice(admin), await addDevice(admin), await addDevice(admin)];
     people = [admin, await newMember(admin, 'operator'), await newMember(admin, 'operator')];
+    await admin.patch(things.pathOf('/members/:id'), { role: 'viewer' });
   });
+  const channelIds = () => devices.map(({ channels }) => channels[0].id);
   const userIds = () => people.map(({ userId }) => userId);
 
   test.each([
     ['/rules/:id', 'recipient_user_ids', userIds],
     ['/rules/:id', 'notify', () => ['push', 'sms', 'widget']],
     ['/group-rules/:id', 'recipient_user_ids', userIds],
+    ['/graphs/:id', 'channel_ids', channelIds],
+    ['/webhooks/:id', 'channel_ids', channelIds],
+    ['/reports/:id', 'recipients', () => people.map(({ email }) => email)],
+    ['/members/:id', 'site_ids', () => devices.map(({ site_id }) => site_id)],
     ['/groups/:id', 'device_ids', () => devices.map(({ id }) => id)],
   ])('both stand on %s %s, and a whole list replaces', async (route, field, items) => {
     const path = things.pathOf(route);
@@ -107,10 +113,33 @@ describe('changes to one list', () => {
     expect(answer).toMatchObject({ status: 400, body: { message: expect.stringMatching(cause) } });
   });
 
+  test('a list may not end up emptier than a whole one may be', async () => {
+    const path = things.pathOf('/graphs/:id');
+    const answer = await admin.send('PATCH', path, { channel_ids: { remove: (await admin.get(path)).channel_ids } });
+    expect(answer.body.details).toEqual([{ field: 'channel_ids', message: 'Choose a channel' }]);
+  });
+
   test('a member picked by hand does not undo the filter that a colleague gave the group', async () => {
     const path = things.pathOf('/groups/:id');
     await admin.patch(path, { filter: { types: ['pump'] } });
     expect((await admin.send('PATCH', path, { device_ids: { add: [devices[0].id] } })).status).toBe(400);
     expect((await admin.get(path)).filter).toEqual({ types: ['pump'] });
   });
+});
+
+test('widgets are added, moved, changed and removed at once without losing any', async () => {
+  const { channels } = await addDevice(admin);
+  const widget = (title: string) => ({ type: 'line', title, channel_ids: [channels[0].id] });
+  const { id, widgets } = await admin.post('/dashboards', { name: 'Farm', widgets: ['A', 'B', 'C'].map(widget) });
+  const path = `/dashboards/${id}`;
+  const [a, b, c] = widgets.map((each) => each.id);
+  await patchAtOnce(path, [
+    { add_widget: widget('D') },
+    { move_widget: { id: b, by: -1 } },
+    { change_widget: { id: a, title: 'A2' } },
+    { change_widget: { id: a, range: '7d' } },
+    { remove_widget: { id: c } },
+  ]);
+  expect((await admin.get(path)).widgets).toMatchObject([{ title: 'B' }, { title: 'A2', range: '7d' }, { title: 'D' }]);
+  expect((await admin.send('PATCH', path, { change_widget: { id: c, title: 'C2' } })).body.message).toMatch(/removed/);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { limit } from '@/api/accounts/limits';
+import { visibleChannels } from '@/api/fleet/channels';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
@@ -20,6 +21,7 @@ import {
   webhookName,
   type Webhook,
 } from '@/domain/integrations/webhooks';
+import { resolvePatch } from '@/domain/patches';
 import { MINUTE, toIso } from '@/domain/time';
 
 import type { DeliveryRow, WebhookRow } from '../tables';
@@ -30,7 +32,9 @@ import { subscribe } from './subscribe';
 
 const TESTS_IN_A_MINUTE = 30;
 
-function toWebhook({ secret, gave_up_at, created_at, ...row }: WebhookRow): Webhook {
+type StoredWebhook = Omit<Webhook, 'lost_channel_ids'>;
+
+function toWebhook({ secret, gave_up_at, created_at, ...row }: WebhookRow): StoredWebhook {
   const times = { failing_since: toIso(row.failing_since), stopped_at: toIso(row.stopped_at) };
   return { ...row, ...times, channel_ids: JSON.parse(row.channel_ids) as string[], enabled: row.enabled === 1 };
 }
@@ -41,7 +45,21 @@ async function loadRow(db: Db, scope: Scope, id: string): Promise<WebhookRow> {
   return found(await webhooksOf(db, scope).selectAll().where('id', '=', id).executeTakeFirst(), 'webhook');
 }
 
-async function lockOwn(tx: Tx, scope: Scope, id: string): Promise<Webhook> {
+async function withLostChannels(db: Db, scope: Scope, webhooks: StoredWebhook[]): Promise<Webhook[]> {
+  const wanted = new Set(webhooks.flatMap((webhook) => webhook.channel_ids));
+  const seen = new Set((await visibleChannels(db, scope, [...wanted])).map(({ id }) => id));
+  return webhooks.map((webhook) => ({
+    ...webhook,
+    lost_channel_ids: webhook.channel_ids.filter((id) => !seen.has(id)),
+  }));
+}
+
+async function loadWebhook(db: Db, scope: Scope, id: string): Promise<Webhook> {
+  const [webhook] = await withLostChannels(db, scope, [toWebhook(await loadRow(db, scope, id))]);
+  return webhook;
+}
+
+async function lockOwn(tx: Tx, scope: Scope, id: string): Promise<StoredWebhook> {
   const row = await lockWebhook(tx, id);
   return toWebhook(found(row?.org_id === scope.org_id ? row : undefined, 'webhook'));
 }
@@ -54,13 +72,14 @@ export function webhookRoutes(): Route[] {
   const testLimit = limit(TESTS_IN_A_MINUTE, 'calls', (_request, { locals }) => (locals.scope as Scope).org_id, MINUTE);
 
   return [
-    route(listWebhooks, ({ db, scope, query }) =>
-      paginate(webhooksOf(db, scope).selectAll(), query, { byText: 'webhooks.name' }, toWebhook),
-    ),
+    route(listWebhooks, async ({ db, scope, query }) => {
+      const page = await paginate(webhooksOf(db, scope).selectAll(), query, { byText: 'webhooks.name' }, toWebhook);
+      return { ...page, items: await withLostChannels(db, scope, page.items) };
+    }),
     route(listStoppedWebhooks, async ({ db, scope }) => ({
       items: await webhooksOf(db, scope).select(['id', 'name']).where('stopped_at', 'is not', null).execute(),
     })),
-    route(getWebhook, async ({ db, scope, params }) => toWebhook(await loadRow(db, scope, params.id))),
+    route(getWebhook, ({ db, scope, params }) => loadWebhook(db, scope, params.id)),
     route(listWebhookDeliveries, async ({ db, scope, params, query }) => {
       const { id } = await loadRow(db, scope, params.id);
       const log = db.selectFrom('webhook_deliveries').selectAll().where('webhook_id', '=', id);
@@ -77,13 +96,14 @@ export function webhookRoutes(): Route[] {
           .values({ ...body, ...stored, id, org_id: scope.org_id, enabled: body.enabled ? 1 : 0, created_at: tx.now })
           .execute();
         await subscribe(tx, scope, id, [], body.channel_ids);
-        return toWebhook(await loadRow(tx.db, scope, id));
+        return loadWebhook(tx.db, scope, id);
       }),
     ),
 
-    route(updateWebhook, ({ scope, params: { id }, body, services, write }) =>
+    route(updateWebhook, ({ scope, params: { id }, body: patch, services, write }) =>
       write(async (tx) => {
         const before = await lockOwn(tx, scope, id);
+        const body = resolvePatch(updateWebhook, before, patch);
         const after = { ...before, ...body };
         if (after.url !== before.url) requireAllowed(after.url, services);
         const freshStart = after.url !== before.url || (after.enabled && !before.enabled);
@@ -102,7 +122,7 @@ export function webhookRoutes(): Route[] {
         if (body.channel_ids || after.batch_s !== before.batch_s)
           await subscribe(tx, scope, id, before.channel_ids, after.channel_ids);
         await tryAgainNow(tx, id);
-        return toWebhook(await loadRow(tx.db, scope, id));
+        return loadWebhook(tx.db, scope, id);
       }),
     ),
 

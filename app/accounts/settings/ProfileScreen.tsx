@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { userSchema } from '@/domain/accounts/schemas';
-import { useAppForm } from '@/hooks/useAppForm';
+import { changesBetween } from '@/domain/patches';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useUser } from '@/hooks/useSession';
 import { saveProfile } from '@/store/account';
 
@@ -14,8 +15,9 @@ const schema = userSchema.pick({ display_name: true }).extend({ phone: optionalP
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const user = useUser();
-  const form = useAppForm(schema, { display_name: user?.display_name, phone: user?.phone ?? '' }, async (values) => {
-    await saveProfile(values);
+  const profile = { display_name: user?.display_name, phone: user?.phone ?? '' };
+  const form = useEditForm(schema, user, profile, async (values, original) => {
+    await saveProfile(changesBetween(original ?? {}, values));
     navigation.goBack();
   });
   return (

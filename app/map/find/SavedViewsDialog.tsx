@@ -25,7 +25,7 @@ function describe({ shared, filters, quantity, pending }: MaybePending<SavedView
     shared ? 'Shared' : 'Only you',
     isFiltering(filters) && 'Filtered',
     quantity && QUANTITIES[quantity].label,
-    pending && 'pending',
+    pending,
   ]
     .filter(Boolean)
     .join(' · ');

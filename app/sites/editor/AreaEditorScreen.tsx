@@ -15,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { NumberField } from '@/components/ui/TextField';
 import { countOf, formatHectares } from '@/domain/measures/format';
 import { convertValue } from '@/domain/measures/units';
+import { changesBetween } from '@/domain/patches';
 import { shapeOf } from '@/domain/sites/geometry';
 import { areaSchema, circleSchema, type Area, type Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
@@ -25,7 +26,6 @@ import { useCounts } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
 import { changeArea, removeArea } from '@/store/sites';
 
-import { changedFields } from '../shared/changedFields';
 import { DeleteDialog } from '../shared/DeleteDialog';
 import { useShowOnMap } from '../shared/opening';
 
@@ -47,7 +47,7 @@ function AreaForm({ area, site }: { area: Area; site: Site }): ReactNode {
     radius_m: area.circle?.radius_m,
   });
   const form = useAppForm(formSchema, start, async (values) => {
-    const { radius_m: changedRadius, ...changes } = changedFields(start, values);
+    const { radius_m: changedRadius, ...changes } = changesBetween(start, values);
     await changeArea(
       area,
       area.circle && changedRadius ? { ...changes, circle: { ...area.circle, radius_m: changedRadius } } : changes,

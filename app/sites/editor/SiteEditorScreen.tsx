@@ -9,6 +9,7 @@ import { USE_OPTIONS } from '@/components/options';
 import { MissingScreen } from '@/components/ReadView';
 import { TimeZoneSelect } from '@/components/TimeZoneSelect';
 import { Button } from '@/components/ui/Button';
+import { changesBetween } from '@/domain/patches';
 import { formatPosition, parsePosition } from '@/domain/sites/coordinates';
 import { timeZoneAt } from '@/domain/sites/defaults';
 import { FIGURES } from '@/domain/sites/figures/specs';
@@ -19,7 +20,6 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { addSite, changeSite } from '@/store/sites';
 
-import { changedFields } from '../shared/changedFields';
 import { useShowAdded } from '../shared/opening';
 import { ProjectField } from './ProjectField';
 import { SitePositionField } from './SitePositionField';
@@ -67,7 +67,7 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
   const [showsAll, setShowsAll] = useState(site !== undefined);
   const form = useAppForm(formSchema, start, async (values) => {
     if (!site) return showAdded(await addSite(values));
-    await changeSite(site, changedFields(formSchema.safeParse(start).data ?? {}, values));
+    await changeSite(site, changesBetween(formSchema.safeParse(start).data ?? {}, values, [['lat', 'lon']]));
     navigation.goBack();
   });
   const position = useController({ control: form.control, name: 'position' });
