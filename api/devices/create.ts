@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 
 import { insertRules, type NewRule } from '@/api/alerts/rules';
 import { insertInitialStates } from '@/api/fleet/monitor/monitors';
-import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
+import { requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
 import { addToGroups } from '@/api/groups/members';
 import { syncGroupRules } from '@/api/groups/sync';
 import type { Tx } from '@/api/platform/database/types';
@@ -18,10 +18,12 @@ import { DEFAULT_INTERVAL_S } from '@/domain/devices/schemas';
 import type { Template, TemplateRule } from '@/domain/devices/templates';
 import { extended } from '@/domain/objects';
 
+import { recordActions, type DeviceAction } from './activity';
 import { loadTemplates } from './templates';
 
-export interface PreparedDevice extends Omit<StoredDevice, 'no'> {
-  key: string;
+export type KeyedDevice = NewDevice & { key_hash: string };
+
+interface PreparedDevice extends Omit<StoredDevice, 'no'> {
   rules: NewRule[];
   group_ids: string[];
 }
@@ -33,8 +35,8 @@ function slotWatched(rule: TemplateRule, index: number, channels: ChannelInput[]
   return slot;
 }
 
-/** Makes keys, channels and rules without the database, so that a large import can do it ahead of its transaction. */
-export function prepareDevices(devices: NewDevice[], templates: Template[], audience: Audience): PreparedDevice[] {
+/** Makes channels and rules without the database, so that an import can check them before it begins. */
+export function prepareDevices(devices: KeyedDevice[], templates: Template[], audience: Audience): PreparedDevice[] {
   const templatesById = new Map(templates.map((template) => [template.id, template]));
   const complete = memoize((channels: ChannelInput[]) => channels.map(completeChannel));
   return devices.map(({ id = randomUUID(), template_id: templateId, ...device }) => {
@@ -44,7 +46,6 @@ export function prepareDevices(devices: NewDevice[], templates: Template[], audi
       const { channel, ...trigger } = rule;
       return { device_id: id, slot: slotWatched(rule, index, channels), ...trigger, ...audience };
     });
-    const key = newSecret('deviceKey');
     return {
       id,
       site_id: device.site_id,
@@ -60,8 +61,7 @@ export function prepareDevices(devices: NewDevice[], templates: Template[], audi
       archived: false,
       channels,
       next_slot: channels.length,
-      key,
-      key_hash: hashSecret(key),
+      key_hash: device.key_hash,
       rules,
       group_ids: device.group_ids ?? [],
     };
@@ -106,11 +106,10 @@ export async function insertDevices(tx: Tx, scope: Scope, devices: PreparedDevic
   const members = devices.flatMap(({ id, group_ids }) => group_ids.map((group_id) => ({ group_id, device_id: id })));
   await addToGroups(tx, orgId, members);
   await syncGroupRules(tx, orgId, ids);
-  await recordDeeds(
-    tx,
-    scope,
-    devices.map(({ site_id, name }) => ({ site_id, name, deed: 'added %' })),
-  );
+}
+
+export function additionOf({ site_id, name }: Pick<NewDevice, 'site_id' | 'name'>): DeviceAction {
+  return { site_id, name, action: 'added %' };
 }
 
 export async function createDevices(
@@ -119,7 +118,10 @@ export async function createDevices(
   devices: NewDevice[],
   audience: Audience,
 ): Promise<{ id: string; key: string }[]> {
-  const prepared = prepareDevices(devices, await loadTemplates(tx.db, scope.org_id), audience);
+  const keys = devices.map(() => newSecret('deviceKey'));
+  const keyed = devices.map((device, index) => ({ ...device, key_hash: hashSecret(keys[index]) }));
+  const prepared = prepareDevices(keyed, await loadTemplates(tx.db, scope.org_id), audience);
   await insertDevices(tx, scope, prepared);
-  return prepared.map(({ id, key }) => ({ id, key }));
+  await recordActions(tx, scope, devices.map(additionOf));
+  return prepared.map(({ id }, index) => ({ id, key: keys[index] }));
 }

@@ -1,17 +1,19 @@
-import { chunk, isEqual, pick, uniq } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import { deleteRules, updateRules } from '@/api/alerts/rules';
 import { toProfile } from '@/api/fleet/load';
 import { reviewAlerts } from '@/api/fleet/monitor/alertTimers';
 import { lockDevices, reconfigureDevices } from '@/api/fleet/monitor/monitors';
-import { recordDeeds, requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
+import { checkDevices, loadStoredDevices, requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
 import { syncGroupRules } from '@/api/groups/sync';
-import type { Tx } from '@/api/platform/database/types';
+import type { Db, Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
 import type { DeviceChanges } from '@/domain/devices/calls';
 import { applyChanges, slotAfter } from '@/domain/devices/changes';
 import { thresholdInNewUnit } from '@/domain/devices/templates';
+
+import { recordActions, type DeviceAction } from './activity';
 
 interface Changes extends DeviceChanges {
   key_hash?: string;
@@ -25,19 +27,16 @@ interface Edit {
   heirSlot: number | undefined;
 }
 
-/** Bounds the memory of a change to many devices, and lets the server answer others in between. */
-const DEVICES_AT_A_TIME = 2000;
-
 function withNew(edits: Edit[], ...fields: (keyof StoredDevice)[]): Edit[] {
   return edits.filter(({ before, after }) => fields.some((field) => before[field] !== after[field]));
 }
 
 const idsOf = (edits: Edit[]): string[] => edits.map(({ after }) => after.id);
 
-function deedsOf({ before, after }: Edit): { site_id: string; name: string; deed: string }[] {
+function actionsOf({ before, after }: Edit): DeviceAction[] {
   const changed = (...fields: (keyof StoredDevice)[]): boolean =>
     fields.some((field) => !isEqual(before[field], after[field]));
-  const deeds = [
+  const actions = [
     changed('site_id') && 'moved % here',
     changed('archived') && (after.archived ? 'archived %' : 'restored %'),
     changed('maintenance_until') && (after.maintenance_until ? 'put % in maintenance' : 'ended the maintenance of %'),
@@ -46,9 +45,10 @@ function deedsOf({ before, after }: Edit): { site_id: string; name: string; deed
     changed('channels') && 'changed the channels of %',
     changed('expected_interval_s') && 'changed the reporting interval of %',
     changed('name', 'type', 'tags', 'external_id') && 'edited %',
-  ].flatMap((deed) => (deed ? { site_id: after.site_id, name: after.name, deed } : []));
-  if (changed('site_id')) deeds.push({ site_id: before.site_id, name: before.name, deed: 'moved % to another site' });
-  return deeds;
+  ].flatMap((action) => (action ? { site_id: after.site_id, name: after.name, action } : []));
+  if (changed('site_id'))
+    actions.push({ site_id: before.site_id, name: before.name, action: 'moved % to another site' });
+  return actions;
 }
 
 /** A removed channel takes its readings and rules with it, and a threshold keeps its meaning in a new unit. */
@@ -81,54 +81,53 @@ async function followChannels(tx: Tx, orgId: string, edits: Edit[]): Promise<voi
   await purgeReadings(tx, gone);
 }
 
-/** Reads devices under the lock that ingest takes to add a channel, so that neither loses what the other wrote. */
-async function readLocked(tx: Tx, ids: string[]): Promise<StoredDevice[]> {
-  await lockDevices(tx, ids);
-  const devices: StoredDevice[] = [];
-  for (const part of chunk(ids, DEVICES_AT_A_TIME)) {
-    const rows = await tx.db.selectFrom('devices').selectAll().where('id', 'in', part).execute();
-    for (const row of rows) devices.push(Object.assign(toProfile(row), pick(row, ['no', 'key_hash', 'next_slot'])));
-  }
-  return devices;
-}
+export type Change = (device: StoredDevice) => Changes;
 
-/** Changes all of these devices or none. `change` sees each one as it is once locked, so no other edit is lost. */
-export async function editDevices(
-  tx: Tx,
-  scope: Scope,
-  deviceIds: string[],
-  change: (device: StoredDevice) => Changes,
-): Promise<void> {
-  const { org_id: orgId } = scope;
-  await requireOwned(tx.db, scope, 'device', deviceIds);
-  const edits = (await readLocked(tx, uniq(deviceIds))).map((before): Edit => {
+async function workOutEdits(db: Db, deviceIds: string[], change: Change): Promise<Edit[]> {
+  return (await loadStoredDevices(db, deviceIds)).map((before): Edit => {
     const { key_hash = before.key_hash, heir_slot: heirSlot, ...changes } = change(before);
     const profile = applyChanges(before, changes, before.next_slot);
     const next_slot = Math.max(before.next_slot, slotAfter(profile.channels));
     return { before, after: Object.assign(profile, { no: before.no, key_hash, next_slot }), heirSlot };
   });
-  await requireOwned(
-    tx.db,
-    scope,
-    'site',
-    withNew(edits, 'site_id').map(({ after }) => after.site_id),
-    'site_id',
-  );
-  for (const part of chunk(edits, DEVICES_AT_A_TIME)) {
-    const reconfigured = withNew(part, 'key_hash', 'channels', 'expected_interval_s', 'archived');
-    await reconfigureDevices(tx, idsOf(reconfigured), async () => {
-      await writeDevices(
-        tx,
-        orgId,
-        'update',
-        part.map(({ after }) => after),
-      );
-      await followChannels(tx, orgId, withNew(part, 'channels'));
-    });
-  }
+}
+
+/** Refuses what `editDevices` would refuse, and tells what it would do, without changing anything. */
+export async function checkEdits(db: Db, scope: Scope, deviceIds: string[], change: Change): Promise<DeviceAction[]> {
+  await requireOwned(db, scope, 'device', deviceIds);
+  const edits = await workOutEdits(db, deviceIds, change);
+  checkDevices(edits.map(({ after }) => after));
+  return edits.flatMap(actionsOf);
+}
+
+/** For devices whose owner has been checked. One that has been deleted since is passed over. */
+export async function applyEdits(tx: Tx, scope: Scope, deviceIds: string[], change: Change): Promise<Edit[]> {
+  const { org_id: orgId } = scope;
+  // Ingest takes this lock to add a channel, so neither loses what the other wrote.
+  await lockDevices(tx, deviceIds);
+  const edits = await workOutEdits(tx.db, deviceIds, change);
+  const newSiteIds = withNew(edits, 'site_id').map(({ after }) => after.site_id);
+  await requireOwned(tx.db, scope, 'site', newSiteIds, 'site_id');
+  const reconfigured = withNew(edits, 'key_hash', 'channels', 'expected_interval_s', 'archived');
+  await reconfigureDevices(tx, idsOf(reconfigured), async () => {
+    await writeDevices(
+      tx,
+      orgId,
+      'update',
+      edits.map(({ after }) => after),
+    );
+    await followChannels(tx, orgId, withNew(edits, 'channels'));
+  });
   await syncGroupRules(tx, orgId, idsOf(withNew(edits, 'site_id', 'type', 'tags', 'channels', 'archived')));
   await reviewAlerts(tx, idsOf(withNew(edits, 'maintenance_until')));
   // Whom a rule reaches depends on who sees its device's site.
   if (withNew(edits, 'site_id', 'archived').length > 0) tx.announce({ topic: 'rules', org_id: orgId });
-  await recordDeeds(tx, scope, edits.flatMap(deedsOf));
+  return edits;
+}
+
+/** Changes a few devices, all or none. `change` sees each one as it is once locked, so no other edit is lost. */
+export async function editDevices(tx: Tx, scope: Scope, deviceIds: string[], change: Change): Promise<void> {
+  await requireOwned(tx.db, scope, 'device', deviceIds);
+  const edits = await applyEdits(tx, scope, deviceIds, change);
+  await recordActions(tx, scope, edits.flatMap(actionsOf));
 }

@@ -1,6 +1,4 @@
 import { pageOfDevices, readDevice, readLastMessage } from '@/api/fleet/read';
-import { addToGroups, removeFromGroups } from '@/api/groups/members';
-import { syncGroupRules } from '@/api/groups/sync';
 import { loadReach } from '@/api/members/people';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
@@ -16,22 +14,16 @@ import {
   getLastMessage,
   listDevices,
   renewKey,
-  renewKeys,
   updateDevice,
-  updateDevices,
-  type BulkChanges,
 } from '@/domain/devices/calls';
-import { changesFor } from '@/domain/devices/changes';
-import { MAX_IDS_IN_A_CALL } from '@/domain/fields';
 
+import { bulkRoutes, regroup } from './bulk';
 import { channelRoutes } from './channels';
 import { createDevices } from './create';
 import { editDevices } from './edit';
 import { channelMerges } from './merge';
 import { removeDevice } from './remove';
 import { templateRoutes } from './templates';
-
-const MOST_MEMBERSHIPS_IN_A_CALL = 5 * MAX_IDS_IN_A_CALL;
 
 /** A LoRaWAN server and an import find a device by its external id, so a second one would get the first's data. */
 async function requireFreeExternalId(tx: Tx, scope: Scope, id: string, externalId?: string | null): Promise<void> {
@@ -44,30 +36,6 @@ async function requireFreeExternalId(tx: Tx, scope: Scope, id: string, externalI
     .where('id', '!=', id)
     .executeTakeFirst();
   if (other) throw invalid('external_id', `${other.name} already has this id`);
-}
-
-async function regroup(tx: Tx, scope: Scope, ids: string[], changes: BulkChanges): Promise<void> {
-  const { add_group_ids: joined = [], remove_group_ids: left = [] } = changes;
-  if (joined.length + left.length === 0) return;
-  if (joined.length * ids.length > MOST_MEMBERSHIPS_IN_A_CALL)
-    throw invalid('add_group_ids', 'Add this many devices to fewer groups at a time');
-  await addToGroups(
-    tx,
-    scope.org_id,
-    joined.flatMap((group_id) => ids.map((device_id) => ({ group_id, device_id }))),
-  );
-  await removeFromGroups(tx, scope.org_id, ids, left);
-  await syncGroupRules(tx, scope.org_id, ids);
-}
-
-async function issueKeys(tx: Tx, scope: Scope, ids: string[]): Promise<{ id: string; key: string }[]> {
-  const keys: { id: string; key: string }[] = [];
-  await editDevices(tx, scope, ids, ({ id }) => {
-    const key = newSecret('deviceKey');
-    keys.push({ id, key });
-    return { key_hash: hashSecret(key) };
-  });
-  return keys;
 }
 
 const deviceRoutes: Route[] = [
@@ -93,20 +61,19 @@ const deviceRoutes: Route[] = [
       return readDevice(tx.db, scope, id, tx.now);
     }),
   ),
-  route(updateDevices, ({ body: { ids, ...changes }, scope, write }) =>
+  route(renewKey, ({ params, scope, write }) =>
     write(async (tx) => {
-      await editDevices(tx, scope, ids, (device) => changesFor(device, changes));
-      await regroup(tx, scope, ids, changes);
-      return { count: new Set(ids).size };
+      const key = newSecret('deviceKey');
+      await editDevices(tx, scope, [params.id], () => ({ key_hash: hashSecret(key) }));
+      return { key };
     }),
   ),
-  route(renewKey, ({ params, scope, write }) =>
-    write(async (tx) => ({ key: (await issueKeys(tx, scope, [params.id]))[0].key })),
-  ),
-  route(renewKeys, ({ body, scope, write }) => write(async (tx) => ({ keys: await issueKeys(tx, scope, body.ids) }))),
   route(deleteDevice, ({ params, scope, write }) => write((tx) => removeDevice(tx, scope, params.id))),
 ];
 
 export function deviceFeature(services: Services): Feature {
-  return { routes: [...deviceRoutes, ...channelRoutes, ...templateRoutes], jobs: [channelMerges(services)] };
+  return {
+    routes: [...deviceRoutes, ...bulkRoutes, ...channelRoutes, ...templateRoutes],
+    jobs: [channelMerges(services)],
+  };
 }

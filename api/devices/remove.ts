@@ -1,10 +1,12 @@
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import { DEVICE_CHECK } from '@/api/fleet/monitor/save';
-import { recordDeeds, requireOwned } from '@/api/fleet/store';
+import { requireOwned } from '@/api/fleet/store';
 import type { Tx } from '@/api/platform/database/types';
 import { cancelJobs } from '@/api/platform/jobs/schedule';
 import { found, type Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
+
+import { recordActions } from './activity';
 
 export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<void> {
   const { db } = tx;
@@ -24,7 +26,7 @@ export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<vo
     tx,
     config.channels.map(({ slot }) => ({ device_no: config.no, slot })),
   );
-  await recordDeeds(tx, scope, [{ ...devices[0], deed: 'deleted %' }]);
+  await recordActions(tx, scope, [{ ...devices[0], action: 'deleted %' }]);
   for (const [topic, rows] of Object.entries({ alerts, groups, devices }))
     tx.announce({ topic, org_id: scope.org_id, ids: rows.map((row) => row.id) });
   tx.announce({ topic: 'rules', org_id: scope.org_id });

@@ -93,3 +93,10 @@ export async function loadStates(db: Db, scope: Scope, ids: string[] | undefined
     .execute();
   return rows.map((row) => toState(row, now));
 }
+
+/** All of an organisation's own devices, in the order in which they are locked, or any `most` of them. */
+export async function deviceIdsOf(db: Db, orgId: string, most?: number): Promise<string[]> {
+  const devices = db.selectFrom('devices').select('id').where('org_id', '=', orgId);
+  const rows = await (most ? devices.limit(most) : devices.orderBy('id')).execute();
+  return rows.map(({ id }) => id);
+}

@@ -1,6 +1,5 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 
-import { recordActivity } from '@/api/places/activity';
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { inScope, owned, type Scope } from '@/api/platform/scope';
@@ -8,9 +7,9 @@ import { toFlag } from '@/api/platform/tables';
 import { SLOTS_PER_DEVICE } from '@/api/readings/series';
 import { repeatedKey, repeatedKeyMessage } from '@/domain/devices/channels';
 import { MAX_ALIASES, MAX_CHANNELS, MAX_TAGS, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
-import { countOf } from '@/domain/measures/format';
 import { extended } from '@/domain/objects';
 
+import { toProfile } from './load';
 import type { DeviceRow } from './tables';
 
 export type StoredDevice = DeviceProfile & Pick<DeviceRow, 'no' | 'key_hash' | 'next_slot'>;
@@ -40,7 +39,7 @@ const STATEMENTS = {
 };
 const COLUMN_NAMES = Object.keys(INSERT.columns) as (keyof DeviceRow)[];
 
-function checkedChannels({ name, channels }: StoredDevice): string {
+function checkedChannels({ name, channels }: DeviceProfile): string {
   const key = repeatedKey(channels);
   if (key !== undefined) throw invalid('channels', repeatedKeyMessage(key));
   if (channels.length > MAX_CHANNELS || channels.some(({ slot }) => slot >= SLOTS_PER_DEVICE))
@@ -50,6 +49,24 @@ function checkedChannels({ name, channels }: StoredDevice): string {
   return JSON.stringify(channels);
 }
 
+/** Refuses a device that is past a limit. Returns the channels of each as they are stored. */
+export function checkDevices(devices: DeviceProfile[]): string[] {
+  const channelTexts = new Map<ChannelSpec[], string>();
+  return devices.map((device) => {
+    if ((device.lat === null) !== (device.lon === null))
+      throw invalid(device.lat === null ? 'lat' : 'lon', 'Give both lat and lon, or neither');
+    if (device.tags.length > MAX_TAGS) throw invalid('tags', `${device.name} would have more than ${MAX_TAGS} tags`);
+    const channels = channelTexts.get(device.channels) ?? checkedChannels(device);
+    channelTexts.set(device.channels, channels);
+    return channels;
+  });
+}
+
+export async function loadStoredDevices(db: Db, ids: string[]): Promise<StoredDevice[]> {
+  const rows = await db.selectFrom('devices').selectAll().where('id', 'in', ids).execute();
+  return rows.map((row) => Object.assign(toProfile(row), pick(row, ['no', 'key_hash', 'next_slot'])));
+}
+
 /** Every device is written here, so that no way of making or changing one gets past its limits. */
 export async function writeDevices(
   tx: Tx,
@@ -57,15 +74,10 @@ export async function writeDevices(
   action: keyof typeof STATEMENTS,
   devices: StoredDevice[],
 ): Promise<void> {
-  const channelTexts = new Map<ChannelSpec[], string>();
-  const values = devices.flatMap((device) => {
-    if ((device.lat === null) !== (device.lon === null))
-      throw invalid(device.lat === null ? 'lat' : 'lon', 'Give both lat and lon, or neither');
-    if (device.tags.length > MAX_TAGS) throw invalid('tags', `${device.name} would have more than ${MAX_TAGS} tags`);
-    const channels = channelTexts.get(device.channels) ?? checkedChannels(device);
-    channelTexts.set(device.channels, channels);
+  const channelTexts = checkDevices(devices);
+  const values = devices.flatMap((device, index) => {
     const row: DeviceRow = extended(device, {
-      channels,
+      channels: channelTexts[index],
       tags: JSON.stringify(device.tags),
       archived: toFlag(device.archived),
       maintenance_until: device.maintenance_until === null ? null : Date.parse(device.maintenance_until),
@@ -88,6 +100,7 @@ export async function requireOwned(
 ): Promise<void> {
   const table = `${thing}s` as const;
   const wanted = uniq(ids);
+  if (wanted.length === 0) return;
   const rows = await db
     .selectFrom(table)
     .select('org_id')
@@ -95,18 +108,4 @@ export async function requireOwned(
     .where(inScope(scope, table))
     .execute();
   wanted.forEach((_id, index) => owned(scope, rows.at(index), thing, field));
-}
-
-/** One activity entry for each site and deed, however many devices. A deed has `%` where the devices are named. */
-export function recordDeeds(
-  tx: Tx,
-  scope: Scope,
-  deeds: { site_id: string; name: string; deed: string }[],
-): Promise<void> {
-  const entries = Object.values(groupBy(deeds, ({ site_id, deed }) => site_id + deed)).map((alike) => {
-    const [{ site_id, name, deed }] = alike;
-    const devices = alike.length === 1 ? `the device ${name}` : countOf(alike.length, 'device');
-    return { site_id, text: deed.replace('%', () => devices) };
-  });
-  return recordActivity(tx, scope, entries);
 }

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid, notFound } from '@/api/platform/http/errors';
 
 import type { GroupMember } from './tables';
@@ -11,8 +11,8 @@ const INSERT_MEMBERS: BulkInsert = {
   onConflict: 'on conflict do nothing',
 };
 
-async function checkHandPicked(tx: Tx, orgId: string, groupIds: string[]): Promise<void> {
-  const groups = await tx.db
+export async function checkHandPicked(db: Db, orgId: string, groupIds: string[]): Promise<void> {
+  const groups = await db
     .selectFrom('device_groups')
     .select(['name', 'filter'])
     .where('org_id', '=', orgId)
@@ -27,7 +27,7 @@ async function checkHandPicked(tx: Tx, orgId: string, groupIds: string[]): Promi
 export async function addToGroups(tx: Tx, orgId: string, members: GroupMember[]): Promise<void> {
   if (members.length === 0) return;
   const groupIds = uniq(members.map((member) => member.group_id));
-  await checkHandPicked(tx, orgId, groupIds);
+  await checkHandPicked(tx.db, orgId, groupIds);
   await tx.bulkInsert(
     INSERT_MEMBERS,
     members.flatMap((member) => [member.group_id, member.device_id]),
@@ -37,7 +37,7 @@ export async function addToGroups(tx: Tx, orgId: string, members: GroupMember[])
 
 /** Takes devices out of the named groups, or out of all the organisation's. Follow it with `syncGroupRules`. */
 export async function removeFromGroups(tx: Tx, orgId: string, deviceIds: string[], groupIds?: string[]): Promise<void> {
-  if (groupIds) await checkHandPicked(tx, orgId, groupIds);
+  if (groupIds) await checkHandPicked(tx.db, orgId, groupIds);
   const removed = await tx.db
     .deleteFrom('group_members')
     .where('device_id', 'in', deviceIds)

@@ -1,19 +1,23 @@
 import { pipeline } from 'node:stream/promises';
+import { retry } from 'es-toolkit';
 import express from 'express';
 
 import { loadTemplates } from '@/api/devices/templates';
 import { loadReach } from '@/api/members/people';
 import { lockOrg } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
+import { unavailable } from '@/api/platform/http/errors';
 import { route, type Feature, type Route } from '@/api/platform/http/route';
+import { finishPlans } from '@/api/platform/plans/apply';
+import { lastTurnIn, stagePlan } from '@/api/platform/plans/plans';
 import type { Services } from '@/api/platform/services';
 import { defaultAudience } from '@/domain/alerts/reach';
-import { ASSET_TYPES, exportAssetCalls, importCalls } from '@/domain/imports/calls';
+import { ASSET_TYPES, exportAssetCalls, importCalls, type ImportResult } from '@/domain/imports/calls';
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 import { MAX_FILE_BYTES } from '@/domain/imports/limits';
 
 import { exportedText } from './export';
-import type { ImportJob, Planner } from './plan';
+import type { Planner } from './plan';
 import { planAreas } from './planAreas';
 import { planDevices } from './planDevices';
 import { planSites } from './planSites';
@@ -22,6 +26,11 @@ import { templatesByKey } from './templateChoice';
 import { badFile, fileReader } from './thread';
 
 const PLANNERS: Record<Kind, Planner> = { sites: planSites, devices: planDevices, areas: planAreas };
+
+const MOST_REPLANS = 10;
+const OUTDATED = unavailable(
+  'Sites or devices keep changing while the file is being matched to them. Try again shortly.',
+);
 
 /** Changes whenever something that a plan rests on is made, edited or deleted, since edits are recorded as activity. */
 async function estateStamp(db: Db, orgId: string): Promise<string> {
@@ -56,19 +65,25 @@ export function importFeature(services: Services): Feature {
         });
         if (file.layout.problem && !options.preview) throw badFile(file.layout.problem);
 
-        const job: ImportJob = { scope, options, file, templates, audience };
-        const stamp = await estateStamp(db, scope.org_id);
-        const draft = await PLANNERS[kind](db, job);
-        if (options.preview) return { ...resultOf(file, draft), preview: previewOf(file, draft) };
-        if (options.dry_run) return resultOf(file, draft);
+        async function planAndApply(): Promise<ImportResult> {
+          await finishPlans(database, scope.org_id);
+          const stamp = await estateStamp(db, scope.org_id);
+          const plan = await PLANNERS[kind](db, { scope, options, file, templates, audience, now: services.now() });
+          const result = resultOf(file, plan);
+          if (options.preview) return { ...result, preview: previewOf(file, plan) };
+          if (options.dry_run) return result;
 
-        return write(async (tx) => {
-          // The plan was made ahead to keep this short. It is made again only if something got in between.
-          await lockOrg(tx, scope.org_id);
-          const plan = stamp === (await estateStamp(tx.db, scope.org_id)) ? draft : await PLANNERS[kind](tx.db, job);
-          await plan.write(tx);
-          return { ...resultOf(file, plan), keys: plan.keys };
-        });
+          const { steps, keys } = await plan.prepare();
+          const commit = await stagePlan(database, scope.org_id, steps);
+          return write(async (tx) => {
+            await lockOrg(tx, scope.org_id);
+            const isBusy = (await lastTurnIn(tx.db, scope.org_id)) > 0;
+            if (isBusy || stamp !== (await estateStamp(tx.db, scope.org_id))) throw OUTDATED;
+            await commit(tx);
+            return { ...result, keys };
+          });
+        }
+        return retry(planAndApply, { retries: MOST_REPLANS, shouldRetry: (error) => error === OUTDATED });
       },
       { before: [express.raw({ type: () => true, limit: MAX_FILE_BYTES })] },
     );

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { insertMany } from '@/api/platform/database/queries';
-import type { Tx } from '@/api/platform/database/types';
-import { checkCount } from '@/api/platform/quotas';
+import type { Db } from '@/api/platform/database/types';
+import { defineTask, type Step } from '@/api/platform/plans/steps';
+import { requireRoom } from '@/api/platform/quotas';
 import { nameKey } from '@/domain/imports/cells';
 
 interface Named {
@@ -11,6 +12,19 @@ interface Named {
 }
 
 const TABLES = { projects: 'projects', groups: 'device_groups' } as const;
+
+const createStep = defineTask({
+  kind: 'imports.named',
+  smallestSlice: 500,
+  async apply(tx, added: Named[], { kind, orgId }: { kind: keyof typeof TABLES; orgId: string }) {
+    await insertMany(
+      tx,
+      TABLES[kind],
+      added.map((named) => ({ ...named, org_id: orgId })),
+    );
+    tx.announce({ topic: kind, org_id: orgId, ids: added.map(({ id }) => id) });
+  },
+});
 
 /** The projects or groups that a file names. Those that do not exist yet are made. */
 export class NamedList {
@@ -33,13 +47,8 @@ export class NamedList {
     return id;
   }
 
-  async write(tx: Tx, orgId: string): Promise<void> {
-    await insertMany(
-      tx,
-      TABLES[this.kind],
-      this.added.map((named) => ({ ...named, org_id: orgId })),
-    );
-    await checkCount(tx.db, TABLES[this.kind], orgId);
-    tx.announce({ topic: this.kind, org_id: orgId, ids: this.added.map(({ id }) => id) });
+  async step(db: Db, orgId: string): Promise<Step> {
+    await requireRoom(db, TABLES[this.kind], orgId, this.added.length);
+    return createStep(this.added, { kind: this.kind, orgId });
   }
 }

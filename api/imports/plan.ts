@@ -3,7 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { isEqual, once } from 'es-toolkit';
 
-import type { Db, Tx } from '@/api/platform/database/types';
+import type { Db } from '@/api/platform/database/types';
+import type { Step } from '@/api/platform/plans/steps';
 import type { Scope } from '@/api/platform/scope';
 import type { Audience } from '@/domain/alerts/schemas';
 import type { Template } from '@/domain/devices/templates';
@@ -20,6 +21,7 @@ export interface ImportJob {
   file: Interpretation;
   templates: Template[];
   audience: Audience;
+  now: number;
 }
 
 interface PlannedRow {
@@ -29,12 +31,13 @@ interface PlannedRow {
 }
 
 /** What an import will do, worked out without changing anything. */
-export interface Plan extends Pick<ImportResult, 'also_created' | 'keys'> {
+export interface Plan extends Pick<ImportResult, 'also_created'> {
   rows: PlannedRow[];
   skipped?: Skipped[];
   notes?: string[];
   templates?: Pick<Preview, 'template_counts' | 'rows_without_template' | 'unknown_templates'>;
-  write(tx: Tx): Promise<void>;
+  /** Checks the organisation's limits, and makes the steps that carry the import out. */
+  prepare(): Promise<{ steps: Step[] } & Pick<ImportResult, 'keys'>>;
 }
 
 export type Planner = (db: Db, job: ImportJob) => Promise<Plan>;

@@ -3,7 +3,8 @@ import { bbox } from '@turf/bbox';
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { recordActivity } from '@/api/places/activity';
+import { activityStep } from '@/api/places/activity';
+import { requireRoom } from '@/api/platform/quotas';
 import type { Skipped } from '@/domain/imports/calls';
 import { keepUsable } from '@/domain/imports/cells';
 import type { Entry } from '@/domain/imports/entries';
@@ -14,7 +15,7 @@ import type { Boundary } from '@/domain/sites/schemas';
 
 import { actionFor, nameFor, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
-import { upsert } from './upsert';
+import { upsertStep } from './upsert';
 
 /** In characters. With the size they identify a shape, so that the organisation's boundaries need not all be loaded. */
 const FIRST_CORNERS = 120;
@@ -97,18 +98,13 @@ export const planAreas: Planner = async (db, job) => {
     rows,
     skipped,
     also_created: { sites: sites.added.size },
-    async write(tx) {
-      await sites.write(tx);
-      await upsert(tx, scope.org_id, 'areas', changed);
-      const counts = Object.entries(countBy(changed, (area) => area.site_id));
-      await recordActivity(
-        tx,
-        scope,
-        counts.map(([site_id, count]) => ({
-          site_id,
-          text: `imported ${countOf(count, 'area')} from ${options.filename}`,
-        })),
-      );
+    async prepare() {
+      await requireRoom(db, 'areas', scope.org_id, rows.filter(({ action }) => action === 'create').length);
+      const activity = Object.entries(countBy(changed, (area) => area.site_id)).map(([site_id, count]) => ({
+        site_id,
+        text: `imported ${countOf(count, 'area')} from ${options.filename}`,
+      }));
+      return { steps: [...(await sites.steps(db)), upsertStep(job, 'areas', changed), activityStep(activity, scope)] };
     },
   };
 };

@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { chunk, countBy, sumBy } from 'es-toolkit';
+import { chunk, compact, countBy, sumBy, uniq } from 'es-toolkit';
 
-import { insertDevices, prepareDevices, type PreparedDevice } from '@/api/devices/create';
-import { editDevices } from '@/api/devices/edit';
-import { addToGroups } from '@/api/groups/members';
-import { syncGroupRules } from '@/api/groups/sync';
+import { checkRecipients } from '@/api/alerts/rules';
+import { prepareDevices, type KeyedDevice } from '@/api/devices/create';
+import { checkDevices } from '@/api/fleet/store';
+import { hashSecret, newSecret } from '@/api/platform/secrets';
 import { given } from '@/domain/devices/channels';
 import type { Skipped } from '@/domain/imports/calls';
 import { deviceTypeIn, keepUsable } from '@/domain/imports/cells';
@@ -13,8 +13,9 @@ import { idRegister } from '@/domain/imports/idRegister';
 import { matchRows, positionKey } from '@/domain/imports/match';
 import { withThousands } from '@/domain/measures/format';
 
+import { deviceSteps } from './deviceSteps';
 import { groupChoice } from './groupChoice';
-import { actionFor, nameFor, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
+import { actionFor, mapInTurns, nameFor, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
 import { TemplateChoice } from './templateChoice';
 import { badFile } from './thread';
@@ -96,23 +97,26 @@ export const planDevices: Planner = async (db, job) => {
         `The file would make more than ${withThousands(MOST_PARTS)} ${things}, which is the limit. Split it.`,
       );
   }
-  const batches: PreparedDevice[][] = [];
-  for (const part of chunk(created, ROWS_AT_A_TIME)) {
+  const additions = await mapInTurns(created, ({ entry, id, fields, template, groupIds }): KeyedDevice =>
+    Object.assign(fields, {
+      id,
+      key_hash: '',
+      template_id: template?.id,
+      channels: entry.channels,
+      rules: entry.channels && templates.rulesOf(template, entry.channels),
+      group_ids: groupIds,
+    }),
+  );
+  const used = compact(uniq(created.map(({ template }) => template)));
+  const context = {
+    scope,
+    audience: job.audience,
+    templates: used.map((template) => ({ ...template, rules: templates.rulesOf(template) })),
+  };
+  for (const part of chunk(additions, ROWS_AT_A_TIME)) {
     await nextTurn();
-    const devices = part.map(({ entry, id, fields, template, groupIds }) =>
-      Object.assign(fields, {
-        id,
-        template_id: template?.id,
-        channels: entry.channels,
-        rules: templates.rulesOf(template, entry.channels),
-        group_ids: groupIds,
-      }),
-    );
-    batches.push(prepareDevices(devices, job.templates, job.audience));
+    checkDevices(prepareDevices(part, context.templates, job.audience));
   }
-  const prepared = batches.flat();
-  const newRuleId = risingIds(parts['alert rules']);
-  for (const { rules } of prepared) for (const rule of rules) rule.id = newRuleId();
 
   return {
     rows,
@@ -121,41 +125,34 @@ export const planDevices: Planner = async (db, job) => {
     also_created: {
       sites: sites.added.size,
       groups: groups.list.added.length,
-      rules: sumBy(prepared, ({ rules }) => rules.length),
+      rules: parts['alert rules'],
     },
-    keys: prepared.map(({ id, name, external_id, key }, index) => ({
-      id,
-      name,
-      site: created[index].site,
-      external_id,
-      key,
-    })),
     templates: {
-      template_counts: Object.entries(countBy(prepared, (device) => device.template_id ?? '')).map(([id, devices]) => ({
-        template_id: id || null,
-        devices,
-      })),
+      template_counts: Object.entries(countBy(additions, (device) => device.template_id ?? '')).map(
+        ([id, devices]) => ({
+          template_id: id || null,
+          devices,
+        }),
+      ),
       rows_without_template: templates.rowsWithout,
       unknown_templates: [...templates.unknown].slice(0, MOST_UNKNOWN_TEMPLATES),
     },
-    async write(tx) {
-      await sites.write(tx);
-      await groups.list.write(tx, orgId);
-      for (const batch of batches) await insertDevices(tx, scope, batch);
-      for (const part of chunk(
-        rows.filter(({ action }) => action === 'update'),
-        ROWS_AT_A_TIME,
-      )) {
-        const changes = new Map(part.map(({ id, fields }) => [id, fields]));
-        const members = part.flatMap(({ id, groupIds }) => groupIds.map((group_id) => ({ group_id, device_id: id })));
-        await editDevices(tx, scope, [...changes.keys()], ({ id }) => changes.get(id) ?? {});
-        await addToGroups(tx, orgId, members);
-        await syncGroupRules(
-          tx,
-          orgId,
-          members.map((member) => member.device_id),
-        );
-      }
+    async prepare() {
+      if (parts['alert rules'] > 0) await checkRecipients(db, orgId, job.audience.recipient_user_ids);
+      const keys = await mapInTurns(created, ({ id, fields, site }, index) => {
+        const key = newSecret('deviceKey');
+        additions[index].key_hash = hashSecret(key);
+        return { id, name: fields.name, site, external_id: fields.external_id || null, key };
+      });
+      const updates = rows
+        .filter(({ action }) => action === 'update')
+        .map(({ id, fields, groupIds }) => ({ id, fields, groupIds }));
+      const steps = [
+        ...(await sites.steps(db)),
+        await groups.list.step(db, orgId),
+        ...(await deviceSteps(db, context, additions, updates)),
+      ];
+      return { steps, keys };
     },
   };
 };

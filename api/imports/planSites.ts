@@ -1,23 +1,23 @@
-import { chunk } from 'es-toolkit';
-
-import { syncGroupRules } from '@/api/groups/sync';
-import { recordActivity } from '@/api/places/activity';
+import { syncRulesStep } from '@/api/groups/syncAll';
+import { activityStep } from '@/api/places/activity';
 import { deviceIdsAt, loadProjects } from '@/api/places/load';
+import { requireRoom } from '@/api/platform/quotas';
 import type { Position } from '@/domain/devices/view';
 import type { Entry } from '@/domain/imports/entries';
 import { matchRows, positionKey } from '@/domain/imports/match';
 import { completeSite, timeZoneAt } from '@/domain/sites/defaults';
 
 import { NamedList } from './namedLists';
-import { actionFor, mapInTurns, nameFor, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
-import { upsert } from './upsert';
+import { actionFor, mapInTurns, nameFor, risingIds, type Planner } from './plan';
+import { upsertStep } from './upsert';
 
 function placeOf(position: Position): { home: string; spot: string } {
   const key = positionKey(position);
   return { home: key, spot: key };
 }
 
-export const planSites: Planner = async (db, { scope, options, file }) => {
+export const planSites: Planner = async (db, job) => {
+  const { scope, options, file } = job;
   const { org_id: orgId } = scope;
   const existing = await db
     .selectFrom('sites')
@@ -66,21 +66,22 @@ export const planSites: Planner = async (db, { scope, options, file }) => {
   return {
     rows,
     also_created: { projects: projects.added.length },
-    async write(tx) {
-      await projects.write(tx, orgId);
-      await upsert(
-        tx,
-        orgId,
-        'sites',
-        changed.map(({ after }) => after),
-      );
+    async prepare() {
       const updatedIds = changed.flatMap(({ action, after }) => (action === 'update' ? after.id : []));
-      await syncGroupRules(tx, orgId, await deviceIdsAt(tx.db, updatedIds));
-      const deeds = changed.map(({ action, after }) => ({
+      await requireRoom(db, 'sites', orgId, changed.length - updatedIds.length);
+      const sites = changed.map(({ after }) => after);
+      const activity = changed.map(({ action, after }) => ({
         site_id: after.id,
         text: `${action}d the site from ${options.filename}`,
       }));
-      for (const part of chunk(deeds, ROWS_AT_A_TIME)) await recordActivity(tx, scope, part);
+      return {
+        steps: [
+          await projects.step(db, orgId),
+          upsertStep(job, 'sites', sites),
+          syncRulesStep(await deviceIdsAt(db, updatedIds), { orgId }),
+          activityStep(activity, scope),
+        ],
+      };
     },
   };
 };

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { memoize, once } from 'es-toolkit';
 
-import { recordActivity } from '@/api/places/activity';
+import { activityStep } from '@/api/places/activity';
 import { ownSite } from '@/api/places/load';
-import type { Db, Tx } from '@/api/platform/database/types';
+import type { Db } from '@/api/platform/database/types';
+import type { Step } from '@/api/platform/plans/steps';
+import { requireRoom } from '@/api/platform/quotas';
 import type { Position } from '@/domain/devices/view';
 import { NEAREST_SITE } from '@/domain/imports/calls';
 import { nameKey, quoted, RowFault } from '@/domain/imports/cells';
@@ -13,8 +15,8 @@ import { positionKey } from '@/domain/imports/match';
 import { nearestFinder, sitePositionFor } from '@/domain/imports/places';
 import { completeSite } from '@/domain/sites/defaults';
 
-import type { ImportJob } from './plan';
-import { upsert } from './upsert';
+import { mapInTurns, type ImportJob } from './plan';
+import { upsertStep } from './upsert';
 
 export interface Home {
   id: string;
@@ -119,9 +121,10 @@ export class SiteDirectory {
     return found;
   }
 
-  async write(tx: Tx): Promise<void> {
+  async steps(db: Db): Promise<Step[]> {
     const { scope, options } = this.job;
-    const sites = Array.from(this.added, (site) =>
+    await requireRoom(db, 'sites', scope.org_id, this.added.size);
+    const sites = await mapInTurns([...this.added], (site) =>
       completeSite({
         ...site,
         ...sitePositionFor(this.positions.get(site) ?? []),
@@ -129,11 +132,7 @@ export class SiteDirectory {
         use: options.use,
       }),
     );
-    await upsert(tx, scope.org_id, 'sites', sites);
-    await recordActivity(
-      tx,
-      scope,
-      sites.map(({ id }) => ({ site_id: id, text: `created the site from ${options.filename}` })),
-    );
+    const activity = sites.map(({ id }) => ({ site_id: id, text: `created the site from ${options.filename}` }));
+    return [upsertStep(this.job, 'sites', sites), activityStep(activity, scope)];
   }
 }

@@ -1,9 +1,7 @@
-import { chunk } from 'es-toolkit';
+import type { BulkInsert, BulkValue } from '@/api/platform/database/types';
+import { defineTask, type Step } from '@/api/platform/plans/steps';
 
-import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
-import { checkCount } from '@/api/platform/quotas';
-
-import { ROWS_AT_A_TIME } from './plan';
+import type { ImportJob } from './plan';
 
 const SHARED_COLUMNS = { name: 'text', external_id: 'text' } as const;
 const COLUMNS = {
@@ -20,27 +18,34 @@ const COLUMNS = {
   areas: { ...SHARED_COLUMNS, site_id: 'text', purpose: 'text', hectares: 'float8', geometry: 'text', circle: 'text' },
 } as const;
 
-/** Creates those that are new and updates the rest. Their order is kept, as a later import pairs repeats by it. */
-export async function upsert<Table extends keyof typeof COLUMNS>(
-  tx: Tx,
-  orgId: string,
-  table: Table,
-  things: (Record<keyof (typeof COLUMNS)[Table], BulkValue> & { id: string })[],
-): Promise<void> {
-  if (things.length === 0) return;
-  const names = Object.keys(COLUMNS[table]) as (keyof (typeof COLUMNS)[Table] & string)[];
-  const statement: BulkInsert = {
-    table,
-    columns: { id: 'text', org_id: 'text', created_at: 'bigint', import_order: 'bigint', ...COLUMNS[table] },
-    onConflict: `on conflict (id) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`,
-  };
-  let order = 0;
-  for (const part of chunk(things, ROWS_AT_A_TIME)) {
+type Table = keyof typeof COLUMNS;
+type Row = [id: string, order: number, ...values: BulkValue[]];
+
+const rowsStep = defineTask({
+  kind: 'imports.upsert',
+  smallestSlice: 10,
+  async apply(tx, rows: Row[], { table, orgId, createdAt }: { table: Table; orgId: string; createdAt: number }) {
+    const assignments = Object.keys(COLUMNS[table]).map((name) => `${name} = excluded.${name}`);
+    const statement: BulkInsert = {
+      table,
+      columns: { org_id: 'text', created_at: 'bigint', id: 'text', import_order: 'bigint', ...COLUMNS[table] },
+      onConflict: `on conflict (id) do update set ${assignments.join()}`,
+    };
     await tx.bulkInsert(
       statement,
-      part.flatMap((thing) => [thing.id, orgId, tx.now, order++, ...names.map((name) => thing[name])]),
+      rows.flatMap((row) => [orgId, createdAt, ...row]),
     );
-  }
-  await checkCount(tx.db, table, orgId);
-  tx.announce({ topic: table, org_id: orgId, ids: things.map(({ id }) => id) });
+    tx.announce({ topic: table, org_id: orgId, ids: rows.map(([id]) => id) });
+  },
+});
+
+/** Creates those that are new and updates the rest. Their order is kept, as a later import pairs repeats by it. */
+export function upsertStep<Name extends Table>(
+  { scope, now }: ImportJob,
+  table: Name,
+  things: (Record<keyof (typeof COLUMNS)[Name], BulkValue> & { id: string })[],
+): Step {
+  const names = Object.keys(COLUMNS[table]) as (keyof (typeof COLUMNS)[Name])[];
+  const rows = things.map((thing, order): Row => [thing.id, order, ...names.map((name) => thing[name])]);
+  return rowsStep(rows, { table, orgId: scope.org_id, createdAt: now });
 }

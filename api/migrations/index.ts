@@ -9,6 +9,7 @@ import { dashboards } from './008-dashboards';
 import { reports } from './009-reports';
 import { integrations } from './010-integrations';
 import { blocks } from './011-blocks';
+import { plans } from './012-plans';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, string> = {
   '009-reports': reports,
   '010-integrations': integrations,
   '011-blocks': blocks,
+  '012-plans': plans,
 };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isEqual, uniq } from 'es-toolkit';
 
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import { defineTask } from '@/api/platform/plans/steps';
 import type { Scope } from '@/api/platform/scope';
 import { listOf } from '@/domain/names';
 
@@ -10,18 +11,25 @@ const INSERT_ACTIVITY: BulkInsert = {
   columns: { id: 'text', org_id: 'text', site_id: 'text', user_id: 'text', at: 'bigint', text: 'text' },
 };
 
+export interface ActivityEntry {
+  site_id: string;
+  text: string;
+}
+
 /** Notes who changed what at a site. The text follows the person's name, as in "added the device Bore pump 2". */
-export async function recordActivity(
-  tx: Tx,
-  scope: Scope,
-  entries: { site_id: string; text: string }[],
-): Promise<void> {
+export async function recordActivity(tx: Tx, scope: Scope, entries: ActivityEntry[]): Promise<void> {
   await tx.bulkInsert(
     INSERT_ACTIVITY,
     entries.flatMap((entry) => [randomUUID(), scope.org_id, entry.site_id, scope.user_id, tx.now, entry.text]),
   );
   tx.announce({ topic: 'activity', org_id: scope.org_id });
 }
+
+export const activityStep = defineTask({
+  kind: 'activity',
+  smallestSlice: 500,
+  apply: (tx, entries: ActivityEntry[], scope: Scope) => recordActivity(tx, scope, entries),
+});
 
 /** The names of the parts that differ, as in "name, position and notes"; empty when none does. */
 export function changedParts<Key extends string>(

@@ -7,6 +7,7 @@ import { version } from '@/package.json';
 
 import { idempotencyCleanup } from './http/idempotency';
 import { route, type Feature } from './http/route';
+import { planJobs } from './plans/plans';
 import type { Services } from './services';
 
 const getHealth = defineCall({
@@ -60,6 +61,6 @@ export function platformFeature(
         senders: { email: !!mailer, push: !!adapters.push, sms: !!adapters.sms, voice: !!adapters.voice },
       })),
     ],
-    jobs: [idempotencyCleanup(database)],
+    jobs: [idempotencyCleanup(database), ...planJobs(database)],
   };
 }

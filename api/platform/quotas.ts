@@ -21,10 +21,12 @@ const MOST_IN_AN_ORGANISATION = {
 type LimitedTable = keyof typeof MOST_IN_AN_ORGANISATION;
 
 export async function hasRoom(db: Db, table: LimitedTable, orgId: string, adding = 1): Promise<boolean> {
+  const { most } = MOST_IN_AN_ORGANISATION[table];
+  if (adding > most) return false;
   const rows = db.selectFrom(table).select('org_id').where('org_id', '=', orgId);
   const inTheWay = await rows
     .limit(1)
-    .offset(MOST_IN_AN_ORGANISATION[table].most - adding)
+    .offset(most - adding)
     .executeTakeFirst();
   return !inTheWay;
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { difference, uniq } from 'es-toolkit';
 
-import { syncGroupRules } from '@/api/groups/sync';
+import { syncDevicesAt } from '@/api/groups/syncAll';
 import { recordActivity } from '@/api/places/activity';
-import { deviceIdsAt, loadProjects, loadSites, selectProjects } from '@/api/places/load';
+import { loadProjects, loadSites, selectProjects } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
@@ -26,7 +26,7 @@ async function setSites(tx: Tx, scope: Scope, project: Project, siteIds: string[
   await tx.db.updateTable('sites').set({ project_id: project.id }).where('id', 'in', joining).execute();
   await tx.db.updateTable('sites').set({ project_id: null }).where('id', 'in', leaving).execute();
   const moved = [...joining, ...leaving];
-  await syncGroupRules(tx, scope.org_id, await deviceIdsAt(tx.db, moved));
+  await syncDevicesAt(tx, scope.org_id, moved);
   await recordActivity(
     tx,
     scope,

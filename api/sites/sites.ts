@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { editDevices } from '@/api/devices/edit';
-import { syncGroupRules } from '@/api/groups/sync';
+import { planBulkEdit } from '@/api/devices/bulk';
+import { syncDevicesAt } from '@/api/groups/syncAll';
 import { changedParts, recordActivity } from '@/api/places/activity';
 import { deviceIdsAt, loadProjects, loadSites, ownSite, selectSites, toSite } from '@/api/places/load';
 import { among, containsText, paginate } from '@/api/platform/database/queries';
-import type { Tx } from '@/api/platform/database/types';
-import { conflict, invalid } from '@/api/platform/http/errors';
+import type { Db, Tx } from '@/api/platform/database/types';
+import { conflict, invalid, type ApiError } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
+import { stagePlan } from '@/api/platform/plans/plans';
+import { defineTask, type Step } from '@/api/platform/plans/steps';
 import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import { countOf } from '@/domain/measures/format';
@@ -31,15 +33,34 @@ async function checkProject(tx: Tx, scope: Scope, projectId: string | null | und
   if (projectId) found((await loadProjects(tx.db, scope, [projectId]))[0], 'project', 'project_id');
 }
 
-async function moveDevicesAway(tx: Tx, scope: Scope, site: Site, targetId: string | undefined): Promise<void> {
-  const ids = await deviceIdsAt(tx.db, [site.id]);
-  if (ids.length === 0) return;
-  if (!targetId)
-    throw conflict('site_has_devices', `${site.name} has ${countOf(ids.length, 'device')}. Move or delete them first.`);
-  if (targetId === site.id) throw invalid('move_devices_to', 'Choose another site');
-  await ownSite(tx.db, scope, targetId, 'move_devices_to');
-  await editDevices(tx, scope, ids, () => ({ site_id: targetId }));
+function stillHasDevices(site: Site, count: number): ApiError {
+  return conflict('site_has_devices', `${site.name} has ${countOf(count, 'device')}. Move or delete them first.`);
 }
+
+async function planMovingDevices(db: Db, scope: Scope, site: Site, targetId: string | undefined): Promise<Step[]> {
+  const ids = await deviceIdsAt(db, [site.id]);
+  if (ids.length === 0) return [];
+  if (!targetId) throw stillHasDevices(site, ids.length);
+  if (targetId === site.id) throw invalid('move_devices_to', 'Choose another site');
+  await ownSite(db, scope, targetId, 'move_devices_to');
+  return planBulkEdit(db, scope, ids, { site_id: targetId });
+}
+
+const deleteStep = defineTask({
+  kind: 'sites.delete',
+  smallestSlice: 1,
+  async apply(tx, [id]: string[], scope: Scope) {
+    const site = await ownSite(tx.db, scope, id);
+    const remaining = await deviceIdsAt(tx.db, [id]);
+    if (remaining.length > 0) throw stillHasDevices(site, remaining.length);
+    const areas = await tx.db.deleteFrom('areas').where('site_id', '=', id).returning('id').execute();
+    const shares = await tx.db.deleteFrom('shares').where('site_id', '=', id).returning('to_org_id').execute();
+    await tx.db.deleteFrom('sites').where('id', '=', id).execute();
+    for (const { to_org_id: receiver } of shares) if (receiver) tx.announce({ topic: 'access', org_id: receiver });
+    tx.announce({ topic: 'areas', org_id: scope.org_id, ids: areas.map((area) => area.id) });
+    tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
+  },
+});
 
 export const siteRoutes = [
   route(createSite, ({ body: { id = randomUUID(), ...fields }, scope, write }) =>
@@ -82,7 +103,7 @@ export const siteRoutes = [
       if (!parts) return before;
       await tx.db.updateTable('sites').set(changes).where('id', '=', id).execute();
       if (after.use !== before.use || after.project_id !== before.project_id) {
-        await syncGroupRules(tx, scope.org_id, await deviceIdsAt(tx.db, [id]));
+        await syncDevicesAt(tx, scope.org_id, [id]);
       }
       const text = parts === 'name' ? `renamed the site from ${before.name}` : `changed the site's ${parts}`;
       await recordActivity(tx, scope, [{ site_id: id, text }]);
@@ -91,15 +112,8 @@ export const siteRoutes = [
     }),
   ),
 
-  route(deleteSite, ({ params: { id }, query, scope, write }) =>
-    write(async (tx) => {
-      await moveDevicesAway(tx, scope, await ownSite(tx.db, scope, id), query.move_devices_to);
-      const areas = await tx.db.deleteFrom('areas').where('site_id', '=', id).returning('id').execute();
-      const shares = await tx.db.deleteFrom('shares').where('site_id', '=', id).returning('to_org_id').execute();
-      await tx.db.deleteFrom('sites').where('id', '=', id).execute();
-      for (const { to_org_id: receiver } of shares) if (receiver) tx.announce({ topic: 'access', org_id: receiver });
-      tx.announce({ topic: 'areas', org_id: scope.org_id, ids: areas.map((area) => area.id) });
-      tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
-    }),
-  ),
+  route(deleteSite, async ({ params: { id }, query, scope, services, db, write }) => {
+    const moves = await planMovingDevices(db, scope, await ownSite(db, scope, id), query.move_devices_to);
+    return write(await stagePlan(services.database, scope.org_id, [...moves, deleteStep([id], scope)]));
+  }),
 ];

@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 
 import type { Logger } from 'pino';
 
+import { ApiError } from '../http/errors';
 import { StartupError } from '../startupError';
 import { distributeReadings } from './citus';
 import { watchContinuity } from './continuity';
@@ -107,8 +108,12 @@ export async function openDatabase(location: DatabaseLocation, options: Database
     brief: engine.brief,
     async write(work) {
       const [result, followUps] = await writeAgainAfterDeadlock(work);
-      for (const followUp of followUps)
-        await followUp(database).catch((error: unknown) => options.log.warn({ err: error }, 'Work was left to a job'));
+      for (const followUp of followUps) {
+        await followUp(database).catch((error: unknown) => {
+          if (error instanceof ApiError) throw error;
+          options.log.warn({ err: error }, 'Work was left to a job');
+        });
+      }
       return result;
     },
     lastWriteAt: () => lastWriteAt,

@@ -32,7 +32,6 @@ function open({ file, readonly }: SqliteOptions): Sqlite.Database {
 /** Answers requests on the thread that made it. */
 export class SqliteConnection {
   private opened: Sqlite.Database | undefined;
-  private unreported: SqliteReply | undefined;
   private readonly statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: (sql) => this.db.prepare(sql),
@@ -41,14 +40,11 @@ export class SqliteConnection {
   constructor(private readonly options: SqliteOptions) {}
 
   answer(request: SqliteRequest): SqliteReply {
-    if (request.sql === 'rollback') this.unreported = undefined;
     try {
-      return this.unreported ?? this.execute(request);
+      return this.execute(request);
     } catch (error) {
       const { message, code } = error as NodeJS.ErrnoException;
-      const failure = { error: { message, code } };
-      if (request.silent) this.unreported = failure;
-      return failure;
+      return { error: { message, code } };
     }
   }
 

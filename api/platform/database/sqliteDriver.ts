@@ -1,16 +1,12 @@
-import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
+import { CompiledQuery, type DatabaseConnection, type QueryResult } from 'kysely';
 
 import type { Line, OpenLine } from './sqliteLines';
 import type { SqliteReply, SqliteRequest } from './sqliteProtocol';
 
 export type SqliteQuery = CompiledQuery & Pick<SqliteRequest, 'rowWidth'>;
 
-/** Not waiting for a few bulk inserts lets this thread prepare the next while SQLite works. */
-const MOST_INSERTS_AHEAD = 3;
-
 export class LineConnection implements DatabaseConnection {
   inTransaction = false;
-  private insertsAhead = 0;
   private readonly line: Line;
   private readonly waiting: ((reply: SqliteReply) => void)[] = [];
 
@@ -19,13 +15,10 @@ export class LineConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters, rowWidth }: SqliteQuery): Promise<QueryResult<Row>> {
-    const { inTransaction } = this;
-    const silent = inTransaction && rowWidth !== undefined && this.insertsAhead < MOST_INSERTS_AHEAD;
-    this.insertsAhead = silent ? this.insertsAhead + 1 : 0;
-    const answered = silent ? undefined : new Promise<SqliteReply>((resolve) => this.waiting.push(resolve));
-    this.line.send({ sql, parameters, rowWidth, inTransaction, silent });
-    if (!answered) return { rows: [] };
-    const reply = await answered;
+    const reply = await new Promise<SqliteReply>((resolve) => {
+      this.waiting.push(resolve);
+      this.line.send({ sql, parameters, rowWidth, inTransaction: this.inTransaction });
+    });
     if ('error' in reply) throw Object.assign(new Error(reply.error.message), { code: reply.error.code });
     if ('changes' in reply) return { rows: [], numAffectedRows: BigInt(reply.changes) };
     const { columns, values } = reply;
@@ -38,8 +31,8 @@ export class LineConnection implements DatabaseConnection {
     return { rows };
   }
 
-  begin(sql: string): void {
-    this.line.send({ sql, parameters: [], inTransaction: false, silent: true });
+  async begin(sql: string): Promise<void> {
+    await this.executeQuery(CompiledQuery.raw(sql));
     this.inTransaction = true;
   }
 

@@ -5,7 +5,7 @@ import { startThread } from '../threads';
 import { SqliteConnection } from './sqliteConnection';
 import type { SqliteOptions, SqliteReply, SqliteRequest } from './sqliteProtocol';
 
-/** The way to one SQLite connection. Replies come in the order of the requests, and none to a silent one. */
+/** The way to one SQLite connection. Replies come in the order of the requests. */
 export interface Line {
   send(request: SqliteRequest): void;
   close(): Promise<unknown>;
@@ -35,10 +35,7 @@ export function onThisThread(options: SqliteOptions): OpenLine {
   return (onReply) => {
     const connection = new SqliteConnection(options);
     return {
-      send(request) {
-        const reply = connection.answer(request);
-        if (!request.silent) onReply(reply);
-      },
+      send: (request) => onReply(connection.answer(request)),
       close: async () => connection.close(),
     };
   };

@@ -42,7 +42,7 @@ export class SqlitePool implements Driver {
   }
 
   async beginTransaction(connection: LineConnection): Promise<void> {
-    connection.begin(this.begin);
+    await connection.begin(this.begin);
   }
 
   async commitTransaction(connection: LineConnection): Promise<void> {

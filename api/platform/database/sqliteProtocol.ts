@@ -11,8 +11,6 @@ export interface SqliteRequest {
   /** Set for a bulk insert: `sql` has `ROWS_MARK` in place of its rows, and each row has this many values. */
   rowWidth?: number;
   inTransaction: boolean;
-  /** No reply is awaited. A failure is given to the statements that follow it, up to the rollback. */
-  silent: boolean;
 }
 
 export const ROWS_MARK = '/* rows */';

@@ -11,6 +11,5 @@ parentPort?.on('message', (request: SqliteRequest | 'close') => {
     parentPort?.close();
     return;
   }
-  const reply = connection.answer(request);
-  if (!request.silent) parentPort?.postMessage(reply);
+  parentPort?.postMessage(connection.answer(request));
 });

@@ -34,7 +34,7 @@ export interface Tx {
   writableSince: number;
   /** Published once the transaction has committed. */
   announce(change: Change): void;
-  /** Runs once the transaction has committed. The write waits for it but cannot fail by it, so back it with a job. */
+  /** Runs after the commit. The write waits for it, but fails only by its `ApiError`, so back it with a job. */
   afterCommit(work: FollowUp): void;
   /** The fast path for many rows. `values` holds them one after another, in column order. */
   bulkInsert(insert: BulkInsert, values: BulkValue[]): Promise<void>;

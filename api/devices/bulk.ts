@@ -1,0 +1,107 @@
+import { chunk, uniq } from 'es-toolkit';
+
+import { requireOwned } from '@/api/fleet/store';
+import { addToGroups, checkHandPicked, removeFromGroups } from '@/api/groups/members';
+import { syncGroupRules } from '@/api/groups/sync';
+import { FEW_DEVICES } from '@/api/groups/syncAll';
+import { activityStep } from '@/api/places/activity';
+import type { Db, Tx } from '@/api/platform/database/types';
+import { invalid } from '@/api/platform/http/errors';
+import { route, type Route } from '@/api/platform/http/route';
+import { stagePlan } from '@/api/platform/plans/plans';
+import { defineTask, type Step } from '@/api/platform/plans/steps';
+import type { Scope } from '@/api/platform/scope';
+import { hashSecret, newSecret } from '@/api/platform/secrets';
+import { renewKeys, updateDevices, type BulkChanges } from '@/domain/devices/calls';
+import { changesFor } from '@/domain/devices/changes';
+import { MAX_IDS_IN_A_CALL } from '@/domain/fields';
+
+import { ActionTally } from './activity';
+import { applyEdits, checkEdits, type Change } from './edit';
+
+const MOST_MEMBERSHIPS_IN_A_CALL = 5 * MAX_IDS_IN_A_CALL;
+const DEVICES_CHECKED_AT_ONCE = 1000;
+
+export async function regroup(tx: Tx, scope: Scope, ids: string[], changes: BulkChanges): Promise<void> {
+  const { add_group_ids: joined = [], remove_group_ids: left = [] } = changes;
+  if (joined.length + left.length === 0) return;
+  await addToGroups(
+    tx,
+    scope.org_id,
+    joined.flatMap((group_id) => ids.map((device_id) => ({ group_id, device_id }))),
+  );
+  await removeFromGroups(tx, scope.org_id, ids, left);
+  await syncGroupRules(tx, scope.org_id, ids);
+}
+
+const editStep = defineTask({
+  kind: 'devices.edit',
+  smallestSlice: FEW_DEVICES,
+  async apply(tx, ids: string[], { scope, changes }: { scope: Scope; changes: BulkChanges }) {
+    const edits = await applyEdits(tx, scope, ids, (device) => changesFor(device, changes));
+    await regroup(
+      tx,
+      scope,
+      edits.map(({ after }) => after.id),
+      changes,
+    );
+  },
+});
+
+const newKeysStep = defineTask({
+  kind: 'devices.keys',
+  smallestSlice: FEW_DEVICES,
+  apply(tx, entries: [id: string, keyHash: string][], scope: Scope) {
+    const hashes = new Map(entries);
+    return applyEdits(tx, scope, [...hashes.keys()], ({ id }) => ({ key_hash: hashes.get(id) }));
+  },
+});
+
+/** Checks a change against every device, and counts what it will do. */
+export async function checkBulkEdit(db: Db, scope: Scope, ids: string[], change: Change): Promise<ActionTally> {
+  const tally = new ActionTally();
+  for (const part of chunk(ids, DEVICES_CHECKED_AT_ONCE)) tally.add(await checkEdits(db, scope, part, change));
+  return tally;
+}
+
+/** Refuses the change unless it suits every one of the devices. */
+export async function planBulkEdit(db: Db, scope: Scope, deviceIds: string[], changes: BulkChanges): Promise<Step[]> {
+  // In id order, a slice finds its rows on few pages.
+  const ids = uniq(deviceIds).sort();
+  const { add_group_ids: joined = [], remove_group_ids: left = [] } = changes;
+  if (joined.length * ids.length > MOST_MEMBERSHIPS_IN_A_CALL)
+    throw invalid('add_group_ids', 'Add this many devices to fewer groups at a time');
+  const tally = await checkBulkEdit(db, scope, ids, (device) => changesFor(device, changes));
+  if (changes.site_id) await requireOwned(db, scope, 'site', [changes.site_id], 'site_id');
+  await checkHandPicked(db, scope.org_id, [...joined, ...left]);
+  return [editStep(ids, { scope, changes }), activityStep(tally.entries(), scope)];
+}
+
+export const bulkRoutes: Route[] = [
+  route(updateDevices, async ({ body: { ids, ...changes }, scope, services, db, write }) => {
+    const commit = await stagePlan(services.database, scope.org_id, await planBulkEdit(db, scope, ids, changes));
+    const count = new Set(ids).size;
+    return write(async (tx) => {
+      await commit(tx);
+      return { count };
+    });
+  }),
+
+  route(renewKeys, async ({ body, scope, services, db, write }) => {
+    const keys: { id: string; key: string }[] = [];
+    const hashes: [string, string][] = [];
+    const tally = await checkBulkEdit(db, scope, uniq(body.ids).sort(), ({ id }) => {
+      const key = newSecret('deviceKey');
+      const keyHash = hashSecret(key);
+      keys.push({ id, key });
+      hashes.push([id, keyHash]);
+      return { key_hash: keyHash };
+    });
+    const steps = [newKeysStep(hashes, scope), activityStep(tally.entries(), scope)];
+    const commit = await stagePlan(services.database, scope.org_id, steps);
+    return write(async (tx) => {
+      await commit(tx);
+      return { keys };
+    });
+  }),
+];
