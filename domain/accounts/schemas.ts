@@ -1,3 +1,4 @@
+import { isPossiblePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as z from 'zod';
 
 import { emailField, idField, nameField, timeField, timeZoneField } from '../fields';
@@ -6,10 +7,14 @@ import { ROLES } from './roles';
 
 export const passwordField = z.string().min(8, 'Use at least 8 characters').max(200, 'Use at most 200 characters');
 
+/** Stored as E.164, which drops a trunk prefix such as the (0) of +44 (0)7700 900123. */
 const phoneField = z
   .string()
-  .overwrite((phone) => phone.replace(/[\s().-]/g, ''))
-  .regex(/^\+[1-9]\d{6,14}$/, 'Start with + and the country code, like +64 21 555 0100');
+  .overwrite((typed) => parsePhoneNumberFromString(typed)?.number ?? typed)
+  .refine(
+    (phone) => isPossiblePhoneNumber(phone),
+    'Enter the whole number with + and its country code, like +64 21 555 0100',
+  );
 
 export const CODE_DIGITS = 8;
 
