@@ -23,6 +23,22 @@ export async function askStorage<Row>(settings: StorageSettings, query: string):
   return rows;
 }
 
+export async function changeStorage(settings: StorageSettings, statements: string): Promise<void> {
+  if (settings.DATABASE_URL) await askPostgres(settings.DATABASE_URL, statements);
+  else new Sqlite(join(settings.LAPWING_DATA_DIR, 'lapwing.sqlite')).exec(statements).close();
+}
+
+/** The whole database, free pages included, without the log. */
+export async function bytesOnDisk(settings: StorageSettings): Promise<number> {
+  const [{ bytes }] = await askStorage<{ bytes: unknown }>(
+    settings,
+    settings.DATABASE_URL
+      ? 'select pg_database_size(current_database()) as bytes'
+      : 'select page_count * page_size as bytes from pragma_page_count, pragma_page_size',
+  );
+  return Number(bytes);
+}
+
 /** An empty place for a server's data: SQLite, or a new database on the given PostgreSQL server. */
 export async function newStorage(postgresUrl?: string): Promise<{ env: StorageSettings; remove(): Promise<void> }> {
   const dataDir = mkdtempSync(join(tmpdir(), 'lapwing-'));

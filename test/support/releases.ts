@@ -12,7 +12,7 @@ import { MIGRATIONS } from '@/api/migrations';
 import { Client } from '@/dev/client';
 
 import { startNotifyingServer } from './notifying';
-import { emptyStorage } from './storage';
+import { emptyStorage, POSTGRES_URL } from './storage';
 
 const FIXTURES = join(__dirname, '../fixtures');
 
@@ -50,13 +50,19 @@ async function copyToPostgres(file: string, url: string, migrations: string[]) {
   }
 }
 
-/** Today's server on the data that a release left, at the moment it was left, and its admin under a new password. */
-export async function openRelease(release: string) {
-  const { madeAt, email, orgId, migrations } = factsOf(release);
-  const storage = await emptyStorage();
+/** The data that a release left, on the engine under test. */
+export async function storageOfRelease(release: string, postgresUrl = POSTGRES_URL) {
+  const storage = await emptyStorage(postgresUrl);
   const file = join(storage.env.LAPWING_DATA_DIR, 'lapwing.sqlite');
   writeFileSync(file, gunzipSync(readFileSync(join(FIXTURES, release, 'lapwing.sqlite.gz'))));
-  if (storage.env.DATABASE_URL) await copyToPostgres(file, storage.env.DATABASE_URL, Object.keys(migrations));
+  if (postgresUrl) await copyToPostgres(file, storage.env.DATABASE_URL, Object.keys(factsOf(release).migrations));
+  return storage;
+}
+
+/** Today's server on the data that a release left, at the moment it was left, and its admin under a new password. */
+export async function openRelease(release: string, prepared?) {
+  const { madeAt, email, orgId } = factsOf(release);
+  const storage = prepared ?? (await storageOfRelease(release));
   const { server, stop } = await startNotifyingServer(storage.env);
   await server.advance(madeAt - server.now());
   const password = await resetPassword(server.services.database, email);
