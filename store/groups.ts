@@ -37,11 +37,12 @@ export async function removeGroup({ id, name }: Group): Promise<void> {
 }
 
 /** A threshold means something only with its quantity, unit and condition. */
-const WATCH = ['quantity', 'unit', 'condition', 'threshold'] as const;
+const WATCH = ['quantity', 'unit', 'condition', 'threshold', 'clear_threshold'] as const;
 
 /** Makes a new rule, or sends how the fields differ from the `original` that the form showed. */
 export async function saveGroupRule(fields: Omit<GroupRule, 'id'>, original?: GroupRule): Promise<void> {
-  const body = fields.condition === 'offline' ? { ...fields, quantity: null, unit: '', threshold: 0 } : fields;
+  const body =
+    fields.condition === 'offline' ? { ...fields, quantity: null, unit: '', threshold: 0, only_while: null } : fields;
   const label = `Save the rule ${body.name}`;
   if (original) await submitChange(calls.updateGroupRule, original.id, changesBetween(original, body, [WATCH]), label);
   else await submitNew(calls.createGroupRule, { ...body, id: newId() }, label);

@@ -13,11 +13,12 @@ import { toastShown } from './toasts';
 type RuleFields = Omit<Rule, 'id' | 'group_rule_id'>;
 
 /** A threshold means something only with its channel and condition. */
-const WATCH = ['channel_id', 'condition', 'threshold'] as const;
+const WATCH = ['channel_id', 'condition', 'threshold', 'clear_threshold'] as const;
 
 /** Makes a new rule, or sends how the fields differ from the `original` that the form showed. */
 export async function saveRule(fields: RuleFields, original?: Rule): Promise<void> {
-  const body = fields.condition === 'offline' ? { ...fields, channel_id: null, threshold: 0 } : fields;
+  const body =
+    fields.condition === 'offline' ? { ...fields, channel_id: null, threshold: 0, only_while: null } : fields;
   const label = `Save the rule ${body.name}`;
   const saved = original
     ? await submitChange(updateRule, original.id, changesBetween(original, body, [WATCH]), label)

@@ -4,24 +4,16 @@ import { among, paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { found, inScope, type Scope } from '@/api/platform/scope';
 import type { listAlerts } from '@/domain/alerts/calls';
-import type { Alert, Audience } from '@/domain/alerts/schemas';
+import type { Alert } from '@/domain/alerts/schemas';
 import type { QueryOf } from '@/domain/call';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { Page } from '@/domain/fields';
 import { toIso } from '@/domain/time';
 
-import type { AlertTables, RuleRow } from './tables';
+import type { AlertTables } from './tables';
 
 /** A share shows the state of an alert, and nothing of the owner's rules or people. */
 const HIDDEN_FROM_OTHERS = { rule_id: null, ack_by: null, ack_by_name: null, note: '', widget: false };
-
-export function audienceOf(rule: Pick<RuleRow, keyof Audience>): Audience {
-  return {
-    notify: JSON.parse(rule.notify) as Audience['notify'],
-    recipient_user_ids: JSON.parse(rule.recipient_user_ids) as string[],
-    repeat_s: rule.repeat_s,
-  };
-}
 
 function alertsIn(db: Db, scope: Scope) {
   return db

@@ -10,14 +10,16 @@ import { route } from '@/api/platform/http/route';
 import { inScope, owned, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import * as calls from '@/domain/alerts/calls';
-import { defaultRuleName, watchedChannel } from '@/domain/alerts/describe';
+import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
+import { defaultRuleName, nameAfterEdit, watchedChannel } from '@/domain/alerts/describe';
 import { defaultAudience } from '@/domain/alerts/reach';
-import { splitChannelId } from '@/domain/devices/channelId';
+import type { Rule } from '@/domain/alerts/schemas';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { resolvePatch } from '@/domain/patches';
 
 import { loadRule, pageOfRules, pageOfUnheardRules, type RuleReader } from './ruleViews';
-import { deleteRules, insertRules, updateRules, type NewRule } from './rules';
+import { deleteRules, insertRules, updateRules, type NewRule, type RuleUpdate } from './rules';
+import { targetOf } from './ruleTarget';
 
 /** Every reading is held against all of its device's rules. */
 const MAX_RULES_A_DEVICE = 500;
@@ -39,13 +41,16 @@ async function ownDevice(db: Db, scope: Scope, id: string): Promise<RuleDevice> 
   return { ...device, channels: parseChannels(device.channels) };
 }
 
-function targetOf(device: RuleDevice, rule: calls.RuleChanges): Pick<NewRule, 'slot' | 'threshold'> {
-  if (rule.condition === 'offline') return { slot: null, threshold: 0 };
-  const channel = watchedChannel(device, rule.channel_id ?? null);
-  if (!channel || splitChannelId(rule.channel_id ?? '').deviceId !== device.id)
-    throw invalid('channel_id', 'Choose a channel of this device');
-  if (typeof rule.threshold !== 'number') throw invalid('threshold', 'Enter a number');
-  return { slot: channel.slot, threshold: rule.threshold };
+function changesTo(rule: Rule, device: RuleDevice, body: calls.RuleChanges): RuleUpdate {
+  const edited = { ...rule, threshold: rule.condition === 'offline' ? null : rule.threshold, ...body };
+  const target = targetOf(device, { ...edited, clear_threshold: body.clear_threshold });
+  if (body.clear_threshold === undefined && edited.channel_id === rule.channel_id)
+    target.clear_threshold = clearThresholdAfterEdit(rule, target);
+  const name = nameAfterEdit(
+    { ...rule, watched: watchedChannel(device, rule.channel_id) },
+    { ...target, name: edited.name, watched: watchedChannel(device, edited.channel_id) },
+  );
+  return { ...body, ...target, name, id: rule.id };
 }
 
 function refuseGroupCopies(rules: Pick<NewRule, 'group_rule_id'>[]): void {
@@ -95,10 +100,7 @@ export const ruleRoutes = [
       refuseGroupCopies([rule]);
       const device = await ownDevice(tx.db, scope, rule.device_id);
       const body = resolvePatch(calls.updateRule, rule, patch);
-      const retargeted = [body.condition, body.channel_id, body.threshold].some((field) => field !== undefined);
-      const threshold = rule.condition === 'offline' ? null : rule.threshold;
-      const target = retargeted && targetOf(device, { ...rule, threshold, ...body });
-      await updateRules(tx, scope.org_id, [{ ...body, threshold: undefined, ...target, id }]);
+      await updateRules(tx, scope.org_id, [changesTo(rule, device, body)]);
       await recordActivity(tx, scope, [{ ...device, text: `changed the rule ${rule.name} of ${device.name}` }]);
       return loadRule(reader, id);
     }),

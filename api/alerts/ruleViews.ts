@@ -8,8 +8,9 @@ import { audienceWarnings, reachedBy } from '@/domain/alerts/reach';
 import type { Reach } from '@/domain/alerts/schemas';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { Page, PageQuery } from '@/domain/fields';
+import type { OnlyWhile } from '@/domain/monitor/state';
 
-import { audienceOf } from './load';
+import { fromRuleColumns, policyOf } from './ruleColumns';
 import type { RuleRow } from './tables';
 
 /** Who asks, and whom their organisation can reach. */
@@ -31,15 +32,19 @@ function rulesIn({ db, scope }: RuleReader) {
 
 function toRule(row: RuleRow & { site_id: string }, { scope, reach }: RuleReader): WarnedRule {
   const { org_id, created_at, slot, site_id: siteId, ...shown } = row;
-  const audience = audienceOf(row);
+  const { only_while: onlyWhile, ...settings } = fromRuleColumns<OnlyWhile>(row);
   return {
     ...shown,
-    ...audience,
+    ...settings,
     channel_id: slot === null ? null : channelIdOf(row.device_id, slot),
-    enabled: row.enabled === 1,
+    only_while: onlyWhile && {
+      channel_id: channelIdOf(row.device_id, onlyWhile.slot),
+      condition: onlyWhile.condition,
+      threshold: onlyWhile.threshold,
+    },
     ...(scope.role === 'viewer'
-      ? { recipient_user_ids: [], warnings: [] }
-      : { warnings: audienceWarnings(audience, reach, siteId) }),
+      ? { recipient_user_ids: [], escalation: [], warnings: [] }
+      : { warnings: audienceWarnings(settings, reach, siteId) }),
   };
 }
 
@@ -56,22 +61,22 @@ export function pageOfRules(reader: RuleReader, query: PageQuery & { device_id?:
   return paginate(rules, query, BY_NAME, (row) => toRule(row, reader));
 }
 
-/** Thousands of rules share a few audiences, so each audience is judged once. */
+/** Thousands of rules share a few lists of recipients, so each list is judged once. */
 export async function pageOfUnheardRules(
   reader: RuleReader,
   query: PageQuery,
 ): Promise<Page<WarnedRule> & { total: number }> {
   const { db, scope, reach } = reader;
-  const audiences = await db
+  const lists = await db
     .selectFrom('rules')
     .select(['notify', 'recipient_user_ids'])
     .distinct()
     .where('org_id', '=', scope.org_id)
     .execute();
-  const doubtful = audiences
+  const doubtful = lists
     .map((row) => ({
       key: row.notify + row.recipient_user_ids,
-      people: reachedBy(audienceOf({ ...row, repeat_s: 0 }), reach),
+      people: reachedBy(policyOf({ ...row, repeat_s: 0, escalation: '[]' }), reach),
     }))
     .filter(({ people }) => people.every((person) => person.site_ids !== null));
   if (doubtful.length === 0) return { total: 0, items: [], next_cursor: null };

@@ -6,11 +6,13 @@ import { reviewAlerts } from '@/api/fleet/monitor/alertTimers';
 import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
-import { toFlag } from '@/api/platform/tables';
+import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
+import { recipientIdsOf } from '@/domain/alerts/reach';
 import type { Audience, Trigger } from '@/domain/alerts/schemas';
+import type { OnlyWhile } from '@/domain/monitor/state';
 import { extended } from '@/domain/objects';
 
-import { audienceOf } from './load';
+import { fromRuleColumns, toRuleColumns } from './ruleColumns';
 import type { RuleRow } from './tables';
 
 export interface NewRule extends Trigger, Audience {
@@ -18,6 +20,7 @@ export interface NewRule extends Trigger, Audience {
   device_id: string;
   /** Null for an `offline` rule. */
   slot: number | null;
+  only_while?: OnlyWhile | null;
   group_rule_id?: string | null;
   enabled?: boolean;
 }
@@ -33,11 +36,15 @@ const COLUMNS = {
   name: 'text',
   condition: 'text',
   threshold: 'float8',
+  clear_threshold: 'float8',
   duration_s: 'bigint',
+  only_while: 'text',
+  schedule: 'text',
   severity: 'text',
   notify: 'text',
   recipient_user_ids: 'text',
   repeat_s: 'bigint',
+  escalation: 'text',
   enabled: 'bigint',
   created_at: 'bigint',
 } as const satisfies Record<keyof RuleRow, string>;
@@ -56,10 +63,8 @@ function valuesOf(rule: NewRule, orgId: string, createdAt: number): RuleRow[keyo
     id: rule.id ?? randomUUID(),
     org_id: orgId,
     group_rule_id: rule.group_rule_id ?? null,
-    notify: JSON.stringify(uniq(rule.notify)),
-    recipient_user_ids: JSON.stringify(uniq(rule.recipient_user_ids)),
-    enabled: toFlag(rule.enabled ?? true),
     created_at: createdAt,
+    ...toRuleColumns(rule),
   });
   return COLUMN_NAMES.map((name) => row[name]);
 }
@@ -82,7 +87,7 @@ export async function insertRules(tx: Tx, orgId: string, rules: NewRule[]): Prom
   await checkRecipients(
     tx.db,
     orgId,
-    rules.flatMap((rule) => (rule.group_rule_id ? [] : rule.recipient_user_ids)),
+    rules.flatMap((rule) => (rule.group_rule_id ? [] : recipientIdsOf(rule))),
   );
   await reconfigureDevices(tx, uniq(rules.map((rule) => rule.device_id)), () =>
     tx.bulkInsert(
@@ -98,6 +103,7 @@ async function devicesOf(db: Db, orgId: string, ruleIds: string[]): Promise<stri
   return uniq(rows.filter((row) => row.org_id === orgId).map((row) => row.device_id));
 }
 
+/** An alert keeps the threshold that its value crossed, or its history would read "1.5 °C, below 0 °C". */
 async function copyRulesToOpenAlerts(tx: Tx, orgId: string, ruleIds: string[]): Promise<void> {
   const alerts = await tx.db
     .updateTable('alerts')
@@ -105,7 +111,6 @@ async function copyRulesToOpenAlerts(tx: Tx, orgId: string, ruleIds: string[]): 
     .set(({ ref }) => ({
       name: ref('rules.name'),
       severity: ref('rules.severity'),
-      threshold: ref('rules.threshold'),
       widget: sql`case when rules.notify like '%widget%' then 1 else 0 end`,
     }))
     .whereRef('rules.id', '=', 'alerts.rule_id')
@@ -116,6 +121,7 @@ async function copyRulesToOpenAlerts(tx: Tx, orgId: string, ruleIds: string[]): 
   tx.announce({ topic: 'alerts', org_id: orgId, ids: alerts.map(({ id }) => id) });
 }
 
+/** An update that moves the threshold and says nothing of "Clears at" moves that along. */
 export async function updateRules(tx: Tx, orgId: string, updates: RuleUpdate[]): Promise<void> {
   if (updates.length === 0) return;
   const changes = new Map(updates.map((update) => [update.id, omitBy(update, isUndefined)]));
@@ -127,9 +133,11 @@ export async function updateRules(tx: Tx, orgId: string, updates: RuleUpdate[]):
     const values = rows
       .filter((row) => row.org_id === orgId)
       .flatMap((row) => {
-        const before = { ...row, ...audienceOf(row), enabled: row.enabled === 1 };
-        const rule = Object.assign({}, before, changes.get(row.id));
-        if (!rule.group_rule_id) newRecipients.push(...difference(rule.recipient_user_ids, before.recipient_user_ids));
+        const before = { ...row, ...fromRuleColumns<OnlyWhile>(row) };
+        const change = changes.get(row.id);
+        const rule: NewRule = Object.assign({}, before, change);
+        if (change?.clear_threshold === undefined) rule.clear_threshold = clearThresholdAfterEdit(before, rule);
+        if (!rule.group_rule_id) newRecipients.push(...difference(recipientIdsOf(rule), recipientIdsOf(before)));
         return valuesOf(rule, orgId, row.created_at);
       });
     await checkRecipients(tx.db, orgId, newRecipients);

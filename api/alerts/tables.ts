@@ -4,23 +4,21 @@ import type { Flag } from '@/api/platform/tables';
 import type { AlertState, NoticeKind, Outcome, Sender, Trigger } from '@/domain/alerts/schemas';
 import type { ResolveCause } from '@/domain/monitor/state';
 
-export interface RuleRow extends Trigger {
+import type { RuleColumns } from './ruleColumns';
+
+export interface RuleRow extends Omit<Trigger, keyof RuleColumns>, RuleColumns {
   id: string;
   org_id: string;
   device_id: string;
   slot: number | null;
   group_rule_id: string | null;
-  notify: string;
-  recipient_user_ids: string;
-  repeat_s: number;
-  enabled: Flag;
   created_at: number;
 }
 
 export interface AlertTables {
   rules: RuleRow;
   /** An alert keeps a copy of what its rule said, so that it still reads properly once the rule is gone. */
-  alerts: Omit<Trigger, 'duration_s'> & {
+  alerts: Pick<Trigger, 'name' | 'condition' | 'threshold' | 'severity'> & {
     id: string;
     org_id: string;
     device_id: string;

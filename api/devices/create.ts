@@ -15,7 +15,7 @@ import type { NewDevice } from '@/domain/devices/calls';
 import { distinctTags } from '@/domain/devices/changes';
 import { completeChannel, type ChannelInput } from '@/domain/devices/channels';
 import { DEFAULT_INTERVAL_S } from '@/domain/devices/schemas';
-import type { Template, TemplateRule } from '@/domain/devices/templates';
+import { slottedRule, type Template } from '@/domain/devices/templates';
 import { extended } from '@/domain/objects';
 
 import { recordActions, type DeviceAction } from './activity';
@@ -28,13 +28,6 @@ interface PreparedDevice extends Omit<StoredDevice, 'no'> {
   group_ids: string[];
 }
 
-function slotWatched(rule: TemplateRule, index: number, channels: ChannelInput[]): number | null {
-  if (rule.condition === 'offline') return null;
-  const slot = channels.findIndex(({ key }) => key === rule.channel);
-  if (slot < 0) throw invalid(`rules.${index}.channel`, `"${rule.name}" watches a channel that the device lacks`);
-  return slot;
-}
-
 /** Makes channels and rules without the database, so that an import can check them before it begins. */
 export function prepareDevices(devices: KeyedDevice[], templates: Template[], audience: Audience): PreparedDevice[] {
   const templatesById = new Map(templates.map((template) => [template.id, template]));
@@ -43,8 +36,9 @@ export function prepareDevices(devices: KeyedDevice[], templates: Template[], au
     const template = templateId ? found(templatesById.get(templateId), 'template', 'template_id') : undefined;
     const channels = complete(device.channels ?? template?.channels ?? []);
     const rules = (device.rules ?? template?.rules ?? []).map((rule, index): NewRule => {
-      const { channel, ...trigger } = rule;
-      return { device_id: id, slot: slotWatched(rule, index, channels), ...trigger, ...audience };
+      const trigger = slottedRule(rule, channels);
+      if (!trigger) throw invalid(`rules.${index}.channel`, `"${rule.name}" watches a channel that the device lacks`);
+      return { device_id: id, ...trigger, ...audience };
     });
     return {
       id,

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import { deleteRules, updateRules } from '@/api/alerts/rules';
+import { followChannelEdits } from '@/api/alerts/followDevices';
 import { toProfile } from '@/api/fleet/load';
 import { reviewAlerts } from '@/api/fleet/monitor/alertTimers';
 import { lockDevices, reconfigureDevices } from '@/api/fleet/monitor/monitors';
@@ -11,7 +11,6 @@ import type { Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
 import type { DeviceChanges } from '@/domain/devices/calls';
 import { applyChanges, slotAfter } from '@/domain/devices/changes';
-import { thresholdInNewUnit } from '@/domain/devices/templates';
 
 import { recordActions, type DeviceAction } from './activity';
 
@@ -51,28 +50,10 @@ function actionsOf({ before, after }: Edit): DeviceAction[] {
   return actions;
 }
 
-/** A removed channel takes its readings and rules with it, and a threshold keeps its meaning in a new unit. */
+/** A removed channel takes its readings and rules with it. */
 async function followChannels(tx: Tx, orgId: string, edits: Edit[]): Promise<void> {
   if (edits.length === 0) return;
-  const editsById = new Map(edits.map((edit) => [edit.after.id, edit]));
-  const rules = await tx.db
-    .selectFrom('rules')
-    .select(['id', 'device_id', 'slot', 'condition', 'threshold'])
-    .where('device_id', 'in', [...editsById.keys()])
-    .where('group_rule_id', 'is', null)
-    .execute();
-  const orphans = [];
-  const updates = [];
-  for (const rule of rules) {
-    const { before, after, heirSlot } = editsById.get(rule.device_id) as Edit;
-    const [old, kept] = [before, after].map(({ channels }) => channels.find(({ slot }) => slot === rule.slot));
-    if (!old || old.unit === kept?.unit) continue;
-    if (kept) updates.push({ id: rule.id, threshold: thresholdInNewUnit(rule, old, kept) });
-    else if (heirSlot === undefined) orphans.push(rule.id);
-    else updates.push({ id: rule.id, slot: heirSlot });
-  }
-  await updateRules(tx, orgId, updates);
-  await deleteRules(tx, orgId, orphans);
+  await followChannelEdits(tx, orgId, edits);
   const gone = edits.flatMap(({ before, after, heirSlot }) =>
     before.channels
       .filter((old) => heirSlot === undefined && !after.channels.some(({ slot }) => slot === old.slot))
@@ -108,7 +89,7 @@ export async function applyEdits(tx: Tx, scope: Scope, deviceIds: string[], chan
   const edits = await workOutEdits(tx.db, deviceIds, change);
   const newSiteIds = withNew(edits, 'site_id').map(({ after }) => after.site_id);
   await requireOwned(tx.db, scope, 'site', newSiteIds, 'site_id');
-  const reconfigured = withNew(edits, 'key_hash', 'channels', 'expected_interval_s', 'archived');
+  const reconfigured = withNew(edits, 'key_hash', 'channels', 'expected_interval_s', 'archived', 'site_id');
   await reconfigureDevices(tx, idsOf(reconfigured), async () => {
     await writeDevices(
       tx,

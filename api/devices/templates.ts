@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { fromRuleColumns } from '@/api/alerts/ruleColumns';
+import type { RuleRow } from '@/api/alerts/tables';
 import { loadProfiles } from '@/api/fleet/load';
 import { requireOwned } from '@/api/fleet/store';
 import type { DeviceTables } from '@/api/fleet/tables';
@@ -11,7 +13,8 @@ import { requireRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { createTemplate, deleteTemplate, getTemplate, listTemplates, renameTemplate } from '@/domain/devices/calls';
-import { NOT_REPORTING, type Template } from '@/domain/devices/templates';
+import { NOT_REPORTING, type Template, type TemplateRule } from '@/domain/devices/templates';
+import type { OnlyWhile } from '@/domain/monitor/state';
 import { foldText } from '@/domain/search';
 
 type Content = Omit<Template, 'id' | 'name' | 'use'>;
@@ -29,20 +32,30 @@ export async function loadTemplates(db: Db, orgId: string): Promise<Template[]> 
   return [...(await selectOwn(db, orgId).execute()).map(toTemplate), ...BUILT_IN_TEMPLATES];
 }
 
+function toTemplateRule(row: RuleRow, keys: Map<number | null, string>): TemplateRule {
+  const { name, condition, threshold, clear_threshold, duration_s, severity } = row;
+  const { schedule, only_while: onlyWhile } = fromRuleColumns<OnlyWhile>(row);
+  const channel = keys.get(row.slot) ?? null;
+  const rule = { name, channel, condition, threshold, clear_threshold, duration_s, severity, schedule };
+  if (!onlyWhile) return rule;
+  const { slot, ...test } = onlyWhile;
+  return { ...rule, only_while: { channel: keys.get(slot) ?? '', ...test } };
+}
+
 /** Rules that a group gave the device are left out, as the group gives them to its other members too. */
 async function contentOf(db: Db, scope: Scope, deviceId: string): Promise<Content> {
   await requireOwned(db, scope, 'device', [deviceId], 'device_id');
   const [{ type, expected_interval_s, channels }] = await loadProfiles(db, scope, [deviceId]);
   const rows = await db
     .selectFrom('rules')
-    .select(['slot', 'name', 'condition', 'threshold', 'duration_s', 'severity'])
+    .selectAll()
     .where('device_id', '=', deviceId)
     .where('group_rule_id', 'is', null)
     .where('enabled', '=', 1)
     .orderBy('name')
     .execute();
   const keys = new Map<number | null, string>(channels.map(({ slot, key }) => [slot, key]));
-  const rules = rows.map(({ slot, ...trigger }) => ({ ...trigger, channel: keys.get(slot) ?? null }));
+  const rules = rows.map((row) => toTemplateRule(row, keys));
   if (!rules.some(({ condition }) => condition === 'offline')) rules.push(NOT_REPORTING);
   return { type, expected_interval_s, channels: channels.map(({ slot, ...channel }) => channel), rules };
 }

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import { audienceOf } from '@/api/alerts/load';
+import { fromRuleColumns } from '@/api/alerts/ruleColumns';
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
@@ -60,5 +60,5 @@ export async function loadGroups(db: Db, scope: Scope, ids?: string[]): Promise<
 }
 
 export function toGroupRule({ org_id, ...row }: GroupRuleRow): GroupRule {
-  return { ...row, ...audienceOf(row), enabled: row.enabled === 1 };
+  return { ...row, ...fromRuleColumns<NonNullable<GroupRule['only_while']>>(row) };
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { difference, uniq } from 'es-toolkit';
 
+import { toRuleColumns } from '@/api/alerts/ruleColumns';
 import { checkRecipients } from '@/api/alerts/rules';
+import { requireValidLevels } from '@/api/alerts/ruleTarget';
 import { loadReach } from '@/api/members/people';
 import { among, locked, paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
@@ -9,13 +11,13 @@ import { conflict, invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { toFlag } from '@/api/platform/tables';
-import { defaultRuleName } from '@/domain/alerts/describe';
-import { audienceWarnings, defaultAudience } from '@/domain/alerts/reach';
+import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
+import { defaultRuleName, nameAfterEdit } from '@/domain/alerts/describe';
+import { audienceWarnings, defaultAudience, recipientIdsOf } from '@/domain/alerts/reach';
 import * as calls from '@/domain/groups/calls';
 import { canCarryRules, NO_RULES_BY_STATUS, watchedBy, whyUnfit } from '@/domain/groups/rules';
 import type { GroupRule } from '@/domain/groups/schemas';
-import { QUANTITIES } from '@/domain/measures/quantities';
+import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import { findUnit } from '@/domain/measures/units';
 import { resolvePatch } from '@/domain/patches';
 import { sortByName } from '@/domain/search';
@@ -27,28 +29,47 @@ import { syncEveryDevice } from './syncAll';
 import type { GroupRuleRow } from './tables';
 
 function toRow(rule: GroupRule, orgId: string): GroupRuleRow {
+  return { ...rule, ...toRuleColumns(rule), org_id: orgId };
+}
+
+function knownUnit(quantity: Quantity, unit: string | undefined, field: string): string {
+  const { dimension, metric, label } = QUANTITIES[quantity];
+  const known = findUnit(dimension, unit ?? metric);
+  if (!known) throw invalid(field, `This is not a known unit for ${label}`);
+  return known.symbol;
+}
+
+function targetOf(
+  rule: Partial<GroupRule> & Pick<GroupRule, 'condition'>,
+): Pick<GroupRule, 'quantity' | 'unit' | 'threshold' | 'clear_threshold' | 'only_while'> {
+  const { condition, quantity, threshold, clear_threshold = null, only_while: onlyWhile } = rule;
+  if (condition === 'offline')
+    return { quantity: null, unit: '', threshold: 0, clear_threshold: null, only_while: null };
+  if (!quantity) throw invalid('quantity', 'Choose what the rule watches');
+  if (threshold === undefined) throw invalid('threshold', 'Enter a number');
+  requireValidLevels({ condition, threshold, clear_threshold });
+  if (onlyWhile?.quantity === quantity)
+    throw invalid('only_while.quantity', 'Choose another quantity than the one that is watched');
   return {
-    ...rule,
-    org_id: orgId,
-    notify: JSON.stringify(uniq(rule.notify)),
-    recipient_user_ids: JSON.stringify(uniq(rule.recipient_user_ids)),
-    enabled: toFlag(rule.enabled),
+    quantity,
+    threshold,
+    clear_threshold,
+    unit: knownUnit(quantity, rule.unit, 'unit'),
+    only_while: onlyWhile
+      ? { ...onlyWhile, unit: knownUnit(onlyWhile.quantity, onlyWhile.unit, 'only_while.unit') }
+      : null,
   };
 }
 
-function targetOf({
-  condition,
-  quantity,
-  unit,
-  threshold,
-}: Partial<GroupRule>): Pick<GroupRule, 'quantity' | 'unit' | 'threshold'> {
-  if (condition === 'offline') return { quantity: null, unit: '', threshold: 0 };
-  if (!quantity) throw invalid('quantity', 'Choose what the rule watches');
-  if (threshold === undefined) throw invalid('threshold', 'Enter a number');
-  const { dimension, metric, label } = QUANTITIES[quantity];
-  const known = findUnit(dimension, unit ?? metric);
-  if (!known) throw invalid('unit', `This is not a known unit for ${label}`);
-  return { quantity, threshold, unit: known.symbol };
+function withChanges(before: GroupRule, changes: Partial<GroupRule>): GroupRule {
+  // A threshold means nothing for another quantity.
+  const sameQuantity = before.quantity && (changes.quantity ?? before.quantity) === before.quantity;
+  const carriedOver = sameQuantity ? before : { ...before, unit: undefined, threshold: undefined };
+  const rule = { ...before, ...changes, ...targetOf({ ...carriedOver, clear_threshold: null, ...changes }) };
+  if (changes.clear_threshold === undefined && sameQuantity && rule.unit === before.unit)
+    rule.clear_threshold = clearThresholdAfterEdit(before, rule);
+  rule.name = nameAfterEdit({ ...before, watched: watchedBy(before) }, { ...rule, watched: watchedBy(rule) });
+  return rule;
 }
 
 async function seenRule(db: Db, scope: Scope, id: string): Promise<GroupRule> {
@@ -101,12 +122,14 @@ export const groupRuleRoutes = [
         duration_s: 0,
         severity: 'warning',
         enabled: true,
+        schedule: null,
+        escalation: [],
         ...defaultAudience(scope.user_id, await loadReach(tx.db, services, scope.org_id)),
         ...body,
         ...target,
         id,
       };
-      await checkRecipients(tx.db, scope.org_id, rule.recipient_user_ids);
+      await checkRecipients(tx.db, scope.org_id, recipientIdsOf(rule));
       await tx.db.insertInto('group_rules').values(toRow(rule, scope.org_id)).execute();
       await syncEveryDevice(tx, scope.org_id);
       return withOutcome(tx.db, scope, services, rule);
@@ -128,12 +151,9 @@ export const groupRuleRoutes = [
 
   route(calls.updateGroupRule, ({ params: { id }, body: patch, scope, services, write }) =>
     write(async (tx) => {
-      const { unit, threshold, ...before } = await seenRule(tx.db, scope, id);
-      const body = resolvePatch(calls.updateGroupRule, before, patch);
-      // A threshold means nothing for another quantity.
-      const kept = before.quantity && (body.quantity ?? before.quantity) === before.quantity ? { unit, threshold } : {};
-      const rule = { ...before, ...body, ...targetOf({ ...before, ...kept, ...body }) };
-      await checkRecipients(tx.db, scope.org_id, difference(rule.recipient_user_ids, before.recipient_user_ids));
+      const before = await seenRule(tx.db, scope, id);
+      const rule = withChanges(before, resolvePatch(calls.updateGroupRule, before, patch));
+      await checkRecipients(tx.db, scope.org_id, difference(recipientIdsOf(rule), recipientIdsOf(before)));
       await tx.db.updateTable('group_rules').set(toRow(rule, scope.org_id)).where('id', '=', id).execute();
       await syncEveryDevice(tx, scope.org_id);
       return withOutcome(tx.db, scope, services, rule);

@@ -18,7 +18,7 @@ import type { GroupRuleRow } from './tables';
 const DEVICES_AT_ONCE = 2000;
 
 /** What a member's rule takes over from the group's. */
-const COPIED = [...triggerSchema.keyof().options, ...audienceSchema.keyof().options, 'enabled'] as const;
+const COPIED = [...triggerSchema.keyof().options, ...audienceSchema.keyof().options, 'only_while', 'enabled'] as const;
 
 type Changed = 'devices' | 'groups';
 
@@ -88,10 +88,10 @@ async function syncPart(
     // Devices of one make share their list of channels.
     const fittingsFor = memoize((channels: ChannelSpec[]) => fittingsOf(rule, channels));
     for (const { device } of members.get(row.group_id) ?? []) {
-      for (const { slot, threshold } of fittingsFor(device.channels)) {
-        const copy = { group_rule_id: id, device_id: device.id, slot, ...rule, threshold };
+      for (const fitting of fittingsFor(device.channels)) {
+        const copy = { group_rule_id: id, device_id: device.id, ...rule, ...fitting };
         const present = surplus.get(placeOf(copy));
-        const wanted = { ...row, threshold };
+        const wanted = { ...row, ...fitting, only_while: fitting.only_while && JSON.stringify(fitting.only_while) };
         surplus.delete(placeOf(copy));
         if (!present) missing.push(copy);
         else if (COPIED.some((column) => present[column] !== wanted[column]))

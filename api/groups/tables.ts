@@ -1,4 +1,4 @@
-import type { Flag } from '@/api/platform/tables';
+import type { RuleColumns } from '@/api/alerts/ruleColumns';
 import type { GroupRule } from '@/domain/groups/schemas';
 
 export interface GroupMember {
@@ -6,11 +6,8 @@ export interface GroupMember {
   device_id: string;
 }
 
-export interface GroupRuleRow extends Omit<GroupRule, 'notify' | 'recipient_user_ids' | 'enabled'> {
+export interface GroupRuleRow extends Omit<GroupRule, keyof RuleColumns>, RuleColumns {
   org_id: string;
-  notify: string;
-  recipient_user_ids: string;
-  enabled: Flag;
 }
 
 export interface GroupTables {

@@ -1,8 +1,8 @@
 import { memoize } from 'es-toolkit';
 
 import { found } from '@/api/platform/scope';
-import { completeChannel } from '@/domain/devices/channels';
-import { thresholdInNewUnit, type Template, type TemplateRule } from '@/domain/devices/templates';
+import { completeChannel, type ChannelDraft } from '@/domain/devices/channels';
+import { ruleOnChannels, type Template, type TemplateRule } from '@/domain/devices/templates';
 import { choiceKey, deviceTypeIn, quoted, RowFault } from '@/domain/imports/cells';
 import type { Entry } from '@/domain/imports/entries';
 
@@ -58,19 +58,10 @@ export class TemplateChoice {
   rulesOf(template: Template | undefined, channels?: Entry['channels']): TemplateRule[] {
     const rules = template ? (this.job.options.rules?.[template.id] ?? template.rules) : [];
     if (!channels) return rules;
-    return rules.flatMap((rule) => {
-      if (rule.channel === null) return rule;
-      const [usual, own] = [template?.channels, channels].map((list) => list?.find(({ key }) => key === rule.channel));
-      return usual && own
-        ? {
-            ...rule,
-            threshold: thresholdInNewUnit(
-              rule,
-              completeChannel(usual, 0),
-              completeChannel({ quantity: usual.quantity, ...own }, 0),
-            ),
-          }
-        : [];
-    });
+    const ownChannel = ({ key, quantity }: ChannelDraft): ChannelDraft | undefined => {
+      const own = channels.find((channel) => channel.key === key);
+      return own && completeChannel({ quantity, ...own }, 0);
+    };
+    return rules.flatMap((rule) => ruleOnChannels(rule, template?.channels ?? [], ownChannel) ?? []);
   }
 }

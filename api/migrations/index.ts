@@ -10,6 +10,7 @@ import { reports } from './009-reports';
 import { integrations } from './010-integrations';
 import { blocks } from './011-blocks';
 import { plans } from './012-plans';
+import { ruleLimits } from './013-rule-limits';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, string> = {
   '010-integrations': integrations,
   '011-blocks': blocks,
   '012-plans': plans,
+  '013-rule-limits': ruleLimits,
 };

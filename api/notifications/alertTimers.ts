@@ -1,7 +1,7 @@
 import { groupBy, uniq } from 'es-toolkit';
 import type { Updateable } from 'kysely';
 
-import { audienceOf } from '@/api/alerts/load';
+import { policyOf } from '@/api/alerts/ruleColumns';
 import type { AlertTables } from '@/api/alerts/tables';
 import { ALERT_TIMER } from '@/api/fleet/monitor/alertTimers';
 import { lockDevices } from '@/api/fleet/monitor/monitors';
@@ -27,14 +27,22 @@ async function lockAlerts(tx: Tx, ids: string[]) {
   return alerts
     .innerJoin('rules', 'rules.id', 'alerts.rule_id')
     .selectAll('alerts')
-    .select(['site_id', 'maintenance_until', 'expected_interval_s', 'notify', 'recipient_user_ids', 'repeat_s'])
+    .select([
+      'site_id',
+      'maintenance_until',
+      'expected_interval_s',
+      'notify',
+      'recipient_user_ids',
+      'repeat_s',
+      'escalation',
+    ])
     .where('alerts.id', 'in', uniq(all.map(({ id }) => id)))
     .execute();
 }
 
 async function planSteps(tx: Tx, ids: string[]) {
   const plans = (await lockAlerts(tx, ids)).map((alert) => {
-    const audience = audienceOf(alert);
+    const audience = policyOf(alert);
     const step = stepOf({ ...alert, held: alert.held === 1 }, tx.now);
     // With nobody to tell, the alert stays untold until its rule is given an audience.
     const unheard = step.notice && (sendersOf(audience).length === 0 || audience.recipient_user_ids.length === 0);

@@ -1,6 +1,6 @@
 import { partition, uniq } from 'es-toolkit';
 
-import { audienceOf } from '@/api/alerts/load';
+import { policyOf } from '@/api/alerts/ruleColumns';
 import { BLIND_NOTICE } from '@/api/fleet/monitor/alertTimers';
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
@@ -34,7 +34,7 @@ async function tellOfBlindRules(tx: Tx, ruleIds: string[]): Promise<void> {
   );
   await queueMessages(
     tx,
-    due.map((rule) => ({ ...rule, kind: 'blind', rule_id: rule.id, alert_id: null, audience: audienceOf(rule) })),
+    due.map((rule) => ({ ...rule, kind: 'blind', rule_id: rule.id, alert_id: null, audience: policyOf(rule) })),
   );
 }
 

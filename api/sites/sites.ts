@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { followTimeZones } from '@/api/alerts/followDevices';
 import { planBulkEdit } from '@/api/devices/bulk';
 import { syncDevicesAt } from '@/api/groups/syncAll';
 import { changedParts, recordActivity } from '@/api/places/activity';
@@ -105,6 +106,7 @@ export const siteRoutes = [
       if (after.use !== before.use || after.project_id !== before.project_id) {
         await syncDevicesAt(tx, scope.org_id, [id]);
       }
+      if (after.timezone !== before.timezone) await followTimeZones(tx, [id]);
       const text = parts === 'name' ? `renamed the site from ${before.name}` : `changed the site's ${parts}`;
       await recordActivity(tx, scope, [{ site_id: id, text }]);
       tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });

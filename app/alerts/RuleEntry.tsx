@@ -19,10 +19,11 @@ export function RuleEntry({ rule, showDevice }: { rule: MaybePending<WarnedRule>
   const mayEdit = useHasRole('operator');
   const device = useEntity('devices', rule.device_id);
   const channel = watchedChannel(device, rule.channel_id);
-  const trigger = describeTrigger(rule, channel, useUnits());
+  const trigger = describeTrigger(rule, channel, useUnits(), watchedChannel(device, rule.only_while?.channel_id));
   const remarks = [
     rule.enabled ? capitalize(rule.severity) : 'Turned off',
     rule.notify.map((way) => WAY_INFO[way].label).join(', '),
+    rule.escalation?.length && 'Escalates',
     rule.group_rule_id && 'From a group',
     rule.pending && 'pending',
   ];

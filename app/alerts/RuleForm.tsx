@@ -5,30 +5,32 @@ import { z } from 'zod';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { AudienceFields } from '@/components/rules/AudienceFields';
+import { OnlyWhileFields } from '@/components/rules/OnlyWhileFields';
+import { RuleSummary } from '@/components/rules/RuleSummary';
 import { TriggerFields } from '@/components/rules/TriggerFields';
-import { useDefaultAudience, useReach } from '@/components/rules/useDefaultAudience';
+import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
 import { IconButton } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/Layout';
 import { SectionHeader, ToggleRow } from '@/components/ui/ListRow';
 import { Select } from '@/components/ui/Select';
-import { Text } from '@/components/ui/Text';
-import { defaultRuleName, describeRule, watchedChannel, watchedLabel } from '@/domain/alerts/describe';
-import { describeAudience } from '@/domain/alerts/reach';
-import { audienceSchema, ruleSchema, SEVERITY_TONES, triggerSchema, type Rule } from '@/domain/alerts/schemas';
+import { checkClearThreshold } from '@/domain/alerts/clearing';
+import { defaultRuleName, watchedChannel, watchedLabel } from '@/domain/alerts/describe';
+import { audienceSchema, ruleSchema, triggerSchema, type Rule } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { textField } from '@/domain/fields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { useUnits } from '@/hooks/useSession';
 import { removeRule, saveRule } from '@/store/rules';
+
+const triggerDraftSchema = triggerSchema.extend({ name: textField(120), only_while: ruleSchema.shape.only_while });
 
 const draftSchema = ruleSchema
   .pick({ channel_id: true, enabled: true })
   // An empty name, and an audience that was not touched, stand for the defaults.
-  .extend({ trigger: triggerSchema.extend({ name: textField(120) }), audience: audienceSchema.nullable() })
+  .extend({ trigger: triggerDraftSchema.superRefine(checkClearThreshold), audience: audienceSchema.nullable() })
   .refine((draft) => draft.channel_id || draft.trigger.condition === 'offline', {
     path: ['channel_id'],
     error: 'Choose a channel',
@@ -40,13 +42,15 @@ function firstThreshold(channel: ChannelSpec | undefined): number {
   return !channel ? 0 : channel.kind === 'state' ? STATE_THRESHOLD : NaN;
 }
 
-function draftOf({ id, channels: [main] }: DeviceProfile, rule: Rule | undefined): Draft {
+function draftOf(device: DeviceProfile, rule: Rule | undefined): Draft {
+  const [main] = device.channels;
+  const automaticName = rule && defaultRuleName(rule, watchedChannel(device, rule.channel_id));
   return {
-    channel_id: rule?.channel_id ?? (main ? channelIdOf(id, main.slot) : null),
+    channel_id: rule?.channel_id ?? (main ? channelIdOf(device.id, main.slot) : null),
     enabled: rule?.enabled ?? true,
     audience: rule ? pick(rule, audienceSchema.keyof().options) : null,
     trigger: rule
-      ? pick(rule, triggerSchema.keyof().options)
+      ? { ...pick(rule, triggerDraftSchema.keyof().options), name: rule.name === automaticName ? '' : rule.name }
       : {
           name: '',
           condition: main ? 'below' : 'offline',
@@ -59,8 +63,6 @@ function draftOf({ id, channels: [main] }: DeviceProfile, rule: Rule | undefined
 
 export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule | undefined }): ReactNode {
   const navigation = useAppNavigation();
-  const units = useUnits();
-  const { data: reach } = useReach();
   const usualAudience = useDefaultAudience();
   const [deleting, setDeleting] = useState(false);
 
@@ -81,11 +83,17 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
   const edit = { shouldDirty: true, shouldValidate: isSubmitted };
   const audience = draft.audience ?? usualAudience;
   const channel = watchedChannel(device, draft.channel_id);
+  const channels = device.channels.map((watched) => ({ id: channelIdOf(device.id, watched.slot), watched }));
 
   function changeChannel(id: string): void {
     if (id === draft.channel_id) return;
     form.setValue('channel_id', id, edit);
-    form.setValue('trigger.threshold', firstThreshold(watchedChannel(device, id)));
+    form.setValue('trigger', {
+      ...trigger,
+      threshold: firstThreshold(watchedChannel(device, id)),
+      clear_threshold: null,
+      only_while: trigger.only_while?.channel_id === id ? null : trigger.only_while,
+    });
   }
 
   return (
@@ -94,12 +102,13 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
       form={{ ...form, unsaved: form.unsaved && !deleting }}
       actions={rule && <IconButton icon="delete-outline" label="Delete rule" onPress={() => setDeleting(true)} />}
     >
-      <Card edge={SEVERITY_TONES[trigger.severity]} gap="xs" role="status">
-        <Text variant="label">{device.name}</Text>
-        <Text variant="small">
-          {describeRule(trigger, channel, units)} {reach && describeAudience(audience, reach)}
-        </Text>
-      </Card>
+      <RuleSummary
+        title={device.name}
+        trigger={trigger}
+        watched={channel}
+        other={watchedChannel(device, trigger.only_while?.channel_id)}
+        policy={audience}
+      />
       <SectionHeader title="What to watch" />
       <TriggerFields
         value={trigger}
@@ -107,14 +116,26 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
         measure={channel}
         errors={errors.trigger}
         defaultName={defaultRuleName(trigger, channel)}
+        onlyWhileFields={
+          <OnlyWhileFields
+            choices={channels.filter(({ id }) => id !== draft.channel_id)}
+            chosenId={trigger.only_while?.channel_id}
+            test={trigger.only_while}
+            error={errors.trigger?.only_while?.threshold?.message}
+            onChange={(choice) =>
+              form.setValue(
+                'trigger',
+                { ...trigger, only_while: choice && { channel_id: choice.id, ...choice.test } },
+                edit,
+              )
+            }
+          />
+        }
       >
         <Select
           label="Channel"
           error={errors.channel_id?.message}
-          options={device.channels.map((each) => ({
-            value: channelIdOf(device.id, each.slot),
-            label: watchedLabel(each),
-          }))}
+          options={channels.map(({ id, watched }) => ({ value: id, label: watchedLabel(watched) }))}
           value={draft.channel_id ?? undefined}
           onChange={changeChannel}
         />

@@ -7,6 +7,8 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { QUANTITY_OPTIONS } from '@/components/options';
 import { MissingScreen, ReadView } from '@/components/ReadView';
 import { AudienceFields } from '@/components/rules/AudienceFields';
+import { OnlyWhileFields } from '@/components/rules/OnlyWhileFields';
+import { RuleSummary } from '@/components/rules/RuleSummary';
 import { TriggerFields } from '@/components/rules/TriggerFields';
 import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
 import { IconButton } from '@/components/ui/Button';
@@ -15,6 +17,7 @@ import { Card } from '@/components/ui/Layout';
 import { SectionHeader, ToggleRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
+import { checkClearThreshold } from '@/domain/alerts/clearing';
 import { defaultRuleName } from '@/domain/alerts/describe';
 import { audienceSchema, triggerSchema } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
@@ -38,7 +41,9 @@ import { CoverageNotice } from './CoverageNotice';
 import { useCoverage, useGroupRules } from './useGroupRules';
 
 const formSchema = z.object({
-  trigger: triggerSchema.extend({ name: textField(120) }),
+  trigger: triggerSchema
+    .extend({ name: textField(120), only_while: groupRuleSchema.shape.only_while })
+    .superRefine(checkClearThreshold),
   /** Null until it is edited, as the default changes once the senders are known. */
   audience: audienceSchema.nullable(),
   setting: groupRuleSchema.pick({ quantity: true, unit: true, enabled: true }),
@@ -66,13 +71,15 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
   const [quantities] = useState(() => quantityOptions(group.id));
   const commonest = quantities[0].value;
   const start: z.input<typeof formSchema> = {
-    trigger: rule ?? {
-      name: '',
-      condition: 'below',
-      threshold: blankThreshold(commonest),
-      duration_s: 0,
-      severity: 'warning',
-    },
+    trigger: rule
+      ? { ...rule, name: rule.name === defaultRuleName(rule, watchedBy(rule)) ? '' : rule.name }
+      : {
+          name: '',
+          condition: 'below',
+          threshold: blankThreshold(commonest),
+          duration_s: 0,
+          severity: 'warning',
+        },
     audience: rule ?? null,
     setting: rule?.quantity
       ? rule
@@ -89,13 +96,23 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
   const { field: trigger } = useController({ control: form.control, name: 'trigger' });
   const { field: audience } = useController({ control: form.control, name: 'audience' });
   const { field: setting } = useController({ control: form.control, name: 'setting' });
-  const coverage = useCoverage(group.id, { ...setting.value, condition: trigger.value.condition });
+  const { condition, only_while: onlyWhile } = trigger.value;
+  const coverage = useCoverage(group.id, { ...setting.value, condition, only_while: onlyWhile });
   const watched = watchedBy(setting.value);
+  const inUnit = (quantity: Quantity): { quantity: Quantity; unit: string } => ({
+    quantity,
+    unit: onlyWhile?.quantity === quantity ? onlyWhile.unit : QUANTITIES[quantity][units],
+  });
 
   function changeQuantity(quantity: Quantity): void {
     if (quantity === setting.value.quantity) return;
     setting.onChange({ ...setting.value, quantity, unit: QUANTITIES[quantity][units] });
-    trigger.onChange({ ...trigger.value, threshold: blankThreshold(quantity) });
+    trigger.onChange({
+      ...trigger.value,
+      threshold: blankThreshold(quantity),
+      clear_threshold: null,
+      only_while: onlyWhile?.quantity === quantity ? null : onlyWhile,
+    });
   }
 
   return (
@@ -104,12 +121,32 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
       title={`Rule for ${group.name}`}
       actions={rule && <IconButton icon="delete-outline" label="Delete rule" onPress={() => setDeleting(true)} />}
     >
+      <RuleSummary
+        title="On each member"
+        trigger={trigger.value}
+        watched={watched}
+        other={watchedBy(onlyWhile)}
+        policy={audience.value ?? defaultAudience}
+      />
       <TriggerFields
         value={trigger.value}
         onChange={trigger.onChange}
         measure={watched}
         errors={form.formState.errors.trigger}
         defaultName={defaultRuleName(trigger.value, watched)}
+        onlyWhileFields={
+          <OnlyWhileFields
+            choices={quantities
+              .filter(({ value }) => value !== setting.value.quantity)
+              .map(({ value }) => ({ id: value, watched: watchedBy(inUnit(value)) }))}
+            chosenId={onlyWhile?.quantity}
+            test={onlyWhile}
+            error={form.formState.errors.trigger?.only_while?.threshold?.message}
+            onChange={(choice) =>
+              trigger.onChange({ ...trigger.value, only_while: choice && { ...inUnit(choice.id), ...choice.test } })
+            }
+          />
+        }
       >
         <Select
           label="Quantity"
@@ -119,7 +156,7 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
         />
         <CoverageNotice {...coverage} />
       </TriggerFields>
-      {trigger.value.condition === 'offline' && coverage.unfit.length > 0 && <CoverageNotice {...coverage} />}
+      {condition === 'offline' && coverage.unfit.length > 0 && <CoverageNotice {...coverage} />}
       <SectionHeader title="Who is told" />
       <AudienceFields value={audience.value ?? defaultAudience} onChange={audience.onChange} />
       {rule && (

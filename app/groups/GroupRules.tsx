@@ -22,7 +22,7 @@ function RuleRow({ rule }: { rule: MaybePending<GroupRule> }): ReactNode {
   const tone = SEVERITY_TONES[rule.severity];
   const reach = `on ${unfit.length > 0 ? `${withThousands(members - unfit.length)} of ` : ''}${countOf(members, 'device')}`;
   const detail = [
-    describeTrigger(rule, watchedBy(rule), useUnits()),
+    describeTrigger(rule, watchedBy(rule), useUnits(), watchedBy(rule.only_while)),
     rule.enabled ? reach : 'turned off',
     rule.pending && 'pending',
   ];

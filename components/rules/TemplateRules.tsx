@@ -12,16 +12,17 @@ import { Icon } from '../ui/Icon';
 import { Card } from '../ui/Layout';
 import { IconTile, ListRow } from '../ui/ListRow';
 import { TONE_ICONS } from '../ui/States';
+import { OnlyWhileFields } from './OnlyWhileFields';
 import { TriggerFields } from './TriggerFields';
 
 interface RuleDialogProps {
   rule: TemplateRule;
-  channel: ChannelDraft | undefined;
+  channels: ChannelDraft[];
   /** With the rule as edited, or with none to leave it out. */
   onDone(...rules: TemplateRule[]): void;
 }
 
-function RuleDialog({ rule, channel, onDone }: RuleDialogProps): ReactNode {
+function RuleDialog({ rule, channels, onDone }: RuleDialogProps): ReactNode {
   const [draft, setDraft] = useState(rule);
   const { data: valid, error } = templateRuleSchema.safeParse(draft);
   const errors = Object.fromEntries(error?.issues.map(({ path, message }) => [path[0], { message }]) ?? []);
@@ -33,11 +34,22 @@ function RuleDialog({ rule, channel, onDone }: RuleDialogProps): ReactNode {
   );
   return (
     <Dialog title={rule.name} onClose={() => onDone(valid ?? rule)} footer={footer}>
-      <TriggerFields
+      <TriggerFields<TemplateRule>
         value={draft}
-        measure={channel}
+        measure={channels.find(({ key }) => key === rule.channel)}
         errors={errors}
-        onChange={(trigger) => setDraft({ ...draft, ...trigger })}
+        onChange={setDraft}
+        onlyWhileFields={
+          <OnlyWhileFields
+            choices={channels
+              .filter(({ key }) => key !== rule.channel)
+              .map((watched) => ({ id: watched.key, watched }))}
+            chosenId={draft.only_while?.channel}
+            test={draft.only_while}
+            error={errors.only_while?.message}
+            onChange={(choice) => setDraft({ ...draft, only_while: choice && { channel: choice.id, ...choice.test } })}
+          />
+        }
       />
     </Dialog>
   );
@@ -53,7 +65,7 @@ interface TemplateRulesProps {
 export function TemplateRules({ channels, rules, onChange }: TemplateRulesProps): ReactNode {
   const units = useUnits();
   const [edited, setEdited] = useState<number>();
-  const channelOf = (rule: TemplateRule): ChannelDraft | undefined => channels.find(({ key }) => key === rule.channel);
+  const channelOf = (key?: string | null): ChannelDraft | undefined => channels.find((channel) => channel.key === key);
   function replaceEdited(...replacement: TemplateRule[]): void {
     onChange(rules.flatMap((rule, index) => (index === edited ? replacement : rule)));
     setEdited(undefined);
@@ -66,14 +78,12 @@ export function TemplateRules({ channels, rules, onChange }: TemplateRulesProps)
           key={index}
           leading={<IconTile name={TONE_ICONS[SEVERITY_TONES[rule.severity]]} colour={SEVERITY_TONES[rule.severity]} />}
           title={rule.name}
-          detail={describeTrigger(rule, channelOf(rule), units)}
+          detail={describeTrigger(rule, channelOf(rule.channel), units, channelOf(rule.only_while?.channel))}
           trailing={<Icon name="pencil" size={18} colour="muted" />}
           onPress={() => setEdited(index)}
         />
       ))}
-      {edited !== undefined && (
-        <RuleDialog rule={rules[edited]} channel={channelOf(rules[edited])} onDone={replaceEdited} />
-      )}
+      {edited !== undefined && <RuleDialog rule={rules[edited]} channels={channels} onDone={replaceEdited} />}
     </Card>
   );
 }

@@ -99,6 +99,7 @@ export const SIGNALS: Record<string, Signal> = {
   pump: (moment) => ({
     running: 1,
     pressure: 480 + 70 * moment.trait + 15 * drift(moment, 4),
+    flow: 55 + 20 * moment.trait + drift(moment, 5),
     vibration: 2.2 + moment.trait + 0.3 * drift(moment, 2),
     temperature: 48 + 9 * warmth(moment) + drift(moment, 3),
     fault: 0,

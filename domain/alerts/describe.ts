@@ -4,7 +4,8 @@ import { formatInterval, formatNumber, formatValue, withThousands, withUnit } fr
 import type { Measure } from '../measures/quantities';
 import type { UnitSystem } from '../measures/units';
 import { inBreach } from '../monitor/progress';
-import type { Alert, Trigger } from './schemas';
+import { describeSchedule } from './schedule';
+import type { Alert, LevelTest, Trigger } from './schemas';
 import { thresholdScale } from './thresholds';
 
 /** What a rule watches: a channel, or for a group's rule a quantity. */
@@ -14,7 +15,7 @@ type Test = Pick<Trigger, 'condition' | 'threshold'>;
 
 export function watchedChannel(
   device: Pick<DeviceProfile, 'channels'> | undefined,
-  channelId: string | null,
+  channelId: string | null | undefined,
 ): ChannelSpec | undefined {
   const { slot } = splitChannelId(channelId ?? '');
   return device?.channels.find((channel) => channel.slot === slot);
@@ -31,33 +32,57 @@ function watchedState(test: Test, measure: Measure | undefined): string | undefi
   return breaching.length === 1 ? formatValue(breaching[0], measure, 'metric').toLowerCase() : undefined;
 }
 
+function describeLevel(level: number, { condition }: Test, measure: Measure | undefined, units: UnitSystem): string {
+  const { toShown, unit } = thresholdScale(condition, measure, units);
+  return withUnit(Number.isNaN(level) ? '…' : withThousands(toShown(level)), unit);
+}
+
 /** "below 20 %", "falling faster than 2 °C per hour", "stopped". */
 function describeTest(test: Test, measure: Measure | undefined, units: UnitSystem): string {
   const { condition, threshold } = test;
-  const { toShown, unit } = thresholdScale(condition, measure, units);
-  const amount = (stored: number): string =>
-    withUnit(Number.isNaN(stored) ? '…' : withThousands(toShown(stored)), unit);
+  const amount = (level: number): string => describeLevel(level, test, measure, units);
   if (condition === 'rate_change')
     return `${threshold < 0 ? 'falling' : 'rising'} faster than ${amount(Math.abs(threshold))}`;
   return watchedState(test, measure) ?? `${condition} ${amount(threshold)}`;
 }
 
-/** "Soil moisture is below 20 % for 5 min". */
-export function describeTrigger(
-  trigger: Test & Pick<Trigger, 'duration_s'>,
-  watched: Watched | undefined,
-  units: UnitSystem,
-): string {
-  if (trigger.condition === 'offline') return 'The device stops reporting';
-  const lasting = trigger.duration_s > 0 ? ` for ${formatInterval(trigger.duration_s)}` : '';
+type Described = Omit<Trigger, 'name' | 'severity'> & { only_while?: LevelTest | null };
+
+function describeClause(test: Test, watched: Watched | undefined, units: UnitSystem): string {
   const subject = watchedLabel(watched) === 'Running' ? 'The device' : watchedLabel(watched);
-  return `${subject} is ${describeTest(trigger, watched, units)}${lasting}`;
+  return `${subject} is ${describeTest(test, watched, units)}`;
 }
 
-/** "When soil moisture is below 20 % for 5 min, open a critical alert." */
-export function describeRule(trigger: Trigger, watched: Watched | undefined, units: UnitSystem): string {
+/** "Flow is below 0.1 L/s for 5 min while the device is running". `other` is what "Only while" looks at. */
+export function describeTrigger(
+  trigger: Described,
+  watched: Watched | undefined,
+  units: UnitSystem,
+  other?: Watched,
+): string {
+  const { only_while: onlyWhile, duration_s: duration } = trigger;
+  const parts =
+    trigger.condition === 'offline'
+      ? ['The device stops reporting']
+      : [
+          describeClause(trigger, watched, units),
+          duration > 0 && `for ${formatInterval(duration)}`,
+          onlyWhile && `while ${midSentence(describeClause(onlyWhile, other, units))}`,
+        ];
+  return [...parts, describeSchedule(trigger.schedule)].filter(Boolean).join(' ');
+}
+
+/** "When soil moisture is below 20 % for 5 min, open a critical alert. It clears at 22 %." */
+export function describeRule(
+  trigger: Described & Pick<Trigger, 'severity'>,
+  watched: Watched | undefined,
+  units: UnitSystem,
+  other?: Watched,
+): string {
   const alert = `${trigger.severity === 'info' ? 'an' : 'a'} ${trigger.severity} alert`;
-  return `When ${midSentence(describeTrigger(trigger, watched, units))}, open ${alert}.`;
+  const opening = `When ${midSentence(describeTrigger(trigger, watched, units, other))}, open ${alert}.`;
+  if (trigger.condition === 'offline' || typeof trigger.clear_threshold !== 'number') return opening;
+  return `${opening} It clears at ${describeLevel(trigger.clear_threshold, trigger, watched, units)}.`;
 }
 
 /** What was measured when the alert opened: "17.8 %, below 20 %". */
@@ -90,4 +115,13 @@ export function defaultRuleName(test: Test, watched: Watched | undefined): strin
   const state = watchedState(test, watched);
   if (state) return `${label === 'Running' ? 'Device' : label} ${state}`;
   return `${test.condition === 'above' ? 'High' : 'Low'} ${midSentence(label)}`;
+}
+
+/** A name that nobody typed follows the rule, so that a rule turned round is not called "Low" at 104 °F. */
+export function nameAfterEdit(
+  before: Test & { name: string; watched: Watched | undefined },
+  after: Test & { name: string; watched: Watched | undefined },
+): string {
+  const isAutomatic = after.name === before.name && before.name === defaultRuleName(before, before.watched);
+  return isAutomatic ? defaultRuleName(after, after.watched) : after.name;
 }

@@ -1,8 +1,17 @@
+import { uniq } from 'es-toolkit';
+
 import { formatInterval } from '../measures/format';
 import { listOf } from '../names';
-import { DEFAULT_REPEAT_S, SENDERS, WAY_INFO, type Audience, type Reach, type Recipient, type Sender } from './schemas';
-
-type Told = Pick<Audience, 'notify' | 'recipient_user_ids'>;
+import {
+  DEFAULT_REPEAT_S,
+  SENDERS,
+  WAY_INFO,
+  type Audience,
+  type Reach,
+  type Recipient,
+  type Recipients,
+  type Sender,
+} from './schemas';
 
 const MISSING_ADDRESS: Record<Sender, string> = {
   push: 'has no phone registered for push',
@@ -15,8 +24,13 @@ export function sendersOf({ notify }: Pick<Audience, 'notify'>): Sender[] {
   return SENDERS.filter((way) => notify.includes(way));
 }
 
-function peopleOf(audience: Told, { recipients }: Reach): Recipient[] {
-  return recipients.filter(({ id }) => audience.recipient_user_ids.includes(id));
+/** Everybody whom a rule may tell, at once or later. */
+export function recipientIdsOf(policy: Audience): string[] {
+  return [policy, ...(policy.escalation ?? [])].flatMap((step) => step.recipient_user_ids);
+}
+
+function peopleOf({ recipient_user_ids: ids }: Recipients, { recipients }: Reach): Recipient[] {
+  return recipients.filter(({ id }) => ids.includes(id));
 }
 
 /** Without a site, as for a group's rule, everyone passes. */
@@ -35,15 +49,15 @@ export function notSetUp(way: Sender): string {
 }
 
 /** The recipients who would get a message, provided that they see the device's site. */
-export function reachedBy(audience: Told, reach: Reach): Recipient[] {
-  const ways = sendersOf(audience).filter((way) => reach.senders[way]);
-  return peopleOf(audience, reach).filter((person) => ways.some((way) => !obstacleOf(person, way)));
+export function reachedBy(recipients: Recipients, reach: Reach): Recipient[] {
+  const ways = sendersOf(recipients).filter((way) => reach.senders[way]);
+  return peopleOf(recipients, reach).filter((person) => ways.some((way) => !obstacleOf(person, way)));
 }
 
-export function audienceWarnings(audience: Told, reach: Reach, siteId?: string): string[] {
-  const ways = sendersOf(audience);
+function warningsOf(recipients: Recipients, reach: Reach, siteId?: string): string[] {
+  const ways = sendersOf(recipients);
   if (ways.length === 0) return [];
-  const people = peopleOf(audience, reach);
+  const people = peopleOf(recipients, reach);
   const ofPeople = people.flatMap((person) => {
     if (!seesSite(person, siteId)) return `${person.name} cannot see this site and will be skipped.`;
     return ways.flatMap((way) => {
@@ -58,6 +72,11 @@ export function audienceWarnings(audience: Told, reach: Reach, siteId?: string):
   ];
 }
 
+export function audienceWarnings(policy: Audience, reach: Reach, siteId?: string): string[] {
+  const steps = (policy.escalation ?? []).filter((step) => step.recipient_user_ids.length > 0);
+  return uniq([policy, ...steps].flatMap((recipients) => warningsOf(recipients, reach, siteId)));
+}
+
 /** Its maker, by the senders that are set up. Calls are never a default, and SMS only for someone with a phone. */
 export function defaultAudience(userId: string | undefined, reach: Reach | undefined): Audience {
   const hasPhone = reach?.recipients.some(({ id, has_address: has }) => id === userId && has.sms);
@@ -69,11 +88,24 @@ export function defaultAudience(userId: string | undefined, reach: Reach | undef
   };
 }
 
-/** "Tell Ana and Ben by push and email, and again every 1 h until someone responds." */
-export function describeAudience(audience: Audience, reach: Reach): string {
-  const ways = sendersOf(audience).map((way) => WAY_INFO[way].noun);
-  const names = peopleOf(audience, reach).map(({ name }) => name);
-  if (ways.length === 0 || names.length === 0) return 'Tell nobody outside the app.';
-  const who = names.length > 3 ? `${names.length} people` : listOf(names);
-  return `Tell ${who} by ${listOf(ways)}, and again every ${formatInterval(audience.repeat_s)} until someone responds.`;
+/** "Ana and Ben by push and email". */
+function describeRecipients(recipients: Recipients, reach: Reach): string | undefined {
+  const ways = sendersOf(recipients).map((way) => WAY_INFO[way].noun);
+  const names = peopleOf(recipients, reach).map(({ name }) => name);
+  if (ways.length === 0 || names.length === 0) return undefined;
+  return `${names.length > 3 ? `${names.length} people` : listOf(names)} by ${listOf(ways)}`;
+}
+
+/** "Tell Ana by push, and again every 1 h until someone responds. If nobody answers in 10 min, also tell Ben by SMS." */
+export function describeAudience(policy: Audience, reach: Reach): string {
+  const first = describeRecipients(policy, reach);
+  const period = (seconds: number): string => (Number.isNaN(seconds) ? '…' : formatInterval(seconds));
+  const steps = (policy.escalation ?? []).flatMap((step) => {
+    const later = describeRecipients(step, reach);
+    return later ? `If nobody answers in ${period(step.after_s)}, also tell ${later}.` : [];
+  });
+  const opening = first
+    ? `Tell ${first}, and again every ${period(policy.repeat_s)} until someone responds.`
+    : `Tell nobody outside the app${steps.length > 0 ? ' at first' : ''}.`;
+  return [opening, ...steps].join(' ');
 }

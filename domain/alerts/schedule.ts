@@ -1,6 +1,9 @@
 import * as z from 'zod';
 
+import { listOf } from '../names';
 import { HOUR, instantOfWallClock, zoneOffset } from '../time';
+
+export const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 const hourField = z.number().int().min(0).max(23);
 
@@ -37,4 +40,28 @@ export function nextScheduledTime(schedule: Schedule | null | undefined, time: n
     else if (!includesHour(schedule, date.getUTCHours())) candidate = (Math.floor(candidate / HOUR) + 1) * HOUR;
     else return candidate === wallClock ? time : instantOfWallClock(candidate, timeZone);
   }
+}
+
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
+
+/** "Mar and Nov to Jan". Nothing for the whole year, in which no run of months has a start. */
+function describeMonths(months: number[]): string {
+  const includes = (index: number): boolean => months.includes(((index + 12) % 12) + 1);
+  const runs = MONTH_NAMES.flatMap((name, first) => {
+    if (!includes(first) || includes(first - 1)) return [];
+    let last = first;
+    while (includes(last + 1)) last++;
+    return last === first ? name : `${name} to ${MONTH_NAMES[last % 12]}`;
+  });
+  return listOf(runs);
+}
+
+/** "between 22:00 and 06:00 in Sep to Nov". */
+export function describeSchedule(schedule: Schedule | null | undefined): string {
+  const { hours, months = [] } = schedule ?? {};
+  const season = describeMonths(months);
+  const parts = [hours && `between ${formatHour(hours.from)} and ${formatHour(hours.to)}`, season && `in ${season}`];
+  return parts.filter(Boolean).join(' ');
 }

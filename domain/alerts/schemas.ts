@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { channelIdField } from '../devices/channelId';
 import { idField, nameField, textField, timeField } from '../fields';
+import { scheduleSchema } from './schedule';
 
 export const CONDITIONS = ['above', 'below', 'rate_change', 'offline'] as const;
 export type Condition = (typeof CONDITIONS)[number];
@@ -28,15 +29,35 @@ export const WAY_INFO = {
 export const ALERT_STATES = ['active', 'acknowledged', 'snoozed', 'resolved'] as const;
 export type AlertState = (typeof ALERT_STATES)[number];
 
-const MIN_REPEAT_S = 300;
+export const MIN_REPEAT_S = 300;
 export const DEFAULT_REPEAT_S = 3600;
 export const MAX_PERIOD_S = 31 * 86_400;
+export const MAX_ESCALATION_STEPS = 10;
 
-/** Who is told and how. Every way of making a rule asks for this. */
-export const audienceSchema = z.object({
+const periodField = z.number('Enter a length of time').int().min(0).max(MAX_PERIOD_S, 'Use at most 31 days');
+
+/** People, and the ways in which they are told. */
+const recipientsSchema = z.object({
   notify: z.array(z.enum(NOTIFY_WAYS)).max(NOTIFY_WAYS.length),
   recipient_user_ids: z.array(idField).max(200),
-  repeat_s: z.number().int().min(MIN_REPEAT_S, 'Repeat no more often than every 300 s').max(MAX_PERIOD_S),
+});
+export type Recipients = z.infer<typeof recipientsSchema>;
+
+const escalationStepSchema = z.object({
+  after_s: periodField.describe("Counted from the alert's opening. A snooze or maintenance pauses the count"),
+  notify: recipientsSchema.shape.notify.min(1, 'Choose at least one way'),
+  recipient_user_ids: recipientsSchema.shape.recipient_user_ids.min(1, 'Choose at least one person'),
+});
+export type EscalationStep = z.infer<typeof escalationStepSchema>;
+
+/** Who is told and how. Every way of making a rule asks for this. */
+export const audienceSchema = recipientsSchema.extend({
+  repeat_s: periodField.min(MIN_REPEAT_S, 'Repeat no more often than every 300 s'),
+  escalation: z
+    .array(escalationStepSchema)
+    .max(MAX_ESCALATION_STEPS)
+    .optional()
+    .describe('Who else is told while nobody acknowledges the alert'),
 });
 export type Audience = z.infer<typeof audienceSchema>;
 
@@ -45,16 +66,32 @@ export const triggerSchema = z.object({
   name: nameField,
   condition: z.enum(CONDITIONS),
   threshold: z.number('Enter a number'),
-  duration_s: z.number().int().min(0).max(MAX_PERIOD_S),
+  clear_threshold: z
+    .number('Enter a number')
+    .nullish()
+    .describe('The alert resolves once the value has reached this. Without it, at the threshold'),
+  duration_s: periodField,
+  schedule: scheduleSchema.nullish().describe("The site's months and hours in which alerts may open"),
   severity: z.enum(SEVERITIES),
 });
 export type Trigger = z.infer<typeof triggerSchema>;
+
+/** The part of "Only while" that rules, group rules and templates share. Each names the channel in its own way. */
+export const levelTestSchema = z.object({
+  condition: z.enum(['above', 'below']),
+  threshold: triggerSchema.shape.threshold,
+});
+export type LevelTest = z.infer<typeof levelTestSchema>;
 
 export const ruleSchema = z.object({
   id: idField,
   device_id: idField,
   channel_id: channelIdField.nullable(),
   group_rule_id: idField.nullable().describe('Set when a group gave the device this rule'),
+  only_while: levelTestSchema
+    .extend({ channel_id: channelIdField })
+    .nullish()
+    .describe('Alerts open only while this other channel of the device is above or below a threshold'),
   enabled: z.boolean(),
   ...triggerSchema.shape,
   ...audienceSchema.shape,
@@ -66,7 +103,7 @@ export const alertSchema = z.object({
   rule_id: idField.nullable(),
   device_id: idField,
   channel_id: channelIdField.nullable(),
-  ...triggerSchema.omit({ duration_s: true }).shape,
+  ...triggerSchema.pick({ name: true, condition: true, threshold: true, severity: true }).shape,
   state: z.enum(ALERT_STATES),
   opened_at: timeField,
   value: z.number().nullable(),

@@ -1,3 +1,4 @@
+import { proposedClearThreshold } from '../alerts/clearing';
 import type { Severity } from '../alerts/schemas';
 import { STATE_THRESHOLD } from '../alerts/thresholds';
 import { QUANTITIES, type Quantity } from '../measures/quantities';
@@ -30,13 +31,18 @@ function template(
   channels: (Quantity | ChannelDraft)[],
   ...rules: TemplateRule[]
 ): Omit<Template, 'use'> {
+  const drafts = channels.map((channel) => (typeof channel === 'string' ? measured(channel) : channel));
+  function withClearThreshold(rule: TemplateRule): TemplateRule {
+    const watched = drafts.find(({ key }) => key === rule.channel);
+    return { clear_threshold: proposedClearThreshold(rule, watched, 'metric'), ...rule };
+  }
   return {
     id,
     name,
     type,
     expected_interval_s: everyMinutes * 60,
-    channels: channels.map((channel) => (typeof channel === 'string' ? measured(channel) : channel)),
-    rules: [...rules, NOT_REPORTING],
+    channels: drafts,
+    rules: [...rules.map(withClearThreshold), NOT_REPORTING],
   };
 }
 
@@ -44,6 +50,11 @@ const BATTERY = measured('battery_level', 'Battery');
 const FAULT = onOff('fault', 'Fault');
 const LOW_BATTERY = rule('Low battery', 'warning', ['battery_level', 'below', 20], 60);
 const EQUIPMENT_FAILURE = rule('Equipment failure', 'critical', ['fault', 'above', STATE_THRESHOLD], 0);
+const NO_FLOW: TemplateRule = {
+  ...rule('Running with no flow', 'critical', ['flow', 'below', 0.1], 5),
+  clear_threshold: 0.2,
+  only_while: { channel: 'running', condition: 'above', threshold: STATE_THRESHOLD },
+};
 
 const BY_USE: Partial<Record<Use, Omit<Template, 'use'>[]>> = {
   agriculture: [
@@ -68,6 +79,7 @@ const BY_USE: Partial<Record<Use, Omit<Template, 'use'>[]>> = {
       ['running', 'flow', 'pressure', measured('current', 'Motor current'), FAULT],
       EQUIPMENT_FAILURE,
       rule('Abnormal operation', 'warning', ['pressure', 'above', 700], 5),
+      NO_FLOW,
     ),
   ],
   environmental: [
@@ -95,9 +107,10 @@ const BY_USE: Partial<Record<Use, Omit<Template, 'use'>[]>> = {
   industrial: [
     template(
       ['pump', 'Pump', 'pump', 1],
-      ['running', 'pressure', 'vibration', measured('temperature', 'Bearing temperature'), FAULT],
+      ['running', 'pressure', 'vibration', measured('temperature', 'Bearing temperature'), FAULT, 'flow'],
       EQUIPMENT_FAILURE,
       rule('Abnormal operation', 'warning', ['vibration', 'above', 7.1], 5),
+      NO_FLOW,
     ),
     template(
       ['flow_meter', 'Flow meter', 'sensor', 5],

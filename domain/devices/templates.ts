@@ -1,16 +1,26 @@
 import * as z from 'zod';
 
-import { triggerSchema, type Trigger } from '../alerts/schemas';
+import { checkClearThreshold } from '../alerts/clearing';
+import { levelTestSchema, triggerSchema, type Trigger } from '../alerts/schemas';
+import { levelsInNewUnit, thresholdInNewUnit } from '../alerts/thresholds';
 import { nameField } from '../fields';
-import { QUANTITIES, type Measure } from '../measures/quantities';
-import { convertValue } from '../measures/units';
+import type { OnlyWhile } from '../monitor/state';
 import { USE_NAMES } from '../sites/uses';
 import { channelDraftSchema, type ChannelDraft } from './channels';
-import { channelSpecSchema, DEVICE_TYPE_NAMES, intervalField } from './schemas';
+import { channelSpecSchema, DEVICE_TYPE_NAMES, intervalField, type ChannelSpec } from './schemas';
 
-export const templateRuleSchema = triggerSchema.extend({
-  channel: channelSpecSchema.shape.key.nullable().describe('The key of the watched channel; null for an offline rule'),
-});
+export const templateRuleSchema = triggerSchema
+  .extend({
+    channel: channelSpecSchema.shape.key
+      .nullable()
+      .describe('The key of the watched channel; null for an offline rule'),
+    only_while: levelTestSchema.extend({ channel: channelSpecSchema.shape.key }).nullish(),
+  })
+  .superRefine(checkClearThreshold)
+  .refine(({ channel, only_while: onlyWhile }) => onlyWhile?.channel !== channel, {
+    path: ['only_while', 'channel'],
+    error: 'Choose another channel than the one that is watched',
+  });
 export type TemplateRule = z.infer<typeof templateRuleSchema>;
 
 export const templateRulesField = z.array(templateRuleSchema).max(200);
@@ -35,17 +45,37 @@ export const NOT_REPORTING: TemplateRule = {
   severity: 'warning',
 };
 
-/** The threshold that means the same once its channel has another unit: frost below 2 °C is frost below 35.6 °F. */
-export function thresholdInNewUnit(
-  { condition, threshold }: Pick<Trigger, 'condition' | 'threshold'>,
-  before: Measure,
-  after: Measure,
-): number {
-  if (!after.quantity || before.unit === after.unit) return threshold;
-  const { dimension } = QUANTITIES[after.quantity];
-  const [converted, zero] = [threshold, 0].map((value) => convertValue(value, dimension, before.unit, after.unit));
-  if (converted === null || zero === null) return threshold;
-  return Number((condition === 'rate_change' ? converted - zero : converted).toFixed(6));
+/** The rule moved to the counterparts of its channels, and into their units. Undefined if one has no counterpart. */
+export function ruleOnChannels(
+  rule: TemplateRule,
+  channels: ChannelDraft[],
+  counterpartOf: (channel: ChannelDraft) => ChannelDraft | undefined,
+): TemplateRule | undefined {
+  if (rule.channel === null) return rule;
+  const [watched, other] = [rule.channel, rule.only_while?.channel].map((key) => {
+    const before = channels.find((channel) => channel.key === key);
+    const after = before && counterpartOf(before);
+    return before && after && { before, after };
+  });
+  if (!watched) return undefined;
+  const moved = { ...rule, channel: watched.after.key, ...levelsInNewUnit(rule, watched.before, watched.after) };
+  if (!rule.only_while) return moved;
+  if (!other) return undefined;
+  const threshold = thresholdInNewUnit(rule.only_while, other.before, other.after);
+  return { ...moved, only_while: { ...rule.only_while, channel: other.after.key, threshold } };
+}
+
+/** The rule as a device stores it, with slots in place of keys. Undefined if the device lacks one of its channels. */
+export function slottedRule(
+  { channel, only_while: onlyWhile, ...trigger }: TemplateRule,
+  channels: Pick<ChannelSpec, 'key' | 'slot'>[],
+): (Trigger & { slot: number | null; only_while?: OnlyWhile }) | undefined {
+  if (trigger.condition === 'offline') return { slot: null, ...trigger };
+  const [watched, other] = [channel, onlyWhile?.channel].map((key) => channels.find((each) => each.key === key));
+  if (!watched) return undefined;
+  if (!onlyWhile) return { slot: watched.slot, ...trigger };
+  const { condition, threshold } = onlyWhile;
+  return other && { slot: watched.slot, only_while: { slot: other.slot, condition, threshold }, ...trigger };
 }
 
 /** Rules that are not saved yet, once one of their channels has been changed or, without `after`, removed. */
@@ -55,7 +85,12 @@ export function rulesAfterChannelEdit(
   after?: ChannelDraft,
 ): TemplateRule[] {
   return rules.flatMap((rule) => {
-    if (rule.channel !== before.key) return rule;
-    return after ? { ...rule, channel: after.key, threshold: thresholdInNewUnit(rule, before, after) } : [];
+    const { channel, only_while: onlyWhile } = rule;
+    if (channel !== before.key && onlyWhile?.channel !== before.key) return rule;
+    if (!after) return [];
+    if (channel === before.key || !onlyWhile)
+      return { ...rule, channel: after.key, ...levelsInNewUnit(rule, before, after) };
+    const threshold = thresholdInNewUnit(onlyWhile, before, after);
+    return { ...rule, only_while: { ...onlyWhile, channel: after.key, threshold } };
   });
 }

@@ -1,7 +1,9 @@
 import type { Watched } from '../alerts/describe';
+import { levelsInNewUnit, thresholdInNewUnit } from '../alerts/thresholds';
 import type { ChannelSpec } from '../devices/schemas';
 import { QUANTITIES } from '../measures/quantities';
-import { convertValue } from '../measures/units';
+import { findUnit } from '../measures/units';
+import type { OnlyWhile } from '../monitor/state';
 import type { Group, GroupRule } from './schemas';
 
 /** Its own alerts would move a device out of the group, which would take the rule away and close them again. */
@@ -12,42 +14,67 @@ export function canCarryRules({ filter }: Pick<Group, 'filter'>): boolean {
   return !filter?.statuses?.length;
 }
 
-type Watch = Pick<GroupRule, 'quantity' | 'unit' | 'condition' | 'threshold'>;
+type Watch = Pick<GroupRule, 'quantity' | 'unit' | 'condition' | 'threshold' | 'clear_threshold' | 'only_while'>;
+type Measured = Pick<GroupRule, 'quantity' | 'unit'>;
 
 /** Where a group's rule lands on one device. The slot is null for a rule on the device as a whole. */
 export interface Fitting {
   slot: number | null;
   threshold: number;
+  clear_threshold: number | null;
+  only_while: OnlyWhile | null;
 }
 
-export function fittingsOf(
-  { quantity, unit, condition, threshold }: Watch,
-  channels: readonly ChannelSpec[],
-): Fitting[] {
-  if (condition === 'offline') return [{ slot: null, threshold: 0 }];
-  return channels.flatMap((channel) => {
-    if (!quantity || channel.quantity !== quantity) return [];
-    if (QUANTITIES[quantity].dimension === 'none') return [{ slot: channel.slot, threshold }];
-    const [value, zero] = [threshold, 0].map((amount) =>
-      convertValue(amount, QUANTITIES[quantity].dimension, unit, channel.unit),
-    );
-    if (value === null || zero === null) return [];
-    // A fall of 5 °C is a fall of 9 °F. Rounding keeps 0 °C at exactly 32 °F, as the comparison is strict.
-    const converted = condition === 'rate_change' ? value - zero : value;
-    return [{ slot: channel.slot, threshold: Number(converted.toFixed(9)) }];
-  });
+/** The channels of the quantity whose unit is known. */
+function comparableChannels({ quantity }: Measured, channels: readonly ChannelSpec[]): ChannelSpec[] {
+  if (!quantity) return [];
+  const { dimension } = QUANTITIES[quantity];
+  return channels.filter(
+    (channel) => channel.quantity === quantity && (dimension === 'none' || findUnit(dimension, channel.unit)),
+  );
 }
 
-/** Why a member cannot have the rule, or null when it can. */
-export function whyUnfit(rule: Watch, channels: readonly ChannelSpec[], sharedBy: string | null): string | null {
-  if (sharedBy !== null) return `Belongs to ${sharedBy}`;
-  if (!rule.quantity || fittingsOf(rule, channels).length > 0) return null;
-  const channel = channels.find(({ quantity }) => quantity === rule.quantity);
-  if (!channel) return `Has no channel for ${QUANTITIES[rule.quantity].label}`;
+export function fittingsOf(rule: Watch, channels: readonly ChannelSpec[]): Fitting[] {
+  if (rule.condition === 'offline') return [{ slot: null, threshold: 0, clear_threshold: null, only_while: null }];
+  let onlyWhile: OnlyWhile | null = null;
+  if (rule.only_while) {
+    const others = comparableChannels(rule.only_while, channels);
+    if (others.length !== 1) return [];
+    const threshold = thresholdInNewUnit(rule.only_while, rule.only_while, others[0]);
+    onlyWhile = { slot: others[0].slot, condition: rule.only_while.condition, threshold };
+  }
+  return comparableChannels(rule, channels).map((channel) => ({
+    slot: channel.slot,
+    only_while: onlyWhile,
+    ...levelsInNewUnit(rule, rule, channel),
+  }));
+}
+
+function whyNotMeasured(measured: Measured, channels: readonly ChannelSpec[]): string | null {
+  if (!measured.quantity || comparableChannels(measured, channels).length > 0) return null;
+  const channel = channels.find(({ quantity }) => quantity === measured.quantity);
+  if (!channel) return `Has no channel for ${QUANTITIES[measured.quantity].label}`;
   return channel.unit ? `The unit “${channel.unit}” of ${channel.label} is unknown` : `${channel.label} has no unit`;
 }
 
+/** Why a member cannot have the rule, or null when it can. */
+export function whyUnfit(
+  rule: Omit<Watch, 'threshold'>,
+  channels: readonly ChannelSpec[],
+  sharedBy: string | null,
+): string | null {
+  if (sharedBy !== null) return `Belongs to ${sharedBy}`;
+  if (rule.condition === 'offline') return null;
+  const { only_while: onlyWhile } = rule;
+  if (!onlyWhile) return whyNotMeasured(rule, channels);
+  if (comparableChannels(onlyWhile, channels).length > 1)
+    return `Has several channels for ${QUANTITIES[onlyWhile.quantity].label}`;
+  return whyNotMeasured(rule, channels) ?? whyNotMeasured(onlyWhile, channels);
+}
+
 /** The quantity in the form of a channel, for the words and fields that rules share. */
-export function watchedBy({ quantity, unit }: Pick<GroupRule, 'quantity' | 'unit'>): Watched | undefined {
-  return quantity ? { quantity, unit, kind: QUANTITIES[quantity].kind, label: QUANTITIES[quantity].label } : undefined;
+export function watchedBy(measured: Measured | null | undefined): Watched | undefined {
+  if (!measured?.quantity) return undefined;
+  const { quantity, unit } = measured;
+  return { quantity, unit, kind: QUANTITIES[quantity].kind, label: QUANTITIES[quantity].label };
 }

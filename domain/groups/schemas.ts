@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { audienceSchema, triggerSchema } from '../alerts/schemas';
+import { audienceSchema, levelTestSchema, triggerSchema } from '../alerts/schemas';
 import { DEVICE_TYPE_NAMES, tagsField } from '../devices/schemas';
 import { STATUSES } from '../devices/status';
 import { idField, idListField, nameField, textField } from '../fields';
@@ -36,6 +36,10 @@ export const groupRuleSchema = z.object({
   group_id: idField,
   quantity: z.enum(QUANTITY_NAMES).nullable().describe('Null only for the condition `offline`'),
   unit: textField(20).describe("The unit of the threshold; by default the quantity's metric unit"),
+  only_while: levelTestSchema
+    .extend({ quantity: z.enum(QUANTITY_NAMES), unit: textField(20) })
+    .nullish()
+    .describe("Alerts open only while the member's channel of this quantity is above or below a threshold"),
   enabled: z.boolean(),
   ...triggerSchema.shape,
   ...audienceSchema.shape,

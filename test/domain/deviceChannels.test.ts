@@ -1,6 +1,7 @@
+import { thresholdInNewUnit } from '@/domain/alerts/thresholds';
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { completeChannel, editChannels, suggestQuantity } from '@/domain/devices/channels';
-import { rulesAfterChannelEdit, thresholdInNewUnit } from '@/domain/devices/templates';
+import { rulesAfterChannelEdit } from '@/domain/devices/templates';
 
 const station = BUILT_IN_TEMPLATES.find(({ id }) => id === 'weather_station');
 const [air] = station.channels;

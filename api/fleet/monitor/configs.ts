@@ -3,6 +3,7 @@ import { groupBy, memoize } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import type { Db } from '@/api/platform/database/types';
+import type { WatchedRule } from '@/domain/monitor/state';
 
 import { parseChannels } from '../load';
 import type { DeviceConfig } from './types';
@@ -69,6 +70,7 @@ export async function configsOf(
   const rules = await db
     .selectFrom('rules')
     .select(['id', 'device_id', 'slot', 'condition', 'threshold', 'duration_s', 'severity'])
+    .select(['clear_threshold', 'only_while', 'schedule'])
     .where('device_id', 'in', ids)
     .where('enabled', '=', 1)
     .execute();
@@ -94,13 +96,16 @@ export async function configsOf(
       subscriptions: subscriptions[row.id],
       rules: inForce
         .filter((rule) => rule.slot === null || channels.some(({ slot }) => slot === rule.slot))
-        .map(({ id, slot, condition, threshold, duration_s, severity }) => ({
+        .map(({ id, slot, condition, threshold, clear_threshold, duration_s, severity, only_while, schedule }) => ({
           id,
           slot,
           condition: shared(condition),
           threshold,
+          clear_threshold,
           duration_s,
           severity: shared(severity),
+          only_while: only_while ? (JSON.parse(only_while) as WatchedRule['only_while']) : undefined,
+          schedule: schedule ? (JSON.parse(schedule) as WatchedRule['schedule']) : undefined,
         })),
     };
     cache.set(row.id, configs[index]);

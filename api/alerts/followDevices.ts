@@ -1,0 +1,80 @@
+import { isEqual } from 'es-toolkit';
+
+import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
+import type { Tx } from '@/api/platform/database/types';
+import { levelsInNewUnit, thresholdInNewUnit } from '@/domain/alerts/thresholds';
+import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
+import type { OnlyWhile } from '@/domain/monitor/state';
+
+import { deleteRules, updateRules, type NewRule, type RuleUpdate } from './rules';
+
+interface ChannelEdit {
+  before: Pick<DeviceProfile, 'channels'>;
+  after: Pick<DeviceProfile, 'id' | 'channels'>;
+  /** In a merge: the channel that takes over the rules of those removed. */
+  heirSlot: number | undefined;
+}
+
+type Target = Required<Pick<NewRule, 'slot' | 'condition' | 'threshold' | 'clear_threshold' | 'only_while'>>;
+
+/** A merged channel's readings keep their numbers, and so do its rules: for them, only the slot changes. */
+function changeOf(slot: number, { before, after, heirSlot }: ChannelEdit): [ChannelSpec, ChannelSpec] | undefined {
+  const [old, current] = [before, after].map(({ channels }) => channels.find((channel) => channel.slot === slot));
+  if (old && current) return [old, current];
+  return old && heirSlot !== undefined ? [old, { ...old, slot: heirSlot }] : undefined;
+}
+
+/** Undefined when a channel that the rule needs is gone. */
+function targetAfter(target: Target, edit: ChannelEdit): Target | undefined {
+  if (target.slot === null) return target;
+  const watched = changeOf(target.slot, edit);
+  if (!watched) return undefined;
+  const moved = { ...target, ...levelsInNewUnit(target, ...watched), slot: watched[1].slot };
+  if (!target.only_while) return moved;
+  const other = changeOf(target.only_while.slot, edit);
+  if (!other) return undefined;
+  const onlyWhile = {
+    ...target.only_while,
+    slot: other[1].slot,
+    threshold: thresholdInNewUnit(target.only_while, ...other),
+  };
+  return { ...moved, only_while: onlyWhile.slot === moved.slot ? null : onlyWhile };
+}
+
+/** A removed channel takes its rules with it, and a threshold keeps its meaning in a new unit. */
+export async function followChannelEdits(tx: Tx, orgId: string, edits: ChannelEdit[]): Promise<void> {
+  const editsById = new Map(edits.map((edit) => [edit.after.id, edit]));
+  const rules = await tx.db
+    .selectFrom('rules')
+    .select(['id', 'device_id', 'slot', 'condition', 'threshold', 'clear_threshold', 'only_while'])
+    .where('device_id', 'in', [...editsById.keys()])
+    .where('group_rule_id', 'is', null)
+    .execute();
+  const orphans: string[] = [];
+  const updates: RuleUpdate[] = [];
+  for (const { id, device_id: deviceId, ...row } of rules) {
+    const before = { ...row, only_while: JSON.parse(row.only_while ?? 'null') as OnlyWhile | null };
+    const after = targetAfter(before, editsById.get(deviceId) as ChannelEdit);
+    if (!after) orphans.push(id);
+    else if (!isEqual(before, after)) updates.push({ id, ...after });
+  }
+  await updateRules(tx, orgId, updates);
+  await deleteRules(tx, orgId, orphans);
+}
+
+/** The hours of rules follow their site's clock. Call it after changing the time zone of these sites. */
+export async function followTimeZones(tx: Tx, siteIds: string[]): Promise<void> {
+  const scheduled = await tx.db
+    .selectFrom('devices')
+    .innerJoin('rules', 'rules.device_id', 'devices.id')
+    .select('devices.id')
+    .distinct()
+    .where('site_id', 'in', siteIds)
+    .where('schedule', 'is not', null)
+    .execute();
+  await reconfigureDevices(
+    tx,
+    scheduled.map(({ id }) => id),
+    async () => {},
+  );
+}
