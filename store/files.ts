@@ -4,12 +4,22 @@ import { shareAsync } from 'expo-sharing';
 
 import { sharingFolder } from './storage/documents';
 
+export interface PickedFile {
+  name: string;
+  size: number;
+  read(): Promise<Blob | ArrayBuffer>;
+  /** The file as `FormData` takes it. */
+  formPart: Blob;
+}
+
 /** Undefined when the user chose nothing. */
-export async function pickFile(): Promise<
-  { name: string; size: number; read(): Promise<Blob | ArrayBuffer> } | undefined
-> {
+export async function pickFile(): Promise<PickedFile | undefined> {
   const [asset] = (await getDocumentAsync()).assets ?? [];
-  return asset && { name: asset.name, size: asset.size ?? 0, read: () => new File(asset.uri).arrayBuffer() };
+  if (!asset) return undefined;
+  const { name, size = 0, uri } = asset;
+  // React Native sends a part from its address, and on Android only if it has a type.
+  const formPart = { uri, name, type: 'application/octet-stream' } as unknown as Blob;
+  return { name, size, read: () => new File(uri).arrayBuffer(), formPart };
 }
 
 /** Opens the system's share sheet. Only the last file is kept, since it can hold keys or another user's data. */

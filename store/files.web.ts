@@ -2,9 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { MINUTE } from '@/domain/time';
 
-export async function pickFile(): Promise<{ name: string; size: number; read(): Promise<Blob> } | undefined> {
+import type { PickedFile } from './files';
+
+export async function pickFile(): Promise<PickedFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
-  return file && { name: file.name, size: file.size, read: async () => file };
+  return file && { name: file.name, size: file.size, read: async () => file, formPart: file };
 }
 
 export async function saveFile(name: string, mimeType: string, content: ArrayBuffer | string): Promise<void> {

@@ -21,7 +21,7 @@ function reporter(onProgress?: OnProgress): (event: AxiosProgressEvent) => void 
 export async function request<C extends Call>(
   call: C,
   input: CallInput<C>,
-  upload?: { bytes: Blob | ArrayBuffer; onProgress?: OnProgress },
+  upload?: { bytes: Blob | ArrayBuffer | FormData; onProgress?: OnProgress },
 ): Promise<ResponseOf<C>> {
   const answer = await send<ResponseOf<C>>(store, {
     method: call.method,
@@ -30,7 +30,9 @@ export async function request<C extends Call>(
     ...(upload && {
       data: upload.bytes,
       timeout: 0,
-      headers: { 'Content-Type': 'application/octet-stream' },
+      headers: {
+        'Content-Type': upload.bytes instanceof FormData ? 'multipart/form-data' : 'application/octet-stream',
+      },
       onUploadProgress: reporter(upload.onProgress),
     }),
   });

@@ -1,3 +1,5 @@
+import { getCalendars } from 'expo-localization';
+
 import type { BodyInputOf } from '@/domain/call';
 import * as calls from '@/domain/sites/calls';
 import { completeSite } from '@/domain/sites/defaults';
@@ -17,7 +19,9 @@ export function newIdentity(): { id: string; org_id: string } {
 
 /** Like the other `add` functions, it gives the new id, which can be used before the server has answered. */
 export async function addSite(fields: BodyInputOf<typeof calls.createSite>): Promise<string> {
-  const site = { ...completeSite({ ...fields, ...newIdentity() }), shared_by: null };
+  // Only the server has the zones' boundaries. Until it answers, the phone's own zone is the likeliest.
+  const timezone = fields.timezone ?? getCalendars()[0].timeZone ?? 'UTC';
+  const site = { ...completeSite({ ...fields, timezone, ...newIdentity() }), shared_by: null };
   await submit(
     calls.createSite,
     { body: { ...fields, id: site.id } },

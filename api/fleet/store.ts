@@ -14,10 +14,11 @@ import type { DeviceRow } from './tables';
 
 export type StoredDevice = DeviceProfile & Pick<DeviceRow, 'no' | 'key_hash' | 'next_slot'>;
 
-const FIXED_COLUMNS = { id: 'text', no: 'bigint', org_id: 'text', template_id: 'text', created_at: 'bigint' } as const;
+const FIXED_COLUMNS = { id: 'text', no: 'bigint', org_id: 'text', created_at: 'bigint' } as const;
 const EDITABLE_COLUMNS = {
   site_id: 'text',
   name: 'text',
+  template_id: 'text',
   type: 'text',
   expected_interval_s: 'bigint',
   key_hash: 'text',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isEqual, uniq } from 'es-toolkit';
 
-import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { defineTask } from '@/api/platform/plans/steps';
 import type { Scope } from '@/api/platform/scope';
 import { listOf } from '@/domain/names';
@@ -30,6 +30,20 @@ export const activityStep = defineTask({
   smallestSlice: 500,
   apply: (tx, entries: ActivityEntry[], scope: Scope) => recordActivity(tx, scope, entries),
 });
+
+export const RENAMED_FROM = 'renamed the site from ';
+
+/** The names that an organisation's sites have had, the oldest first. */
+export async function formerSiteNames(db: Db, orgId: string): Promise<{ site_id: string; name: string }[]> {
+  const renames = await db
+    .selectFrom('activity')
+    .select(['site_id', 'text'])
+    .where('site_id', 'in', db.selectFrom('sites').select('id').where('org_id', '=', orgId))
+    .where('text', 'like', `${RENAMED_FROM}%`)
+    .orderBy('at')
+    .execute();
+  return renames.map(({ site_id, text }) => ({ site_id, name: text.slice(RENAMED_FROM.length) }));
+}
 
 /** The names of the parts that differ, as in "name, position and notes"; empty when none does. */
 export function changedParts<Key extends string>(

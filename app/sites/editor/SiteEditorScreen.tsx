@@ -11,7 +11,6 @@ import { TimeZoneSelect } from '@/components/TimeZoneSelect';
 import { Button } from '@/components/ui/Button';
 import { changesBetween } from '@/domain/patches';
 import { formatPosition, parsePosition } from '@/domain/sites/coordinates';
-import { timeZoneAt } from '@/domain/sites/defaults';
 import { FIGURES } from '@/domain/sites/figures/specs';
 import { siteSchema, type Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
@@ -52,12 +51,7 @@ function startingValues(site: Site | undefined, position: string): z.input<typeo
       notes: '',
       external_id: null,
     };
-  // A time zone that came from the position is left open, so that it follows the pin.
-  return {
-    ...site,
-    position: formatPosition(site),
-    timezone: site.timezone === timeZoneAt(site) ? undefined : site.timezone,
-  };
+  return { ...site, position: formatPosition(site) };
 }
 
 function SiteForm({ site, position: startAt }: { site: Site | undefined; position: string }): ReactNode {
@@ -73,7 +67,6 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
   const position = useController({ control: form.control, name: 'position' });
   const project = useController({ control: form.control, name: 'project_id' });
   const zone = useController({ control: form.control, name: 'timezone' });
-  const point = parsePosition(position.field.value);
   const figureNames = USES[form.watch('use')].figures.map((id) => FIGURES[id].label.toLowerCase());
   return (
     <FormScreen form={form} title={site ? 'Edit site' : 'Add site'}>
@@ -105,13 +98,10 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
       {showsAll ? (
         <>
           <TimeZoneSelect
-            hint={
-              zone.field.value
-                ? 'Decides when “today” begins at this site.'
-                : 'Taken from the coordinates, unless you choose another.'
-            }
+            hint="Decides when “today” begins at this site. It follows the position, unless you choose another."
+            placeholder="From the position"
             error={zone.fieldState.error?.message}
-            value={zone.field.value ?? (point ? timeZoneAt(point) : undefined)}
+            value={zone.field.value}
             onChange={zone.field.onChange}
           />
           <FormText
