@@ -2,19 +2,63 @@ import { area as squareMetresOf } from '@turf/area';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { circle as circleAround } from '@turf/circle';
-import { meanBy, round, sortBy, sumBy } from 'es-toolkit';
+import { round, sortBy, sumBy } from 'es-toolkit';
 
 import type { Position } from '../devices/view';
 import type { Area, Boundary, Circle } from './schemas';
+import { forEachCrossing, spansInside, stripsOver, type Ring } from './strips';
 
 const SQUARE_METRES_IN_A_HECTARE = 10_000;
 const CIRCLE_CORNERS = 96;
-const CORNERS_TRIED = 8;
-const INSET = 0.02;
+const METRES_IN_A_DEGREE = 111_195.08;
+const STRIPS_TO_NOTICE = 32;
+const STRIPS_TO_MEASURE = 1000;
 
-/** Holes are taken off, and parts added up. */
+export function polygonsOf(boundary: Boundary): Ring[][] {
+  return boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates;
+}
+
+/** Where a ring crosses itself, the formula for its size takes one loop from the other. This is what that loses. */
+function squareMetresLost(ring: Ring, stripCount: number): number {
+  const strips = stripsOver(
+    [ring],
+    ring.map(([, lat]) => lat),
+    stripCount,
+  );
+  const weights = strips.middles.map(
+    (lat, strip) => strips.heights[strip] * Math.cos((lat * Math.PI) / 180) * METRES_IN_A_DEGREE ** 2,
+  );
+  const enclosed = sumBy(spansInside([ring], strips), ({ strip, west, east }) => (east - west) * weights[strip]);
+  let signed = 0;
+  forEachCrossing(ring, strips, (strip, lon, direction) => {
+    signed += direction * (lon - ring[0][0]) * weights[strip];
+  });
+  const lost = enclosed - Math.abs(signed);
+  return Math.abs(lost) > 1e-6 * enclosed ? lost : 0;
+}
+
+function ringCrossesItself(ring: Ring): boolean {
+  return squareMetresLost(ring, STRIPS_TO_NOTICE) !== 0;
+}
+
+/** A loop too small to alter the size can go unnoticed. */
+export function crossesItself(boundary: Boundary): boolean {
+  return polygonsOf(boundary).flat().some(ringCrossesItself);
+}
+
+function hectaresWithin(ring: Ring): number {
+  const lost = ringCrossesItself(ring) ? squareMetresLost(ring, STRIPS_TO_MEASURE) : 0;
+  return (squareMetresOf({ type: 'Polygon', coordinates: [ring] }) + lost) / SQUARE_METRES_IN_A_HECTARE;
+}
+
+/** The ground that a boundary encloses: all its parts and loops, less its holes. */
 export function hectaresOf(boundary: Boundary): number {
-  return squareMetresOf(boundary) / SQUARE_METRES_IN_A_HECTARE;
+  return hectaresTogether(
+    polygonsOf(boundary).map((rings) => ({
+      geometry: { type: 'Polygon', coordinates: rings },
+      hectares: hectaresWithin(rings[0]) - sumBy(rings.slice(1), hectaresWithin),
+    })),
+  );
 }
 
 function circleBoundary({ lat, lon, radius_m: radius }: Circle): Boundary {
@@ -60,30 +104,28 @@ export function areaFinder<Item extends Outline>(
     )?.area;
 }
 
-/** Some corners of each part, moved a little inward, since a fence that two boundaries share is never drawn alike. */
-function innerCorners(boundary: Boundary): Position[] {
-  return (boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates).flatMap(([ring]) => {
-    const step = Math.ceil(ring.length / CORNERS_TRIED);
-    const corners = ring.slice(1).filter((_corner, index) => index % step === 0);
-    const [middleLon, middleLat] = [0, 1].map((axis) => meanBy(corners, (corner) => corner[axis]));
-    return corners.map(([lon, lat]) => ({
-      lon: lon + (middleLon - lon) * INSET,
-      lat: lat + (middleLat - lat) * INSET,
-    }));
+/** Ground that several areas cover counts once, as where a pivot lies in its field or two fields overlap. */
+export function hectaresTogether(areas: readonly Pick<Area, 'geometry' | 'hectares'>[]): number {
+  if (areas.length < 2) return areas[0]?.hectares ?? 0;
+  const polygons = areas.map(({ geometry }) => polygonsOf(geometry));
+  const ends = polygons.flat().flatMap((coordinates) => {
+    const [, south, , north] = bbox({ type: 'Polygon', coordinates });
+    return [south, north];
   });
-}
-
-/** An area that lies within a larger one, as a pivot in its field or a field in the farm's boundary, adds nothing. */
-export function hectaresTogether(areas: readonly Outline[]): number {
-  const areaAt = areaFinder(areas);
-  return sumBy(areas, ({ id, geometry, hectares }) => {
-    const isLarger = (other: Outline): boolean =>
-      other.hectares > hectares || (other.hectares === hectares && other.id > id);
-    const [first, ...others] = innerCorners(geometry);
-    const holder = areaAt(
-      first,
-      (other) => isLarger(other) && others.every(({ lon, lat }) => booleanPointInPolygon([lon, lat], other.geometry)),
-    );
-    return holder ? 0 : hectares;
+  const strips = stripsOver(polygons.flat(2), ends, STRIPS_TO_MEASURE);
+  const shares = areas.map(({ hectares }) => ({ hectares, whole: 0, counted: 0 }));
+  const rows = strips.middles.map((): { west: number; east: number; area: number }[] => []);
+  polygons.forEach((parts, area) => {
+    for (const { strip, west, east } of parts.flatMap((part) => spansInside(part, strips)))
+      rows[strip].push({ west, east, area });
   });
+  rows.forEach((spans, strip) => {
+    let reached = -Infinity;
+    for (const { west, east, area } of spans.sort((a, b) => a.west - b.west || b.east - a.east)) {
+      shares[area].whole += (east - west) * strips.heights[strip];
+      shares[area].counted += Math.max(0, east - Math.max(west, reached)) * strips.heights[strip];
+      reached = Math.max(reached, east);
+    }
+  });
+  return sumBy(shares, ({ hectares, whole, counted }) => (whole > 0 ? hectares * (counted / whole) : hectares));
 }
