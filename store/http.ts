@@ -1,6 +1,6 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import { attempt } from 'es-toolkit';
+import { attempt, uniq } from 'es-toolkit';
 
 import { fillPath, type BodyInputOf, type Call, type ParamsOf, type QueryInputOf } from '@/domain/call';
 import { errorBodySchema, type ErrorBody } from '@/domain/fields';
@@ -29,6 +29,11 @@ export class CallError extends Error {
   }
 }
 
+/** The server's message names the fields of the request, such as `add_tags.0`, which only a programmer knows. */
+function messageForPeople({ code, message, details }: ErrorBody): string {
+  return code === 'invalid' && details.length > 0 ? uniq(details.map((detail) => detail.message)).join('; ') : message;
+}
+
 export function failureOf(error: unknown): Failure {
   if (error instanceof CallError) return error.failure;
   if (!isAxiosError<unknown>(error))
@@ -37,7 +42,7 @@ export function failureOf(error: unknown): Failure {
   const [, body] = attempt(() =>
     errorBodySchema.parse(data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data),
   );
-  if (body) return { ...body, status };
+  if (body) return { ...body, status, message: messageForPeople(body) };
   // Any other answer comes from a proxy or a Wi-Fi sign-in page, and must not sign the user out or drop a write.
   return status === 413
     ? { status, code: 'too_large', message: 'This is larger than the server accepts.', details: [] }

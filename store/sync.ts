@@ -1,6 +1,8 @@
+import { differenceBy } from 'es-toolkit';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
+import type { Me } from '@/domain/accounts/schemas';
 import { HEARTBEAT_MS } from '@/domain/live/protocol';
 
 import { EstateLink } from './estate/link';
@@ -11,12 +13,14 @@ import { sendQueue } from './queue/sender';
 import { selectOwner, selectPendingWrites } from './selectors';
 import { clearDocuments } from './storage/documents';
 import { folderOf } from './storage/kept';
+import { toastShown } from './toasts';
 
-function watch<Value>(select: (state: RootState) => Value, onChange: (value: Value) => void): void {
+function watch<Value>(select: (state: RootState) => Value, onChange: (value: Value, before: Value) => void): void {
   let seen = select(store.getState());
   store.subscribe(() => {
-    const value = select(store.getState());
-    if (value !== seen) onChange((seen = value));
+    const before = seen;
+    seen = select(store.getState());
+    if (seen !== before) onChange(seen, before);
   });
 }
 
@@ -28,6 +32,12 @@ function selectOwnFolders({ session: { me } }: RootState): string[] | undefined 
 function forgetOthers(): void {
   const ownFolders = selectOwnFolders(store.getState());
   if (ownFolders) clearDocuments(ownFolders).catch(() => {});
+}
+
+function tellOfLostMemberships(me: Me | null, before: Me | null): void {
+  if (!me || me.user.id !== before?.user.id) return;
+  for (const lost of differenceBy(before.memberships, me.memberships, (membership) => membership.org_id))
+    store.dispatch(toastShown(`You are no longer a member of ${lost.org_name}.`, 'warning'));
 }
 
 /** Ties the estate's link to whoever is signed in, and to the phone's network and foreground. Call once, after rehydration. */
@@ -43,6 +53,7 @@ export function startSync(): void {
   };
   watch(selectOwner, follow);
   watch((state) => selectOwnFolders(state)?.join(), forgetOthers);
+  watch((state) => state.session.me, tellOfLostMemberships);
   watch(selectPendingWrites, showQueuedEdits);
   watch(
     (state) => state.settings.lowData,

@@ -1,6 +1,9 @@
 import { Platform } from 'react-native';
 
-import type { TokenLink } from '@/domain/accounts/links';
+import { MAGIC_LINK_MINUTES, type TokenLink } from '@/domain/accounts/links';
+import { MINUTE } from '@/domain/time';
+
+import { secureStorage } from './storage/secure';
 
 let held: TokenLink | undefined;
 const listeners = new Set<() => void>();
@@ -10,7 +13,7 @@ function set(link: TokenLink | undefined): void {
   listeners.forEach((listener) => listener());
 }
 
-/** The sign-in, confirmation or invitation link that has been opened and not yet dealt with. It is never stored. */
+/** The sign-in, confirmation or invitation link that has been opened and not yet dealt with. */
 export const tokenLink = {
   get: (): TokenLink | undefined => held,
   open: (link: TokenLink): void => set(link),
@@ -24,3 +27,23 @@ export const tokenLink = {
     return () => listeners.delete(listener);
   },
 };
+
+const INVITATION_KEY = 'lapwing.invitation';
+
+/** A sign-in link opens in another tab or starts the app afresh, so an open invitation is stored while that link lasts. */
+export async function setInvitationAside(): Promise<void> {
+  if (held?.kind !== 'invite') return;
+  const until = Date.now() + MAGIC_LINK_MINUTES * MINUTE;
+  await secureStorage.setItem(INVITATION_KEY, JSON.stringify({ link: held, until }));
+}
+
+/** Closes a link that has been used. After a sign-in link, the invitation that was set aside for it opens again. */
+export async function finishLink(): Promise<void> {
+  const used = held;
+  const text = (await secureStorage.getItem(INVITATION_KEY)) as string | null;
+  if (text) await secureStorage.removeItem(INVITATION_KEY);
+  tokenLink.close();
+  if (!text || used?.kind !== 'magic') return;
+  const { link, until } = JSON.parse(text) as { link: TokenLink; until: number };
+  if (link.server === used.server && until > Date.now()) tokenLink.open(link);
+}

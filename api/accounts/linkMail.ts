@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { hash } from '@node-rs/argon2';
 
-import type { Tx } from '@/api/platform/database/types';
+import type { Db, Tx } from '@/api/platform/database/types';
 import { conflict } from '@/api/platform/http/errors';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
@@ -47,6 +47,14 @@ export async function queueLinkMail(tx: Tx, { mailer }: Services, letter: Letter
   await scheduleJobs(tx, JOB, [{ key: `${letter} ${email}`, due_at: tx.now }]);
 }
 
+const ENDS_PASSWORD =
+  'This address has not been confirmed yet, so signing in this way ends your present password and your other sign-ins. You then choose a new password.';
+
+async function isUnconfirmed(db: Db, email: string): Promise<boolean> {
+  const user = await db.selectFrom('users').select('email_confirmed').where('email', '=', email).executeTakeFirst();
+  return user?.email_confirmed === 0;
+}
+
 /** The token and the code are made only now, so that they are never stored in a form that could be read. */
 async function sendLink(
   { database, mailer, publicUrl }: Services,
@@ -66,10 +74,9 @@ async function sendLink(
       .onConflict((clash) => clash.columns(['email', 'purpose']).doUpdateSet(link))
       .execute();
   });
-  await mailer?.send(
-    { to: email, subject, text: text(webLink({ kind: purpose, token, server: publicUrl }), code) },
-    signal,
-  );
+  const paragraphs = [text(webLink({ kind: purpose, token, server: publicUrl }), code)];
+  if (letter === 'signIn' && (await isUnconfirmed(database.read, email))) paragraphs.push(ENDS_PASSWORD);
+  await mailer?.send({ to: email, subject, text: paragraphs.join('\n\n') }, signal);
 }
 
 export function linkMailJob(services: Services): JobHandler {

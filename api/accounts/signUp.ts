@@ -45,8 +45,10 @@ export function signUpRoutes(limits: Limits): Route[] {
           const id = await insertUser(tx, { ...profile, password_hash: passwordHash, email_confirmed: 0 });
           // Claimed at once, so that one invitation cannot admit many accounts.
           if (invitation) await claimInvitation(tx, id, invitation);
-          if (services.mailer) await queueLinkMail(tx, services, 'confirm', profile.email);
-          return startSession(tx, id);
+          const signedIn = await startSession(tx, id);
+          if (services.mailer && !signedIn.user.email_confirmed)
+            await queueLinkMail(tx, services, 'confirm', profile.email);
+          return signedIn;
         });
       },
       { before: limits.signUp },

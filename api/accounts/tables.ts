@@ -31,6 +31,7 @@ export interface AccountTables {
     site_ids: string | null;
     invited_email: string;
     invite_token_hash: string | null;
+    mailed_token_hash: string | null;
     invite_expires_at: number | null;
     invited_by: string | null;
     created_at: number;

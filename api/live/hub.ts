@@ -84,7 +84,19 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
     for (const change of changes) {
       if (change.topic !== 'access') continue;
       for (const [socket, { hello, scope }] of [...seats]) {
-        if (change.org_id === scope.org_id || change.ids?.includes(scope.user_id ?? '')) await seat(socket, hello);
+        const isNamed = change.ids?.includes(scope.user_id ?? '');
+        if (isNamed || change.org_id === scope.org_id) await seat(socket, hello);
+        // The user's access may have changed in another organisation than the one that they have open.
+        if (isNamed && seats.has(socket)) {
+          const stale: ServerMessage = {
+            type: 'changes',
+            now: services.now(),
+            upserts: {},
+            removed: {},
+            stale: ['me'],
+          };
+          socket.send(JSON.stringify(stale));
+        }
       }
     }
     for (const audience of audiences.values())

@@ -1,6 +1,6 @@
-import { uniq } from 'es-toolkit';
+import { uniq, without } from 'es-toolkit';
 
-import { lockOrg } from '@/api/platform/database/queries';
+import { containsText, lockOrg } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { conflict, forbidden, invalid, notFound } from '@/api/platform/http/errors';
 import { inScope, type Scope } from '@/api/platform/scope';
@@ -34,6 +34,26 @@ export async function storedSites(
     .execute();
   if (seen.length < ids.length) throw notFound('site', 'site_ids');
   return JSON.stringify(ids);
+}
+
+/** Takes a site from the viewers who were given it by name, so that sharing it again does not give it back unasked. */
+export async function withdrawFromViewers(tx: Tx, orgId: string, siteId: string): Promise<void> {
+  await lockOrg(tx, orgId);
+  const viewers = await tx.db
+    .selectFrom('memberships')
+    .select(['id', 'site_ids'])
+    .where('org_id', '=', orgId)
+    .where(containsText('site_ids', siteId))
+    .execute();
+  for (const viewer of viewers) {
+    const others = without(JSON.parse(viewer.site_ids ?? '[]') as string[], siteId);
+    await tx.db
+      .updateTable('memberships')
+      .set({ site_ids: JSON.stringify(others) })
+      .where('id', '=', viewer.id)
+      .execute();
+  }
+  tx.announce({ topic: 'members', org_id: orgId });
 }
 
 /** Call under the lock, once the admin's row is changed or gone. */

@@ -26,6 +26,7 @@ async function issueLink(tx: Tx, { publicUrl }: Services, scope: Scope, id: stri
     .updateTable('memberships')
     .set({
       invite_token_hash: hashSecret(token),
+      mailed_token_hash: null,
       invite_expires_at: tx.now + OFFER_DAYS * DAY,
       invited_by: scope.user_id,
     })
@@ -35,8 +36,22 @@ async function issueLink(tx: Tx, { publicUrl }: Services, scope: Scope, id: stri
   return { ...member, invite_token: token, invite_url: webLink({ kind: 'invite', token, server: publicUrl }) };
 }
 
+/** The admin's link with a further secret, which only the invited address gets. Using it confirms that address. */
+async function issueMailedLink({ database, publicUrl }: Services, invited: Invited): Promise<string> {
+  const token = invited.invite_token + newSecret('link');
+  await database.write((tx) =>
+    tx.db
+      .updateTable('memberships')
+      .set({ mailed_token_hash: hashSecret(token) })
+      .where('invite_token_hash', '=', hashSecret(invited.invite_token))
+      .execute(),
+  );
+  return webLink({ kind: 'invite', token, server: publicUrl });
+}
+
 /** An invitation that cannot be mailed still stands: the admin passes the link on. */
-async function mailed({ mailer, database, settings, now, log }: Services, invited: Invited): Promise<Invited> {
+async function mailed(services: Services, invited: Invited): Promise<Invited> {
+  const { mailer, database, settings, now, log } = services;
   if (!mailer || !invited.invite_token) return { ...invited, emailed: false };
   try {
     const sending = { org_id: invited.org_id, channel: 'email', purpose: 'routine' } as const;
@@ -48,7 +63,7 @@ async function mailed({ mailer, database, settings, now, log }: Services, invite
     } = await readInvitation(database.read, now(), invited.invite_token);
     const text = [
       `${inviter} has invited you to join ${org} on Lapwing as ${ROLE_WORDS[role].withArticle}.`,
-      `Accept the invitation:\n${invited.invite_url}`,
+      `Accept the invitation:\n${await issueMailedLink(services, invited)}`,
       `The link works once, for ${OFFER_DAYS} days. If you did not expect it, ignore this email.`,
     ].join('\n\n');
     const mail = { to: invited.invited_email, subject: `Join ${org} on Lapwing`, text };

@@ -10,6 +10,7 @@ import { changeList, isListChange, type ListChange } from '@/domain/patches';
 
 import { lockAsAdmin, setAccess, storedSites } from './access';
 import { loadMember, pageOfMembers } from './load';
+import { queueRemovalMail } from './removalMail';
 
 /** Sites that are gone drop out of the member's list, so that they refuse no edit. */
 async function sitesAfter(
@@ -50,7 +51,9 @@ export const memberRoutes = [
   route(removeMember, ({ scope, params, write }) =>
     write(async (tx) => {
       await lockAsAdmin(tx, scope);
-      await setAccess(tx, await loadMember(tx.db, scope.org_id, params.id), null);
+      const member = await loadMember(tx.db, scope.org_id, params.id);
+      await setAccess(tx, member, null);
+      if (member.user_id && member.user_id !== scope.user_id) await queueRemovalMail(tx, scope.org_id, member.user_id);
     }),
   ),
 

@@ -10,7 +10,7 @@ import { OFFER_DAYS, type Share } from '@/domain/members/schemas';
 import { acceptShare, endShare, getShare, listShares, offerShare } from '@/domain/members/shareCalls';
 import { DAY, toIso } from '@/domain/time';
 
-import { lockAsAdmin } from './access';
+import { lockAsAdmin, withdrawFromViewers } from './access';
 
 /** Without look-alikes, so that a code can be read out. Sixteen of these hold 78 bits. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -93,6 +93,8 @@ export const shareRoutes = [
         .set({ to_org_id: scope.org_id, code_hash: null, code_expires_at: null })
         .where('id', '=', offer.id)
         .execute();
+      // A share that ended under an earlier release may still be on a viewer's list.
+      await withdrawFromViewers(tx, scope.org_id, offer.site_id);
       const share = await loadShare(tx.db, scope, offer.id);
       tellBothSides(tx, share);
       return share;
@@ -104,6 +106,7 @@ export const shareRoutes = [
       const { id } = await loadShare(tx.db, scope, params.id);
       // The deleted row names the receiver even if the code was accepted a moment ago.
       const ended = await tx.db.deleteFrom('shares').where('id', '=', id).returningAll().executeTakeFirst();
+      if (ended?.to_org_id) await withdrawFromViewers(tx, ended.to_org_id, ended.site_id);
       tellBothSides(tx, found(ended, 'share'));
     }),
   ),

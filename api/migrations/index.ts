@@ -11,6 +11,7 @@ import { integrations } from './010-integrations';
 import { blocks } from './011-blocks';
 import { plans } from './012-plans';
 import { ruleLimits } from './013-rule-limits';
+import { invitations } from './014-invitations';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, string> = {
   '011-blocks': blocks,
   '012-plans': plans,
   '013-rule-limits': ruleLimits,
+  '014-invitations': invitations,
 };

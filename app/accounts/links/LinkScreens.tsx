@@ -15,7 +15,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { chooseServer, completeSignIn } from '@/store/account';
 import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
-import { tokenLink } from '@/store/tokenLink';
+import { finishLink, tokenLink } from '@/store/tokenLink';
 
 import { Submit } from '../fields';
 import { useServerUrl, useTokenLink } from '../hooks';
@@ -36,7 +36,7 @@ export function SpendLink({ label, spend }: SpendLinkProps): ReactNode {
   const dispatch = useAppDispatch();
   const form = useAppForm(tokenSchema, { token: useTokenLink()?.token }, async (body) => {
     dispatch(toastShown(await spend(body)));
-    tokenLink.close();
+    await finishLink();
   });
   return <Submit form={form} label={label} />;
 }

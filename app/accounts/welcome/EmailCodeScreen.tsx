@@ -14,10 +14,14 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { completeSignIn } from '@/store/account';
 import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
+import { setInvitationAside } from '@/store/tokenLink';
 
 import { FormEmail, Submit } from '../fields';
 import { useServerInfo } from '../hooks';
 import { WelcomeScreen } from './WelcomeScreen';
+
+const ENDS_PASSWORD =
+  'If you have never confirmed this address, signing in this way ends your password, and you choose a new one.';
 
 function CodeStep({
   email,
@@ -67,6 +71,7 @@ export function EmailCodeScreen({ route: { params } }: ScreenProps<'EmailCode'>)
   const [sentTo, setSentTo] = useState<string>();
   async function send({ email }: { email: string }): Promise<void> {
     await request(requestMagicLink, { body: { email, reset_password: resets } });
+    await setInvitationAside();
     setSentTo(email);
   }
   const form = useAppForm(requestMagicLink.body, { email: params?.email ?? '' }, send);
@@ -87,7 +92,13 @@ export function EmailCodeScreen({ route: { params } }: ScreenProps<'EmailCode'>)
       title={title}
       lead={`You get a link and a code that ${resets ? 'let you choose a new password' : 'sign you in without your password'}.`}
     >
-      <FormEmail form={form} name="email" returnKeyType="send" onSubmitEditing={form.submit} />
+      <FormEmail
+        form={form}
+        name="email"
+        hint={resets ? undefined : ENDS_PASSWORD}
+        returnKeyType="send"
+        onSubmitEditing={form.submit}
+      />
       <Submit form={form} label="Send link" />
     </WelcomeScreen>
   );
