@@ -62,11 +62,18 @@ function TrailingValue({ device, channel }: { device: DeviceProfile; channel: Ch
 
 interface DeviceRowProps extends Partial<ComponentProps<typeof ListRow>> {
   device: DeviceProfile;
+  /** The channel to show and name, in place of the main one. */
+  channel?: ChannelSpec;
   showSite?: boolean;
 }
 
 /** A live row with a device's problem and its main value, or the value in breach. It opens Device Detail. */
-export const DeviceRow = memo(function DeviceRow({ device, showSite, ...row }: DeviceRowProps): ReactNode {
+export const DeviceRow = memo(function DeviceRow({
+  device,
+  channel: chosen,
+  showSite,
+  ...row
+}: DeviceRowProps): ReactNode {
   const navigation = useAppNavigation();
   const site = useEntity('sites', device.site_id);
   const state = useEntity('states', device.id);
@@ -75,11 +82,14 @@ export const DeviceRow = memo(function DeviceRow({ device, showSite, ...row }: D
   const pending = [useIsPending(device.id), useIsPending(alerts[0]?.id ?? '')].includes(true);
   const badge = state && badgeOf(device, state, alerts, now);
   const channel =
-    device.channels.find(({ slot }) => channelIdOf(device.id, slot) === alerts[0]?.channel_id) ?? device.channels[0];
+    chosen ??
+    device.channels.find(({ slot }) => channelIdOf(device.id, slot) === alerts[0]?.channel_id) ??
+    device.channels[0];
   const isNamedByAlert = badge === 'alarm' || badge === 'warning' || badge === alerts[0]?.condition;
   const remark = device.archived ? 'Archived' : badge && !isNamedByAlert && BADGES[badge].label;
   const detail = [
-    alerts[0]?.name ?? (!remark && DEVICE_TYPES[device.type].label),
+    chosen?.label,
+    alerts[0]?.name ?? (!remark && !chosen && DEVICE_TYPES[device.type].label),
     remark,
     pending && 'pending',
     showSite ? site?.name : state?.last_seen_at && `seen ${formatAge(now - state.last_seen_at)} ago`,

@@ -29,7 +29,7 @@ function SourceRow({ entry, onOpen }: { entry: Source | LeftOut; onOpen(): void 
   const remarks =
     'reason' in entry
       ? ['Left out', LEFT_OUT_REASONS[entry.reason]]
-      : [trendText(entry, units), entry.gaps && 'Some readings are missing'];
+      : [trendText(entry, units), entry.gaps && 'Some readings are missing', entry.flagged && 'A jump was not counted'];
   return (
     <ListRow
       title={device.name}

@@ -2,9 +2,11 @@ import type { GraphColours } from '@/domain/graphs/layout';
 
 import { PALETTES, type Palette, type ThemeName } from './theme';
 
-function coloursOf(palette: Palette, lines: string): GraphColours {
-  const { border, muted, accentText, alarm, warning, info } = palette;
-  return { lines: lines.split(' '), grid: border, text: muted, event: accentText, critical: alarm, warning, info };
+function coloursOf(palette: Palette, list: string): GraphColours {
+  const { border, muted, accentText, alarm, warning, info, ok } = palette;
+  const lines = list.split(' ');
+  const water = { rain: lines[2], irrigation: lines[4] };
+  return { lines, ...water, grid: border, text: muted, event: accentText, critical: alarm, warning, info, ok };
 }
 
 /** The first lines keep clear of the status colours. Each also labels an axis, so it has the contrast of text. */

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { RangeParams } from '@/domain/graphs/ranges';
+
 /**
  * The screens that features open in one another, with their parameters. These end up in URLs, so they are strings.
  * A feature adds the screens that only it opens in its own `screens.ts`.
@@ -16,14 +18,14 @@ export interface ScreenParams {
   SiteDetail: { id: string };
   SiteEditor: { id?: string; lat?: string; lon?: string } | undefined;
   AreaEditor: { id: string };
-  DeviceDetail: { id: string };
+  DeviceDetail: { id: string; channelId?: string; range?: string };
   DeviceEditor: { id?: string; siteId?: string; lat?: string; lon?: string } | undefined;
   Import: { kind?: 'sites' | 'devices' | 'areas'; siteId?: string } | undefined;
   RuleEditor: { deviceId: string; id?: string };
   UnheardRules: undefined;
   Compare: { siteId?: string; groupId?: string };
   Reports: undefined;
-  Export: { deviceId?: string } | undefined;
+  Export: ({ deviceId?: string } & RangeParams) | undefined;
   Members: undefined;
   Integrations: undefined;
   MapLayers: undefined;

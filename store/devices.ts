@@ -10,9 +10,9 @@ import {
   type BulkChanges,
 } from '@/domain/devices/calls';
 import { applyChanges, changesFor } from '@/domain/devices/changes';
-import { mergeChannel } from '@/domain/devices/channelCalls';
+import { mergeChannel, updateChannel } from '@/domain/devices/channelCalls';
 import { channelIdOf } from '@/domain/devices/channelId';
-import { mergeChanges } from '@/domain/devices/channels';
+import { mergeChanges, withChannel } from '@/domain/devices/channels';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import type { Template } from '@/domain/devices/templates';
 import { countOf } from '@/domain/measures/format';
@@ -49,6 +49,19 @@ export async function changeDevices(ids: string[], changes: BulkChanges): Promis
 export async function removeDevice({ id, name }: DeviceProfile): Promise<void> {
   const edits: Edit[] = [{ kind: 'devices', id, remove: true }];
   await submit(deleteDevice, { params: { id } }, { label: `Delete ${name}`, edits });
+}
+
+export async function saveMarks(
+  { id, name, channels }: DeviceProfile,
+  { slot }: ChannelSpec,
+  body: Pick<ChannelSpec, 'low_mark' | 'high_mark' | 'mark_style'>,
+): Promise<void> {
+  const edits: Edit[] = [{ kind: 'devices', id, patch: { channels: withChannel(channels, slot, body) } }];
+  await submit(
+    updateChannel,
+    { params: { id: channelIdOf(id, slot) }, body },
+    { label: `Set marks on ${name}`, edits },
+  );
 }
 
 export async function pointKeyAt(device: DeviceProfile, source: ChannelSpec, target: ChannelSpec): Promise<void> {

@@ -1,39 +1,43 @@
 import { pick } from 'es-toolkit';
 
 import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
-import { readSeries } from '@/api/graphs/series';
+import { readDueTime, readLine } from '@/api/graphs/line';
+import { findWaterChannels } from '@/api/graphs/water';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import type { Scope } from '@/api/platform/scope';
 import { getGraphData } from '@/domain/graphs/calls';
-import { fixedRangeSchema, periodOf, type Period } from '@/domain/graphs/ranges';
+import { fixedRangeSchema, periodOf, periodToRead } from '@/domain/graphs/ranges';
 import type { GraphData, GraphSeries, Plot } from '@/domain/graphs/schemas';
-import type { Series } from '@/domain/readings/calls';
-import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
+import { marksOf, markStyleOf } from '@/domain/marks/marks';
+import { toIso } from '@/domain/time';
 
 import { annotationsInScope, toAnnotation } from './annotations';
 
 const MOST_EVENTS = 500;
-const MOST_BARS = 62;
-const BAR_WIDTHS = [5 * MINUTE, HOUR, DAY, 7 * DAY];
 
-/** Amounts add up whatever the aggregation, in buckets that people count in: rain per hour, day or week. */
-function readLine(db: Db, channel: VisibleChannel, period: Period, aggregation: Plot['aggregation']): Promise<Series> {
-  if (channel.kind !== 'amount') return readSeries(db, channel, period, aggregation);
-  const width = BAR_WIDTHS.find((candidate) => period.to - period.from <= candidate * MOST_BARS) ?? 28 * DAY;
-  return readSeries(db, channel, period, 'sum', width / SECOND);
+function describeChannel(channel: VisibleChannel): Omit<GraphSeries, 'bucket_s' | 'points'> {
+  return {
+    ...pick(channel, ['device_id', 'device_name', 'site_id', 'site_name', 'timezone']),
+    ...pick(channel, ['unit', 'kind', 'quantity', 'expected_interval_s']),
+    channel_id: channel.id,
+    label: channel.label || channel.key,
+    marks: marksOf(channel),
+    device_version: 0,
+    thresholds: [],
+  };
 }
 
 /** Give it the `db` of a snapshot. */
 export async function readGraphData(
   db: Db,
   scope: Scope,
-  channelIds: string[],
-  period: Period,
-  aggregation: Plot['aggregation'],
+  plot: Omit<Plot, 'show_annotations'>,
+  now: number,
 ): Promise<GraphData> {
-  const range = { from: toIso(period.from), to: toIso(period.to) };
-  const channels = await visibleChannels(db, scope, channelIds);
+  const period = periodToRead(plot.range, now);
+  const range = { from: toIso(period.from), to: toIso(periodOf(plot.range, now).to) };
+  const channels = await visibleChannels(db, scope, plot.channel_ids);
   const deviceIds = channels.map((channel) => channel.device_id);
   // Only the organisation's own rules: a share gives none.
   const rules = await db
@@ -59,21 +63,25 @@ export async function readGraphData(
   const series: GraphSeries[] = [];
   for (const channel of channels) {
     series.push({
-      ...pick(channel, ['device_id', 'device_name', 'site_id', 'site_name']),
-      ...pick(channel, ['unit', 'kind', 'quantity', 'expected_interval_s']),
-      channel_id: channel.id,
+      ...describeChannel(channel),
       device_version: states.find((state) => state.device_id === channel.device_id)?.version ?? 0,
-      label: channel.label || channel.key,
       thresholds: rules
         .filter((rule) => rule.device_id === channel.device_id && rule.slot === channel.slot)
         .map(({ threshold, severity }) => ({ value: threshold, severity })),
-      ...(await readLine(db, channel, period, aggregation)),
+      ...(await readLine(db, channel, period, plot.aggregation, now)),
+      due_at: channels.length === 1 && typeof plot.range === 'string' ? await readDueTime(db, channel, now) : null,
     });
   }
-  return { ...range, series, annotations: events.map(toAnnotation) };
+  const isOneProbe = new Set(deviceIds).size === 1 && channels.every((channel) => markStyleOf(channel) === 'soil');
+  const waterIds = isOneProbe ? await findWaterChannels(db, scope, channels[0], now) : [];
+  const water: GraphSeries[] = [];
+  for (const channel of await visibleChannels(db, scope, waterIds))
+    water.push({ ...describeChannel(channel), ...(await readLine(db, channel, period, 'raw', now)) });
+  return { ...range, series, water, annotations: events.map(toAnnotation) };
 }
 
 export const graphDataRoute = route(getGraphData, ({ query, scope, services: { database, now } }) => {
-  const period = periodOf(query.from || query.to ? fixedRangeSchema.parse(query) : query.range, now());
-  return database.snapshot((db) => readGraphData(db, scope, query.channel_ids, period, query.agg));
+  const range = query.from || query.to ? fixedRangeSchema.parse(query) : query.range;
+  const plot = { channel_ids: query.channel_ids, range, aggregation: query.agg };
+  return database.snapshot((db) => readGraphData(db, scope, plot, now()));
 });

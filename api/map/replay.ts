@@ -2,11 +2,11 @@ import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { parseChannels } from '@/api/fleet/load';
+import { visitReadings } from '@/api/graphs/sums';
 import { containsText } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { inScope, type Scope } from '@/api/platform/scope';
-import { readSummaries } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import type { QueryOf } from '@/domain/call';
 import { freshFor } from '@/domain/devices/status';
@@ -26,7 +26,6 @@ import {
 
 /** Reading in parts bounds the rows held at once, and lets ingest and the sockets run in between. */
 const DEVICES_A_QUERY = 500;
-const CHANNELS_A_QUERY = 50;
 
 const RANK = sql<number>`case ${sql.join(
   RANKED_STANDINGS.map(
@@ -90,7 +89,7 @@ async function nearestChannels(
   db: Db,
   scope: Scope,
   { lat, lon, quantity }: QueryOf<typeof getReplayValues>,
-): Promise<{ channels: (SeriesRef & { intervalS: number })[]; complete: boolean }> {
+): Promise<{ channels: (SeriesRef & { expected_interval_s: number })[]; complete: boolean }> {
   // PostgreSQL fails a product that is too small to represent.
   const north = sql`(abs(coalesce(devices.lat, sites.lat) - ${lat}) + 1e-9)`;
   const east = sql`((180 - abs(180 - abs(coalesce(devices.lon, sites.lon) - ${lon}))) * ${Math.cos((lat * Math.PI) / 180)})`;
@@ -105,7 +104,7 @@ async function nearestChannels(
     const channel = pinChannel(parseChannels(row.channels), quantity);
     if (!channel) return [];
     const intervalS = channel.expected_interval_s ?? row.expected_interval_s;
-    return { device_id: row.id, device_no: row.no, slot: channel.slot, intervalS };
+    return { device_id: row.id, device_no: row.no, slot: channel.slot, expected_interval_s: intervalS };
   });
   return { channels, complete: rows.length <= MAX_REPLAYED_CHANNELS };
 }
@@ -119,17 +118,9 @@ export const replayRoutes = [
     const window = windowOf(query, now());
     const { channels, complete } = await nearestChannels(db, scope, query);
     const values: Record<string, (number | null)[]> = {};
-    for (const part of chunk(channels, CHANNELS_A_QUERY)) {
-      // A reading from before the first frame can still be fresh in it.
-      const from =
-        window.from - Math.min(freshFor(Math.max(...part.map(({ intervalS }) => intervalS))), window.to - window.from);
-      const summaries = await database.snapshot((snapshot) =>
-        readSummaries(snapshot, part, { from, to: window.to + 1 }, window.step),
-      );
-      part.forEach(
-        (channel, index) => (values[channel.device_id] = frameValues(window, summaries[index], channel.intervalS)),
-      );
-    }
+    await visitReadings(database, channels, window, (channel, points) => {
+      values[channel.device_id] = frameValues(window, points, channel.expected_interval_s);
+    });
     return { ...window, values, complete };
   }),
 ];

@@ -1,31 +1,24 @@
-import { uniqBy } from 'es-toolkit';
-
 import { parseChannels } from '@/api/fleet/load';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { found, inScope } from '@/api/platform/scope';
-import { readPoints, readSummaries, type TimeRange } from '@/api/readings/read';
+import { readPoints, type TimeRange } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import { getTrail, trailOf } from '@/domain/map/trail';
 import { FUTURE_ALLOWANCE, type Point } from '@/domain/monitor/readings';
-import { QUARTER_HOUR } from '@/domain/readings/summaries';
-import { DAY } from '@/domain/time';
+import { DAY, QUARTER_HOUR } from '@/domain/time';
 
 const MOST_RAW_FIXES = 10_000;
 
-/** Of a tracker that reports every few seconds, only the first and last fix of each quarter of an hour are read. */
+/** Of a tracker that reports every few seconds, only the first and last fix of each quarter of an hour are drawn. */
 async function readCoordinate(
   db: Db,
   channel: SeriesRef,
   range: TimeRange,
 ): Promise<Record<'raw' | 'coarse', Point[]>> {
-  const raw = await readPoints(db, channel, range, MOST_RAW_FIXES + 1);
-  const [summaries] = await readSummaries(db, [channel], range, QUARTER_HOUR);
-  const ends = summaries.flatMap((summary) => [
-    { ts: summary.first_ts, value: summary.first },
-    { ts: summary.last_ts, value: summary.last },
-  ]);
-  return { raw, coarse: uniqBy(ends, ({ ts }) => ts) };
+  const raw = await readPoints(db, channel, range);
+  const quarterOf = (index: number): number => Math.floor(raw[index]?.ts / QUARTER_HOUR);
+  return { raw, coarse: raw.filter((_point, index) => quarterOf(index - 1) !== quarterOf(index + 1)) };
 }
 
 export const trailRoute = route(getTrail, ({ params, scope, services: { database, now } }) =>

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 
 import type { Db } from '@/api/platform/database/types';
 import type { Point } from '@/domain/monitor/readings';
-import { summarise, type Summary } from '@/domain/readings/summaries';
 
 import { BLOCK_SIZE, blocksWithin, unpackBlock } from './blocks';
 import { sliceRows, toPoints, within, join, type Columns, type TimeRange } from './columns';
@@ -77,18 +76,4 @@ export async function countReadings(db: Db, channels: SeriesRef[], range: TimeRa
     .execute();
   const rest = [...ends.map(unpackBlock), ...sources.map(({ tail }) => tail)];
   return Number(inside.count) + sumBy(rest, (readings) => within(readings, range).times.length);
-}
-
-/** For each channel, in time order, the summaries that start within the range. */
-export async function readSummaries(
-  db: Db,
-  channels: SeriesRef[],
-  range: TimeRange,
-  width: number,
-): Promise<Summary[][]> {
-  const whole = { from: Math.ceil(range.from / width) * width, to: Math.ceil(range.to / width) * width };
-  const summaries: Summary[][] = [];
-  for await (const [, points] of pointsOfEach(db, channels, whole))
-    summaries.push([...summarise(points, width).values()]);
-  return summaries;
 }

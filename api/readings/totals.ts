@@ -1,5 +1,5 @@
 import type { Db } from '@/api/platform/database/types';
-import type { Totals } from '@/domain/readings/summaries';
+import type { Totals } from '@/domain/sums/sums';
 import { HOUR } from '@/domain/time';
 
 import { countBefore, within, type Columns, type TimeRange } from './columns';

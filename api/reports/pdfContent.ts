@@ -1,5 +1,3 @@
-import { uniqBy } from 'es-toolkit';
-
 import { readGraphData } from '@/api/dashboards/graphData';
 import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
 import { loadStates } from '@/api/fleet/load';
@@ -8,7 +6,6 @@ import type { Scope } from '@/api/platform/scope';
 import type { Widget } from '@/domain/dashboards/schemas';
 import type { Status } from '@/domain/devices/status';
 import { latestOf, type LatestValue } from '@/domain/devices/view';
-import { periodOf } from '@/domain/graphs/ranges';
 import type { GraphData } from '@/domain/graphs/schemas';
 import type { UnitSystem } from '@/domain/measures/units';
 
@@ -34,7 +31,7 @@ export async function readSection(db: Db, scope: Scope, widget: Widget, now: num
   if (widget.type === 'line')
     return {
       widget,
-      graph: await readGraphData(db, scope, widget.channel_ids, periodOf(widget.range, now), widget.aggregation),
+      graph: await readGraphData(db, scope, widget, now),
     };
   const channels = await visibleChannels(db, scope, widget.channel_ids);
   const states = await loadStates(
@@ -43,8 +40,7 @@ export async function readSection(db: Db, scope: Scope, widget: Widget, now: num
     channels.map((channel) => channel.device_id),
     now,
   );
-  const listed = widget.type === 'status' ? uniqBy(channels, (channel) => channel.device_id) : channels;
-  const table = listed.flatMap((channel) => {
+  const table = channels.flatMap((channel) => {
     const state = states.find(({ id }) => id === channel.device_id);
     return state ? { channel, status: state.status, latest: latestOf(channel, state, channel, now) } : [];
   });

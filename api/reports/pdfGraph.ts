@@ -1,10 +1,12 @@
+import { uniq } from 'es-toolkit';
+
 import { GRAPH_COLOURS } from '@/constants/graphColours';
 import { CATEGORIES } from '@/domain/graphs/annotations';
-import { layOutGraph, spacedOut, type GraphLayout, type Label } from '@/domain/graphs/layout';
-import { formatLineValue, linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
-import { periodOf } from '@/domain/graphs/ranges';
+import { layOutGraph, spacedOut, waterColour, type GraphLayout, type Label } from '@/domain/graphs/layout';
+import { lineFigures, lineRemarks } from '@/domain/graphs/legend';
+import { linesOf, newestReading, sharedNames, type Line } from '@/domain/graphs/lines';
 import { GRAPH_AGGREGATIONS, type GraphData } from '@/domain/graphs/schemas';
-import { formatMoment } from '@/domain/graphs/timeAxis';
+import { foreignZoneName, formatMoment } from '@/domain/graphs/timeAxis';
 import type { Widget } from '@/domain/dashboards/schemas';
 
 import type { PdfContent } from './pdfContent';
@@ -46,25 +48,22 @@ function draw(pdf: Pdf, { shapes, labels, markers, frame, height }: GraphLayout)
   pdf.y = top + height + 4;
 }
 
-function legendCells(name: string, figures: string[], colour?: string): Cell[] {
-  return [{ text: name, share: 0.52, colour }, ...figures.map((text) => ({ text, share: 0.16 }))];
-}
-
-function figuresOf(line: Line): string[] {
-  const { points } = line;
-  if (points.length === 0) return ['No readings'];
-  const lowest = Math.min(...points.map(({ min }) => min));
-  const highest = Math.max(...points.map(({ max }) => max));
-  return [lowest, highest, points[points.length - 1].value].map((value) => formatLineValue(line, value));
+function writeLegend(pdf: Pdf, line: Line, colour: string): void {
+  const figures = lineFigures(line).map(({ label, text }) => `${label} ${text}`);
+  const cells = (figures.length > 0 ? figures : ['No readings']).map((text): Cell => ({ text, share: 0.18 }));
+  writeRow(pdf, [{ text: `■ ${line.name}`, share: 0.28, colour }, ...cells]);
 }
 
 /** The app's own graph, with a legend of figures and a numbered list of its events. */
-export function writeGraph(pdf: Pdf, widget: Widget, data: GraphData, { timeZone, units, time }: PdfContent): void {
-  const lines = linesOf(data.series, units);
+export function writeGraph(pdf: Pdf, widget: Widget, data: GraphData, content: PdfContent): void {
+  const lines = linesOf(data.series, content.units);
+  const timeZone = data.series[0]?.timezone ?? content.timeZone;
+  const period = { from: Date.parse(data.from), to: Math.max(Date.parse(data.to), newestReading(data.series) + 1) };
   const input = {
     lines,
+    water: (data.water ?? []).flatMap((series) => linesOf([series], content.units)),
     annotations: widget.show_annotations ? data.annotations : [],
-    period: periodOf(data, time),
+    period,
     timeZone,
     width: CONTENT_WIDTH,
     fontSize: FONT_SIZE,
@@ -77,10 +76,16 @@ export function writeGraph(pdf: Pdf, widget: Widget, data: GraphData, { timeZone
   makeRoom(pdf, 80 + (hasReadings ? layout.height : 0));
   if (widget.title) writeHeading(pdf, widget.title, 12);
   const range = `${formatMoment(data.from, timeZone)} to ${formatMoment(data.to, timeZone)}`;
-  writeRemark(pdf, [...sharedNames(data.series), range, GRAPH_AGGREGATIONS[widget.aggregation]].join(' · '));
+  const zone = foreignZoneName(timeZone, content.timeZone, period);
+  writeRemark(
+    pdf,
+    [...sharedNames(data.series), range, zone, GRAPH_AGGREGATIONS[widget.aggregation]].filter(Boolean).join(' · '),
+  );
   if (hasReadings) draw(pdf, layout);
-  writeRow(pdf, legendCells('Channel', ['Lowest', 'Highest', 'Last']), 'bold');
-  lines.forEach((line, index) => writeRow(pdf, legendCells(`■ ${line.name}`, figuresOf(line), COLOURS.lines[index])));
+  lines.forEach((line, index) => writeLegend(pdf, line, COLOURS.lines[index]));
+  for (const line of input.water) writeLegend(pdf, line, waterColour(line, COLOURS));
+  for (const remark of uniq(lines.flatMap(lineRemarks)))
+    writeRow(pdf, [{ text: remark, share: 1, colour: COLOURS.text }]);
   layout.markers.forEach(({ annotation: event }, index) => {
     const times = [event.start_ts, event.end_ts].flatMap((moment) => (moment ? formatMoment(moment, timeZone) : []));
     writeRow(pdf, [

@@ -23,6 +23,10 @@ function leftOutText(names: string[]): string {
   return `Left out, as the unit is not known: ${shortListOf(names, MOST_NAMED)}.`;
 }
 
+function firstDepths(channels: Comparison['channels']): Comparison['channels'] {
+  return channels.filter(({ isOtherDepth }) => !isOtherDepth);
+}
+
 function Comparer({ comparisons, place }: { comparisons: Comparison[]; place: string }): ReactNode {
   const navigation = useAppNavigation();
   const maySave = useHasRole('operator');
@@ -34,7 +38,11 @@ function Comparer({ comparisons, place }: { comparisons: Comparison[]; place: st
     () => channels.map(({ id, deviceName, label }) => ({ value: id, label: deviceName, detail: label })),
     [channels],
   );
-  const shown = choice.ids ?? channels.slice(0, MAX_LINES).map(({ id }) => id);
+  const shown =
+    choice.ids ??
+    firstDepths(channels)
+      .slice(0, MAX_LINES)
+      .map(({ id }) => id);
   const draft = { name: `${QUANTITIES[quantity].label}, ${place}`, channelIds: shown.join(), ...rangeParams(range) };
   return (
     <>
@@ -45,7 +53,7 @@ function Comparer({ comparisons, place }: { comparisons: Comparison[]; place: st
         options={comparisons.map((other) => ({
           ...QUANTITIES[other.quantity],
           value: other.quantity,
-          detail: countOf(other.channels.length, 'channel'),
+          detail: countOf(firstDepths(other.channels).length, 'sensor'),
         }))}
       />
       {leftOut.length > 0 && <Notice tone="warning" text={leftOutText(leftOut)} />}

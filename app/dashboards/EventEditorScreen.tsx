@@ -26,7 +26,17 @@ import { removeEvent, saveEvent } from '@/store/dashboards';
 
 import { EventScopeFields } from './EventScopeFields';
 
-function EventForm({ event, deviceIds = '', at }: { event?: Annotation; deviceIds?: string; at?: string }): ReactNode {
+function EventForm({
+  event,
+  deviceIds = '',
+  at,
+  until,
+}: {
+  event?: Annotation;
+  deviceIds?: string;
+  at?: string;
+  until?: string;
+}): ReactNode {
   const navigation = useAppNavigation();
   const orgId = useMembership()?.org_id ?? '';
   const [deleting, setDeleting] = useState(false);
@@ -34,7 +44,7 @@ function EventForm({ event, deviceIds = '', at }: { event?: Annotation; deviceId
     scope: deviceIds ? ('device' as const) : ('org' as const),
     scope_id: deviceIds.split(',')[0] || null,
     start_ts: timeField.catch(toIso(serverNow())).parse(at),
-    end_ts: null,
+    end_ts: timeField.safeParse(until).data ?? null,
     text: '',
     category: CATEGORY_NAMES[0],
   }));

@@ -4,7 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { WithSaved } from '@/components/WithSaved';
 import { graphFields, type SavedGraph } from '@/domain/dashboards/schemas';
-import { rangeSchema } from '@/domain/graphs/ranges';
+import { rangeIn } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
@@ -42,6 +42,6 @@ export function GraphEditorScreen({ route: { params = {} } }: ScreenProps<'Graph
       </WithSaved>
     );
   }
-  const range = rangeSchema.catch(PLOT_DEFAULTS.range).parse(params.range ?? params);
+  const range = rangeIn(params) ?? PLOT_DEFAULTS.range;
   return <GraphForm graph={{ name: params.name ?? '', channel_ids: params.channelIds?.split(',') ?? [], range }} />;
 }

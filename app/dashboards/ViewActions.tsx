@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/Button';
 import { ConfirmDialog, Menu } from '@/components/ui/Dialog';
 import type { Dashboard, ViewKind } from '@/domain/dashboards/schemas';
 import { deviceIdsOf } from '@/domain/graphs/channelSearch';
+import { rangeParams, type Range } from '@/domain/graphs/ranges';
 import { MAX_LINES } from '@/domain/graphs/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasRole } from '@/hooks/useSession';
@@ -13,17 +14,19 @@ interface ViewActionsProps {
   kind: ViewKind;
   view: Pick<Dashboard, 'id' | 'name'>;
   channelIds: string[];
+  /** The range on screen, which an export starts from. */
+  range?: Range;
 }
 
 /** The header buttons of a dashboard or a saved graph. */
-export function ViewActions({ kind, view, channelIds }: ViewActionsProps): ReactNode {
+export function ViewActions({ kind, view, channelIds, range }: ViewActionsProps): ReactNode {
   const { navigate, goBack } = useAppNavigation();
   const [deleting, setDeleting] = useState(false);
   const source = { sourceType: kind, sourceId: view.id };
   const exportReadings = {
     label: 'Export readings',
     icon: 'download',
-    onPress: () => navigate('ExportView', source),
+    onPress: () => navigate('ExportView', { ...source, ...(range && rangeParams(range)) }),
   } as const;
   if (!useHasRole('operator')) return <IconButton {...exportReadings} />;
   const deviceIds = deviceIdsOf(channelIds).slice(0, MAX_LINES).join();

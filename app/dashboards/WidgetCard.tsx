@@ -1,4 +1,3 @@
-import { union, uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,9 +37,8 @@ function LatestValues({ widget }: { widget: Widget }): ReactNode {
         </Row>
       ) : (
         <View style={styles.rows}>
-          {uniqBy(channels, ({ device }) => device).map(({ device, channel }) => (
-            // A row shows its device's first channel, so the chosen one is put there.
-            <DeviceRow key={device.id} device={{ ...device, channels: union([channel], device.channels) }} showSite />
+          {channels.map(({ id, device, channel }) => (
+            <DeviceRow key={id} device={device} channel={channel} showSite />
           ))}
         </View>
       )}

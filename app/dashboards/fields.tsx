@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { FormSelect, FormText } from '@/components/form/Fields';
 import { ChannelPicker } from '@/components/graphs/ChannelPicker';
@@ -43,9 +43,10 @@ export function ChannelsField({ most }: { most: number }): ReactNode {
 
 export function TimeRangeField(): ReactNode {
   const { field } = useController<Plot, 'range'>({ name: 'range' });
+  const channelIds = useWatch<Plot, 'channel_ids'>({ name: 'channel_ids' });
   return (
     <Field label="Time range">
-      <RangeField value={field.value} onChange={field.onChange} />
+      <RangeField channelIds={channelIds} value={field.value} onChange={field.onChange} />
     </Field>
   );
 }
@@ -67,7 +68,7 @@ export function GraphOptionFields(): ReactNode {
         form={form}
         name="aggregation"
         label="Aggregation"
-        hint="Amounts such as rain are always added up."
+        hint="Rain and meters are always drawn as totals."
         options={AGGREGATION_OPTIONS}
       />
       <Card flush>

@@ -17,7 +17,7 @@ declare module '@/constants/screens' {
     Graph: { id: string };
     GraphEditor:
       { id?: string; name?: string; channelIds?: string; range?: string; from?: string; to?: string } | undefined;
-    EventEditor: { id?: string; deviceIds?: string; at?: string } | undefined;
+    EventEditor: { id?: string; deviceIds?: string; at?: string; until?: string } | undefined;
   }
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AlertCard } from '@/components/AlertCard';
@@ -8,6 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ValueTiles } from '@/components/ValueTile';
+import { rangeIn, rangeParams } from '@/domain/graphs/ranges';
+import { PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useOpenAlerts } from '@/hooks/useEstate';
 import { useIsWide } from '@/hooks/useTheme';
@@ -20,7 +22,8 @@ import { LastMessagePanel } from './LastMessagePanel';
 import { useMayManage } from './useMayManage';
 
 export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDetail'>): ReactNode {
-  const { id } = route.params;
+  const { id, channelId } = route.params;
+  const [range, setRange] = useState(rangeIn(route.params) ?? PLOT_DEFAULTS.range);
   const device = useEntity('devices', id);
   const site = useEntity('sites', device?.site_id);
   const alerts = useOpenAlerts(id);
@@ -43,14 +46,14 @@ export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDet
           kind="secondary"
           icon="download"
           label="Export"
-          onPress={() => navigation.navigate('Export', { deviceId: id })}
+          onPress={() => navigation.navigate('Export', { deviceId: id, ...rangeParams(range) })}
         />
       </Row>
     </>
   );
   const history = (
     <>
-      <DeviceTrends key={id} device={device} />
+      <DeviceTrends key={channelId ?? id} device={device} channelId={channelId} range={range} onRange={setRange} />
       <DeviceRules deviceId={id} />
     </>
   );

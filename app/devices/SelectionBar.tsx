@@ -11,6 +11,7 @@ import { inMaintenance } from '@/domain/devices/view';
 import { withThousands } from '@/domain/measures/format';
 import { serverNow } from '@/store/clock';
 
+import { BulkMarksDialog } from './BulkMarksDialog';
 import {
   ArchiveDialog,
   EndMaintenanceDialog,
@@ -36,6 +37,7 @@ const ACTIONS: BulkAction[] = [
   { label: 'Change groups', icon: 'select-group', Dialog: GroupDialog },
   { label: 'Change tags', icon: 'tag-outline', Dialog: TagDialog },
   { label: 'Set the interval', icon: 'timer-outline', Dialog: IntervalDialog },
+  { label: 'Set marks', icon: 'arrow-expand-vertical', Dialog: BulkMarksDialog },
   { label: 'Put in maintenance', icon: 'wrench', Dialog: MaintenanceDialog, suits: ({ archived }) => !archived },
   {
     label: 'End maintenance',

@@ -18,6 +18,7 @@ export function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceK
   const [name, setName] = useState<SnippetName>('curl');
   const { serverUrl, isLocal } = useServerAddress();
   const code = SNIPPETS[name]({ serverUrl, key: deviceKey, device });
+  const counters = device.channels.flatMap(({ kind, key }) => (kind === 'counter' ? key : []));
   return (
     <>
       <SectionHeader title="Send a reading" />
@@ -31,6 +32,8 @@ export function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceK
         </ScrollView>
         <Text variant="caption" colour="muted">
           The values are examples. Running the code stores them.
+          {counters.length > 0 &&
+            ` Send the meter’s own count as ${counters.join(' and ')}: a made-up one would spoil its totals.`}
         </Text>
       </Card>
       {isLocal && (

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { minBy, uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 
@@ -7,8 +7,9 @@ import { MissingScreen } from '@/components/ReadView';
 import { Segmented } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/TextField';
 import { WithSaved } from '@/components/WithSaved';
+import type { Widget } from '@/domain/dashboards/schemas';
 import { channelIdOf } from '@/domain/devices/channelId';
-import { periodOf, rangeSchema, type Range } from '@/domain/graphs/ranges';
+import { periodOf, rangeIn, rangeSchema, type Range } from '@/domain/graphs/ranges';
 import { createExport } from '@/domain/reports/calls';
 import { EXPORT_FORMATS, exportChoices, MAX_EXPORT_CHANNELS, type Export } from '@/domain/reports/schemas';
 import { toIso } from '@/domain/time';
@@ -56,18 +57,30 @@ function ExportForm({ channelIds, range = '7d' }: { channelIds: string[]; range?
 export function ExportScreen({ route: { params } }: ScreenProps<'Export'>): ReactNode {
   const device = useEntity('devices', params?.deviceId);
   if (params?.deviceId && !device) return <MissingScreen thing="Device" />;
-  return <ExportForm channelIds={device?.channels.map(({ slot }) => channelIdOf(device.id, slot)) ?? []} />;
+  return (
+    <ExportForm
+      channelIds={device?.channels.map(({ slot }) => channelIdOf(device.id, slot)) ?? []}
+      range={rangeIn(params)}
+    />
+  );
 }
 
-/** Starts from the channels of a dashboard or a saved graph. */
+function earliestRange(widgets: Widget[]): Range | undefined {
+  const ranges = widgets.filter(({ type }) => type === 'line').map(({ range }) => range);
+  return minBy(ranges, (range) => periodOf(range, serverNow()).from);
+}
+
+/** Starts from the channels and the range of a dashboard or a saved graph. */
 export function ExportViewScreen({ route: { params } }: ScreenProps<'ExportView'>): ReactNode {
   return params.sourceType === 'graph' ? (
     <WithSaved kind={SAVED_GRAPH} id={params.sourceId}>
-      {(graph) => <ExportForm channelIds={graph.channel_ids} range={graph.range} />}
+      {(graph) => <ExportForm channelIds={graph.channel_ids} range={rangeIn(params) ?? graph.range} />}
     </WithSaved>
   ) : (
     <WithSaved kind={DASHBOARD} id={params.sourceId}>
-      {({ widgets }) => <ExportForm channelIds={widgets.flatMap((widget) => widget.channel_ids)} />}
+      {({ widgets }) => (
+        <ExportForm channelIds={widgets.flatMap((widget) => widget.channel_ids)} range={earliestRange(widgets)} />
+      )}
     </WithSaved>
   );
 }

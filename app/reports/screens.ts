@@ -1,4 +1,5 @@
 import type { ViewKind } from '@/domain/dashboards/schemas';
+import type { RangeParams } from '@/domain/graphs/ranges';
 
 import type { ScreenList } from '../navigation/screenList';
 import { ExportScreen, ExportViewScreen } from './ExportScreen';
@@ -10,7 +11,7 @@ declare module '@/constants/screens' {
   interface ScreenParams {
     Report: { id: string };
     ReportEditor: { id?: string; sourceType?: ViewKind; sourceId?: string; name?: string } | undefined;
-    ExportView: { sourceType: ViewKind; sourceId: string };
+    ExportView: { sourceType: ViewKind; sourceId: string } & RangeParams;
   }
 }
 

@@ -7,8 +7,10 @@ import type { Range } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOpenAlerts } from '@/hooks/useEstate';
+import { useMayManage } from '@/app/devices/useMayManage';
 import { useHasRole } from '@/hooks/useSession';
 
+import { MarksDialog } from '../marks/MarksDialog';
 import { ReadView } from '../ReadView';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Choices';
@@ -24,21 +26,36 @@ const MOST_CHIPS = 8;
 const EVENTS_AT_FIRST = 5;
 const EVENTS_IN_A_STEP = 25;
 
-function Trend({ device }: { device: DeviceProfile }): ReactNode {
-  const [range, setRange] = useState<Range>(PLOT_DEFAULTS.range);
+interface TrendProps {
+  device: DeviceProfile;
+  /** The channel to start with, in place of the one in breach or the main one. */
+  channelId?: string;
+  range: Range;
+  onRange(range: Range): void;
+}
+
+function Trend({ device, channelId, range, onRange }: TrendProps): ReactNode {
+  const [marking, setMarking] = useState(false);
   const alerts = useOpenAlerts(device.id);
   // Chosen once, so that the graph stays as it is when an alert opens or resolves.
-  const [picked, setPicked] = useState(() => alerts.flatMap((alert) => alert.channel_id ?? []).slice(0, 1));
+  const [picked, setPicked] = useState(() =>
+    channelId ? [channelId] : alerts.flatMap((alert) => alert.channel_id ?? []).slice(0, 1),
+  );
   const options = device.channels.map(({ slot, label, key }) => ({
     value: channelIdOf(device.id, slot),
     label: label || key,
   }));
   const stillThere = picked.filter((id) => options.some(({ value }) => value === id)).slice(-MAX_LINES);
   const shown = stillThere.length > 0 ? stillThere : [options[0].value];
+  const sole = device.channels.find(({ slot }) => shown.join() === channelIdOf(device.id, slot));
+  const setMarks = useMayManage(device) && sole?.kind === 'gauge' && (
+    <Button kind="quiet" icon="arrow-expand-vertical" label="Set marks" onPress={() => setMarking(true)} />
+  );
   return (
     <>
-      <SectionHeader title="Trend" />
-      <RangedGraph plot={{ ...PLOT_DEFAULTS, channel_ids: shown, range }} onRange={setRange} />
+      <SectionHeader title="Trend" action={setMarks} />
+      {marking && sole && <MarksDialog device={device} channel={sole} onClose={() => setMarking(false)} />}
+      <RangedGraph plot={{ ...PLOT_DEFAULTS, channel_ids: shown, range }} onRange={onRange} />
       {options.length > MOST_CHIPS && (
         <MultiSelect label="Channels on the graph" options={options} value={shown} onChange={setPicked} />
       )}
@@ -97,10 +114,10 @@ function Events({ deviceId }: { deviceId: string }): ReactNode {
 }
 
 /** The trend and events sections of Device Detail, with their headers. */
-export function DeviceTrends({ device }: { device: DeviceProfile }): ReactNode {
+export function DeviceTrends({ device, ...trend }: TrendProps): ReactNode {
   return (
     <Column>
-      {device.channels.length > 0 && <Trend device={device} />}
+      {device.channels.length > 0 && <Trend device={device} {...trend} />}
       <Events deviceId={device.id} />
     </Column>
   );

@@ -8,21 +8,19 @@ import { FONT_SIZE } from '@/constants/theme';
 import { layOutGraph, type GraphLayout } from '@/domain/graphs/layout';
 import { useThemeName } from '@/hooks/useTheme';
 
-import { deviceTimeZone } from '../TimeZoneSelect';
 import type { GraphContent } from './useGraph';
 
-/** Lays a graph out in the phone's time zone, at the width of the view that is given `onLayout`. */
+/** Lays a graph out at the width of the view that is given `onLayout`. */
 export function useGraphLayout(
   content: GraphContent | undefined,
   panelHeight: number,
   fontSize: number,
 ): { layout: GraphLayout | undefined; onLayout(event: LayoutChangeEvent): void } {
   const [width, setWidth] = useState(0);
-  const [timeZone] = useState(deviceTimeZone);
   const colours = GRAPH_COLOURS[useThemeName()];
   const layout = useMemo(
-    () => (content && width ? layOutGraph({ ...content, timeZone, width, panelHeight, fontSize, colours }) : undefined),
-    [content, timeZone, width, panelHeight, fontSize, colours],
+    () => (content && width ? layOutGraph({ ...content, width, panelHeight, fontSize, colours }) : undefined),
+    [content, width, panelHeight, fontSize, colours],
   );
   // A screen that is out of sight has no width; keeping the last spares it a jump when it returns.
   return { layout, onLayout: ({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width) };

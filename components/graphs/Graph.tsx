@@ -1,30 +1,34 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { FONT_SIZE, SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { formatClock } from '@/domain/clockText';
+import { FONT_SIZE, SPACE, tint, TOUCH_TARGET } from '@/constants/theme';
 import { CHANNELS_GONE } from '@/domain/dashboards/schemas';
 import { CATEGORIES } from '@/domain/graphs/annotations';
 import { deviceIdsOf } from '@/domain/graphs/channelSearch';
 import { spacedOut, type GraphLayout } from '@/domain/graphs/layout';
+import type { FixedRange, Range } from '@/domain/graphs/ranges';
 import type { Plot } from '@/domain/graphs/schemas';
-import { MINUTE, toIso } from '@/domain/time';
+import { toIso } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useNow } from '@/hooks/useNow';
 import { useHasRole } from '@/hooks/useSession';
 import { useIsWide, usePalette } from '@/hooks/useTheme';
 
+import { MarkHandles } from '../marks/MarkHandles';
 import { ReadView } from '../ReadView';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Notice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Drawing, useGraphLayout } from './Drawing';
 import { EventRow } from './EventRow';
-import { Legend } from './Legend';
+import { Legend, LineRow } from './Legend';
+import { SpanDialog } from './SpanDialog';
 import { useCursor } from './useCursor';
 import { useGraph, type GraphContent } from './useGraph';
+import { SIDEWAYS_DRAG, useSelection } from './useSelection';
+import { useZoom } from './useZoom';
 
 const PANEL_HEIGHT = 170;
 const WIDE_PANEL_HEIGHT = 240;
@@ -35,35 +39,53 @@ interface CanvasProps {
   content: GraphContent;
   layout: GraphLayout;
   deviceIds: string[];
+  onZoom(range: FixedRange): void;
 }
 
-function Canvas({ content: { lines, period, subject }, layout, deviceIds }: CanvasProps): ReactNode {
+function Canvas({ content, layout, deviceIds, onZoom }: CanvasProps): ReactNode {
+  const { lines, period } = content;
   const { frame, x, markers } = layout;
   const navigation = useAppNavigation();
   const mayAnnotate = useHasRole('operator');
   const palette = usePalette();
-  const now = useNow(MINUTE);
-  const [cursor, cursorHandlers] = useCursor(x.invert);
+  const timeAt = (position: number): number => Math.min(period.to, Math.floor(x.invert(position)));
+  const [cursor, cursorHandlers] = useCursor(timeAt);
+  const selection = useSelection(timeAt);
   const [openId, setOpenId] = useState<string>();
   const openAt = markers.find(({ annotation }) => annotation.id === openId)?.left ?? Infinity;
   const plotBox = { top: frame.top, height: frame.bottom - frame.top };
 
   function addEventAt(position: number): void {
-    navigation.navigate('EventEditor', { deviceIds: deviceIds.join(), at: toIso(Math.floor(x.invert(position))) });
+    navigation.navigate('EventEditor', { deviceIds: deviceIds.join(), at: toIso(timeAt(position)) });
   }
 
   return (
     <Column gap="s">
+      {lines.length === 1 && <LineRow line={lines[0]} content={content} cursor={cursor} />}
       <View>
-        <Pressable
-          role="img"
-          aria-label={`Graph of ${lines.map(({ name }) => name).join(', ')}`}
-          tabIndex={-1}
-          {...cursorHandlers}
-          onLongPress={mayAnnotate ? ({ nativeEvent }) => addEventAt(nativeEvent.locationX) : undefined}
-        >
-          <Drawing layout={layout} />
-        </Pressable>
+        <View {...selection.handlers} style={SIDEWAYS_DRAG}>
+          <Pressable
+            role="img"
+            aria-label={`Graph of ${lines.map(({ name }) => name).join(', ')}`}
+            tabIndex={-1}
+            {...cursorHandlers}
+            onLongPress={mayAnnotate ? ({ nativeEvent }) => addEventAt(nativeEvent.locationX) : undefined}
+          >
+            <Drawing layout={layout} />
+          </Pressable>
+        </View>
+        {selection.span && (
+          <View
+            style={[
+              styles.overlay,
+              styles.selection,
+              plotBox,
+              { left: x(selection.span.from), width: x(selection.span.to) - x(selection.span.from) },
+              { borderColor: palette.accentText, backgroundColor: tint(palette.accent) },
+            ]}
+          />
+        )}
+        <MarkHandles layout={layout} channelId={lines[0].channel_id} />
         {lines.every(({ points }) => points.length === 0) && (
           <View style={[styles.overlay, styles.empty, plotBox]}>
             <Text variant="small" colour="muted">
@@ -93,21 +115,23 @@ function Canvas({ content: { lines, period, subject }, layout, deviceIds }: Canv
             <EventRow event={annotation} deviceIds={deviceIds} />
           </View>
         ))}
-      <Row>
-        <Text variant="caption" colour="muted" numberOfLines={1} style={styles.subject}>
-          {subject}
-        </Text>
-        <Text variant="caption" colour={cursor === undefined ? 'muted' : 'text'}>
-          {cursor === undefined ? 'Last point' : `At ${formatClock(cursor, now)}`}
-        </Text>
-      </Row>
-      <Legend lines={lines} period={period} cursor={cursor} />
+      <Legend content={content} cursor={cursor} />
+      {selection.span && selection.isChosen && (
+        <SpanDialog content={content} span={selection.span} onZoom={onZoom} onClose={selection.clear} />
+      )}
     </Column>
   );
 }
 
-function LiveGraph({ plot }: { plot: Plot }): ReactNode {
-  const read = useGraph(plot);
+interface GraphProps {
+  plot: Plot;
+  /** Told of a zoom, where the screen shows the range too. */
+  onRange?(range: Range): void;
+}
+
+function LiveGraph({ plot, onRange }: GraphProps): ReactNode {
+  const { range, zoomIn, zoomOut } = useZoom(plot.range, onRange);
+  const read = useGraph({ ...plot, range });
   const { layout, onLayout } = useGraphLayout(
     read.data,
     useIsWide() ? WIDE_PANEL_HEIGHT : PANEL_HEIGHT,
@@ -119,9 +143,18 @@ function LiveGraph({ plot }: { plot: Plot }): ReactNode {
     <Column gap="xs" onLayout={onLayout} style={styles.graph}>
       <ReadView read={read}>
         {(content) =>
-          layout && <Canvas key={JSON.stringify(plot.range)} content={content} layout={layout} deviceIds={deviceIds} />
+          layout && (
+            <Canvas
+              key={JSON.stringify(range)}
+              content={content}
+              layout={layout}
+              deviceIds={deviceIds}
+              onZoom={zoomIn}
+            />
+          )
         }
       </ReadView>
+      {zoomOut && <Button kind="quiet" icon="magnify-minus-outline" label="Zoom out" onPress={zoomOut} />}
     </Column>
   );
 }
@@ -130,9 +163,9 @@ export function NoChannels(): ReactNode {
   return <Notice tone="warning" text={CHANNELS_GONE} />;
 }
 
-/** Live lines on one time axis, with values under the finger or pointer. A long press adds an event. */
-export function Graph({ plot }: { plot: Plot }): ReactNode {
-  return plot.channel_ids.length > 0 ? <LiveGraph plot={plot} /> : <NoChannels />;
+/** Live lines with values under the finger. A drag selects a span, and a long press adds an event. */
+export function Graph(props: GraphProps): ReactNode {
+  return props.plot.channel_ids.length > 0 ? <LiveGraph {...props} /> : <NoChannels />;
 }
 
 const styles = StyleSheet.create({
@@ -140,6 +173,6 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', pointerEvents: 'none' },
   empty: { left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
   marker: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  subject: { flex: 1 },
+  selection: { borderLeftWidth: 1, borderRightWidth: 1 },
   event: { marginHorizontal: -SPACE.m },
 });

@@ -1,66 +1,136 @@
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRAPH_COLOURS } from '@/constants/graphColours';
-import { formatClock } from '@/domain/clockText';
+import type { Palette } from '@/constants/theme';
+import { barCaption } from '@/domain/graphs/bars';
+import { waterColour } from '@/domain/graphs/layout';
+import { lineFigures, lineRemarks } from '@/domain/graphs/legend';
 import { formatLineValue, pointAt, type Line } from '@/domain/graphs/lines';
+import { foreignZoneName, formatSiteClock } from '@/domain/graphs/timeAxis';
+import { markTone } from '@/domain/marks/wording';
 import { formatNumber } from '@/domain/measures/format';
 import { MINUTE } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import { useThemeName } from '@/hooks/useTheme';
 
+import { deviceTimeZone } from '../TimeZoneSelect';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import type { GraphContent } from './useGraph';
 
-interface LegendProps extends Pick<GraphContent, 'period'> {
-  /** The time under the finger or pointer. Without one, each line shows its last value. */
+interface LegendProps {
+  content: GraphContent;
+  /** The time under the finger or pointer. Without one, each line shows its last reading or its total. */
   cursor: number | undefined;
 }
 
-function LegendValue({ line, cursor, period }: LegendProps & { line: Line }): ReactNode {
+interface Readout {
+  value?: number | null;
+  caption?: string;
+  colour?: keyof Palette;
+}
+
+function restingReadout(line: Line, { period, timeZone }: GraphContent, now: number): Readout {
+  const { stats, marks } = line;
+  if (!stats) return { value: line.points.at(-1)?.value, caption: 'Last point' };
+  if (line.isBars) return { value: stats.total, caption: 'Total' };
+  if (stats.last === null || stats.last_at === null) return {};
+  const at = Date.parse(stats.last_at);
+  if (period.to - at > line.freshFor)
+    return { value: stats.last, caption: formatSiteClock(at, timeZone, now), colour: 'muted' };
+  return { value: stats.last, colour: marks ? markTone(stats.last, marks, line.dueAt, now) : 'text' };
+}
+
+function readoutAt(cursor: number, line: Line, { period, timeZone }: GraphContent, now: number): Readout {
+  const point = pointAt(line, cursor, (period.to - period.from) / 100);
+  if (!point) return {};
+  const { value, min, max } = point;
+  if (line.isBars) return { value, caption: barCaption(point, timeZone) + (point.partial ? ', in part' : '') };
+  const spread =
+    line.kind !== 'state' && min < max && `${formatNumber(min, line.unit)} to ${formatNumber(max, line.unit)}`;
+  return { value, caption: [formatSiteClock(point.ts, timeZone, now), spread].filter(Boolean).join(' · ') };
+}
+
+/** A line's name and value. Without a swatch it is the heading of a graph that has no other line. */
+export function LineRow({ line, swatch, content, cursor }: LegendProps & { line: Line; swatch?: string }): ReactNode {
   const now = useNow(MINUTE);
-  const point = cursor === undefined ? line.points.at(-1) : pointAt(line, cursor, (period.to - period.from) / 100);
-  if (!point) {
-    return (
-      <Text variant="small" colour="muted">
-        No readings
-      </Text>
-    );
-  }
-  const stale = cursor === undefined && period.to - point.ts > line.reach;
-  const spread = cursor !== undefined && line.kind !== 'state' && point.min < point.max;
+  const { value, caption, colour } =
+    cursor === undefined ? restingReadout(line, content, now) : readoutAt(cursor, line, content, now);
+  const hasValue = typeof value === 'number';
   return (
-    <>
+    <Row style={styles.line}>
+      {swatch && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
+      <Text variant={swatch ? 'small' : 'body'} numberOfLines={swatch ? 2 : 1} style={styles.name}>
+        {line.name}
+      </Text>
       <Text variant="caption" colour="muted">
-        {stale && formatClock(point.ts, now)}
-        {spread && `${formatNumber(point.min, line.unit)} to ${formatNumber(point.max, line.unit)}`}
+        {hasValue ? caption : 'No readings'}
       </Text>
-      <Text variant="value" colour={stale ? 'muted' : 'text'}>
-        {formatLineValue(line, point.value)}
-      </Text>
-    </>
+      {hasValue && (
+        <Text variant={swatch ? 'value' : 'figure'} colour={colour}>
+          {formatLineValue(line, value)}
+        </Text>
+      )}
+    </Row>
   );
 }
 
-export function Legend({ lines, ...props }: LegendProps & { lines: Line[] }): ReactNode {
-  const colours = GRAPH_COLOURS[useThemeName()].lines;
+function Figures({ line }: { line: Line }): ReactNode {
   return (
-    <Column gap="xs">
-      {lines.map((line, index) => (
-        <Row key={line.channel_id}>
-          <View style={[styles.swatch, { backgroundColor: colours[index] }]} />
-          <Text variant="small" numberOfLines={2} style={styles.name}>
-            {line.name}
+    <Row wrap style={styles.figures}>
+      {lineFigures(line).map(({ label, text }) => (
+        <View key={label} accessible role="group" aria-label={`${label}: ${text}`}>
+          <Text variant="caption" colour="muted">
+            {label}
           </Text>
-          <LegendValue line={line} {...props} />
-        </Row>
+          <Text variant="value">{text}</Text>
+        </View>
       ))}
+    </Row>
+  );
+}
+
+/** The figures that the line's own row does not already show. */
+function figuresText(line: Line): string {
+  const others = lineFigures(line).filter(({ label }) => label !== 'Last' && label !== 'Total');
+  return others.map(({ label, text }) => `${label} ${text}`).join(' · ');
+}
+
+export function Legend(props: LegendProps): ReactNode {
+  const { lines, water, subject, timeZone, period } = props.content;
+  const colours = GRAPH_COLOURS[useThemeName()];
+  const about = [subject, foreignZoneName(timeZone, deviceTimeZone(), period)].filter(Boolean).join(' · ');
+  const footnote = [about, uniq(lines.flatMap(lineRemarks)).join(' ')].filter(Boolean).join('\n');
+  return (
+    <Column gap="s">
+      {lines.length === 1 ? (
+        <Figures line={lines[0]} />
+      ) : (
+        lines.map((line, index) => (
+          <View key={line.channel_id}>
+            <LineRow line={line} swatch={colours.lines[index]} {...props} />
+            <Text variant="caption" colour="muted" style={styles.underName}>
+              {figuresText(line)}
+            </Text>
+          </View>
+        ))
+      )}
+      {water.map((line) => (
+        <LineRow key={line.channel_id} line={line} swatch={waterColour(line, colours)} {...props} />
+      ))}
+      <Text variant="caption" colour="muted">
+        {footnote}
+      </Text>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { minHeight: 24 },
   swatch: { width: 14, height: 4, borderRadius: 2 },
   name: { flex: 1 },
+  underName: { marginLeft: 22 },
+  figures: { justifyContent: 'space-between' },
 });

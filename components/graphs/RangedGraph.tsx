@@ -11,10 +11,10 @@ import { RangeField, rangeProblem } from './RangeField';
 export function RangedGraph({ plot, onRange }: { plot: Plot; onRange(range: Range): void }): ReactNode {
   return (
     <>
-      <RangeField value={plot.range} onChange={onRange} />
+      <RangeField channelIds={plot.channel_ids} value={plot.range} onChange={onRange} />
       {!rangeProblem(plot.range) && (
         <Card>
-          <Graph plot={plot} />
+          <Graph plot={plot} onRange={onRange} />
         </Card>
       )}
     </>

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import { appliesTo, type Annotation } from '@/domain/graphs/annotations';
 import { getGraphData, listAnnotations } from '@/domain/graphs/calls';
-import { linesOf, sharedNames, type Line } from '@/domain/graphs/lines';
+import { linesOf, newestReading, sharedNames, type Line } from '@/domain/graphs/lines';
 import { periodOf, rangeParams, type Period } from '@/domain/graphs/ranges';
 import type { GraphData, Plot } from '@/domain/graphs/schemas';
 import { MINUTE, SECOND } from '@/domain/time';
@@ -14,10 +14,15 @@ import { useUnits } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
 import { replica } from '@/store/estate/replica';
 
+import { useSiteZone } from './useSiteZone';
+
 export interface GraphContent {
   /** The site, device or channel label that all the lines share. */
   subject: string;
   lines: Line[];
+  water: Line[];
+  /** That of the first line's site. */
+  timeZone: string;
   annotations: Annotation[];
   period: Period;
 }
@@ -48,20 +53,24 @@ export function useGraph(plot: Plot): Read<GraphContent> {
   const read = useRead(getGraphData, { query }, { keep: true });
   useCatchUp(read);
 
-  const { series, annotations } = read.data ?? {};
+  const { series, water: waterSeries, annotations } = read.data ?? {};
   const system = useUnits();
   const lines = useMemo(() => series && linesOf(series, system), [series, system]);
+  const water = useMemo(() => (waterSeries ?? []).flatMap((each) => linesOf([each], system)), [waterSeries, system]);
+  const timeZone = useSiteZone(series?.map((each) => each.channel_id) ?? []);
   const events = useWithQueued(listAnnotations.path, annotations, read.asOf);
-  const { from, to } = periodOf(range, Math.max(useNow() + SECOND, read.asOf ?? 0));
+  const { from, to } = periodOf(range, Math.max(useNow() + SECOND, read.asOf ?? 0, newestReading(series ?? [])));
   const data = useMemo(
     () =>
       lines && {
         subject: sharedNames(series ?? []).join(' · '),
         lines,
+        water,
+        timeZone,
         annotations: events.filter((event) => showsEvents && series?.some((channel) => appliesTo(event, channel))),
         period: { from, to },
       },
-    [lines, series, events, showsEvents, from, to],
+    [lines, water, timeZone, series, events, showsEvents, from, to],
   );
   return { ...read, data };
 }

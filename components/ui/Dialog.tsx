@@ -122,11 +122,17 @@ export interface MenuAction {
 export type MenuActions = (MenuAction | false)[];
 
 export function ActionsDialog({
+  detail,
   actions,
   ...dialog
-}: Pick<DialogProps, 'title' | 'onClose'> & { actions: MenuActions }): ReactNode {
+}: Pick<DialogProps, 'title' | 'onClose'> & { detail?: string; actions: MenuActions }): ReactNode {
   return (
     <Dialog {...dialog}>
+      {!!detail && (
+        <Text variant="small" colour="muted">
+          {detail}
+        </Text>
+      )}
       <Card flush>
         {actions
           .filter((action) => action !== false)

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { audienceSchema } from '../alerts/schemas';
 import { defineCall } from '../call';
 import { idField, idListField, nameField, pageOf, pageQuery, textField } from '../fields';
+import { sharedMarksSchema } from '../marks/setting';
 import { lastMessageSchema } from '../readings/calls';
 import { channelListSchema } from './channels';
 import { deviceProfileSchema, deviceSchema, MAX_CHANNELS, tagsField } from './schemas';
@@ -67,6 +68,7 @@ export const updateDevice = defineCall({
     })
     .partial(),
   response: deviceSchema,
+  topics: ['channels'],
 });
 export type DeviceChanges = Omit<z.output<typeof updateDevice.body>, keyof typeof groupChanges>;
 
@@ -85,10 +87,11 @@ export const updateDevices = defineCall({
   access: 'admin',
   body: deviceProfileSchema
     .pick({ site_id: true, expected_interval_s: true, maintenance_until: true, archived: true })
-    .extend({ add_tags: tagsField, remove_tags: tagsField, ...groupChanges })
+    .extend({ add_tags: tagsField, remove_tags: tagsField, marks: sharedMarksSchema, ...groupChanges })
     .partial()
     .extend({ ids: idListField }),
   response: z.object({ count: z.number() }),
+  topics: ['channels'],
 });
 export type BulkChanges = Omit<z.output<typeof updateDevices.body>, 'ids'>;
 

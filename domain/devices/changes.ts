@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
+import { withSharedMarks } from '../marks/setting';
 import type { BulkChanges, DeviceChanges } from './calls';
 import { editChannels, given } from './channels';
 import { MAX_CHANNELS, type DeviceProfile } from './schemas';
@@ -16,7 +17,8 @@ export function slotAfter(channels: { slot: number }[]): number {
 
 /** What a change to many devices means for one of them. */
 export function changesFor(device: DeviceProfile, bulk: BulkChanges): Partial<DeviceProfile> {
-  const { add_tags: added = [], remove_tags: removed = [], add_group_ids, remove_group_ids, ...fields } = bulk;
+  const { add_tags: added = [], remove_tags: removed = [], add_group_ids, remove_group_ids, marks, ...plain } = bulk;
+  const fields = marks ? { ...plain, channels: device.channels.map((each) => withSharedMarks(each, marks)) } : plain;
   if (added.length + removed.length === 0) return fields;
   const unwanted = removed.map(foldTag);
   return {

@@ -39,6 +39,7 @@ export const updateChannel = defineCall({
   access: 'admin',
   body: channelDraftSchema.partial(),
   response: channelSchema,
+  topics: ['channels'],
 });
 
 export const deleteChannel = defineCall({

@@ -24,9 +24,12 @@ const ORDINARY: Partial<Record<Quantity, number>> = {
   battery_voltage: 12.6,
 };
 
-function exampleValues(channels: ChannelSpec[]): [key: string, value: number][] {
+/** A made-up count would be taken for use once the real one arrives, so a counter is left out, or else sent as null. */
+function exampleValues(channels: ChannelSpec[]): [key: string, value: number | null][] {
   if (channels.length === 0) return [['value', 1]];
-  return channels.map((channel) => {
+  const others = channels.filter(({ kind }) => kind !== 'counter');
+  if (others.length === 0) return channels.map(({ key }) => [key, null]);
+  return others.map((channel) => {
     const metric = (channel.quantity && ORDINARY[channel.quantity]) ?? 0;
     return [channel.key, Number((fromMetric(metric, channel) ?? metric).toFixed(2))];
   });
@@ -51,7 +54,9 @@ function curl({ serverUrl, key, device }: Connection): string {
 }
 
 function python({ serverUrl, key, device }: Connection): string {
-  const values = exampleValues(device.channels).map(([name, value]) => `        ${pythonText(name)}: ${value},`);
+  const values = exampleValues(device.channels).map(
+    ([name, value]) => `        ${pythonText(name)}: ${value ?? 'None'},`,
+  );
   return `import json, time, urllib.error, urllib.request
 
 URL = ${pythonText(`${serverUrl}/ingest`)}
@@ -91,7 +96,7 @@ function esp32({ serverUrl, key, device }: Connection): string {
   const overTls = serverUrl.startsWith('https:');
   const values = exampleValues(device.channels).map(([name, value], index) => {
     const field = cppText(`${index > 0 ? ',' : ''}${JSON.stringify(name)}:`);
-    return `  body += ${field} + number(${value});`;
+    return `  body += ${field} + number(${value ?? 'NAN'});`;
   });
   return `#include <WiFi.h>
 #include <HTTPClient.h>

@@ -23,7 +23,7 @@ export const getGraphData = defineCall({
     agg: aggregationField.default('raw'),
   }),
   response: graphDataSchema,
-  topics: ['annotations', 'rules'],
+  topics: ['annotations', 'rules', 'channels'],
 });
 
 const topics = ['annotations'];

@@ -4,17 +4,23 @@ import { chunk, clamp } from 'es-toolkit';
 import type { Severity } from '../alerts/schemas';
 import type { Annotation } from './annotations';
 import type { Line } from './lines';
+import { drawForecast, drawMarks, endWithForecast, type MarkHandle } from './markShapes';
 import type { Period } from './ranges';
-import { lineShapes, rectanglePath, type Shape } from './shapes';
+import { barShapes, lineShapes, rectanglePath, type Shape } from './shapes';
 import { timeTicks } from './timeAxis';
 import { valueAxes, type ValueAxis } from './valueAxis';
 
-export interface GraphColours extends Record<Severity | 'grid' | 'text' | 'event', string> {
+export interface GraphColours extends Record<
+  Severity | 'grid' | 'text' | 'event' | 'ok' | 'rain' | 'irrigation',
+  string
+> {
   lines: string[];
 }
 
 export interface GraphInput {
   lines: Line[];
+  /** Rain and irrigation, drawn as small bars under the first panel. */
+  water: Line[];
   annotations: Annotation[];
   period: Period;
   timeZone: string;
@@ -47,28 +53,34 @@ export interface GraphLayout {
   shapes: Shape[];
   labels: Label[];
   markers: Marker[];
+  markHandles: MarkHandle[];
 }
 
 interface Panel {
   /** The left one, then the right. */
   axes: ValueAxis[];
   top: number;
+  /** Where the value axes end. The rest, down to `bottom`, is for rain and irrigation. */
+  floor: number;
   bottom: number;
 }
 
 /** Back to front. */
-const LAYERS: Shape['part'][] = ['grid', 'event', 'bars', 'band', 'threshold', 'line', 'dots'];
+const LAYERS: Shape['part'][] = ['grid', 'marks', 'event', 'bars', 'band', 'threshold', 'line', 'dots', 'forecast'];
 /** Under other panels, on and off need little height. */
 const STATE_PANEL_SHARE = 0.25;
+const WATER_SHARE = 0.22;
 const EDGE = 4;
 const DIGIT_WIDTH = 0.64;
 
-function stackPanels({ lines, panelHeight, fontSize }: GraphInput): Panel[] {
+function stackPanels({ lines, water, panelHeight, fontSize }: GraphInput): Panel[] {
   const pairs = chunk(valueAxes(lines), 2);
   let top = EDGE + 2 * fontSize;
   return (pairs.length > 0 ? pairs : [[]]).map((axes, index) => {
     const isLow = index > 0 && axes.every((axis) => axis.lines[0].kind === 'state');
-    const panel = { axes, top, bottom: top + panelHeight * (isLow ? STATE_PANEL_SHARE : 1) };
+    const floor = top + panelHeight * (isLow ? STATE_PANEL_SHARE : 1);
+    const hasWater = index === 0 && water.length > 0;
+    const panel = { axes, top, floor, bottom: hasWater ? floor + WATER_SHARE * panelHeight : floor };
     top = panel.bottom + 3 * fontSize;
     return panel;
   });
@@ -113,17 +125,19 @@ function drawEvents({ frame, x, shapes, markers }: GraphLayout, { annotations, p
   }
 }
 
-function drawValueAxis(layout: GraphLayout, input: GraphInput, axis: ValueAxis, { axes, top, bottom }: Panel): void {
+function drawValueAxis(layout: GraphLayout, input: GraphInput, axis: ValueAxis, { axes, top, floor }: Panel): void {
   const { frame, x, shapes, labels } = layout;
   const { lines, width, fontSize, colours } = input;
-  const y = scaleLinear(axis.domain, [bottom, top]);
+  const y = scaleLinear(axis.domain, [floor, top]);
   const level = (value: number): string => `M${frame.left},${y(value).toFixed(1)}H${frame.right}`;
   const colourOf = (line: Line): string => colours.lines[lines.indexOf(line)];
   for (const { value, severity } of axis.thresholds)
     shapes.push({ part: 'threshold', path: level(value), stroke: colours[severity], dashed: true });
   for (const line of axis.lines) shapes.push(...lineShapes(line, axis.lines, x, y, colourOf(line)));
+  drawMarks(layout, input, axis, y);
   if (!fontSize) return;
 
+  drawForecast(layout, input, axis, y);
   const isLeft = axis === axes[0];
   const colour = axis.lines.length === 1 && lines.length > 1 ? colourOf(axis.lines[0]) : colours.text;
   const [inward, outward] = isLeft ? (['end', 'start'] as const) : (['start', 'end'] as const);
@@ -135,14 +149,27 @@ function drawValueAxis(layout: GraphLayout, input: GraphInput, axis: ValueAxis, 
   }
 }
 
+/** Each has a scale of its own, since rain and irrigation rarely share a unit. The legend gives their sizes. */
+function drawWater({ x, shapes }: GraphLayout, { water, colours }: GraphInput, { floor, bottom }: Panel): void {
+  const wet = water.map((line) => ({ ...line, points: line.points.filter(({ value }) => value > 0) }));
+  for (const line of wet) {
+    const y = scaleLinear([0, Math.max(...line.points.map(({ value }) => value))], [bottom, floor + 2 * EDGE]);
+    shapes.push(...barShapes(line, wet, x, y, waterColour(line, colours)));
+  }
+}
+
+export function waterColour({ quantity }: Line, colours: GraphColours): string {
+  return quantity === 'rain' ? colours.rain : colours.irrigation;
+}
+
 /** Everything to draw, as paths and labels. Two units share a panel; further ones stack on the same time axis. */
 export function layOutGraph(given: GraphInput): GraphLayout {
   const { period, width, fontSize } = given;
   const lines = given.lines.map((line) => ({
     ...line,
-    points: line.points.filter(({ ts }) => ts + line.bucket >= period.from && ts < period.to),
+    points: line.points.filter(({ ts, end }) => end >= period.from && ts < period.to),
   }));
-  const input = { ...given, lines };
+  const input = { ...given, lines, water: fontSize ? given.water : [] };
   const panels = stackPanels(input);
   const frame = {
     left: gutterFor(panels, 0, fontSize),
@@ -153,13 +180,15 @@ export function layOutGraph(given: GraphInput): GraphLayout {
   const layout: GraphLayout = {
     height: frame.bottom + EDGE + 1.5 * fontSize,
     frame,
-    x: scaleLinear([period.from, period.to], [frame.left, frame.right]).clamp(true),
+    x: scaleLinear([period.from, endWithForecast(input)], [frame.left, frame.right]).clamp(true),
     shapes: [],
     labels: [],
     markers: [],
+    markHandles: [],
   };
   if (fontSize) drawTimeAxis(layout, input, panels);
   drawEvents(layout, input);
+  drawWater(layout, input, panels[0]);
   for (const panel of panels) for (const axis of panel.axes) drawValueAxis(layout, input, axis, panel);
   layout.shapes.sort((a, b) => LAYERS.indexOf(a.part) - LAYERS.indexOf(b.part));
   return layout;

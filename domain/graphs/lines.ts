@@ -1,10 +1,12 @@
-import { clamp, minBy, uniq } from 'es-toolkit';
+import { clamp, mapValues, minBy, pick, uniq } from 'es-toolkit';
 
 import { freshFor } from '../devices/status';
-import { displayValue, formatInterval, formatValue } from '../measures/format';
+import type { Marks } from '../marks/marks';
+import { displayValue, formatValue } from '../measures/format';
 import { QUANTITIES } from '../measures/quantities';
 import { convertValue, findUnit, type UnitSystem } from '../measures/units';
 import { SECOND } from '../time';
+import { barPeriodName } from './bars';
 import type { GraphSeries } from './schemas';
 
 /** A faulty device can send any finite number, and the span of an axis must stay finite too. */
@@ -13,9 +15,11 @@ const LARGEST_DRAWN = 1e300;
 export interface LinePoint {
   /** The time of a reading, or the start of a bucket. */
   ts: number;
+  end: number;
   value: number;
   min: number;
   max: number;
+  partial?: boolean;
 }
 
 /** A series in the units that the reader sees. */
@@ -26,7 +30,13 @@ export interface Line extends Pick<GraphSeries, 'channel_id' | 'unit' | 'kind' |
   bucket: number;
   /** Points further apart than this have a gap between them. */
   reach: number;
+  freshFor: number;
   points: LinePoint[];
+  /** Each point is the total of a period. */
+  isBars: boolean;
+  stats: GraphSeries['stats'];
+  marks: Marks | null;
+  dueAt: number | null;
 }
 
 /** Channels of one quantity keep their unit if they agree on it, and otherwise take the quantity's own. */
@@ -82,26 +92,41 @@ export function linesOf(all: GraphSeries[], system: UnitSystem): Line[] {
   return all.map((series) => {
     const { unit, convert: toUnit } = conversionOf(series, all, system);
     const convert = (value: number): number => clamp(toUnit(value), -LARGEST_DRAWN, LARGEST_DRAWN);
+    const convertAny = (value?: number | null): number | null => (typeof value === 'number' ? convert(value) : null);
+    const { stats, marks } = series;
     const bucket = series.bucket_s * SECOND;
+    const isBars = series.kind === 'amount' || stats?.total !== undefined;
     return {
       channel_id: series.channel_id,
       kind: series.kind,
       quantity: series.quantity,
-      name: nameOf(series, all) + (series.kind === 'amount' ? `, per ${formatInterval(series.bucket_s)}` : ''),
+      name: nameOf(series, all) + (isBars ? `, per ${barPeriodName(bucket)}` : ''),
       unit,
       system,
       bucket,
       // Half a bucket of slack keeps a day of 25 hours joined to the next.
       reach: bucket + Math.max(freshFor(series.expected_interval_s), bucket / 2),
       thresholds: series.thresholds.map(({ value, severity }) => ({ value: convert(value), severity })),
-      points: series.points.map(({ ts, value, min = value, max = value }) => ({
+      isBars,
+      freshFor: freshFor(series.expected_interval_s),
+      stats: stats && { ...stats, ...mapValues(pick(stats, ['min', 'max', 'mean', 'last', 'total']), convertAny) },
+      marks: marks ? { ...marks, low: convertAny(marks.low), high: convertAny(marks.high) } : null,
+      dueAt: series.due_at ? Date.parse(series.due_at) : null,
+      points: series.points.map(({ ts, end, partial, value, min = value, max = value }) => ({
         ts: Date.parse(ts),
+        end: end ? Date.parse(end) : Date.parse(ts) + bucket,
+        partial,
         value: convert(value),
         min: convert(min),
         max: convert(max),
       })),
     };
   });
+}
+
+/** A rolling graph runs on to this, since a device's clock may be a little ahead. */
+export function newestReading(all: GraphSeries[]): number {
+  return Math.max(...all.map(({ stats }) => (stats?.last_at ? Date.parse(stats.last_at) : -Infinity)));
 }
 
 /** The runs of points with no gap between them. */
@@ -116,6 +141,7 @@ export function stretchesOf({ points, reach }: Line): LinePoint[][] {
 
 /** The point nearest to a time, unless that time lies in a gap. `slack` allows for a finger's aim. */
 export function pointAt(line: Line, time: number, slack = 0): LinePoint | undefined {
+  if (line.isBars) return line.points.find(({ ts, end }) => ts <= time && time < end);
   const distance = ({ ts }: LinePoint): number => Math.abs(ts + line.bucket / 2 - time);
   const nearest = minBy(line.points, distance);
   return nearest && distance(nearest) <= Math.max(line.reach / 2, slack) ? nearest : undefined;

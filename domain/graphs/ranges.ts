@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { timeField } from '../fields';
+import { FUTURE_ALLOWANCE } from '../monitor/readings';
 import { DAY, HOUR } from '../time';
 
 export const ROLLING_RANGES = {
@@ -27,9 +28,16 @@ export const rangeSchema = z.union(
 );
 export type Range = z.infer<typeof rangeSchema>;
 
+export type RangeParams = { range?: string; from?: string; to?: string };
+
 /** A range as the query of a URL. */
 export function rangeParams(range: Range): { range: RollingRange } | FixedRange {
   return typeof range === 'string' ? { range } : range;
+}
+
+/** The range that a screen's parameters hold, if any. */
+export function rangeIn(params: RangeParams = {}): Range | undefined {
+  return rangeSchema.safeParse(params.range ?? params).data;
 }
 
 /** From `from`, included, to `to`, excluded, in epoch milliseconds. */
@@ -42,6 +50,12 @@ export interface Period {
 export function periodOf(range: Range, now: number): Period {
   if (typeof range === 'string') return { from: now + 1 - ROLLING_RANGES[range].span, to: now + 1 };
   return { from: Date.parse(range.from), to: Date.parse(range.to) };
+}
+
+/** What to read for a range. A rolling one takes in readings from a device whose clock runs a little ahead. */
+export function periodToRead(range: Range, now: number): Period {
+  const { from, to } = periodOf(range, now);
+  return { from, to: typeof range === 'string' ? to + FUTURE_ALLOWANCE : to };
 }
 
 /** The same stretches of time, in order and without overlaps. */

@@ -4,8 +4,10 @@ import { SEVERITIES } from '../alerts/schemas';
 import { channelIdField } from '../devices/channelId';
 import { channelSpecSchema } from '../devices/schemas';
 import { idField, timeField } from '../fields';
+import { marksSchema } from '../marks/marks';
 import { withThousands } from '../measures/format';
 import { seriesSchema } from '../readings/calls';
+import { statsSchema } from '../sums/stats';
 import { annotationSchema } from './annotations';
 import { rangeSchema } from './ranges';
 
@@ -33,6 +35,15 @@ export type Plot = z.infer<typeof plotSchema>;
 
 export const PLOT_DEFAULTS = { range: '24h', aggregation: 'raw', show_annotations: true } as const;
 
+const barSchema = z.object({
+  ts: timeField,
+  end: timeField,
+  value: z.number(),
+  partial: z.boolean().describe('The range or the readings cover only part of its period'),
+});
+export type Bar = z.infer<typeof barSchema>;
+
+// A graph that version 0.1 stored on a phone has none of the optional fields.
 const graphSeriesSchema = z.object({
   channel_id: channelIdField,
   device_id: idField,
@@ -43,7 +54,14 @@ const graphSeriesSchema = z.object({
   expected_interval_s: z.number(),
   thresholds: z.array(z.object({ value: z.number(), severity: z.enum(SEVERITIES) })),
   ...channelSpecSchema.pick({ label: true, unit: true, kind: true, quantity: true }).shape,
-  ...seriesSchema.shape,
+  bucket_s: seriesSchema.shape.bucket_s,
+  points: z
+    .array(seriesSchema.shape.points.element.extend(barSchema.pick({ end: true, partial: true }).partial().shape))
+    .describe('An amount or a counter is given as the total of each period from ts to end'),
+  timezone: z.string().optional(),
+  stats: statsSchema.partial({ gaps: true }).optional(),
+  marks: marksSchema.nullish(),
+  due_at: timeField.nullish().describe('When the mark that matters will be reached; only for a single channel'),
 });
 export type GraphSeries = z.infer<typeof graphSeriesSchema>;
 
@@ -52,5 +70,6 @@ export const graphDataSchema = z.object({
   to: timeField,
   series: z.array(graphSeriesSchema),
   annotations: z.array(annotationSchema),
+  water: z.array(graphSeriesSchema).optional().describe("The rain and irrigation that reach a probe's soil"),
 });
 export type GraphData = z.infer<typeof graphDataSchema>;

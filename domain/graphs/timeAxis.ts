@@ -16,6 +16,19 @@ export function formatMoment(time: number | string, timeZone: string): string {
   return wallClockAt(new Date(time).getTime(), timeZone).format('D MMM YYYY, HH:mm');
 }
 
+/** "07:42", with the date unless that is today, on the zone's clocks. */
+export function formatSiteClock(time: number, timeZone: string, now: number): string {
+  const [moment, today] = [wallClockAt(time, timeZone), wallClockAt(now, timeZone)];
+  if (moment.isSame(today, 'day')) return moment.format('HH:mm');
+  return moment.format(moment.isSame(today, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm');
+}
+
+/** "Perth time", unless its clocks agree with the reader's at both ends of the period. */
+export function foreignZoneName(timeZone: string, readerZone: string, { from, to }: Period): string | undefined {
+  if ([from, to].every((time) => zoneOffset(time, timeZone) === zoneOffset(time, readerZone))) return undefined;
+  return `${timeZone.replace(/^.*\//, '').replaceAll('_', ' ')} time`;
+}
+
 function tickFormat(wallClock: dayjs.Dayjs, span: number): string {
   if (+wallClock % MINUTE !== 0) return 'HH:mm:ss';
   if (+wallClock % DAY !== 0) return 'HH:mm';

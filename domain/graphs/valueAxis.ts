@@ -1,6 +1,9 @@
 import { scaleLinear } from 'd3-scale';
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, uniqBy } from 'es-toolkit';
 
+import type { Marks } from '../marks/marks';
+import { compassPoint } from '../measures/compass';
+import { isDirection } from '../sums/sums';
 import { formatLineValue, type Line } from './lines';
 
 const TICKS = 4;
@@ -13,6 +16,8 @@ export interface ValueAxis {
   domain: number[];
   ticks: { value: number; label: string }[];
   thresholds: Line['thresholds'];
+  /** Those that all its lines share. */
+  marks?: Marks | null;
 }
 
 function stateAxis(lines: Line[]): ValueAxis {
@@ -20,33 +25,45 @@ function stateAxis(lines: Line[]): ValueAxis {
   return { unit: '', lines, domain: [-0.08, 1.08], ticks, thresholds: [] };
 }
 
+function directionAxis(lines: Line[]): ValueAxis {
+  const ticks = [0, 90, 180, 270, 360].map((value) => ({ value, label: compassPoint(value) }));
+  return { unit: '', lines, domain: [0, 360], ticks, thresholds: [] };
+}
+
 function numberAxis(lines: Line[]): ValueAxis {
-  const [{ unit, kind }] = lines;
+  const [{ unit, isBars }] = lines;
   const points = lines.flatMap((line) => line.points);
-  const zero = kind === 'amount' ? [0] : [];
+  const zero = isBars ? [0] : [];
   const lowest = Math.min(...zero, ...points.map(({ min }) => min));
   const highest = Math.max(...zero, ...points.map(({ max }) => max));
-  // A threshold far from the readings would flatten them, so it is left off the graph.
+  // A threshold or a flood mark far from the readings would flatten them, so it is left off the graph.
   const near = Math.max(2 * (highest - lowest), Math.abs(highest) / 2);
-  const thresholds = uniqBy(
-    kind === 'amount' ? [] : lines.flatMap((line) => line.thresholds),
-    ({ value }) => value,
-  ).filter(({ value }) => value >= lowest - near && value <= highest + near);
-  const values = [lowest, highest, ...thresholds.map(({ value }) => value)];
+  const isNear = (value: number): boolean => value >= lowest - near && value <= highest + near;
+  const thresholds = uniqBy(isBars ? [] : lines.flatMap((line) => line.thresholds), ({ value }) => value).filter(
+    ({ value }) => isNear(value),
+  );
+  const marks = !isBars && lines.every((line) => isEqual(line.marks, lines[0].marks)) ? lines[0].marks : null;
+  const shownMarks = [marks?.low ?? NaN, marks?.high ?? NaN].filter((value) =>
+    marks?.style === 'soil' || marks?.style === 'tank' ? !Number.isNaN(value) : isNear(value),
+  );
+  const values = [lowest, highest, ...thresholds.map(({ value }) => value), ...shownMarks];
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const scale = scaleLinear()
-    .domain(high - low > FLAT ? [low, high] : [kind === 'amount' ? low : low - 1, high + 1])
+    .domain(high - low > FLAT ? [low, high] : [isBars ? low : low - 1, high + 1])
     .nice(TICKS);
   const format = scale.tickFormat(TICKS, Math.max(-low, high) >= 1e6 ? '~s' : 'f');
   const ticks = scale.ticks(TICKS).map((value) => ({ value, label: format(value) }));
-  return { unit, lines, domain: scale.domain(), ticks, thresholds };
+  return { unit, lines, domain: scale.domain(), ticks, thresholds, marks };
 }
 
 /** One axis for each unit that has readings. Bars and on-off steps get their own. */
 export function valueAxes(lines: Line[]): ValueAxis[] {
   const groups = groupBy(
     lines.filter(({ points }) => points.length > 0),
-    ({ kind, unit }) => `${kind === 'counter' ? 'gauge' : kind} ${unit}`,
+    (line) => [line.isBars, line.kind === 'state', isDirection(line), line.unit].join(),
   );
-  return Object.values(groups).map((group) => (group[0].kind === 'state' ? stateAxis : numberAxis)(group));
+  return Object.values(groups).map((group) => {
+    if (group[0].kind === 'state') return stateAxis(group);
+    return isDirection(group[0]) ? directionAxis(group) : numberAxis(group);
+  });
 }

@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { defineCall } from '../call';
 import { countsAs, isFresh, type Standing, type Status } from '../devices/status';
 import { idField, latField, lonField, timeField } from '../fields';
-import { QUARTER_HOUR, type Summary } from '../readings/summaries';
-import { DAY, HOUR } from '../time';
+import type { Point } from '../monitor/readings';
+import { DAY, HOUR, QUARTER_HOUR } from '../time';
 import { COMPARABLE_QUANTITIES } from './measuring';
 
 export const MAX_REPLAYED_CHANNELS = 1000;
@@ -87,15 +87,15 @@ export function countsByFrame(devices: StatusRuns[], frames: number, status: Sta
 /** Each frame's last reading, or else an earlier one for as long as that would have counted as fresh. */
 export function frameValues(
   window: ReplayWindow,
-  summaries: Pick<Summary, 'start' | 'last' | 'last_ts'>[],
+  points: readonly Point[],
   expectedIntervalS: number,
 ): (number | null)[] {
   let next = 0;
   return Array.from({ length: window.frames }, (_, frame) => {
     const { start, end } = frameTimes(window, frame);
-    while (next < summaries.length && summaries[next].start <= start) next++;
-    const newest = summaries[next - 1];
-    return newest && (newest.start === start || isFresh(newest.last_ts, expectedIntervalS, end)) ? newest.last : null;
+    while (next < points.length && points[next].ts < start + window.step) next++;
+    const newest = points[next - 1];
+    return newest && (newest.ts >= start || isFresh(newest.ts, expectedIntervalS, end)) ? newest.value : null;
   });
 }
 

@@ -1,12 +1,15 @@
 import { clamp, mean, meanBy, range, sumBy } from 'es-toolkit';
 
+import { periodToRead, type Period } from '../graphs/ranges';
 import type { Point } from '../monitor/readings';
 import { DAY, HOUR } from '../time';
 import { hourlyCourse, levelAt, noiseOf, refillsOf, type Refill } from './course';
 import { isPastMark, markThatMatters, type Marks, type MarkStyle } from './marks';
 
-/** The readings that a forecast is made from go back this far. */
-export const FORECAST_LOOKS_BACK = 7 * DAY;
+/** The readings that a forecast is made from. */
+export function forecastPeriod(now: number): Period {
+  return periodToRead('7d', now);
+}
 
 interface Patience {
   /** After a refill, nothing is said for this long: soil drains for a day before the crop's own use shows. */

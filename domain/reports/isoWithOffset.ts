@@ -1,5 +1,4 @@
-import { QUARTER_HOUR } from '../readings/summaries';
-import { toIso, zoneOffset } from '../time';
+import { QUARTER_HOUR, toIso, zoneOffset } from '../time';
 
 /** Writes instants as ISO 8601 on the zone's clocks. The offset is looked up once for each quarter of an hour. */
 export function isoWithOffset(timeZone: string): (time: number) => string {

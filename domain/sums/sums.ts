@@ -10,12 +10,15 @@ export const DEGREE = Math.PI / 180;
 
 export type SummedChannel = Measure & CounterChannel;
 
-/** The sums of one period. Those of neighbouring periods can be merged. */
-export interface Sums {
+export interface Totals {
   count: number;
   sum: number;
   min: number;
   max: number;
+}
+
+/** The sums of one period. Those of neighbouring periods can be merged. */
+export interface Sums extends Totals {
   last: Point | null;
   /** Directions added up as vectors of length 1. */
   east: number;

@@ -138,7 +138,7 @@ test('rain adds up by the hour, whatever the aggregation', async () => {
   const gauge = await addDevice(admin, { channels: [{ key: 'rain', unit: 'mm', kind: 'amount', quantity: 'rain' }] });
   await postHistory(
     gauge,
-    evenly(server.now() - MINUTE, MINUTE, 120, () => 0.25),
+    evenly(server.now(), MINUTE, 120, () => 0.25),
     'rain',
   );
   const { series } = await admin.get(`/graph-data?channel_ids=${channelsOf(gauge)}&agg=avg`);

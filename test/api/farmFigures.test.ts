@@ -6,7 +6,7 @@ import { every, measuredSite, MIDNIGHT, NOON } from '../support/figures';
 import { newAdmin } from '../support/people';
 import { startTestServer } from '../support/server';
 import { square } from '../support/shapes';
-import { addSite } from '../support/things';
+import { addDevice, addSite } from '../support/things';
 
 let server, admin;
 beforeAll(async () => (admin = await newAdmin((server = await startTestServer({ startAt: NOON })))));
@@ -38,7 +38,7 @@ describe('agriculture', () => {
 
   test('a silent gauge gives no value, not 0 mm', async () => {
     const site = await siteFor('agriculture');
-    await site.measure('rain', 'mm', [[NOON - HOUR, 0]]);
+    await site.measure('rain', 'mm', [[NOON - DAY, 0]]);
     expect((await site.figures()).rain_today).toMatchObject({ value: null, left_out_count: 1 });
   });
 
@@ -124,6 +124,52 @@ describe('agriculture', () => {
       unit: 'm³',
       source_count: 2,
     });
+  });
+
+  test('a frost, and the water of a meter, still count once their devices have gone quiet', async () => {
+    const site = await siteFor('agriculture');
+    const fiveOClock = MIDNIGHT + 6 * HOUR;
+    await site.measure(
+      'air_temperature',
+      '°C',
+      every(15 * MINUTE, NOON - DAY, (ts) => (ts === fiveOClock ? -3 : 4), fiveOClock),
+    );
+    await site.measure(
+      'water_volume',
+      'm³',
+      every(15 * MINUTE, MIDNIGHT, (_ts, step) => 7000 + 50 * step, MIDNIGHT + 2 * HOUR),
+    );
+    expect(await site.figures()).toMatchObject({
+      night_low: { value: -3, gaps: true, left_out: [] },
+      water_today: { value: 400, gaps: true, left_out: [] },
+    });
+  });
+
+  test('a meter that is part of another is not counted twice, even if each names the other', async () => {
+    const site = await siteFor('agriculture');
+    const meter = async (used) =>
+      (
+        await site.measure('water_volume', 'm³', [
+          [MIDNIGHT, 0],
+          [NOON, used],
+        ])
+      ).channels[0].id;
+    const [main, block] = [await meter(500), await meter(120), await meter(30)];
+    await admin.patch(`/channels/${block}`, { part_of: main });
+    expect((await site.figures()).water_today).toMatchObject({
+      value: 530,
+      left_out: [{ channel_id: block, reason: 'part_of_another' }],
+    });
+    await admin.patch(`/channels/${main}`, { part_of: block });
+    expect((await site.figures()).water_today.source_count).toBe(2);
+  });
+
+  test('a probe with four depths is one probe', async () => {
+    const site = await siteFor('agriculture');
+    const channels = ['a', 'b', 'c', 'd'].map((key) => ({ key, unit: '%', quantity: 'soil_moisture' }));
+    await (await addDevice(admin, { site_id: site.id, channels })).report({ a: 10, b: 24, c: 30, d: 32 });
+    await site.measure('soil_moisture', '%', 21);
+    expect((await site.figures()).driest_probe).toMatchObject({ value: 21, sources: [{ value: 21 }, { value: 24 }] });
   });
 
   test('an area has the figures of the devices that stand in it', async () => {

@@ -173,7 +173,7 @@ test('remote assets: the lowest tank, the first to run dry, batteries, and the l
   const figures = await site.figures();
   expect(figures).toMatchObject({
     lowest_tank: { value: 20 },
-    days_until_empty: { value: expect.closeTo(3), sources: [{ device_id: draining.id }] },
+    days_until_empty: { value: expect.closeTo(3 - 40 / 1440), sources: [{ device_id: draining.id }] },
     lowest_battery: { value: 41 },
     lowest_voltage: { value: expect.closeTo(3.31) },
     longest_silence: { value: 40 * 60 },

@@ -40,6 +40,7 @@ function layOut(all: GraphSeries[], annotations = []) {
   const size = { width: 400, panelHeight: 100, fontSize: 12 };
   const layout = layOutGraph({
     lines: linesOf(all, 'metric'),
+    water: [],
     annotations,
     period: { from: START, to: START + HOUR },
     timeZone: 'UTC',

@@ -1,16 +1,16 @@
 import { LRUCache } from 'lru-cache';
 
-import { loadSites, selectAreas, toArea } from '@/api/places/load';
+import { loadMeasuredDevices } from '@/api/fleet/measured';
+import { loadAreaFinder } from '@/api/places/areaFinder';
+import { loadSites } from '@/api/places/load';
 import { route, type Route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { getFigures, SOURCES_IN_BRIEF, type Figure } from '@/domain/sites/figures/calls';
-import { areaFinder } from '@/domain/sites/geometry';
 import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { SECOND, toIso } from '@/domain/time';
 
-import { loadSiteDevices } from './channels';
 import { workOutFigure } from './workOut';
 
 /** The figures of a site with more devices than this are shared by all who ask for a while. */
@@ -24,15 +24,13 @@ async function workOutFigures(
   areaId: string | undefined,
   now: number,
 ): Promise<Figure[]> {
-  let devices = await loadSiteDevices(database.read, site, now);
+  let devices = await loadMeasuredDevices(database.read, scope, { siteIds: [site.id] }, now);
   if (areaId) {
-    const areaAt = areaFinder(
-      (await selectAreas(database.read, scope).where('site_id', '=', site.id).execute()).map(toArea),
-    );
-    devices = devices.filter(({ position }) => areaAt(position)?.id === areaId);
+    const areaOf = await loadAreaFinder(database.read, scope, [site.id]);
+    devices = devices.filter((device) => areaOf(device) === areaId);
   }
   const figures = [];
-  for (const id of USES[site.use].figures) figures.push(await workOutFigure(database, id, devices, now, site.timezone));
+  for (const id of USES[site.use].figures) figures.push(await workOutFigure(database, id, devices, site, now));
   return figures.filter((figure) => figure !== undefined);
 }
 

@@ -1,72 +1,59 @@
-import { chunk, partition } from 'es-toolkit';
-
+import type { StoredChannel } from '@/api/fleet/measured';
+import { visitReadings } from '@/api/graphs/sums';
 import type { Database } from '@/api/platform/database/types';
-import { readSummaries } from '@/api/readings/read';
-import { channelIdOf } from '@/domain/devices/channelId';
-import { freshFor, isFresh } from '@/domain/devices/status';
+import type { MeasuredDevice } from '@/domain/devices/measured';
+import type { Period } from '@/domain/graphs/ranges';
+import type { Point } from '@/domain/monitor/readings';
 import type { Figure, LeftOut, Source } from '@/domain/sites/figures/calls';
+import { channelsFor } from '@/domain/sites/figures/channels';
 import { combineSources } from '@/domain/sites/figures/combine';
-import { spanOf, type Span } from '@/domain/sites/figures/periods';
+import { FROM_LATEST, FROM_SUMS, isFromSums, isStale, whyLeftOut, type Finding } from '@/domain/sites/figures/methods';
+import { spanOf } from '@/domain/sites/figures/periods';
 import { FIGURES, type FigureId, type Method } from '@/domain/sites/figures/specs';
-import { DAY } from '@/domain/time';
+import type { Site } from '@/domain/sites/schemas';
+import { sumPeriod } from '@/domain/sums/sums';
 
-import { channelsFor, type FedChannel, type SiteDevice } from './channels';
-import { METHODS, metricValue, RATES } from './methods';
-
-/** Bounds the memory of a large site, and lets other requests in between. */
-const CHANNELS_AT_A_TIME = 100;
-const LONGEST_LOOK_BACK = 3 * DAY;
-
-function refOf({ device_id: deviceId, slot }: FedChannel): Pick<Source, 'device_id' | 'channel_id'> {
-  return { device_id: deviceId, channel_id: channelIdOf(deviceId, slot) };
+function refOf(channel: StoredChannel): Pick<Source, 'device_id' | 'channel_id'> {
+  return { device_id: channel.device_id, channel_id: channel.id };
 }
 
-function whyLeftOut(channel: FedChannel, method: Method, span: Span): LeftOut['reason'] | undefined {
-  if (METHODS[method].aboutArrival) return undefined;
-  if (metricValue(0, channel) === null) return 'unknown_unit';
-  const addsUp =
-    channel.kind === 'amount' || channel.kind === 'counter' || (channel.quantity && RATES[channel.quantity]);
-  if (method === 'total' && !addsUp) return 'not_a_total';
-  return isFresh(channel.latest.ts, channel.interval_s, span.to) ? undefined : 'stale';
-}
-
-function findSources(database: Database, channels: FedChannel[], method: Method, span: Span): Promise<Source[]> {
-  const { width, find } = METHODS[method];
-  const lookBack = Math.min(LONGEST_LOOK_BACK, Math.max(...channels.map((channel) => freshFor(channel.interval_s))));
-  return database.snapshot(async (db) => {
-    const histories = width
-      ? await readSummaries(db, channels, { from: span.from - lookBack - width, to: span.to + 1 }, width)
-      : [];
-    const sources: Source[] = [];
-    for (const [index, channel] of channels.entries()) {
-      const [earlier, summaries] = partition(histories[index] ?? [], ({ start }) => start < span.from);
-      const finding = await find({ db, channel, span, summaries, earlier });
-      if (finding) sources.push({ ...refOf(channel), ...finding });
-    }
-    return sources;
-  });
+function find(method: Method, channel: StoredChannel, points: Point[], period: Period, now: number): Finding {
+  if (isFromSums(method)) return FROM_SUMS[method](channel, sumPeriod(channel, points, period, now), now);
+  return channel.latest ? FROM_LATEST[method]({ channel, latest: channel.latest, points, period, now }) : undefined;
 }
 
 /** Undefined when nothing measures the figure, or what does has nothing to say. */
 export async function workOutFigure(
   database: Database,
   id: FigureId,
-  devices: SiteDevice[],
+  devices: MeasuredDevice<StoredChannel>[],
+  site: Site,
   now: number,
-  timeZone: string,
 ): Promise<Figure | undefined> {
   const spec = FIGURES[id];
-  const span = spec.period ? spanOf(spec.period, now, timeZone) : { from: now, to: now };
-  const usable: FedChannel[] = [];
+  const { channels, parts } = channelsFor(spec, devices);
+  const sources: Source[] = [];
   const leftOut: LeftOut[] = [];
-  for (const channel of channelsFor(spec, devices)) {
-    const reason = whyLeftOut(channel, spec.method, span);
-    if (reason) leftOut.push({ ...refOf(channel), reason });
+  function leaveOut(channel: StoredChannel, reason: LeftOut['reason']): void {
+    if (channel.latest) leftOut.push({ ...refOf(channel), reason });
+  }
+
+  const usable: StoredChannel[] = [];
+  for (const channel of channels) {
+    const reason = whyLeftOut(channel, spec.method, now);
+    if (reason) leaveOut(channel, reason);
     else usable.push(channel);
   }
-  const sources: Source[] = [];
-  for (const part of chunk(usable, CHANNELS_AT_A_TIME))
-    sources.push(...(await findSources(database, part, spec.method, span)));
-  const allLeftOut = usable.length === 0 && leftOut.length > 0;
+  const period = spec.period ? spanOf(spec.period, now, site.timezone) : { from: now, to: now };
+  function consider(channel: StoredChannel, points: Point[]): void {
+    const finding = find(spec.method, channel, points, period, now);
+    if (finding) sources.push({ ...refOf(channel), ...finding });
+    else if (isStale(channel, now)) leaveOut(channel, 'stale');
+  }
+  if (spec.period) await visitReadings(database, usable, period, consider);
+  else for (const channel of usable) consider(channel, []);
+
+  const allLeftOut = leftOut.length > 0 && leftOut.length === channels.filter(({ latest }) => latest).length;
+  for (const channel of parts) leaveOut(channel, 'part_of_another');
   return sources.length > 0 || allLeftOut ? combineSources(id, sources, leftOut) : undefined;
 }

@@ -11,12 +11,14 @@ import { Select } from '@/components/ui/Select';
 import { Notice } from '@/components/ui/States';
 import { Field } from '@/components/ui/TextField';
 import { channelDraftSchema, suggestQuantity } from '@/domain/devices/channels';
+import { checkMarks } from '@/domain/marks/setting';
 import { QUANTITIES, type ChannelKind, type Quantity } from '@/domain/measures/quantities';
 import { DIMENSIONS, findUnit } from '@/domain/measures/units';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUnits } from '@/hooks/useSession';
 
 import { intervalOptions } from '../options';
+import { ChannelLimitFields } from './ChannelLimitFields';
 import type { EditedChannel } from './form';
 
 const QUANTITY_OR_NONE: Option<Quantity | null>[] = [
@@ -46,10 +48,12 @@ interface ChannelDialogProps {
 
 export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDialogProps): ReactNode {
   const system = useUnits();
-  const schema = channelDraftSchema.refine(({ key, aliases }) => ![...takenKeys, ...aliases].includes(key), {
-    path: ['key'],
-    error: 'This key already feeds a channel',
-  });
+  const schema = channelDraftSchema
+    .refine(({ key, aliases }) => ![...takenKeys, ...aliases].includes(key), {
+      path: ['key'],
+      error: 'This key already feeds a channel',
+    })
+    .superRefine(checkMarks);
   const form = useAppForm(schema, channel, async (values) => {
     onSave({ ...channel, ...values, label: values.label || values.key });
     onClose();
@@ -113,6 +117,7 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
         />
       )}
       <FormSelect form={form} name="kind" label="Each value is" options={KIND_OPTIONS} />
+      <ChannelLimitFields form={form} />
       <FormSelect
         form={form}
         name="expected_interval_s"

@@ -12,6 +12,7 @@ export const LEFT_OUT_REASONS = {
   stale: 'No fresh reading',
   unknown_unit: 'Its unit is unknown',
   not_a_total: 'Its kind is neither an amount nor a counter',
+  part_of_another: 'It is part of another meter',
 };
 
 const channelRef = { device_id: idField, channel_id: z.string() };
@@ -20,12 +21,16 @@ const measured = {
   unit: z.string(),
   trend: z.number().optional().describe('The change per hour'),
   gaps: z.boolean().optional().describe('Readings are missing from part of the period'),
+  flagged: z.boolean().optional().describe("A counter's jump was too fast to be counted"),
 };
 
 const sourceSchema = z.object({ ...channelRef, ...measured, value: z.number() });
 export type Source = z.infer<typeof sourceSchema>;
 
-const leftOutSchema = z.object({ ...channelRef, reason: z.enum(['stale', 'unknown_unit', 'not_a_total']) });
+const leftOutSchema = z.object({
+  ...channelRef,
+  reason: z.enum(['stale', 'unknown_unit', 'not_a_total', 'part_of_another']),
+});
 export type LeftOut = z.infer<typeof leftOutSchema>;
 
 const figureSchema = z.object({

@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { groupBy, meanBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { Quantity } from '../../measures/quantities';
 import type { Figure, LeftOut, Source } from './calls';
@@ -45,11 +45,17 @@ const COMBINERS: Record<Combine, Combiner> = {
   range: { rank: ascending, merge: (sorted) => ({ value: sorted[0].value, high: sorted[sorted.length - 1].value }) },
 };
 
+function meanOfEachDevice(sources: Source[]): Source[] {
+  const byDevice = Object.values(groupBy(sources, (source) => source.device_id));
+  return byDevice.map((depths) => ({ ...depths[0], value: meanBy(depths, ascending) }));
+}
+
 export function combineSources(id: FigureId, unsorted: Source[], leftOut: LeftOut[]): Figure {
   const { rank, merge } = COMBINERS[FIGURES[id].combine];
-  const sources = sortBy(unsorted, [rank, 'channel_id']);
+  const sources = sortBy(FIGURES[id].perProbe ? meanOfEachDevice(unsorted) : unsorted, [rank, 'channel_id']);
   const lists = { id, sources, source_count: sources.length, left_out: leftOut, left_out_count: leftOut.length };
   if (sources.length === 0) return { ...lists, value: null, quantity: null, unit: '' };
   const [{ quantity, unit }] = sources;
-  return { ...lists, quantity, unit, gaps: sources.some(({ gaps }) => gaps), ...merge(sources) };
+  const doubts = { gaps: sources.some(({ gaps }) => gaps), flagged: sources.some(({ flagged }) => flagged) };
+  return { ...lists, quantity, unit, ...doubts, ...merge(sources) };
 }

@@ -49,6 +49,7 @@ export function figureRemarks(figure: Figure, system: UnitSystem): string[] {
   const remarks = [
     lead && (FIGURES[figure.id].combine === 'worst' ? gradeOf(lead) : trendText(lead, system)),
     figure.left_out_count > 0 ? `${withThousands(figure.left_out_count)} left out` : figure.gaps && 'Has gaps',
+    figure.flagged && 'A jump not counted',
   ];
   return remarks.filter((remark) => typeof remark === 'string');
 }

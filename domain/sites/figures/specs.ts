@@ -5,7 +5,7 @@ import type { Quantity } from '../../measures/quantities';
 export type Method = 'latest' | 'trending' | 'lowest' | 'total' | 'hours_on' | 'days_left' | 'received' | 'silence';
 /** How the numbers of several channels become one. */
 export type Combine = 'lowest' | 'highest' | 'worst' | 'mean' | 'sum' | 'count' | 'range';
-export type Period = 'today' | 'last_night' | { hours: number };
+export type FigurePeriod = 'today' | 'last_night' | { hours: number };
 
 export interface FigureSpec {
   label: string;
@@ -20,14 +20,17 @@ export interface FigureSpec {
   /** When devices of this type measure the figure, no others count. */
   prefer?: DeviceType;
   method: Method;
-  period?: Period;
+  period?: FigurePeriod;
+  /** The depths of a probe count as one source, by their mean. */
+  perProbe?: boolean;
   combine: Combine;
 }
 
 const SPECS = {
   driest_probe: {
     label: 'Driest probe',
-    about: 'The lowest soil moisture now.',
+    about: 'The lowest soil moisture now. A probe with several depths counts as their mean.',
+    perProbe: true,
     quantities: ['soil_moisture'],
     method: 'latest',
     combine: 'lowest',
@@ -58,7 +61,7 @@ const SPECS = {
   water_today: {
     label: 'Water today',
     about:
-      'Water applied since midnight, site time. Where irrigation devices meter it, the pumps that feed them are not counted again.',
+      'Water applied since midnight, site time. Where irrigation devices meter it, the pumps that feed them are not counted again. Nor is a meter that is part of another.',
     quantities: ['water_volume'],
     otherwise: 'flow',
     prefer: 'irrigation',
@@ -137,10 +140,10 @@ const SPECS = {
   },
   days_until_empty: {
     label: 'Empty in',
-    about: 'When the first tank runs dry, if it goes on falling as it has since it was last filled.',
+    about: 'When the first tank runs dry, by the forecast from its last week.',
     quantities: ['tank_level'],
     method: 'days_left',
-    period: { hours: 72 },
+    period: { hours: 168 },
     combine: 'lowest',
   },
   lowest_battery: {
