@@ -8,7 +8,16 @@ import type { RangeParams } from '@/domain/graphs/ranges';
  */
 export interface ScreenParams {
   Map:
-    | { siteId?: string; areaId?: string; deviceId?: string; groupId?: string; projectId?: string; drawAreaIn?: string }
+    | {
+        siteId?: string;
+        areaId?: string;
+        lineId?: string;
+        deviceId?: string;
+        groupId?: string;
+        projectId?: string;
+        drawAreaIn?: string;
+        drawLineIn?: string;
+      }
     | undefined;
   Sites: { list?: 'sites' | 'groups' | 'projects' | 'devices' } | undefined;
   Dashboards: undefined;
