@@ -6,12 +6,11 @@ import { once as onlyOnce } from 'es-toolkit';
 import { destination, pino } from 'pino';
 
 import type { Call } from '@/domain/call';
-import { postReadings } from '@/domain/readings/calls';
 import { SECOND } from '@/domain/time';
 
 import { createAuthenticator } from './accounts/authenticate';
 import { createFeatures } from './features';
-import { ingestEndpoint, isIngestRequest } from './ingest/endpoint';
+import { DEVICE_CALLS, withDeviceEndpoints } from './ingest/endpoint';
 import { createIntake } from './ingest/intake';
 import { attachLiveSocket } from './live/socket';
 import type { Adapters } from './platform/adapters';
@@ -88,7 +87,7 @@ export async function startServer({
   const intake = createIntake(services);
   const features = [platformFeature(services, () => calls), ...createFeatures(services, intake)];
   const routes = features.flatMap((feature) => feature.routes ?? []);
-  const calls: Call[] = [postReadings, ...routes.map(({ call }) => call)];
+  const calls: Call[] = [...DEVICE_CALLS, ...routes.map(({ call }) => call)];
   const authenticator = createAuthenticator(services);
   const live = attachLiveSocket(server, services, authenticator);
   const app = createHttpApp(services, [
@@ -96,9 +95,9 @@ export async function startServer({
     createRouter(routes, services, authenticator),
     webAppRouter(webDirectory),
   ]);
-  const ingest = ingestEndpoint(intake, services);
-  // Express alone is slower than ingest needs to be, so that one call is answered ahead of it.
-  server.on('request', (request, response) => (isIngestRequest(request) ? ingest : app)(request, response));
+  server.on('request', withDeviceEndpoints(intake, services, app));
+  const listeners = features.flatMap((feature) => feature.listeners ?? []);
+  for (const listener of listeners) await listener.start();
   const jobs = await startJobRunner(
     services,
     features.flatMap((feature) => feature.jobs ?? []),
@@ -108,7 +107,7 @@ export async function startServer({
     const closed = once(server.close(), 'close');
     const idleSweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
-    await Promise.all([live.close(), jobs.stop(), closed]);
+    await Promise.all([live.close(), jobs.stop(), closed, ...listeners.map((listener) => listener.stop())]);
     clearInterval(idleSweep);
     clearTimeout(deadline);
     await database.close();

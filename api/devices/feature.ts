@@ -1,4 +1,6 @@
-import { pageOfDevices, readDevice, readLastMessage } from '@/api/fleet/read';
+import { findByExternalId } from '@/api/fleet/externalIds';
+import { readLastMessage } from '@/api/fleet/lastMessages';
+import { pageOfDevices, readDevice } from '@/api/fleet/read';
 import { loadReach } from '@/api/members/people';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
@@ -21,6 +23,7 @@ import { bulkRoutes, regroup } from './bulk';
 import { channelRoutes } from './channels';
 import { createDevices } from './create';
 import { editDevices } from './edit';
+import { matchFieldsRoute } from './matchFields';
 import { channelMerges } from './merge';
 import { removeDevice } from './remove';
 import { templateRoutes } from './templates';
@@ -28,13 +31,7 @@ import { templateRoutes } from './templates';
 /** A LoRaWAN server and an import find a device by its external id, so a second one would get the first's data. */
 async function requireFreeExternalId(tx: Tx, scope: Scope, id: string, externalId?: string | null): Promise<void> {
   if (!externalId) return;
-  const other = await tx.db
-    .selectFrom('devices')
-    .select('name')
-    .where('external_id', 'in', [externalId, externalId.toLowerCase(), externalId.toUpperCase()])
-    .where('org_id', '=', scope.org_id)
-    .where('id', '!=', id)
-    .executeTakeFirst();
+  const other = (await findByExternalId(tx.db, scope.org_id, externalId)).find((device) => device.id !== id);
   if (other) throw invalid('external_id', `${other.name} already has this id`);
 }
 
@@ -73,7 +70,7 @@ const deviceRoutes: Route[] = [
 
 export function deviceFeature(services: Services): Feature {
   return {
-    routes: [...deviceRoutes, ...bulkRoutes, ...channelRoutes, ...templateRoutes],
+    routes: [...deviceRoutes, ...bulkRoutes, ...channelRoutes, matchFieldsRoute, ...templateRoutes],
     jobs: [channelMerges(services)],
   };
 }

@@ -14,7 +14,7 @@ import { replaceRange } from '@/api/readings/write';
 import { splitChannelId } from '@/domain/devices/channelId';
 import { keysOf, mergeChanges } from '@/domain/devices/channels';
 import type { ChannelSpec } from '@/domain/devices/schemas';
-import { possibleValueTest } from '@/domain/measures/quantities';
+import { validate } from '@/domain/messages/validate';
 import { observe } from '@/domain/monitor/readings';
 
 import { editDevices } from './edit';
@@ -35,11 +35,8 @@ interface Merge {
  */
 async function moveReadings(tx: Tx, monitor: DeviceMonitor, source: SeriesRef, target: ChannelSpec): Promise<boolean> {
   const newest = await readPoints(tx.db, source, ALL_TIME, READINGS_PER_WRITE, 'last');
-  const isPossible = possibleValueTest(target);
-  const readings = newest
-    .filter(({ value }) => isPossible(value))
-    .map(({ ts, value }) => ({ slot: target.slot, ts, value }));
-  const moved = await withoutDuplicates(tx, monitor, readings);
+  const readings = newest.map(({ ts, value }) => ({ slot: target.slot, ts, value }));
+  const moved = await withoutDuplicates(tx, monitor, validate(monitor.config.channels, readings).valid);
   // Rules see only the latest: a frost that holds now opens an alert, and one that is over wakes nobody.
   const latest = moved.slice(-1);
   observe(monitor, latest, tx.now, await rateHistoryFor(tx.db, monitor, latest));

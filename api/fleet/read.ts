@@ -9,8 +9,6 @@ import type { listChannels } from '@/domain/devices/channelCalls';
 import { channelIdOf, splitChannelId } from '@/domain/devices/channelId';
 import type { Channel, Device } from '@/domain/devices/schemas';
 import type { Page } from '@/domain/fields';
-import type { MonitorState } from '@/domain/monitor/state';
-import type { LastMessage } from '@/domain/readings/calls';
 import { toIso } from '@/domain/time';
 
 import { PROFILE_COLUMNS, toProfile, toState } from './load';
@@ -44,11 +42,6 @@ function findRow(db: Db, scope: Scope, id: string): Promise<Row | undefined> {
 
 export async function readDevice(db: Db, scope: Scope, id: string, now: number): Promise<Device> {
   return toDevice(found(await findRow(db, scope, id), 'device'), now);
-}
-
-export async function readLastMessage(db: Db, scope: Scope, id: string): Promise<LastMessage | null> {
-  const { state } = found(await findRow(db, scope, id), 'device');
-  return (JSON.parse(state) as MonitorState).last_message ?? null;
 }
 
 export async function readChannel(db: Db, scope: Scope, id: string, now: number): Promise<Channel> {

@@ -28,6 +28,7 @@ export interface DeviceStateRow {
 export interface DeviceTables {
   devices: DeviceRow;
   device_states: DeviceStateRow;
+  last_messages: { device_id: string; detail: string };
   device_templates: { id: string; org_id: string; name: string; content: string };
   status_changes: Standing & { device_id: string; org_id: string; at: number };
 }

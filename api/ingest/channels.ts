@@ -1,90 +1,95 @@
-import { parseChannels } from '@/api/fleet/load';
-import { newConfigStamp } from '@/api/fleet/monitor/configs';
+import { groupBy, uniqBy } from 'es-toolkit';
+
+import { editDevices } from '@/api/devices/edit';
+import { hasHistory } from '@/api/fleet/monitor/history';
+import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import type { DeviceMonitor } from '@/api/fleet/monitor/types';
-import type { Tx } from '@/api/platform/database/types';
+import type { Db, Tx } from '@/api/platform/database/types';
+import { ownScope } from '@/api/platform/scope';
 import { SLOTS_PER_DEVICE } from '@/api/readings/series';
+import { channelsAfterArrival, isUnnamed } from '@/domain/devices/arrivals';
+import type { ChannelInput } from '@/domain/devices/channels';
 import { MAX_CHANNELS, type ChannelSpec } from '@/domain/devices/schemas';
-import { withUnit } from '@/domain/measures/format';
-import { possibleValueTest, QUANTITIES } from '@/domain/measures/quantities';
-import { FUTURE_ALLOWANCE, type Reading } from '@/domain/monitor/readings';
-import type { Rejection } from '@/domain/readings/calls';
-import type { DecodedMessage } from '@/domain/readings/decode';
+import { describeFields } from '@/domain/messages/describe';
+import { channelsByKey, readingsFor } from '@/domain/messages/mapping';
 
-type Inlets = Map<string, { channel: ChannelSpec; isPossible: (value: number) => boolean }>;
+import type { Arrival } from './identify';
 
-const inletsByList = new WeakMap<ChannelSpec[], Inlets>();
+/** Channels that the table of known fields could not describe. Devices of one make share their channel objects. */
+const lookedUp = new WeakSet<ChannelSpec>();
 
-function inletsOf(channels: ChannelSpec[]): Inlets {
-  let inlets = inletsByList.get(channels);
-  if (!inlets) {
-    inlets = new Map(
-      channels.flatMap((channel) =>
-        [channel.key, ...channel.aliases].map((key) => [key, { channel, isPossible: possibleValueTest(channel) }]),
-      ),
-    );
-    inletsByList.set(channels, inlets);
+function roomFor({ config }: DeviceMonitor): number {
+  return Math.min(MAX_CHANNELS - config.channels.length, SLOTS_PER_DEVICE - config.next_slot);
+}
+
+/** False for nearly every message, which therefore costs one look-up a reading. */
+function mayChangeChannels({ monitor, message }: Arrival): boolean {
+  const { config, state } = monitor;
+  const byKey = channelsByKey(config.channels);
+  return (
+    !message.simulated &&
+    readingsFor(config.channels, message).some(({ key }) => {
+      const channel = byKey.get(key);
+      if (!channel) return roomFor(monitor) > 0;
+      if (!message.makersFormat) return false;
+      const isFirst = !state.times[channel.slot] && !state.failed_at?.[channel.slot];
+      return isFirst || (isUnnamed(channel) && !lookedUp.has(channel));
+    })
+  );
+}
+
+async function planChannels(db: Db, arrivals: Arrival[]): Promise<ChannelInput[] | undefined> {
+  const [{ monitor }] = arrivals;
+  const { channels } = monitor.config;
+  const readings = uniqBy(
+    arrivals.flatMap(({ message }) => readingsFor(channels, message)),
+    ({ key }) => key,
+  );
+  const byKey = channelsByKey(channels);
+  const placed = readings.filter(({ key }) => byKey.has(key));
+  const unplaced = readings.filter(({ key }) => !byKey.has(key)).slice(0, MAX_CHANNELS);
+  const fields = describeFields([...placed, ...unplaced], {
+    makersFormat: arrivals.some(({ message }) => message.makersFormat),
+    otherNames: arrivals
+      .flatMap(({ message }) => message.ignored ?? [])
+      .slice(0, MAX_CHANNELS)
+      .map(({ field }) => field),
+  });
+  const inUse = new Set(channels.filter(({ slot }) => monitor.state.times[slot]));
+  const plan = (): ChannelInput[] | undefined =>
+    channelsAfterArrival(channels, fields, { hasReadings: (channel) => inUse.has(channel), room: roomFor(monitor) });
+
+  const planned = plan();
+  if (!planned) {
+    for (const { key } of placed) lookedUp.add(byKey.get(key) as ChannelSpec);
+    return undefined;
   }
-  return inlets;
-}
-
-export function unknownKeys({ config }: DeviceMonitor, { readings }: DecodedMessage): string[] {
-  const inlets = inletsOf(config.channels);
-  const room = Math.min(MAX_CHANNELS - config.channels.length, SLOTS_PER_DEVICE - config.next_slot);
-  const unknown = readings.filter(({ key }) => !inlets.has(key));
-  return unknown.length === 0 ? [] : [...new Set(unknown.map(({ key }) => key))].slice(0, room);
-}
-
-export async function addChannels(tx: Tx, monitor: DeviceMonitor, keys: string[]): Promise<void> {
-  const { config } = monitor;
-  const added = keys.map((key, index): ChannelSpec => ({
-    slot: config.next_slot + index,
-    key,
-    label: key,
-    unit: '',
-    kind: 'gauge',
-    quantity: key === 'latitude' || key === 'longitude' ? key : null,
-    expected_interval_s: null,
-    aliases: [],
-  }));
-  const columns = {
-    channels: JSON.stringify([...config.channels, ...added]),
-    next_slot: config.next_slot + added.length,
-  };
-  await tx.db.updateTable('devices').set(columns).where('id', '=', config.id).execute();
-  monitor.config = { ...config, ...columns, channels: parseChannels(columns.channels), stamp: newConfigStamp() };
-  tx.announce({ topic: 'devices', org_id: config.org_id, ids: [config.id] });
-}
-
-/** Gives each reading its channel and time, and sets aside those that the channel cannot have measured. */
-export function assignChannels(
-  { config, state }: DeviceMonitor,
-  message: DecodedMessage,
-  now: number,
-): { readings: Reading[]; rejected: Rejection[] } {
-  const inlets = inletsOf(config.channels);
-  const readings: Reading[] = [];
-  const rejected = [...message.rejected];
-  const newest = [...state.times];
-  // An undated reading is the channel's newest, also when another came in the same millisecond.
-  const stamp = (slot: number): number => {
-    const after = (newest[slot] ?? 0) + 1;
-    return (newest[slot] = after > now && after <= now + FUTURE_ALLOWANCE ? after : now);
-  };
-  for (const { index, key, value, ts } of message.readings) {
-    const inlet = inlets.get(key);
-    if (!inlet) {
-      rejected.push({ index, channel: key, reason: `the device already has its limit of ${MAX_CHANNELS} channels` });
-    } else if (inlet.isPossible(value)) {
-      readings.push({ slot: inlet.channel.slot, ts: ts ?? stamp(inlet.channel.slot), value });
-    } else {
-      const { quantity, unit } = inlet.channel;
-      const measured = quantity ? QUANTITIES[quantity].label : 'Temperature';
-      rejected.push({
-        index,
-        channel: key,
-        reason: `${withUnit(value, unit)} is impossible for ${measured}: the probe may have failed`,
-      });
-    }
+  // A channel that was never fed may hold imported history, which another unit or kind would falsify.
+  for (const channel of channels) {
+    const { unit, kind } = planned.find(({ slot }) => slot === channel.slot) ?? channel;
+    if (inUse.has(channel) || (unit === channel.unit && kind === channel.kind)) continue;
+    if (await hasHistory(db, monitor, channel.slot)) inUse.add(channel);
   }
-  return { readings, rejected: rejected.sort((a, b) => a.index - b.index) };
+  return plan();
+}
+
+/** Gives the fields that have no channel one: a template's that waits for such a field, or else a new one. */
+export async function provideChannels(tx: Tx, arrivals: Arrival[]): Promise<void> {
+  const plans = new Map<string, { monitor: DeviceMonitor; channels: ChannelInput[] }>();
+  for (const [id, own] of Object.entries(
+    groupBy(arrivals.filter(mayChangeChannels), ({ monitor }) => monitor.config.id),
+  )) {
+    const channels = await planChannels(tx.db, own);
+    if (channels) plans.set(id, { monitor: own[0].monitor, channels });
+  }
+  if (plans.size === 0) return;
+
+  const configs = [...plans.values()].map(({ monitor }) => monitor.config);
+  for (const [orgId, own] of Object.entries(groupBy(configs, (config) => config.org_id))) {
+    const ids = own.map(({ id }) => id);
+    await editDevices(tx, ownScope(orgId), ids, ({ id }) => ({ channels: plans.get(id)?.channels }));
+  }
+  // The edit may also have converted thresholds and brought in a group's rules.
+  for (const edited of await lockMonitors(tx, [...plans.keys()]))
+    Object.assign(plans.get(edited.config.id)?.monitor ?? {}, edited);
 }

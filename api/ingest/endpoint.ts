@@ -1,17 +1,29 @@
-import type { IncomingMessage, RequestListener } from 'node:http';
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 
 import { tooLarge, unauthorized } from '@/api/platform/http/errors';
 import { bearerToken, sendError, sendJson } from '@/api/platform/http/replies';
 import { MAX_JSON_BYTES } from '@/api/platform/http/router';
 import { hashSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
-import { decodeMessage, faultyMessage, type DecodedMessage } from '@/domain/readings/decode';
+import { postWithKeyInPath, uploadAsWeatherUnderground } from '@/domain/messages/calls';
+import { decodeOwnPayload, decodePayload } from '@/domain/messages/payload';
+import { postReadings, type IngestResult } from '@/domain/readings/calls';
+import type { DecodedMessage } from '@/domain/readings/decode';
 
-import { ingestStatus, OVERLOADED, type Intake } from './intake';
+import { ingestStatus, REFUSALS, submitOrThrow } from './http';
+import type { Intake } from './intake';
 
-export function isIngestRequest({ method, url = '' }: IncomingMessage): boolean {
-  return method === 'POST' && /^\/ingest\/?(\?|$)/.test(url);
+interface DeviceEndpoint {
+  method: string;
+  address: RegExp;
+  keyIn(request: IncomingMessage): string | null | undefined;
+  whereTheKeyGoes: string;
+  read(request: IncomingMessage): Promise<string> | string;
+  decode(text: string, now: number): DecodedMessage;
+  answer(response: ServerResponse, result: IngestResult): void;
 }
+
+export const DEVICE_CALLS = [postReadings, postWithKeyInPath, uploadAsWeatherUnderground];
 
 function readBody(request: IncomingMessage): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -27,27 +39,67 @@ function readBody(request: IncomingMessage): Promise<string> {
   });
 }
 
-function decodeBody(text: string, now: number): DecodedMessage {
-  let body: unknown;
-  try {
-    body = JSON.parse(text);
-  } catch {
-    return faultyMessage('body', 'Is not valid JSON');
-  }
-  return decodeMessage(body, now);
-}
+const queryOf = ({ url = '' }: IncomingMessage): string => url.replace(/^[^?]*\?*/, '');
 
-export function ingestEndpoint(intake: Intake, { log, now }: Services): RequestListener {
-  return async (request, response) => {
+const answerInJson: DeviceEndpoint['answer'] = (response, result) => sendJson(response, ingestStatus(result), result);
+
+const KEY_IN_PATH = /^\/ingest\/k\/([^/?]*)\/?(?:\?|$)/;
+
+const ENDPOINTS: DeviceEndpoint[] = [
+  {
+    method: postReadings.method,
+    address: /^\/ingest\/?(\?|$)/,
+    keyIn: bearerToken,
+    whereTheKeyGoes: 'in the Authorization header, as "Bearer KEY"',
+    read: readBody,
+    decode: decodeOwnPayload,
+    answer: answerInJson,
+  },
+  {
+    method: postWithKeyInPath.method,
+    address: KEY_IN_PATH,
+    keyIn: ({ url = '' }) => KEY_IN_PATH.exec(url)?.[1],
+    whereTheKeyGoes: 'at the end of the address',
+    read: readBody,
+    decode: decodePayload,
+    answer: answerInJson,
+  },
+  {
+    method: uploadAsWeatherUnderground.method,
+    address: /^\/weatherstation\/updateweatherstation\.php(\?|$)/,
+    keyIn: (request) => new URLSearchParams(queryOf(request)).get('PASSWORD'),
+    whereTheKeyGoes: 'as PASSWORD',
+    read: queryOf,
+    decode: decodePayload,
+    answer(response, result) {
+      if (ingestStatus(result) !== 200) answerInJson(response, result);
+      else response.writeHead(200, { 'Content-Type': 'text/plain', 'Cache-Control': 'no-store' }).end('success');
+    },
+  },
+];
+
+/**
+ * Answers the calls that devices make with their keys, and passes all others on. They are answered ahead of Express,
+ * which is slower than they need to be. Nothing here logs an address, since it may hold a key.
+ */
+export function withDeviceEndpoints(intake: Intake, { log, now }: Services, others: RequestListener): RequestListener {
+  async function serve(endpoint: DeviceEndpoint, request: IncomingMessage, response: ServerResponse): Promise<void> {
     try {
-      const key = bearerToken(request);
-      if (!key) throw unauthorized('Send the device key in the Authorization header, as "Bearer KEY".');
-      if (intake.isFull()) throw OVERLOADED;
-      const message = decodeBody(await readBody(request), now());
-      const result = await intake.submit({ sender: { keyHash: hashSecret(key) }, message });
-      sendJson(response, ingestStatus(result), result);
+      const key = endpoint.keyIn(request);
+      if (!key) throw unauthorized(`Send the device key ${endpoint.whereTheKeyGoes}.`);
+      if (intake.isFull()) throw REFUSALS.overloaded;
+      const message = endpoint.decode(await endpoint.read(request), now());
+      endpoint.answer(response, await submitOrThrow(intake, { sender: { keyHash: hashSecret(key) }, message }));
     } catch (error) {
       sendError(response, error, log);
     }
+  }
+
+  return (request, response) => {
+    const endpoint = ENDPOINTS.find(
+      ({ method, address }) => method === request.method && address.test(request.url ?? ''),
+    );
+    if (endpoint) void serve(endpoint, request, response);
+    else others(request, response);
   };
 }

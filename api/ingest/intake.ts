@@ -1,21 +1,21 @@
 import { isolateFailure } from '@/api/platform/database/isolate';
-import { forbidden, invalid, unauthorized, unavailable } from '@/api/platform/http/errors';
 import type { Services } from '@/api/platform/services';
 import type { IngestResult } from '@/domain/readings/calls';
 
-import { ingest, type Delivery, type Outcome } from './pipeline';
+import type { Delivery } from './identify';
+import { ingest, type Outcome } from './pipeline';
 
 /** Work is weighed in readings. A message costs about as much again as this many. */
 const MESSAGE_WEIGHT = 30;
 const COMMIT_WEIGHT = 20_000;
 const WAITING_WEIGHT = 500_000;
 
-export const OVERLOADED = unavailable('The server is receiving more than it can store. Send this again shortly.', 2);
-const NOT_STORED = unavailable('The readings could not be stored. Send them again shortly.');
+/** Why a message was not taken. After the last two, the sender should try again. */
+export type Refusal = 'unknown_key' | 'archived' | 'overloaded' | 'not_stored';
 
 export interface Intake {
-  /** Resolves once the readings are on disk, and rejects with the `ApiError` to answer. */
-  submit(delivery: Delivery): Promise<IngestResult>;
+  /** Resolves once the readings are on disk, or the message is refused. It never rejects. */
+  submit(delivery: Delivery): Promise<IngestResult | Refusal>;
   isFull(): boolean;
   /** Readings since the process started. */
   totals: Record<keyof IngestResult, number>;
@@ -24,11 +24,6 @@ export interface Intake {
 interface Waiting extends Delivery {
   weight: number;
   settle(outcome: Outcome | 'not_stored'): void;
-}
-
-/** The status of an answer to a device: 422 when it sent readings and none was usable. */
-export function ingestStatus({ accepted, duplicates, rejected }: IngestResult): number {
-  return rejected.length > 0 && accepted + duplicates === 0 ? 422 : 200;
 }
 
 /** Messages that arrive while one commit is under way share the next, so that one fsync serves them all. */
@@ -72,18 +67,14 @@ export function createIntake({ database, log }: Services): Intake {
     isFull,
     totals,
     async submit({ sender, message }) {
-      if (isFull()) throw OVERLOADED;
+      if (isFull()) return 'overloaded';
       const weight = MESSAGE_WEIGHT + message.readings.length + message.rejected.length;
       const outcome = await new Promise<Outcome | 'not_stored'>((settle) => {
         queue.push({ sender, message, weight, settle });
         queuedWeight += weight;
         if (!committing) void commitAll();
       });
-      if (outcome === 'not_stored') throw NOT_STORED;
-      if (outcome === 'unknown_key')
-        throw unauthorized('This device key is not known. It may have been replaced by a new one.');
-      if (outcome === 'archived') throw forbidden('This device is archived. Restore it to send readings.');
-      if (message.fault) throw invalid(message.fault.field, message.fault.message);
+      if (typeof outcome === 'string' || message.fault) return outcome;
       totals.accepted += outcome.accepted;
       totals.duplicates += outcome.duplicates;
       totals.rejected += outcome.rejected.length;

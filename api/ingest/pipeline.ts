@@ -1,88 +1,87 @@
-import { findKeyHolders } from '@/api/fleet/monitor/configs';
 import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
-import { withMonitors } from '@/api/fleet/monitor/monitors';
+import { recordLastMessages, type Receipt } from '@/api/fleet/lastMessages';
+import { saveMonitors } from '@/api/fleet/monitor/save';
 import type { DeviceMonitor } from '@/api/fleet/monitor/types';
-import type { Db, Tx } from '@/api/platform/database/types';
+import type { Tx } from '@/api/platform/database/types';
 import { byTime } from '@/api/readings/read';
+import { mapToChannels, readingsFor } from '@/domain/messages/mapping';
 import { advance } from '@/domain/monitor/clockwork';
 import { observe } from '@/domain/monitor/readings';
 import type { IngestResult } from '@/domain/readings/calls';
-import type { DecodedMessage } from '@/domain/readings/decode';
 
-import { addChannels, assignChannels, unknownKeys } from './channels';
+import { provideChannels } from './channels';
+import { isRepeatedFrame, validateReadings } from './checks';
+import { identify, type Arrival, type Delivery } from './identify';
 
-const REJECTIONS_KEPT = 5;
-
-/** A message from the holder of a device key, or from an integration that has already found its device. */
-export interface Delivery {
-  sender: { keyHash: string } | { deviceId: string };
-  message: DecodedMessage;
-}
+/*
+ * The path of a reading. Each way in decodes its message (domain/messages/) and submits it to the intake, which brings
+ * here all the messages that share one commit. Nothing from here on knows how a message came.
+ */
 
 export type Outcome = IngestResult | 'unknown_key' | 'archived';
 
-async function findDevices(db: Db, deliveries: Delivery[]): Promise<(string | undefined)[]> {
-  const senders = deliveries.map(({ sender }) => sender);
-  const keyHashes = senders.filter((sender) => 'keyHash' in sender).map(({ keyHash }) => keyHash);
-  const holders = await findKeyHolders(db, keyHashes);
-  return senders.map((sender) => ('keyHash' in sender ? holders.get(sender.keyHash) : sender.deviceId));
-}
-
-async function receive(tx: Tx, monitor: DeviceMonitor, message: DecodedMessage): Promise<IngestResult> {
-  if (message.fault) {
-    return {
-      accepted: 0,
-      duplicates: 0,
-      rejected: [{ index: 0, reason: `${message.fault.field}: ${message.fault.message}` }],
-    };
-  }
-  // Whatever fell due before this message comes first, whether or not its timer has run.
-  if ((monitor.state.check_at ?? Infinity) < tx.now) advance(monitor, tx);
-  monitor.state.last_seen_at = tx.now;
-
-  const newKeys = unknownKeys(monitor, message);
-  if (newKeys.length > 0) await addChannels(tx, monitor, newKeys);
-  const { readings, rejected } = assignChannels(monitor, message, tx.now);
-  const fresh = await withoutDuplicates(tx, monitor, readings.sort(byTime));
-  // Duplicates too: one that only an import has brought is still news to the rules, which pass over the others.
-  observe(monitor, readings, tx.now, await rateHistoryFor(tx.db, monitor, readings));
-  monitor.accepted = monitor.accepted.concat(fresh);
-  return { accepted: fresh.length, duplicates: readings.length - fresh.length, rejected };
-}
-
-/**
- * The path of a reading, for all the messages that share one commit: find and lock the devices, check each key, and
- * `receive` each message. `saveMonitors` then stores the readings, states, status changes, alerts and notifications.
- */
+/** Answers each delivery, in order. */
 export async function ingest(tx: Tx, deliveries: Delivery[]): Promise<Outcome[]> {
-  const deviceIds = await findDevices(tx.db, deliveries);
-  return withMonitors(
+  // Identify
+  const arrivals = await identify(tx, deliveries);
+  await provideChannels(
     tx,
-    deviceIds.filter((id) => id !== undefined),
-    async (monitors) => {
-      const monitorsById = new Map<string | undefined, DeviceMonitor>(
-        monitors.map((monitor) => [monitor.config.id, monitor]),
-      );
-      const outcomes: Outcome[] = [];
-      for (const [index, { sender, message }] of deliveries.entries()) {
-        const monitor = monitorsById.get(deviceIds[index]);
-        if (!monitor || ('keyHash' in sender && sender.keyHash !== monitor.config.key_hash))
-          outcomes.push('unknown_key');
-        else if (monitor.config.archived) outcomes.push('archived');
-        else {
-          const result = await receive(tx, monitor, message);
-          const { accepted, duplicates, rejected } = result;
-          monitor.state.last_message = {
-            at: tx.now,
-            accepted,
-            duplicates,
-            rejected_count: rejected.length,
-            rejected: rejected.slice(0, REJECTIONS_KEPT),
-          };
-          outcomes.push(result);
-        }
-      }
-      return outcomes;
-    },
+    arrivals.filter((arrival) => typeof arrival !== 'string'),
   );
+
+  const outcomes: Outcome[] = [];
+  const lastMessages = new Map<DeviceMonitor, Receipt>();
+  for (const arrival of arrivals) {
+    if (typeof arrival === 'string') {
+      outcomes.push(arrival);
+      continue;
+    }
+    const { monitor, message } = arrival;
+    const result = message.fault || message.simulated ? withoutEffect(arrival) : await receive(tx, arrival);
+    lastMessages.set(monitor, { message, result });
+    outcomes.push(result);
+  }
+
+  // Store: readings, states, status changes, alerts and notifications.
+  await recordLastMessages(tx, lastMessages);
+  await saveMonitors(tx, [...lastMessages.keys()]);
+  return outcomes;
+}
+
+async function receive(tx: Tx, arrival: Arrival): Promise<IngestResult> {
+  const { monitor, message } = arrival;
+  const { config, state } = monitor;
+  // Whatever fell due before this message comes first, whether or not its timer has run.
+  if ((state.check_at ?? Infinity) < tx.now) advance(monitor, tx);
+  state.last_seen_at = tx.now;
+
+  // Map to channels
+  const { mapped, rejected: unmapped } = mapToChannels(
+    config.channels,
+    readingsFor(config.channels, message),
+    state.times,
+    tx.now,
+  );
+
+  // Validate
+  const { valid, rejected: invalid } = validateReadings(arrival, mapped.sort(byTime));
+  const rejected = [...message.rejected, ...unmapped, ...invalid].sort((a, b) => a.index - b.index);
+
+  // Drop duplicates
+  if (isRepeatedFrame(arrival)) return { accepted: 0, duplicates: valid.length, rejected };
+  const fresh = await withoutDuplicates(tx, monitor, valid);
+  monitor.accepted = monitor.accepted.concat(fresh);
+
+  // Evaluate. A duplicate that only an import has brought is still news to the rules, which pass over the others.
+  observe(monitor, valid, tx.now, await rateHistoryFor(tx.db, monitor, valid));
+  return { accepted: fresh.length, duplicates: valid.length - fresh.length, rejected };
+}
+
+/** A test, or a message that cannot be read, is no sign of life. */
+function withoutEffect({ message: { fault, rejected } }: Arrival): IngestResult {
+  return {
+    accepted: 0,
+    duplicates: 0,
+    rejected: fault ? [{ index: 0, reason: `${fault.field}: ${fault.message}` }] : rejected,
+  };
 }

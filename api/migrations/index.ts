@@ -12,6 +12,7 @@ import { blocks } from './011-blocks';
 import { plans } from './012-plans';
 import { ruleLimits } from './013-rule-limits';
 import { invitations } from './014-invitations';
+import { messages } from './015-messages';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -32,4 +33,5 @@ export const MIGRATIONS: Record<string, string> = {
   '012-plans': plans,
   '013-rule-limits': ruleLimits,
   '014-invitations': invitations,
+  '015-messages': messages,
 };

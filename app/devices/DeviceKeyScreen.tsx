@@ -17,6 +17,7 @@ import { forgetKey, heldKey } from '@/store/deviceKeys';
 
 import { NewKeyDialog } from './DeviceDialogs';
 import { LastMessagePanel } from './LastMessagePanel';
+import { MatchFieldsNotice } from './MatchFieldsNotice';
 import { Snippets } from './Snippets';
 import { useMayManage } from './useMayManage';
 
@@ -74,6 +75,7 @@ export function DeviceKeyScreen({ navigation, route }: ScreenProps<'DeviceKey'>)
         </>
       )}
       <Arrival key={key} device={device} />
+      <MatchFieldsNotice device={device} />
       <LastMessagePanel device={device} />
       <Snippets device={device} deviceKey={key ?? 'DEVICE_KEY'} />
       {renewing && (

@@ -40,6 +40,9 @@ export const channelExtrasSchema = z.object({
     .positive('Use more than 0')
     .nullish()
     .describe("A counter's faster rise is flagged and not counted, in the channel's unit"),
+  rules_judge_rise: z.boolean().nullish().describe("Rules judge a counter's rise within one interval, not its total"),
+  from_device: z.boolean().nullish().describe('A message made or described it'),
+  not_sent: z.boolean().nullish().describe('An admin has said that none of the fields that arrived is this channel'),
   part_of: channelIdField.nullish().describe('The meter that counts this water or energy too'),
 });
 

@@ -1,93 +1,99 @@
-import { maxBy, uniqBy } from 'es-toolkit';
+import { maxBy, uniq } from 'es-toolkit';
 import * as z from 'zod';
 
-import type { ChannelInput } from '../devices/channels';
 import type { Position } from '../devices/view';
 import { textField } from '../fields';
-import { valuesIn, type PayloadValue } from './payload';
+import type { FieldDescription } from '../messages/describe';
+import { decodeJson, usableTime } from '../messages/json';
+import type { DecodedMessage, DecodedReading } from '../readings/decode';
+import { MINUTE } from '../time';
+import { normalizedReadings } from './normalized';
 
-export interface UplinkReading extends PayloadValue {
-  ts?: string | number | null;
-}
-
-/** What a LoRaWAN server says of one message from a device. */
+/** What a network server says of one message from a device. */
 export interface Uplink {
   /** The DevEUI. */
   externalId: string;
   name: string;
   /** Where the server's registry places the device. */
   position?: Position;
-  readings: UplinkReading[];
+  message: DecodedMessage;
 }
 
-const KNOWN_CHANNELS: ChannelInput[] = [
-  { key: 'latitude', label: 'Latitude', unit: '°', quantity: 'latitude' },
-  { key: 'longitude', label: 'Longitude', unit: '°', quantity: 'longitude' },
+/** Two clocks that agree this well are taken to tell the same time. */
+const CLOCK_TOLERANCE = MINUTE;
+
+const NETWORK_FIELDS = {
   // A network server asks for the battery level about once a day.
-  { key: 'battery_level', label: 'Battery level', unit: '%', quantity: 'battery_level', expected_interval_s: 86_400 },
-  { key: 'rssi', label: 'Signal strength', unit: 'dBm', quantity: 'signal_strength' },
-  { key: 'snr', label: 'Signal to noise', unit: 'dB' },
-];
-
-/** What the device measures comes first, because a pin shows the first channel. */
-export function channelsFor(readings: UplinkReading[]): ChannelInput[] {
-  const measured = readings.filter(({ channel }) => !KNOWN_CHANNELS.some(({ key }) => key === channel));
-  return [
-    ...measured.map(({ channel, unit }) => ({ key: channel, unit })),
-    ...KNOWN_CHANNELS.filter(({ key }) => readings.some(({ channel }) => channel === key)),
-  ];
-}
+  battery_level: { unit: '%', quantity: 'battery_level', expected_interval_s: 86_400 },
+  rssi: { unit: 'dBm', quantity: 'signal_strength' },
+  snr: { label: 'Signal to noise', unit: 'dB' },
+} satisfies Record<string, Partial<FieldDescription>>;
 
 function usablePosition(lat = NaN, lon = NaN): Position | undefined {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0) ? { lat, lon } : undefined;
 }
 
-/** A fix such as `gps_1.latitude` is repeated under the two keys that move a pin. */
-function fixIn(values: PayloadValue[]): PayloadValue[] {
-  const valueOf = (pattern: RegExp): number | undefined => values.find(({ channel }) => pattern.test(channel))?.value;
-  const fix = usablePosition(valueOf(/(^|\.)lat(itude)?$/i), valueOf(/(^|\.)(lng|lon|longitude)$/i));
-  return fix
-    ? [
-        { channel: 'latitude', value: fix.lat },
-        { channel: 'longitude', value: fix.lon },
-      ]
-    : [];
-}
-
-/** A gateway's `location` is left out here, so nothing can take it for the device's. */
-const receptionsField = z
-  .array(z.object({ rssi: z.number().nullish(), snr: z.number().nullish() }))
-  .max(1000)
-  .nullish();
 const reportedTime = z.string().max(64).nullish();
 const deviceName = textField(120).min(1);
+/** A gateway's `location` is left out here, so nothing can take it for the device's. */
+const receptionsField = z
+  .array(z.object({ rssi: z.number().nullish(), snr: z.number().nullish(), nsTime: reportedTime }))
+  .max(1000)
+  .nullish();
 
-function reported(channel: string, value: number | null | undefined, ts?: string | null): UplinkReading[] {
-  return typeof value === 'number' ? [{ channel, value, ts }] : [];
+function reported(
+  key: keyof typeof NETWORK_FIELDS,
+  value: number | null | undefined,
+  ts: number | undefined,
+): DecodedReading[] {
+  return typeof value === 'number' ? [{ index: 0, key, value, ts: ts ?? null, about: NETWORK_FIELDS[key] }] : [];
 }
 
-/** Where the decoder uses one of the network's keys, its value stands. */
-function readingsOf(
-  payload: unknown,
-  receptions: z.infer<typeof receptionsField>,
-  ts: string | null | undefined,
-  battery: UplinkReading[] = [],
-): UplinkReading[] {
-  const values = valuesIn(payload);
+/** Both servers write protobuf's JSON, which leaves out a number that is 0. */
+function signalIn(receptions: z.infer<typeof receptionsField>, ts: number | undefined): DecodedReading[] {
   const best = maxBy(receptions ?? [], ({ rssi }) => rssi ?? -Infinity);
-  const decoded = [...values, ...fixIn(values)].map((value) => ({ ...value, ts }));
-  return uniqBy(
-    [...decoded, ...battery, ...reported('rssi', best?.rssi, ts), ...reported('snr', best?.snr, ts)],
-    ({ channel }) => channel,
-  );
+  return best ? [...reported('rssi', best.rssi, ts), ...reported('snr', best.snr ?? 0, ts)] : [];
+}
+
+interface Frame {
+  counter?: number | null;
+  bytes?: string | null;
+  decoded: unknown;
+  receivedAt: number | undefined;
+}
+
+/** Where the payload's decoder uses one of the network's keys, its value stands. */
+function decodeFrame(
+  { counter, bytes, decoded, receivedAt }: Frame,
+  fromNetwork: DecodedReading[],
+  now: number,
+): DecodedMessage {
+  const message = decodeJson(decoded, now, receivedAt);
+  if (message.fault) return message;
+  const { readings } = message;
+  const [ownTime, ...otherTimes] = uniq(readings.map(({ ts }) => ts));
+  if (ownTime && receivedAt && otherTimes.length === 0 && Math.abs(ownTime - receivedAt) <= CLOCK_TOLERANCE)
+    for (const reading of readings) reading.ts = receivedAt;
+
+  const keys = new Set(readings.map(({ key }) => key));
+  const firstIndex = (readings.at(-1)?.index ?? -1) + 1;
+  const added = fromNetwork.filter(({ key }) => !keys.has(key));
+  message.readings = [...readings, ...added.map((reading, index) => ({ ...reading, index: firstIndex + index }))];
+  if (typeof counter === 'number' || bytes)
+    message.frame = { content: JSON.stringify([counter ?? 0, bytes, decoded]), at: receivedAt ?? now };
+  return message;
 }
 
 const thingsStackMessage = z.object({
   end_device_ids: z.object({ device_id: deviceName, dev_eui: deviceName.optional() }),
   received_at: reportedTime,
+  simulated: z.boolean().optional(),
   uplink_message: z
     .object({
+      f_cnt: z.number().nullish(),
+      frm_payload: z.string().nullish(),
       decoded_payload: z.unknown().optional(),
+      normalized_payload: z.array(z.unknown()).max(1000).nullish(),
       rx_metadata: receptionsField,
       last_battery_percentage: z.object({ value: z.number().nullish(), received_at: reportedTime }).nullish(),
       locations: z
@@ -101,22 +107,33 @@ const thingsStackMessage = z.object({
 export const thingsStackSchema = z.preprocess((body) => (body as { data?: unknown }).data ?? body, thingsStackMessage);
 
 /** Undefined for joins, downlink events and the like. */
-export function fromThingsStack(message: z.infer<typeof thingsStackMessage>): Uplink | undefined {
-  const { end_device_ids: ids, received_at: ts, uplink_message: uplink } = message;
+export function fromThingsStack(event: z.infer<typeof thingsStackMessage>, now: number): Uplink | undefined {
+  const { end_device_ids: ids, uplink_message: uplink } = event;
   if (!uplink) return undefined;
-  const { last_battery_percentage: status, locations } = uplink;
-  const battery = reported('battery_level', status?.value, status?.received_at ?? ts);
+  const { last_battery_percentage: battery, locations } = uplink;
+  const receivedAt = usableTime([event.received_at], now);
+  const message = decodeFrame(
+    { counter: uplink.f_cnt, bytes: uplink.frm_payload, decoded: uplink.decoded_payload, receivedAt },
+    [
+      ...normalizedReadings(uplink.normalized_payload ?? [], now, receivedAt),
+      ...reported('battery_level', battery?.value, usableTime([battery?.received_at], now) ?? receivedAt),
+      ...signalIn(uplink.rx_metadata, receivedAt),
+    ],
+    now,
+  );
   return {
     externalId: ids.dev_eui ?? ids.device_id,
     name: ids.device_id,
     position: usablePosition(locations?.user?.latitude, locations?.user?.longitude),
-    readings: readingsOf(uplink.decoded_payload, uplink.rx_metadata, ts, battery),
+    message: { ...message, simulated: event.simulated },
   };
 }
 
 export const chirpStackSchema = z.object({
   deviceInfo: z.object({ devEui: deviceName, deviceName: textField(120).optional() }),
   time: reportedTime,
+  fCnt: z.number().nullish(),
+  data: z.string().nullish(),
   object: z.unknown().optional(),
   rxInfo: receptionsField,
   batteryLevel: z.number().optional(),
@@ -124,15 +141,27 @@ export const chirpStackSchema = z.object({
   externalPowerSource: z.boolean().optional(),
 });
 
+/** `time` is by a gateway's clock, which may be years out. `nsTime` is by the network server's. */
+function chirpStackTime({ time, rxInfo }: z.infer<typeof chirpStackSchema>, now: number): number | undefined {
+  const byGateway = usableTime([time], now);
+  const byServer = usableTime(rxInfo?.map(({ nsTime }) => nsTime) ?? [], now);
+  return byGateway && Math.abs(byGateway - (byServer ?? byGateway)) <= CLOCK_TOLERANCE ? byGateway : byServer;
+}
+
 /** ChirpStack posts every kind of event to one address. Only `up` and `status` hold readings. */
-export function fromChirpStack(message: z.infer<typeof chirpStackSchema>, event: string): Uplink | undefined {
-  if (event !== 'up' && event !== 'status') return undefined;
-  const { deviceInfo: device, time } = message;
-  const hasBattery = !message.batteryLevelUnavailable && !message.externalPowerSource;
-  const battery = hasBattery ? reported('battery_level', message.batteryLevel, time) : [];
+export function fromChirpStack(event: z.infer<typeof chirpStackSchema>, type: string, now: number): Uplink | undefined {
+  if (type !== 'up' && type !== 'status') return undefined;
+  const { deviceInfo: device } = event;
+  const receivedAt = chirpStackTime(event, now);
+  const hasBattery = type === 'status' && !event.batteryLevelUnavailable && !event.externalPowerSource;
+  const battery = hasBattery ? reported('battery_level', event.batteryLevel ?? 0, receivedAt) : [];
   return {
     externalId: device.devEui,
     name: device.deviceName || device.devEui,
-    readings: readingsOf(message.object, message.rxInfo, time, battery),
+    message: decodeFrame(
+      { counter: event.fCnt, bytes: event.data, decoded: event.object, receivedAt },
+      [...battery, ...signalIn(event.rxInfo, receivedAt)],
+      now,
+    ),
   };
 }

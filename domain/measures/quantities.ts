@@ -95,9 +95,7 @@ export function fromMetric(value: number, { quantity: name, unit }: Pick<Measure
   return name && convertValue(value, QUANTITIES[name].dimension, QUANTITIES[name].metric, unit);
 }
 
-const FAILED_PROBE_CODES = [-99_999, -9999, -7999, -6999];
-
-/** Builds the test of whether a working probe on this channel could have sent a value. */
+/** Builds the test of whether a value is physically possible on this channel. */
 export function possibleValueTest(measure: Measure): (value: number) => boolean {
   if (!measure.quantity) {
     const absoluteZero = convertValue(0, 'temperature', 'K', measure.unit) ?? -Infinity;
@@ -106,5 +104,5 @@ export function possibleValueTest(measure: Measure): (value: number) => boolean 
   const [lowest, highest] = QUANTITIES[measure.quantity].possible;
   const min = fromMetric(lowest, measure) ?? -Infinity;
   const max = fromMetric(highest, measure) ?? Infinity;
-  return (value) => value >= min && value <= max && (value >= 0 || !FAILED_PROBE_CODES.includes(value));
+  return (value) => value >= min && value <= max;
 }

@@ -41,6 +41,8 @@ function blindNoticeDueAt({ config, state }: Monitor, rule: WatchedRule): number
 function silentAt(monitor: Monitor, slot: number | null): number {
   const { config, state } = monitor;
   if (slot === null || state.last_seen_at === null) return Infinity;
+  // Durations run on meanwhile, so that a probe which fails now and then cannot put off an alert.
+  if (state.failed_at?.[slot]) return -Infinity;
   const staleAt = freshUntil(monitor, slot) + 1;
   return staleAt <= state.last_seen_at + 2 * config.expected_interval_s * SECOND ? staleAt : Infinity;
 }

@@ -23,11 +23,16 @@ export interface Reading extends Point {
   slot: number;
 }
 
-/**
- * For each channel with a `rate_change` rule, its stored readings in time order, those being observed among them.
- * They reach back to the newest that is an hour older than the first being observed, or else to the oldest there is.
- */
-export type RateHistory = Map<number, Point[]>;
+/** What rules need to know of a channel's earlier readings, by slot. */
+export interface RateHistory {
+  /**
+   * For a `rate_change` rule: the stored readings in time order, those being observed among them. They reach back to
+   * the newest that is an hour older than the first being observed, or else to the oldest there is.
+   */
+  points: Map<number, Point[]>;
+  /** For a counter whose rules judge its rise: that rise, by the time of each reading. */
+  rises: Map<number, Map<number, number>>;
+}
 
 function changePerHour(history: Point[], { ts, value }: Point): number {
   let low = 0;
@@ -110,18 +115,21 @@ function takeReading(
     // The server's clock has been set back. Waiting for it to reach `newest` again would silence the rules.
     state.high_water = Math.max(state.high_water ?? newest, newest);
   }
+  const rises = rateHistory?.rises.get(slot);
+  const judged = rises ? (rises.get(ts) ?? 0) : value;
   const isHistory = now - ts > DAY && now - ts > channelFreshFor(config, slot);
   for (const rule of config.rules) {
     const onlyWhile = rule.only_while?.slot === slot ? rule.only_while : undefined;
     if (rule.slot !== slot && !onlyWhile) continue;
     if (isHistory) cancelDurations(monitor, rule, slot);
     else if (onlyWhile) evaluateOnlyWhile(monitor, rule, onlyWhile, reading);
-    else if (rule.condition !== 'rate_change') evaluate(monitor, rule, reading, value);
-    else evaluate(monitor, rule, reading, changePerHour(rateHistory?.get(slot) ?? [reading], reading));
+    else if (rule.condition !== 'rate_change') evaluate(monitor, rule, reading, judged);
+    else evaluate(monitor, rule, reading, changePerHour(rateHistory?.points.get(slot) ?? [reading], reading));
     if (state.rules[rule.id]?.breach_since !== undefined) breached.push(rule);
   }
   state.values[slot] = value;
   state.times[slot] = ts;
+  if (state.failed_at && ts >= Math.min(state.failed_at[slot], now)) delete state.failed_at[slot];
 }
 
 /** Takes in newly stored readings, which must be in time order. */

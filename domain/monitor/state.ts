@@ -56,7 +56,11 @@ export interface MonitorState extends Standing {
   times: (number | null)[];
   rules: Record<string, RuleProgress>;
   fix?: [number, number];
-  last_message?: LastMessage;
+  last_message?: LastMessage & { has_detail?: true };
+  /** By slot: when a channel sent what no working probe can, if it has sent nothing good since. */
+  failed_at?: Record<number, number>;
+  /** The latest radio frames, by which repeats are known. */
+  frames?: [digest: string, at: number][];
   /** The zone by whose days all of the device's readings are summarised: its site's, when it first reported. */
   day_zone?: string;
   /** When the device's check is scheduled. */

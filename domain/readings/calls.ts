@@ -48,7 +48,7 @@ export type IngestResult = z.infer<typeof ingestResultSchema>;
 
 export const lastMessageSchema = ingestResultSchema.extend({
   at: z.number().describe('Epoch milliseconds'),
-  rejected_count: z.number().describe('All rejections; only the first few are listed'),
+  rejected_count: z.number().describe('All rejections; at most 200 different ones are listed'),
 });
 export type LastMessage = z.infer<typeof lastMessageSchema>;
 

@@ -2,16 +2,19 @@ import { isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
 
 import { MAX_CHANNEL_KEY_LENGTH } from '../devices/schemas';
+import type { IgnoredField } from '../messages/calls';
+import type { ArrivingField } from '../messages/describe';
 import { FUTURE_ALLOWANCE } from '../monitor/readings';
 import { SECOND } from '../time';
 import { MAX_READINGS_IN_A_MESSAGE, type Rejection } from './calls';
 
-export interface DecodedReading {
+export interface DecodedReading extends ArrivingField {
   index: number;
-  key: string;
   value: number;
   /** Null when the device left the dating to the server. */
   ts: number | null;
+  /** Where the value lay in a maker's message, which may differ from its key. */
+  path?: string;
 }
 
 export interface DecodedMessage {
@@ -19,6 +22,17 @@ export interface DecodedMessage {
   rejected: Rejection[];
   /** Why the message as a whole cannot be read. */
   fault?: { field: string; message: string };
+  /** The message as it came, to show under Last message. */
+  text?: string;
+  /** A test, which is shown and changes nothing. */
+  simulated?: boolean;
+  /** A radio frame's counter and payload, by which a repeat is known, and when the network heard it. */
+  frame?: { content: string; at: number };
+  /** It is in a maker's own shape, whose field names are read by the table of known fields in full. */
+  makersFormat?: boolean;
+  ignored?: IgnoredField[];
+  /** Numbers among the ignored fields. They are stored only if a channel has their key. */
+  onRequest?: DecodedReading[];
 }
 
 const END_OF_1970 = Date.UTC(1971, 0);
@@ -30,9 +44,11 @@ const DECIMAL = /^\s*[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?\s*$/i;
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d(?::?\d\d)?)?)?$/i;
 const UNREADABLE_TIME = 'ts is not ISO 8601, epoch seconds or epoch milliseconds';
 
+export const TOO_MANY_READINGS = 'Send at most 10,000 readings in one request';
+
 // Each reader returns the number, or the reason why there is none.
 
-function readValue(raw: unknown): number | string {
+export function readValue(raw: unknown): number | string {
   const isNumeric =
     typeof raw === 'number' || typeof raw === 'boolean' || (typeof raw === 'string' && DECIMAL.test(raw));
   const value = isNumeric ? Number(raw) : NaN;
@@ -52,7 +68,7 @@ function parseTime(raw: unknown): number | string {
   return Number.isNaN(parsed) ? UNREADABLE_TIME : parsed;
 }
 
-function readTime(raw: unknown, now: number): number | null | string {
+export function readTime(raw: unknown, now: number): number | null | string {
   if (raw === undefined || raw === null) return null;
   const time = parseTime(raw);
   if (typeof time === 'string') return time;
@@ -60,8 +76,9 @@ function readTime(raw: unknown, now: number): number | null | string {
   return time < END_OF_1970 ? "ts is dated 1970 or earlier: the device's clock is not set" : time;
 }
 
-function isChannelKey(key: string): boolean {
-  return key.length > 0 && key.length <= MAX_CHANNEL_KEY_LENGTH && !key.includes('\0');
+export function keyFault(key: string): string | undefined {
+  const isKey = key.length > 0 && key.length <= MAX_CHANNEL_KEY_LENGTH && !key.includes('\0');
+  return isKey ? undefined : `channel must be a key of 1 to ${MAX_CHANNEL_KEY_LENGTH} characters`;
 }
 
 export function faultyMessage(field: string, message: string): DecodedMessage {
@@ -79,8 +96,7 @@ export function decodeMessage(body: unknown, now: number): DecodedMessage {
     return faultyMessage('values', 'Must be an object of keys and values');
   const named = Object.entries(values ?? {}).map(([channel, value]: [string, unknown]) => ({ channel, value }));
   const entries: unknown[] = readings ? readings.concat(named) : named;
-  if (entries.length > MAX_READINGS_IN_A_MESSAGE)
-    return faultyMessage('readings', 'Send at most 10,000 readings in one request');
+  if (entries.length > MAX_READINGS_IN_A_MESSAGE) return faultyMessage('readings', TOO_MANY_READINGS);
 
   const message: DecodedMessage = { readings: [], rejected: [] };
   // Neighbours mostly share their time, so it is read again only when it differs.
@@ -90,9 +106,12 @@ export function decodeMessage(body: unknown, now: number): DecodedMessage {
     const fields = (entry ?? {}) as Record<string, unknown>;
     const key = typeof fields.channel === 'string' ? fields.channel.trim() : '';
     const value = readValue(fields.value);
-    if ((fields.ts ?? sharedTime) !== rawTime) ts = readTime((rawTime = fields.ts ?? sharedTime), now);
-    if (!isChannelKey(key))
-      message.rejected.push({ index, reason: `channel must be a key of 1 to ${MAX_CHANNEL_KEY_LENGTH} characters` });
+    if ((fields.ts ?? sharedTime) !== rawTime) {
+      rawTime = fields.ts ?? sharedTime;
+      ts = readTime(rawTime, now);
+    }
+    const badKey = keyFault(key);
+    if (badKey) message.rejected.push({ index, reason: badKey });
     else if (typeof value === 'string') message.rejected.push({ index, channel: key, reason: value });
     else if (typeof ts === 'string') message.rejected.push({ index, channel: key, reason: ts });
     else message.readings.push({ index, key, value, ts });

@@ -45,7 +45,10 @@ export function engineDevice(rules, intervalS: number, startAt: number) {
       const fresh = all.slice(stored.length).sort((a, b) => a.ts - b.ts);
       stored = all.sort((a, b) => a.ts - b.ts);
       monitor.state.last_seen_at = moment.now;
-      observe(monitor, fresh, moment.now, new Map([[0, stored.filter(({ slot }) => slot === 0)]]));
+      observe(monitor, fresh, moment.now, {
+        points: new Map([[0, stored.filter(({ slot }) => slot === 0)]]),
+        rises: new Map(),
+      });
       advance(monitor, moment);
     },
     alerts: (ruleId = monitor.config.rules[0].id) =>

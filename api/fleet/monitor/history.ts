@@ -1,10 +1,15 @@
 import type { Db, Tx } from '@/api/platform/database/types';
 import { byTime, readPoints } from '@/api/readings/read';
+import type { SeriesRef } from '@/api/readings/series';
 import { noteRepeats } from '@/api/readings/write';
-import type { RateHistory, Reading } from '@/domain/monitor/readings';
-import { HOUR } from '@/domain/time';
+import type { Point, RateHistory, Reading } from '@/domain/monitor/readings';
+import { risesOf } from '@/domain/monitor/rises';
+import { HOUR, SECOND } from '@/domain/time';
 
 import type { DeviceMonitor } from './types';
+
+/** Enough to tell a count that returns after a glitch from one that rises. */
+const READINGS_BEFORE_A_RISE = 4;
 
 /** Drops readings whose channel already has one at that time. Only late ones need the database. Takes them in time order. */
 export async function withoutDuplicates(tx: Tx, monitor: DeviceMonitor, readings: Reading[]): Promise<Reading[]> {
@@ -23,27 +28,54 @@ export async function withoutDuplicates(tx: Tx, monitor: DeviceMonitor, readings
   return distinct.filter(({ slot, ts }) => !repeats.get(slot)?.has(ts));
 }
 
-/** The earlier readings against which `rate_change` rules measure these new ones, which are in time order. */
+/** Whether anything is stored for a channel. One that was never fed may hold imported readings. */
+export async function hasHistory(db: Db, { config }: DeviceMonitor, slot: number): Promise<boolean> {
+  const channel = { device_id: config.id, device_no: config.no, slot };
+  return (await readPoints(db, channel, { from: 0, to: Number.MAX_SAFE_INTEGER }, 1)).length > 0;
+}
+
+async function pointsForRates(db: Db, channel: SeriesRef, fresh: Point[]): Promise<Point[]> {
+  const [from, to] = [fresh[0].ts - HOUR + 1, fresh[fresh.length - 1].ts - HOUR + 1];
+  const earlier = await readPoints(db, channel, { from: 0, to: from }, 1, 'last');
+  const within = from < to ? await readPoints(db, channel, { from, to }) : [];
+  return earlier.length + within.length > 0
+    ? [...earlier, ...within]
+    : readPoints(db, channel, { from: to, to: to + HOUR }, 1);
+}
+
+async function pointsForRises(db: Db, channel: SeriesRef, [first]: Point[], intervalS: number): Promise<Point[]> {
+  const from = first.ts - intervalS * SECOND;
+  const earlier = await readPoints(db, channel, { from: 0, to: from }, READINGS_BEFORE_A_RISE, 'last');
+  return [...earlier, ...(await readPoints(db, channel, { from, to: first.ts }))];
+}
+
+/** The earlier readings against which rules measure these new ones, which are in time order. Most rules need none. */
 export async function rateHistoryFor(
   db: Db,
   { config, accepted }: DeviceMonitor,
   readings: Reading[],
-): Promise<RateHistory> {
-  const history: RateHistory = new Map();
+): Promise<RateHistory | undefined> {
+  let history: RateHistory | undefined;
   for (const { condition, slot } of config.rules) {
-    if (condition !== 'rate_change' || slot === null || history.has(slot)) continue;
+    const counter =
+      condition === 'rate_change'
+        ? undefined
+        : config.channels.find((channel) => channel.slot === slot && channel.rules_judge_rise);
+    if (slot === null || (condition !== 'rate_change' && !counter)) continue;
+    history ??= { points: new Map(), rises: new Map() };
+    if ((counter ? history.rises : history.points).has(slot)) continue;
     const fresh = readings.filter((reading) => reading.slot === slot);
     if (fresh.length === 0) continue;
+
     const channel = { device_id: config.id, device_no: config.no, slot };
-    const [from, to] = [fresh[0].ts - HOUR + 1, fresh[fresh.length - 1].ts - HOUR + 1];
-    const earlier = await readPoints(db, channel, { from: 0, to: from }, 1, 'last');
-    const within = from < to ? await readPoints(db, channel, { from, to }, Number.MAX_SAFE_INTEGER) : [];
-    const oldest =
-      earlier.length + within.length > 0 ? [] : await readPoints(db, channel, { from: to, to: to + HOUR }, 1);
-    history.set(
-      slot,
-      [...earlier, ...within, ...oldest, ...accepted.filter((reading) => reading.slot === slot), ...fresh].sort(byTime),
-    );
+    const unstored = [...accepted.filter((reading) => reading.slot === slot), ...fresh];
+    if (counter) {
+      const intervalS = counter.expected_interval_s ?? config.expected_interval_s;
+      const points = [...(await pointsForRises(db, channel, fresh, intervalS)), ...unstored].sort(byTime);
+      history.rises.set(slot, risesOf(points, { ...counter, expected_interval_s: intervalS }));
+    } else {
+      history.points.set(slot, [...(await pointsForRates(db, channel, fresh)), ...unstored].sort(byTime));
+    }
   }
   return history;
 }

@@ -3,6 +3,7 @@ import { clamp, pick, uniqBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 
 import { createDevices } from '@/api/devices/create';
+import { withoutSeparators } from '@/api/fleet/externalIds';
 import { readDevice } from '@/api/fleet/read';
 import type { Intake } from '@/api/ingest/intake';
 import { loadReach } from '@/api/members/people';
@@ -14,10 +15,14 @@ import { hasRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { defaultAudience } from '@/domain/alerts/reach';
+import { channelsAfterArrival } from '@/domain/devices/arrivals';
+import type { ChannelInput } from '@/domain/devices/channels';
+import { foldExternalId } from '@/domain/devices/externalId';
 import { DEFAULT_INTERVAL_S, MAX_CHANNELS } from '@/domain/devices/schemas';
 import { addUnknownDevice, dismissUnknownDevice, listUnknownDevices } from '@/domain/integrations/lorawanCalls';
-import { channelsFor, type Uplink, type UplinkReading } from '@/domain/integrations/uplinks';
-import { decodeMessage } from '@/domain/readings/decode';
+import type { Uplink } from '@/domain/integrations/uplinks';
+import { describeFields } from '@/domain/messages/describe';
+import type { DecodedReading } from '@/domain/readings/decode';
 import { DAY, MINUTE, SECOND, toIso } from '@/domain/time';
 
 import type { IntegrationTables } from '../tables';
@@ -26,7 +31,32 @@ const LISTED_FOR = 30 * DAY;
 
 type Row = IntegrationTables['unknown_devices'];
 
-const readingsOf = (row?: Row): UplinkReading[] => JSON.parse(row?.readings ?? '[]') as UplinkReading[];
+type StoredReading = Pick<DecodedReading, 'value' | 'ts' | 'unit' | 'sentAs' | 'about'> & { channel: string };
+
+function readingsOf(row?: Row): DecodedReading[] {
+  const stored = JSON.parse(row?.readings ?? '[]') as StoredReading[];
+  return stored.map(({ channel, ...reading }, index) => ({ ...reading, key: channel, index }));
+}
+
+function newestOfEachKey(readings: DecodedReading[], now: number): StoredReading[] {
+  const dated = readings.map(({ key, value, ts, unit, sentAs, about }) => ({
+    channel: key,
+    value,
+    ts: ts ?? now,
+    unit,
+    sentAs,
+    about,
+  }));
+  return uniqBy(
+    dated.sort((a, b) => b.ts - a.ts),
+    ({ channel }) => channel,
+  ).slice(0, MAX_CHANNELS);
+}
+
+function channelsFor(readings: DecodedReading[]): ChannelInput[] {
+  const fields = describeFields(readings, { makersFormat: true });
+  return channelsAfterArrival([], fields, { hasReadings: () => false, room: MAX_CHANNELS }) ?? [];
+}
 
 /** From the last gap between uplinks, so that an hourly probe is not shown as offline once it is added. */
 function intervalOf(earlier: Row | undefined, now: number): number {
@@ -36,19 +66,18 @@ function intervalOf(earlier: Row | undefined, now: number): number {
 }
 
 export async function noteUnknownDevice(tx: Tx, orgId: string, uplink: Uplink): Promise<void> {
-  const identity = { org_id: orgId, external_id: uplink.externalId.toLowerCase() };
+  const identity = { org_id: orgId, external_id: foldExternalId(uplink.externalId) };
   const earlier = await tx.db
     .selectFrom('unknown_devices')
     .selectAll()
     .where((where) => where.and(identity))
     .executeTakeFirst();
   if (!earlier && !(await hasRoom(tx.db, 'unknown_devices', orgId))) return;
-  const readings = uniqBy([...uplink.readings, ...readingsOf(earlier)], ({ channel }) => channel);
   const heard = {
     ...uplink.position,
     name: uplink.name,
     expected_interval_s: intervalOf(earlier, tx.now),
-    readings: JSON.stringify(readings.slice(0, MAX_CHANNELS)),
+    readings: JSON.stringify(newestOfEachKey([...uplink.message.readings, ...readingsOf(earlier)], tx.now)),
     last_seen_at: tx.now,
   };
   await tx.db
@@ -63,7 +92,8 @@ export async function noteUnknownDevice(tx: Tx, orgId: string, uplink: Uplink): 
 function stillUnknown(db: Db, scope: Scope) {
   return db.selectFrom('unknown_devices').selectAll().where('org_id', '=', scope.org_id).where(sql<SqlBool>`not exists (
     select 1 from devices where devices.org_id = unknown_devices.org_id
-      and devices.external_id in (unknown_devices.external_id, upper(unknown_devices.external_id)))`);
+      and devices.external_id is not null
+      and ${withoutSeparators(sql.ref('devices.external_id'))} = ${withoutSeparators(sql.ref('unknown_devices.external_id'))})`);
 }
 
 async function takeOffList(tx: Tx, scope: Scope, id: string): Promise<Row> {
@@ -77,7 +107,7 @@ export function unknownDeviceRoutes(intake: Intake): Route[] {
     route(listUnknownDevices, ({ db, scope, query }) =>
       paginate(stillUnknown(db, scope), query, { byText: 'unknown_devices.name' }, (row) => ({
         ...pick(row, ['id', 'external_id', 'name', 'lat', 'lon']),
-        channel_keys: channelsFor(readingsOf(row)).map(({ key }) => key),
+        channel_keys: readingsOf(row).map(({ key }) => key),
         last_seen_at: toIso(row.last_seen_at),
       })),
     ),
@@ -87,7 +117,7 @@ export function unknownDeviceRoutes(intake: Intake): Route[] {
     ),
 
     route(addUnknownDevice, async ({ scope, params, body, services, write }) => {
-      let recent: UplinkReading[] = [];
+      let recent: DecodedReading[] = [];
       const device = await write(async (tx) => {
         const row = await takeOffList(tx, scope, params.id);
         const profile = pick(row, ['name', 'external_id', 'lat', 'lon', 'expected_interval_s']);
@@ -103,9 +133,9 @@ export function unknownDeviceRoutes(intake: Intake): Route[] {
         return readDevice(tx.db, scope, id, tx.now);
       });
       if (recent.length > 0) {
-        await intake
-          .submit({ sender: { deviceId: device.id }, message: decodeMessage({ readings: recent }, services.now()) })
-          .catch((error: unknown) => services.log.warn({ err: error }, "A new device's last uplink was not stored"));
+        const message = { readings: recent, rejected: [], makersFormat: true };
+        const outcome = await intake.submit({ sender: { deviceId: device.id }, message });
+        if (typeof outcome === 'string') services.log.warn({ outcome }, "A new device's last uplink was not stored");
       }
       return device;
     }),

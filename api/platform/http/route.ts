@@ -46,8 +46,15 @@ export function route<C extends Call>(
   return { call, handle, ...options };
 }
 
+/** A way in that has connections of its own. It is stopped before the database closes. */
+export interface Listener {
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
 /** What one folder of the backend adds to the server. */
 export interface Feature {
   routes?: Route[];
   jobs?: JobHandler[];
+  listeners?: Listener[];
 }
