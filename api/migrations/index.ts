@@ -13,6 +13,7 @@ import { plans } from './012-plans';
 import { ruleLimits } from './013-rule-limits';
 import { invitations } from './014-invitations';
 import { messages } from './015-messages';
+import { notifying } from './016-notifying';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -34,4 +35,5 @@ export const MIGRATIONS: Record<string, string> = {
   '013-rule-limits': ruleLimits,
   '014-invitations': invitations,
   '015-messages': messages,
+  '016-notifying': notifying,
 };
