@@ -1,7 +1,10 @@
+import { keyBy, uniq } from 'es-toolkit';
+
+import { addTemplateRules, changesForTemplate } from '@/api/devices/applyTemplate';
 import { checkBulkEdit } from '@/api/devices/bulk';
 import { additionOf, insertDevices, prepareDevices, type KeyedDevice } from '@/api/devices/create';
 import { applyEdits, type Change } from '@/api/devices/edit';
-import { addToGroups } from '@/api/groups/members';
+import { addToGroups, removeFromGroups } from '@/api/groups/members';
 import { syncGroupRules } from '@/api/groups/sync';
 import { FEW_DEVICES } from '@/api/groups/syncAll';
 import { activityStep } from '@/api/places/activity';
@@ -16,12 +19,22 @@ type Context = Pick<ImportJob, 'scope' | 'templates' | 'audience'>;
 interface Update {
   id: string;
   fields: DeviceChanges;
-  groupIds: string[];
+  /** Undefined where the template stays. */
+  templateId?: string | null;
+  /** Ids of groups. */
+  joins: string[];
+  leaves: string[];
 }
 
-function editOf(updates: Update[]): { ids: string[]; change: Change } {
-  const changes = new Map(updates.map(({ id, fields }) => [id, fields]));
-  return { ids: [...changes.keys()], change: ({ id }) => changes.get(id) ?? {} };
+function editOf(updates: Update[], { templates }: Context): { ids: string[]; change: Change } {
+  const byId = keyBy(updates, ({ id }) => id);
+  const change: Change = (device) => {
+    const { fields, templateId } = byId[device.id];
+    if (templateId === undefined) return fields;
+    const template = templates.find(({ id }) => id === templateId);
+    return { ...fields, ...changesForTemplate(device, template) };
+  };
+  return { ids: Object.keys(byId), change };
 }
 
 const createStep = defineTask({
@@ -34,12 +47,23 @@ const createStep = defineTask({
 const updateStep = defineTask({
   kind: 'imports.updateDevices',
   smallestSlice: FEW_DEVICES,
-  async apply(tx, updates: Update[], scope: Context['scope']) {
-    const { ids, change } = editOf(updates);
-    const members = updates.flatMap(({ id, groupIds }) => groupIds.map((group_id) => ({ group_id, device_id: id })));
-    const regrouped = updates.filter(({ groupIds }) => groupIds.length > 0).map(({ id }) => id);
-    await applyEdits(tx, scope, ids, change);
+  async apply(tx, updates: Update[], context: Context) {
+    const { scope, templates, audience } = context;
+    const idsWhere = (test: (update: Update) => boolean): string[] => updates.filter(test).map(({ id }) => id);
+    const { ids, change } = editOf(updates, context);
+    const devices = (await applyEdits(tx, scope, ids, change)).map(({ after }) => after);
+    for (const template of templates) {
+      const takerIds = new Set(idsWhere(({ templateId }) => templateId === template.id));
+      const takers = devices.filter(({ id }) => takerIds.has(id));
+      if (takers.length > 0) await addTemplateRules(tx, scope, takers, template, audience);
+    }
+    const members = updates.flatMap(({ id, joins }) => joins.map((group_id) => ({ group_id, device_id: id })));
     await addToGroups(tx, scope.org_id, members);
+    for (const groupId of uniq(updates.flatMap(({ leaves }) => leaves))) {
+      const leaverIds = idsWhere(({ leaves }) => leaves.includes(groupId));
+      await removeFromGroups(tx, scope.org_id, leaverIds, [groupId]);
+    }
+    const regrouped = idsWhere(({ joins, leaves }) => joins.length + leaves.length > 0);
     await syncGroupRules(tx, scope.org_id, regrouped);
   },
 });
@@ -51,8 +75,8 @@ export async function deviceSteps(
   updates: Update[],
 ): Promise<Step[]> {
   const { scope } = context;
-  const { ids, change } = editOf(updates);
+  const { ids, change } = editOf(updates, context);
   const tally = await checkBulkEdit(db, scope, ids, change);
   const activity = tally.add(additions.map(additionOf)).entries();
-  return [createStep(additions, context), updateStep(updates, scope), activityStep(activity, scope)];
+  return [createStep(additions, context), updateStep(updates, context), activityStep(activity, scope)];
 }

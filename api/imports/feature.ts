@@ -1,6 +1,5 @@
 import { pipeline } from 'node:stream/promises';
 import { retry } from 'es-toolkit';
-import express from 'express';
 
 import { loadTemplates } from '@/api/devices/templates';
 import { loadReach } from '@/api/members/people';
@@ -12,9 +11,14 @@ import { finishPlans } from '@/api/platform/plans/apply';
 import { lastTurnIn, stagePlan } from '@/api/platform/plans/plans';
 import type { Services } from '@/api/platform/services';
 import { defaultAudience } from '@/domain/alerts/reach';
-import { ASSET_TYPES, exportAssetCalls, importCalls, type ImportResult } from '@/domain/imports/calls';
+import {
+  ASSET_TYPES,
+  exportAssetCalls,
+  importCalls,
+  importOptionsSchema,
+  type ImportResult,
+} from '@/domain/imports/calls';
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
-import { MAX_FILE_BYTES } from '@/domain/imports/limits';
 
 import { exportedText } from './export';
 import type { Planner } from './plan';
@@ -24,6 +28,7 @@ import { planSites } from './planSites';
 import { previewOf, resultOf } from './result';
 import { templatesByKey } from './templateChoice';
 import { badFile, fileReader } from './thread';
+import { receiveUpload, uploadIn } from './upload';
 
 const PLANNERS: Record<Kind, Planner> = { sites: planSites, devices: planDevices, areas: planAreas };
 
@@ -50,16 +55,19 @@ export function importFeature(services: Services): Feature {
   const importRoute = (kind: Kind): Route =>
     route(
       importCalls[kind],
-      async ({ query: options, scope, request, db, write }) => {
+      async ({ scope, request, db, write }) => {
+        const upload = uploadIn(request);
+        const options = importOptionsSchema.parse(upload.options);
         const templates = await loadTemplates(db, scope.org_id);
         const audience = {
           ...defaultAudience(scope.user_id, await loadReach(db, services, scope.org_id)),
           ...options.audience,
         };
         const file = await readFile({
-          bytes: (request.body as Buffer | undefined) ?? new Uint8Array(),
+          bytes: upload.bytes,
           kind,
           sheet: options.sheet,
+          encoding: options.encoding,
           mapping: options.mapping ?? {},
           templateKeys: [...templatesByKey(templates).keys()],
         });
@@ -85,7 +93,7 @@ export function importFeature(services: Services): Feature {
         }
         return retry(planAndApply, { retries: MOST_REPLANS, shouldRetry: (error) => error === OUTDATED });
       },
-      { before: [express.raw({ type: () => true, limit: MAX_FILE_BYTES })] },
+      { before: [receiveUpload] },
     );
 
   const exportRoute = (kind: Kind): Route =>

@@ -1,36 +1,43 @@
+import { groupBy } from 'es-toolkit';
+
 import type { Db } from '@/api/platform/database/types';
 import { nameKey, quoted } from '@/domain/imports/cells';
-import type { Entry } from '@/domain/imports/entries';
 
-import { NamedList } from './namedLists';
+import { NamedList, type Named } from './namedLists';
 
-interface GroupChoice {
+export interface GroupChoice {
   list: NamedList;
-  /** The groups that the row names and its device is not yet in. An import never takes a device out of one. */
-  idsToJoin(entry: Entry, deviceId: string): string[];
+  groupsOf(deviceId: string): Named[];
+  /** The groups with these names, the device's own first where two share one. Those that are new will be made. */
+  named(names: string[], deviceId: string): Named[];
   notes(): string[];
 }
 
 export async function groupChoice(db: Db, orgId: string): Promise<GroupChoice> {
   const groups = await db.selectFrom('device_groups').selectAll().where('org_id', '=', orgId).orderBy('id').execute();
-  const keys = new Map(groups.map(({ id, name }) => [id, nameKey(name)]));
   const members = await db
     .selectFrom('group_members')
-    .selectAll()
-    .where('group_id', 'in', [...keys.keys()])
+    .innerJoin('device_groups', 'id', 'group_id')
+    .select(['device_id', 'id', 'name'])
+    .where('org_id', '=', orgId)
     .execute();
-  const memberships = new Set(members.map((member) => member.device_id + keys.get(member.group_id)));
+  const memberships = groupBy(members, (member) => member.device_id);
   const handPicked = groups.filter(({ filter }) => filter === null);
-  const byFilter = new Set(keys.values());
+  const byFilter = new Set(groups.map(({ name }) => nameKey(name)));
   for (const { name } of handPicked) byFilter.delete(nameKey(name));
   const list = new NamedList('groups', handPicked);
   const refused = new Set<string>();
+  const groupsOf = (deviceId: string): Named[] => memberships[deviceId] ?? [];
   return {
     list,
-    idsToJoin: ({ groups: names = [] }, deviceId) =>
+    groupsOf,
+    named: (names, deviceId) =>
       names.flatMap((name) => {
-        if (byFilter.has(nameKey(name))) refused.add(name);
-        return refused.has(name) || memberships.has(deviceId + nameKey(name)) ? [] : list.idOf(name);
+        const key = nameKey(name);
+        if (!byFilter.has(key))
+          return groupsOf(deviceId).find((group) => nameKey(group.name) === key) ?? { id: list.idOf(name), name };
+        refused.add(name);
+        return [];
       }),
     notes: () =>
       Array.from(

@@ -6,7 +6,7 @@ import { defineTask, type Step } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';
 import { nameKey } from '@/domain/imports/cells';
 
-interface Named {
+export interface Named {
   id: string;
   name: string;
 }
@@ -30,12 +30,18 @@ const createStep = defineTask({
 export class NamedList {
   readonly added: Named[] = [];
   private readonly ids: Map<string, string>;
+  private readonly names: Map<string, string>;
 
   constructor(
     private readonly kind: keyof typeof TABLES,
     existing: Named[],
   ) {
     this.ids = new Map(existing.map(({ id, name }) => [nameKey(name), id]));
+    this.names = new Map(existing.map(({ id, name }) => [id, name]));
+  }
+
+  nameOf(id: string): string | undefined {
+    return this.names.get(id);
   }
 
   idOf(name: string): string {
@@ -43,6 +49,7 @@ export class NamedList {
     if (known) return known;
     const id = randomUUID();
     this.ids.set(nameKey(name), id);
+    this.names.set(id, name);
     this.added.push({ id, name });
     return id;
   }

@@ -1,19 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { isEqual, once } from 'es-toolkit';
+import { once } from 'es-toolkit';
 
 import type { Db } from '@/api/platform/database/types';
 import type { Step } from '@/api/platform/plans/steps';
 import type { Scope } from '@/api/platform/scope';
 import type { Audience } from '@/domain/alerts/schemas';
 import type { Template } from '@/domain/devices/templates';
-import type { ImportOptions, ImportResult, Preview, PreviewRow, Skipped } from '@/domain/imports/calls';
+import type { Change, ImportOptions, ImportResult, Preview, PreviewRow, Skipped } from '@/domain/imports/calls';
 import type { Entry } from '@/domain/imports/entries';
 import type { Interpretation } from '@/domain/imports/interpret';
 
 /** Work on the main thread is done this many rows at a time, so that sockets are served in between. */
 export const ROWS_AT_A_TIME = 2000;
+/** Near a coast or a border, finding a time zone unpacks a piece of the boundary. */
+export const ZONES_AT_A_TIME = 50;
 
 export interface ImportJob {
   scope: Scope;
@@ -24,16 +26,15 @@ export interface ImportJob {
   now: number;
 }
 
-interface PlannedRow {
+export interface PlannedRow extends Pick<PreviewRow, 'action' | 'changes' | 'site' | 'archived'> {
   entry: Entry;
-  action: PreviewRow['action'];
-  site?: string;
 }
 
 /** What an import will do, worked out without changing anything. */
 export interface Plan extends Pick<ImportResult, 'also_created'> {
   rows: PlannedRow[];
-  skipped?: Skipped[];
+  skipped: Skipped[];
+  matching: Pick<Preview, 'questions' | 'unanswered'>;
   notes?: string[];
   templates?: Pick<Preview, 'template_counts' | 'rows_without_template' | 'unknown_templates'>;
   /** Checks the organisation's limits, and makes the steps that carry the import out. */
@@ -42,27 +43,20 @@ export interface Plan extends Pick<ImportResult, 'also_created'> {
 
 export type Planner = (db: Db, job: ImportJob) => Promise<Plan>;
 
-export function actionFor<Thing extends object>(
-  before: Thing | undefined,
-  changes: Partial<Thing>,
-): PlannedRow['action'] {
-  if (!before) return 'create';
-  return (Object.keys(changes) as (keyof Thing)[]).every((field) => isEqual(before[field], changes[field]))
-    ? 'keep'
-    : 'update';
-}
-
-export function nameFor(entry: Entry, before: { name: string } | undefined): string {
-  return entry.unnamed && before ? before.name : entry.name;
+/** `changes` is undefined for a row that matched nothing. */
+export function outcomeOf(changes: Change[] | undefined): Pick<PlannedRow, 'action' | 'changes'> {
+  if (!changes) return { action: 'create' };
+  return changes.length > 0 ? { action: 'update', changes } : { action: 'keep' };
 }
 
 export async function mapInTurns<Item, Result>(
   items: Item[],
   work: (item: Item, index: number) => Result,
+  atATime = ROWS_AT_A_TIME,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const [index, item] of items.entries()) {
-    if (index % ROWS_AT_A_TIME === 0) await nextTurn();
+    if (index % atATime === 0) await nextTurn();
     results.push(work(item, index));
   }
   return results;

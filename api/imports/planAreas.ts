@@ -1,102 +1,135 @@
 import { randomUUID } from 'node:crypto';
 import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { activityStep } from '@/api/places/activity';
+import type { Db } from '@/api/platform/database/types';
 import { requireRoom } from '@/api/platform/quotas';
-import type { Skipped } from '@/domain/imports/calls';
-import { keepUsable } from '@/domain/imports/cells';
+import type { Position } from '@/domain/devices/view';
+import { NEAREST_SITE, type Change, type Skipped } from '@/domain/imports/calls';
+import { keepUsable, nameKey } from '@/domain/imports/cells';
+import { changedCells, externalIdFor, isEmptied, nameFor } from '@/domain/imports/changes';
 import type { Entry } from '@/domain/imports/entries';
 import type { StoredShape } from '@/domain/imports/locate';
-import { matchRows } from '@/domain/imports/match';
-import { countOf } from '@/domain/measures/format';
-import type { Boundary } from '@/domain/sites/schemas';
+import { extentFinder, type Extent } from '@/domain/imports/places';
+import { matchEntries } from '@/domain/imports/questions';
+import { countOf, formatHectares } from '@/domain/measures/format';
+import type { Area, Boundary } from '@/domain/sites/schemas';
 
-import { actionFor, nameFor, type Planner } from './plan';
-import { SiteDirectory } from './siteDirectory';
+import { mapInTurns, outcomeOf, type ImportJob, type Planner } from './plan';
+import { commonest, SiteDirectory } from './siteDirectory';
 import { upsertStep } from './upsert';
 
 /** In characters. With the size they identify a shape, so that the organisation's boundaries need not all be loaded. */
 const FIRST_CORNERS = 120;
+const BOUNDARIES_AT_A_TIME = 100;
 
-function spotOf({ geometry, hectares }: Omit<StoredShape, 'circle'>): string {
+/** An area's row without a shape has been skipped already. */
+type AreaEntry = Entry & { shape: StoredShape; extent: Extent };
+type StoredArea = StoredShape & Pick<Area, 'id' | 'site_id' | 'name' | 'external_id' | 'purpose'>;
+
+function outlineKey({ geometry, hectares }: Omit<StoredShape, 'circle'>): string {
   return geometry.slice(0, FIRST_CORNERS) + hectares;
 }
 
-const DEFAULT_NAME = /^(untitled )?polygon ?\d*$/i;
+/** The areas that share an id, a name or an outline with some row, in the order in which they were made. */
+async function loadLookalikes(db: Db, orgId: string, entries: AreaEntry[]): Promise<StoredArea[]> {
+  const keysOf = (...values: (string | null | undefined)[]): string[] =>
+    values.flatMap((value) => (value ? nameKey(value) : []));
+  const inFile = new Set(
+    entries.flatMap((row) => keysOf(row.lapwing_id, row.external_id, row.name, outlineKey(row.shape))),
+  );
+  const areas = db.selectFrom('areas').where('org_id', '=', orgId);
+  const start = sql<string>`substr(geometry, 1, ${sql.lit(FIRST_CORNERS)})`.as('geometry');
+  const ids = (await areas.select(['id', 'external_id', 'name', 'hectares', start]).execute())
+    .filter((area) => keysOf(area.id, area.external_id, area.name, outlineKey(area)).some((key) => inFile.has(key)))
+    .map(({ id }) => id);
+  return areas.selectAll().where('id', 'in', ids).orderBy('created_at').orderBy('import_order').execute();
+}
 
-/** Every file has its "Polygon 1". One that lies somewhere else is another field, and must not replace this one. */
-function isNamesakeOnly({ name, unnamed, shape }: Entry & { shape: StoredShape }, area: StoredShape): boolean {
-  if (shape.geometry === area.geometry || !(unnamed || DEFAULT_NAME.test(name))) return false;
-  const [one, other] = [shape, area].map(({ geometry }) => bbox(JSON.parse(geometry) as Boundary));
-  return one[0] >= other[2] || other[0] >= one[2] || one[1] >= other[3] || other[1] >= one[3];
+/** For each boundary that is to go to the nearest site, the site of most of the devices that stand in it. */
+async function occupantSiteIds(
+  db: Db,
+  { scope, options }: ImportJob,
+  entries: AreaEntry[],
+): Promise<(string | undefined)[]> {
+  if (options.site_id !== NEAREST_SITE) return [];
+  const devices = await db
+    .selectFrom('devices')
+    .select(['site_id', 'lat', 'lon'])
+    .where('org_id', '=', scope.org_id)
+    .where('archived', '=', 0)
+    .where('lat', 'is not', null)
+    .$narrowType<Position>()
+    .execute();
+  const devicesWithin = extentFinder(devices);
+  function occupantOf({ shape, extent }: AreaEntry): string | undefined {
+    const boundary = JSON.parse(shape.geometry) as Boundary;
+    const inside = devicesWithin(extent).filter(({ lat, lon }) => booleanPointInPolygon([lon, lat], boundary));
+    return commonest(inside.map((device) => device.site_id));
+  }
+  return mapInTurns(entries, occupantOf, BOUNDARIES_AT_A_TIME);
+}
+
+function changesTo(before: StoredArea, after: StoredArea, siteNames: (string | undefined)[]): Change[] {
+  const [old, changed] = [before, after].map((area, side) => ({
+    Name: area.name,
+    'External id': area.external_id,
+    Site: siteNames[side],
+    'Crop or purpose': area.purpose,
+  }));
+  const changes = changedCells(old, changed);
+  if (before.geometry === after.geometry && before.circle === after.circle) return changes;
+  const [oldSize, newSize] = [before, after].map(({ hectares }) => formatHectares(hectares, 'metric'));
+  return [...changes, { field: 'Boundary', old: oldSize, new: `${newSize}, redrawn` }];
 }
 
 export const planAreas: Planner = async (db, job) => {
   const { scope, options, file } = job;
+  const entries = file.entries as AreaEntry[];
   const sites = await SiteDirectory.open(db, job);
-  const existing = await db
-    .selectFrom('areas')
-    .select([
-      'id',
-      'external_id as externalId',
-      'name',
-      'site_id as home',
-      'hectares',
-      sql<string>`substr(geometry, 1, ${sql.lit(FIRST_CORNERS)})`.as('geometry'),
-    ])
-    .where('org_id', '=', scope.org_id)
-    .orderBy('created_at')
-    .orderBy('import_order')
-    .execute();
-  // An area's row without a shape has been skipped already.
-  const entries = file.entries as (Entry & { shape: StoredShape })[];
-  const homes = entries.map((entry) => sites.find(entry));
-
-  const matchedIds = matchRows(
-    entries.map(({ lapwing_id: id, external_id: externalId, name, unnamed, shape }, index) => ({
-      id,
-      externalId,
-      name,
-      unnamed,
-      home: homes[index]?.id,
-      spot: spotOf(shape),
-    })),
-    existing.map((area) => ({ ...area, spot: spotOf(area) })),
-    file.idsAreLocal,
-  ).map((match) => existing.at(match ?? Infinity)?.id);
-  const matched = await db
-    .selectFrom('areas')
-    .selectAll()
-    .where(
-      'id',
-      'in',
-      matchedIds.flatMap((id) => id ?? []),
-    )
-    .execute();
-  const matchedById = new Map<string | undefined, (typeof matched)[number]>(matched.map((area) => [area.id, area]));
+  const occupants = await occupantSiteIds(db, job, entries);
+  const homes = entries.map((entry, index) => sites.find(entry, occupants[index]));
+  const existing = await mapInTurns(
+    await loadLookalikes(db, scope.org_id, entries),
+    (area) => ({ ...area, extent: bbox(JSON.parse(area.geometry) as Boundary) as Extent }),
+    BOUNDARIES_AT_A_TIME,
+  );
+  const matching = matchEntries(
+    {
+      ...file,
+      things: existing,
+      ofEntry: ({ shape, extent }) => ({ place: shape && outlineKey(shape), extent }),
+      ofThing: (area) => ({ place: outlineKey(area), extent: area.extent }),
+      siteNameOf: (area) => sites.nameOf(area.site_id),
+    },
+    options,
+  );
 
   const skipped: Skipped[] = [];
   const rows = keepUsable(entries, skipped, (entry, index) => {
-    const match = matchedById.get(matchedIds[index]);
-    const before = match && isNamesakeOnly(entry, match) ? undefined : match;
+    const before = matching.thingOf(index);
     const site = sites.settle(entry, homes[index], before?.site_id);
     const after = {
       id: before?.id ?? randomUUID(),
       site_id: site.id,
       name: nameFor(entry, before),
-      external_id: entry.external_id ?? before?.external_id ?? null,
-      purpose: entry.purpose ?? before?.purpose ?? '',
+      external_id: externalIdFor(file, entry, before),
+      purpose: entry.purpose ?? (isEmptied(file, entry, before, 'purpose') ? '' : (before?.purpose ?? '')),
       ...entry.shape,
     };
-    return { entry, after, site: site.name, action: actionFor(before, after) };
+    const changes = before && changesTo(before, after, [sites.nameOf(before.site_id), site.name]);
+    return { entry, after, site: site.name, ...outcomeOf(changes) };
   });
 
   const changed = rows.filter(({ action }) => action !== 'keep').map(({ after }) => after);
   return {
     rows,
     skipped,
+    matching,
+    notes: sites.notes(),
     also_created: { sites: sites.added.size },
     async prepare() {
       await requireRoom(db, 'areas', scope.org_id, rows.filter(({ action }) => action === 'create').length);

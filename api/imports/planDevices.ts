@@ -1,21 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { chunk, compact, countBy, sumBy, uniq } from 'es-toolkit';
+import { chunk, compact, countBy, difference, sumBy, uniq } from 'es-toolkit';
 
 import { checkRecipients } from '@/api/alerts/rules';
 import { prepareDevices, type KeyedDevice } from '@/api/devices/create';
 import { checkDevices } from '@/api/fleet/store';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
-import { given } from '@/domain/devices/channels';
-import type { Skipped } from '@/domain/imports/calls';
-import { deviceTypeIn, keepUsable } from '@/domain/imports/cells';
-import { idRegister } from '@/domain/imports/idRegister';
-import { matchRows, positionKey } from '@/domain/imports/match';
 import { withThousands } from '@/domain/measures/format';
 
+import { deviceRows } from './deviceRows';
 import { deviceSteps } from './deviceSteps';
 import { groupChoice } from './groupChoice';
-import { actionFor, mapInTurns, nameFor, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
+import { mapInTurns, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
 import { TemplateChoice } from './templateChoice';
 import { badFile } from './thread';
@@ -23,73 +19,26 @@ import { badFile } from './thread';
 const MOST_UNKNOWN_TEMPLATES = 30;
 const MOST_PARTS = 1_000_000;
 
+const idsOf = (things: { id: string }[]): string[] => things.map(({ id }) => id);
+
 export const planDevices: Planner = async (db, job) => {
-  const {
-    scope,
-    file: { entries, idsAreLocal },
-  } = job;
+  const { scope } = job;
   const { org_id: orgId } = scope;
   const sites = await SiteDirectory.open(db, job);
   const groups = await groupChoice(db, orgId);
   const templates = new TemplateChoice(job);
-  const existing = await db
-    .selectFrom('devices')
-    .select(['id', 'external_id', 'name', 'site_id', 'lat', 'lon', 'type', 'tags', 'expected_interval_s'])
-    .where('org_id', '=', orgId)
-    .orderBy('no')
-    .execute();
-  const externalIds = idRegister(existing);
-  const homes = entries.map((entry) => sites.find(entry));
-  const matches = matchRows(
-    entries.map(({ lapwing_id: id, external_id: externalId, name, unnamed, position }, index) => ({
-      id,
-      externalId,
-      name,
-      unnamed,
-      home: homes[index]?.id,
-      spot: position && positionKey(position),
-    })),
-    existing.map(({ id, external_id: externalId, name, site_id: home, lat, lon }) => ({
-      id,
-      externalId,
-      name,
-      home,
-      spot: lat === null || lon === null ? undefined : positionKey({ lat, lon }),
-    })),
-    idsAreLocal,
-  );
-  await nextTurn();
-
-  const skipped: Skipped[] = [];
-  const newId = risingIds(entries.length);
-  const rows = keepUsable(entries, skipped, (entry, index) => {
-    const before = existing.at(matches[index] ?? Infinity);
-    const id = before?.id ?? newId();
-    const template = before ? undefined : templates.templateOf(entry);
-    const site = sites.settle(entry, homes[index], before?.site_id);
-    const fields = {
-      name: nameFor(entry, before),
-      site_id: site.id,
-      external_id: externalIds.claim(entry, id),
-      lat: entry.position?.lat,
-      lon: entry.position?.lon,
-      type: entry.type ?? (before || template || !entry.template ? undefined : deviceTypeIn(entry.template)),
-      tags: entry.tags,
-      expected_interval_s: entry.expected_interval_s,
-    };
-    const groupIds = groups.idsToJoin(entry, id);
-    const action =
-      before && groupIds.length > 0
-        ? 'update'
-        : actionFor(before && { ...before, tags: JSON.parse(before.tags) as string[] }, before ? given(fields) : {});
-    return { entry, id, fields, template, groupIds, site: site.name, action };
-  });
+  const newId = risingIds(job.file.entries.length);
+  const { rows, skipped, matching, notes } = await deviceRows(db, job, { sites, groups, templates, newId });
 
   const created = rows.filter(({ action }) => action === 'create');
+  const templated = rows.filter(({ action, takesTemplate }) => action === 'create' || takesTemplate);
   const parts = {
-    channels: sumBy(created, ({ entry, template }) => (entry.channels ?? template?.channels)?.length ?? 0),
-    'alert rules': sumBy(created, ({ template }) => templates.rulesOf(template).length),
-    'group memberships': sumBy(rows, ({ groupIds }) => groupIds.length),
+    channels: sumBy(templated, ({ entry, template }) => (entry.channels ?? template?.channels)?.length ?? 0),
+    'alert rules': sumBy(
+      templated,
+      ({ entry, template, before }) => templates.rulesOf(template, before ? undefined : entry.channels).length,
+    ),
+    'group memberships': sumBy(rows, ({ entry }) => entry.groups?.length ?? 0),
   };
   for (const [things, count] of Object.entries(parts)) {
     if (count > MOST_PARTS)
@@ -97,17 +46,17 @@ export const planDevices: Planner = async (db, job) => {
         `The file would make more than ${withThousands(MOST_PARTS)} ${things}, which is the limit. Split it.`,
       );
   }
-  const additions = await mapInTurns(created, ({ entry, id, fields, template, groupIds }): KeyedDevice =>
+  const additions = await mapInTurns(created, ({ entry, id, fields, template, groups: memberOf }): KeyedDevice =>
     Object.assign(fields, {
       id,
       key_hash: '',
       template_id: template?.id,
       channels: entry.channels,
       rules: entry.channels && templates.rulesOf(template, entry.channels),
-      group_ids: groupIds,
+      group_ids: idsOf(memberOf),
     }),
   );
-  const used = compact(uniq(created.map(({ template }) => template)));
+  const used = compact(uniq(templated.map(({ template }) => template)));
   const context = {
     scope,
     audience: job.audience,
@@ -121,14 +70,15 @@ export const planDevices: Planner = async (db, job) => {
   return {
     rows,
     skipped,
-    notes: [...externalIds.notes(), ...groups.notes()],
+    matching,
+    notes: [...sites.notes(), ...notes, ...groups.notes()],
     also_created: {
       sites: sites.added.size,
       groups: groups.list.added.length,
       rules: parts['alert rules'],
     },
     templates: {
-      template_counts: Object.entries(countBy(additions, (device) => device.template_id ?? '')).map(
+      template_counts: Object.entries(countBy(templated, ({ template }) => template?.id ?? '')).map(
         ([id, devices]) => ({
           template_id: id || null,
           devices,
@@ -146,7 +96,11 @@ export const planDevices: Planner = async (db, job) => {
       });
       const updates = rows
         .filter(({ action }) => action === 'update')
-        .map(({ id, fields, groupIds }) => ({ id, fields, groupIds }));
+        .map(({ id, fields, template, takesTemplate, groups: memberOf }) => {
+          const [before, after] = [idsOf(groups.groupsOf(id)), idsOf(memberOf)];
+          const templateId = takesTemplate ? (template?.id ?? null) : undefined;
+          return { id, fields, templateId, joins: difference(after, before), leaves: difference(before, after) };
+        });
       const steps = [
         ...(await sites.steps(db)),
         await groups.list.step(db, orgId),

@@ -1,19 +1,48 @@
+import { followTimeZones } from '@/api/alerts/followDevices';
 import { syncRulesStep } from '@/api/groups/syncAll';
-import { activityStep } from '@/api/places/activity';
+import { activityStep, RENAMED_FROM } from '@/api/places/activity';
 import { deviceIdsAt, loadProjects } from '@/api/places/load';
+import { timeZoneFinder, zoneAfterMove } from '@/api/places/timeZones';
+import { defineTask } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';
 import type { Position } from '@/domain/devices/view';
+import type { Skipped } from '@/domain/imports/calls';
+import { keepUsable } from '@/domain/imports/cells';
+import { changedCells, externalIdFor, isEmptied, nameFor, type Cells } from '@/domain/imports/changes';
 import type { Entry } from '@/domain/imports/entries';
-import { matchRows, positionKey } from '@/domain/imports/match';
-import { completeSite, timeZoneAt } from '@/domain/sites/defaults';
+import type { Field } from '@/domain/imports/fields';
+import { placeEvidence, type Evidence } from '@/domain/imports/match';
+import { matchEntries } from '@/domain/imports/questions';
+import { formatPosition } from '@/domain/sites/coordinates';
+import { completeSite, type OwnSite } from '@/domain/sites/defaults';
+import { USES } from '@/domain/sites/uses';
 
 import { NamedList } from './namedLists';
-import { actionFor, mapInTurns, nameFor, risingIds, type Planner } from './plan';
+import { mapInTurns, outcomeOf, risingIds, ZONES_AT_A_TIME, type Planner } from './plan';
 import { upsertStep } from './upsert';
 
-function placeOf(position: Position): { home: string; spot: string } {
-  const key = positionKey(position);
-  return { home: key, spot: key };
+const timeZonesStep = defineTask({
+  kind: 'imports.timeZones',
+  smallestSlice: 10,
+  apply: (tx, siteIds: string[], _context: null) => followTimeZones(tx, siteIds),
+});
+
+/** Sites are matched as if they all stood on one site, which only nearness bears out. */
+function evidenceAt({ lat, lon }: Position): Evidence {
+  return { ...placeEvidence({ lat, lon }), site: '', siteIsGuess: true };
+}
+
+function cellsOf(site: OwnSite, projects: NamedList): Cells {
+  return {
+    Name: site.name,
+    'External id': site.external_id,
+    Position: formatPosition(site),
+    Project: site.project_id && projects.nameOf(site.project_id),
+    Location: site.location_label,
+    Use: USES[site.use].label,
+    'Time zone': site.timezone,
+    Notes: site.notes,
+  };
 }
 
 export const planSites: Planner = async (db, job) => {
@@ -29,56 +58,74 @@ export const planSites: Planner = async (db, job) => {
   const projects = new NamedList('projects', await loadProjects(db, scope));
   // A site's row without a position has been skipped already.
   const entries = file.entries as (Entry & { position: Position })[];
-  const matches = matchRows(
-    entries.map(({ lapwing_id: id, external_id: externalId, name, unnamed, position }) => ({
-      id,
-      externalId,
-      name,
-      unnamed,
-      ...placeOf(position),
-    })),
-    existing.map((site) => ({ id: site.id, externalId: site.external_id, name: site.name, ...placeOf(site) })),
-    file.idsAreLocal,
+  const matching = matchEntries<OwnSite>(
+    { ...file, things: existing, ofEntry: (_entry, index) => evidenceAt(entries[index].position), ofThing: evidenceAt },
+    options,
   );
+  const skipped: Skipped[] = [];
+  const matched = keepUsable(entries, skipped, (entry, index) => ({ entry, before: matching.thingOf(index) }));
 
   const newId = risingIds(entries.length);
-  const rows = await mapInTurns(entries, (entry, index) => {
-    const before = existing.at(matches[index] ?? Infinity);
-    // A zone that was chosen by hand stays. One that came from the position follows it.
-    const keptZone = before && before.timezone !== timeZoneAt(before) ? before.timezone : undefined;
-    const after = completeSite({
-      id: before?.id ?? newId(),
-      org_id: orgId,
-      name: nameFor(entry, before),
-      lat: entry.position.lat,
-      lon: entry.position.lon,
-      external_id: entry.external_id ?? before?.external_id,
-      project_id: entry.project ? projects.idOf(entry.project) : before?.project_id,
-      location_label: entry.location_label ?? before?.location_label,
-      use: entry.use ?? before?.use ?? options.use,
-      timezone: entry.timezone ?? keptZone,
-      notes: entry.notes ?? before?.notes,
-    });
-    return { entry, after, action: actionFor(before, after) };
-  });
+  const zoneAt = await timeZoneFinder();
+  const rows = await mapInTurns(
+    matched,
+    ({ entry, before }) => {
+      const unlessEmptied = (field: Field): OwnSite | undefined =>
+        isEmptied(file, entry, before, field) ? undefined : before;
+      const after = completeSite({
+        id: before?.id ?? newId(),
+        org_id: orgId,
+        name: nameFor(entry, before),
+        lat: entry.position.lat,
+        lon: entry.position.lon,
+        external_id: externalIdFor(file, entry, before),
+        project_id: entry.project ? projects.idOf(entry.project) : unlessEmptied('project')?.project_id,
+        location_label: entry.location_label ?? unlessEmptied('location_label')?.location_label,
+        use: entry.use ?? before?.use ?? options.use,
+        // That of a new site is looked up only for the import itself, to keep previews quick.
+        timezone: entry.timezone ?? (before ? zoneAfterMove(before, entry.position, zoneAt) : ''),
+        notes: entry.notes ?? unlessEmptied('notes')?.notes,
+      });
+      return {
+        entry,
+        before,
+        after,
+        ...outcomeOf(before && changedCells(cellsOf(before, projects), cellsOf(after, projects))),
+      };
+    },
+    ZONES_AT_A_TIME,
+  );
 
   const changed = rows.filter(({ action }) => action !== 'keep');
   return {
     rows,
+    skipped,
+    matching,
     also_created: { projects: projects.added.length },
     async prepare() {
       const updatedIds = changed.flatMap(({ action, after }) => (action === 'update' ? after.id : []));
       await requireRoom(db, 'sites', orgId, changed.length - updatedIds.length);
-      const sites = changed.map(({ after }) => after);
-      const activity = changed.map(({ action, after }) => ({
-        site_id: after.id,
-        text: `${action}d the site from ${options.filename}`,
-      }));
+      const sites = await mapInTurns(
+        changed,
+        ({ after }) => ({ ...after, timezone: after.timezone || zoneAt(after) }),
+        ZONES_AT_A_TIME,
+      );
+      const activity = changed.flatMap(({ action, before, after }) => {
+        const renaming = before && before.name !== after.name ? [RENAMED_FROM + before.name] : [];
+        return [`${action}d the site from ${options.filename}`, ...renaming].map((text) => ({
+          site_id: after.id,
+          text,
+        }));
+      });
+      const rezonedIds = changed.flatMap(({ before, after }) =>
+        before && before.timezone !== after.timezone ? after.id : [],
+      );
       return {
         steps: [
           await projects.step(db, orgId),
           upsertStep(job, 'sites', sites),
           syncRulesStep(await deviceIdsAt(db, updatedIds), { orgId }),
+          timeZonesStep(rezonedIds, null),
           activityStep(activity, scope),
         ],
       };

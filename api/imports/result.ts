@@ -18,7 +18,7 @@ export function resultOf(file: Interpretation, plan: Plan): ImportResult {
     created: create,
     updated: update + keep,
     unchanged: keep,
-    skipped: sortBy([...file.skipped, ...(plan.skipped ?? [])], ['row']),
+    skipped: sortBy([...file.skipped, ...plan.skipped], ['row']),
     mapping: file.mapping,
     notes: [...file.notes, ...(plan.notes ?? [])],
     also_created: plan.also_created,
@@ -27,14 +27,29 @@ export function resultOf(file: Interpretation, plan: Plan): ImportResult {
 
 export function previewOf({ layout, entries }: Interpretation, plan: Plan): Preview {
   let textLeft = MOST_OUTLINE_TEXT;
-  const rows = plan.rows.map(({ entry: { row, name, position, shape }, action, site }, index): PreviewRow => {
-    const drawn = shape && index < MOST_OUTLINES && (textLeft -= shape.geometry.length) > 0;
-    const geometry = drawn ? outlineOf(JSON.parse(shape.geometry) as Boundary) : undefined;
-    return { row, action, name, site, lat: position?.lat, lon: position?.lon, hectares: shape?.hectares, geometry };
-  });
+  const rows = plan.rows.map(
+    ({ entry: { row, name, position, shape }, action, site, changes, archived }, index): PreviewRow => {
+      const drawn = shape && index < MOST_OUTLINES && (textLeft -= shape.geometry.length) > 0;
+      const geometry = drawn ? outlineOf(JSON.parse(shape.geometry) as Boundary) : undefined;
+      return {
+        row,
+        action,
+        name,
+        site,
+        changes,
+        archived,
+        lat: position?.lat,
+        lon: position?.lon,
+        hectares: shape?.hectares,
+        geometry,
+      };
+    },
+  );
   return {
     ...layout,
     rows,
+    questions: plan.matching.questions,
+    unanswered: plan.matching.unanswered,
     rows_without_site: entries.filter(({ site }) => !site).length,
     template_counts: [],
     rows_without_template: 0,

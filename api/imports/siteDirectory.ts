@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { memoize, once } from 'es-toolkit';
+import { countBy, maxBy, memoize, once } from 'es-toolkit';
 
-import { activityStep } from '@/api/places/activity';
+import { activityStep, formerSiteNames } from '@/api/places/activity';
 import { ownSite } from '@/api/places/load';
+import { timeZoneFinder } from '@/api/places/timeZones';
 import type { Db } from '@/api/platform/database/types';
 import type { Step } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';
@@ -12,10 +13,11 @@ import { nameKey, quoted, RowFault } from '@/domain/imports/cells';
 import type { Entry } from '@/domain/imports/entries';
 import { NEAREST_WITHIN_KM, siteNameOfFile } from '@/domain/imports/fields';
 import { positionKey } from '@/domain/imports/match';
-import { nearestFinder, sitePositionFor } from '@/domain/imports/places';
+import { areNear, nearestFinder, sitePositionFor } from '@/domain/imports/places';
 import { completeSite } from '@/domain/sites/defaults';
+import type { Use } from '@/domain/sites/uses';
 
-import { mapInTurns, type ImportJob } from './plan';
+import { mapInTurns, ZONES_AT_A_TIME, type ImportJob } from './plan';
 import { upsertStep } from './upsert';
 
 export interface Home {
@@ -25,13 +27,21 @@ export interface Home {
 
 type KnownSite = Home & Position & { external_id: string | null };
 
+export function commonest<Value extends string>(values: Value[]): Value | undefined {
+  const counts = countBy(values, (value) => value);
+  return maxBy(values, (value) => counts[value]);
+}
+
 /** Finds the site of each device or area, and gathers those that have to be made. */
 export class SiteDirectory {
   private readonly byKey = new Map<string, KnownSite[]>();
   private readonly proposed = new Map<string, Home>();
   /** Where the rows of each site that does not exist yet lie. */
   private readonly positions = new Map<Home, Position[]>();
-  readonly added = new Set<Home>();
+  private readonly byFormerName = new Map<string, KnownSite | undefined>();
+  private readonly renamed = new Map<Home, string>();
+  /** With the uses of the templates of their devices. */
+  readonly added = new Map<Home, Use[]>();
 
   static async open(db: Db, job: ImportJob): Promise<SiteDirectory> {
     const {
@@ -47,6 +57,7 @@ export class SiteDirectory {
     return new SiteDirectory(
       job,
       sites,
+      await formerSiteNames(db, scope.org_id),
       siteId && siteId !== NEAREST_SITE ? await ownSite(db, scope, siteId, 'site_id') : undefined,
     );
   }
@@ -54,6 +65,7 @@ export class SiteDirectory {
   private constructor(
     private readonly job: ImportJob,
     private readonly sites: KnownSite[],
+    formerNames: { site_id: string; name: string }[],
     private readonly chosen: Home | undefined,
   ) {
     for (const site of sites) {
@@ -64,6 +76,7 @@ export class SiteDirectory {
       for (const key of [site.id, nameKey(site.external_id ?? site.id)])
         if (!this.byKey.has(key)) this.byKey.set(key, [site]);
     }
+    for (const { site_id, name } of formerNames) this.byFormerName.set(nameKey(name), this.byKey.get(site_id)?.[0]);
   }
 
   private readonly nearestNamed = memoize((key: string) => nearestFinder(this.byKey.get(key) ?? []));
@@ -71,7 +84,8 @@ export class SiteDirectory {
 
   /** Every farm has a "fields.kml", and fields do not move: one that lies far away is another farm's. */
   private readonly siteOfFile = once((): Home | undefined => {
-    const namesakes = this.byKey.get(nameKey(siteNameOfFile(this.job.options.filename))) ?? [];
+    const key = nameKey(siteNameOfFile(this.job.options.filename));
+    const namesakes = this.byKey.get(key) ?? [this.byFormerName.get(key) ?? []].flat();
     const nearby = nearestFinder(namesakes, NEAREST_WITHIN_KM);
     for (const { position, shape } of this.job.file.entries) {
       const site = (position && nearby(position)) ?? (shape ? undefined : namesakes[0]);
@@ -90,21 +104,42 @@ export class SiteDirectory {
     return site;
   }
 
+  /** A sheet keeps a site's old name. One that lies far away has only taken up that name. */
+  private formerlyNamed(name: string, position: Position | undefined): Home | undefined {
+    const site = this.byFormerName.get(nameKey(name));
+    if (!site || (position && !areNear(site, position))) return undefined;
+    this.renamed.set(site, name);
+    return site;
+  }
+
+  nameOf(siteId: string): string | undefined {
+    return this.byKey.get(siteId)?.[0].name;
+  }
+
+  isGuessed(entry: Entry): boolean {
+    return !entry.site && !this.chosen;
+  }
+
+  notes(): string[] {
+    return Array.from(this.renamed, ([site, name]) => `The site ${quoted(name)} is now called ${quoted(site.name)}.`);
+  }
+
   /** Where the row would go. Undefined when it names several sites alike and has no position to choose by. */
-  find(entry: Entry): Home | undefined {
+  find(entry: Entry, occupantSiteId = ''): Home | undefined {
     const position = entry.site_position ?? entry.position;
     if (entry.site) {
       const namesakes = this.byKey.get(nameKey(entry.site));
-      if (!namesakes) return this.propose(entry.site, entry);
+      if (!namesakes) return this.formerlyNamed(entry.site, position) ?? this.propose(entry.site, entry);
       return namesakes.length === 1 ? namesakes[0] : position && this.nearestNamed(nameKey(entry.site))(position);
     }
     const { site_id: siteId, filename } = this.job.options;
     const nearest = siteId === NEAREST_SITE && position ? this.nearestOfAll()(position) : undefined;
-    return this.chosen ?? nearest ?? this.siteOfFile() ?? this.propose(siteNameOfFile(filename), entry);
+    const occupant = this.byKey.get(occupantSiteId)?.[0];
+    return this.chosen ?? occupant ?? nearest ?? this.siteOfFile() ?? this.propose(siteNameOfFile(filename), entry);
   }
 
   /** Where it does go, once every row has been through `find`. A thing is moved only to a site that was asked for. */
-  settle(entry: Entry, found: Home | undefined, presentSiteId: string | undefined): Home {
+  settle(entry: Entry, found: Home | undefined, presentSiteId: string | undefined, use?: Use | null): Home {
     const present = this.byKey.get(presentSiteId ?? '')?.[0];
     if (present && (entry.site ? nameKey(entry.site) === nameKey(present.name) : !this.chosen)) return present;
     if (!found)
@@ -117,20 +152,23 @@ export class SiteDirectory {
           : 'It has no position and names no site. Choose a site for the import',
       );
     }
-    if (positions) this.added.add(found);
+    if (positions && !this.added.has(found)) this.added.set(found, []);
+    if (use) this.added.get(found)?.push(use);
     return found;
   }
 
   async steps(db: Db): Promise<Step[]> {
     const { scope, options } = this.job;
     await requireRoom(db, 'sites', scope.org_id, this.added.size);
-    const sites = await mapInTurns([...this.added], (site) =>
-      completeSite({
-        ...site,
-        ...sitePositionFor(this.positions.get(site) ?? []),
-        org_id: scope.org_id,
-        use: options.use,
-      }),
+    const zoneAt = await timeZoneFinder();
+    const sites = await mapInTurns(
+      [...this.added],
+      ([site, uses]) => {
+        const position = sitePositionFor(this.positions.get(site) ?? []);
+        const use = options.use ?? commonest(uses);
+        return completeSite({ ...site, ...position, org_id: scope.org_id, timezone: zoneAt(position), use });
+      },
+      ZONES_AT_A_TIME,
     );
     const activity = sites.map(({ id }) => ({ site_id: id, text: `created the site from ${options.filename}` }));
     return [upsertStep(this.job, 'sites', sites), activityStep(activity, scope)];

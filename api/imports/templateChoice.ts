@@ -41,10 +41,23 @@ export class TemplateChoice {
     this.fallback = withId(options.template_id, 'template_id');
   }
 
+  named(name: string | undefined): Template | undefined {
+    return name ? this.byKey.get(this.keyOf(name)) : undefined;
+  }
+
+  /** Of a device that exists. A word such as "Pump" may only be its type, and a name that is not known is asked about. */
+  templateAfter({ template: name }: Entry, present: Template | undefined): Template | undefined {
+    if (!name || (present && deviceTypeIn(name) === present.type)) return present;
+    const known = this.named(name);
+    if (!known && !deviceTypeIn(name)) this.unknown.add(name);
+    return known ?? (this.assigned.has(name) ? this.assigned.get(name) : present);
+  }
+
   /** A misspelt template skips its row, which would otherwise become a device that raises no alerts. */
   templateOf({ template: name, channels }: Entry): Template | undefined {
-    const known = name ? this.byKey.get(this.keyOf(name)) : undefined;
-    if (known) return known;
+    const known = this.named(name);
+    // "Pump" is a type as well as a template, and gives way to the kind of pump that was chosen.
+    if (name && known) return this.fallback && deviceTypeIn(name) === this.fallback.type ? this.fallback : known;
     if (name && !deviceTypeIn(name)) {
       this.unknown.add(name);
       if (this.assigned.has(name)) return this.assigned.get(name);

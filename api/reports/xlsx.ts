@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
+import { ReadableStream as WebStream } from 'node:stream/web';
 
+import { TextReader, ZipWriter } from '@zip.js/zip.js';
 import { escape } from 'es-toolkit';
-import { ZipFile } from 'yazl';
 
 import { DAY, HOUR, zoneOffset } from '@/domain/time';
 
@@ -86,13 +87,19 @@ const sheetXml: FileContent = async function* (slices) {
   yield '</sheetData></worksheet>';
 };
 
+async function writeWorkbook(output: WritableStream, sheet: Readable): Promise<void> {
+  // Not every spreadsheet opens Zip64, which is the default for an entry of unknown size.
+  const zip = new ZipWriter(output, { level: 1, zip64: false });
+  for (const [name, xml] of Object.entries(FIXED_PARTS)) await zip.add(name, new TextReader(PROLOGUE + xml));
+  await zip.add('xl/worksheets/sheet1.xml', WebStream.from(sheet) as ReadableStream);
+  await zip.close();
+}
+
 /** A workbook of one sheet, compressed as it is pulled. The XLSX libraries' writers push, and buffer what is not taken. */
 export const xlsxContent: FileContent = (slices) => {
-  const zip = new ZipFile();
-  for (const [name, xml] of Object.entries(FIXED_PARTS)) zip.addBuffer(Buffer.from(PROLOGUE + xml), name);
-  zip.addReadStream(Readable.from(sheetXml(slices), { highWaterMark: 1 }), 'xl/worksheets/sheet1.xml', {
-    compressionLevel: 1,
-  });
-  zip.end();
-  return zip.outputStream;
+  const { readable, writable } = new TransformStream();
+  const output = Readable.fromWeb(readable as WebStream);
+  const sheet = Readable.from(sheetXml(slices), { objectMode: false });
+  writeWorkbook(writable, sheet).catch((error: Error) => output.destroy(error));
+  return output;
 };

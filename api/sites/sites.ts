@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { compact } from 'es-toolkit';
 
 import { followTimeZones } from '@/api/alerts/followDevices';
 import { planBulkEdit } from '@/api/devices/bulk';
 import { syncDevicesAt } from '@/api/groups/syncAll';
-import { changedParts, recordActivity } from '@/api/places/activity';
+import { changedParts, recordActivity, RENAMED_FROM } from '@/api/places/activity';
 import { deviceIdsAt, loadProjects, loadSites, ownSite, selectSites, toSite } from '@/api/places/load';
+import { timeZoneFinder, zoneAfterMove } from '@/api/places/timeZones';
 import { among, containsText, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { conflict, invalid, type ApiError } from '@/api/platform/http/errors';
@@ -15,11 +17,10 @@ import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import { countOf } from '@/domain/measures/format';
 import { createSite, deleteSite, getSite, listSites, updateSite } from '@/domain/sites/calls';
-import { completeSite, timeZoneAt } from '@/domain/sites/defaults';
+import { completeSite } from '@/domain/sites/defaults';
 import type { Site } from '@/domain/sites/schemas';
 
 const PART_NAMES = {
-  name: 'name',
   lat: 'position',
   lon: 'position',
   use: 'use',
@@ -67,7 +68,8 @@ export const siteRoutes = [
   route(createSite, ({ body: { id = randomUUID(), ...fields }, scope, write }) =>
     write(async (tx) => {
       await checkProject(tx, scope, fields.project_id);
-      const site = completeSite({ ...fields, id, org_id: scope.org_id });
+      const zoneAt = await timeZoneFinder();
+      const site = completeSite({ ...fields, timezone: fields.timezone ?? zoneAt(fields), id, org_id: scope.org_id });
       await tx.db
         .insertInto('sites')
         .values({ ...site, created_at: tx.now })
@@ -93,22 +95,28 @@ export const siteRoutes = [
     write(async (tx) => {
       const before = await ownSite(tx.db, scope, id);
       await checkProject(tx, scope, body.project_id);
-      const zoneFollows = !body.timezone && before.timezone === timeZoneAt(before);
       const changes = {
         ...body,
-        ...(zoneFollows && { timezone: timeZoneAt({ ...before, ...body }) }),
+        timezone: body.timezone ?? zoneAfterMove(before, { ...before, ...body }, await timeZoneFinder()),
         ...(body.external_id === '' && { external_id: null }),
       };
       const after = { ...before, ...changes };
-      const parts = changedParts(before, after, PART_NAMES);
-      if (!parts) return before;
+      const otherParts = changedParts(before, after, PART_NAMES);
+      const texts = compact([
+        after.name !== before.name && RENAMED_FROM + before.name,
+        otherParts && `changed the site's ${otherParts}`,
+      ]);
+      if (texts.length === 0) return before;
       await tx.db.updateTable('sites').set(changes).where('id', '=', id).execute();
       if (after.use !== before.use || after.project_id !== before.project_id) {
         await syncDevicesAt(tx, scope.org_id, [id]);
       }
       if (after.timezone !== before.timezone) await followTimeZones(tx, [id]);
-      const text = parts === 'name' ? `renamed the site from ${before.name}` : `changed the site's ${parts}`;
-      await recordActivity(tx, scope, [{ site_id: id, text }]);
+      await recordActivity(
+        tx,
+        scope,
+        texts.map((text) => ({ site_id: id, text })),
+      );
       tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
       return after;
     }),

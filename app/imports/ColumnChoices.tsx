@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { FIELD_LABELS, headersOf, KINDS, type Field, type Kind } from '@/domain/imports/fields';
 
 import type { Choices, Previewed } from './draft';
+import { EncodingChoice } from './EncodingChoice';
 
 const PLACE_FIELDS: Field[] = ['lat', 'lon', 'position', 'geometry', 'radius_m'];
 const JOINED_FIELDS: Field[] = ['external_id', 'groups', 'tags'];
@@ -25,7 +26,7 @@ interface ColumnChoicesProps {
 }
 
 export function ColumnChoices({ kind, result, choices, onChoose }: ColumnChoicesProps): ReactNode {
-  const { columns, sheets, sheet, has_geometry: hasGeometry } = result.preview;
+  const { columns, sheets, sheet, encoding, has_geometry: hasGeometry } = result.preview;
   const [edited, setEdited] = useState<Field>();
   const [showsAll, setShowsAll] = useState(false);
   const mapping = { ...result.mapping, ...choices.mapping };
@@ -55,7 +56,14 @@ export function ColumnChoices({ kind, result, choices, onChoose }: ColumnChoices
           label="Sheet"
           options={sheets.map((name) => ({ value: name, label: name }))}
           value={choices.sheet ?? sheet ?? undefined}
-          onChange={(name) => onChoose({ sheet: name, mapping: undefined })}
+          onChange={(name) => onChoose({ sheet: name, mapping: undefined, answers: undefined })}
+        />
+      )}
+      {encoding && (
+        <EncodingChoice
+          encoding={encoding}
+          chosen={choices.encoding}
+          onChange={(name) => onChoose({ encoding: name, mapping: undefined })}
         />
       )}
       <Card flush>

@@ -6,11 +6,11 @@ import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 import { MAX_FILE_BYTES, megabytes } from '@/domain/imports/limits';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { pickFile } from '@/store/files';
+import { pickFile, type PickedFile } from '@/store/files';
 
 import { ChooseStep } from './ChooseStep';
 import { DoneStep } from './DoneStep';
-import { KIND_OPTIONS, type PickedFile } from './draft';
+import { KIND_OPTIONS } from './draft';
 import { ReviewStep } from './ReviewStep';
 
 export function ImportScreen({ route: { params } }: ScreenProps<'Import'>): ReactNode {

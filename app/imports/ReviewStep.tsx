@@ -14,14 +14,16 @@ import { KINDS } from '@/domain/imports/fields';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useIsWide } from '@/hooks/useTheme';
+import type { PickedFile } from '@/store/files';
 import { failureOf } from '@/store/http';
 import { afterRuleSaved } from '@/store/push';
 
 import { AlertChoices } from './AlertChoices';
 import type { StepProps } from './ChooseStep';
 import { ColumnChoices } from './ColumnChoices';
-import { sendDraft, type Choices, type Draft, type Finish, type PickedFile } from './draft';
+import { sendDraft, type Choices, type Draft, type Finish } from './draft';
 import { Outcome } from './Outcome';
+import { Questions } from './Questions';
 import { SiteChoices } from './SiteChoices';
 import { TemplateChoices } from './TemplateChoices';
 import { usePreview } from './usePreview';
@@ -112,7 +114,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
         />
       </Row>
       <LeaveGuard
-        active={running || atRules || !!draft.choices.mapping}
+        active={running || atRules || !!draft.choices.mapping || !!draft.choices.answers}
         message={running ? STILL_RUNNING : 'Nothing has been imported yet.'}
       />
     </>
@@ -139,6 +141,9 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
               trailing={<Button kind="quiet" label="Change" disabled={running} onPress={onPick} />}
             />
           </Card>
+          {result && (
+            <Questions noun={KINDS[kind].noun} preview={result.preview} choices={draft.choices} onChoose={choose} />
+          )}
           {result && <Outcome kind={kind} result={result} />}
           {!result && loading && <Sending fraction={sent} then="Reading the file" />}
           {!result && failure && (

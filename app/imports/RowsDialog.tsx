@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Dialog, type DialogProps } from '@/components/ui/Dialog';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import type { PreviewRow, Skipped } from '@/domain/imports/calls';
+import type { Change, PreviewRow, Skipped } from '@/domain/imports/calls';
 import { formatHectares } from '@/domain/measures/format';
 import type { UnitSystem } from '@/domain/measures/units';
 import { formatPosition } from '@/domain/sites/coordinates';
@@ -33,11 +33,27 @@ function rowsText(rows: number[]): string {
   return `${rows.length === 1 ? 'Row' : 'Rows'}${parts.join('').slice(1)}`;
 }
 
-function detailOf({ row, site, lat, lon, hectares }: PreviewRow, units: UnitSystem): string {
+function detailOf({ row, site, lat, lon, hectares, archived }: PreviewRow, units: UnitSystem): string {
   const place = hectares
     ? formatHectares(hectares, units)
     : lat !== undefined && lon !== undefined && formatPosition({ lat, lon });
-  return [`Row ${row}`, site, place].filter(Boolean).join(' · ');
+  return [`Row ${row}`, site, place, archived && 'Archived'].filter(Boolean).join(' · ');
+}
+
+function ChangedCell({ change }: { change: Change }): ReactNode {
+  return (
+    <Row style={styles.change}>
+      <Text variant="small" colour="muted" style={styles.field}>
+        {change.field}
+      </Text>
+      <Text variant="small" style={styles.values}>
+        <Text variant="small" colour="muted" style={!!change.old && styles.struck}>
+          {change.old || 'None'}
+        </Text>
+        {` → ${change.new || 'None'}`}
+      </Text>
+    </Row>
+  );
 }
 
 export function RowsDialog({
@@ -59,7 +75,12 @@ export function RowsDialog({
               </Text>
             </Column>
           ) : (
-            <ListRow title={item.name} detail={detailOf(item, units)} />
+            <>
+              <ListRow title={item.name} detail={detailOf(item, units)} />
+              {item.changes?.map((change) => (
+                <ChangedCell key={change.field} change={change} />
+              ))}
+            </>
           )
         }
       />
@@ -67,4 +88,10 @@ export function RowsDialog({
   );
 }
 
-const styles = StyleSheet.create({ reason: { padding: SPACE.m } });
+const styles = StyleSheet.create({
+  reason: { padding: SPACE.m },
+  change: { alignItems: 'flex-start', paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
+  field: { width: '28%' },
+  values: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

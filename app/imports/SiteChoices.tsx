@@ -38,6 +38,7 @@ export function SiteChoices({
   }, [sites, file]);
   const asksSite = kind !== 'sites' && result.preview.rows_without_site > 0;
   const asksUse = !result.mapping.use && !!(kind === 'sites' ? result.created : result.also_created.sites);
+  const usesTemplates = result.preview.template_counts.some((count) => count.template_id);
   return (
     <>
       {(asksSite || asksUse) && <SectionHeader title="Sites" />}
@@ -53,7 +54,8 @@ export function SiteChoices({
         <Select
           label="Use of the new sites"
           options={USE_OPTIONS}
-          value={finish.use ?? USE_NAMES[0]}
+          placeholder="From their devices' templates"
+          value={finish.use ?? (usesTemplates ? undefined : USE_NAMES[0])}
           onChange={(use) => onEdit({ use })}
         />
       )}

@@ -1,18 +1,17 @@
-import { mapValues } from 'es-toolkit';
-
 import type { Option } from '@/components/ui/Choices';
 import type { Audience } from '@/domain/alerts/schemas';
 import { importCalls, type ImportOptions, type ImportResult, type Preview } from '@/domain/imports/calls';
 import { KIND_NAMES, KINDS, type Kind } from '@/domain/imports/fields';
-import type { pickFile } from '@/store/files';
+import type { PickedFile } from '@/store/files';
 import { request, type OnProgress } from '@/store/request';
 
 export const KIND_OPTIONS: Option<Kind>[] = KIND_NAMES.map((value) => ({ value, label: KINDS[value].label }));
 
-export type PickedFile = NonNullable<Awaited<ReturnType<typeof pickFile>>>;
-
 /** A change to any of these needs a new preview. */
-export type Choices = Pick<ImportOptions, 'mapping' | 'sheet' | 'site_id' | 'template_id' | 'templates'>;
+export type Choices = Pick<
+  ImportOptions,
+  'mapping' | 'sheet' | 'encoding' | 'answers' | 'go_by' | 'site_id' | 'template_id' | 'templates'
+>;
 
 /** These do not change which rows are created or updated. */
 export type Finish = Pick<ImportOptions, 'use' | 'rules'> & { audience?: Audience };
@@ -25,13 +24,15 @@ export interface Draft {
 
 export type Previewed = ImportResult & { preview: Preview };
 
-export async function sendDraft(
+export function sendDraft(
   { kind, file, choices }: Draft,
   extra: Finish | { preview: 'true' },
   onProgress: OnProgress,
 ): Promise<ImportResult> {
-  const query = mapValues({ filename: file.name, ...choices, ...extra }, (value) =>
-    typeof value === 'object' ? JSON.stringify(value) : value,
-  );
-  return request(importCalls[kind], { query }, { bytes: await file.read(), onProgress });
+  const form = new FormData();
+  for (const [name, value] of Object.entries({ filename: file.name, ...choices, ...extra })) {
+    if (value !== undefined) form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
+  }
+  form.append('file', file.formPart);
+  return request(importCalls[kind], { query: {} }, { bytes: form, onProgress });
 }

@@ -11,7 +11,10 @@ import { mappingSchema, type Kind } from './fields';
 
 export const NEAREST_SITE = 'nearest';
 
-/** The body is the file, so choices with a structure travel in the query as JSON. */
+export const CLUES = ['id', 'name', 'position'] as const;
+export type Clue = (typeof CLUES)[number];
+
+/** A query and a form hold only text, so choices with a structure travel as JSON. */
 function jsonText<Value>(schema: z.ZodType<Value>, description: string) {
   return z
     .string()
@@ -25,7 +28,7 @@ function jsonText<Value>(schema: z.ZodType<Value>, description: string) {
     .describe(`JSON. ${description}`);
 }
 
-const importQuery = z.object({
+export const importOptionsSchema = z.object({
   filename: textField(255).min(1).default('Import'),
   dry_run: z.stringbool().optional().describe('Answer as the import would, and change nothing'),
   preview: z.stringbool().optional().describe('A dry run whose answer also has `preview`'),
@@ -36,7 +39,18 @@ const importQuery = z.object({
     .union([idField, z.literal(NEAREST_SITE)], `Use a site's id, or "${NEAREST_SITE}"`)
     .optional()
     .describe('For rows that name no site'),
-  use: z.enum(USE_NAMES).optional().describe('For new sites that name none'),
+  use: z
+    .enum(USE_NAMES)
+    .optional()
+    .describe("For new sites that name none; by default that of their devices' templates"),
+  answers: jsonText(
+    z.record(z.string(), z.union([idField, z.enum(['new', 'skip'])])),
+    'For a row in question, by its number: the id of the candidate that it updates, "new" or "skip"',
+  ),
+  go_by: z
+    .enum([...CLUES, 'new'])
+    .optional()
+    .describe('Answers the other questions: the candidate that shares this with the row, or "new" for none'),
   template_id: textField(120).optional().describe('For new devices that name none'),
   templates: jsonText(z.record(z.string(), z.string().nullable()), 'The template id, or null, for a name in the file'),
   rules: jsonText(z.record(z.string(), templateRulesField), "By template id, rules to make in place of the template's"),
@@ -45,10 +59,29 @@ const importQuery = z.object({
     'Who is told and how; by default the caller, by the senders that are set up',
   ),
 });
-export type ImportOptions = z.output<typeof importQuery>;
+export type ImportOptions = z.output<typeof importOptionsSchema>;
 
 const skippedSchema = z.object({ row: z.number(), reason: z.string() });
 export type Skipped = z.infer<typeof skippedSchema>;
+
+const changeSchema = z.object({ field: z.string(), old: z.string(), new: z.string() });
+export type Change = z.infer<typeof changeSchema>;
+
+const describedSchema = z.object({
+  name: z.string(),
+  site: z.string().optional(),
+  external_id: z.string().nullable(),
+  lat: z.number().optional(),
+  lon: z.number().optional(),
+});
+
+const questionSchema = describedSchema.extend({
+  row: z.number(),
+  reason: z.string(),
+  candidates: z.array(describedSchema.extend({ id: idField, shares: z.array(z.enum(CLUES)) })),
+  answer: z.string().optional(),
+});
+export type Question = z.infer<typeof questionSchema>;
 
 const previewRowSchema = z.object({
   row: z.number(),
@@ -58,6 +91,8 @@ const previewRowSchema = z.object({
   lat: z.number().optional(),
   lon: z.number().optional(),
   hectares: z.number().optional(),
+  archived: z.boolean().optional(),
+  changes: z.array(changeSchema).optional().describe('Of a row that updates: each cell as it is, and as it will be'),
   geometry: areaSchema.shape.geometry.optional(),
 });
 export type PreviewRow = z.infer<typeof previewRowSchema>;
@@ -73,6 +108,8 @@ const previewSchema = z.object({
   has_geometry: z.boolean().describe('The file itself holds points or boundaries, so no column has to'),
   columns: z.array(z.object({ header: z.string(), examples: z.array(z.string()) })),
   rows: z.array(previewRowSchema),
+  questions: z.array(questionSchema).describe('The first 500 rows whose evidence conflicts'),
+  unanswered: z.number().describe('Such rows are skipped until `answers` or `go_by` settles them'),
   template_counts: z.array(z.object({ template_id: z.string().nullable(), devices: z.number() })),
   rows_without_template: z.number(),
   rows_without_site: z.number(),
@@ -115,7 +152,7 @@ export const importCalls = forEachKind((kind) =>
     path: `/imports/${kind}`,
     summary: `Create and update ${kind} from a CSV, TSV, XLSX, GeoJSON, KML, KMZ or zipped shapefile`,
     access: 'admin',
-    query: importQuery,
+    query: importOptionsSchema,
     body: 'file',
     response: importResultSchema,
     secrets: ['keys'],

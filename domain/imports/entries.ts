@@ -12,13 +12,14 @@ import { deviceTypeIn, intervalIn, isBlank, keepUsable, listIn, quoted, RowFault
 import { FIELD_LABELS, KINDS, type Field, type Kind } from './fields';
 import { FileError } from './limits';
 import { locator, type StoredShape } from './locate';
+import type { Extent } from './places';
 import { positionIn } from './positions';
 import type { Chosen } from './propose';
 import { NOT_DEGREES } from './review';
 import { OUT_OF_RANGE } from './shapes';
 import type { Row, Table } from './table';
 
-/** What one row says. What it leaves blank is absent, and stays as it is on a thing that the row updates. */
+/** What one row says. What it leaves blank is absent. */
 export interface Entry {
   row: number;
   name: string;
@@ -28,6 +29,7 @@ export interface Entry {
   external_id?: string;
   position?: Position;
   shape?: StoredShape;
+  extent?: Extent;
   site?: string;
   site_position?: Position;
   project?: string;

@@ -102,10 +102,12 @@ export function headersOf(mapping: Mapping, field: Field): string[] {
 /** Beyond this a site is not near, and a row that asks for the nearest goes to the file's own. */
 export const NEAREST_WITHIN_KM = 25;
 
+/** Without what a browser or a file manager adds to a second copy: "tanks (1).csv" is still "tanks". */
 export function siteNameOfFile(filename: string): string {
   return (
     filename
       .replace(/^.*[\\/]|(\.shp)?\.\w+$/gi, '')
+      .replace(/( ?\(\d{1,2}\)| (- )?copy( \d{1,2})?){1,3}$/i, '')
       .slice(0, 120)
       .trim() || 'Import'
   );

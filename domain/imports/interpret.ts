@@ -5,9 +5,10 @@ import { columnsOf } from './columns';
 import { entriesOf, type Entry } from './entries';
 import type { Kind, Mapping } from './fields';
 import { FileError } from './limits';
-import { chooseColumns, mappingOf } from './propose';
+import { chooseColumns, mappingOf, mayCountRows } from './propose';
 import { notesOn, problemWith } from './review';
 import type { Table } from './table';
+import { meaningsOf } from './vocabulary';
 
 const EXAMPLES = 3;
 const LONGEST_EXAMPLE = 40;
@@ -25,10 +26,12 @@ export interface Interpretation {
   layout: Pick<Preview, 'problem' | 'sheets' | 'sheet' | 'encoding' | 'has_geometry' | 'columns'>;
 }
 
-function idsAreLocal(kind: Kind, entries: Entry[]): boolean {
+function idsAreLocal(kind: Kind, header: string, entries: Entry[]): boolean {
+  if (/external/i.test(header)) return false;
   const ids = entries.flatMap((entry) => entry.external_id ?? []);
   if (kind === 'areas') return ids.every((id) => id.length <= LONGEST_FIELD_NUMBER);
-  return ids.includes('1') && ids.every((id) => /^\d{1,6}$/.test(id));
+  // "Serial no." also heads the row numbers of many a sheet, but those start at 1.
+  return mayCountRows(ids) && (ids.includes('1') || !meaningsOf(header).has('serial'));
 }
 
 function encodingShown({ encoding: name, headers, rows }: Table): Preview['encoding'] {
@@ -54,7 +57,7 @@ export function interpret(table: Table, kind: Kind, given: Mapping, templateKeys
     skipped,
     mapping,
     notes: [...table.notes, ...notesOn(columns, chosen)],
-    idsAreLocal: !/external/i.test(String(mapping.external_id)) && idsAreLocal(kind, entries),
+    idsAreLocal: idsAreLocal(kind, String(mapping.external_id), entries),
     layout: {
       problem,
       sheets: table.sheets ?? [],

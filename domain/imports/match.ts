@@ -1,78 +1,205 @@
+import { countBy, uniq } from 'es-toolkit';
+
 import type { Position } from '../devices/view';
 import { nameKey } from './cells';
+import { Pairing, type Conditions } from './pairing';
+import { areNear, mostlyOverlap, type Extent } from './places';
 
-/** What a row and an existing thing are recognised by. */
-interface Identity {
-  id: string | undefined;
-  externalId: string | null | undefined;
-  name: string;
-  /** Its site or, for a site, its position. */
-  home: string | undefined;
-  /** Its position or its shape. */
-  spot: string | undefined;
-  /** Set on a row whose name is only its number, which changes when a row is added above it. */
-  unnamed?: boolean;
+const MOST_CANDIDATES = 20;
+
+/** What a row and an existing thing are recognised by. What is not known is undefined. */
+export interface Evidence {
+  /** Lapwing's own id, which an export carries. */
+  id?: string;
+  externalId?: string;
+  /** An id that may only count the rows, and so decides nothing by itself. */
+  number?: string;
+  name?: string;
+  site?: string;
+  /** The row names no site, so this one is from the file's name or the row's position. */
+  siteIsGuess?: boolean;
+  /** Equal for the same position or the same outline. */
+  place?: string;
+  position?: Position;
+  extent?: Extent;
+  template?: string;
 }
 
-type Key = (identity: Identity) => (string | null | undefined)[];
+/** Indexes of things: the one that a row updates, or those that it might. With neither, the row is new. */
+export interface Match {
+  thing?: number;
+  candidates?: number[];
+}
 
-type Test = (identity: Identity) => boolean;
-
-const hasNoId: Test = ({ externalId }) => !externalId;
+type Item = Evidence & { index: number; spelling?: string };
+type Fields = (keyof Item)[];
 
 /** To about a metre, so that a position survives a spreadsheet's rounding. */
 export function positionKey({ lat, lon }: Position): string {
   return `${Math.round(lat * 1e5)} ${Math.round(lon * 1e5)}`;
 }
 
-/**
- * For each row, the index of the thing that it updates. The surest likeness is tried first, repeats are paired in
- * order, and no thing is matched twice. `things` are in the order in which they were made.
- */
-export function matchRows(rows: Identity[], things: Identity[], idsAreLocal: boolean): (number | undefined)[] {
-  const matches = new Array<number | undefined>(rows.length).fill(undefined);
-  if (things.length === 0) return matches;
-  const folded = (identities: Identity[]): Map<number, Identity> =>
-    new Map(
-      identities.map((one, index) => [
-        index,
-        { ...one, name: nameKey(one.name), externalId: one.externalId?.toLowerCase() },
-      ]),
-    );
-  const [openRows, openThings] = [folded(rows), folded(things)];
+export function placeEvidence(position: Position | undefined): Evidence {
+  return { position, place: position && positionKey(position) };
+}
 
-  function pairBy(keyOf: Key, only: { row?: Test; thing?: Test } = {}): void {
-    const asking = [...openRows].filter(([, row]) => only.row?.(row) !== false && !keyOf(row).includes(undefined));
-    if (asking.length === 0) return;
-    const waiting = new Map<string, number[]>();
-    for (const [index, thing] of [...openThings].reverse()) {
-      const parts = keyOf(thing);
-      if (parts.includes(undefined) || only.thing?.(thing) === false) continue;
-      const key = parts.join('\0');
-      if (!waiting.get(key)?.push(index)) waiting.set(key, [index]);
-    }
-    for (const [index, row] of asking) {
-      const match = waiting.get(keyOf(row).join('\0'))?.pop();
-      if (match === undefined) continue;
-      matches[index] = match;
-      openRows.delete(index);
-      openThings.delete(match);
-    }
+export function idKey(id: string): string {
+  return id.toLowerCase();
+}
+
+/** A spreadsheet turns 0041 into 41. */
+export function withoutLeadingZeros(id: string): string {
+  return id.replace(/^0+(?=\d+$)/, '');
+}
+
+function itemOf(evidence: Evidence, index: number): Item {
+  const { externalId, number, name } = evidence;
+  const spelling = externalId && idKey(externalId);
+  return {
+    ...evidence,
+    index,
+    spelling,
+    externalId: spelling && withoutLeadingZeros(spelling),
+    number: number && withoutLeadingZeros(idKey(number)),
+    name: name && nameKey(name),
+  };
+}
+
+function differ(field: keyof Item, row: Item, thing: Item): boolean {
+  return row[field] !== undefined && thing[field] !== undefined && row[field] !== thing[field];
+}
+
+const hasNoId = (item: Item): boolean => item.externalId === undefined;
+const hasOnlyAName = (item: Item): boolean => hasNoId(item) && item.place === undefined;
+const sameSpot = (row: Item, thing: Item): boolean => !differ('place', row, thing);
+const sameMake = (row: Item, thing: Item): boolean => !differ('template', row, thing);
+const sameGround = (row: Item, thing: Item): boolean =>
+  !!row.extent && !!thing.extent && mostlyOverlap(row.extent, thing.extent);
+/** Every farm has a "devices.csv" with a "Tank 1" in it. */
+const sameFarm = (row: Item, thing: Item): boolean =>
+  !row.siteIsGuess || !row.position || !thing.position || areNear(row.position, thing.position);
+
+/** Two different ids are two things, so the weaker evidence counts where the thing has none, or else the row. */
+function unlessIdsDiffer(conditions: Conditions<Item>): Conditions<Item>[] {
+  return [
+    { ...conditions, thing: (thing) => hasNoId(thing) && conditions.thing?.(thing) !== false },
+    { ...conditions, row: (row) => hasNoId(row) && conditions.row?.(row) !== false },
+  ];
+}
+
+/**
+ * Finds the thing that each row updates. The surest evidence is tried first, and each step sees only the rows and
+ * things that are left. `things` are in the order in which they were made, by which rows alike are paired.
+ */
+export function matchRows(rowEvidence: Evidence[], thingEvidence: Evidence[]): Match[] {
+  if (thingEvidence.length === 0) return rowEvidence.map(() => ({}));
+  const [rows, things] = [rowEvidence.map(itemOf), thingEvidence.map(itemOf)];
+  const pairing = new Pairing(rows, things);
+  const doubts = new Map<Item, Item[]>();
+
+  const pair = (fields: Fields, conditions?: Conditions<Item>): void => pairing.pair(fields, conditions);
+  const pairWithoutIds = (fields: Fields, conditions: Conditions<Item> = {}): void =>
+    unlessIdsDiffer(conditions).forEach((narrowed) => pair(fields, narrowed));
+  function doubt(row: Item, ...candidates: Item[][]): void {
+    doubts.set(row, uniq(candidates.flatMap((alike) => alike.slice(0, MOST_CANDIDATES))));
+    pairing.setAside(row);
+  }
+  const ask = (fields: Fields, conditions?: Conditions<Item>): void =>
+    pairing.candidates(fields, conditions).forEach((candidates, row) => doubt(row, candidates));
+  const askWithoutIds = (fields: Fields, conditions: Conditions<Item> = {}): void =>
+    unlessIdsDiffer(conditions)
+      .reverse()
+      .forEach((narrowed) => ask(fields, narrowed));
+  /** Where some evidence points to one thing, and other evidence to another. */
+  function askIfTorn(fields: Fields, rivalFields: Fields, conditions?: Conditions<Item>): void {
+    const rivalsOf = pairing.candidates(rivalFields, conditions);
+    if (rivalsOf.size === 0) return;
+    pairing.candidates(fields).forEach((candidates, row) => {
+      const rivals = rivalsOf.get(row);
+      const agree = candidates.some((thing) => rivalFields.every((field) => thing[field] === row[field]));
+      if (rivals && !agree) doubt(row, candidates, rivals);
+    });
+  }
+  /** The share of a thing's site that the file is known to list by now. */
+  function listedShare(): (thing: Item) => number {
+    const siteOf = ({ site = '' }: Item): string => site;
+    const [paired, all] = [countBy([...pairing.pairs.values()], siteOf), countBy(things, siteOf)];
+    return (thing) => (paired[siteOf(thing)] ?? 0) / all[siteOf(thing)];
   }
 
-  // A row that was copied in a spreadsheet carries the id of its original.
-  pairBy(({ id, name }) => [id, name]);
-  pairBy(({ id }) => [id]);
-  if (idsAreLocal) pairBy(({ externalId, home, spot }) => [externalId, home, spot]);
-  pairBy(({ externalId, home }) => [externalId, home]);
-  // A site's home is its spot, so one that has moved is known by its name.
-  pairBy(({ externalId, home, spot, name }) => [externalId, spot === home ? name : spot]);
-  if (!idsAreLocal) pairBy(({ externalId }) => [externalId]);
-  // Two different ids are two things, even under one name.
-  const pairUnlessIdsDiffer = (keyOf: Key): void =>
-    [{ thing: hasNoId }, { row: hasNoId }].forEach((only) => pairBy(keyOf, only));
-  pairUnlessIdsDiffer(({ home, name, spot }) => [home, name, spot]);
-  pairBy(({ home, spot }) => [home, spot], { row: (row) => !!row.unnamed && hasNoId(row), thing: hasNoId });
-  pairUnlessIdsDiffer(({ home, name }) => [home, name]);
-  return matches;
+  // 1. Lapwing's id. A row that was copied in a spreadsheet carries that of its original.
+  pair(['id', 'name']);
+  askIfTorn(['id'], ['name', 'externalId']);
+  askIfTorn(['id'], ['name', 'place']);
+  pair(['id', 'externalId']);
+  pair(['id', 'place']);
+  pair(['id']);
+
+  // 2. The external id, unless the name or the position is another's.
+  const idsInFile = new Set(rows.map((row) => row.externalId));
+  pair(['externalId', 'name', 'place']);
+  pair(['spelling', 'name']);
+  pair(['externalId', 'name']);
+  askIfTorn(['externalId'], ['name', 'place']);
+  pair(['externalId', 'place']);
+  askIfTorn(['externalId'], ['name', 'site']);
+  askIfTorn(['externalId'], ['name'], { thing: (thing) => idsInFile.has(thing.externalId) });
+  askIfTorn(['externalId'], ['place']);
+  pair(['spelling']);
+  ask(['externalId']);
+
+  // 3. The name with the position, on whichever site.
+  pair(['number', 'name', 'place']);
+  pairWithoutIds(['name', 'place', 'site']);
+  pairWithoutIds(['name', 'place']);
+  ask(['name', 'place']);
+
+  if (rows.some((row) => row.extent)) {
+    // 4. Fields are renamed and redrawn, but they do not move.
+    pairWithoutIds(['place']);
+    pairWithoutIds(['name'], { both: sameGround });
+    pair(['number'], { both: sameGround });
+    return matchesOf(rows, pairing.pairs, doubts);
+  }
+
+  // 5. The name on its site, unless the position is another's.
+  askIfTorn(['name', 'site'], ['place'], { both: (row, thing) => !differ('externalId', row, thing) });
+  pair(['number', 'name', 'site']);
+  pairWithoutIds(['name', 'site'], { both: sameFarm });
+
+  // 6. A file that lists most of a site has not dropped one of its things and gained a lookalike: it is an edit.
+  const shareOf = listedShare();
+  const isListed = (thing: Item): boolean => shareOf(thing) >= 0.5;
+  askIfTorn(['name'], ['place'], { both: (row, thing) => !differ('externalId', row, thing) });
+  pairWithoutIds(['name'], {
+    thing: isListed,
+    both: (row, thing) => (row.siteIsGuess ? sameFarm(row, thing) : sameSpot(row, thing)),
+    sole: true,
+  });
+  pair(['number', 'place']);
+  pairWithoutIds(['place'], { row: (row) => row.name === undefined });
+  pairWithoutIds(['place'], { thing: isListed, both: sameMake, sole: true });
+  pair(['number'], { row: (row) => row.name === undefined && row.place === undefined, sole: true });
+
+  // 7. Any likeness that is left is too weak to act on, and too strong to ignore.
+  askWithoutIds(['name', 'site']);
+  ask(['name', 'site'], { both: (row, thing) => isListed(thing) || sameSpot(row, thing), sole: true });
+  askWithoutIds(['name'], {
+    both: (row, thing) => shareOf(thing) > 0 || sameSpot(row, thing) || (!!row.siteIsGuess && sameFarm(row, thing)),
+  });
+  askWithoutIds(['place'], { both: sameMake });
+  ask(['number', 'site'], { row: (row) => row.name === undefined });
+  if (pairing.pairs.size > 0)
+    ask(['site'], { row: hasOnlyAName, thing: (thing) => isListed(thing) || hasOnlyAName(thing), both: sameMake });
+  return matchesOf(rows, pairing.pairs, doubts);
+}
+
+/** A thing that one row is in doubt about is not given to another without asking. */
+function matchesOf(rows: Item[], pairs: Map<Item, Item>, doubts: Map<Item, Item[]>): Match[] {
+  const disputed = new Set([...doubts.values()].flat());
+  return rows.map((row) => {
+    const thing = pairs.get(row);
+    if (!thing) return { candidates: doubts.get(row)?.map(({ index }) => index) };
+    return disputed.has(thing) ? { candidates: [thing.index] } : { thing: thing.index };
+  });
 }

@@ -1,6 +1,7 @@
 import { round, sortBy } from 'es-toolkit';
 
 import type { Position } from '../devices/view';
+import { NEAREST_WITHIN_KM } from './fields';
 
 const RADIANS = Math.PI / 180;
 const KM_IN_A_DEGREE = 111.2;
@@ -12,6 +13,39 @@ function kilometresBetween(from: Position, to: Position): number {
   return KM_IN_A_DEGREE * Math.hypot(to.lat - from.lat, east * Math.cos(from.lat * RADIANS));
 }
 
+export function areNear(one: Position, other: Position): boolean {
+  return kilometresBetween(one, other) <= NEAREST_WITHIN_KM;
+}
+
+export type Extent = [west: number, south: number, east: number, north: number];
+
+/** Whether at least half of the smaller lies in the other. The extents of neighbouring fields overlap a little. */
+export function mostlyOverlap(one: Extent, other: Extent): boolean {
+  const sizeOf = ([west, south, east, north]: number[]): number =>
+    Math.max(0, east - west) * Math.max(0, north - south);
+  const common = one.map((edge, side) => (side < 2 ? Math.max(edge, other[side]) : Math.min(edge, other[side])));
+  return sizeOf(common) >= Math.min(sizeOf(one), sizeOf(other)) / 2;
+}
+
+function firstNorthOf(sorted: Position[], lat: number): number {
+  let [start, end] = [0, sorted.length];
+  while (start < end) {
+    const middle = (start + end) >> 1;
+    if (sorted[middle].lat < lat) start = middle + 1;
+    else end = middle;
+  }
+  return start;
+}
+
+/** Finds the places within an extent, without trying them all. */
+export function extentFinder<Place extends Position>(places: Place[]): (extent: Extent) => Place[] {
+  const sorted = sortBy(places, ['lat']);
+  return ([west, south, east, north]) =>
+    sorted
+      .slice(firstNorthOf(sorted, south), firstNorthOf(sorted, north))
+      .filter(({ lon }) => lon >= west && lon <= east);
+}
+
 /** Searches outwards by latitude, so that thousands of rows do not each try thousands of sites. */
 export function nearestFinder<Place extends Position>(
   places: Place[],
@@ -19,12 +53,7 @@ export function nearestFinder<Place extends Position>(
 ): (to: Position) => Place | undefined {
   const sorted = sortBy(places, ['lat']);
   return (to) => {
-    let start = 0;
-    for (let end = sorted.length; start < end;) {
-      const middle = (start + end) >> 1;
-      if (sorted[middle].lat < to.lat) start = middle + 1;
-      else end = middle;
-    }
+    const start = firstNorthOf(sorted, to.lat);
     let nearest: Place | undefined;
     let least = withinKm;
     for (const step of [1, -1]) {

@@ -6,10 +6,12 @@ import { PLAIN_FIT } from './headers';
 import { FileError } from './limits';
 import { axesByValues, axisByHeader, pairByValues } from './proposePosition';
 import { LAYER_COLUMN, type Table } from './table';
-import { meaningsOf } from './vocabulary';
+import { meaningsOf, wordsOf } from './vocabulary';
 
 export type Chosen = Partial<Record<Field, Column[]>>;
 
+const PLAIN_NUMBER = /^(0|[1-9]\d{0,5})$/;
+const NUMBER_HEADER = /^((s|sl|sr|lfd|item) )?(no|nr|num|number|nummer|numero|номер|番号)$/;
 const WORDY = /\p{L}{3}/u;
 const MACHINE_MADE = /^[\w{}-]{20,}$|[<:/]|\d{5}/;
 
@@ -23,9 +25,22 @@ function givenColumns(columns: Column[], kind: Kind, given: Mapping): Chosen {
   return Object.fromEntries(fields.map((field) => [field, headersOf(given, field).map(named)]));
 }
 
+/** Whole numbers that start low, as they still do once the sheet is sorted or has lost rows. */
+export function mayCountRows(ids: string[]): boolean {
+  return ids.every((id) => PLAIN_NUMBER.test(id)) && ids.some((id) => Number(id) <= ids.length + 1);
+}
+
+/** A "No." that counts the rows moves to another thing when a row is put in above it. */
+function isRowNumber({ rows }: Table, { header, index }: Column): boolean {
+  if (!NUMBER_HEADER.test(wordsOf(header).join(' '))) return false;
+  const cells = rows.flatMap(({ cells, fault }) => (fault ? [] : cells[index] || []));
+  const countsUp = cells.every((cell, place) => cell === String(Number(cells[0]) + place));
+  return mayCountRows(cells) || (countsUp && cells.length > 1);
+}
+
 /** One column that tells the rows apart or, as with a station's USAF and WBAN numbers, two side by side. */
 function idColumns(table: Table, columns: Column[]): Column[] {
-  const candidates = fitting(columns, 'external_id');
+  const candidates = fitting(columns, 'external_id').filter((column) => !isRowNumber(table, column));
   const complete = candidates.filter((column) => column.filled === 1 && shareOf(column, /\d|^[^a-z]+$/) > 0.9);
   const single =
     candidates.find(
@@ -83,9 +98,7 @@ export function chooseColumns(
   }
 
   byHeader('template', (column) => /template/i.test(column.header) || shareOf(column, isTemplate) > 0);
-  propose('template', (free) =>
-    fitting(free, 'type').find((column) => shareOf(column, (cell) => isTemplate(cell) && !deviceTypeIn(cell)) > 0),
-  );
+  propose('template', (free) => fitting(free, 'type').find((column) => shareOf(column, isTemplate) > 0));
   byHeader('type', mostly(deviceTypeIn));
   byHeader('use', mostly(siteUseIn));
   byHeader(

@@ -109,3 +109,34 @@ test('a wrong file is explained, unclear columns are chosen, and the result expo
   expect(exported).toContain(`"'=Spring",,41.9001,12.5001`);
   expect(await importFile(admin, 'sites', exported)).toMatchObject({ created: 0, unchanged: 2 });
 });
+
+test('an edited sheet shows each change, asks where it is unclear, and is read in the chosen encoding', async ({
+  page,
+  admin,
+}) => {
+  const header = 'Name,Serial,Site,Lat,Lon,Tags';
+  const { keys } = await importFile(
+    admin,
+    'devices',
+    `${header}\nRidge,T-41,Home,-34.11,142.11,\nCreek,T-42,Home,-34.12,142.12,\nWood,T-43,Home,-34.13,142.13,solar`,
+  );
+  const edited = `${header}\nRidge,T-42,Home,-34.11,142.11,\nCreek,T-41,Home,-34.12,142.12,\nforêt,T-43,Home,-34.135,142.13,mains`;
+  await signIn(page, admin, '/app/sites/import');
+  await pick(page, 'Choose a file', 'tanks (1).csv', Buffer.from(edited, 'latin1'));
+  await choose(page, 'Text encoding', 'windows-1252');
+  await expect(shown(page, '“forêt”')).toBeVisible();
+
+  await button(page, 'Answer 2 questions').click();
+  for (const name of ['Ridge', 'Creek'])
+    await page
+      .getByRole('radiogroup', { name })
+      .getByRole('radio', { name: `Update ${name}` })
+      .click();
+  await button(page, 'Done').click();
+  await button(page, 'Updated: 3').click();
+  await expect(shown(page, 'Wood → forêt')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await button(page, 'Import 3 devices').click();
+  await expect(shown(page, 'Imported 3 devices')).toBeVisible();
+  expect(await admin.get(`/devices/${keys[0].id}`)).toMatchObject({ name: 'Ridge', external_id: 'T-42' });
+});

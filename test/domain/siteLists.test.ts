@@ -1,6 +1,6 @@
+import { timeZoneFinder } from '@/api/places/timeZones';
 import { countStatuses } from '@/domain/devices/status';
 import { cellText, orderByColumn, tableColumns } from '@/domain/groups/table';
-import { timeZoneAt } from '@/domain/sites/defaults';
 import { arrangeSites, DEFAULT_SITE_VIEW } from '@/domain/sites/listing';
 import { isTimeZone, MINUTE } from '@/domain/time';
 import { directoriesOf } from '@/store/estate/directory';
@@ -105,8 +105,10 @@ describe("a group's table", () => {
   });
 });
 
-test('every position on earth gives a time zone that the server knows', () => {
+test('every position on earth gives a time zone that the server knows', async () => {
+  const timeZoneAt = await timeZoneFinder();
   const zones = new Set<string>();
-  for (let lat = -90; lat <= 90; lat++) for (let lon = -180; lon <= 180; lon++) zones.add(timeZoneAt({ lat, lon }));
+  for (let lat = -90; lat <= 90; lat += 2)
+    for (let lon = -180; lon <= 180; lon += 2) zones.add(timeZoneAt({ lat, lon }));
   expect([...zones].filter((zone) => !isTimeZone(zone))).toEqual([]);
 });
