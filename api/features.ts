@@ -19,6 +19,7 @@ import type { Services } from './platform/services';
 import { readingJobs } from './readings/jobs';
 import { reportFeature } from './reports/feature';
 import { siteFeature } from './sites/feature';
+import { todayFeature } from './today/feature';
 
 export function createFeatures(services: Services, intake: Intake): Feature[] {
   return [
@@ -28,6 +29,7 @@ export function createFeatures(services: Services, intake: Intake): Feature[] {
     memberFeature(services),
     siteFeature(services),
     groupFeature(services),
+    todayFeature(services),
     deviceFeature(services),
     importFeature(services),
     alertFeature,

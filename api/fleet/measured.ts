@@ -82,3 +82,18 @@ export async function loadMeasuredDevices(
   }
   return devices;
 }
+
+export async function hasMoreDevicesThan(
+  db: Db,
+  scope: Scope,
+  { siteIds, deviceIds }: MeasuredFilter,
+  count: number,
+): Promise<boolean> {
+  if (deviceIds) return deviceIds.length > count;
+  const devices = db
+    .selectFrom('devices')
+    .select('id')
+    .where(inScope(scope, 'devices'))
+    .where(among('site_id', siteIds));
+  return !!(await devices.limit(1).offset(count).executeTakeFirst());
+}

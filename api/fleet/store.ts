@@ -7,6 +7,7 @@ import { toFlag } from '@/api/platform/tables';
 import { SLOTS_PER_DEVICE } from '@/api/readings/series';
 import { repeatedKey, repeatedKeyMessage } from '@/domain/devices/channels';
 import { MAX_ALIASES, MAX_CHANNELS, MAX_TAGS, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
+import { marksProblem } from '@/domain/marks/setting';
 import { extended } from '@/domain/objects';
 
 import { toProfile } from './load';
@@ -47,6 +48,8 @@ function checkedChannels({ name, channels }: DeviceProfile): string {
     throw invalid('channels', `${name} has no room for more channels: the limit is ${MAX_CHANNELS}`);
   if (channels.some(({ aliases }) => aliases.length > MAX_ALIASES))
     throw invalid('channels', `A channel takes at most ${MAX_ALIASES} other keys`);
+  const problem = channels.map(marksProblem).find(Boolean);
+  if (problem) throw invalid('high_mark', `${problem}, on ${name}`);
   return JSON.stringify(channels);
 }
 

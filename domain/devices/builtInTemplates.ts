@@ -134,6 +134,7 @@ const BY_USE: Partial<Record<Use, Omit<Template, 'use'>[]>> = {
       ['tank', 'Tank', 'sensor', 30],
       ['tank_level', BATTERY],
       rule('Water shortage', 'critical', ['tank_level', 'below', 20], 30),
+      rule('Falling fast', 'warning', ['tank_level', 'rate_change', -3], 60),
       LOW_BATTERY,
     ),
     template(

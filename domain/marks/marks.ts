@@ -27,6 +27,9 @@ const USUAL_STYLES: Partial<Record<Quantity, MarkStyle>> = {
   water_level: 'river',
 };
 
+/** Today lists these even before they have marks. */
+export const MARKED_QUANTITIES = Object.keys(USUAL_STYLES) as Quantity[];
+
 export interface MarkedChannel extends Pick<Measure, 'quantity' | 'unit'> {
   low_mark?: number | null;
   high_mark?: number | null;

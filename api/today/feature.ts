@@ -1,0 +1,97 @@
+import { uniqBy } from 'es-toolkit';
+
+import { hasMoreDevicesThan, loadMeasuredDevices, type MeasuredFilter } from '@/api/fleet/measured';
+import { presentMembers } from '@/api/groups/candidates';
+import { loadGroups } from '@/api/groups/load';
+import { loadAreaFinder, requireAreaOf } from '@/api/places/areaFinder';
+import { loadProjects, loadSites } from '@/api/places/load';
+import { route, type Feature } from '@/api/platform/http/route';
+import { found, type Scope } from '@/api/platform/scope';
+import type { Services } from '@/api/platform/services';
+import { sharedAnswers } from '@/api/platform/sharedAnswers';
+import { MARKED_QUANTITIES } from '@/domain/marks/marks';
+import { DUE_SOON } from '@/domain/marks/wording';
+import {
+  getGroupToday,
+  getOrgToday,
+  getProjectToday,
+  getSiteToday,
+  type Today,
+  type TodayItem,
+} from '@/domain/today/calls';
+
+import { rankPlaces, readMachines, withAreasAndChecks } from './workOut';
+
+interface Question extends Pick<MeasuredFilter, 'siteIds' | 'deviceIds'> {
+  limit: number;
+  area_id?: string;
+  /** The lists of the whole organisation, which go without trends and machines. */
+  show?: keyof typeof ORG_LISTS;
+}
+
+const ORG_LISTS = {
+  due_soon: (ranked, now) =>
+    ranked.filter(
+      ({ standing, due_at: dueAt }) => standing === 'past' || (dueAt && Date.parse(dueAt) <= now + DUE_SOON),
+    ),
+  // A site's card counts its silent devices already.
+  site_leads: (ranked) =>
+    uniqBy(
+      ranked.filter(({ standing }) => standing !== 'stale'),
+      (item) => item.site_id,
+    ),
+} satisfies Record<string, (ranked: TodayItem[], now: number) => TodayItem[]>;
+
+/** An answer about more devices than this is shared for a while by all who ask the same. */
+const MANY_DEVICES = 2000;
+
+async function workOutToday({ database }: Services, scope: Scope, question: Question, now: number): Promise<Today> {
+  const { siteIds, deviceIds, limit, area_id: areaId, show } = question;
+  const quantities = show ? MARKED_QUANTITIES : [...MARKED_QUANTITIES, 'running' as const];
+  let devices = await loadMeasuredDevices(
+    database.read,
+    scope,
+    { siteIds, deviceIds, quantities, orMarked: true },
+    now,
+  );
+  if (areaId) {
+    const areaOf = await loadAreaFinder(database.read, scope, siteIds ?? []);
+    devices = devices.filter((device) => areaOf(device) === areaId);
+  }
+  const ranked = await rankPlaces(database, devices, now);
+  const listed = show ? ORG_LISTS[show](ranked, now).map((item) => ({ ...item, trend: [] })) : ranked;
+  return {
+    items: await withAreasAndChecks(database.read, scope, listed.slice(0, limit), devices, now),
+    total: listed.length,
+    machines: await readMachines(database, devices, limit, now),
+  };
+}
+
+export function todayFeature(services: Services): Feature {
+  const shared = sharedAnswers<Today>();
+  async function answer(scope: Scope, question: Question): Promise<Today> {
+    const now = services.now();
+    const workOut = (): Promise<Today> => workOutToday(services, scope, question, now);
+    if (!(await hasMoreDevicesThan(services.database.read, scope, question, MANY_DEVICES))) return workOut();
+    return shared(JSON.stringify([scope.org_id, scope.site_ids, scope.shared_site_ids, question]), now, workOut);
+  }
+  const routes = [
+    route(getOrgToday, ({ query, scope }) => answer(scope, query)),
+    route(getSiteToday, async ({ params: { id }, query, scope, db }) => {
+      found((await loadSites(db, scope, [id]))[0], 'site');
+      await requireAreaOf(db, id, query.area_id);
+      return answer(scope, { ...query, siteIds: [id] });
+    }),
+    route(getProjectToday, async ({ params: { id }, query, scope, db }) => {
+      found((await loadProjects(db, scope, [id]))[0], 'project');
+      const sites = await db.selectFrom('sites').select('id').where('project_id', '=', id).execute();
+      return answer(scope, { ...query, siteIds: sites.map((site) => site.id) });
+    }),
+    route(getGroupToday, async ({ params: { id }, query, scope, db }) => {
+      const group = found((await loadGroups(db, scope, [id]))[0], 'group');
+      const members = await presentMembers(db, scope, group, services.now());
+      return answer(scope, { ...query, deviceIds: members.map(({ device }) => device.id) });
+    }),
+  ];
+  return { routes };
+}

@@ -1,0 +1,89 @@
+import { uniq } from 'es-toolkit';
+
+import type { StoredChannel } from '@/api/fleet/measured';
+import { visitReadings } from '@/api/graphs/sums';
+import { loadAreaFinder } from '@/api/places/areaFinder';
+import type { Database, Db } from '@/api/platform/database/types';
+import type { Scope } from '@/api/platform/scope';
+import type { MeasuredDevice } from '@/domain/devices/measured';
+import { startOfLocalWeek } from '@/domain/graphs/bars';
+import { forecastPeriod } from '@/domain/marks/forecast';
+import { withoutNoise } from '@/domain/sums/stats';
+import { sumPeriod } from '@/domain/sums/sums';
+import { DAY, HOUR, startOfLocalDay, toIso } from '@/domain/time';
+import { CHECKED_EVENT, type Machine, type TodayItem } from '@/domain/today/calls';
+import { itemOf, onePerProbe, placeChannels, rankItems, withHistory } from '@/domain/today/items';
+
+type Device = MeasuredDevice<StoredChannel>;
+
+/** Of more channels than this, those with the most room left are ranked by their last reading alone. */
+const MOST_FORECASTS = 5000;
+
+export async function rankPlaces(database: Database, devices: Device[], now: number): Promise<TodayItem[]> {
+  const channels = devices.flatMap((device) =>
+    placeChannels(device).map((channel) => Object.assign(channel, { item: itemOf(channel, device.site_id, now) })),
+  );
+  let forecasted = channels;
+  if (channels.length > MOST_FORECASTS) {
+    const live = channels.map(({ item }) => item).filter(({ standing }) => standing !== 'stale');
+    const nearest = new Set(rankItems(live).slice(0, MOST_FORECASTS));
+    forecasted = channels.filter(({ item }) => nearest.has(item));
+  }
+  await visitReadings(database, forecasted, forecastPeriod(now), (channel, points) => {
+    channel.item = withHistory(channel.item, points, now);
+  });
+  return onePerProbe(rankItems(channels.map(({ item }) => item)));
+}
+
+/** Adds the area that each device stands in, and when it was ticked off today. */
+export async function withAreasAndChecks(
+  db: Db,
+  scope: Scope,
+  items: TodayItem[],
+  devices: Device[],
+  now: number,
+): Promise<TodayItem[]> {
+  const byId = new Map(devices.map((device) => [device.id, device]));
+  const areaOf = await loadAreaFinder(db, scope, uniq(items.map((item) => item.site_id)));
+  const events = await db
+    .selectFrom('annotations')
+    .select(['device_id', 'start_ts'])
+    .where('org_id', '=', scope.org_id)
+    .where('start_ts', '>', now - DAY - HOUR)
+    .where('text', '=', CHECKED_EVENT.text)
+    .orderBy('start_ts')
+    .execute();
+  const checks = new Map(events.map((event) => [event.device_id, event.start_ts]));
+  return items.flatMap((item) => {
+    const device = byId.get(item.device_id);
+    if (!device) return [];
+    const checkedAt = checks.get(device.id);
+    const isToday = checkedAt && startOfLocalDay(checkedAt, device.timezone) === startOfLocalDay(now, device.timezone);
+    return { ...item, area_id: areaOf(device), checked_at: isToday ? toIso(checkedAt) : null };
+  });
+}
+
+/** The run hours and starts of each machine, the busiest today first. */
+export async function readMachines(
+  database: Database,
+  devices: Device[],
+  limit: number,
+  now: number,
+): Promise<Machine[]> {
+  const running = devices.flatMap(({ channels, timezone }) =>
+    channels
+      .filter(({ quantity, latest }) => quantity === 'running' && latest)
+      .map((channel) => ({ ...channel, timezone })),
+  );
+  const machines: Machine[] = [];
+  const lastWeek = { from: now - 7 * DAY - HOUR, to: now + 1 };
+  await visitReadings(database, running.slice(0, MOST_FORECASTS), lastWeek, (channel, points) => {
+    const [today, week] = [startOfLocalDay, startOfLocalWeek].map((startOf) => {
+      const period = { from: startOf(now, channel.timezone), to: startOfLocalDay(now, channel.timezone, 1) };
+      const { valueHours, starts, gaps } = sumPeriod(channel, points, period, now);
+      return { hours: withoutNoise(valueHours), starts, gaps };
+    });
+    machines.push({ device_id: channel.device_id, channel_id: channel.id, today, week });
+  });
+  return machines.sort((a, b) => b.today.hours - a.today.hours || b.week.hours - a.week.hours).slice(0, limit);
+}

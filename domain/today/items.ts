@@ -1,0 +1,105 @@
+import { partition, range, uniqBy } from 'es-toolkit';
+
+import type { MeasuredChannel, MeasuredDevice } from '../devices/measured';
+import { forecast } from '../marks/forecast';
+import { levelAt } from '../marks/course';
+import { isPastMark, marksOf, markStyleOf, percentBetween, percentLeft } from '../marks/marks';
+import { QUANTITIES } from '../measures/quantities';
+import type { Point } from '../monitor/readings';
+import { isStale } from '../sites/figures/methods';
+import { withoutNoise } from '../sums/stats';
+import { hourlyTrend } from '../sums/trend';
+import { DAY, toIso } from '../time';
+import { STANDINGS, type TodayItem } from './calls';
+
+const TREND_STEPS = 28;
+
+/** A probe is judged by its root zone if that has marks, else by the depths that have, else by its first depth. */
+function probeChannels<Channel extends MeasuredChannel>(soil: Channel[]): Channel[] {
+  const marked = soil.filter((channel) => marksOf(channel));
+  const rootZone = marked.filter(({ quantity }) => quantity && QUANTITIES[quantity].dimension === 'length');
+  return [rootZone, marked].find((channels) => channels.length > 0) ?? soil.slice(0, 1);
+}
+
+/** The channels that stand for a device's places. */
+export function placeChannels<Channel extends MeasuredChannel>({ channels }: MeasuredDevice<Channel>): Channel[] {
+  const levels = channels.filter((channel) => channel.kind === 'gauge' && (channel.latest || marksOf(channel)));
+  const [soil, others] = partition(levels, (channel) => markStyleOf(channel) === 'soil');
+  return [...probeChannels(soil), ...others];
+}
+
+/** All that the last reading alone can tell. */
+export function itemOf(channel: MeasuredChannel, siteId: string, now: number): TodayItem {
+  const { latest } = channel;
+  const marks = marksOf(channel) ?? { low: null, high: null, style: markStyleOf(channel) };
+  const liveStanding = latest && isPastMark(latest.value, marks) ? 'past' : 'other';
+  const percent = latest && percentBetween(latest.value, marks);
+  return {
+    device_id: channel.device_id,
+    channel_id: channel.id,
+    site_id: siteId,
+    area_id: null,
+    standing: isStale(channel, now) ? 'stale' : liveStanding,
+    marks,
+    value: latest && latest.value,
+    at: latest && toIso(latest.ts),
+    percent: percent && withoutNoise(percent),
+    due_at: null,
+    per_hour: null,
+    refilled_at: null,
+    checked_at: null,
+    trend: [],
+  };
+}
+
+/** Adds what the last week's readings tell. Nothing is forecast from a stale value. */
+export function withHistory(item: TodayItem, points: Point[], now: number): TodayItem {
+  const { marks, standing } = item;
+  const end = standing === 'stale' ? now : (points.at(-1)?.ts ?? now);
+  const step = ((marks.style === 'soil' ? 7 : 2) * DAY) / TREND_STEPS;
+  const trend = range(TREND_STEPS, -1, -1).map((stepsAgo) => {
+    const level = levelAt(points, end - stepsAgo * step);
+    return Number.isFinite(level) ? Math.round(level * 1000) / 1000 : null;
+  });
+  if (standing === 'stale') return { ...item, trend };
+
+  const outlook = forecast(points, marks);
+  const perHour = (marks.style === 'river' ? hourlyTrend(points) : undefined) ?? outlook.per_hour;
+  return {
+    ...item,
+    trend,
+    standing: standing === 'other' && outlook.due_at !== null ? 'due' : standing,
+    due_at: toIso(outlook.due_at),
+    per_hour: perHour && withoutNoise(perHour),
+    refilled_at: toIso(outlook.refilled_at),
+  };
+}
+
+/** Past the mark; stale; by due time; then the rest by how little is left, and by how fast they rise. */
+export function rankItems(items: TodayItem[]): TodayItem[] {
+  const ranked = items.map((item) => {
+    const { standing, value, marks, due_at: dueAt } = item;
+    const isMarked = marks.low !== null || marks.high !== null;
+    return {
+      item,
+      standing: STANDINGS.indexOf(standing),
+      due: standing === 'due' && dueAt ? Date.parse(dueAt) : 0,
+      left: (value === null ? null : percentLeft(value, marks)) ?? (isMarked ? 100 : Number.MAX_VALUE),
+      rise: item.per_hour ?? 0,
+    };
+  });
+  ranked.sort(
+    (a, b) =>
+      a.standing - b.standing ||
+      a.due - b.due ||
+      a.left - b.left ||
+      b.rise - a.rise ||
+      (a.item.channel_id < b.item.channel_id ? -1 : 1),
+  );
+  return ranked.map(({ item }) => item);
+}
+
+/** A probe with four depths is one place, shown by its most urgent depth. */
+export function onePerProbe(ranked: TodayItem[]): TodayItem[] {
+  return uniqBy(ranked, (item) => (item.marks.style === 'soil' ? item.device_id : item.channel_id));
+}
