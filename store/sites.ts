@@ -1,6 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
 import type { BodyInputOf } from '@/domain/call';
+import { changeList, isListChange, type ListChange } from '@/domain/patches';
 import * as calls from '@/domain/sites/calls';
 import { completeSite } from '@/domain/sites/defaults';
 import { shapeOf } from '@/domain/sites/geometry';
@@ -85,10 +86,11 @@ export async function removeArea({ id, name }: Area): Promise<void> {
   );
 }
 
-function projectMoves(projectId: string, siteIds: string[] | undefined): Edit[] {
-  if (!siteIds) return [];
-  const wanted = new Set(siteIds);
-  return [...replica.maps.sites.values()]
+function projectMoves(projectId: string, given: string[] | ListChange = {}): Edit[] {
+  const sites = [...replica.maps.sites.values()];
+  const present = sites.filter((site) => site.project_id === projectId).map(({ id }) => id);
+  const wanted = new Set(isListChange(given) ? changeList(present, given) : given);
+  return sites
     .filter((site) => wanted.has(site.id) !== (site.project_id === projectId))
     .slice(0, MOST_SIDE_EDITS)
     .map(({ id }) => ({ kind: 'sites', id, patch: { project_id: wanted.has(id) ? projectId : null } }));

@@ -17,6 +17,7 @@ import { repeatedKey, repeatedKeyMessage, withChannel } from '@/domain/devices/c
 import type { ChannelSpec } from '@/domain/devices/schemas';
 
 import { editDevices } from './edit';
+import { followMerge } from './followMerge';
 import { mergeChannels } from './merge';
 
 function editChannel(
@@ -62,6 +63,7 @@ export const channelRoutes: Route[] = [
   route(mergeChannel, ({ params, body, scope, write }) =>
     write(async (tx) => {
       await mergeChannels(tx, scope, params.id, body.into);
+      await followMerge(tx, { sourceId: params.id, targetId: body.into });
       return readChannel(tx.db, scope, body.into, tx.now);
     }),
   ),

@@ -9,6 +9,7 @@ import type { Db, Tx } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { checkCount } from '@/api/platform/quotas';
 import { found, owned, type Scope } from '@/api/platform/scope';
+import { changeList, isListChange, type ListChange } from '@/domain/patches';
 import { createProject, deleteProject, getProject, listProjects, updateProject } from '@/domain/sites/calls';
 import type { Project } from '@/domain/sites/schemas';
 
@@ -16,9 +17,10 @@ async function seenProject(db: Db, scope: Scope, id: string): Promise<Project> {
   return found((await loadProjects(db, scope, [id]))[0], 'project');
 }
 
-async function setSites(tx: Tx, scope: Scope, project: Project, siteIds: string[]): Promise<void> {
+async function setSites(tx: Tx, scope: Scope, project: Project, given: string[] | ListChange): Promise<void> {
   const rows = await tx.db.selectFrom('sites').select('id').where('project_id', '=', project.id).execute();
   const present = rows.map(({ id }) => id);
+  const siteIds = isListChange(given) ? changeList(present, given) : given;
   const [joining, leaving] = [difference(uniq(siteIds), present), difference(present, siteIds)];
   const seen = new Map((await loadSites(tx.db, scope, joining)).map((site) => [site.id, site]));
   for (const id of joining) owned(scope, seen.get(id), 'site', 'site_ids');

@@ -25,7 +25,7 @@ export function RuleEntry({ rule, showDevice }: { rule: MaybePending<WarnedRule>
     rule.notify.map((way) => WAY_INFO[way].label).join(', '),
     rule.escalation?.length && 'Escalates',
     rule.group_rule_id && 'From a group',
-    rule.pending && 'pending',
+    rule.pending,
   ];
   const warnings =
     rule.channel_id && !channel ? ['Its channel has been removed, so it watches nothing.'] : rule.warnings;

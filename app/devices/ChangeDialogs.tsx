@@ -21,6 +21,7 @@ import { TagsField } from './TagsField';
 /** Each dialog serves one device or many. */
 export interface ChangeProps {
   devices: DeviceProfile[];
+  onChanged?(): void;
   onClose(): void;
 }
 
@@ -31,6 +32,7 @@ export function nameOf(devices: DeviceProfile[]): string {
 function ChangeDialog({
   devices,
   changes,
+  onChanged,
   ...dialog
 }: ChangeProps & { changes: BulkChanges } & Omit<ComponentProps<typeof ConfirmDialog>, 'onConfirm'>): ReactNode {
   const dispatch = useAppDispatch();
@@ -44,6 +46,7 @@ function ChangeDialog({
         ? toastShown(`The change to ${nameOf(devices)} is pending.`, 'info')
         : toastShown(`${nameOf(devices)} changed.`),
     );
+    onChanged?.();
   }
   return <ConfirmDialog {...dialog} onConfirm={confirm} />;
 }

@@ -43,7 +43,8 @@ export function DeviceList(): ReactNode {
   const [archived, setArchived] = useState(false);
   const [selection, setSelection] = useState<ReadonlySet<string>>();
   const { listed, shown, archivedCount } = useShownDevices(search, order, archived);
-  const selected = useMemo(() => (selection ? listed.filter(({ id }) => selection.has(id)) : []), [listed, selection]);
+  // A change never reaches a device that the search hides.
+  const selected = useMemo(() => (selection ? shown.filter(({ id }) => selection.has(id)) : []), [shown, selection]);
 
   if (!loaded) return <EstatePlaceholder />;
   if (!archived && listed.length + archivedCount === 0) return <NoDevices />;

@@ -13,7 +13,7 @@ import { request } from '@/store/request';
 
 import { nameOf, type ChangeProps } from './ChangeDialogs';
 
-export function NewKeysDialog({ devices, onClose }: ChangeProps): ReactNode {
+export function NewKeysDialog({ devices, onChanged, onClose }: ChangeProps): ReactNode {
   const { sites } = useEstate('sites');
   const [rows, setRows] = useState<KeyRow[]>();
   const [saved, setSaved] = useState(false);
@@ -38,8 +38,9 @@ export function NewKeysDialog({ devices, onClose }: ChangeProps): ReactNode {
 
   function close(): void {
     if (issuing) return;
-    if (rows && !saved && !problem) setProblem('The keys are not saved yet. Close again to lose them.');
-    else onClose();
+    if (rows && !saved && !problem) return setProblem('The keys are not saved yet. Close again to lose them.');
+    if (rows) onChanged?.();
+    onClose();
   }
 
   const question = (
@@ -51,6 +52,7 @@ export function NewKeysDialog({ devices, onClose }: ChangeProps): ReactNode {
   return (
     <Dialog
       title={`New keys for ${nameOf(devices)}`}
+      shownOnce={!!rows}
       onClose={close}
       footer={rows ? saved && <Button fill label="Done" onPress={close} /> : question}
     >

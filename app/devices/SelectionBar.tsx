@@ -85,7 +85,7 @@ export function SelectionBar({ selected, allShownSelected, onToggleAll, onStop }
           })}
         />
       )}
-      {open && <open.Dialog devices={open.devices} onClose={() => setOpen(undefined)} />}
+      {open && <open.Dialog devices={open.devices} onChanged={onStop} onClose={() => setOpen(undefined)} />}
     </Row>
   );
 }

@@ -24,7 +24,7 @@ function RuleRow({ rule }: { rule: MaybePending<GroupRule> }): ReactNode {
   const detail = [
     describeTrigger(rule, watchedBy(rule), useUnits(), watchedBy(rule.only_while)),
     rule.enabled ? reach : 'turned off',
-    rule.pending && 'pending',
+    rule.pending,
   ];
   return (
     <ListRow

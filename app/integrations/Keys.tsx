@@ -28,6 +28,7 @@ function NewKeyDialog({ calls, onClose }: { calls: KeyCalls; onClose(): void }):
   return (
     <Dialog
       title={`Add ${calls.noun}`}
+      shownOnce={!!secret}
       onClose={onClose}
       footer={secret ? <Button fill label="Done" onPress={onClose} /> : undefined}
     >

@@ -17,6 +17,7 @@ import { AccessFields, memberFormSchema } from './AccessFields';
 export function InvitedDialog({ invited, onClose }: { invited: Invited; onClose(): void }): ReactNode {
   return (
     <Dialog
+      shownOnce
       title={invited.emailed ? 'Invitation sent' : 'Pass this link on'}
       onClose={onClose}
       footer={<Button fill label="Done" onPress={onClose} />}

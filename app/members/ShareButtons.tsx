@@ -26,6 +26,7 @@ function OfferDialog({ onClose }: { onClose(): void }): ReactNode {
   if (offer) {
     return (
       <Dialog
+        shownOnce
         title={`Share ${offer.site_name}`}
         onClose={onClose}
         footer={<Button fill label="Done" onPress={onClose} />}

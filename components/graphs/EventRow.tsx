@@ -21,7 +21,7 @@ export function EventRow({ event, deviceIds }: { event: MaybePending<Annotation>
     CATEGORIES[event.category].label,
     formatClock(event.start_ts, now) + (event.end_ts ? ` to ${formatClock(event.end_ts, now)}` : ''),
     event.scope === 'org' ? 'All sites' : place?.name,
-    event.pending && 'pending',
+    event.pending,
   ];
   return (
     <ListRow

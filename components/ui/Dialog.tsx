@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,16 +23,18 @@ export interface DialogProps {
   footer?: ReactNode;
   /** The content is a list that scrolls by itself, in a dialog of full height. */
   holdsList?: boolean;
+  /** What it holds cannot be shown again, so a stray tap outside does not close it. */
+  shownOnce?: boolean;
 }
 
 /** Open for as long as it is rendered: a sheet at the bottom of a phone, a card in the middle of a wide screen. */
-export function Dialog({ title, onClose, children, footer, holdsList }: DialogProps): ReactNode {
+export function Dialog({ title, onClose, children, footer, holdsList, shownOnce }: DialogProps): ReactNode {
   const palette = usePalette();
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const ground = { backgroundColor: palette.background, borderColor: palette.border, paddingBottom: wide ? 0 : bottom };
   return (
-    <DialogWindow title={title} centred={wide} onClose={onClose}>
+    <DialogWindow title={title} centred={wide} onClose={onClose} onTapOutside={shownOnce ? noop : onClose}>
       <View style={[styles.panel, wide && styles.card, holdsList && styles.tall, ground]}>
         <Row style={styles.header}>
           <Text role="heading" aria-level={2} variant="heading" style={styles.title}>

@@ -41,11 +41,12 @@ interface DialogWindowProps {
   title: string;
   centred: boolean;
   onClose(): void;
+  onTapOutside(): void;
   children: ReactNode;
 }
 
 /** Holds a dialog's panel over the dimmed app, and above the keyboard. */
-export function DialogWindow({ title, centred, onClose, children }: DialogWindowProps): ReactNode {
+export function DialogWindow({ title, centred, onClose, onTapOutside, children }: DialogWindowProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const layer = useLayer();
@@ -60,7 +61,7 @@ export function DialogWindow({ title, centred, onClose, children }: DialogWindow
       animationIn={centred ? 'fadeIn' : 'slideInUp'}
       animationInTiming={180}
       backdropOpacity={0.6}
-      onBackdropPress={onClose}
+      onBackdropPress={onTapOutside}
       onBackButtonPress={onClose}
       style={styles.modal}
     >

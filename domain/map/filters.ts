@@ -37,3 +37,15 @@ export function siteShownTest({ uses = [], project_ids: projectIds = [] }: MapFi
 export function filtersDevices({ statuses, types, group_ids }: MapFilters): boolean {
   return isFiltering({ statuses, types, group_ids });
 }
+
+type Known = Pick<ReadonlySet<string>, 'has'>;
+
+/** What the filters chose by and is now all deleted. Without it they would let every device through. */
+export function deletedChoice(
+  filters: MapFilters,
+  estate: { groups: Known; projects: Known },
+): 'group' | 'project' | null {
+  const allGone = (ids: string[] = [], known: Known): boolean => ids.length > 0 && !ids.some((id) => known.has(id));
+  if (allGone(filters.group_ids, estate.groups)) return 'group';
+  return allGone(filters.project_ids, estate.projects) ? 'project' : null;
+}

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { defineCall } from '../call';
 import { idField, idListField, pageOf, pageQuery, textField } from '../fields';
+import { patchOf } from '../patches';
 import { hectaresOf } from './geometry';
 import { activitySchema, areaSchema, boundarySchema, projectSchema, siteSchema } from './schemas';
 
@@ -45,7 +46,8 @@ export const updateSite = defineCall({
 export const deleteSite = defineCall({
   method: 'DELETE',
   path: '/sites/:id',
-  summary: 'Delete a site with its areas and shares. If it has devices, name a site to move them to',
+  summary:
+    'Delete a site with its areas and shares. If it has devices, name a site to move them to, with its layers and its place in groups',
   access: 'admin',
   query: z.object({ move_devices_to: idField.optional() }),
 });
@@ -137,9 +139,9 @@ export const getProject = defineCall({
 export const updateProject = defineCall({
   method: 'PATCH',
   path: '/projects/:id',
-  summary: 'Rename a project, or replace its list of sites',
+  summary: 'Rename a project, or change its list of sites',
   access: 'admin',
-  body: createProject.body.omit({ id: true }).partial(),
+  body: patchOf(createProject.body.omit({ id: true })),
   response: projectSchema,
 });
 

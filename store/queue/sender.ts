@@ -7,6 +7,7 @@ import { newId } from '../ids';
 import { persistor, store } from '../index';
 import { refreshTopics } from '../request';
 import { selectOwner, selectPendingWrites } from '../selectors';
+import { toastShown } from '../toasts';
 import { nextToSend } from './order';
 import { writeFailed, writeQueued, writeRefused, writesRemoved, type QueuedWrite } from './slice';
 import { isSaved } from './storage';
@@ -129,7 +130,11 @@ export async function submit<C extends Call>(
     void sendQueue();
   });
   waiting.delete(id);
-  if (reply === 'later') return { pending: true };
+  if (reply === 'later') {
+    // A site or a device leaves the map at once, which would look as if the server had deleted it.
+    if (call.method === 'DELETE') store.dispatch(toastShown(`Pending until it reaches the server: ${label}.`, 'info'));
+    return { pending: true };
+  }
   if ('failure' in reply) throw new CallError(reply.failure);
   return { pending: false, data: reply.data as ResponseOf<C> };
 }

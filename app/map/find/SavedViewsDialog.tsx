@@ -8,10 +8,11 @@ import { Card, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/States';
 import { MAX_PAGE_SIZE } from '@/domain/fields';
-import { isFiltering } from '@/domain/map/filters';
+import { deletedChoice, isFiltering } from '@/domain/map/filters';
 import { listViews, type SavedView } from '@/domain/map/views';
 import { QUANTITIES } from '@/domain/measures/quantities';
 import { sortByName } from '@/domain/search';
+import { useEstate } from '@/hooks/useEstate';
 import { useRead } from '@/hooks/useRead';
 import { useMembership, useUser } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
@@ -29,6 +30,17 @@ function describe({ shared, filters, quantity, pending }: MaybePending<SavedView
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+function ViewRow({ view, onPress }: { view: MaybePending<SavedView>; onPress(): void }): ReactNode {
+  const estate = useEstate('groups', 'projects');
+  const deleted = estate.loaded && deletedChoice(view.filters, estate);
+  const row = { title: view.name, trailing: null, style: styles.fill };
+  if (deleted)
+    return <ListRow {...row} icon="bookmark-off" detail={`Its ${deleted} was deleted, so it has nothing to show`} />;
+  return (
+    <ListRow {...row} icon={view.shared ? 'account-multiple' : 'bookmark'} detail={describe(view)} onPress={onPress} />
+  );
 }
 
 export function SavedViewsDialog({ onOpen, onClose }: { onOpen(view: SavedView): void; onClose(): void }): ReactNode {
@@ -51,14 +63,7 @@ export function SavedViewsDialog({ onOpen, onClose }: { onOpen(view: SavedView):
         <Card flush>
           {views.map((view) => (
             <Row key={view.id} gap="none">
-              <ListRow
-                title={view.name}
-                detail={describe(view)}
-                icon={view.shared ? 'account-multiple' : 'bookmark'}
-                trailing={null}
-                onPress={() => onOpen(view)}
-                style={styles.fill}
-              />
+              <ViewRow view={view} onPress={() => onOpen(view)} />
               {mayChange(view) && (
                 <IconButton
                   icon="pencil"

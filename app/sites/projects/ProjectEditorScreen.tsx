@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { FormMultiSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MissingScreen } from '@/components/ReadView';
+import { changesBetween } from '@/domain/patches';
 import { createProject } from '@/domain/sites/calls';
 import type { Project } from '@/domain/sites/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -10,7 +11,6 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useEstate, useListing } from '@/hooks/useEstate';
 import { addProject, changeProject } from '@/store/sites';
 
-import { changedFields } from '../shared/changedFields';
 import { useShowAdded } from '../shared/opening';
 
 function ProjectForm({ project }: { project: Project | undefined }): ReactNode {
@@ -34,7 +34,7 @@ function ProjectForm({ project }: { project: Project | undefined }): ReactNode {
   }));
   const form = useAppForm(createProject.body, start, async (values) => {
     if (!project) return showAdded(await addProject(values));
-    await changeProject(project, changedFields(start, values));
+    await changeProject(project, changesBetween(start, values));
     navigation.goBack();
   });
   return (
