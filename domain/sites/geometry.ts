@@ -1,10 +1,10 @@
 import { area as squareMetresOf } from '@turf/area';
 import { bbox } from '@turf/bbox';
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { circle as circleAround } from '@turf/circle';
 import { round, sortBy, sumBy } from 'es-toolkit';
 
 import type { Position } from '../devices/view';
+import { isWithin } from './containment';
 import type { Area, Boundary, Circle } from './schemas';
 import { forEachCrossing, spansInside, stripsOver, type Ring } from './strips';
 
@@ -100,7 +100,7 @@ export function areaFinder<Item extends Outline>(
         lat >= box[1] &&
         lat <= box[3] &&
         (accepts?.(area) ?? true) &&
-        booleanPointInPolygon([lon, lat], area.geometry),
+        isWithin(area.geometry, { lat, lon }),
     )?.area;
 }
 
