@@ -1,5 +1,7 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 
+import { once } from 'es-toolkit';
+
 import { tooLarge, unauthorized } from '@/api/platform/http/errors';
 import { bearerToken, sendError, sendJson } from '@/api/platform/http/replies';
 import { MAX_JSON_BYTES } from '@/api/platform/http/router';
@@ -12,6 +14,8 @@ import type { DecodedMessage } from '@/domain/readings/decode';
 
 import { ingestStatus, REFUSALS, submitOrThrow } from './http';
 import type { Intake } from './intake';
+
+const LONG_MESSAGE_BYTES = 64 * 1024;
 
 interface DeviceEndpoint {
   method: string;
@@ -87,9 +91,13 @@ export function withDeviceEndpoints(intake: Intake, { log, now }: Services, othe
     try {
       const key = endpoint.keyIn(request);
       if (!key) throw unauthorized(`Send the device key ${endpoint.whereTheKeyGoes}.`);
-      if (intake.isFull()) throw REFUSALS.overloaded;
-      const message = endpoint.decode(await endpoint.read(request), now());
-      endpoint.answer(response, await submitOrThrow(intake, { sender: { keyHash: hashSecret(key) }, message }));
+      const sender = { keyHash: hashSecret(key) };
+      if (!intake.hasRoomFor(sender, Number(request.headers['content-length'] ?? 0))) throw REFUSALS.overloaded;
+      const text = await endpoint.read(request);
+      const arrivedAt = now();
+      const decode = (): DecodedMessage => endpoint.decode(text, arrivedAt);
+      const message = text.length > LONG_MESSAGE_BYTES ? { bytes: text.length, decode: once(decode) } : decode();
+      endpoint.answer(response, await submitOrThrow(intake, { sender, message }));
     } catch (error) {
       sendError(response, error, log);
     }

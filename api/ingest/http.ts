@@ -1,8 +1,7 @@
 import { forbidden, invalid, unauthorized, unavailable, type ApiError } from '@/api/platform/http/errors';
 import type { IngestResult } from '@/domain/readings/calls';
 
-import type { Delivery } from './identify';
-import type { Intake, Refusal } from './intake';
+import { decoded, type Intake, type Refusal, type Submission } from './intake';
 
 export const REFUSALS: Record<Refusal, ApiError> = {
   unknown_key: unauthorized('This device key is not known. It may have been replaced by a new one.'),
@@ -17,10 +16,10 @@ export function ingestStatus({ accepted, duplicates, rejected }: IngestResult): 
 }
 
 /** A message that cannot be read is submitted too, so that Last message shows it. */
-export async function submitOrThrow(intake: Intake, delivery: Delivery): Promise<IngestResult> {
-  const outcome = await intake.submit(delivery);
+export async function submitOrThrow(intake: Intake, submission: Submission): Promise<IngestResult> {
+  const outcome = await intake.submit(submission);
   if (typeof outcome === 'string') throw REFUSALS[outcome];
-  const { fault } = delivery.message;
+  const { fault } = decoded(submission);
   if (fault) throw invalid(fault.field, fault.message);
   return outcome;
 }

@@ -12,27 +12,25 @@ import type { IngestResult } from '@/domain/readings/calls';
 import { provideChannels } from './channels';
 import { isRepeatedFrame, validateReadings } from './checks';
 import { identify, type Arrival, type Delivery } from './identify';
+import { postponeCostly, Postponed } from './parts';
 
 /*
  * The path of a reading. Each way in decodes its message (domain/messages/) and submits it to the intake, which brings
  * here all the messages that share one commit. Nothing from here on knows how a message came.
  */
 
-export type Outcome = IngestResult | 'unknown_key' | 'archived';
+export type Outcome = IngestResult | Postponed | 'unknown_key' | 'archived';
 
 /** Answers each delivery, in order. */
 export async function ingest(tx: Tx, deliveries: Delivery[]): Promise<Outcome[]> {
   // Identify
-  const arrivals = await identify(tx, deliveries);
-  await provideChannels(
-    tx,
-    arrivals.filter((arrival) => typeof arrival !== 'string'),
-  );
+  const arrivals = postponeCostly(await identify(tx, deliveries));
+  await provideChannels(tx, arrivals.filter(isTaken));
 
   const outcomes: Outcome[] = [];
   const lastMessages = new Map<DeviceMonitor, Receipt>();
   for (const arrival of arrivals) {
-    if (typeof arrival === 'string') {
+    if (!isTaken(arrival)) {
       outcomes.push(arrival);
       continue;
     }
@@ -46,6 +44,10 @@ export async function ingest(tx: Tx, deliveries: Delivery[]): Promise<Outcome[]>
   await recordLastMessages(tx, lastMessages);
   await saveMonitors(tx, [...lastMessages.keys()]);
   return outcomes;
+}
+
+function isTaken(arrival: Arrival | Postponed | string): arrival is Arrival {
+  return typeof arrival !== 'string' && !(arrival instanceof Postponed);
 }
 
 async function receive(tx: Tx, arrival: Arrival): Promise<IngestResult> {

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
+import { joinFlappingAlerts } from './flapping';
 import {
   channelFreshFor,
   freshUntil,
@@ -144,4 +145,5 @@ export function observe(monitor: Monitor, readings: Reading[], now: number, rate
     if (breached.length > 0) for (const rule of breached.splice(0)) openIfDue(monitor, rule, ts);
     if (tracked) followPosition(monitor);
   }
+  joinFlappingAlerts(monitor);
 }

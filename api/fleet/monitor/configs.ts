@@ -38,6 +38,11 @@ export async function findKeyHolders(db: Db, keyHashes: string[]): Promise<Map<s
   return holders;
 }
 
+/** The organisation of a device, by its id or its key's hash, if this process has heard from it. */
+export function cachedOrgOf(idOrKeyHash: string): string | undefined {
+  return cache.peek(deviceIdsByKey.get(idOrKeyHash) ?? idOrKeyHash)?.org_id;
+}
+
 /** The configurations of locked devices, in the order given. Only those whose stamp has changed are read. */
 export async function configsOf(
   db: Db,
