@@ -43,6 +43,7 @@ export function screenParameters(things: Record<Kind, { id: string }>): ScreenPa
     ProjectDetail: { id: project.id },
     DeviceDetail: { id: device.id },
     DeviceKey: { id: device.id },
+    MatchFields: { id: device.id },
     DeviceEditor: { id: device.id },
     RuleEditor: { deviceId: device.id },
     Dashboard: { id: dashboard.id },

@@ -17,11 +17,12 @@ interface ChannelEdit {
 
 type Target = Required<Pick<NewRule, 'slot' | 'condition' | 'threshold' | 'clear_threshold' | 'only_while'>>;
 
-/** A merged channel's readings keep their numbers, and so do its rules: for them, only the slot changes. */
+/** A merged channel's rules go to its heir, in whose unit its readings then are. */
 function changeOf(slot: number, { before, after, heirSlot }: ChannelEdit): [ChannelSpec, ChannelSpec] | undefined {
   const [old, current] = [before, after].map(({ channels }) => channels.find((channel) => channel.slot === slot));
   if (old && current) return [old, current];
-  return old && heirSlot !== undefined ? [old, { ...old, slot: heirSlot }] : undefined;
+  const heir = after.channels.find((channel) => channel.slot === heirSlot);
+  return old && heir && [old, { ...heir, quantity: heir.quantity ?? old.quantity }];
 }
 
 /** Undefined when a channel that the rule needs is gone. */

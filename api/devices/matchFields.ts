@@ -4,7 +4,6 @@ import { hasHistory } from '@/api/fleet/monitor/history';
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import { requireOwned } from '@/api/fleet/store';
 import type { Tx } from '@/api/platform/database/types';
-import { invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import type { Scope } from '@/api/platform/scope';
 import { adaptedTo } from '@/domain/devices/arrivals';
@@ -26,16 +25,11 @@ async function applyAnswer(tx: Tx, scope: Scope, id: string, answer: Answer): Pr
     await editDevices(tx, scope, [id], () => ({ channels: withChannel(channels, channel.slot, { not_sent: true }) }));
   if (!field) return;
 
-  const adapted = adaptedTo(channel, field);
-  if (
-    (adapted.unit !== channel.unit || adapted.kind !== channel.kind) &&
-    (await hasHistory(tx.db, monitor, channel.slot))
-  )
-    throw invalid(
-      'answers',
-      `${channel.label} holds imported readings, whose unit or kind is not that of ${field.key}`,
-    );
-  await editDevices(tx, scope, [id], () => ({ channels: withChannel(channels, channel.slot, adapted) }));
+  // Imported history fixes the channel's unit, and the merge then converts the field to it.
+  if (!(await hasHistory(tx.db, monitor, channel.slot)))
+    await editDevices(tx, scope, [id], () => ({
+      channels: withChannel(channels, channel.slot, adaptedTo(channel, field)),
+    }));
   await mergeChannels(tx, scope, channelIdOf(id, field.slot), channelIdOf(id, channel.slot));
 }
 

@@ -11,6 +11,7 @@ import { purgeReadings } from '@/api/readings/purge';
 import { readPoints } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import { replaceRange } from '@/api/readings/write';
+import { inChannelsUnit } from '@/domain/devices/aliases';
 import { splitChannelId } from '@/domain/devices/channelId';
 import { keysOf, mergeChanges } from '@/domain/devices/channels';
 import type { ChannelSpec } from '@/domain/devices/schemas';
@@ -24,7 +25,7 @@ const READINGS_PER_WRITE = 10_000;
 const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
 
 interface Merge {
-  source: SeriesRef;
+  source: SeriesRef & { unit?: string };
   /** The key finds the target again should that be merged into a third channel meanwhile. */
   target: Pick<ChannelSpec, 'slot' | 'key'>;
 }
@@ -33,9 +34,18 @@ interface Merge {
  * Moves the source's newest readings, as if they had been sent to the target: its own reading wins at the same
  * instant, and a failed probe's code is not taken for a measurement. Returns whether any remain.
  */
-async function moveReadings(tx: Tx, monitor: DeviceMonitor, source: SeriesRef, target: ChannelSpec): Promise<boolean> {
+async function moveReadings(
+  tx: Tx,
+  monitor: DeviceMonitor,
+  source: Merge['source'],
+  target: ChannelSpec,
+): Promise<boolean> {
   const newest = await readPoints(tx.db, source, ALL_TIME, READINGS_PER_WRITE, 'last');
-  const readings = newest.map(({ ts, value }) => ({ slot: target.slot, ts, value }));
+  const readings = newest.map(({ ts, value }) => ({
+    slot: target.slot,
+    ts,
+    value: inChannelsUnit(value, source.unit, target),
+  }));
   const moved = await withoutDuplicates(tx, monitor, validate(monitor.config.channels, readings).valid);
   // Rules see only the latest: a frost that holds now opens an alert, and one that is over wakes nobody.
   const latest = moved.slice(-1);
@@ -65,8 +75,10 @@ export async function mergeChannels(tx: Tx, scope: Scope, sourceId: string, targ
       'channel',
       'into',
     );
+    if (source.kind === 'counter' && target.kind === 'amount')
+      throw invalid('into', `${source.key} is a running total, but ${target.label} holds amounts that add up`);
     const merge: Merge = {
-      source: { device_id: id, device_no: no, slot: source.slot },
+      source: { device_id: id, device_no: no, slot: source.slot, unit: source.unit },
       target: { slot: target.slot, key: source.key },
     };
     if (await moveReadings(tx, monitor, merge.source, target))

@@ -19,6 +19,7 @@ import { DeviceActions } from './DeviceActions';
 import { DeviceFacts } from './DeviceFacts';
 import { DeviceStanding } from './DeviceStanding';
 import { LastMessagePanel } from './LastMessagePanel';
+import { MatchFieldsNotice } from './MatchFieldsNotice';
 import { useMayManage } from './useMayManage';
 
 export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDetail'>): ReactNode {
@@ -35,6 +36,7 @@ export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDet
   const present = (
     <>
       <DeviceStanding device={device} site={site} />
+      <MatchFieldsNotice device={device} />
       {alerts.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}

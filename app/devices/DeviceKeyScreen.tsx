@@ -18,8 +18,8 @@ import { forgetKey, heldKey } from '@/store/deviceKeys';
 import { NewKeyDialog } from './DeviceDialogs';
 import { LastMessagePanel } from './LastMessagePanel';
 import { MatchFieldsNotice } from './MatchFieldsNotice';
-import { Snippets } from './Snippets';
 import { useMayManage } from './useMayManage';
+import { WaysToConnect } from './WaysToConnect';
 
 /** Only what comes after the screen opened counts: an earlier reading says nothing of a new key. */
 function Arrival({ device }: { device: DeviceProfile }): ReactNode {
@@ -77,7 +77,7 @@ export function DeviceKeyScreen({ navigation, route }: ScreenProps<'DeviceKey'>)
       <Arrival key={key} device={device} />
       <MatchFieldsNotice device={device} />
       <LastMessagePanel device={device} />
-      <Snippets device={device} deviceKey={key ?? 'DEVICE_KEY'} />
+      <WaysToConnect device={device} deviceKey={key ?? 'DEVICE_KEY'} />
       {renewing && (
         <NewKeyDialog device={device} onIssued={() => setKey(heldKey(id))} onClose={() => setRenewing(false)} />
       )}

@@ -6,41 +6,24 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/Layout';
 import { ListRow, SectionHeader } from '@/components/ui/ListRow';
 import { Select } from '@/components/ui/Select';
-import { Notice } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { formatClock } from '@/domain/clockText';
 import { getLastMessage } from '@/domain/devices/calls';
 import { isUndescribed } from '@/domain/devices/channels';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
-import { countOf } from '@/domain/measures/format';
-import type { LastMessage } from '@/domain/readings/calls';
+import { latestOf } from '@/domain/devices/view';
 import { MINUTE, SECOND } from '@/domain/time';
+import { useEntity } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
 import { pointKeyAt } from '@/store/devices';
 
+import { MessageOutcome } from './MessageOutcome';
 import { useMayManage } from './useMayManage';
 
 /** Asked for again and again, because a message that cannot be read changes nothing that the live socket carries. */
 const ASK_EVERY = 5 * SECOND;
-
-function Outcome({ message }: { message: LastMessage }): ReactNode {
-  const { accepted, duplicates, rejected, rejected_count: rejectedCount } = message;
-  const counts = [
-    `${countOf(accepted, 'reading')} stored`,
-    duplicates > 0 && `${countOf(duplicates, 'duplicate')} ignored`,
-    rejectedCount > 0 && `${rejectedCount} rejected`,
-  ];
-  return (
-    <Card gap="s">
-      <Text variant="small">{counts.filter(Boolean).join(' · ')}</Text>
-      {rejected.map(({ index, channel, reason }) => (
-        <Notice key={index} tone="warning" text={channel ? `${channel}: ${reason}` : reason} />
-      ))}
-    </Card>
-  );
-}
+const FEW_KEYS = 3;
 
 function PointKeyDialog({
   device,
@@ -65,7 +48,12 @@ function PointKeyDialog({
     >
       <Select
         label="Channel"
-        hint={target?.unit && `Its values are taken to be in ${target.unit}.`}
+        hint={
+          target?.unit &&
+          (source.unit
+            ? `Values in ${source.unit} are stored in ${target.unit}.`
+            : `Its values are taken to be in ${target.unit}.`)
+        }
         options={others.map((channel) => ({ value: channel.slot, label: channel.label, detail: channel.unit }))}
         value={slot}
         onChange={setSlot}
@@ -74,9 +62,18 @@ function PointKeyDialog({
   );
 }
 
-function UnknownKeys({ device }: { device: DeviceProfile }): ReactNode {
+/** Keys that may be another name for a channel. A maker's many fields are offered only once a channel is silent. */
+function UnknownKeys({ device, now }: { device: DeviceProfile; now: number }): ReactNode {
   const [source, setSource] = useState<ChannelSpec>();
-  const unknown = device.channels.filter(isUndescribed);
+  const state = useEntity('states', device.id);
+  const silent = device.channels.filter(
+    (channel) => !channel.from_device && state && latestOf(device, state, channel, now)?.stale,
+  );
+  const successors = device.channels.filter(
+    ({ from_device, quantity }) => from_device && quantity && silent.some((channel) => channel.quantity === quantity),
+  );
+  const undescribed = device.channels.filter(isUndescribed);
+  const unknown = [...successors, ...(silent.length > 0 || undescribed.length <= FEW_KEYS ? undescribed : [])];
   return (
     <>
       {unknown.length > 0 && unknown.length < device.channels.length && (
@@ -113,10 +110,10 @@ export function LastMessagePanel({ device }: { device: DeviceProfile }): ReactNo
         <>
           <SectionHeader title="Last message" detail={formatClock(message.at, now)} />
           <AsOf read={read} />
-          <Outcome message={message} />
+          <MessageOutcome message={message} />
         </>
       )}
-      {mayManage && <UnknownKeys device={device} />}
+      {mayManage && <UnknownKeys device={device} now={now} />}
     </>
   );
 }

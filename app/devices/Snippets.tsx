@@ -4,24 +4,27 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { CopyButton } from '@/components/CopyButton';
 import { Segmented } from '@/components/ui/Choices';
 import { Card } from '@/components/ui/Layout';
-import { SectionHeader } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { FONT_SIZE } from '@/constants/theme';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { SNIPPETS, type SnippetName } from '@/domain/devices/snippets';
-import { useServerAddress } from '@/hooks/useServerAddress';
 
 const OPTIONS = Object.keys(SNIPPETS).map((name) => ({ value: name as SnippetName, label: name }));
 
-export function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceKey: string }): ReactNode {
+export function Snippets({
+  device,
+  deviceKey,
+  serverUrl,
+}: {
+  device: DeviceProfile;
+  deviceKey: string;
+  serverUrl: string;
+}): ReactNode {
   const [name, setName] = useState<SnippetName>('curl');
-  const { serverUrl, isLocal } = useServerAddress();
   const code = SNIPPETS[name]({ serverUrl, key: deviceKey, device });
   const counters = device.channels.flatMap(({ kind, key }) => (kind === 'counter' ? key : []));
   return (
     <>
-      <SectionHeader title="Send a reading" />
       <Segmented<SnippetName> label="Language" options={OPTIONS} value={name} onChange={setName} />
       <Card>
         <CopyButton label="Copy code" value={code} />
@@ -36,9 +39,6 @@ export function Snippets({ device, deviceKey }: { device: DeviceProfile; deviceK
             ` Send the meter’s own count as ${counters.join(' and ')}: a made-up one would spoil its totals.`}
         </Text>
       </Card>
-      {isLocal && (
-        <Notice text="This address works only on the server's own computer. For devices elsewhere, start Lapwing with LAPWING_HOST and LAPWING_PUBLIC_URL set." />
-      )}
     </>
   );
 }

@@ -4,12 +4,13 @@ import { formatInterval, formatNumber, formatValue, withThousands, withUnit } fr
 import type { Measure } from '../measures/quantities';
 import type { UnitSystem } from '../measures/units';
 import { inBreach } from '../monitor/progress';
+import { judgesRise } from '../monitor/rises';
 import { describeSchedule } from './schedule';
 import type { Alert, LevelTest, Trigger } from './schemas';
 import { thresholdScale } from './thresholds';
 
 /** What a rule watches: a channel, or for a group's rule a quantity. */
-export type Watched = Measure & { label: string; key?: string };
+export type Watched = Measure & { label: string; key?: string } & Pick<ChannelSpec, 'rules_judge_rise'>;
 
 type Test = Pick<Trigger, 'condition' | 'threshold'>;
 
@@ -48,6 +49,11 @@ function describeTest(test: Test, measure: Measure | undefined, units: UnitSyste
 
 type Described = Omit<Trigger, 'name' | 'severity'> & { only_while?: LevelTest | null };
 
+function judgedBy({ condition }: Test, watched: Watched | undefined): Watched | undefined {
+  if (!watched || !judgesRise(watched) || condition === 'rate_change') return watched;
+  return { ...watched, label: `The rise in ${midSentence(watchedLabel(watched))}` };
+}
+
 function describeClause(test: Test, watched: Watched | undefined, units: UnitSystem): string {
   const subject = watchedLabel(watched) === 'Running' ? 'The device' : watchedLabel(watched);
   return `${subject} is ${describeTest(test, watched, units)}`;
@@ -65,7 +71,7 @@ export function describeTrigger(
     trigger.condition === 'offline'
       ? ['The device stops reporting']
       : [
-          describeClause(trigger, watched, units),
+          describeClause(trigger, judgedBy(trigger, watched), units),
           duration > 0 && `for ${formatInterval(duration)}`,
           onlyWhile && `while ${midSentence(describeClause(onlyWhile, other, units))}`,
         ];

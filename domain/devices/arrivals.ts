@@ -73,6 +73,11 @@ export function isUnnamed({ key, label, quantity }: ChannelSpec): boolean {
   return label === key && quantity === null;
 }
 
+/** Whether a channel that has no readings may take a field of another name. */
+export function isAwaitingField(channel: ChannelSpec): boolean {
+  return !channel.from_device && !isUnnamed(channel) && channel.aliases.length === 0;
+}
+
 function measuresTheSame(channel: ChannelSpec, other: ChannelInput): boolean {
   return channel.quantity
     ? channel.quantity === other.quantity
@@ -115,7 +120,7 @@ export function channelsAfterArrival(
       };
       return isEqual(described, channel) ? channel : { ...described, from_device: true };
     }
-    if (hasReadings(channel) || channel.from_device || channel.aliases.length > 0) return channel;
+    if (hasReadings(channel) || !isAwaitingField(channel)) return channel;
     if (own)
       return own.isUnitGuessed || !own.quantity || own.quantity !== channel.quantity
         ? channel

@@ -4,6 +4,7 @@ import { audienceSchema } from '../alerts/schemas';
 import { defineCall } from '../call';
 import { idField, idListField, nameField, pageOf, pageQuery, textField } from '../fields';
 import { sharedMarksSchema } from '../marks/setting';
+import { messageDetailSchema } from '../messages/calls';
 import { lastMessageSchema } from '../readings/calls';
 import { channelListSchema } from './channels';
 import { deviceProfileSchema, deviceSchema, MAX_CHANNELS, tagsField } from './schemas';
@@ -119,7 +120,7 @@ export const getLastMessage = defineCall({
   path: '/devices/:id/last-message',
   summary: 'Read what became of the last message from a device',
   access: 'viewer',
-  response: z.object({ last_message: lastMessageSchema.nullable() }),
+  response: z.object({ last_message: lastMessageSchema.extend(messageDetailSchema.shape).nullable() }),
 });
 
 const TEMPLATES = { path: '/device-templates', access: 'admin', topics: ['templates'] } as const;

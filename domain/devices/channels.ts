@@ -79,7 +79,11 @@ export function mergeChanges(
   target: ChannelSpec,
 ): { channels: ChannelSpec[]; remove_slots: number[] } {
   const aliases = [...target.aliases, ...keysOf(source)];
-  return { channels: withChannel(channels, target.slot, { aliases }), remove_slots: [source.slot] };
+  const ownUnits =
+    source.unit && source.unit !== target.unit ? keysOf(source).map((key) => [key, source.unit] as const) : [];
+  const units = { ...target.alias_units, ...Object.fromEntries(ownUnits), ...source.alias_units };
+  const fields = { aliases, alias_units: Object.keys(units).length === 0 ? null : units };
+  return { channels: withChannel(channels, target.slot, fields), remove_slots: [source.slot] };
 }
 
 export function withChannel(channels: ChannelSpec[], slot: number, fields: Partial<ChannelDraft>): ChannelSpec[] {

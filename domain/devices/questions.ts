@@ -4,7 +4,7 @@ import { defineCall } from '../call';
 import { idField } from '../fields';
 import { QUANTITIES } from '../measures/quantities';
 import { findUnit } from '../measures/units';
-import { adaptedTo, isHousekeeping, isUnnamed } from './arrivals';
+import { adaptedTo, isAwaitingField, isHousekeeping, isUnnamed } from './arrivals';
 import { keysOf, withChannel } from './channels';
 import { channelSpecSchema, MAX_CHANNELS, type ChannelSpec } from './schemas';
 
@@ -51,9 +51,7 @@ function couldFeed(field: ChannelSpec, channel: ChannelSpec): boolean {
 
 /** `times` are those of the channels' newest readings, by slot. Fields of the channel's own quantity come first. */
 export function openQuestions(channels: ChannelSpec[], times: (number | null)[]): Question[] {
-  const waiting = channels.filter(
-    (channel) => !times[channel.slot] && !cameFromDevice(channel) && !channel.not_sent && channel.aliases.length === 0,
-  );
+  const waiting = channels.filter((channel) => !times[channel.slot] && isAwaitingField(channel) && !channel.not_sent);
   if (waiting.length === 0) return [];
   const fields = channels.filter((channel) => times[channel.slot] && cameFromDevice(channel));
   return waiting.flatMap((channel) => {

@@ -41,6 +41,11 @@ export const channelExtrasSchema = z.object({
     .nullish()
     .describe("A counter's faster rise is flagged and not counted, in the channel's unit"),
   rules_judge_rise: z.boolean().nullish().describe("Rules judge a counter's rise within one interval, not its total"),
+  alias_units: z
+    .record(textField(MAX_CHANNEL_KEY_LENGTH), textField(20))
+    .refine((units) => Object.keys(units).length <= MAX_ALIASES, `Give at most ${MAX_ALIASES}`)
+    .nullish()
+    .describe('The unit of each alias that is sent in another one, and converted'),
   from_device: z.boolean().nullish().describe('A message made or described it'),
   not_sent: z.boolean().nullish().describe('An admin has said that none of the fields that arrived is this channel'),
   part_of: channelIdField.nullish().describe('The meter that counts this water or energy too'),

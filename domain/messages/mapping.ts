@@ -1,6 +1,6 @@
+import { aliasUnit, inChannelsUnit } from '../devices/aliases';
 import { keysOf } from '../devices/channels';
 import { MAX_CHANNELS, type ChannelSpec } from '../devices/schemas';
-import { convertValue, recogniseUnit } from '../measures/units';
 import { FUTURE_ALLOWANCE, type Reading } from '../monitor/readings';
 import type { Rejection } from '../readings/calls';
 import type { DecodedMessage, DecodedReading } from '../readings/decode';
@@ -34,12 +34,6 @@ export function readingsFor(channels: ChannelSpec[], { readings, onRequest }: De
   return routed.concat(onRequest.filter(({ key }) => byKey.has(key)));
 }
 
-function inChannelsUnit({ value, unit }: DecodedReading, channel: ChannelSpec): number {
-  if (!unit || unit === channel.unit) return value;
-  const dimension = recogniseUnit(unit)?.dimension;
-  return (dimension && convertValue(value, dimension, unit, channel.unit)) ?? value;
-}
-
 /** Gives each reading its channel and its time. `newestTimes` are those of the channels' newest readings, by slot. */
 export function mapToChannels(
   channels: ChannelSpec[],
@@ -69,7 +63,7 @@ export function mapToChannels(
       mapped.push({
         slot: channel.slot,
         ts: ts ?? stamp(channel.slot),
-        value: inChannelsUnit(reading, channel),
+        value: inChannelsUnit(reading.value, reading.unit ?? aliasUnit(channel, key), channel),
         index,
         key,
       });

@@ -1,9 +1,10 @@
+import { backfill } from '@/api/ingest/backfill';
 import { Client } from '@/dev/client';
 import { consoleSetup } from '@/domain/devices/consoles';
 import { openQuestions } from '@/domain/devices/questions';
 import { MINUTE } from '@/domain/time';
 
-import { alertsOf, statusOf } from '../support/alerts';
+import { addRule, alertsOf, statusOf } from '../support/alerts';
 import { newAdmin } from '../support/people';
 import { startTestServer } from '../support/server';
 import { addDevice, shareSite } from '../support/things';
@@ -167,4 +168,35 @@ test("a rule on an amount judges a counter's rise within one interval, and not i
   }
   expect(statuses.indexOf('warning')).toBe(7);
   expect(await alertsOf(admin, device)).toMatchObject([{ name: 'Heavy rain', value: 11.8, state: 'resolved' }]);
+});
+
+test('a field pointed at a channel of another unit is converted, with its history and its rules', async () => {
+  const device = await fromTemplate('weather_station');
+  await device.report({ air_temperature: 20, rain: 0 });
+  await server.advance(MINUTE);
+  await post(device, { tempf: 50, yearlyrainin: 9 });
+  const { air_temperature: air, tempf, rain, yearlyrainin } = await channelsOf(device);
+  const heat = await addRule(admin, device, { channel_id: tempf.id, condition: 'above', threshold: 95 });
+  expect(await admin.post(`/channels/${tempf.id}/merge`, { into: air.id })).toMatchObject({
+    unit: '°C',
+    last_value: 10,
+  });
+  expect((await admin.get(`/rules/${heat.id}`)).threshold).toBe(35);
+  await post(device, { tempf: 32 });
+  expect(await alertsOf(admin, device)).toMatchObject([{ name: 'Frost risk', value: 0 }]);
+  expect((await admin.send('POST', `/channels/${yearlyrainin.id}/merge`, { into: rain.id })).status).toBe(400);
+});
+
+test('a channel that holds imported history keeps its unit', async () => {
+  const device = await fromTemplate('weather_station');
+  await server.services.database.write((tx) =>
+    backfill(tx, device.id, [{ slot: 0, ts: server.now() - MINUTE, value: 9 }]),
+  );
+  await post(device, { tempf: 50 });
+  expect(await channelsOf(device)).toMatchObject({ air_temperature: { unit: '°C' }, tempf: { last_value: 50 } });
+  await admin.post('/devices/match-fields', {
+    ids: [device.id],
+    answers: [{ channel: 'air_temperature', field: 'tempf' }],
+  });
+  expect((await channelsOf(device)).air_temperature).toMatchObject({ unit: '°C', last_value: 10 });
 });

@@ -41,6 +41,7 @@ const SUBJECTS = {
   DeviceDetail: { id: 'device' },
   DeviceEditor: { id: 'device' },
   DeviceKey: { id: 'device' },
+  MatchFields: { id: 'device' },
   EventEditor: { id: 'event' },
   ExportView: { sourceId: 'dashboard' },
   Graph: { id: 'graph' },

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { convertValue, recogniseUnit } from '@/domain/measures/units';
 
+import { startInstalledServer } from '../support/installed';
 import { newAdmin } from '../support/people';
-import { startTestServer } from '../support/server';
 import { addDevice } from '../support/things';
 
 const FOLDERS = ['weather-uploads', 'mqtt'];
@@ -111,7 +111,7 @@ const SAMPLES = {
 
 let server, admin;
 beforeAll(async () => {
-  server = await startTestServer({ startAt: Date.parse('2026-12-01T00:00:00Z') });
+  server = await startInstalledServer({ startAt: Date.parse('2026-12-01T00:00:00Z') });
   admin = await newAdmin(server);
 });
 afterAll(() => server.stop());

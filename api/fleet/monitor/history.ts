@@ -3,7 +3,7 @@ import { byTime, readPoints } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import { noteRepeats } from '@/api/readings/write';
 import type { Point, RateHistory, Reading } from '@/domain/monitor/readings';
-import { risesOf } from '@/domain/monitor/rises';
+import { judgesRise, risesOf } from '@/domain/monitor/rises';
 import { HOUR, SECOND } from '@/domain/time';
 
 import type { DeviceMonitor } from './types';
@@ -60,7 +60,7 @@ export async function rateHistoryFor(
     const counter =
       condition === 'rate_change'
         ? undefined
-        : config.channels.find((channel) => channel.slot === slot && channel.rules_judge_rise);
+        : config.channels.find((channel) => channel.slot === slot && judgesRise(channel));
     if (slot === null || (condition !== 'rate_change' && !counter)) continue;
     history ??= { points: new Map(), rises: new Map() };
     if ((counter ? history.rises : history.points).has(slot)) continue;

@@ -33,6 +33,11 @@ const KIND_OPTIONS: Option<ChannelKind>[] = [
   { value: 'state', label: 'On or off', detail: '0 is off, and anything else is on' },
 ];
 
+const JUDGED_OPTIONS: Option<boolean>[] = [
+  { value: false, label: 'The total' },
+  { value: true, label: 'Its rise', detail: 'Within one reporting interval, as for heavy rain' },
+];
+
 function unitOptions(quantity: Quantity, current: string): Option<string>[] {
   const symbols = new Set([...DIMENSIONS[QUANTITIES[quantity].dimension].map(({ symbol }) => symbol), current]);
   return [...symbols].map((value) => ({ value, label: value || 'None' }));
@@ -58,9 +63,9 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
     onSave({ ...channel, ...values, label: values.label || values.key });
     onClose();
   });
-  const [key, label, unit, quantity, aliases] = useWatch({
+  const [key, label, unit, quantity, aliases, kind, judgesRise] = useWatch({
     control: form.control,
-    name: ['key', 'label', 'unit', 'quantity', 'aliases'],
+    name: ['key', 'label', 'unit', 'quantity', 'aliases', 'kind', 'rules_judge_rise'],
   });
   const suggested = quantity ? undefined : suggestQuantity(`${key} ${label}`);
 
@@ -117,6 +122,14 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
         />
       )}
       <FormSelect form={form} name="kind" label="Each value is" options={KIND_OPTIONS} />
+      {kind === 'counter' && (
+        <Select
+          label="Its rules judge"
+          options={JUDGED_OPTIONS}
+          value={judgesRise === true}
+          onChange={(chosen) => form.setValue('rules_judge_rise', chosen || null)}
+        />
+      )}
       <ChannelLimitFields form={form} />
       <FormSelect
         form={form}
