@@ -21,7 +21,7 @@ import { DAY } from '@/domain/time';
 import { toRow } from './load';
 import type { PackFormat } from './packs/pack';
 import { storePack } from './packs/store';
-import { pictureSize } from './pictures';
+import { isCutOff, pictureSize } from './pictures';
 import { discardContent } from './sweep';
 
 type Upload = RouteContext<typeof createLayer>;
@@ -62,6 +62,7 @@ async function storePlan({ services, scope, query }: Upload, image: Buffer | nul
       `At ${size.width} by ${size.height}, this image is over ${limit}. Shrink it, or make it a tile pack`,
     );
   }
+  if (isCutOff(image)) throw invalid('file', 'This image is incomplete. Download or export it again');
   if (!site) throw invalid('site_id', 'Choose the site that this plan shows');
   const description = { org_id: scope.org_id, name: query.name, content_type: 'application/octet-stream' };
   const file = await storeFile(services.database, description, [image]);

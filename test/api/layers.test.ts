@@ -77,6 +77,34 @@ test('a plan starts around its site, and can be moved', async () => {
   expect(await admin.get(`/layers/${plan.id}/image`)).toEqual(image);
 });
 
+/** The headers of a JPEG that is stored 400 by 200, with an EXIF orientation of a quarter turn. */
+const TURNED_PHOTO = Buffer.from(
+  [
+    'ffd8',
+    'ffe1 0022 457869660000 4d4d002a00000008 0001 0112 0003 00000001 00060000 00000000',
+    'ffc0 000b 08 00c8 0190 01 011100',
+    'ffda 0008 01 0100 003f00 00000000',
+    'ffd9',
+  ]
+    .join('')
+    .replaceAll(' ', ''),
+  'hex',
+);
+
+test('a photo that was taken upright starts upright', async () => {
+  const { body } = await uploadLayer(admin, TURNED_PHOTO, { site_id: (await addSite(admin)).id });
+  expect((body.corners.top_left.lat - body.corners.bottom_right.lat) * 111_320).toBeCloseTo(200, 0);
+});
+
+test.each([
+  ['PNG', png(400, 200).subarray(0, -20)],
+  ['JPEG', TURNED_PHOTO.subarray(0, -4)],
+  ['WebP', Buffer.from('UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==', 'base64').subarray(0, -3)],
+])('a %s that is cut off is refused', async (_format, image) => {
+  const { status, body } = await uploadLayer(admin, image, { site_id: (await addSite(admin)).id });
+  expect([status, body.message]).toEqual([400, expect.stringContaining('incomplete')]);
+});
+
 const manyTiles = range(1200).map((index) => [6, index % 64, index >> 6, RED]);
 
 test.each([

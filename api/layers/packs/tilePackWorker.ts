@@ -11,7 +11,7 @@ import { formatBytes, LAYER_LIMITS, MAX_ATTRIBUTION_LENGTH } from '@/domain/laye
 import { boundsOfLevels, isTileAddress, tileBox, tileNumber } from '@/domain/layers/tiles';
 import { countOf } from '@/domain/measures/format';
 
-import { pictureSize } from '../pictures';
+import { isCutOff, pictureSize } from '../pictures';
 import { openMbTiles } from './mbtiles';
 import { isGzip, Refusal, type LayerContent, type Pack, type PackMessage, type PackTile } from './pack';
 import { openPmTiles } from './pmtiles';
@@ -33,6 +33,7 @@ function kindOf({ bytes, ...address }: PackTile): 'raster' | 'vector' | null {
   if (plain[0] === VECTOR_LAYER_TAG) return 'vector';
   const size = pictureSize(plain);
   if (!size) throw new Refusal(`${name} is not PNG, JPEG, WebP or a Mapbox vector tile`);
+  if (isCutOff(plain)) throw new Refusal(`${name} is incomplete`);
   if (Math.max(size.width, size.height) > LAYER_LIMITS.tilePixels)
     throw new Refusal(`${name} is over ${LAYER_LIMITS.tilePixels} pixels wide`);
   return 'raster';
