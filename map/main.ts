@@ -21,7 +21,7 @@ import { allowGestures, listenForGestures } from './view/gestures';
 import { hitAt, siteIdNear } from './view/hits';
 import { element } from './view/notices';
 import { Renderer } from './view/renderer';
-import { reportInSight, reportView } from './view/reporter';
+import { reportInSight } from './view/reporter';
 
 const options: MapOptions = { ...DEFAULT_OPTIONS };
 const interaction: Interaction = {};
@@ -71,7 +71,7 @@ listenForGestures(map, options, {
 });
 
 map.on('moveend', () => {
-  if (!camera.waiting) reportView(map);
+  if (!camera.waiting) emit({ type: 'view', view: camera.view() });
 });
 map.on('zoomstart', () => {
   interaction.fanned = undefined;
@@ -95,7 +95,7 @@ function applyBatch(batch: Batch): void {
   const rearranged = world.apply(batch);
   // A new source has yet to be told what is in sight.
   if (batch.reset) inSight = undefined;
-  if (batch.sites ?? batch.areas ?? batch.pins) camera.featuresChanged();
+  if (batch.sites ?? batch.areas ?? batch.lines ?? batch.pins) camera.featuresChanged();
   if (rearranged) renderer.redraw();
   else renderer.restyle();
 }

@@ -117,6 +117,17 @@ footer :empty {
   border-color: var(--accentText);
   background: var(--plate);
 }
+.handle.remove::after {
+  content: '×';
+  inset: 7px;
+  border-color: var(--plate);
+  background: var(--alarm);
+  color: var(--onStatus);
+  font:
+    600 20px/24px Inter,
+    sans-serif;
+  text-align: center;
+}
 .handle.grip::after {
   inset: -10px;
   border: 2px dashed var(--accentText);
@@ -130,4 +141,7 @@ footer :empty {
 }
 #map .handle {
   cursor: move;
+}
+#map .handle.remove {
+  cursor: pointer;
 }

@@ -5,27 +5,32 @@ import { BADGES, type Badge } from '@/domain/devices/badge';
 import { ALERT_LEVELS, STATUSES, type Standing } from '@/domain/devices/status';
 import type { DeviceIcon, Position } from '@/domain/devices/view';
 import type { Layer, TileAddress } from '@/domain/layers/schemas';
+import type { Line } from '@/domain/lines/schemas';
+import type { Bounds } from '@/domain/map/views';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { Area, Boundary, Circle } from '@/domain/sites/schemas';
 import type { Use } from '@/domain/sites/uses';
 
 export interface MapView extends Position {
   zoom: number;
+  /** Of the part that the app leaves uncovered. */
+  bounds?: Bounds;
 }
 
 export interface MapTarget {
-  kind: 'site' | 'area' | 'device';
+  kind: 'site' | 'area' | 'line' | 'device';
   id: string;
 }
 
 /** The points at each edge that the app covers with its own controls and sheets. */
 export type Insets = Record<'top' | 'right' | 'bottom' | 'left', number>;
 
-/** Colours spread evenly from `min` to `max`, which are in `unit`, as the pins' measures are. */
+/** Colours spread evenly from `min` to `max`, which are in the terms of the pins' measures. */
 export interface ColourScale {
   min: number;
   max: number;
-  unit: string;
+  /** Clusters, sites and areas show their pin that is nearest to this end, and call it by this word. */
+  worst: { end: 'min' | 'max'; word: string };
   /** At least two, each as `#rrggbb`. */
   colours: readonly string[];
 }
@@ -52,13 +57,19 @@ export interface WeatherLabel {
 
 export type LonLat = [lon: number, lat: number];
 
-/** An area being drawn. `polygons` nests as in a MultiPolygon, but a ring does not repeat its first corner. */
-export type Sketch = { kind: 'polygon'; polygons: LonLat[][][] } | { kind: 'circle'; circle: Circle | null };
+/**
+ * An area or a line being drawn. `polygons` nests as in a MultiPolygon, but a ring does not repeat its first corner.
+ * A `closed` outline is only reshaped, so a tap adds no corner to it.
+ */
+export type Sketch =
+  | { kind: 'polygon'; polygons: LonLat[][][]; closed?: boolean }
+  | { kind: 'circle'; circle: Circle | null }
+  | { kind: 'line'; paths: LonLat[][] };
 
-/** What to save of a sketch. Null until it encloses something. */
+/** The area to save of a sketch. Null until it encloses something. */
 export function shapeOf(sketch: Sketch): { circle: Circle } | { geometry: Boundary } | null {
   if (sketch.kind === 'circle') return sketch.circle && { circle: sketch.circle };
-  if (sketch.polygons.flat().some((ring) => ring.length < 3)) return null;
+  if (sketch.kind === 'line' || sketch.polygons.flat().some((ring) => ring.length < 3)) return null;
   const closed = sketch.polygons.map((rings) => rings.map((ring) => [...ring, ring[0]]));
   return {
     geometry:
@@ -80,12 +91,14 @@ export interface MapOptions {
   movable: boolean;
   /** A yellow pin that can be dragged, for a position being chosen. */
   marker: Position | null;
-  /** Colours pins by their measure, and clusters, sites and areas by the mean of theirs. */
+  /** Colours pins by their measure, and clusters, sites and areas by the worst of theirs. */
   scale: ColourScale | null;
   /** By site id. */
   weather: Record<string, WeatherLabel>;
   /** Oldest first. */
   trail: Position[];
+  /** Where the user is. */
+  ownPosition: (Position & { accuracyM: number | null }) | null;
   /** While set, taps shape the sketch and select nothing. */
   sketch: Sketch | null;
   /** Lowest first. */
@@ -104,6 +117,7 @@ export const DEFAULT_OPTIONS: MapOptions = {
   scale: null,
   weather: {},
   trail: [],
+  ownPosition: null,
   sketch: null,
   layers: [],
 };
@@ -129,10 +143,12 @@ export function appearanceCode({ status, alert_level, badge }: PinAppearance): n
 
 export type SiteRow = [id: string, lat: number, lon: number, name: string, use: Use | null];
 export type AreaRow = Pick<Area, 'id' | 'site_id' | 'name' | 'hectares' | 'geometry'>;
+export type LineRow = Pick<Line, 'id' | 'site_id' | 'name' | 'kind' | 'geometry'>;
 /** A source numbers its pins from 0 up. That slot crosses the bridge, and is looked up, far more cheaply than an id. */
 export type AppearanceRow = [slot: number, appearance: number, measure: number | null];
 export type PinRow = [...AppearanceRow, lat: number, lon: number, icon: DeviceIcon, id: string];
-export type LabelRow = [id: string, name: string, text: string, stale: boolean];
+/** `level` is how full a tank is, from 0 to 1. */
+export type LabelRow = [id: string, name: string, text: string, stale: boolean, level?: number];
 
 /** What has changed since the last batch. */
 export interface Batch {
@@ -141,6 +157,7 @@ export interface Batch {
   hideEmptySites?: boolean;
   sites?: SiteRow[];
   areas?: AreaRow[];
+  lines?: LineRow[];
   /** New and moved pins. */
   pins?: [siteId: string, pins: PinRow[]][];
   appearances?: AppearanceRow[];
@@ -153,6 +170,7 @@ export interface Batch {
 
 export type CameraMove =
   | { to: 'view'; view: MapView }
+  | { to: 'bounds'; bounds: Bounds }
   /** Without targets, everything that is shown. */
   | { to: 'fit'; targets?: MapTarget[] }
   | { to: 'zoom'; by: number };
@@ -164,7 +182,7 @@ export type Command =
   /** The answer to `needFile`: null where the layer has no such tile, or it cannot be had now. */
   | { type: 'file'; request: number; base64: string | null };
 
-/** The sites and devices that are drawn by themselves, and not as part of a cluster. */
+/** The sites that are drawn by themselves, and the devices whose values are shown. */
 export interface InSight {
   siteIds: string[];
   deviceIds: string[];

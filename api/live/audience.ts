@@ -67,7 +67,11 @@ export class Audience {
     if (changed.size + stale.size === 0) return;
     [this.changed, this.doubtful, this.stale] = [new Map(), new Set(), new Set()];
     const wanted: IdsByKind = Object.fromEntries([...changed].map(([kind, ids]) => [kind, [...ids]]));
-    if ([wanted.sites, wanted.areas, wanted.devices].some((ids) => ids && ids.length > MOST_EDITS_IN_A_MESSAGE))
+    if (
+      [wanted.sites, wanted.areas, wanted.lines, wanted.devices].some(
+        (ids) => ids && ids.length > MOST_EDITS_IN_A_MESSAGE,
+      )
+    )
       return this.reload();
 
     const loaded = await loadEstate(this.services, this.scope, wanted);

@@ -1,6 +1,7 @@
 import { loadOpenAlerts } from '@/api/alerts/load';
 import { loadProfiles, loadStates } from '@/api/fleet/load';
 import { loadGroups } from '@/api/groups/load';
+import { loadLines } from '@/api/places/lines';
 import { loadAreas, loadProjects, loadSites } from '@/api/places/load';
 import type { Db } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
@@ -15,6 +16,7 @@ export const LOADERS: Loaders = {
   projects: loadProjects,
   sites: loadSites,
   areas: loadAreas,
+  lines: loadLines,
   groups: loadGroups,
   devices: loadProfiles,
   states: loadStates,

@@ -10,7 +10,7 @@ import { LOADERS } from './estate';
 
 const IDS_IN_A_PAGE = 500;
 
-async function pagesOfIds(db: Db, scope: Scope, table: 'sites' | 'areas' | 'devices'): Promise<string[][]> {
+async function pagesOfIds(db: Db, scope: Scope, table: 'sites' | 'areas' | 'lines' | 'devices'): Promise<string[][]> {
   const rows = await db.selectFrom(table).select('id').where(inScope(scope, table)).execute();
   return chunk(
     rows.map(({ id }) => id),
@@ -24,6 +24,7 @@ export async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGen
   const paged: Partial<Record<EstateKind, string[][]>> = {
     sites: await pagesOfIds(db, scope, 'sites'),
     areas: await pagesOfIds(db, scope, 'areas'),
+    lines: await pagesOfIds(db, scope, 'lines'),
     devices,
     states: devices,
   };

@@ -14,6 +14,7 @@ import { ruleLimits } from './013-rule-limits';
 import { invitations } from './014-invitations';
 import { messages } from './015-messages';
 import { notifying } from './016-notifying';
+import { lines } from './017-lines';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -36,4 +37,5 @@ export const MIGRATIONS: Record<string, string> = {
   '014-invitations': invitations,
   '015-messages': messages,
   '016-notifying': notifying,
+  '017-lines': lines,
 };

@@ -1,5 +1,6 @@
 import type { Generated } from 'kysely';
 
+import type { Line } from '@/domain/lines/schemas';
 import type { Area, Project, Site } from '@/domain/sites/schemas';
 
 /** Together these give the order in which rows were made, by which an import pairs repeated names. */
@@ -12,5 +13,6 @@ export interface SiteTables {
   projects: Project;
   sites: Omit<Site, 'shared_by'> & Made;
   areas: Omit<Area, 'geometry' | 'circle'> & Made & { org_id: string; geometry: string; circle: string | null };
+  lines: Omit<Line, 'geometry'> & Made & { org_id: string; geometry: string };
   activity: { id: string; org_id: string; site_id: string; user_id: string | null; at: number; text: string };
 }

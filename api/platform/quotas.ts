@@ -8,6 +8,7 @@ const MOST_IN_AN_ORGANISATION = {
   // Every member's phone holds a copy of these.
   sites: { most: 100_000, thing: 'site' },
   areas: { most: 100_000, thing: 'area' },
+  lines: { most: 100_000, thing: 'line' },
   projects: { most: 5000, thing: 'project' },
   device_groups: { most: 5000, thing: 'group' },
   // The app reads each of these lists as one page.

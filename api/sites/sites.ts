@@ -56,10 +56,12 @@ const deleteStep = defineTask({
     const remaining = await deviceIdsAt(tx.db, [id]);
     if (remaining.length > 0) throw stillHasDevices(site, remaining.length);
     const areas = await tx.db.deleteFrom('areas').where('site_id', '=', id).returning('id').execute();
+    const lines = await tx.db.deleteFrom('lines').where('site_id', '=', id).returning('id').execute();
     const shares = await tx.db.deleteFrom('shares').where('site_id', '=', id).returning('to_org_id').execute();
     await tx.db.deleteFrom('sites').where('id', '=', id).execute();
     for (const { to_org_id: receiver } of shares) if (receiver) tx.announce({ topic: 'access', org_id: receiver });
     tx.announce({ topic: 'areas', org_id: scope.org_id, ids: areas.map((area) => area.id) });
+    tx.announce({ topic: 'lines', org_id: scope.org_id, ids: lines.map((line) => line.id) });
     tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
   },
 });

@@ -38,7 +38,7 @@ function LayerForm({ layer }: { layer: Layer }): ReactNode {
     await submitChange(updateLayer, layer.id, changesBetween(original, fields), `Change the layer ${layer.name}`);
     navigation.popTo('MapLayers');
   });
-  const [corners, attribution = ''] = form.watch(['corners', 'attribution']);
+  const [corners, attribution = '', siteId = layer.site_id] = form.watch(['corners', 'attribution', 'site_id']);
   const siteField = useSiteField(layer.kind === 'plan');
 
   async function remove(): Promise<void> {
@@ -58,10 +58,11 @@ function LayerForm({ layer }: { layer: Layer }): ReactNode {
       </Text>
       {corners ? (
         <PlanPlacer
-          layer={{ ...layer, attribution }}
+          layer={{ ...layer, attribution, site_id: siteId }}
           corners={corners}
           error={form.formState.errors.corners?.message}
           onChange={(moved) => form.setValue('corners', moved, { shouldDirty: true, shouldValidate: true })}
+          onChangeSite={(id) => form.setValue('site_id', id, { shouldDirty: true })}
         />
       ) : (
         <LayerMap layer={{ ...layer, attribution }} />

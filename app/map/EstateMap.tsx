@@ -12,6 +12,7 @@ import { getTrail } from '@/domain/map/trail';
 import { weatherLabel } from '@/domain/map/weather';
 import { MINUTE } from '@/domain/time';
 import { useEntity, useEstate } from '@/hooks/useEstate';
+import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import type { MapTarget, WeatherLabel } from '@/map/protocol';
@@ -57,6 +58,7 @@ export function EstateMap({ map, pinStyle, past, ...canvas }: EstateMapProps): R
     pinStyle,
   });
   const [sitesInSight, setSitesInSight] = useState(NO_SITES);
+  const ownPosition = useOwnPosition();
   const focused = useIsFocused();
 
   const [initialView] = useState(() => recallMap().camera);
@@ -80,6 +82,7 @@ export function EstateMap({ map, pinStyle, past, ...canvas }: EstateMapProps): R
       live={past && false}
       weather={useWeatherLabels(past || !focused ? NO_SITES : sitesInSight)}
       trail={useTrail(past ? null : canvas.selected)}
+      ownPosition={past ? null : ownPosition}
       onInSight={({ siteIds }) => setSitesInSight(siteIds)}
       onViewChange={(camera) => hasSites && rememberMap({ camera })}
       style={StyleSheet.absoluteFill}

@@ -62,7 +62,7 @@ export function MapLayout({ header, search, summary, results, list, sheet, ...pa
   const bar = !barInPanel && parts.bar;
   const insets = {
     top: wide ? 0 : topHeight,
-    right: (atRight ? PANEL_WIDTH : 0) + (crowded ? 0 : TOUCH_TARGET),
+    right: (atRight ? PANEL_WIDTH : 0) + (crowded ? 0 : TOUCH_TARGET + SPACE.m),
     bottom: bottomInset + covered + barHeight,
     left: 0,
   };
@@ -130,14 +130,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   overlay: { ...FILL, zIndex: 1, pointerEvents: 'box-none' },
   top: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s, pointerEvents: 'box-none' },
-  middle: {
-    flex: 1,
-    alignItems: 'flex-end',
-    paddingHorizontal: SPACE.m,
-    paddingTop: SPACE.s,
-    paddingBottom: SPACE.xl,
-    pointerEvents: 'box-none',
-  },
+  middle: { flex: 1, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'box-none' },
   away: { display: 'none' },
   bar: { width: '100%', maxWidth: 760, alignSelf: 'center', pointerEvents: 'box-none' },

@@ -36,19 +36,21 @@ import { SpotSheet } from './sheets/SpotSheet';
 import { TargetSheet } from './sheets/TargetSheet';
 import { OverviewProvider } from './OverviewProvider';
 import { useBackToClose } from './useBackToClose';
+import { FilteringContext, useFiltering } from './useMapFilters';
 import { useMapRoute } from './useMapRoute';
 
-export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode {
+export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
   const map = useRef<MapHandle>(null);
+  const [drawing, params] = useDrawing(route.params);
   const { selected, lastSiteId, select, visit, show, draw } = useMapRoute(params, map);
   const [search, setSearch] = useState('');
   const [spot, setSpot] = useState<MapTarget[]>();
   const [pressed, setPressed] = useState<PressedSpot>();
   const [replay, startReplay] = useReplay();
   const [move, startMove] = useMove(selected);
-  const drawing = useDrawing(params);
-  const colouring = useColouring(replay);
-  const pinStyle = usePinStyle(replay);
+  const filtering = useFiltering(map, replay);
+  const colouring = useColouring(replay, filtering.filters);
+  const pinStyle = usePinStyle(replay, colouring?.unmarked !== undefined);
   const isAdmin = useHasRole('admin');
   const hasSites = useEstate('sites').sites.size > 0;
   const editing = Boolean(drawing ?? move);
@@ -87,56 +89,64 @@ export function MapScreen({ route: { params } }: ScreenProps<'Map'>): ReactNode 
   const bar =
     (drawing && <SketchBar drawing={drawing} onEnd={select} />) ??
     (move && <MoveBar move={move} />) ??
-    (replay && <ReplayBar replay={replay} selected={selected} />);
+    (replay && <ReplayBar replay={replay} spot={spot} selected={selected} onShow={visit} />);
 
   return (
-    <OverviewProvider statusReader={replay?.statusReader}>
-      <MapLayout
-        header={replay ? <ReplayHeader replay={replay} /> : <OrgHeader />}
-        search={browsing && <SearchBar value={search} onChange={setSearch} />}
-        summary={
-          hasSites && (
-            <>
-              {(browsing || replay?.history) && <CountChips />}
-              <FilterNotice />
-              {/* Hidden rather than removed, so that once closed it stays closed. */}
-              <View style={!browsing && { display: 'none' }}>
-                <StoppedWebhooksNotice />
-                <UnheardRulesNotice />
-              </View>
-            </>
-          )
-        }
-        results={browsing && !!search.trim() && <SearchResults search={search} onPick={showFound} />}
-        list={
-          hasSites &&
-          (replay ? <ReplayList replay={replay} onShow={visit} /> : !editing && <AttentionList onShow={show} />)
-        }
-        sheet={browsing && sheet}
-        buttons={hasSites && <MapButtons map={map} siteId={lastSiteId} onReplay={browsing ? startReplay : undefined} />}
-        legend={colouring && <Legend colouring={colouring} />}
-        bar={hasSites ? bar : <MapPrompt />}
-        frame={replay && <ReplayFrame replay={replay} />}
-        map={(insets) => (
-          <EstateMap
-            map={map}
-            insets={insets}
-            pinStyle={pinStyle}
-            past={replay?.statusReader}
-            scale={colouring?.scale}
-            selected={selected}
-            movable={move !== undefined}
-            marker={pressed?.position}
-            sketch={drawing?.sketch}
-            onTap={tap}
-            onList={(targets) => browsing && (select(null), setSpot(targets))}
-            onLongPress={(position, siteId) => isAdmin && !editing && !replay && setPressed({ position, siteId })}
-            onMove={(_target, position) => move?.to(position)}
-            onSketch={drawing?.change}
-          />
-        )}
-      />
-      {pressed && <AddHereDialog {...pressed} onDraw={draw} onClose={() => setPressed(undefined)} />}
-    </OverviewProvider>
+    <FilteringContext value={filtering}>
+      <OverviewProvider statusReader={replay?.statusReader}>
+        <MapLayout
+          header={replay ? <ReplayHeader replay={replay} /> : <OrgHeader />}
+          search={browsing && <SearchBar value={search} onChange={setSearch} />}
+          summary={
+            hasSites && (
+              <>
+                {(browsing || replay?.history) && <CountChips />}
+                <FilterNotice />
+                {/* Hidden rather than removed, so that once closed it stays closed. */}
+                <View style={!browsing && { display: 'none' }}>
+                  <StoppedWebhooksNotice />
+                  <UnheardRulesNotice />
+                </View>
+              </>
+            )
+          }
+          results={browsing && !!search.trim() && <SearchResults search={search} onPick={showFound} />}
+          list={
+            hasSites &&
+            (replay ? (
+              <ReplayList replay={replay} spot={spot} onShow={visit} />
+            ) : (
+              !editing && <AttentionList onShow={show} />
+            ))
+          }
+          sheet={browsing && sheet}
+          buttons={
+            hasSites && <MapButtons map={map} siteId={lastSiteId} onReplay={browsing ? startReplay : undefined} />
+          }
+          legend={colouring && <Legend colouring={colouring} />}
+          bar={hasSites ? bar : <MapPrompt />}
+          frame={replay && <ReplayFrame replay={replay} />}
+          map={(insets) => (
+            <EstateMap
+              map={map}
+              insets={insets}
+              pinStyle={pinStyle}
+              past={replay?.statusReader}
+              scale={colouring?.scale}
+              selected={selected}
+              movable={move !== undefined}
+              marker={pressed?.position}
+              sketch={drawing?.sketch}
+              onTap={tap}
+              onList={(targets) => !editing && (select(null), setSpot(targets))}
+              onLongPress={(position, siteId) => isAdmin && !editing && !replay && setPressed({ position, siteId })}
+              onMove={(_target, position) => move?.to(position)}
+              onSketch={drawing?.change}
+            />
+          )}
+        />
+        {pressed && <AddHereDialog {...pressed} onDraw={draw} onClose={() => setPressed(undefined)} />}
+      </OverviewProvider>
+    </FilteringContext>
   );
 }

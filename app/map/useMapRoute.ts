@@ -5,11 +5,9 @@ import type { MapHandle } from '@/components/map/MapCanvas';
 import type { ScreenParams } from '@/constants/screens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
-import { useAppDispatch } from '@/hooks/useStore';
 import type { MapTarget } from '@/map/protocol';
-import { recallMap, rememberMap } from '@/store/map/memory';
-import { hiddenByFilters } from '@/store/map/overview';
-import { toastShown } from '@/store/toasts';
+import { rememberMap } from '@/store/map/memory';
+import { revealOnMap } from '@/store/map/reveal';
 
 export interface MapRoute {
   selected: MapTarget | null;
@@ -21,15 +19,23 @@ export interface MapRoute {
   visit(target: MapTarget): void;
   /** The same for something that the filters may hide, as a link does. */
   show(target: MapTarget): void;
-  /** Starts a new area on the site, or reshapes the one named. */
-  draw(siteId: string, areaId?: string): void;
+  /** Starts a new area or line on the site, or reshapes the one named. */
+  draw(kind: 'area' | 'line', siteId: string, id?: string): void;
 }
 
 type Params = NonNullable<ScreenParams['Map']>;
 
-function targetOf({ deviceId, areaId, drawAreaIn, siteId = drawAreaIn }: Params = {}): MapTarget | null {
+function targetOf({
+  deviceId,
+  areaId,
+  lineId,
+  drawAreaIn,
+  drawLineIn,
+  siteId = drawAreaIn ?? drawLineIn,
+}: Params = {}): MapTarget | null {
   if (deviceId) return { kind: 'device', id: deviceId };
   if (areaId) return { kind: 'area', id: areaId };
+  if (lineId) return { kind: 'line', id: lineId };
   return siteId ? { kind: 'site', id: siteId } : null;
 }
 
@@ -40,7 +46,6 @@ function paramsOf(target: MapTarget | null): Params {
 /** The selection lives in the route's parameters, so the address of an open sheet is a link to it. */
 export function useMapRoute(params: Params | undefined, map: RefObject<MapHandle | null>): MapRoute {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const selected = useMemo(() => targetOf(params), [params]);
   const focused = useIsFocused();
   const entity = useEntity(`${selected?.kind ?? 'site'}s`, selected?.id);
@@ -60,17 +65,14 @@ export function useMapRoute(params: Params | undefined, map: RefObject<MapHandle
     followed.current = { params };
     if (holdStill) return;
     if (selected) {
-      if (hiddenByFilters(selected, recallMap().filters)) {
-        rememberMap({ filters: {} });
-        dispatch(toastShown(`Filters cleared to show this ${selected.kind}`));
-      }
+      revealOnMap(selected);
       return map.current?.flyTo(selected);
     }
     const { groupId, projectId } = params ?? {};
     rememberMap({ filters: { group_ids: groupId ? [groupId] : [], project_ids: projectId ? [projectId] : [] } });
     map.current?.fit();
     navigation.replaceParams({});
-  }, [params, selected, focused, hasArrived, map, navigation, dispatch]);
+  }, [params, selected, focused, hasArrived, map, navigation]);
 
   const open = useCallback(
     (next: Params, holdStill: boolean) => {
@@ -85,6 +87,9 @@ export function useMapRoute(params: Params | undefined, map: RefObject<MapHandle
     select: useCallback((target) => open(paramsOf(target), target !== null), [open]),
     visit: (target) => (open(paramsOf(target), true), map.current?.flyTo(target)),
     show: useCallback((target) => open(paramsOf(target), false), [open]),
-    draw: (siteId, areaId) => open({ drawAreaIn: siteId, ...(areaId && { areaId }) }, !areaId),
+    draw(kind, siteId, id) {
+      const site = kind === 'area' ? { drawAreaIn: siteId } : { drawLineIn: siteId };
+      open({ ...site, ...paramsOf(id ? { kind, id } : null) }, !id);
+    },
   };
 }

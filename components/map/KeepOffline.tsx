@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,14 @@ import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useEstate } from '@/hooks/useEstate';
 import { useAppSelector } from '@/hooks/useStore';
-import { keepSiteOffline, offlinePlanFor, readKeptSites, recordKeptSite, type KeptSite } from '@/store/layers/offline';
+import {
+  keepSiteOffline,
+  offlinePlanFor,
+  readKeptSites,
+  recordKeptSite,
+  shortfallOf,
+  type KeptSite,
+} from '@/store/layers/offline';
 import { selectOwner } from '@/store/selectors';
 
 import { useSiteOptions } from '../options';
@@ -18,12 +24,10 @@ import { ListRow, SectionHeader } from '../ui/ListRow';
 import { PickerDialog } from '../ui/Select';
 import { Progress } from '../ui/States';
 
-const idsOf = ({ layers }: KeptSite): string[] => layers.map(({ id }) => id).sort();
-
 /** Which sites have their tiles and plans on this device. `siteId` is the one to offer first. */
 export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: string }): ReactNode {
   const owner = useAppSelector(selectOwner);
-  const estate = useEstate('sites');
+  const estate = useEstate('sites', 'areas', 'lines', 'devices');
   const options = useSiteOptions();
   const [keptSites, setKeptSites] = useState<Record<string, KeptSite>>({});
   const [choosing, setChoosing] = useState(false);
@@ -44,8 +48,7 @@ export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: stri
     () =>
       Object.entries(keptSites).map(([id, kept]) => {
         const site = estate.sites.get(id);
-        const current = site && isEqual(idsOf(kept), idsOf(offlinePlanFor(site, layers)));
-        const problem = kept.bytes === null ? 'Only partly kept' : current ? undefined : 'Its layers have changed';
+        const problem = site ? shortfallOf(kept, offlinePlanFor(site, layers)) : 'No longer needed';
         const detail = problem ?? `${countOf(kept.layers.length, 'layer')} · ${formatBytes(kept.bytes ?? 0)}`;
         return { id, name: site?.name ?? 'A deleted site', detail, canUpdate: site && problem !== undefined };
       }),

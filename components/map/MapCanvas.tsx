@@ -19,6 +19,7 @@ export interface MapHandle {
   flyTo(target: MapTarget): void;
   /** Without targets, everything that is shown. */
   fit(targets?: MapTarget[]): void;
+  /** A view with bounds is fitted to this screen. */
   setView(view: MapView): void;
   zoomBy(levels: number): void;
 }
@@ -63,7 +64,7 @@ export function MapCanvas({ ref, label = 'Map', source, initialView, style, ...p
     () => ({
       flyTo: (target) => setMove({ to: 'fit', targets: [target] }),
       fit: (targets) => setMove({ to: 'fit', targets }),
-      setView: (view) => setMove({ to: 'view', view }),
+      setView: (view) => setMove(view.bounds ? { to: 'bounds', bounds: view.bounds } : { to: 'view', view }),
       zoomBy: (by) => setMove({ to: 'zoom', by }),
     }),
     [],

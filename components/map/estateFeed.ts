@@ -7,7 +7,7 @@ import type { UnitSystem } from '@/domain/measures/units';
 import type { Site } from '@/domain/sites/schemas';
 import { SECOND } from '@/domain/time';
 import { HIDDEN, appearanceCode } from '@/map/protocol';
-import type { AreaRow, Batch, LabelRow, MapTarget, PinRow, SiteRow } from '@/map/protocol';
+import type { AreaRow, Batch, LabelRow, LineRow, MapTarget, PinRow, SiteRow } from '@/map/protocol';
 import { serverNow } from '@/store/clock';
 import { openAlertsOf } from '@/store/estate/alertIndex';
 import { replica, type ReplicaChange } from '@/store/estate/replica';
@@ -23,6 +23,8 @@ export interface FeedOptions {
   deviceFilter?(device: DeviceProfile, state: DeviceState, site: Site): boolean;
   pinStyle?: PinStyle;
 }
+
+type BatchList = Exclude<keyof Batch, 'reset' | 'hideEmptySites'>;
 
 interface SentPin {
   row: PinRow;
@@ -57,6 +59,7 @@ export class EstateFeed implements MapSource {
   private readonly sent = {
     site: new Map<string, SiteRow>(),
     area: new Map<string, AreaRow>(),
+    line: new Map<string, LineRow>(),
     device: new Map<string, SentPin>(),
   };
   private readonly slots = new Map<string, number>();
@@ -103,16 +106,18 @@ export class EstateFeed implements MapSource {
 
   private follow(change: ReplicaChange): void {
     const now = serverNow();
-    const { sites, areas, devices, alerts } = replica.maps;
+    const { sites, areas, lines, devices, alerts } = replica.maps;
     const syncPin = (id: string): void => this.syncPin(id, now);
     // A site's devices stand where it does, and come and go with it.
     if (change === 'all' || change.sites) {
       forEachId(sites, this.sent.site, (id) => this.syncSite(id));
       forEachId(areas, this.sent.area, (id) => this.syncArea(id));
+      forEachId(lines, this.sent.line, (id) => this.syncLine(id));
       forEachId(devices, this.sent.device, syncPin);
       forEachId(alerts, this.deviceOfAlert, (id) => this.noteAlert(id));
     } else {
       change.areas?.forEach((id) => this.syncArea(id));
+      change.lines?.forEach((id) => this.syncLine(id));
       change.devices?.forEach(syncPin);
       change.states?.forEach(syncPin);
       change.alerts?.flatMap((id) => this.noteAlert(id) ?? []).forEach(syncPin);
@@ -132,8 +137,14 @@ export class EstateFeed implements MapSource {
     return deviceId;
   }
 
+  /** A list of the batch, which holds only those that have something in them. */
+  private rowsOf<Name extends BatchList>(name: Name): NonNullable<Batch[Name]> {
+    this.batch[name] ??= [];
+    return this.batch[name] as NonNullable<Batch[Name]>;
+  }
+
   private remove(kind: MapTarget['kind'], id: string): void {
-    if (this.sent[kind].delete(id)) (this.batch.removed ??= []).push({ kind, id });
+    if (this.sent[kind].delete(id)) this.rowsOf('removed').push({ kind, id });
   }
 
   private syncSite(id: string): void {
@@ -142,14 +153,21 @@ export class EstateFeed implements MapSource {
     const row: SiteRow = [id, site.lat, site.lon, site.name, site.use];
     if (this.sent.site.get(id)?.every((field, index) => field === row[index])) return;
     this.sent.site.set(id, row);
-    (this.batch.sites ??= []).push(row);
+    this.rowsOf('sites').push(row);
   }
 
   private syncArea(id: string): void {
     const area = replica.maps.areas.get(id);
     if (!area || !this.sent.site.has(area.site_id)) return this.remove('area', id);
-    if (!isEqual(area, this.sent.area.get(id))) (this.batch.areas ??= []).push(area);
+    if (!isEqual(area, this.sent.area.get(id))) this.rowsOf('areas').push(area);
     this.sent.area.set(id, area);
+  }
+
+  private syncLine(id: string): void {
+    const line = replica.maps.lines.get(id);
+    if (!line || !this.sent.site.has(line.site_id)) return this.remove('line', id);
+    if (!isEqual(line, this.sent.line.get(id))) this.rowsOf('lines').push(line);
+    this.sent.line.set(id, line);
   }
 
   private syncPin(id: string, now: number): void {
@@ -175,8 +193,8 @@ export class EstateFeed implements MapSource {
   private syncAppearance(pin: SentPin, now: number): void {
     const { row } = pin;
     if (!this.restyle(pin, now)) return;
-    if (row[1] === HIDDEN) (this.batch.hidden ??= []).push(row[0]);
-    else (this.batch.appearances ??= []).push([row[0], row[1], row[2]]);
+    if (row[1] === HIDDEN) this.rowsOf('hidden').push(row[0]);
+    else this.rowsOf('appearances').push([row[0], row[1], row[2]]);
   }
 
   /** Gives the row its appearance and measure, and says whether they are new. */
@@ -192,7 +210,10 @@ export class EstateFeed implements MapSource {
 
   private appearanceOf(device: DeviceProfile, state: DeviceState, now: number): number {
     const { pinStyle } = this.options;
-    if (pinStyle?.appearance) return appearanceCode(pinStyle.appearance(device, state));
+    if (pinStyle?.appearance) {
+      const styled = pinStyle.appearance(device, state);
+      return styled ? appearanceCode(styled) : HIDDEN;
+    }
     const badge = badgeOf(device, state, openAlertsOf(device.id), now);
     return appearanceCode({ status: state.status, alert_level: state.alert_level, badge });
   }
@@ -203,7 +224,8 @@ export class EstateFeed implements MapSource {
     const state = replica.maps.states.get(id) ?? UNHEARD;
     const label = this.options.pinStyle?.label?.(device, state, now) ?? liveLabel(device, state, now, this.units);
     const row: LabelRow = [id, device.name, label.text, label.stale ?? false];
-    if (!isEqual(row, this.labels.get(id))) (this.batch.labels ??= []).push(row);
+    if (label.level !== undefined) row.push(label.level);
+    if (!isEqual(row, this.labels.get(id))) this.rowsOf('labels').push(row);
     this.labels.set(id, row);
   }
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { alertSchema } from '../alerts/schemas';
 import { deviceProfileSchema, deviceStateSchema } from '../devices/schemas';
 import { groupSchema } from '../groups/schemas';
+import { lineSchema } from '../lines/schemas';
 import { areaSchema, projectSchema, siteSchema } from '../sites/schemas';
 import { SECOND } from '../time';
 
@@ -20,6 +21,7 @@ export const estateSchema = z.object({
   projects: z.array(projectSchema),
   sites: z.array(siteSchema),
   areas: z.array(areaSchema),
+  lines: z.array(lineSchema),
   groups: z.array(groupSchema),
   devices: z.array(deviceProfileSchema),
   states: z.array(deviceStateSchema),

@@ -1,4 +1,5 @@
 import type { ChannelSpec } from '../devices/schemas';
+import { marksOf } from '../marks/marks';
 import { QUANTITIES, QUANTITY_NAMES, toMetric, type Quantity } from '../measures/quantities';
 
 /** An amount depends on its device's interval and a counter on its age, so only gauges compare across devices. */
@@ -6,9 +7,10 @@ export const COMPARABLE_QUANTITIES = QUANTITY_NAMES.filter(
   (name) => QUANTITIES[name].kind === 'gauge' && QUANTITIES[name].dimension !== 'angle',
 );
 
-/** A device's first channel of this quantity whose unit can be converted. */
+/** Of a device's channels of this quantity whose unit can be converted, the first with marks, or else the first. */
 export function channelMeasuring(channels: ChannelSpec[], quantity: Quantity): ChannelSpec | undefined {
-  return channels.find((channel) => channel.quantity === quantity && toMetric(0, channel) !== null);
+  const measuring = channels.filter((channel) => channel.quantity === quantity && toMetric(0, channel) !== null);
+  return measuring.find(marksOf) ?? measuring[0];
 }
 
 /** The channel whose value a pin shows: that of the quantity which colours the map, else the main one. */

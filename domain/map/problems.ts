@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import type { Alert } from '../alerts/schemas';
 import { BADGES } from '../devices/badge';
@@ -55,11 +55,21 @@ export function worstFirst(a: Problem, b: Problem): number {
   return a.rank - b.rank || (a.since ?? 0) - (b.since ?? 0);
 }
 
-const MOST_AWAITING_LISTED = 2;
+const FEWEST_FOLDED = 3;
 
-/** An import brings hundreds of devices that have yet to report, which are one problem and not hundreds. */
-export function foldAwaiting(problems: Problem[]): { listed: Problem[]; folded: Problem[] } {
-  const awaiting = rankOf('awaiting');
-  const [folded, listed] = partition(problems, ({ rank }) => rank === awaiting);
-  return folded.length > MOST_AWAITING_LISTED ? { listed, folded } : { listed: problems, folded: [] };
+/** The same problem on several devices, worst first. */
+export interface ProblemGroup {
+  key: string;
+  problems: Problem[];
+}
+
+/** A frost on nine stations is one problem and not nine. A group stands where the worst of it did. */
+export function foldProblems(problems: Problem[]): (Problem | ProblemGroup)[] {
+  const keyOf = ({ rank, title }: Problem): string => `${WORST_FIRST[Math.floor(rank / 2)]} ${title}`;
+  const groups = groupBy(problems, keyOf);
+  return problems.flatMap((problem): (Problem | ProblemGroup)[] => {
+    const key = keyOf(problem);
+    if (groups[key].length < FEWEST_FOLDED) return [problem];
+    return problem === groups[key][0] ? [{ key, problems: groups[key] }] : [];
+  });
 }

@@ -7,7 +7,15 @@ import { COMPARABLE_QUANTITIES } from './measuring';
 
 export const MAX_VIEWS_A_PERSON = 100;
 
-const cameraSchema = z.object({ lat: latField, lon: lonField, zoom: z.number().min(0).max(24) });
+const boundsSchema = z.tuple([lonField, latField, lonField, latField]);
+export type Bounds = z.infer<typeof boundsSchema>;
+
+const cameraSchema = z.object({
+  lat: latField,
+  lon: lonField,
+  zoom: z.number().min(0).max(24),
+  bounds: boundsSchema.optional().describe('West, south, east and north of what was in view, to fit on any screen'),
+});
 export type Camera = z.infer<typeof cameraSchema>;
 
 export const savedViewSchema = z.object({

@@ -1,6 +1,7 @@
 import { PALETTES, type Palette, type ThemeName } from '@/constants/theme';
 
 import type { ColourScale } from '../protocol';
+import type { Reading } from './drawList';
 
 const DARK_MAP_COLOURS = {
   water: '#091426',
@@ -11,6 +12,10 @@ const DARK_MAP_COLOURS = {
   road: '#36455f',
   frontier: '#3c4c69',
   province: '#2b3953',
+  track: '#c4a574',
+  creek: '#2f6fa3',
+  waterName: '#7fb4dd',
+  channel: '#2dd4bf',
   grid: '#94a3b817',
   /** The inside of a ring, and the background of a label. */
   plate: '#0d1526',
@@ -31,6 +36,10 @@ export const COLOURS: Record<ThemeName, Colours> = {
     road: '#c2cad4',
     frontier: '#9fadbf',
     province: '#ccd5df',
+    track: '#8a6530',
+    creek: '#6aa9d8',
+    waterName: '#1f6296',
+    channel: '#0f766e',
     grid: '#4755691a',
     plate: '#ffffff',
     shadow: '#0f172a26',
@@ -41,7 +50,7 @@ function channelsOf(colour: string): number[] {
   return [1, 3, 5].map((start) => parseInt(colour.slice(start, start + 2), 16));
 }
 
-export function colourOn({ min, max, colours }: ColourScale, value: number): string {
+function colourOn({ min, max, colours }: ColourScale, value: number): string {
   const fraction = max > min ? Math.min(1, Math.max(0, (value - min) / (max - min))) : 0.5;
   const place = fraction * (colours.length - 1);
   const [below, above] = [channelsOf(colours[Math.floor(place)]), channelsOf(colours[Math.ceil(place)])];
@@ -53,4 +62,9 @@ export function colourOn({ min, max, colours }: ColourScale, value: number): str
 export function inkOn(fill: string): string {
   const [red, green, blue] = channelsOf(fill);
   return 0.299 * red + 0.587 * green + 0.114 * blue > 130 ? PALETTES.dark.onStatus : PALETTES.light.onStatus;
+}
+
+/** Undefined while the map is coloured by status, and for what has no fresh value. */
+export function measuredColour(scale: ColourScale | null, reading: Reading | undefined): string | undefined {
+  return scale && reading && reading.measure !== null ? colourOn(scale, reading.measure) : undefined;
 }

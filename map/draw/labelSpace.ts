@@ -8,6 +8,10 @@ export class LabelSpace {
     this.taken.push(box);
   }
 
+  release(box: Box): void {
+    this.taken.splice(this.taken.indexOf(box), 1);
+  }
+
   /** Takes the first of these places that is free. */
   claim(places: Box[], suits: (place: Box) => boolean = () => true): Box | undefined {
     const free = places.find((place) => !this.taken.some((other) => overlaps(place, other)) && suits(place));

@@ -4,8 +4,8 @@ import type { Box } from '@/domain/layers/mercator';
 import { USES } from '@/domain/sites/uses';
 
 import { countIn, PIN_RADIUS, type Fan } from '../model/markers';
-import { meanOf, type Tally } from '../model/tally';
-import { colourOn, inkOn } from './colours';
+import type { Tally } from '../model/tally';
+import { inkOn, measuredColour } from './colours';
 import { groupBadge, RING_STEPS, ringEnds } from './signatures';
 import { disc, FONTS, FULL_TURN, icon, line, ring, text, type Pen } from './pen';
 import type { DrawnMarker, DrawnPin } from './drawList';
@@ -49,27 +49,42 @@ function drawMeasured(pen: Pen, marker: DrawnMarker, colour: string): void {
   ring(pen, marker, marker.radius - 0.5, { colour: pen.colours.text, width: 1.25 });
 }
 
-function drawPin(pen: Pen, marker: DrawnMarker, { appearance, measure, icon: symbol }: DrawnPin): void {
+/** A ring that is as full as the tank. A stored level is faint, so that it never passes for live. */
+function drawTank(pen: Pen, marker: DrawnMarker, level: number, colour: string): void {
+  const { context, options } = pen;
+  const { x, y, radius } = marker;
+  ring(pen, marker, radius - 1, { colour, width: 2 });
+  const surface = Math.asin(1 - 2 * level);
+  context.beginPath();
+  context.arc(x, y, radius * 0.76, surface, Math.PI - surface);
+  context.fillStyle = options.live ? colour : `${colour}59`;
+  context.fill();
+}
+
+function drawPin(pen: Pen, marker: DrawnMarker, { appearance, icon: symbol }: DrawnPin): void {
   if (!appearance) return;
   const { colours, options } = pen;
   const { radius } = marker;
-  const measured = options.scale && measure !== null && colourOn(options.scale, measure);
+  const measured = measuredColour(options.scale, marker.reading);
+  const level = marker.reading?.label?.level;
   const colour = options.scale ? colours.offline : colours[appearance.status];
   const filled = options.live && !options.scale && appearance.status !== 'offline';
   drawPlate(pen, marker);
   if (measured) drawMeasured(pen, marker, measured);
+  else if (level !== undefined) drawTank(pen, marker, level, colour);
   else if (filled) disc(pen, marker, radius, colour);
   else {
     const step = ((radius - 1) * FULL_TURN) / 11;
     const dash = appearance.status === 'offline' ? [step * 0.6, step * 0.4] : undefined;
     ring(pen, marker, radius - 1, { colour, width: 2, dash });
   }
-  icon(pen, symbol, marker, radius * 1.15, measured ? inkOn(measured) : filled ? colours.onStatus : colour);
+  if (level === undefined)
+    icon(pen, symbol, marker, radius * 1.15, measured ? inkOn(measured) : filled ? colours.onStatus : colour);
   if (appearance.badge) drawBadge(pen, marker, appearance.badge);
 }
 
 function drawStatusRing(pen: Pen, marker: DrawnMarker, tally: Tally): void {
-  const width = pen.options.live && marker.radius >= PIN_RADIUS ? 4.5 : 2;
+  const width = pen.options.live && marker.radius >= PIN_RADIUS ? marker.radius / 4.75 : 2;
   const radius = marker.radius - width / 2;
   const ends = ringEnds(tally);
   STATUSES.forEach((status, index) => {
@@ -80,20 +95,21 @@ function drawStatusRing(pen: Pen, marker: DrawnMarker, tally: Tally): void {
   });
 }
 
-/** A site or a cluster: a ring of its statuses, or the colour of its mean, with a badge for the worst. */
+/** A site or a cluster: a ring of its statuses, or the colour of its worst value, with a badge for any problem. */
 function drawGroup(pen: Pen, marker: DrawnMarker, tally: Tally, content: { icon: string } | { count: number }): void {
   const { colours, options } = pen;
-  const mean = meanOf(tally);
-  const measured = options.scale && mean !== null && colourOn(options.scale, mean);
+  const measured = measuredColour(options.scale, marker.reading);
+  const level = marker.reading?.label?.level;
   drawPlate(pen, marker);
   if (measured) drawMeasured(pen, marker, measured);
+  else if (level !== undefined) drawTank(pen, marker, level, colours[worstStatus(tally) ?? 'offline']);
   else if (options.scale || tally.total === 0)
     ring(pen, marker, marker.radius - 1, { colour: colours.outline, width: 2 });
   else drawStatusRing(pen, marker, tally);
 
   const ink = measured ? inkOn(measured) : colours.text;
-  if ('icon' in content) icon(pen, content.icon, marker, Math.max(marker.radius, 18), ink);
-  else text(pen, shortCount(content.count), marker, marker.radius < 19 ? FONTS.name : FONTS.count, ink);
+  if ('count' in content) text(pen, shortCount(content.count), marker, FONTS.name, ink);
+  else if (level === undefined) icon(pen, content.icon, marker, Math.max(marker.radius, 17), ink);
 
   const badge = groupBadge(tally);
   if (badge) drawBadge(pen, marker, badge);

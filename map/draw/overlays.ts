@@ -1,4 +1,4 @@
-import { boxAt, centreOf, extend, metresPerUnit, project, type Point } from '@/domain/layers/mercator';
+import { boxAt, centreOf, extend, metresPerUnit, project, type Box, type Point } from '@/domain/layers/mercator';
 import { formatHectares, formatNumber, withUnit } from '@/domain/measures/format';
 import { convertValue } from '@/domain/measures/units';
 import { hectaresOf } from '@/domain/sites/geometry';
@@ -18,6 +18,18 @@ export function drawTrail(pen: Pen): void {
   line(pen, points, { colour: colours.info, width: 3 });
   disc(pen, points[0], 6, colours.info);
   disc(pen, points[0], 3, colours.plate);
+}
+
+/** A blue dot, in a circle as wide as the fix is uncertain. */
+export function drawOwnPosition(pen: Pen): Box | undefined {
+  const { frame, colours, options } = pen;
+  if (!options.ownPosition) return undefined;
+  const { lat, lon, accuracyM } = options.ownPosition;
+  const at = toCanvas(frame, project(lat, lon));
+  disc(pen, at, Math.max(17, ((accuracyM ?? 0) / metresPerUnit(lat)) * frame.scale), `${colours.info}33`);
+  disc(pen, at, 8.5, '#ffffff');
+  disc(pen, at, 6.5, colours.info);
+  return boxAt(at, 10);
 }
 
 interface Size {
@@ -49,11 +61,20 @@ function tracePolygons({ context, frame, options }: Pen, polygons: LonLat[][][])
 
 export function drawSketch(pen: Pen, space: LabelSpace, sketch: Sketch): void {
   const { context, colours } = pen;
+  if (sketch.kind === 'line') {
+    for (const path of sketch.paths) {
+      const points = path.map(([lon, lat]) => toCanvas(pen.frame, project(lat, lon)));
+      line(pen, points, { colour: colours.plate, width: 5.5 });
+      stroke(pen, { colour: colours.accentText, width: 3 });
+    }
+    return;
+  }
   context.beginPath();
   const size =
     sketch.kind === 'polygon' ? tracePolygons(pen, sketch.polygons) : sketch.circle && traceCircle(pen, sketch.circle);
   context.fillStyle = `${colours.accent}2e`;
   context.fill('evenodd');
+  stroke(pen, { colour: colours.plate, width: 5 });
   stroke(pen, { colour: colours.accentText, width: 2.5 });
   if (!size) return;
   const chip = { words: size.words, font: FONTS.value, colour: colours.accentText };

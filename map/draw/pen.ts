@@ -18,7 +18,6 @@ export interface Pen {
 export const FONTS = {
   plain: '400 12px Inter, sans-serif',
   name: '600 12px Inter, sans-serif',
-  count: '600 14px Inter, sans-serif',
   value: '700 12px "Space Mono", Inter, monospace',
 } as const;
 
@@ -65,18 +64,19 @@ export function icon({ context }: Pen, name: string, { x, y }: Point, size: numb
   context.save();
   context.transform(size / 24, 0, 0, size / 24, x - size / 2, y - size / 2);
   context.fillStyle = colour;
-  context.fill((icons[name] ??= new Path2D(ICON_PATHS[name])));
+  icons[name] ??= new Path2D(ICON_PATHS[name]);
+  context.fill(icons[name]);
   context.restore();
 }
 
 /** Centred on the point. A halo keeps it readable without a plate. */
 export function text({ context }: Pen, words: string, at: Point, font: string, colour: string, halo?: string): void {
-  const baseline = at.y + (font === FONTS.count ? 5 : 4.3);
+  const baseline = at.y + 4.3;
   context.font = font;
   context.textAlign = 'center';
   if (halo) {
     context.strokeStyle = halo;
-    context.lineWidth = 3;
+    context.lineWidth = 4;
     context.strokeText(words, at.x, baseline);
   }
   context.fillStyle = colour;

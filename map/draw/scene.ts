@@ -5,31 +5,37 @@ import { boxAt, centreOf, overlaps, overlapsAnyCopy, spanOf, type Box } from '@/
 import { toWorld } from '../frame';
 import type { MapTarget } from '../protocol';
 import { drawArea, drawAreaName } from './areas';
-import { drawMarkerLabels, drawPinNames, drawPlaces, drawSiteTitle, type Place } from './labels';
+import { drawPlaces, drawSiteTitle, type Place } from './labels';
 import { LabelSpace } from './labelSpace';
+import { drawLine, drawLineName } from './lines';
+import { MarkerLabels } from './markerLabels';
 import { drawMarkers, footprintOf } from './markers';
-import { drawSketch, drawTrail } from './overlays';
+import { drawOwnPosition, drawSketch, drawTrail } from './overlays';
 import type { Pen } from './pen';
 import type { DrawList, DrawnMarker, WrittenName } from './drawList';
 
-export function drawScene(pen: Pen, { markers, areas, openSites }: DrawList, places: Place[]): WrittenName[] {
+export function drawScene(pen: Pen, { markers, areas, lines, openSites }: DrawList, places: Place[]): WrittenName[] {
   const { gestures, sketch } = pen.options;
   const miniature = gestures === 'none';
   for (const drawn of areas) drawArea(pen, drawn);
+  for (const line of lines) drawLine(pen, line);
   drawTrail(pen);
   drawMarkers(pen, markers);
+  const ownDot = drawOwnPosition(pen);
 
   const space = new LabelSpace();
   for (const marker of markers) space.reserve(footprintOf(marker));
+  if (ownDot) space.reserve(ownDot);
   if (sketch) drawSketch(pen, space, sketch);
   const names: WrittenName[] = [];
   const note = ({ kind, id }: MapTarget, box: Box | undefined): unknown => box && names.push({ kind, id, box });
-  if (!miniature) {
-    drawMarkerLabels(pen, space, markers);
-    for (const site of openSites) note(site, drawSiteTitle(pen, space, site));
-  }
+  const labels = new MarkerLabels(pen, space, miniature ? [] : markers);
+  labels.placeUrgent();
   for (const drawn of areas) note(drawn.area, drawAreaName(pen, space, drawn));
-  if (!miniature) drawPinNames(pen, space, markers);
+  for (const site of miniature ? [] : openSites) note(site, drawSiteTitle(pen, space, site));
+  labels.placeOthers();
+  labels.draw();
+  for (const line of miniature ? [] : lines) note(line, drawLineName(pen, space, line));
   drawPlaces(pen, space, places);
   return names;
 }
@@ -37,7 +43,7 @@ export function drawScene(pen: Pen, { markers, areas, openSites }: DrawList, pla
 /** Draws the footprints of the markers at these indexes again. No label lies on one, so none is harmed. */
 export function drawPatches(
   pen: Pen,
-  { markers, areas }: DrawList,
+  { markers, areas, lines }: DrawList,
   outdated: number[],
   layBackground: () => void,
 ): void {
@@ -59,8 +65,10 @@ export function drawPatches(
     context.clearRect(...rectangle);
     layBackground();
     for (const drawn of areas) if (overlapsAnyCopy(drawn.area.box, around)) drawArea(pen, drawn);
+    for (const line of lines) if (overlapsAnyCopy(line.box, around)) drawLine(pen, line);
     drawTrail(pen);
     drawMarkers(pen, markers.filter(reaches));
+    drawOwnPosition(pen);
     context.restore();
   }
 }

@@ -1,9 +1,11 @@
 import type { Badge } from '@/domain/devices/badge';
 import { STATUSES, worstStatus } from '@/domain/devices/status';
 
+import type { Pin } from '../model/features';
+import { leadPinOf } from '../model/leadPin';
 import type { Marker } from '../model/markers';
-import { meanOf, type Tally } from '../model/tally';
-import { appearanceCode, type PinAppearance } from '../protocol';
+import type { Tally } from '../model/tally';
+import { appearanceCode, type ColourScale, type PinAppearance } from '../protocol';
 
 /** A ring is divided in this many steps, so most changes to a large cluster leave its picture as it is. */
 export const RING_STEPS = 24;
@@ -30,12 +32,14 @@ export function statusShownBy({ member, cluster }: Marker): PinAppearance | Badg
 }
 
 /** All that a change of status or measure can alter in a marker's picture. While it is the same, so is the picture. */
-export function signatureOf({ member, cluster }: Marker): string {
+export function signatureOf({ member, cluster }: Marker, scale: ColourScale | null): string {
   if (member?.kind === 'device') return `${member.appearance && appearanceCode(member.appearance)} ${member.measure}`;
   const { tally } = member ?? cluster;
-  return `${ringEnds(tally).reduce((code, end) => code * 32 + end, Math.sign(tally.blind))} ${meanOf(tally)}`;
+  const ring = ringEnds(tally).reduce((code, end) => code * 32 + end, Math.sign(tally.blind));
+  const lead = scale && leadPinOf(member ?? cluster, scale);
+  return lead ? `${ring} ${lead.slot} ${lead.measure}` : String(ring);
 }
 
-export function areaSignatureOf(tally: Tally): string {
-  return `${worstStatus(tally)} ${meanOf(tally)}`;
+export function areaSignatureOf(tally: Tally, lead: Pin | undefined): string {
+  return `${worstStatus(tally)} ${lead?.slot} ${lead?.measure}`;
 }

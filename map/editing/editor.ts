@@ -18,6 +18,7 @@ export class Editor {
   private readonly options: MapOptions;
   private readonly interaction: Interaction;
   private readonly redraw: () => void;
+  private chosenCorner: number | undefined;
 
   constructor(map: LeafletMap, options: MapOptions, interaction: Interaction, redraw: () => void) {
     this.handles = new Handles(map);
@@ -28,20 +29,34 @@ export class Editor {
 
   follow(scene: Scene): void {
     const { sketch } = this.options;
-    const shaping = sketch ? sketchHandles(sketch, scene.frame, (...change) => this.reshape(...change)) : [];
+    const editing = {
+      frame: scene.frame,
+      change: this.reshape.bind(this),
+      chosenCorner: this.chosenCorner,
+      chooseCorner: this.chooseCorner.bind(this),
+    };
+    const shaping = sketch ? sketchHandles(sketch, editing) : [];
+    if (!sketch) this.chosenCorner = undefined;
     this.handles.show([...shaping, ...this.markerHandle(), ...this.gripHandle(scene)]);
   }
 
   /** False when there is no sketch for the tap to shape. */
   takeTap(point: Point, { frame }: Scene): boolean {
     const { sketch } = this.options;
-    if (sketch) this.reshape(sketchAfterTap(sketch, point, frame), true);
-    return sketch !== null;
+    if (!sketch) return false;
+    const changed = sketchAfterTap(sketch, point, frame);
+    this.reshape(changed, changed !== sketch);
+    return true;
+  }
+
+  private chooseCorner(corner: number | undefined): void {
+    this.chosenCorner = corner;
+    this.redraw();
   }
 
   private reshape(sketch: Sketch, done: boolean): void {
     this.options.sketch = sketch;
-    this.redraw();
+    this.chooseCorner(undefined);
     if (done) emit({ type: 'sketch', sketch });
   }
 

@@ -9,12 +9,17 @@ import { fromLatLng, toLatLng } from '../view/leaflet';
 export interface Handle {
   /** Its accessible name, which also tells it from the others. */
   name: string;
-  kind: 'corner' | 'midpoint' | 'marker' | 'grip';
+  kind: 'corner' | 'midpoint' | 'remove' | 'marker' | 'grip';
   at: Point;
   onDrag?(to: Point): void;
-  onDrop(to: Point): void;
-  onTap?(): void;
+  onDrop?(to: Point): void;
+  /** Told where the finger came down, which can be half a thumb from the handle's middle. */
+  onTap?(at: Point): void;
 }
+
+/** How far below its top a handle is anchored, in its own heights, when not at its middle. */
+const ANCHOR_DEPTHS: Partial<Record<Handle['kind'], number>> = { marker: 1, remove: 1.4 };
+const Z_OFFSETS: Partial<Record<Handle['kind'], number>> = { midpoint: -1000, remove: 1000 };
 
 /** Keeps Leaflet's draggable markers in step with a list of handles. */
 export class Handles {
@@ -40,19 +45,29 @@ export class Handles {
 
   private add(handle: Handle): { marker: Marker; handle: Handle } {
     const { name, kind, at } = handle;
-    const iconAnchor: [number, number] = [TOUCH_TARGET / 2, kind === 'marker' ? TOUCH_TARGET : TOUCH_TARGET / 2];
+    const iconAnchor: [number, number] = [TOUCH_TARGET / 2, TOUCH_TARGET * (ANCHOR_DEPTHS[kind] ?? 0.5)];
     const icon = divIcon({ className: `handle ${kind}`, iconSize: [TOUCH_TARGET, TOUCH_TARGET], iconAnchor });
-    const zIndexOffset = kind === 'midpoint' ? -1000 : 0;
-    const options = { icon, title: name, draggable: true, autoPan: true, autoPanOnFocus: false, zIndexOffset };
+    const zIndexOffset = Z_OFFSETS[kind] ?? 0;
+    const options = {
+      icon,
+      title: name,
+      draggable: !!handle.onDrop,
+      autoPan: true,
+      autoPanOnFocus: false,
+      zIndexOffset,
+    };
     const entry = { marker: marker(toLatLng(this.map, at), options).addTo(this.map), handle };
     const position = (): Point => fromLatLng(this.map, entry.marker.getLatLng());
     entry.marker.on({
-      click: () => entry.handle.onTap?.(),
-      dragstart: () => (this.dragging = true),
+      click: ({ originalEvent }) =>
+        entry.handle.onTap?.(fromLatLng(this.map, this.map.mouseEventToLatLng(originalEvent))),
+      dragstart: () => {
+        this.dragging = true;
+      },
       drag: () => entry.handle.onDrag?.(position()),
       dragend: () => {
         this.dragging = false;
-        entry.handle.onDrop(position());
+        entry.handle.onDrop?.(position());
       },
     });
     this.shown.set(name, entry);

@@ -16,13 +16,23 @@ import { toCanvas, type Frame } from '../frame';
 import type { LonLat, Sketch } from '../protocol';
 import type { Handle } from './handles';
 
-/** In pixels: a new circle's radius, the least gap between corner handles, and the shortest side that can be split. */
+/** In pixels: a new circle's radius, a handle's as it is drawn, and the shortest side that can be split. */
 const FIRST_RADIUS = 80;
-const CORNER_GAP = 18;
+const HANDLE_RADIUS = 12;
 const SHORTEST_SPLIT = 72;
 
 /** `done` is false while a finger is still on it. */
 type Change = (sketch: Sketch, done: boolean) => void;
+
+type PathSketch = Exclude<Sketch, { kind: 'circle' }>;
+
+interface Editing {
+  frame: Frame;
+  change: Change;
+  /** The number of the corner that was tapped, which then offers to be removed. */
+  chosenCorner: number | undefined;
+  chooseCorner(corner: number | undefined): void;
+}
 
 function lonLatOf(point: Point): LonLat {
   const { lat, lon } = unproject(point);
@@ -43,17 +53,8 @@ export function sketchAfterTap(sketch: Sketch, point: Point, frame: Frame): Sket
       circle: circle ? { ...circle, ...unproject(point) } : circleAt(point, FIRST_RADIUS / frame.scale),
     };
   }
-  const [[outline, ...holes], ...others] = sketch.polygons;
-  const corners = outline.map(([lon, lat]) => toCanvas(frame, project(lat, lon)));
-  const tapped = toCanvas(frame, point);
-  // It goes into the side that it lengthens least, so corners can be tapped in any order without crossing the outline.
-  const detours = corners.map((corner, index) => {
-    const next = corners[(index + 1) % corners.length];
-    return distance(corner, tapped) + distance(tapped, next) - distance(corner, next);
-  });
-  const after = corners.length < 3 ? corners.length : detours.indexOf(detours.reduce((a, b) => Math.min(a, b))) + 1;
-  const longer = [...outline.slice(0, after), lonLatOf(point), ...outline.slice(after)];
-  return { ...sketch, polygons: [[longer, ...holes], ...others] };
+  const path = openPathOf(sketch);
+  return path ? withPath(sketch, path, [...path, lonLatOf(point)]) : sketch;
 }
 
 function dragging(change: Change, reshape: (to: Point) => Sketch): Pick<Handle, 'onDrag' | 'onDrop'> {
@@ -74,42 +75,75 @@ function circleHandles(circle: Circle, change: Change): Handle[] {
   ];
 }
 
+/** The ring or path that taps add to. */
+function openPathOf(sketch: PathSketch): LonLat[] | undefined {
+  if (sketch.kind === 'line') return sketch.paths.at(-1);
+  return sketch.closed ? undefined : sketch.polygons[0][0];
+}
+
+function withPath(sketch: PathSketch, before: LonLat[], after: LonLat[]): Sketch {
+  const replaced = (paths: LonLat[][]): LonLat[][] => paths.map((path) => (path === before ? after : path));
+  return sketch.kind === 'line'
+    ? { ...sketch, paths: replaced(sketch.paths) }
+    : { ...sketch, polygons: sketch.polygons.map(replaced) };
+}
+
 /** A surveyed boundary can have thousands of corners, so only those in view and clear of each other get a handle. */
-function ringHandles(polygons: LonLat[][][], ring: LonLat[], first: number, frame: Frame, change: Change): Handle[] {
-  const spliced = (index: number, removed: number, ...added: Point[]): Sketch => {
-    const changed = [...ring.slice(0, index), ...added.map(lonLatOf), ...ring.slice(index + removed)];
-    return {
-      kind: 'polygon',
-      polygons: polygons.map((rings) => rings.map((other) => (other === ring ? changed : other))),
-    };
-  };
+function pathHandles(sketch: PathSketch, path: LonLat[], first: number, editing: Editing): Handle[] {
+  const { frame, change, chosenCorner, chooseCorner } = editing;
+  const spliced = (index: number, removed: number, ...added: Point[]): Sketch =>
+    withPath(sketch, path, [...path.slice(0, index), ...added.map(lonLatOf), ...path.slice(index + removed)]);
   const inView = (point: Point): boolean => overlaps(boxAt(toCanvas(frame, point)), frame.canvas);
-  const corners = ring.map(([lon, lat]) => project(lat, lon));
+  // A handle is far wider than it is drawn, and must not swallow a corner that is tapped beside it.
+  const tapping = (handle: Point, onHit: () => void) => (tapped: Point) => {
+    const missed = distance(toCanvas(frame, handle), toCanvas(frame, tapped)) > HANDLE_RADIUS;
+    if (missed && openPathOf(sketch)) change(sketchAfterTap(sketch, tapped, frame), true);
+    else onHit();
+  };
+  const isRing = sketch.kind === 'polygon';
+  const fewestCorners = isRing ? 3 : 2;
+  const corners = path.map(([lon, lat]) => project(lat, lon));
   const handles: Handle[] = [];
   let lastShown: Point | undefined;
   corners.forEach((at, index) => {
-    if (inView(at) && (!lastShown || distance(at, lastShown) * frame.scale >= CORNER_GAP)) {
+    const number = first + index;
+    if (inView(at) && (!lastShown || distance(at, lastShown) * frame.scale >= 1.5 * HANDLE_RADIUS)) {
       lastShown = at;
-      // A tap removes a corner, but not the first, which people tap to close the outline.
-      const onTap = (): unknown => ring.length > 3 && index > 0 && change(spliced(index, 1), true);
+      const toggle = (): void => chooseCorner(chosenCorner === number ? undefined : number);
+      // People tap the first corner to close an outline.
+      const closes = isRing && index === 0 && path === openPathOf(sketch) && path.length >= fewestCorners;
       const drags = dragging(change, (to) => spliced(index, 1, to));
-      handles.push({ name: `Corner ${first + index}`, kind: 'corner', at, onTap, ...drags });
+      handles.push({
+        name: `Corner ${number}`,
+        kind: 'corner',
+        at,
+        onTap: closes ? undefined : tapping(at, toggle),
+        ...drags,
+      });
+      if (chosenCorner === number && path.length > fewestCorners)
+        handles.push({
+          name: `Remove corner ${number}`,
+          kind: 'remove',
+          at,
+          onTap: () => change(spliced(index, 1), true),
+        });
     }
-    const next = corners[(index + 1) % corners.length];
+    const next = corners[index + 1] ?? (isRing ? corners[0] : at);
     const middle = { x: (at.x + nearestCopy(next.x, at.x)) / 2, y: (at.y + next.y) / 2 };
-    if (ring.length < 3 || 2 * distance(at, middle) * frame.scale < SHORTEST_SPLIT || !inView(middle)) return;
-    const onTap = (): void => change(spliced(index + 1, 0, middle), true);
+    if (path.length < fewestCorners || 2 * distance(at, middle) * frame.scale < SHORTEST_SPLIT || !inView(middle))
+      return;
+    const onTap = tapping(middle, () => change(spliced(index + 1, 0, middle), true));
     const drags = dragging(change, (to) => spliced(index + 1, 0, to));
-    handles.push({ name: `Split side ${first + index}`, kind: 'midpoint', at: middle, onTap, ...drags });
+    handles.push({ name: `Split side ${number}`, kind: 'midpoint', at: middle, onTap, ...drags });
   });
   return handles;
 }
 
-export function sketchHandles(sketch: Sketch, frame: Frame, change: Change): Handle[] {
-  if (sketch.kind === 'circle') return sketch.circle ? circleHandles(sketch.circle, change) : [];
+export function sketchHandles(sketch: Sketch, editing: Editing): Handle[] {
+  if (sketch.kind === 'circle') return sketch.circle ? circleHandles(sketch.circle, editing.change) : [];
   let counted = 0;
-  return sketch.polygons.flat().flatMap((ring) => {
-    counted += ring.length;
-    return ringHandles(sketch.polygons, ring, counted - ring.length + 1, frame, change);
+  return (sketch.kind === 'line' ? sketch.paths : sketch.polygons.flat()).flatMap((path) => {
+    counted += path.length;
+    return pathHandles(sketch, path, counted - path.length + 1, editing);
   });
 }

@@ -10,14 +10,14 @@ import {
   type Point,
 } from '@/domain/layers/mercator';
 
-import { addTally, countPin, emptyTally } from './tally';
+import { emptyTally, recount } from './tally';
 import { extentOf, openingZoom, siteOf, type Cluster, type Member, type Site } from './features';
 
-/** The least distance between markers, in pixels. Sites and crowds have wider rings than pins do. */
-export const PIN_SPACING = 44;
-const WIDE_SPACING = 76;
-const CROWD = 200;
-const CROWDS_PART_ZOOM = 17;
+/** The least distance between markers, in pixels. Any closer, and they would touch. */
+export const PIN_SPACING = 40;
+const SITE_SPACING = 46;
+/** From far off, so many pins in a site or so many sites would cover the map, so they are kept further apart. */
+const CROWD = { spacing: 76, pins: 200, pinsUntilZoom: 17, sites: 500, sitesUntilZoom: 9 };
 
 export interface ClusterRules {
   zoom: number;
@@ -28,9 +28,18 @@ export interface ClusterRules {
 
 export const MINIATURE_SIZE = 0.62;
 
-export function spacingOf(member: Member, zoom: number): number {
-  const crowded = member.kind === 'site' || (member.site.pins.length > CROWD && zoom < CROWDS_PART_ZOOM);
-  return crowded ? WIDE_SPACING : PIN_SPACING;
+/** A site of one device, such as a river station, is drawn as small as a pin. */
+export function isPinSized(member: Member): boolean {
+  return member.kind === 'device' || member.pins.length === 1 || !member.use;
+}
+
+export function spacingOf(member: Member, zoom: number, siteCount = 1): number {
+  const crowded =
+    member.kind === 'site'
+      ? siteCount > CROWD.sites && zoom < CROWD.sitesUntilZoom
+      : member.site.pins.length > CROWD.pins && zoom < CROWD.pinsUntilZoom;
+  if (crowded) return CROWD.spacing;
+  return isPinSized(member) ? PIN_SPACING : SITE_SPACING;
 }
 
 /** Whether no amount of zooming would part features that are this far apart. */
@@ -59,12 +68,12 @@ export class Clusters {
     this.rules = rules;
     this.sites = sites;
     this.scale = scaleAt(rules.zoom) / (rules.miniature ? MINIATURE_SIZE : 1);
-    this.cellsAcross = Math.max(1, Math.floor(this.scale / (2 * WIDE_SPACING)));
+    this.cellsAcross = Math.max(1, Math.floor(this.scale / (2 * CROWD.spacing)));
   }
 
   /** The clusters in a box, and some just outside it. */
   near(box: Box): Set<Cluster> {
-    const feeding = grown(box, WIDE_SPACING / this.scale);
+    const feeding = grown(box, CROWD.spacing / this.scale);
     if (!this.searched || !encloses(this.searched, feeding)) this.search(grown(feeding, spanOf(feeding) / 2));
     for (const site of this.unplaced) if (overlapsAnyCopy(extentOf(site), feeding)) this.place(site);
     const found = new Set<Cluster>();
@@ -115,7 +124,7 @@ export class Clusters {
 
   private add(member: Member): void {
     let nearest: Cluster | undefined;
-    let squaredReach = (spacingOf(member, this.rules.zoom) / this.scale) ** 2;
+    let squaredReach = (spacingOf(member, this.rules.zoom, this.sites.size) / this.scale) ** 2;
     const column = Math.round(member.x * this.cellsAcross) - 1;
     const row = Math.round(member.y * this.cellsAcross) - 1;
     for (let corner = 0; corner < 4; corner++) {
@@ -130,8 +139,8 @@ export class Clusters {
     const cluster = nearest ?? this.start(member);
     cluster.members.push(member);
     member.cluster = cluster;
-    if (member.kind === 'device') return countPin(cluster.tally, member.appearance, member.measure);
-    addTally(cluster.tally, member.tally);
+    if (member.kind === 'device') return recount(cluster.tally, member.appearance?.tally);
+    recount(cluster.tally, member.tally);
     cluster.siteCount++;
   }
 

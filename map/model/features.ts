@@ -13,9 +13,12 @@ import {
   type Box,
   type Point,
 } from '@/domain/layers/mercator';
+import { pathsOf } from '@/domain/lines/geometry';
+import type { LineKind } from '@/domain/lines/kinds';
+import { polygonsOf } from '@/domain/sites/geometry';
 import type { Use } from '@/domain/sites/uses';
 
-import type { AreaRow } from '../protocol';
+import type { AreaRow, LineRow, LonLat } from '../protocol';
 import type { CountedAppearance, Tally } from './tally';
 
 /** A site gives way to its pins once they spread over this many pixels, and at field zoom whatever their spread. */
@@ -40,6 +43,7 @@ export interface Label {
   name: string;
   text: string;
   stale: boolean;
+  level: number | undefined;
 }
 
 export interface Site extends Point {
@@ -63,8 +67,15 @@ export interface Area extends Omit<AreaRow, 'geometry'> {
   box: Box;
 }
 
+export interface Line extends Omit<LineRow, 'geometry' | 'kind'> {
+  kind: 'line';
+  lineKind: LineKind;
+  paths: number[][][];
+  box: Box;
+}
+
 export type Member = Pin | Site;
-export type Feature = Member | Area;
+export type Feature = Member | Area | Line;
 
 /** One marker: the members that are too close to draw apart. It stands where the first of them does. */
 export interface Cluster extends Point {
@@ -75,19 +86,30 @@ export interface Cluster extends Point {
   spread: number;
 }
 
-export function areaFrom({ id, site_id, name, hectares, geometry }: AreaRow): Area {
-  const source = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  const [firstLon, firstLat] = source[0][0][0];
+/** Projects the points of one shape into the same copy of the world. `box` grows to hold them. */
+function projector([firstLon, firstLat]: LonLat): { box: Box; place(point: LonLat): number[] } {
   const first = project(firstLat, firstLon);
   const box = boxAt(first);
-  const place = ([lon, lat]: number[]): number[] => {
+  const place = ([lon, lat]: LonLat): number[] => {
     const point = project(lat, lon);
     const x = nearestCopy(point.x, first.x);
     extend(box, x, point.y);
     return [x, point.y];
   };
+  return { box, place };
+}
+
+export function areaFrom({ id, site_id, name, hectares, geometry }: AreaRow): Area {
+  const source = polygonsOf(geometry);
+  const { box, place } = projector(source[0][0][0]);
   const polygons = source.map((rings) => rings.map((ring) => ring.map(place)));
   return { kind: 'area', id, site_id, name, hectares, polygons, box };
+}
+
+export function lineFrom({ id, site_id, name, kind, geometry }: LineRow): Line {
+  const source = pathsOf(geometry);
+  const { box, place } = projector(source[0][0]);
+  return { kind: 'line', id, site_id, name, lineKind: kind, paths: source.map((path) => path.map(place)), box };
 }
 
 export function areaContains({ box, polygons }: Area, point: Point): boolean {
@@ -106,7 +128,7 @@ export function areaOf(pin: Pin): Area | undefined {
 }
 
 export function extentOf(feature: Feature): Box {
-  if (feature.kind === 'area') return feature.box;
+  if (feature.kind === 'area' || feature.kind === 'line') return feature.box;
   if (feature.kind === 'device') return boxAt(feature);
   if (feature.extent) return feature.extent;
   const extent = boxAt(feature);
@@ -116,11 +138,12 @@ export function extentOf(feature: Feature): Box {
     extend(extent, box.left + shift, box.top);
     extend(extent, box.right + shift, box.bottom);
   }
-  return (feature.extent = extent);
+  feature.extent = extent;
+  return extent;
 }
 
 export function openingZoom(site: Site): number {
-  return Math.min(ALWAYS_OPEN_ZOOM, Math.ceil(zoomFor(spanOf(extentOf(site)), OPEN_SPAN)));
+  return Math.min(ALWAYS_OPEN_ZOOM, Math.ceil(4 * zoomFor(spanOf(extentOf(site)), OPEN_SPAN)) / 4);
 }
 
 export function siteOf(member: Member): Site {

@@ -43,7 +43,7 @@ export function aimAt(features: Feature[], room: Point, zoomNow: number): Aim | 
   if (!box) return null;
   const aim = fit(box, room);
   const [only] = features;
-  if (features.length > 1 || only.kind === 'area') return aim;
+  if (features.length > 1 || only.kind === 'area' || only.kind === 'line') return aim;
   if (only.kind === 'site') {
     const spill = only.areas.length > 0 ? SPILL : 0;
     return { ...aim, zoom: Math.max(fit(box, { x: room.x + spill, y: room.y + spill }).zoom, openingZoom(only)) };

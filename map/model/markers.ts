@@ -1,12 +1,12 @@
 import { boxAt, distance, grown, overlaps, type Point } from '@/domain/layers/mercator';
 
 import { toCanvas, type Frame } from '../frame';
-import { isOneSpot, MINIATURE_SIZE, PIN_SPACING } from './clusters';
+import { isOneSpot, isPinSized, MINIATURE_SIZE, PIN_SPACING } from './clusters';
 import type { Cluster, Member } from './features';
 import type { World } from './world';
 
 export const PIN_RADIUS = 16;
-const SITE_RADIUS = 22;
+const SITE_RADIUS = 21;
 /** So many on one spot fan out by themselves where there is room; up to the second figure, when tapped. */
 const FAN_UNASKED = 8;
 export const FAN_LIMIT = 12;
@@ -34,7 +34,7 @@ export interface Arrangement {
 }
 
 function radiusOf(member: Member): number {
-  return member.kind === 'site' && member.use ? SITE_RADIUS : PIN_RADIUS;
+  return isPinSized(member) ? PIN_RADIUS : SITE_RADIUS;
 }
 
 /** Devices, or sites when there are more of those. */
@@ -76,8 +76,8 @@ export function arrange(world: World, frame: Frame, { miniature, selected, dragg
     else if ((members.length <= FAN_LIMIT && cluster === fanned?.cluster) || (stacked && cluster === selected?.cluster))
       raised.push(...fanOut(cluster, { ...at, radius, raised: true }, size));
     else {
-      const growth = 2.5 * Math.min(4, Math.log10(countIn(cluster)));
-      markers.push({ ...at, radius: Math.round((siteCount > 0 ? 18 : 16) + growth) * size, cluster });
+      const growth = 1.5 * Math.min(4, Math.log10(countIn(cluster)));
+      markers.push({ ...at, radius: Math.round(PIN_RADIUS + growth) * size, cluster });
     }
   }
   markers.push(...raised);

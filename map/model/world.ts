@@ -4,26 +4,29 @@ import { project, type Box } from '@/domain/layers/mercator';
 
 import type { AreaRow, Batch, MapTarget, PinRow, SiteRow } from '../protocol';
 import { Clusters } from './clusters';
-import { COUNTED_APPEARANCES, countPin, emptyTally, type Tally } from './tally';
+import { COUNTED_APPEARANCES, emptyTally, recount, type Tally } from './tally';
 import {
   areaContains,
   areaFrom,
   areaOf,
+  lineFrom,
   type Area,
   type Cluster,
+  type Feature,
   type Label,
+  type Line,
   type Pin,
   type Site,
-  type Feature,
 } from './features';
 
-/** From here in, clusters are made for each quarter of a zoom level, so that pins part as soon as they have room. */
-const FINE_STEPS_ZOOM = 12;
+/** Clusters are made for each quarter of a zoom level, so that pins part as soon as they have room. */
+const STEPS_IN_A_ZOOM = 4;
 
 /** All that the app has sent, with the counts of sites and clusters kept up as each pin changes. */
 export class World {
   readonly sites = new Map<string, Site>();
   readonly areas = new Map<string, Area>();
+  readonly lines = new Map<string, Line>();
   readonly labels = new Map<string, Label>();
   private readonly slots: (Pin | undefined)[] = [];
   private pinsById: Map<string, Pin> | undefined;
@@ -32,15 +35,16 @@ export class World {
 
   /** Indexed at the first need, which drawing and changes of status never have. */
   get pins(): ReadonlyMap<string, Pin> {
-    return (this.pinsById ??= new Map(compact(this.slots).map((pin) => [pin.id, pin])));
+    this.pinsById ??= new Map(compact(this.slots).map((pin) => [pin.id, pin]));
+    return this.pinsById;
   }
 
   /** False when every marker and label keeps its place, and only appearances may differ. */
   apply({ appearances, ...others }: Batch): boolean {
-    const { reset, hideEmptySites, sites, areas, pins, hidden, labels, removed } = others;
+    const { reset, hideEmptySites, sites, areas, lines, pins, hidden, labels, removed } = others;
     let rearranged = Object.keys(others).length > 0;
     if (reset) {
-      for (const features of [this.sites, this.areas, this.labels]) features.clear();
+      for (const features of [this.sites, this.areas, this.lines, this.labels]) features.clear();
       this.slots.length = 0;
       this.clusters = this.pinsById = undefined;
     }
@@ -52,6 +56,7 @@ export class World {
     }
     sites?.forEach((row) => this.putSite(row));
     areas?.forEach((row) => this.putArea(row));
+    lines?.forEach((row) => this.lines.set(row.id, lineFrom(row)));
     for (const [siteId, rows] of pins ?? []) {
       const site = this.sites.get(siteId);
       if (site) for (const row of rows) this.putPin(site, row);
@@ -66,18 +71,18 @@ export class World {
       const pin = this.slots[slot];
       if (pin) this.setAppearance(pin, undefined, null);
     }
-    labels?.forEach(([id, name, text, stale]) => this.labels.set(id, { name, text, stale }));
+    labels?.forEach(([id, name, text, stale, level]) => this.labels.set(id, { name, text, stale, level }));
     removed?.forEach((target) => this.remove(this.find(target)));
     return rearranged;
   }
 
   find({ kind, id }: MapTarget): Feature | undefined {
-    return (kind === 'device' ? this.pins : kind === 'site' ? this.sites : this.areas).get(id);
+    return (kind === 'device' ? this.pins : this[`${kind}s`]).get(id);
   }
 
   clustersNear(box: Box, zoom: number, miniature = false): Set<Cluster> {
-    const steps = zoom < FINE_STEPS_ZOOM ? 1 : 4;
-    const rules = { zoom: Math.floor(zoom * steps + 1e-6) / steps, hideEmptySites: this.hideEmptySites, miniature };
+    const step = Math.floor(zoom * STEPS_IN_A_ZOOM + 1e-6) / STEPS_IN_A_ZOOM;
+    const rules = { zoom: step, hideEmptySites: this.hideEmptySites, miniature };
     if (!this.clusters || !isEqual(rules, this.clusters.rules)) {
       this.clusters?.release();
       this.clusters = new Clusters(this.sites, rules);
@@ -92,17 +97,24 @@ export class World {
   /** What a view of everything takes in: under a device filter the pins that pass, else the sites and their areas. */
   everything(): Feature[] {
     if (this.hideEmptySites) return compact(this.slots).filter(({ appearance }) => appearance);
-    return [...this.sites.values(), ...this.areas.values()];
+    // A creek can run far beyond its site, so lines count only where there is nothing else.
+    const places = [...this.sites.values(), ...this.areas.values()];
+    return places.length > 0 ? places : [...this.lines.values()];
+  }
+
+  pinsIn(area: Area): Iterable<Pin> {
+    const site = this.sites.get(area.site_id);
+    if (!site) return [];
+    site.pinsByArea ??= new Map();
+    const pins =
+      site.pinsByArea.get(area) ?? new Set(site.pins.filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
+    site.pinsByArea.set(area, pins);
+    return pins;
   }
 
   tallyOf(area: Area): Tally {
-    const site = this.sites.get(area.site_id);
     const tally = emptyTally();
-    if (!site) return tally;
-    const pins =
-      site.pinsByArea?.get(area) ?? new Set(site.pins.filter((pin) => areaContains(area, pin) && areaOf(pin) === area));
-    (site.pinsByArea ??= new Map()).set(area, pins);
-    for (const { appearance, measure } of pins) countPin(tally, appearance, measure);
+    for (const { appearance } of this.pinsIn(area)) recount(tally, appearance?.tally);
     return tally;
   }
 
@@ -167,8 +179,8 @@ export class World {
   private setAppearance(pin: Pin, appearance: Pin['appearance'], measure: number | null): void {
     if (!appearance !== !pin.appearance) this.clusters?.unsettle(pin);
     const cluster = pin.cluster ?? pin.site.cluster;
-    countPin(pin.site.tally, appearance, measure, pin);
-    if (cluster) countPin(cluster.tally, appearance, measure, pin);
+    recount(pin.site.tally, appearance?.tally, pin.appearance?.tally);
+    if (cluster) recount(cluster.tally, appearance?.tally, pin.appearance?.tally);
     pin.appearance = appearance;
     pin.measure = measure;
   }
@@ -187,6 +199,8 @@ export class World {
       const site = this.sites.get(feature.site_id);
       this.areas.delete(feature.id);
       if (site?.areas.splice(site.areas.indexOf(feature), 1)) this.redivided(site);
+    } else if (feature?.kind === 'line') {
+      this.lines.delete(feature.id);
     } else if (feature) {
       [...feature.pins, ...feature.areas].forEach((part) => this.remove(part));
       this.sites.delete(feature.id);

@@ -5,7 +5,7 @@ import { expose, transfer } from 'comlink';
 import type { DrawList, SentDrawList, WrittenName } from '../draw/drawList';
 import { drawPatches, drawScene } from '../draw/scene';
 import type { FileRequest } from '../background/layerFiles';
-import type { Area } from '../model/features';
+import type { Area, Line } from '../model/features';
 import { loadFonts, type FontFiles } from './fonts';
 import { Background } from './background';
 import { Surface } from './surface';
@@ -22,15 +22,17 @@ declare const fonts: FontFaceSet;
 
 const background = new Background();
 const surface = new Surface({ alpha: true });
-let lastAreas = new Map<string, Area>();
+let lastShapes = new Map<string, Area | Line>();
+
+function inFull<Shape extends Area | Line>(shape: Shape | string): Shape {
+  return typeof shape === 'string' ? (lastShapes.get(shape) as Shape) : shape;
+}
 
 function completed(sent: SentDrawList): DrawList {
-  const areas = sent.areas.map(({ area, tally }) => ({
-    area: typeof area === 'string' ? (lastAreas.get(area) as Area) : area,
-    tally,
-  }));
-  lastAreas = new Map(areas.map(({ area }) => [area.id, area]));
-  return { ...sent, areas };
+  const areas = sent.areas.map((drawn) => ({ ...drawn, area: inFull(drawn.area) }));
+  const lines = sent.lines.map(inFull);
+  lastShapes = new Map([...areas.map(({ area }) => area), ...lines].map((shape) => [shape.id, shape]));
+  return { ...sent, areas, lines };
 }
 
 const painter = {

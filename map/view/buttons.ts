@@ -6,9 +6,10 @@ import { boxAt, centreOf, encloses } from '@/domain/layers/mercator';
 import { countOf, formatHectares } from '@/domain/measures/format';
 
 import type { Frame } from '../frame';
+import { leadPinOf } from '../model/leadPin';
 import type { Scene } from '../model/scene';
 import type { Tally } from '../model/tally';
-import type { Cluster, Feature } from '../model/features';
+import type { Cluster, Feature, Site } from '../model/features';
 import type { World } from '../model/world';
 import type { MapOptions } from '../protocol';
 
@@ -23,12 +24,29 @@ function tallyWords({ total, alarm, warning, offline }: Tally): (string | 0)[] {
   ];
 }
 
+function leadValueOf(subject: Site | Cluster, world: World, { scale }: MapOptions): string | undefined {
+  const text = world.labels.get(leadPinOf(subject, scale)?.id ?? '')?.text;
+  return text && scale && subject.tally.total > 1 ? `${scale.worst.word} ${text}` : text;
+}
+
 function wordsFor(subject: Subject, world: World, options: MapOptions): (string | 0 | false | null | undefined)[] {
   if (!('kind' in subject))
-    return ['Cluster', ...tallyWords(subject.tally), subject.siteCount && countOf(subject.siteCount, 'site')];
+    return [
+      'Cluster',
+      ...tallyWords(subject.tally),
+      subject.siteCount && countOf(subject.siteCount, 'site'),
+      leadValueOf(subject, world, options),
+    ];
+  if (subject.kind === 'line') return [subject.name, subject.lineKind];
   if (subject.kind === 'area') return [subject.name, 'area', formatHectares(subject.hectares, options.units)];
   if (subject.kind === 'site')
-    return [subject.name, 'site', ...tallyWords(subject.tally), options.weather[subject.id]?.text];
+    return [
+      subject.name,
+      'site',
+      ...tallyWords(subject.tally),
+      leadValueOf(subject, world, options),
+      options.weather[subject.id]?.text,
+    ];
   const { appearance } = subject;
   const label = world.labels.get(subject.id);
   const standing = uniq([

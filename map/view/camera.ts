@@ -11,16 +11,18 @@ import {
   nearestCopy,
   project,
   scaleAt,
+  unproject,
   zoomFor,
 } from '@/domain/layers/mercator';
 import type { Box, Point } from '@/domain/layers/mercator';
+import type { Bounds } from '@/domain/map/views';
 
-import { toCanvas } from '../frame';
+import { toCanvas, toWorld } from '../frame';
 import { aimAt, aimInto, type Aim } from '../model/framing';
 import type { Cluster } from '../model/features';
 import type { World } from '../model/world';
-import type { CameraMove, MapOptions } from '../protocol';
-import { frameAround, toLatLng } from './leaflet';
+import type { CameraMove, MapOptions, MapView } from '../protocol';
+import { frameAround, fromLatLng, toLatLng } from './leaflet';
 
 const WHOLE_WORLD: Aim = { centre: project(20, 10), zoom: 0 };
 /** A sheet is measured just after it opens. For this long, a change of insets still belongs to the last move. */
@@ -54,11 +56,22 @@ export class Camera {
     return this.pendingFit !== undefined;
   }
 
+  view(): MapView {
+    const { map } = this;
+    const frame = frameAround(map);
+    const { left, top, right, bottom } = this.clearBox();
+    const northWest = unproject(toWorld(frame, { x: left, y: top }));
+    const southEast = unproject(toWorld(frame, { x: Math.min(right, left + frame.scale - 1), y: bottom }));
+    const bounds: Bounds = [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+    return { ...unproject(fromLatLng(map, map.getCenter())), zoom: frame.zoom, bounds };
+  }
+
   move(move: CameraMove, animate: boolean): void {
     const { map, world, waiting: wasWaiting } = this;
     this.last = this.pendingFit = this.aimed = undefined;
     if (move.to === 'zoom') return void map.setZoomAround(this.middle(), map.getZoom() + move.by);
     if (move.to === 'view') return this.go(project(move.view.lat, move.view.lon), move.view.zoom, animate);
+    if (move.to === 'bounds') return this.show(move.bounds, animate);
     const features = move.targets?.flatMap((target) => world.find(target) ?? []) ?? world.everything();
     const aim = map.getSize().x > 0 ? aimAt(features, this.room(), map.getZoom() ?? 0) : null;
     if (aim) this.remember(() => this.move(move, animate));
@@ -135,8 +148,8 @@ export class Camera {
   private fitBox(): Box {
     const clear = this.clearBox();
     if (this.options.gestures === 'none') return grown(clear, -20);
-    const edge = Math.min(48, (clear.bottom - clear.top) / 5, (clear.right - clear.left) / 4);
-    return { ...grown(clear, -edge), bottom: clear.bottom - 1.9 * edge };
+    const edge = Math.min(48, (clear.bottom - clear.top) / 7, (clear.right - clear.left) / 11);
+    return { ...grown(clear, -edge), bottom: clear.bottom - 2 * edge };
   }
 
   private room(): Point {
@@ -144,9 +157,23 @@ export class Camera {
     return { x: right - left, y: bottom - top };
   }
 
-  private centreOn(aim: Aim, animate: boolean): void {
+  /** Brings all that is within the bounds into the clear, whatever the size of the screen. */
+  private show([west, south, east, north]: Bounds, animate: boolean): void {
+    const [from, to] = [project(north, west), project(south, east < west ? east + 360 : east)];
+    const clear = this.clearBox();
+    // Two pixels make up for rounding, so that a view comes back at its own zoom on its own screen.
+    const zoom = Math.min(
+      zoomFor(to.x - from.x, clear.right - clear.left + 2),
+      zoomFor(Math.abs(to.y - from.y), clear.bottom - clear.top + 2),
+    );
+    const centre = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+    this.remember(() => this.show([west, south, east, north], animate));
+    this.centreOn({ centre, zoom: Math.floor(zoom * 4) / 4 }, animate, clear);
+  }
+
+  private centreOn(aim: Aim, animate: boolean, within = this.fitBox()): void {
     const zoom = clamp(aim.zoom, this.map.getMinZoom(), MAX_ZOOM);
-    const clear = centreOf(this.fitBox());
+    const clear = centreOf(within);
     this.aimed = aim.centre;
     const offset = this.map.getSize().divideBy(2).subtract([clear.x, clear.y]).divideBy(scaleAt(zoom));
     this.go({ x: aim.centre.x + offset.x, y: aim.centre.y + offset.y }, zoom, animate);

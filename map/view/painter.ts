@@ -1,7 +1,7 @@
 import { wrap } from 'comlink';
 
 import type { DrawList, SentDrawList } from '../draw/drawList';
-import type { Area } from '../model/features';
+import type { Area, Line } from '../model/features';
 import type { Painter } from '../painter/paintWorker';
 import { showFailure } from './notices';
 
@@ -13,11 +13,12 @@ worker.onerror = () => showFailure(true);
 
 export const painter = wrap<Painter>(worker);
 
-let sentAreas = new Set<Area>();
+let sentShapes = new Set<Area | Line>();
 
 /** Every draw list must come through here, in the order in which the worker gets them. */
 export function abridged(drawList: DrawList): SentDrawList {
-  const areas = drawList.areas.map(({ area, tally }) => ({ area: sentAreas.has(area) ? area.id : area, tally }));
-  sentAreas = new Set(drawList.areas.map(({ area }) => area));
-  return { ...drawList, areas };
+  const areas = drawList.areas.map((drawn) => (sentShapes.has(drawn.area) ? { ...drawn, area: drawn.area.id } : drawn));
+  const lines = drawList.lines.map((line) => (sentShapes.has(line) ? line.id : line));
+  sentShapes = new Set([...drawList.areas.map(({ area }) => area), ...drawList.lines]);
+  return { ...drawList, areas, lines };
 }

@@ -1,5 +1,5 @@
 import { bbox } from '@turf/bbox';
-import { chunk, omit } from 'es-toolkit';
+import { chunk, differenceBy, omit, xorBy } from 'es-toolkit';
 
 import { positionOf } from '@/domain/devices/view';
 import { boxAt, extend, grown, metresPerUnit, nearestCopy, project, type Box } from '@/domain/layers/mercator';
@@ -27,7 +27,7 @@ export interface KeptSite {
 }
 
 function surroundingsOf(site: Site): Box {
-  const { devices, states, areas } = replica.maps;
+  const { devices, states, areas, lines } = replica.maps;
   const box = boxAt(project(site.lat, site.lon));
   const include = (lat: number, lon: number): void => {
     const { x, y } = project(lat, lon);
@@ -38,9 +38,9 @@ function surroundingsOf(site: Site): Box {
     const { lat, lon } = positionOf(device, states.get(device.id), site);
     include(lat, lon);
   }
-  for (const area of areas.values()) {
-    if (area.site_id !== site.id) continue;
-    const [west, south, east, north] = bbox(area.geometry);
+  for (const shape of [...areas.values(), ...lines.values()]) {
+    if (shape.site_id !== site.id) continue;
+    const [west, south, east, north] = bbox(shape.geometry);
     include(south, west);
     include(north, east);
   }
@@ -59,6 +59,14 @@ function filesOf({ box, layers }: KeptSite): LayerFile[] {
   return layers.flatMap(({ id, tiles }) =>
     (tiles ? tilesCovering(box, tiles, MOST_TILES) : [null]).map((tile) => ({ layerId: id, tile })),
   );
+}
+
+/** Why what is stored of a site will no longer do, if it will not. */
+export function shortfallOf(stored: KeptSite, needed: KeptSite): string | undefined {
+  if (stored.bytes === null) return 'Only partly kept';
+  if (xorBy(stored.layers, needed.layers, ({ id }) => id).length > 0) return 'Its layers have changed';
+  const missing = differenceBy(filesOf(needed), filesOf(stored), (file) => JSON.stringify(file));
+  return missing.length > 0 ? 'The site now reaches beyond what was kept' : undefined;
 }
 
 /** By site id. */

@@ -11,13 +11,13 @@ import {
 } from '@/domain/map/replay';
 import type { PinAppearance } from '@/map/protocol';
 
-import { NOT_HEARD, type StatusReader } from './overview';
+import type { StatusReader } from './overview';
 
 export type StatusHistory = ResponseOf<typeof getReplayStatuses>;
 export type ValueHistory = ResponseOf<typeof getReplayValues>;
 
 export interface PastStatuses extends StatusReader {
-  appearanceOf(device: DeviceProfile): PinAppearance;
+  appearanceOf(device: DeviceProfile): PinAppearance | undefined;
   pinValueOf(device: DeviceProfile): number | null;
 }
 
@@ -25,18 +25,18 @@ function standingLabel({ status, alert_level: level }: Standing): string {
   return status === 'offline' && level === 'alarm' ? 'Offline in alarm' : STATUS_INFO[status].label;
 }
 
-/** The devices as they stood in one frame. Until the history has loaded, none has been heard. */
+/** The devices as they stood in one frame. One that had yet to send its first reading is left out. */
 export function pastStatuses(
   history: StatusHistory | undefined,
   values: ValueHistory['values'],
   frame: number,
 ): PastStatuses {
   return {
-    standingOf: ({ id }) => standingAt(history?.runs[id], frame) ?? NOT_HEARD,
+    standingOf: ({ id }) => standingAt(history?.runs[id], frame),
     pinValueOf: ({ id }) => values[id]?.[frame] ?? null,
     appearanceOf({ id }) {
       const standing = standingAt(history?.runs[id], frame);
-      if (!standing) return { ...NOT_HEARD, badge: history ? 'awaiting' : null };
+      if (!standing) return undefined;
       const status = countsAs(standing, 'alarm') ? 'alarm' : standing.status;
       return { ...standing, badge: status === 'ok' ? null : status };
     },

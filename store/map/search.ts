@@ -12,15 +12,15 @@ interface Match extends MapTarget {
 /** Sorting more than this would hold up the first letter typed, for a list that nobody reads to its end. */
 const MOST_SORTED = 2000;
 
-/** Sites, then areas, then devices: first those found by name alone, then those found by their site, tags or id. */
+/** Sites, areas, lines, then devices: first those found by name alone, then those found by their site, tags or id. */
 export function searchEstate(
-  { sites, areas, devices }: Pick<EstateMaps, 'sites' | 'areas' | 'devices'>,
+  { sites, areas, lines, devices }: Pick<EstateMaps, 'sites' | 'areas' | 'lines' | 'devices'>,
   search: string,
 ): MapTarget[] {
   const matches = foldedSearchTest(search);
   const siteName = memoize((siteId?: string) => foldText(sites.get(siteId ?? '')?.name ?? ''));
 
-  function find<Item extends { id: string; name: string; external_id: string | null; site_id?: string }>(
+  function find<Item extends { id: string; name: string; external_id?: string | null; site_id?: string }>(
     kind: MapTarget['kind'],
     items: Iterable<Item>,
     wordsOf: (item: Item) => string,
@@ -42,6 +42,7 @@ export function searchEstate(
   const kinds = [
     find('site', sites.values(), (site) => site.location_label),
     find('area', areas.values(), (area) => area.purpose),
+    find('line', lines.values(), (line) => line.kind),
     find('device', mapped, (device) => device.tags.join(' ')),
   ];
   return ([] as Match[]).concat(...kinds.map(([byName]) => byName), ...kinds.map(([, byOtherWords]) => byOtherWords));

@@ -14,6 +14,7 @@ const named = (round: number) => ({ name: `Name ${round}` });
 const TWO_EDITS = {
   '/annotations/:id': (round) => [{ text: `Text ${round}` }, { category: ['harvest', 'spraying'][round % 2] }],
   '/api-tokens/:id': null,
+  '/lines/:id': (round) => [named(round), { kind: round % 2 ? 'pipe' : 'fence' }],
   '/areas/:id': (round) => [named(round), { purpose: `Crop ${round}` }],
   '/channels/:id': (round) => [{ label: `Label ${round}` }, { expected_interval_s: 600 + round }],
   '/dashboards/:id': (round) => [named(round), { visibility: ['org', 'team'][round % 2] }],

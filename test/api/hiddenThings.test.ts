@@ -3,6 +3,7 @@ import { HOUR, toIso } from '@/domain/time';
 
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
+import { TRACK } from '../support/shapes';
 import { addDevice, addSite, shareSite } from '../support/things';
 
 const name = 'Unmentionable';
@@ -41,6 +42,7 @@ async function furnishSite(label, value) {
     graphs,
     'group-rules': await add('/group-rules', { ...rule, group_id: groups, quantity: 'soil_moisture' }),
     projects: await add('/projects', { site_ids: [site_id] }),
+    lines: await add('/lines', { site_id, ...TRACK }),
     areas: await add('/areas', { site_id, circle: { lat: -34.18, lon: 142.16, radius_m: 300 } }),
     dashboards: await add('/dashboards', { visibility: 'team' }),
     reports: await add('/reports', {

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { MINUTE } from '@/domain/time';
 
-import { button, expect, shown, signIn, test } from '../support/browser';
+import { button, expect, openTab, shown, signIn, test } from '../support/browser';
 import { addFarm } from '../support/farm';
-import { centreOf, drag, longPressAt, mapPoint, tapAt } from '../support/map';
+import { png, uploadLayer } from '../support/layerFiles';
+import { centreOf, drag, drawn, longPressAt, mapPoint, tapAt, tapDrawn } from '../support/map';
 import { addDevice } from '../support/things';
 
 async function sheetAction(page: Page, name: string) {
@@ -103,4 +104,58 @@ test('a tracker moves its own pin and brings its trail', async ({ page, admin, s
   await button(page, 'More actions').click();
   await expect(button(page, 'Edit device')).toBeVisible();
   await expect(button(page, 'Move pin')).toBeHidden();
+});
+
+test('a line is drawn, outlives "Show on map", and gives its length', async ({ page, admin }) => {
+  const { vineyard } = await addFarm(admin);
+  await signIn(page, admin, `/app/map?drawLineIn=${vineyard.id}`);
+  await centreOf(page, 'Gully station');
+  for (const [across, down] of [
+    [0.1, 0.1],
+    [0.7, 0.15],
+    [0.7, 0.5],
+  ])
+    await tapAt(page, await mapPoint(page, across, down));
+  await expect(page.getByRole('group', { name: 'Drawing' })).toContainText(/\d k?m/);
+
+  await openTab(page, 'Sites');
+  await button(page, /^Home Orchard/).click();
+  await button(page, 'Show on the map').click();
+  await button(page, 'Keep drawing').click();
+
+  await button(page, 'Next').click();
+  await page.getByLabel('Name', { exact: true }).fill('Rising main');
+  await button(page, 'Pipe').click();
+  await button(page, 'Add line').click();
+  await expect
+    .poll(async () => (await admin.get('/lines')).items)
+    .toMatchObject([{ kind: 'pipe', geometry: { coordinates: { length: 3 } } }]);
+  await button(page, 'Close the sheet').click();
+  await tapDrawn(page, 'Rising main, pipe');
+  await expect(page.getByRole('region', { name: 'Rising main' })).toContainText(/Hill Vineyard · Pipe · [\d.]+ k?m/);
+  await sheetAction(page, 'Delete line');
+  await button(page, 'Delete').click();
+  await expect(drawn(page, 'Rising main')).toBeHidden();
+});
+
+test('a plan is not saved with a mistyped corner, and says when it lies at another site', async ({ page, admin }) => {
+  const { orchard, vineyard } = await addFarm(admin);
+  const { body: plan } = await uploadLayer(admin, png(400, 200), { site_id: orchard.id, name: 'Shed plan' });
+  await signIn(page, admin);
+  await openTab(page, 'More');
+  await button(page, /^Map layers/).click();
+  await button(page, /^Shed plan/).click();
+  const corner = page.getByLabel('Coordinates of this corner');
+  await corner.clear();
+  await corner.pressSequentially('-34.1786, 142..1581');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Check the fields marked in red')).toBeVisible();
+  expect(await admin.get(`/layers/${plan.id}`)).toEqual(plan);
+
+  await corner.fill('-34.3, 142.299');
+  await button(page, 'Assign to Hill Vineyard').click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => admin.get(`/layers/${plan.id}`))
+    .toMatchObject({ site_id: vineyard.id, corners: { top_left: { lon: 142.299 } } });
 });

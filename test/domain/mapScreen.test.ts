@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { range } from 'es-toolkit';
 
-import { colourScale, measurer, withUnknownUnit } from '@/domain/map/colouring';
+import { colourScale, marginMeasurer, marksScale, measurer, withUnknownUnit } from '@/domain/map/colouring';
 import { deviceShownTest } from '@/domain/map/filters';
-import { problemsOf, worstFirst } from '@/domain/map/problems';
+import { foldProblems, problemsOf, worstFirst } from '@/domain/map/problems';
 import { countsByFrame, runAt, statusRuns } from '@/domain/map/replay';
 import { weatherLabel } from '@/domain/map/weather';
+import { distanceAndDirection } from '@/domain/sites/distances';
 import { HOUR, toIso } from '@/domain/time';
 
 const NOW = Date.parse('2027-01-05T06:00:00Z');
@@ -64,6 +65,23 @@ describe('what needs attention', () => {
     ]);
   });
 
+  test('folds one problem on three devices or more, but never an alarm in with warnings', () => {
+    const alerts = [
+      ...range(9).map((hours) =>
+        alert('Frost risk', 'warning', hours, { state: hours % 2 ? 'active' : 'acknowledged' }),
+      ),
+      alert('Frost risk', 'critical', 1),
+      ...range(2).map((hours) => alert('Low battery', 'warning', hours)),
+    ];
+    const rows = foldProblems([...problemsOf(device, online, alerts, NOW)].sort(worstFirst));
+    expect(rows.map((row) => row.title ?? row.problems.length)).toEqual([
+      'Frost risk',
+      9,
+      'Low battery',
+      'Low battery',
+    ]);
+  });
+
   test('leaves a device out until its maintenance ends', () => {
     const serviced = { ...device, maintenance_until: toIso(NOW + 1) };
     expect(problemsOf(serviced, silent, [], NOW)).toEqual([]);
@@ -113,13 +131,54 @@ describe('colouring', () => {
     ]);
   });
 
+  const gauge = (quantity, unit, name, low_mark?, high_mark?) => ({
+    name,
+    channels: [{ quantity, unit, low_mark, high_mark }],
+  });
+  const [sand, clay, unmarked] = [['Sand', 8, 16], ['Clay', 30, 42], ['New']].map((probe) =>
+    gauge('soil_moisture', '%', ...probe),
+  );
+
+  test('puts watered sand above clay that is due, and a river by what is left below its flood mark', () => {
+    expect(marginMeasurer('soil_moisture')(sand, () => 15)).toBe(87.5);
+    expect(marginMeasurer('soil_moisture')(clay, () => 33)).toBe(25);
+    const river = gauge('water_level', 'ft', 'Weir', 2, 12);
+    expect(marginMeasurer('water_level')(river, () => 11)).toBe(10);
+    expect(marksScale([river], 'water_level').scale.endLabels).toEqual(['Flood', 'Normal']);
+  });
+
+  test('goes by marks once half of the devices have them, and names the rest', () => {
+    expect(marksScale([sand, unmarked, unmarked], 'soil_moisture')).toBeNull();
+    expect(marksScale([sand, unmarked, thermometer('°C')], 'soil_moisture')).toMatchObject({
+      scale: { endLabels: ['Refill', 'Full'] },
+      unmarked: ['New'],
+    });
+  });
+
   test('has round ends that hold every value, even a single one', () => {
-    expect(colourScale('soil_moisture', 'metric', [17.8, 38])).toMatchObject({ min: 15, max: 40, unit: '%' });
-    expect(colourScale('air_temperature', 'us', [40])).toMatchObject({ min: 39, max: 41, unit: '°F' });
+    expect(colourScale('soil_moisture', 'metric', [17.8, 38])).toMatchObject({
+      min: 15,
+      max: 40,
+      endLabels: ['15 %', '40 %'],
+    });
+    expect(colourScale('air_temperature', 'us', [40])).toMatchObject({
+      min: 39,
+      max: 41,
+      endLabels: ['39 °F', '41 °F'],
+    });
   });
 });
 
 test("weather is told in the reader's units, and frost before wind", () => {
   expect(weatherLabel({ temperature_c: 21, wind_kmh: 16, frost_risk: false }, 'us')).toBe('70 °F · 10 mph');
   expect(weatherLabel({ temperature_c: -0.2, wind_kmh: 16, frost_risk: true }, 'metric')).toBe('0 °C · frost risk');
+});
+
+test("the way to a pin is told in the reader's units", () => {
+  const here = { lat: 0, lon: 0 };
+  // A degree is 111.2 km, so 0.07 of one each way is 11.01 km, or 6.84 miles.
+  expect(distanceAndDirection(here, { lat: 0.07, lon: 0.07 }, 'metric')).toBe('11 km NE');
+  expect(distanceAndDirection(here, { lat: -0.07, lon: -0.07 }, 'us')).toBe('6.8 mi SW');
+  expect(distanceAndDirection(here, { lat: 0.002, lon: -0.0001 }, 'metric')).toBe('223 m N');
+  expect(distanceAndDirection({ lat: 0, lon: 179.999 }, { lat: 0, lon: -179.999 }, 'us')).toBe('730 ft E');
 });

@@ -6,6 +6,7 @@ import { boxAround, boxAt, distance, nearestCopy, project, scaleAt, unproject } 
 import { frameOf } from '@/map/frame';
 import { PIN_SPACING } from '@/map/model/clusters';
 import { aimAt, aimInto } from '@/map/model/framing';
+import { leadPinOf } from '@/map/model/leadPin';
 import { arrange } from '@/map/model/markers';
 import { World } from '@/map/model/world';
 import { HIDDEN, appearanceCode, APPEARANCES } from '@/map/protocol';
@@ -165,4 +166,37 @@ test('an area counts its own pins, as they move, but not those of an area inside
   expect(alarms()).toEqual([0, 1]);
   world.apply({ pins: [['farm', [pin('pump', -34.005, 142, ALARM)]]] });
   expect(alarms()).toEqual([1, 0]);
+});
+
+test('sixty stations are each drawn as soon as they would not touch', () => {
+  const zoom = 6.75;
+  const middle = project(-34, 142);
+  const places = Array.from({ length: 60 }, (_, index) =>
+    unproject({
+      x: middle.x + ((index % 6) - 3) * (42 / scaleAt(zoom)),
+      y: middle.y + (Math.floor(index / 6) - 5) * (42 / scaleAt(zoom)),
+    }),
+  );
+  const world = worldOf({
+    sites: places.map(({ lat, lon }, index) => site(`river ${index}`, lat, lon)),
+    pins: places.map(({ lat, lon }, index) => [`river ${index}`, [pin(index, lat, lon)]]),
+  });
+  expect(markersAt(world, middle, zoom).filter(({ member }) => member)).toHaveLength(60);
+});
+
+test('a cluster shows its worst pin, as values change and pins are filtered out', () => {
+  const tank = (id, level) => [slotOf(id), OK, level, -34, 142, 'storage-tank', id];
+  const world = worldOf({
+    sites: [site('north', -34, 142), site('south', -34.01, 142)],
+    pins: [
+      ['north', [tank('full', 98), tank('half', 50)]],
+      ['south', [tank('trough', 5)]],
+    ],
+  });
+  const worst = (end) => leadPinOf(markersAt(world, project(-34, 142), 5)[0].cluster, { worst: { end } }).id;
+  expect([worst('min'), worst('max')]).toEqual(['trough', 'full']);
+  world.apply({ appearances: [[slotOf('trough'), OK, 80]] });
+  expect(worst('min')).toBe('half');
+  world.apply({ hidden: [slotOf('half')] });
+  expect(worst('min')).toBe('trough');
 });

@@ -72,7 +72,7 @@ async function startMap(props = {}) {
 
 beforeEach(() => {
   const [devices, states] = [['west', 'east'].map(device), [state('west', 24), state('east', 25)]];
-  replica.replace({ projects: [], areas: [], groups: [], alerts: [], sites: [site], devices, states });
+  replica.replace({ projects: [], areas: [], lines: [], groups: [], alerts: [], sites: [site], devices, states });
   posted();
 });
 

@@ -5,7 +5,7 @@ import { HOUR, toIso } from '@/domain/time';
 import { addRule, alertsOf } from './alerts';
 import { mbTiles, png, uploadLayer } from './layerFiles';
 import type { Person } from './people';
-import { square } from './shapes';
+import { square, TRACK } from './shapes';
 import { addDevice } from './things';
 
 /** One thing of each kind. `ids` has them by the first part of their paths. */
@@ -33,6 +33,7 @@ export async function addOneOfEverything(admin: Person, now: number, webhookUrl:
     'device-templates': await add('/device-templates', { name: device.id, device_id: device.id }),
     'map-views': await add('/map-views', { camera: { lat: 1, lon: 1, zoom: 5 } }),
     projects: await add('/projects', { site_ids: [site_id] }),
+    lines: await add('/lines', { site_id, ...TRACK }),
     areas: await add('/areas', { site_id, geometry: square(-34.18, 142.16, 0.01) }),
     reports: await add('/reports', { source_type: 'dashboard', source_id: dashboards, recipients: [admin.email] }),
     annotations: await add('/annotations', { text: 'Pruned', scope: 'site', scope_id: site_id, start_ts: toIso(now) }),

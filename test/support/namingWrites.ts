@@ -1,3 +1,5 @@
+import { TRACK } from './shapes';
+
 export const CIRCLE = { lat: -34.18, lon: 142.16, radius_m: 300 };
 
 /** Writes with the id of one of the site's things in their body or query, and whether reading it is enough. */
@@ -15,6 +17,7 @@ export function writesNaming({ id, device, channel, group, project, rule }, home
     ['POST', '/groups', { device_ids: [device.id] }, 'read'],
     ['POST', '/shares', { site_id: id }],
     ['POST', '/devices', { site_id: id }],
+    ['POST', '/lines', { site_id: id, ...TRACK }],
     ['POST', '/areas', { site_id: id, circle: CIRCLE }],
     ['POST', '/channels', { device_id: device.id, key: `extra${seed}` }],
     ['POST', '/device-templates', { name: `Template ${seed}`, device_id: device.id }],

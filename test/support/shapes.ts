@@ -21,3 +21,15 @@ export function roundField(points: number) {
   });
   return { type: 'Polygon' as const, coordinates: [[...ring, ring[0]]] };
 }
+
+/** 1,112 m due north. */
+export const TRACK = {
+  kind: 'track',
+  geometry: {
+    type: 'LineString',
+    coordinates: [
+      [142.16, -34.18],
+      [142.16, -34.17],
+    ],
+  },
+};

@@ -16,6 +16,7 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { addDevice } from '@/store/deviceKeys';
 import { newId } from '@/store/ids';
+import { revealOnMap } from '@/store/map/reveal';
 import { afterRuleSaved } from '@/store/push';
 
 import { BasicFields, FurtherFields } from './DeviceFields';
@@ -42,6 +43,7 @@ export function NewDeviceForm({
   const form = useAppForm(deviceFormSchema, { ...EMPTY, ...position, site_id: site?.id }, async (values) => {
     await addDevice({ ...values, id, audience, template_id: template?.id });
     if (values.rules.length > 0) void afterRuleSaved(audience);
+    revealOnMap({ kind: 'device', id });
     navigation.replace('DeviceKey', { id });
   });
   const [siteId, channels, rules] = useWatch({ control: form.control, name: ['site_id', 'channels', 'rules'] });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { OffSiteNotice } from '@/components/map/OffSiteNotice';
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { Card } from '@/components/ui/Layout';
 import { ToggleRow } from '@/components/ui/ListRow';
@@ -43,6 +44,14 @@ export function OwnPosition({ form }: { form: DeviceForm }): ReactNode {
             value={typed ?? formatPosition({ lat, lon })}
             onChangeText={(text) => place(parsePosition(text) ?? { lat: NaN, lon: NaN }, text)}
           />
+          {!Number.isNaN(lat) && (
+            <OffSiteNotice
+              subject="device"
+              position={{ lat, lon }}
+              siteId={siteId}
+              onChangeSite={(id) => form.setValue('site_id', id, { shouldDirty: true })}
+            />
+          )}
         </>
       )}
     </>

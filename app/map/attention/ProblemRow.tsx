@@ -18,6 +18,8 @@ const NO_BREAK_SPACE = '\u00a0';
 interface ProblemRowProps {
   problem: Problem;
   showSite?: boolean;
+  /** Under a row that names the problem, it goes by its device's name. */
+  inGroup: boolean;
   onShow(target: MapTarget): void;
 }
 
@@ -32,14 +34,19 @@ function ValueInBreach({ device, channel }: { device: DeviceProfile; channel: Ch
 
 /** What is wrong, where, and for how long. Each overview makes its problems anew, so they are compared by content. */
 export const ProblemRow = memo(
-  function ProblemRow({ problem: { device, title, since, alert }, showSite, onShow }: ProblemRowProps): ReactNode {
+  function ProblemRow({
+    problem: { device, title, since, alert },
+    showSite,
+    inGroup,
+    onShow,
+  }: ProblemRowProps): ReactNode {
     const site = useEntity('sites', showSite ? device.site_id : null);
     const now = useNow();
     const pending = useIsPending(alert?.id ?? '');
     const channel = alert && watchedChannel(device, alert.channel_id);
     const age = since !== null && formatAge(now - since).replace(' ', NO_BREAK_SPACE);
     const detail = [
-      device.name,
+      !inGroup && device.name,
       site?.name,
       channel && age,
       alert?.state !== 'active' && alert?.state,
@@ -48,7 +55,7 @@ export const ProblemRow = memo(
     return (
       <DeviceRow
         device={device}
-        title={title}
+        title={inGroup ? device.name : title}
         detail={detail.filter(Boolean).join(' · ')}
         trailing={
           channel ? (
@@ -60,11 +67,12 @@ export const ProblemRow = memo(
           )
         }
         onPress={() => onShow({ kind: 'device', id: device.id })}
-        style={styles.row}
+        style={[styles.row, inGroup && styles.indented]}
       />
     );
   },
-  (before, after) => shallowEqual(before.problem, after.problem) && before.onShow === after.onShow,
+  (before, after) =>
+    shallowEqual(before.problem, after.problem) && before.inGroup === after.inGroup && before.onShow === after.onShow,
 );
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.l } });
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.l }, indented: { paddingLeft: 2 * SPACE.l } });

@@ -6,6 +6,8 @@ import { formatPosition } from '@/domain/sites/coordinates';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEstate } from '@/hooks/useEstate';
 
+import type { MapRoute } from '../useMapRoute';
+
 export interface PressedSpot {
   position: Position;
   /** The site that was pressed, or the nearest in sight. */
@@ -13,7 +15,7 @@ export interface PressedSpot {
 }
 
 interface AddHereProps extends PressedSpot {
-  onDraw(siteId: string): void;
+  onDraw: MapRoute['draw'];
   onClose(): void;
 }
 
@@ -37,7 +39,13 @@ export function AddHereDialog({ position, siteId, onDraw, onClose }: AddHereProp
           label: 'Draw an area here',
           detail: site.name,
           icon: 'vector-polygon',
-          onPress: () => onDraw(site.id),
+          onPress: () => onDraw('area', site.id),
+        },
+        site !== undefined && {
+          label: 'Draw a line here',
+          detail: 'A track, pipe, channel, fence or creek',
+          icon: 'vector-polyline',
+          onPress: () => onDraw('line', site.id),
         },
         { label: 'Add a site here', icon: 'map-marker-plus', onPress: () => navigate('SiteEditor', here) },
       ]}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { DeviceProfile } from '@/domain/devices/schemas';
 import type { Position } from '@/domain/devices/view';
 import { useEntity } from '@/hooks/useEstate';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -12,7 +13,10 @@ import { toastShown } from '@/store/toasts';
 export interface Move {
   id: string;
   name: string;
+  /** Absent when a site is being moved. */
+  device: DeviceProfile | undefined;
   to(position: Position): void;
+  toSite(siteId: string): void;
   /** Absent until the pin has been moved. */
   undo: (() => void) | undefined;
   finish(): void;
@@ -47,7 +51,14 @@ export function useMove(selected: MapTarget | null): [move: Move | undefined, st
     if (site)
       follow(changeSite(site, position), [...putBacks, () => changeSite(site, { lat: site.lat, lon: site.lon })]);
   }
+  function toSite(siteId: string): void {
+    if (device)
+      follow(saveDevice(device, { site_id: siteId }), [
+        ...putBacks,
+        () => saveDevice(device, { site_id: device.site_id }),
+      ]);
+  }
   const putBack = putBacks.at(-1);
   const undo = putBack && (() => follow(putBack(), putBacks.slice(0, -1)));
-  return [{ id: thing.id, name: thing.name, to, undo, finish: () => setMoving(undefined) }, start];
+  return [{ id: thing.id, name: thing.name, device, to, toSite, undo, finish: () => setMoving(undefined) }, start];
 }

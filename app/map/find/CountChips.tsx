@@ -4,18 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Layout';
-import { STATUS_INFO, STATUSES } from '@/domain/devices/status';
+import { BADGES } from '@/domain/devices/badge';
+import { STATUS_INFO, STATUSES, type Status } from '@/domain/devices/status';
 import { withThousands } from '@/domain/measures/format';
 import { useIsLive } from '@/hooks/useSession';
-import { rememberMap } from '@/store/map/memory';
 
 import { useOverview } from '../OverviewProvider';
-import { useMapFilters } from '../useMapFilters';
+import { useMapFilters, useSetMapFilters } from '../useMapFilters';
 
 export function CountChips(): ReactNode {
-  const { counts } = useOverview();
+  const { counts, inMaintenance } = useOverview();
   const { statuses = [], ...others } = useMapFilters();
+  const setFilters = useSetMapFilters();
   const live = useIsLive();
+  const isAllMaintenance = (status: Status): boolean => counts[status] > 0 && counts[status] === inMaintenance[status];
   return (
     <Row wrap gap="none" style={styles.chips}>
       {STATUSES.map((status) => (
@@ -23,10 +25,10 @@ export function CountChips(): ReactNode {
           key={status}
           label={withThousands(counts[status])}
           name={`${STATUS_INFO[status].label}: ${counts[status]}`}
-          icon={STATUS_INFO[status].icon}
-          iconColour={counts[status] === 0 || (status === 'ok' && !live) ? 'muted' : status}
+          icon={isAllMaintenance(status) ? BADGES.maintenance.icon : STATUS_INFO[status].icon}
+          iconColour={counts[status] === inMaintenance[status] || (status === 'ok' && !live) ? 'muted' : status}
           selected={statuses.includes(status)}
-          onPress={() => rememberMap({ filters: { ...others, statuses: xor(statuses, [status]) } })}
+          onPress={() => setFilters({ ...others, statuses: xor(statuses, [status]) })}
         />
       ))}
     </Row>

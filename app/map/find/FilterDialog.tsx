@@ -6,28 +6,22 @@ import { Dialog } from '@/components/ui/Dialog';
 import { MultiSelect } from '@/components/ui/Select';
 import { isFiltering, type MapFilters } from '@/domain/map/filters';
 import { useEstate } from '@/hooks/useEstate';
-import { rememberMap } from '@/store/map/memory';
 
-import { useMapFilters } from '../useMapFilters';
+import { useMapFilters, useSetMapFilters } from '../useMapFilters';
 
 /** Each choice takes effect at once. */
 export function FilterDialog({ onClose }: { onClose(): void }): ReactNode {
   const filters = useMapFilters();
+  const setFilters = useSetMapFilters();
   const { groups, projects } = useEstate('groups', 'projects');
   const bind = <Name extends keyof MapFilters>(name: Name) => ({
     placeholder: 'Any',
     value: filters[name],
-    onChange: (chosen: MapFilters[Name]) => rememberMap({ filters: { ...filters, [name]: chosen } }),
+    onChange: (chosen: MapFilters[Name]) => setFilters({ ...filters, [name]: chosen }),
   });
   const footer = (
     <>
-      <Button
-        fill
-        kind="secondary"
-        label="Clear all"
-        disabled={!isFiltering(filters)}
-        onPress={() => rememberMap({ filters: {} })}
-      />
+      <Button fill kind="secondary" label="Clear all" disabled={!isFiltering(filters)} onPress={() => setFilters({})} />
       <Button fill label="Show on the map" onPress={onClose} />
     </>
   );

@@ -10,14 +10,14 @@ import { DEVICE_TYPES } from '@/domain/devices/schemas';
 import { countOf } from '@/domain/measures/format';
 import { USES } from '@/domain/sites/uses';
 import { useEstate } from '@/hooks/useEstate';
-import { rememberMap } from '@/store/map/memory';
 
 import { useOverview } from '../OverviewProvider';
-import { useMapFilters } from '../useMapFilters';
+import { useMapFilters, useSetMapFilters } from '../useMapFilters';
 
 /** Filters outlive the visit in which they were set, so the map names them and owns up to the alarms that they hide. */
 export function FilterNotice(): ReactNode {
   const { group_ids: groupIds = [], project_ids: projectIds = [], uses = [], types = [] } = useMapFilters();
+  const setFilters = useSetMapFilters();
   const { groups, projects } = useEstate('groups', 'projects');
   const { hiddenAlarms } = useOverview();
   const names = [
@@ -40,7 +40,7 @@ export function FilterNotice(): ReactNode {
             </Text>
           )}
         </Column>
-        <Button kind="quiet" label="Show all" onPress={() => rememberMap({ filters: {} })} />
+        <Button kind="quiet" label="Show all" onPress={() => setFilters({})} />
       </Row>
     </Card>
   );

@@ -12,7 +12,7 @@ import { searchEstate } from '@/store/map/search';
 import { TargetList } from './TargetList';
 
 export function SearchResults({ search, onPick }: { search: string; onPick(target: MapTarget): void }): ReactNode {
-  const estate = useEstate('sites', 'areas', 'devices');
+  const estate = useEstate('sites', 'areas', 'lines', 'devices');
   const settled = useDeferredValue(search);
   const targets = useMemo(() => searchEstate(estate, settled), [estate, settled]);
   return (
@@ -21,7 +21,7 @@ export function SearchResults({ search, onPick }: { search: string; onPick(targe
         <EmptyState
           icon="magnify"
           title="Nothing found"
-          text="Try the name, tag or id of one of your own sites, areas or devices."
+          text="Try the name, tag or id of one of your own sites, areas, lines or devices."
         />
       ) : (
         <>

@@ -5,6 +5,7 @@ import { DeviceRow } from '@/components/DeviceRow';
 import { HealthLabel } from '@/components/HealthBar';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACE } from '@/constants/theme';
+import { LINE_KINDS } from '@/domain/lines/kinds';
 import { countOf } from '@/domain/measures/format';
 import { USES } from '@/domain/sites/uses';
 import { useEntity } from '@/hooks/useEstate';
@@ -37,6 +38,23 @@ function PlaceRow({ kind, id, onPress }: RowProps & { kind: 'site' | 'area' }): 
   );
 }
 
+function LineRow({ id, onPress }: RowProps): ReactNode {
+  const line = useEntity('lines', id);
+  const site = useEntity('sites', line?.site_id);
+  if (!line || !site) return null;
+  const { label, icon } = LINE_KINDS[line.kind];
+  return (
+    <ListRow
+      title={line.name}
+      detail={`${site.name} · ${label}`}
+      leading={<IconDisc name={icon} colour="accentText" />}
+      trailing={null}
+      onPress={onPress}
+      style={styles.row}
+    />
+  );
+}
+
 function PinRow({ id, onPress }: RowProps): ReactNode {
   const device = useEntity('devices', id);
   return device && <DeviceRow showSite device={device} onPress={onPress} style={styles.row} />;
@@ -49,6 +67,7 @@ const TargetRow = memo(function TargetRow({
   onPick,
 }: MapTarget & { onPick(target: MapTarget): void }): ReactNode {
   const row = { id, onPress: () => onPick({ kind, id }) };
+  if (kind === 'line') return <LineRow {...row} />;
   return kind === 'device' ? <PinRow {...row} /> : <PlaceRow kind={kind} {...row} />;
 });
 

@@ -6,18 +6,16 @@ import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { withUnit } from '@/domain/measures/format';
+import type { Scale } from '@/domain/map/colouring';
 import { QUANTITIES } from '@/domain/measures/quantities';
 import { shortListOf } from '@/domain/names';
 import { usePalette } from '@/hooks/useTheme';
-import type { ColourScale } from '@/map/protocol';
 import { rememberMap } from '@/store/map/memory';
 
 import { MapCard } from '../MapCard';
 import type { Colouring } from './useColouring';
 
-function Ramp({ min, max, unit, colours }: ColourScale): ReactNode {
-  const [low, high] = [withUnit(min, unit), withUnit(max, unit)];
+function Ramp({ endLabels: [low, high], colours }: Scale): ReactNode {
   return (
     <Row role="img" aria-label={`Scale from ${low} to ${high}`}>
       <Text variant="value">{low}</Text>
@@ -40,7 +38,11 @@ function Ramp({ min, max, unit, colours }: ColourScale): ReactNode {
 
 const MOST_NAMED = 3;
 
-export function Legend({ colouring: { quantity, scale, hasValues, leftOut } }: { colouring: Colouring }): ReactNode {
+export function Legend({
+  colouring: { quantity, scale, hasValues, unmarked = [], leftOut },
+}: {
+  colouring: Colouring;
+}): ReactNode {
   return (
     <MapCard flush gap="none" role="group" aria-label="Legend" style={styles.legend}>
       <Column fill gap="none" style={styles.content}>
@@ -51,6 +53,11 @@ export function Legend({ colouring: { quantity, scale, hasValues, leftOut } }: {
           </Text>
         </Row>
         {hasValues && <Ramp {...scale} />}
+        {unmarked.length > 0 && (
+          <Text variant="caption" colour="warning">
+            No marks set, left out: {shortListOf(unmarked, MOST_NAMED)}
+          </Text>
+        )}
         {leftOut.length > 0 && (
           <Text variant="caption" colour="warning">
             Unknown unit, left out: {shortListOf(leftOut, MOST_NAMED)}

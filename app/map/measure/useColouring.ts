@@ -2,24 +2,33 @@ import { mapValues } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { latestOf } from '@/domain/devices/view';
-import { colourScale, measurer, withUnknownUnit, type ValueReader } from '@/domain/map/colouring';
+import {
+  colourScale,
+  marginMeasurer,
+  marksScale,
+  measurer,
+  withUnknownUnit,
+  type Scale,
+  type ValueReader,
+} from '@/domain/map/colouring';
+import type { MapFilters } from '@/domain/map/filters';
 import type { Quantity } from '@/domain/measures/quantities';
 import { DAY, SECOND } from '@/domain/time';
 import { useEstate } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useUnits } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
-import type { ColourScale } from '@/map/protocol';
 import { replica } from '@/store/estate/replica';
 import { selectMapMemory } from '@/store/map/memory';
 import { shownTest } from '@/store/map/overview';
 
 import type { Replay } from '../replay/useReplay';
-import { useMapFilters } from '../useMapFilters';
 
 export interface Colouring {
   quantity: Quantity;
-  scale: ColourScale;
+  scale: Scale;
+  /** Set when pins are coloured by their place between their marks: the devices that have none. */
+  unmarked: string[] | undefined;
   hasValues: boolean;
   /** The devices whose unit cannot be converted. */
   leftOut: string[];
@@ -38,10 +47,9 @@ export function freshValues(now: number): ValueReader {
 }
 
 /** The scale spans the devices that are shown. In a replay it spans all frames, so that a colour keeps its meaning. */
-export function useColouring(replay: Replay | undefined): Colouring | undefined {
+export function useColouring(replay: Replay | undefined, filters: MapFilters): Colouring | undefined {
   const quantity = useColouredQuantity();
   const units = useUnits();
-  const filters = useMapFilters();
   const estate = useEstate('devices');
   const now = useNow(quantity ? 5 * SECOND : DAY);
   const replayed = replay?.values;
@@ -61,13 +69,15 @@ export function useColouring(replay: Replay | undefined): Colouring | undefined 
     const devices = [...estate.devices.values()].filter((device) =>
       isShown(device, replica.maps.states.get(device.id)),
     );
-    const measure = measurer(quantity, units);
+    const byMarks = marksScale(devices, quantity);
+    const measure = byMarks ? marginMeasurer(quantity) : measurer(quantity, units);
     const measures = (extremes ?? [freshValues(now)])
       .flatMap((valueOf) => devices.map((device) => measure(device, valueOf)))
       .filter((value) => value !== null);
     return {
       quantity,
-      scale: colourScale(quantity, units, measures),
+      scale: byMarks?.scale ?? colourScale(quantity, units, measures),
+      unmarked: byMarks?.unmarked,
       hasValues: measures.length > 0,
       leftOut: withUnknownUnit(devices, quantity),
     };

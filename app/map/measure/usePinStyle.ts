@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { PinStyle } from '@/components/map/pinStyle';
-import { measurer, type ValueReader } from '@/domain/map/colouring';
+import { marginMeasurer, measurer, type ValueReader } from '@/domain/map/colouring';
 import { formatNumber, formatValue, withUnit } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import type { UnitSystem } from '@/domain/measures/units';
@@ -11,12 +11,18 @@ import type { PastStatuses } from '@/store/map/past';
 import type { Replay } from '../replay/useReplay';
 import { freshValues, useColouredQuantity } from './useColouring';
 
-function measuredPins(quantity: Quantity, units: UnitSystem, pastValues: ValueReader | undefined): PinStyle {
-  const measure = measurer(quantity, units);
+function measuredPins(
+  quantity: Quantity,
+  byMarks: boolean,
+  units: UnitSystem,
+  pastValues: ValueReader | undefined,
+): PinStyle {
+  const valueOf = measurer(quantity, units);
+  const measure = byMarks ? marginMeasurer(quantity) : valueOf;
   return {
     measure: (device, _state, now) => measure(device, pastValues ?? freshValues(now)),
     label(device, _state, now) {
-      const value = measure(device, pastValues ?? freshValues(now));
+      const value = valueOf(device, pastValues ?? freshValues(now));
       return { text: value === null ? '' : withUnit(formatNumber(value), QUANTITIES[quantity][units]) };
     },
   };
@@ -34,15 +40,15 @@ function replayedPins(past: PastStatuses, units: UnitSystem): PinStyle {
 }
 
 /** How pins differ from their live appearance: by a measurement, by a replay, or by both. */
-export function usePinStyle(replay: Replay | undefined): PinStyle {
+export function usePinStyle(replay: Replay | undefined, byMarks: boolean): PinStyle {
   const quantity = useColouredQuantity();
   const units = useUnits();
   const past = replay?.statusReader;
   return useMemo(
     () => ({
       ...(past && replayedPins(past, units)),
-      ...(quantity && measuredPins(quantity, units, past?.pinValueOf)),
+      ...(quantity && measuredPins(quantity, byMarks, units, past?.pinValueOf)),
     }),
-    [quantity, units, past],
+    [quantity, byMarks, units, past],
   );
 }

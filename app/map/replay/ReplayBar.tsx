@@ -10,25 +10,40 @@ import { formatClock } from '@/domain/clockText';
 import { MAX_REPLAYED_CHANNELS } from '@/domain/map/replay';
 import { countOf } from '@/domain/measures/format';
 import { useEntity } from '@/hooks/useEstate';
+import { useIsWide } from '@/hooks/useTheme';
 import type { MapTarget } from '@/map/protocol';
 
 import { MapCard } from '../MapCard';
-import { PastRow } from './ReplayList';
+import { useOverview } from '../OverviewProvider';
+import { ReplayDrawer } from './ReplayDrawer';
+import { PastRow, type ReplayListProps } from './ReplayList';
 import { Timeline } from './Timeline';
-import type { Replay } from './useReplay';
 
 const SPAN_OPTIONS = [
   { value: '24h', label: '24 hours' },
   { value: '7d', label: '7 days' },
 ] as const;
 
-export function ReplayBar({ replay, selected }: { replay: Replay; selected: MapTarget | null }): ReactNode {
+export function ReplayBar({
+  replay,
+  spot,
+  selected,
+  onShow,
+}: ReplayListProps & { selected: MapTarget | null }): ReactNode {
   const { history, failure, frame, playing, window, change } = replay;
   const device = useEntity('devices', selected?.kind === 'device' ? selected.id : null);
+  const wide = useIsWide();
+  const { counts } = useOverview();
   const atEnd = frame === window.frames - 1;
   const step = (by: number): void => change({ frame: frame + by, playing: false });
   return (
     <MapCard role="group" aria-label="Replay controls">
+      {history && counts.total === 0 && (
+        <Text variant="small" colour="muted">
+          No device had begun to report. Move the slider to a later time.
+        </Text>
+      )}
+      {!wide && counts.total > 0 && <ReplayDrawer key={spot?.[0].id} replay={replay} spot={spot} onShow={onShow} />}
       {history && device && <PastRow replay={replay} device={device} style={styles.device} />}
       {failure && (
         <Notice tone="warning" text={failure.message}>

@@ -41,7 +41,7 @@ export function ReplayHeader({ replay }: { replay: Replay }): ReactNode {
   );
 }
 
-/** Until the history is there the map is veiled, as its pins would seem to have been offline. */
+/** Until the history is there the map is veiled, as it would seem to have had no devices. */
 export function ReplayFrame({ replay }: { replay: Replay }): ReactNode {
   const { info, background } = usePalette();
   return (

@@ -1,3 +1,4 @@
+import { intersection, union } from 'es-toolkit';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,8 @@ import { countOf, formatValue } from '@/domain/measures/format';
 import { useEntity } from '@/hooks/useEstate';
 import { useUnits } from '@/hooks/useSession';
 import type { MapTarget } from '@/map/protocol';
+import { replica } from '@/store/estate/replica';
+import { rollups } from '@/store/estate/rollups';
 
 import { useColouredQuantity } from '../measure/useColouring';
 import { RowList } from '../RowList';
@@ -31,7 +34,7 @@ export function PastRow({ replay: { statusReader, window }, device, ...row }: Pa
   const units = useUnits();
   const channel = pinChannel(device.channels, useColouredQuantity());
   const value = statusReader.pinValueOf(device);
-  const { badge } = statusReader.appearanceOf(device);
+  const { badge = 'awaiting' } = statusReader.appearanceOf(device) ?? {};
   const appearance = badge ? BADGES[badge] : ({ ...STATUS_INFO.ok, tone: 'ok' } as const);
   const [problem] = statusReader.problemsOf(device, undefined, window.to);
   const began =
@@ -47,32 +50,62 @@ export function PastRow({ replay: { statusReader, window }, device, ...row }: Pa
   );
 }
 
+export interface ReplayListProps {
+  replay: Replay;
+  /** The pins on a spot that was tapped, to list in place of the problems. */
+  spot: MapTarget[] | undefined;
+  onShow(target: MapTarget): void;
+}
+
 /** Worst first and then earliest first, so the top row is where the trouble began. */
-export function ReplayList({ replay, onShow }: { replay: Replay; onShow(target: MapTarget): void }): ReactNode {
+export function usePastDevices({ replay, spot }: Pick<ReplayListProps, 'replay' | 'spot'>): {
+  title: string;
+  devices: DeviceProfile[];
+} {
   const { problems } = useOverview();
+  if (!spot) return { title: 'Problems at that time', devices: problems.map(({ device }) => device) };
+  const onSpot = spot
+    .flatMap(({ kind, id }) => (kind === 'site' ? rollups.site(id).devices : (replica.maps.devices.get(id) ?? [])))
+    .filter((device) => replay.statusReader.appearanceOf(device));
+  const troubled = intersection(
+    problems.map(({ device }) => device),
+    onSpot,
+  );
+  return { title: 'On this spot at that time', devices: union(troubled, onSpot) };
+}
+
+export function PastRows({
+  replay,
+  devices,
+  onShow,
+}: Omit<ReplayListProps, 'spot'> & { devices: DeviceProfile[] }): ReactNode {
+  return (
+    <RowList
+      data={devices}
+      extraData={replay}
+      windowSize={2}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: device }) => (
+        <PastRow
+          replay={replay}
+          device={device}
+          onPress={() => onShow({ kind: 'device', id: device.id })}
+          style={styles.inset}
+        />
+      )}
+    />
+  );
+}
+
+export function ReplayList({ replay, spot, onShow }: ReplayListProps): ReactNode {
+  const { title, devices } = usePastDevices({ replay, spot });
   if (!replay.history) return null;
   return (
-    <View role="region" aria-label="Problems at that time" style={styles.list}>
+    <View role="region" aria-label={title} style={styles.list}>
       <View style={styles.inset}>
-        <SectionHeader
-          title="Problems at that time"
-          detail={problems.length > 0 ? countOf(problems.length, 'device') : 'None'}
-        />
+        <SectionHeader title={title} detail={devices.length > 0 ? countOf(devices.length, 'device') : 'None'} />
       </View>
-      <RowList
-        data={problems}
-        extraData={replay}
-        windowSize={2}
-        keyExtractor={(problem) => problem.key}
-        renderItem={({ item: { device } }) => (
-          <PastRow
-            replay={replay}
-            device={device}
-            onPress={() => onShow({ kind: 'device', id: device.id })}
-            style={styles.inset}
-          />
-        )}
-      />
+      <PastRows replay={replay} devices={devices} onShow={onShow} />
     </View>
   );
 }

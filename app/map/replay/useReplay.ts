@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { round } from 'es-toolkit';
+import { pick, round } from 'es-toolkit';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
+import type { MapFilters } from '@/domain/map/filters';
 import {
   getReplayStatuses,
   getReplayValues,
@@ -27,6 +28,8 @@ interface Playhead {
   span: ReplaySpan;
   frame: number;
   playing: boolean;
+  /** Those of the map at first. */
+  filters: MapFilters;
 }
 
 export interface Replay extends Playhead {
@@ -103,6 +106,13 @@ export function useReplay(): [replay: Replay | undefined, start: () => void] {
   };
   return [
     replay,
-    () => setSession({ span: '24h', frame: 0, playing: false, to: serverNow(), camera: recallMap().camera }),
+    () =>
+      setSession({
+        span: '24h',
+        frame: 0,
+        playing: false,
+        to: serverNow(),
+        ...pick(recallMap(), ['camera', 'filters']),
+      }),
   ];
 }

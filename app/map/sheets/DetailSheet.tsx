@@ -10,14 +10,15 @@ import { SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import type { MapTarget } from '@/map/protocol';
 
+import type { MapRoute } from '../useMapRoute';
 import { Sheet } from './Sheet';
 import { takeFocus } from './takeFocus';
 
-/** What the sheet of a pin, site or area can ask of the map. */
+/** What the sheet of a pin, site, area or line can ask of the map. */
 export interface SheetActions {
   onShow(target: MapTarget): void;
   onMove(): void;
-  onDraw(siteId: string, areaId?: string): void;
+  onDraw: MapRoute['draw'];
   onClose(): void;
 }
 

@@ -19,6 +19,7 @@ import type { Site } from '@/domain/sites/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity, useOpenAlerts } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
+import { useDistanceTo } from '@/hooks/useOwnPosition';
 
 import { useMayManage } from '../../devices/useMayManage';
 import { DetailSheet, type SheetActions } from './DetailSheet';
@@ -67,6 +68,8 @@ export function DeviceSheet({
   const alerts = useOpenAlerts(device.id);
   const mayManage = useMayManage(device);
   const now = useNow();
+  const position = positionOf(device, state, site);
+  const distance = useDistanceTo(position);
   const { id, maintenance_until: maintenanceEnd } = device;
   const seenAt = state?.last_seen_at;
   const seen = seenAt ? `seen ${formatAge(now - seenAt)} ago` : BADGES.awaiting.label;
@@ -75,7 +78,7 @@ export function DeviceSheet({
   return (
     <DetailSheet
       title={device.name}
-      detail={[site.name, DEVICE_TYPES[device.type].label, seen].join(' · ')}
+      detail={[site.name, DEVICE_TYPES[device.type].label, seen, distance].filter(Boolean).join(' · ')}
       leading={<StatusPin device={device} />}
       actions={[
         { label: 'Show its site', icon: 'map-marker-radius', onPress: () => onShow({ kind: 'site', id: site.id }) },
@@ -111,7 +114,7 @@ export function DeviceSheet({
         />
       )}
       <Row wrap>
-        <DirectionsButton position={positionOf(device, state, site)} />
+        <DirectionsButton position={position} />
         <Button
           fill
           kind="secondary"

@@ -9,25 +9,24 @@ import { Column, Row } from '@/components/ui/Layout';
 import { IconTile } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { foldAwaiting } from '@/domain/map/problems';
 import { countOf, formatHectares } from '@/domain/measures/format';
 import type { Area, Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEstate, useIsPending } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
+import { useDistanceTo } from '@/hooks/useOwnPosition';
 import { useRollups } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
 import { overviewOfDevices } from '@/store/map/overview';
 
 import { useMayManage } from '../../devices/useMayManage';
-import { AwaitingRow } from '../attention/AwaitingRow';
-import { ProblemRow } from '../attention/ProblemRow';
+import { useProblemRows } from '../attention/useProblemRows';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DirectionsButton } from './DirectionsButton';
 import { SiteWeather } from './SiteWeather';
 
-const MOST_PROBLEMS = 5;
+const MOST_PROBLEMS = 12;
 /** Leaves most of a phone's map to the place itself. */
 const PEEK_HEIGHT = 250;
 
@@ -60,19 +59,16 @@ function Health(place: Place): ReactNode {
 function Problems({ onShow, ...place }: Place & Pick<SheetActions, 'onShow'>): ReactNode {
   useEstate('alerts');
   const { problems } = overviewOfDevices(usePlaceRollup(place).members, useNow());
-  if (problems.length === 0) return null;
-  const { listed, folded } = foldAwaiting(problems);
+  const { rows, renderRow } = useProblemRows(problems, { onShow });
+  if (rows.length === 0) return null;
   return (
     <View style={styles.edgeToEdge}>
-      {listed.slice(0, MOST_PROBLEMS).map((problem) => (
-        <ProblemRow key={problem.key} problem={problem} onShow={onShow} />
-      ))}
-      {listed.length > MOST_PROBLEMS && (
+      {rows.slice(0, MOST_PROBLEMS).map(renderRow)}
+      {rows.length > MOST_PROBLEMS && (
         <Text variant="caption" colour="muted" style={styles.more}>
-          And {countOf(listed.length - MOST_PROBLEMS, 'more problem')}, listed in Site detail
+          And {countOf(rows.length - MOST_PROBLEMS, 'more problem')}, listed in Site detail
         </Text>
       )}
-      {folded.length > 0 && <AwaitingRow count={folded.length} />}
     </View>
   );
 }
@@ -80,19 +76,21 @@ function Problems({ onShow, ...place }: Place & Pick<SheetActions, 'onShow'>): R
 export function PlaceSheet({ site, area, onShow, onMove, onDraw, onClose }: Place & SheetActions): ReactNode {
   const { navigate } = useAppNavigation();
   const units = useUnits();
+  const distance = useDistanceTo(site);
   const use = USES[site.use];
   const facts = area
     ? [site.name, area.purpose, formatHectares(area.hectares, units)]
-    : [use.label, site.location_label];
+    : [use.label, site.location_label, distance];
   const remarks = [site.shared_by && `Shared by ${site.shared_by}`, useIsPending((area ?? site).id) && 'pending'];
   const edits: MenuActions = area
     ? [
-        { label: 'Reshape', icon: 'vector-polygon', onPress: () => onDraw(site.id, area.id) },
+        { label: 'Reshape', icon: 'vector-polygon', onPress: () => onDraw('area', site.id, area.id) },
         { label: 'Edit area', icon: 'pencil', onPress: () => navigate('AreaEditor', { id: area.id }) },
       ]
     : [
         { label: 'Add device', icon: 'plus', onPress: () => navigate('DeviceEditor', { siteId: site.id }) },
-        { label: 'Draw an area', icon: 'vector-polygon', onPress: () => onDraw(site.id) },
+        { label: 'Draw an area', icon: 'vector-polygon', onPress: () => onDraw('area', site.id) },
+        { label: 'Draw a line', icon: 'vector-polyline', onPress: () => onDraw('line', site.id) },
         { label: 'Move site', icon: 'cursor-move', onPress: onMove },
         { label: 'Edit site', icon: 'pencil', onPress: () => navigate('SiteEditor', { id: site.id }) },
       ];

@@ -24,7 +24,7 @@ interface SpotSheetProps {
 
 function rankOf({ kind, id }: MapTarget): number {
   const counts =
-    kind === 'device' ? countStatuses([replica.maps.states.get(id) ?? NOT_HEARD]) : rollups[kind](id).counts;
+    kind === 'device' ? countStatuses([replica.maps.states.get(id) ?? NOT_HEARD]) : rollups.site(id).counts;
   return STATUSES.indexOf(worstStatus(counts) ?? 'ok');
 }
 

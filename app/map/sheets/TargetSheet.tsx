@@ -9,13 +9,16 @@ import type { MapTarget } from '@/map/protocol';
 
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DeviceSheet } from './DeviceSheet';
+import { LineSheet } from './LineSheet';
 import { PlaceSheet } from './PlaceSheet';
 
 export function TargetSheet({ target: { kind, id }, ...actions }: SheetActions & { target: MapTarget }): ReactNode {
   const device = useEntity('devices', kind === 'device' ? id : null);
   const area = useEntity('areas', kind === 'area' ? id : null);
-  const site = useEntity('sites', kind === 'site' ? id : (device ?? area)?.site_id);
+  const line = useEntity('lines', kind === 'line' ? id : null);
+  const site = useEntity('sites', kind === 'site' ? id : (device ?? area ?? line)?.site_id);
   const live = useIsLive();
+  if (site && line) return <LineSheet line={line} site={site} {...actions} />;
   if (site && !device) return <PlaceSheet site={site} area={area} {...actions} />;
   if (site && device && !device.archived) return <DeviceSheet device={device} site={site} {...actions} />;
   return (

@@ -50,6 +50,12 @@ export function SiteActions({ site }: { site: Site }): ReactNode {
             onPress: () => showOnMap({ drawAreaIn: siteId }),
           },
           mayManage && {
+            label: 'Draw a line',
+            detail: 'A track, pipe, channel, fence or creek',
+            icon: 'vector-polyline',
+            onPress: () => showOnMap({ drawLineIn: siteId }),
+          },
+          mayManage && {
             label: `Import ${areaWord}s`,
             detail: 'GeoJSON, KML or a shapefile',
             icon: 'vector-polyline-plus',

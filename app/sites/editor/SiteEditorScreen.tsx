@@ -17,6 +17,7 @@ import { USES } from '@/domain/sites/uses';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
+import { revealOnMap } from '@/store/map/reveal';
 import { addSite, changeSite } from '@/store/sites';
 
 import { useShowAdded } from '../shared/opening';
@@ -60,7 +61,11 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
   const [start] = useState(() => startingValues(site, startAt));
   const [showsAll, setShowsAll] = useState(site !== undefined);
   const form = useAppForm(formSchema, start, async (values) => {
-    if (!site) return showAdded(await addSite(values));
+    if (!site) {
+      const id = await addSite(values);
+      revealOnMap({ kind: 'site', id });
+      return showAdded(id);
+    }
     await changeSite(site, changesBetween(formSchema.safeParse(start).data ?? {}, values, [['lat', 'lon']]));
     navigation.goBack();
   });

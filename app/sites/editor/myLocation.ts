@@ -1,12 +1,8 @@
 import { withTimeout } from 'es-toolkit';
 import * as Location from 'expo-location';
 
-import type { Position } from '@/domain/devices/view';
 import { SECOND } from '@/domain/time';
-
-export interface Fix extends Position {
-  accuracyM: number | null;
-}
+import type { Fix } from '@/store/location';
 
 /** The only place that asks for the location permission. It throws a message that says what to do instead. */
 export async function findMyLocation(): Promise<Fix> {
