@@ -21,6 +21,7 @@ import { useEntity, useOpenAlerts } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useDistanceTo } from '@/hooks/useOwnPosition';
 
+import { MatchFieldsNotice } from '../../devices/MatchFieldsNotice';
 import { useMayManage } from '../../devices/useMayManage';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DirectionsButton } from './DirectionsButton';
@@ -103,6 +104,7 @@ export function DeviceSheet({
       {!isOffline && state?.blind && (
         <Notice tone="warning" text="A rule's channel gets no data, so that rule cannot fire." />
       )}
+      <MatchFieldsNotice device={device} />
       {!!seenAt && device.channels.length > 0 && (
         <Readings device={device} inBreach={watchedChannel(device, alerts[0]?.channel_id ?? null)} />
       )}
