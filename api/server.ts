@@ -31,8 +31,6 @@ const STANDARD_OUTPUT = 1;
 const SHUTDOWN_GRACE = 5 * SECOND;
 /** Longer than proxies keep an idle connection, so that they never reuse one that is being closed. */
 const KEEP_ALIVE = 75 * SECOND;
-/** An import's body is its file, so its edited rules and their recipients travel in the query. */
-const MOST_HEADER_BYTES = 256 * 1024;
 
 export interface ServerOptions {
   settings: Settings;
@@ -50,7 +48,7 @@ export interface RunningServer {
 }
 
 async function listen({ host, port }: Settings): Promise<Server> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE, maxHeaderSize: MOST_HEADER_BYTES }).listen({
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }).listen({
     port,
     host,
     backlog: 4096,

@@ -150,7 +150,7 @@ export const importCalls = forEachKind((kind) =>
   defineCall({
     method: 'POST',
     path: `/imports/${kind}`,
-    summary: `Create and update ${kind} from a CSV, TSV, XLSX, GeoJSON, KML, KMZ or zipped shapefile`,
+    summary: `Create and update ${kind} from a CSV, TSV, XLSX, GeoJSON, KML, KMZ or zipped shapefile: the whole body, or the part "file" of a form with the options`,
     access: 'admin',
     query: importOptionsSchema,
     body: 'file',

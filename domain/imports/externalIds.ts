@@ -1,4 +1,4 @@
-import { idKey } from './match';
+import { foldExternalId } from '../devices/externalId';
 
 interface IdChange {
   from: string | null;
@@ -11,17 +11,17 @@ interface IdChange {
  */
 export function refusedIdChanges<Change extends IdChange>(storedIds: (string | null)[], changes: Change[]): Change[] {
   // Null stands for a device that keeps its id.
-  const holders = new Map<string, Change | null>(storedIds.flatMap((id) => (id ? [[idKey(id), null]] : [])));
-  for (const { from } of changes) if (from) holders.delete(idKey(from));
+  const holders = new Map<string, Change | null>(storedIds.flatMap((id) => (id ? [[foldExternalId(id), null]] : [])));
+  for (const { from } of changes) if (from) holders.delete(foldExternalId(from));
 
   const refused = new Set<Change>();
   for (const change of changes) {
-    if (change.to && holders.has(idKey(change.to))) refused.add(change);
-    else if (change.to) holders.set(idKey(change.to), change);
+    if (change.to && holders.has(foldExternalId(change.to))) refused.add(change);
+    else if (change.to) holders.set(foldExternalId(change.to), change);
   }
   // A device that is refused keeps its old id, which whoever took that cannot have after all.
   for (const { from } of refused) {
-    const taker = from && holders.get(idKey(from));
+    const taker = from && holders.get(foldExternalId(from));
     if (taker) refused.add(taker);
   }
   return changes.filter((change) => refused.has(change));

@@ -1,5 +1,6 @@
 import { countBy, uniq } from 'es-toolkit';
 
+import { foldExternalId } from '../devices/externalId';
 import type { Position } from '../devices/view';
 import { nameKey } from './cells';
 import { Pairing, type Conditions } from './pairing';
@@ -43,10 +44,6 @@ export function placeEvidence(position: Position | undefined): Evidence {
   return { position, place: position && positionKey(position) };
 }
 
-export function idKey(id: string): string {
-  return id.toLowerCase();
-}
-
 /** A spreadsheet turns 0041 into 41. */
 export function withoutLeadingZeros(id: string): string {
   return id.replace(/^0+(?=\d+$)/, '');
@@ -54,13 +51,13 @@ export function withoutLeadingZeros(id: string): string {
 
 function itemOf(evidence: Evidence, index: number): Item {
   const { externalId, number, name } = evidence;
-  const spelling = externalId && idKey(externalId);
+  const spelling = externalId && foldExternalId(externalId);
   return {
     ...evidence,
     index,
     spelling,
     externalId: spelling && withoutLeadingZeros(spelling),
-    number: number && withoutLeadingZeros(idKey(number)),
+    number: number && withoutLeadingZeros(foldExternalId(number)),
     name: name && nameKey(name),
   };
 }
@@ -70,7 +67,9 @@ function differ(field: keyof Item, row: Item, thing: Item): boolean {
 }
 
 const hasNoId = (item: Item): boolean => item.externalId === undefined;
-const hasOnlyAName = (item: Item): boolean => hasNoId(item) && item.place === undefined;
+const hasOnlyAName = (row: Item): boolean => hasNoId(row) && row.place === undefined;
+/** Any id that it has may be a row's number. */
+const cameFromAName = ({ spelling = '', place }: Item): boolean => /^\d{0,3}$/.test(spelling) && place === undefined;
 const sameSpot = (row: Item, thing: Item): boolean => !differ('place', row, thing);
 const sameMake = (row: Item, thing: Item): boolean => !differ('template', row, thing);
 const sameGround = (row: Item, thing: Item): boolean =>
@@ -138,9 +137,9 @@ export function matchRows(rowEvidence: Evidence[], thingEvidence: Evidence[]): M
   // 2. The external id, unless the name or the position is another's.
   const idsInFile = new Set(rows.map((row) => row.externalId));
   pair(['externalId', 'name', 'place']);
+  askIfTorn(['externalId'], ['name', 'place']);
   pair(['spelling', 'name']);
   pair(['externalId', 'name']);
-  askIfTorn(['externalId'], ['name', 'place']);
   pair(['externalId', 'place']);
   askIfTorn(['externalId'], ['name', 'site']);
   askIfTorn(['externalId'], ['name'], { thing: (thing) => idsInFile.has(thing.externalId) });
@@ -190,7 +189,7 @@ export function matchRows(rowEvidence: Evidence[], thingEvidence: Evidence[]): M
   askWithoutIds(['place'], { both: sameMake });
   ask(['number', 'site'], { row: (row) => row.name === undefined });
   if (pairing.pairs.size > 0)
-    ask(['site'], { row: hasOnlyAName, thing: (thing) => isListed(thing) || hasOnlyAName(thing), both: sameMake });
+    ask(['site'], { row: hasOnlyAName, thing: (thing) => isListed(thing) || cameFromAName(thing), both: sameMake });
   return matchesOf(rows, pairing.pairs, doubts);
 }
 

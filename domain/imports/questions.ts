@@ -1,8 +1,9 @@
+import { foldExternalId } from '../devices/externalId';
 import { listOf } from '../names';
 import type { Clue, ImportOptions, Question } from './calls';
 import { nameKey, quoted, RowFault } from './cells';
 import type { Entry } from './entries';
-import { idKey, matchRows, withoutLeadingZeros, type Evidence } from './match';
+import { matchRows, withoutLeadingZeros, type Evidence } from './match';
 
 /** Past this, the preview offers only one answer for all the rest. */
 const MOST_QUESTIONS = 500;
@@ -34,7 +35,7 @@ interface Sides<T> {
 function sharedClues(row: Evidence, thing: Evidence): Clue[] {
   const same = (field: 'id' | 'externalId' | 'name' | 'place', keyOf = (value: string) => value): boolean =>
     row[field] !== undefined && thing[field] !== undefined && keyOf(row[field]) === keyOf(thing[field]);
-  const sameId = row.id ? same('id') : same('externalId', (id) => withoutLeadingZeros(idKey(id)));
+  const sameId = row.id ? same('id') : same('externalId', (id) => withoutLeadingZeros(foldExternalId(id)));
   const clues = [sameId && 'id', same('name', nameKey) && 'name', same('place') && 'position'] as const;
   return clues.filter((clue) => clue !== false);
 }
