@@ -16,7 +16,9 @@ export async function changeFiltersNaming(
     .where(containsText('filter', siteId));
   const groups = await locked(tx, naming).execute();
   for (const group of groups) {
-    const filter = JSON.stringify(change(JSON.parse(group.filter ?? '{}') as DeviceFilter));
+    const before = JSON.parse(group.filter ?? '{}') as DeviceFilter;
+    if (!before.site_ids?.includes(siteId)) continue;
+    const filter = JSON.stringify(change(before));
     await tx.db.updateTable('device_groups').set({ filter }).where('id', '=', group.id).execute();
   }
   tx.announce({ topic: 'groups', org_id: orgId, ids: groups.map(({ id }) => id) });

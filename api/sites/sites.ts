@@ -2,23 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { compact } from 'es-toolkit';
 
 import { followTimeZones } from '@/api/alerts/followDevices';
-import { planBulkEdit } from '@/api/devices/bulk';
 import { syncDevicesAt } from '@/api/groups/syncAll';
 import { changedParts, recordActivity, RENAMED_FROM } from '@/api/places/activity';
-import { deviceIdsAt, loadProjects, loadSites, ownSite, selectSites, toSite } from '@/api/places/load';
+import { loadProjects, loadSites, ownSite, selectSites, toSite } from '@/api/places/load';
 import { timeZoneFinder, zoneAfterMove } from '@/api/places/timeZones';
 import { among, containsText, paginate } from '@/api/platform/database/queries';
-import type { Db, Tx } from '@/api/platform/database/types';
-import { conflict, invalid, type ApiError } from '@/api/platform/http/errors';
+import type { Tx } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { stagePlan } from '@/api/platform/plans/plans';
-import { defineTask, type Step } from '@/api/platform/plans/steps';
 import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
-import { countOf } from '@/domain/measures/format';
 import { createSite, deleteSite, getSite, listSites, updateSite } from '@/domain/sites/calls';
 import { completeSite } from '@/domain/sites/defaults';
 import type { Site } from '@/domain/sites/schemas';
+
+import { planSiteRemoval } from './removal';
 
 const PART_NAMES = {
   lat: 'position',
@@ -34,37 +32,6 @@ const PART_NAMES = {
 async function checkProject(tx: Tx, scope: Scope, projectId: string | null | undefined): Promise<void> {
   if (projectId) found((await loadProjects(tx.db, scope, [projectId]))[0], 'project', 'project_id');
 }
-
-function stillHasDevices(site: Site, count: number): ApiError {
-  return conflict('site_has_devices', `${site.name} has ${countOf(count, 'device')}. Move or delete them first.`);
-}
-
-async function planMovingDevices(db: Db, scope: Scope, site: Site, targetId: string | undefined): Promise<Step[]> {
-  const ids = await deviceIdsAt(db, [site.id]);
-  if (ids.length === 0) return [];
-  if (!targetId) throw stillHasDevices(site, ids.length);
-  if (targetId === site.id) throw invalid('move_devices_to', 'Choose another site');
-  await ownSite(db, scope, targetId, 'move_devices_to');
-  return planBulkEdit(db, scope, ids, { site_id: targetId });
-}
-
-const deleteStep = defineTask({
-  kind: 'sites.delete',
-  smallestSlice: 1,
-  async apply(tx, [id]: string[], scope: Scope) {
-    const site = await ownSite(tx.db, scope, id);
-    const remaining = await deviceIdsAt(tx.db, [id]);
-    if (remaining.length > 0) throw stillHasDevices(site, remaining.length);
-    const areas = await tx.db.deleteFrom('areas').where('site_id', '=', id).returning('id').execute();
-    const lines = await tx.db.deleteFrom('lines').where('site_id', '=', id).returning('id').execute();
-    const shares = await tx.db.deleteFrom('shares').where('site_id', '=', id).returning('to_org_id').execute();
-    await tx.db.deleteFrom('sites').where('id', '=', id).execute();
-    for (const { to_org_id: receiver } of shares) if (receiver) tx.announce({ topic: 'access', org_id: receiver });
-    tx.announce({ topic: 'areas', org_id: scope.org_id, ids: areas.map((area) => area.id) });
-    tx.announce({ topic: 'lines', org_id: scope.org_id, ids: lines.map((line) => line.id) });
-    tx.announce({ topic: 'sites', org_id: scope.org_id, ids: [id] });
-  },
-});
 
 export const siteRoutes = [
   route(createSite, ({ body: { id = randomUUID(), ...fields }, scope, write }) =>
@@ -125,7 +92,7 @@ export const siteRoutes = [
   ),
 
   route(deleteSite, async ({ params: { id }, query, scope, services, db, write }) => {
-    const moves = await planMovingDevices(db, scope, await ownSite(db, scope, id), query.move_devices_to);
-    return write(await stagePlan(services.database, scope.org_id, [...moves, deleteStep([id], scope)]));
+    const steps = await planSiteRemoval(db, scope, id, query.move_devices_to);
+    return write(await stagePlan(services.database, scope.org_id, steps));
   }),
 ];
