@@ -4,6 +4,8 @@ import * as z from 'zod';
 import { parseEnvironment, type Environment } from '@/api/platform/settings';
 import { StartupError } from '@/api/platform/startupError';
 
+import { unreachable } from './refusals';
+
 const PLACEHOLDER = /\{\{(\w+)\}\}/g;
 
 type Escape = (value: string) => string;
@@ -20,7 +22,7 @@ const BODY_ESCAPES: [contentType: RegExp, escape: Escape][] = [
   [/text\/plain/i, (value) => value],
 ];
 
-const urlSetting = z
+export const urlSetting = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
   .regex(/^\w+:\/\/[^/?#@]+([/?#]|$)/, 'cannot hold a login before its host: use an Authorization header')
   .regex(/^\w+:\/\/[^/?#{]+([/?#]|$)/, 'cannot have a placeholder in its host');
@@ -75,11 +77,6 @@ export function requesterFrom<Name extends string>(
       body: body && fill(body, escapeForBody),
       redirect: 'manual',
       signal,
-    }).catch(({ name, cause }: Error) => {
-      // Only the code is passed on to the log, because the address can hold a password.
-      throw new Error(
-        `${prefix}_URL could not be reached (${(cause as NodeJS.ErrnoException | undefined)?.code ?? name})`,
-      );
-    });
+    }).catch((error: Error) => Promise.reject(unreachable(`${prefix}_URL`, error)));
   };
 }

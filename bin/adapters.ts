@@ -5,10 +5,10 @@ import type { Environment } from '@/api/platform/settings';
 export async function loadAdapters(environment: Environment): Promise<Adapters> {
   const adapters: Adapters = {};
   for (const way of ['push', 'sms', 'voice'] as const) {
-    const prefix = `LAPWING_${way.toUpperCase()}`;
-    if (environment[`${prefix}_URL`])
-      adapters[way] = (await import('@/adapters/httpSender')).httpSender(environment, prefix);
+    if (environment[`LAPWING_${way.toUpperCase()}_URL`])
+      adapters[way] = (await import('@/adapters/httpSender')).httpSender(environment, way);
   }
+  if (environment.LAPWING_NTFY_URL) adapters.ntfy = (await import('@/adapters/ntfy')).ntfySender(environment);
   if (environment.LAPWING_WEATHER_URL)
     adapters.weather = (await import('@/adapters/httpWeather')).httpWeather(environment);
   return adapters;

@@ -21,6 +21,12 @@ function linkGone(): ApiError {
   return new ApiError(401, 'link_gone', 'This link has been used or replaced, or has expired. Ask for a new one.');
 }
 
+function mailIsDown(): ApiError {
+  const message =
+    'The mail server is not working, so nothing was sent. Try later, or ask whoever runs Lapwing to reset your password.';
+  return new ApiError(503, 'mail_down', message);
+}
+
 function wrongCode(): ApiError {
   const message = 'This code is wrong or no longer works. Use the newest email, or send a new one';
   return new ApiError(401, 'wrong_code', message, [{ field: 'code', message }]);
@@ -69,12 +75,14 @@ export function magicLinkRoutes(limits: Limits): Route[] {
   return [
     route(
       requestMagicLink,
-      ({ body: { email, reset_password: reset }, services, write }) =>
-        write(async (tx) => {
+      async ({ body: { email, reset_password: reset }, services, write }) => {
+        if (await services.mailer?.isDown()) throw mailIsDown();
+        return write(async (tx) => {
           const welcome = (await lockUser(tx, 'email', email)) || (await mayJoin(tx, services, email));
           // A stranger gets the same answer as anyone else, so it does not tell who has an account.
           if (welcome || !services.mailer) await queueLinkMail(tx, services, reset ? 'reset' : 'signIn', email);
-        }),
+        });
+      },
       { before: limits.magicMail },
     ),
 

@@ -1,5 +1,12 @@
 import { route, type Feature } from '@/api/platform/http/route';
-import { acknowledgeAlert, getAlert, listAlerts, resolveAlert, snoozeAlert } from '@/domain/alerts/calls';
+import {
+  acknowledgeAlert,
+  acknowledgeAlerts,
+  getAlert,
+  listAlerts,
+  resolveAlert,
+  snoozeAlert,
+} from '@/domain/alerts/calls';
 
 import { loadAlert, pageOfAlerts } from './load';
 import { acknowledge, resolve, snooze } from './responses';
@@ -10,10 +17,11 @@ const alertRoutes = [
   route(getAlert, ({ db, scope, params }) => loadAlert(db, scope, params.id)),
   route(acknowledgeAlert, ({ params: { id }, scope, write }) =>
     write(async (tx) => {
-      await acknowledge(tx, scope, id);
+      await acknowledge(tx, scope, [id]);
       return loadAlert(tx.db, scope, id);
     }),
   ),
+  route(acknowledgeAlerts, ({ body, scope, write }) => write((tx) => acknowledge(tx, scope, body.ids))),
   route(snoozeAlert, ({ params: { id }, body, scope, write }) =>
     write(async (tx) => {
       await snooze(tx, scope, id, Date.parse(body.until));

@@ -1,5 +1,5 @@
 import type { Person } from '@/api/members/people';
-import type { MessageSender, OutgoingMessage } from '@/api/platform/adapters';
+import { SenderRefusal, type MessageSender } from '@/api/platform/adapters';
 import { hashSecret } from '@/api/platform/secrets';
 import { sendersIn } from '@/api/platform/senders';
 import { countSending, type Sending } from '@/api/platform/sendingCap';
@@ -8,7 +8,10 @@ import { notSetUp, obstacleOf } from '@/domain/alerts/reach';
 import { WAY_INFO, type Outcome, type Sender, type Wording } from '@/domain/alerts/schemas';
 import { SECOND } from '@/domain/time';
 
+import { ntfyTopicOf } from './ntfyTopics';
+
 const SEND_TIMEOUT = 30 * SECOND;
+const MOST_QUOTED_CHARACTERS = 200;
 
 export interface Attempt {
   person: Person;
@@ -23,52 +26,100 @@ export interface Attempt {
 
 export interface AttemptOutcome extends Outcome {
   reached?: string[];
+  /** An address has failed that may yet take it. */
+  mayRetry?: boolean;
+  /** Only an ntfy topic took it, to which the person may never have subscribed. */
+  unconfirmed?: boolean;
   /** When the hourly cap that stopped it has room again. */
   cappedUntil?: number;
 }
 
-/** Returns why it failed. The sender's own words go only to the log, as they can name the server's private hosts. */
+interface Address {
+  to: string;
+  sender: MessageSender;
+  confirmed: boolean;
+}
+
+async function addressesOf(services: Services, { person, way }: Attempt): Promise<Address[]> {
+  const { push, ntfy } = services.adapters;
+  const sender = way === 'push' ? push : sendersIn(services)[way];
+  const own = sender ? person.addresses[way].map((to) => ({ to, sender, confirmed: true })) : [];
+  if (way !== 'push' || !ntfy) return own;
+  const { topic, subscribed } = await ntfyTopicOf(services.database, person.id);
+  return [...own, { to: topic, sender: ntfy, confirmed: subscribed === 1 }];
+}
+
+async function forgetPushToken({ database }: Services, userId: string, token: string): Promise<void> {
+  await database.write(({ db }) =>
+    db
+      .updateTable('sessions')
+      .set({ push_token: null })
+      .where('user_id', '=', userId)
+      .where('push_token', '=', token)
+      .execute(),
+  );
+}
+
+/** Returns why it failed. Why a sender could not be reached goes only to the log, as that can name private hosts. */
 async function handOver(
-  { log }: Services,
-  sender: MessageSender,
-  message: OutgoingMessage,
-  { way, signal }: Attempt,
-): Promise<string | undefined> {
+  services: Services,
+  { to, sender }: Address,
+  { person, way, wording, signal }: Attempt,
+): Promise<{ reason: string; mayRetry: boolean } | undefined> {
   const timeout = AbortSignal.timeout(SEND_TIMEOUT);
+  const name = `${WAY_INFO[way].label} sender`;
   try {
-    await sender.send(message, signal ? AbortSignal.any([signal, timeout]) : timeout);
+    await sender.send({ ...wording, to }, signal ? AbortSignal.any([signal, timeout]) : timeout);
     return undefined;
   } catch (error) {
     signal?.throwIfAborted();
-    log.warn({ way }, `A notification could not be sent: ${(error as Error).message}`);
-    return `${WAY_INFO[way].label} sender ${timeout.aborted ? 'did not answer' : 'refused it or could not be reached'}`;
+    // Operators read the reason, and are not shown their colleagues' addresses.
+    const words = (error as Error).message.replaceAll(to, '…').slice(0, MOST_QUOTED_CHARACTERS).toWellFormed();
+    services.log.warn({ way }, `A notification could not be sent: ${words}`);
+    if (!(error instanceof SenderRefusal))
+      return { reason: `${name} ${timeout.aborted ? 'did not answer' : 'could not be reached'}`, mayRetry: true };
+    if (way !== 'push' || !error.addressIsDead) return { reason: `${name} refused it: “${words}”`, mayRetry: true };
+    await forgetPushToken(services, person.id, to);
+    return { reason: `A phone of ${person.name} no longer takes push, and was removed`, mayRetry: false };
   }
 }
 
-/** One try at telling one person in one way, at each of their addresses. `reason` is set while any has failed. */
-export async function attemptSending(services: Services, attempt: Attempt): Promise<AttemptOutcome> {
-  const { person, way, wording, allowance } = attempt;
-  const sender = sendersIn(services)[way];
-  const obstacle = way === 'push' && !sender ? undefined : obstacleOf(person, way);
-  if (obstacle || !sender) return { status: 'skipped', reason: obstacle ?? notSetUp(way) };
-  if (allowance && way !== 'push') {
-    const { database, settings } = services;
-    const { allowed, resetsAt } = await database.write((tx) =>
-      countSending(tx, settings, { ...allowance, channel: way }),
-    );
-    const reason = `The organisation has reached its limit for ${WAY_INFO[way].noun}, ${settings.hourlyCaps[way]} an hour`;
-    if (!allowed) return { status: 'skipped', reason, cappedUntil: resetsAt };
-  }
-
-  const reached = [...(attempt.reached ?? [])];
-  const failures = await Promise.all(
-    person.addresses[way]
-      .filter((to) => !reached.includes(hashSecret(to)))
-      .map(async (to) => {
-        const failure = await handOver(services, sender, { ...wording, to }, attempt);
-        if (!failure) reached.push(hashSecret(to));
-        return failure;
-      }),
+async function outcomeIfCapped(
+  { database, settings }: Services,
+  { way, allowance }: Attempt,
+): Promise<AttemptOutcome | undefined> {
+  if (!allowance || way === 'push') return undefined;
+  const { allowed, resetsAt } = await database.write((tx) =>
+    countSending(tx, settings, { ...allowance, channel: way }),
   );
-  return { status: reached.length > 0 ? 'sent' : 'failed', reason: failures.find(Boolean) ?? null, reached };
+  const reason = `The organisation has reached its limit for ${WAY_INFO[way].noun}, ${settings.hourlyCaps[way]} an hour`;
+  return allowed ? undefined : { status: 'skipped', reason, cappedUntil: resetsAt };
+}
+
+/** One try at telling one person in one way, at each of their addresses. */
+export async function attemptSending(services: Services, attempt: Attempt): Promise<AttemptOutcome> {
+  const { person, way } = attempt;
+  const addresses = person.accepts[way] ? await addressesOf(services, attempt) : [];
+  if (addresses.length === 0) {
+    const obstacle = way === 'push' && !sendersIn(services).push ? undefined : obstacleOf(person, way);
+    return { status: 'skipped', reason: obstacle ?? notSetUp(way) };
+  }
+  const capped = await outcomeIfCapped(services, attempt);
+  if (capped) return capped;
+
+  const failures = await Promise.all(
+    addresses.map((address) =>
+      attempt.reached?.includes(hashSecret(address.to)) ? undefined : handOver(services, address, attempt),
+    ),
+  );
+  const taken = addresses.filter((_address, index) => !failures[index]);
+  const progress = {
+    reached: taken.map(({ to }) => hashSecret(to)),
+    mayRetry: failures.some((each) => each?.mayRetry),
+  };
+  if (taken.some(({ confirmed }) => confirmed)) return { ...progress, status: 'sent', reason: null };
+  const failure = failures.find(Boolean);
+  if (failure) return { ...progress, status: 'failed', reason: failure.reason };
+  const reason = `${person.name} has not confirmed that ntfy reaches their phone`;
+  return { ...progress, status: 'sent', reason, unconfirmed: true };
 }

@@ -6,8 +6,11 @@ import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import { cancelJobs, scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
+import { groupNotices } from '@/domain/notifications/group';
+import { destinationsOf, type Notice } from '@/domain/notifications/notices';
+import { routeGroup } from '@/domain/notifications/route';
 
-import { queueMessages } from './outbox';
+import { queueMessages } from './queue';
 
 async function tellOfBlindRules(tx: Tx, ruleIds: string[]): Promise<void> {
   const rules = tx.db.selectFrom('rules').where('rules.id', 'in', ruleIds);
@@ -32,10 +35,12 @@ async function tellOfBlindRules(tx: Tx, ruleIds: string[]): Promise<void> {
     BLIND_NOTICE,
     held.map((rule) => ({ key: rule.id, due_at: rule.maintenance_until ?? tx.now })),
   );
-  await queueMessages(
-    tx,
-    due.map((rule) => ({ ...rule, kind: 'blind', rule_id: rule.id, alert_id: null, audience: policyOf(rule) })),
-  );
+  const notices = due.map((rule): Notice => ({
+    kind: 'blind',
+    subject: { ...rule, rule_id: rule.id, alert_id: null },
+    destinations: destinationsOf([policyOf(rule)]),
+  }));
+  await queueMessages(tx, groupNotices(notices).flatMap(routeGroup));
 }
 
 export function blindNotices({ database }: Services): JobHandler {

@@ -1,66 +1,65 @@
-import type { Selectable } from 'kysely';
-
-import type { AlertTables } from '@/api/alerts/tables';
-import { parseChannels } from '@/api/fleet/load';
+import type { MessageRow } from '@/api/alerts/tables';
 import { loadPeople, type Person } from '@/api/members/people';
-import type { Db } from '@/api/platform/database/types';
+import { sendersIn } from '@/api/platform/senders';
 import type { Services } from '@/api/platform/services';
-import { seesSite } from '@/domain/alerts/reach';
+import { obstacleOf, seesSite } from '@/domain/alerts/reach';
 import type { Wording } from '@/domain/alerts/schemas';
-import { wordingOf, type Subject } from '@/domain/alerts/wording';
-import type { MonitorState } from '@/domain/monitor/state';
+import { IN_MAINTENANCE } from '@/domain/notifications/mute';
+import { allOver, wordingOf } from '@/domain/notifications/wording';
 
-import { IN_MAINTENANCE } from './outbox';
+import { loadSubjects, type MessageSubject } from './subjects';
 
-export type MessageRow = Selectable<AlertTables['messages']>;
+const TOLD_ANOTHER_WAY = 'The alert needs no answer any more, and is told another way';
 
-function loadSubjects(db: Db, messageId: string) {
-  return db
-    .selectFrom('message_subjects')
-    .innerJoin('rules', 'rules.id', 'message_subjects.rule_id')
-    .innerJoin('devices', 'devices.id', 'rules.device_id')
-    .innerJoin('device_states', 'device_states.device_id', 'devices.id')
-    .innerJoin('sites', 'sites.id', 'devices.site_id')
-    .leftJoin('alerts', 'alerts.id', 'message_subjects.alert_id')
-    .select(['rules.org_id', 'rules.device_id', 'rules.slot', 'rules.name', 'rules.condition', 'rules.severity'])
-    .select(({ fn }) => fn.coalesce('alerts.threshold', 'rules.threshold').as('threshold'))
-    .select(['devices.name as device_name', 'channels', 'maintenance_until', 'device_states.state as monitor'])
-    .select(['site_id', 'sites.name as site_name', 'sites.timezone'])
-    .select(['alerts.state', 'alerts.value', 'opened_at', 'resolved_at', 'resolve_cause'])
-    .where('message_id', '=', messageId)
-    .orderBy('devices.name')
-    .orderBy('opened_at')
+export type Composition = { person: Person; wording: Wording; isOver: boolean } | { reason: string };
+
+const awaitsAnswer = ({ state }: MessageSubject): boolean => state === 'active';
+
+/** Of the alerts that need no answer, those of which the person learns without a call. */
+async function toldWithoutCall(services: Services, person: Person, subjects: MessageSubject[]): Promise<Set<unknown>> {
+  const settledIds = subjects.flatMap((subject) => (awaitsAnswer(subject) ? [] : (subject.alert_id ?? [])));
+  const others = await services.database.read
+    .selectFrom('alert_recipients')
+    .selectAll()
+    .where('alert_id', 'in', settledIds)
+    .where('user_id', '=', person.id)
+    .where('way', '!=', 'voice')
     .execute();
-}
-type SubjectRow = Awaited<ReturnType<typeof loadSubjects>>[number];
-
-function reasonToLeaveOut(row: SubjectRow, { kind }: MessageRow, person: Person, now: number): string | undefined {
-  if (!seesSite(person, row.site_id)) return `${person.name} cannot see this site`;
-  if ((row.maintenance_until ?? 0) > now) return IN_MAINTENANCE;
-  const closedByPeople = row.state === 'resolved' && row.resolve_cause !== 'recovered';
-  const overtaken = kind === 'reminder' ? row.state !== 'active' : row.state === 'snoozed' || closedByPeople;
-  return overtaken ? `The alert was ${row.state} before this could be sent` : undefined;
+  const senders = sendersIn(services);
+  const arriving = others.filter(
+    ({ way, status }) => status === 'sent' || (status === 'pending' && senders[way] && !obstacleOf(person, way)),
+  );
+  return new Set(arriving.map((row) => row.alert_id));
 }
 
-function toSubject(row: SubjectRow, message: MessageRow): Subject {
-  return {
-    ...row,
-    channel: parseChannels(row.channels).find(({ slot }) => slot === row.slot),
-    opened_at: row.opened_at ?? message.created_at,
-    latest: row.slot === null ? null : ((JSON.parse(row.monitor) as MonitorState).values[row.slot] ?? null),
-  };
+function reasonToLeaveOut(
+  subject: MessageSubject,
+  { kind }: MessageRow,
+  person: Person,
+  now: number,
+): string | undefined {
+  const { state } = subject;
+  if (!seesSite(person, subject.site_id)) return `${person.name} cannot see this site`;
+  if ((subject.maintenance_until ?? 0) > now) return IN_MAINTENANCE;
+  const closedByPeople = state === 'resolved' && subject.resolve_cause !== 'recovered';
+  const asksForAnswer = kind === 'reminder' || kind === 'escalated';
+  const overtaken = asksForAnswer ? !awaitsAnswer(subject) : state === 'snoozed' || closedByPeople;
+  return overtaken ? `The alert was ${state} before this could be sent` : undefined;
 }
 
 /** Words a message from what is true now, and from what its reader may now see. Otherwise says why not to send it. */
-export async function compose(
-  { database: { read: db }, now, publicUrl }: Services,
-  message: MessageRow,
-): Promise<{ person: Person; wording: Wording } | { reason: string }> {
-  const [person] = await loadPeople(db, message.org_id, [message.user_id]);
+export async function compose(services: Services, message: MessageRow, link?: string): Promise<Composition> {
+  const { database, now, publicUrl } = services;
+  const [person] = await loadPeople(database.read, services, message.org_id, [message.user_id]);
   if (!person) return { reason: 'No longer a member of the organisation' };
-  const rows = await loadSubjects(db, message.id);
-  const reasons = rows.map((row) => reasonToLeaveOut(row, message, person, now()));
-  const subjects = rows.filter((_row, index) => !reasons[index]).map((row) => toSubject(row, message));
+  const all = await loadSubjects(database.read, message);
+  const needNoCall = message.way === 'voice' ? await toldWithoutCall(services, person, all) : undefined;
+  const reasons = all.map((subject) =>
+    needNoCall?.has(subject.alert_id) ? TOLD_ANOTHER_WAY : reasonToLeaveOut(subject, message, person, now()),
+  );
+  const subjects = all.filter((_subject, index) => !reasons[index]);
   if (subjects.length === 0) return { reason: reasons[0] ?? 'The rule was deleted before this could be sent' };
-  return { person, wording: wordingOf(message.kind, subjects, person.units, publicUrl) };
+  const acknowledgeLink = person.mayRespond && subjects.some(awaitsAnswer) ? link : undefined;
+  const content = { kind: message.kind, subjects, units: person.units, publicUrl, acknowledgeLink };
+  return { person, wording: wordingOf(content, message.way), isOver: allOver(subjects) };
 }

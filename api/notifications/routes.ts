@@ -5,15 +5,15 @@ import { paginate } from '@/api/platform/database/queries';
 import { route, type Route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import { listDeliveries, listRecentPushes, sendTestNotification } from '@/domain/alerts/calls';
-import { TEST_WORDING } from '@/domain/alerts/wording';
+import { IN_MAINTENANCE } from '@/domain/notifications/mute';
+import { TEST_WORDING } from '@/domain/notifications/wording';
 import { HOUR, MINUTE, toIso } from '@/domain/time';
 
 import { attemptSending } from './attempt';
 import { compose } from './compose';
-import { IN_MAINTENANCE } from './outbox';
 
 const TESTS_AN_HOUR = 20;
-const RECENT = 5 * MINUTE;
+const RECENT = 10 * MINUTE;
 const MOST_RECENT_PUSHES = 10;
 
 export const notificationRoutes = [
@@ -25,6 +25,7 @@ export const notificationRoutes = [
       .innerJoin('users', 'users.id', 'messages.user_id')
       .select(['messages.id', 'user_id', 'display_name as user_name', 'way', 'kind', 'status', 'reason'])
       .select(['attempts', 'messages.created_at', 'retry_at'])
+      .distinct()
       .where('alert_id', '=', alert.id);
     return paginate(messages, query, { newestFirst: 'messages.created_at' }, (row) => ({
       ...row,
@@ -41,6 +42,7 @@ export const notificationRoutes = [
       .where('created_at', '>=', services.now() - RECENT)
       .where('org_id', '=', scope.org_id)
       .where('way', '=', 'push')
+      .where('gathering', '=', 0)
       .where('reason', 'is distinct from', IN_MAINTENANCE)
       .orderBy('created_at', 'desc')
       .limit(MOST_RECENT_PUSHES)
@@ -60,9 +62,9 @@ export function testMessageRoute(): Route {
     sendTestNotification,
     async ({ db, scope, body: { way }, services }) => {
       const { status, reason } = await attemptSending(services, {
-        person: found((await loadPeople(db, scope.org_id, [scope.user_id]))[0], 'member'),
+        person: found((await loadPeople(db, services, scope.org_id, [scope.user_id]))[0], 'member'),
         way,
-        wording: { ...TEST_WORDING, link: `${services.publicUrl}/app/alerts?org=${scope.org_id}` },
+        wording: { ...TEST_WORDING, link: `${services.publicUrl}/app/alerts` },
         allowance: { org_id: scope.org_id, purpose: 'routine' },
       });
       return { status, reason };

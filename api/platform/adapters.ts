@@ -1,10 +1,19 @@
-export interface OutgoingMessage {
-  /** A phone number in E.164 form, or a push token. */
+import type { Wording } from '@/domain/alerts/schemas';
+
+export interface OutgoingMessage extends Wording {
+  /** A phone number in E.164 form, a push token or an ntfy topic. */
   to: string;
-  title: string;
-  text: string;
-  /** Where tapping the message leads. */
-  link: string;
+}
+
+/** A sender answered, and would not take a message. Its words are shown to the organisation's operators. */
+export class SenderRefusal extends Error {
+  constructor(
+    words: string,
+    /** The address will never work again, as the token of an app that was removed. */
+    readonly addressIsDead = false,
+  ) {
+    super(words);
+  }
 }
 
 /** Sends push messages, SMS or calls. It rejects when the message was not handed over, and is then tried again. */
@@ -29,6 +38,8 @@ export interface WeatherSource {
 /** The outside services that an entry point has loaded. */
 export interface Adapters {
   push?: MessageSender;
+  /** Push to each user's own topic, at `url`. */
+  ntfy?: MessageSender & { url: string };
   sms?: MessageSender;
   voice?: MessageSender;
   weather?: WeatherSource;

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { mapValues, once } from 'es-toolkit';
 import * as z from 'zod';
 
 import { getServerInfo } from '@/domain/accounts/calls';
@@ -8,6 +8,7 @@ import { version } from '@/package.json';
 import { idempotencyCleanup } from './http/idempotency';
 import { route, type Feature } from './http/route';
 import { planJobs } from './plans/plans';
+import { sendersIn } from './senders';
 import type { Services } from './services';
 
 const getHealth = defineCall({
@@ -58,7 +59,7 @@ export function platformFeature(
         version,
         public_url: publicUrl,
         signup: settings.signup,
-        senders: { email: !!mailer, push: !!adapters.push, sms: !!adapters.sms, voice: !!adapters.voice },
+        senders: mapValues(sendersIn({ mailer, adapters }), Boolean),
       })),
     ],
     jobs: [idempotencyCleanup(database), ...planJobs(database)],

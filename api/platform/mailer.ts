@@ -1,9 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { once } from 'es-toolkit';
 
 import { MINUTE, SECOND } from '@/domain/time';
 
 /** Ends a send to a server that keeps the line busy without ever finishing. Long enough for a report on a poor link. */
 const LONGEST_SEND = 10 * MINUTE;
+const LONGEST_CHECK = 8 * SECOND;
 
 export interface Mail {
   to: string;
@@ -14,6 +17,8 @@ export interface Mail {
 
 export interface Mailer {
   send(mail: Mail, signal?: AbortSignal): Promise<void>;
+  /** Whether the mail server turns away a connection or the login, or does not answer while a person would wait. */
+  isDown(): Promise<boolean>;
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
@@ -32,6 +37,13 @@ export function smtpMailer(url: string, from: string): Mailer {
       const abortable = { ...mail, signal: signal ? AbortSignal.any([signal, timeout]) : timeout };
       // `any` holds its signals weakly, so this also keeps the time-out from being collected.
       await transport.sendMail(abortable).catch((error: unknown) => Promise.reject(timeout.reason ?? error));
+    },
+    async isDown() {
+      const verdict = (await loadTransport()).verify().then(
+        () => false,
+        () => true,
+      );
+      return Promise.race([verdict, setTimeout(LONGEST_CHECK, true, { ref: false })]);
     },
   };
 }

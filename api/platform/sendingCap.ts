@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { Priority } from '@/domain/notifications/route';
 import { HOUR } from '@/domain/time';
 
 import type { Tx } from './database/types';
@@ -9,7 +10,7 @@ export interface Sending {
   org_id: string;
   channel: keyof Settings['hourlyCaps'];
   /** Each has a count of its own, so that nothing less urgent uses up what the first notice of a critical alert needs. */
-  purpose: `${'critical' | 'lesser'} ${'notice' | 'reminder'}` | 'routine';
+  purpose: Priority | 'routine';
 }
 
 /** Counts one message against the organisation's cap for this hour of the clock. Call it before sending. */

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/States';
 import type { Tone } from '@/constants/theme';
 import { sendTestNotification } from '@/domain/alerts/calls';
 import { SENDERS, WAY_INFO, type Sender } from '@/domain/alerts/schemas';
-import { TEST_WORDING } from '@/domain/alerts/wording';
+import { TEST_WORDING } from '@/domain/notifications/wording';
 import { useAction } from '@/hooks/useAction';
 import { newId } from '@/store/ids';
 import { askForPush, PUSH_DENIED, pushService } from '@/store/push';

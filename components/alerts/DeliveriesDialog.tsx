@@ -20,7 +20,13 @@ const OUTCOMES = {
   skipped: { label: 'Skipped', tone: 'warning' },
 } as const;
 
-const KIND_LABELS = { opened: 'First notice', reminder: 'Reminder', cleared: 'Happened and cleared', blind: 'No data' };
+const KIND_LABELS = {
+  opened: 'First notice',
+  escalated: 'Escalation',
+  reminder: 'Reminder',
+  cleared: 'Happened and cleared',
+  blind: 'No data',
+};
 
 function DeliveryEntry({ delivery }: { delivery: Delivery }): ReactNode {
   const now = useNow(MINUTE);

@@ -140,6 +140,14 @@ export const acknowledgeAlert = defineCall({
   response: alertSchema,
 });
 
+export const acknowledgeAlerts = defineCall({
+  method: 'POST',
+  path: '/alerts/acknowledge',
+  summary: 'Acknowledge several alerts together',
+  access: 'operator',
+  body: z.object({ ids: idListField }),
+});
+
 export const snoozeAlert = defineCall({
   method: 'POST',
   path: '/alerts/:id/snooze',

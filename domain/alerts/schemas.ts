@@ -98,6 +98,16 @@ export const ruleSchema = z.object({
 });
 export type Rule = z.infer<typeof ruleSchema>;
 
+const notifiedSchema = z.object({
+  told: z.array(z.string()).describe('The names of those whom a message has reached'),
+  all_failed: z.boolean().describe('Every message has failed or was skipped'),
+  next: z
+    .object({ at: timeField, names: z.array(z.string()) })
+    .nullable()
+    .describe('The next step of escalation'),
+});
+export type Notified = z.infer<typeof notifiedSchema>;
+
 export const alertSchema = z.object({
   id: idField,
   rule_id: idField.nullable(),
@@ -105,12 +115,16 @@ export const alertSchema = z.object({
   channel_id: channelIdField.nullable(),
   ...triggerSchema.pick({ name: true, condition: true, threshold: true, severity: true }).shape,
   state: z.enum(ALERT_STATES),
+  started_at: timeField.optional().describe('When the breach began, or when a silent device was last heard'),
   opened_at: timeField,
   value: z.number().nullable(),
   ack_by: idField.nullable(),
   ack_by_name: z.string().nullable(),
   snooze_until: timeField.nullable(),
   resolved_at: timeField.nullable(),
+  resolve_cause: z.enum(['recovered', 'by_hand', 'rule_changed', 'rule_removed']).nullish(),
+  responded_by_name: z.string().nullish().describe('Who snoozed it, or resolved it by hand'),
+  notified: notifiedSchema.optional().describe('Of an open alert, for operators'),
   note: textField(500),
   widget: z.boolean().describe('The rule asks for the alert to be shown inside the app'),
 });
@@ -132,7 +146,7 @@ export const reachSchema = z.object({ recipients: z.array(recipientSchema), send
 export type Reach = z.infer<typeof reachSchema>;
 
 /** `cleared` tells of an alert that was over before anyone had heard of it. */
-export const NOTICE_KINDS = ['opened', 'reminder', 'cleared', 'blind'] as const;
+export const NOTICE_KINDS = ['opened', 'escalated', 'reminder', 'cleared', 'blind'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export const outcomeSchema = z.object({
@@ -153,5 +167,11 @@ export const deliverySchema = outcomeSchema.extend({
 });
 export type Delivery = z.infer<typeof deliverySchema>;
 
-export const wordingSchema = z.object({ title: z.string(), text: z.string(), link: z.string() });
+export const wordingSchema = z.object({
+  title: z.string(),
+  text: z.string(),
+  link: z.string(),
+  severity: z.enum(SEVERITIES),
+  acknowledge_link: z.string().optional(),
+});
 export type Wording = z.infer<typeof wordingSchema>;

@@ -8,7 +8,7 @@ import { startMailbox } from '../support/mailbox';
 import { newAdmin } from '../support/people';
 import { startTestServer } from '../support/server';
 import { POSTGRES_URL } from '../support/storage';
-import { addDevice } from '../support/things';
+import { addDevice, SOIL_MOISTURE } from '../support/things';
 
 const SEED = 20_260_311;
 const [DEVICES, STEPS] = [16, 40];
@@ -40,6 +40,7 @@ const inOrder = (alerts) =>
 const spansOf = (alerts) =>
   inOrder(
     alerts.map((alert) => ({
+      started_at: Date.parse(alert.started_at),
       opened_at: Date.parse(alert.opened_at),
       resolved_at: alert.resolved_at && Date.parse(alert.resolved_at),
     })),
@@ -52,10 +53,14 @@ async function expectTheModelsAlerts(urls: string[], restarts: boolean) {
     numRuns: DEVICES,
   });
   const fleet = await Promise.all(
-    plans.map(async ([{ condition, threshold, duration_s }, batches]) => {
-      const rule = { condition, threshold, duration_s };
-      const device = await addDevice(admin, { expected_interval_s: INTERVAL_S });
-      for (const fields of [rule, { condition: 'offline' }]) await addRule(admin, device, { ...fields, notify: [] });
+    plans.map(async ([rule, batches]) => {
+      const device = await addDevice(admin, {
+        expected_interval_s: INTERVAL_S,
+        channels: [SOIL_MOISTURE, { key: 'load' }],
+      });
+      const onlyWhile = rule.only_while && { ...rule.only_while, channel_id: device.channels[1].id };
+      await addRule(admin, device, { ...rule, only_while: onlyWhile, notify: [] });
+      await addRule(admin, device, { condition: 'offline', schedule: rule.schedule, notify: [] });
       return { device, rule, batches, model: new AlertModel(rule, server.now()) };
     }),
   );
@@ -82,8 +87,8 @@ async function expectTheModelsAlerts(urls: string[], restarts: boolean) {
   await Promise.all([server.settle(), peer?.jobs.settle()]);
   for (const { device, model } of fleet) {
     const alerts = await alertsOf(admin, device);
-    expect(inOrder(model.alerts)).toMatchObject(spansOf(alerts.filter(({ condition }) => condition !== 'offline')));
-    expect(model.silences).toMatchObject(spansOf(alerts.filter(({ condition }) => condition === 'offline')));
+    expect(spansOf(alerts.filter(({ condition }) => condition !== 'offline'))).toEqual(inOrder(model.alerts));
+    expect(spansOf(alerts.filter(({ condition }) => condition === 'offline'))).toEqual(model.silences);
     expect(await statusOf(admin, device)).toBe(model.status(server.now()));
   }
   expect(pauses.filter(({ down }) => down).length).toBeGreaterThan(2);

@@ -10,6 +10,7 @@ const MESSAGE = {
   title: 'Frost & "ice" {{link}}',
   text: '<Gully>\r\n-2 °C, $& 100%',
   link: 'https://farm.example.test/app/?org=1',
+  severity: 'critical',
 };
 const { signal } = new AbortController();
 
@@ -40,8 +41,9 @@ test('the settings for Kannel make a sendsms request', async () => {
   expect(lastRequest().query).toEqual({
     username: 'lapwing',
     password: 'PASSWORD',
+    from: 'Lapwing',
     to: MESSAGE.to,
-    text: `${MESSAGE.title}\n${MESSAGE.text}`,
+    text: `${MESSAGE.title}\n${MESSAGE.text}\n${MESSAGE.link}`,
     charset: 'UTF-8',
     coding: '2',
   });
@@ -76,10 +78,13 @@ test.each([
   });
 });
 
-test.each([403, 302])('an answer of %i is a failure that does not repeat the password', async (status) => {
-  Object.assign(gateway, { status, headers: { Location: gateway.url } });
+test.each([403, 302, 410])('an answer of %i is a refusal in its own words, without the password', async (status) => {
+  Object.assign(gateway, { status, answer: '<b>Bad login</b> lapwing:PASSWORD', headers: { Location: gateway.url } });
   const { sms } = await documented('SMS through Kannel');
-  await expect(sms.send(MESSAGE, signal)).rejects.toThrow(new Error(`LAPWING_SMS_URL answered ${status}`));
+  await expect(sms.send(MESSAGE, signal)).rejects.toMatchObject({
+    message: `${status} " Bad login lapwing:…"`,
+    addressIsDead: status === 410,
+  });
   expect(gateway.requests).toHaveLength(1);
 });
 
@@ -91,6 +96,7 @@ test.each([
   ['LAPWING_SMS_HEADERS', '{"Content-Type": "image/png"}'],
   ['LAPWING_SMS_BODY', '{{message}}'],
   ['LAPWING_SMS_METHOD', 'FETCH'],
+  ['LAPWING_NTFY_URL', 'ntfy.example.test'],
   ['LAPWING_WEATHER_WIND_UNIT', 'beaufort'],
 ])('%s=%s stops the start and is named', async (name, value) => {
   await expect(

@@ -103,7 +103,7 @@ describe('an invitation', () => {
     const { database, settings } = server.services;
     const alertMail = () =>
       database.write((tx) =>
-        countSending(tx, settings, { org_id: admin.orgId, channel: 'email', purpose: 'critical notice' }),
+        countSending(tx, settings, { org_id: admin.orgId, channel: 'email', purpose: 'critical' }),
       );
     const answers = await Promise.all([1, 2, 3, 4, 5].map(alertMail));
     expect(answers.filter(({ allowed }) => allowed)).toHaveLength(3);

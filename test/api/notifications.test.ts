@@ -35,7 +35,10 @@ test('a message says what, where, the value and since when in the time of the si
     { subject: message.title, text: expect.stringContaining(`${message.text}\n\n${message.link}`) },
   ]);
   expect(senders.push.to(admin.pushToken)).toMatchObject([message]);
-  for (const sender of [senders.sms, senders.voice]) expect(sender.to(admin.phone)).toMatchObject([message]);
+  expect(senders.voice.to(admin.phone)).toMatchObject([message]);
+  expect(senders.sms.to(admin.phone)).toMatchObject([
+    { title: message.title, text: '17.8 %, below 20 % since 16:00', link: expect.stringContaining('/a/') },
+  ]);
   expect((await admin.get('/notifications/push')).items).toMatchObject([message]);
   expect((await deliveriesOf(admin, alert)).map(({ status }) => status)).toEqual(['sent', 'sent', 'sent', 'sent']);
 });
@@ -112,6 +115,24 @@ test('a critical alert does not queue behind warnings', async () => {
   await device.report({ moisture: 5 });
   await eventually(() => expect(slow.mock.lastCall[0].title).toContain('Critical: Frost'));
   line.dispatchEvent(new Event('free'));
+  slow.mockRestore();
+});
+
+test.each(['first notices', 'reminders'])("a first critical notice does not queue behind others' %s", async (kind) => {
+  const line = new EventTarget();
+  const free = once(line, 'free');
+  const pumpOwner = kind === 'reminders' ? admin : await rig.reachableAdmin();
+  const pump = await addDevice(pumpOwner);
+  await addRule(pumpOwner, pump, { name: 'Pump failed', notify: ['sms'], repeat_s: 30 * 86_400 });
+  for (const name of 'abcdefghi') await addRule(admin, device, { name, notify: ['sms'], repeat_s: 300 });
+  if (kind === 'reminders') await device.report({ moisture: 18 }).then(server.settle);
+  const slow = jest.spyOn(senders.sms, 'send').mockImplementation(() => free);
+  const storm = kind === 'reminders' ? server.advance(5 * MINUTE) : device.report({ moisture: 18 });
+  await eventually(() => expect(slow).toHaveBeenCalledTimes(4));
+  await pump.report({ moisture: 5 });
+  await eventually(() => expect(slow.mock.lastCall[0].title).toContain('Critical: Pump failed'));
+  line.dispatchEvent(new Event('free'));
+  await storm.then(server.settle);
   slow.mockRestore();
 });
 

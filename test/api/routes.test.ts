@@ -18,6 +18,8 @@ const WITHOUT_A_ROLE = {
     'POST /auth/magic-link',
     'POST /auth/magic-link/redeem',
     'POST /invites/preview',
+    'GET /a/:token',
+    'POST /a/:token',
   ],
   user: [
     'POST /auth/confirm',
@@ -27,6 +29,9 @@ const WITHOUT_A_ROLE = {
     'GET /me',
     'PATCH /me',
     'PUT /me/push-token',
+    'GET /me/ntfy',
+    'PUT /me/ntfy',
+    'DELETE /me/ntfy',
     'GET /orgs',
     'POST /orgs',
     'GET /orgs/:id',

@@ -1,12 +1,13 @@
 import { groupBy } from 'es-toolkit';
 
 import type { BulkInsert, Tx } from '@/api/platform/database/types';
+import { orgJobKey } from '@/api/platform/jobs/schedule';
 import { toFlag } from '@/api/platform/tables';
 import { ALERT_HISTORY } from '@/domain/alerts/calls';
 import type { Audience } from '@/domain/alerts/schemas';
 import { extended } from '@/domain/objects';
 
-import { ALERT_TIMER, BLIND_NOTICE, runSoon } from './alertTimers';
+import { ALERT_OPENED, announceAlerts, BLIND_NOTICE, runSoon } from './alertTimers';
 import type { DeviceMonitor } from './types';
 
 const COLUMNS = {
@@ -21,6 +22,7 @@ const COLUMNS = {
   severity: 'text',
   widget: 'bigint',
   value: 'float8',
+  started_at: 'bigint',
   opened_at: 'bigint',
   recorded_at: 'bigint',
 } as const;
@@ -59,10 +61,10 @@ export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Prom
     )
     .execute();
   const rules = groupBy(ruleRows, ({ id }) => id);
-  const opened = openings.map(({ alert_id: id, rule_id, at, value }) => {
+  const opened = openings.map(({ alert_id: id, rule_id, at, started_at, value }) => {
     const [rule] = rules[rule_id];
     const widget = toFlag((JSON.parse(rule.notify) as Audience['notify']).includes('widget'));
-    return extended(rule, { id, rule_id, widget, value, opened_at: at, recorded_at: tx.now });
+    return extended(rule, { id, rule_id, widget, value, started_at, opened_at: at, recorded_at: tx.now });
   });
   const earlier = await tx.db
     .selectFrom('alerts')
@@ -80,12 +82,11 @@ export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Prom
   );
   await runSoon(
     tx,
-    ALERT_TIMER,
-    opened.map(({ id }) => id),
+    ALERT_OPENED,
+    opened.map((alert) => orgJobKey(alert.org_id, alert.id)),
   );
 
-  for (const [orgId, own] of Object.entries(groupBy(alerts, (alert) => alert.org_id))) {
-    tx.announce({ topic: 'alerts', org_id: orgId, ids: own.map(({ id }) => id) });
-    if (own.some(({ id }) => endings.has(id))) tx.announce({ topic: ALERT_HISTORY, org_id: orgId });
-  }
+  announceAlerts(tx, alerts);
+  const withEndings = new Set(alerts.filter(({ id }) => endings.has(id)).map((alert) => alert.org_id));
+  for (const orgId of withEndings) tx.announce({ topic: ALERT_HISTORY, org_id: orgId });
 }

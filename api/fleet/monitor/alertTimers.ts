@@ -1,7 +1,11 @@
+import { groupBy } from 'es-toolkit';
+
 import type { Tx } from '@/api/platform/database/types';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
 
-/** An alert's one timer, for its first notice, its repeats and the end of a snooze. Running early does no harm. */
+/** Sends a new alert's first notice. */
+export const ALERT_OPENED = 'alert.opened';
+/** An alert's one timer, for its repeats, its escalation and the end of a snooze. Running early does no harm. */
 export const ALERT_TIMER = 'alert.timer';
 /** Tells a rule's recipients that it has gone blind. */
 export const BLIND_NOTICE = 'rule.blind';
@@ -12,6 +16,11 @@ export function runSoon(tx: Tx, kind: string, keys: string[]): Promise<void> {
     kind,
     keys.map((key) => ({ key, due_at: tx.now })),
   );
+}
+
+export function announceAlerts(tx: Tx, alerts: { id: string; org_id: string }[]): void {
+  for (const [orgId, own] of Object.entries(groupBy(alerts, (alert) => alert.org_id)))
+    tx.announce({ topic: 'alerts', org_id: orgId, ids: own.map(({ id }) => id) });
 }
 
 /** Has the notices of these devices timed afresh, after their maintenance or their rules have changed. */

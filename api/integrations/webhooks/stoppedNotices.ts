@@ -41,12 +41,13 @@ async function tellAdmin(services: Services, { key }: Job, signal: AbortSignal):
     .where('stopped_at', '>', now() - DAY)
     .executeTakeFirst();
   if (!webhook || !(await adminIdsOf(db, webhook.org_id)).includes(userId)) return;
-  const [person] = await loadPeople(db, webhook.org_id, [userId]);
+  const [person] = await loadPeople(db, services, webhook.org_id, [userId]);
   const wording = {
     title: `Webhook disabled: ${webhook.name}`,
     text: 'Its deliveries have failed for 24 hours. Mend the target and enable it again, and the readings that have waited are sent.',
     link: `${publicUrl}/app/more/webhook/${id}?org=${webhook.org_id}`,
-  };
+    severity: 'warning',
+  } as const;
   const { status } = await attemptSending(services, { person, way, wording, signal });
   if (status === 'failed')
     await database.write((tx) => scheduleJobs(tx, STOPPED_NOTICE, [{ key, due_at: tx.now + RETRY_AFTER }]));

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import type { Db, Tx } from '../database/types';
-import type { Job, JobHandler } from './schedule';
+import { ID_LENGTH, type Job, type JobHandler } from './schedule';
 
 /** A process that dies frees its jobs after this long. Leases measure real time, whatever the given clock says. */
 export const LEASE_MS = 15 * SECOND;
@@ -19,13 +19,22 @@ export async function dueKinds(db: Db, kinds: string[], now: number): Promise<st
 }
 
 /** `held` are the leases of runs under way, which an outage or a step of the clock can make look expired. */
-export function claimJobs(tx: Tx, { kind, batchSize }: JobHandler, lease: string, held: string[]): Promise<Job[]> {
+export function claimJobs(
+  tx: Tx,
+  { kind, batchSize }: JobHandler,
+  lease: string,
+  held: string[],
+  busyOrgIds: string[],
+): Promise<Job[]> {
   const due = tx.db
     .selectFrom('jobs')
     .select('key')
     .where('kind', '=', kind)
     .where('due_at', '<=', tx.now)
     .where('leased_until', '<', Date.now())
+    .$if(busyOrgIds.length > 0, (jobs) =>
+      jobs.where(sql<string>`substr(key, 1, ${sql.lit(ID_LENGTH)})`, 'not in', busyOrgIds),
+    )
     .where((job) => job('lease', 'is', null).or('lease', 'not in', held))
     .orderBy('due_at')
     .limit(batchSize);

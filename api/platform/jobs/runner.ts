@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 
-import { throttle } from 'es-toolkit';
+import { countBy, throttle, uniq } from 'es-toolkit';
 
 import { toIso } from '@/domain/time';
 
@@ -9,7 +9,7 @@ import { databaseFault } from '../database/faults';
 import { isolateFailure, type Failure } from '../database/isolate';
 import type { Services } from '../services';
 import { claimJobs, dueKinds, finishJobs, LEASE_MS, releaseJobs, renewLeases, retryJobs } from './leases';
-import { scheduleJobs, type Job, type JobHandler } from './schedule';
+import { ID_LENGTH, scheduleJobs, type Job, type JobHandler } from './schedule';
 import { clockMark, lastMarkedTime, recoverFromSetback, SMALLEST_SETBACK } from './setback';
 
 const POLL_MS = 200;
@@ -22,10 +22,26 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
+interface Run {
+  kind: string;
+  orgIds: string[];
+  done: Promise<void>;
+}
+
+/** The organisations that have their share of a kind's places. Once half are taken, the rest are for newcomers. */
+function busyOrgIds({ concurrency = 1, concurrencyPerOrg = concurrency }: JobHandler, runs: Run[]): string[] {
+  const share = runs.length < concurrency / 2 ? concurrencyPerOrg : 1;
+  const places = countBy(
+    runs.flatMap((run) => run.orgIds),
+    (orgId) => orgId,
+  );
+  return Object.keys(places).filter((orgId) => places[orgId] >= share);
+}
+
 /** Each kind of job has its own places, so that a slow one holds up no other. */
 export async function startJobRunner({ database, now, log }: Services, given: JobHandler[]): Promise<JobRunner> {
   const handlers = [...given, clockMark];
-  const running = new Map<string, { kind: string; done: Promise<void> }>();
+  const running = new Map<string, Run>();
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
   const warnOfOutage = throttle((text: string) => log.warn(text), OUTAGE_WARNING_MS, {
@@ -56,10 +72,12 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
   }
 
   async function fillPlaces(handler: JobHandler): Promise<void> {
-    const taken = (): number => [...running.values()].filter(({ kind }) => kind === handler.kind).length;
-    while (!shutdown.signal.aborted && taken() < (handler.concurrency ?? 1)) {
+    const taken = (): Run[] => [...running.values()].filter(({ kind }) => kind === handler.kind);
+    while (!shutdown.signal.aborted && taken().length < (handler.concurrency ?? 1)) {
       const lease = randomUUID();
-      const jobs = await database.write((tx) => claimJobs(tx, handler, lease, [...running.keys()]));
+      const jobs = await database.write((tx) =>
+        claimJobs(tx, handler, lease, [...running.keys()], busyOrgIds(handler, taken())),
+      );
       if (jobs.length === 0) return;
       const done = run(handler, jobs, lease)
         .catch(reportOutage)
@@ -68,7 +86,8 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
           void lookForWork();
         });
       runsStarted++;
-      running.set(lease, { kind: handler.kind, done });
+      const orgIds = handler.concurrencyPerOrg ? uniq(jobs.map(({ key }) => key.slice(0, ID_LENGTH))) : [];
+      running.set(lease, { kind: handler.kind, orgIds, done });
     }
   }
 

@@ -13,6 +13,8 @@ export interface JobHandler {
   batchSize: number;
   /** How many calls of `run` may be under way in one process. One unless given. */
   concurrency?: number;
+  /** How many of those one organisation may take, so that its backlog holds up no other. Keys come from `orgJobKey`. */
+  concurrencyPerOrg?: number;
   /** Makes the runner keep one job of this kind, which comes round again after this many milliseconds. */
   every?: number;
   /** When the clock has been set back, all jobs run at once, however early. This adds any others that are needed. */
@@ -22,6 +24,18 @@ export interface JobHandler {
    * were scheduled again meanwhile. When it throws, they are tried again later. `signal` aborts at shutdown.
    */
   run(jobs: Job[], signal: AbortSignal): Promise<void>;
+}
+
+/** The length of a UUID. */
+export const ID_LENGTH = 36;
+
+export function orgJobKey(orgId: string, id: string): string {
+  return `${orgId} ${id}`;
+}
+
+/** For a key that is an id, alone or after its organisation's. */
+export function idInJobKey({ key }: Job): string {
+  return key.slice(-ID_LENGTH);
 }
 
 const UPSERT_JOBS: BulkInsert = {

@@ -1,8 +1,16 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 import type { Db, Tx } from '@/api/platform/database/types';
-import { longestWaitForOthers, waitForOthers } from '@/domain/alerts/timing';
 import type { MonitorState } from '@/domain/monitor/state';
+import type { Plan, TrackedAlert } from '@/domain/notifications/due';
+import { longestWaitForOthers, muteForMaintenance, postpone, waitForOthers } from '@/domain/notifications/mute';
+
+export interface SiteAlert extends TrackedAlert {
+  id: string;
+  site_id: string;
+  maintenance_until: number | null;
+  expected_interval_s: number;
+}
 
 /** The offline alerts at these sites of which nobody has been told yet. */
 export function untoldSilences(
@@ -21,12 +29,11 @@ export function untoldSilences(
 }
 
 /** The sites whose new offline alerts wait for other devices that are going silent too, and until when. */
-export async function sitesStillGoingSilent(
+async function sitesStillGoingSilent(
   tx: Tx,
   alerts: { site_id: string; recorded_at: number; expected_interval_s: number }[],
 ): Promise<Map<string, number>> {
   const waits = new Map<string, number>();
-  if (alerts.length === 0) return waits;
   const alertsBySite = groupBy(alerts, (alert) => alert.site_id);
   const watched = await tx.db
     .selectFrom('devices')
@@ -51,4 +58,25 @@ export async function sitesStillGoingSilent(
     if (until !== undefined) waits.set(siteId, until);
   }
   return waits;
+}
+
+function tellsOfNewSilence({ alert, notices }: Plan): boolean {
+  const isSent = notices.some(({ kind, mutedBecause }) => kind === 'opened' && !mutedBecause);
+  return alert.condition === 'offline' && alert.notified_at === null && isSent;
+}
+
+/** Holds back the notices of devices in maintenance, and of silent devices whose neighbours are about to follow. */
+export async function mutePlans(tx: Tx, due: Plan<SiteAlert>[]): Promise<Plan<SiteAlert>[]> {
+  const plans = due.map((plan) => muteForMaintenance(plan, tx.now));
+  const silences = plans.filter(tellsOfNewSilence).map(({ alert }) => alert);
+  if (silences.length === 0) return plans;
+  const waits = await sitesStillGoingSilent(tx, silences);
+  // On PostgreSQL another device's alert can have opened since these were read. Its site is taken again, with it.
+  const planned = new Set(plans.map(({ alert }) => alert.id));
+  for (const alert of await untoldSilences(tx.db, uniq(silences.map((silence) => silence.site_id))))
+    if (!planned.has(alert.id)) waits.set(alert.site_id, tx.now);
+  return plans.map((plan) => {
+    const until = waits.get(plan.alert.site_id);
+    return until !== undefined && tellsOfNewSilence(plan) ? postpone(plan, until, tx.now) : plan;
+  });
 }
