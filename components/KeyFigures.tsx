@@ -16,6 +16,7 @@ import { usePalette, useThemeName } from '@/hooks/useTheme';
 import { FigureSources } from './FigureSources';
 import { AsOf } from './ReadView';
 import { Column, Row } from './ui/Layout';
+import { SectionHeader } from './ui/ListRow';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
@@ -24,6 +25,8 @@ interface KeyFiguresProps {
   areaId?: string;
   /** For use on a card, where the tiles take the colour of the ground. */
   sunken?: boolean;
+  /** Shown while nothing measures a figure. */
+  whenNone?: ReactNode;
 }
 
 function FigureTile({ figure, sunken, onPress }: { figure: Figure; sunken?: boolean; onPress(): void }): ReactNode {
@@ -60,8 +63,8 @@ function FigureTile({ figure, sunken, onPress }: { figure: Figure; sunken?: bool
   );
 }
 
-/** The key figures of a site's use, or of one of its areas. It draws nothing while nothing measures them. */
-export function KeyFigures({ siteId, areaId, sunken }: KeyFiguresProps): ReactNode {
+/** The key figures of a site's use, or of one of its areas. */
+export function KeyFigures({ siteId, areaId, sunken, whenNone }: KeyFiguresProps): ReactNode {
   const read = useRead(getFigures, { params: { id: siteId }, query: { area_id: areaId } }, { keep: true });
   const pending = useIsPending(areaId ?? siteId);
   const [openId, setOpenId] = useState<FigureId>();
@@ -76,9 +79,10 @@ export function KeyFigures({ siteId, areaId, sunken }: KeyFiguresProps): ReactNo
       </Text>
     );
   }
-  if (figures.length === 0) return null;
+  if (figures.length === 0) return read.data && whenNone;
   return (
-    <Column gap="xs">
+    <Column gap="s">
+      {!sunken && <SectionHeader title="Now" />}
       <Row wrap style={styles.tiles}>
         {figures.map((figure) => (
           <FigureTile key={figure.id} figure={figure} sunken={sunken} onPress={() => setOpenId(figure.id)} />

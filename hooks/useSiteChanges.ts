@@ -14,12 +14,13 @@ function mayConcern(siteId: string, change: ReplicaChange): boolean {
   return change.states?.some((id) => replica.maps.devices.get(id)?.site_id === siteId) ?? false;
 }
 
-/** Keeps a read about a site current while its screen is in sight, without a request for every reading. */
-export function useSiteChanges(siteId: string, reload: () => void): void {
+/** Keeps a read current while its screen is in sight: each minute, and sooner when something changes at its site. */
+export function useSiteChanges(siteId: string | undefined, reload: () => void): void {
   const watch = useRef({ reload, reloadedAt: 0, changed: false });
   useEffect(() => void (watch.current.reload = reload));
   useEffect(() => {
     watch.current.reloadedAt = performance.now() - SHORTEST_SPACING;
+    if (!siteId) return;
     return replica.subscribe((change) => void (watch.current.changed ||= mayConcern(siteId, change)));
   }, [siteId]);
   useFocusEffect(

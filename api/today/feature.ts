@@ -9,7 +9,6 @@ import { route, type Feature } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { sharedAnswers } from '@/api/platform/sharedAnswers';
-import { MARKED_QUANTITIES } from '@/domain/marks/marks';
 import { DUE_SOON } from '@/domain/marks/wording';
 import {
   getGroupToday,
@@ -19,13 +18,14 @@ import {
   type Today,
   type TodayItem,
 } from '@/domain/today/calls';
+import { TODAY_QUANTITIES } from '@/domain/today/items';
 
 import { rankPlaces, readMachines, withAreasAndChecks } from './workOut';
 
 interface Question extends Pick<MeasuredFilter, 'siteIds' | 'deviceIds'> {
   limit: number;
   area_id?: string;
-  /** The lists of the whole organisation, which go without trends and machines. */
+  /** The lists of the whole organisation, which go without machines. */
   show?: keyof typeof ORG_LISTS;
 }
 
@@ -47,7 +47,8 @@ const MANY_DEVICES = 2000;
 
 async function workOutToday({ database }: Services, scope: Scope, question: Question, now: number): Promise<Today> {
   const { siteIds, deviceIds, limit, area_id: areaId, show } = question;
-  const quantities = show ? MARKED_QUANTITIES : [...MARKED_QUANTITIES, 'running' as const];
+  // Nothing is due without marks, and only a tank has them from the start.
+  const quantities = show === 'due_soon' ? ['tank_level' as const] : TODAY_QUANTITIES;
   let devices = await loadMeasuredDevices(
     database.read,
     scope,
@@ -59,11 +60,11 @@ async function workOutToday({ database }: Services, scope: Scope, question: Ques
     devices = devices.filter((device) => areaOf(device) === areaId);
   }
   const ranked = await rankPlaces(database, devices, now);
-  const listed = show ? ORG_LISTS[show](ranked, now).map((item) => ({ ...item, trend: [] })) : ranked;
+  const listed = show ? ORG_LISTS[show](ranked, now) : ranked;
   return {
     items: await withAreasAndChecks(database.read, scope, listed.slice(0, limit), devices, now),
     total: listed.length,
-    machines: await readMachines(database, devices, limit, now),
+    machines: show ? [] : await readMachines(database, devices, limit, now),
   };
 }
 

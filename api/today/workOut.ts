@@ -47,19 +47,20 @@ export async function withAreasAndChecks(
   const areaOf = await loadAreaFinder(db, scope, uniq(items.map((item) => item.site_id)));
   const events = await db
     .selectFrom('annotations')
-    .select(['device_id', 'start_ts'])
+    .select(['id', 'device_id', 'start_ts'])
     .where('org_id', '=', scope.org_id)
     .where('start_ts', '>', now - DAY - HOUR)
     .where('text', '=', CHECKED_EVENT.text)
     .orderBy('start_ts')
     .execute();
-  const checks = new Map(events.map((event) => [event.device_id, event.start_ts]));
+  const checks = new Map(events.map((event) => [event.device_id, event]));
   return items.flatMap((item) => {
     const device = byId.get(item.device_id);
     if (!device) return [];
-    const checkedAt = checks.get(device.id);
-    const isToday = checkedAt && startOfLocalDay(checkedAt, device.timezone) === startOfLocalDay(now, device.timezone);
-    return { ...item, area_id: areaOf(device), checked_at: isToday ? toIso(checkedAt) : null };
+    const placed = { ...item, area_id: areaOf(device) };
+    const check = checks.get(device.id);
+    const isToday = check && startOfLocalDay(check.start_ts, device.timezone) === startOfLocalDay(now, device.timezone);
+    return isToday ? { ...placed, check_id: check.id, checked_at: toIso(check.start_ts) } : placed;
   });
 }
 

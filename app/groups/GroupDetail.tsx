@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { LiveList } from '@/components/LiveList';
 import { AsOf, MissingScreen } from '@/components/ReadView';
+import { useToday } from '@/components/today/useToday';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Choices';
+import { Chip, Segmented } from '@/components/ui/Choices';
 import { Menu } from '@/components/ui/Dialog';
 import { Column, Row } from '@/components/ui/Layout';
 import { SectionHeader } from '@/components/ui/ListRow';
@@ -15,6 +16,7 @@ import type { Status } from '@/domain/devices/status';
 import { canCarryRules } from '@/domain/groups/rules';
 import type { Group } from '@/domain/groups/schemas';
 import { countOf } from '@/domain/measures/format';
+import { appearsInToday } from '@/domain/today/items';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
@@ -25,10 +27,16 @@ import { DeleteDialog } from '../sites/shared/DeleteDialog';
 import { DetailFrame } from '../sites/shared/DetailFrame';
 import { HealthSummary } from '../sites/shared/HealthSummary';
 import { useShowOnMap } from '../sites/shared/opening';
+import { TodayView } from '../sites/shared/TodayView';
 import { describeMembership } from './filterParts';
 import { GroupRules } from './GroupRules';
 import { MemberRow, TableHeadings } from './MemberTable';
 import { useMemberTable } from './useMemberTable';
+
+const TABS = [
+  { value: 'today', label: 'Today' },
+  { value: 'members', label: 'Members and rules' },
+];
 
 function GroupContent({ group }: { group: Group }): ReactNode {
   const { id: groupId, name } = group;
@@ -40,12 +48,19 @@ function GroupContent({ group }: { group: Group }): ReactNode {
   const [width, setWidth] = useState(0);
   const [deleting, setDeleting] = useState(false);
   const table = useMemberTable(groupId, status, width);
-  const { counts } = estate.rollups.group(groupId);
+  const { counts, devices } = estate.rollups.group(groupId);
+  const [tab, setTab] = useState(() => (devices.some(appearsInToday) ? 'today' : 'members'));
+  const today = useToday('group', groupId);
+  const isToday = tab === 'today';
   const facts = [
     describeMembership(group, estate),
     countOf(counts.total, 'device'),
     useIsPending(groupId) && 'pending',
   ];
+  function filterBy(chosen: Status | undefined): void {
+    setStatus(chosen);
+    setTab('members');
+  }
   const edit = (): void => navigation.navigate('GroupEditor', { id: groupId });
 
   const actions = isAdmin && (
@@ -63,7 +78,7 @@ function GroupContent({ group }: { group: Group }): ReactNode {
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <AsOf />
-      <HealthSummary counts={counts} status={status} onChange={setStatus} />
+      <HealthSummary counts={counts} status={status} onChange={filterBy} />
       {counts.total > 0 && (
         <Row wrap>
           <Button fill kind="secondary" icon="map-outline" label="Show on map" onPress={() => showOnMap({ groupId })} />
@@ -76,8 +91,10 @@ function GroupContent({ group }: { group: Group }): ReactNode {
           />
         </Row>
       )}
-      {isOperator && canCarryRules(group) && <GroupRules groupId={groupId} />}
-      {table.members.length > 0 && (
+      <Segmented<string> label="About the group" options={TABS} value={tab} onChange={setTab} />
+      {isToday && <TodayView today={today} />}
+      {!isToday && isOperator && canCarryRules(group) && <GroupRules groupId={groupId} />}
+      {!isToday && table.members.length > 0 && (
         <>
           <SectionHeader title="Latest values" detail={table.order ? undefined : 'Worst first'} />
           {table.allColumns.length > table.columns.length && (
@@ -117,11 +134,13 @@ function GroupContent({ group }: { group: Group }): ReactNode {
   return (
     <DetailFrame title={name} actions={actions}>
       <LiveList
-        data={table.members}
+        data={isToday ? [] : table.members}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <MemberRow device={item} table={table} />}
+        renderItem={({ item }) => (
+          <MemberRow device={item} table={table} lead={today.data?.items.find((each) => each.device_id === item.id)} />
+        )}
         ListHeaderComponent={header}
-        ListEmptyComponent={nothing}
+        ListEmptyComponent={isToday ? null : nothing}
       />
       {deleting && (
         <DeleteDialog

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useShownValue } from '@/components/DeviceRow';
 import { StatusPin } from '@/components/StatusPin';
+import { TrendLine } from '@/components/today/TrendLine';
+import { useTodayItem } from '@/components/today/useTodayItem';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCardRows } from '@/components/ui/useCardRows';
 import { SPACE } from '@/constants/theme';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { cellText, columnChannels, type TableColumn } from '@/domain/groups/table';
+import type { TodayItem } from '@/domain/today/calls';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { useUnits } from '@/hooks/useSession';
@@ -80,7 +83,27 @@ function Value({ device, channel }: { device: DeviceProfile; channel: ChannelSpe
   );
 }
 
-export function MemberRow({ device, table }: { device: DeviceProfile; table: MemberTable }): ReactNode {
+function Outlook({ item }: { item: TodayItem }): ReactNode {
+  const shown = useTodayItem(item);
+  if (!shown || item.standing === 'stale') return null;
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      <TrendLine item={item} colour={shown.tone} width={36} />
+      <Text variant="caption" colour={shown.tone}>
+        {shown.figure} · {shown.status}
+      </Text>
+    </Row>
+  );
+}
+
+interface MemberRowProps {
+  device: DeviceProfile;
+  table: MemberTable;
+  /** Its first place in the group's Today. */
+  lead?: TodayItem;
+}
+
+export function MemberRow({ device, table, lead }: MemberRowProps): ReactNode {
   const navigation = useAppNavigation();
   const site = useEntity('sites', device.site_id);
   const card = useCardRows()(false, device === table.members[table.members.length - 1]);
@@ -97,6 +120,7 @@ export function MemberRow({ device, table }: { device: DeviceProfile; table: Mem
         <Text variant="caption" colour="muted" numberOfLines={1}>
           {site?.name}
         </Text>
+        {lead && <Outlook item={lead} />}
       </Column>
       {table.columns.map(({ id }) => {
         const channel = columnChannels(device).get(id);

@@ -27,7 +27,7 @@ export const USES = {
     examples: 'Rivers, wetlands and air monitoring',
     areaWord: 'zone',
     purposeLabel: 'Purpose',
-    figures: ['water_level', 'rain_24h', 'worst_quality', 'data_received'],
+    figures: ['water_level', 'flow', 'rain_1h', 'rain_24h', 'rain_72h', 'worst_quality', 'data_received'],
   },
   industrial: {
     label: 'Industrial',

@@ -26,6 +26,7 @@ const todayItemSchema = z.object({
   per_hour: z.number().nullable().describe('How fast the value is changing'),
   refilled_at: timeField.nullable(),
   checked_at: timeField.nullable().describe('When the device was ticked off today, site time'),
+  check_id: idField.nullable().describe('The event of that tick'),
   trend: z.array(z.number().nullable()).describe('Evenly spaced values of the last week, or two days if not of soil'),
 });
 export type TodayItem = z.infer<typeof todayItemSchema>;

@@ -1,10 +1,11 @@
 import { partition, range, uniqBy } from 'es-toolkit';
 
 import type { MeasuredChannel, MeasuredDevice } from '../devices/measured';
+import type { DeviceProfile } from '../devices/schemas';
 import { forecast } from '../marks/forecast';
 import { levelAt } from '../marks/course';
-import { isPastMark, marksOf, markStyleOf, percentBetween, percentLeft } from '../marks/marks';
-import { QUANTITIES } from '../measures/quantities';
+import { isPastMark, MARKED_QUANTITIES, marksOf, markStyleOf, percentBetween, percentLeft } from '../marks/marks';
+import { QUANTITIES, type Quantity } from '../measures/quantities';
 import type { Point } from '../monitor/readings';
 import { isStale } from '../sites/figures/methods';
 import { withoutNoise } from '../sums/stats';
@@ -13,6 +14,12 @@ import { DAY, toIso } from '../time';
 import { STANDINGS, type TodayItem } from './calls';
 
 const TREND_STEPS = 28;
+
+export const TODAY_QUANTITIES: Quantity[] = [...MARKED_QUANTITIES, 'running'];
+
+export function appearsInToday({ channels }: Pick<DeviceProfile, 'channels'>): boolean {
+  return channels.some((channel) => TODAY_QUANTITIES.some((name) => name === channel.quantity) || marksOf(channel));
+}
 
 /** A probe is judged by its root zone if that has marks, else by the depths that have, else by its first depth. */
 function probeChannels<Channel extends MeasuredChannel>(soil: Channel[]): Channel[] {
@@ -48,6 +55,7 @@ export function itemOf(channel: MeasuredChannel, siteId: string, now: number): T
     per_hour: null,
     refilled_at: null,
     checked_at: null,
+    check_id: null,
     trend: [],
   };
 }

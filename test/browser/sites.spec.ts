@@ -52,6 +52,7 @@ test('a grower adds a site, watches its figures, edits a pivot, and moves its de
     severity: 'critical',
   });
   await probe.report({ moisture: 24.1 });
+  await segment(page, 'About the site', 'Today').click();
   await expect(button(page, 'Driest probe: 24.1 %')).toBeVisible();
   await probe.report({ moisture: 17.8 });
   await button(page, 'Driest probe: 17.8 %').click();
@@ -60,6 +61,7 @@ test('a grower adds a site, watches its figures, edits a pivot, and moves its de
   await button(page, 'Back').click();
   await expectAccessible(page);
 
+  await segment(page, 'About the site', 'Devices').click();
   await button(page, /^Pivot 1 .*1 alarm/).click();
   await field(page, 'Crop').fill('Lucerne');
   await field(page, 'Radius').fill('400');

@@ -20,8 +20,10 @@ import { useMayManage } from '../../devices/useMayManage';
 import { DetailFrame } from '../shared/DetailFrame';
 import { useShowOnMap } from '../shared/opening';
 import { SiteActions } from './SiteActions';
+import { SiteMap } from './SiteMap';
 import { SiteRowView } from './SiteRowView';
 import { SiteSummary } from './SiteSummary';
+import { SiteToday } from './SiteToday';
 import { SITE_TABS, useSiteTab, type SiteTab } from './useSiteTab';
 
 const SEARCH_FROM = 25;
@@ -56,15 +58,17 @@ function NoDevicesHere({ site }: { site: Site }): ReactNode {
 }
 
 function SiteContent({ site }: { site: Site }): ReactNode {
-  const [tab, setTab] = useState<SiteTab>('devices');
+  const deviceCount = rollups.site(site.id).counts.total;
+  const [tab, setTab] = useState<SiteTab>(deviceCount > 0 ? 'today' : 'devices');
   const [search, setSearch] = useState('');
   const { rows, activity, showEarlier } = useSiteTab(site, tab, search);
-  const deviceCount = rollups.site(site.id).counts.total;
 
   const header = (
     <Column style={rows[0]?.type === 'area' ? styles.aboveHeading : styles.aboveCards}>
-      <SiteSummary site={site} />
       <Segmented<SiteTab> label="About the site" options={SITE_TABS} value={tab} onChange={setTab} />
+      {tab === 'today' && <SiteToday site={site} onTab={setTab} />}
+      {tab === 'devices' && <SiteMap siteId={site.id} />}
+      {(tab === 'today' || tab === 'devices') && <SiteSummary site={site} />}
       {tab === 'devices' && deviceCount === 0 && <NoDevicesHere site={site} />}
       {tab === 'devices' && (rows.length >= SEARCH_FROM || !!search) && (
         <SearchField label="Search this site" value={search} onChange={setSearch} />
@@ -73,6 +77,7 @@ function SiteContent({ site }: { site: Site }): ReactNode {
     </Column>
   );
   const whenEmpty: Record<SiteTab, ReactElement | null> = {
+    today: null,
     devices: search ? (
       <EmptyState
         icon="magnify"

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { KeyFigures } from '@/components/KeyFigures';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +14,6 @@ import { useUnits } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
 
 import { sizeOf } from '../list/SiteCard';
-import { SiteMap } from './SiteMap';
 
 function Remark({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -42,11 +40,9 @@ export const SiteSummary = memo(function SiteSummary({ site }: { site: Site }): 
   ];
   return (
     <Column>
-      <SiteMap siteId={site.id} />
       <Text variant="caption" colour="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
-      <KeyFigures key={site.id} siteId={site.id} />
       {!!site.shared_by && <Remark icon="share-variant-outline" text={`Shared by ${site.shared_by}, to read only`} />}
       {!!site.notes && <Remark icon="note-text-outline" text={site.notes} />}
     </Column>

@@ -15,6 +15,7 @@ import { alertRows, deviceRows, type SiteRow } from './rows';
 const PAGE_SIZE = 50;
 
 export const SITE_TABS = [
+  { value: 'today', label: 'Today' },
   { value: 'devices', label: 'Devices' },
   { value: 'alerts', label: 'Alerts' },
   { value: 'activity', label: 'Activity' },
@@ -43,6 +44,7 @@ export function useSiteTab(site: Site, tab: SiteTab, search: string): SiteTabCon
 
   const byName = useMemo(() => sort(rollups.site(id).devices), [sort, id]);
   const rows = useMemo((): SiteRow[] => {
+    if (tab === 'today') return [];
     if (tab === 'devices') return deviceRows(site, byName, search, counted);
     if (tab === 'alerts') return alertRows(site, alerted, resolved.data?.items);
     return (activity.data?.items ?? []).map((entry) => ({ type: 'activity', id: entry.id, entry }));

@@ -1,10 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
+import { LeadFigure } from '@/components/today/LeadFigure';
 import { formatHectares } from '@/domain/measures/format';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
+import type { TodayItem } from '@/domain/today/calls';
 import { useEstate } from '@/hooks/useEstate';
 import { useUnits } from '@/hooks/useSession';
 import { rollups } from '@/store/estate/rollups';
@@ -19,12 +21,14 @@ export function sizeOf(sites: readonly Site[], units: UnitSystem): string | fals
 
 interface SiteCardProps {
   site: Site;
+  /** The first place of its Today. */
+  lead?: TodayItem;
   selected?: boolean;
   onOpen(id: string): void;
 }
 
 /** It follows its own counts, so a list that is put in order again need not draw it again. */
-export const SiteCard = memo(function SiteCard({ site, selected, onOpen }: SiteCardProps): ReactNode {
+export const SiteCard = memo(function SiteCard({ site, lead, selected, onOpen }: SiteCardProps): ReactNode {
   useEstate('areas');
   const { icon, label } = USES[site.use];
   const facts = [
@@ -33,13 +37,8 @@ export const SiteCard = memo(function SiteCard({ site, selected, onOpen }: SiteC
     sizeOf([site], useUnits()),
   ];
   return (
-    <HealthCard
-      kind="site"
-      entity={site}
-      icon={icon}
-      facts={facts}
-      selected={selected}
-      onPress={() => onOpen(site.id)}
-    />
+    <HealthCard kind="site" entity={site} icon={icon} facts={facts} selected={selected} onPress={() => onOpen(site.id)}>
+      {lead && <LeadFigure item={lead} />}
+    </HealthCard>
   );
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LiveList } from '@/components/LiveList';
 import { NoSitesGiven } from '@/components/NoSitesGiven';
 import { AsOf } from '@/components/ReadView';
+import { useSiteLeads } from '@/components/today/useToday';
 import { Button, IconButton } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/States';
@@ -40,6 +41,7 @@ function NoSites(): ReactNode {
 
 export function SiteList(list: ListProps): ReactNode {
   const { all, find } = useListing('sites');
+  const leads = useSiteLeads();
   const counted = useRollups();
   const [search, setSearch] = useState('');
   const [view, setView] = useState(DEFAULT_SITE_VIEW);
@@ -60,7 +62,8 @@ export function SiteList(list: ListProps): ReactNode {
   if (all.length === 0) return <NoSites />;
 
   function row(item: SiteSection | Site): ReactElement {
-    if ('id' in item) return <SiteCard site={item} selected={item.id === list.openId} onOpen={list.onOpen} />;
+    if ('id' in item)
+      return <SiteCard site={item} lead={leads.get(item.id)} selected={item.id === list.openId} onOpen={list.onOpen} />;
     return (
       <View style={styles.section}>
         <SectionHeader

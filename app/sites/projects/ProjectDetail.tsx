@@ -2,7 +2,9 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { LiveList } from '@/components/LiveList';
 import { AsOf, MissingScreen } from '@/components/ReadView';
+import { useSiteLeads, useToday } from '@/components/today/useToday';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Choices';
 import { Menu } from '@/components/ui/Dialog';
 import { Column } from '@/components/ui/Layout';
 import { EmptyState } from '@/components/ui/States';
@@ -12,6 +14,7 @@ import type { Status } from '@/domain/devices/status';
 import { countOf } from '@/domain/measures/format';
 import { worstFirst } from '@/domain/sites/listing';
 import type { Project } from '@/domain/sites/schemas';
+import { appearsInToday } from '@/domain/today/items';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending, useListing } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
@@ -23,6 +26,16 @@ import { DeleteDialog } from '../shared/DeleteDialog';
 import { DetailFrame } from '../shared/DetailFrame';
 import { HealthSummary } from '../shared/HealthSummary';
 import { useShowOnMap } from '../shared/opening';
+import { TodayView } from '../shared/TodayView';
+
+const TABS = [
+  { value: 'today', label: 'Today' },
+  { value: 'sites', label: 'Sites' },
+];
+
+function ProjectToday({ id }: { id: string }): ReactNode {
+  return <TodayView today={useToday('project', id)} />;
+}
 
 function ProjectContent({ project }: { project: Project }): ReactNode {
   const { id, name } = project;
@@ -38,6 +51,10 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
     const ordered = worstFirst(sites, (site) => counted.rollups.site(site.id).counts);
     return status ? ordered.filter((site) => counted.rollups.site(site.id).counts[status] > 0) : ordered;
   }, [sites, counted, status]);
+  const [tab, setTab] = useState(() =>
+    sites.some((site) => counted.rollups.site(site.id).devices.some(appearsInToday)) ? 'today' : 'sites',
+  );
+  const leads = useSiteLeads();
   const { counts } = counted.rollups.project(id);
   const facts = [
     countOf(sites.length, 'site'),
@@ -46,6 +63,10 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
     useIsPending(id) && 'pending',
   ];
   const openSite = useCallback((siteId: string) => navigation.navigate('SiteDetail', { id: siteId }), [navigation]);
+  function filterBy(chosen: Status | undefined): void {
+    setStatus(chosen);
+    setTab('sites');
+  }
   const edit = (): void => navigation.navigate('ProjectEditor', { id });
 
   const actions = isAdmin && (
@@ -63,10 +84,12 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <AsOf />
-      <HealthSummary counts={counts} status={status} onChange={setStatus} />
+      <HealthSummary counts={counts} status={status} onChange={filterBy} />
       {sites.length > 0 && (
         <Button kind="secondary" icon="map-outline" label="Show on map" onPress={() => showOnMap({ projectId: id })} />
       )}
+      <Segmented<string> label="About the project" options={TABS} value={tab} onChange={setTab} />
+      {tab === 'today' && <ProjectToday id={id} />}
     </Column>
   );
   const nothing = status ? (
@@ -83,11 +106,11 @@ function ProjectContent({ project }: { project: Project }): ReactNode {
   return (
     <DetailFrame title={name} actions={actions}>
       <LiveList
-        data={shown}
+        data={tab === 'today' ? [] : shown}
         keyExtractor={(site) => site.id}
-        renderItem={({ item }) => <SiteCard site={item} onOpen={openSite} />}
+        renderItem={({ item }) => <SiteCard site={item} lead={leads.get(item.id)} onOpen={openSite} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={nothing}
+        ListEmptyComponent={tab === 'today' ? null : nothing}
       />
       {deleting && (
         <DeleteDialog

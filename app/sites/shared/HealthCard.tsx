@@ -21,10 +21,11 @@ export interface HealthCardProps {
   facts: (string | false | null)[];
   selected?: boolean;
   onPress(): void;
+  children?: ReactNode;
 }
 
 /** A site, group or project in a list, with its live health. */
-export function HealthCard({ kind, entity, icon, facts, selected, onPress }: HealthCardProps): ReactNode {
+export function HealthCard({ kind, entity, icon, facts, selected, onPress, children }: HealthCardProps): ReactNode {
   const palette = usePalette();
   const counts = useCounts(kind, entity.id);
   const pending = useIsPending(entity.id);
@@ -46,6 +47,7 @@ export function HealthCard({ kind, entity, icon, facts, selected, onPress }: Hea
             </Text>
           </Column>
         </Row>
+        {children}
         {counts.total > 0 && <HealthBar counts={counts} />}
       </Card>
     </Touchable>

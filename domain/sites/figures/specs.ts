@@ -26,6 +26,17 @@ export interface FigureSpec {
   combine: Combine;
 }
 
+function rainIn(hours: number): FigureSpec {
+  return {
+    label: `Rain in ${hours} h`,
+    about: `Rain in the last ${hours === 1 ? 'hour' : `${hours} hours`}, as the mean of the gauges.`,
+    quantities: ['rain'],
+    method: 'total',
+    period: { hours },
+    combine: 'mean',
+  };
+}
+
 const SPECS = {
   driest_probe: {
     label: 'Driest probe',
@@ -77,14 +88,16 @@ const SPECS = {
     period: { hours: 2 },
     combine: 'highest',
   },
-  rain_24h: {
-    label: 'Rain in 24 h',
-    about: 'Rain in the last 24 hours, as the mean of the gauges.',
-    quantities: ['rain'],
-    method: 'total',
-    period: { hours: 24 },
-    combine: 'mean',
+  flow: {
+    label: 'Flow',
+    about: 'The greatest flow now.',
+    quantities: ['flow'],
+    method: 'latest',
+    combine: 'highest',
   },
+  rain_1h: rainIn(1),
+  rain_24h: rainIn(24),
+  rain_72h: rainIn(72),
   worst_quality: {
     label: 'Worst quality',
     about: 'The reading of oxygen, pH, turbidity or fine particles that is furthest from good.',

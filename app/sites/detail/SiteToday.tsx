@@ -1,0 +1,80 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { HealthLabel } from '@/components/HealthBar';
+import { KeyFigures } from '@/components/KeyFigures';
+import { ReadView } from '@/components/ReadView';
+import { TodayList } from '@/components/today/TodayList';
+import { useToday } from '@/components/today/useToday';
+import { Icon } from '@/components/ui/Icon';
+import { Card, Column, Row } from '@/components/ui/Layout';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { worstStatus } from '@/domain/devices/status';
+import type { Site } from '@/domain/sites/schemas';
+import { useCounts } from '@/hooks/useRollups';
+import { useIsWide } from '@/hooks/useTheme';
+
+import type { SiteTab } from './useSiteTab';
+
+interface SiteTodayProps {
+  site: Site;
+  onTab(tab: SiteTab): void;
+}
+
+/** What is broken must not hide behind what is due. */
+function Trouble({ site, onTab }: SiteTodayProps): ReactNode {
+  const counts = useCounts('site', site.id);
+  const worst = worstStatus(counts);
+  if (!worst || worst === 'ok') return null;
+  const tab = worst === 'offline' ? 'devices' : 'alerts';
+  return (
+    <Touchable onPress={() => onTab(tab)}>
+      <Card edge={worst}>
+        <Row>
+          <HealthLabel counts={counts} />
+          <Text variant="caption" colour="muted" style={styles.link}>
+            See {tab}
+          </Text>
+          <Icon name="chevron-right" size={18} colour="muted" />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps): ReactNode {
+  const today = useToday('site', site.id);
+  const wide = useIsWide();
+  const hasNoPlaces = today.data?.items.length === 0 && today.data.machines.length === 0;
+  const nothing = hasNoPlaces && (
+    <EmptyState
+      icon="calendar-today"
+      title="Nothing to show yet"
+      text="Fields, tanks, rivers and machines appear here with their first readings, once their channels say what they measure."
+    />
+  );
+  return (
+    <>
+      <Trouble site={site} onTab={onTab} />
+      <Row wrap gap="l" style={styles.columns}>
+        {!hasNoPlaces && (
+          <Column style={styles.places}>
+            <ReadView read={today}>{() => <TodayList today={today} atFirst={wide ? 8 : 4} />}</ReadView>
+          </Column>
+        )}
+        <Column style={styles.figures}>
+          <KeyFigures siteId={site.id} whenNone={nothing} />
+        </Column>
+      </Row>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  link: { flex: 1, textAlign: 'right' },
+  columns: { alignItems: 'flex-start' },
+  places: { flexGrow: 3, flexShrink: 1, flexBasis: 380 },
+  figures: { flexGrow: 2, flexShrink: 1, flexBasis: 280 },
+});

@@ -1,0 +1,81 @@
+import { countBy, groupBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+import { withThousands } from '@/domain/measures/format';
+import type { TodayItem } from '@/domain/today/calls';
+import { WORDINGS } from '@/domain/today/describe';
+import { useHasRole } from '@/hooks/useSession';
+
+import { Button } from '../ui/Button';
+import { Card, Column } from '../ui/Layout';
+import { SectionHeader } from '../ui/ListRow';
+import { MachineRow } from './MachineRow';
+import { ShortList } from './ShortList';
+import { TodayRow, type TodayRowProps } from './TodayRow';
+import { useRound } from './useRound';
+import type { TodayRead } from './useToday';
+
+const NO_ITEMS: TodayItem[] = [];
+
+interface TodayListProps extends Pick<TodayRowProps, 'showSite' | 'onOpen'> {
+  today: TodayRead;
+  /** How many rows of each section show before "Show more". */
+  atFirst?: number;
+  /** On a sheet, which is a card already. */
+  bare?: boolean;
+}
+
+/** A section for each kind of place, the one with the most urgent first, and then the machines. */
+export function TodayList({ today, atFirst = 25, bare, ...row }: TodayListProps): ReactNode {
+  const { items, toggle } = useRound(today.data?.items ?? NO_ITEMS, today.asOf);
+  const mayCheck = useHasRole('operator');
+  const { machines = [], total = 0 } = today.data ?? {};
+  const cardStyle = bare && styles.bare;
+
+  function sectionOf(places: TodayItem[]): ReactNode {
+    const { title, detail, isRound } = WORDINGS[places[0].marks.style];
+    const checked = places.filter((place) => place.checked_at).length;
+    const inArea = countBy(places, (place) => place.area_id ?? '');
+    return (
+      <Column key={title} gap={bare ? 'none' : 's'}>
+        <SectionHeader title={title} detail={isRound ? `${checked} of ${places.length} checked today` : detail} />
+        <Card flush style={cardStyle}>
+          <ShortList items={places} atFirst={atFirst}>
+            {(item) => (
+              <TodayRow
+                key={item.channel_id}
+                item={item}
+                sharesArea={inArea[item.area_id ?? ''] > 1}
+                onCheck={isRound && mayCheck ? (name) => toggle(item.device_id, name) : undefined}
+                {...row}
+              />
+            )}
+          </ShortList>
+        </Card>
+      </Column>
+    );
+  }
+
+  return (
+    <>
+      {Object.values(groupBy(items, ({ marks }) => marks.style)).map(sectionOf)}
+      {today.loadAll && (
+        <Button kind="quiet" label={`Load the other ${withThousands(total - items.length)}`} onPress={today.loadAll} />
+      )}
+      {machines.length > 0 && !bare && (
+        <Column gap="s">
+          <SectionHeader title="Machines" detail="Run today" />
+          <Card flush>
+            <ShortList items={machines} atFirst={atFirst}>
+              {(machine) => <MachineRow key={machine.channel_id} machine={machine} />}
+            </ShortList>
+          </Card>
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ bare: { marginHorizontal: -SPACE.m, borderWidth: 0 } });

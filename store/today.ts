@@ -1,0 +1,16 @@
+import { createAnnotation, deleteAnnotation } from '@/domain/graphs/calls';
+import { toIso } from '@/domain/time';
+import { CHECKED_EVENT } from '@/domain/today/calls';
+
+import { serverNow } from './clock';
+import { newId } from './ids';
+import { submitNew, submitRemoval } from './queue/listed';
+
+export async function checkDevice(deviceId: string, name: string): Promise<void> {
+  const event = { ...CHECKED_EVENT, id: newId(), scope_id: deviceId, start_ts: toIso(serverNow()), end_ts: null };
+  await submitNew(createAnnotation, { ...event, scope: 'device' }, `Tick off ${name}`);
+}
+
+export async function uncheckDevice(eventId: string, name: string): Promise<void> {
+  await submitRemoval(deleteAnnotation, eventId, `Take the tick off ${name}`);
+}
