@@ -1,4 +1,4 @@
-import { difference, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 
 import type { BodyOf } from '@/domain/call';
 import {
@@ -22,10 +22,11 @@ import { newId } from './ids';
 import { submit } from './queue/sender';
 
 function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_ids: left = [] }: BulkChanges): Edit[] {
-  return union(joined, left).map((id) => {
-    const members = replica.maps.groups.get(id)?.device_ids ?? [];
-    return { kind: 'groups', id, patch: { device_ids: (left.includes(id) ? difference : union)(members, ids) } };
-  });
+  return union(joined, left).map((id) => ({
+    kind: 'groups',
+    id,
+    patch: { device_ids: left.includes(id) ? { remove: ids } : { add: ids } },
+  }));
 }
 
 export async function saveDevice(device: DeviceProfile, body: BodyOf<typeof updateDevice>): Promise<void> {

@@ -11,6 +11,7 @@ import { deviceProfileSchema, deviceSchema, MAX_CHANNELS, tagsField } from './sc
 import { templateRulesField, templateSchema } from './templates';
 
 const groupIdsField = z.array(idField).max(200);
+const tagChanges = { add_tags: tagsField, remove_tags: tagsField };
 const groupChanges = { add_group_ids: groupIdsField, remove_group_ids: groupIdsField };
 
 export const createDevice = defineCall({
@@ -65,6 +66,7 @@ export const updateDevice = defineCall({
     .extend({
       channels: channelListSchema.describe('Matched by slot, or else by key. Channels that are left out are kept'),
       remove_slots: z.array(z.int()).max(MAX_CHANNELS).describe('Channels to delete, with their readings and rules'),
+      ...tagChanges,
       ...groupChanges,
     })
     .partial(),
@@ -88,7 +90,7 @@ export const updateDevices = defineCall({
   access: 'admin',
   body: deviceProfileSchema
     .pick({ site_id: true, expected_interval_s: true, maintenance_until: true, archived: true })
-    .extend({ add_tags: tagsField, remove_tags: tagsField, marks: sharedMarksSchema, ...groupChanges })
+    .extend({ ...tagChanges, marks: sharedMarksSchema, ...groupChanges })
     .partial()
     .extend({ ids: idListField }),
   response: z.object({ count: z.number() }),

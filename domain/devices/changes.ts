@@ -11,6 +11,11 @@ export function distinctTags(tags: string[]): string[] {
   return uniqBy(tags, foldTag);
 }
 
+function changeTags(tags: string[], added: string[] = [], removed: string[] = []): string[] {
+  const unwanted = removed.map(foldTag);
+  return distinctTags([...tags.filter((tag) => !unwanted.includes(foldTag(tag))), ...added]);
+}
+
 export function slotAfter(channels: { slot: number }[]): number {
   return Math.max(-1, ...channels.map(({ slot }) => slot)) + 1;
 }
@@ -20,11 +25,7 @@ export function changesFor(device: DeviceProfile, bulk: BulkChanges): Partial<De
   const { add_tags: added = [], remove_tags: removed = [], add_group_ids, remove_group_ids, marks, ...plain } = bulk;
   const fields = marks ? { ...plain, channels: device.channels.map((each) => withSharedMarks(each, marks)) } : plain;
   if (added.length + removed.length === 0) return fields;
-  const unwanted = removed.map(foldTag);
-  return {
-    ...fields,
-    tags: distinctTags([...device.tags, ...added]).filter((tag) => !unwanted.includes(foldTag(tag))),
-  };
+  return { ...fields, tags: changeTags(device.tags, added, removed) };
 }
 
 /** Only the server gives out slots. Until it has, a new channel has a negative one, which can be nobody else's. */
@@ -35,13 +36,13 @@ function provisionalSlot({ channels }: DeviceProfile): number {
 /** The server stores this, and the app shows it while the change waits in the queue. */
 export function applyChanges(
   device: DeviceProfile,
-  { channels, remove_slots: removedSlots, ...fields }: DeviceChanges,
+  { channels, remove_slots: removedSlots, add_tags: addedTags, remove_tags: removedTags, ...fields }: DeviceChanges,
   nextSlot = provisionalSlot(device),
 ): DeviceProfile {
   const changed = { ...device, ...given(fields) };
   if (channels || removedSlots)
     changed.channels = editChannels(device.channels, channels ?? [], removedSlots ?? [], nextSlot);
-  if (fields.tags) changed.tags = distinctTags(fields.tags);
+  if (fields.tags || addedTags || removedTags) changed.tags = changeTags(changed.tags, addedTags, removedTags);
   changed.external_id ||= null;
   return changed;
 }

@@ -1,3 +1,5 @@
+import { deviceChangesBetween } from '@/domain/devices/formChanges';
+
 import { addOneOfEverything } from '../support/everything';
 import { newAdmin, newMember } from '../support/people';
 import { startTestServer } from '../support/server';
@@ -143,4 +145,17 @@ test('widgets are added, moved, changed and removed at once without losing any',
   ]);
   expect((await admin.get(path)).widgets).toMatchObject([{ title: 'B' }, { title: 'A2', range: '7d' }, { title: 'D' }]);
   expect((await admin.send('PATCH', path, { change_widget: { id: c, title: 'C2' } })).body.message).toMatch(/removed/);
+});
+
+test("a device's form keeps the tag and the channel label that a colleague saved while it was open", async () => {
+  const device = await addDevice(admin, { tags: ['north', 'old'], channels: [{ key: 'air' }, { key: 'soil' }] });
+  const path = `/devices/${device.id}`;
+  const opened = { name: device.name, tags: device.tags, channels: device.channels, group_ids: [] };
+  const [air, soil] = device.channels;
+  const save = (fields) => admin.patch(path, deviceChangesBetween(opened, { ...opened, ...fields }));
+  await save({ tags: ['north', 'old', 'drip'], channels: [{ ...air, label: 'Canopy' }, soil] });
+  expect(await save({ tags: ['North'], channels: [air, { ...soil, label: 'Roots' }] })).toMatchObject({
+    tags: ['drip', 'North'],
+    channels: [{ label: 'Canopy' }, { label: 'Roots' }],
+  });
 });

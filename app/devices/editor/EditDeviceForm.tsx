@@ -1,7 +1,7 @@
-import { difference, isEqual, pickBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { FormScreen } from '@/components/form/FormScreen';
+import { deviceChangesBetween } from '@/domain/devices/formChanges';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -10,8 +10,6 @@ import { saveDevice } from '@/store/devices';
 
 import { BasicFields, FurtherFields } from './DeviceFields';
 import { deviceFormSchema, type DeviceValues } from './form';
-
-const slotsOf = ({ channels }: DeviceValues): number[] => channels.flatMap(({ slot }) => slot ?? []);
 
 /** Only what was changed here is sent, so that what others changed meanwhile stands. */
 export function EditDeviceForm({ device }: { device: DeviceProfile }): ReactNode {
@@ -23,13 +21,8 @@ export function EditDeviceForm({ device }: { device: DeviceProfile }): ReactNode
     group_ids: [...groups.values()].filter((group) => group.device_ids.includes(device.id)).map(({ id }) => id),
   }));
   const form = useAppForm(deviceFormSchema, initial, async (values) => {
-    const { rules, group_ids: groupIds, ...fields } = values;
-    await saveDevice(device, {
-      ...pickBy(fields, (value, name) => !isEqual(value, initial[name])),
-      remove_slots: difference(slotsOf(initial), slotsOf(values)),
-      add_group_ids: difference(groupIds, initial.group_ids),
-      remove_group_ids: difference(initial.group_ids, groupIds),
-    });
+    const { rules, ...fields } = values;
+    await saveDevice(device, deviceChangesBetween(initial, fields));
     navigation.goBack();
   });
   return (
