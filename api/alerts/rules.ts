@@ -58,9 +58,14 @@ const REPLACE_RULES: BulkInsert = {
     .join()}`,
 };
 
+/** It begins like its device's id, so that the rules of neighbouring devices fill few pages of the index. */
+function idBeside(deviceId: string): string {
+  return deviceId.slice(0, 8) + randomUUID().slice(8);
+}
+
 function valuesOf(rule: NewRule, orgId: string, createdAt: number): RuleRow[keyof RuleRow][] {
   const row: RuleRow = extended(rule, {
-    id: rule.id ?? randomUUID(),
+    id: rule.id ?? idBeside(rule.device_id),
     org_id: orgId,
     group_rule_id: rule.group_rule_id ?? null,
     created_at: createdAt,

@@ -3,10 +3,12 @@ import { retry } from 'es-toolkit';
 
 import { loadTemplates } from '@/api/devices/templates';
 import { loadReach } from '@/api/members/people';
+import { locationOf } from '@/api/platform/database/open';
 import { lockOrg } from '@/api/platform/database/queries';
+import { canBeShared } from '@/api/platform/database/reader';
 import type { Db } from '@/api/platform/database/types';
 import { unavailable } from '@/api/platform/http/errors';
-import { route, type Feature, type Route } from '@/api/platform/http/route';
+import { ANSWERED, route, type Feature, type Route } from '@/api/platform/http/route';
 import { finishPlans } from '@/api/platform/plans/apply';
 import { lastTurnIn, stagePlan } from '@/api/platform/plans/plans';
 import type { Services } from '@/api/platform/services';
@@ -21,16 +23,9 @@ import {
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 
 import { exportedText } from './export';
-import type { Planner } from './plan';
-import { planAreas } from './planAreas';
-import { planDevices } from './planDevices';
-import { planSites } from './planSites';
-import { previewOf, resultOf } from './result';
-import { templatesByKey } from './templateChoice';
-import { badFile, fileReader } from './thread';
+import { fileReader } from './thread';
 import { receiveUpload, uploadIn } from './upload';
-
-const PLANNERS: Record<Kind, Planner> = { sites: planSites, devices: planDevices, areas: planAreas };
+import { workOutImport } from './workOut';
 
 const MOST_REPLANS = 10;
 const OUTDATED = unavailable(
@@ -50,12 +45,13 @@ async function estateStamp(db: Db, orgId: string): Promise<string> {
 
 export function importFeature(services: Services): Feature {
   const { database } = services;
+  const location = locationOf(services.settings);
   const readFile = fileReader();
 
   const importRoute = (kind: Kind): Route =>
     route(
       importCalls[kind],
-      async ({ scope, request, db, write }) => {
+      async ({ scope, request, response, db, write }) => {
         const upload = uploadIn(request);
         const options = importOptionsSchema.parse(upload.options);
         const templates = await loadTemplates(db, scope.org_id);
@@ -63,35 +59,34 @@ export function importFeature(services: Services): Feature {
           ...defaultAudience(scope.user_id, await loadReach(db, services, scope.org_id)),
           ...options.audience,
         };
-        const file = await readFile({
-          bytes: upload.bytes,
-          kind,
-          sheet: options.sheet,
-          encoding: options.encoding,
-          mapping: options.mapping ?? {},
-          templateKeys: [...templatesByKey(templates).keys()],
-        });
-        if (file.layout.problem && !options.preview) throw badFile(file.layout.problem);
 
-        async function planAndApply(): Promise<ImportResult> {
+        async function planAndApply(): Promise<string> {
           await finishPlans(database, scope.org_id);
           const stamp = await estateStamp(db, scope.org_id);
-          const plan = await PLANNERS[kind](db, { scope, options, file, templates, audience, now: services.now() });
-          const result = resultOf(file, plan);
-          if (options.preview) return { ...result, preview: previewOf(file, plan) };
-          if (options.dry_run) return result;
+          const job = { scope, options, templates, audience, now: services.now() };
+          const reply = await readFile({
+            bytes: upload.bytes,
+            kind,
+            job,
+            location: canBeShared(location) ? location : undefined,
+          });
+          const { answerJson, changes } = 'file' in reply ? await workOutImport(db, kind, { ...job, ...reply }) : reply;
+          if (!changes) return answerJson;
 
-          const { steps, keys } = await plan.prepare();
-          const commit = await stagePlan(database, scope.org_id, steps);
-          return write(async (tx) => {
+          const commit = await stagePlan(database, scope.org_id, changes.plan);
+          const recorded = await write(async (tx) => {
             await lockOrg(tx, scope.org_id);
             const isBusy = (await lastTurnIn(tx.db, scope.org_id)) > 0;
             if (isBusy || stamp !== (await estateStamp(tx.db, scope.org_id))) throw OUTDATED;
             await commit(tx);
-            return { ...result, keys };
+            return changes.resultWithoutKeys;
           });
+          // Otherwise an earlier request with the same idempotency key got in first.
+          return recorded === changes.resultWithoutKeys ? answerJson : JSON.stringify(recorded);
         }
-        return retry(planAndApply, { retries: MOST_REPLANS, shouldRetry: (error) => error === OUTDATED });
+        const json = await retry(planAndApply, { retries: MOST_REPLANS, shouldRetry: (error) => error === OUTDATED });
+        response.type('json').end(json);
+        return ANSWERED;
       },
       { before: [receiveUpload] },
     );

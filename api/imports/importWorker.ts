@@ -1,19 +1,28 @@
 import { parentPort } from 'node:worker_threads';
 
+import { withReader } from '@/api/platform/database/reader';
+import { toApiError } from '@/api/platform/http/errors';
 import { interpret } from '@/domain/imports/interpret';
 import { FileError } from '@/domain/imports/limits';
 
 import { readFile } from './read/file';
-import type { FileJob, FileReply } from './thread';
+import { templatesByKey } from './templateChoice';
+import { badFile, type ThreadJob, type ThreadReply } from './thread';
+import { workOutImport } from './workOut';
 
-async function answer({ bytes, kind, sheet, encoding, mapping, templateKeys }: FileJob): Promise<FileReply> {
+async function answer({ bytes, kind, job, location }: ThreadJob): Promise<ThreadReply> {
   try {
+    const { sheet, encoding, mapping = {} } = job.options;
     const table = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), kind, { sheet, encoding });
-    return interpret(table, kind, mapping, templateKeys);
+    const file = interpret(table, kind, mapping, [...templatesByKey(job.templates).keys()]);
+    if (file.layout.problem && !job.options.preview) throw badFile(file.layout.problem);
+    return location ? await withReader(location, (db) => workOutImport(db, kind, { ...job, file })) : { file };
   } catch (error) {
-    if (error instanceof FileError) return { refusal: error.message };
-    throw error;
+    const { status, code, message, details, retryAfterS } =
+      error instanceof FileError ? badFile(error.message) : toApiError(error);
+    if (code === 'internal') throw error;
+    return { refusal: { status, code, message, details, retryAfterS } };
   }
 }
 
-parentPort?.on('message', (job: FileJob) => void answer(job).then((reply) => parentPort?.postMessage(reply)));
+parentPort?.on('message', (job: ThreadJob) => void answer(job).then((reply) => parentPort?.postMessage(reply)));

@@ -5,28 +5,33 @@ import type { Worker } from 'node:worker_threads';
 
 import { Semaphore } from 'es-toolkit';
 
+import type { DatabaseLocation } from '@/api/platform/database/open';
 import { ApiError, unavailable } from '@/api/platform/http/errors';
 import { startThread } from '@/api/platform/threads';
-import type { Kind, Mapping } from '@/domain/imports/fields';
+import type { Kind } from '@/domain/imports/fields';
 import type { Interpretation } from '@/domain/imports/interpret';
 import { MINUTE } from '@/domain/time';
 
-import type { ReadOptions } from './read/file';
+import type { ImportJob } from './plan';
+import type { WorkedOutImport } from './workOut';
 
 const READ_AT_ONCE = 2;
 const MOST_IN_HAND = 10;
 const HEAP_MB = 1024;
-const LONGEST_READ = MINUTE;
+const LONGEST_READ = 2 * MINUTE;
 const LONGEST_REST = MINUTE;
 
-export interface FileJob extends ReadOptions {
+export interface ThreadJob {
   bytes: Uint8Array;
   kind: Kind;
-  mapping: Mapping;
-  templateKeys: string[];
+  job: Omit<ImportJob, 'file'>;
+  /** Without a database that it can reach, the thread only reads the file. */
+  location: DatabaseLocation | undefined;
 }
 
-export type FileReply = Interpretation | { refusal: string };
+type ThreadResult = WorkedOutImport | { file: Interpretation };
+export type ThreadReply =
+  ThreadResult | { refusal: Pick<ApiError, 'status' | 'code' | 'message' | 'details' | 'retryAfterS'> };
 
 export function badFile(message: string): ApiError {
   return new ApiError(400, 'bad_file', message, [{ field: 'file', message }]);
@@ -49,25 +54,26 @@ function rest(thread: Worker): void {
   resting.set(thread, setTimeout(() => resting.delete(thread) && void thread.terminate(), LONGEST_REST).unref());
 }
 
-async function readOnThread(job: FileJob): Promise<FileReply> {
+async function readOnThread(job: ThreadJob): Promise<ThreadReply> {
   const thread = takeThread();
   try {
     thread.postMessage(job);
-    const [reply] = (await once(thread, 'message', { signal: AbortSignal.timeout(LONGEST_READ) })) as [FileReply];
+    const [reply] = (await once(thread, 'message', { signal: AbortSignal.timeout(LONGEST_READ) })) as [ThreadReply];
     rest(thread);
     return reply;
   } catch (error) {
     void thread.terminate();
     const { code } = error as NodeJS.ErrnoException;
-    if (code === 'ABORT_ERR') return { refusal: 'The file took over a minute to read. Split or simplify it.' };
+    if (code === 'ABORT_ERR')
+      return { refusal: badFile('The file took over two minutes to read. Split or simplify it.') };
     if (code === 'ERR_WORKER_OUT_OF_MEMORY')
-      return { refusal: 'The file takes too much memory to read. Split or simplify it.' };
+      return { refusal: badFile('The file takes too much memory to read. Split or simplify it.') };
     throw error;
   }
 }
 
-/** Files are read on threads with limits of their own, so that no file can stall ingest or bring the server down. */
-export function fileReader(): (job: FileJob) => Promise<Interpretation> {
+/** Files are read and matched on threads with limits of their own, so that none can stall ingest or end the server. */
+export function fileReader(): (job: ThreadJob) => Promise<ThreadResult> {
   const turns = new Semaphore(READ_AT_ONCE);
   let inHand = 0;
   return async (job) => {
@@ -76,8 +82,9 @@ export function fileReader(): (job: FileJob) => Promise<Interpretation> {
     await turns.acquire();
     try {
       const reply = await readOnThread(job);
-      if ('refusal' in reply) throw badFile(reply.refusal);
-      return reply;
+      if (!('refusal' in reply)) return reply;
+      const { status, code, message, details, retryAfterS } = reply.refusal;
+      throw new ApiError(status, code, message, details, retryAfterS);
     } finally {
       inHand--;
       turns.release();

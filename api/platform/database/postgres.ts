@@ -29,7 +29,7 @@ class Dialect extends PostgresDialect {
   }
 }
 
-function connect(connection: ClientConfig, log: Logger): Db {
+function connect(connection: ClientConfig, log?: Logger): Db {
   const numbers = new TypeOverrides();
   numbers.setTypeParser(types.builtins.INT8, Number);
   numbers.setTypeParser(types.builtins.NUMERIC, Number);
@@ -41,17 +41,25 @@ function connect(connection: ClientConfig, log: Logger): Db {
   });
   // A dropped connection also fails the query that used it; unheard, its event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
-  pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`));
+  pool.on('error', (error) => log?.warn(`An idle database connection was lost: ${error.message}`));
   return new Kysely({ dialect: new Dialect({ pool }) });
 }
 
-export async function postgresEngine(url: string, log: Logger, onForeignChanges: ChangeListener): Promise<Engine> {
-  const connection: ClientConfig = {
+function connectionTo(url: string): ClientConfig {
+  return {
     connectionString: url,
     connectionTimeoutMillis: 15 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 15 * SECOND,
   };
+}
+
+export function postgresReader(url: string): Db {
+  return connect(connectionTo(url));
+}
+
+export async function postgresEngine(url: string, log: Logger, onForeignChanges: ChangeListener): Promise<Engine> {
+  const connection = connectionTo(url);
   const fanOut = await postgresFanOut(connection, log, onForeignChanges);
   // Two pools, so that a burst of writes cannot keep the map from loading.
   const read = connect(connection, log);

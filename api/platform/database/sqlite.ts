@@ -29,6 +29,10 @@ function connect(driver: SqlitePool): Db {
   });
 }
 
+export function sqliteReader(file: string): Db {
+  return connect(new SqlitePool(onOwnThread({ file, readonly: true }), 'begin', 1));
+}
+
 export function sqliteEngine(file: string): Engine {
   const writer = connect(new SqlitePool(onOwnThread({ file, readonly: false }), 'begin immediate', 1));
   function readerOn(openLine: OpenLine, size: number): Reader {

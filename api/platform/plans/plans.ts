@@ -9,7 +9,7 @@ import type { Database, Db, Tx } from '../database/types';
 import { conflict } from '../http/errors';
 import { scheduleJobs, type JobHandler } from '../jobs/schedule';
 import { finishPlans, writeInTurn } from './apply';
-import { encodeSteps, type Step } from './steps';
+import { decodeStep, encodePlan, type EncodedPlan, type Step } from './steps';
 
 const FINISH = 'plans.finish';
 const JOB_JOINS_AFTER = 5 * SECOND;
@@ -36,8 +36,9 @@ async function reportRefusals(database: Database, id: string): Promise<void> {
   throw conflict('partly_done', `Done but for ${leftOut}, because of a change made meanwhile: ${plan.refusal}`);
 }
 
-async function storePlan(write: Write, queue: string, steps: Step[]): Promise<CommitPlan> {
-  if (steps.every(({ task, items }) => items.length <= task.smallestSlice)) {
+async function storePlan(write: Write, queue: string, plan: EncodedPlan): Promise<CommitPlan> {
+  if (plan.isTiny) {
+    const steps = Array.from(plan.steps, decodeStep);
     return async (tx) => {
       for (const { task, items, context } of steps) if (items.length > 0) await task.apply(tx, items, context);
     };
@@ -45,7 +46,7 @@ async function storePlan(write: Write, queue: string, steps: Step[]): Promise<Co
   const id = randomUUID();
   await write((tx) => tx.db.insertInto('plans').values({ id, queue, created_at: tx.now }).execute());
   let stepCount = 0;
-  for (const content of encodeSteps(steps)) {
+  for (const content of plan.steps) {
     await write((tx) => tx.db.insertInto('plan_steps').values({ plan_id: id, step: stepCount, content }).execute());
     stepCount++;
   }
@@ -63,13 +64,13 @@ async function storePlan(write: Write, queue: string, steps: Step[]): Promise<Co
 
 /** For a plan that is quick to store, such as a list of ids. A very small one is applied within the transaction. */
 export async function runPlan(tx: Tx, queue: string, steps: Step[]): Promise<void> {
-  const commit = await storePlan((work) => work(tx), queue, steps);
+  const commit = await storePlan((work) => work(tx), queue, encodePlan(steps));
   await commit(tx);
 }
 
 /** For a plan of many megabytes: stores it in short writes, to no effect until it is committed. */
-export function stagePlan(database: Database, queue: string, steps: Step[]): Promise<CommitPlan> {
-  return storePlan((work) => writeInTurn(database, work), queue, steps);
+export function stagePlan(database: Database, queue: string, plan: Step[] | EncodedPlan): Promise<CommitPlan> {
+  return storePlan((work) => writeInTurn(database, work), queue, Array.isArray(plan) ? encodePlan(plan) : plan);
 }
 
 export function planJobs(database: Database): JobHandler[] {

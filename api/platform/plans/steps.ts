@@ -27,7 +27,7 @@ export function defineTask<Item, Context>(task: Task<Item, Context>): (items: It
 }
 
 /** The steps as JSON, with a large one cut into several. */
-export function* encodeSteps(steps: Step[]): Generator<string> {
+function* encodeSteps(steps: Step[]): Generator<string> {
   for (const { task, items, context } of steps) {
     const opening = JSON.stringify({ kind: task.kind, context }).slice(0, -1);
     let texts: string[] = [];
@@ -42,6 +42,16 @@ export function* encodeSteps(steps: Step[]): Generator<string> {
       length = 0;
     }
   }
+}
+
+export interface EncodedPlan {
+  /** It is no more than one slice. */
+  isTiny: boolean;
+  steps: Iterable<string>;
+}
+
+export function encodePlan(steps: Step[]): EncodedPlan {
+  return { isTiny: steps.every(({ task, items }) => items.length <= task.smallestSlice), steps: encodeSteps(steps) };
 }
 
 export function decodeStep(text: string): Step {
