@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { test as base, button, choose, expect, openTab, shown, signIn } from '../support/browser';
 import { startMailbox } from '../support/mailbox';
-import { inOrg } from '../support/people';
+import { inOrg, newAdmin } from '../support/people';
 import { addDevice, addSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
@@ -131,4 +131,30 @@ test('signing out offline warns of unsent changes, and reaches the server later'
   await page.reload();
   await expect.poll(signIns).toHaveLength(1);
   expect((await admin.get('/me')).user).toMatchObject({ phone: '+64215550100', preferences: { email: true } });
+});
+
+test('an invitation waits through a sign-in link that opens in a new tab', async ({
+  page,
+  context,
+  server,
+  admin,
+  mailbox,
+}) => {
+  const host = await newAdmin(server, { name: 'Weir Trust' });
+  await host.post('/members', { email: admin.email, role: 'operator' });
+  await page.goto(await mailed(mailbox, /(\S+\/invite#\S+)/));
+  await button(page, 'I already have an account').click();
+  await field(page, 'Email').fill(admin.email);
+  await button(page, 'Send me a sign-in link').click();
+  await expect(shown(page, 'signing in this way ends your password')).toBeVisible();
+  await button(page, 'Send link').click();
+  await expect(shown(page, 'Check your email')).toBeVisible();
+
+  const tab = await context.newPage();
+  await tab.goto(await mailed(mailbox, /(\S+\/magic#\S+)/));
+  await button(tab, 'Sign in here').click();
+  await field(tab, 'New password').fill(randomUUID());
+  await button(tab, 'Save password').click();
+  await button(tab, 'Accept invitation').click();
+  await expect(shown(tab, 'You have joined Weir Trust')).toBeVisible();
 });

@@ -66,10 +66,14 @@ test('many devices are found, moved, given new keys and archived together', asyn
   const [home, hill] = [await addSite(admin), await addSite(admin, { name: 'Hill Vineyard' })];
   for (const name of ['Probe 1', 'Probe 2', 'Tank']) await addDevice(admin, { name, site_id: home.id });
   await signIn(page, admin, '/app/sites?list=devices');
-  await page.getByRole('searchbox').fill('probe');
-  await button(page, 'Select').click();
-  await button(page, 'All').click();
+  // Each change ends the selection, and leaves alone the selected tank that the search hides.
   const change = async (action: string) => {
+    await page.getByRole('searchbox').clear();
+    await expect(shown(page, /^Tank$/)).toBeVisible();
+    await button(page, 'Select').click();
+    await button(page, 'All').click();
+    await page.getByRole('searchbox').fill('probe');
+    await expect(shown(page, '2 selected')).toBeVisible();
     await button(page, 'Change').click();
     await button(page, action).click();
   };
@@ -93,7 +97,6 @@ test('many devices are found, moved, given new keys and archived together', asyn
   await change('Archive');
   await button(page, 'Archive').click();
   await expect(shown(page, 'No device matches')).toBeVisible();
-  await button(page, 'Stop selecting').click();
   await button(page, 'Archived 2').click();
   await expect(shown(page, 'Probe 2')).toBeVisible();
 });
