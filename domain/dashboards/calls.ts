@@ -28,7 +28,7 @@ export const listDashboards = defineCall({
   access: 'viewer',
   query: pageQuery,
   response: pageOf(dashboardSchema),
-  topics: ['dashboards'],
+  topics: ['dashboards', 'channels'],
 });
 
 export const getDashboard = defineCall({
@@ -75,7 +75,7 @@ export const listGraphs = defineCall({
   access: 'viewer',
   query: pageQuery,
   response: pageOf(savedGraphSchema),
-  topics: ['graphs'],
+  topics: ['graphs', 'channels'],
 });
 
 export const getGraph = defineCall({

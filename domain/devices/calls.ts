@@ -80,7 +80,7 @@ export const deleteDevice = defineCall({
   path: '/devices/:id',
   summary: 'Delete a device with its readings, rules and alerts',
   access: 'admin',
-  topics: ['rules'],
+  topics: ['rules', 'channels'],
 });
 
 export const updateDevices = defineCall({

@@ -47,6 +47,7 @@ export const deleteChannel = defineCall({
   path: '/channels/:id',
   summary: 'Delete a channel with its readings and rules',
   access: 'admin',
+  topics: ['channels'],
 });
 
 export const mergeChannel = defineCall({

@@ -90,7 +90,7 @@ export const listWebhooks = defineCall({
   access: 'admin',
   query: pageQuery,
   response: pageOf(webhookSchema),
-  topics,
+  topics: [...topics, 'channels'],
 });
 
 export const listStoppedWebhooks = defineCall({
