@@ -3,6 +3,7 @@ import { sql, type Updateable } from 'kysely';
 
 import { ALERT_TIMER, runSoon } from '@/api/fleet/monitor/alertTimers';
 import { lockDevices, withMonitors } from '@/api/fleet/monitor/monitors';
+import { queueAlertsForWebhooks } from '@/api/fleet/monitor/webhookAlerts';
 import { recordActivity } from '@/api/places/activity';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
@@ -45,7 +46,7 @@ async function respond(
   scope: Scope,
   ids: string[],
   fits: AlertState[],
-  change: Updateable<AlertTables['alerts']> & { state: AlertState },
+  change: Updateable<AlertTables['alerts']> & { state: 'acknowledged' | 'snoozed' },
 ): Promise<void> {
   if (ids.length === 0) return;
   const alerts = await ownAlerts(tx, scope, ids);
@@ -69,6 +70,10 @@ async function respond(
     scope,
     change.state,
     alerts.filter(({ id }) => changedIds.has(id)),
+  );
+  await queueAlertsForWebhooks(
+    tx,
+    changed.map(({ id }) => ({ id, org_id: scope.org_id, event: change.state })),
   );
   tx.announce({ topic: 'alerts', org_id: scope.org_id, ids: [...changedIds] });
 }

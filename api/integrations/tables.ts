@@ -13,6 +13,7 @@ export interface IntegrationTables {
     /** Not hashed, because signing needs it. No call returns it. */
     secret: string;
     channel_ids: string;
+    alerts: Flag;
     batch_s: number;
     enabled: Flag;
     last_status: number | null;
@@ -25,8 +26,18 @@ export interface IntegrationTables {
   };
   /** `channel_ids` by device, for the path of a reading. */
   webhook_channels: { device_id: string; webhook_id: string; slot: number };
-  /** Readings not yet delivered. It has no foreign key, so that a deleted webhook's are removed a little at a time. */
-  webhook_backlog: { id: string; webhook_id: string; queued_at: number; reading_count: number; readings: string };
+  /**
+   * Readings, or with that `type` changes of alerts, that are not yet delivered. It has no foreign key, so that a
+   * deleted webhook's are removed a little at a time.
+   */
+  webhook_backlog: {
+    id: string;
+    webhook_id: string;
+    type: Generated<'readings' | 'alerts'>;
+    queued_at: number;
+    reading_count: number;
+    readings: string;
+  };
   webhook_deliveries: Pick<WebhookDelivery, 'id' | 'webhook_id' | 'type' | 'status' | 'reading_count'> & {
     backlog_ids: string;
     attempts: string;

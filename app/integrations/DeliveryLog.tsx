@@ -36,7 +36,7 @@ function DeliveryCard({ delivery }: { delivery: WebhookDelivery }): ReactNode {
         </Text>
       </Row>
       <Text variant="small">
-        {type === 'test' ? 'Test' : countOf(delivery.reading_count, 'reading')} ·{' '}
+        {type === 'test' ? 'Test' : countOf(delivery.reading_count, type === 'alerts' ? 'alert' : 'reading')} ·{' '}
         {formatClock(delivery.created_at, serverNow())}
       </Text>
       {attempts.map(({ at, status, error, duration_ms: took }, index) => (

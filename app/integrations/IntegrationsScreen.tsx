@@ -8,13 +8,12 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { apiTokenCalls, integrationKeyCalls } from '@/domain/integrations/keys';
 import { listWebhooks } from '@/domain/integrations/webhooks';
-import { countOf } from '@/domain/measures/format';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 
 import { Addresses } from './Addresses';
 import { KeyList, NewKeyButton } from './Keys';
 import { UnknownDevices } from './UnknownDevices';
-import { standingOf } from './webhooks';
+import { describeContent, standingOf } from './webhooks';
 
 const PARTS = [
   { value: 'webhooks', label: 'Webhooks' },
@@ -42,7 +41,7 @@ function WebhookList(): ReactNode {
           <ListRow
             leading={<IconTile name="webhook" colour={tone} />}
             title={webhook.name}
-            detail={`${label} · ${countOf(webhook.channel_ids.length, 'channel')}`}
+            detail={`${label} · ${describeContent(webhook)}`}
             onPress={() => navigate('Webhook', { id: webhook.id })}
           />
         );

@@ -6,12 +6,16 @@ import { CopyButton } from '@/components/CopyButton';
 import { FormSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { ChannelPicker } from '@/components/graphs/ChannelPicker';
+import { Card } from '@/components/ui/Layout';
+import { ToggleRow } from '@/components/ui/ListRow';
 import { WithSaved } from '@/components/WithSaved';
 import {
   createWebhook,
   DEFAULT_BATCH_S,
+  hasContent,
   MAX_WEBHOOK_CHANNELS,
   newWebhookSchema,
+  NO_CONTENT,
   updateWebhook,
   webhookName,
   type Webhook,
@@ -27,15 +31,19 @@ import { describeBatch, WEBHOOK } from './webhooks';
 const USUAL_BATCHES = [0, DEFAULT_BATCH_S, 60, 300, 900, 3600];
 const AS_TYPED = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
 
-const newSchema = newWebhookSchema.omit({ id: true, enabled: true });
-const editSchema = newSchema.extend({ secret: z.literal('').or(newSchema.shape.secret) });
+const fieldsSchema = newWebhookSchema.omit({ id: true, enabled: true });
+const needsContent = { path: ['channel_ids'], error: NO_CONTENT };
+const newSchema = fieldsSchema.refine(hasContent, needsContent);
+const editSchema = fieldsSchema
+  .extend({ secret: z.literal('').or(fieldsSchema.shape.secret) })
+  .refine(hasContent, needsContent);
 
 function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
   const navigation = useAppNavigation();
   const [newSecret] = useState(() => newId().replaceAll('-', ''));
   const defaults = webhook
     ? { ...webhook, secret: '' }
-    : { name: '', url: '', secret: newSecret, channel_ids: [], batch_s: DEFAULT_BATCH_S };
+    : { name: '', url: '', secret: newSecret, channel_ids: [], alerts: false, batch_s: DEFAULT_BATCH_S };
   const form = useEditForm(webhook ? editSchema : newSchema, defaults, defaults, async (fields, original) => {
     const id = webhook?.id ?? newId();
     const body = { ...fields, name: webhookName(fields) };
@@ -49,6 +57,7 @@ function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
     }
   });
   const channels = useController({ control: form.control, name: 'channel_ids' });
+  const { field: alerts } = useController({ control: form.control, name: 'alerts' });
   const secret = useWatch({ control: form.control, name: 'secret' });
   const batches = [...new Set([...USUAL_BATCHES, defaults.batch_s])].sort((a, b) => a - b);
 
@@ -59,7 +68,7 @@ function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
       <ChannelPicker
         label="Channels"
         most={MAX_WEBHOOK_CHANNELS}
-        value={channels.field.value}
+        value={channels.field.value ?? []}
         error={channels.fieldState.error?.message}
         onChange={channels.field.onChange}
       />
@@ -69,6 +78,14 @@ function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
         label="Batch interval"
         options={batches.map((value) => ({ value, label: describeBatch(value) }))}
       />
+      <Card flush>
+        <ToggleRow
+          label="Send alerts"
+          detail="Every alert, as it opens, is answered and resolves"
+          value={Boolean(alerts.value)}
+          onChange={alerts.onChange}
+        />
+      </Card>
       <FormText
         form={form}
         name="secret"

@@ -27,7 +27,7 @@ import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
 
 import { DeliveryLog } from './DeliveryLog';
-import { countLostChannels, describeBatch, standingOf, WEBHOOK } from './webhooks';
+import { countLostChannels, describeBatch, describeContent, standingOf, WEBHOOK } from './webhooks';
 
 function Troubles({ webhook }: { webhook: Webhook }): ReactNode {
   const { enabled, failing_since: failingSince, stopped_at: stoppedAt, dropped_readings: dropped } = webhook;
@@ -89,7 +89,7 @@ function WebhookView({ webhook }: { webhook: MaybePending<Webhook> }): ReactNode
         <ListRow leading={<IconTile name="webhook" colour={tone} />} title={label} detail={webhook.url} />
         <ListRow
           leading={<IconTile name="chart-line" />}
-          title={countOf(webhook.channel_ids.length, 'channel')}
+          title={describeContent(webhook)}
           detail={describeBatch(webhook.batch_s)}
         />
         <ToggleRow

@@ -2,7 +2,7 @@ import { upperFirst } from 'es-toolkit';
 
 import type { Tone } from '@/constants/theme';
 import { getWebhook, listWebhooks, type Webhook } from '@/domain/integrations/webhooks';
-import { formatInterval } from '@/domain/measures/format';
+import { countOf, formatInterval } from '@/domain/measures/format';
 import type { MaybePending } from '@/hooks/useWithQueued';
 
 export const WEBHOOK = { title: 'Webhook', list: listWebhooks, get: getWebhook };
@@ -13,7 +13,7 @@ export function countLostChannels({ lost_channel_ids: lost = [] }: Partial<Webho
 }
 
 function hasNothingToSend(webhook: Webhook): boolean {
-  return countLostChannels(webhook) > 0 && countLostChannels(webhook) === webhook.channel_ids.length;
+  return !webhook.alerts && countLostChannels(webhook) > 0 && countLostChannels(webhook) === webhook.channel_ids.length;
 }
 
 export function standingOf(webhook: MaybePending<Webhook>): { label: string; tone: Tone } {
@@ -22,7 +22,14 @@ export function standingOf(webhook: MaybePending<Webhook>): { label: string; ton
     return webhook.stopped_at ? { label: 'Disabled after failures', tone: 'alarm' } : { label: 'Off', tone: 'offline' };
   if (hasNothingToSend(webhook)) return { label: 'Nothing to send', tone: 'warning' };
   if (webhook.failing_since) return { label: 'Failing', tone: 'warning' };
-  return webhook.last_status ? { label: 'Delivering', tone: 'ok' } : { label: 'Awaiting readings', tone: 'info' };
+  return webhook.last_status
+    ? { label: 'Delivering', tone: 'ok' }
+    : { label: webhook.channel_ids.length > 0 ? 'Awaiting readings' : 'Awaiting alerts', tone: 'info' };
+}
+
+export function describeContent({ channel_ids: { length: count }, alerts }: Webhook): string {
+  if (!alerts) return countOf(count, 'channel');
+  return count > 0 ? `Alerts and ${countOf(count, 'channel')}` : 'Alerts';
 }
 
 export function describeBatch(seconds: number): string {

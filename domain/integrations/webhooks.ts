@@ -22,7 +22,8 @@ const webhookFields = z.object({
     .max(200, 'Use at most 200 characters')
     .regex(/^[^\0]*$/, 'Remove the NUL character')
     .describe('The key of the HMAC-SHA256 signature. It is never shown again'),
-  channel_ids: channelListField(MAX_WEBHOOK_CHANNELS).min(1, 'Choose a channel'),
+  channel_ids: channelListField(MAX_WEBHOOK_CHANNELS),
+  alerts: z.boolean().describe("Also send the organisation's alerts as they open, are answered and resolve"),
   batch_s: z.number().int().min(0).max(86_400).describe('How long a reading waits for others to be sent with it'),
   enabled: z.boolean(),
 });
@@ -30,6 +31,8 @@ const webhookFields = z.object({
 export const newWebhookSchema = webhookFields.extend({
   id: idField.optional(),
   name: webhookFields.shape.name.default(''),
+  channel_ids: webhookFields.shape.channel_ids.default([]),
+  alerts: webhookFields.shape.alerts.default(false),
   batch_s: webhookFields.shape.batch_s.default(DEFAULT_BATCH_S),
   enabled: z.boolean().default(true),
 });
@@ -56,15 +59,21 @@ export type WebhookAttempt = z.infer<typeof attemptSchema>;
 const deliverySchema = z.object({
   id: idField,
   webhook_id: idField,
-  type: z.enum(['readings', 'test']),
+  type: z.enum(['readings', 'alerts', 'test']),
   status: z.enum(['pending', 'ok', 'failed']),
-  reading_count: z.number(),
+  reading_count: z.number().describe('How many readings it holds, or changes of alerts'),
   retries: z.number(),
   attempts: z.array(attemptSchema),
   retry_at: timeField.nullable(),
   created_at: timeField,
 });
 export type WebhookDelivery = z.infer<typeof deliverySchema>;
+
+export const NO_CONTENT = 'Choose a channel, or send alerts';
+
+export function hasContent({ channel_ids: channelIds, alerts }: Pick<Webhook, 'channel_ids' | 'alerts'>): boolean {
+  return alerts || channelIds.length > 0;
+}
 
 export function webhookName({ name, url }: Pick<Webhook, 'name' | 'url'>): string {
   return name || new URL(url).host.slice(0, 120);
@@ -76,7 +85,7 @@ const logTopics = ['webhook-deliveries'];
 export const createWebhook = defineCall({
   method: 'POST',
   path: '/webhooks',
-  summary: 'Send the new readings of some channels to a URL',
+  summary: 'Send the new readings of some channels, or alerts, to a URL',
   access: 'admin',
   body: newWebhookSchema,
   response: webhookSchema,

@@ -5,6 +5,7 @@ import { range } from 'es-toolkit';
 import { BACKLOG_LIMITS } from '@/domain/integrations/webhooks';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
 
+import { addRule, alertsOf } from '../support/alerts';
 import { startNotifyingServer } from '../support/notifying';
 import { newAdmin, newMember } from '../support/people';
 import { evenly, postHistory } from '../support/readings';
@@ -32,6 +33,25 @@ const report = (moisture, from = device) => from.report({ moisture }).then(serve
 async function exhaustRetries() {
   for (const retry of range(5)) await server.advance(30 * SECOND * 2 ** retry);
 }
+
+test('alerts go at once to a webhook that asks for them, as they open, are answered and resolve', async () => {
+  await addWebhook(admin, target, [], { alerts: true, batch_s: 3600 });
+  await addWebhook(admin, target, [device], { batch_s: 3600 });
+  await addRule(admin, device, { notify: [] });
+  await admin.patch('/me', { display_name: 'Ana' });
+  await report(18);
+  const [alert] = await alertsOf(admin, device);
+  await admin.post(`/alerts/${alert.id}/acknowledge`, {});
+  await server.advance(MINUTE).then(() => report(25));
+  const about = { alert_id: alert.id, value: 18, unit: '%', channel: 'moisture', device_name: device.name };
+  expect(target.requests.map(({ body }) => JSON.parse(body))).toMatchObject(
+    [
+      { event: 'opened', at: alert.opened_at },
+      { event: 'acknowledged', by: 'Ana' },
+      { event: 'resolved', by: null, cause: 'recovered' },
+    ].map((change) => ({ type: 'alerts', readings: [], alerts: [{ ...about, ...change }] })),
+  );
+});
 
 test('a batch holds the new readings of the chosen channels, signed, and later readings do not put it off', async () => {
   const webhook = await addWebhook(admin, target, [device], { batch_s: 60 });

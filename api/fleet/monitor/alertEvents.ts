@@ -9,6 +9,7 @@ import { extended } from '@/domain/objects';
 
 import { ALERT_OPENED, announceAlerts, BLIND_NOTICE, runSoon } from './alertTimers';
 import type { DeviceMonitor } from './types';
+import { queueAlertsForWebhooks, type AlertChange } from './webhookAlerts';
 
 const COLUMNS = {
   id: 'text',
@@ -86,6 +87,13 @@ export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Prom
     opened.map((alert) => orgJobKey(alert.org_id, alert.id)),
   );
 
+  await queueAlertsForWebhooks(
+    tx,
+    alerts.flatMap(({ id, org_id }, index): AlertChange[] => [
+      ...(index >= earlier.length ? [{ id, org_id, event: 'opened' as const }] : []),
+      ...(endings.has(id) ? [{ id, org_id, event: 'resolved' as const }] : []),
+    ]),
+  );
   announceAlerts(tx, alerts);
   const withEndings = new Set(alerts.filter(({ id }) => endings.has(id)).map((alert) => alert.org_id));
   for (const orgId of withEndings) tx.announce({ topic: ALERT_HISTORY, org_id: orgId });

@@ -22,9 +22,23 @@ export interface Subscription {
   batch_s: number;
 }
 
+/** What one webhook is to be sent, and by when. */
+interface Batch<Item> {
+  id: string;
+  dueAt: number;
+  items: Item[];
+}
+
 const INSERT_BACKLOG: BulkInsert = {
   table: 'webhook_backlog',
-  columns: { id: 'text', webhook_id: 'text', queued_at: 'bigint', reading_count: 'bigint', readings: 'text' },
+  columns: {
+    id: 'text',
+    webhook_id: 'text',
+    type: 'text',
+    queued_at: 'bigint',
+    reading_count: 'bigint',
+    readings: 'text',
+  },
 };
 
 /** Unlike `scheduleJobs` it never puts a job off, or steady readings would keep a batch from ever leaving. */
@@ -83,7 +97,7 @@ export async function queueForWebhooks(tx: Tx, monitors: DeviceMonitor[]): Promi
   const followed = monitors.filter(({ config, accepted }) => config.subscriptions && accepted.length > 0);
   if (followed.length === 0) return;
   const shares = await currentShares(tx.db, followed);
-  const batches = new Map<string, { id: string; dueAt: number; readings: QueuedReading[] }>();
+  const batches = new Map<string, Batch<QueuedReading>>();
   for (const { config, accepted } of followed) {
     const allowed = (config.subscriptions ?? []).filter(
       (wish) => wish.org_id === config.org_id || shares.has(`${config.id} ${wish.org_id}`),
@@ -91,20 +105,25 @@ export async function queueForWebhooks(tx: Tx, monitors: DeviceMonitor[]): Promi
     const bySlot = groupBy(allowed, ({ slot }) => slot);
     for (const { slot, ts, value } of accepted) {
       for (const { webhook_id: id, batch_s: batchS } of bySlot[slot] ?? []) {
-        const batch = batches.get(id) ?? { id, dueAt: tx.now + batchS * SECOND, readings: [] };
-        batch.readings.push([channelIdOf(config.id, slot), ts, value]);
+        const batch = batches.get(id) ?? { id, dueAt: tx.now + batchS * SECOND, items: [] };
+        batch.items.push([channelIdOf(config.id, slot), ts, value]);
         batches.set(id, batch);
       }
     }
   }
+  await addToBacklogs(tx, 'readings', [...batches.values()]);
+}
+
+export async function addToBacklogs(tx: Tx, type: 'readings' | 'alerts', batches: Batch<unknown>[]): Promise<void> {
   // In id order, so that no two processes wait for each other's jobs.
-  const ordered = [...batches.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const ordered = batches.toSorted((a, b) => (a.id < b.id ? -1 : 1));
   await tx.bulkInsert(
     INSERT_BACKLOG,
-    ordered.flatMap(({ id, readings }) =>
-      chunk(readings, READINGS_IN_A_DELIVERY).flatMap((part) => [
+    ordered.flatMap(({ id, items }) =>
+      chunk(items, READINGS_IN_A_DELIVERY).flatMap((part) => [
         nextRowId(),
         id,
+        type,
         tx.now,
         part.length,
         JSON.stringify(part),

@@ -15,7 +15,7 @@ import { postSigned } from './post';
 import { resumeAfterSetback } from './setback';
 
 /** Read afresh for each attempt, so that a share that has ended since is left out. */
-async function readingsToSend(db: Db, webhook: WebhookRow, delivery: DeliveryRow): Promise<object[]> {
+async function itemsToSend(db: Db, webhook: WebhookRow, delivery: DeliveryRow): Promise<object[]> {
   const rows = await db
     .selectFrom('webhook_backlog')
     .select('readings')
@@ -23,6 +23,7 @@ async function readingsToSend(db: Db, webhook: WebhookRow, delivery: DeliveryRow
     .orderBy('queued_at')
     .orderBy('id')
     .execute();
+  if (delivery.type === 'alerts') return rows.flatMap((row) => JSON.parse(row.readings) as object[]);
   const queued = rows.flatMap((row) => JSON.parse(row.readings) as QueuedReading[]);
   const visible = await visibleChannels(db, await orgScope(db, webhook.org_id), uniq(queued.map(([id]) => id)));
   const channels = new Map(visible.map((channel) => [channel.id, channel]));
@@ -38,7 +39,7 @@ export async function attemptDelivery(
   { settings, now }: Services,
   webhook: WebhookRow,
   { id, type, created_at: createdAt }: DeliveryRow,
-  readings: object[],
+  items: object[],
   signal?: AbortSignal,
 ): Promise<WebhookAttempt> {
   const body = JSON.stringify({
@@ -46,7 +47,8 @@ export async function attemptDelivery(
     created_at: toIso(createdAt),
     webhook_id: webhook.id,
     type,
-    readings,
+    // Every request has `readings`, on which receivers may count.
+    ...(type === 'alerts' ? { readings: [], alerts: items } : { readings: items }),
   });
   return { at: toIso(now()), ...(await postSigned(webhook, body, { allowed: settings.webhookAllow, signal })) };
 }
@@ -58,10 +60,10 @@ async function deliver(services: Services, webhookId: string, signal: AbortSigna
     return { webhook: row, delivery: row?.enabled ? await dueDelivery(tx, row) : undefined };
   });
   if (!webhook || !delivery) return;
-  const readings = await readingsToSend(database.read, webhook, delivery);
-  if (readings.length === 0) return database.write((tx) => abandonDelivery(tx, webhook, delivery));
-  const attempt = await attemptDelivery(services, webhook, delivery, readings, signal);
-  const attempted = { ...delivery, reading_count: readings.length };
+  const items = await itemsToSend(database.read, webhook, delivery);
+  if (items.length === 0) return database.write((tx) => abandonDelivery(tx, webhook, delivery));
+  const attempt = await attemptDelivery(services, webhook, delivery, items, signal);
+  const attempted = { ...delivery, reading_count: items.length };
   await database.write((tx) => recordAttempt(tx, attempted, attempt, settings.webhookBackoffMs));
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { takeWhile } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
 
 import { backlogOf, READINGS_IN_A_DELIVERY, WEBHOOK_SEND } from '@/api/fleet/monitor/webhookQueue';
 import { locked } from '@/api/platform/database/queries';
@@ -39,26 +40,34 @@ export function toDelivery({ backlog_ids, ...row }: DeliveryRow): WebhookDeliver
   return { ...row, ...times, attempts, retries: Math.max(0, attempts.length - 1) };
 }
 
-/** After a failed delivery the next one waits for new readings, or else for the end of a rest. */
+/** Written out, so that the database sees that its index of waiting alerts applies. */
+const HOLDS_ALERTS = sql<SqlBool>`type = 'alerts'`;
+
+/** After a failed delivery the next one waits for something new, or else for the end of a rest. Alerts wait for no batch. */
 async function nextBatchAt({ db }: Tx, { id, batch_s: batchS, gave_up_at: gaveUpAt }: WebhookRow): Promise<number> {
-  const first = await backlogOf(db, id)
+  const oldest = backlogOf(db, id)
     .select('queued_at')
     .where('queued_at', '>', gaveUpAt ?? 0)
-    .limit(1)
-    .executeTakeFirst();
-  return Math.min((first?.queued_at ?? Infinity) + batchS * SECOND, (gaveUpAt ?? Infinity) + REST_AFTER_FAILING);
+    .limit(1);
+  const first = await oldest.executeTakeFirst();
+  const firstAlert = await oldest.where(HOLDS_ALERTS).executeTakeFirst();
+  return Math.min(
+    (first?.queued_at ?? Infinity) + batchS * SECOND,
+    firstAlert?.queued_at ?? Infinity,
+    (gaveUpAt ?? Infinity) + REST_AFTER_FAILING,
+  );
 }
 
+/** Alerts go ahead of readings, of which a million may be waiting. */
 async function openDelivery(tx: Tx, webhookId: string): Promise<DeliveryRow | undefined> {
-  const oldest = await backlogOf(tx.db, webhookId)
-    .select(['id', 'reading_count'])
-    .limit(READINGS_IN_A_DELIVERY)
-    .execute();
+  const backlog = backlogOf(tx.db, webhookId).select(['id', 'type', 'reading_count']).limit(READINGS_IN_A_DELIVERY);
+  const alerts = await backlog.where(HOLDS_ALERTS).execute();
+  const oldest = alerts.length > 0 ? alerts : await backlog.where('type', '=', 'readings').execute();
   let room = READINGS_IN_A_DELIVERY;
   const taken = takeWhile(oldest, (row) => (room -= row.reading_count) >= 0);
   if (taken.length === 0) return undefined;
   const delivery = {
-    ...newDelivery(webhookId, 'readings', tx.now),
+    ...newDelivery(webhookId, taken[0].type, tx.now),
     backlog_ids: JSON.stringify(taken.map(({ id }) => id)),
     reading_count: taken.reduce((sum, row) => sum + row.reading_count, 0),
   };

@@ -9,13 +9,16 @@ import { route, type Route } from '@/api/platform/http/route';
 import { requireRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
+import { toFlag } from '@/api/platform/tables';
 import {
   createWebhook,
   deleteWebhook,
   getWebhook,
+  hasContent,
   listStoppedWebhooks,
   listWebhookDeliveries,
   listWebhooks,
+  NO_CONTENT,
   testWebhook,
   updateWebhook,
   webhookName,
@@ -36,7 +39,13 @@ type StoredWebhook = Omit<Webhook, 'lost_channel_ids'>;
 
 function toWebhook({ secret, gave_up_at, created_at, ...row }: WebhookRow): StoredWebhook {
   const times = { failing_since: toIso(row.failing_since), stopped_at: toIso(row.stopped_at) };
-  return { ...row, ...times, channel_ids: JSON.parse(row.channel_ids) as string[], enabled: row.enabled === 1 };
+  return {
+    ...row,
+    ...times,
+    channel_ids: JSON.parse(row.channel_ids) as string[],
+    alerts: row.alerts === 1,
+    enabled: row.enabled === 1,
+  };
 }
 
 const webhooksOf = (db: Db, scope: Scope) => db.selectFrom('webhooks').where('org_id', '=', scope.org_id);
@@ -68,6 +77,10 @@ function requireAllowed(url: string, { settings }: Services): void {
   if (isPlainlyPrivate(url, settings.webhookAllow)) throw invalid('url', PRIVATE_ADDRESS);
 }
 
+function requireContent(webhook: Pick<Webhook, 'channel_ids' | 'alerts'>): void {
+  if (!hasContent(webhook)) throw invalid('channel_ids', NO_CONTENT);
+}
+
 export function webhookRoutes(): Route[] {
   const testLimit = limit(TESTS_IN_A_MINUTE, 'calls', (_request, { locals }) => (locals.scope as Scope).org_id, MINUTE);
 
@@ -89,11 +102,16 @@ export function webhookRoutes(): Route[] {
     route(createWebhook, ({ scope, body: { id = randomUUID(), ...body }, services, write }) =>
       write(async (tx) => {
         requireAllowed(body.url, services);
+        requireContent(body);
         await requireRoom(tx.db, 'webhooks', scope.org_id);
-        const stored = { name: webhookName(body), channel_ids: JSON.stringify(body.channel_ids) };
+        const stored = {
+          name: webhookName(body),
+          channel_ids: JSON.stringify(body.channel_ids),
+          alerts: toFlag(body.alerts),
+        };
         await tx.db
           .insertInto('webhooks')
-          .values({ ...body, ...stored, id, org_id: scope.org_id, enabled: body.enabled ? 1 : 0, created_at: tx.now })
+          .values({ ...body, ...stored, id, org_id: scope.org_id, enabled: toFlag(body.enabled), created_at: tx.now })
           .execute();
         await subscribe(tx, scope, id, [], body.channel_ids);
         return loadWebhook(tx.db, scope, id);
@@ -106,6 +124,7 @@ export function webhookRoutes(): Route[] {
         const body = resolvePatch(updateWebhook, before, patch);
         const after = { ...before, ...body };
         if (after.url !== before.url) requireAllowed(after.url, services);
+        if (body.channel_ids || body.alerts === false) requireContent(after);
         const freshStart = after.url !== before.url || (after.enabled && !before.enabled);
         await tx.db
           .updateTable('webhooks')
@@ -113,7 +132,8 @@ export function webhookRoutes(): Route[] {
             ...body,
             name: webhookName(after),
             channel_ids: JSON.stringify(after.channel_ids),
-            enabled: after.enabled ? 1 : 0,
+            alerts: toFlag(after.alerts),
+            enabled: toFlag(after.enabled),
             ...(after.enabled && { stopped_at: null }),
             ...(freshStart && { failing_since: null, last_status: null }),
           })
