@@ -1,9 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isEqual, unionBy } from 'es-toolkit';
 
+import { changesForTemplate } from '@/api/devices/applyTemplate';
 import { PROFILE_COLUMNS, toProfile } from '@/api/fleet/load';
 import type { Db } from '@/api/platform/database/types';
 import { applyChanges } from '@/domain/devices/changes';
+import type { ChannelInput } from '@/domain/devices/channels';
 import { DEVICE_TYPES, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
 import type { Template } from '@/domain/devices/templates';
 import type { Position } from '@/domain/devices/view';
@@ -14,6 +16,7 @@ import type { Entry } from '@/domain/imports/entries';
 import { refusedIdChanges } from '@/domain/imports/externalIds';
 import type { Field } from '@/domain/imports/fields';
 import { placeEvidence } from '@/domain/imports/match';
+import { markedChannel, withRowMarks } from '@/domain/imports/marks';
 import { matchEntries } from '@/domain/imports/questions';
 import { countOf, formatInterval } from '@/domain/measures/format';
 import { formatPosition } from '@/domain/sites/coordinates';
@@ -36,6 +39,8 @@ interface Draft {
   site: string;
   template: Template | undefined;
   takesTemplate: boolean;
+  /** The device's channels with the row's marks, if it gives any. */
+  marked: ChannelInput[] | undefined;
   groups: Named[];
 }
 
@@ -59,6 +64,7 @@ function cellsOf(
   groups: Named[],
 ): Cells {
   const position = positionOf(device);
+  const channel = markedChannel(device.channels);
   return {
     Name: device.name,
     'External id': device.external_id,
@@ -69,6 +75,8 @@ function cellsOf(
     Tags: listCell(device.tags),
     Type: DEVICE_TYPES[device.type].label,
     'Reporting interval': formatInterval(device.expected_interval_s),
+    'Low mark': channel?.low_mark?.toString(),
+    'High mark': channel?.high_mark?.toString(),
   };
 }
 
@@ -147,6 +155,8 @@ export async function deviceRows(
     const template = before
       ? templates.templateAfter(entry, entry.template || !emptied('template') ? presentTemplate : undefined)
       : templates.templateOf(entry);
+    const gained = before && template !== presentTemplate ? changesForTemplate(before, template).channels : undefined;
+    const marked = withRowMarks(gained ?? before?.channels ?? entry.channels ?? template?.channels ?? [], entry);
     const site = sites.settle(entry, homes[index], before?.site_id, template?.use);
     const noPosition = emptied('lat') ? null : undefined;
     const fields = {
@@ -162,7 +172,7 @@ export async function deviceRows(
     const listed = groups.named(entry.groups ?? [], id);
     const memberOf = !before || emptied('groups') ? listed : unionBy(groups.groupsOf(id), listed, (group) => group.id);
     const takesTemplate = template !== presentTemplate;
-    return { entry, id, before, fields, site: site.name, template, takesTemplate, groups: memberOf };
+    return { entry, id, before, fields, site: site.name, template, takesTemplate, marked, groups: memberOf };
   });
   const withoutId = withdrawTakenIds(drafts, existing);
 
@@ -177,7 +187,7 @@ export async function deviceRows(
           templatesById.get(before.template_id),
           groups.groupsOf(before.id),
         ),
-        cellsOf(applyChanges(before, fields), draft.site, draft.template, draft.groups),
+        cellsOf(applyChanges(before, { ...fields, channels: draft.marked }), draft.site, draft.template, draft.groups),
       );
     return Object.assign(draft, outcomeOf(changes), { archived: before?.archived || undefined });
   });

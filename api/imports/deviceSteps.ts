@@ -11,6 +11,7 @@ import { activityStep } from '@/api/places/activity';
 import type { Db } from '@/api/platform/database/types';
 import { defineTask, type Step } from '@/api/platform/plans/steps';
 import type { DeviceChanges } from '@/domain/devices/calls';
+import { withRowMarks, type RowMarks } from '@/domain/imports/marks';
 
 import type { ImportJob } from './plan';
 
@@ -19,6 +20,7 @@ type Context = Pick<ImportJob, 'scope' | 'templates' | 'audience'>;
 interface Update {
   id: string;
   fields: DeviceChanges;
+  marks: RowMarks;
   /** Undefined where the template stays. */
   templateId?: string | null;
   /** Ids of groups. */
@@ -29,10 +31,11 @@ interface Update {
 function editOf(updates: Update[], { templates }: Context): { ids: string[]; change: Change } {
   const byId = keyBy(updates, ({ id }) => id);
   const change: Change = (device) => {
-    const { fields, templateId } = byId[device.id];
-    if (templateId === undefined) return fields;
+    const { fields, marks, templateId } = byId[device.id];
     const template = templates.find(({ id }) => id === templateId);
-    return { ...fields, ...changesForTemplate(device, template) };
+    const changes = templateId === undefined ? fields : { ...fields, ...changesForTemplate(device, template) };
+    const channels = withRowMarks(changes.channels ?? device.channels, marks);
+    return channels ? { ...changes, channels } : changes;
   };
   return { ids: Object.keys(byId), change };
 }

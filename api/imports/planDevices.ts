@@ -46,15 +46,17 @@ export const planDevices: Planner = async (db, job) => {
         `The file would make more than ${withThousands(MOST_PARTS)} ${things}, which is the limit. Split it.`,
       );
   }
-  const additions = await mapInTurns(created, ({ entry, id, fields, template, groups: memberOf }): KeyedDevice =>
-    Object.assign(fields, {
-      id,
-      key_hash: '',
-      template_id: template?.id,
-      channels: entry.channels,
-      rules: entry.channels && templates.rulesOf(template, entry.channels),
-      group_ids: idsOf(memberOf),
-    }),
+  const additions = await mapInTurns(
+    created,
+    ({ entry, id, fields, template, marked, groups: memberOf }): KeyedDevice =>
+      Object.assign(fields, {
+        id,
+        key_hash: '',
+        template_id: template?.id,
+        channels: marked ?? entry.channels,
+        rules: entry.channels && templates.rulesOf(template, entry.channels),
+        group_ids: idsOf(memberOf),
+      }),
   );
   const used = compact(uniq(templated.map(({ template }) => template)));
   const context = {
@@ -96,10 +98,11 @@ export const planDevices: Planner = async (db, job) => {
       });
       const updates = rows
         .filter(({ action }) => action === 'update')
-        .map(({ id, fields, template, takesTemplate, groups: memberOf }) => {
+        .map(({ entry, id, fields, template, takesTemplate, groups: memberOf }) => {
           const [before, after] = [idsOf(groups.groupsOf(id)), idsOf(memberOf)];
           const templateId = takesTemplate ? (template?.id ?? null) : undefined;
-          return { id, fields, templateId, joins: difference(after, before), leaves: difference(before, after) };
+          const marks = { low_mark: entry.low_mark, high_mark: entry.high_mark };
+          return { id, fields, marks, templateId, joins: difference(after, before), leaves: difference(before, after) };
         });
       const steps = [
         ...(await sites.steps(db)),

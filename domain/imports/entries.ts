@@ -13,6 +13,7 @@ import { FIELD_LABELS, KINDS, type Field, type Kind } from './fields';
 import { FileError } from './limits';
 import { locator, type StoredShape } from './locate';
 import type { Extent } from './places';
+import { markIn, type RowMarks } from './marks';
 import { positionIn } from './positions';
 import type { Chosen } from './propose';
 import { NOT_DEGREES } from './review';
@@ -20,7 +21,7 @@ import { OUT_OF_RANGE } from './shapes';
 import type { Row, Table } from './table';
 
 /** What one row says. What it leaves blank is absent. */
-export interface Entry {
+export interface Entry extends RowMarks {
   row: number;
   name: string;
   /** The name was made from the id or the number, and must not replace one that somebody gave. */
@@ -124,6 +125,8 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
       tags: read('tags', tagsIn),
       expected_interval_s: interval === undefined ? undefined : checked('expected_interval_s', intervalField, interval),
       channels: read('channels', channelsIn),
+      low_mark: read('low_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
+      high_mark: read('high_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
       purpose: text('purpose', areaSchema.shape.purpose),
     });
   };

@@ -16,7 +16,8 @@ interface AssetWriter {
 }
 
 export function assetWriter(kind: Kind, format: AssetFormat): AssetWriter {
-  const fields = KINDS[kind].fields.filter((field) => field !== 'position');
+  // Marks are written with their channels.
+  const fields = KINDS[kind].fields.filter((field) => !['position', 'low_mark', 'high_mark'].includes(field));
   if (format === 'csv') {
     const cells = (row: ExportedRow): CsvCell[] =>
       fields.map((field) => (field === 'geometry' ? toWkt(row.boundary as GeoJSONGeometry) : row[field]));

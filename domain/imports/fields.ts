@@ -23,6 +23,8 @@ export const FIELD_LABELS = {
   tags: 'Tags',
   expected_interval_s: 'Reporting interval',
   channels: 'Channels',
+  low_mark: 'Low mark',
+  high_mark: 'High mark',
   purpose: 'Crop or purpose',
 } as const;
 export type Field = keyof typeof FIELD_LABELS;
@@ -66,6 +68,8 @@ export const KINDS: Record<Kind, { label: string; noun: string; fields: Field[] 
       'type',
       'expected_interval_s',
       'channels',
+      'low_mark',
+      'high_mark',
       'site_lat',
       'site_lon',
       'lapwing_id',

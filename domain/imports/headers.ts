@@ -1,4 +1,5 @@
 import { KINDS, type Field, type Kind } from './fields';
+import { MARK_HEADERS } from './marks';
 import { meaningsOf, wordsOf, type Meaning } from './vocabulary';
 
 /** What a file of each kind calls the thing in a row, the closest word first. */
@@ -58,6 +59,8 @@ export function fitsOf(header: string, kind: Kind): Fits {
     groups: about('groups'),
     tags: about('tags'),
     expected_interval_s: first([has('interval'), 6]),
+    low_mark: first([MARK_HEADERS.low_mark.test(wordsOf(header).join(' ')), 6]),
+    high_mark: first([MARK_HEADERS.high_mark.test(wordsOf(header).join(' ')), 6]),
     purpose: Math.max(about('purpose', 'type'), about('use')),
   };
   // An export's headers are the fields' own names.

@@ -78,6 +78,7 @@ export function chooseColumns(
 
   for (const field of ['lapwing_id', 'channels', 'radius_m'] as const)
     byHeader(field, (column) => field !== 'channels' || mostly(/^\[/)(column));
+  for (const field of ['low_mark', 'high_mark'] as const) byHeader(field, mostly(/^-?\d/));
   if (!table.hasGeometry)
     propose('geometry', (free) => free.find(mostly(/^(SRID=\d+;)?(MULTI)?POLYGON|^\{.*Polygon"/i)));
   // A column of station numbers is often headed "Site". It is not a list of sites to create.

@@ -1,0 +1,54 @@
+import { completeChannel, given, type ChannelInput } from '../devices/channels';
+import { markStyleOf } from '../marks/marks';
+import { marksProblem } from '../marks/setting';
+import { QUANTITIES } from '../measures/quantities';
+import { convertValue } from '../measures/units';
+import { quoted, RowFault } from './cells';
+import { numberIn } from './positions';
+
+/** Without a unit it is in the channel's. */
+export interface MarkCell {
+  value: number;
+  unit: string;
+}
+
+export interface RowMarks {
+  low_mark?: MarkCell;
+  high_mark?: MarkCell;
+}
+
+export const MARK_HEADERS = {
+  low_mark: /^(low mark|(refill|empty|normal)( (point|mark|level))?)$/,
+  high_mark: /^(high mark|field capacity|(full|flood)( (point|mark|level))?)$/,
+};
+
+/** "21", "21,5" or "140 mm". "1,200" could be either of two numbers. */
+export function markIn(cell: string): MarkCell | undefined {
+  const parts = /^(-?\d+(?:[.,]\d+)?) ?([^\d.,].*)?$/.exec(cell);
+  if (!parts || /^-?[1-9]\d{0,2},\d{3}$/.test(parts[1])) return undefined;
+  return { value: numberIn(parts[1]), unit: parts[2] ?? '' };
+}
+
+/** The channel that a row's marks are for: the first of soil, a tank or a river, or else the first level. */
+export function markedChannel<Channel extends ChannelInput>(channels: Channel[]): Channel | undefined {
+  const levels = channels.filter((channel) => completeChannel(channel, 0).kind === 'gauge');
+  return levels.find((channel) => markStyleOf(completeChannel(channel, 0)) !== 'limits') ?? levels[0];
+}
+
+/** Undefined when the row gives no marks. */
+export function withRowMarks(channels: ChannelInput[], row: RowMarks): ChannelInput[] | undefined {
+  if (!row.low_mark && !row.high_mark) return undefined;
+  const target = markedChannel(channels);
+  if (!target) throw new RowFault('It has marks, but no channel to put them on. Choose a template for it');
+  const { quantity, unit, label } = completeChannel(target, 0);
+  function inOwnUnit(mark: MarkCell | undefined): number | undefined {
+    if (!mark?.unit || mark.unit === unit) return mark?.value;
+    const value = quantity && convertValue(mark.value, QUANTITIES[quantity].dimension, mark.unit, unit);
+    if (value === null) throw new RowFault(`A mark in ${quoted(mark.unit)} does not suit the channel ${quoted(label)}`);
+    return Number(value.toFixed(9));
+  }
+  const marked = { ...target, ...given({ low_mark: inOwnUnit(row.low_mark), high_mark: inOwnUnit(row.high_mark) }) };
+  const problem = marksProblem(completeChannel(marked, 0));
+  if (problem) throw new RowFault(problem);
+  return channels.map((channel) => (channel === target ? marked : channel));
+}
