@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AsOf } from '@/components/ReadView';
+import { DueSoon } from '@/components/today/DueSoon';
+import { useDueSoon } from '@/components/today/useToday';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { SectionHeader } from '@/components/ui/ListRow';
@@ -44,6 +46,17 @@ function FirstDeviceSteps(): ReactNode {
   );
 }
 
+function BelowProblems({ onShow }: { onShow(target: MapTarget): void }): ReactNode {
+  const dueSoon = useDueSoon();
+  const items = isFiltering(useMapFilters()) ? [] : dueSoon;
+  return (
+    <>
+      <DueSoon items={items} onOpen={(id) => onShow({ kind: 'device', id })} />
+      <QuietRow isSomethingDue={items.length > 0} />
+    </>
+  );
+}
+
 export function AttentionList({ onShow }: { onShow(target: MapTarget): void }): ReactNode {
   const { problems, troubledDevices, counts } = useOverview();
   const { rows, renderRow } = useProblemRows(problems, { showSite: true, onShow });
@@ -73,7 +86,7 @@ export function AttentionList({ onShow }: { onShow(target: MapTarget): void }): 
         onContentSizeChange={measure}
         contentContainerStyle={styles.end}
         renderItem={({ item }) => renderRow(item)}
-        ListFooterComponent={hasDevices ? <QuietRow /> : <FirstDeviceSteps />}
+        ListFooterComponent={hasDevices ? <BelowProblems onShow={onShow} /> : <FirstDeviceSteps />}
       />
     </Sheet>
   );

@@ -12,7 +12,7 @@ import { useOverview } from '../OverviewProvider';
 import { useMapFilters } from '../useMapFilters';
 
 /** Accounts for what the list leaves out. It is green only when all is well with every device, right now. */
-export function QuietRow(): ReactNode {
+export function QuietRow({ isSomethingDue }: { isSomethingDue: boolean }): ReactNode {
   const { problems, counts, shownDevices, inMaintenance } = useOverview();
   const filters = useMapFilters();
   const live = useIsLive();
@@ -35,7 +35,7 @@ export function QuietRow(): ReactNode {
       />
     );
   }
-  if (problems.length > 0) return null;
+  if (problems.length > 0 || isSomethingDue) return null;
   if (isFiltering(filters)) {
     const title =
       shownDevices > 0

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { HealthBar, HealthLabel } from '@/components/HealthBar';
 import { KeyFigures } from '@/components/KeyFigures';
+import { TodayList } from '@/components/today/TodayList';
+import { useToday } from '@/components/today/useToday';
 import { Button } from '@/components/ui/Button';
 import type { MenuActions } from '@/components/ui/Dialog';
 import { Column, Row } from '@/components/ui/Layout';
@@ -77,6 +79,7 @@ export function PlaceSheet({ site, area, onShow, onMove, onDraw, onClose }: Plac
   const { navigate } = useAppNavigation();
   const units = useUnits();
   const distance = useDistanceTo(site);
+  const today = useToday('site', site.id, area?.id);
   const use = USES[site.use];
   const facts = area
     ? [site.name, area.purpose, formatHectares(area.hectares, units)]
@@ -104,6 +107,7 @@ export function PlaceSheet({ site, area, onShow, onMove, onDraw, onClose }: Plac
       onClose={onClose}
     >
       <Health site={site} area={area} />
+      <TodayList bare today={today} atFirst={3} onOpen={(id) => onShow({ kind: 'device', id })} />
       <KeyFigures sunken siteId={site.id} areaId={area?.id} />
       <SiteWeather siteId={site.id} />
       <Row wrap>
