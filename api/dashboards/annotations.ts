@@ -1,5 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 
+import { devicesIn } from '@/api/fleet/select';
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
@@ -25,7 +26,7 @@ export function annotationsInScope(
   scope: Scope,
   { deviceIds, from, to }: { deviceIds?: string[]; from?: string; to?: string } = {},
 ): SelectQueryBuilder<Tables, 'annotations', AnnotationRow> {
-  const devices = db.selectFrom('devices').where(inScope(scope, 'devices')).where(among('devices.id', deviceIds));
+  const devices = devicesIn(db, scope).where(among('devices.id', deviceIds));
   const siteIds = deviceIds
     ? devices.select('devices.site_id as id')
     : db.selectFrom('sites').select('sites.id').where(inScope(scope, 'sites'));

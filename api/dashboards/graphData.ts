@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 
 import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
+import { loadVersions } from '@/api/fleet/load';
 import { readDueTime, readLine } from '@/api/graphs/line';
 import { findWaterChannels } from '@/api/graphs/water';
 import type { Db } from '@/api/platform/database/types';
@@ -55,16 +56,12 @@ export async function readGraphData(
     .orderBy('start_ts', 'desc')
     .limit(MOST_EVENTS)
     .execute();
-  const states = await db
-    .selectFrom('device_states')
-    .select(['device_id', 'version'])
-    .where('device_id', 'in', deviceIds)
-    .execute();
+  const versions = await loadVersions(db, deviceIds);
   const series: GraphSeries[] = [];
   for (const channel of channels) {
     series.push({
       ...describeChannel(channel),
-      device_version: states.find((state) => state.device_id === channel.device_id)?.version ?? 0,
+      device_version: versions.get(channel.device_id) ?? 0,
       thresholds: rules
         .filter((rule) => rule.device_id === channel.device_id && rule.slot === channel.slot)
         .map(({ threshold, severity }) => ({ value: threshold, severity })),

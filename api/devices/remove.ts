@@ -1,6 +1,6 @@
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import { DEVICE_CHECK } from '@/api/fleet/monitor/save';
-import { requireOwned } from '@/api/fleet/store';
+import { deleteDeviceRows, requireOwned } from '@/api/fleet/store';
 import type { Tx } from '@/api/platform/database/types';
 import { cancelJobs } from '@/api/platform/jobs/schedule';
 import { found, type Scope } from '@/api/platform/scope';
@@ -19,7 +19,7 @@ export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<vo
     .where('resolved_at', 'is', null)
     .execute();
   const groups = await db.selectFrom('group_members').select('group_id as id').where('device_id', '=', id).execute();
-  const devices = await db.deleteFrom('devices').where('id', '=', id).returning(['id', 'site_id', 'name']).execute();
+  const devices = await deleteDeviceRows(tx, [id]);
 
   await cancelJobs(tx, DEVICE_CHECK, [id]);
   await purgeReadings(

@@ -94,9 +94,12 @@ export async function loadStates(db: Db, scope: Scope, ids: string[] | undefined
   return rows.map((row) => toState(row, now));
 }
 
-/** All of an organisation's own devices, in the order in which they are locked, or any `most` of them. */
-export async function deviceIdsOf(db: Db, orgId: string, most?: number): Promise<string[]> {
-  const devices = db.selectFrom('devices').select('id').where('org_id', '=', orgId);
-  const rows = await (most ? devices.limit(most) : devices.orderBy('id')).execute();
-  return rows.map(({ id }) => id);
+/** The version of each device's state, which rises with every message. */
+export async function loadVersions(db: Db, deviceIds: string[]): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('device_states')
+    .select(['device_id', 'version'])
+    .where('device_id', 'in', deviceIds)
+    .execute();
+  return new Map(rows.map((row) => [row.device_id, row.version]));
 }

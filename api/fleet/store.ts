@@ -94,6 +94,11 @@ export async function writeDevices(
   tx.announce({ topic: 'devices', org_id: orgId, ids: devices.map(({ id }) => id) });
 }
 
+/** Their states, rules, alerts and memberships go with them. */
+export function deleteDeviceRows(tx: Tx, ids: string[]): Promise<Pick<DeviceRow, 'id' | 'site_id' | 'name'>[]> {
+  return tx.db.deleteFrom('devices').where('id', 'in', ids).returning(['id', 'site_id', 'name']).execute();
+}
+
 /** Refuses unless the caller's organisation owns every one of these. */
 export async function requireOwned(
   db: Db,

@@ -1,12 +1,14 @@
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { loadStates, parseChannels } from '@/api/fleet/load';
+import { DEVICES_READ_AT_ONCE, devicesIn, visibleDeviceIds } from '@/api/fleet/select';
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
-import { inScope, type Scope } from '@/api/platform/scope';
+import { type Scope } from '@/api/platform/scope';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { filterTest, membershipTest, type FilteredDevice } from '@/domain/groups/filter';
-import type { Group } from '@/domain/groups/schemas';
+import type { DeviceFilter, Group } from '@/domain/groups/schemas';
 import type { Site } from '@/domain/sites/schemas';
 
 /** A device with all that a filter asks of it, apart from its status. */
@@ -22,8 +24,7 @@ export async function loadCandidates(
   deviceIds?: string[],
   withChannels = true,
 ): Promise<Candidate[]> {
-  const rows = await db
-    .selectFrom('devices')
+  const rows = await devicesIn(db, scope)
     .innerJoin('sites', 'sites.id', 'site_id')
     .leftJoin('orgs', (owner) => owner.onRef('orgs.id', '=', 'sites.org_id').on('sites.org_id', '!=', scope.org_id))
     .select([
@@ -38,7 +39,6 @@ export async function loadCandidates(
       'orgs.name as owner',
     ])
     .select((withChannels ? sql<string>`channels` : sql.lit('[]')).as('channels'))
-    .where(inScope(scope, 'devices'))
     .where(among('devices.id', deviceIds))
     .execute();
   return rows.map(({ id, name, site_id, type, tags, archived, channels, use, project_id, owner }) => ({
@@ -64,6 +64,27 @@ export function candidateTest({
   return ({ device, site }) => isMember(device, site, { status: 'ok', alert_level: 'ok' });
 }
 
+async function withStatusOf(
+  db: Db,
+  scope: Scope,
+  filter: DeviceFilter,
+  possible: Candidate[],
+  now: number,
+): Promise<Candidate[]> {
+  const states = await loadStates(
+    db,
+    scope,
+    possible.map(({ device }) => device.id),
+    now,
+  );
+  const stateById = new Map(states.map((state) => [state.id, state]));
+  const passes = filterTest(filter);
+  return possible.filter(({ device, site }) => {
+    const state = stateById.get(device.id);
+    return state && passes(device, site, state);
+  });
+}
+
 /** The members at this moment, without archived devices. */
 export async function presentMembers(
   db: Db,
@@ -72,20 +93,14 @@ export async function presentMembers(
   now: number,
   { withChannels = false } = {},
 ): Promise<Candidate[]> {
-  const ids = group.filter ? undefined : group.device_ids;
-  const candidates = await loadCandidates(db, scope, ids, withChannels || !!group.filter?.quantities?.length);
-  const possible = candidates.filter(({ device }) => !device.archived).filter(candidateTest(group));
-  if (!group.filter?.statuses?.length) return possible;
-  const states = await loadStates(
-    db,
-    scope,
-    possible.map(({ device }) => device.id),
-    now,
-  );
-  const stateById = new Map(states.map((state) => [state.id, state]));
-  const passes = filterTest(group.filter);
-  return possible.filter(({ device, site }) => {
-    const state = stateById.get(device.id);
-    return state && passes(device, site, state);
-  });
+  const { filter } = group;
+  const ids = filter ? await visibleDeviceIds(db, scope) : group.device_ids;
+  const mayBeMember = candidateTest(group);
+  const members: Candidate[] = [];
+  for (const part of chunk(ids, DEVICES_READ_AT_ONCE)) {
+    const candidates = await loadCandidates(db, scope, part, withChannels || !!filter?.quantities?.length);
+    const possible = candidates.filter(({ device }) => !device.archived).filter(mayBeMember);
+    members.push(...(filter?.statuses?.length ? await withStatusOf(db, scope, filter, possible, now) : possible));
+  }
+  return members;
 }

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { difference, uniq } from 'es-toolkit';
+import { difference, isEqual, uniq } from 'es-toolkit';
 
+import { visibleDeviceIds } from '@/api/fleet/select';
 import { loadProjects, loadSites } from '@/api/places/load';
 import { among, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid, notFound } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
+import { runPlan } from '@/api/platform/plans/plans';
 import { checkCount } from '@/api/platform/quotas';
-import { found, inScope, type Scope } from '@/api/platform/scope';
+import { found, type Scope } from '@/api/platform/scope';
 import type { BodyOf } from '@/domain/call';
 import { createGroup, deleteGroup, getGroup, listGroups, updateGroup } from '@/domain/groups/calls';
 import { canCarryRules, NO_RULES_BY_STATUS } from '@/domain/groups/rules';
@@ -16,8 +18,10 @@ import { isListChange, resolvePatch } from '@/domain/patches';
 
 import { presentMembers } from './candidates';
 import { loadGroups } from './load';
-import { addToGroups } from './members';
+import { joinStep, leaveStep } from './members';
 import { syncEveryDevice } from './syncAll';
+
+type Patch = BodyOf<typeof updateGroup>;
 
 export async function seenGroup(db: Db, scope: Scope, id: string, field?: string): Promise<Group> {
   return found((await loadGroups(db, scope, [id]))[0], 'group', field);
@@ -43,12 +47,11 @@ async function checkReferences(db: Db, scope: Scope, before: Group, after: Group
     const added = difference(uniq(idsOf(after) ?? []), idsOf(before) ?? []);
     if (added.length > 0 && (await load(added)).length < added.length) throw notFound(thing, field);
   }
-  const devices = db.selectFrom('devices').select('id').where(inScope(scope, 'devices'));
   await check(
     'device',
     'device_ids',
     (group) => group.device_ids,
-    (ids) => devices.where('id', 'in', ids).execute(),
+    (ids) => visibleDeviceIds(db, scope, ids),
   );
   await check(
     'site',
@@ -64,16 +67,26 @@ async function checkReferences(db: Db, scope: Scope, before: Group, after: Group
   );
 }
 
-async function changeGroup(tx: Tx, scope: Scope, before: Group, patch: BodyOf<typeof updateGroup>): Promise<Group> {
+function patched(before: Group, patch: Patch): Group {
   if (before.filter && isListChange(patch.device_ids))
     throw invalid('device_ids', `${before.name} now picks its members by a filter`);
   const body = resolvePatch(updateGroup, before, patch);
   if (body.filter && body.device_ids?.length)
     throw invalid('device_ids', 'Give a list of devices or a filter, not both');
-  const { id } = before;
   const { name = before.name, filter = body.device_ids ? null : before.filter } = body;
-  const after = { ...before, name, filter, device_ids: filter ? [] : uniq(body.device_ids ?? before.device_ids) };
-  await checkReferences(tx.db, scope, before, after);
+  return { ...before, name, filter, device_ids: filter ? [] : uniq(body.device_ids ?? before.device_ids) };
+}
+
+/** Checks a change and finds the members that it gives. In a large fleet both take too long for a transaction. */
+async function previewChange(db: Db, scope: Scope, before: Group, patch: Patch, now: number): Promise<Group> {
+  const after = patched(before, patch);
+  await checkReferences(db, scope, before, after);
+  return withMembers(db, scope, after, now);
+}
+
+async function changeGroup(tx: Tx, scope: Scope, before: Group, patch: Patch, preview: Group): Promise<Group> {
+  const after = patched(before, patch);
+  const { id, org_id: orgId, name, filter } = after;
   await tx.db
     .updateTable('device_groups')
     .set({ name, filter: filter && JSON.stringify(filter) })
@@ -82,28 +95,27 @@ async function changeGroup(tx: Tx, scope: Scope, before: Group, patch: BodyOf<ty
   const hasRules = (await countRules(tx.db, id)) > 0;
   if (hasRules && !canCarryRules(after)) throw invalid('filter.statuses', NO_RULES_BY_STATUS);
 
-  if (body.device_ids || body.filter !== undefined) {
-    await tx.db.deleteFrom('group_members').where('group_id', '=', id).execute();
-    await addToGroups(
-      tx,
-      scope.org_id,
-      after.device_ids.map((deviceId) => ({ group_id: id, device_id: deviceId })),
-    );
-    if (hasRules) await syncEveryDevice(tx, scope.org_id);
-  }
-  tx.announce({ topic: 'groups', org_id: scope.org_id, ids: [id] });
+  await runPlan(tx, orgId, [
+    leaveStep(difference(before.device_ids, after.device_ids), { orgId, groupId: id }),
+    joinStep(difference(after.device_ids, before.device_ids), { orgId, groupId: id }),
+  ]);
+  if (hasRules && !isEqual(before.filter, filter)) await syncEveryDevice(tx, orgId);
+  tx.announce({ topic: 'groups', org_id: orgId, ids: [id] });
+  if (filter && isEqual(filter, preview.filter)) return { ...after, device_ids: preview.device_ids };
   return withMembers(tx.db, scope, after, tx.now);
 }
 
 export const groupRoutes = [
-  route(createGroup, ({ body: { id = randomUUID(), ...body }, scope, write }) =>
-    write(async (tx) => {
-      const empty = { id, org_id: scope.org_id, name: body.name, filter: null };
-      await tx.db.insertInto('device_groups').values(empty).execute();
+  route(createGroup, async ({ body: { id = randomUUID(), ...body }, scope, services, db, write }) => {
+    const row = { id, org_id: scope.org_id, name: body.name, filter: null };
+    const empty = { ...row, device_ids: [] };
+    const preview = await previewChange(db, scope, empty, body, services.now());
+    return write(async (tx) => {
+      await tx.db.insertInto('device_groups').values(row).execute();
       await checkCount(tx.db, 'device_groups', scope.org_id);
-      return changeGroup(tx, scope, { ...empty, device_ids: [] }, body);
-    }),
-  ),
+      return changeGroup(tx, scope, empty, body, preview);
+    });
+  }),
 
   route(listGroups, async ({ query, scope, db }) => {
     const seen = scope.site_ids === 'all' ? undefined : await loadGroups(db, scope);
@@ -126,9 +138,10 @@ export const groupRoutes = [
     withMembers(db, scope, await seenGroup(db, scope, params.id), services.now()),
   ),
 
-  route(updateGroup, ({ params, body, scope, write }) =>
-    write(async (tx) => changeGroup(tx, scope, await seenGroup(tx.db, scope, params.id), body)),
-  ),
+  route(updateGroup, async ({ params: { id }, body, scope, services, db, write }) => {
+    const preview = await previewChange(db, scope, await seenGroup(db, scope, id), body, services.now());
+    return write(async (tx) => changeGroup(tx, scope, await seenGroup(tx.db, scope, id), body, preview));
+  }),
 
   route(deleteGroup, ({ params: { id }, scope, write }) =>
     write(async (tx) => {

@@ -2,7 +2,10 @@ import { uniq } from 'es-toolkit';
 
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid, notFound } from '@/api/platform/http/errors';
+import { defineTask } from '@/api/platform/plans/steps';
 
+import { syncGroupRules } from './sync';
+import { FEW_DEVICES } from './syncAll';
 import type { GroupMember } from './tables';
 
 const INSERT_MEMBERS: BulkInsert = {
@@ -46,3 +49,36 @@ export async function removeFromGroups(tx: Tx, orgId: string, deviceIds: string[
     .execute();
   tx.announce({ topic: 'groups', org_id: orgId, ids: uniq(removed.map((member) => member.group_id)) });
 }
+
+interface GroupRef {
+  orgId: string;
+  groupId: string;
+}
+
+export const joinStep = defineTask({
+  kind: 'groups.join',
+  smallestSlice: FEW_DEVICES,
+  async apply(tx, deviceIds: string[], { orgId, groupId }: GroupRef) {
+    await addToGroups(
+      tx,
+      orgId,
+      deviceIds.map((id) => ({ group_id: groupId, device_id: id })),
+    );
+    await syncGroupRules(tx, orgId, deviceIds, 'groups');
+  },
+});
+
+/** The group may by now pick its members by a filter. */
+export const leaveStep = defineTask({
+  kind: 'groups.leave',
+  smallestSlice: FEW_DEVICES,
+  async apply(tx, deviceIds: string[], { orgId, groupId }: GroupRef) {
+    await tx.db
+      .deleteFrom('group_members')
+      .where('group_id', '=', groupId)
+      .where('device_id', 'in', deviceIds)
+      .execute();
+    tx.announce({ topic: 'groups', org_id: orgId, ids: [groupId] });
+    await syncGroupRules(tx, orgId, deviceIds, 'groups');
+  },
+});

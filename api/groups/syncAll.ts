@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { deviceIdsOf } from '@/api/fleet/load';
-import { deviceIdsAt } from '@/api/places/load';
+import { deviceIdsAt, deviceIdsOf } from '@/api/fleet/select';
 import { lockOrg } from '@/api/platform/database/queries';
 import type { Database, Tx } from '@/api/platform/database/types';
 import { cancelJobs, scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';

@@ -2,6 +2,7 @@ import { groupBy, isEqual, memoize, omitBy } from 'es-toolkit';
 
 import { loadTemplates } from '@/api/devices/templates';
 import { toProfile } from '@/api/fleet/load';
+import { devicesIn } from '@/api/fleet/select';
 import { toArea } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
@@ -54,12 +55,10 @@ const LOADERS: Record<Kind, PageLoader> = {
   },
 
   async devices(db, scope, query) {
-    const devices = db
-      .selectFrom('devices')
+    const devices = devicesIn(db, scope)
       .innerJoin('sites', 'sites.id', 'site_id')
       .selectAll('devices')
       .select(SITE_COLUMNS)
-      .where(inScope(scope, 'devices'))
       .where('archived', '=', 0);
     const page = await paginate(devices, query, { byText: 'devices.name' }, (row) => row);
     const memberships = await db

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { bbox } from '@turf/bbox';
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import { devicesIn } from '@/api/fleet/select';
 import { activityStep } from '@/api/places/activity';
 import type { Db } from '@/api/platform/database/types';
 import { requireRoom } from '@/api/platform/quotas';
+import { ownScope } from '@/api/platform/scope';
 import type { Position } from '@/domain/devices/view';
 import { NEAREST_SITE, type Change, type Skipped } from '@/domain/imports/calls';
 import { keepUsable, nameKey } from '@/domain/imports/cells';
@@ -16,6 +17,7 @@ import type { StoredShape } from '@/domain/imports/locate';
 import { extentFinder, type Extent } from '@/domain/imports/places';
 import { matchEntries } from '@/domain/imports/questions';
 import { countOf, formatHectares } from '@/domain/measures/format';
+import { isWithin } from '@/domain/sites/containment';
 import type { Area, Boundary } from '@/domain/sites/schemas';
 
 import { mapInTurns, outcomeOf, type ImportJob, type Planner } from './plan';
@@ -56,10 +58,8 @@ async function occupantSiteIds(
   entries: AreaEntry[],
 ): Promise<(string | undefined)[]> {
   if (options.site_id !== NEAREST_SITE) return [];
-  const devices = await db
-    .selectFrom('devices')
+  const devices = await devicesIn(db, ownScope(scope.org_id))
     .select(['site_id', 'lat', 'lon'])
-    .where('org_id', '=', scope.org_id)
     .where('archived', '=', 0)
     .where('lat', 'is not', null)
     .$narrowType<Position>()
@@ -67,7 +67,7 @@ async function occupantSiteIds(
   const devicesWithin = extentFinder(devices);
   function occupantOf({ shape, extent }: AreaEntry): string | undefined {
     const boundary = JSON.parse(shape.geometry) as Boundary;
-    const inside = devicesWithin(extent).filter(({ lat, lon }) => booleanPointInPolygon([lon, lat], boundary));
+    const inside = devicesWithin(extent).filter((device) => isWithin(boundary, device));
     return commonest(inside.map((device) => device.site_id));
   }
   return mapInTurns(entries, occupantOf, BOUNDARIES_AT_A_TIME);

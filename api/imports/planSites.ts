@@ -1,7 +1,8 @@
 import { followTimeZones } from '@/api/alerts/followDevices';
+import { deviceIdsAt } from '@/api/fleet/select';
 import { syncRulesStep } from '@/api/groups/syncAll';
 import { activityStep, RENAMED_FROM } from '@/api/places/activity';
-import { deviceIdsAt, loadProjects } from '@/api/places/load';
+import { loadProjects } from '@/api/places/load';
 import { timeZoneFinder, zoneAfterMove } from '@/api/places/timeZones';
 import { defineTask } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';

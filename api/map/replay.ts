@@ -2,14 +2,14 @@ import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { parseChannels } from '@/api/fleet/load';
+import { devicesIn } from '@/api/fleet/select';
 import { visitReadings } from '@/api/graphs/sums';
 import { containsText } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
-import { inScope, type Scope } from '@/api/platform/scope';
+import { type Scope } from '@/api/platform/scope';
 import type { SeriesRef } from '@/api/readings/series';
 import type { QueryOf } from '@/domain/call';
-import { freshFor } from '@/domain/devices/status';
 import { pinChannel } from '@/domain/map/measuring';
 import {
   frameValues,
@@ -41,7 +41,7 @@ function windowOf({ span, to }: ReplayQuery, now: number): ReplayWindow {
 }
 
 function mappedDevices(db: Db, scope: Scope) {
-  return db.selectFrom('devices').where(inScope(scope, 'devices')).where('archived', '=', 0);
+  return devicesIn(db, scope).where('archived', '=', 0);
 }
 
 async function readRuns(db: Db, scope: Scope, { from, step, to }: ReplayWindow): Promise<Record<string, StatusRuns>> {

@@ -1,7 +1,8 @@
 import { parseChannels } from '@/api/fleet/load';
+import { devicesIn } from '@/api/fleet/select';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
-import { found, inScope } from '@/api/platform/scope';
+import { found } from '@/api/platform/scope';
 import { readPoints, type TimeRange } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import { getTrail, trailOf } from '@/domain/map/trail';
@@ -23,11 +24,9 @@ async function readCoordinate(
 
 export const trailRoute = route(getTrail, ({ params, scope, services: { database, now } }) =>
   database.snapshot(async (db) => {
-    const row = await db
-      .selectFrom('devices')
+    const row = await devicesIn(db, scope)
       .select(['id as device_id', 'no as device_no', 'channels'])
       .where('id', '=', params.id)
-      .where(inScope(scope, 'devices'))
       .executeTakeFirst();
     const { channels, ...device } = found(row, 'device');
     const [latitude, longitude] = ['latitude', 'longitude'].map((name) =>

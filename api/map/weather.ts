@@ -2,10 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { groupBy } from 'es-toolkit';
 
 import { PROFILE_COLUMNS, toProfile, toState } from '@/api/fleet/load';
+import { devicesIn } from '@/api/fleet/select';
 import { loadSites } from '@/api/places/load';
 import type { Db } from '@/api/platform/database/types';
 import { route, type Route } from '@/api/platform/http/route';
-import { inScope, type Scope } from '@/api/platform/scope';
+import { type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { getWeather, isFrostRisk, stationWeather, type Weather } from '@/domain/map/weather';
 import type { Site } from '@/domain/sites/schemas';
@@ -18,11 +19,9 @@ const PATIENCE_MS = 250;
 const REPORT_FRESH_FOR = 3 * HOUR;
 
 async function weatherFromStations(db: Db, scope: Scope, siteIds: string[], now: number): Promise<Weather[]> {
-  const rows = await db
-    .selectFrom('devices')
+  const rows = await devicesIn(db, scope)
     .innerJoin('device_states', 'device_id', 'id')
     .select([...PROFILE_COLUMNS, 'version', 'state'])
-    .where(inScope(scope, 'devices'))
     .where('site_id', 'in', siteIds)
     .where('type', '=', 'weather_station')
     .execute();

@@ -1,5 +1,6 @@
 import { groupBy, uniq } from 'es-toolkit';
 
+import { devicesAt } from '@/api/fleet/select';
 import type { Db, Tx } from '@/api/platform/database/types';
 import type { MonitorState } from '@/domain/monitor/state';
 import type { Plan, TrackedAlert } from '@/domain/notifications/due';
@@ -17,11 +18,9 @@ export function untoldSilences(
   db: Db,
   siteIds: string[],
 ): Promise<{ id: string; device_id: string; site_id: string }[]> {
-  return db
-    .selectFrom('devices')
+  return devicesAt(db, siteIds)
     .innerJoin('alerts', 'alerts.device_id', 'devices.id')
     .select(['alerts.id', 'device_id', 'site_id'])
-    .where('site_id', 'in', siteIds)
     .where('condition', '=', 'offline')
     .where('notified_at', 'is', null)
     .where('resolved_at', 'is', null)
@@ -35,12 +34,10 @@ async function sitesStillGoingSilent(
 ): Promise<Map<string, number>> {
   const waits = new Map<string, number>();
   const alertsBySite = groupBy(alerts, (alert) => alert.site_id);
-  const watched = await tx.db
-    .selectFrom('devices')
+  const watched = await devicesAt(tx.db, Object.keys(alertsBySite))
     .innerJoin('rules', 'rules.device_id', 'devices.id')
     .innerJoin('device_states', 'device_states.device_id', 'devices.id')
     .select(['site_id', 'expected_interval_s', 'state', 'rules.id as rule_id'])
-    .where('site_id', 'in', Object.keys(alertsBySite))
     .where('condition', '=', 'offline')
     .where('enabled', '=', 1)
     .where('archived', '=', 0)

@@ -36,12 +36,6 @@ export async function ownSite(db: Db, scope: Scope, id: string, field?: string):
   return owned(scope, (await loadSites(db, scope, [id]))[0], 'site', field);
 }
 
-/** Archived devices too. The caller has checked the sites. */
-export async function deviceIdsAt(db: Db, siteIds: string[]): Promise<string[]> {
-  const rows = await db.selectFrom('devices').select('id').where('site_id', 'in', siteIds).execute();
-  return rows.map(({ id }) => id);
-}
-
 export function selectAreas(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'areas', AreaRow> {
   return db.selectFrom('areas').selectAll().where(inScope(scope, 'areas'));
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { devicesAt } from '@/api/fleet/select';
 import { loadSites } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
 import { route } from '@/api/platform/http/route';
@@ -20,8 +21,7 @@ const STATUS_PHRASES: Record<Status, string> = {
 
 export const activityRoute = route(listActivity, async ({ params, query, scope, db, services }) => {
   const site = found((await loadSites(db, scope, [params.id]))[0], 'site');
-  const statusChanges = db
-    .selectFrom('devices')
+  const statusChanges = devicesAt(db, [site.id])
     .innerJoin('status_changes', 'device_id', 'devices.id')
     .select([
       sql<string>`device_id || '@' || at`.as('id'),
@@ -31,7 +31,6 @@ export const activityRoute = route(listActivity, async ({ params, query, scope, 
       sql<string | null>`device_id`.as('device_id'),
       sql<Status | null>`status`.as('status'),
     ])
-    .where('site_id', '=', site.id)
     .where('at', '>=', services.now() - STATUS_HISTORY);
   const edits = db
     .selectFrom('activity')

@@ -1,10 +1,11 @@
 import { union } from 'es-toolkit';
 
 import { planBulkEdit } from '@/api/devices/bulk';
+import { deviceIdsAt } from '@/api/fleet/select';
 import { changeFiltersNaming } from '@/api/groups/filters';
 import { syncRulesStep } from '@/api/groups/syncAll';
 import { withdrawFromViewers } from '@/api/members/access';
-import { deviceIdsAt, ownSite } from '@/api/places/load';
+import { ownSite } from '@/api/places/load';
 import type { Db } from '@/api/platform/database/types';
 import { conflict, invalid, type ApiError } from '@/api/platform/http/errors';
 import { defineTask, type Step } from '@/api/platform/plans/steps';

@@ -1,7 +1,7 @@
 import { difference, uniq } from 'es-toolkit';
 
 import { visibleChannels } from '@/api/fleet/channels';
-import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
+import { lockDevices, reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import { insertMany } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { notFound } from '@/api/platform/http/errors';
@@ -23,8 +23,8 @@ export async function subscribe(
   if ((await visibleChannels(tx.db, scope, added)).length < added.length) throw notFound('channel', 'channel_ids');
   const deviceIds = uniq([...before, ...after].map((id) => splitChannelId(id).deviceId));
   await reconfigureDevices(tx, deviceIds, async () => {
-    const devices = await tx.db.selectFrom('devices').select('id').where('id', 'in', deviceIds).execute();
-    const existing = new Set(devices.map(({ id }) => id));
+    const devices = await lockDevices(tx, deviceIds);
+    const existing = new Set(devices.map((device) => device.device_id));
     const rows = after
       .map(splitChannelId)
       .filter(({ deviceId }) => existing.has(deviceId))
