@@ -2,7 +2,7 @@ import { isEqual, minBy, sortBy } from 'es-toolkit';
 
 import { QUANTITIES, type Quantity } from '../measures/quantities';
 import { convertValue } from '../measures/units';
-import { asRepeat, type FieldDescription } from '../messages/describe';
+import { asRepeat, type FieldDescription } from '../messages/description';
 import { completeChannel, keysOf, type ChannelInput } from './channels';
 import type { ChannelSpec } from './schemas';
 
@@ -90,7 +90,8 @@ function withMainFirst(channels: ChannelInput[], arrived: (channel: ChannelInput
   const best = minBy(channels.filter(arrived), rankOf);
   if (!best || isHousekeeping(best)) return channels;
   const showsNothing =
-    best.quantity && !channels.some((channel) => arrived(channel) && channel.quantity === first.quantity);
+    rankOf(best) < RANK.measured &&
+    !channels.some((channel) => arrived(channel) && channel.quantity === first.quantity);
   const givesWay = isHousekeeping(first) || showsNothing;
   return givesWay ? [best, ...channels.filter((channel) => channel !== best)] : channels;
 }
@@ -104,15 +105,22 @@ export function channelsAfterArrival(
   arriving: FieldDescription[],
   { hasReadings, room }: ChannelUse,
 ): ChannelInput[] | undefined {
-  const rainGauge = channels.find((channel) => channel.quantity === 'rain' && hasReadings(channel));
-  const fields = arriving.map((field) => (rainGauge && field.quantity === 'rain' ? asRepeat(field) : field));
+  const arrivingKeys = new Set(arriving.map(({ key }) => key));
+  const arrived = (channel: ChannelInput): boolean => keysOf(channel).some((key) => arrivingKeys.has(key));
+  // A template's channel that was fed under its own key, and is not now, may have had only a trial value.
+  const hasRain = channels.some(
+    (channel) => channel.quantity === 'rain' && hasReadings(channel) && (arrived(channel) || !isAwaitingField(channel)),
+  );
+  const fields = arriving.map((field) => (hasRain && field.quantity === 'rain' ? asRepeat(field) : field));
   const knownKeys = new Set(channels.flatMap(keysOf));
   const unplaced = new Set(fields.filter(({ key }) => !knownKeys.has(key)));
 
   function update(channel: ChannelSpec): ChannelSpec {
     const own = fields.find(({ key }) => key === channel.key);
     if (own && isUnnamed(channel) && (channel.unit === '' || channel.unit === own.unit)) {
-      const kind = channel.kind === 'gauge' ? own.kind : channel.kind;
+      // One word among a channel's numbers does not make it a state.
+      const keepsKind = channel.kind !== 'gauge' || (own.kind === 'state' && hasReadings(channel));
+      const kind = keepsKind ? channel.kind : own.kind;
       const described = {
         ...adaptedTo({ ...channel, kind }, { ...own, kind }),
         label: own.label,
@@ -142,8 +150,6 @@ export function channelsAfterArrival(
     }));
   if (added.length === 0 && isEqual(updated, channels)) return undefined;
 
-  const arrivingKeys = new Set(fields.map(({ key }) => key));
-  const arrived = (channel: ChannelInput): boolean => keysOf(channel).some((key) => arrivingKeys.has(key));
   // Where a measurement already had its place, the order is somebody's choice.
   const isOrderChosen = channels.some(
     (channel) => !isHousekeeping(channel) && !isUnnamed(channel) && (hasReadings(channel) || arrived(channel)),

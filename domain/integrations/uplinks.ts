@@ -3,9 +3,10 @@ import * as z from 'zod';
 
 import type { Position } from '../devices/view';
 import { textField } from '../fields';
-import type { FieldDescription } from '../messages/describe';
+import type { FieldDescription } from '../messages/description';
 import { decodeJson, usableTime } from '../messages/json';
-import type { DecodedMessage, DecodedReading } from '../readings/decode';
+import { MAX_READINGS_IN_A_MESSAGE } from '../readings/calls';
+import { faultyMessage, TOO_MANY_READINGS, type DecodedMessage, type DecodedReading } from '../readings/decode';
 import { MINUTE } from '../time';
 import { normalizedReadings } from './normalized';
 
@@ -70,6 +71,7 @@ function decodeFrame(
 ): DecodedMessage {
   const message = decodeJson(decoded, now, receivedAt);
   if (message.fault) return message;
+  if (fromNetwork.length > MAX_READINGS_IN_A_MESSAGE) return faultyMessage('readings', TOO_MANY_READINGS);
   const { readings } = message;
   const [ownTime, ...otherTimes] = uniq(readings.map(({ ts }) => ts));
   if (ownTime && receivedAt && otherTimes.length === 0 && Math.abs(ownTime - receivedAt) <= CLOCK_TOLERANCE)

@@ -1,23 +1,11 @@
-import type { ChannelDraft } from '../devices/channels';
+import { minBy } from 'es-toolkit';
+
 import { isFailedProbeCode } from '../measures/failedProbes';
 import { QUANTITIES, type Quantity } from '../measures/quantities';
 import { convertValue, findUnit } from '../measures/units';
+import { asRepeat, type ArrivingField, type FieldDescription } from './description';
 import { FIELD_SETS, UNIT_SUFFIXES } from './knownFields';
-import { anyName, foldName } from './names';
-import type { FieldValue } from './values';
-
-/** What is known of the channel that a field feeds. */
-export type FieldDescription = Pick<ChannelDraft, 'key' | 'label' | 'unit' | 'kind' | 'quantity' | 'depth_cm'> & {
-  expected_interval_s?: number | null;
-  /** The unit is only the usual one for a name that anyone may use. */
-  isUnitGuessed?: boolean;
-};
-
-export interface ArrivingField extends Partial<FieldValue> {
-  key: string;
-  /** What the message's format itself says of the field. Other fields of that quantity are taken to repeat it. */
-  about?: Partial<FieldDescription>;
-}
+import { anyName, foldName, memoizeByName } from './names';
 
 export interface MessageContext {
   /** Whether common names such as `temperature` are taken to be in their usual units. */
@@ -38,6 +26,14 @@ const ENTRIES = Object.values(FIELD_SETS).flatMap(({ beside, common, fields }) =
   }));
 });
 type Entry = (typeof ENTRIES)[number];
+
+const MARKS = [...new Set(ENTRIES.flatMap(({ mark }) => mark ?? []))];
+const marksOfName = memoizeByName((name) => MARKS.filter((mark) => mark.test(name)));
+
+const entriesOfName = memoizeByName((name) => {
+  const forms = [name, name.replace(/\d+$/, ''), name.replace(/chn?\d+$/, '')];
+  return ENTRIES.filter((entry) => forms.some((form) => entry.name.test(form)));
+});
 
 const DEPTH_SUFFIX = /[_ ]?(\d{1,3}) ?(cm|in)$/i;
 const UNIT_SUFFIX = new RegExp(`_(${Object.keys(UNIT_SUFFIXES).join('|')})$`, 'i');
@@ -76,11 +72,17 @@ function suitsValue({ usual, whole, quantity, unit }: Entry, value: number | und
   );
 }
 
+/** Digits number a sensor where the entry allows any, as in `temp2f`. Those of `pm25` are part of its name. */
+function sensorNumber(name: string, entry: Entry): string | undefined {
+  const areDigitsFixed = entry.name.test(name) && !entry.name.test(name.replace(/\d+/, '7'));
+  return areDigitsFixed ? undefined : /\D(\d\d?)\D*$/.exec(name)?.[1];
+}
+
 interface Match extends FieldDescription {
   entry?: Entry;
 }
 
-function describeField(field: ArrivingField, entries: Entry[], makersFormat: boolean): Match {
+function describeField(field: ArrivingField, marks: Set<RegExp>, makersFormat: boolean): Match {
   const { key, value, sentAs, about } = field;
   const { stem, depth_cm, unit: suffixUnit } = splitKey(key);
   const stated = field.unit ?? suffixUnit;
@@ -103,27 +105,22 @@ function describeField(field: ArrivingField, entries: Entry[], makersFormat: boo
   if (SETTINGS.test(key) || PM1.test(key)) return plain;
 
   function fits(entry: Entry): boolean {
+    if (entry.mark && !marks.has(entry.mark)) return false;
     if (sentAs) return entry.kind === 'state';
     if (stated) return !entry.quantity || findUnit(QUANTITIES[entry.quantity].dimension, stated) !== undefined;
     return (makersFormat || !entry.common) && suitsValue(entry, value);
   }
   for (const name of namesOf(stem)) {
-    const unnumbered = name.replace(/(chn?)?\d+$/, '');
-    const isNamed = (entry: Entry): boolean =>
-      [name, name.replace(/\d+$/, ''), unnumbered].some((form) => entry.name.test(form));
-    const entry = entries.find((candidate) => isNamed(candidate) && fits(candidate));
+    const entry = entriesOfName(name).find(fits);
     if (!entry) continue;
     const unit = stated ?? entry.unit;
     if (unit === null) return plain;
     const base = entry.quantity ? described(entry.quantity) : plain;
     const label = entry.label ?? base.label;
-    // The digits of `pm25` are part of its name, and those of `temp2f` number a sensor.
-    const number =
-      entry.name.test(name.replace(/\d+/, '7')) || !entry.name.test(name) ? /\d+(?=\D*$)/.exec(name)?.[0] : undefined;
-    const place = depth_cm === undefined ? number : `at ${depth_cm} cm`;
+    const place = depth_cm === undefined ? sensorNumber(name, entry) : `at ${depth_cm} cm`;
     return {
       ...base,
-      label: label !== key && place && (depth_cm !== undefined || place.length <= 2) ? `${label} ${place}` : label,
+      label: label !== key && place ? `${label} ${place}` : label,
       unit,
       kind: entry.kind ?? base.kind,
       depth_cm,
@@ -148,31 +145,20 @@ function placeTemperatures(matches: Match[]): void {
   }
 }
 
-/** A field that repeats another is stored, but has no quantity, so that nothing counts it twice. */
-export function asRepeat<Field extends FieldDescription>(field: Field): Field {
-  const hasOwnLabel = !field.quantity || field.label !== QUANTITIES[field.quantity].label;
-  return { ...field, label: hasOwnLabel ? field.label : field.key, quantity: null, kind: 'gauge' };
-}
-
 /** Describes the fields of one message or file, which must have distinct keys, from the table of known fields. */
 export function describeFields(
   fields: ArrivingField[],
   { makersFormat = false, otherNames = [] }: MessageContext,
 ): FieldDescription[] {
   const names = [...fields.map(({ key }) => key), ...otherNames].flatMap(namesOf);
-  const marks = new Set(
-    [...new Set(ENTRIES.map(({ mark }) => mark))].filter((mark) => !mark || names.some((name) => mark.test(name))),
-  );
-  const entries = ENTRIES.filter(({ mark }) => marks.has(mark));
-  const matches = fields.map((field) => describeField(field, entries, makersFormat));
+  const marks = new Set(names.flatMap(marksOfName));
+  const matches = fields.map((field) => describeField(field, marks, makersFormat));
   placeTemperatures(matches);
 
   // A field with an interval of its own comes too seldom to stand in for another.
   const formatsOwn = new Set(fields.map(({ about }) => !about?.expected_interval_s && about?.quantity).filter(Boolean));
-  const rainEntry = entries.find((entry) =>
-    matches.some((match) => match.quantity === 'rain' && match.entry === entry),
-  );
-  const rain = matches.find((match) => match.entry === rainEntry);
+  const rains = matches.filter(({ quantity, entry }) => quantity === 'rain' && entry);
+  const rain = minBy(rains, ({ entry }) => ENTRIES.indexOf(entry as Entry));
   return matches.map((match) => {
     const { entry, ...description } = match;
     const repeats = entry && (formatsOwn.has(match.quantity) || (match.quantity === 'rain' && match !== rain));

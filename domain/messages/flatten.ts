@@ -1,5 +1,5 @@
 import { MAX_CHANNEL_KEY_LENGTH } from '../devices/schemas';
-import { foldName, IDENTIFIER_NAME, IDENTIFIERS_BY_MARK, SECRET_NAME, TIME_NAME } from './names';
+import { IDENTIFIERS_BY_MARK, roleOfName } from './names';
 
 /** One value of a JSON message, with what the fields around it say of it. */
 export interface Field {
@@ -29,10 +29,11 @@ interface Place extends Pick<Field, 'key' | 'path' | 'times' | 'isDatedEntry'> {
 }
 
 const MAX_LEVELS = 8;
+const MAX_TIME_FIELDS = 4;
 /** Room for 10,000 readings, each with a name, a time and a unit beside it. */
 export const MAX_FIELDS = 50_000;
 
-const VALUE_FIELDS = ['value', 'Value', 'measurementValue', 'reading'];
+const VALUE_FIELDS = ['value', 'Value', 'reading'];
 const UNIT_FIELDS = ['unit', 'Unit', 'units', 'uom'];
 const NAME_FIELDS = ['variable', 'name', 'Name', 'parameter', 'measurement', 'sensor', 'label'];
 /** These name an entry that holds one value. In a dated record they would name the record. */
@@ -51,7 +52,10 @@ const isLeaf = (node: unknown): boolean => typeof node !== 'object' || node === 
 const join = (prefix: string, name: string | number): string => (prefix ? `${prefix}.${name}` : `${name}`);
 
 function textField(node: JsonObject, names: string[]): string | undefined {
-  return names.find((name) => typeof node[name] === 'string' && node[name] !== '');
+  return names.find((name) => {
+    const text = node[name];
+    return typeof text === 'string' && text !== '' && text.length <= MAX_CHANNEL_KEY_LENGTH;
+  });
 }
 
 /** A weather console's time is in UTC without saying so, and may lack leading zeros: `2016-1-4 21:2:35`. */
@@ -67,7 +71,6 @@ function senseCapKey({ type, measurementId: id }: JsonObject): string {
 
 /** The key of an object, and the fields that gave it. A list's entries are known by name, since their order varies. */
 function keyOf(node: JsonObject, { key, list }: Place, holdsValue: boolean, isDated: boolean): [string, ...string[]] {
-  if ('measurementValue' in node) return [senseCapKey(node), ...Object.keys(node)];
   if (!list) return [key];
   const name = textField(node, NAME_FIELDS) ?? (holdsValue || !isDated ? textField(node, KIND_FIELDS) : undefined);
   const number = NUMBER_FIELDS.find((field) => typeof node[field] === 'number' && (field !== 'index' || !isDated));
@@ -77,6 +80,17 @@ function keyOf(node: JsonObject, { key, list }: Place, holdsValue: boolean, isDa
   }
   const stem = name ? join(list.holderKey, node[name] as string) : list.key;
   return [number ? `${stem}_${node[number] as number}` : stem, name ?? '', number ?? ''];
+}
+
+/** Notes an object's own times, which then date all that is inside it. Returns whether it has any. */
+function takeTimes(node: JsonObject, names: string[], place: Place): boolean {
+  const timeNames = names.filter((name) => roleOfName(name) === 'time' && isLeaf(node[name]));
+  if (timeNames.length === 0) return false;
+  place.times = timeNames
+    .slice(0, MAX_TIME_FIELDS)
+    .map((name) => (name === 'dateutc' ? consoleTime(node[name]) : node[name]));
+  place.isDatedEntry ||= place.list !== undefined;
+  return true;
 }
 
 /** Every value in a JSON message. It stops once there are more than `MAX_FIELDS`. */
@@ -106,6 +120,7 @@ export function flatten(body: unknown): Field[] {
     else if (place.level === MAX_LEVELS || place.path.length > MAX_CHANNEL_KEY_LENGTH)
       add(place, null, undefined, 'nested');
     else if (Array.isArray(node)) visitList(node, place);
+    else if ('measurementValue' in (node as JsonObject)) visitSenseCap(node as JsonObject, place);
     else visitObject(node as JsonObject, place);
   }
 
@@ -115,38 +130,30 @@ export function flatten(body: unknown): Field[] {
       visit(entries[index], inside(place, index, list));
   }
 
+  function visitSenseCap(node: JsonObject, place: Place): void {
+    takeTimes(node, 'timestamp' in node ? ['timestamp'] : [], place);
+    add({ ...inside(place, 'measurementValue'), key: senseCapKey(node) }, node.measurementValue);
+  }
+
   function visitObject(node: JsonObject, place: Place): void {
     const names = Object.keys(node).slice(0, MAX_FIELDS + 1);
-    const folded = names.map(foldName);
-    const isTime = names.map((name, index) => isLeaf(node[name]) && TIME_NAME.test(folded[index]));
-    const times = names
-      .filter((_name, index) => isTime[index])
-      .map((name) => (name === 'dateutc' ? consoleTime(node[name]) : node[name]));
-    const valueField = place.level > 0 ? VALUE_FIELDS.find((name) => name in node) : undefined;
+    const isDated = takeTimes(node, names, place);
+    const valueField = names.find((name) => VALUE_FIELDS.includes(name) && isLeaf(node[name]));
     const unitField = valueField && textField(node, UNIT_FIELDS);
-    const holdsValue = valueField !== undefined && (isLeaf(node[valueField]) || valueField === 'measurementValue');
-    const [key, ...namingFields] = keyOf(node, place, holdsValue, times.length > 0);
-    const makersIdentifiers = IDENTIFIERS_BY_MARK.flatMap(([mark, identifiers]) => (mark in node ? identifiers : []));
+    const [key, ...namingFields] = keyOf(node, place, valueField !== undefined, isDated);
+    const makers = IDENTIFIERS_BY_MARK.filter(([mark]) => names.includes(mark));
 
     place.key = key;
-    if ('TempUnit' in node || 'PressureUnit' in node) place.units = node;
-    if (times.length > 0) {
-      place.times = times;
-      place.isDatedEntry ||= place.list !== undefined;
-    }
-    for (let index = 0; index < names.length && fields.length <= MAX_FIELDS; index++) {
-      const name = names[index];
+    if (names.includes('TempUnit') || names.includes('PressureUnit')) place.units = node;
+    for (const name of names) {
+      if (fields.length > MAX_FIELDS) return;
+      if (namingFields.includes(name) || name === unitField || name === 'displayName') continue;
       const child = node[name];
       const childPlace = inside(place, name);
-      const isPlain = isLeaf(child) || (Array.isArray(child) && child.every(isLeaf));
-      const identifies =
-        IDENTIFIER_NAME.test(folded[index]) || SECRET_NAME.test(folded[index]) || makersIdentifiers.includes(name);
-      if (holdsValue && name === valueField)
-        add({ ...childPlace, key: key || name }, child, unitField && node[unitField]);
-      else if (namingFields.includes(name) || name === unitField || name === 'displayName') continue;
-      else if (isTime[index]) add(childPlace, child, undefined, 'time');
-      else if (identifies && isPlain) add(childPlace, child, undefined, 'identifier');
-      else if (isLeaf(child)) add(childPlace, child, place.units?.[TASMOTA_UNIT_FIELDS.get(name) ?? '']);
+      const role = makers.some(([, identifiers]) => identifiers.includes(name)) ? 'identifier' : roleOfName(name);
+      if (name === valueField) add({ ...childPlace, key: key || name }, child, unitField && node[unitField]);
+      else if (isLeaf(child)) add(childPlace, child, place.units?.[TASMOTA_UNIT_FIELDS.get(name) ?? ''], role);
+      else if (role && Array.isArray(child) && child.every(isLeaf)) add(childPlace, child, undefined, 'identifier');
       else visit(child, childPlace);
     }
   }

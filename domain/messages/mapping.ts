@@ -34,6 +34,11 @@ export function readingsFor(channels: ChannelSpec[], { readings, onRequest }: De
   return routed.concat(onRequest.filter(({ key }) => byKey.has(key)));
 }
 
+/** A word such as "fault" must not be stored there as 1. A plain channel made by hand may be meant for a state. */
+function holdsNumbers({ kind, unit, from_device }: ChannelSpec): boolean {
+  return kind !== 'state' && (unit !== '' || from_device === true);
+}
+
 /** Gives each reading its channel and its time. `newestTimes` are those of the channels' newest readings, by slot. */
 export function mapToChannels(
   channels: ChannelSpec[],
@@ -57,7 +62,7 @@ export function mapToChannels(
     const channel = byKey.get(key);
     if (!channel)
       rejected.push({ index, channel: key, reason: `the device already has its limit of ${MAX_CHANNELS} channels` });
-    else if (reading.sentAs === 'word' && channel.unit)
+    else if (reading.sentAs === 'word' && holdsNumbers(channel))
       rejected.push({ index, channel: key, reason: 'value is a word, not a number' });
     else
       mapped.push({

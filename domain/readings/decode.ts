@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { MAX_CHANNEL_KEY_LENGTH } from '../devices/schemas';
 import type { IgnoredField } from '../messages/calls';
-import type { ArrivingField } from '../messages/describe';
+import type { ArrivingField } from '../messages/description';
 import { FUTURE_ALLOWANCE } from '../monitor/readings';
 import { SECOND } from '../time';
 import { MAX_READINGS_IN_A_MESSAGE, type Rejection } from './calls';
