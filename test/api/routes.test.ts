@@ -18,6 +18,8 @@ const WITHOUT_A_ROLE = {
     'POST /auth/magic-link',
     'POST /auth/magic-link/redeem',
     'POST /invites/preview',
+    'POST /ingest/k/:key',
+    'GET /weatherstation/updateweatherstation.php',
     'GET /a/:token',
     'POST /a/:token',
   ],
