@@ -1,6 +1,7 @@
 import { countBy, range } from 'es-toolkit';
 
 import { csvFile } from '@/domain/csv';
+import { MAX_TAGS } from '@/domain/devices/schemas';
 import { snapshotSchema, unpackSnapshot } from '@/domain/live/snapshot';
 import { MINUTE } from '@/domain/time';
 
@@ -91,4 +92,34 @@ test('a rule that was cut short on its way reaches the other members after a res
   database = server.services.database;
   await server.advance(MINUTE);
   expect(await severitiesOf(rule)).toEqual({ warning: DEVICES });
+});
+
+const devicesTagged = async (tag) =>
+  (await database.read.selectFrom('devices').select('id').where('tags', 'like', `%"${tag}"%`).execute()).length;
+
+test('a bulk edit that does not suit its last device changes none', async () => {
+  const ids = keys.map(({ id }) => id).sort();
+  await admin.patch(`/devices/${ids.at(-1)}`, { tags: range(MAX_TAGS).map(String) });
+  expect((await admin.send('POST', '/devices/bulk', { ids, add_tags: ['north'] })).status).toBe(400);
+  expect(await devicesTagged('north')).toBe(0);
+});
+
+test('a bulk edit of many slices is done when it answers, and is one entry of activity', async () => {
+  const site = await admin.post('/sites', { name: 'Depot', lat: -35, lon: 139 });
+  const ids = keys.slice(0, 300).map(({ id }) => id);
+  await admin.post('/devices/bulk', { ids, site_id: site.id, add_tags: ['spare'] });
+  expect(await devicesTagged('spare')).toBe(300);
+  const { items } = await admin.get(`/sites/${site.id}/activity`);
+  expect(items.map(({ text }) => text).filter((text) => text.includes('moved'))).toEqual([
+    expect.stringContaining('moved 300 devices here'),
+  ]);
+});
+
+test('the same large file sent twice at once makes each device once', async () => {
+  const file = csvFile(
+    ['Name', 'Serial', 'Site'],
+    range(200).map((row) => [`Valve ${row}`, `V${row}`, 'Farm 1']),
+  );
+  const answers = await Promise.all([1, 2].map(() => admin.post('/imports/devices', file)));
+  expect(answers.map(({ created }) => created).sort()).toEqual([0, 200]);
 });
