@@ -1,5 +1,6 @@
 import { chunk, uniq } from 'es-toolkit';
 
+import { DEVICES_READ_AT_ONCE } from '@/api/fleet/select';
 import { requireOwned } from '@/api/fleet/store';
 import { addToGroups, checkHandPicked, removeFromGroups } from '@/api/groups/members';
 import { syncGroupRules } from '@/api/groups/sync';
@@ -20,7 +21,6 @@ import { ActionTally } from './activity';
 import { applyEdits, checkEdits, type Change } from './edit';
 
 const MOST_MEMBERSHIPS_IN_A_CALL = 5 * MAX_IDS_IN_A_CALL;
-const DEVICES_CHECKED_AT_ONCE = 1000;
 
 export async function regroup(tx: Tx, scope: Scope, ids: string[], changes: BulkChanges): Promise<void> {
   const { add_group_ids: joined = [], remove_group_ids: left = [] } = changes;
@@ -60,7 +60,7 @@ const newKeysStep = defineTask({
 /** Checks a change against every device, and counts what it will do. */
 export async function checkBulkEdit(db: Db, scope: Scope, ids: string[], change: Change): Promise<ActionTally> {
   const tally = new ActionTally();
-  for (const part of chunk(ids, DEVICES_CHECKED_AT_ONCE)) tally.add(await checkEdits(db, scope, part, change));
+  for (const part of chunk(ids, DEVICES_READ_AT_ONCE)) tally.add(await checkEdits(db, scope, part, change));
   return tally;
 }
 

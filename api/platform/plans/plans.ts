@@ -40,7 +40,7 @@ async function storePlan(write: Write, queue: string, plan: EncodedPlan): Promis
   if (plan.isTiny) {
     const steps = Array.from(plan.steps, decodeStep);
     return async (tx) => {
-      for (const { task, items, context } of steps) if (items.length > 0) await task.apply(tx, items, context);
+      for (const { task, items, context } of steps) await task.apply(tx, items, context);
     };
   }
   const id = randomUUID();
