@@ -15,7 +15,6 @@ import { changedCells, externalIdFor, isEmptied, nameFor, type Cells } from '@/d
 import type { Entry } from '@/domain/imports/entries';
 import { refusedIdChanges } from '@/domain/imports/externalIds';
 import type { Field } from '@/domain/imports/fields';
-import { placeEvidence } from '@/domain/imports/match';
 import { markedChannel, withRowMarks } from '@/domain/imports/marks';
 import { matchEntries } from '@/domain/imports/questions';
 import { countOf, formatInterval } from '@/domain/measures/format';
@@ -129,13 +128,13 @@ export async function deviceRows(
       ...file,
       things: existing,
       ofEntry: (entry, index) => ({
-        ...placeEvidence(entry.position),
+        position: entry.position,
         site: homes[index]?.id,
         siteIsGuess: sites.isGuessed(entry),
         template: templates.named(entry.template)?.id,
       }),
       ofThing: (device) => ({
-        ...placeEvidence(positionOf(device)),
+        position: positionOf(device),
         site: device.site_id,
         template: device.template_id ?? undefined,
       }),

@@ -12,7 +12,7 @@ import { keepUsable } from '@/domain/imports/cells';
 import { changedCells, externalIdFor, isEmptied, nameFor, type Cells } from '@/domain/imports/changes';
 import type { Entry } from '@/domain/imports/entries';
 import type { Field } from '@/domain/imports/fields';
-import { placeEvidence, type Evidence } from '@/domain/imports/match';
+import type { Evidence } from '@/domain/imports/match';
 import { matchEntries } from '@/domain/imports/questions';
 import { formatPosition } from '@/domain/sites/coordinates';
 import { completeSite, type OwnSite } from '@/domain/sites/defaults';
@@ -30,7 +30,7 @@ const timeZonesStep = defineTask({
 
 /** Sites are matched as if they all stood on one site, which only nearness bears out. */
 function evidenceAt({ lat, lon }: Position): Evidence {
-  return { ...placeEvidence({ lat, lon }), site: '', siteIsGuess: true };
+  return { position: { lat, lon }, site: '', siteIsGuess: true };
 }
 
 function cellsOf(site: OwnSite, projects: NamedList): Cells {

@@ -1,12 +1,11 @@
-import { countBy, uniq } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 
 import { foldExternalId } from '../devices/externalId';
 import type { Position } from '../devices/view';
+import { CLUES, type Clue } from './calls';
 import { nameKey } from './cells';
 import { Pairing, type Conditions } from './pairing';
 import { areNear, mostlyOverlap, type Extent } from './places';
-
-const MOST_CANDIDATES = 20;
 
 /** What a row and an existing thing are recognised by. What is not known is undefined. */
 export interface Evidence {
@@ -19,17 +18,17 @@ export interface Evidence {
   site?: string;
   /** The row names no site, so this one is from the file's name or the row's position. */
   siteIsGuess?: boolean;
-  /** Equal for the same position or the same outline. */
+  /** Equal for the same outline. That of a point is worked out from its position. */
   place?: string;
   position?: Position;
   extent?: Extent;
   template?: string;
 }
 
-/** Indexes of things: the one that a row updates, or those that it might. With neither, the row is new. */
+/** The index of the thing that a row updates, or those that it might, with what they share. With neither, it is new. */
 export interface Match {
   thing?: number;
-  candidates?: number[];
+  candidates?: { thing: number; shares: Clue[] }[];
 }
 
 type Item = Evidence & { index: number; spelling?: string };
@@ -40,21 +39,23 @@ export function positionKey({ lat, lon }: Position): string {
   return `${Math.round(lat * 1e5)} ${Math.round(lon * 1e5)}`;
 }
 
-export function placeEvidence(position: Position | undefined): Evidence {
-  return { position, place: position && positionKey(position) };
-}
-
 /** A spreadsheet turns 0041 into 41. */
 export function withoutLeadingZeros(id: string): string {
   return id.replace(/^0+(?=\d+$)/, '');
 }
 
 function itemOf(evidence: Evidence, index: number): Item {
-  const { externalId, number, name } = evidence;
+  const { id, externalId, number, name, site, siteIsGuess, place, position, extent, template } = evidence;
   const spelling = externalId && foldExternalId(externalId);
   return {
-    ...evidence,
     index,
+    id,
+    site,
+    siteIsGuess,
+    position,
+    extent,
+    template,
+    place: place ?? (position && positionKey(position)),
     spelling,
     externalId: spelling && withoutLeadingZeros(spelling),
     number: number && withoutLeadingZeros(foldExternalId(number)),
@@ -99,8 +100,8 @@ export function matchRows(rowEvidence: Evidence[], thingEvidence: Evidence[]): M
   const pair = (fields: Fields, conditions?: Conditions<Item>): void => pairing.pair(fields, conditions);
   const pairWithoutIds = (fields: Fields, conditions: Conditions<Item> = {}): void =>
     unlessIdsDiffer(conditions).forEach((narrowed) => pair(fields, narrowed));
-  function doubt(row: Item, ...candidates: Item[][]): void {
-    doubts.set(row, uniq(candidates.flatMap((alike) => alike.slice(0, MOST_CANDIDATES))));
+  function doubt(row: Item, candidates: Item[]): void {
+    doubts.set(row, candidates);
     pairing.setAside(row);
   }
   const ask = (fields: Fields, conditions?: Conditions<Item>): void =>
@@ -116,7 +117,7 @@ export function matchRows(rowEvidence: Evidence[], thingEvidence: Evidence[]): M
     pairing.candidates(fields).forEach((candidates, row) => {
       const rivals = rivalsOf.get(row);
       const agree = candidates.some((thing) => rivalFields.every((field) => thing[field] === row[field]));
-      if (rivals && !agree) doubt(row, candidates, rivals);
+      if (rivals && !agree) doubt(row, [...candidates, ...rivals]);
     });
   }
   /** The share of a thing's site that the file is known to list by now. */
@@ -193,12 +194,20 @@ export function matchRows(rowEvidence: Evidence[], thingEvidence: Evidence[]): M
   return matchesOf(rows, pairing.pairs, doubts);
 }
 
+function sharedClues(row: Item, thing: Item): Clue[] {
+  const fields = { id: row.id ? 'id' : 'externalId', name: 'name', position: 'place' } as const;
+  return CLUES.filter((clue) => row[fields[clue]] !== undefined && row[fields[clue]] === thing[fields[clue]]);
+}
+
 /** A thing that one row is in doubt about is not given to another without asking. */
 function matchesOf(rows: Item[], pairs: Map<Item, Item>, doubts: Map<Item, Item[]>): Match[] {
   const disputed = new Set([...doubts.values()].flat());
   return rows.map((row) => {
     const thing = pairs.get(row);
-    if (!thing) return { candidates: doubts.get(row)?.map(({ index }) => index) };
-    return disputed.has(thing) ? { candidates: [thing.index] } : { thing: thing.index };
+    if (thing && !disputed.has(thing)) return { thing: thing.index };
+    const candidates = thing ? [thing] : doubts.get(row);
+    return {
+      candidates: candidates?.map((candidate) => ({ thing: candidate.index, shares: sharedClues(row, candidate) })),
+    };
   });
 }

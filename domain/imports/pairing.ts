@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 
 /** A row tries this many things that are alike, so that a fleet of namesakes costs no more than its length. */
 const MOST_TRIED = 200;
+const MOST_CANDIDATES = 20;
 
 export interface Conditions<Item> {
   row?(row: Item): boolean;
@@ -69,7 +70,11 @@ export class Pairing<Item extends object> {
     for (const { rows, things } of this.alike(fields, conditions)) {
       const tried = things.slice(-MOST_TRIED).reverse();
       for (const row of rows) {
-        const fitting = conditions.both ? tried.filter((thing) => conditions.both?.(row, thing)) : tried;
+        const fitting: Item[] = [];
+        for (const thing of tried) {
+          if (conditions.both?.(row, thing) !== false) fitting.push(thing);
+          if (fitting.length === MOST_CANDIDATES) break;
+        }
         if (fitting.length > 0) found.set(row, fitting);
       }
     }

@@ -1,9 +1,8 @@
-import { foldExternalId } from '../devices/externalId';
 import { listOf } from '../names';
 import type { Clue, ImportOptions, Question } from './calls';
-import { nameKey, quoted, RowFault } from './cells';
+import { quoted, RowFault } from './cells';
 import type { Entry } from './entries';
-import { matchRows, withoutLeadingZeros, type Evidence } from './match';
+import { matchRows, type Evidence } from './match';
 
 /** Past this, the preview offers only one answer for all the rest. */
 const MOST_QUESTIONS = 500;
@@ -32,14 +31,6 @@ interface Sides<T> {
   siteNameOf?(thing: T): string | undefined;
 }
 
-function sharedClues(row: Evidence, thing: Evidence): Clue[] {
-  const same = (field: 'id' | 'externalId' | 'name' | 'place', keyOf = (value: string) => value): boolean =>
-    row[field] !== undefined && thing[field] !== undefined && keyOf(row[field]) === keyOf(thing[field]);
-  const sameId = row.id ? same('id') : same('externalId', (id) => withoutLeadingZeros(foldExternalId(id)));
-  const clues = [sameId && 'id', same('name', nameKey) && 'name', same('place') && 'position'] as const;
-  return clues.filter((clue) => clue !== false);
-}
-
 function reasonFor(candidates: Question['candidates']): string {
   const [first] = candidates;
   const named = ({ name, site }: typeof first): string => quoted(name) + (site ? ` at ${site}` : '');
@@ -58,12 +49,17 @@ export function matchEntries<T extends Thing>(
     const { lapwing_id: id, external_id: externalId, name, unnamed, shape } = entry;
     // A boundary that has only its place in the file was named after that.
     const number = externalId ?? (shape && unnamed ? name : undefined);
-    const ids = idsAreLocal || !externalId ? { number } : { externalId };
-    return { id, name: unnamed ? undefined : name, ...ids, ...ofEntry(entry, index) };
+    const isWeak = idsAreLocal || !externalId;
+    return Object.assign(ofEntry(entry, index), {
+      id,
+      name: unnamed ? undefined : name,
+      externalId: isWeak ? undefined : externalId,
+      number: isWeak ? number : undefined,
+    });
   });
   const existing = things.map((thing): Evidence => {
     const { id, name, external_id: externalId } = thing;
-    return { id, name, externalId: externalId ?? undefined, number: externalId ?? name, ...ofThing(thing) };
+    return Object.assign(ofThing(thing), { id, name, externalId: externalId ?? undefined, number: externalId ?? name });
   });
   const matches = matchRows(rows, existing);
 
@@ -75,18 +71,19 @@ export function matchEntries<T extends Thing>(
   matches.forEach((match, index) => {
     if (!match.candidates) return;
     const { row, name, site, external_id: externalId = null, position } = entries[index];
-    const candidates = match.candidates.map((candidate) => ({
-      id: things[candidate].id,
-      name: things[candidate].name,
-      external_id: things[candidate].external_id,
-      site: siteNameOf?.(things[candidate]),
-      ...existing[candidate].position,
-      shares: sharedClues(rows[index], existing[candidate]),
+    const candidates = match.candidates.map(({ thing, shares }) => ({
+      id: things[thing].id,
+      name: things[thing].name,
+      external_id: things[thing].external_id,
+      site: siteNameOf?.(things[thing]),
+      lat: existing[thing].position?.lat,
+      lon: existing[thing].position?.lon,
+      shares,
     }));
     const sharing = candidates.filter(({ id, shares }) => shares.includes(goBy as Clue) && !chosenByHand.has(id));
     const byRule = goBy === 'new' ? goBy : sharing.length === 1 ? sharing[0].id : undefined;
     const answer = (answers[row] as string | undefined) ?? byRule;
-    const chosen = match.candidates.find((candidate) => things[candidate].id === answer);
+    const chosen = match.candidates.find(({ thing }) => things[thing].id === answer)?.thing;
     const isAnswered = chosen !== undefined || answer === 'new' || answer === 'skip';
     const reason = reasonFor(candidates);
 
