@@ -15,6 +15,8 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // Lets a critical alert through a Focus, such as Sleep.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Lapwing connects to your own server when it is on this network.',
       // The server's address is the user's to choose, and on a farm's own network it often has no certificate.
@@ -46,6 +48,7 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/images/notification.png', color: '#a16207', defaultChannel: 'alerts' }],
     './scripts/withoutCloudBackup',

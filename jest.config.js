@@ -9,7 +9,7 @@ module.exports = {
   projects: [
     {
       displayName: 'server',
-      testMatch: ['<rootDir>/test/{api,chaos,domain,map,samples,system}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{api,chaos,domain,map,samples,senders,system}/**/*.test.ts'],
       transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`node_modules/(?!(${esOnlyPackages}))`],
       moduleNameMapper,

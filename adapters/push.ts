@@ -3,9 +3,6 @@ import { Platform } from 'react-native';
 
 import type { PushPermission, PushService } from '@/store/pushService';
 
-/** A sender names this as the `channelId` of its messages to Android phones. */
-const ANDROID_CHANNEL = 'alerts';
-
 // Without a handler, a notification that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -20,12 +17,23 @@ function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermis
   return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Android 13 shows its prompt only once a channel exists, and older versions grant the permission unasked. */
-async function createChannel(): Promise<void> {
+/**
+ * A sender names one of these as its message's `channelId`. Android 13 shows its prompt only once a channel exists, and
+ * older versions grant the permission unasked.
+ */
+async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
+  await Notifications.setNotificationChannelAsync('alerts', {
     name: 'Alerts',
     importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync('critical', {
+    name: 'Critical alerts',
+    description: 'Sounds at the volume of alarms. Let it override Do Not Disturb.',
+    importance: Notifications.AndroidImportance.MAX,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+    enableVibrate: true,
+    vibrationPattern: [0, 800, 300, 800, 300, 800],
   });
 }
 
@@ -33,13 +41,13 @@ export const pushService: PushService = {
   getPermission: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
-    await createChannel();
+    await createChannels();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
   /** The phone's own APNs or FCM token. The prefix tells the sender which of the two it is. */
   async getToken() {
-    await createChannel();
+    await createChannels();
     const { type, data } = await Notifications.getDevicePushTokenAsync();
     return `${type}:${String(data)}`;
   },

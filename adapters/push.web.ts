@@ -21,9 +21,15 @@ export const pushService: PushService = {
   },
 
   /** Phone browsers show notifications only through a service worker. The tag makes two open tabs show one. */
-  async show({ id, title, text, link }) {
+  async show({ id, title, text, link, severity }) {
     if (!supported || Notification.permission !== 'granted') return;
     const worker = await navigator.serviceWorker.getRegistration();
-    if (worker?.active) await worker.showNotification(title, { body: text, tag: id, data: { link } });
+    if (worker?.active)
+      await worker.showNotification(title, {
+        body: text,
+        tag: id,
+        data: { link },
+        requireInteraction: severity === 'critical',
+      });
   },
 };

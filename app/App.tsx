@@ -18,6 +18,7 @@ import { selectOwner } from '@/store/selectors';
 import { startSync } from '@/store/sync';
 
 import { AlertWatcher } from './alerts/AlertWatcher';
+import { NightWatch } from './alerts/nightWatch/NightWatch';
 import { ConnectivityBanner } from './navigation/ConnectivityBanner';
 import { Navigation } from './navigation/Navigation';
 import { QueueBanner } from './navigation/QueueBanner';
@@ -46,6 +47,7 @@ function Shell(): ReactNode {
             <Toasts />
           </Column>
           {owner && <AlertWatcher key={owner.orgId} />}
+          <NightWatch />
         </SafeAreaView>
       </SafeAreaProvider>
     </ThemeContext>

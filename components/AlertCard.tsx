@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { tint } from '@/constants/theme';
 import { describeAlert, watchedChannel } from '@/domain/alerts/describe';
 import { SEVERITY_TONES, type Alert } from '@/domain/alerts/schemas';
-import { describeResponse } from '@/domain/alerts/standing';
+import { describeNotified, describeResponse, startOf } from '@/domain/alerts/standing';
 import { formatClock } from '@/domain/clockText';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { MINUTE } from '@/domain/time';
@@ -71,6 +71,8 @@ export const AlertCard = memo(function AlertCard({
   const channel = watchedChannel(device, alert.channel_id);
   const problem = describeAlert(alert, channel, useUnits());
   const response = describeResponse(alert, now);
+  const notified = describeNotified(alert, now);
+  const notifiedTone = alert.notified?.all_failed ? 'warning' : 'muted';
   const isOpen = alert.state !== 'resolved';
   const tone = isOpen ? SEVERITY_TONES[alert.severity] : 'offline';
 
@@ -93,7 +95,7 @@ export const AlertCard = memo(function AlertCard({
         </Text>
       )}
       <Text variant="small">
-        {`${problem} ${isOpen ? 'since' : 'at'} ${formatClock(alert.opened_at, now)}`}
+        {`${problem} ${isOpen ? 'since' : 'at'} ${formatClock(startOf(alert), now)}`}
         {isOpen && device && channel && <ValueNow device={device} channel={channel} unless={alert.value} />}
       </Text>
       {!!response && (
@@ -101,6 +103,18 @@ export const AlertCard = memo(function AlertCard({
           <Icon name={pending ? 'timer-sand' : STATE_ICONS[alert.state]} size={16} colour={isOpen ? 'info' : 'ok'} />
           <Text variant="small" colour={isOpen ? 'info' : 'ok'} style={styles.fill}>
             {pending ? `${response} · pending` : response}
+          </Text>
+        </Row>
+      )}
+      {!!notified && (
+        <Row gap="xs">
+          <Icon
+            name={alert.notified?.all_failed ? 'bell-off-outline' : 'send-check-outline'}
+            size={16}
+            colour={notifiedTone}
+          />
+          <Text variant="small" colour={notifiedTone} style={styles.fill}>
+            {notified}
           </Text>
         </Row>
       )}

@@ -1,5 +1,6 @@
-import { acknowledgeAlert, resolveAlert, snoozeAlert } from '@/domain/alerts/calls';
+import { acknowledgeAlert, acknowledgeAlerts, resolveAlert, snoozeAlert } from '@/domain/alerts/calls';
 import type { Alert } from '@/domain/alerts/schemas';
+import { countOf } from '@/domain/measures/format';
 import { SECOND, toIso } from '@/domain/time';
 
 import { serverNow } from './clock';
@@ -11,20 +12,44 @@ function shownAs(verb: string, { id, name }: Alert, patch: Partial<Alert>): { la
   return { label: `${verb} ${name}`, edits: [{ kind: 'alerts', id, patch }] };
 }
 
+function ownName(): string | null {
+  return store.getState().session.me?.user.display_name ?? null;
+}
+
+function acknowledgement(): Partial<Alert> {
+  const ownId = store.getState().session.me?.user.id ?? null;
+  return { state: 'acknowledged', ack_by: ownId, ack_by_name: ownName(), snooze_until: null };
+}
+
 export async function acknowledge(alert: Alert): Promise<void> {
-  const { id = null, display_name: name = null } = store.getState().session.me?.user ?? {};
-  const patch = { state: 'acknowledged', ack_by: id, ack_by_name: name, snooze_until: null } as const;
-  await submit(acknowledgeAlert, { params: { id: alert.id }, body: {} }, shownAs('Acknowledge', alert, patch));
+  await submit(
+    acknowledgeAlert,
+    { params: { id: alert.id }, body: {} },
+    shownAs('Acknowledge', alert, acknowledgement()),
+  );
+}
+
+export async function acknowledgeAll(alerts: Alert[]): Promise<void> {
+  const ids = alerts.map(({ id }) => id);
+  const patch = acknowledgement();
+  const edits = ids.map((id): Edit => ({ kind: 'alerts', id, patch }));
+  await submit(acknowledgeAlerts, { body: { ids } }, { label: `Acknowledge ${countOf(ids.length, 'alert')}`, edits });
 }
 
 /** The write carries the end time, so that time spent in the queue does not lengthen the snooze. */
 export async function snooze(alert: Alert, seconds: number): Promise<void> {
   const until = toIso(serverNow() + seconds * SECOND);
-  const patch = { state: 'snoozed', snooze_until: until } as const;
+  const patch = { state: 'snoozed', snooze_until: until, responded_by_name: ownName() } as const;
   await submit(snoozeAlert, { params: { id: alert.id }, body: { until } }, shownAs('Snooze', alert, patch));
 }
 
 export async function resolve(alert: Alert, note: string): Promise<void> {
-  const patch = { state: 'resolved', resolved_at: toIso(serverNow()), snooze_until: null, note } as const;
+  const patch = {
+    state: 'resolved',
+    resolved_at: toIso(serverNow()),
+    snooze_until: null,
+    responded_by_name: ownName(),
+    note,
+  } as const;
   await submit(resolveAlert, { params: { id: alert.id }, body: { note } }, shownAs('Resolve', alert, patch));
 }

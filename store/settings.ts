@@ -6,6 +6,8 @@ import type { ThemeName } from '@/constants/theme';
 export interface LocalSettings {
   theme: ThemeName | 'system';
   lowData: boolean;
+  /** Night watch is open. After a restart it asks for its sound test again. */
+  nightWatch?: boolean;
 }
 
 const initialState: LocalSettings = { theme: 'system', lowData: false };

@@ -27,9 +27,10 @@ export async function ntfyTopicOf(database: Database, userId: string): Promise<A
 
 export const ntfyRoutes = [
   route(getNtfyTopic, async ({ session, services: { adapters, database } }) => {
-    if (!adapters.ntfy) return { url: null, subscribed: false };
+    const appPush = Boolean(adapters.push);
+    if (!adapters.ntfy) return { url: null, subscribed: false, app_push: appPush };
     const { topic, subscribed } = await ntfyTopicOf(database, session.user_id);
-    return { url: `${adapters.ntfy.url}/${topic}`, subscribed: subscribed === 1 };
+    return { url: `${adapters.ntfy.url}/${topic}`, subscribed: subscribed === 1, app_push: appPush };
   }),
 
   route(confirmNtfyTopic, ({ session, body, write }) =>

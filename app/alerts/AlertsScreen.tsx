@@ -7,6 +7,7 @@ import { OrgHeader } from '@/components/OrgHeader';
 import { AsOf, EstatePlaceholder } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
+import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { SPACE } from '@/constants/theme';
@@ -16,7 +17,10 @@ import { withThousands } from '@/domain/measures/format';
 import { useEstate } from '@/hooks/useEstate';
 import { useIsLive } from '@/hooks/useSession';
 
+import { AcknowledgeSeveral } from './AcknowledgeSeveral';
 import { AlertList } from './AlertList';
+import { NightWatchButton } from './nightWatch/NightWatchButton';
+import { PushOffNotice } from './PushOffNotice';
 import { ResolvedAlerts } from './ResolvedAlerts';
 import { SeverityCounts } from './SeverityCounts';
 
@@ -67,10 +71,17 @@ export function AlertsScreen(): ReactNode {
     );
   }
 
+  const footer = (
+    <Row wrap>
+      <NightWatchButton />
+      <AcknowledgeSeveral alerts={shown} />
+    </Row>
+  );
   return (
-    <Screen title="Alerts" header={<OrgHeader />} holdsList>
+    <Screen title="Alerts" header={<OrgHeader />} holdsList footer={footer}>
       {estate.loaded ? (
         <AlertDialogHost>
+          <PushOffNotice />
           <SeverityCounts alerts={open} selected={severity} onSelect={setSeverity} />
           <ScrollView
             horizontal

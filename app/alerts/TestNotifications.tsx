@@ -14,24 +14,45 @@ import { askForPush, PUSH_DENIED, pushService } from '@/store/push';
 import type { PushPermission } from '@/store/pushService';
 import { request } from '@/store/request';
 
+interface TestResult {
+  tone: Tone;
+  text: string;
+}
+
+/** A browser shows push messages by itself while the app is open, whatever the server can send. */
+async function showTestInBrowser(): Promise<boolean> {
+  const service = pushService();
+  if (!service?.show || (await service.getPermission()) !== 'granted') return false;
+  await service.show({ ...TEST_WORDING, id: newId(), link: '/app/alerts' });
+  return true;
+}
+
+async function sendTest(way: Sender): Promise<TestResult> {
+  const { status, reason } = await request(sendTestNotification, { body: { way } });
+  const shownHere = way === 'push' && (await showTestInBrowser());
+  if (status === 'sent') return { tone: 'ok', text: `${WAY_INFO[way].label} test sent.` };
+  const outcome = shownHere
+    ? 'This browser shows alerts while Lapwing is open in it, but no phone was reached.'
+    : 'The test was not sent.';
+  return { tone: status === 'failed' ? 'alarm' : 'warning', text: `${outcome} ${reason}.` };
+}
+
+export function useTestMessage(): { send(way: Sender): Promise<void>; busy: boolean; result: TestResult | undefined } {
+  const [result, setResult] = useState<TestResult>();
+  const [send, busy] = useAction(async (way: Sender) => {
+    setResult(undefined);
+    setResult(await sendTest(way));
+  });
+  return { send, busy, result };
+}
+
 /** The part of Settings that proves alerts will arrive. */
 export function TestNotifications(): ReactNode {
   const [permission, setPermission] = useState<PushPermission>();
   const [choosing, setChoosing] = useState(false);
-  const [result, setResult] = useState<{ tone: Tone; text: string }>();
+  const { send, busy, result } = useTestMessage();
   useEffect(() => void pushService()?.getPermission().then(setPermission), []);
-
   const [allow] = useAction(async () => setPermission(await askForPush()));
-  const [test, busy] = useAction(async (way: Sender) => {
-    setResult(undefined);
-    if (way === 'push') await pushService()?.show?.({ ...TEST_WORDING, id: newId(), link: '/app/alerts' });
-    const { status, reason } = await request(sendTestNotification, { body: { way } });
-    setResult(
-      status === 'sent'
-        ? { tone: 'ok', text: `${WAY_INFO[way].label} test sent.` }
-        : { tone: status === 'failed' ? 'alarm' : 'warning', text: `The test was not sent. ${reason}.` },
-    );
-  });
 
   return (
     <Column gap="s">
@@ -53,7 +74,7 @@ export function TestNotifications(): ReactNode {
           actions={SENDERS.map((way) => ({
             label: WAY_INFO[way].label,
             icon: WAY_INFO[way].icon,
-            onPress: () => test(way),
+            onPress: () => send(way),
           }))}
           onClose={() => setChoosing(false)}
         />

@@ -9,6 +9,7 @@ import { useEstate } from '@/hooks/useEstate';
 import { useHasRole } from '@/hooks/useSession';
 import type { MapTarget } from '@/map/protocol';
 
+import { PushOffNotice } from '../alerts/PushOffNotice';
 import { UnheardRulesNotice } from '../alerts/UnheardRulesNotice';
 import { StoppedWebhooksNotice } from '../integrations/StoppedWebhooksNotice';
 import { AttentionList } from './attention/AttentionList';
@@ -106,6 +107,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
                 <View style={!browsing && { display: 'none' }}>
                   <StoppedWebhooksNotice />
                   <UnheardRulesNotice />
+                  <PushOffNotice />
                 </View>
               </>
             )

@@ -57,6 +57,8 @@ self.addEventListener('message', (event) => {
 self.addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);
   if (!pathname.startsWith('/app/')) return;
+  // Safari plays a sound only from an answer to its range request, which the cache cannot give.
+  if (event.request.destination === 'audio') return;
   const isScreen = event.request.destination === 'document';
   const kept = isScreen
     ? caches.match('/app/index.html', { cacheName: CACHE, ignoreVary: true })

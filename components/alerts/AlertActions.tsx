@@ -32,10 +32,20 @@ export function AlertActions(props: AlertActionsProps): ReactNode {
   return use(HostContext) ? buttons : <AlertDialogHost>{buttons}</AlertDialogHost>;
 }
 
+const DOUBLE_TAP_MS = 600;
+let acknowledgedAt = -Infinity;
+
+/** The next card can slide under the thumb between the two taps of a double tap, so the second is ignored. */
+async function acknowledgeByTap(alert: Alert): Promise<void> {
+  if (performance.now() - acknowledgedAt < DOUBLE_TAP_MS) return;
+  acknowledgedAt = performance.now();
+  await acknowledge(alert);
+}
+
 function Buttons({ alert, leading }: AlertActionsProps): ReactNode {
   const host = use(HostContext);
   const open = (dialog: AlertDialogRequest['dialog']) => () => host?.({ alert, dialog });
-  const [acknowledgeIt] = useAction(() => acknowledge(alert));
+  const [acknowledgeIt] = useAction(() => acknowledgeByTap(alert));
   if (alert.state === 'resolved') {
     return (
       <Button

@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
 import type { Alert } from '../alerts/schemas';
+import { startOf } from '../alerts/standing';
 import { BADGES } from '../devices/badge';
 import type { DeviceProfile, DeviceState } from '../devices/schemas';
 import { inMaintenance } from '../devices/view';
@@ -38,7 +39,7 @@ export function problemsOf(
   );
   const problems = alerts.map((alert): Problem => {
     const rank = rankOf(alert.severity, alert.state !== 'active');
-    return { key: alert.id, device, title: alert.name, rank, since: Date.parse(alert.opened_at), alert };
+    return { key: alert.id, device, title: alert.name, rank, since: Date.parse(startOf(alert)), alert };
   });
   const add = (kind: ProblemKind, title: string, since: number | null = null): void =>
     void problems.push({ key: device.id, device, title, rank: rankOf(kind), since });

@@ -26,6 +26,7 @@ const topics = ['me'];
 const ntfyTopicSchema = z.object({
   url: z.string().nullable().describe('Null when the server has no ntfy. Whoever knows it can read your alerts'),
   subscribed: z.boolean().describe('You have confirmed that messages reach your phone'),
+  app_push: z.boolean().describe('The server can also push to the Lapwing app itself'),
 });
 
 export const getNtfyTopic = defineCall({

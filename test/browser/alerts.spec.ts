@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '@/domain/time';
 import { addRule, alertsOf, givePhone } from '../support/alerts';
 import { button, choose, expect, openTab, shown, signIn, test } from '../support/browser';
 import { drawn, tapDrawn } from '../support/map';
-import { inOrg } from '../support/people';
+import { inOrg, newMember } from '../support/people';
 import { addDevice } from '../support/things';
 
 const senders = recordingSenders();
@@ -49,10 +49,13 @@ test.describe('with notifications allowed', () => {
     await button(page, 'Save').click();
     await expect(shown(page, 'Enter a number')).toBeVisible();
     await page.getByLabel('Threshold').fill('20');
-    await choose(page, 'Duration', '5 min');
+    await page.getByLabel('Duration').fill('5');
     await page.getByRole('tab', { name: 'Critical' }).click();
     await expect(
-      shown(page, /^When soil moisture is below 20 % for 5 min, open a critical alert\. Tell .* by push/),
+      shown(
+        page,
+        /^When soil moisture is below 20 % for 5 min, open a critical alert\. It clears at 22 %\. Tell .* by push/,
+      ),
     ).toBeVisible();
     await button(page, 'Save').click();
     await expect(button(page, /^Low soil moisture/)).toBeVisible();
@@ -175,4 +178,99 @@ test('an admin learns on the map of a rule that reaches nobody, mends it, and pr
   await button(dialog(page), 'SMS').click();
   await expect(shown(page, 'SMS test sent.')).toBeVisible();
   expect(senders.sms.to(phone)).toHaveLength(1);
+});
+
+test('a rule with a condition, hours and escalation reads back, and its card shows who is next', async ({
+  page,
+  admin,
+}) => {
+  const ben = await newMember(admin, 'operator');
+  await Promise.all([admin.patch('/me', { display_name: 'Ana' }), ben.patch('/me', { display_name: 'Ben' })]);
+  await Promise.all([givePhone(admin), givePhone(ben)]);
+  const pump = await addDevice(admin, {
+    channels: [
+      { key: 'flow', label: 'Flow', unit: 'L/s', quantity: 'flow' },
+      { key: 'running', label: 'Running', quantity: 'running' },
+    ],
+  });
+  await signIn(page, admin, `/app/alerts/rule/${pump.id}`);
+  await page.getByLabel('Threshold').fill('2');
+  await expect(page.getByLabel('Clears at')).toHaveValue('2.1');
+  await page.getByLabel('Clears at').fill('1');
+  await expect(shown(page, 'must clear at or above its threshold')).toBeVisible();
+  await page.getByLabel('Clears at').fill('3');
+  await page.getByLabel('Duration').pressSequentially('1.5');
+  await button(page, 'Limit when it applies').click();
+  await choose(page, 'Only while', 'Running');
+  await choose(page, 'Months', 'Dec', 'Jan');
+  await choose(page, 'Hours', '22:00');
+  await button(page, /^If nobody answers/).click();
+  await expect(shown(page, /^When flow/)).toHaveText(
+    'When flow is below 2 L/s for 90 s while the device is running between 22:00 and 06:00 in Dec to Jan, ' +
+      'open a warning alert. It clears at 3 L/s. Tell Ana by push and SMS, and again every 1 h until someone ' +
+      'responds. If nobody answers in 10 min, also tell Ben by voice calls.',
+  );
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Rule saved/)).toBeVisible();
+
+  await admin.patch(`/rules/${(await admin.get('/rules')).items[0].id}`, { schedule: null, duration_s: 0 });
+  await pump.report({ flow: 0, running: 1 });
+  await expect(card(page, 'Low flow')).toContainText(/Told Ana · Next: Ben at /);
+});
+
+async function frostOn(count: number, admin) {
+  for (let index = 0; index < count; index++) {
+    const device = await addDevice(admin, { name: `Row ${index}`, expected_interval_s: 3600 });
+    await addRule(admin, device, { name: 'Frost', notify: [] });
+    await device.report({ moisture: 18 });
+  }
+}
+
+test("a double tap acknowledges one alert, and a frost's others are acknowledged together", async ({ page, admin }) => {
+  await frostOn(4, admin);
+  await signIn(page, admin, '/app/alerts');
+  await expect(shown(page, 'Push is off for you')).toBeVisible();
+  await button(page, 'Active 4').click();
+  await button(page, 'Acknowledge').first().dblclick({ delay: 100 });
+  await expect(button(page, 'Active 3')).toBeVisible();
+  await button(page, 'Acknowledge several').click();
+  await button(dialog(page), /^Frost.*3 alerts/s).click();
+  await expect.poll(async () => (await admin.get('/alerts?state=acknowledged')).items.length).toBe(4);
+});
+
+test('night watch sounds for a critical alert until it is answered, and for a lost server', async ({
+  page,
+  server,
+  admin,
+}) => {
+  await page.clock.install();
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      window.siren = this;
+      return play.call(this);
+    };
+  });
+  const expectSound = (on: boolean) =>
+    expect.poll(() => page.evaluate(() => !window.siren.paused && window.siren.currentTime > 0)).toBe(on);
+  await signIn(page, admin, '/app/alerts');
+  await button(page, 'Night watch').click();
+  await button(page, 'Test the sound').click();
+  await expectSound(true);
+  await button(page, 'Yes, start watching').click();
+  await expectSound(false);
+
+  await frostOn(2, admin);
+  await expectSound(true);
+  await button(page, 'Acknowledge 2 alerts').click();
+  await expectSound(false);
+  await expect.poll(async () => (await admin.get('/alerts?state=active')).items).toEqual([]);
+
+  await server.halt();
+  await expect(shown(page, 'Not connected to the server')).toBeVisible();
+  await page.clock.fastForward(3 * MINUTE + SECOND);
+  await expect(shown(page, 'The server is lost')).toBeVisible();
+  await expectSound(true);
+  await server.resume();
+  await expectSound(false);
 });

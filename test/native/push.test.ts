@@ -9,7 +9,8 @@ import { signedIn, signedOut } from '@/store/session';
 
 jest.mock('@/store/request', () => ({ request: jest.fn(async () => {}) }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidAudioUsage: { ALARM: 4 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -39,6 +40,16 @@ test("the phone's own token is registered, with its platform", async () => {
   expect(request).toHaveBeenCalledWith(expect.objectContaining({ path: '/me/push-token' }), {
     body: { token: `${Platform.OS}:abc123` },
   });
+});
+
+test('Android has a channel of its own for critical alerts, which sounds as an alarm', async () => {
+  userAnswers(true);
+  await pushService.requestPermission();
+  const channels = [
+    ['alerts', { importance: 6 }],
+    ['critical', { importance: 7, audioAttributes: { usage: 4 } }],
+  ];
+  expect(system.setNotificationChannelAsync.mock.calls).toMatchObject(Platform.OS === 'android' ? channels : []);
 });
 
 test('a build without push credentials carries on with no token', async () => {

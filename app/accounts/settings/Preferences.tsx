@@ -6,6 +6,10 @@ import { ListRow, SectionHeader, ToggleRow } from '@/components/ui/ListRow';
 import { Field } from '@/components/ui/TextField';
 import type { Preferences, ServerInfo, User } from '@/domain/accounts/schemas';
 import { SENDERS, WAY_INFO, type Sender } from '@/domain/alerts/schemas';
+import type { ResponseOf } from '@/domain/call';
+import { getNtfyTopic } from '@/domain/notifications/calls';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { saveProfile } from '@/store/account';
@@ -35,15 +39,23 @@ function usePreferenceSaver(): (preferences: Partial<Preferences>) => void {
     );
 }
 
-function destinationOf(way: Sender, { email, phone, push_tokens: phones, preferences }: User): string {
+function destinationOf(
+  way: Sender,
+  { email, phone, push_tokens: phones, preferences }: User,
+  ntfy?: ResponseOf<typeof getNtfyTopic>,
+): string {
   if (!preferences[way]) return 'Off for every rule, critical ones too';
   if (way === 'email') return `To ${email}`;
+  if (way === 'push' && ntfy?.subscribed) return 'To your ntfy topic';
+  if (way === 'push' && ntfy?.app_push === false) return 'Needs the ntfy app on your phone';
   if (way === 'push') return phones.length > 0 ? 'To the phones where you allowed it' : 'Not yet allowed on any phone';
   return phone ? `To ${phone}` : 'Needs your phone number';
 }
 
 export function NotificationSection({ user, senders }: { user: User; senders?: ServerInfo['senders'] }): ReactNode {
+  const navigation = useAppNavigation();
   const save = usePreferenceSaver();
+  const { data: ntfy } = useRead(getNtfyTopic, {});
   return (
     <>
       <SectionHeader title="How alerts reach you" />
@@ -55,11 +67,22 @@ export function NotificationSection({ user, senders }: { user: User; senders?: S
             <ToggleRow
               key={way}
               label={WAY_INFO[way].label}
-              detail={destinationOf(way, user)}
+              detail={destinationOf(way, user, ntfy)}
               value={user.preferences[way]}
               onChange={(wanted) => save({ [way]: wanted })}
             />
           ),
+        )}
+        {!!ntfy?.url && (
+          <ListRow
+            title="Push through ntfy"
+            detail={
+              ntfy.subscribed
+                ? 'Your topic, as a link and a QR code'
+                : 'Set it up to get alerts while Lapwing is closed'
+            }
+            onPress={() => navigation.navigate('Ntfy')}
+          />
         )}
       </Card>
       <TestNotifications />
