@@ -37,7 +37,7 @@ export async function removeGroup({ id, name }: Group): Promise<void> {
 }
 
 /** A threshold means something only with its quantity, unit and condition. */
-const WATCH = ['quantity', 'unit', 'condition', 'threshold', 'clear_threshold'] as const;
+const WATCH = ['quantity', 'unit', 'condition', 'threshold', 'clear_threshold', 'follows_mark'] as const;
 
 /** Makes a new rule, or sends how the fields differ from the `original` that the form showed. */
 export async function saveGroupRule(fields: Omit<GroupRule, 'id'>, original?: GroupRule): Promise<void> {

@@ -13,7 +13,7 @@ import { toastShown } from './toasts';
 type RuleFields = Omit<Rule, 'id' | 'group_rule_id'>;
 
 /** A threshold means something only with its channel and condition. */
-const WATCH = ['channel_id', 'condition', 'threshold', 'clear_threshold'] as const;
+const WATCH = ['channel_id', 'condition', 'threshold', 'clear_threshold', 'follows_mark'] as const;
 
 /** Makes a new rule, or sends how the fields differ from the `original` that the form showed. */
 export async function saveRule(fields: RuleFields, original?: Rule): Promise<void> {

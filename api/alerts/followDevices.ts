@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
+import { levelsAtMark } from '@/domain/alerts/followMark';
 import { levelsInNewUnit, thresholdInNewUnit } from '@/domain/alerts/thresholds';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import type { OnlyWhile } from '@/domain/monitor/state';
@@ -15,7 +16,9 @@ interface ChannelEdit {
   heirSlot: number | undefined;
 }
 
-type Target = Required<Pick<NewRule, 'slot' | 'condition' | 'threshold' | 'clear_threshold' | 'only_while'>>;
+type Target = Required<
+  Pick<NewRule, 'slot' | 'condition' | 'threshold' | 'clear_threshold' | 'follows_mark' | 'only_while'>
+>;
 
 /** A merged channel's rules go to its heir, in whose unit its readings then are. */
 function changeOf(slot: number, { before, after, heirSlot }: ChannelEdit): [ChannelSpec, ChannelSpec] | undefined {
@@ -30,7 +33,9 @@ function targetAfter(target: Target, edit: ChannelEdit): Target | undefined {
   if (target.slot === null) return target;
   const watched = changeOf(target.slot, edit);
   if (!watched) return undefined;
-  const moved = { ...target, ...levelsInNewUnit(target, ...watched), slot: watched[1].slot };
+  // A rule whose mark is cleared goes on watching the level at which that stood.
+  const levels = levelsAtMark(target, watched[1]) ?? { ...levelsInNewUnit(target, ...watched), follows_mark: null };
+  const moved = { ...target, ...levels, slot: watched[1].slot };
   if (!target.only_while) return moved;
   const other = changeOf(target.only_while.slot, edit);
   if (!other) return undefined;
@@ -42,12 +47,12 @@ function targetAfter(target: Target, edit: ChannelEdit): Target | undefined {
   return { ...moved, only_while: onlyWhile.slot === moved.slot ? null : onlyWhile };
 }
 
-/** A removed channel takes its rules with it, and a threshold keeps its meaning in a new unit. */
+/** A removed channel takes its rules with it, and a threshold follows its mark or keeps its meaning in a new unit. */
 export async function followChannelEdits(tx: Tx, orgId: string, edits: ChannelEdit[]): Promise<void> {
   const editsById = new Map(edits.map((edit) => [edit.after.id, edit]));
   const rules = await tx.db
     .selectFrom('rules')
-    .select(['id', 'device_id', 'slot', 'condition', 'threshold', 'clear_threshold', 'only_while'])
+    .select(['id', 'device_id', 'slot', 'condition', 'threshold', 'clear_threshold', 'follows_mark', 'only_while'])
     .where('device_id', 'in', [...editsById.keys()])
     .where('group_rule_id', 'is', null)
     .execute();

@@ -3,10 +3,12 @@ import { sortBy, uniq } from 'es-toolkit';
 import { toFlag, type Flag } from '@/api/platform/tables';
 import type { Schedule } from '@/domain/alerts/schedule';
 import type { Audience, EscalationStep } from '@/domain/alerts/schemas';
+import type { MarkSide } from '@/domain/marks/marks';
 
 /** What the rules of devices and of groups store in the same way. Lists and objects are JSON. */
 export interface RuleColumns {
   clear_threshold: number | null;
+  follows_mark: MarkSide | null;
   only_while: string | null;
   schedule: string | null;
   notify: string;
@@ -18,6 +20,7 @@ export interface RuleColumns {
 
 interface RuleSettings<OnlyWhile> extends Audience {
   clear_threshold?: number | null;
+  follows_mark?: MarkSide | null;
   only_while?: OnlyWhile | null;
   schedule?: Schedule | null;
   enabled?: boolean;
@@ -26,6 +29,7 @@ interface RuleSettings<OnlyWhile> extends Audience {
 export function toRuleColumns(rule: RuleSettings<object>): RuleColumns {
   return {
     clear_threshold: rule.clear_threshold ?? null,
+    follows_mark: rule.follows_mark ?? null,
     only_while: rule.only_while ? JSON.stringify(rule.only_while) : null,
     schedule: rule.schedule?.months || rule.schedule?.hours ? JSON.stringify(rule.schedule) : null,
     notify: JSON.stringify(uniq(rule.notify)),
@@ -48,6 +52,7 @@ export function policyOf(row: Pick<RuleColumns, keyof Audience>): Required<Audie
 export function fromRuleColumns<OnlyWhile>(row: RuleColumns): Required<RuleSettings<OnlyWhile>> {
   return {
     clear_threshold: row.clear_threshold,
+    follows_mark: row.follows_mark,
     only_while: JSON.parse(row.only_while ?? 'null') as OnlyWhile | null,
     schedule: JSON.parse(row.schedule ?? 'null') as Schedule | null,
     enabled: row.enabled === 1,

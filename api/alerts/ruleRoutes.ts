@@ -42,7 +42,14 @@ async function ownDevice(db: Db, scope: Scope, id: string): Promise<RuleDevice> 
 }
 
 function changesTo(rule: Rule, device: RuleDevice, body: calls.RuleChanges): RuleUpdate {
-  const edited = { ...rule, threshold: rule.condition === 'offline' ? null : rule.threshold, ...body };
+  // A new number takes the place of a mark.
+  const mark = (body.threshold ?? rule.threshold) === rule.threshold ? rule.follows_mark : null;
+  const edited = {
+    ...rule,
+    threshold: rule.condition === 'offline' ? null : rule.threshold,
+    follows_mark: mark,
+    ...body,
+  };
   const target = targetOf(device, { ...edited, clear_threshold: body.clear_threshold });
   if (body.clear_threshold === undefined && edited.channel_id === rule.channel_id)
     target.clear_threshold = clearThresholdAfterEdit(rule, target);

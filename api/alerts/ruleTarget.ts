@@ -2,6 +2,7 @@ import { invalid } from '@/api/platform/http/errors';
 import type { RuleChanges } from '@/domain/alerts/calls';
 import { clearThresholdFault } from '@/domain/alerts/clearing';
 import { watchedChannel } from '@/domain/alerts/describe';
+import { followedMark, levelsAtMark, markName } from '@/domain/alerts/followMark';
 import type { Trigger } from '@/domain/alerts/schemas';
 import { splitChannelId } from '@/domain/devices/channelId';
 import type { DeviceProfile } from '@/domain/devices/schemas';
@@ -27,12 +28,17 @@ function slotOf(device: Device, channelId: string | null | undefined, field: str
 export function targetOf(
   device: Device,
   rule: RuleChanges & Pick<Trigger, 'condition'>,
-): Required<Levels & Pick<NewRule, 'slot' | 'only_while'>> {
-  const { condition, threshold, clear_threshold = null, only_while: onlyWhile } = rule;
-  if (condition === 'offline') return { condition, slot: null, threshold: 0, clear_threshold: null, only_while: null };
+): Required<Levels & Pick<NewRule, 'slot' | 'only_while' | 'follows_mark'>> {
+  const channel = watchedChannel(device, rule.channel_id);
+  const mark = followedMark(rule);
+  const atMark = channel && levelsAtMark(rule, channel);
+  const { condition, threshold, clear_threshold = null, only_while: onlyWhile } = { ...rule, ...atMark };
+  if (condition === 'offline')
+    return { condition, slot: null, threshold: 0, clear_threshold: null, follows_mark: null, only_while: null };
   const slot = slotOf(device, rule.channel_id, 'channel_id');
+  if (mark && !atMark) throw invalid('follows_mark', `Set the channel's ${markName(mark, channel)} first`);
   if (typeof threshold !== 'number') throw invalid('threshold', 'Enter a number');
-  const levels = { condition, threshold, clear_threshold };
+  const levels = { condition, threshold, clear_threshold, follows_mark: mark };
   requireValidLevels(levels);
   if (!onlyWhile) return { ...levels, slot, only_while: null };
   const { channel_id: otherId, ...test } = onlyWhile;

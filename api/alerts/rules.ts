@@ -37,6 +37,7 @@ const COLUMNS = {
   condition: 'text',
   threshold: 'float8',
   clear_threshold: 'float8',
+  follows_mark: 'text',
   duration_s: 'bigint',
   only_while: 'text',
   schedule: 'text',

@@ -33,10 +33,10 @@ export async function loadTemplates(db: Db, orgId: string): Promise<Template[]> 
 }
 
 function toTemplateRule(row: RuleRow, keys: Map<number | null, string>): TemplateRule {
-  const { name, condition, threshold, clear_threshold, duration_s, severity } = row;
+  const { name, condition, threshold, clear_threshold, follows_mark, duration_s, severity } = row;
   const { schedule, only_while: onlyWhile } = fromRuleColumns<OnlyWhile>(row);
   const channel = keys.get(row.slot) ?? null;
-  const rule = { name, channel, condition, threshold, clear_threshold, duration_s, severity, schedule };
+  const rule = { name, channel, condition, threshold, clear_threshold, follows_mark, duration_s, severity, schedule };
   if (!onlyWhile) return rule;
   const { slot, ...test } = onlyWhile;
   return { ...rule, only_while: { channel: keys.get(slot) ?? '', ...test } };

@@ -13,6 +13,7 @@ import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
 import { defaultRuleName, nameAfterEdit } from '@/domain/alerts/describe';
+import { followedMark } from '@/domain/alerts/followMark';
 import { audienceWarnings, defaultAudience, recipientIdsOf } from '@/domain/alerts/reach';
 import * as calls from '@/domain/groups/calls';
 import { canCarryRules, NO_RULES_BY_STATUS, watchedBy, whyUnfit } from '@/domain/groups/rules';
@@ -41,10 +42,13 @@ function knownUnit(quantity: Quantity, unit: string | undefined, field: string):
 
 function targetOf(
   rule: Partial<GroupRule> & Pick<GroupRule, 'condition'>,
-): Pick<GroupRule, 'quantity' | 'unit' | 'threshold' | 'clear_threshold' | 'only_while'> {
-  const { condition, quantity, threshold, clear_threshold = null, only_while: onlyWhile } = rule;
+): Pick<GroupRule, 'quantity' | 'unit' | 'threshold' | 'clear_threshold' | 'follows_mark' | 'only_while'> {
+  const { condition, quantity, only_while: onlyWhile } = rule;
+  const mark = followedMark(rule);
+  // Each member takes its levels from its own mark.
+  const { threshold, clear_threshold = null } = mark ? { threshold: 0 } : rule;
   if (condition === 'offline')
-    return { quantity: null, unit: '', threshold: 0, clear_threshold: null, only_while: null };
+    return { quantity: null, unit: '', threshold: 0, clear_threshold: null, follows_mark: null, only_while: null };
   if (!quantity) throw invalid('quantity', 'Choose what the rule watches');
   if (threshold === undefined) throw invalid('threshold', 'Enter a number');
   requireValidLevels({ condition, threshold, clear_threshold });
@@ -54,6 +58,7 @@ function targetOf(
     quantity,
     threshold,
     clear_threshold,
+    follows_mark: mark,
     unit: knownUnit(quantity, rule.unit, 'unit'),
     only_while: onlyWhile
       ? { ...onlyWhile, unit: knownUnit(onlyWhile.quantity, onlyWhile.unit, 'only_while.unit') }
@@ -64,7 +69,11 @@ function targetOf(
 function withChanges(before: GroupRule, changes: Partial<GroupRule>): GroupRule {
   // A threshold means nothing for another quantity.
   const sameQuantity = before.quantity && (changes.quantity ?? before.quantity) === before.quantity;
-  const carriedOver = sameQuantity ? before : { ...before, unit: undefined, threshold: undefined };
+  const carriedOver: Parameters<typeof targetOf>[0] = sameQuantity
+    ? { ...before }
+    : { ...before, unit: undefined, threshold: undefined };
+  if (before.follows_mark) carriedOver.threshold = undefined;
+  if (changes.threshold) carriedOver.follows_mark = null;
   const rule = { ...before, ...changes, ...targetOf({ ...carriedOver, clear_threshold: null, ...changes }) };
   if (changes.clear_threshold === undefined && sameQuantity && rule.unit === before.unit)
     rule.clear_threshold = clearThresholdAfterEdit(before, rule);

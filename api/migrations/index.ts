@@ -15,6 +15,7 @@ import { invitations } from './014-invitations';
 import { messages } from './015-messages';
 import { notifying } from './016-notifying';
 import { lines } from './017-lines';
+import { ruleMarks } from './018-rule-marks';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -38,4 +39,5 @@ export const MIGRATIONS: Record<string, string> = {
   '015-messages': messages,
   '016-notifying': notifying,
   '017-lines': lines,
+  '018-rule-marks': ruleMarks,
 };

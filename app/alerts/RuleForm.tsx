@@ -92,6 +92,7 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
       ...trigger,
       threshold: firstThreshold(watchedChannel(device, id)),
       clear_threshold: null,
+      follows_mark: null,
       only_while: trigger.only_while?.channel_id === id ? null : trigger.only_while,
     });
   }

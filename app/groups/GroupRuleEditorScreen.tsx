@@ -96,8 +96,8 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
   const { field: trigger } = useController({ control: form.control, name: 'trigger' });
   const { field: audience } = useController({ control: form.control, name: 'audience' });
   const { field: setting } = useController({ control: form.control, name: 'setting' });
-  const { condition, only_while: onlyWhile } = trigger.value;
-  const coverage = useCoverage(group.id, { ...setting.value, condition, only_while: onlyWhile });
+  const { condition, follows_mark, only_while: onlyWhile } = trigger.value;
+  const coverage = useCoverage(group.id, { ...setting.value, condition, follows_mark, only_while: onlyWhile });
   const watched = watchedBy(setting.value);
   const inUnit = (quantity: Quantity): { quantity: Quantity; unit: string } => ({
     quantity,
@@ -111,6 +111,7 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
       ...trigger.value,
       threshold: blankThreshold(quantity),
       clear_threshold: null,
+      follows_mark: null,
       only_while: onlyWhile?.quantity === quantity ? null : onlyWhile,
     });
   }
@@ -132,6 +133,7 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
         value={trigger.value}
         onChange={trigger.onChange}
         measure={watched}
+        hasOwnMarks
         errors={form.formState.errors.trigger}
         defaultName={defaultRuleName(trigger.value, watched)}
         onlyWhileFields={

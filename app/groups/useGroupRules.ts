@@ -28,12 +28,18 @@ export interface Coverage {
 /** Which members cannot have a rule. It is worked out on the phone, so it is known before the rule is saved. */
 export function useCoverage(
   groupId: string,
-  { quantity, unit, condition, only_while }: Pick<GroupRule, 'quantity' | 'unit' | 'condition' | 'only_while'>,
+  {
+    quantity,
+    unit,
+    condition,
+    follows_mark,
+    only_while,
+  }: Pick<GroupRule, 'quantity' | 'unit' | 'condition' | 'follows_mark' | 'only_while'>,
 ): Coverage {
   const estate = useEstate('devices', 'sites', 'groups');
   return useMemo(() => {
     const { devices } = rollups.group(groupId);
-    const watch = { quantity, unit, condition, only_while };
+    const watch = { quantity, unit, condition, follows_mark, only_while };
     const whyMakeIsUnfit = memoize((channels: DeviceProfile['channels']) => whyUnfit(watch, channels, null));
     const unfit: Coverage['unfit'] = [];
     for (const device of devices) {
@@ -42,5 +48,5 @@ export function useCoverage(
       if (reason) unfit.push({ device, reason });
     }
     return { members: devices.length, unfit };
-  }, [estate, groupId, quantity, unit, condition, only_while]);
+  }, [estate, groupId, quantity, unit, condition, follows_mark, only_while]);
 }

@@ -2,8 +2,10 @@ import { capitalize } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { clearThresholdFault, proposedClearThreshold } from '@/domain/alerts/clearing';
+import { followedMark, markName } from '@/domain/alerts/followMark';
 import { SEVERITIES, type Condition, type LevelTest, type Severity, type Trigger } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
+import { MARK_SIDES, marksOf, type MarkSide } from '@/domain/marks/marks';
 import type { Measure } from '@/domain/measures/quantities';
 import { useUnits } from '@/hooks/useSession';
 
@@ -33,6 +35,8 @@ interface TriggerFieldsProps<Value> {
   onChange(value: Value): void;
   /** What is watched. The threshold is stored in its unit, and shown in the user's. */
   measure: Measure | undefined;
+  /** The rule goes to many channels, each with marks of its own. */
+  hasOwnMarks?: boolean;
   errors?: Partial<Record<keyof Trigger, { message?: string }>>;
   /** The name that the rule gets if none is typed. */
   defaultName?: string;
@@ -45,14 +49,14 @@ interface TriggerFieldsProps<Value> {
 export function TriggerFields<Value extends Trigger & { only_while?: LevelTest | null }>(
   props: TriggerFieldsProps<Value>,
 ): ReactNode {
-  const { value, onChange, measure, errors, defaultName, children, onlyWhileFields } = props;
+  const { value, onChange, measure, hasOwnMarks, errors, defaultName, children, onlyWhileFields } = props;
   const units = useUnits();
   const [clearsAtWasTyped, setClearsAtWasTyped] = useState(false);
   const [limitsOpened, setLimitsOpened] = useState(Boolean(value.only_while ?? value.schedule));
   const isSwitch = (condition: Condition): boolean => measure?.kind === 'state' && condition !== 'rate_change';
   const withProposal = (trigger: Value): Value => ({
     ...trigger,
-    clear_threshold: proposedClearThreshold(trigger, measure, units),
+    clear_threshold: trigger.follows_mark ? null : proposedClearThreshold(trigger, measure, units),
   });
 
   function changeCondition(condition: Condition): void {
@@ -61,12 +65,18 @@ export function TriggerFields<Value extends Trigger & { only_while?: LevelTest |
     const carriedOver = isLevel(condition) && isLevel(value.condition) ? value.threshold : NaN;
     const threshold = condition === 'offline' ? 0 : isSwitch(condition) ? STATE_THRESHOLD : carriedOver;
     setClearsAtWasTyped(false);
-    onChange(withProposal({ ...value, condition, threshold }));
+    onChange(withProposal({ ...value, condition, threshold, follows_mark: followedMark({ ...value, condition }) }));
   }
 
   function changeThreshold(threshold: number | null): void {
     const changed = { ...value, threshold: threshold ?? NaN };
     onChange(clearsAtWasTyped ? changed : withProposal(changed));
+  }
+
+  const marks = measure && marksOf(measure);
+  function changeMark(side: MarkSide | null): void {
+    const threshold = side ? (marks?.[side] ?? 0) : NaN;
+    onChange({ ...value, follows_mark: side, threshold, clear_threshold: null });
   }
 
   function changeClearsAt(level: number | null): void {
@@ -76,6 +86,9 @@ export function TriggerFields<Value extends Trigger & { only_while?: LevelTest |
 
   const watchesValues = value.condition !== 'offline';
   const hasLevels = watchesValues && !(isSwitch(value.condition) && value.threshold === STATE_THRESHOLD);
+  const markOptions = MARK_SIDES.filter(
+    (side) => followedMark({ ...value, follows_mark: side }) && (hasOwnMarks || typeof marks?.[side] === 'number'),
+  ).map((side) => ({ value: side, label: `Its ${markName(side, measure)}`, detail: 'The rule moves with the mark' }));
   return (
     <Column>
       {watchesValues && children}
@@ -85,7 +98,15 @@ export function TriggerFields<Value extends Trigger & { only_while?: LevelTest |
         value={value.condition}
         onChange={changeCondition}
       />
-      {hasLevels && (
+      {measure?.kind === 'gauge' && markOptions.length > 0 && (
+        <Select<MarkSide | null>
+          label="Compared with"
+          options={[{ value: null, label: 'A number' }, ...markOptions]}
+          value={value.follows_mark ?? null}
+          onChange={changeMark}
+        />
+      )}
+      {hasLevels && !value.follows_mark && (
         <>
           <LevelField
             label="Threshold"

@@ -5,6 +5,7 @@ import type { Measure } from '../measures/quantities';
 import type { UnitSystem } from '../measures/units';
 import { inBreach } from '../monitor/progress';
 import { judgesRise } from '../monitor/rises';
+import { markName } from './followMark';
 import { describeSchedule } from './schedule';
 import type { Alert, LevelTest, Trigger } from './schemas';
 import { thresholdScale } from './thresholds';
@@ -12,7 +13,7 @@ import { thresholdScale } from './thresholds';
 /** What a rule watches: a channel, or for a group's rule a quantity. */
 export type Watched = Measure & { label: string; key?: string } & Pick<ChannelSpec, 'rules_judge_rise'>;
 
-type Test = Pick<Trigger, 'condition' | 'threshold'>;
+type Test = Pick<Trigger, 'condition' | 'threshold' | 'follows_mark'>;
 
 export function watchedChannel(
   device: Pick<DeviceProfile, 'channels'> | undefined,
@@ -44,6 +45,7 @@ function describeTest(test: Test, measure: Measure | undefined, units: UnitSyste
   const amount = (level: number): string => describeLevel(level, test, measure, units);
   if (condition === 'rate_change')
     return `${threshold < 0 ? 'falling' : 'rising'} faster than ${amount(Math.abs(threshold))}`;
+  if (test.follows_mark) return `${condition} its ${markName(test.follows_mark, measure)}`;
   return watchedState(test, measure) ?? `${condition} ${amount(threshold)}`;
 }
 

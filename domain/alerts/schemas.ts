@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { channelIdField } from '../devices/channelId';
 import { idField, nameField, textField, timeField } from '../fields';
+import { MARK_SIDES } from '../marks/marks';
 import { scheduleSchema } from './schedule';
 
 export const CONDITIONS = ['above', 'below', 'rate_change', 'offline'] as const;
@@ -66,6 +67,7 @@ export const triggerSchema = z.object({
   name: nameField,
   condition: z.enum(CONDITIONS),
   threshold: z.number('Enter a number'),
+  follows_mark: z.enum(MARK_SIDES).nullish().describe('The threshold is this mark of the channel, and moves with it'),
   clear_threshold: z
     .number('Enter a number')
     .nullish()

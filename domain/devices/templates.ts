@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { checkClearThreshold } from '../alerts/clearing';
+import { levelsAtMark } from '../alerts/followMark';
 import { levelTestSchema, triggerSchema, type Trigger } from '../alerts/schemas';
 import { levelsInNewUnit, thresholdInNewUnit } from '../alerts/thresholds';
 import { nameField } from '../fields';
@@ -68,14 +69,15 @@ export function ruleOnChannels(
 /** The rule as a device stores it, with slots in place of keys. Undefined if the device lacks one of its channels. */
 export function slottedRule(
   { channel, only_while: onlyWhile, ...trigger }: TemplateRule,
-  channels: Pick<ChannelSpec, 'key' | 'slot'>[],
+  channels: ChannelSpec[],
 ): (Trigger & { slot: number | null; only_while?: OnlyWhile }) | undefined {
   if (trigger.condition === 'offline') return { slot: null, ...trigger };
   const [watched, other] = [channel, onlyWhile?.channel].map((key) => channels.find((each) => each.key === key));
   if (!watched) return undefined;
-  if (!onlyWhile) return { slot: watched.slot, ...trigger };
+  const slotted = { slot: watched.slot, ...trigger, ...(levelsAtMark(trigger, watched) ?? { follows_mark: null }) };
+  if (!onlyWhile) return slotted;
   const { condition, threshold } = onlyWhile;
-  return other && { slot: watched.slot, only_while: { slot: other.slot, condition, threshold }, ...trigger };
+  return other && { ...slotted, only_while: { slot: other.slot, condition, threshold } };
 }
 
 /** Rules that are not saved yet, once one of their channels has been changed or, without `after`, removed. */

@@ -1,4 +1,5 @@
 import type { Watched } from '../alerts/describe';
+import { followedMark, levelsAtMark, markName } from '../alerts/followMark';
 import { levelsInNewUnit, thresholdInNewUnit } from '../alerts/thresholds';
 import type { ChannelSpec } from '../devices/schemas';
 import { QUANTITIES } from '../measures/quantities';
@@ -14,7 +15,10 @@ export function canCarryRules({ filter }: Pick<Group, 'filter'>): boolean {
   return !filter?.statuses?.length;
 }
 
-type Watch = Pick<GroupRule, 'quantity' | 'unit' | 'condition' | 'threshold' | 'clear_threshold' | 'only_while'>;
+type Watch = Pick<
+  GroupRule,
+  'quantity' | 'unit' | 'condition' | 'threshold' | 'clear_threshold' | 'follows_mark' | 'only_while'
+>;
 type Measured = Pick<GroupRule, 'quantity' | 'unit'>;
 
 /** Where a group's rule lands on one device. The slot is null for a rule on the device as a whole. */
@@ -43,11 +47,10 @@ export function fittingsOf(rule: Watch, channels: readonly ChannelSpec[]): Fitti
     const threshold = thresholdInNewUnit(rule.only_while, rule.only_while, others[0]);
     onlyWhile = { slot: others[0].slot, condition: rule.only_while.condition, threshold };
   }
-  return comparableChannels(rule, channels).map((channel) => ({
-    slot: channel.slot,
-    only_while: onlyWhile,
-    ...levelsInNewUnit(rule, rule, channel),
-  }));
+  return comparableChannels(rule, channels).flatMap((channel) => {
+    const levels = followedMark(rule) ? levelsAtMark(rule, channel) : levelsInNewUnit(rule, rule, channel);
+    return levels ? { slot: channel.slot, only_while: onlyWhile, ...levels } : [];
+  });
 }
 
 function whyNotMeasured(measured: Measured, channels: readonly ChannelSpec[]): string | null {
@@ -66,6 +69,9 @@ export function whyUnfit(
   if (sharedBy !== null) return `Belongs to ${sharedBy}`;
   if (rule.condition === 'offline') return null;
   const { only_while: onlyWhile } = rule;
+  const [mark, watched] = [followedMark(rule), comparableChannels(rule, channels)];
+  if (mark && watched.length > 0 && !watched.some((channel) => levelsAtMark(rule, channel)))
+    return `Has no ${markName(mark, watched[0])}`;
   if (!onlyWhile) return whyNotMeasured(rule, channels);
   if (comparableChannels(onlyWhile, channels).length > 1)
     return `Has several channels for ${QUANTITIES[onlyWhile.quantity].label}`;

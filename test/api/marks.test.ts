@@ -1,0 +1,70 @@
+import { newAdmin } from '../support/people';
+import { startTestServer } from '../support/server';
+import { addDevice, addSite, SOIL_MOISTURE } from '../support/things';
+
+let server, admin;
+beforeAll(async () => (server = await startTestServer()));
+beforeEach(async () => (admin = await newAdmin(server)));
+afterAll(() => server.stop());
+
+const probe = (name, marks = {}) => addDevice(admin, { name, channels: [{ ...SOIL_MOISTURE, ...marks }] });
+const rulesOf = async (device) => (await admin.get(`/rules?device_id=${device.id}`)).items;
+const AT_REFILL = { condition: 'below', follows_mark: 'low' };
+
+test('one group rule suits sand and clay, moves with their marks, and names a member without one', async () => {
+  const devices = [await probe('Sand', { low_mark: 8 }), await probe('Clay', { low_mark: 28 }), await probe('New')];
+  const [sand, clay, unmarked] = devices;
+  const group = await admin.post('/groups', { name: 'Probes', device_ids: devices.map(({ id }) => id) });
+  expect(
+    await admin.post('/group-rules', { ...AT_REFILL, group_id: group.id, quantity: 'soil_moisture' }),
+  ).toMatchObject({
+    applied: 2,
+    skipped: [{ name: 'New', reason: 'Has no refill mark' }],
+  });
+  await sand.report({ moisture: 13 });
+  await clay.report({ moisture: 27 });
+  expect((await admin.get('/alerts')).items).toMatchObject([{ device_id: clay.id, threshold: 28 }]);
+
+  const marks = { quantity: 'soil_moisture', unit: '%', low_mark: 14 };
+  await admin.post('/devices/bulk', { ids: [sand.id, unmarked.id], marks });
+  for (const device of [sand, unmarked])
+    expect(await rulesOf(device)).toMatchObject([{ threshold: 14, clear_threshold: 16 }]);
+});
+
+test("a device's rule needs the mark, follows it, and keeps watching when it is cleared", async () => {
+  const device = await probe('Loam');
+  const [{ id }] = device.channels;
+  const body = { ...AT_REFILL, device_id: device.id, channel_id: id };
+  expect((await admin.send('POST', '/rules', body)).body.details).toMatchObject([{ field: 'follows_mark' }]);
+  await admin.patch(`/channels/${id}`, { low_mark: 20 });
+  await admin.post('/rules', body);
+  await admin.patch(`/channels/${id}`, { low_mark: 22 });
+  expect(await rulesOf(device)).toMatchObject([{ threshold: 22, follows_mark: 'low' }]);
+  await admin.patch(`/channels/${id}`, { low_mark: null });
+  expect(await rulesOf(device)).toMatchObject([{ threshold: 22, follows_mark: null }]);
+});
+
+test('an import sets marks on new and existing devices, and skips a row whose marks cannot be', async () => {
+  const site = await addSite(admin);
+  await addDevice(admin, { name: 'Old', site_id: site.id, channels: [{ ...SOIL_MOISTURE, unit: 'm³/m³' }] });
+  const file = [
+    'Name;Template;Refill point;Field capacity',
+    'Old;;21 %;0,32',
+    'Fresh;Soil probe;21,5;33',
+    'Upside down;Soil probe;33;21',
+    'Unclear;River gauge;1;1,200',
+  ].join('\n');
+  const path = `/imports/devices?filename=marks.csv&site_id=${site.id}`;
+  expect(await admin.post(path, file)).toMatchObject({
+    created: 1,
+    updated: 1,
+    skipped: [
+      { row: 4, reason: 'The full mark must be above the refill mark' },
+      { row: 5, reason: expect.stringContaining('is not a plain number') },
+    ],
+  });
+  expect((await admin.get('/devices')).items.map(({ channels }) => channels[0])).toMatchObject([
+    { low_mark: 21.5, high_mark: 33 },
+    { low_mark: 0.21, high_mark: 0.32 },
+  ]);
+});

@@ -1,0 +1,75 @@
+import { button, expect, shown, signIn, test } from '../support/browser';
+import { addLevel } from '../support/places';
+import { addSite } from '../support/things';
+
+async function drag(page, from, to) {
+  await page.mouse.move(...from);
+  await page.mouse.down();
+  await page.mouse.move(...to, { steps: 4 });
+  await page.mouse.up();
+}
+
+test('a grower sets marks from history, drags one, zooms in, and sees when the field is due', async ({
+  page,
+  admin,
+  server,
+}) => {
+  const soil = { label: 'Soil moisture', unit: '%', quantity: 'soil_moisture' };
+  const probe = await addLevel(admin, server.now(), soil, (daysAgo) => 24 + daysAgo / 2, { days: 20 });
+  await signIn(page, admin, `/app/sites/site/${probe.site_id}`);
+  await button(page, /^Block 4 probe.*No marks set/)
+    .last()
+    .click();
+  await expect(page.getByRole('group', { name: 'Mean: 29.0 %' })).toBeVisible();
+
+  await button(page, 'Set marks').click();
+  await button(page, 'Highest 34').click();
+  const refill = page.getByRole('textbox', { name: 'Refill' });
+  await refill.fill('40');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'The full mark must be above the refill mark')).toBeVisible();
+  await refill.fill('20');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'in 8 days')).toBeVisible();
+
+  const graph = page.getByRole('img', { name: /^Graph of/ });
+  await graph.scrollIntoViewIfNeeded();
+  const [handle, box] = [await button(page, 'Move the refill mark').boundingBox(), await graph.boundingBox()];
+  const middle = box.y + box.height / 2;
+  await drag(page, [handle.x + 30, handle.y + 22], [handle.x + 30, middle]);
+  await expect(refill).toHaveValue(/^2[6-8]/);
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Refill 2[6-8]/)).toBeVisible();
+
+  await drag(page, [box.x + box.width * 0.5, middle - 40], [box.x + box.width * 0.7, middle - 40]);
+  await expect(shown(page, /^1\d\d readings · site time$/)).toBeVisible();
+  await button(page, 'Zoom in').click();
+  await expect(page.getByRole('group', { name: /^Last: 2[89]/ })).toBeVisible();
+  await button(page, 'Zoom out').click();
+  await button(page, 'Export').click();
+  await expect(page.getByRole('tab', { name: '30 d', selected: true })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Block 4 probe.*Due since/)).toBeVisible();
+});
+
+test('a water run is read and ticked off without a connection', async ({ page, admin, server }) => {
+  const site = await addSite(admin, { name: 'Back Country', use: 'remote_asset' });
+  const level = { label: 'Level', unit: '%', quantity: 'tank_level' };
+  const fields = { site_id: site.id, name: 'Ridge tank', days: 3 };
+  const tank = await addLevel(admin, server.now(), level, (daysAgo) => 50 + 5 * daysAgo, fields);
+  await signIn(page, admin, `/app/sites/site/${site.id}`);
+  await expect(button(page, /^Ridge tank.*Empty in 10 days.*50 %/)).toBeVisible();
+
+  await server.halt();
+  const tick = page.getByRole('checkbox', { name: 'Checked Ridge tank' });
+  await tick.click();
+  await expect(shown(page, '1 of 1 checked today')).toBeVisible();
+  await expect(shown(page, /^As of /)).toBeVisible();
+  await server.resume();
+  const events = async () => (await admin.get(`/annotations?device_id=${tank.id}`)).items;
+  await expect.poll(events, { timeout: 45_000 }).toMatchObject([{ text: 'Checked' }]);
+  await expect(tick).toBeChecked();
+  await tick.click();
+  await expect.poll(events).toEqual([]);
+});
