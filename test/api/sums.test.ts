@@ -1,12 +1,17 @@
+import { chunk } from 'es-toolkit';
+import fc from 'fast-check';
+
 import { barCaption } from '@/domain/graphs/bars';
 import { lineFigures } from '@/domain/graphs/legend';
 import { linesOf } from '@/domain/graphs/lines';
+import { statsOf } from '@/domain/sums/stats';
+import { sumPeriod } from '@/domain/sums/sums';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/domain/time';
 
 import { every, measuredSite, MIDNIGHT, NOON } from '../support/figures';
 import { newAdmin } from '../support/people';
 import { startTestServer } from '../support/server';
-import { addSite } from '../support/things';
+import { addDevice, addSite } from '../support/things';
 
 const STEP = 15 * MINUTE;
 
@@ -139,4 +144,31 @@ test("under a probe's graph are the site's rain and its own field's irrigation",
     { channel_id: rain.id, stats: { total: 2 } },
     { channel_id: valve.id, stats: { total: 40 } },
   ]);
+});
+
+test('stats are those of the plain list, however late and often the readings arrive', async () => {
+  const channels = ['gauge', 'amount', 'counter', 'state'].map((kind) => ({ key: kind, kind, unit: 'mm' }));
+  const indices = Array.from({ length: 1500 }, (_unused, index) => index);
+  const arrivals = fc.shuffledSubarray([...indices, ...indices.slice(0, 200)], { minLength: 1500 });
+  const property = fc.asyncProperty(
+    arrivals,
+    fc.constantFrom(1, 900, 86_400),
+    fc.nat(700),
+    async (order, intervalS, skipped) => {
+      const device = await addDevice(admin, { site_id: site.id, channels, expected_interval_s: intervalS });
+      const pointOf = (index) => ({ ts: NOON - (1500 - index) * intervalS * SECOND, value: (index % 97) / 4 });
+      for (const part of chunk(order, 600))
+        await device.send({
+          readings: part.flatMap((index) => channels.map(({ key }) => ({ channel: key, ...pointOf(index) }))),
+        });
+      const list = indices.filter((index) => order.includes(index)).map(pointOf);
+      const period = { from: pointOf(skipped).ts, to: pointOf(1400).ts };
+      for (const channel of device.channels) {
+        const sums = sumPeriod({ ...channel, expected_interval_s: intervalS }, list, period, NOON);
+        const path = `/channels/${channel.id}/stats?from=${toIso(period.from)}&to=${toIso(period.to)}`;
+        expect(await admin.get(path)).toEqual(statsOf(sums, channel));
+      }
+    },
+  );
+  await fc.assert(property, { seed: 15, numRuns: 5, endOnFailure: true });
 });
