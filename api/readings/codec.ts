@@ -8,6 +8,9 @@
  */
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 
+const { abs, floor, round } = Math;
+const { isNaN } = Number;
+
 /** Followed by the eight bytes, little-endian, of a number that the column's decimal places cannot hold. */
 const FLOAT = 0;
 /** Followed by how many rows repeat the last decimal. */
@@ -17,21 +20,27 @@ const FIRST_DIFFERENCE = 2;
 const SHORTEST_RUN = 8;
 const SCALES = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8, 1e9];
 /** Keeps every token an exact integer. */
-const LARGEST_SCALED = 2 ** 50;
+const MOST_UNITS = 2 ** 50;
 const MOST_BYTES_A_NUMBER = 9;
 
-function fits(value: number, scale: number): boolean {
-  // Adding 0 turns -0 into 0, which is what would come back.
-  const scaled = Math.round(value * scale) + 0;
-  return Math.abs(scaled) <= LARGEST_SCALED && Object.is(scaled / scale, value);
+/** Tells 0 from -0, as `Object.is` does much more slowly. */
+function isSame(a: number, b: number): boolean {
+  return a === b && (a !== 0 || 1 / a === 1 / b);
+}
+
+/** The value in units of its last decimal place, or NaN if it would not come back from that exactly. */
+function scaled(value: number, scale: number): number {
+  const units = floor(value * scale + 0.5);
+  return isSame(units / scale, value) && abs(units) <= MOST_UNITS ? units : NaN;
 }
 
 /** The fewest that hold every value which is a decimal at all. */
-function decimalPlacesOf(column: number[]): number {
+function decimalPlacesOf(column: Float64Array): number {
   let places = 0;
-  for (const value of column) {
+  for (let row = 0; row < column.length; row++) {
+    if (row > 0 && column[row] === column[row - 1]) continue;
     let needed = places;
-    while (needed < SCALES.length && !fits(value, SCALES[needed])) needed++;
+    while (needed < SCALES.length && isNaN(scaled(column[row], SCALES[needed]))) needed++;
     if (needed < SCALES.length) places = needed;
   }
   return places;
@@ -44,38 +53,40 @@ class Cursor {
 
   writeVarint(value: number): void {
     let rest = value;
-    for (; rest >= 128; rest = Math.floor(rest / 128)) this.bytes[this.at++] = (rest & 127) | 128;
+    for (; rest >= 128; rest = floor(rest / 128)) this.bytes[this.at++] = (rest & 127) | 128;
     this.bytes[this.at++] = rest;
   }
 
   readVarint(): number {
-    let value = 0;
-    for (let weight = 1; ; weight *= 128) {
-      const byte = this.bytes[this.at++];
+    let byte = this.bytes[this.at++];
+    let value = byte & 127;
+    for (let weight = 128; byte >= 128; weight *= 128) {
+      byte = this.bytes[this.at++];
       value += (byte & 127) * weight;
-      if ((byte & 128) === 0) return value;
     }
+    return value;
   }
 }
 
-function writeColumn(cursor: Cursor, column: number[]): void {
+function writeColumn(cursor: Cursor, column: Float64Array): void {
   const places = decimalPlacesOf(column);
   const scale = SCALES[places];
   cursor.writeVarint(places);
   let previous = 0;
   for (let row = 0; row < column.length; row++) {
     const value = column[row];
-    if (!fits(value, scale)) {
+    const units = scaled(value, scale);
+    if (isNaN(units)) {
       cursor.writeVarint(FLOAT);
       cursor.at = cursor.bytes.writeDoubleLE(value, cursor.at);
       continue;
     }
-    const difference = Math.round(value * scale) - previous;
-    cursor.writeVarint(FIRST_DIFFERENCE + (difference < 0 ? -2 * difference - 1 : 2 * difference));
-    previous += difference;
+    const difference = units - previous;
+    cursor.writeVarint(FIRST_DIFFERENCE + 2 * abs(difference) - (difference < 0 ? 1 : 0));
+    previous = units;
 
     let repeats = 0;
-    while (row + repeats + 1 < column.length && Object.is(column[row + repeats + 1], value)) repeats++;
+    while (row + repeats + 1 < column.length && isSame(column[row + repeats + 1], value)) repeats++;
     if (repeats < SHORTEST_RUN) continue;
     cursor.writeVarint(RUN);
     cursor.writeVarint(repeats);
@@ -83,28 +94,30 @@ function writeColumn(cursor: Cursor, column: number[]): void {
   }
 }
 
-function readColumn(cursor: Cursor, rows: number): number[] {
+function readColumn(cursor: Cursor, rows: number): Float64Array {
   const scale = SCALES[cursor.readVarint()];
-  const column: number[] = [];
-  let scaled = 0;
-  while (column.length < rows) {
+  const column = new Float64Array(rows);
+  let units = 0;
+  for (let row = 0; row < rows;) {
     const token = cursor.readVarint();
     if (token === FLOAT) {
-      column.push(cursor.bytes.readDoubleLE(cursor.at));
+      column[row++] = cursor.bytes.readDoubleLE(cursor.at);
       cursor.at += Float64Array.BYTES_PER_ELEMENT;
     } else if (token === RUN) {
-      for (let repeats = cursor.readVarint(); repeats > 0; repeats--) column.push(scaled / scale);
+      const repeats = cursor.readVarint();
+      column.fill(units / scale, row, row + repeats);
+      row += repeats;
     } else {
-      const zigzag = token - FIRST_DIFFERENCE;
-      scaled += zigzag & 1 ? (-1 - zigzag) / 2 : zigzag / 2;
-      column.push(scaled / scale);
+      const isNegative = token & 1;
+      units += (token - FIRST_DIFFERENCE + isNegative) * (0.5 - isNegative);
+      column[row++] = units / scale;
     }
   }
   return column;
 }
 
 /** The columns are of one length. Deflating takes longer than all the rest, so it is for what will be kept as it is. */
-export function pack(columns: number[][], { deflate }: { deflate: boolean }): Uint8Array {
+export function pack(columns: Float64Array[], { deflate }: { deflate: boolean }): Uint8Array {
   const rows = columns[0].length;
   const cursor = new Cursor(Buffer.allocUnsafe((rows + 1) * columns.length * MOST_BYTES_A_NUMBER));
   cursor.writeVarint(rows);
@@ -117,26 +130,28 @@ export function pack(columns: number[][], { deflate }: { deflate: boolean }): Ui
   return packed;
 }
 
-export function unpack(packed: Uint8Array): number[][] {
+export function unpack(packed: Uint8Array): Float64Array[] {
   const body = Buffer.from(packed.buffer, packed.byteOffset + 1, packed.length - 1);
   const cursor = new Cursor(packed[0] ? inflateRawSync(body) : body);
   const rows = cursor.readVarint();
-  const columns: number[][] = [];
+  const columns: Float64Array[] = [];
   while (cursor.at < cursor.bytes.length) columns.push(readColumn(cursor, rows));
   return columns;
 }
 
 /** Times are packed as the seconds since the one before, which seldom change. */
-export function timesToSteps(times: number[]): number[] {
-  return times.map((time, row) => (row === 0 ? time : time - times[row - 1]) / 1000);
+export function timesToSteps(times: Float64Array): Float64Array {
+  const steps = new Float64Array(times.length);
+  for (let row = 0; row < times.length; row++) steps[row] = (times[row] - (row > 0 ? times[row - 1] : 0)) / 1000;
+  return steps;
 }
 
-export function stepsToTimes(steps: number[]): number[] {
-  const times: number[] = [];
+/** Changes the steps in place. */
+export function stepsToTimes(column: Float64Array): Float64Array {
   let time = 0;
-  for (const step of steps) {
-    time += Math.round(step * 1000);
-    times.push(time);
+  for (let row = 0; row < column.length; row++) {
+    time += round(column[row] * 1000);
+    column[row] = time;
   }
-  return times;
+  return column;
 }

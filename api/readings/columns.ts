@@ -1,3 +1,6 @@
+// Loops here are plain: the callbacks of a typed array box each number, which makes them several times slower.
+import { sumBy, uniqBy } from 'es-toolkit';
+
 import type { Point, Reading } from '@/domain/monitor/readings';
 
 /** From `from`, included, to `to`, excluded. */
@@ -6,28 +9,56 @@ export interface TimeRange {
   to: number;
 }
 
-/** A channel's readings in time order, one for a time. Never changed in place. */
+/** A channel's readings in time order, one for a time. Slices share their memory, so never change one in place. */
 export interface Columns {
-  times: number[];
-  values: number[];
+  times: Float64Array;
+  values: Float64Array;
 }
 
-export const NO_READINGS: Columns = { times: [], values: [] };
+function newColumns(length: number): Columns {
+  return { times: new Float64Array(length), values: new Float64Array(length) };
+}
 
+export const NO_READINGS = newColumns(0);
+
+export function byTime(a: Point, b: Point): number {
+  return a.ts - b.ts;
+}
+
+/** Takes points in any order. Of several at one time, the first is kept. */
 export function toColumns(points: Point[]): Columns {
-  return { times: points.map(({ ts }) => ts), values: points.map(({ value }) => value) };
+  const isOrdered = points.every(({ ts }, row) => row === 0 || points[row - 1].ts < ts);
+  const ordered = isOrdered ? points : uniqBy(points, ({ ts }) => ts).sort(byTime);
+  const { times, values } = newColumns(ordered.length);
+  for (let row = 0; row < ordered.length; row++) {
+    times[row] = ordered[row].ts;
+    values[row] = ordered[row].value;
+  }
+  return { times, values };
 }
 
 export function toPoints({ times, values }: Columns): Point[] {
-  return times.map((ts, row) => ({ ts, value: values[row] }));
+  const points = new Array<Point>(times.length);
+  for (let row = 0; row < times.length; row++) points[row] = { ts: times[row], value: values[row] };
+  return points;
+}
+
+/** A device's readings, by their channels' slots. */
+export function byChannel(readings: Reading[]): [number, Columns][] {
+  const bySlot: Reading[][] = [];
+  for (const reading of readings) {
+    bySlot[reading.slot] ??= [];
+    bySlot[reading.slot].push(reading);
+  }
+  return Object.values(bySlot).map((own) => [own[0].slot, toColumns(own)]);
 }
 
 export function sliceRows({ times, values }: Columns, start: number, end?: number): Columns {
-  return { times: times.slice(start, end), values: values.slice(start, end) };
+  return { times: times.subarray(start, end), values: values.subarray(start, end) };
 }
 
 /** How many of the ascending times are earlier than `time`. */
-export function countBefore(times: number[], time: number): number {
+export function countBefore(times: Float64Array, time: number): number {
   let low = 0;
   for (let high = times.length; low < high;) {
     const middle = (low + high) >>> 1;
@@ -37,64 +68,56 @@ export function countBefore(times: number[], time: number): number {
   return low;
 }
 
-export function includes(times: number[], time: number): boolean {
-  return times.at(countBefore(times, time)) === time;
+export function includes(times: Float64Array, time: number): boolean {
+  return times[countBefore(times, time)] === time;
 }
 
 export function within(columns: Columns, { from, to }: TimeRange): Columns {
-  const [start, end] = [countBefore(columns.times, from), countBefore(columns.times, to)];
-  return end - start === columns.times.length ? columns : sliceRows(columns, start, end);
+  return sliceRows(columns, countBefore(columns.times, from), countBefore(columns.times, to));
 }
 
 /** Each part is later than the one before. */
 export function join(parts: Columns[]): Columns {
   if (parts.length === 1) return parts[0];
-  return {
-    times: NO_READINGS.times.concat(...parts.map(({ times }) => times)),
-    values: NO_READINGS.values.concat(...parts.map(({ values }) => values)),
-  };
+  const joined = newColumns(sumBy(parts, ({ times }) => times.length));
+  let row = 0;
+  for (const { times, values } of parts) {
+    joined.times.set(times, row);
+    joined.values.set(values, row);
+    row += times.length;
+  }
+  return joined;
 }
 
 export function outside(columns: Columns, { from, to }: TimeRange): Columns {
   return join([within(columns, { from: -Infinity, to: from }), within(columns, { from: to, to: Infinity })]);
 }
 
-/** Where both have a reading at one time, that of `winner` is kept. */
+/** Where both have a reading at one time, that of `winner` is kept. With nothing to add, it is itself the result. */
 export function merge(winner: Columns, other: Columns): Columns {
   if (other.times.length === 0) return winner;
-  let next = countBefore(winner.times, other.times[0]);
-  const { times, values } = sliceRows(winner, 0, next);
-  other.times.forEach((time, row) => {
-    for (; next < winner.times.length && winner.times[next] <= time; next++) {
-      times.push(winner.times[next]);
-      values.push(winner.values[next]);
-    }
-    if (times.at(-1) === time) return;
-    times.push(time);
-    values.push(other.values[row]);
-  });
-  return next === winner.times.length ? { times, values } : join([{ times, values }, sliceRows(winner, next)]);
-}
-
-export function without({ times, values }: Columns, unwanted: number[]): Columns {
-  const isKept = times.map((time) => !includes(unwanted, time));
-  return { times: times.filter((_time, row) => isKept[row]), values: values.filter((_value, row) => isKept[row]) };
-}
-
-export function byTime(a: Point, b: Point): number {
-  return a.ts - b.ts;
-}
-
-/** Sorts readings into their channels' slots. Of several at one time, the first is kept. */
-export function byChannel(readings: Reading[]): Map<number, Columns> {
-  const channels = new Map<number, Columns>();
-  for (const { slot, ts, value } of readings.toSorted(byTime)) {
-    const columns = channels.get(slot);
-    if (!columns) channels.set(slot, { times: [ts], values: [value] });
-    else if (columns.times[columns.times.length - 1] !== ts) {
-      columns.times.push(ts);
-      columns.values.push(value);
-    }
+  const { times, values } = newColumns(winner.times.length + other.times.length);
+  let count = 0;
+  function take(source: Columns, row: number): void {
+    times[count] = source.times[row];
+    values[count++] = source.values[row];
   }
-  return channels;
+  let next = 0;
+  for (let row = 0; row < other.times.length; row++) {
+    while (next < winner.times.length && winner.times[next] <= other.times[row]) take(winner, next++);
+    if (count === 0 || times[count - 1] !== other.times[row]) take(other, row);
+  }
+  while (next < winner.times.length) take(winner, next++);
+  return sliceRows({ times, values }, 0, count);
+}
+
+export function without(columns: Columns, unwanted: Float64Array): Columns {
+  const { times, values } = newColumns(columns.times.length);
+  let count = 0;
+  for (let row = 0; row < times.length; row++) {
+    if (includes(unwanted, columns.times[row])) continue;
+    times[count] = columns.times[row];
+    values[count++] = columns.values[row];
+  }
+  return sliceRows({ times, values }, 0, count);
 }

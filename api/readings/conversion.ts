@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 
 import type { Database, Db, Tx } from '@/api/platform/database/types';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
+import { writeInTurn } from '@/api/platform/plans/apply';
 import type { Services } from '@/api/platform/services';
 import { FUTURE_ALLOWANCE, type Point } from '@/domain/monitor/readings';
 import { SECOND } from '@/domain/time';
@@ -139,7 +140,7 @@ export function readingConversion({ database, log }: Services): JobHandler {
       const convert = async (tx: Tx): Promise<boolean> => (await convertSome(tx)) || clearUnlisted(tx);
       for (const stage of [convert, deleteOldSummaries]) {
         do signal.throwIfAborted();
-        while (await database.write(stage));
+        while (await writeInTurn(database, stage));
       }
       await database.giveBackSpace(['readings', 'summaries', 'unconverted_series']);
       log.info('All readings are converted, and their old space has been given back');

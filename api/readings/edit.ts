@@ -18,14 +18,14 @@ interface Place {
 }
 
 /** Ascending times, or all the times of a range. */
-type Reach = number[] | TimeRange;
+type Reach = Float64Array | TimeRange;
 
 function spanOf(reach: Reach): TimeRange {
-  return Array.isArray(reach) ? { from: reach[0], to: reach[reach.length - 1] + 1 } : reach;
+  return 'length' in reach ? { from: reach[0], to: reach[reach.length - 1] + 1 } : reach;
 }
 
 function touches(reach: Reach, { from, to }: TimeRange): boolean {
-  return !Array.isArray(reach) || countBefore(reach, from) < countBefore(reach, to);
+  return 'from' in reach || countBefore(reach, from) < countBefore(reach, to);
 }
 
 export async function loadPlaces(db: Db, series: number, reach: Reach): Promise<Place[]> {
@@ -88,7 +88,7 @@ export async function editHistory(
   reach: Reach,
   change: Change,
 ): Promise<void> {
-  if (Array.isArray(reach) ? reach.length === 0 : reach.from >= reach.to) return;
+  if ('length' in reach ? reach.length === 0 : reach.from >= reach.to) return;
   const recent = channelInTail(device.tail, slot);
   if (recent.times.length > 0) {
     device.tail = withoutSlots(device.tail, (each) => each === slot);

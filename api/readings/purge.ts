@@ -1,5 +1,6 @@
 import type { Tx } from '@/api/platform/database/types';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
+import { writeInTurn } from '@/api/platform/plans/apply';
 import type { Services } from '@/api/platform/services';
 import { MINUTE } from '@/domain/time';
 
@@ -46,7 +47,7 @@ export function readingPurges({ database }: Services): JobHandler {
     async run(jobs, signal) {
       for (const { key } of jobs) {
         do signal.throwIfAborted();
-        while (await database.write((tx) => deleteSome(tx, Number(key))));
+        while (await writeInTurn(database, (tx) => deleteSome(tx, Number(key))));
       }
     },
   };

@@ -21,11 +21,11 @@ const SETTLING_TIME = 2 * SECOND;
 
 /** The hours that have readings. They are the site's, so the first and last can reach out of the row's span. */
 export interface Hours {
-  starts: number[];
-  counts: number[];
-  sums: number[];
-  mins: number[];
-  maxes: number[];
+  starts: Float64Array;
+  counts: Float64Array;
+  sums: Float64Array;
+  mins: Float64Array;
+  maxes: Float64Array;
 }
 
 export interface SummaryJob {

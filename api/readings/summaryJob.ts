@@ -1,5 +1,8 @@
+import { mapValues } from 'es-toolkit';
+
 import type { Tx } from '@/api/platform/database/types';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
+import { writeInTurn } from '@/api/platform/plans/apply';
 import type { Services } from '@/api/platform/services';
 import { HOUR, zoneOffset } from '@/domain/time';
 
@@ -12,28 +15,38 @@ import { packHours, SUMMARISE, SUMMARY_SPAN, unpackHours, type Hours, type Summa
 
 const PAGES_A_WRITE = 3;
 
-function hoursBefore({ starts, counts, sums, mins, maxes }: Hours, time: number): Hours {
-  const cut = (column: number[]): number[] => column.slice(0, countBefore(starts, time));
-  return { starts: cut(starts), counts: cut(counts), sums: cut(sums), mins: cut(mins), maxes: cut(maxes) };
+function hoursBefore(hours: Hours, time: number): Hours {
+  const count = countBefore(hours.starts, time);
+  return mapValues(hours, (column) => column.subarray(0, count));
+}
+
+/** With a place for each hour that a span can touch. Those not yet in use start at Infinity. */
+function withRoomForSpan(known?: Hours): Hours {
+  function column(name: keyof Hours, unused: number): Float64Array {
+    const places = new Float64Array(SUMMARY_SPAN / HOUR + 1).fill(unused);
+    if (known) places.set(known[name]);
+    return places;
+  }
+  return {
+    starts: column('starts', Infinity),
+    counts: column('counts', 0),
+    sums: column('sums', 0),
+    mins: column('mins', Infinity),
+    maxes: column('maxes', -Infinity),
+  };
 }
 
 function addReadings(hours: Hours, { times, values }: Columns, hourOf: (time: number) => number): void {
   const { starts, counts, sums, mins, maxes } = hours;
-  values.forEach((value, row) => {
-    const start = hourOf(times[row]);
-    if (starts.at(-1) !== start) {
-      starts.push(start);
-      counts.push(0);
-      sums.push(0);
-      mins.push(value);
-      maxes.push(value);
-    }
-    const hour = starts.length - 1;
+  let hour = countBefore(starts, hourOf(times[0]));
+  for (let row = 0; row < times.length; row++) {
+    if (times[row] >= starts[hour] + HOUR) hour++;
+    if (counts[hour] === 0) starts[hour] = hourOf(times[row]);
     counts[hour]++;
-    sums[hour] += value;
-    mins[hour] = Math.min(mins[hour], value);
-    maxes[hour] = Math.max(maxes[hour], value);
-  });
+    sums[hour] += values[row];
+    mins[hour] = Math.min(mins[hour], values[row]);
+    maxes[hour] = Math.max(maxes[hour], values[row]);
+  }
 }
 
 /** 0.1 + 0.2 would take nine bytes. A sum is rounded only by as much as adding it up may have put it out. */
@@ -62,16 +75,16 @@ async function extendSummary(tx: Tx, job: SummaryJob): Promise<boolean> {
     .select(['valid_to', 'packed'])
     .where(({ and }) => and({ series, start }))
     .executeTakeFirst();
-  const known = row ? unpackHours(row.packed) : { starts: [], counts: [], sums: [], mins: [], maxes: [] };
+  const known = row && unpackHours(row.packed);
 
   // A span keeps the hours that it began with, should the site's zone change.
-  const origin = known.starts.at(0) ?? -zoneOffset(start, job.timezone);
+  const origin = known?.starts.at(0) ?? -zoneOffset(start, job.timezone);
   const hourOf = (time: number): number => origin + Math.floor((time - origin) / HOUR) * HOUR;
   const resumeAt = hourOf(row?.valid_to ?? start);
   const range = { from: Math.max(start, resumeAt), to: Math.min(start + SUMMARY_SPAN, hourOf(open.first_ts)) };
   if (range.from >= range.to) return false;
 
-  const hours = hoursBefore(known, resumeAt);
+  const hours = withRoomForSpan(known && hoursBefore(known, resumeAt));
   const [source] = await openSources(tx.db, [channelOf(device, slotOf(series))]);
   let validTo = range.to;
   let pages = 0;
@@ -99,7 +112,7 @@ export function summaryBuilding({ database }: Services): JobHandler {
     async run(jobs, signal) {
       for (const { key } of jobs) {
         do signal.throwIfAborted();
-        while (await database.write((tx) => extendSummary(tx, JSON.parse(key) as SummaryJob)));
+        while (await writeInTurn(database, (tx) => extendSummary(tx, JSON.parse(key) as SummaryJob)));
       }
     },
   };

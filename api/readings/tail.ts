@@ -1,6 +1,6 @@
 import type { Reading } from '@/domain/monitor/readings';
 
-import { byTime, toColumns, type Columns } from './columns';
+import { toColumns, type Columns } from './columns';
 
 /**
  * A device's newest readings are kept in its state row, so that a small message writes one page instead of one for
@@ -43,8 +43,7 @@ export function readTail(tail: Uint8Array): Reading[] {
 }
 
 export function channelInTail(tail: Uint8Array, channelSlot: number): Columns {
-  const readings = readTail(tail).filter(({ slot }) => slot === channelSlot);
-  return toColumns(readings.sort(byTime));
+  return toColumns(readTail(tail).filter(({ slot }) => slot === channelSlot));
 }
 
 export function withoutSlots(tail: Uint8Array, isGone: (slot: number) => boolean): Uint8Array {

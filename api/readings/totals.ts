@@ -22,10 +22,11 @@ function add(totals: Totals, count: number, sum: number, min: number, max: numbe
 
 function addReadings({ edges, totals }: Buckets, { times, values }: Columns): void {
   let bucket = 0;
-  values.forEach((value, row) => {
+  for (let row = 0; row < times.length; row++) {
+    const value = values[row];
     while (edges[bucket + 1] <= times[row]) bucket++;
     add(totals[bucket], 1, value, value, value);
-  });
+  }
 }
 
 /** Adds the hours that lie wholly in the range and in one bucket. Returns the others. */
@@ -45,7 +46,7 @@ function addHours({ edges, totals }: Buckets, row: SummaryRow, range: TimeRange)
 }
 
 /** A late reading that is still in the tail makes a hole in a summary. */
-function splitAround({ from, to }: TimeRange, holes: number[]): TimeRange[] {
+function splitAround({ from, to }: TimeRange, holes: Float64Array): TimeRange[] {
   const starts = [from, ...holes.map((time) => time + 1)];
   return [...holes, to].map((end, index) => ({ from: starts[index], to: end })).filter((part) => part.from < part.to);
 }

@@ -17,15 +17,15 @@ export interface Undone {
   removed: number;
 }
 
-function packTimes(times: number[]): Uint8Array {
+function packTimes(times: Float64Array): Uint8Array {
   return pack([timesToSteps(times)], { deflate: true });
 }
 
-function unpackTimes(packed: Uint8Array): number[] {
+function unpackTimes(packed: Uint8Array): Float64Array {
   return stepsToTimes(unpack(packed)[0]);
 }
 
-export async function recordForUndo(tx: Tx, undoId: string, channel: SeriesRef, times: number[]): Promise<void> {
+export async function recordForUndo(tx: Tx, undoId: string, channel: SeriesRef, times: Float64Array): Promise<void> {
   await tx.db
     .insertInto('reading_undo')
     .values({
@@ -41,7 +41,7 @@ export async function recordForUndo(tx: Tx, undoId: string, channel: SeriesRef, 
 }
 
 /** Strikes these times from the notes of every import. */
-export async function keepOnUndo(tx: Tx, series: number, times: number[]): Promise<void> {
+export async function keepOnUndo(tx: Tx, series: number, times: Float64Array): Promise<void> {
   const notes = await tx.db
     .selectFrom('reading_undo')
     .select(['undo_id', 'first_ts', 'packed'])

@@ -20,7 +20,7 @@ import { channelInTail } from './tail';
 import { requireConverted } from './unconverted';
 import { keepOnUndo, recordForUndo } from './undo';
 
-/** Makes the range hold exactly these points, which are in time order. */
+/** Makes the range hold exactly these points. */
 export async function replaceRange(
   tx: Tx,
   device: LockedDevice,
@@ -52,7 +52,7 @@ export async function addMissing(
     });
     const { times, values } = join(parts);
     if (undoId && times.length > 0) await recordForUndo(tx, undoId, channel, times);
-    times.forEach((ts, row) => allAdded.push({ slot, ts, value: values[row] }));
+    for (let row = 0; row < times.length; row++) allAdded.push({ slot, ts: times[row], value: values[row] });
   }
   return allAdded;
 }

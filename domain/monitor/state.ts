@@ -61,11 +61,9 @@ export interface MonitorState extends Standing {
   failed_at?: Record<number, number>;
   /** The latest radio frames, by which repeats are known. */
   frames?: [digest: string, at: number][];
-  /** The zone by whose days all of the device's readings are summarised: its site's, when it first reported. */
-  day_zone?: string;
   /** When the device's check is scheduled. */
   check_at?: number;
-  /** After the server's clock was set back: the newest time that any stored reading may have. */
+  /** After an import, or a setback of the clock: the newest time that any stored reading may have. */
   high_water?: number;
 }
 

@@ -17,7 +17,7 @@ const run = fc.tuple(number, fc.constantFrom(1, 1, 1, 8, 9, 200)).map(([value, c
 test('any numbers come back bit for bit', () => {
   fc.assert(
     fc.property(fc.array(run), fc.boolean(), (runs, deflate) => {
-      const columns = [runs.flat(), runs.flat().reverse()];
+      const columns = [runs.flat(), runs.flat().reverse()].map((column) => Float64Array.from(column));
       expect(unpack(pack(columns, { deflate }))).toEqual(columns);
     }),
     { seed: 1, numRuns: 1000 },
@@ -27,7 +27,7 @@ test('any numbers come back bit for bit', () => {
 test('any times come back to the millisecond', () => {
   fc.assert(
     fc.property(fc.uniqueArray(fc.integer({ min: 0, max: Date.UTC(9999, 0) })), (unordered) => {
-      const times = unordered.sort((a, b) => a - b);
+      const times = Float64Array.from(unordered).sort();
       expect(stepsToTimes(unpack(pack([timesToSteps(times)], { deflate: true }))[0])).toEqual(times);
     }),
     { seed: 2, numRuns: 1000 },
@@ -35,8 +35,11 @@ test('any times come back to the millisecond', () => {
 });
 
 test('a temperature every 15 minutes takes under a byte a reading, though one value is no decimal', () => {
-  const times = range(1024).map((index) => Date.UTC(2026, 0) + index * 15 * MINUTE);
-  const values = range(1024).map((index) => Math.round(150 + 80 * Math.sin(index / 15) + ((index * index) % 7)) / 10);
+  const times = Float64Array.from(range(1024), (index) => Date.UTC(2026, 0) + index * 15 * MINUTE);
+  const values = Float64Array.from(
+    range(1024),
+    (index) => Math.round(150 + 80 * Math.sin(index / 15) + ((index * index) % 7)) / 10,
+  );
   values[500] = Math.PI;
   expect(pack([timesToSteps(times), values], { deflate: true }).length).toBeLessThan(1024);
 });
