@@ -3,6 +3,7 @@ import { groupBy, isEqual, memoize, omitBy } from 'es-toolkit';
 import { loadTemplates } from '@/api/devices/templates';
 import { toProfile } from '@/api/fleet/load';
 import { devicesIn } from '@/api/fleet/select';
+import { toLine } from '@/api/places/lines';
 import { toArea } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
@@ -50,8 +51,22 @@ const LOADERS: Record<Kind, PageLoader> = {
       .where(inScope(scope, 'areas'));
     return paginate(areas, query, { byText: 'areas.name' }, (row) => {
       const { geometry, circle } = toArea(row);
-      return { ...row, ...circle, boundary: geometry, lapwing_id: row.id };
+      return { ...row, ...circle, shape: geometry, lapwing_id: row.id };
     });
+  },
+
+  lines(db, scope, query) {
+    const lines = db
+      .selectFrom('lines')
+      .innerJoin('sites', 'sites.id', 'site_id')
+      .selectAll('lines')
+      .select(SITE_COLUMNS)
+      .where(inScope(scope, 'lines'));
+    return paginate(lines, query, { byText: 'lines.name' }, (row) => ({
+      ...row,
+      shape: toLine(row).geometry,
+      lapwing_id: row.id,
+    }));
   },
 
   async devices(db, scope, query) {

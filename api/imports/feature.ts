@@ -37,7 +37,7 @@ async function estateStamp(db: Db, orgId: string): Promise<string> {
   const count = db.fn.countAll<number>().as('count');
   const siteIds = db.selectFrom('sites').select('id').where('org_id', '=', orgId);
   const counts = [await db.selectFrom('activity').select(count).where('site_id', 'in', siteIds).execute()];
-  for (const table of ['sites', 'areas', 'devices', 'projects', 'device_groups'] as const) {
+  for (const table of ['sites', 'areas', 'lines', 'devices', 'projects', 'device_groups'] as const) {
     counts.push(await db.selectFrom(table).select(count).where('org_id', '=', orgId).execute());
   }
   return JSON.stringify(counts);

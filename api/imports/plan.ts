@@ -11,6 +11,7 @@ import type { Template } from '@/domain/devices/templates';
 import type { Change, ImportOptions, ImportResult, Preview, PreviewRow, Skipped } from '@/domain/imports/calls';
 import type { Entry } from '@/domain/imports/entries';
 import type { Interpretation } from '@/domain/imports/interpret';
+import type { LineKind } from '@/domain/lines/kinds';
 
 /** Work on the main thread is done this many rows at a time, so that sockets are served in between. */
 export const ROWS_AT_A_TIME = 2000;
@@ -28,6 +29,7 @@ export interface ImportJob {
 
 export interface PlannedRow extends Pick<PreviewRow, 'action' | 'changes' | 'site' | 'archived'> {
   entry: Entry;
+  lineKind?: LineKind;
 }
 
 /** What an import will do, worked out without changing anything. */

@@ -2,12 +2,13 @@ import { countBy, sortBy } from 'es-toolkit';
 
 import type { ImportResult, Preview, PreviewRow } from '@/domain/imports/calls';
 import type { Interpretation } from '@/domain/imports/interpret';
-import { outlineOf } from '@/domain/imports/shapes';
+import { outlineOf, thinnedLine } from '@/domain/imports/shapes';
+import type { LineGeometry } from '@/domain/lines/schemas';
 import type { Boundary } from '@/domain/sites/schemas';
 
 import type { Plan } from './plan';
 
-/** Past either of these, areas are previewed as points. */
+/** Past either of these, areas and lines are previewed as points. */
 const MOST_OUTLINES = 2000;
 const MOST_OUTLINE_TEXT = 5_000_000;
 
@@ -28,9 +29,17 @@ export function resultOf(file: Interpretation, plan: Plan): ImportResult {
 export function previewOf({ layout, entries }: Interpretation, plan: Plan): Preview {
   let textLeft = MOST_OUTLINE_TEXT;
   const rows = plan.rows.map(
-    ({ entry: { row, name, position, shape }, action, site, changes, archived }, index): PreviewRow => {
-      const drawn = shape && index < MOST_OUTLINES && (textLeft -= shape.geometry.length) > 0;
-      const geometry = drawn ? outlineOf(JSON.parse(shape.geometry) as Boundary) : undefined;
+    (
+      { entry: { row, name, position, shape, course }, action, site, changes, archived, lineKind },
+      index,
+    ): PreviewRow => {
+      textLeft -= (shape ?? course)?.geometry.length ?? 0;
+      const drawn = index < MOST_OUTLINES && textLeft > 0;
+      const geometry = drawn && shape ? outlineOf(JSON.parse(shape.geometry) as Boundary) : undefined;
+      const line =
+        drawn && course && lineKind
+          ? { kind: lineKind, geometry: thinnedLine(JSON.parse(course.geometry) as LineGeometry) }
+          : undefined;
       return {
         row,
         action,
@@ -42,6 +51,7 @@ export function previewOf({ layout, entries }: Interpretation, plan: Plan): Prev
         lon: position?.lon,
         hectares: shape?.hectares,
         geometry,
+        line,
       };
     },
   );

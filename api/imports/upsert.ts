@@ -16,6 +16,7 @@ const COLUMNS = {
     notes: 'text',
   },
   areas: { ...SHARED_COLUMNS, site_id: 'text', purpose: 'text', hectares: 'float8', geometry: 'text', circle: 'text' },
+  lines: { name: 'text', site_id: 'text', kind: 'text', length_m: 'float8', geometry: 'text' },
 } as const;
 
 type Table = keyof typeof COLUMNS;

@@ -6,10 +6,11 @@ import type { Kind } from '@/domain/imports/fields';
 import type { ImportJob, Planner } from './plan';
 import { planAreas } from './planAreas';
 import { planDevices } from './planDevices';
+import { planLines } from './planLines';
 import { planSites } from './planSites';
 import { previewOf, resultOf } from './result';
 
-const PLANNERS: Record<Kind, Planner> = { sites: planSites, devices: planDevices, areas: planAreas };
+const PLANNERS: Record<Kind, Planner> = { sites: planSites, devices: planDevices, areas: planAreas, lines: planLines };
 
 /** Whatever has a part for each row is JSON already, which crosses between threads in a few milliseconds. */
 export interface WorkedOutImport {

@@ -16,7 +16,7 @@ import { saveFile } from '@/store/files';
 
 import { ConnectionNotice } from './ConnectionNotice';
 
-const LIST_FORMATS = 'A spreadsheet (XLSX, CSV or TSV), or points in GeoJSON, KML, KMZ or a zipped shapefile.';
+const LIST_FORMATS = 'A spreadsheet (XLSX, CSV or TSV), or points in GeoJSON, KML, KMZ, GPX or a zipped shapefile.';
 
 export const INTRODUCTIONS: Record<Kind, { icon: IconName; title: string; text: string; columns: string }> = {
   sites: {
@@ -36,6 +36,12 @@ export const INTRODUCTIONS: Record<Kind, { icon: IconName; title: string; text: 
     title: 'Bring in field boundaries',
     text: 'GeoJSON, KML, KMZ or a zipped shapefile, projected or not. Pivots can come from a spreadsheet.',
     columns: 'Names, crops and sites are read from the attributes.',
+  },
+  lines: {
+    icon: 'vector-polyline',
+    title: 'Bring in tracks, pipes and fences',
+    text: 'GPX from a GPS or a phone, or lines in GeoJSON, KML, KMZ or a zipped shapefile.',
+    columns: 'Whether it is a track, pipe, channel, fence or creek is read from its name or attributes.',
   },
 };
 

@@ -8,7 +8,7 @@ import { Card, Row } from '@/components/ui/Layout';
 import { ListRow, SectionHeader } from '@/components/ui/ListRow';
 import { PickerDialog, Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { FIELD_LABELS, headersOf, KINDS, type Field, type Kind } from '@/domain/imports/fields';
+import { FIELD_LABELS, headersOf, isShape, KINDS, type Field, type Kind } from '@/domain/imports/fields';
 
 import type { Choices, Previewed } from './draft';
 import { EncodingChoice } from './EncodingChoice';
@@ -30,7 +30,7 @@ export function ColumnChoices({ kind, result, choices, onChoose }: ColumnChoices
   const [edited, setEdited] = useState<Field>();
   const [showsAll, setShowsAll] = useState(false);
   const mapping = { ...result.mapping, ...choices.mapping };
-  const essential: Field[] = kind === 'areas' ? ['name', 'geometry'] : ['name', 'lat', 'lon'];
+  const essential: Field[] = isShape(kind) ? ['name', 'geometry'] : ['name', 'lat', 'lon'];
   const fields = KINDS[kind].fields.filter(
     (field) => field in mapping || !(EXPORT_FIELDS.includes(field) || (hasGeometry && PLACE_FIELDS.includes(field))),
   );

@@ -61,15 +61,16 @@ function Count({ label, count, colour, rows = [] }: CountProps): ReactNode {
 function RowsMap({ rows }: { rows: PreviewRow[] }): ReactNode {
   const drawn = useMemo(
     () => ({
-      points: rows.flatMap(({ name, lat, lon, geometry }) =>
-        geometry || lat === undefined || lon === undefined ? [] : { name, lat, lon },
+      points: rows.flatMap(({ name, lat, lon, geometry, line }) =>
+        geometry || line || lat === undefined || lon === undefined ? [] : { name, lat, lon },
       ),
       areas: rows.flatMap(({ name, hectares = 0, geometry }) => (geometry ? { name, hectares, geometry } : [])),
+      lines: rows.flatMap(({ name, line }) => (line ? { name, ...line } : [])),
     }),
     [rows],
   );
   const height = useIsWide() ? 380 : 240;
-  return drawn.points.length + drawn.areas.length > 0 && <PreviewMap {...drawn} height={height} />;
+  return Object.values(drawn).some(({ length }) => length > 0) && <PreviewMap {...drawn} height={height} />;
 }
 
 /** What an import will do or, when the result has no preview, what it did. */

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Notice, Progress } from '@/components/ui/States';
 import { SPACE } from '@/constants/theme';
 import { NEAREST_SITE, type ImportResult } from '@/domain/imports/calls';
-import { KINDS } from '@/domain/imports/fields';
+import { isShape, KINDS } from '@/domain/imports/fields';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useIsWide } from '@/hooks/useTheme';
@@ -48,7 +48,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
   const [draft, setDraft] = useState<Draft>({
     kind,
     file,
-    choices: { site_id: siteId ?? (kind === 'areas' ? NEAREST_SITE : undefined) },
+    choices: { site_id: siteId ?? (isShape(kind) ? NEAREST_SITE : undefined) },
   });
   const choose = (choices: Choices): void =>
     setDraft((last) => ({ ...last, choices: { ...last.choices, ...choices } }));

@@ -8,6 +8,7 @@ import { createArea, createProject, createSite } from '@/domain/sites/calls';
 import type { Client } from '../client';
 import { SITES } from './district';
 import { PATIENT_INTERVAL_S } from './history';
+import { addLines } from './lines';
 import { positionAt, shapeAt } from './plans';
 import { simulate, type SimulatedDevice } from './simulator';
 
@@ -19,6 +20,7 @@ export async function addEstate(admin: Client, audience: Audience, startedAt: nu
     for (const site of sites) {
       const { areas, turn, project, ...fields } = site;
       const { id: siteId } = await admin.call(createSite, { ...fields, project_id: projectId });
+      await addLines(admin, site, siteId);
       for (const { name, purpose, shape, devices: plans } of areas) {
         await admin.call(createArea, { site_id: siteId, name, purpose, ...shapeAt(site, shape) });
         for (const plan of plans) {

@@ -5,6 +5,7 @@ import { audienceSchema } from '../alerts/schemas';
 import { defineCall } from '../call';
 import { templateRulesField } from '../devices/templates';
 import { idField, textField } from '../fields';
+import { lineSchema } from '../lines/schemas';
 import { areaSchema } from '../sites/schemas';
 import { USE_NAMES } from '../sites/uses';
 import { mappingSchema, type Kind } from './fields';
@@ -94,6 +95,7 @@ const previewRowSchema = z.object({
   archived: z.boolean().optional(),
   changes: z.array(changeSchema).optional().describe('Of a row that updates: each cell as it is, and as it will be'),
   geometry: areaSchema.shape.geometry.optional(),
+  line: lineSchema.pick({ kind: true, geometry: true }).optional(),
 });
 export type PreviewRow = z.infer<typeof previewRowSchema>;
 
@@ -143,14 +145,14 @@ const importResultSchema = z.object({
 export type ImportResult = z.infer<typeof importResultSchema>;
 
 function forEachKind<Value>(make: (kind: Kind) => Value): Record<Kind, Value> {
-  return { sites: make('sites'), devices: make('devices'), areas: make('areas') };
+  return { sites: make('sites'), devices: make('devices'), areas: make('areas'), lines: make('lines') };
 }
 
 export const importCalls = forEachKind((kind) =>
   defineCall({
     method: 'POST',
     path: `/imports/${kind}`,
-    summary: `Create and update ${kind} from a CSV, TSV, XLSX, GeoJSON, KML, KMZ or zipped shapefile: the whole body, or the part "file" of a form with the options`,
+    summary: `Create and update ${kind} from a CSV, TSV, XLSX, GeoJSON, KML, KMZ, GPX or zipped shapefile: the whole body, or the part "file" of a form with the options`,
     access: 'admin',
     query: importOptionsSchema,
     body: 'file',

@@ -5,12 +5,14 @@ import { channelListSchema, given, type ChannelInput } from '../devices/channels
 import { intervalField, tagsField, type DeviceType } from '../devices/schemas';
 import type { Position } from '../devices/view';
 import { nameField, timeZoneField } from '../fields';
+import type { LineKind } from '../lines/kinds';
 import { areaSchema, siteSchema } from '../sites/schemas';
 import type { Use } from '../sites/uses';
 import type { Skipped } from './calls';
 import { deviceTypeIn, intervalIn, isBlank, keepUsable, listIn, quoted, RowFault, siteUseIn } from './cells';
 import { FIELD_LABELS, KINDS, type Field, type Kind } from './fields';
 import { FileError } from './limits';
+import { lineKindIn, type StoredCourse } from './lines';
 import { locator, type StoredShape } from './locate';
 import type { Extent } from './places';
 import { markIn, type RowMarks } from './marks';
@@ -30,6 +32,7 @@ export interface Entry extends RowMarks {
   external_id?: string;
   position?: Position;
   shape?: StoredShape;
+  course?: StoredCourse;
   extent?: Extent;
   site?: string;
   site_position?: Position;
@@ -45,6 +48,9 @@ export interface Entry extends RowMarks {
   expected_interval_s?: number;
   channels?: ChannelInput[];
   purpose?: string;
+  kind?: LineKind;
+  /** What a line's name suggests, or else its folder or any other cell. */
+  likelyKind?: LineKind;
 }
 
 const JOINERS: Partial<Record<Field, string>> = {
@@ -127,6 +133,8 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
       channels: read('channels', channelsIn),
       low_mark: read('low_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
       high_mark: read('high_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
+      kind: chosen.kind && lineKindIn(cell('kind')),
+      likelyKind: kind === 'lines' ? (lineKindIn(name ?? '') ?? lineKindIn(cells.join(' '))) : undefined,
       purpose: text('purpose', areaSchema.shape.purpose),
     });
   };

@@ -7,7 +7,7 @@ export const FIELD_LABELS = {
   lat: 'Latitude',
   lon: 'Longitude',
   position: 'Position in one column',
-  geometry: 'Boundary (WKT)',
+  geometry: 'Shape (WKT)',
   radius_m: 'Radius in metres',
   site: 'Site',
   site_lat: 'Site latitude',
@@ -26,12 +26,18 @@ export const FIELD_LABELS = {
   low_mark: 'Low mark',
   high_mark: 'High mark',
   purpose: 'Crop or purpose',
+  kind: 'Kind of line',
 } as const;
 export type Field = keyof typeof FIELD_LABELS;
 const FIELD_NAMES = Object.keys(FIELD_LABELS) as [Field, ...Field[]];
 
-export const KIND_NAMES = ['sites', 'devices', 'areas'] as const;
+export const KIND_NAMES = ['sites', 'devices', 'areas', 'lines'] as const;
 export type Kind = (typeof KIND_NAMES)[number];
+
+/** The others are points. */
+export function isShape(kind: Kind): boolean {
+  return kind === 'areas' || kind === 'lines';
+}
 
 /** The fields are in the order of an export's columns. */
 export const KINDS: Record<Kind, { label: string; noun: string; fields: Field[] }> = {
@@ -91,6 +97,11 @@ export const KINDS: Record<Kind, { label: string; noun: string; fields: Field[] 
       'site_lon',
       'lapwing_id',
     ],
+  },
+  lines: {
+    label: 'Lines',
+    noun: 'line',
+    fields: ['name', 'site', 'kind', 'geometry', 'site_lat', 'site_lon', 'lapwing_id'],
   },
 };
 

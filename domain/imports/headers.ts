@@ -7,6 +7,7 @@ const SUBJECTS: Record<Kind, Meaning[]> = {
   sites: ['site', 'station'],
   devices: ['device', 'station'],
   areas: ['area'],
+  lines: [],
 };
 
 export type Fits = Partial<Record<Field, number>>;
@@ -55,6 +56,7 @@ export function fitsOf(header: string, kind: Kind): Fits {
     timezone: about('timezone'),
     notes: about('notes'),
     type: about('type'),
+    kind: about('type'),
     template: about('template'),
     groups: about('groups'),
     tags: about('tags'),

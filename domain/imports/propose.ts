@@ -4,6 +4,7 @@ import { distinctShare, fitOf, fitting, shareOf, type Column } from './columns';
 import { headersOf, KINDS, type Field, type Kind, type Mapping } from './fields';
 import { PLAIN_FIT } from './headers';
 import { FileError } from './limits';
+import { lineKindIn } from './lines';
 import { axesByValues, axisByHeader, pairByValues } from './proposePosition';
 import { LAYER_COLUMN, type Table } from './table';
 import { meaningsOf, wordsOf } from './vocabulary';
@@ -80,7 +81,9 @@ export function chooseColumns(
     byHeader(field, (column) => field !== 'channels' || mostly(/^\[/)(column));
   for (const field of ['low_mark', 'high_mark'] as const) byHeader(field, mostly(/^-?\d/));
   if (!table.hasGeometry)
-    propose('geometry', (free) => free.find(mostly(/^(SRID=\d+;)?(MULTI)?POLYGON|^\{.*Polygon"/i)));
+    propose('geometry', (free) =>
+      free.find(mostly(/^(SRID=\d+;)?(MULTI)?(POLYGON|LINESTRING)|^\{.*(Polygon|LineString)"/i)),
+    );
   // A column of station numbers is often headed "Site". It is not a list of sites to create.
   byHeader(
     'site',
@@ -101,6 +104,7 @@ export function chooseColumns(
   byHeader('template', (column) => /template/i.test(column.header) || shareOf(column, isTemplate) > 0);
   propose('template', (free) => fitting(free, 'type').find((column) => shareOf(column, isTemplate) > 0));
   byHeader('type', mostly(deviceTypeIn));
+  byHeader('kind', mostly(lineKindIn));
   byHeader('use', mostly(siteUseIn));
   byHeader(
     'timezone',

@@ -21,6 +21,8 @@ export function problemWith(
   given: Mapping,
 ): string | null {
   if (table.hasGeometry || chosen.position?.length || chosen.geometry?.length) return null;
+  if (kind === 'lines')
+    return 'No lines were found. They come from GPX, GeoJSON, KML, KMZ, a zipped shapefile or a column of WKT.';
   const [lat, lon] = [chosen.lat?.[0], chosen.lon?.[0]];
   if (kind === 'areas' && !chosen.radius_m?.length)
     return 'No boundaries were found. Areas come from GeoJSON, KML, KMZ or a zipped shapefile, a column of WKT, or a centre with a radius in metres.';

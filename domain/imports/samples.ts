@@ -28,6 +28,10 @@ export const SAMPLE_FILES: Record<Kind, string> = {
       ['Ridge tank', 'TK-0112', -34.2433, 142.0902, 'Back Country', 'Tank', 'Stock water', 'solar', '1 h'],
     ],
   ),
+  lines: csvFile(
+    ['Name', 'Site', 'Kind', 'WKT'],
+    [['Bore main', 'Home Orchard', 'Pipe', 'LINESTRING (142.16 -34.179, 142.164 -34.183)']],
+  ),
   areas: csvFile(
     ['Name', 'Site', 'Crop', 'Latitude', 'Longitude', 'Radius (m)', 'WKT'],
     [

@@ -1,6 +1,8 @@
 import { isEqual } from 'es-toolkit';
 
 import type { Position } from '../devices/view';
+import { lineGeometryOf, pathsOf } from '../lines/geometry';
+import type { LineGeometry } from '../lines/schemas';
 import { withThousands } from '../measures/format';
 import { MAX_BOUNDARY_POINTS, type Boundary } from '../sites/schemas';
 import { RowFault } from './cells';
@@ -16,7 +18,8 @@ export const OUT_OF_RANGE = 'Its coordinates are out of range';
 export interface Parts {
   points: Point[];
   polygons: Ring[][];
-  hasLine: boolean;
+  /** One that ends where it began is among the polygons too. */
+  paths: Point[][];
   /** Kept even for one part, so that an export comes back as it was. */
   isMultiPolygon?: boolean;
 }
@@ -39,11 +42,7 @@ function isClosed(ring: Ring): boolean {
 }
 
 /** Takes unchecked GeoJSON. Heights are dropped, open rings closed, and a path that ends where it began is a boundary. */
-export function partsOf(
-  geometry: unknown,
-  parts: Parts = { points: [], polygons: [], hasLine: false },
-  depth = 1,
-): Parts {
+export function partsOf(geometry: unknown, parts: Parts = { points: [], polygons: [], paths: [] }, depth = 1): Parts {
   checkLimit('levels of nesting', depth);
   const { type, coordinates, geometries } = (geometry ?? {}) as Record<string, unknown>;
   if (typeof type !== 'string') return parts;
@@ -62,7 +61,7 @@ export function partsOf(
     } else {
       const line = listOf(member).map(pointOf);
       if (line.length >= 4 && isClosed(line)) parts.polygons.push([line]);
-      else parts.hasLine = true;
+      if (line.length > 1) parts.paths.push(line);
     }
   }
   return parts;
@@ -91,12 +90,18 @@ export function positionOfParts({ points, polygons }: Parts): Position | undefin
 
 const OUTLINE_CORNERS = 48;
 
-/** Enough of a boundary to recognise it on the preview's small map. */
+function thinned(ring: Ring): Ring {
+  const step = Math.ceil(ring.length / OUTLINE_CORNERS);
+  return ring.filter((_point, index) => index % step === 0 || index === ring.length - 1);
+}
+
+/** Enough of a line to recognise it on the preview's small map. */
+export function thinnedLine(line: LineGeometry): LineGeometry {
+  return lineGeometryOf(pathsOf(line).map(thinned));
+}
+
+/** The same for a boundary. */
 export function outlineOf(boundary: Boundary): Boundary {
-  const thinned = (ring: Ring): Ring => {
-    const step = Math.ceil(ring.length / OUTLINE_CORNERS);
-    return ring.filter((_point, index) => index % step === 0 || index === ring.length - 1);
-  };
   const polygons = boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates;
   return { type: 'MultiPolygon', coordinates: polygons.map((rings) => rings.map(thinned)) };
 }

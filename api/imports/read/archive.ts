@@ -8,7 +8,7 @@ import { parsing } from './faults';
 /** Contents by path. */
 export type Archive = Map<string, Buffer>;
 
-const WANTED = /\.(xml|rels|kml|shp|dbf|prj|cpg|(geo)?json|[ct]sv)$/i;
+const WANTED = /\.(xml|rels|kml|gpx|shp|dbf|prj|cpg|(geo)?json|[ct]sv)$/i;
 const MACOS_EXTRAS = /(^|\/)(__MACOSX\/|\._)/;
 
 /** Windows PowerShell writes backslashes. */

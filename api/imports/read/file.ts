@@ -6,6 +6,7 @@ import { unpack, type Archive } from './archive';
 import { readDelimited } from './delimited';
 import { tableOfFeatures, type Layer } from './features';
 import { readGeoJson } from './geojson';
+import { isGpx, readGpx } from './gpx';
 import { readKml } from './kml';
 import { convertToDegrees } from './projection';
 import { readShapefile } from './shapefile';
@@ -36,7 +37,8 @@ function isMarkup(text: string): boolean {
 }
 
 async function readMarkup(text: string, encoding: string): Promise<Layer> {
-  const layer = text.trimStart().startsWith('<') ? { features: readKml(text) } : await readGeoJson(text);
+  const readXml = isGpx(text) ? readGpx : readKml;
+  const layer = text.trimStart().startsWith('<') ? { features: readXml(text) } : await readGeoJson(text);
   return { ...layer, encoding };
 }
 
@@ -66,7 +68,7 @@ async function readArchive(archive: Archive, kind: Kind, { sheet, encoding }: Re
   if (archive.has('xl/workbook.xml')) return readWorkbook(archive, kind, sheet);
   const ending = (pattern: RegExp): [string, Buffer][] => [...archive].filter(([path]) => pattern.test(path));
   const [shapefiles, tables] = [ending(/\.shp$/i), ending(/\.[ct]sv$/i)];
-  const layerFiles = [shapefiles, ending(/\.(kml|geojson)$/i), tables.length > 0 ? [] : ending(/\.json$/i)].find(
+  const layerFiles = [shapefiles, ending(/\.(kml|gpx|geojson)$/i), tables.length > 0 ? [] : ending(/\.json$/i)].find(
     ({ length }) => length > 0,
   );
   if (layerFiles) {
@@ -83,7 +85,7 @@ async function readArchive(archive: Archive, kind: Kind, { sheet, encoding }: Re
   if (tables.length === 1) return readText(tables[0][1], kind, encoding);
   if (tables.length > 1) throw new FileError('The zip holds several tables. Unpack it, and import them one at a time.');
   if (archive.has('content.xml')) throw new FileError('This is an OpenDocument file. Save it as .xlsx or CSV.');
-  throw new FileError(ending(/\.dbf$/i).length > 0 ? ZIP_IT : 'The zip holds no shapefile, KML, GeoJSON or CSV.');
+  throw new FileError(ending(/\.dbf$/i).length > 0 ? ZIP_IT : 'The zip holds no shapefile, KML, GPX, GeoJSON or CSV.');
 }
 
 /** The format is told from the content, as names mislead: GeoJSON often ends in .json, and CSV in .txt or .xls. */

@@ -78,7 +78,7 @@ function featureOf(placemark: Element, ancestors: Element[]): RawFeature {
 
 export function readKml(text: string): RawFeature[] {
   if (!/<(\w+:)?(kml|Document|Folder|Placemark)[\s>]/.test(text))
-    throw new FileError('The file is XML or a web page, but not KML.');
+    throw new FileError('The file is XML or a web page, but not KML or GPX.');
   const features: RawFeature[] = [];
   readElements(text, 'KML', ['Placemark'], (placemark, ancestors) => {
     features.push(featureOf(placemark, ancestors));

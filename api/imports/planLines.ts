@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+
+import { countBy } from 'es-toolkit';
+
+import { activityStep } from '@/api/places/activity';
+import type { Db } from '@/api/platform/database/types';
+import { requireRoom } from '@/api/platform/quotas';
+import type { Change, Skipped } from '@/domain/imports/calls';
+import { keepUsable, nameKey } from '@/domain/imports/cells';
+import { changedCells } from '@/domain/imports/changes';
+import type { Entry } from '@/domain/imports/entries';
+import { extentOfLine, lineKindIn, type StoredCourse } from '@/domain/imports/lines';
+import { matchEntries } from '@/domain/imports/questions';
+import { LINE_KINDS } from '@/domain/lines/kinds';
+import type { Line, LineGeometry } from '@/domain/lines/schemas';
+import { countOf } from '@/domain/measures/format';
+import { formatDistance } from '@/domain/sites/distances';
+
+import { mapInTurns, outcomeOf, type Planner } from './plan';
+import { SiteDirectory } from './siteDirectory';
+import { upsertStep } from './upsert';
+
+const LINES_AT_A_TIME = 100;
+/** A receiver gives every day's drive the same name, so today's must not replace yesterday's. */
+const DEFAULT_NAME = /^((untitled|active|current|new) )?(log|track|route|path|line)[ _-]?\d*$/i;
+
+type LineEntry = Entry & { course: StoredCourse };
+type StoredLine = Omit<Line, 'geometry'> & StoredCourse;
+
+function courseKey({ geometry, length_m }: StoredCourse): string {
+  return geometry.slice(0, 120) + length_m;
+}
+
+/** The lines that share an id, a name or a length with some row, in the order in which they were made. */
+async function loadLookalikes(db: Db, orgId: string, entries: LineEntry[]): Promise<StoredLine[]> {
+  const inFile = new Set(entries.flatMap((row) => [row.lapwing_id, nameKey(row.name), row.course.length_m]));
+  const lines = db.selectFrom('lines').where('org_id', '=', orgId);
+  const ids = (await lines.select(['id', 'name', 'length_m']).execute())
+    .filter((line) => [line.id, nameKey(line.name), line.length_m].some((key) => inFile.has(key)))
+    .map(({ id }) => id);
+  return lines.selectAll().where('id', 'in', ids).orderBy('created_at').orderBy('import_order').execute();
+}
+
+function changesTo(before: StoredLine, after: StoredLine, siteNames: (string | undefined)[]): Change[] {
+  const [old, changed] = [before, after].map((line, side) => ({
+    Name: line.name,
+    Site: siteNames[side],
+    Kind: LINE_KINDS[line.kind].label,
+  }));
+  const changes = changedCells(old, changed);
+  if (before.geometry === after.geometry) return changes;
+  const [oldLength, newLength] = [before, after].map((line) => formatDistance(line.length_m, 'metric'));
+  return [...changes, { field: 'Course', old: oldLength, new: `${newLength}, redrawn` }];
+}
+
+export const planLines: Planner = async (db, job) => {
+  const { scope, options, file } = job;
+  const entries = file.entries as LineEntry[];
+  const sites = await SiteDirectory.open(db, job);
+  const homes = entries.map((entry) => sites.find(entry));
+  const existing = await mapInTurns(
+    await loadLookalikes(db, scope.org_id, entries),
+    (line) => ({ ...line, external_id: null, extent: extentOfLine(JSON.parse(line.geometry) as LineGeometry) }),
+    LINES_AT_A_TIME,
+  );
+  const matching = matchEntries(
+    {
+      ...file,
+      things: existing,
+      ofEntry: ({ name, course, extent }) => ({
+        name: DEFAULT_NAME.test(name) ? undefined : name,
+        place: course && courseKey(course),
+        extent,
+      }),
+      ofThing: (line) => ({ place: courseKey(line), extent: line.extent }),
+      siteNameOf: (line) => sites.nameOf(line.site_id),
+    },
+    options,
+  );
+
+  const kindOfFile = lineKindIn(options.filename) ?? 'track';
+  const skipped: Skipped[] = [];
+  const rows = keepUsable(entries, skipped, (entry, index) => {
+    const before = matching.thingOf(index);
+    const site = sites.settle(entry, homes[index], before?.site_id);
+    const after = {
+      id: before?.id ?? randomUUID(),
+      site_id: site.id,
+      name: before && DEFAULT_NAME.test(entry.name) ? before.name : entry.name,
+      kind: entry.kind ?? before?.kind ?? entry.likelyKind ?? kindOfFile,
+      ...entry.course,
+    };
+    const changes = before && changesTo(before, after, [sites.nameOf(before.site_id), site.name]);
+    return { entry, after, site: site.name, lineKind: after.kind, ...outcomeOf(changes) };
+  });
+
+  const changed = rows.filter(({ action }) => action !== 'keep').map(({ after }) => after);
+  return {
+    rows,
+    skipped,
+    matching,
+    notes: sites.notes(),
+    also_created: { sites: sites.added.size },
+    async prepare() {
+      await requireRoom(db, 'lines', scope.org_id, rows.filter(({ action }) => action === 'create').length);
+      const activity = Object.entries(countBy(changed, (line) => line.site_id)).map(([site_id, count]) => ({
+        site_id,
+        text: `imported ${countOf(count, 'line')} from ${options.filename}`,
+      }));
+      return { steps: [...(await sites.steps(db)), upsertStep(job, 'lines', changed), activityStep(activity, scope)] };
+    },
+  };
+};
