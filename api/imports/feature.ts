@@ -13,13 +13,7 @@ import { finishPlans } from '@/api/platform/plans/apply';
 import { lastTurnIn, stagePlan } from '@/api/platform/plans/plans';
 import type { Services } from '@/api/platform/services';
 import { defaultAudience } from '@/domain/alerts/reach';
-import {
-  ASSET_TYPES,
-  exportAssetCalls,
-  importCalls,
-  importOptionsSchema,
-  type ImportResult,
-} from '@/domain/imports/calls';
+import { ASSET_TYPES, exportAssetCalls, importCalls, importOptionsSchema } from '@/domain/imports/calls';
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 
 import { exportedText } from './export';

@@ -2,5 +2,5 @@
 const { readFileSync } = require('node:fs');
 
 const realNow = Date.now;
-const { TEST_CLOCK_FILE: file } = process.env;
+const file = process.env.TEST_CLOCK_FILE;
 if (file) Date.now = () => realNow() + Number(readFileSync(file, 'utf8'));
