@@ -48,6 +48,21 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['api/**'],
+    // The store of readings keeps each device's newest in its state row.
+    ignores: ['api/fleet/**', 'api/readings/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/][arguments.0.value=/^(devices|device_states)\\b/]',
+          message: 'Devices are read and written through api/fleet.',
+        },
+      ],
+    },
+  },
+  {
     files: ['test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
+import { devicesAt } from '@/api/fleet/select';
 import type { Tx } from '@/api/platform/database/types';
 import { levelsAtMark } from '@/domain/alerts/followMark';
 import { levelsInNewUnit, thresholdInNewUnit } from '@/domain/alerts/thresholds';
@@ -70,12 +71,10 @@ export async function followChannelEdits(tx: Tx, orgId: string, edits: ChannelEd
 
 /** The hours of rules follow their site's clock. Call it after changing the time zone of these sites. */
 export async function followTimeZones(tx: Tx, siteIds: string[]): Promise<void> {
-  const scheduled = await tx.db
-    .selectFrom('devices')
+  const scheduled = await devicesAt(tx.db, siteIds)
     .innerJoin('rules', 'rules.device_id', 'devices.id')
     .select('devices.id')
     .distinct()
-    .where('site_id', 'in', siteIds)
     .where('schedule', 'is not', null)
     .execute();
   await reconfigureDevices(

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 
 import { parseChannels } from '@/api/fleet/load';
+import { devicesIn } from '@/api/fleet/select';
 import { loadReach } from '@/api/members/people';
 import { recordActivity } from '@/api/places/activity';
 import type { Db } from '@/api/platform/database/types';
 import { conflict, invalid, notFound } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
-import { inScope, owned, type Scope } from '@/api/platform/scope';
+import { owned, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import * as calls from '@/domain/alerts/calls';
 import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
@@ -17,9 +18,9 @@ import type { Rule } from '@/domain/alerts/schemas';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { resolvePatch } from '@/domain/patches';
 
+import { targetOf } from './ruleTarget';
 import { loadRule, pageOfRules, pageOfUnheardRules, type RuleReader } from './ruleViews';
 import { deleteRules, insertRules, updateRules, type NewRule, type RuleUpdate } from './rules';
-import { targetOf } from './ruleTarget';
 
 /** Every reading is held against all of its device's rules. */
 const MAX_RULES_A_DEVICE = 500;
@@ -31,10 +32,8 @@ async function readerOf(db: Db, scope: Scope, services: Services): Promise<RuleR
 }
 
 async function ownDevice(db: Db, scope: Scope, id: string): Promise<RuleDevice> {
-  const row = await db
-    .selectFrom('devices')
+  const row = await devicesIn(db, scope)
     .select(['id', 'org_id', 'site_id', 'name', 'channels'])
-    .where(inScope(scope, 'devices'))
     .where('id', '=', id)
     .executeTakeFirst();
   const device = owned(scope, row, 'device', 'device_id');

@@ -23,7 +23,7 @@ import { findUnit } from '@/domain/measures/units';
 import { resolvePatch } from '@/domain/patches';
 import { sortByName } from '@/domain/search';
 
-import { presentMembers } from './candidates';
+import { presentMembers, type Candidate } from './candidates';
 import { countRules, seenGroup } from './groups';
 import { toGroupRule } from './load';
 import { syncEveryDevice } from './syncAll';
@@ -91,10 +91,18 @@ async function seenRule(db: Db, scope: Scope, id: string): Promise<GroupRule> {
   return toGroupRule(found(row, 'rule'));
 }
 
-async function withOutcome(db: Db, scope: Scope, services: Services, rule: GroupRule): Promise<calls.AppliedRule> {
-  const members = await presentMembers(db, scope, await seenGroup(db, scope, rule.group_id), services.now(), {
-    withChannels: true,
-  });
+/** Call it ahead of a transaction, since readings would wait while a large group is read. */
+async function membersOf(db: Db, scope: Scope, groupId: string, now: number): Promise<Candidate[]> {
+  return presentMembers(db, scope, await seenGroup(db, scope, groupId, 'group_id'), now, { withChannels: true });
+}
+
+async function withOutcome(
+  db: Db,
+  scope: Scope,
+  services: Services,
+  rule: GroupRule,
+  members: Candidate[],
+): Promise<calls.AppliedRule> {
   const skipped = members.flatMap(({ device, site }) => {
     const reason = whyUnfit(rule, device.channels, site.shared_by);
     return reason ? [{ device_id: device.id, name: device.name, reason }] : [];
@@ -109,8 +117,9 @@ async function withOutcome(db: Db, scope: Scope, services: Services, rule: Group
 }
 
 export const groupRuleRoutes = [
-  route(calls.createGroupRule, ({ body: { id = randomUUID(), ...body }, scope, services, write }) =>
-    write(async (tx) => {
+  route(calls.createGroupRule, async ({ body: { id = randomUUID(), ...body }, scope, services, db, write }) => {
+    const members = await membersOf(db, scope, body.group_id, services.now());
+    return write(async (tx) => {
       // So that the group does not gain a status filter while it gains its first rule.
       await locked(
         tx,
@@ -141,9 +150,9 @@ export const groupRuleRoutes = [
       await checkRecipients(tx.db, scope.org_id, recipientIdsOf(rule));
       await tx.db.insertInto('group_rules').values(toRow(rule, scope.org_id)).execute();
       await syncEveryDevice(tx, scope.org_id);
-      return withOutcome(tx.db, scope, services, rule);
-    }),
-  ),
+      return withOutcome(tx.db, scope, services, rule, members);
+    });
+  }),
 
   route(calls.listGroupRules, ({ query, scope, db }) => {
     const rules = db
@@ -154,20 +163,22 @@ export const groupRuleRoutes = [
     return paginate(rules, query, { byText: 'group_rules.name' }, toGroupRule);
   }),
 
-  route(calls.getGroupRule, async ({ params, scope, services, db }) =>
-    withOutcome(db, scope, services, await seenRule(db, scope, params.id)),
-  ),
+  route(calls.getGroupRule, async ({ params, scope, services, db }) => {
+    const rule = await seenRule(db, scope, params.id);
+    return withOutcome(db, scope, services, rule, await membersOf(db, scope, rule.group_id, services.now()));
+  }),
 
-  route(calls.updateGroupRule, ({ params: { id }, body: patch, scope, services, write }) =>
-    write(async (tx) => {
+  route(calls.updateGroupRule, async ({ params: { id }, body: patch, scope, services, db, write }) => {
+    const members = await membersOf(db, scope, (await seenRule(db, scope, id)).group_id, services.now());
+    return write(async (tx) => {
       const before = await seenRule(tx.db, scope, id);
       const rule = withChanges(before, resolvePatch(calls.updateGroupRule, before, patch));
       await checkRecipients(tx.db, scope.org_id, difference(recipientIdsOf(rule), recipientIdsOf(before)));
       await tx.db.updateTable('group_rules').set(toRow(rule, scope.org_id)).where('id', '=', id).execute();
       await syncEveryDevice(tx, scope.org_id);
-      return withOutcome(tx.db, scope, services, rule);
-    }),
-  ),
+      return withOutcome(tx.db, scope, services, rule, members);
+    });
+  }),
 
   route(calls.deleteGroupRule, ({ params: { id }, scope, write }) =>
     write(async (tx) => {

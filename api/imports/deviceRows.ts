@@ -3,7 +3,9 @@ import { isEqual, unionBy } from 'es-toolkit';
 
 import { changesForTemplate } from '@/api/devices/applyTemplate';
 import { PROFILE_COLUMNS, toProfile } from '@/api/fleet/load';
+import { devicesIn } from '@/api/fleet/select';
 import type { Db } from '@/api/platform/database/types';
+import { ownScope } from '@/api/platform/scope';
 import { applyChanges } from '@/domain/devices/changes';
 import type { ChannelInput } from '@/domain/devices/channels';
 import { DEVICE_TYPES, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
@@ -114,10 +116,8 @@ export async function deviceRows(
   { sites, groups, templates, newId }: Choices,
 ): Promise<{ rows: DeviceRow[]; notes: string[] } & Pick<Plan, 'skipped' | 'matching'>> {
   const { file } = job;
-  const stored = await db
-    .selectFrom('devices')
+  const stored = await devicesIn(db, ownScope(job.scope.org_id))
     .select(PROFILE_COLUMNS)
-    .where('org_id', '=', job.scope.org_id)
     .orderBy('archived')
     .orderBy('no')
     .execute();
