@@ -57,10 +57,12 @@ export function DeleteSiteDialog({ site, onClose }: { site: Site; onClose(): voi
   const archived = devices.filter((device) => device.archived).length;
   const holds = `It has ${countOf(devices.length, 'device')}${archived > 0 ? ` (${archived} archived)` : ''}`;
   const areas = rollups.areasAt(site.id).length;
+  const lines = [...useEstate('lines').lines.values()].filter((line) => line.site_id === site.id).length;
   const mustMove = devices.length > 0;
   const layers = useLayers().data?.filter((layer) => layer.site_id === site.id).length ?? 0;
   const lost = compact([
     areas > 0 && countOf(areas, USES[site.use].areaWord),
+    lines > 0 && countOf(lines, 'line'),
     layers > 0 && !mustMove && countOf(layers, 'map layer'),
     'events',
     'activity',
