@@ -89,12 +89,23 @@ export function snooze(tx: Tx, scope: Scope, id: string, until: number): Promise
   return respond(tx, scope, [id], fits, { state: 'snoozed', snooze_until: until, responded_by: scope.user_id });
 }
 
-/** Returns warnings. The note is kept even if the alert resolved itself meanwhile, unless it has one. */
+const MAX_NOTES_LENGTH = 10_000;
+
+/** The caller holds the lock on the alert's device. */
+async function addNote({ db }: Tx, id: string, note: string): Promise<void> {
+  const earlier = await db.selectFrom('alerts').select('note').where('id', '=', id).executeTakeFirstOrThrow();
+  if (earlier.note === note) return;
+  const notes = earlier.note ? `${earlier.note}\n${note}` : note;
+  if (notes.length > MAX_NOTES_LENGTH) throw invalid('note', 'This alert has no room for another note');
+  await db.updateTable('alerts').set({ note: notes }).where('id', '=', id).execute();
+}
+
+/** Returns warnings. The note is added to any others, even if the alert was resolved meanwhile. */
 export async function resolve(tx: Tx, scope: Scope, id: string, note: string): Promise<string[]> {
   const [alert] = await ownAlerts(tx, scope, [id]);
   const outcome = await withMonitors(tx, [alert.device_id], async ([monitor]) => {
     const update = tx.db.updateTable('alerts').where('id', '=', id);
-    await update.set({ note }).where('note', '=', '').execute();
+    if (note) await addNote(tx, id, note);
     await update.set({ responded_by: scope.user_id }).where('resolved_at', 'is', null).execute();
     return monitor && resolveByHand(monitor, id, tx.now);
   });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { channelIdField } from '../devices/channelId';
-import { idField, nameField, textField, timeField } from '../fields';
+import { idField, nameField, timeField } from '../fields';
 import { MARK_SIDES } from '../marks/marks';
 import { scheduleSchema } from './schedule';
 
@@ -127,7 +127,7 @@ export const alertSchema = z.object({
   resolve_cause: z.enum(['recovered', 'by_hand', 'rule_changed', 'rule_removed']).nullish(),
   responded_by_name: z.string().nullish().describe('Who snoozed it, or resolved it by hand'),
   notified: notifiedSchema.optional().describe('Of an open alert, for operators'),
-  note: textField(500),
+  note: z.string().describe('The notes of all who resolved it, one below another'),
   widget: z.boolean().describe('The rule asks for the alert to be shown inside the app'),
 });
 export type Alert = z.infer<typeof alertSchema>;

@@ -159,3 +159,10 @@ test("a device's form keeps the tag and the channel label that a colleague saved
     channels: [{ label: 'Canopy' }, { label: 'Roots' }],
   });
 });
+
+test('two people who resolve one alert both keep their note', async () => {
+  const path = (await addThings()).pathOf('/alerts/:id');
+  const notes = ['Opened the valve', 'Replaced the probe'];
+  await Promise.all([...notes, ''].map((note) => admin.post(`${path}/resolve`, { note })));
+  expect((await admin.get(path)).note.split('\n').sort()).toEqual(notes);
+});
