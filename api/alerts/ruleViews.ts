@@ -69,14 +69,14 @@ export async function pageOfUnheardRules(
   const { db, scope, reach } = reader;
   const lists = await db
     .selectFrom('rules')
-    .select(['notify', 'recipient_user_ids'])
+    .select(['notify', 'recipient_user_ids', 'escalation'])
     .distinct()
     .where('org_id', '=', scope.org_id)
     .execute();
   const doubtful = lists
     .map((row) => ({
-      key: row.notify + row.recipient_user_ids,
-      people: reachedBy(policyOf({ ...row, repeat_s: 0, escalation: '[]' }), reach),
+      key: row.notify + row.recipient_user_ids + row.escalation,
+      people: reachedBy(policyOf({ ...row, repeat_s: 0 }), reach),
     }))
     .filter(({ people }) => people.every((person) => person.site_ids !== null));
   if (doubtful.length === 0) return { total: 0, items: [], next_cursor: null };
@@ -87,11 +87,11 @@ export async function pageOfUnheardRules(
     .where('enabled', '=', 1)
     .where('archived', '=', 0)
     .where(
-      sql<string>`notify || recipient_user_ids`,
+      sql<string>`notify || recipient_user_ids || escalation`,
       'in',
       doubtful.map(({ key }) => key),
     )
-    .where(sql<string>`notify || recipient_user_ids || site_id`, 'not in', heardAtSites);
+    .where(sql<string>`notify || recipient_user_ids || escalation || site_id`, 'not in', heardAtSites);
   const { total } = await unheard.select(db.fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
   const rules = unheard.selectAll('rules').select('site_id').where('rules.org_id', '=', scope.org_id);
   return { total, ...(await paginate(rules, query, BY_NAME, (row) => toRule(row, reader))) };

@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 
 import { groupBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import { locked } from '@/api/platform/database/queries';
 import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
@@ -65,6 +66,7 @@ async function placeInStorms(tx: Tx, messages: RoutedMessage[]): Promise<PlacedM
   const recent = tx.db
     .selectFrom('messages')
     .select(['id', 'storm_key', 'send_at', 'gathering'])
+    .select(sql<number>`(select count(*) from message_subjects where message_id = messages.id)`.as('subject_count'))
     .where('storm_key', 'in', messages.map(storedKeyOf))
     .where('send_at', '>', tx.now - STORM_WINDOW)
     // Not those from before the clock was set back.
@@ -76,12 +78,11 @@ async function placeInStorms(tx: Tx, messages: RoutedMessage[]): Promise<PlacedM
   return messages.map((message) => {
     const earlier = storms[storedKeyOf(message)] ?? [];
     const waiting = earlier.find((row) => row.gathering);
-    const sendTimes = earlier.map((row) => row.send_at);
     return {
       ...message,
       id: waiting?.id ?? randomUUID(),
       orgId: message.notices[0].subject.org_id,
-      sendAt: sendTimeInStorm(sendTimes, message.way, tx.now),
+      sendAt: sendTimeInStorm(earlier, message.way, tx.now),
       isNew: !waiting,
     };
   });

@@ -1,7 +1,7 @@
-import { capitalize } from 'es-toolkit';
+import { capitalize, isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
-import { clearThresholdFault, proposedClearThreshold } from '@/domain/alerts/clearing';
+import { clearThresholdAfterEdit, clearThresholdFault, proposedClearThreshold } from '@/domain/alerts/clearing';
 import { followedMark, markName } from '@/domain/alerts/followMark';
 import { SEVERITIES, type Condition, type LevelTest, type Severity, type Trigger } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
@@ -51,6 +51,7 @@ export function TriggerFields<Value extends Trigger & { only_while?: LevelTest |
 ): ReactNode {
   const { value, onChange, measure, hasOwnMarks, errors, defaultName, children, onlyWhileFields } = props;
   const units = useUnits();
+  const [first] = useState({ value, measure });
   const [clearsAtWasTyped, setClearsAtWasTyped] = useState(false);
   const [limitsOpened, setLimitsOpened] = useState(Boolean(value.only_while ?? value.schedule));
   const isSwitch = (condition: Condition): boolean => measure?.kind === 'state' && condition !== 'rate_change';
@@ -70,7 +71,10 @@ export function TriggerFields<Value extends Trigger & { only_while?: LevelTest |
 
   function changeThreshold(threshold: number | null): void {
     const changed = { ...value, threshold: threshold ?? NaN };
-    onChange(clearsAtWasTyped ? changed : withProposal(changed));
+    if (clearsAtWasTyped) return onChange(changed);
+    const keepsMargin = !Number.isNaN(changed.threshold) && isEqual(measure, first.measure);
+    const moved = keepsMargin ? clearThresholdAfterEdit(first.value, changed) : null;
+    onChange(moved === null ? withProposal(changed) : { ...changed, clear_threshold: moved });
   }
 
   const marks = measure && marksOf(measure);

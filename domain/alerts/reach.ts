@@ -48,10 +48,12 @@ export function notSetUp(way: Sender): string {
   return `${WAY_INFO[way].label} is not set up on this server`;
 }
 
-/** The recipients who would get a message, provided that they see the device's site. */
-export function reachedBy(recipients: Recipients, reach: Reach): Recipient[] {
-  const ways = sendersOf(recipients).filter((way) => reach.senders[way]);
-  return peopleOf(recipients, reach).filter((person) => ways.some((way) => !obstacleOf(person, way)));
+/** The recipients who would get a message, at once or later, provided that they see the device's site. */
+export function reachedBy(policy: Audience, reach: Reach): Recipient[] {
+  return [policy, ...(policy.escalation ?? [])].flatMap((recipients) => {
+    const ways = sendersOf(recipients).filter((way) => reach.senders[way]);
+    return peopleOf(recipients, reach).filter((person) => ways.some((way) => !obstacleOf(person, way)));
+  });
 }
 
 function warningsOf(recipients: Recipients, reach: Reach, siteId?: string): string[] {

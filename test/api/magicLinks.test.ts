@@ -144,3 +144,17 @@ test('on an invite-only server a link makes an account only for an invited addre
     await closed.stop();
   }
 });
+
+test('while the mail server is down, members and strangers alike are told that nothing was sent', async () => {
+  const closed = await startMailbox();
+  await closed.stop();
+  const cutOff = await startTestServer({ env: { LAPWING_SMTP_URL: closed.url, LAPWING_LOG_LEVEL: 'silent' } });
+  try {
+    for (const email of [(await signUp(cutOff)).email, 'stranger@example.test']) {
+      const answer = await new Client(cutOff.url).send('POST', '/auth/magic-link', { email, reset_password: true });
+      expect([answer.status, answer.body.code]).toEqual([503, 'mail_down']);
+    }
+  } finally {
+    await cutOff.stop();
+  }
+});

@@ -52,12 +52,12 @@ test('a mail server that hangs does not hold up a shutdown, and all mail goes ou
   mailRelay.hanging = true;
   await device.report({ moisture: 18 });
   await admin.post(`/reports/${report.id}/run`);
-  await admin.post('/auth/magic-link', { email: admin.email });
+  expect((await admin.send('POST', '/auth/magic-link', { email: admin.email })).body.code).toBe('mail_down');
   await eventually(() => expect(mailRelay.hung).toBe(3));
   await shutDown();
   mailRelay.hanging = false;
   await server.start();
-  for (const subject of [/^Critical/, /^Weekly/, /^Sign in/]) await arrivesOnce(subject);
+  for (const subject of [/^Critical/, /^Weekly/]) await arrivesOnce(subject);
 });
 
 test('an app that stops reading is dropped, and the others miss nothing', async () => {

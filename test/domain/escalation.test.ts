@@ -2,6 +2,7 @@ import { range, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { planDueNotices } from '@/domain/notifications/due';
+import { sendTimeInStorm } from '@/domain/notifications/group';
 import { muteForMaintenance } from '@/domain/notifications/mute';
 import { MINUTE } from '@/domain/time';
 
@@ -103,4 +104,17 @@ test('escalation and reminders agree with the reference model, whatever response
     { seed: 20_270_109, numRuns: 1500 },
   );
   expect(count).toBeGreaterThan(10_000);
+});
+
+test.each([
+  ['email', [], 0],
+  ['email', [400], 5],
+  ['email', [1, 1, 1, 1], 5],
+  ['email', [1, 8], 60],
+  ['email', [1, 8, 200], 300],
+  ['voice', [1], 60],
+  ['voice', [1, 1], 300],
+])('by %s, after messages of %j alerts of its name, the next waits %i s', (way, counts, seconds) => {
+  const earlier = counts.map((count) => ({ send_at: 0, subject_count: count }));
+  expect(sendTimeInStorm(earlier, way, 0)).toBe(seconds * 1000);
 });
