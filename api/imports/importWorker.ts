@@ -7,7 +7,7 @@ import { FileError } from '@/domain/imports/limits';
 
 import { readFile } from './read/file';
 import { templatesByKey } from './templateChoice';
-import { badFile, type ThreadJob, type ThreadReply } from './thread';
+import { badFile, FILE_READ, type ThreadJob, type ThreadReply } from './thread';
 import { workOutImport } from './workOut';
 
 async function answer({ bytes, kind, job, location }: ThreadJob): Promise<ThreadReply> {
@@ -16,6 +16,7 @@ async function answer({ bytes, kind, job, location }: ThreadJob): Promise<Thread
     const table = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), kind, { sheet, encoding });
     const file = interpret(table, kind, mapping, [...templatesByKey(job.templates).keys()]);
     if (file.layout.problem && !job.options.preview) throw badFile(file.layout.problem);
+    parentPort?.postMessage(FILE_READ);
     return location ? await withReader(location, (db) => workOutImport(db, kind, { ...job, file })) : { file };
   } catch (error) {
     const { status, code, message, details, retryAfterS } =

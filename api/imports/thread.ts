@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { on } from 'node:events';
 import { join } from 'node:path';
 import { clearTimeout, setTimeout } from 'node:timers';
 import type { Worker } from 'node:worker_threads';
@@ -18,8 +18,10 @@ import type { WorkedOutImport } from './workOut';
 const READ_AT_ONCE = 2;
 const MOST_IN_HAND = 10;
 const HEAP_MB = 1024;
-const LONGEST_READ = 2 * MINUTE;
+const LONGEST_READ = MINUTE;
 const LONGEST_REST = MINUTE;
+
+export const FILE_READ = 'read';
 
 export interface ThreadJob {
   bytes: Uint8Array;
@@ -56,16 +58,25 @@ function rest(thread: Worker): void {
 
 async function readOnThread(job: ThreadJob): Promise<ThreadReply> {
   const thread = takeThread();
+  // Only reading is timed. What follows is bounded by the limits on rows, however slow the machine.
+  const tooSlow = new AbortController();
+  const timer = setTimeout(() => tooSlow.abort(), LONGEST_READ).unref();
   try {
+    const messages = on(thread, 'message', { signal: tooSlow.signal }) as AsyncIterable<
+      [ThreadReply | typeof FILE_READ]
+    >;
     thread.postMessage(job);
-    const [reply] = (await once(thread, 'message', { signal: AbortSignal.timeout(LONGEST_READ) })) as [ThreadReply];
-    rest(thread);
-    return reply;
+    for await (const [message] of messages) {
+      clearTimeout(timer);
+      if (message === FILE_READ) continue;
+      rest(thread);
+      return message;
+    }
+    throw new Error('The import thread gave no answer');
   } catch (error) {
     void thread.terminate();
     const { code } = error as NodeJS.ErrnoException;
-    if (code === 'ABORT_ERR')
-      return { refusal: badFile('The file took over two minutes to read. Split or simplify it.') };
+    if (code === 'ABORT_ERR') return { refusal: badFile('The file took over a minute to read. Split or simplify it.') };
     if (code === 'ERR_WORKER_OUT_OF_MEMORY')
       return { refusal: badFile('The file takes too much memory to read. Split or simplify it.') };
     throw error;
