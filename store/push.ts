@@ -1,5 +1,5 @@
 import { setPushToken } from '@/domain/accounts/calls';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 
 import { store } from './index';
 import type { PushPermission, PushService } from './pushService';
@@ -50,7 +50,7 @@ export async function askForPush(): Promise<PushPermission> {
 }
 
 /** Every way of making a rule calls this, so that the permission is asked for when its purpose is plain. */
-export async function afterRuleSaved({ notify }: Pick<Audience, 'notify'>): Promise<void> {
+export async function afterRuleSaved({ notify }: Pick<NotificationPolicy, 'notify'>): Promise<void> {
   const asksNow = (await installed?.getPermission()) === 'undetermined';
   const refused = (await askForPush()) !== 'granted';
   if (refused && (asksNow || notify.includes('push'))) store.dispatch(toastShown(PUSH_DENIED, 'warning'));

@@ -1,5 +1,5 @@
-import { createRule, deleteRule, setRuleAudiences, updateRule } from '@/domain/alerts/calls';
-import type { Audience, Rule } from '@/domain/alerts/schemas';
+import { createRule, deleteRule, setRuleRecipients, updateRule } from '@/domain/alerts/calls';
+import type { NotificationPolicy, Rule } from '@/domain/alerts/schemas';
 import { countOf } from '@/domain/measures/format';
 import { changesBetween } from '@/domain/patches';
 
@@ -32,10 +32,10 @@ export async function saveRule(fields: RuleFields, original?: Rule): Promise<voi
   void afterRuleSaved(body);
 }
 
-export async function saveAudiences(ruleIds: string[], audience: Audience): Promise<void> {
+export async function saveRecipients(ruleIds: string[], policy: NotificationPolicy): Promise<void> {
   const label = `Choose who is told for ${countOf(ruleIds.length, 'rule')}`;
-  await submit(setRuleAudiences, { body: { ...audience, rule_ids: ruleIds } }, { label });
-  void afterRuleSaved(audience);
+  await submit(setRuleRecipients, { body: { ...policy, rule_ids: ruleIds } }, { label });
+  void afterRuleSaved(policy);
 }
 
 export async function removeRule({ id, name }: Rule): Promise<void> {

@@ -2,7 +2,7 @@ import { sortBy, uniq } from 'es-toolkit';
 
 import { toFlag, type Flag } from '@/api/platform/tables';
 import type { Schedule } from '@/domain/alerts/schedule';
-import type { Audience, EscalationStep } from '@/domain/alerts/schemas';
+import type { NotificationPolicy, EscalationStep } from '@/domain/alerts/schemas';
 import type { MarkSide } from '@/domain/marks/marks';
 
 /** What the rules of devices and of groups store in the same way. Lists and objects are JSON. */
@@ -18,7 +18,7 @@ export interface RuleColumns {
   enabled: Flag;
 }
 
-interface RuleSettings<OnlyWhile> extends Audience {
+interface RuleSettings<OnlyWhile> extends NotificationPolicy {
   clear_threshold?: number | null;
   follows_mark?: MarkSide | null;
   only_while?: OnlyWhile | null;
@@ -40,9 +40,9 @@ export function toRuleColumns(rule: RuleSettings<object>): RuleColumns {
   };
 }
 
-export function policyOf(row: Pick<RuleColumns, keyof Audience>): Required<Audience> {
+export function policyOf(row: Pick<RuleColumns, keyof NotificationPolicy>): Required<NotificationPolicy> {
   return {
-    notify: JSON.parse(row.notify) as Audience['notify'],
+    notify: JSON.parse(row.notify) as NotificationPolicy['notify'],
     recipient_user_ids: JSON.parse(row.recipient_user_ids) as string[],
     repeat_s: row.repeat_s,
     escalation: JSON.parse(row.escalation) as EscalationStep[],

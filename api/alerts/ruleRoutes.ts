@@ -13,7 +13,7 @@ import type { Services } from '@/api/platform/services';
 import * as calls from '@/domain/alerts/calls';
 import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
 import { defaultRuleName, nameAfterEdit, watchedChannel } from '@/domain/alerts/describe';
-import { defaultAudience } from '@/domain/alerts/reach';
+import { defaultPolicy } from '@/domain/alerts/reach';
 import type { Rule } from '@/domain/alerts/schemas';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { resolvePatch } from '@/domain/patches';
@@ -88,7 +88,7 @@ export const ruleRoutes = [
         name: defaultRuleName({ ...body, ...target }, watchedChannel(device, body.channel_id ?? null)),
         duration_s: 0,
         severity: 'warning',
-        ...defaultAudience(scope.user_id, reader.reach),
+        ...defaultPolicy(scope.user_id, reader.reach),
         ...body,
         ...target,
         id,
@@ -122,7 +122,7 @@ export const ruleRoutes = [
     }),
   ),
 
-  route(calls.setRuleAudiences, ({ body: { rule_ids: ids, ...audience }, scope, write }) =>
+  route(calls.setRuleRecipients, ({ body: { rule_ids: ids, ...policy }, scope, write }) =>
     write(async (tx) => {
       const rules = await tx.db
         .selectFrom('rules')
@@ -135,7 +135,7 @@ export const ruleRoutes = [
       await updateRules(
         tx,
         scope.org_id,
-        rules.map(({ id }) => ({ id, ...audience })),
+        rules.map(({ id }) => ({ id, ...policy })),
       );
     }),
   ),

@@ -4,7 +4,7 @@ import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { found, inScope, type Scope } from '@/api/platform/scope';
 import type { WarnedRule } from '@/domain/alerts/calls';
-import { audienceWarnings, reachedBy } from '@/domain/alerts/reach';
+import { recipientWarnings, reachedBy } from '@/domain/alerts/reach';
 import type { Reach } from '@/domain/alerts/schemas';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { Page, PageQuery } from '@/domain/fields';
@@ -44,7 +44,7 @@ function toRule(row: RuleRow & { site_id: string }, { scope, reach }: RuleReader
     },
     ...(scope.role === 'viewer'
       ? { recipient_user_ids: [], escalation: [], warnings: [] }
-      : { warnings: audienceWarnings(settings, reach, siteId) }),
+      : { warnings: recipientWarnings(settings, reach, siteId) }),
   };
 }
 

@@ -8,14 +8,14 @@ import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
 import { recipientIdsOf } from '@/domain/alerts/reach';
-import type { Audience, Trigger } from '@/domain/alerts/schemas';
+import type { NotificationPolicy, Trigger } from '@/domain/alerts/schemas';
 import type { OnlyWhile } from '@/domain/monitor/state';
 import { extended } from '@/domain/objects';
 
 import { fromRuleColumns, toRuleColumns } from './ruleColumns';
 import type { RuleRow } from './tables';
 
-export interface NewRule extends Trigger, Audience {
+export interface NewRule extends Trigger, NotificationPolicy {
   id?: string;
   device_id: string;
   /** Null for an `offline` rule. */

@@ -1,7 +1,7 @@
 import { insertRules } from '@/api/alerts/rules';
 import type { Tx } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import type { DeviceChanges } from '@/domain/devices/calls';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { ruleOnChannels, slottedRule, type Template } from '@/domain/devices/templates';
@@ -25,7 +25,7 @@ export async function addTemplateRules(
   scope: Scope,
   devices: DeviceProfile[],
   template: Template,
-  audience: Audience,
+  policy: NotificationPolicy,
 ): Promise<void> {
   const existing = await tx.db
     .selectFrom('rules')
@@ -41,7 +41,7 @@ export async function addTemplateRules(
     template.rules.flatMap((rule) => {
       const converted = ruleOnChannels(rule, template.channels, ({ key }) => channelFedBy(channels, key));
       const trigger = converted && slottedRule(converted, channels);
-      return trigger && !taken.has(id + rule.name) ? { device_id: id, ...trigger, ...audience } : [];
+      return trigger && !taken.has(id + rule.name) ? { device_id: id, ...trigger, ...policy } : [];
     }),
   );
   await insertRules(tx, scope.org_id, rules);

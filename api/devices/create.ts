@@ -10,7 +10,7 @@ import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { found, type Scope } from '@/api/platform/scope';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import type { NewDevice } from '@/domain/devices/calls';
 import { distinctTags } from '@/domain/devices/changes';
 import { completeChannel, type ChannelInput } from '@/domain/devices/channels';
@@ -29,7 +29,11 @@ interface PreparedDevice extends Omit<StoredDevice, 'no'> {
 }
 
 /** Makes channels and rules without the database, so that an import can check them before it begins. */
-export function prepareDevices(devices: KeyedDevice[], templates: Template[], audience: Audience): PreparedDevice[] {
+export function prepareDevices(
+  devices: KeyedDevice[],
+  templates: Template[],
+  policy: NotificationPolicy,
+): PreparedDevice[] {
   const templatesById = new Map(templates.map((template) => [template.id, template]));
   const complete = memoize((channels: ChannelInput[]) => channels.map(completeChannel));
   return devices.map(({ id = randomUUID(), template_id: templateId, ...device }) => {
@@ -38,7 +42,7 @@ export function prepareDevices(devices: KeyedDevice[], templates: Template[], au
     const rules = (device.rules ?? template?.rules ?? []).map((rule, index): NewRule => {
       const trigger = slottedRule(rule, channels);
       if (!trigger) throw invalid(`rules.${index}.channel`, `"${rule.name}" watches a channel that the device lacks`);
-      return { device_id: id, ...trigger, ...audience };
+      return { device_id: id, ...trigger, ...policy };
     });
     return {
       id,
@@ -110,11 +114,11 @@ export async function createDevices(
   tx: Tx,
   scope: Scope,
   devices: NewDevice[],
-  audience: Audience,
+  policy: NotificationPolicy,
 ): Promise<{ id: string; key: string }[]> {
   const keys = devices.map(() => newSecret('deviceKey'));
   const keyed = devices.map((device, index) => ({ ...device, key_hash: hashSecret(keys[index]) }));
-  const prepared = prepareDevices(keyed, await loadTemplates(tx.db, scope.org_id), audience);
+  const prepared = prepareDevices(keyed, await loadTemplates(tx.db, scope.org_id), policy);
   await insertDevices(tx, scope, prepared);
   await recordActions(tx, scope, devices.map(additionOf));
   return prepared.map(({ id }, index) => ({ id, key: keys[index] }));

@@ -8,7 +8,7 @@ import { route, type Feature, type Route } from '@/api/platform/http/route';
 import type { Scope } from '@/api/platform/scope';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
-import { defaultAudience } from '@/domain/alerts/reach';
+import { defaultPolicy } from '@/domain/alerts/reach';
 import {
   createDevice,
   deleteDevice,
@@ -38,7 +38,7 @@ async function requireFreeExternalId(tx: Tx, scope: Scope, id: string, externalI
 const deviceRoutes: Route[] = [
   route(createDevice, ({ body: { audience, ...device }, scope, services, write }) =>
     write(async (tx) => {
-      const told = audience ?? defaultAudience(scope.user_id, await loadReach(tx.db, services, scope.org_id));
+      const told = audience ?? defaultPolicy(scope.user_id, await loadReach(tx.db, services, scope.org_id));
       const [{ id, key }] = await createDevices(tx, scope, [device], told);
       await requireFreeExternalId(tx, scope, id, device.external_id);
       return { ...(await readDevice(tx.db, scope, id, tx.now)), key };

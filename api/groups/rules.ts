@@ -14,7 +14,7 @@ import type { Services } from '@/api/platform/services';
 import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
 import { defaultRuleName, nameAfterEdit } from '@/domain/alerts/describe';
 import { followedMark } from '@/domain/alerts/followMark';
-import { audienceWarnings, defaultAudience, recipientIdsOf } from '@/domain/alerts/reach';
+import { recipientWarnings, defaultPolicy, recipientIdsOf } from '@/domain/alerts/reach';
 import * as calls from '@/domain/groups/calls';
 import { canCarryRules, NO_RULES_BY_STATUS, watchedBy, whyUnfit } from '@/domain/groups/rules';
 import type { GroupRule } from '@/domain/groups/schemas';
@@ -112,7 +112,7 @@ async function withOutcome(
     applied: members.length - skipped.length,
     skipped_count: skipped.length,
     skipped: sortByName(skipped).slice(0, calls.MOST_NAMED_MEMBERS),
-    warnings: audienceWarnings(rule, await loadReach(db, services, scope.org_id)),
+    warnings: recipientWarnings(rule, await loadReach(db, services, scope.org_id)),
   };
 }
 
@@ -142,7 +142,7 @@ export const groupRuleRoutes = [
         enabled: true,
         schedule: null,
         escalation: [],
-        ...defaultAudience(scope.user_id, await loadReach(tx.db, services, scope.org_id)),
+        ...defaultPolicy(scope.user_id, await loadReach(tx.db, services, scope.org_id)),
         ...body,
         ...target,
         id,

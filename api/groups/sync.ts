@@ -5,7 +5,7 @@ import type { RuleRow } from '@/api/alerts/tables';
 import { lockOrg } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { ownScope } from '@/api/platform/scope';
-import { audienceSchema, triggerSchema } from '@/domain/alerts/schemas';
+import { notificationPolicySchema, triggerSchema } from '@/domain/alerts/schemas';
 import type { ChannelSpec } from '@/domain/devices/schemas';
 import { fittingsOf } from '@/domain/groups/rules';
 import type { DeviceFilter } from '@/domain/groups/schemas';
@@ -18,7 +18,12 @@ import type { GroupRuleRow } from './tables';
 const DEVICES_AT_ONCE = 2000;
 
 /** What a member's rule takes over from the group's. */
-const COPIED = [...triggerSchema.keyof().options, ...audienceSchema.keyof().options, 'only_while', 'enabled'] as const;
+const COPIED = [
+  ...triggerSchema.keyof().options,
+  ...notificationPolicySchema.keyof().options,
+  'only_while',
+  'enabled',
+] as const;
 
 type Changed = 'devices' | 'groups';
 

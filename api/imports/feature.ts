@@ -12,7 +12,7 @@ import { ANSWERED, route, type Feature, type Route } from '@/api/platform/http/r
 import { finishPlans } from '@/api/platform/plans/apply';
 import { lastTurnIn, stagePlan } from '@/api/platform/plans/plans';
 import type { Services } from '@/api/platform/services';
-import { defaultAudience } from '@/domain/alerts/reach';
+import { defaultPolicy } from '@/domain/alerts/reach';
 import { ASSET_TYPES, exportAssetCalls, importCalls, importOptionsSchema } from '@/domain/imports/calls';
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 
@@ -50,7 +50,7 @@ export function importFeature(services: Services): Feature {
         const options = importOptionsSchema.parse(upload.options);
         const templates = await loadTemplates(db, scope.org_id);
         const audience = {
-          ...defaultAudience(scope.user_id, await loadReach(db, services, scope.org_id)),
+          ...defaultPolicy(scope.user_id, await loadReach(db, services, scope.org_id)),
           ...options.audience,
         };
 

@@ -6,7 +6,7 @@ import { once } from 'es-toolkit';
 import type { Db } from '@/api/platform/database/types';
 import type { Step } from '@/api/platform/plans/steps';
 import type { Scope } from '@/api/platform/scope';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import type { Template } from '@/domain/devices/templates';
 import type { Change, ImportOptions, ImportResult, Preview, PreviewRow, Skipped } from '@/domain/imports/calls';
 import type { Entry } from '@/domain/imports/entries';
@@ -23,7 +23,7 @@ export interface ImportJob {
   options: ImportOptions;
   file: Interpretation;
   templates: Template[];
-  audience: Audience;
+  audience: NotificationPolicy;
   now: number;
 }
 

@@ -4,11 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormScreen } from '@/components/form/FormScreen';
-import { AudienceFields } from '@/components/rules/AudienceFields';
+import { RecipientFields } from '@/components/rules/RecipientFields';
 import { OnlyWhileFields } from '@/components/rules/OnlyWhileFields';
 import { RuleSummary } from '@/components/rules/RuleSummary';
 import { TriggerFields } from '@/components/rules/TriggerFields';
-import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
+import { useDefaultPolicy } from '@/components/rules/useDefaultPolicy';
 import { IconButton } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Card } from '@/components/ui/Layout';
@@ -16,7 +16,7 @@ import { SectionHeader, ToggleRow } from '@/components/ui/ListRow';
 import { Select } from '@/components/ui/Select';
 import { checkClearThreshold } from '@/domain/alerts/clearing';
 import { defaultRuleName, watchedChannel, watchedLabel } from '@/domain/alerts/describe';
-import { audienceSchema, ruleSchema, triggerSchema, type Rule } from '@/domain/alerts/schemas';
+import { notificationPolicySchema, ruleSchema, triggerSchema, type Rule } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
@@ -29,8 +29,8 @@ const triggerDraftSchema = triggerSchema.extend({ name: textField(120), only_whi
 
 const draftSchema = ruleSchema
   .pick({ channel_id: true, enabled: true })
-  // An empty name, and an audience that was not touched, stand for the defaults.
-  .extend({ trigger: triggerDraftSchema.superRefine(checkClearThreshold), audience: audienceSchema.nullable() })
+  // An empty name, and a policy that was not touched, stand for the defaults.
+  .extend({ trigger: triggerDraftSchema.superRefine(checkClearThreshold), policy: notificationPolicySchema.nullable() })
   .refine((draft) => draft.channel_id || draft.trigger.condition === 'offline', {
     path: ['channel_id'],
     error: 'Choose a channel',
@@ -48,7 +48,7 @@ function draftOf(device: DeviceProfile, rule: Rule | undefined): Draft {
   return {
     channel_id: rule?.channel_id ?? (main ? channelIdOf(device.id, main.slot) : null),
     enabled: rule?.enabled ?? true,
-    audience: rule ? pick(rule, audienceSchema.keyof().options) : null,
+    policy: rule ? pick(rule, notificationPolicySchema.keyof().options) : null,
     trigger: rule
       ? { ...pick(rule, triggerDraftSchema.keyof().options), name: rule.name === automaticName ? '' : rule.name }
       : {
@@ -63,16 +63,16 @@ function draftOf(device: DeviceProfile, rule: Rule | undefined): Draft {
 
 export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule | undefined }): ReactNode {
   const navigation = useAppNavigation();
-  const usualAudience = useDefaultAudience();
+  const usualPolicy = useDefaultPolicy();
   const [deleting, setDeleting] = useState(false);
 
   const form = useEditForm(
     draftSchema,
     rule,
     draftOf(device, rule),
-    async ({ trigger, audience, ...values }, original) => {
+    async ({ trigger, policy, ...values }, original) => {
       const name = trigger.name || defaultRuleName(trigger, watchedChannel(device, values.channel_id));
-      await saveRule({ ...values, ...trigger, ...(audience ?? usualAudience), name, device_id: device.id }, original);
+      await saveRule({ ...values, ...trigger, ...(policy ?? usualPolicy), name, device_id: device.id }, original);
       navigation.goBack();
     },
   );
@@ -81,7 +81,7 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
   const { trigger } = draft;
   const { errors, isSubmitted } = form.formState;
   const edit = { shouldDirty: true, shouldValidate: isSubmitted };
-  const audience = draft.audience ?? usualAudience;
+  const policy = draft.policy ?? usualPolicy;
   const channel = watchedChannel(device, draft.channel_id);
   const channels = device.channels.map((watched) => ({ id: channelIdOf(device.id, watched.slot), watched }));
 
@@ -108,7 +108,7 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
         trigger={trigger}
         watched={channel}
         other={watchedChannel(device, trigger.only_while?.channel_id)}
-        policy={audience}
+        policy={policy}
       />
       <SectionHeader title="What to watch" />
       <TriggerFields
@@ -142,9 +142,9 @@ export function RuleForm({ device, rule }: { device: DeviceProfile; rule: Rule |
         />
       </TriggerFields>
       <SectionHeader title="Who is told" />
-      <AudienceFields
-        value={audience}
-        onChange={(value) => form.setValue('audience', value, edit)}
+      <RecipientFields
+        value={policy}
+        onChange={(value) => form.setValue('policy', value, edit)}
         siteId={device.site_id}
       />
       {rule && (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { LiveList } from '@/components/LiveList';
 import { ReadView } from '@/components/ReadView';
-import { AudienceFields } from '@/components/rules/AudienceFields';
-import { useDefaultAudience, useReach } from '@/components/rules/useDefaultAudience';
+import { RecipientFields } from '@/components/rules/RecipientFields';
+import { useDefaultPolicy, useReach } from '@/components/rules/useDefaultPolicy';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Column } from '@/components/ui/Layout';
@@ -16,7 +16,7 @@ import { getUnheardRules } from '@/domain/alerts/calls';
 import { MAX_PAGE_SIZE } from '@/domain/fields';
 import { countOf } from '@/domain/measures/format';
 import { useRead } from '@/hooks/useRead';
-import { saveAudiences } from '@/store/rules';
+import { saveRecipients } from '@/store/rules';
 
 import { RuleEntry } from './RuleEntry';
 
@@ -24,16 +24,16 @@ const NO_SENDER =
   'This server has no sender set up, so alerts show only while the app is open. Whoever runs it can turn on email with the setting LAPWING_SMTP_URL.';
 const NOBODY_REACHED = 'These rules colour the map, but nobody gets a push, email, SMS or call from them.';
 
-function AudienceDialog({ ruleIds, onClose }: { ruleIds: string[]; onClose(): void }): ReactNode {
-  const [audience, setAudience] = useState(useDefaultAudience());
+function RecipientsDialog({ ruleIds, onClose }: { ruleIds: string[]; onClose(): void }): ReactNode {
+  const [policy, setPolicy] = useState(useDefaultPolicy());
   return (
     <ConfirmDialog
       title={`Who is told for ${countOf(ruleIds.length, 'rule')}`}
       confirmLabel="Save"
-      onConfirm={() => saveAudiences(ruleIds, audience)}
+      onConfirm={() => saveRecipients(ruleIds, policy)}
       onClose={onClose}
     >
-      <AudienceFields value={audience} onChange={setAudience} />
+      <RecipientFields value={policy} onChange={setPolicy} />
     </ConfirmDialog>
   );
 }
@@ -80,7 +80,7 @@ export function UnheardRulesScreen(): ReactNode {
           )
         }
       </ReadView>
-      {choosing && <AudienceDialog ruleIds={ownIds} onClose={() => setChoosing(false)} />}
+      {choosing && <RecipientsDialog ruleIds={ownIds} onClose={() => setChoosing(false)} />}
     </Screen>
   );
 }

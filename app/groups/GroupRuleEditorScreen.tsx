@@ -6,11 +6,11 @@ import { z } from 'zod';
 import { FormScreen } from '@/components/form/FormScreen';
 import { QUANTITY_OPTIONS } from '@/components/options';
 import { MissingScreen, ReadView } from '@/components/ReadView';
-import { AudienceFields } from '@/components/rules/AudienceFields';
+import { RecipientFields } from '@/components/rules/RecipientFields';
 import { OnlyWhileFields } from '@/components/rules/OnlyWhileFields';
 import { RuleSummary } from '@/components/rules/RuleSummary';
 import { TriggerFields } from '@/components/rules/TriggerFields';
-import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
+import { useDefaultPolicy } from '@/components/rules/useDefaultPolicy';
 import { IconButton } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/Choices';
 import { Card } from '@/components/ui/Layout';
@@ -19,7 +19,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
 import { checkClearThreshold } from '@/domain/alerts/clearing';
 import { defaultRuleName } from '@/domain/alerts/describe';
-import { audienceSchema, triggerSchema } from '@/domain/alerts/schemas';
+import { notificationPolicySchema, triggerSchema } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
 import { textField } from '@/domain/fields';
 import { getGroupRule } from '@/domain/groups/calls';
@@ -45,7 +45,7 @@ const formSchema = z.object({
     .extend({ name: textField(120), only_while: groupRuleSchema.shape.only_while })
     .superRefine(checkClearThreshold),
   /** Null until it is edited, as the default changes once the senders are known. */
-  audience: audienceSchema.nullable(),
+  policy: notificationPolicySchema.nullable(),
   setting: groupRuleSchema.pick({ quantity: true, unit: true, enabled: true }),
 });
 
@@ -66,7 +66,7 @@ const blankThreshold = (quantity: Quantity): number => (QUANTITIES[quantity].kin
 function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const units = useUnits();
-  const defaultAudience = useDefaultAudience();
+  const defaultPolicy = useDefaultPolicy();
   const [deleting, setDeleting] = useState(false);
   const [quantities] = useState(() => quantityOptions(group.id));
   const commonest = quantities[0].value;
@@ -80,21 +80,18 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
           duration_s: 0,
           severity: 'warning',
         },
-    audience: rule ?? null,
+    policy: rule ?? null,
     setting: rule?.quantity
       ? rule
       : { quantity: commonest, unit: QUANTITIES[commonest][units], enabled: rule?.enabled ?? true },
   };
-  const form = useEditForm(formSchema, rule, start, async ({ trigger, audience, setting }, original) => {
+  const form = useEditForm(formSchema, rule, start, async ({ trigger, policy, setting }, original) => {
     const name = trigger.name || defaultRuleName(trigger, watchedBy(setting));
-    await saveGroupRule(
-      { ...trigger, ...(audience ?? defaultAudience), ...setting, name, group_id: group.id },
-      original,
-    );
+    await saveGroupRule({ ...trigger, ...(policy ?? defaultPolicy), ...setting, name, group_id: group.id }, original);
     navigation.goBack();
   });
   const { field: trigger } = useController({ control: form.control, name: 'trigger' });
-  const { field: audience } = useController({ control: form.control, name: 'audience' });
+  const { field: policy } = useController({ control: form.control, name: 'policy' });
   const { field: setting } = useController({ control: form.control, name: 'setting' });
   const { condition, follows_mark, only_while: onlyWhile } = trigger.value;
   const coverage = useCoverage(group.id, { ...setting.value, condition, follows_mark, only_while: onlyWhile });
@@ -127,7 +124,7 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
         trigger={trigger.value}
         watched={watched}
         other={watchedBy(onlyWhile)}
-        policy={audience.value ?? defaultAudience}
+        policy={policy.value ?? defaultPolicy}
       />
       <TriggerFields
         value={trigger.value}
@@ -160,7 +157,7 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
       </TriggerFields>
       {condition === 'offline' && coverage.unfit.length > 0 && <CoverageNotice {...coverage} />}
       <SectionHeader title="Who is told" />
-      <AudienceFields value={audience.value ?? defaultAudience} onChange={audience.onChange} />
+      <RecipientFields value={policy.value ?? defaultPolicy} onChange={policy.onChange} />
       {rule && (
         <Card flush>
           <ToggleRow

@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { AudienceFields } from '@/components/rules/AudienceFields';
+import { RecipientFields } from '@/components/rules/RecipientFields';
 import { TemplateRules } from '@/components/rules/TemplateRules';
 import { SectionHeader } from '@/components/ui/ListRow';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import type { Preview } from '@/domain/imports/calls';
 import { countOf } from '@/domain/measures/format';
 import { useTemplates } from '@/hooks/useTemplates';
@@ -12,7 +12,7 @@ import type { Finish } from './draft';
 
 interface AlertChoicesProps {
   counts: Preview['template_counts'];
-  finish: Finish & { audience: Audience };
+  finish: Finish & { audience: NotificationPolicy };
   onEdit(changes: Finish): void;
 }
 
@@ -25,7 +25,7 @@ export function AlertChoices({ counts, finish, onEdit }: AlertChoicesProps): Rea
   return (
     <>
       <SectionHeader title="Who is told" />
-      <AudienceFields value={finish.audience} onChange={(audience) => onEdit({ audience })} />
+      <RecipientFields value={finish.audience} onChange={(audience) => onEdit({ audience })} />
       {used.map(({ id, name, devices, channels, rules }) => (
         <Fragment key={id}>
           <SectionHeader title={name} detail={countOf(devices, 'device')} />

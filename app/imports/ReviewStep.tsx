@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LeaveGuard } from '@/components/form/FormScreen';
-import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
+import { useDefaultPolicy } from '@/components/rules/useDefaultPolicy';
 import { Button } from '@/components/ui/Button';
 import { Card, Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -56,7 +56,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
 
   const [edited, setEdited] = useState<Finish>({});
   const edit = (changes: Finish): void => setEdited({ ...edited, ...changes });
-  const finish = { audience: useDefaultAudience(), ...edited };
+  const finish = { audience: useDefaultPolicy(), ...edited };
   const [atRules, setAtRules] = useState(false);
   const [uploaded, setUploaded] = useState(0);
   const [refusal, setRefusal] = useState<string>();

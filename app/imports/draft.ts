@@ -1,5 +1,5 @@
 import type { Option } from '@/components/ui/Choices';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import { importCalls, type ImportOptions, type ImportResult, type Preview } from '@/domain/imports/calls';
 import { KIND_NAMES, KINDS, type Kind } from '@/domain/imports/fields';
 import type { PickedFile } from '@/store/files';
@@ -14,7 +14,7 @@ export type Choices = Pick<
 >;
 
 /** These do not change which rows are created or updated. */
-export type Finish = Pick<ImportOptions, 'use' | 'rules'> & { audience?: Audience };
+export type Finish = Pick<ImportOptions, 'use' | 'rules'> & { audience?: NotificationPolicy };
 
 export interface Draft {
   kind: Kind;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { describeRule, type Watched } from '@/domain/alerts/describe';
-import { describeAudience } from '@/domain/alerts/reach';
-import { SEVERITY_TONES, type Audience, type LevelTest, type Trigger } from '@/domain/alerts/schemas';
+import { describePolicy } from '@/domain/alerts/reach';
+import { SEVERITY_TONES, type NotificationPolicy, type LevelTest, type Trigger } from '@/domain/alerts/schemas';
 import { useUnits } from '@/hooks/useSession';
 
 import { Card } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { useReach } from './useDefaultAudience';
+import { useReach } from './useDefaultPolicy';
 
 interface RuleSummaryProps {
   title: string;
@@ -15,7 +15,7 @@ interface RuleSummaryProps {
   watched: Watched | undefined;
   /** What "Only while" looks at. */
   other: Watched | undefined;
-  policy: Audience;
+  policy: NotificationPolicy;
 }
 
 /** The rule that is being edited, read back in sentences. */
@@ -26,7 +26,7 @@ export function RuleSummary({ title, trigger, watched, other, policy }: RuleSumm
     <Card edge={SEVERITY_TONES[trigger.severity]} gap="xs" role="status">
       <Text variant="label">{title}</Text>
       <Text variant="small">
-        {describeRule(trigger, watched, units, other)} {reach && describeAudience(policy, reach)}
+        {describeRule(trigger, watched, units, other)} {reach && describePolicy(policy, reach)}
       </Text>
     </Card>
   );

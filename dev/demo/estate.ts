@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import { createDevice } from '@/domain/devices/calls';
 import { createGroup, createGroupRule } from '@/domain/groups/calls';
 import { createArea, createProject, createSite } from '@/domain/sites/calls';
@@ -13,7 +13,11 @@ import { positionAt, shapeAt } from './plans';
 import { simulate, type SimulatedDevice } from './simulator';
 
 /** Adds the projects, sites, areas and devices of the district. */
-export async function addEstate(admin: Client, audience: Audience, startedAt: number): Promise<SimulatedDevice[]> {
+export async function addEstate(
+  admin: Client,
+  policy: NotificationPolicy,
+  startedAt: number,
+): Promise<SimulatedDevice[]> {
   const devices: SimulatedDevice[] = [];
   for (const [projectName, sites] of Object.entries(groupBy(SITES, (site) => site.project))) {
     const { id: projectId } = await admin.call(createProject, { name: projectName });
@@ -33,7 +37,7 @@ export async function addEstate(admin: Client, audience: Audience, startedAt: nu
             expected_interval_s: PATIENT_INTERVAL_S,
             external_id: `RB-${1001 + devices.length}`,
             tags: site.use === 'agriculture' && plan.template === 'soil_probe' ? [purpose.toLowerCase()] : [],
-            audience,
+            audience: policy,
           });
           devices.push(simulate(device, { serverUrl: admin.url, startedAt, plan, position, index: devices.length }));
         }
@@ -43,14 +47,14 @@ export async function addEstate(admin: Client, audience: Audience, startedAt: nu
   return devices;
 }
 
-export async function addGroups(admin: Client, audience: Audience, devices: SimulatedDevice[]): Promise<void> {
+export async function addGroups(admin: Client, policy: NotificationPolicy, devices: SimulatedDevice[]): Promise<void> {
   await admin.call(createGroup, { name: 'Frost watch', filter: { types: ['weather_station'] } });
   await admin.call(createGroup, { name: 'All pumps', filter: { types: ['pump'] } });
   const waterPoints = devices.filter(({ name }) => /^(Ridge|Saltbush) /.test(name));
   await admin.call(createGroup, { name: 'Monday water run', device_ids: waterPoints.map(({ id }) => id) });
   const probes = await admin.call(createGroup, { name: 'Almond probes', filter: { tags: ['almonds'] } });
   await admin.call(createGroupRule, {
-    ...audience,
+    ...policy,
     group_id: probes.id,
     name: 'Low battery',
     quantity: 'battery_level',

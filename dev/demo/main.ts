@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit';
 import * as z from 'zod';
 
 import { parseEnvironment, readSettings, type Environment } from '@/api/platform/settings';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import { DAY, SECOND } from '@/domain/time';
 
 import { localWeather } from '../localWeather';
@@ -50,13 +50,13 @@ async function main(): Promise<void> {
   }
 
   const { admin, operator } = await addPeople(`http://127.0.0.1:${server.port}`);
-  const audience: Audience = {
+  const policy: NotificationPolicy = {
     notify: ['sms', 'widget'],
     recipient_user_ids: [admin.userId, operator.userId],
     repeat_s: DAY / SECOND,
   };
-  const devices = await addEstate(admin, audience, startedAt);
-  await addGroups(admin, audience, devices);
+  const devices = await addEstate(admin, policy, startedAt);
+  await addGroups(admin, policy, devices);
   await playHistory(admin, devices, startedAt, moveClockTo);
   await moveClockTo(undefined);
   for (const work of [respondToAlerts, addEvents, addDashboards])

@@ -6,7 +6,7 @@ import { patchOf } from '../patches';
 import {
   ALERT_STATES,
   alertSchema,
-  audienceSchema,
+  notificationPolicySchema,
   deliverySchema,
   outcomeSchema,
   reachSchema,
@@ -95,12 +95,12 @@ export const getUnheardRules = defineCall({
   topics: REACH_TOPICS,
 });
 
-export const setRuleAudiences = defineCall({
+export const setRuleRecipients = defineCall({
   method: 'POST',
   path: '/rules/audience',
   summary: 'Set who is told, and how, for many rules at once',
   access: 'operator',
-  body: audienceSchema.extend({ rule_ids: idListField }),
+  body: notificationPolicySchema.extend({ rule_ids: idListField }),
   topics: ['rules'],
 });
 

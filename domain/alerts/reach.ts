@@ -6,7 +6,7 @@ import {
   DEFAULT_REPEAT_S,
   SENDERS,
   WAY_INFO,
-  type Audience,
+  type NotificationPolicy,
   type Reach,
   type Recipient,
   type Recipients,
@@ -20,12 +20,12 @@ const MISSING_ADDRESS: Record<Sender, string> = {
   voice: 'has no phone number',
 };
 
-export function sendersOf({ notify }: Pick<Audience, 'notify'>): Sender[] {
+export function sendersOf({ notify }: Pick<NotificationPolicy, 'notify'>): Sender[] {
   return SENDERS.filter((way) => notify.includes(way));
 }
 
 /** Everybody whom a rule may tell, at once or later. */
-export function recipientIdsOf(policy: Audience): string[] {
+export function recipientIdsOf(policy: NotificationPolicy): string[] {
   return [policy, ...(policy.escalation ?? [])].flatMap((step) => step.recipient_user_ids);
 }
 
@@ -49,7 +49,7 @@ export function notSetUp(way: Sender): string {
 }
 
 /** The recipients who would get a message, at once or later, provided that they see the device's site. */
-export function reachedBy(policy: Audience, reach: Reach): Recipient[] {
+export function reachedBy(policy: NotificationPolicy, reach: Reach): Recipient[] {
   return [policy, ...(policy.escalation ?? [])].flatMap((recipients) => {
     const ways = sendersOf(recipients).filter((way) => reach.senders[way]);
     return peopleOf(recipients, reach).filter((person) => ways.some((way) => !obstacleOf(person, way)));
@@ -74,13 +74,13 @@ function warningsOf(recipients: Recipients, reach: Reach, siteId?: string): stri
   ];
 }
 
-export function audienceWarnings(policy: Audience, reach: Reach, siteId?: string): string[] {
+export function recipientWarnings(policy: NotificationPolicy, reach: Reach, siteId?: string): string[] {
   const steps = (policy.escalation ?? []).filter((step) => step.recipient_user_ids.length > 0);
   return uniq([policy, ...steps].flatMap((recipients) => warningsOf(recipients, reach, siteId)));
 }
 
 /** Its maker, by the senders that are set up. Calls are never a default, and SMS only for someone with a phone. */
-export function defaultAudience(userId: string | undefined, reach: Reach | undefined): Audience {
+export function defaultPolicy(userId: string | undefined, reach: Reach | undefined): NotificationPolicy {
   const hasPhone = reach?.recipients.some(({ id, has_address: has }) => id === userId && has.sms);
   const wanted: Sender[] = hasPhone ? ['push', 'email', 'sms'] : ['push', 'email'];
   return {
@@ -99,7 +99,7 @@ function describeRecipients(recipients: Recipients, reach: Reach): string | unde
 }
 
 /** "Tell Ana by push, and again every 1 h until someone responds. If nobody answers in 10 min, also tell Ben by SMS." */
-export function describeAudience(policy: Audience, reach: Reach): string {
+export function describePolicy(policy: NotificationPolicy, reach: Reach): string {
   const first = describeRecipients(policy, reach);
   const period = (seconds: number): string => (Number.isNaN(seconds) ? '…' : formatInterval(seconds));
   const steps = (policy.escalation ?? []).flatMap((step) => {

@@ -52,7 +52,7 @@ const escalationStepSchema = z.object({
 export type EscalationStep = z.infer<typeof escalationStepSchema>;
 
 /** Who is told and how. Every way of making a rule asks for this. */
-export const audienceSchema = recipientsSchema.extend({
+export const notificationPolicySchema = recipientsSchema.extend({
   repeat_s: periodField.min(MIN_REPEAT_S, 'Repeat no more often than every 300 s'),
   escalation: z
     .array(escalationStepSchema)
@@ -60,7 +60,7 @@ export const audienceSchema = recipientsSchema.extend({
     .optional()
     .describe('Who else is told while nobody acknowledges the alert'),
 });
-export type Audience = z.infer<typeof audienceSchema>;
+export type NotificationPolicy = z.infer<typeof notificationPolicySchema>;
 
 /** What a rule watches for, apart from the channel that it watches. */
 export const triggerSchema = z.object({
@@ -96,7 +96,7 @@ export const ruleSchema = z.object({
     .describe('Alerts open only while this other channel of the device is above or below a threshold'),
   enabled: z.boolean(),
   ...triggerSchema.shape,
-  ...audienceSchema.shape,
+  ...notificationPolicySchema.shape,
 });
 export type Rule = z.infer<typeof ruleSchema>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { audienceSchema } from '../alerts/schemas';
+import { notificationPolicySchema } from '../alerts/schemas';
 import { defineCall } from '../call';
 import { idField, idListField, nameField, pageOf, pageQuery, textField } from '../fields';
 import { sharedMarksSchema } from '../marks/setting';
@@ -25,7 +25,7 @@ export const createDevice = defineCall({
       channels: channelListSchema,
       group_ids: groupIdsField,
       rules: templateRulesField,
-      audience: audienceSchema.describe('Who the rules tell, and how. By default the caller'),
+      audience: notificationPolicySchema.describe('Who the rules tell, and how. By default the caller'),
     })
     .partial()
     .required({ name: true, site_id: true }),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { audienceSchema, levelTestSchema, triggerSchema } from '../alerts/schemas';
+import { notificationPolicySchema, levelTestSchema, triggerSchema } from '../alerts/schemas';
 import { DEVICE_TYPE_NAMES, tagsField } from '../devices/schemas';
 import { STATUSES } from '../devices/status';
 import { idField, idListField, nameField, textField } from '../fields';
@@ -42,6 +42,6 @@ export const groupRuleSchema = z.object({
     .describe("Alerts open only while the member's channel of this quantity is above or below a threshold"),
   enabled: z.boolean(),
   ...triggerSchema.shape,
-  ...audienceSchema.shape,
+  ...notificationPolicySchema.shape,
 });
 export type GroupRule = z.infer<typeof groupRuleSchema>;

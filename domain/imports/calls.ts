@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import * as z from 'zod';
 
-import { audienceSchema } from '../alerts/schemas';
+import { notificationPolicySchema } from '../alerts/schemas';
 import { defineCall } from '../call';
 import { templateRulesField } from '../devices/templates';
 import { idField, textField } from '../fields';
@@ -56,7 +56,7 @@ export const importOptionsSchema = z.object({
   templates: jsonText(z.record(z.string(), z.string().nullable()), 'The template id, or null, for a name in the file'),
   rules: jsonText(z.record(z.string(), templateRulesField), "By template id, rules to make in place of the template's"),
   audience: jsonText(
-    audienceSchema.partial(),
+    notificationPolicySchema.partial(),
     'Who is told and how; by default the caller, by the senders that are set up',
   ),
 });

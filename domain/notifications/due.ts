@@ -3,7 +3,7 @@ import { differenceBy } from 'es-toolkit';
 import {
   SEVERITIES,
   type AlertState,
-  type Audience,
+  type NotificationPolicy,
   type EscalationStep,
   type NoticeKind,
   type Severity,
@@ -35,7 +35,7 @@ export interface TrackedAlert extends NoticeSubject, NotifyingProgress, Escalati
   state: AlertState;
   snooze_until: number | null;
   resolve_cause: ResolveCause | null;
-  policy: Required<Audience>;
+  policy: Required<NotificationPolicy>;
   /** Where a message about it has gone before. */
   addressed: Destination[];
 }

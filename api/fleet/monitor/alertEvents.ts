@@ -4,7 +4,7 @@ import type { BulkInsert, Tx } from '@/api/platform/database/types';
 import { orgJobKey } from '@/api/platform/jobs/schedule';
 import { toFlag } from '@/api/platform/tables';
 import { ALERT_HISTORY } from '@/domain/alerts/calls';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import { extended } from '@/domain/objects';
 
 import { ALERT_OPENED, announceAlerts, BLIND_NOTICE, runSoon } from './alertTimers';
@@ -64,7 +64,7 @@ export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Prom
   const rules = groupBy(ruleRows, ({ id }) => id);
   const opened = openings.map(({ alert_id: id, rule_id, at, started_at, value }) => {
     const [rule] = rules[rule_id];
-    const widget = toFlag((JSON.parse(rule.notify) as Audience['notify']).includes('widget'));
+    const widget = toFlag((JSON.parse(rule.notify) as NotificationPolicy['notify']).includes('widget'));
     return extended(rule, { id, rule_id, widget, value, started_at, opened_at: at, recorded_at: tx.now });
   });
   const earlier = await tx.db

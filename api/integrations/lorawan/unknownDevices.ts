@@ -14,7 +14,7 @@ import type { JobHandler } from '@/api/platform/jobs/schedule';
 import { hasRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { defaultAudience } from '@/domain/alerts/reach';
+import { defaultPolicy } from '@/domain/alerts/reach';
 import { channelsAfterArrival } from '@/domain/devices/arrivals';
 import type { ChannelInput } from '@/domain/devices/channels';
 import { foldExternalId } from '@/domain/devices/externalId';
@@ -121,12 +121,12 @@ export function unknownDeviceRoutes(intake: Intake): Route[] {
       const device = await write(async (tx) => {
         const row = await takeOffList(tx, scope, params.id);
         const profile = pick(row, ['name', 'external_id', 'lat', 'lon', 'expected_interval_s']);
-        const audience = defaultAudience(scope.user_id, await loadReach(tx.db, services, scope.org_id));
+        const policy = defaultPolicy(scope.user_id, await loadReach(tx.db, services, scope.org_id));
         const [{ id }] = await createDevices(
           tx,
           scope,
           [{ ...profile, ...body, channels: channelsFor(readingsOf(row)) }],
-          audience,
+          policy,
         );
         // Storing readings marks the device as heard now, which must not turn a silent one green.
         recent = tx.now - row.last_seen_at <= row.expected_interval_s * SECOND ? readingsOf(row) : [];

@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormScreen } from '@/components/form/FormScreen';
-import { AudienceFields } from '@/components/rules/AudienceFields';
+import { RecipientFields } from '@/components/rules/RecipientFields';
 import { TemplateRules } from '@/components/rules/TemplateRules';
-import { useDefaultAudience } from '@/components/rules/useDefaultAudience';
+import { useDefaultPolicy } from '@/components/rules/useDefaultPolicy';
 import { Card } from '@/components/ui/Layout';
 import { ListRow, SectionHeader } from '@/components/ui/ListRow';
 import { PickerField } from '@/components/ui/Select';
-import type { Audience } from '@/domain/alerts/schemas';
+import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import type { Template } from '@/domain/devices/templates';
 import type { Position } from '@/domain/devices/view';
 import type { Site } from '@/domain/sites/schemas';
@@ -36,13 +36,13 @@ export function NewDeviceForm({
   const [id] = useState(newId);
   const [template, setTemplate] = useState<Template>();
   const [expanded, setExpanded] = useState(false);
-  const [chosenAudience, setAudience] = useState<Audience>();
-  const defaultAudience = useDefaultAudience();
-  const audience = chosenAudience ?? defaultAudience;
+  const [chosenPolicy, setPolicy] = useState<NotificationPolicy>();
+  const defaultPolicy = useDefaultPolicy();
+  const policy = chosenPolicy ?? defaultPolicy;
 
   const form = useAppForm(deviceFormSchema, { ...EMPTY, ...position, site_id: site?.id }, async (values) => {
-    await addDevice({ ...values, id, audience, template_id: template?.id });
-    if (values.rules.length > 0) void afterRuleSaved(audience);
+    await addDevice({ ...values, id, audience: policy, template_id: template?.id });
+    if (values.rules.length > 0) void afterRuleSaved(policy);
     revealOnMap({ kind: 'device', id });
     navigation.replace('DeviceKey', { id });
   });
@@ -77,7 +77,7 @@ export function NewDeviceForm({
         rules={rules}
         onChange={(edited) => form.setValue('rules', edited, AS_TYPED)}
       />
-      {rules.length > 0 && <AudienceFields value={audience} onChange={setAudience} siteId={siteId} />}
+      {rules.length > 0 && <RecipientFields value={policy} onChange={setPolicy} siteId={siteId} />}
     </FormScreen>
   );
 }

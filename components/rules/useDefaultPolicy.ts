@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { getReach } from '@/domain/alerts/calls';
-import { defaultAudience } from '@/domain/alerts/reach';
-import type { Audience, Reach } from '@/domain/alerts/schemas';
+import { defaultPolicy } from '@/domain/alerts/reach';
+import type { NotificationPolicy, Reach } from '@/domain/alerts/schemas';
 import { useRead, type Read } from '@/hooks/useRead';
 import { useHasRole, useUser } from '@/hooks/useSession';
 
@@ -12,8 +12,8 @@ export function useReach(): Read<Reach> {
 }
 
 /** The user, by the senders that are set up. It changes once when those have loaded. */
-export function useDefaultAudience(): Audience {
+export function useDefaultPolicy(): NotificationPolicy {
   const userId = useUser()?.id;
   const { data: reach } = useReach();
-  return useMemo(() => defaultAudience(userId, reach), [userId, reach]);
+  return useMemo(() => defaultPolicy(userId, reach), [userId, reach]);
 }

@@ -1,14 +1,14 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { audienceWarnings, recipientIdsOf, sendersOf } from '@/domain/alerts/reach';
+import { recipientWarnings, recipientIdsOf, sendersOf } from '@/domain/alerts/reach';
 import {
   MAX_ESCALATION_STEPS,
   MIN_REPEAT_S,
   NOTIFY_WAYS,
   SENDERS,
   WAY_INFO,
-  type Audience,
+  type NotificationPolicy,
   type EscalationStep,
   type Reach,
   type Recipients,
@@ -23,7 +23,7 @@ import { Notice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { Field, type FieldProps } from '../ui/TextField';
 import { DurationField } from './DurationField';
-import { useReach } from './useDefaultAudience';
+import { useReach } from './useDefaultPolicy';
 
 const USUAL_STEP_S = 600;
 
@@ -69,7 +69,7 @@ function PeopleSelect(props: FieldProps & Editing<string[]>): ReactNode {
 }
 
 /** Ten minutes on, the next colleague, in the loudest way that is set up. */
-function proposedStep(policy: Audience, reach: Reach | undefined): EscalationStep {
+function proposedStep(policy: NotificationPolicy, reach: Reach | undefined): EscalationStep {
   const told = recipientIdsOf(policy);
   const colleague = reach?.recipients.find(({ id }) => !told.includes(id));
   return {
@@ -114,15 +114,15 @@ function StepFields({
   );
 }
 
-interface AudienceFieldsProps extends Editing<Audience> {
+interface RecipientFieldsProps extends Editing<NotificationPolicy> {
   /** Where the device is, to warn of viewers who cannot see it. */
   siteId?: string;
 }
 
 /** Who is told and how, at once and if nobody answers, with a warning for everyone who would not be reached. */
-export function AudienceFields({ value, onChange, siteId }: AudienceFieldsProps): ReactNode {
+export function RecipientFields({ value, onChange, siteId }: RecipientFieldsProps): ReactNode {
   const { data: reach } = useReach();
-  const warnings = reach ? audienceWarnings(value, reach, siteId) : [];
+  const warnings = reach ? recipientWarnings(value, reach, siteId) : [];
   const leavesApp = sendersOf(value).length > 0;
   const steps = value.escalation ?? [];
   const replaceStep = (index: number, ...replacement: EscalationStep[]): void =>
