@@ -6,6 +6,7 @@ import { checkRecipients } from '@/api/alerts/rules';
 import { prepareDevices, type KeyedDevice } from '@/api/devices/create';
 import { checkDevices } from '@/api/fleet/store';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
+import { recipientIdsOf } from '@/domain/alerts/reach';
 import { withThousands } from '@/domain/measures/format';
 
 import { deviceRows } from './deviceRows';
@@ -90,7 +91,7 @@ export const planDevices: Planner = async (db, job) => {
       unknown_templates: [...templates.unknown].slice(0, MOST_UNKNOWN_TEMPLATES),
     },
     async prepare() {
-      if (parts['alert rules'] > 0) await checkRecipients(db, orgId, job.audience.recipient_user_ids);
+      if (parts['alert rules'] > 0) await checkRecipients(db, orgId, recipientIdsOf(job.audience));
       const keys = await mapInTurns(created, ({ id, fields, site }, index) => {
         const key = newSecret('deviceKey');
         additions[index].key_hash = hashSecret(key);

@@ -41,7 +41,7 @@ test('a night that hovers round 2 °C on the built-in weather station is one ale
 });
 
 test.each(['bore_pump', 'pump'])('a %s, and a template saved from it, alerts when it runs with no flow', async (id) => {
-  const own = await admin.post(', { name: 'Ours', device_id: (await fromTemplate(id)).id });
+  const own = await admin.post('/device-templates', { name: 'Ours', device_id: (await fromTemplate(id)).id });
   const pump = await fromTemplate(own.id);
   for (const [running, alerts] of [
     [0, []],
