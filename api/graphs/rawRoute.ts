@@ -12,7 +12,7 @@ export const rawRoute = route(getRawReadings, async ({ params, query, scope, ser
   const to = query.to ? Date.parse(query.to) : Number.MAX_SAFE_INTEGER;
   if (from >= to) throw invalid('to', 'Must be later than from');
   const range = { from: Math.max(from, Number(query.cursor ?? from)), to };
-  const points = await database.brief.snapshot(async (db) => {
+  const points = await database.snapshot(async (db) => {
     const channel = found((await visibleChannels(db, scope, [params.id])).at(0), 'channel');
     await requireConverted(db, [channel], range.from);
     return readPoints(db, channel, range, query.limit + 1);

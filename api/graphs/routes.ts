@@ -1,4 +1,4 @@
-import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
+import { visibleChannels } from '@/api/fleet/channels';
 import { invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { found } from '@/api/platform/scope';
@@ -6,7 +6,6 @@ import type { TimeRange } from '@/api/readings/read';
 import { FUTURE_ALLOWANCE } from '@/domain/monitor/readings';
 import { getReadings } from '@/domain/readings/calls';
 import { getStats } from '@/domain/sums/stats';
-import { isDirection } from '@/domain/sums/sums';
 import { DAY } from '@/domain/time';
 
 import { rawRoute } from './rawRoute';
@@ -20,18 +19,14 @@ function rangeOf(query: { from?: string; to?: string }, now: number): TimeRange 
   return { from, to };
 }
 
-/** Such a range has buckets of whole hours, which come from summaries wherever the readings are many. */
-function isQuick(channel: VisibleChannel, { from, to }: TimeRange): boolean {
-  return to - from >= 11 * DAY && to - from <= 400 * DAY && !isDirection(channel);
-}
-
 export const readingRoutes = [
   rawRoute,
   route(getReadings, async ({ params, query, scope, services: { database, now } }) => {
     const range = rangeOf(query, now());
-    const channel = found((await visibleChannels(database.brief.read, scope, [params.id]))[0], 'channel');
-    const reader = query.bucket === undefined && isQuick(channel, range) ? database.brief : database;
-    return reader.snapshot((db) => readSeries(db, channel, range, query.agg, query.bucket));
+    return database.snapshot(async (db) => {
+      const channel = found((await visibleChannels(db, scope, [params.id]))[0], 'channel');
+      return readSeries(db, channel, range, query.agg, query.bucket);
+    });
   }),
   route(getStats, ({ params, query, scope, services: { database, now } }) =>
     database.snapshot(async (db) => {
