@@ -16,6 +16,7 @@ import { messages } from './015-messages';
 import { notifying } from './016-notifying';
 import { lines } from './017-lines';
 import { ruleMarks } from './018-rule-marks';
+import { calculations } from './019-calculations';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -40,4 +41,5 @@ export const MIGRATIONS: Record<string, string> = {
   '016-notifying': notifying,
   '017-lines': lines,
   '018-rule-marks': ruleMarks,
+  '019-calculations': calculations,
 };

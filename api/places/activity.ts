@@ -47,8 +47,8 @@ export async function formerSiteNames(db: Db, orgId: string): Promise<{ site_id:
 
 /** The names of the parts that differ, as in "name, position and notes"; empty when none does. */
 export function changedParts<Key extends string>(
-  before: Record<NoInfer<Key>, unknown>,
-  after: Record<NoInfer<Key>, unknown>,
+  before: Partial<Record<NoInfer<Key>, unknown>>,
+  after: Partial<Record<NoInfer<Key>, unknown>>,
   names: Record<Key, string>,
 ): string {
   const changed = (Object.keys(names) as Key[]).filter((key) => !isEqual(before[key], after[key]));

@@ -27,6 +27,9 @@ const PART_NAMES = {
   timezone: 'time zone',
   notes: 'notes',
   external_id: 'external id',
+  elevation_m: 'elevation',
+  season_start: 'season start',
+  water_allocation_m3: 'water allocation',
 };
 
 async function checkProject(tx: Tx, scope: Scope, projectId: string | null | undefined): Promise<void> {

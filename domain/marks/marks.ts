@@ -23,6 +23,7 @@ export const MARK_STYLE_NAMES = Object.keys(MARK_STYLES) as [MarkStyle, ...MarkS
 const USUAL_STYLES: Partial<Record<Quantity, MarkStyle>> = {
   soil_moisture: 'soil',
   soil_moisture_index: 'soil',
+  root_zone: 'soil',
   tank_level: 'tank',
   water_level: 'river',
 };

@@ -31,6 +31,8 @@ function unit(symbol: string, factor: number, system?: UnitSystem, otherSpelling
 }
 
 const GALLON = 3.785411784;
+/** In J/m². */
+const LANGLEY = 41_868;
 
 /** The first unit of each dimension is its base. Spellings are those that loggers and spreadsheets use. */
 export const DIMENSIONS = {
@@ -94,10 +96,20 @@ export const DIMENSIONS = {
   acidity: [unit('pH', 1), unit('', 1)],
   rainRate: [unit('mm/h', 1, 'metric', 'mm/hr mm/hour'), unit('cm/h', 10, 'metric'), unit('in/h', 25.4, 'us', 'in/hr')],
   illuminance: [unit('lx', 1, undefined, 'lux'), unit('klx', 1000, undefined, 'klux')],
-  irradiance: [unit('W/m²', 1)],
+  irradiance: [
+    unit('W/m²', 1),
+    unit('kW/m²', 1000),
+    unit('MJ/m²/h', 1e6 / 3600, undefined, 'mj/m2/hr mj/m2/hour'),
+    unit('MJ/m²/d', 1e6 / 86_400, undefined, 'mj/m2/day'),
+    unit('ly/h', LANGLEY / 3600, undefined, 'ly/hr langley/h langleys/h langleys/hr langleys/hour'),
+    unit('ly/d', LANGLEY / 86_400, undefined, 'ly/day langley/day langleys/day'),
+  ],
   vibration: [unit('mm/s', 1, 'metric'), unit('in/s', 25.4, 'us', 'ips')],
   signal: [unit('dBm', 1)],
   angle: [unit('°', 1, undefined, 'deg degrees'), unit('', 1)],
+  temperatureDifference: [unit('°C', 1, 'metric'), unit('°F', 5 / 9, 'us')],
+  degreeDays: [unit('°C·d', 1, 'metric', '°cd °cdays'), unit('°F·d', 5 / 9, 'us', '°fd °fdays')],
+  duration: [unit('hours', 1)],
   none: [unit('', 1)],
 } satisfies Record<string, Unit[]>;
 export type Dimension = keyof typeof DIMENSIONS;

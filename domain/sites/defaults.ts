@@ -13,5 +13,8 @@ export function completeSite(
     use: fields.use ?? 'agriculture',
     notes: fields.notes ?? '',
     external_id: fields.external_id || null,
+    elevation_m: fields.elevation_m ?? null,
+    season_start: fields.season_start ?? null,
+    water_allocation_m3: fields.water_allocation_m3 ?? null,
   };
 }

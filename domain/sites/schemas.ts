@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { STATUSES } from '../devices/status';
 import { idField, latField, lonField, nameField, textField, timeField, timeZoneField } from '../fields';
+import { seasonStartField } from './season';
 import { USE_NAMES } from './uses';
 
 export const projectSchema = z.object({ id: idField, org_id: idField, name: nameField });
@@ -20,6 +21,9 @@ export const siteSchema = z.object({
   timezone: timeZoneField,
   notes: textField(2000),
   external_id: textField(120).nullable(),
+  elevation_m: z.number().min(-500, 'Use -500 m or more').max(9000, 'Use at most 9,000 m').nullish(),
+  season_start: seasonStartField.nullish().describe('MM-DD. By default 01-01, or 07-01 south of the equator'),
+  water_allocation_m3: z.number().positive('Use more than 0').nullish().describe('The water allowed in one season'),
   shared_by: z.string().nullable().describe('The name of the owning organisation, when the site is shared with yours'),
 });
 export type Site = z.infer<typeof siteSchema>;
