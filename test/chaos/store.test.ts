@@ -8,7 +8,7 @@ import { chunk, range, sumBy } from 'es-toolkit';
 import { BUILT_COMMAND, environmentWith, freePort } from '@/dev/processes';
 import { askStorage } from '@/dev/storage';
 import { channelIdOf } from '@/domain/devices/channelId';
-import { DAY, MINUTE, SECOND, toIso } from '@/domain/time';
+import { DAY, MINUTE, toIso } from '@/domain/time';
 
 import { addOldReadings, OLD_RELEASE, oldReading } from '../support/oldReadings';
 import { newAdmin } from '../support/people';
@@ -54,13 +54,16 @@ test('kill -9 while blocks are sealed, split by late readings and summarised los
   }
   const sending = sendBacklog();
   for (const round of range(KILLS)) {
-    await sleep(SECOND + round * 137);
+    const enough = sent.length + 12_000;
+    await eventually(() => assert(sent.length >= enough), MINUTE);
+    await sleep(round * 137);
     await server.kill();
     await server.start();
   }
   stopping = true;
   await sending;
-  expect(await askStorage(server.env, 'select start from reading_summaries')).not.toEqual([]);
+  const summaries = () => askStorage(server.env, 'select start from reading_summaries');
+  await eventually(async () => expect(await summaries()).not.toEqual([]), MINUTE);
   await expectStored(admin, device.channels[0].id, sent);
 });
 
