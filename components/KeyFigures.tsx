@@ -4,10 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { SEVERITY_TONES } from '@/domain/alerts/schemas';
+import { latestOf } from '@/domain/devices/view';
+import { compassPoint } from '@/domain/measures/compass';
 import { getFigures, type Figure } from '@/domain/sites/figures/calls';
 import { figureRemarks, figureText, leadOf } from '@/domain/sites/figures/describe';
 import { FIGURES, type FigureId } from '@/domain/sites/figures/specs';
-import { useIsPending, useOpenAlerts } from '@/hooks/useEstate';
+import { isDirection } from '@/domain/sums/sums';
+import { MINUTE } from '@/domain/time';
+import { useEntity, useIsPending, useOpenAlerts } from '@/hooks/useEstate';
+import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import { useSiteChanges } from '@/hooks/useSiteChanges';
@@ -16,7 +21,6 @@ import { usePalette, useThemeName } from '@/hooks/useTheme';
 import { FigureSources } from './FigureSources';
 import { AsOf } from './ReadView';
 import { Column, Row } from './ui/Layout';
-import { SectionHeader } from './ui/ListRow';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
@@ -27,6 +31,16 @@ interface KeyFiguresProps {
   sunken?: boolean;
   /** Shown while nothing measures a figure. */
   whenNone?: ReactNode;
+  part?: 'season';
+  heading?: ReactNode;
+}
+
+function useWindDirection(deviceId: string | undefined): string[] {
+  const [device, state] = [useEntity('devices', deviceId), useEntity('states', deviceId)];
+  const now = useNow(MINUTE);
+  const vane = device?.channels.find(isDirection);
+  const latest = device && state && vane && latestOf(device, state, vane, now);
+  return latest && !latest.stale ? [`From ${compassPoint(latest.value)}`] : [];
 }
 
 function FigureTile({ figure, sunken, onPress }: { figure: Figure; sunken?: boolean; onPress(): void }): ReactNode {
@@ -36,7 +50,10 @@ function FigureTile({ figure, sunken, onPress }: { figure: Figure; sunken?: bool
   const alert = useOpenAlerts(lead?.device_id ?? '').find((open) => open.channel_id === lead?.channel_id);
   const { label, quantities } = FIGURES[figure.id];
   const text = figureText(figure, units);
-  const remarks = figureRemarks(figure, units);
+  const remarks = [
+    ...useWindDirection(figure.id === 'wind' ? lead?.device_id : undefined),
+    ...figureRemarks(figure, units),
+  ];
   const ground = sunken ? palette.background : palette.card;
   const plain = figure.value === null ? 'muted' : 'text';
   return (
@@ -56,7 +73,7 @@ function FigureTile({ figure, sunken, onPress }: { figure: Figure; sunken?: bool
       </Text>
       {remarks.length > 0 && (
         <Text variant="caption" colour="muted">
-          {remarks.join(' · ')}
+          {remarks.join('\n')}
         </Text>
       )}
     </Touchable>
@@ -64,15 +81,16 @@ function FigureTile({ figure, sunken, onPress }: { figure: Figure; sunken?: bool
 }
 
 /** The key figures of a site's use, or of one of its areas. */
-export function KeyFigures({ siteId, areaId, sunken, whenNone }: KeyFiguresProps): ReactNode {
-  const read = useRead(getFigures, { params: { id: siteId }, query: { area_id: areaId } }, { keep: true });
+export function KeyFigures({ siteId, areaId, sunken, whenNone, part, heading }: KeyFiguresProps): ReactNode {
+  const read = useRead(getFigures, { params: { id: siteId }, query: { area_id: areaId, part } }, { keep: true });
   const pending = useIsPending(areaId ?? siteId);
   const [openId, setOpenId] = useState<FigureId>();
-  useSiteChanges(siteId, read.reload);
+  // A season takes long to add up, and one more reading hardly changes it.
+  useSiteChanges(part ? undefined : siteId, read.reload);
   // A newer server may know figures that this app does not.
   const figures = read.data?.figures.filter(({ id }) => id in FIGURES) ?? [];
   const open = useIsFocused() && figures.find(({ id }) => id === openId);
-  if (!read.data && read.failure && read.failure.status !== 404 && !pending) {
+  if (!read.data && read.failure && read.failure.status !== 404 && !pending && !part) {
     return (
       <Text variant="caption" colour="muted">
         Key figures will appear when the server can be reached.
@@ -82,7 +100,7 @@ export function KeyFigures({ siteId, areaId, sunken, whenNone }: KeyFiguresProps
   if (figures.length === 0) return read.data && whenNone;
   return (
     <Column gap="s">
-      {!sunken && <SectionHeader title="Now" />}
+      {heading}
       <Row wrap style={styles.tiles}>
         {figures.map((figure) => (
           <FigureTile key={figure.id} figure={figure} sunken={sunken} onPress={() => setOpenId(figure.id)} />

@@ -87,10 +87,10 @@ function Outlook({ item }: { item: TodayItem }): ReactNode {
   const shown = useTodayItem(item);
   if (!shown || item.standing === 'stale') return null;
   return (
-    <Row wrap style={{ rowGap: 0 }}>
+    <Row>
       <TrendLine item={item} colour={shown.tone} width={36} />
-      <Text variant="caption" colour={shown.tone}>
-        {shown.figure} · {shown.status}
+      <Text variant="caption" colour={shown.tone} style={styles.fill}>
+        {shown.status}
       </Text>
     </Row>
   );

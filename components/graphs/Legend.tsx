@@ -79,9 +79,9 @@ export function LineRow({ line, swatch, content, cursor }: LegendProps & { line:
 
 function Figures({ line }: { line: Line }): ReactNode {
   return (
-    <Row wrap style={styles.figures}>
+    <Row wrap>
       {lineFigures(line).map(({ label, text }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${text}`}>
+        <View key={label} accessible role="group" aria-label={`${label}: ${text}`} style={styles.figure}>
           <Text variant="caption" colour="muted">
             {label}
           </Text>
@@ -132,5 +132,5 @@ const styles = StyleSheet.create({
   swatch: { width: 14, height: 4, borderRadius: 2 },
   name: { flex: 1 },
   underName: { marginLeft: 22 },
-  figures: { justifyContent: 'space-between' },
+  figure: { flexGrow: 1 },
 });

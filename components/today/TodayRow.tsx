@@ -15,7 +15,7 @@ import { useDistanceTo } from '@/hooks/useOwnPosition';
 import { usePalette } from '@/hooks/useTheme';
 
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { TrendLine } from './TrendLine';
@@ -60,20 +60,12 @@ function Place({ item, shown, showSite, sharesArea, onOpen }: TodayRowProps & { 
   return (
     <Touchable style={styles.place} onPress={onOpen ? () => onOpen(device.id) : openGraph}>
       <Row>
-        <Column fill gap="none">
-          <Text numberOfLines={2}>
-            {(field ?? device).name}{' '}
-            <Text variant="caption" colour="muted">
-              {asides.join(' · ')}
-            </Text>
+        <Text numberOfLines={2} style={styles.name}>
+          {(field ?? device).name}{' '}
+          <Text variant="caption" colour="muted">
+            {asides.join(' · ')}
           </Text>
-          <Text variant="small" colour={tone}>
-            {status}
-            <Text variant="caption" colour="muted">
-              {compact([...facts, checked]).map((fact) => `\u00a0· ${fact.replaceAll(' ', '\u00a0')}`)}
-            </Text>
-          </Text>
-        </Column>
+        </Text>
         {item.trend.length > 0 && <TrendLine item={item} colour={tone} />}
         <Text
           variant="value"
@@ -81,6 +73,14 @@ function Place({ item, shown, showSite, sharesArea, onOpen }: TodayRowProps & { 
           style={styles.figure}
         >
           {figure}
+        </Text>
+      </Row>
+      <Row wrap style={styles.outlook}>
+        <Text variant="small" colour={tone}>
+          {status}
+        </Text>
+        <Text variant="caption" colour="muted">
+          {compact([...facts, checked]).join(' · ')}
         </Text>
       </Row>
       {item.percent !== null && <RangeBar percent={item.percent} colour={palette[tone]} />}
@@ -113,7 +113,9 @@ export function TodayRow(props: TodayRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: { flex: 1, gap: SPACE.s, paddingHorizontal: SPACE.m, paddingVertical: SPACE.m },
+  place: { flex: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.s, paddingBottom: SPACE.m },
+  name: { flex: 1 },
+  outlook: { alignItems: 'baseline', rowGap: 0, marginBottom: SPACE.s },
   tick: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -9,6 +9,8 @@ import { formatLineValue, type Line } from './lines';
 const TICKS = 4;
 /** A smaller spread is the noise of rounding, and is drawn as a level line. */
 const FLAT = 1e-9;
+/** The share of the axis that is added at each end, for the names of marks. */
+const MARK_NAME_ROOM = 0.12;
 
 export interface ValueAxis {
   unit: string;
@@ -48,9 +50,9 @@ function numberAxis(lines: Line[]): ValueAxis {
   );
   const values = [lowest, highest, ...thresholds.map(({ value }) => value), ...shownMarks];
   const [low, high] = [Math.min(...values), Math.max(...values)];
-  const scale = scaleLinear()
-    .domain(high - low > FLAT ? [low, high] : [isBars ? low : low - 1, high + 1])
-    .nice(TICKS);
+  const scale = scaleLinear().domain(high - low > FLAT ? [low, high] : [isBars ? low : low - 1, high + 1]);
+  if (shownMarks.length > 0) scale.domain([-MARK_NAME_ROOM, 1 + MARK_NAME_ROOM].map(scale.invert));
+  else scale.nice(TICKS);
   const format = scale.tickFormat(TICKS, Math.max(-low, high) >= 1e6 ? '~s' : 'f');
   const ticks = scale.ticks(TICKS).map((value) => ({ value, label: format(value) }));
   return { unit, lines, domain: scale.domain(), ticks, thresholds, marks };

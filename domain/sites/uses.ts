@@ -9,6 +9,7 @@ interface UseInfo {
   /** What the purpose of an area is called. */
   purposeLabel: string;
   figures: readonly FigureId[];
+  seasonFigures: readonly FigureId[];
 }
 
 /** What a site is for. A further use is one more entry here. */
@@ -19,7 +20,19 @@ export const USES = {
     examples: 'Farms, orchards and vineyards',
     areaWord: 'field',
     purposeLabel: 'Crop',
-    figures: ['driest_probe', 'air_temperature', 'night_low', 'rain_today', 'water_today'],
+    figures: [
+      'delta_t',
+      'wind',
+      'wet_bulb',
+      'driest_probe',
+      'air_temperature',
+      'night_low',
+      'rain_today',
+      'water_today',
+      'et_yesterday',
+      'et_week',
+    ],
+    seasonFigures: ['degree_days', 'chill_hours', 'chill_portions', 'rain_season', 'water_season'],
   },
   environmental: {
     label: 'Environmental',
@@ -28,6 +41,7 @@ export const USES = {
     areaWord: 'zone',
     purposeLabel: 'Purpose',
     figures: ['water_level', 'flow', 'rain_1h', 'rain_24h', 'rain_72h', 'worst_quality', 'data_received'],
+    seasonFigures: [],
   },
   industrial: {
     label: 'Industrial',
@@ -36,6 +50,7 @@ export const USES = {
     areaWord: 'unit',
     purposeLabel: 'Purpose',
     figures: ['machines_running', 'run_hours_today', 'pressure_range', 'energy_today'],
+    seasonFigures: [],
   },
   remote_asset: {
     label: 'Remote assets',
@@ -44,6 +59,7 @@ export const USES = {
     areaWord: 'zone',
     purposeLabel: 'Purpose',
     figures: ['lowest_tank', 'days_until_empty', 'lowest_battery', 'lowest_voltage', 'longest_silence'],
+    seasonFigures: [],
   },
 } as const satisfies Record<string, UseInfo>;
 export type Use = keyof typeof USES;

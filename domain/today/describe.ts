@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { formatSiteClock } from '../graphs/timeAxis';
-import { MARK_STYLES, markThatMatters, type MarkStyle } from '../marks/marks';
+import { MARK_STYLES, markThatMatters, type MarkSide, type MarkStyle } from '../marks/marks';
 import { markTone, whenText } from '../marks/wording';
 import { displayValue, formatAge, formatNumber, formatValue, withUnit } from '../measures/format';
 import { QUANTITIES, toMetric, type Measure } from '../measures/quantities';
@@ -26,7 +26,7 @@ interface Wording {
   /** Its places are visited on a round, and ticked off. */
   isRound?: boolean;
   /** What it is to reach the mark, unless the mark's own name says it. */
-  reached?: string;
+  reached?: Partial<Record<MarkSide, string>>;
   refilled?: string;
   figure(place: Place): string;
   facts(place: Place): (string | false)[];
@@ -72,7 +72,7 @@ export const WORDINGS: Record<MarkStyle, Wording> = {
   soil: {
     title: 'Water next',
     detail: 'Left between refill and full',
-    reached: 'Due',
+    reached: { low: 'Due' },
     refilled: 'Watered',
     figure: (place) => (place.percent === null ? valueText(place) : percentText(place.percent)),
     facts: soilFacts,
@@ -94,6 +94,7 @@ export const WORDINGS: Record<MarkStyle, Wording> = {
   limits: {
     title: 'Limits',
     detail: 'Nearest to a mark first',
+    reached: { low: 'At low mark', high: 'At high mark' },
     figure: valueText,
     facts: (place) => [roomText(place)],
   },
@@ -114,7 +115,7 @@ function outlookText(place: Place, isUrgent: boolean): string | undefined {
   const mark = markThatMatters(value, marks);
   if (!mark) return 'No marks set';
   const [dueAt, refilledAt] = [place.due_at, place.refilled_at].map((time) => (time ? Date.parse(time) : 0));
-  const name = reached ?? MARK_STYLES[marks.style][mark.side];
+  const name = reached?.[mark.side] ?? MARK_STYLES[marks.style][mark.side];
   if (standing === 'past')
     return now - dueAt < 7 * DAY - HOUR ? `${name} since ${formatSiteClock(dueAt, timeZone, now)}` : name;
   if (refilled && !isUrgent && now - refilledAt < 36 * HOUR)

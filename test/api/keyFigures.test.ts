@@ -39,7 +39,9 @@ describe('environmental', () => {
     );
     expect(await site.figures()).toMatchObject({
       water_level: { value: expect.closeTo(3.048), trend: expect.closeTo(0.3048, 6) },
+      rain_1h: { value: 2 },
       rain_24h: { value: 48 },
+      rain_72h: { value: 96.5, gaps: true },
     });
   });
 

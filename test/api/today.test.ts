@@ -1,3 +1,6 @@
+import { mapValues } from 'es-toolkit';
+
+import { figureRemarks, figureText } from '@/domain/sites/figures/describe';
 import { DAY, HOUR, MINUTE, toIso } from '@/domain/time';
 import { CHECKED_EVENT } from '@/domain/today/calls';
 import { describeItem } from '@/domain/today/describe';
@@ -66,6 +69,66 @@ test('fields are ranked: past the mark, stale, by due time, the rest, and those 
   expect(await itemsOf(`/sites/${site.id}/today?area_id=${area.id}`)).toEqual([items[2]]);
   expect(await admin.get(`/sites/${site.id}/today?limit=2`)).toMatchObject({ items: items.slice(0, 2), total: 6 });
   expect((await itemsOf('/today')).map((item) => item.device_id)).toEqual([past.id, clay.id]);
+});
+
+test('a root zone says how much it needs, and one that was just watered says so', async () => {
+  const site = await measuredSite(admin, 'agriculture');
+  const { channels } = await level(site, ['root_zone', 'mm'], 142, -1 / 6, { marks: [138, 180] });
+  const history = every(5 * MINUTE, NOON - 2 * DAY, (ts) => (ts < MIDNIGHT - 3 * HOUR ? 140 : 175));
+  const watered = await site.measure('root_zone', 'mm', history);
+  await admin.patch(`/channels/${watered.channels[0].id}`, { low_mark: 138, high_mark: 180 });
+  expect((await itemsOf(`/sites/${site.id}/today`)).flatMap((item) => inBothSystems(item, channels[0]))).toEqual([
+    '10 % | Due tomorrow | 38 mm | warning',
+    '10 % | Due tomorrow | 1.5 in | warning',
+    '88 % | Watered yesterday | 5 mm | ok',
+    '88 % | Watered yesterday | 0.2 in | ok',
+  ]);
+});
+
+test("a farm's weather and its season, against last season and the allocation", async () => {
+  const site = await measuredSite(admin, 'agriculture');
+  await admin.patch(`/sites/${site.id}`, { season_start: '10-01', water_allocation_m3: 6000 });
+  const octoberOf = (year, valueAt) =>
+    every(DAY, Date.parse(`${year}-09-28T23:59:59+02:00`), valueAt, Date.parse(`${year}-10-30T23:59:59+02:00`));
+  const daily = { expected_interval_s: 86_400 };
+  await site.measure('degree_days', '°F·d', [...octoberOf(2026, () => 9), ...octoberOf(2027, () => 18)], daily);
+  await site.measure(
+    'chill_hours',
+    'hours',
+    octoberOf(2027, () => 4),
+    daily,
+  );
+  await site.measure('rain', 'mm', [...octoberOf(2026, () => 2.54).slice(-10), ...octoberOf(2027, () => 2.54)], daily);
+  await site.measure(
+    'water_volume',
+    'm³',
+    octoberOf(2027, (_ts, day) => 5000 + 50 * day),
+    daily,
+  );
+  await site.measure(
+    'et0',
+    'mm',
+    octoberOf(2027, () => 5.08),
+    daily,
+  );
+  await site.measure('delta_t', '°C', 4);
+  await site.measure('wet_bulb', '°C', 15);
+  await site.measure('wind_speed', 'm/s', 5);
+
+  const figures = { ...(await site.figures()), ...(await site.figures('?part=season')) };
+  const inWords = (figure) =>
+    ['metric', 'us'].map((system) => [figureText(figure, system), ...figureRemarks(figure, system)].join(' | '));
+  expect(mapValues(figures, inWords)).toMatchObject({
+    delta_t: ['4.0 °C', '7.2 °F'],
+    wet_bulb: ['15.0 °C', '59.0 °F'],
+    wind: ['18.0 km/h', '11.2 mph'],
+    et_yesterday: ['5.08 mm', '0.2 in'],
+    et_week: ['35.6 mm', '1.4 in'],
+    degree_days: ['300 °C·d | Last season 150 °C·d', '540 °F·d | Last season 270 °F·d'],
+    chill_hours: ['120 hours', '120 hours'],
+    rain_season: ['76.2 mm | Last season at least 25.4 mm', '3.0 in | Last season at least 1.0 in'],
+    water_season: ['1,500 m³ | 25 % of 6,000 m³', '396,258 gal | 25 % of 1,585,032 gal'],
+  });
 });
 
 test('a probe with four depths is one place, and marks are set on all of them at once, in their own units', async () => {

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { hasMoreDevicesThan, loadMeasuredDevices } from '@/api/fleet/measured';
 import { loadAreaFinder, requireAreaOf } from '@/api/places/areaFinder';
 import { loadSites } from '@/api/places/load';
@@ -5,7 +7,9 @@ import { route, type Route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { sharedAnswers } from '@/api/platform/sharedAnswers';
+import type { QueryOf } from '@/domain/call';
 import { getFigures, SOURCES_IN_BRIEF, type Figure } from '@/domain/sites/figures/calls';
+import type { FigureId } from '@/domain/sites/figures/specs';
 import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { toIso } from '@/domain/time';
@@ -19,7 +23,7 @@ async function workOutFigures(
   { database }: Services,
   scope: Scope,
   site: Site,
-  areaId: string | undefined,
+  { area_id: areaId, part, figure: only }: QueryOf<typeof getFigures>,
   now: number,
 ): Promise<Figure[]> {
   let devices = await loadMeasuredDevices(database.read, scope, { siteIds: [site.id] }, now);
@@ -27,9 +31,13 @@ async function workOutFigures(
     const areaOf = await loadAreaFinder(database.read, scope, [site.id]);
     devices = devices.filter((device) => areaOf(device) === areaId);
   }
+  const use: Record<'figures' | 'seasonFigures', readonly FigureId[]> = USES[site.use];
+  const isSeason = only ? use.seasonFigures.includes(only) : part === 'season';
   const figures = [];
-  for (const id of USES[site.use].figures) figures.push(await workOutFigure(database, id, devices, site, now));
-  return figures.filter((figure) => figure !== undefined);
+  for (const id of isSeason ? use.seasonFigures : use.figures)
+    figures.push(await workOutFigure(database, id, devices, site, now));
+  const allocation = areaId ? undefined : (site.water_allocation_m3 ?? undefined);
+  return compact(figures).map((figure) => (figure.id === 'water_season' ? { ...figure, allocation } : figure));
 }
 
 function withFirstSources(figure: Figure): Figure {
@@ -42,13 +50,14 @@ function withFirstSources(figure: Figure): Figure {
 
 export function figuresRoute(services: Services): Route {
   const shared = sharedAnswers<{ at: string; figures: Figure[] }>();
-  return route(getFigures, async ({ params, query: { area_id: areaId, figure: only }, scope, db }) => {
+  return route(getFigures, async ({ params, query, scope, db }) => {
+    const { area_id: areaId, figure: only } = query;
     const site = found((await loadSites(db, scope, [params.id]))[0], 'site');
     await requireAreaOf(db, site.id, areaId);
     const now = services.now();
-    const workOut = async () => ({ at: toIso(now), figures: await workOutFigures(services, scope, site, areaId, now) });
+    const workOut = async () => ({ at: toIso(now), figures: await workOutFigures(services, scope, site, query, now) });
     const isLarge = await hasMoreDevicesThan(db, scope, { siteIds: [site.id] }, LARGE_SITE);
-    const { at, figures } = await (isLarge ? shared(JSON.stringify([site, areaId]), now, workOut) : workOut());
+    const { at, figures } = await (isLarge ? shared(JSON.stringify([site, query]), now, workOut) : workOut());
     return { at, figures: only ? figures.filter(({ id }) => id === only) : figures.map(withFirstSources) };
   });
 }

@@ -1,6 +1,6 @@
 import type { StoredChannel } from '@/api/fleet/measured';
-import { visitReadings } from '@/api/graphs/sums';
-import type { Database } from '@/api/platform/database/types';
+import { readSums, visitReadings } from '@/api/graphs/sums';
+import type { Database, Db } from '@/api/platform/database/types';
 import type { MeasuredDevice } from '@/domain/devices/measured';
 import type { Period } from '@/domain/graphs/ranges';
 import type { Point } from '@/domain/monitor/readings';
@@ -8,7 +8,7 @@ import type { Figure, LeftOut, Source } from '@/domain/sites/figures/calls';
 import { channelsFor } from '@/domain/sites/figures/channels';
 import { combineSources } from '@/domain/sites/figures/combine';
 import { FROM_LATEST, FROM_SUMS, isFromSums, isStale, whyLeftOut, type Finding } from '@/domain/sites/figures/methods';
-import { spanOf } from '@/domain/sites/figures/periods';
+import { seasonsUpTo, spanOf } from '@/domain/sites/figures/periods';
 import { FIGURES, type FigureId, type Method } from '@/domain/sites/figures/specs';
 import type { Site } from '@/domain/sites/schemas';
 import { sumPeriod } from '@/domain/sums/sums';
@@ -18,8 +18,20 @@ function refOf(channel: StoredChannel): Pick<Source, 'device_id' | 'channel_id'>
 }
 
 function find(method: Method, channel: StoredChannel, points: Point[], period: Period, now: number): Finding {
-  if (isFromSums(method)) return FROM_SUMS[method](channel, sumPeriod(channel, points, period, now), now);
+  const isAwaited = period.to > now && !isStale(channel, now);
+  if (isFromSums(method)) return FROM_SUMS[method](channel, sumPeriod(channel, points, period, now), isAwaited);
   return channel.latest ? FROM_LATEST[method]({ channel, latest: channel.latest, points, period, now }) : undefined;
+}
+
+async function findSeasonTotal(db: Db, channel: StoredChannel, site: Site, now: number): Promise<Finding> {
+  const [current, last] = seasonsUpTo(now, site);
+  const [sums] = await readSums(db, channel, [current.from, current.to], now);
+  const [lastSums] = await readSums(db, channel, [last.from, last.to], now);
+  const [finding, before] = [
+    FROM_SUMS.total(channel, sums, !isStale(channel, now)),
+    FROM_SUMS.total(channel, lastSums, false),
+  ];
+  return finding && { ...finding, last_season: before && { value: before.value, gaps: before.gaps } };
 }
 
 /** Undefined when nothing measures the figure, or what does has nothing to say. */
@@ -44,14 +56,21 @@ export async function workOutFigure(
     if (reason) leaveOut(channel, reason);
     else usable.push(channel);
   }
-  const period = spec.period ? spanOf(spec.period, now, site.timezone) : { from: now, to: now };
-  function consider(channel: StoredChannel, points: Point[]): void {
-    const finding = find(spec.method, channel, points, period, now);
+  function take(channel: StoredChannel, finding: Finding): void {
     if (finding) sources.push({ ...refOf(channel), ...finding });
     else if (isStale(channel, now)) leaveOut(channel, 'stale');
   }
-  if (spec.period) await visitReadings(database, usable, period, consider);
-  else for (const channel of usable) consider(channel, []);
+  if (spec.period === 'season') {
+    for (const channel of usable)
+      take(channel, await database.snapshot((db) => findSeasonTotal(db, channel, site, now)));
+  } else if (spec.period) {
+    const period = spanOf(spec.period, now, site.timezone);
+    await visitReadings(database, usable, period, (channel, points) =>
+      take(channel, find(spec.method, channel, points, period, now)),
+    );
+  } else {
+    for (const channel of usable) take(channel, find(spec.method, channel, [], { from: now, to: now }, now));
+  }
 
   const allLeftOut = leftOut.length > 0 && leftOut.length === channels.filter(({ latest }) => latest).length;
   for (const channel of parts) leaveOut(channel, 'part_of_another');

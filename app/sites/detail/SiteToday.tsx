@@ -8,11 +8,17 @@ import { TodayList } from '@/components/today/TodayList';
 import { useToday } from '@/components/today/useToday';
 import { Icon } from '@/components/ui/Icon';
 import { Card, Column, Row } from '@/components/ui/Layout';
+import { SectionHeader } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { worstStatus } from '@/domain/devices/status';
+import { wallClockAt } from '@/domain/graphs/timeAxis';
 import type { Site } from '@/domain/sites/schemas';
+import { startOfSeason } from '@/domain/sites/season';
+import { USES } from '@/domain/sites/uses';
+import { HOUR } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
 import { useCounts } from '@/hooks/useRollups';
 import { useIsWide } from '@/hooks/useTheme';
 
@@ -47,6 +53,7 @@ function Trouble({ site, onTab }: SiteTodayProps): ReactNode {
 export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps): ReactNode {
   const today = useToday('site', site.id);
   const wide = useIsWide();
+  const seasonStart = wallClockAt(startOfSeason(site, useNow(HOUR)), site.timezone).format('D MMMM');
   const hasNoPlaces = today.data?.items.length === 0 && today.data.machines.length === 0;
   const nothing = hasNoPlaces && (
     <EmptyState
@@ -65,7 +72,14 @@ export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps
           </Column>
         )}
         <Column style={styles.figures}>
-          <KeyFigures siteId={site.id} whenNone={nothing} />
+          <KeyFigures siteId={site.id} heading={<SectionHeader title="Now" />} whenNone={nothing} />
+          {USES[site.use].seasonFigures.length > 0 && (
+            <KeyFigures
+              siteId={site.id}
+              part="season"
+              heading={<SectionHeader title="Season" detail={`Since ${seasonStart}`} />}
+            />
+          )}
         </Column>
       </Row>
     </>

@@ -9,6 +9,7 @@ import { USE_OPTIONS } from '@/components/options';
 import { MissingScreen } from '@/components/ReadView';
 import { TimeZoneSelect } from '@/components/TimeZoneSelect';
 import { Button } from '@/components/ui/Button';
+import { midSentence } from '@/domain/alerts/describe';
 import { changesBetween } from '@/domain/patches';
 import { formatPosition, parsePosition } from '@/domain/sites/coordinates';
 import { FIGURES } from '@/domain/sites/figures/specs';
@@ -21,6 +22,7 @@ import { revealOnMap } from '@/store/map/reveal';
 import { addSite, changeSite } from '@/store/sites';
 
 import { useShowAdded } from '../shared/opening';
+import { AllocationField } from './AllocationField';
 import { ProjectField } from './ProjectField';
 import { SitePositionField } from './SitePositionField';
 
@@ -72,7 +74,8 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
   const position = useController({ control: form.control, name: 'position' });
   const project = useController({ control: form.control, name: 'project_id' });
   const zone = useController({ control: form.control, name: 'timezone' });
-  const figureNames = USES[form.watch('use')].figures.map((id) => FIGURES[id].label.toLowerCase());
+  const allocation = useController({ control: form.control, name: 'water_allocation_m3' });
+  const figureNames = USES[form.watch('use')].figures.map((id) => midSentence(FIGURES[id].label));
   return (
     <FormScreen form={form} title={site ? 'Edit site' : 'Add site'}>
       <FormText form={form} name="name" label="Name" autoCapitalize="words" />
@@ -109,6 +112,13 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
             value={zone.field.value}
             onChange={zone.field.onChange}
           />
+          {USES[form.watch('use')].seasonFigures.length > 0 && (
+            <AllocationField
+              value={allocation.field.value}
+              error={allocation.fieldState.error?.message}
+              onChange={allocation.field.onChange}
+            />
+          )}
           <FormText
             form={form}
             name="notes"

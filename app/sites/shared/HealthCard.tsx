@@ -48,7 +48,7 @@ export function HealthCard({ kind, entity, icon, facts, selected, onPress, child
           </Column>
         </Row>
         {children}
-        {counts.total > 0 && <HealthBar counts={counts} />}
+        {counts.total > (children ? counts.ok : 0) && <HealthBar counts={counts} />}
       </Card>
     </Touchable>
   );

@@ -20,6 +20,7 @@ const measured = {
   quantity: z.enum(QUANTITY_NAMES).nullable(),
   unit: z.string(),
   trend: z.number().optional().describe('The change per hour'),
+  last_season: z.object({ value: z.number(), gaps: z.boolean() }).optional().describe('Up to the same date'),
   gaps: z.boolean().optional().describe('Readings are missing from part of the period'),
   flagged: z.boolean().optional().describe("A counter's jump was too fast to be counted"),
 };
@@ -38,6 +39,7 @@ const figureSchema = z.object({
   ...measured,
   value: z.number().nullable().describe('Null when everything that measures it had to be left out'),
   high: z.number().optional().describe('The upper end, when the figure is a range'),
+  allocation: z.number().optional(),
   source_count: z.number(),
   sources: z.array(sourceSchema).describe('The channels behind the figure, the most telling first'),
   left_out_count: z.number(),
@@ -52,7 +54,9 @@ export const getFigures = defineCall({
   access: 'viewer',
   query: z.object({
     area_id: idField.optional(),
+    part: z.enum(['now', 'season']).optional().describe('The figures of now, unless the season is asked for'),
     figure: z.enum(FIGURE_IDS).optional().describe('Only this figure, with all its sources instead of the first 20'),
   }),
   response: z.object({ at: timeField, figures: z.array(figureSchema) }),
+  topics: ['channels'],
 });

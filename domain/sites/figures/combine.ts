@@ -50,6 +50,13 @@ function meanOfEachDevice(sources: Source[]): Source[] {
   return byDevice.map((depths) => ({ ...depths[0], value: meanBy(depths, ascending) }));
 }
 
+/** A source without last season's readings is a gap in it. */
+function lastSeasonOf(sources: Source[], merge: Combiner['merge']): Figure['last_season'] {
+  const known = sources.flatMap((source) => (source.last_season ? { ...source, ...source.last_season } : []));
+  if (known.length === 0) return undefined;
+  return { value: merge(known).value ?? 0, gaps: known.length < sources.length || known.some(({ gaps }) => gaps) };
+}
+
 export function combineSources(id: FigureId, unsorted: Source[], leftOut: LeftOut[]): Figure {
   const { rank, merge } = COMBINERS[FIGURES[id].combine];
   const sources = sortBy(FIGURES[id].perProbe ? meanOfEachDevice(unsorted) : unsorted, [rank, 'channel_id']);
@@ -57,5 +64,5 @@ export function combineSources(id: FigureId, unsorted: Source[], leftOut: LeftOu
   if (sources.length === 0) return { ...lists, value: null, quantity: null, unit: '' };
   const [{ quantity, unit }] = sources;
   const doubts = { gaps: sources.some(({ gaps }) => gaps), flagged: sources.some(({ flagged }) => flagged) };
-  return { ...lists, quantity, unit, ...doubts, ...merge(sources) };
+  return { ...lists, quantity, unit, ...doubts, ...merge(sources), last_season: lastSeasonOf(sources, merge) };
 }

@@ -46,7 +46,11 @@ export function leadOf({ id, sources, source_count: count }: Figure): Source | u
 export function figureRemarks(figure: Figure, system: UnitSystem): string[] {
   const lead = leadOf(figure);
   if (figure.value === null) return [figure.left_out[0]?.reason === 'stale' ? 'No fresh data' : 'Check channels'];
+  const { last_season: lastSeason, allocation } = figure;
+  const textOf = (value: number): string => sourceText({ ...figure, value }, system);
   const remarks = [
+    allocation && `${Math.round((100 * figure.value) / allocation)} % of ${textOf(allocation)}`,
+    lastSeason && `Last season ${lastSeason.gaps ? 'at least ' : ''}${textOf(lastSeason.value)}`,
     lead && (FIGURES[figure.id].combine === 'worst' ? gradeOf(lead) : trendText(lead, system)),
     figure.left_out_count > 0 ? `${withThousands(figure.left_out_count)} left out` : figure.gaps && 'Has gaps',
     figure.flagged && 'A jump not counted',

@@ -33,26 +33,26 @@ function inMetric(value: number, channel: MeasuredChannel, quantity = channel.qu
   return { value: withoutNoise(metricValue(value, channel) ?? value), quantity, unit };
 }
 
-/** Just after midnight a working gauge has no reading of the new day yet, and its total is 0. */
-function isSilent(channel: MeasuredChannel, { count, total }: Sums, now: number): boolean {
-  return (addsUp(channel) ? total === null : count === 0) && isStale(channel, now);
+/** Just after midnight a working gauge's first reading of the day is still awaited, and its total is 0. */
+function isSilent(channel: MeasuredChannel, { count, total }: Sums, isAwaited: boolean): boolean {
+  return (addsUp(channel) ? total === null : count === 0) && !isAwaited;
 }
 
 /** These speak of a period, so a channel that has since gone quiet still counts. */
 export const FROM_SUMS = {
   lowest: (channel, { count, min, gaps }) => (count > 0 ? { ...inMetric(min, channel), gaps } : undefined),
-  total(channel, sums, now) {
+  total(channel, sums, isAwaited) {
     const { total, valueHours, gaps, flagged } = sums;
-    if (isSilent(channel, sums, now)) return undefined;
+    if (isSilent(channel, sums, isAwaited)) return undefined;
     const rate = channel.quantity && RATES[channel.quantity];
     if (rate) return { ...inMetric(valueHours * rate.inAnHour, channel, rate.total), gaps };
     return { ...inMetric(total ?? 0, channel), gaps, flagged: flagged > 0 };
   },
-  hours_on(channel, sums, now) {
-    if (isSilent(channel, sums, now)) return undefined;
+  hours_on(channel, sums, isAwaited) {
+    if (isSilent(channel, sums, isAwaited)) return undefined;
     return { value: withoutNoise(sums.valueHours), quantity: null, unit: 'h', gaps: sums.gaps };
   },
-} satisfies Record<string, (channel: MeasuredChannel, sums: Sums, now: number) => Finding>;
+} satisfies Record<string, (channel: MeasuredChannel, sums: Sums, isAwaited: boolean) => Finding>;
 
 interface Evidence {
   channel: MeasuredChannel;

@@ -5,7 +5,7 @@ import type { Quantity } from '../../measures/quantities';
 export type Method = 'latest' | 'trending' | 'lowest' | 'total' | 'hours_on' | 'days_left' | 'received' | 'silence';
 /** How the numbers of several channels become one. */
 export type Combine = 'lowest' | 'highest' | 'worst' | 'mean' | 'sum' | 'count' | 'range';
-export type FigurePeriod = 'today' | 'last_night' | { hours: number };
+export type FigurePeriod = 'today' | 'last_night' | 'season' | { hours: number } | { wholeDays: number };
 
 export interface FigureSpec {
   label: string;
@@ -26,16 +26,31 @@ export interface FigureSpec {
   combine: Combine;
 }
 
-function rainIn(hours: number): FigureSpec {
-  return {
-    label: `Rain in ${hours} h`,
-    about: `Rain in the last ${hours === 1 ? 'hour' : `${hours} hours`}, as the mean of the gauges.`,
-    quantities: ['rain'],
-    method: 'total',
-    period: { hours },
-    combine: 'mean',
-  };
+function meanNow(quantity: Quantity, label: string, about: string): FigureSpec {
+  return { label, about, quantities: [quantity], method: 'latest', combine: 'mean' };
 }
+
+function meanTotal(quantity: Quantity, period: FigurePeriod, label: string, about: string): FigureSpec {
+  return { label, about, quantities: [quantity], method: 'total', period, combine: 'mean' };
+}
+
+function rainIn(hours: number): FigureSpec {
+  const about = `Rain in the last ${hours === 1 ? 'hour' : `${hours} hours`}, as the mean of the gauges.`;
+  return meanTotal('rain', { hours }, `Rain in ${hours} h`, about);
+}
+
+function seasonTotal(quantity: Quantity, label: string): FigureSpec {
+  const about = `${label} since the season began, as the mean of the stations, beside last season up to the same date.`;
+  return meanTotal(quantity, 'season', label, about);
+}
+
+const WATER_APPLIED = {
+  quantities: ['water_volume'],
+  otherwise: 'flow',
+  prefer: 'irrigation',
+  method: 'total',
+  combine: 'sum',
+} satisfies Partial<FigureSpec>;
 
 const SPECS = {
   driest_probe: {
@@ -73,12 +88,23 @@ const SPECS = {
     label: 'Water today',
     about:
       'Water applied since midnight, site time. Where irrigation devices meter it, the pumps that feed them are not counted again. Nor is a meter that is part of another.',
-    quantities: ['water_volume'],
-    otherwise: 'flow',
-    prefer: 'irrigation',
-    method: 'total',
     period: 'today',
-    combine: 'sum',
+    ...WATER_APPLIED,
+  },
+  delta_t: meanNow('delta_t', 'Delta T', 'The air temperature less the wet bulb, as the mean of the stations.'),
+  wind: { ...meanNow('wind_speed', 'Wind', 'The strongest wind now.'), combine: 'highest' },
+  wet_bulb: { ...meanNow('wet_bulb', 'Wet bulb', 'The lowest wet bulb temperature now.'), combine: 'lowest' },
+  et_yesterday: meanTotal('et0', { wholeDays: 1 }, 'ET₀ yesterday', 'Reference evapotranspiration yesterday.'),
+  et_week: meanTotal('et0', { wholeDays: 7 }, 'ET₀ in 7 days', 'Reference evapotranspiration up to last midnight.'),
+  degree_days: seasonTotal('degree_days', 'Degree days'),
+  chill_hours: seasonTotal('chill_hours', 'Chill hours'),
+  chill_portions: seasonTotal('chill_portions', 'Chill portions'),
+  rain_season: seasonTotal('rain', 'Rain'),
+  water_season: {
+    label: 'Water used',
+    about: 'Water applied since the season began, against the allocation that is set on the site.',
+    period: 'season',
+    ...WATER_APPLIED,
   },
   water_level: {
     label: 'Water level',
