@@ -10,7 +10,7 @@ import { toastShown } from './toasts';
 export const PUSH_DENIED =
   globalThis.isSecureContext === false
     ? 'Browsers show notifications only over HTTPS, so push alerts will not arrive here. Use the phone app, or email.'
-    : 'Notifications are not allowed on this device, so push alerts will not arrive. Allow them in its settings.';
+    : 'Notifications are not allowed on this device, so push alerts will not arrive here. Allow them in its settings.';
 
 let installed: PushService | undefined;
 let registeredToken: string | undefined;

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Alert } from '@/domain/alerts/schemas';
@@ -33,19 +33,36 @@ export function AlertActions(props: AlertActionsProps): ReactNode {
 }
 
 const DOUBLE_TAP_MS = 600;
-let acknowledgedAt = -Infinity;
+let pauseEndsAt = 0;
+
+function startPause(): void {
+  pauseEndsAt = performance.now() + DOUBLE_TAP_MS;
+}
 
 /** The next card can slide under the thumb between the two taps of a double tap, so the second is ignored. */
-async function acknowledgeByTap(alert: Alert): Promise<void> {
-  if (performance.now() - acknowledgedAt < DOUBLE_TAP_MS) return;
-  acknowledgedAt = performance.now();
-  await acknowledge(alert);
+function useAcknowledgeTap(alert: Alert): () => void {
+  const wasTapped = useRef(false);
+  // A slow phone moves the cards well after the tap, so the pause starts again when this one changes or leaves.
+  useLayoutEffect(
+    () => () => {
+      if (wasTapped.current) startPause();
+      wasTapped.current = false;
+    },
+    [alert.state],
+  );
+  const [tap] = useAction(async () => {
+    if (performance.now() < pauseEndsAt) return;
+    startPause();
+    wasTapped.current = true;
+    await acknowledge(alert);
+  });
+  return tap;
 }
 
 function Buttons({ alert, leading }: AlertActionsProps): ReactNode {
   const host = use(HostContext);
   const open = (dialog: AlertDialogRequest['dialog']) => () => host?.({ alert, dialog });
-  const [acknowledgeIt] = useAction(() => acknowledgeByTap(alert));
+  const acknowledgeIt = useAcknowledgeTap(alert);
   if (alert.state === 'resolved') {
     return (
       <Button
