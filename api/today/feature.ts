@@ -1,14 +1,16 @@
-import { uniqBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 
-import { hasMoreDevicesThan, loadMeasuredDevices, type MeasuredFilter } from '@/api/fleet/measured';
+import { hasMoreDevicesThan, loadMeasuredDevices, type MeasuredFilter, type StoredChannel } from '@/api/fleet/measured';
 import { presentMembers } from '@/api/groups/candidates';
 import { loadGroups } from '@/api/groups/load';
 import { loadAreaFinder, requireAreaOf } from '@/api/places/areaFinder';
 import { loadProjects, loadSites } from '@/api/places/load';
+import type { Database, Db } from '@/api/platform/database/types';
 import { route, type Feature } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { sharedAnswers } from '@/api/platform/sharedAnswers';
+import type { MeasuredDevice } from '@/domain/devices/measured';
 import { DUE_SOON } from '@/domain/marks/wording';
 import {
   getGroupToday,
@@ -42,23 +44,29 @@ const ORG_LISTS = {
     ),
 } satisfies Record<string, (ranked: TodayItem[], now: number) => TodayItem[]>;
 
-/** An answer about more devices than this is shared for a while by all who ask the same. */
+/** An answer that takes more devices or readings than this is shared for a while by all who ask the same. */
 const MANY_DEVICES = 2000;
+const MANY_READINGS_A_SECOND = 5;
 
-async function workOutToday({ database }: Services, scope: Scope, question: Question, now: number): Promise<Today> {
-  const { siteIds, deviceIds, limit, area_id: areaId, show } = question;
+type Device = MeasuredDevice<StoredChannel>;
+
+async function loadDevices(db: Db, scope: Scope, question: Question, now: number): Promise<Device[]> {
+  const { siteIds, deviceIds, area_id: areaId, show } = question;
   // Nothing is due without marks, and only a tank has them from the start.
   const quantities = show === 'due_soon' ? ['tank_level' as const] : TODAY_QUANTITIES;
-  let devices = await loadMeasuredDevices(
-    database.read,
-    scope,
-    { siteIds, deviceIds, quantities, orMarked: true },
-    now,
-  );
-  if (areaId) {
-    const areaOf = await loadAreaFinder(database.read, scope, siteIds ?? []);
-    devices = devices.filter((device) => areaOf(device) === areaId);
-  }
+  const devices = await loadMeasuredDevices(db, scope, { siteIds, deviceIds, quantities, orMarked: true }, now);
+  if (!areaId) return devices;
+  const areaOf = await loadAreaFinder(db, scope, siteIds ?? []);
+  return devices.filter((device) => areaOf(device) === areaId);
+}
+
+async function workOutToday(
+  database: Database,
+  scope: Scope,
+  devices: Device[],
+  { limit, show }: Question,
+  now: number,
+): Promise<Today> {
   const ranked = await rankPlaces(database, devices, now);
   const listed = show ? ORG_LISTS[show](ranked, now) : ranked;
   return {
@@ -69,12 +77,22 @@ async function workOutToday({ database }: Services, scope: Scope, question: Ques
 }
 
 export function todayFeature(services: Services): Feature {
-  const shared = sharedAnswers<Today>();
+  const { database } = services;
+  const [ofManyDevices, ofManyReadings] = [sharedAnswers<Today>(), sharedAnswers<Today>()];
   async function answer(scope: Scope, question: Question): Promise<Today> {
     const now = services.now();
-    const workOut = (): Promise<Today> => workOutToday(services, scope, question, now);
-    if (!(await hasMoreDevicesThan(services.database.read, scope, question, MANY_DEVICES))) return workOut();
-    return shared(JSON.stringify([scope.org_id, scope.site_ids, scope.shared_site_ids, question]), now, workOut);
+    const key = JSON.stringify([scope.org_id, scope.site_ids, scope.shared_site_ids, question]);
+    const load = (): Promise<Device[]> => loadDevices(database.read, scope, question, now);
+    const workOut = (devices: Device[]): Promise<Today> => workOutToday(database, scope, devices, question, now);
+    if (await hasMoreDevicesThan(database.read, scope, question, MANY_DEVICES))
+      return ofManyDevices(key, now, () => load().then(workOut));
+    const devices = await load();
+    const readingsASecond = sumBy(devices, ({ channels }) =>
+      sumBy(channels, (channel) => 1 / channel.expected_interval_s),
+    );
+    return readingsASecond > MANY_READINGS_A_SECOND
+      ? ofManyReadings(key, now, () => workOut(devices))
+      : workOut(devices);
   }
   const routes = [
     route(getOrgToday, ({ query, scope }) => answer(scope, query)),
