@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { once as onlyOnce } from 'es-toolkit';
@@ -21,10 +21,10 @@ import { createHttpApp } from './platform/http/app';
 import { createRouter } from './platform/http/router';
 import { webAppRouter } from './platform/http/webApp';
 import { startJobRunner, type JobRunner } from './platform/jobs/runner';
+import { listen } from './platform/listen';
 import { smtpMailer } from './platform/mailer';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
-import { StartupError } from './platform/startupError';
 import { beginConversion } from './readings/conversion';
 
 const STANDARD_OUTPUT = 1;
@@ -47,22 +47,6 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-async function listen({ host, port }: Settings): Promise<Server> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE }).listen({
-    port,
-    host,
-    backlog: 4096,
-  });
-  await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw new StartupError(
-      error.code === 'EADDRINUSE'
-        ? `Port ${port} is already in use. Stop the other program or set PORT.`
-        : `Cannot listen on ${host}:${port} (${error.code}). Check LAPWING_HOST and PORT.`,
-    );
-  });
-  return server;
-}
-
 export async function startServer({
   settings,
   adapters,
@@ -75,7 +59,8 @@ export async function startServer({
   const database = await openDatabase(location, { log, now });
   const letGoOfData = claimDataFolder(location);
   await beginConversion(database, log);
-  const server = await listen(settings);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE });
+  await listen(server, settings.host, settings.port, 'PORT');
   const { port } = server.address() as AddressInfo;
   const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
   const sender = settings.mailFrom ?? `Lapwing <lapwing@${new URL(publicUrl).hostname}>`;

@@ -2,6 +2,7 @@ import type { Generated, Selectable } from 'kysely';
 
 import type { AccountTables } from '@/api/accounts/tables';
 import type { Flag } from '@/api/platform/tables';
+import type { MqttSource } from '@/domain/integrations/mqttSources';
 import type { WebhookDelivery } from '@/domain/integrations/webhooks';
 
 export interface IntegrationTables {
@@ -46,6 +47,20 @@ export interface IntegrationTables {
     created_at: number;
   };
   integration_keys: AccountTables['api_tokens'];
+  mqtt_sources: Omit<MqttSource, 'enabled' | 'has_password' | 'last_message_at'> & {
+    /** Not hashed, because the broker asks for it. No call returns it. */
+    password: string;
+    enabled: Flag;
+    /** Counts edits, after each of which the source connects anew. */
+    version: Generated<number>;
+    /** What the broker's lasting session holds, to be dropped when the topic changes. */
+    subscribed_filter: string | null;
+    last_message_at: number | null;
+    /** The process that subscribes, where several share the database. */
+    holder: string | null;
+    leased_until: Generated<number>;
+    created_at: number;
+  };
   unknown_devices: {
     id: string;
     org_id: string;
@@ -62,3 +77,4 @@ export interface IntegrationTables {
 
 export type WebhookRow = Selectable<IntegrationTables['webhooks']>;
 export type DeliveryRow = IntegrationTables['webhook_deliveries'];
+export type MqttSourceRow = Selectable<IntegrationTables['mqtt_sources']>;

@@ -17,6 +17,7 @@ import { notifying } from './016-notifying';
 import { lines } from './017-lines';
 import { ruleMarks } from './018-rule-marks';
 import { calculations } from './019-calculations';
+import { mqtt } from './020-mqtt';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -42,4 +43,5 @@ export const MIGRATIONS: Record<string, string> = {
   '017-lines': lines,
   '018-rule-marks': ruleMarks,
   '019-calculations': calculations,
+  '020-mqtt': mqtt,
 };

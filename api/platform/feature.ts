@@ -60,6 +60,7 @@ export function platformFeature(
         public_url: publicUrl,
         signup: settings.signup,
         senders: mapValues(sendersIn({ mailer, adapters }), Boolean),
+        mqtt: settings.mqttPort ? { port: settings.mqttPort, tls: Boolean(settings.mqttTls) } : undefined,
       })),
     ],
     jobs: [idempotencyCleanup(database), ...planJobs(database)],

@@ -16,6 +16,7 @@ const MOST_IN_AN_ORGANISATION = {
   reports: { most: MAX_PAGE_SIZE, thing: 'report' },
   unknown_devices: { most: MAX_PAGE_SIZE, thing: 'unknown device' },
   webhooks: { most: 50, thing: 'webhook' },
+  mqtt_sources: { most: 20, thing: 'MQTT source' },
   api_tokens: { most: 100, thing: 'API token' },
   integration_keys: { most: 100, thing: 'integration key' },
 };

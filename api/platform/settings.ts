@@ -9,10 +9,11 @@ const commaList = z.string().transform((text) =>
     .filter(Boolean),
 );
 const wholeNumber = z.coerce.number('must be a number').int('must be a whole number').min(0, 'cannot be negative');
+const portNumber = wholeNumber.max(65_535, 'must be at most 65535');
 const addressRange = z.union([z.cidrv4(), z.cidrv6()], 'must list ranges like 192.168.1.0/24, separated by commas');
 
 const environmentSchema = z.object({
-  PORT: wholeNumber.max(65_535, 'must be at most 65535').default(8080),
+  PORT: portNumber.default(8080),
   LAPWING_HOST: z.string().default('127.0.0.1'),
   LAPWING_DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
@@ -26,6 +27,10 @@ const environmentSchema = z.object({
   LAPWING_TRUSTED_PROXIES: commaList.pipe(z.array(addressRange)).default(['127.0.0.0/8', '::1/128']),
   LAPWING_WEBHOOK_ALLOW: commaList.pipe(z.array(addressRange)).default([]),
   LAPWING_WEBHOOK_BACKOFF_MS: wholeNumber.default(30_000),
+  LAPWING_MQTT_PORT: portNumber.min(1, 'must be at least 1').optional(),
+  LAPWING_MQTT_TLS_CERT: z.string().optional(),
+  LAPWING_MQTT_TLS_KEY: z.string().optional(),
+  LAPWING_MQTT_ALLOW: commaList.pipe(z.array(addressRange)).default([]),
   LAPWING_EMAILS_PER_HOUR: wholeNumber.default(2000),
   LAPWING_SMS_PER_HOUR: wholeNumber.default(300),
   LAPWING_CALLS_PER_HOUR: wholeNumber.default(60),
@@ -42,6 +47,10 @@ const settingsSchema = environmentSchema
     path: ['LAPWING_PUBLIC_URL'],
     error: 'is needed when LAPWING_HOST is not a loopback address: set it to the address that phones and devices use',
   })
+  .refine((env) => Boolean(env.LAPWING_MQTT_TLS_CERT) === Boolean(env.LAPWING_MQTT_TLS_KEY), {
+    path: ['LAPWING_MQTT_TLS_CERT'],
+    error: 'and LAPWING_MQTT_TLS_KEY must be set together',
+  })
   .transform((env) => ({
     port: env.PORT,
     host: env.LAPWING_HOST,
@@ -54,6 +63,12 @@ const settingsSchema = environmentSchema
     trustedProxies: env.LAPWING_TRUSTED_PROXIES,
     webhookAllow: env.LAPWING_WEBHOOK_ALLOW,
     webhookBackoffMs: env.LAPWING_WEBHOOK_BACKOFF_MS,
+    mqttPort: env.LAPWING_MQTT_PORT,
+    mqttTls:
+      env.LAPWING_MQTT_TLS_CERT && env.LAPWING_MQTT_TLS_KEY
+        ? { certFile: env.LAPWING_MQTT_TLS_CERT, keyFile: env.LAPWING_MQTT_TLS_KEY }
+        : undefined,
+    mqttAllow: env.LAPWING_MQTT_ALLOW,
     hourlyCaps: {
       email: env.LAPWING_EMAILS_PER_HOUR,
       sms: env.LAPWING_SMS_PER_HOUR,

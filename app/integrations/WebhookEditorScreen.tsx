@@ -9,6 +9,7 @@ import { ChannelPicker } from '@/components/graphs/ChannelPicker';
 import { Card } from '@/components/ui/Layout';
 import { ToggleRow } from '@/components/ui/ListRow';
 import { WithSaved } from '@/components/WithSaved';
+import { nameOrHost } from '@/domain/integrations/naming';
 import {
   createWebhook,
   DEFAULT_BATCH_S,
@@ -17,7 +18,6 @@ import {
   newWebhookSchema,
   NO_CONTENT,
   updateWebhook,
-  webhookName,
   type Webhook,
 } from '@/domain/integrations/webhooks';
 import { changesBetween } from '@/domain/patches';
@@ -46,7 +46,7 @@ function WebhookForm({ webhook }: { webhook?: Webhook }): ReactNode {
     : { name: '', url: '', secret: newSecret, channel_ids: [], alerts: false, batch_s: DEFAULT_BATCH_S };
   const form = useEditForm(webhook ? editSchema : newSchema, defaults, defaults, async (fields, original) => {
     const id = webhook?.id ?? newId();
-    const body = { ...fields, name: webhookName(fields) };
+    const body = { ...fields, name: nameOrHost(fields) };
     const label = `Save webhook ${body.name}`;
     if (webhook) {
       await submitChange(updateWebhook, id, changesBetween(original, body), label);

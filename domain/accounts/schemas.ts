@@ -72,5 +72,6 @@ export const serverInfoSchema = z.object({
   public_url: z.string(),
   signup: z.enum(['open', 'invite']),
   senders: z.object({ push: z.boolean(), email: z.boolean(), sms: z.boolean(), voice: z.boolean() }),
+  mqtt: z.object({ port: z.number(), tls: z.boolean() }).optional().describe('Where devices may publish, if anywhere'),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;

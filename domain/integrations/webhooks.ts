@@ -75,10 +75,6 @@ export function hasContent({ channel_ids: channelIds, alerts }: Pick<Webhook, 'c
   return alerts || channelIds.length > 0;
 }
 
-export function webhookName({ name, url }: Pick<Webhook, 'name' | 'url'>): string {
-  return name || new URL(url).host.slice(0, 120);
-}
-
 const topics = ['webhooks'];
 const logTopics = ['webhook-deliveries'];
 

@@ -30,6 +30,7 @@ const TWO_EDITS = {
   '/map-views/:id': (round) => [named(round), { camera: { lat: round, lon: 1, zoom: 5 } }],
   '/me': (round) => [{ display_name: `Name ${round}` }, { preferences: { sms: round % 2 === 1 } }],
   '/members/:id': (round, ids) => [{ role: 'viewer' }, { role: 'viewer', site_ids: round % 2 ? 'all' : [ids.sites] }],
+  '/mqtt-sources/:id': (round) => [named(round), { topic: `shed${round}/{id}` }],
   '/orgs/:id': (round) => [named(round), { timezone: ['Europe/Madrid', 'Africa/Nairobi'][round % 2] }],
   '/projects/:id': (round) => [named(round), {}],
   '/reports/:id': (round) => [named(round), { format: ['csv', 'pdf'][round % 2] }],

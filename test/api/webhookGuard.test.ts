@@ -1,7 +1,7 @@
 // Every address that could be connected to here is the test's own loopback server. Others meet only a pure function.
 import { isIP } from 'node:net';
 
-import { isPlainlyPrivate } from '@/api/integrations/webhooks/address';
+import { isPlainlyPrivate } from '@/api/integrations/address';
 import { postSigned } from '@/api/integrations/webhooks/post';
 
 import { startTarget } from '../support/target';

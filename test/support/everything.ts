@@ -40,6 +40,11 @@ export async function addOneOfEverything(admin: Person, now: number, webhookUrl:
     exports: await add('/exports', { channel_ids, from: toIso(now - HOUR), to: toIso(now) }),
     members: await add('/members', { email: `${device.id}@example.test`, role: 'operator' }),
     webhooks: await add('/webhooks', { url: webhookUrl, secret: 'shared with the target', channel_ids }),
+    'mqtt-sources': await add('/mqtt-sources', {
+      url: `mqtt://${new URL(webhookUrl).host}`,
+      topic: 'shed/{id}',
+      enabled: false,
+    }),
     'api-tokens': await add('/api-tokens'),
     'integration-keys': await add('/integration-keys'),
     shares: await add('/shares', { site_id }),

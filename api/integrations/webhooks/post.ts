@@ -6,17 +6,10 @@ import type { LookupFunction } from 'node:net';
 import type { WebhookAttempt } from '@/domain/integrations/webhooks';
 import { SECOND } from '@/domain/time';
 
+import { connectionFault } from '../address';
 import type { WebhookRow } from '../tables';
-import { PRIVATE_ADDRESS } from './address';
 
 const ANSWER_WITHIN_S = 10;
-
-const CONNECTION_FAULTS: Partial<Record<string, string>> = {
-  ABORT_ERR: `No answer within ${ANSWER_WITHIN_S} s`,
-  ECONNREFUSED: 'The connection was refused',
-  ECONNRESET: 'The connection was cut',
-  ENOTFOUND: 'The host name was not found',
-};
 
 type Target = Pick<WebhookRow, 'url' | 'secret'>;
 
@@ -61,10 +54,9 @@ function faultOfStatus(status: number): string | null {
   return `HTTP ${status}${status >= 300 && status < 400 ? ': redirects are not followed, so use the final address' : ''}`;
 }
 
-function faultOfError({ code, message }: NodeJS.ErrnoException): string {
-  // The agent's refusals have no code.
-  if (!code) return message.includes('is not allowed') ? PRIVATE_ADDRESS : 'The request failed';
-  return CONNECTION_FAULTS[code] ?? `The connection failed (${code})`;
+function faultOfError(error: NodeJS.ErrnoException): string {
+  if (error.code === 'ABORT_ERR') return `No answer within ${ANSWER_WITHIN_S} s`;
+  return connectionFault(error, 'LAPWING_WEBHOOK_ALLOW');
 }
 
 /** One attempt. It rejects only when `signal` aborts, which is no fault of the target. */

@@ -10,6 +10,7 @@ import { requireRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { toFlag } from '@/api/platform/tables';
+import { nameOrHost } from '@/domain/integrations/naming';
 import {
   createWebhook,
   deleteWebhook,
@@ -21,14 +22,13 @@ import {
   NO_CONTENT,
   testWebhook,
   updateWebhook,
-  webhookName,
   type Webhook,
 } from '@/domain/integrations/webhooks';
 import { resolvePatch } from '@/domain/patches';
 import { MINUTE, toIso } from '@/domain/time';
 
+import { isPlainlyPrivate, privateAddressFault } from '../address';
 import type { DeliveryRow, WebhookRow } from '../tables';
-import { isPlainlyPrivate, PRIVATE_ADDRESS } from './address';
 import { attemptDelivery } from './deliver';
 import { lockWebhook, newDelivery, toDelivery, tryAgainNow } from './deliveries';
 import { subscribe } from './subscribe';
@@ -74,7 +74,7 @@ async function lockOwn(tx: Tx, scope: Scope, id: string): Promise<StoredWebhook>
 }
 
 function requireAllowed(url: string, { settings }: Services): void {
-  if (isPlainlyPrivate(url, settings.webhookAllow)) throw invalid('url', PRIVATE_ADDRESS);
+  if (isPlainlyPrivate(url, settings.webhookAllow)) throw invalid('url', privateAddressFault('LAPWING_WEBHOOK_ALLOW'));
 }
 
 function requireContent(webhook: Pick<Webhook, 'channel_ids' | 'alerts'>): void {
@@ -105,7 +105,7 @@ export function webhookRoutes(): Route[] {
         requireContent(body);
         await requireRoom(tx.db, 'webhooks', scope.org_id);
         const stored = {
-          name: webhookName(body),
+          name: nameOrHost(body),
           channel_ids: JSON.stringify(body.channel_ids),
           alerts: toFlag(body.alerts),
         };
@@ -130,7 +130,7 @@ export function webhookRoutes(): Route[] {
           .updateTable('webhooks')
           .set({
             ...body,
-            name: webhookName(after),
+            name: nameOrHost(after),
             channel_ids: JSON.stringify(after.channel_ids),
             alerts: toFlag(after.alerts),
             enabled: toFlag(after.enabled),

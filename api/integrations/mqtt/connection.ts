@@ -1,0 +1,93 @@
+// Both directions use mqtt-packet directly. MQTT.js hands over a message only once the one before it is acknowledged,
+// which would give each message a commit of its own.
+import type { Socket } from 'node:net';
+
+import { parser as createParser, writeToStream, type IPublishPacket, type Packet } from 'mqtt-packet';
+
+export const MAX_MESSAGE_BYTES = 1024 * 1024;
+/** Past either of these, nothing more is read from the peer until its messages are stored. */
+const MOST_UNANSWERED = { messages: 200, bytes: MAX_MESSAGE_BYTES };
+const PAYLOAD_FORMAT_INVALID = 0x99;
+
+// The cache holds a buffer for each of 65,536 numbers.
+writeToStream.cacheNumbers = false;
+
+/** What became of a message. One that was `refused` is not acknowledged, so that its sender sends it again. */
+export type Fate = 'taken' | 'unreadable' | 'refused';
+
+/** Its message is fit to show to an admin. */
+export class MqttError extends Error {}
+
+/** One end of an MQTT connection on which messages arrive. */
+export class MqttConnection {
+  protocolVersion = 4;
+  /** Resolves once every message so far has been answered. */
+  answered: Promise<void> = Promise.resolve();
+  private readonly unanswered = { messages: 0, bytes: 0 };
+  private isClosing = false;
+
+  constructor(
+    readonly socket: Socket,
+    public maxPacketBytes: number,
+  ) {
+    // `packets` throws the socket's error. One that comes after the last packet harms nothing.
+    socket.setNoDelay().on('error', () => {});
+  }
+
+  get isOpen(): boolean {
+    return !this.isClosing && !this.socket.destroyed;
+  }
+
+  /** The socket is read only as fast as these are taken. */
+  async *packets(): AsyncGenerator<Packet> {
+    const parsed: (Packet | Error)[] = [];
+    const parser = createParser()
+      .on('packet', (packet) => parsed.push(packet))
+      .on('error', () => parsed.push(new MqttError('What answers at this address does not speak MQTT')));
+    for await (const chunk of this.socket.iterator({ destroyOnReturn: false })) {
+      const unparsedBytes = parser.parse(chunk as Buffer);
+      for (const packet of parsed.splice(0)) {
+        if (this.isClosing) return;
+        if (packet instanceof Error) throw packet;
+        this.requireWithinLimit(packet.length ?? 0);
+        yield packet;
+      }
+      this.requireWithinLimit(unparsedBytes);
+    }
+  }
+
+  send(packet: Packet): void {
+    if (this.socket.writable) writeToStream(packet, this.socket, { protocolVersion: this.protocolVersion });
+  }
+
+  /** Answers in the order of arrival, as MQTT requires. `fate` must not reject. Resolves when more may be read. */
+  async acknowledge({ qos, messageId, length = 0 }: IPublishPacket, fate: Promise<Fate> | Fate): Promise<void> {
+    const { unanswered } = this;
+    unanswered.messages += 1;
+    unanswered.bytes += length;
+    this.answered = this.answered.then(async () => {
+      const outcome = await fate;
+      unanswered.messages -= 1;
+      unanswered.bytes -= length;
+      const reasonCode = outcome === 'unreadable' ? PAYLOAD_FORMAT_INVALID : 0;
+      if (outcome === 'refused') this.socket.destroy(new MqttError('Lapwing could not store a message'));
+      else if (qos > 0) this.send({ cmd: qos === 1 ? 'puback' : 'pubrec', messageId, reasonCode });
+    });
+    if (unanswered.messages >= MOST_UNANSWERED.messages || unanswered.bytes >= MOST_UNANSWERED.bytes)
+      await this.answered;
+  }
+
+  /** Takes no more messages, answers those under way, and hangs up. */
+  async close(lastPacket?: Packet): Promise<void> {
+    this.isClosing = true;
+    await this.answered;
+    if (lastPacket) this.send(lastPacket);
+    // Hanging up on unread bytes resets the connection, and the peer might then miss the last answers.
+    this.socket.end().resume();
+    setTimeout(() => this.socket.destroy(), 1000).unref();
+  }
+
+  private requireWithinLimit(bytes: number): void {
+    if (bytes > this.maxPacketBytes) throw new MqttError('A message is too large to be received');
+  }
+}
