@@ -17,10 +17,10 @@ function statusOf({ member, cluster }: DrawnMarker): Status {
 }
 
 function valueChips({ colours, options: { scale, live } }: Pen, marker: DrawnMarker): Chip[] {
-  const { member, cluster, reading } = marker;
+  const { member, reading } = marker;
   if (!reading?.label?.text) return [];
   const { text, stale } = reading.label;
-  const isOneOfSeveral = member?.kind !== 'device' && (member ?? cluster).tally.total > 1;
+  const isOneOfSeveral = member?.kind === 'site' && member.tally.total > 1;
   const freshColour = live && !scale ? colours[statusOf(marker)] : colours.text;
   const words = scale && isOneOfSeveral ? `${scale.worst.word} ${text}` : text;
   return [{ words, font: FONTS.value, colour: stale ? colours.muted : freshColour }];
@@ -34,8 +34,9 @@ function wordingsOf(pen: Pen, marker: DrawnMarker): Chip[][] {
     const chips = [{ words: shortened(member.name), font: FONTS.name }, ...value, ...weatherChips(pen, member)];
     return chips.map((_chip, index) => chips.slice(0, index + 1));
   }
-  if (!member || !reading?.label) return [value];
-  return [value, [{ words: shortened(reading.label.name), font: FONTS.plain }, ...value]];
+  const caption = member ? reading?.label?.name : pen.options.scale?.worst.word;
+  if (!caption || (!member && value.length === 0)) return [value];
+  return [value, [{ words: shortened(caption), font: FONTS.plain }, ...value]];
 }
 
 function placesFor(pen: Pen, marker: DrawnMarker, chips: Chip[]): Box[] {
@@ -46,11 +47,10 @@ function placesFor(pen: Pen, marker: DrawnMarker, chips: Chip[]): Box[] {
   const below = { x, y: bottom + halfHeight };
   const above = { x, y: top - halfHeight };
   const atTopOfFan = fan && y < fan.y - 0.6 * fan.radius;
-  const centres = [
-    ...(atTopOfFan ? [above, below] : [below, above]),
-    { x: right + halfWidth, y },
-    { x: left - halfWidth, y },
-  ];
+  const centres = atTopOfFan ? [above, below] : [below, above];
+  // A value is never put at the side, where the screen's edge could cut 41 % down to 1 %.
+  if (chips.every(({ font }) => font === FONTS.name))
+    centres.push({ x: right + halfWidth, y }, { x: left - halfWidth, y });
   return centres.map((centre) => boxAt(centre, halfWidth, halfHeight));
 }
 

@@ -15,6 +15,8 @@ import type { World } from './world';
 /** In pixels. */
 const SMALLEST_SHAPE = 5;
 const SMALLEST_SITE = 80;
+const SMALL_AREA = 90;
+const SMALL_PIN_RADIUS = 10;
 
 interface SceneArea {
   area: Area;
@@ -55,6 +57,7 @@ export function sceneOf(world: World, frame: Frame, options: MapOptions, interac
   const draggedTo = interaction.draggedTo ?? (options.movable && selected?.kind === 'site' ? selected : undefined);
   const markers = arrange(world, frame, { miniature, selected, draggedTo, fanned: interaction.fanned });
   const areas = shapesIn(world.areas.values(), world, frame, options).sort((a, b) => b.hectares - a.hectares);
+  shrinkPinsInSmallAreas(markers, areas, world, frame);
   return {
     frame,
     scale,
@@ -67,6 +70,15 @@ export function sceneOf(world: World, frame: Frame, options: MapOptions, interac
     lines: shapesIn(world.lines.values(), world, frame, options),
     names: [],
   };
+}
+
+/** With the whole farm in view, a full-sized pin would leave its field no room for a name. */
+function shrinkPinsInSmallAreas(markers: Marker[], areas: Area[], world: World, frame: Frame): void {
+  const small = areas.filter(({ box }) => spanOf(box) * frame.scale < SMALL_AREA);
+  const cramped = new Set<Member | undefined>(small.flatMap((area) => [...world.pinsIn(area)]));
+  for (const marker of markers) {
+    if (cramped.has(marker.member) && !marker.fan) marker.radius = Math.min(marker.radius, SMALL_PIN_RADIUS);
+  }
 }
 
 function shapesIn<Shape extends Area | Line>(

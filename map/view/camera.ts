@@ -27,6 +27,8 @@ import { frameAround, fromLatLng, toLatLng } from './leaflet';
 const WHOLE_WORLD: Aim = { centre: project(20, 10), zoom: 0 };
 /** A sheet is measured just after it opens. For this long, a change of insets still belongs to the last move. */
 const SETTLING_MS = 1200;
+/** As the map opens, its chips and notices can take this long to arrive. */
+const OPENING_MS = 8000;
 const FLIGHT_SECONDS = 0.6;
 /** Farther than this many screens, a flight would only be a blur. */
 const LONGEST_FLIGHT = 6;
@@ -74,7 +76,7 @@ export class Camera {
     if (move.to === 'bounds') return this.show(move.bounds, animate);
     const features = move.targets?.flatMap((target) => world.find(target) ?? []) ?? world.everything();
     const aim = map.getSize().x > 0 ? aimAt(features, this.room(), map.getZoom() ?? 0) : null;
-    if (aim) this.remember(() => this.move(move, animate));
+    if (aim) this.remember(() => this.move(move, animate), animate || move.targets ? SETTLING_MS : OPENING_MS);
     // A picture has no view of the user's to respect, so it always fits what it shows.
     if (!aim || this.options.gestures === 'none') this.pendingFit = move;
     if (aim || (wasWaiting && world.sites.size === 0) || map.getZoom() === undefined)
@@ -128,8 +130,8 @@ export class Camera {
     this.last = last;
   }
 
-  private remember(repeat: () => void): void {
-    this.last = { repeat, until: Date.now() + SETTLING_MS };
+  private remember(repeat: () => void, milliseconds = SETTLING_MS): void {
+    this.last = { repeat, until: Date.now() + milliseconds };
   }
 
   /** The part of the view that the app leaves uncovered. */

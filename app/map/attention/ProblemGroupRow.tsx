@@ -13,7 +13,7 @@ import { useEntity } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 
 function nounFor({ type, channels }: DeviceProfile): string {
-  if (type === 'weather_station') return 'station';
+  if (type === 'weather_station' || channels[0]?.quantity === 'water_level') return 'station';
   if (type === 'pump') return 'pump';
   if (channels.some(({ quantity }) => quantity === 'tank_level')) return 'tank';
   return channels[0]?.quantity === 'soil_moisture' ? 'probe' : 'device';
