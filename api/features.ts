@@ -7,6 +7,7 @@ import { deviceChecks } from './fleet/monitor/checks';
 import { readingRoutes } from './graphs/routes';
 import { groupFeature } from './groups/feature';
 import { importFeature } from './imports/feature';
+import { readingImportFeature } from './imports/readings/feature';
 import type { Intake } from './ingest/intake';
 import { integrationFeature } from './integrations/feature';
 import { layerFeature } from './layers/feature';
@@ -32,6 +33,7 @@ export function createFeatures(services: Services, intake: Intake): Feature[] {
     todayFeature(services),
     deviceFeature(services),
     importFeature(services),
+    readingImportFeature(services),
     alertFeature,
     notificationFeature(services),
     mapFeature(services),

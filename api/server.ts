@@ -10,6 +10,7 @@ import { SECOND } from '@/domain/time';
 
 import { createAuthenticator } from './accounts/authenticate';
 import { createFeatures } from './features';
+import { postedFileHandler } from './imports/readings/live';
 import { DEVICE_CALLS, withDeviceEndpoints } from './ingest/endpoint';
 import { createIntake } from './ingest/intake';
 import { attachLiveSocket } from './live/socket';
@@ -78,7 +79,7 @@ export async function startServer({
     createRouter(routes, services, authenticator),
     webAppRouter(webDirectory),
   ]);
-  server.on('request', withDeviceEndpoints(intake, services, app));
+  server.on('request', withDeviceEndpoints(intake, postedFileHandler(services, intake), services, app));
   const listeners = features.flatMap((feature) => feature.listeners ?? []);
   for (const listener of listeners) await listener.start();
   const jobs = await startJobRunner(

@@ -4,6 +4,7 @@ import type { DashboardTables } from './dashboards/tables';
 import type { FileTables } from './files/tables';
 import type { DeviceTables } from './fleet/tables';
 import type { GroupTables } from './groups/tables';
+import type { ReadingImportTables } from './imports/readings/tables';
 import type { IntegrationTables } from './integrations/tables';
 import type { LayerTables } from './layers/tables';
 import type { MapTables } from './map/tables';
@@ -24,6 +25,7 @@ export interface Tables
     LayerTables,
     MapTables,
     PlatformTables,
+    ReadingImportTables,
     ReadingTables,
     ReportTables,
     SiteTables {}

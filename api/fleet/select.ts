@@ -43,3 +43,8 @@ export function deviceIdsOf(db: Db, orgId: string, most?: number): Promise<strin
   const devices = devicesIn(db, ownScope(orgId));
   return idsOf(most ? devices.limit(most) : devices.orderBy('id'));
 }
+
+/** The one query that starts from no organisation, since a device's key is what names it. */
+export function findKeyHolder(db: Db, keyHash: string): Promise<{ id: string; org_id: string } | undefined> {
+  return db.selectFrom('devices').select(['id', 'org_id']).where('key_hash', '=', keyHash).executeTakeFirst();
+}

@@ -7,7 +7,8 @@ import { FileError } from '@/domain/imports/limits';
 
 import { readFile } from './read/file';
 import { templatesByKey } from './templateChoice';
-import { badFile, FILE_READ, type ThreadJob, type ThreadReply } from './thread';
+import { FILE_READ, type ThreadJob, type ThreadReply } from './thread';
+import { badFile } from './threadPool';
 import { workOutImport } from './workOut';
 
 async function answer({ bytes, kind, job, location }: ThreadJob): Promise<ThreadReply> {

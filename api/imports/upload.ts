@@ -1,5 +1,5 @@
 import express, { type Request, type RequestHandler } from 'express';
-import multer, { memoryStorage } from 'multer';
+import multer, { memoryStorage, type StorageEngine } from 'multer';
 
 import { invalid, tooLarge } from '@/api/platform/http/errors';
 import { MAX_JSON_BYTES } from '@/api/platform/http/router';
@@ -7,26 +7,32 @@ import { MAX_FILE_BYTES } from '@/domain/imports/limits';
 
 const MOST_FIELDS = 20;
 
+/** Reads a form whose part `file` goes to `storage`, and whose other parts are options. */
+export function formReader(storage: StorageEngine, mostBytes: number): RequestHandler {
+  const limits = { fileSize: mostBytes, fieldSize: MAX_JSON_BYTES, fields: MOST_FIELDS };
+  const read = multer({ storage, limits }).single('file');
+  return (request, response, next) => {
+    read(request, response, (error?: unknown) => {
+      if (!error) return next();
+      const { code, message } = error as NodeJS.ErrnoException;
+      next(code === 'LIMIT_FILE_SIZE' ? tooLarge(mostBytes) : invalid('file', `The form cannot be read: ${message}`));
+    });
+  };
+}
+
 const readBytes = express.raw({ type: () => true, limit: MAX_FILE_BYTES });
-const readForm = multer({
-  storage: memoryStorage(),
-  limits: { fileSize: MAX_FILE_BYTES, fieldSize: MAX_JSON_BYTES, fields: MOST_FIELDS },
-}).single('file');
+const readForm = formReader(memoryStorage(), MAX_FILE_BYTES);
 
-/** Takes a file as the whole body, or as the part `file` of a form whose other parts are options. */
-export const receiveUpload: RequestHandler = (request, response, next) => {
-  if (!request.is('multipart/form-data')) return readBytes(request, response, next);
-  readForm(request, response, (error?: unknown) => {
-    if (!error) return next();
-    const { code, message } = error as NodeJS.ErrnoException;
-    next(
-      code === 'LIMIT_FILE_SIZE' ? tooLarge(MAX_FILE_BYTES) : invalid('file', `The form cannot be read: ${message}`),
-    );
-  });
-};
+/** Takes a file as the whole body, or in a form. */
+export const receiveUpload: RequestHandler = (request, response, next) =>
+  (request.is('multipart/form-data') ? readForm : readBytes)(request, response, next);
 
-/** The file, and the unchecked options of the query and the form together. */
-export function uploadIn({ file, body, query }: Request): { bytes: Uint8Array; options: unknown } {
-  if (Buffer.isBuffer(body)) return { bytes: body, options: query };
-  return { bytes: file?.buffer ?? new Uint8Array(), options: { filename: file?.originalname, ...query, ...body } };
+/** The unchecked options of the query and the form together. */
+export function optionsIn({ file, body, query }: Request): unknown {
+  return Buffer.isBuffer(body) ? query : { filename: file?.originalname, ...query, ...body };
+}
+
+export function uploadIn(request: Request): { bytes: Uint8Array; options: unknown } {
+  const { file, body } = request;
+  return { bytes: Buffer.isBuffer(body) ? body : (file?.buffer ?? new Uint8Array()), options: optionsIn(request) };
 }

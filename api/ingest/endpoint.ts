@@ -8,7 +8,7 @@ import { MAX_JSON_BYTES } from '@/api/platform/http/router';
 import { hashSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
 import { postWithKeyInPath, uploadAsWeatherUnderground } from '@/domain/messages/calls';
-import { decodeOwnPayload, decodePayload } from '@/domain/messages/payload';
+import { decodeOwnPayload, decodePayload, isTable } from '@/domain/messages/payload';
 import { postReadings, type IngestResult } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
 
@@ -22,14 +22,21 @@ interface DeviceEndpoint {
   address: RegExp;
   keyIn(request: IncomingMessage): string | null | undefined;
   whereTheKeyGoes: string;
-  read(request: IncomingMessage): Promise<string> | string;
+  read(request: IncomingMessage): Promise<Buffer> | string;
   decode(text: string, now: number): DecodedMessage;
   answer(response: ServerResponse, result: IngestResult): void;
 }
 
+export type PostedFileHandler = (post: {
+  keyHash: string;
+  bytes: Buffer;
+  text: string;
+  query: URLSearchParams;
+}) => Promise<IngestResult>;
+
 export const DEVICE_CALLS = [postReadings, postWithKeyInPath, uploadAsWeatherUnderground];
 
-function readBody(request: IncomingMessage): Promise<string> {
+function readBody(request: IncomingMessage): Promise<Buffer> {
   return new Promise((resolve, reject) => {
     const chunks: Buffer[] = [];
     let size = 0;
@@ -38,7 +45,7 @@ function readBody(request: IncomingMessage): Promise<string> {
       if (size <= MAX_JSON_BYTES) chunks.push(chunk);
       else reject(tooLarge(MAX_JSON_BYTES));
     });
-    request.on('end', () => resolve(Buffer.concat(chunks).toString()));
+    request.on('end', () => resolve(Buffer.concat(chunks)));
     request.on('error', reject);
   });
 }
@@ -86,14 +93,24 @@ const ENDPOINTS: DeviceEndpoint[] = [
  * Answers the calls that devices make with their keys, and passes all others on. They are answered ahead of Express,
  * which is slower than they need to be. Nothing here logs an address, since it may hold a key.
  */
-export function withDeviceEndpoints(intake: Intake, { log, now }: Services, others: RequestListener): RequestListener {
+export function withDeviceEndpoints(
+  intake: Intake,
+  takeFile: PostedFileHandler,
+  { log, now }: Services,
+  others: RequestListener,
+): RequestListener {
   async function serve(endpoint: DeviceEndpoint, request: IncomingMessage, response: ServerResponse): Promise<void> {
     try {
       const key = endpoint.keyIn(request);
       if (!key) throw unauthorized(`Send the device key ${endpoint.whereTheKeyGoes}.`);
       const sender = { keyHash: hashSecret(key) };
       if (!intake.hasRoomFor(sender, Number(request.headers['content-length'] ?? 0))) throw REFUSALS.overloaded;
-      const text = await endpoint.read(request);
+      const body = await endpoint.read(request);
+      const text = body.toString();
+      if (typeof body !== 'string' && isTable(text)) {
+        const query = new URLSearchParams(queryOf(request));
+        return endpoint.answer(response, await takeFile({ ...sender, bytes: body, text, query }));
+      }
       const arrivedAt = now();
       const decode = (): DecodedMessage => endpoint.decode(text, arrivedAt);
       const message = text.length > LONG_MESSAGE_BYTES ? { bytes: text.length, decode: once(decode) } : decode();

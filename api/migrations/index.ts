@@ -18,6 +18,7 @@ import { lines } from './017-lines';
 import { ruleMarks } from './018-rule-marks';
 import { calculations } from './019-calculations';
 import { mqtt } from './020-mqtt';
+import { readingImports } from './021-reading-imports';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, string> = {
   '018-rule-marks': ruleMarks,
   '019-calculations': calculations,
   '020-mqtt': mqtt,
+  '021-reading-imports': readingImports,
 };

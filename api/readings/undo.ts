@@ -8,7 +8,7 @@ import { includes, without, type TimeRange } from './columns';
 import { editHistory } from './edit';
 import { channelOf, seriesOf, slotOf, type LockedDevice, type SeriesRef } from './series';
 
-const UNDO_PERIOD = 30 * DAY;
+export const UNDO_PERIOD = 30 * DAY;
 
 /** What one step of an undo has taken away. */
 export interface Undone {

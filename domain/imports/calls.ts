@@ -16,7 +16,7 @@ export const CLUES = ['id', 'name', 'position'] as const;
 export type Clue = (typeof CLUES)[number];
 
 /** A query and a form hold only text, so choices with a structure travel as JSON. */
-function jsonText<Value>(schema: z.ZodType<Value>, description: string) {
+export function jsonText<Value>(schema: z.ZodType<Value>, description: string) {
   return z
     .string()
     .transform((text, context) => {
@@ -62,7 +62,7 @@ export const importOptionsSchema = z.object({
 });
 export type ImportOptions = z.output<typeof importOptionsSchema>;
 
-const skippedSchema = z.object({ row: z.number(), reason: z.string() });
+export const skippedSchema = z.object({ row: z.number(), reason: z.string() });
 export type Skipped = z.infer<typeof skippedSchema>;
 
 const changeSchema = z.object({ field: z.string(), old: z.string(), new: z.string() });

@@ -3,11 +3,15 @@ import { withThousands } from '../measures/format';
 const MEGABYTE = 2 ** 20;
 
 export const MAX_FILE_BYTES = 50 * MEGABYTE;
+export const MAX_LOGGER_FILE_BYTES = 250 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
 
 const MOST = {
   rows: 100_000,
   columns: 1000,
+  stations: 2000,
+  channels: 20_000,
+  dates: 100_000,
   'boundary points': 1_000_000,
   'files inside it': 10_000,
   'levels of nesting': 64,

@@ -104,18 +104,32 @@ export function findHeader(grid: string[][], kind: Kind): Header {
   return { index: first.index, exists: !startsWithData, merit: width };
 }
 
+/** Gives a name that was given before a number: `Temp`, `Temp (2)`. */
+export function numbering(): (name: string) => string {
+  const taken = new Set<string>();
+  return (name) => {
+    let distinct = name;
+    for (let count = 2; taken.has(distinct); count++) distinct = `${name} (${count})`;
+    taken.add(distinct);
+    return distinct;
+  };
+}
+
 function distinctHeaders(cells: string[], width: number): string[] {
-  const seen = new Map<string, number>();
+  const distinct = numbering();
   return range(width).map((index) => {
     const header =
       cells[index]
         ?.slice(0, LONGEST_HEADER)
         .replace(/^#\s*(?=\S)/, '')
         .replace(/\s+/g, ' ') || `Column ${index + 1}`;
-    const count = (seen.get(header) ?? 0) + 1;
-    seen.set(header, count);
-    return count === 1 ? header : `${header} (${count})`;
+    return distinct(header);
   });
+}
+
+export function extraCellsFault(cells: string[], width: number): string | undefined {
+  if (cells.length <= width || !cells.slice(width).some(Boolean)) return undefined;
+  return `It has ${cells.length} cells where the header has ${width}. Put quotes around a value that holds the separator`;
 }
 
 /** Finds the table in a sheet of trimmed cells, among its title, notes, empty rows and totals. */
@@ -145,8 +159,7 @@ export function tableOf(grid: string[][], kind: Kind): Table {
       TOTALS.test(cells.find(Boolean) ?? '')
     )
       row.fault = 'It is a total';
-    else if (cells.length > width && cells.slice(width).some(Boolean))
-      row.fault = `It has ${cells.length} cells where the header has ${width}. Put quotes around a value that holds the separator`;
+    else row.fault = extraCellsFault(cells, width);
   }
   const notes = exists
     ? index > 0

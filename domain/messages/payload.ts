@@ -18,6 +18,11 @@ function decodeText(text: string, now: number): DecodedMessage {
   return isPlainObject(body) && isOwnFormat(body) ? decodeMessage(body, now) : decodeJson(body, now);
 }
 
+/** Several lines that are neither JSON nor a form are taken for a logger's file. */
+export function isTable(text: string): boolean {
+  return !/^\s*(\{|\[\s*[{["\d\]])/.test(text) && text.trim().includes('\n') && !/^[?&]?[\w.%-]+=.*&/.test(text);
+}
+
 /** Reads whatever a device sends as text: the body of `POST /ingest`, any other JSON, or a weather console's form. */
 export function decodePayload(text: string, now: number): DecodedMessage {
   const message = decodeText(text.trim(), now);

@@ -35,7 +35,7 @@ export interface DecodedMessage {
   onRequest?: DecodedReading[];
 }
 
-const END_OF_1970 = Date.UTC(1971, 0);
+export const END_OF_1970 = Date.UTC(1971, 0);
 /** As seconds this is the year 5138, and as milliseconds 1973. */
 const LARGEST_EPOCH_SECONDS = 1e11;
 /** Far beyond any measurement, and small enough that no sum of readings overflows. */

@@ -88,12 +88,20 @@ async function readArchive(archive: Archive, kind: Kind, { sheet, encoding }: Re
   throw new FileError(ending(/\.dbf$/i).length > 0 ? ZIP_IT : 'The zip holds no shapefile, KML, GPX, GeoJSON or CSV.');
 }
 
-/** The format is told from the content, as names mislead: GeoJSON often ends in .json, and CSV in .txt or .xls. */
-export async function readFile(bytes: Buffer, kind: Kind, options: ReadOptions = {}): Promise<Table> {
+export function refuseKnownMistakes(bytes: Buffer): void {
   if (bytes.length === 0) throw new FileError('The file is empty.');
   const start = bytes.toString('latin1', 0, 16);
   const advice = ADVICE.find(([signature]) => start.startsWith(signature));
   if (advice) throw new FileError(advice[1]);
-  if (/^PK[\x03\x05]/.test(start)) return readArchive(await unpack(bytes), kind, options);
+}
+
+export function isZip(bytes: Buffer): boolean {
+  return /^PK[\x03\x05]/.test(bytes.toString('latin1', 0, 3));
+}
+
+/** The format is told from the content, as names mislead: GeoJSON often ends in .json, and CSV in .txt or .xls. */
+export async function readFile(bytes: Buffer, kind: Kind, options: ReadOptions = {}): Promise<Table> {
+  refuseKnownMistakes(bytes);
+  if (isZip(bytes)) return readArchive(await unpack(bytes), kind, options);
   return readText(bytes, kind, options.encoding);
 }

@@ -23,22 +23,35 @@ function parseNumber(text: string): string | number {
   return /^\d+$/.test(text) ? text : Number(text);
 }
 
-export async function readWorkbook(archive: Archive, kind: Kind, wanted: string | undefined): Promise<Table> {
+/** The names of the sheets that have rows, and the cells of those or of the `wanted` one. There is at least one. */
+export async function sheetsOf(
+  archive: Archive,
+  wanted: string | undefined,
+  toCell: (value: unknown) => string,
+): Promise<{ names: string[]; sheets: { sheet: string; grid: string[][] }[] }> {
   const checked = await repack(withLeadingZeros(archive));
-  const sheets = (await parsing('workbook', () => readSheets(checked, { parseNumber })))
-    .map(({ sheet, data }) => ({ sheet, grid: data.map((cells) => cells.map(cellOf)) }))
-    .filter(({ grid }) => grid.length > 0);
-  const [best] = orderBy(
-    sheets.filter(({ sheet }) => wanted === undefined || sheet === wanted),
-    [({ sheet }) => choiceKey(sheet) === choiceKey(kind), ({ grid }) => findHeader(grid, kind).merit],
-    ['desc'],
+  const filled = (await parsing('workbook', () => readSheets(checked, { parseNumber }))).filter(
+    ({ data }) => data.length > 0,
   );
-  if (!best)
+  const sheets = filled
+    .filter(({ sheet }) => wanted === undefined || sheet === wanted)
+    .map(({ sheet, data }) => ({ sheet, grid: data.map((cells) => cells.map(toCell)) }));
+  if (sheets.length === 0)
     throw new FileError(
       wanted ? `The workbook has no sheet ${quoted(wanted)} with rows in it.` : 'The workbook is empty.',
     );
+  return { names: filled.map(({ sheet }) => sheet), sheets };
+}
+
+export async function readWorkbook(archive: Archive, kind: Kind, wanted: string | undefined): Promise<Table> {
+  const { names, sheets } = await sheetsOf(archive, wanted, cellOf);
+  const [best] = orderBy(
+    sheets,
+    [({ sheet }) => choiceKey(sheet) === choiceKey(kind), ({ grid }) => findHeader(grid, kind).merit],
+    ['desc'],
+  );
   const table = tableOf(best.grid, kind);
-  if (sheets.length > 1 && !wanted)
-    table.notes.unshift(`Of the ${sheets.length} sheets, only ${quoted(best.sheet)} was read.`);
-  return { ...table, sheet: best.sheet, sheets: sheets.map(({ sheet }) => sheet) };
+  if (names.length > 1 && !wanted)
+    table.notes.unshift(`Of the ${names.length} sheets, only ${quoted(best.sheet)} was read.`);
+  return { ...table, sheet: best.sheet, sheets: names };
 }
