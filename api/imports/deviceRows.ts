@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isEqual, unionBy } from 'es-toolkit';
 
 import { changesForTemplate } from '@/api/devices/applyTemplate';
@@ -24,7 +23,7 @@ import { formatPosition } from '@/domain/sites/coordinates';
 
 import type { GroupChoice } from './groupChoice';
 import type { Named } from './namedLists';
-import { mapInTurns, outcomeOf, type ImportJob, type Plan, type PlannedRow } from './plan';
+import { outcomeOf, type ImportJob, type Plan, type PlannedRow } from './plan';
 import type { SiteDirectory } from './siteDirectory';
 import type { TemplateChoice } from './templateChoice';
 
@@ -121,8 +120,8 @@ export async function deviceRows(
     .orderBy('archived')
     .orderBy('no')
     .execute();
-  const existing = await mapInTurns(stored, toProfile);
-  const homes = await mapInTurns(file.entries, (entry) => sites.find(entry));
+  const existing = stored.map(toProfile);
+  const homes = file.entries.map((entry) => sites.find(entry));
   const matching = matchEntries(
     {
       ...file,
@@ -142,7 +141,6 @@ export async function deviceRows(
     },
     job.options,
   );
-  await nextTurn();
 
   const templatesById = new Map<string | null, Template>(job.templates.map((template) => [template.id, template]));
   const skipped: Skipped[] = [];
@@ -175,7 +173,7 @@ export async function deviceRows(
   });
   const withoutId = withdrawTakenIds(drafts, existing);
 
-  const rows = await mapInTurns(drafts, (draft): DeviceRow => {
+  const rows = drafts.map((draft): DeviceRow => {
     const { before, fields } = draft;
     const changes =
       before &&

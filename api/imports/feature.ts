@@ -26,15 +26,23 @@ const OUTDATED = unavailable(
   'Sites or devices keep changing while the file is being matched to them. Try again shortly.',
 );
 
-/** Changes whenever something that a plan rests on is made, edited or deleted, since edits are recorded as activity. */
-async function estateStamp(db: Db, orgId: string): Promise<string> {
-  const count = db.fn.countAll<number>().as('count');
-  const siteIds = db.selectFrom('sites').select('id').where('org_id', '=', orgId);
-  const counts = [await db.selectFrom('activity').select(count).where('site_id', 'in', siteIds).execute()];
+/** Changes whenever something that a plan rests on is made or deleted. */
+async function countThings(db: Db, orgId: string): Promise<string> {
+  const counts = [];
   for (const table of ['sites', 'areas', 'lines', 'devices', 'projects', 'device_groups'] as const) {
-    counts.push(await db.selectFrom(table).select(count).where('org_id', '=', orgId).execute());
+    counts.push(await db.selectFrom(table).select(db.fn.countAll().as('count')).where('org_id', '=', orgId).execute());
   }
   return JSON.stringify(counts);
+}
+
+/** Every edit is recorded as activity. With many sites, this takes too long for a write. */
+async function countEdits(db: Db, orgId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('activity')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('site_id', 'in', db.selectFrom('sites').select('id').where('org_id', '=', orgId))
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 export function importFeature(services: Services): Feature {
@@ -56,7 +64,8 @@ export function importFeature(services: Services): Feature {
 
         async function planAndApply(): Promise<string> {
           await finishPlans(database, scope.org_id);
-          const stamp = await estateStamp(db, scope.org_id);
+          const things = await countThings(db, scope.org_id);
+          const edits = await countEdits(db, scope.org_id);
           const job = { scope, options, templates, audience, now: services.now() };
           const reply = await readFile({
             bytes: upload.bytes,
@@ -68,10 +77,11 @@ export function importFeature(services: Services): Feature {
           if (!changes) return answerJson;
 
           const commit = await stagePlan(database, scope.org_id, changes.plan);
+          if (edits !== (await countEdits(db, scope.org_id))) throw OUTDATED;
           const recorded = await write(async (tx) => {
             await lockOrg(tx, scope.org_id);
             const isBusy = (await lastTurnIn(tx.db, scope.org_id)) > 0;
-            if (isBusy || stamp !== (await estateStamp(tx.db, scope.org_id))) throw OUTDATED;
+            if (isBusy || things !== (await countThings(tx.db, scope.org_id))) throw OUTDATED;
             await commit(tx);
             return changes.resultWithoutKeys;
           });

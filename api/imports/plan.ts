@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { once } from 'es-toolkit';
 
@@ -12,11 +11,6 @@ import type { Change, ImportOptions, ImportResult, Preview, PreviewRow, Skipped 
 import type { Entry } from '@/domain/imports/entries';
 import type { Interpretation } from '@/domain/imports/interpret';
 import type { LineKind } from '@/domain/lines/kinds';
-
-/** Work on the main thread is done this many rows at a time, so that sockets are served in between. */
-export const ROWS_AT_A_TIME = 2000;
-/** Near a coast or a border, finding a time zone unpacks a piece of the boundary. */
-export const ZONES_AT_A_TIME = 50;
 
 export interface ImportJob {
   scope: Scope;
@@ -49,19 +43,6 @@ export type Planner = (db: Db, job: ImportJob) => Promise<Plan>;
 export function outcomeOf(changes: Change[] | undefined): Pick<PlannedRow, 'action' | 'changes'> {
   if (!changes) return { action: 'create' };
   return changes.length > 0 ? { action: 'update', changes } : { action: 'keep' };
-}
-
-export async function mapInTurns<Item, Result>(
-  items: Item[],
-  work: (item: Item, index: number) => Result,
-  atATime = ROWS_AT_A_TIME,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  for (const [index, item] of items.entries()) {
-    if (index % atATime === 0) await nextTurn();
-    results.push(work(item, index));
-  }
-  return results;
 }
 
 /** Random ids handed out in rising order, so that each index is filled along its pages and not all over them. */

@@ -20,13 +20,12 @@ import { countOf, formatHectares } from '@/domain/measures/format';
 import { isWithin } from '@/domain/sites/containment';
 import type { Area, Boundary } from '@/domain/sites/schemas';
 
-import { mapInTurns, outcomeOf, type ImportJob, type Planner } from './plan';
+import { outcomeOf, type ImportJob, type Planner } from './plan';
 import { commonest, SiteDirectory } from './siteDirectory';
 import { upsertStep } from './upsert';
 
 /** In characters. With the size they identify a shape, so that the organisation's boundaries need not all be loaded. */
 const FIRST_CORNERS = 120;
-const BOUNDARIES_AT_A_TIME = 100;
 
 /** An area's row without a shape has been skipped already. */
 type AreaEntry = Entry & { shape: StoredShape; extent: Extent };
@@ -70,7 +69,7 @@ async function occupantSiteIds(
     const inside = devicesWithin(extent).filter((device) => isWithin(boundary, device));
     return commonest(inside.map((device) => device.site_id));
   }
-  return mapInTurns(entries, occupantOf, BOUNDARIES_AT_A_TIME);
+  return entries.map(occupantOf);
 }
 
 function changesTo(before: StoredArea, after: StoredArea, siteNames: (string | undefined)[]): Change[] {
@@ -92,11 +91,10 @@ export const planAreas: Planner = async (db, job) => {
   const sites = await SiteDirectory.open(db, job);
   const occupants = await occupantSiteIds(db, job, entries);
   const homes = entries.map((entry, index) => sites.find(entry, occupants[index]));
-  const existing = await mapInTurns(
-    await loadLookalikes(db, scope.org_id, entries),
-    (area) => ({ ...area, extent: bbox(JSON.parse(area.geometry) as Boundary) as Extent }),
-    BOUNDARIES_AT_A_TIME,
-  );
+  const existing = (await loadLookalikes(db, scope.org_id, entries)).map((area) => ({
+    ...area,
+    extent: bbox(JSON.parse(area.geometry) as Boundary) as Extent,
+  }));
   const matching = matchEntries(
     {
       ...file,

@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { chunk, compact, countBy, difference, sumBy, uniq } from 'es-toolkit';
 
 import { checkRecipients } from '@/api/alerts/rules';
@@ -12,13 +10,15 @@ import { withThousands } from '@/domain/measures/format';
 import { deviceRows } from './deviceRows';
 import { deviceSteps } from './deviceSteps';
 import { groupChoice } from './groupChoice';
-import { mapInTurns, risingIds, ROWS_AT_A_TIME, type Planner } from './plan';
+import { risingIds, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
 import { TemplateChoice } from './templateChoice';
 import { badFile } from './thread';
 
 const MOST_UNKNOWN_TEMPLATES = 30;
 const MOST_PARTS = 1_000_000;
+/** With their rules, all the devices of a large file would fill the thread's memory. */
+const CHECKED_AT_ONCE = 2000;
 
 const idsOf = (things: { id: string }[]): string[] => things.map(({ id }) => id);
 
@@ -47,17 +47,15 @@ export const planDevices: Planner = async (db, job) => {
         `The file would make more than ${withThousands(MOST_PARTS)} ${things}, which is the limit. Split it.`,
       );
   }
-  const additions = await mapInTurns(
-    created,
-    ({ entry, id, fields, template, marked, groups: memberOf }): KeyedDevice =>
-      Object.assign(fields, {
-        id,
-        key_hash: '',
-        template_id: template?.id,
-        channels: marked ?? entry.channels,
-        rules: entry.channels && templates.rulesOf(template, entry.channels),
-        group_ids: idsOf(memberOf),
-      }),
+  const additions = created.map(({ entry, id, fields, template, marked, groups: memberOf }): KeyedDevice =>
+    Object.assign(fields, {
+      id,
+      key_hash: '',
+      template_id: template?.id,
+      channels: marked ?? entry.channels,
+      rules: entry.channels && templates.rulesOf(template, entry.channels),
+      group_ids: idsOf(memberOf),
+    }),
   );
   const used = compact(uniq(templated.map(({ template }) => template)));
   const context = {
@@ -65,8 +63,7 @@ export const planDevices: Planner = async (db, job) => {
     audience: job.audience,
     templates: used.map((template) => ({ ...template, rules: templates.rulesOf(template) })),
   };
-  for (const part of chunk(additions, ROWS_AT_A_TIME)) {
-    await nextTurn();
+  for (const part of chunk(additions, CHECKED_AT_ONCE)) {
     checkDevices(prepareDevices(part, context.templates, job.audience));
   }
 
@@ -92,7 +89,7 @@ export const planDevices: Planner = async (db, job) => {
     },
     async prepare() {
       if (parts['alert rules'] > 0) await checkRecipients(db, orgId, recipientIdsOf(job.audience));
-      const keys = await mapInTurns(created, ({ id, fields, site }, index) => {
+      const keys = created.map(({ id, fields, site }, index) => {
         const key = newSecret('deviceKey');
         additions[index].key_hash = hashSecret(key);
         return { id, name: fields.name, site, external_id: fields.external_id || null, key };

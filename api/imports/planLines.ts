@@ -16,11 +16,10 @@ import type { Line, LineGeometry } from '@/domain/lines/schemas';
 import { countOf } from '@/domain/measures/format';
 import { formatDistance } from '@/domain/sites/distances';
 
-import { mapInTurns, outcomeOf, type Planner } from './plan';
+import { outcomeOf, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
 import { upsertStep } from './upsert';
 
-const LINES_AT_A_TIME = 100;
 /** A receiver gives every day's drive the same name, so today's must not replace yesterday's. */
 const DEFAULT_NAME = /^((untitled|active|current|new) )?(log|track|route|path|line)[ _-]?\d*$/i;
 
@@ -58,11 +57,11 @@ export const planLines: Planner = async (db, job) => {
   const entries = file.entries as LineEntry[];
   const sites = await SiteDirectory.open(db, job);
   const homes = entries.map((entry) => sites.find(entry));
-  const existing = await mapInTurns(
-    await loadLookalikes(db, scope.org_id, entries),
-    (line) => ({ ...line, external_id: null, extent: extentOfLine(JSON.parse(line.geometry) as LineGeometry) }),
-    LINES_AT_A_TIME,
-  );
+  const existing = (await loadLookalikes(db, scope.org_id, entries)).map((line) => ({
+    ...line,
+    external_id: null,
+    extent: extentOfLine(JSON.parse(line.geometry) as LineGeometry),
+  }));
   const matching = matchEntries(
     {
       ...file,

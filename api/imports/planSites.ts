@@ -3,7 +3,7 @@ import { deviceIdsAt } from '@/api/fleet/select';
 import { syncRulesStep } from '@/api/groups/syncAll';
 import { activityStep, RENAMED_FROM } from '@/api/places/activity';
 import { loadProjects } from '@/api/places/load';
-import { timeZoneFinder, zoneAfterMove } from '@/api/places/timeZones';
+import { timeZoneFinderFor, zoneAfterMove } from '@/api/places/timeZones';
 import { defineTask } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';
 import type { Position } from '@/domain/devices/view';
@@ -19,7 +19,7 @@ import { completeSite, type OwnSite } from '@/domain/sites/defaults';
 import { USES } from '@/domain/sites/uses';
 
 import { NamedList } from './namedLists';
-import { mapInTurns, outcomeOf, risingIds, ZONES_AT_A_TIME, type Planner } from './plan';
+import { outcomeOf, risingIds, type Planner } from './plan';
 import { upsertStep } from './upsert';
 
 const timeZonesStep = defineTask({
@@ -67,35 +67,34 @@ export const planSites: Planner = async (db, job) => {
   const matched = keepUsable(entries, skipped, (entry, index) => ({ entry, before: matching.thingOf(index) }));
 
   const newId = risingIds(entries.length);
-  const zoneAt = await timeZoneFinder();
-  const rows = await mapInTurns(
-    matched,
-    ({ entry, before }) => {
-      const unlessEmptied = (field: Field): OwnSite | undefined =>
-        isEmptied(file, entry, before, field) ? undefined : before;
-      const after = completeSite({
-        id: before?.id ?? newId(),
-        org_id: orgId,
-        name: nameFor(entry, before),
-        lat: entry.position.lat,
-        lon: entry.position.lon,
-        external_id: externalIdFor(file, entry, before),
-        project_id: entry.project ? projects.idOf(entry.project) : unlessEmptied('project')?.project_id,
-        location_label: entry.location_label ?? unlessEmptied('location_label')?.location_label,
-        use: entry.use ?? before?.use ?? options.use,
-        // That of a new site is looked up only for the import itself, to keep previews quick.
-        timezone: entry.timezone ?? (before ? zoneAfterMove(before, entry.position, zoneAt) : ''),
-        notes: entry.notes ?? unlessEmptied('notes')?.notes,
-      });
-      return {
-        entry,
-        before,
-        after,
-        ...outcomeOf(before && changedCells(cellsOf(before, projects), cellsOf(after, projects))),
-      };
-    },
-    ZONES_AT_A_TIME,
+  const endsOfMoves = matched.flatMap(({ entry: { position }, before }) =>
+    before && (before.lat !== position.lat || before.lon !== position.lon) ? [before, position] : [],
   );
+  const zoneAt = await timeZoneFinderFor(endsOfMoves);
+  const rows = matched.map(({ entry, before }) => {
+    const unlessEmptied = (field: Field): OwnSite | undefined =>
+      isEmptied(file, entry, before, field) ? undefined : before;
+    const after = completeSite({
+      id: before?.id ?? newId(),
+      org_id: orgId,
+      name: nameFor(entry, before),
+      lat: entry.position.lat,
+      lon: entry.position.lon,
+      external_id: externalIdFor(file, entry, before),
+      project_id: entry.project ? projects.idOf(entry.project) : unlessEmptied('project')?.project_id,
+      location_label: entry.location_label ?? unlessEmptied('location_label')?.location_label,
+      use: entry.use ?? before?.use ?? options.use,
+      // That of a new site is looked up only for the import itself, to keep previews quick.
+      timezone: entry.timezone ?? (before ? zoneAfterMove(before, entry.position, zoneAt) : ''),
+      notes: entry.notes ?? unlessEmptied('notes')?.notes,
+    });
+    return {
+      entry,
+      before,
+      after,
+      ...outcomeOf(before && changedCells(cellsOf(before, projects), cellsOf(after, projects))),
+    };
+  });
 
   const changed = rows.filter(({ action }) => action !== 'keep');
   return {
@@ -106,11 +105,10 @@ export const planSites: Planner = async (db, job) => {
     async prepare() {
       const updatedIds = changed.flatMap(({ action, after }) => (action === 'update' ? after.id : []));
       await requireRoom(db, 'sites', orgId, changed.length - updatedIds.length);
-      const sites = await mapInTurns(
-        changed,
-        ({ after }) => ({ ...after, timezone: after.timezone || zoneAt(after) }),
-        ZONES_AT_A_TIME,
-      );
+      const sites = changed.map(({ after }) => after);
+      const withoutZone = sites.filter(({ timezone }) => !timezone);
+      const zoneOfNew = await timeZoneFinderFor(withoutZone);
+      for (const site of withoutZone) site.timezone = zoneOfNew(site);
       const activity = changed.flatMap(({ action, before, after }) => {
         const renaming = before && before.name !== after.name ? [RENAMED_FROM + before.name] : [];
         return [`${action}d the site from ${options.filename}`, ...renaming].map((text) => ({

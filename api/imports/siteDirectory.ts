@@ -3,7 +3,7 @@ import { countBy, maxBy, memoize, once } from 'es-toolkit';
 
 import { activityStep, formerSiteNames } from '@/api/places/activity';
 import { ownSite } from '@/api/places/load';
-import { timeZoneFinder } from '@/api/places/timeZones';
+import { timeZoneFinderFor } from '@/api/places/timeZones';
 import type { Db } from '@/api/platform/database/types';
 import type { Step } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';
@@ -17,7 +17,7 @@ import { areNear, nearestFinder, sitePositionFor } from '@/domain/imports/places
 import { completeSite } from '@/domain/sites/defaults';
 import type { Use } from '@/domain/sites/uses';
 
-import { mapInTurns, ZONES_AT_A_TIME, type ImportJob } from './plan';
+import type { ImportJob } from './plan';
 import { upsertStep } from './upsert';
 
 export interface Home {
@@ -160,16 +160,13 @@ export class SiteDirectory {
   async steps(db: Db): Promise<Step[]> {
     const { scope, options } = this.job;
     await requireRoom(db, 'sites', scope.org_id, this.added.size);
-    const zoneAt = await timeZoneFinder();
-    const sites = await mapInTurns(
-      [...this.added],
-      ([site, uses]) => {
-        const position = sitePositionFor(this.positions.get(site) ?? []);
-        const use = options.use ?? commonest(uses);
-        return completeSite({ ...site, ...position, org_id: scope.org_id, timezone: zoneAt(position), use });
-      },
-      ZONES_AT_A_TIME,
-    );
+    const placed = Array.from(this.added, ([site, uses]) => ({
+      ...site,
+      ...sitePositionFor(this.positions.get(site) ?? []),
+      use: options.use ?? commonest(uses),
+    }));
+    const zoneAt = await timeZoneFinderFor(placed);
+    const sites = placed.map((site) => completeSite({ ...site, org_id: scope.org_id, timezone: zoneAt(site) }));
     const activity = sites.map(({ id }) => ({ site_id: id, text: `created the site from ${options.filename}` }));
     return [upsertStep(this.job, 'sites', sites), activityStep(activity, scope)];
   }
