@@ -1,53 +1,90 @@
 import { randomUUID } from 'node:crypto';
-import { difference, uniq } from 'es-toolkit';
+import { chunk, difference, uniq } from 'es-toolkit';
 
-import { syncDevicesAt } from '@/api/groups/syncAll';
+import { deviceIdsAt } from '@/api/fleet/select';
+import { requireOwned } from '@/api/fleet/store';
+import { syncRulesStep } from '@/api/groups/syncAll';
 import { recordActivity } from '@/api/places/activity';
-import { loadProjects, loadSites, selectProjects } from '@/api/places/load';
+import { loadProjects, selectProjects } from '@/api/places/load';
 import { paginate } from '@/api/platform/database/queries';
-import type { Db, Tx } from '@/api/platform/database/types';
+import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
+import { stagePlan } from '@/api/platform/plans/plans';
+import { defineTask, type Step } from '@/api/platform/plans/steps';
 import { checkCount } from '@/api/platform/quotas';
-import { found, owned, type Scope } from '@/api/platform/scope';
+import { found, type Scope } from '@/api/platform/scope';
 import { changeList, isListChange, type ListChange } from '@/domain/patches';
 import { createProject, deleteProject, getProject, listProjects, updateProject } from '@/domain/sites/calls';
 import type { Project } from '@/domain/sites/schemas';
+
+const SITES_READ_AT_ONCE = 2000;
 
 async function seenProject(db: Db, scope: Scope, id: string): Promise<Project> {
   return found((await loadProjects(db, scope, [id]))[0], 'project');
 }
 
-async function setSites(tx: Tx, scope: Scope, project: Project, given: string[] | ListChange): Promise<void> {
-  const rows = await tx.db.selectFrom('sites').select('id').where('project_id', '=', project.id).execute();
-  const present = rows.map(({ id }) => id);
+const moveStep = defineTask({
+  kind: 'projects.moveSites',
+  smallestSlice: 200,
+  async apply(tx, siteIds: string[], { scope, id, way }: { scope: Scope; id: string; way: 'in' | 'out' }) {
+    if (way === 'in') await seenProject(tx.db, scope, id);
+    const sites = tx.db.updateTable('sites').where('id', 'in', siteIds).returning('id');
+    const update =
+      way === 'in' ? sites.set({ project_id: id }) : sites.set({ project_id: null }).where('project_id', '=', id);
+    const moved = (await update.execute()).map((site) => site.id);
+    await recordActivity(
+      tx,
+      scope,
+      moved.map((siteId) => ({ site_id: siteId, text: "changed the site's project" })),
+    );
+    tx.announce({ topic: 'sites', org_id: scope.org_id, ids: moved });
+  },
+});
+
+const deleteStep = defineTask({
+  kind: 'projects.delete',
+  smallestSlice: 1,
+  async apply(tx, ids: string[], orgId: string) {
+    await tx.db.deleteFrom('projects').where('id', 'in', ids).execute();
+    tx.announce({ topic: 'projects', org_id: orgId, ids });
+  },
+});
+
+async function planMoves(db: Db, scope: Scope, id: string, given: string[] | ListChange | undefined): Promise<Step[]> {
+  if (!given) return [];
+  const rows = await db
+    .selectFrom('sites')
+    .select('id')
+    .where('project_id', '=', id)
+    .where('org_id', '=', scope.org_id)
+    .execute();
+  const present = rows.map((site) => site.id);
   const siteIds = isListChange(given) ? changeList(present, given) : given;
   const [joining, leaving] = [difference(uniq(siteIds), present), difference(present, siteIds)];
-  const seen = new Map((await loadSites(tx.db, scope, joining)).map((site) => [site.id, site]));
-  for (const id of joining) owned(scope, seen.get(id), 'site', 'site_ids');
-
-  await tx.db.updateTable('sites').set({ project_id: project.id }).where('id', 'in', joining).execute();
-  await tx.db.updateTable('sites').set({ project_id: null }).where('id', 'in', leaving).execute();
-  const moved = [...joining, ...leaving];
-  await syncDevicesAt(tx, scope.org_id, moved);
-  await recordActivity(
-    tx,
-    scope,
-    moved.map((id) => ({ site_id: id, text: "changed the site's project" })),
-  );
-  tx.announce({ topic: 'sites', org_id: scope.org_id, ids: moved });
+  const deviceIds: string[][] = [];
+  for (const part of chunk([...joining, ...leaving], SITES_READ_AT_ONCE)) {
+    await requireOwned(db, scope, 'site', part, 'site_ids');
+    deviceIds.push(await deviceIdsAt(db, part));
+  }
+  return [
+    moveStep(joining, { scope, id, way: 'in' }),
+    moveStep(leaving, { scope, id, way: 'out' }),
+    syncRulesStep(deviceIds.flat(), { orgId: scope.org_id }),
+  ];
 }
 
 export const projectRoutes = [
-  route(createProject, ({ body: { id = randomUUID(), name, site_ids: siteIds }, scope, write }) =>
-    write(async (tx) => {
+  route(createProject, async ({ body: { id = randomUUID(), name, site_ids: siteIds }, scope, services, db, write }) => {
+    const commit = await stagePlan(services.database, scope.org_id, await planMoves(db, scope, id, siteIds));
+    return write(async (tx) => {
       const project = { id, org_id: scope.org_id, name };
       await tx.db.insertInto('projects').values(project).execute();
       await checkCount(tx.db, 'projects', scope.org_id);
-      if (siteIds) await setSites(tx, scope, project, siteIds);
+      await commit(tx);
       tx.announce({ topic: 'projects', org_id: scope.org_id, ids: [id] });
       return project;
-    }),
-  ),
+    });
+  }),
 
   route(listProjects, ({ query, scope, db }) =>
     paginate(selectProjects(db, scope), query, { byText: 'projects.name' }, (project) => project),
@@ -55,22 +92,22 @@ export const projectRoutes = [
 
   route(getProject, ({ params, scope, db }) => seenProject(db, scope, params.id)),
 
-  route(updateProject, ({ params: { id }, body, scope, write }) =>
-    write(async (tx) => {
+  route(updateProject, async ({ params: { id }, body, scope, services, db, write }) => {
+    await seenProject(db, scope, id);
+    const commit = await stagePlan(services.database, scope.org_id, await planMoves(db, scope, id, body.site_ids));
+    return write(async (tx) => {
       const before = await seenProject(tx.db, scope, id);
       const project = { ...before, name: body.name ?? before.name };
       await tx.db.updateTable('projects').set({ name: project.name }).where('id', '=', id).execute();
-      if (body.site_ids) await setSites(tx, scope, project, body.site_ids);
+      await commit(tx);
       tx.announce({ topic: 'projects', org_id: scope.org_id, ids: [id] });
       return project;
-    }),
-  ),
+    });
+  }),
 
-  route(deleteProject, ({ params: { id }, scope, write }) =>
-    write(async (tx) => {
-      await setSites(tx, scope, await seenProject(tx.db, scope, id), []);
-      await tx.db.deleteFrom('projects').where('id', '=', id).execute();
-      tx.announce({ topic: 'projects', org_id: scope.org_id, ids: [id] });
-    }),
-  ),
+  route(deleteProject, async ({ params: { id }, scope, services, db, write }) => {
+    await seenProject(db, scope, id);
+    const steps = [...(await planMoves(db, scope, id, [])), deleteStep([id], scope.org_id)];
+    return write(await stagePlan(services.database, scope.org_id, steps));
+  }),
 ];
