@@ -4,7 +4,7 @@ import { omit } from 'es-toolkit';
 import type { Call } from '@/domain/call';
 import { DAY } from '@/domain/time';
 
-import type { Database, Db, Tx } from '../database/types';
+import type { Database, Db, FollowUp, Tx } from '../database/types';
 import type { JobHandler } from '../jobs/schedule';
 import { hashSecret } from '../secrets';
 import { conflict, invalid } from './errors';
@@ -47,14 +47,23 @@ export async function earlierAnswer(db: Db, attempt: Attempt): Promise<{ answer:
 }
 
 /** The key is taken before the work, so that a repeat arriving meanwhile waits for the first and gets its answer. */
-export async function runOnce(tx: Tx, call: Call, attempt: Attempt, work: () => Promise<unknown>): Promise<unknown> {
+export async function runOnce(
+  tx: Tx,
+  call: Call,
+  attempt: Attempt,
+  work: () => Promise<unknown>,
+  afterRepeat: FollowUp,
+): Promise<unknown> {
   const taken = await tx.db
     .insertInto('idempotency_records')
     .values({ ...attempt, answer: 'null', created_at: tx.now })
     .onConflict((clash) => clash.doNothing())
     .returning('key')
     .executeTakeFirst();
-  if (!taken) return (await earlierAnswer(tx.db, attempt))?.answer;
+  if (!taken) {
+    tx.afterCommit(afterRepeat);
+    return (await earlierAnswer(tx.db, attempt))?.answer;
+  }
   const answer = await work();
   const kept = call.secrets ? omit(answer as Record<string, unknown>, call.secrets) : answer;
   await tx.db

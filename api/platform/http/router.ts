@@ -5,6 +5,7 @@ import { fillPath, type Call } from '@/domain/call';
 
 import { lockName } from '../database/queries';
 import type { Tx } from '../database/types';
+import { finishPlans } from '../plans/apply';
 import type { Scope, Session } from '../scope';
 import type { Services } from '../services';
 import { checkBodyShape } from './bodyShape';
@@ -51,7 +52,12 @@ async function answer(
   const body = typeof call.body === 'object' ? call.body.parse(request.body ?? {}) : undefined;
   const attempt = attemptOf(request, (session ?? scope)?.user_id);
   const earlier = attempt && (await earlierAnswer(database.read, attempt));
-  if (earlier) return earlier.answer;
+  // An answer is recorded when its plan is committed, which can be long before the work is done.
+  const finishFirstAttempt = async (): Promise<void> => scope && finishPlans(database, scope.org_id);
+  if (earlier) {
+    await finishFirstAttempt();
+    return earlier.answer;
+  }
 
   const write = (work: (tx: Tx) => Promise<unknown>): Promise<unknown> =>
     database.write(async (tx) => {
@@ -59,7 +65,7 @@ async function answer(
       if (scope && (call.method === 'PATCH' || call.method === 'DELETE'))
         await lockName(tx, scope.org_id + fillPath(call.path, request.params as Record<string, string>));
       if (scope) call.topics?.forEach((topic) => tx.announce({ topic, org_id: scope.org_id }));
-      return attempt ? runOnce(tx, call, attempt, () => work(tx)) : work(tx);
+      return attempt ? runOnce(tx, call, attempt, () => work(tx), finishFirstAttempt) : work(tx);
     });
   // `route` has already matched the handler's context to its call.
   return handle({
