@@ -21,6 +21,8 @@ const ROWS_A_STEP = 4 * BLOCK_SIZE;
 const CHANNELS_A_WRITE = 20;
 /** Leaves time to start serving within ten seconds. */
 const LONGEST_WAIT_AT_START = 8 * SECOND;
+const LONGEST_WAIT_OF_A_READING = 0.2 * SECOND;
+const OLD_TABLES = ['readings', 'summaries', 'unconverted_series'];
 
 interface OldTables {
   readings: Point & { series: number };
@@ -120,10 +122,19 @@ async function listChannels(tx: Tx, deviceNo?: number): Promise<boolean> {
   return Boolean(numAffectedRows);
 }
 
+/** A SQLite file that was too large to rewrite while readings were arriving is rewritten at the next start. */
+async function giveBackSpaceAtStart(database: Database, log: Logger): Promise<void> {
+  if (database.engine !== 'sqlite') return;
+  await database
+    .giveBackSpace(OLD_TABLES, LONGEST_WAIT_AT_START)
+    .catch((error: unknown) => log.warn({ err: error }, 'Unused space could not be given back'));
+}
+
 /** Most databases are converted whole before the server answers its first call. The job does the rest. */
 export async function beginConversion(database: Database, log: Logger): Promise<void> {
   const deadline = performance.now() + LONGEST_WAIT_AT_START;
-  if (!(await oldTables(database.read).selectFrom('readings').select('ts').limit(1).executeTakeFirst())) return;
+  if (!(await oldTables(database.read).selectFrom('readings').select('ts').limit(1).executeTakeFirst()))
+    return giveBackSpaceAtStart(database, log);
   log.info('Converting the readings of an earlier release, newest first');
   await database.write(async (tx) => {
     await scheduleJobs(tx, CONVERT, [{ key: 'all', due_at: tx.now }]);
@@ -142,8 +153,10 @@ export function readingConversion({ database, log }: Services): JobHandler {
         do signal.throwIfAborted();
         while (await writeInTurn(database, stage));
       }
-      await database.giveBackSpace(['readings', 'summaries', 'unconverted_series']);
-      log.info('All readings are converted, and their old space has been given back');
+      const isGivenBack = await database.giveBackSpace(OLD_TABLES, LONGEST_WAIT_OF_A_READING);
+      log.info(
+        `All readings are converted, and their old space ${isGivenBack ? 'has been given back' : 'is free for new ones'}`,
+      );
     },
   };
 }

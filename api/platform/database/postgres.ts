@@ -88,6 +88,7 @@ export async function postgresEngine(url: string, log: Logger, onForeignChanges:
     async giveBackSpace(tables) {
       // Unlike `truncate`, this leaves the rows for a backup that is under way.
       for (const table of tables) await sql`vacuum full ${sql.table(table)}`.execute(writer);
+      return true;
     },
     broadcast: fanOut.broadcast,
     async close() {

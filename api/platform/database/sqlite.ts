@@ -1,4 +1,4 @@
-import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteIntrospector } from 'kysely';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteIntrospector } from 'kysely';
 
 import { checkpointAhead } from './sqliteCheckpoints';
 import { SqliteCompiler } from './sqliteCompiler';
@@ -6,6 +6,7 @@ import type { SqliteQuery } from './sqliteDriver';
 import { onOwnThread, onThisThread, type OpenLine } from './sqliteLines';
 import { SqlitePool } from './sqlitePool';
 import { ROWS_MARK } from './sqliteProtocol';
+import { vacuumWithin } from './sqliteVacuum';
 import type { Db, Engine, Reader } from './types';
 
 export const IN_MEMORY = ':memory:';
@@ -56,13 +57,7 @@ export function sqliteEngine(file: string): Engine {
       const query: SqliteQuery = { ...statement, parameters: values, rowWidth: names.length };
       await db.executeQuery(query);
     },
-    giveBackSpace: () =>
-      writer.connection().execute(async (db) => {
-        // The copy that a vacuum makes may not fit in memory.
-        await sql`pragma temp_store = file`.execute(db);
-        await sql`vacuum`.execute(db).finally(() => sql`pragma temp_store = memory`.execute(db));
-        await sql`pragma wal_checkpoint(truncate)`.execute(db);
-      }),
+    giveBackSpace: (_tables, withinMs) => writer.connection().execute((db) => vacuumWithin(db, withinMs)),
     async close() {
       stopCheckpoints();
       for (const db of new Set([brief.read, reader.read, writer])) await db.destroy();

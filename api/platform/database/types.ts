@@ -63,8 +63,11 @@ export interface Database extends Reader {
   noteOutage(): void;
   /** How often this process has found the database gone or full. */
   outages(): number;
-  /** Returns to the disk what these emptied tables took up. SQLite rewrites its whole file, and writes wait meanwhile. */
-  giveBackSpace(tables: string[]): Promise<void>;
+  /**
+   * Returns to the disk what these emptied tables took up, and says whether it did. SQLite rewrites its whole file
+   * while writes wait, so it declines when that would take longer than `withinMs` or gain little.
+   */
+  giveBackSpace(tables: string[], withinMs: number): Promise<boolean>;
   close(): Promise<void>;
 }
 
