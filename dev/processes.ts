@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { connect, createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -26,6 +26,19 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
+async function answers(url: string): Promise<boolean> {
+  const { protocol, hostname, port } = new URL(url);
+  try {
+    if (protocol === 'http:') return (await fetch(url)).ok;
+    const socket = connect(Number(port), hostname);
+    await once(socket, 'connect');
+    socket.destroy();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Starts a program and waits until `readyUrl` answers. It does not outlive this process. */
 export async function startProcess(
   command: string,
@@ -44,12 +57,7 @@ export async function startProcess(
     ended = true;
     process.off('exit', kill);
   });
-  const isReady = (): Promise<boolean> =>
-    fetch(readyUrl).then(
-      ({ ok }) => ok,
-      () => false,
-    );
-  for (const deadline = Date.now() + START_WITHIN_MS; !(await isReady()); await sleep(30)) {
+  for (const deadline = Date.now() + START_WITHIN_MS; !(await answers(readyUrl)); await sleep(30)) {
     if (!ended && Date.now() < deadline) continue;
     kill();
     throw new Error(`${command} did not start:\n${output}`);

@@ -26,7 +26,9 @@ let server, target, admin, ids, known, clients, logged;
 beforeAll(async () => {
   target = createServer((request, response) => request.resume().on('end', () => response.end()));
   await once(target.listen(0, '127.0.0.1'), 'listening');
-  server = await startTestServer({ env: { LAPWING_WEBHOOK_ALLOW: '127.0.0.1/32' } });
+  server = await startTestServer({
+    env: { LAPWING_WEBHOOK_ALLOW: '127.0.0.1/32', LAPWING_MQTT_ALLOW: '127.0.0.1/32' },
+  });
   logged = jest.spyOn(server.services.log, 'error').mockImplementation(() => {});
   admin = await newAdmin(server);
   await furnish();
@@ -79,11 +81,11 @@ const USUAL_FIELDS = {
 const fileFor = ({ path }) =>
   path === '/layers' ? png(8, 8) : Buffer.from('name,site,lat,lon\nProbe,Orchard,-34,142');
 
-function inputsFor(schema, usual: string[] = []) {
+function inputsFor(schema, usual: string[] = [], values = known) {
   if (typeof schema !== 'object') return { example: undefined, variants: [] };
   const described = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
   described.required = [...(described.required ?? []), ...usual];
-  return { example: exampleOf(described, known), variants: uniqBy(variantsOf(described, known), toJson) };
+  return { example: exampleOf(described, values), variants: uniqBy(variantsOf(described, values), toJson) };
 }
 
 function some<Item>(items: Item[], count: number): Item[] {
@@ -94,7 +96,12 @@ function some<Item>(items: Item[], count: number): Item[] {
 function requestsFor(call) {
   const id = ids[call.path.split('/')[1]] ?? ids.sites;
   const pathWith = (first: string, others: string) => call.path.replace(':id', first).replace(/:[a-z]\b/g, others);
-  const [queries, bodies] = [inputsFor(call.query), inputsFor(call.body, USUAL_FIELDS[`${call.method} ${call.path}`])];
+  const broker = call.path.startsWith('/mqtt-sources') && {
+    url: known.url.replace('http', 'mqtt'),
+    topic: 'shed/{id}',
+  };
+  const queries = inputsFor(call.query);
+  const bodies = inputsFor(call.body, USUAL_FIELDS[`${call.method} ${call.path}`], { ...known, ...broker });
   const plain = {
     path: pathWith(id, '0'),
     query: queries.example,

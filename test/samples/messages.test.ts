@@ -1,11 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { startMosquitto } from '@/dev/mosquitto';
+import { freePort } from '@/dev/processes';
 import { convertValue, recogniseUnit } from '@/domain/measures/units';
 
 import { startInstalledServer } from '../support/installed';
+import { connectDevice } from '../support/mqtt';
 import { newAdmin } from '../support/people';
+import { stopAfter } from '../support/stopAfter';
 import { addDevice } from '../support/things';
+import { eventually } from '../support/waiting';
 
 const FOLDERS = ['weather-uploads', 'mqtt'];
 
@@ -109,9 +114,20 @@ const SAMPLES = {
   ],
 };
 
-let server, admin;
+/** Each file's topic, with `{id}` where it names the device, and that name. */
+const TOPICS = {
+  'mqtt/tasmota-sensor-weather.json': ['tele/{id}/SENSOR', 'Wetterstation2023'],
+  'mqtt/tasmota-status10-am2301.json': ['stat/{id}/STATUS10', 'sonoff'],
+  'mqtt/zigbee2mqtt-soil.json': ['zigbee2mqtt/{id}', 'Soil 3'],
+  'mqtt/rtl433-fineoffset-wh24.json': ['rtl_433/{id}/events', 'shed'],
+  'mqtt/weewx-loop-vantage-pro2.json': ['weewx/home/{id}/VantagePro2/loop', 'Leoni'],
+};
+
+let server, mqttPort, admin;
 beforeAll(async () => {
-  server = await startInstalledServer({ startAt: Date.parse('2026-12-01T00:00:00Z') });
+  mqttPort = await freePort();
+  const env = { LAPWING_MQTT_PORT: String(mqttPort), LAPWING_MQTT_ALLOW: '127.0.0.1/32' };
+  server = await startInstalledServer({ env, startAt: Date.parse('2026-12-01T00:00:00Z') });
   admin = await newAdmin(server);
 });
 afterAll(() => server.stop());
@@ -123,8 +139,10 @@ test('every file is covered', () => {
   expect(Object.keys(SAMPLES).sort()).toEqual(files.sort());
 });
 
+const textOf = (file) => readFileSync(join(process.env.LAPWING_SAMPLES, file), 'utf8');
+
 function send(file, key) {
-  const text = readFileSync(join(process.env.LAPWING_SAMPLES, file), 'utf8').trim();
+  const text = textOf(file).trim();
   if (file.endsWith('-query.txt')) {
     const query = new URLSearchParams(text);
     query.set('PASSWORD', key);
@@ -140,9 +158,8 @@ function writtenLike(expected, { last_value: value, unit }) {
   return `${converted?.toFixed(digits.split('.')[1]?.length ?? 0)} ${wanted ?? unit}`.trim();
 }
 
-test.each(Object.entries(SAMPLES))('%s gives its values', async (file, [at, values]) => {
-  const device = await addDevice(admin, { channels: [] });
-  expect((await send(file, device.key)).status).toBe(200);
+async function expectValuesOf(file, device) {
+  const [at, values] = SAMPLES[file];
   expect((await admin.get(`/devices/${device.id}/last-message`)).last_message.rejected).toEqual([]);
 
   const { channels, last_seen_at: arrival } = await admin.get(`/devices/${device.id}`);
@@ -152,4 +169,33 @@ test.each(Object.entries(SAMPLES))('%s gives its values', async (file, [at, valu
   expect(Object.fromEntries(got)).toEqual(values);
   expect(new Set(channels.map(({ last_at }) => last_at.slice(0, 19)))).toEqual(new Set([at ?? arrival.slice(0, 19)]));
   expect(channels.filter(({ quantity }) => quantity === 'rain')).toHaveLength(/tasmota|zigbee/.test(file) ? 0 : 1);
+}
+
+test.each(Object.keys(SAMPLES))('%s gives its values', async (file) => {
+  const device = await addDevice(admin, { channels: [] });
+  expect((await send(file, device.key)).status).toBe(200);
+  await expectValuesOf(file, device);
+});
+
+describe.each(Object.entries(TOPICS))('%s gives its values', (file, [pattern, name]) => {
+  async function publish(port, { key }) {
+    const client = stopAfter(await connectDevice(port, key));
+    await client.publishAsync(pattern.replace('{id}', name), textOf(file), { qos: 1 });
+  }
+
+  test("when published to Lapwing's port", async () => {
+    const device = await addDevice(admin, { channels: [] });
+    await publish(mqttPort, device);
+    await expectValuesOf(file, device);
+  });
+
+  test('through Mosquitto', async () => {
+    const { url } = stopAfter(await startMosquitto());
+    const device = await addDevice(admin, { channels: [], external_id: name });
+    const { id } = await admin.post('/mqtt-sources', { url, topic: pattern, format: 'json' });
+    stopAfter({ stop: () => admin.delete(`/mqtt-sources/${id}`) });
+    await eventually(async () => expect((await admin.get(`/mqtt-sources/${id}`)).state).toBe('connected'));
+    await publish(new URL(url).port, device);
+    await eventually(() => expectValuesOf(file, device));
+  });
 });
