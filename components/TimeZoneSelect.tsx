@@ -28,16 +28,18 @@ interface TimeZoneSelectProps extends Partial<FieldProps> {
   value: string | undefined;
   onChange(zone: string): void;
   placeholder?: string;
+  /** Choices to put above all the others. */
+  leading?: Option<string>[];
 }
 
 /** The chosen zone and the phone's own come first. */
-export function TimeZoneSelect({ label = 'Time zone', value, ...props }: TimeZoneSelectProps): ReactNode {
+export function TimeZoneSelect({ label = 'Time zone', value, leading, ...props }: TimeZoneSelectProps): ReactNode {
   const options = useMemo(() => {
     const first = [value || deviceTimeZone(), deviceTimeZone(), 'UTC'].map(
       (zone) => knownZones().find((option) => option.value === zone) ?? optionOf(zone),
     );
-    return uniqBy([...first, ...knownZones()], (option) => option.value);
-  }, [value]);
+    return uniqBy([...(leading ?? []), ...first, ...knownZones()], (option) => option.value);
+  }, [value, leading]);
   return <Select label={label} value={value} options={options} {...props} />;
 }
 

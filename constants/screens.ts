@@ -30,6 +30,7 @@ export interface ScreenParams {
   DeviceDetail: { id: string; channelId?: string; range?: string };
   DeviceEditor: { id?: string; siteId?: string; lat?: string; lon?: string } | undefined;
   Import: { kind?: 'sites' | 'devices' | 'areas'; siteId?: string } | undefined;
+  ImportReadings: { deviceId?: string } | undefined;
   RuleEditor: { deviceId: string; id?: string };
   UnheardRules: undefined;
   Compare: { siteId?: string; groupId?: string };

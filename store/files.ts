@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -12,14 +12,19 @@ export interface PickedFile {
   formPart: Blob;
 }
 
-/** Undefined when the user chose nothing. */
-export async function pickFile(): Promise<PickedFile | undefined> {
-  const [asset] = (await getDocumentAsync()).assets ?? [];
-  if (!asset) return undefined;
-  const { name, size = 0, uri } = asset;
+function toPicked({ name, size = 0, uri }: DocumentPickerAsset): PickedFile {
   // React Native sends a part from its address, and on Android only if it has a type.
   const formPart = { uri, name, type: 'application/octet-stream' } as unknown as Blob;
   return { name, size, read: () => new File(uri).arrayBuffer(), formPart };
+}
+
+/** Undefined when the user chose nothing. */
+export async function pickFile(): Promise<PickedFile | undefined> {
+  return (await getDocumentAsync()).assets?.map(toPicked).at(0);
+}
+
+export async function pickFiles(): Promise<PickedFile[]> {
+  return (await getDocumentAsync({ multiple: true })).assets?.map(toPicked) ?? [];
 }
 
 /** Opens the system's share sheet. Only the last file is kept, since it can hold keys or another user's data. */

@@ -4,9 +4,19 @@ import { MINUTE } from '@/domain/time';
 
 import type { PickedFile } from './files';
 
+async function pick(multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ base64: false, multiple });
+  return (assets ?? []).flatMap(({ file }) =>
+    file ? { name: file.name, size: file.size, read: async () => file, formPart: file } : [],
+  );
+}
+
 export async function pickFile(): Promise<PickedFile | undefined> {
-  const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
-  return file && { name: file.name, size: file.size, read: async () => file, formPart: file };
+  return (await pick(false)).at(0);
+}
+
+export function pickFiles(): Promise<PickedFile[]> {
+  return pick(true);
 }
 
 export async function saveFile(name: string, mimeType: string, content: ArrayBuffer | string): Promise<void> {

@@ -13,7 +13,7 @@ import { groupChoice } from './groupChoice';
 import { risingIds, type Planner } from './plan';
 import { SiteDirectory } from './siteDirectory';
 import { TemplateChoice } from './templateChoice';
-import { badFile } from './thread';
+import { badFile } from './threadPool';
 
 const MOST_UNKNOWN_TEMPLATES = 30;
 const MOST_PARTS = 1_000_000;

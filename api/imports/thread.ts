@@ -49,5 +49,3 @@ export function fileReader(): (job: ThreadJob) => Promise<ThreadResult> {
   const withThread = threadPool(join(__dirname, 'importWorker'));
   return (job) => withThread((thread) => readOnThread(thread, job));
 }
-
-export { badFile } from './threadPool';

@@ -34,6 +34,11 @@ export function DeviceActions({ device }: { device: DeviceProfile }): ReactNode 
               : { label: 'Put in maintenance', icon: 'wrench', onPress: opens(<MaintenanceDialog {...many} />) }),
           { label: 'How to connect', icon: 'code-braces', onPress: showKey },
           {
+            label: 'Import readings',
+            icon: 'chart-timeline-variant',
+            onPress: () => navigation.navigate('ImportReadings', { deviceId: device.id }),
+          },
+          {
             label: 'Issue a new key',
             icon: 'key-change',
             onPress: opens(<NewKeyDialog {...one} onIssued={showKey} />),

@@ -20,13 +20,12 @@ interface WayProps {
   serverUrl: string;
 }
 
-function PostAddress({ serverUrl, deviceKey }: WayProps): ReactNode {
+function PostAddress({ serverUrl, deviceKey, advice }: WayProps & { advice: string }): ReactNode {
   const address = serverUrl + fillPath(postWithKeyInPath.path, { key: deviceKey });
   return (
     <Card gap="s">
       <Text variant="small" colour="muted">
-        Have the device or its gateway post its own JSON here. Each field becomes a channel. The address holds the key,
-        so keep it private.
+        {advice} The address holds the key, so keep it private.
       </Text>
       <Text selectable variant="value">
         {address}
@@ -39,7 +38,18 @@ function PostAddress({ serverUrl, deviceKey }: WayProps): ReactNode {
 const WAYS: Record<string, (props: WayProps) => ReactNode> = {
   'Your own code': Snippets,
   'Weather console': ConsoleSettings,
-  'Any JSON': PostAddress,
+  'Any JSON': (way) => (
+    <PostAddress
+      {...way}
+      advice="Have the device or its gateway post its own JSON here. Each field becomes a channel."
+    />
+  ),
+  'Logger file': (way) => (
+    <PostAddress
+      {...way}
+      advice="Have the logger post its newest rows here as TOA5 or CSV, with their header. If its clock keeps standard time all year, end the address with its offset, as in ?timezone=-06:00."
+    />
+  ),
 };
 
 export function WaysToConnect({ device, deviceKey }: Omit<WayProps, 'serverUrl'>): ReactNode {

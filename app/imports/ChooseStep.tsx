@@ -12,6 +12,7 @@ import { MAX_FILE_BYTES, MAX_ROWS, megabytes } from '@/domain/imports/limits';
 import { SAMPLE_FILES } from '@/domain/imports/samples';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { saveFile } from '@/store/files';
 
 import { ConnectionNotice } from './ConnectionNotice';
@@ -53,6 +54,7 @@ export interface StepProps {
 
 export function ChooseStep({ kind, kindChoice, onPick }: StepProps): ReactNode {
   const { columns, ...introduction } = INTRODUCTIONS[kind];
+  const navigation = useAppNavigation();
   const [saveSample] = useAction(() => saveFile(`sample-${kind}.csv`, CSV_TYPE, SAMPLE_FILES[kind]));
   return (
     <Screen title="Import">
@@ -76,6 +78,12 @@ export function ChooseStep({ kind, kindChoice, onPick }: StepProps): ReactNode {
           title="Save a sample file"
           detail="No list yet? Fill this one in."
           onPress={saveSample}
+        />
+        <ListRow
+          icon="chart-timeline-variant"
+          title="Is it a logger's file?"
+          detail="Import its readings instead."
+          onPress={() => navigation.navigate('ImportReadings')}
         />
       </Card>
     </Screen>

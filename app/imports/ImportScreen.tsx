@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { Segmented } from '@/components/ui/Choices';
 import type { ImportResult } from '@/domain/imports/calls';
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
-import { MAX_FILE_BYTES, megabytes } from '@/domain/imports/limits';
+import { MAX_FILE_BYTES } from '@/domain/imports/limits';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { pickFile, type PickedFile } from '@/store/files';
 
 import { ChooseStep } from './ChooseStep';
 import { DoneStep } from './DoneStep';
-import { KIND_OPTIONS } from './draft';
+import { checkSize, KIND_OPTIONS } from './draft';
 import { ReviewStep } from './ReviewStep';
 
 export function ImportScreen({ route: { params } }: ScreenProps<'Import'>): ReactNode {
@@ -20,10 +20,7 @@ export function ImportScreen({ route: { params } }: ScreenProps<'Import'>): Reac
   const [pick] = useAction(async () => {
     const file = await pickFile();
     if (!file) return;
-    if (file.size > MAX_FILE_BYTES)
-      throw new Error(
-        `${file.name} is ${megabytes(file.size)}, and the limit is ${megabytes(MAX_FILE_BYTES)}. Split it.`,
-      );
+    checkSize(file, MAX_FILE_BYTES);
     setPicked((last) => ({ file, count: (last?.count ?? 0) + 1 }));
   });
 

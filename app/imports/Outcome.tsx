@@ -23,10 +23,10 @@ interface CountProps {
   label: string;
   count: number;
   colour: keyof Palette;
-  rows: ListedRow[] | undefined;
+  rows?: ListedRow[];
 }
 
-function Count({ label, count, colour, rows = [] }: CountProps): ReactNode {
+export function Count({ label, count, colour, rows = [] }: CountProps): ReactNode {
   const [open, setOpen] = useState(false);
   const name = `${label}: ${count}`;
   const card = (

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { LeaveGuard } from '@/components/form/FormScreen';
 import { useDefaultPolicy } from '@/components/rules/useDefaultPolicy';
@@ -7,8 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { EmptyState, Notice, Progress } from '@/components/ui/States';
-import { SPACE } from '@/constants/theme';
+import { EmptyState, Notice } from '@/components/ui/States';
 import { NEAREST_SITE, type ImportResult } from '@/domain/imports/calls';
 import { isShape, KINDS } from '@/domain/imports/fields';
 import { countOf } from '@/domain/measures/format';
@@ -24,6 +22,7 @@ import { ColumnChoices } from './ColumnChoices';
 import { sendDraft, type Choices, type Draft, type Finish } from './draft';
 import { Outcome } from './Outcome';
 import { Questions } from './Questions';
+import { reviewStyles, Sending } from './reviewParts';
 import { SiteChoices } from './SiteChoices';
 import { TemplateChoices } from './TemplateChoices';
 import { usePreview } from './usePreview';
@@ -37,10 +36,6 @@ interface ReviewStepProps extends StepProps {
   file: PickedFile;
   siteId: string | undefined;
   onDone(result: ImportResult): void;
-}
-
-function Sending({ fraction, then }: { fraction: number; then: string }): ReactNode {
-  return fraction < 1 ? <Progress label="Sending the file" fraction={fraction} /> : <Progress label={then} />;
 }
 
 export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: ReviewStepProps): ReactNode {
@@ -89,7 +84,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
       {!!refusal && <Notice tone="alarm" text={refusal} />}
       {loading && <Sending fraction={sent} then="Updating the preview" />}
       {running && <Sending fraction={uploaded} then="Importing" />}
-      <Row style={wide && !atRules && styles.halfWidth}>
+      <Row style={wide && !atRules && reviewStyles.halfWidth}>
         {atRules && (
           <Button
             kind="secondary"
@@ -122,7 +117,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
   if (atRules) {
     return (
       <Screen key="rules" title="Alert rules" footer={footer}>
-        <Column style={running && styles.frozen}>
+        <Column style={running && reviewStyles.frozen}>
           <AlertChoices counts={templateCounts} finish={finish} onEdit={edit} />
         </Column>
       </Screen>
@@ -130,7 +125,7 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
   }
   return (
     <Screen broad={!!result} title="Import" footer={footer}>
-      <Column gap={wide ? 'xl' : 'm'} style={[wide && styles.sideBySide, running && styles.frozen]}>
+      <Column gap={wide ? 'xl' : 'm'} style={[wide && reviewStyles.sideBySide, running && reviewStyles.frozen]}>
         <Column fill={wide}>
           {!running && kindChoice}
           <Card flush>
@@ -165,9 +160,3 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  halfWidth: { width: '50%', alignSelf: 'flex-end', paddingLeft: SPACE.m },
-  frozen: { pointerEvents: 'none' },
-});

@@ -2,6 +2,7 @@ import type { Option } from '@/components/ui/Choices';
 import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import { importCalls, type ImportOptions, type ImportResult, type Preview } from '@/domain/imports/calls';
 import { KIND_NAMES, KINDS, type Kind } from '@/domain/imports/fields';
+import { megabytes } from '@/domain/imports/limits';
 import type { PickedFile } from '@/store/files';
 import { request, type OnProgress } from '@/store/request';
 
@@ -24,15 +25,24 @@ export interface Draft {
 
 export type Previewed = ImportResult & { preview: Preview };
 
+export function checkSize({ name, size }: PickedFile, mostBytes: number): void {
+  if (size > mostBytes)
+    throw new Error(`${name} is ${megabytes(size)}, and the limit is ${megabytes(mostBytes)}. Split it.`);
+}
+
+export function formOf(file: PickedFile, options: object): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries({ filename: file.name, ...options })) {
+    if (value !== undefined) form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
+  }
+  form.append('file', file.formPart);
+  return form;
+}
+
 export function sendDraft(
   { kind, file, choices }: Draft,
   extra: Finish | { preview: 'true' },
   onProgress: OnProgress,
 ): Promise<ImportResult> {
-  const form = new FormData();
-  for (const [name, value] of Object.entries({ filename: file.name, ...choices, ...extra })) {
-    if (value !== undefined) form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
-  }
-  form.append('file', file.formPart);
-  return request(importCalls[kind], { query: {} }, { bytes: form, onProgress });
+  return request(importCalls[kind], { query: {} }, { bytes: formOf(file, { ...choices, ...extra }), onProgress });
 }

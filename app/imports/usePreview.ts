@@ -5,7 +5,7 @@ import { failureOf, type Failure } from '@/store/http';
 import { sendDraft, type Draft, type Previewed } from './draft';
 
 /** Several choices in quick succession send the file once. */
-const SETTLE_MS = 250;
+export const SETTLE_MS = 250;
 
 interface Outcome {
   /** The draft that has been answered. */

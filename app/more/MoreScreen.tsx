@@ -50,6 +50,12 @@ export function MoreScreen({ navigation: { navigate } }: ScreenProps<'More'>): R
               onPress={() => navigate('Import')}
             />
             <ListRow
+              icon="chart-timeline-variant"
+              title="Import readings"
+              detail="History from logger files, and past imports"
+              onPress={() => navigate('ImportReadings')}
+            />
+            <ListRow
               icon="layers"
               title="Map layers"
               detail="Tile packs and site plans"

@@ -3,8 +3,13 @@ import { useEntity } from '@/hooks/useEstate';
 
 import { deviceTimeZone } from '../TimeZoneSelect';
 
-/** The time zone of the first channel's site, and the phone's until there is one. */
-export function useSiteZone(channelIds: string[]): string {
-  const device = useEntity('devices', splitChannelId(channelIds[0] ?? '').deviceId);
+/** The time zone of a device's site, and the phone's until there is one. */
+export function useDeviceZone(deviceId: string | null | undefined): string {
+  const device = useEntity('devices', deviceId);
   return useEntity('sites', device?.site_id)?.timezone ?? deviceTimeZone();
+}
+
+/** That of the first channel. */
+export function useSiteZone(channelIds: string[]): string {
+  return useDeviceZone(splitChannelId(channelIds[0] ?? '').deviceId);
 }

@@ -44,6 +44,11 @@ function readCell(cell: string, series: Series, mark: DecimalMark | undefined): 
   return `${series.label}: ${quoted(cell)} ${isUnclear ? 'may have a decimal comma or a thousands separator. Choose the decimal mark' : 'is not a number'}`;
 }
 
+/** Cells beyond the header have mostly pushed values out of their columns. Remarks after an empty cell have not. */
+function shiftFault(cells: string[], width: number): string | undefined {
+  return cells[width - 1] ? extraCellsFault(cells, width) : undefined;
+}
+
 /** The second pass over a file's rows, which gives their readings a batch at a time. */
 export function* readBatches(
   rows: Iterable<Row>,
@@ -62,7 +67,7 @@ export function* readBatches(
     const zones = plan.stations[inRow?.[0]?.station ?? 0] ?? 'It holds no readings';
     const time =
       fault ??
-      extraCellsFault(cells, layout.names.length) ??
+      shiftFault(cells, layout.names.length) ??
       (typeof zones === 'string' ? zones : timeOf(cells, zones, runs[inRow?.[0]?.index ?? -1] ?? {}));
     if (typeof time === 'string') return skip(skipped, row, time);
     for (const series of inRow ?? []) {

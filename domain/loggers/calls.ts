@@ -54,6 +54,7 @@ const importedColumnSchema = z.object({
     .string()
     .nullable()
     .describe('Null for a channel that is yet to be made. With several stations, that of the first'),
+  channel_unit: z.string().describe('Values are converted to it, as are `min`, `max` and `points`'),
   left_out: z.string().nullable().describe('Why it feeds none'),
   count: z.number(),
   min: z.number().nullable(),

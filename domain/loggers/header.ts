@@ -38,7 +38,7 @@ const MOST_HEADER_ROWS = 5;
 
 /** A line of dashes, or the widths of an RDB file. */
 const RULE = /^([-=_+: ]*|\d+[sdn])$/;
-const TIME_FORMAT = /^(TS|#yr)$|^[[(]|yy.*dd|dd.*yy|hh:mm/;
+const TIME_FORMAT = /^(TS|#yr|[[(].*[\])]|[YMDHSymdhs]{2,4}([-/.: ][YMDHSymdhs]{2,4})+)$/;
 
 function tidy(cell = ''): string {
   return cell.slice(0, LONGEST_LINE).replace(/[\s\0]+/g, ' ');

@@ -5,6 +5,7 @@ import { FileError } from '../imports/limits';
 import { roleOfName } from '../messages/names';
 import { findBody } from './body';
 import { readHeader, type Header, type Heading } from './header';
+import { unitInCell } from './names';
 import { decimalMarkOf, type DecimalMark } from './numbers';
 import { findTimeColumns, type TimeColumns } from './timeColumns';
 import { folded, LONG_TABLE, NOT_MEASURED, STATION_NAMES } from './vocabulary';
@@ -35,7 +36,7 @@ function whyNotMeasured({ key, name }: Heading, column: number): string | undefi
 }
 
 /** Works a file's layout out from its first rows. `stationColumn` names that column, or with null says that there is none. */
-export function findLayout(grid: string[][], stationColumn?: string | null): Layout {
+export function findLayout(grid: string[][], separator?: string, stationColumn?: string | null): Layout {
   const body = findBody(grid);
   if (!body) throw new FileError('No readings were found. The file needs a header, and rows with a date and a number.');
   const header = readHeader(grid, body);
@@ -61,13 +62,17 @@ export function findLayout(grid: string[][], stationColumn?: string | null): Lay
 
   const others = isLong ? [] : free.filter((column) => column !== station);
   const values = isLong ? [value] : others.filter((column) => !whyNotMeasured(headings[column], column));
+  // Some meters follow each value with a column for its unit.
+  for (const column of isLong ? [] : values) {
+    if (LONG_TABLE.unit.test(folded(header.names[column + 1] ?? '')))
+      headings[column].unit ??= unitInCell(rows[0][column + 1]);
+  }
+  const valueCells = rows.slice(0, ROWS_FOR_DECIMALS).flatMap((cells) => values.map((column) => cells[column] ?? ''));
   return {
     ...header,
     start: body.start,
     time,
-    decimalMark: decimalMarkOf(
-      rows.slice(0, ROWS_FOR_DECIMALS).flatMap((cells) => values.map((column) => cells[column] ?? '')),
-    ),
+    decimalMark: decimalMarkOf(valueCells, separator),
     station,
     long: isLong ? { variable, unit: named([LONG_TABLE.unit]), channelId: named([LONG_TABLE.channelId]) } : undefined,
     values,

@@ -38,7 +38,10 @@ export const MAKERS: Record<string, Maker> = {
       { header: /^V\d$/i, unit: 'V', missing: [-1] },
     ],
   },
-  'Solinst Levelogger': { mark: /^Serial_number:/im, note: /^(?<column>.+)\nUNIT: (?<unit>.+)$/gim },
+  'Solinst Levelogger': {
+    mark: /^Serial[_ ]number:?\n.*\nProject ID/im,
+    note: /^(?<column>.+)\nUNIT(?:: |\n)(?<unit>.+)$/gim,
+  },
   'USGS water data': {
     mark: /^agency_cd site_no/im,
     note: /^# +(?<column>\d+ +\d{5}(?: +\d{5})?) +(?<description>.+)$/gm,

@@ -28,7 +28,7 @@ export function splitUnit(header: string): NameAndUnit {
     if (square === undefined ? knownUnit(round) || UNIT_SIGNS.test(round) : /\D|^$/.test(square))
       return { name: header.replace(whole, '').trim() || header, unit: unitInCell(square ?? round) };
   }
-  const clauses = header.split(/, | \/ /);
+  const clauses = header.split(/, | \/ |:/);
   const clause = clauses.slice(1).findLast(knownUnit);
   if (clause) return { name: clauses.filter((other) => other !== clause).join(', '), unit: knownUnit(clause) };
 

@@ -8,7 +8,8 @@ const GROUPED = {
   '.': /^[+-]?[1-9]\d{0,2}([,'’\s]\d{3}){1,6}(\.\d+)?$/,
   ',': /^[+-]?[1-9]\d{0,2}([.'’\s]\d{3}){1,6}(,\d+)?$/,
 };
-const MISSING_WORD = /^([+-]?inf(inity)?|-nan|m{1,2}|missing|no ?data|n\.?[ad]\.?|err(or)?|[*#/_]+|#[a-z/0]+[!?])$/i;
+const MISSING_WORD =
+  /^([+-]?inf(inity)?|-nan|m{1,2}|missing|no ?data|n\.?[ad]\.?|err(or)?|[*#/_]+|#[a-z/0]+[!?]|#-\d)$/i;
 const STATE_WORD = /^(true|false|on|off|open|closed)$/i;
 
 export function isMissingMark(cell: string): boolean {
@@ -38,10 +39,10 @@ export function isValue(cell: string): boolean {
   return (['.', ','] as const).some((mark) => !Number.isNaN(readNumber(cell, mark)) || readWorded(cell, mark));
 }
 
-/** Told from the numbers that can be read in one way only. */
-export function decimalMarkOf(cells: string[]): DecimalMark | undefined {
+/** Told from the numbers that can be read in one way only. Failing those, semicolons part cells where commas are decimal. */
+export function decimalMarkOf(cells: string[], separator: string | undefined): DecimalMark | undefined {
   const points = cells.filter((cell) => /\.\d+$/.test(cell) && !GROUPED[','].test(cell) && isValue(cell)).length;
   const commas = cells.filter((cell) => /,\d+$/.test(cell) && !GROUPED['.'].test(cell) && isValue(cell)).length;
-  if (points + commas === 0) return undefined;
+  if (points + commas === 0) return separator === ';' && cells.some((cell) => /\d,\d/.test(cell)) ? ',' : undefined;
   return commas > points ? ',' : '.';
 }

@@ -46,7 +46,7 @@ function findColumns({ headings }: Header, kinds: CellKind[], rows: string[][]):
   const clock =
     [...besideDate, ...all.filter((column) => TIME_PARTS.clock.test(names[column]))].find(
       (column) => kinds[column] === 'clock',
-    ) ?? named('clock');
+    ) ?? numbers.find((column) => column !== date?.column && TIME_PARTS.clock.test(names[column]));
   // "Min" is a minute only where it follows the hour.
   const following = (column: number | undefined, name: RegExp): number | undefined =>
     column !== undefined && kinds[column] === 'number' && name.test(names[column + 1] ?? '') ? column + 1 : undefined;
@@ -76,9 +76,11 @@ export function findTimeColumns(header: Header, kinds: CellKind[], rows: string[
 
 function dateText({ date, year = 0, month, day = 0, dayOfYear = 0 }: TimeColumns['columns'], cells: string[]): string {
   if (date !== undefined) return spelledOut(cells[date] ?? '');
-  if (month !== undefined) return `${cells[year]}-${cells[month]}-${cells[day]}`;
-  const isDay = /^\d{4}$/.test(cells[year]) && Number(cells[dayOfYear]) >= 1 && Number(cells[dayOfYear]) < 367;
-  return isDay ? toIso(Date.UTC(Number(cells[year]), 0, Number(cells[dayOfYear]))).slice(0, 10) : '';
+  const whole = (column: number): string => (cells[column] ?? '').replace(/[.,]0+$/, '');
+  if (month !== undefined) return `${whole(year)}-${whole(month)}-${whole(day)}`;
+  const days = Number(whole(dayOfYear));
+  const isDay = /^\d{4}$/.test(whole(year)) && days >= 1 && days < 367;
+  return isDay ? toIso(Date.UTC(Number(whole(year)), 0, days)).slice(0, 10) : '';
 }
 
 function clockText({ columns: { clock = 0, minute, second }, isClockPacked }: TimeColumns, cells: string[]): string {

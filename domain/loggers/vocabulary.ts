@@ -50,7 +50,9 @@ export const LONG_TABLE = {
 export const NOT_MEASURED: [string, RegExp][] = [
   [
     'Row numbers',
-    anyName('(record|rec|row|line|scan|sample|entry)(no|nbr|num|number|id)? rn no nr num number index unnamed0'),
+    anyName(
+      '(record|rec|row|line|scan|sample|entry)(no|nbr|num|number|id)? rn position no nr num number index unnamed0',
+    ),
   ],
   [
     'Flags',
@@ -60,7 +62,7 @@ export const NOT_MEASURED: [string, RegExp][] = [
   [
     'Times',
     anyName(
-      '(utc|lst|local|unix)?(date|time|datetime|timestamp)(utc|start|end)? year month day doy julianday epoch seconds elapsed(time)?',
+      '(utc|lst|local|unix)?(date|time|datetime|timestamp)(utc|start|end)? year month day doy julianday epoch seconds 100ms elapsed(time)?',
     ),
   ],
 ];

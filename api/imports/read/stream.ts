@@ -19,6 +19,7 @@ export type ByteSource = (position: number, length: number) => Buffer;
 export interface StreamedTable {
   /** The first rows, from which the layout is found. */
   head: string[][];
+  separator?: string;
   rows(): Iterable<Row>;
   sheets: string[];
   sheet?: string;
@@ -85,6 +86,18 @@ function jsonLineReader(sample: string[]): (line: string) => Cells {
   };
 }
 
+function readersFor(sample: string[]): { separator?: string; read(lines: string): Cells[] }[] {
+  const isJson = sample[0] === '[';
+  const readLine = isJson ? jsonLineReader(sample) : spacedLineReader(sample);
+  return [
+    ...(isJson ? [] : SEPARATORS).map((separator) => ({
+      separator,
+      read: (lines: string) => delimitedRows(lines, separator),
+    })),
+    { read: (lines) => lines.split('\n').map(readLine) },
+  ];
+}
+
 function merit(grid: string[][]): number {
   const [error, body] = attempt(() => findBody(grid.slice(0, HEAD_ROWS)));
   // A grid with too many columns is chosen over one with no readings, so that its limit is named.
@@ -96,15 +109,11 @@ function streamText(source: ByteSource, chosenEncoding?: string): StreamedTable 
   const [first = '', second = ''] = piecesOf(source, encoding);
   if (isBinary(first)) throw new FileError(NO_TABLE);
   const sample = (first + second).split('\n').slice(0, HEAD_ROWS);
-  const byLine = (read: (line: string) => Cells) => (lines: string) => lines.split('\n').map(read);
-  const readers = first.startsWith('[\n{')
-    ? [byLine(jsonLineReader(sample))]
-    : [
-        ...SEPARATORS.map((separator) => (lines: string) => delimitedRows(lines, separator)),
-        byLine(spacedLineReader(sample)),
-      ];
-  const tried = readers.map((read) => ({ read, head: read(sample.join('\n')).map(({ cells }) => cells) }));
-  const { read, head } = maxBy(tried, (each) => merit(each.head)) ?? tried[0];
+  const tried = readersFor(sample).map((reader) => ({
+    ...reader,
+    head: reader.read(sample.join('\n')).map(({ cells }) => cells),
+  }));
+  const { read, head, separator } = maxBy(tried, (each) => merit(each.head)) ?? tried[0];
 
   function* rows(): Generator<Row> {
     let row = 0;
@@ -119,7 +128,7 @@ function streamText(source: ByteSource, chosenEncoding?: string): StreamedTable 
       }
     }
   }
-  return { head, rows, encoding, sheets: [] };
+  return { head, separator, rows, encoding, sheets: [] };
 }
 
 export function bytesAsSource(bytes: Buffer): ByteSource {

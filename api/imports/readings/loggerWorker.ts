@@ -24,8 +24,8 @@ function sourceOf(file: OpenRequest['file']): ByteSource {
 }
 
 async function open({ file, options, now }: OpenRequest): Promise<FileSurvey> {
-  const { head, rows, ...about } = await streamTable(sourceOf(file), options);
-  const layout = findLayout(head, options.station_column === '' ? null : options.station_column);
+  const { head, separator, rows, ...about } = await streamTable(sourceOf(file), options);
+  const layout = findLayout(head, separator, options.station_column === '' ? null : options.station_column);
   layout.decimalMark = options.decimal_mark ?? layout.decimalMark;
   function* dataRows(): Generator<Row> {
     for (const row of rows()) if (row.row > layout.start && row.cells.some(Boolean)) yield row;

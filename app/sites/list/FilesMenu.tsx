@@ -22,6 +22,12 @@ export function FilesMenu({ list }: Pick<SitesParams, 'list'>): ReactNode {
             icon: 'file-import-outline',
             onPress: () => navigation.navigate('Import', { kind }),
           },
+          isAdmin && {
+            label: 'Import readings',
+            detail: 'History from logger files',
+            icon: 'chart-timeline-variant',
+            onPress: () => navigation.navigate('ImportReadings'),
+          },
           {
             label: 'Export',
             detail: 'As CSV or GeoJSON',
