@@ -61,6 +61,7 @@ export async function loadMeasuredDevices(
         device_no: row.no,
         expected_interval_s: spec.expected_interval_s ?? row.expected_interval_s,
         latest: ts === null || value === null ? null : { ts, value },
+        device_version: row.version,
         device_made_at: row.created_at,
         device_seen_at: state.last_seen_at,
       });

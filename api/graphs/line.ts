@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import type { VisibleChannel } from '@/api/fleet/channels';
 import type { Db } from '@/api/platform/database/types';
-import { readPoints } from '@/api/readings/read';
+import { readPoints, toColumns } from '@/api/readings/read';
 import { isFresh } from '@/domain/devices/status';
 import { barsFor } from '@/domain/graphs/bars';
 import type { Period } from '@/domain/graphs/ranges';
@@ -57,5 +57,5 @@ export async function readDueTime(db: Db, channel: VisibleChannel, now: number):
   if (!marks) return null;
   const points = await readPoints(db, channel, forecastPeriod(now));
   const isLive = isFresh(points.at(-1)?.ts ?? null, channel.expected_interval_s, now);
-  return isLive ? toIso(forecast(points, marks).due_at) : null;
+  return isLive ? toIso(forecast(toColumns(points), marks).due_at) : null;
 }

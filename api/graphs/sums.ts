@@ -3,12 +3,12 @@ import { setImmediate as giveWay } from 'node:timers/promises';
 import { chunk, groupBy } from 'es-toolkit';
 
 import type { Database, Db } from '@/api/platform/database/types';
-import { pointsOfEach, readPoints, scanPoints } from '@/api/readings/read';
+import { columnsOfEach, readPoints, scanPoints } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import { readTotals } from '@/api/readings/totals';
 import { unconvertedBefore } from '@/api/readings/unconverted';
 import type { Period } from '@/domain/graphs/ranges';
-import type { Point } from '@/domain/monitor/readings';
+import type { Columns } from '@/domain/readings/columns';
 import { statsOf, type Stats } from '@/domain/sums/stats';
 import { noSums, PeriodSums, withMargins, type SummedChannel, type Sums } from '@/domain/sums/sums';
 import { toIso } from '@/domain/time';
@@ -45,15 +45,15 @@ export async function visitReadings<Each extends SeriesRef & Pick<Channel, 'expe
   database: Database,
   channels: Each[],
   period: Period,
-  visit: (channel: Each, points: Point[]) => void,
+  visit: (channel: Each, readings: Columns) => void,
 ): Promise<void> {
   const byInterval = Object.values(groupBy(channels, (channel) => channel.expected_interval_s));
   for (const part of byInterval.flatMap((alike) => chunk(alike, CHANNELS_A_SNAPSHOT))) {
     await database.snapshot(async (db) => {
       let unpacked = 0;
-      for await (const [channel, points] of pointsOfEach(db, part, withMargins(period, part[0]))) {
-        visit(channel, points);
-        unpacked += points.length;
+      for await (const [channel, readings] of columnsOfEach(db, part, withMargins(period, part[0]))) {
+        visit(channel, readings);
+        unpacked += readings.times.length;
         if (unpacked < READINGS_A_TURN) continue;
         unpacked = 0;
         await giveWay();

@@ -8,6 +8,7 @@ import { containsText } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { type Scope } from '@/api/platform/scope';
+import { toPoints } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import type { QueryOf } from '@/domain/call';
 import { pinChannel } from '@/domain/map/measuring';
@@ -118,8 +119,8 @@ export const replayRoutes = [
     const window = windowOf(query, now());
     const { channels, complete } = await nearestChannels(db, scope, query);
     const values: Record<string, (number | null)[]> = {};
-    await visitReadings(database, channels, window, (channel, points) => {
-      values[channel.device_id] = frameValues(window, points, channel.expected_interval_s);
+    await visitReadings(database, channels, window, (channel, readings) => {
+      values[channel.device_id] = frameValues(window, toPoints(readings), channel.expected_interval_s);
     });
     return { ...window, values, complete };
   }),

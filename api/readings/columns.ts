@@ -2,6 +2,7 @@
 import { sumBy, uniqBy } from 'es-toolkit';
 
 import type { Point, Reading } from '@/domain/monitor/readings';
+import type { Columns } from '@/domain/readings/columns';
 
 /** From `from`, included, to `to`, excluded. */
 export interface TimeRange {
@@ -9,11 +10,7 @@ export interface TimeRange {
   to: number;
 }
 
-/** A channel's readings in time order, one for a time. Slices share their memory, so never change one in place. */
-export interface Columns {
-  times: Float64Array;
-  values: Float64Array;
-}
+export type { Columns };
 
 function newColumns(length: number): Columns {
   return { times: new Float64Array(length), values: new Float64Array(length) };

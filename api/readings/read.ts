@@ -10,7 +10,7 @@ import { sliceRows, toPoints, within, join, type Columns, type TimeRange } from 
 import type { SeriesRef } from './series';
 import { columnsOf, openSources, pagesOf } from './source';
 
-export { byTime, type TimeRange } from './columns';
+export { byTime, toColumns, toPoints, type TimeRange } from './columns';
 
 const CHANNELS_A_QUERY = 100;
 
@@ -41,11 +41,11 @@ export async function* scanPoints(db: Db, channel: SeriesRef, range: TimeRange):
 }
 
 /** Many channels over a short range, in the order given. Only one of them is unpacked at a time. */
-export async function* pointsOfEach<Channel extends SeriesRef>(
+export async function* columnsOfEach<Channel extends SeriesRef>(
   db: Db,
   channels: Channel[],
   range: TimeRange,
-): AsyncGenerator<[Channel, Point[]]> {
+): AsyncGenerator<[Channel, Columns]> {
   for (const part of chunk(channels, CHANNELS_A_QUERY)) {
     const sources = await openSources(db, part);
     const series = sources.map((source) => source.series);
@@ -56,7 +56,7 @@ export async function* pointsOfEach<Channel extends SeriesRef>(
       .execute();
     const blocks = groupBy(rows, (row) => row.series);
     for (const [index, source] of sources.entries())
-      yield [part[index], toPoints(columnsOf(source, blocks[source.series] ?? [], range))];
+      yield [part[index], columnsOf(source, blocks[source.series] ?? [], range)];
   }
 }
 

@@ -22,7 +22,7 @@ import {
 } from '@/domain/today/calls';
 import { TODAY_QUANTITIES } from '@/domain/today/items';
 
-import { rankPlaces, readMachines, withAreasAndChecks } from './workOut';
+import { newItemMemory, rankPlaces, readMachines, withAreasAndChecks } from './workOut';
 
 interface Question extends Pick<MeasuredFilter, 'siteIds' | 'deviceIds'> {
   limit: number;
@@ -60,30 +60,26 @@ async function loadDevices(db: Db, scope: Scope, question: Question, now: number
   return devices.filter((device) => areaOf(device) === areaId);
 }
 
-async function workOutToday(
-  database: Database,
-  scope: Scope,
-  devices: Device[],
-  { limit, show }: Question,
-  now: number,
-): Promise<Today> {
-  const ranked = await rankPlaces(database, devices, now);
-  const listed = show ? ORG_LISTS[show](ranked, now) : ranked;
-  return {
-    items: await withAreasAndChecks(database.read, scope, listed.slice(0, limit), devices, now),
-    total: listed.length,
-    machines: show ? [] : await readMachines(database, devices, limit, now),
-  };
-}
-
 export function todayFeature(services: Services): Feature {
   const { database } = services;
   const [ofManyDevices, ofManyReadings] = [sharedAnswers<Today>(), sharedAnswers<Today>()];
+  const memory = newItemMemory();
+
+  async function workOutToday(scope: Scope, devices: Device[], { limit, show }: Question, now: number): Promise<Today> {
+    const ranked = await rankPlaces(database, memory, devices, now);
+    const listed = show ? ORG_LISTS[show](ranked, now) : ranked;
+    return {
+      items: await withAreasAndChecks(database.read, scope, listed.slice(0, limit), devices, now),
+      total: listed.length,
+      machines: show ? [] : await readMachines(database, devices, limit, now),
+    };
+  }
+
   async function answer(scope: Scope, question: Question): Promise<Today> {
     const now = services.now();
     const key = JSON.stringify([scope.org_id, scope.site_ids, scope.shared_site_ids, question]);
     const load = (): Promise<Device[]> => loadDevices(database.read, scope, question, now);
-    const workOut = (devices: Device[]): Promise<Today> => workOutToday(database, scope, devices, question, now);
+    const workOut = (devices: Device[]): Promise<Today> => workOutToday(scope, devices, question, now);
     if (await hasMoreDevicesThan(database.read, scope, question, MANY_DEVICES))
       return ofManyDevices(key, now, () => load().then(workOut));
     const devices = await load();

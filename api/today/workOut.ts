@@ -1,16 +1,18 @@
 import { uniq } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 
 import type { StoredChannel } from '@/api/fleet/measured';
 import { visitReadings } from '@/api/graphs/sums';
 import { loadAreaFinder } from '@/api/places/areaFinder';
 import type { Database, Db } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
+import { toPoints } from '@/api/readings/read';
 import type { MeasuredDevice } from '@/domain/devices/measured';
 import { startOfLocalWeek } from '@/domain/graphs/bars';
 import { forecastPeriod } from '@/domain/marks/forecast';
 import { withoutNoise } from '@/domain/sums/stats';
 import { sumPeriod } from '@/domain/sums/sums';
-import { DAY, HOUR, startOfLocalDay, toIso } from '@/domain/time';
+import { DAY, HOUR, MINUTE, startOfLocalDay, toIso } from '@/domain/time';
 import { CHECKED_EVENT, type Machine, type TodayItem } from '@/domain/today/calls';
 import { itemOf, onePerProbe, placeChannels, rankItems, withHistory } from '@/domain/today/items';
 
@@ -19,7 +21,26 @@ type Device = MeasuredDevice<StoredChannel>;
 /** Of more channels than this, those with the most room left are ranked by their last reading alone. */
 const MOST_FORECASTS = 5000;
 
-export async function rankPlaces(database: Database, devices: Device[], now: number): Promise<TodayItem[]> {
+/** The week that an item looks back on moves, even while its device is silent. */
+const REMEMBERED_FOR = 15 * MINUTE;
+
+/** Each channel's last item, which holds until its readings or marks change. */
+export type ItemMemory = LRUCache<string, { basis: string; at: number; item: TodayItem }>;
+
+export function newItemMemory(): ItemMemory {
+  return new LRUCache({ max: 4 * MOST_FORECASTS });
+}
+
+function basisOf(channel: StoredChannel, { standing, marks, site_id: siteId }: TodayItem): string {
+  return [channel.device_no, channel.device_version, siteId, standing, marks.low, marks.high, marks.style].join();
+}
+
+export async function rankPlaces(
+  database: Database,
+  memory: ItemMemory,
+  devices: Device[],
+  now: number,
+): Promise<TodayItem[]> {
   const channels = devices.flatMap((device) =>
     placeChannels(device).map((channel) => Object.assign(channel, { item: itemOf(channel, device.site_id, now) })),
   );
@@ -29,8 +50,16 @@ export async function rankPlaces(database: Database, devices: Device[], now: num
     const nearest = new Set(rankItems(live).slice(0, MOST_FORECASTS));
     forecasted = channels.filter(({ item }) => nearest.has(item));
   }
-  await visitReadings(database, forecasted, forecastPeriod(now), (channel, points) => {
-    channel.item = withHistory(channel.item, points, now);
+  const changed: typeof channels = [];
+  for (const channel of forecasted) {
+    const known = memory.get(channel.id);
+    if (known?.basis === basisOf(channel, channel.item) && now - known.at < REMEMBERED_FOR) channel.item = known.item;
+    else changed.push(channel);
+  }
+  await visitReadings(database, changed, forecastPeriod(now), (channel, readings) => {
+    const basis = basisOf(channel, channel.item);
+    channel.item = withHistory(channel.item, readings, now);
+    memory.set(channel.id, { basis, at: now, item: channel.item });
   });
   return onePerProbe(rankItems(channels.map(({ item }) => item)));
 }
@@ -78,7 +107,8 @@ export async function readMachines(
   );
   const machines: Machine[] = [];
   const lastWeek = { from: now - 7 * DAY - HOUR, to: now + 1 };
-  await visitReadings(database, running.slice(0, MOST_FORECASTS), lastWeek, (channel, points) => {
+  await visitReadings(database, running.slice(0, MOST_FORECASTS), lastWeek, (channel, readings) => {
+    const points = toPoints(readings);
     const [today, week] = [startOfLocalDay, startOfLocalWeek].map((startOf) => {
       const period = { from: startOf(now, channel.timezone), to: startOfLocalDay(now, channel.timezone, 1) };
       const { valueHours, starts, gaps } = sumPeriod(channel, points, period, now);

@@ -9,6 +9,8 @@ export interface MeasuredChannel extends ChannelSpec {
   /** The channel's own, or else the device's. */
   expected_interval_s: number;
   latest: Point | null;
+  /** Rises whenever the device's readings change. */
+  device_version: number;
   device_made_at: number;
   device_seen_at: number | null;
 }

@@ -1,6 +1,5 @@
-import { median } from 'es-toolkit';
-
 import type { Point } from '../monitor/readings';
+import type { Columns } from '../readings/columns';
 import { HOUR } from '../time';
 
 /** A level cannot be told between two readings that are further apart than this. */
@@ -11,18 +10,20 @@ function middleOf(a: number, b: number, c: number): number {
 }
 
 /** One point for each hour, counted back from the newest reading, without spikes of a single reading. */
-export function hourlyCourse(points: readonly Point[]): Point[] {
+export function hourlyCourse({ times, values }: Columns): Point[] {
   const course: Point[] = [];
-  const last = points.length - 1;
+  const last = times.length - 1;
   let index = last;
   while (index >= 0) {
-    const end = points[index].ts;
-    let [count, ages, sum] = [0, 0, 0];
-    for (; index >= 0 && end - points[index].ts < HOUR; index--) {
-      const { ts, value } = points[index];
+    const end = times[index];
+    let count = 0;
+    let ages = 0;
+    let sum = 0;
+    for (; index >= 0 && end - times[index] < HOUR; index--) {
+      const isEnd = index === 0 || index === last;
       count++;
-      ages += end - ts;
-      sum += index === 0 || index === last ? value : middleOf(points[index - 1].value, value, points[index + 1].value);
+      ages += end - times[index];
+      sum += isEnd ? values[index] : middleOf(values[index - 1], values[index], values[index + 1]);
     }
     course.push({ ts: Math.round(end - ages / count), value: sum / count });
   }
@@ -31,14 +32,16 @@ export function hourlyCourse(points: readonly Point[]): Point[] {
 
 /** The level at a time, read between its neighbours. NaN outside the course and within a long silence. */
 export function levelAt(course: readonly Point[], time: number): number {
-  let [low, high] = [0, course.length - 1];
+  let low = 0;
+  let high = course.length - 1;
   if (high < 0 || time < course[low].ts || time > course[high].ts) return NaN;
   while (high - low > 1) {
     const middle = (low + high) >> 1;
     if (course[middle].ts <= time) low = middle;
     else high = middle;
   }
-  const [before, after] = [course[low], course[high]];
+  const before = course[low];
+  const after = course[high];
   if (time === after.ts) return after.value;
   if (after.ts - before.ts > LONGEST_STEP) return NaN;
   return before.value + ((after.value - before.value) * (time - before.ts)) / (after.ts - before.ts);
@@ -47,11 +50,12 @@ export function levelAt(course: readonly Point[], time: number): number {
 /** How far a point usually lies from the line between its neighbours. */
 export function noiseOf(course: readonly Point[]): number {
   const bends = course.slice(2).map((after, index) => {
-    const [before, point] = [course[index], course[index + 1]];
+    const before = course[index];
+    const point = course[index + 1];
     const share = (point.ts - before.ts) / (after.ts - before.ts);
     return Math.abs(point.value - before.value - share * (after.value - before.value));
   });
-  return median(bends);
+  return new Float64Array(bends).sort()[bends.length >> 1];
 }
 
 export interface Refill {

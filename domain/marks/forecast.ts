@@ -2,9 +2,10 @@ import { clamp, mean, meanBy, range, sumBy } from 'es-toolkit';
 
 import { periodToRead, type Period } from '../graphs/ranges';
 import type { Point } from '../monitor/readings';
+import type { Columns } from '../readings/columns';
 import { DAY, HOUR } from '../time';
 import { hourlyCourse, levelAt, noiseOf, refillsOf, type Refill } from './course';
-import { isPastMark, markThatMatters, type Marks, type MarkStyle } from './marks';
+import { markThatMatters, type Marks, type MarkStyle } from './marks';
 
 /** The readings that a forecast is made from. */
 export function forecastPeriod(now: number): Period {
@@ -149,28 +150,29 @@ function isWatering({ peak }: Refill, course: Point[], width: number): boolean {
   return !(peak.value <= levelAt(course, peak.ts - DAY) + (REFILL_SHARE / 2) * width);
 }
 
-/** When a level will reach the mark that matters, from its readings of the last week, in time order. */
-export function forecast(points: readonly Point[], marks: Marks): Forecast {
+/** When a level will reach the mark that matters, from its readings of the last week. */
+export function forecast(readings: Columns, marks: Marks): Forecast {
   const nothing: Forecast = { due_at: null, per_hour: null, refilled_at: null };
-  const latest = points.at(-1);
-  const mark = latest && markThatMatters(latest.value, marks);
-  if (!latest || !mark) return nothing;
+  const { times, values } = readings;
+  const latest = { ts: times[times.length - 1], value: values[values.length - 1] };
+  const mark = times.length > 0 && markThatMatters(latest.value, marks);
+  if (!mark) return nothing;
 
   const sign = mark.side === 'low' ? 1 : -1;
-  const aboveMark = ({ ts, value }: Point): Point => ({ ts, value: sign * (value - mark.value) });
-  const course = hourlyCourse(points).map(aboveMark);
+  const heightOf = (value: number): number => sign * (value - mark.value);
+  const course = hourlyCourse(readings);
+  for (const point of [...course, latest]) point.value = heightOf(point.value);
   const width =
     marks.low !== null && marks.high !== null ? marks.high - marks.low : Math.max(...course.map(({ value }) => value));
   const refills = refillsOf(course, REFILL_SHARE * width).filter(
     (refill) => marks.style !== 'soil' || isWatering(refill, course, width),
   );
   const known = { ...nothing, refilled_at: refills.at(-1)?.at ?? null };
-  if (isPastMark(latest.value, marks))
-    return { ...known, due_at: points[points.findLastIndex(({ value }) => !isPastMark(value, marks)) + 1].ts };
+  if (latest.value <= 0) return { ...known, due_at: times[values.findLastIndex((value) => heightOf(value) > 0) + 1] };
   if (course.length < 3) return known;
 
   const approach = { course, newest: course[course.length - 1], refills, noise: noiseOf(course.slice(-48)), width };
-  const arrival = arrivalOf(approach, aboveMark(latest), marks.style);
+  const arrival = arrivalOf(approach, latest, marks.style);
   if (!arrival || !(arrival.fall > 0 && arrival.at - latest.ts <= PATIENCE[marks.style].furthest)) return known;
   return { ...known, due_at: Math.round(Math.max(arrival.at, latest.ts)), per_hour: -sign * arrival.fall * HOUR };
 }

@@ -64,11 +64,11 @@ export function percentBetween(value: number, { low, high }: Marks): number | nu
 
 /** The mark to stay clear of. Where both are, it is the nearer. Null when that mark is not set. */
 export function markThatMatters(value: number, marks: Marks): { side: MarkSide; value: number } | null {
-  const candidates = MARK_STYLES[marks.style].bad.flatMap((side) => {
-    const mark = marks[side];
-    return mark === null ? [] : { side, value: mark };
-  });
-  return candidates.sort((a, b) => Math.abs(a.value - value) - Math.abs(b.value - value))[0] ?? null;
+  const { bad } = MARK_STYLES[marks.style];
+  const isNearerHigh = (marks.high ?? Infinity) - value < value - (marks.low ?? -Infinity);
+  const side = bad.length > 1 && isNearerHigh ? 'high' : bad[0];
+  const mark = marks[side];
+  return mark === null ? null : { side, value: mark };
 }
 
 export function isPastMark(value: number, marks: Marks): boolean {

@@ -1,9 +1,9 @@
-import type { Point } from '../monitor/readings';
+import type { Columns } from '../readings/columns';
 import { HOUR } from '../time';
 
 /** The change per hour since the newest reading that is at least an hour older than the last. */
-export function hourlyTrend(points: readonly Point[]): number | undefined {
-  const latest = points[points.length - 1];
-  const earlier = points.findLast(({ ts }) => ts <= latest.ts - HOUR);
-  return earlier && ((latest.value - earlier.value) * HOUR) / (latest.ts - earlier.ts);
+export function hourlyTrend({ times, values }: Columns): number | undefined {
+  const last = times.length - 1;
+  const earlier = times.findLastIndex((time) => time <= times[last] - HOUR);
+  return earlier < 0 ? undefined : ((values[last] - values[earlier]) * HOUR) / (times[last] - times[earlier]);
 }

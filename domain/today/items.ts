@@ -3,10 +3,9 @@ import { partition, range, uniqBy } from 'es-toolkit';
 import type { MeasuredChannel, MeasuredDevice } from '../devices/measured';
 import type { DeviceProfile } from '../devices/schemas';
 import { forecast } from '../marks/forecast';
-import { levelAt } from '../marks/course';
 import { isPastMark, MARKED_QUANTITIES, marksOf, markStyleOf, percentBetween, percentLeft } from '../marks/marks';
 import { QUANTITIES, type Quantity } from '../measures/quantities';
-import type { Point } from '../monitor/readings';
+import type { Columns } from '../readings/columns';
 import { isStale } from '../sites/figures/methods';
 import { withoutNoise } from '../sums/stats';
 import { hourlyTrend } from '../sums/trend';
@@ -60,19 +59,24 @@ export function itemOf(channel: MeasuredChannel, siteId: string, now: number): T
   };
 }
 
-/** Adds what the last week's readings tell. Nothing is forecast from a stale value. */
-export function withHistory(item: TodayItem, points: Point[], now: number): TodayItem {
-  const { marks, standing } = item;
-  const end = standing === 'stale' ? now : (points.at(-1)?.ts ?? now);
-  const step = ((marks.style === 'soil' ? 7 : 2) * DAY) / TREND_STEPS;
-  const trend = range(TREND_STEPS, -1, -1).map((stepsAgo) => {
-    const level = levelAt(points, end - stepsAgo * step);
-    return Number.isFinite(level) ? Math.round(level * 1000) / 1000 : null;
+/** The last reading at each step. There is none before the first, nor a day into a silence. */
+function trendOf({ times, values }: Columns, span: number, end: number): TodayItem['trend'] {
+  let next = 0;
+  return range(TREND_STEPS, -1, -1).map((stepsAgo) => {
+    const time = end - (stepsAgo * span) / TREND_STEPS;
+    while (next < times.length && times[next] <= time) next++;
+    return next > 0 && time - times[next - 1] <= DAY ? Math.round(values[next - 1] * 1000) / 1000 : null;
   });
+}
+
+/** Adds what the last week's readings tell. Nothing is forecast from a stale value. */
+export function withHistory(item: TodayItem, readings: Columns, now: number): TodayItem {
+  const { marks, standing } = item;
+  const trend = trendOf(readings, (marks.style === 'soil' ? 7 : 2) * DAY, readings.times.at(-1) ?? now);
   if (standing === 'stale') return { ...item, trend };
 
-  const outlook = forecast(points, marks);
-  const perHour = (marks.style === 'river' ? hourlyTrend(points) : undefined) ?? outlook.per_hour;
+  const outlook = forecast(readings, marks);
+  const perHour = (marks.style === 'river' ? hourlyTrend(readings) : undefined) ?? outlook.per_hour;
   return {
     ...item,
     trend,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { backfill, undoBackfill } from '@/api/ingest/backfill';
 import { withMonitors } from '@/api/fleet/monitor/monitors';
-import { countReadings, pointsOfEach, readPoints, scanPoints } from '@/api/readings/read';
+import { columnsOfEach, countReadings, readPoints, scanPoints, toPoints } from '@/api/readings/read';
 import { readTotals } from '@/api/readings/totals';
 import { replaceRange } from '@/api/readings/write';
 import { DAY, HOUR, localDaysFrom, MINUTE, SECOND } from '@/domain/time';
@@ -149,8 +149,8 @@ test('the store gives what a plain list gives, after any mix of late, repeated, 
       if (timezone === ZONES[0]) await server.restart();
     }
     await server.services.database.snapshot(async (db) => {
-      for await (const [{ slot }, points] of pointsOfEach(db, channels, ALWAYS))
-        expectSame(points, plainList(lists[slot]));
+      for await (const [{ slot }, readings] of columnsOfEach(db, channels, ALWAYS))
+        expectSame(toPoints(readings), plainList(lists[slot]));
       const pages = [];
       for await (const page of scanPoints(db, channels[0], ALWAYS)) pages.push(page);
       expectSame(pages.flat(), plainList(lists[0]));

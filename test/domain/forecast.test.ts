@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { toColumns } from '@/api/readings/columns';
 import { forecast } from '@/domain/marks/forecast';
 import { marksOf, percentBetween, percentLeft } from '@/domain/marks/marks';
 import { HOUR } from '@/domain/time';
@@ -11,7 +12,7 @@ const RIVER = { low: 1, high: 4, style: 'river' };
 /** Hours from the last reading until the mark, for a level given by the hour. */
 function hoursLeft(marks, hours, levelAt, step = 0.25) {
   const points = range(0, hours * HOUR + 1, step * HOUR).map((ts) => ({ ts, value: levelAt(ts / HOUR) }));
-  const due = forecast(points, marks).due_at;
+  const due = forecast(toColumns(points), marks).due_at;
   return due === null ? null : due / HOUR - hours;
 }
 

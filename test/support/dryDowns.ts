@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { meanBy, median, range, sum, sumBy } from 'es-toolkit';
 
+import { toColumns } from '@/api/readings/columns';
 import { forecast, forecastPeriod } from '@/domain/marks/forecast';
 import { DAY } from '@/domain/time';
 
@@ -78,7 +79,11 @@ export function tryForecasts(allSeries) {
         const peak = falling.reduce((best, point) => (point.value > best.value ? point : best));
         const reached = falling.find(({ ts, value }) => ts > peak.ts && value <= low)?.ts ?? 0;
         return range(peak.ts + 1.25 * DAY, Math.max(reached, peak.ts + 1.25 * DAY), DAY).map((now) => {
-          const due = forecast(within(points, forecastPeriod(now).from, now), { low, high, style: 'soil' }).due_at;
+          const due = forecast(toColumns(within(points, forecastPeriod(now).from, now)), {
+            low,
+            high,
+            style: 'soil',
+          }).due_at;
           const line = straightLine(within(points, peak.ts, now), low);
           return { ahead: (reached - now) / DAY, own: due && (due - reached) / DAY, line: (line - reached) / DAY };
         });

@@ -1,9 +1,10 @@
 import type { StoredChannel } from '@/api/fleet/measured';
 import { readSums, visitReadings } from '@/api/graphs/sums';
 import type { Database, Db } from '@/api/platform/database/types';
+import { toColumns, toPoints } from '@/api/readings/read';
 import type { MeasuredDevice } from '@/domain/devices/measured';
 import type { Period } from '@/domain/graphs/ranges';
-import type { Point } from '@/domain/monitor/readings';
+import type { Columns } from '@/domain/readings/columns';
 import type { Figure, LeftOut, Source } from '@/domain/sites/figures/calls';
 import { channelsFor } from '@/domain/sites/figures/channels';
 import { combineSources } from '@/domain/sites/figures/combine';
@@ -17,10 +18,11 @@ function refOf(channel: StoredChannel): Pick<Source, 'device_id' | 'channel_id'>
   return { device_id: channel.device_id, channel_id: channel.id };
 }
 
-function find(method: Method, channel: StoredChannel, points: Point[], period: Period, now: number): Finding {
+function find(method: Method, channel: StoredChannel, readings: Columns, period: Period, now: number): Finding {
   const isAwaited = period.to > now && !isStale(channel, now);
-  if (isFromSums(method)) return FROM_SUMS[method](channel, sumPeriod(channel, points, period, now), isAwaited);
-  return channel.latest ? FROM_LATEST[method]({ channel, latest: channel.latest, points, period, now }) : undefined;
+  if (isFromSums(method))
+    return FROM_SUMS[method](channel, sumPeriod(channel, toPoints(readings), period, now), isAwaited);
+  return channel.latest ? FROM_LATEST[method]({ channel, latest: channel.latest, readings, period, now }) : undefined;
 }
 
 async function findSeasonTotal(db: Db, channel: StoredChannel, site: Site, now: number): Promise<Finding> {
@@ -65,11 +67,11 @@ export async function workOutFigure(
       take(channel, await database.snapshot((db) => findSeasonTotal(db, channel, site, now)));
   } else if (spec.period) {
     const period = spanOf(spec.period, now, site.timezone);
-    await visitReadings(database, usable, period, (channel, points) =>
-      take(channel, find(spec.method, channel, points, period, now)),
+    await visitReadings(database, usable, period, (channel, readings) =>
+      take(channel, find(spec.method, channel, readings, period, now)),
     );
   } else {
-    for (const channel of usable) take(channel, find(spec.method, channel, [], { from: now, to: now }, now));
+    for (const channel of usable) take(channel, find(spec.method, channel, toColumns([]), { from: now, to: now }, now));
   }
 
   const allLeftOut = leftOut.length > 0 && leftOut.length === channels.filter(({ latest }) => latest).length;

@@ -7,6 +7,7 @@ import { forecast } from '../../marks/forecast';
 import { marksOf } from '../../marks/marks';
 import { QUANTITIES, toMetric, type Quantity } from '../../measures/quantities';
 import type { Point } from '../../monitor/readings';
+import type { Columns } from '../../readings/columns';
 import { withoutNoise } from '../../sums/stats';
 import { addsUp, type Sums } from '../../sums/sums';
 import { hourlyTrend } from '../../sums/trend';
@@ -58,19 +59,19 @@ interface Evidence {
   channel: MeasuredChannel;
   latest: Point;
   /** Those of the period and shortly before it, if the figure has one. */
-  points: Point[];
+  readings: Columns;
   period: Period;
   now: number;
 }
 
 /** The share of the expected readings. A burst in one hour does not make up for a silence in another. */
-function percentReceived({ channel, points, period, now }: Evidence): number {
+function percentReceived({ channel, readings, period, now }: Evidence): number {
   const interval = channel.expected_interval_s * SECOND;
-  const inside = points.filter(({ ts }) => ts >= period.from);
+  const inside = [...readings.times].filter((time) => time >= period.from);
   // Nothing is expected of a new device before its first reading.
-  const from = channel.device_made_at > period.from ? (inside[0]?.ts ?? channel.device_made_at) : period.from;
+  const from = channel.device_made_at > period.from ? (inside.at(0) ?? channel.device_made_at) : period.from;
   const expected = Math.floor((now - from) / interval);
-  const hourly = Object.values(countBy(inside, ({ ts }) => Math.floor(ts / HOUR)));
+  const hourly = Object.values(countBy(inside, (time) => Math.floor(time / HOUR)));
   const received = sumBy(hourly, (count) => Math.min(count, Math.ceil(HOUR / interval)));
   return expected < 1 ? 100 : 100 * Math.min(1, received / expected);
 }
@@ -78,13 +79,13 @@ function percentReceived({ channel, points, period, now }: Evidence): number {
 /** These speak of the present. */
 export const FROM_LATEST = {
   latest: ({ channel, latest }) => inMetric(latest.value, channel),
-  trending({ channel, latest, points }) {
-    const trend = hourlyTrend(points);
+  trending({ channel, latest, readings }) {
+    const trend = hourlyTrend(readings);
     return { ...inMetric(latest.value, channel), trend: trend && inMetric(trend, channel).value };
   },
-  days_left({ channel, points, now }) {
+  days_left({ channel, readings, now }) {
     const marks = marksOf(channel);
-    const dueAt = marks && forecast(points, marks).due_at;
+    const dueAt = marks && forecast(readings, marks).due_at;
     return dueAt ? { value: Math.max(0, dueAt - now) / DAY, quantity: null, unit: 'd' } : undefined;
   },
   received: (evidence) => ({ value: percentReceived(evidence), quantity: null, unit: '%' }),
