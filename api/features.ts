@@ -1,6 +1,7 @@
 import { accountFeature } from './accounts/feature';
 import { alertFeature } from './alerts/feature';
 import { dashboardFeature } from './dashboards/feature';
+import { deletionFeature } from './deletion/feature';
 import { deviceFeature } from './devices/feature';
 import { fileCleanup } from './files/store';
 import { deviceChecks } from './fleet/monitor/checks';
@@ -41,5 +42,6 @@ export function createFeatures(services: Services, intake: Intake): Feature[] {
     dashboardFeature(services),
     reportFeature(services),
     integrationFeature(services, intake),
+    deletionFeature(services),
   ];
 }

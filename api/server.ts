@@ -23,7 +23,7 @@ import { createRouter } from './platform/http/router';
 import { webAppRouter } from './platform/http/webApp';
 import { startJobRunner, type JobRunner } from './platform/jobs/runner';
 import { listen } from './platform/listen';
-import { smtpMailer } from './platform/mailer';
+import { defaultSender, smtpMailer } from './platform/mailer';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
 import { beginConversion } from './readings/conversion';
@@ -64,8 +64,8 @@ export async function startServer({
   await listen(server, settings.host, settings.port, 'PORT');
   const { port } = server.address() as AddressInfo;
   const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
-  const sender = settings.mailFrom ?? `Lapwing <lapwing@${new URL(publicUrl).hostname}>`;
-  const mailer = settings.smtpUrl ? smtpMailer(settings.smtpUrl, sender) : undefined;
+  const { smtpUrl, mailFrom } = settings;
+  const mailer = smtpUrl ? smtpMailer(smtpUrl, mailFrom ?? defaultSender(publicUrl, smtpUrl)) : undefined;
   const services: Services = { settings, publicUrl, database, now, log, mailer, adapters };
 
   const intake = createIntake(services);

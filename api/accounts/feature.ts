@@ -1,8 +1,10 @@
 import type { Feature } from '@/api/platform/http/route';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
+import { queuedMailJob } from '@/api/platform/mailQueue';
 import type { Services } from '@/api/platform/services';
 import { DAY } from '@/domain/time';
 
+import { addressRoutes } from './address';
 import { SESSION_IDLE_LIMIT } from './authenticate';
 import { createLimits } from './limits';
 import { linkMailJob } from './linkMail';
@@ -10,6 +12,7 @@ import { magicLinkRoutes } from './magicLinks';
 import { orgRoutes } from './orgs';
 import { passwordRoutes } from './passwords';
 import { profileRoutes } from './profile';
+import { signInRoutes } from './signIns';
 import { signUpRoutes } from './signUp';
 
 function cleanupJob({ database }: Services): JobHandler {
@@ -40,9 +43,11 @@ export function accountFeature(services: Services): Feature {
       ...signUpRoutes(limits),
       ...passwordRoutes(limits),
       ...magicLinkRoutes(limits),
+      ...addressRoutes(limits),
       ...profileRoutes,
+      ...signInRoutes,
       ...orgRoutes(limits),
     ],
-    jobs: [linkMailJob(services), cleanupJob(services)],
+    jobs: [linkMailJob(services), queuedMailJob(services), cleanupJob(services)],
   };
 }

@@ -51,8 +51,12 @@ function fewAtATime(): RequestHandler {
   };
 }
 
+export function limitWrongPasswords(): RequestHandler {
+  return limit(10, 'failures', user, 15 * MINUTE);
+}
+
 export type Limits = Record<
-  'signUp' | 'password' | 'code' | 'magicMail' | 'confirmationMail' | 'passwordChange' | 'newOrg',
+  'signUp' | 'password' | 'code' | 'magicMail' | 'confirmationMail' | 'currentPassword' | 'addressChange' | 'newOrg',
   RequestHandler[]
 >;
 
@@ -78,7 +82,8 @@ export function createLimits(): Limits {
       limit(30, 'calls', email, HOUR),
     ],
     confirmationMail: [limit(5, 'calls', user, HOUR)],
-    passwordChange: [limit(10, 'failures', user, 15 * MINUTE)],
+    currentPassword: [limitWrongPasswords()],
+    addressChange: [limit(10, 'calls', user, HOUR)],
     newOrg: [limit(100, 'calls', user, HOUR)],
   };
 }

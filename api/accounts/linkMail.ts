@@ -5,6 +5,7 @@ import { hash } from '@node-rs/argon2';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { conflict } from '@/api/platform/http/errors';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
+import { mailJob } from '@/api/platform/mailQueue';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
 import { toFlag } from '@/api/platform/tables';
@@ -13,7 +14,6 @@ import { CODE_DIGITS } from '@/domain/accounts/schemas';
 import { DAY, MINUTE } from '@/domain/time';
 
 const JOB = 'accounts.mail';
-const RETRIES = 4;
 const CONFIRMATION_DAYS = 7;
 
 const MAGIC_TERMS = `Either works once, for ${MAGIC_LINK_MINUTES} minutes. If you did not ask for this, ignore it.`;
@@ -37,7 +37,7 @@ const LETTERS = {
     lasts: CONFIRMATION_DAYS * DAY,
     subject: 'Confirm your address for Lapwing',
     text: (link: string) =>
-      `Open this link within ${CONFIRMATION_DAYS} days to confirm your address:\n${link}\n\nIf you did not sign up, ignore it.`,
+      `Open this link within ${CONFIRMATION_DAYS} days to confirm your address:\n${link}\n\nIf you did not ask for this, ignore it.`,
   },
 } as const;
 type Letter = keyof typeof LETTERS;
@@ -80,16 +80,8 @@ async function sendLink(
 }
 
 export function linkMailJob(services: Services): JobHandler {
-  return {
-    kind: JOB,
-    batchSize: 1,
-    concurrency: 4,
-    async run([{ key, attempts }], signal) {
-      const [letter, email] = key.split(' ');
-      await sendLink(services, letter as Letter, email, signal).catch((error: Error) => {
-        if (attempts < RETRIES || signal.aborted) throw error;
-        services.log.warn(`A sign-in or confirmation email was given up: ${error.message}`);
-      });
-    },
-  };
+  return mailJob(services, { kind: JOB, what: 'A sign-in or confirmation email' }, (key, signal) => {
+    const [letter, email] = key.split(' ');
+    return sendLink(services, letter as Letter, email, signal);
+  });
 }

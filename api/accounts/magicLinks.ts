@@ -8,12 +8,12 @@ import { hashSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
 import { redeemMagicLink, requestMagicLink } from '@/domain/accounts/calls';
 
+import { admitsAnyone, linkNeeded } from './admission';
 import type { Limits } from './limits';
 import { queueLinkMail } from './linkMail';
 import { replacePassword } from './passwords';
 import { startSession } from './sessions';
-import { invitationNeeded } from './signUp';
-import { admitsAnyone, insertUser, lockUser } from './users';
+import { insertUser, lockUser } from './users';
 
 const CODE_TRIES = 5;
 
@@ -62,7 +62,7 @@ async function tokenHashOfCode(
 async function ownerOfAddress(tx: Tx, services: Services, email: string, resetsPassword: boolean): Promise<string> {
   const user = await lockUser(tx, 'email', email);
   if (!user) {
-    if (!(await mayJoin(tx, services, email))) throw invitationNeeded();
+    if (!(await mayJoin(tx, services, email))) throw await linkNeeded(tx);
     return insertUser(tx, { email, password_hash: null, email_confirmed: 1 });
   }
   // Someone else may have registered an address that was never confirmed, and they know its password.
@@ -88,7 +88,7 @@ export function magicLinkRoutes(limits: Limits): Route[] {
 
     route(
       redeemMagicLink,
-      async ({ body, services, write }) => {
+      async ({ body, services, request, write }) => {
         const tokenHash = 'token' in body ? hashSecret(body.token) : await tokenHashOfCode(services, body);
         return write(async (tx) => {
           const link = await tx.db
@@ -98,7 +98,7 @@ export function magicLinkRoutes(limits: Limits): Route[] {
             .where('expires_at', '>', tx.now)
             .returningAll()
             .executeTakeFirstOrThrow(linkGone);
-          return startSession(tx, await ownerOfAddress(tx, services, link.email, link.resets_password === 1));
+          return startSession(tx, await ownerOfAddress(tx, services, link.email, link.resets_password === 1), request);
         });
       },
       { before: limits.code },

@@ -2,16 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
-import { notFound } from '@/api/platform/http/errors';
+import { forbidden, notFound } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
 import { found } from '@/api/platform/scope';
 import { createOrg, getOrg, listOrgs, updateOrg } from '@/domain/accounts/calls';
 import type { Org } from '@/domain/accounts/schemas';
 import { toIso } from '@/domain/time';
 
+import { mayCreateOrgs } from './admission';
 import type { Limits } from './limits';
+import { lockSignedInUser } from './sessions';
 import type { AccountTables } from './tables';
-import { loadUser } from './users';
 
 function orgsOf(db: Db, userId: string) {
   return db
@@ -39,10 +40,13 @@ export function orgRoutes(limits: Limits): Route[] {
 
     route(
       createOrg,
-      ({ body, session: { user_id }, write }) =>
-        write(async ({ db, now }) => {
+      ({ body, session, services, write }) =>
+        write(async (tx) => {
+          const { db, now } = tx;
+          const { id: user_id, email } = await lockSignedInUser(tx, session);
+          if (!(await mayCreateOrgs(db, services.settings, user_id)))
+            throw forbidden('On this server only admins create organisations. Ask one of them for an invitation.');
           const org = { ...body, id: body.id ?? randomUUID(), created_at: now };
-          const { email } = await loadUser(db, user_id);
           await db.insertInto('orgs').values(org).execute();
           await db
             .insertInto('memberships')

@@ -2,13 +2,14 @@ import { randomBytes } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
 
-import type { Database, Tx } from '@/api/platform/database/types';
+import type { Database, Db, Tx } from '@/api/platform/database/types';
 import { ApiError, invalid, unauthorized } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
+import type { Session } from '@/api/platform/scope';
 import { changePassword, logIn, logOut } from '@/domain/accounts/calls';
 
 import type { Limits } from './limits';
-import { endSessions, startSession } from './sessions';
+import { endSessions, lockSignedInUser, startSession } from './sessions';
 import { lockUser } from './users';
 
 /** Null asks the user for a new password. Every sign-in ends, except the one named. */
@@ -33,6 +34,16 @@ export async function resetPassword(database: Database, email: string): Promise<
   });
 }
 
+/** For what a borrowed phone must not be enough for. An account that has no password yet passes. */
+export async function requirePassword(db: Db, session: Session, field: string, password = ''): Promise<void> {
+  const { password_hash: stored } = await db
+    .selectFrom('users')
+    .select('password_hash')
+    .where('id', '=', session.user_id)
+    .executeTakeFirstOrThrow(() => unauthorized());
+  if (stored && !(await verify(stored, password))) throw invalid(field, 'This is not your current password');
+}
+
 /** Takes as long without a stored password, so the time of a refusal does not tell who has an account. */
 function matches(stored: string | null | undefined, password: string): Promise<boolean> {
   return stored ? verify(stored, password) : hash(password).then(() => false);
@@ -46,12 +57,12 @@ export function passwordRoutes(limits: Limits): Route[] {
   return [
     route(
       logIn,
-      async ({ body, db, write }) => {
+      async ({ body, db, request, write }) => {
         const user = await db.selectFrom('users').selectAll().where('email', '=', body.email).executeTakeFirst();
         if (!(await matches(user?.password_hash, body.password)) || !user) throw wrongPassword();
         return write(async (tx) => {
           if ((await lockUser(tx, 'id', user.id))?.password_hash !== user.password_hash) throw wrongPassword();
-          return startSession(tx, user.id);
+          return startSession(tx, user.id, request);
         });
       },
       { before: limits.password },
@@ -64,26 +75,14 @@ export function passwordRoutes(limits: Limits): Route[] {
     route(
       changePassword,
       async ({ session, body, db, write }) => {
-        const { password_hash: current } = await db
-          .selectFrom('users')
-          .select('password_hash')
-          .where('id', '=', session.user_id)
-          .executeTakeFirstOrThrow();
-        if (current && !(await verify(current, body.current_password ?? '')))
-          throw invalid('current_password', 'This is not your current password');
+        await requirePassword(db, session, 'current_password', body.current_password);
         const next = await hash(body.new_password);
         return write(async (tx) => {
-          await lockUser(tx, 'id', session.user_id);
-          // The address's owner may have just ended this sign-in, and the password with it.
-          await tx.db
-            .selectFrom('sessions')
-            .select('user_id')
-            .where('token_hash', '=', session.token_hash)
-            .executeTakeFirstOrThrow(() => unauthorized());
+          await lockSignedInUser(tx, session);
           await replacePassword(tx, session.user_id, next, session.token_hash);
         });
       },
-      { before: limits.passwordChange },
+      { before: limits.currentPassword },
     ),
   ];
 }

@@ -1,11 +1,12 @@
-import type { Db } from '@/api/platform/database/types';
+import type { Db, Tx } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { getMe, setPushToken, updateMe } from '@/domain/accounts/calls';
 import type { OwnMembership } from '@/domain/accounts/schemas';
 
+import { mayCreateOrgs } from './admission';
 import { loadUser, lockUser } from './users';
 
-function membershipsOf(db: Db, userId: string): Promise<OwnMembership[]> {
+export function membershipsOf(db: Db, userId: string): Promise<OwnMembership[]> {
   return db
     .selectFrom('memberships')
     .innerJoin('orgs', 'orgs.id', 'org_id')
@@ -16,10 +17,16 @@ function membershipsOf(db: Db, userId: string): Promise<OwnMembership[]> {
     .execute();
 }
 
+/** Tells the user's organisations that their name, or how they can be reached, has changed. */
+export async function announceProfile(tx: Tx, userId: string): Promise<void> {
+  for (const { org_id } of await membershipsOf(tx.db, userId)) tx.announce({ topic: 'members', org_id });
+}
+
 export const profileRoutes = [
-  route(getMe, async ({ session, db }) => ({
+  route(getMe, async ({ session, db, services }) => ({
     user: await loadUser(db, session.user_id),
     memberships: await membershipsOf(db, session.user_id),
+    may_create_orgs: await mayCreateOrgs(db, services.settings, session.user_id),
   })),
 
   route(updateMe, ({ session: { user_id: id }, body, write }) =>
@@ -31,7 +38,7 @@ export const profileRoutes = [
         .set({ ...body, preferences })
         .where('id', '=', id)
         .execute();
-      for (const { org_id } of await membershipsOf(tx.db, id)) tx.announce({ topic: 'members', org_id });
+      await announceProfile(tx, id);
       return loadUser(tx.db, id);
     }),
   ),
@@ -42,7 +49,7 @@ export const profileRoutes = [
       // A phone that is passed on must stop getting the alerts of whoever held it before.
       if (token) await sessions.set({ push_token: null }).where('push_token', '=', token).execute();
       await sessions.set({ push_token: token }).where('token_hash', '=', session.token_hash).execute();
-      for (const { org_id } of await membershipsOf(tx.db, session.user_id)) tx.announce({ topic: 'members', org_id });
+      await announceProfile(tx, session.user_id);
     }),
   ),
 ];

@@ -5,6 +5,8 @@ export interface AccountTables {
   users: {
     id: string;
     email: string;
+    /** The address that the account takes once the link sent to it is opened. */
+    pending_email: string | null;
     password_hash: string | null;
     display_name: string;
     phone: string | null;
@@ -17,6 +19,7 @@ export interface AccountTables {
     token_hash: string;
     user_id: string;
     push_token: string | null;
+    user_agent: string | null;
     created_at: number;
     last_used_at: number;
   };
@@ -58,5 +61,6 @@ export interface AccountTables {
     resets_password: Flag;
     expires_at: number;
   };
+  setup_links: { token_hash: string };
   sending_counts: { org_id: string; allowance: string; hour: number; used: number };
 }

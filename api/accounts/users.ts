@@ -4,7 +4,6 @@ import type { Selectable } from 'kysely';
 
 import { locked } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
-import type { Settings } from '@/api/platform/settings';
 import { DEFAULT_PREFERENCES, type Preferences, type User } from '@/domain/accounts/schemas';
 
 import type { AccountTables } from './tables';
@@ -48,11 +47,4 @@ export async function insertUser(
     })
     .execute();
   return id;
-}
-
-/** Whether an account can be made without an invitation. The lock lets only one be the first. */
-export async function admitsAnyone(tx: Tx, { signup }: Settings): Promise<boolean> {
-  if (signup === 'open') return true;
-  await locked(tx, tx.db.selectFrom('counters').select('name').where('name', '=', 'accounts')).execute();
-  return !(await tx.db.selectFrom('users').select('id').limit(1).executeTakeFirst());
 }

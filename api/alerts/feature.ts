@@ -1,4 +1,7 @@
+import { membershipsOf } from '@/api/accounts/profile';
+import { memberScope } from '@/api/members/scopes';
 import { route, type Feature } from '@/api/platform/http/route';
+import { listOrgsInAlarm } from '@/domain/accounts/calls';
 import {
   acknowledgeAlert,
   acknowledgeAlerts,
@@ -8,13 +11,22 @@ import {
   snoozeAlert,
 } from '@/domain/alerts/calls';
 
-import { loadAlert, pageOfAlerts } from './load';
+import { countDevicesInAlarm, loadAlert, pageOfAlerts } from './load';
 import { acknowledge, resolve, snooze } from './responses';
 import { ruleRoutes } from './ruleRoutes';
 
 const alertRoutes = [
   route(listAlerts, ({ db, scope, query }) => pageOfAlerts(db, scope, query)),
   route(getAlert, ({ db, scope, params }) => loadAlert(db, scope, params.id)),
+  route(listOrgsInAlarm, async ({ db, session, services }) => {
+    const items = [];
+    for (const { org_id } of await membershipsOf(db, session.user_id)) {
+      const scope = await memberScope(db, session.user_id, org_id);
+      const devices = scope ? await countDevicesInAlarm(db, scope, services.now()) : 0;
+      if (devices > 0) items.push({ org_id, devices });
+    }
+    return { items };
+  }),
   route(acknowledgeAlert, ({ params: { id }, scope, write }) =>
     write(async (tx) => {
       await acknowledge(tx, scope, [id]);

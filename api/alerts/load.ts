@@ -79,6 +79,19 @@ export async function loadOpenAlerts(db: Db, scope: Scope, ids?: string[]): Prom
   return toAlerts(db, scope, rows);
 }
 
+/** Devices with an open critical alert, but for those in maintenance. */
+export async function countDevicesInAlarm(db: Db, scope: Scope, now: number): Promise<number> {
+  const { count } = await alertsIn(db, scope)
+    .clearSelect()
+    .select(({ fn }) => fn.count<number>('alerts.device_id').distinct().as('count'))
+    .where(ofOwnOrg(scope))
+    .where('resolved_at', 'is', null)
+    .where('alerts.severity', '=', 'critical')
+    .where((device) => device('maintenance_until', 'is', null).or('maintenance_until', '<=', now))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /** Adds nothing to the scope, but lets the database use the organisation's index when no site is shared with it. */
 function ofOwnOrg(scope: Scope): ReturnType<typeof among> {
   return scope.shared_site_ids.length > 0 ? sql`true` : sql`alerts.org_id = ${scope.org_id}`;

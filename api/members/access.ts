@@ -1,9 +1,11 @@
 import { uniq, without } from 'es-toolkit';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { containsText, lockOrg } from '@/api/platform/database/queries';
-import type { Tx } from '@/api/platform/database/types';
+import type { Db, Tx } from '@/api/platform/database/types';
 import { conflict, forbidden, invalid, notFound } from '@/api/platform/http/errors';
 import { inScope, type Scope } from '@/api/platform/scope';
+import type { Tables } from '@/api/tables';
 import type { Role } from '@/domain/accounts/roles';
 import type { Member, SiteAccess } from '@/domain/members/schemas';
 
@@ -56,15 +58,18 @@ export async function withdrawFromViewers(tx: Tx, orgId: string, siteId: string)
   tx.announce({ topic: 'members', org_id: orgId });
 }
 
-/** Call under the lock, once the admin's row is changed or gone. */
-async function retireAdmin({ db, now }: Tx, orgId: string, userId: string): Promise<void> {
-  const successor = await db
+export function adminsOf(db: Db, orgId: string): SelectQueryBuilder<Tables, 'memberships', { user_id: string | null }> {
+  return db
     .selectFrom('memberships')
-    .select('id')
+    .select('user_id')
     .where('org_id', '=', orgId)
     .where('role', '=', 'admin')
-    .where('user_id', 'is not', null)
-    .executeTakeFirst();
+    .where('user_id', 'is not', null);
+}
+
+/** Call under the lock, once the admin's row is changed or gone. */
+async function retireAdmin({ db, now }: Tx, orgId: string, userId: string): Promise<void> {
+  const successor = await adminsOf(db, orgId).executeTakeFirst();
   if (!successor) throw conflict('last_admin', 'An organisation needs an admin. Make someone else an admin first.');
   // They were shown these links and codes, and could let themselves back in with one.
   await db

@@ -44,7 +44,7 @@ async function loadShare(db: Db, scope: Scope, id: string): Promise<Share> {
   return toShare(found(await sharesOf(db, scope).where('shares.id', '=', id).executeTakeFirst(), 'share'));
 }
 
-function tellBothSides(tx: Tx, share: Pick<Share, 'from_org_id' | 'to_org_id'>): void {
+export function tellBothSides(tx: Tx, share: Pick<Share, 'from_org_id' | 'to_org_id'>): void {
   tx.announce({ topic: 'shares', org_id: share.from_org_id });
   if (share.to_org_id) for (const topic of ['shares', 'access']) tx.announce({ topic, org_id: share.to_org_id });
 }

@@ -19,6 +19,7 @@ import { ruleMarks } from './018-rule-marks';
 import { calculations } from './019-calculations';
 import { mqtt } from './020-mqtt';
 import { readingImports } from './021-reading-imports';
+import { ownAccounts } from './022-own-accounts';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -46,4 +47,5 @@ export const MIGRATIONS: Record<string, string> = {
   '019-calculations': calculations,
   '020-mqtt': mqtt,
   '021-reading-imports': readingImports,
+  '022-own-accounts': ownAccounts,
 };

@@ -59,6 +59,7 @@ export function platformFeature(
         version,
         public_url: publicUrl,
         signup: settings.signup,
+        privacy_url: settings.privacyUrl ?? null,
         senders: mapValues(sendersIn({ mailer, adapters }), Boolean),
         mqtt: settings.mqttPort ? { port: settings.mqttPort, tls: Boolean(settings.mqttTls) } : undefined,
       })),

@@ -11,6 +11,7 @@ const commaList = z.string().transform((text) =>
 const wholeNumber = z.coerce.number('must be a number').int('must be a whole number').min(0, 'cannot be negative');
 const portNumber = wholeNumber.max(65_535, 'must be at most 65535');
 const addressRange = z.union([z.cidrv4(), z.cidrv6()], 'must list ranges like 192.168.1.0/24, separated by commas');
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 
 const environmentSchema = z.object({
   PORT: portNumber.default(8080),
@@ -20,7 +21,8 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  LAPWING_PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+  LAPWING_PUBLIC_URL: webAddress.optional(),
+  LAPWING_PRIVACY_URL: webAddress.optional(),
   LAPWING_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
   LAPWING_MAIL_FROM: z.string().optional(),
   LAPWING_SIGNUP: z.enum(['open', 'invite'], 'must be "open" or "invite"').optional(),
@@ -40,10 +42,12 @@ const environmentSchema = z.object({
     .default('info'),
 });
 
-const LOOPBACK = /^(localhost|::1|127\.\d+\.\d+\.\d+)$/;
+export function isLoopback(host: string): boolean {
+  return /^(localhost|::1|\[::1\]|127\.\d+\.\d+\.\d+)$/.test(host);
+}
 
 const settingsSchema = environmentSchema
-  .refine((env) => LOOPBACK.test(env.LAPWING_HOST) || env.LAPWING_PUBLIC_URL, {
+  .refine((env) => isLoopback(env.LAPWING_HOST) || env.LAPWING_PUBLIC_URL, {
     path: ['LAPWING_PUBLIC_URL'],
     error: 'is needed when LAPWING_HOST is not a loopback address: set it to the address that phones and devices use',
   })
@@ -57,6 +61,7 @@ const settingsSchema = environmentSchema
     dataDir: env.LAPWING_DATA_DIR,
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.LAPWING_PUBLIC_URL?.replace(/\/+$/, ''),
+    privacyUrl: env.LAPWING_PRIVACY_URL,
     smtpUrl: env.LAPWING_SMTP_URL,
     mailFrom: env.LAPWING_MAIL_FROM,
     signup: env.LAPWING_SIGNUP ?? (env.LAPWING_PUBLIC_URL ? ('invite' as const) : ('open' as const)),

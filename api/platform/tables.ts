@@ -33,7 +33,14 @@ export interface PlatformTables {
   };
   plan_steps: { plan_id: string; step: number; content: string };
   counters: { name: string; value: number };
-  idempotency_records: { user_id: string; key: string; fingerprint: string; answer: string; created_at: number };
+  idempotency_records: {
+    user_id: string;
+    org_id: string | null;
+    key: string;
+    fingerprint: string;
+    answer: string;
+    created_at: number;
+  };
 }
 
 export type PlanRow = Selectable<PlatformTables['plans']>;

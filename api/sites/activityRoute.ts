@@ -38,7 +38,7 @@ export const activityRoute = route(listActivity, async ({ params, query, scope, 
     .select([
       'activity.id',
       'at',
-      'display_name as subject',
+      sql<string | null>`case when by_deleted_user = 1 then 'A former member' else display_name end`.as('subject'),
       'text',
       sql<string | null>`null`.as('device_id'),
       sql<Status | null>`null`.as('status'),

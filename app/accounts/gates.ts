@@ -36,6 +36,7 @@ const GATES = {
   otherServer: { OtherServer: { component: OtherServerScreen, path: 'other-server' } },
   magic: { RedeemLink: { component: RedeemLinkScreen, path: 'magic' } },
   confirm: { ConfirmEmail: { component: ConfirmEmailScreen, path: 'confirm' } },
+  setup: { SignUp: { component: SignUpScreen, path: 'setup' } },
   password: { SetPassword: { component: SetPasswordScreen, path: 'set-password' } },
   firstOrg: { CreateOrg: { component: FirstOrgScreen, path: 'new-organisation' }, ...joinScreens },
 } satisfies Record<string, ScreenList>;

@@ -9,6 +9,7 @@ import {
   preferencesSchema,
   serverInfoSchema,
   signedInSchema,
+  signInSchema,
   typedCodeSchema,
   userSchema,
 } from './schemas';
@@ -31,6 +32,9 @@ export const signUp = defineCall({
     password: passwordField,
     display_name: textField(120).optional(),
     invite_token: textField(200).optional(),
+    setup_token: textField(200)
+      .optional()
+      .describe('For the first account: what follows # in the link that the server prints'),
   }),
   response: signedInSchema,
 });
@@ -67,7 +71,7 @@ export const redeemMagicLink = defineCall({
 export const confirmEmail = defineCall({
   method: 'POST',
   path: '/auth/confirm',
-  summary: 'Confirm the address of the signed-in account',
+  summary: 'Confirm the address, or the new address, of the signed-in account',
   access: 'user',
   body: z.object({ token: textField(200) }),
   topics: ['me'],
@@ -87,12 +91,14 @@ export const logOut = defineCall({
   access: 'user',
 });
 
+const currentPasswordField = z.string().max(200).optional();
+
 export const changePassword = defineCall({
   method: 'POST',
   path: '/auth/password',
   summary: 'Change the password and sign out everywhere else',
   access: 'user',
-  body: z.object({ current_password: z.string().max(200).optional(), new_password: passwordField }),
+  body: z.object({ current_password: currentPasswordField, new_password: passwordField }),
   topics: ['me'],
 });
 
@@ -124,6 +130,51 @@ export const setPushToken = defineCall({
   summary: 'Register the push token of the phone that holds this sign-in',
   access: 'user',
   body: z.object({ token: textField(2000).min(1).nullable() }),
+  topics: ['me'],
+});
+
+export const changeEmail = defineCall({
+  method: 'POST',
+  path: '/me/email',
+  summary: 'Change the address: when the link sent to the new one is opened, or at once on a server without mail',
+  access: 'user',
+  body: z.object({ email: emailField, password: currentPasswordField }),
+  response: userSchema,
+  topics: ['me'],
+});
+
+export const deleteAccount = defineCall({
+  method: 'POST',
+  path: '/me/delete',
+  summary: "Delete the account for good, unless it is an organisation's only admin",
+  access: 'user',
+  body: z.object({ password: currentPasswordField }),
+});
+
+export const listSignIns = defineCall({
+  method: 'GET',
+  path: '/me/sign-ins',
+  summary: 'List the phones and browsers that are signed in to the account',
+  access: 'user',
+  query: pageQuery,
+  response: pageOf(signInSchema),
+  topics: ['sign-ins'],
+});
+
+export const deleteSignIn = defineCall({
+  method: 'DELETE',
+  path: '/me/sign-ins/:id',
+  summary: 'End a sign-in and forget its push token',
+  access: 'user',
+  topics: ['sign-ins', 'me'],
+});
+
+export const listOrgsInAlarm = defineCall({
+  method: 'GET',
+  path: '/me/alarms',
+  summary: "Count the devices in alarm in each of the user's organisations that has any",
+  access: 'user',
+  response: z.object({ items: z.array(z.object({ org_id: idField, devices: z.int() })) }),
   topics: ['me'],
 });
 
@@ -165,5 +216,14 @@ export const updateOrg = defineCall({
   access: 'admin',
   body: orgFields.partial(),
   response: orgSchema,
+  topics: ['me'],
+});
+
+export const deleteOrg = defineCall({
+  method: 'DELETE',
+  path: '/orgs/:id',
+  summary: 'Delete the organisation for good, with its sites, devices and readings',
+  access: 'admin',
+  query: z.object({ name: nameField.describe("The organisation's name, to show that this is meant") }),
   topics: ['me'],
 });

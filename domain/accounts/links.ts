@@ -6,7 +6,7 @@ export const MAGIC_LINK_MINUTES = 10;
 
 /** A link that carries a one-time token, and the server that issued it. */
 export interface TokenLink {
-  kind: 'magic' | 'confirm' | 'invite';
+  kind: 'magic' | 'confirm' | 'invite' | 'setup';
   token: string;
   server: string;
 }
@@ -31,7 +31,7 @@ export const serverAddressField = z
   .overwrite((text) => (text.includes('://') ? text : `https://${text}`).split('/', 3).join('/'))
   .regex(SERVER_URL, 'Enter an address like lapwing.example.com or http://192.168.1.20:8080');
 
-const TOKEN_LINK = /^(\S*)\/app\/(magic|confirm|invite)(?:\?server=([^#]+))?#([\w-]+)$/;
+const TOKEN_LINK = /^(\S*)\/app\/(magic|confirm|invite|setup)(?:\?server=([^#]+))?#([\w-]+)$/;
 
 export function parseTokenLink(url: string): TokenLink | undefined {
   const [, origin, kind, named, token] = TOKEN_LINK.exec(url.trim()) ?? [];

@@ -39,6 +39,7 @@ export const DEFAULT_PREFERENCES: Preferences = { units: 'metric', push: true, e
 export const userSchema = z.object({
   id: idField,
   email: emailField,
+  pending_email: emailField.nullable().describe('A new address whose link has not been opened yet'),
   display_name: nameField,
   phone: phoneField.nullable(),
   push_tokens: z.array(z.string()),
@@ -60,17 +61,33 @@ export const ownMembershipSchema = z.object({
 });
 export type OwnMembership = z.infer<typeof ownMembershipSchema>;
 
-export const meSchema = z.object({ user: userSchema, memberships: z.array(ownMembershipSchema) });
+export const meSchema = z.object({
+  user: userSchema,
+  memberships: z.array(ownMembershipSchema),
+  may_create_orgs: z.boolean(),
+});
 export type Me = z.infer<typeof meSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const signInSchema = z.object({
+  id: z.string(),
+  client: z.string().describe('As in "Firefox on Windows"'),
+  mobile: z.boolean(),
+  current: z.boolean().describe('Whether this call was made with it'),
+  gets_push: z.boolean(),
+  created_at: timeField,
+  last_used_at: timeField.describe('Noted once a day'),
+});
+export type SignIn = z.infer<typeof signInSchema>;
 
 export const serverInfoSchema = z.object({
   product: z.literal('lapwing'),
   version: z.string(),
   public_url: z.string(),
   signup: z.enum(['open', 'invite']),
+  privacy_url: z.string().nullable(),
   senders: z.object({ push: z.boolean(), email: z.boolean(), sms: z.boolean(), voice: z.boolean() }),
   mqtt: z.object({ port: z.number(), tls: z.boolean() }).optional().describe('Where devices may publish, if anywhere'),
 });

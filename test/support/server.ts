@@ -32,6 +32,8 @@ export async function startTestServer({ env, startAt = Date.now(), ticking, ...o
     calls: running.calls,
     /** Waits until every job that is due has run. */
     settle: () => running.jobs.settle(),
+    /** No job runs again until a restart. */
+    stopJobs: () => running.jobs.stop(),
     async advance(milliseconds: number) {
       moved += milliseconds;
       if (!halted) await server.settle();

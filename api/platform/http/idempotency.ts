@@ -15,11 +15,12 @@ const MAX_KEY_LENGTH = 200;
 
 export interface Attempt {
   user_id: string;
+  org_id: string | null;
   key: string;
   fingerprint: string;
 }
 
-export function attemptOf(request: Request, userId: string | null | undefined): Attempt | undefined {
+export function attemptOf(request: Request, userId: string | null | undefined, orgId?: string): Attempt | undefined {
   const key = request.get('Idempotency-Key');
   if (!key || !userId || request.method === 'GET') return undefined;
   if (key.length > MAX_KEY_LENGTH) throw invalid('Idempotency-Key', `Use at most ${MAX_KEY_LENGTH} characters`);
@@ -30,7 +31,7 @@ export function attemptOf(request: Request, userId: string | null | undefined): 
     [request.method, request.originalUrl, request.get('X-Org-Id'), body],
     withoutPasswords,
   );
-  return { user_id: userId, key, fingerprint: hashSecret(described) };
+  return { user_id: userId, org_id: orgId ?? null, key, fingerprint: hashSecret(described) };
 }
 
 export async function earlierAnswer(db: Db, attempt: Attempt): Promise<{ answer: unknown } | undefined> {

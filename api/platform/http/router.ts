@@ -50,7 +50,7 @@ async function answer(
   const query = call.query?.parse(request.query);
   if (typeof call.body === 'object') checkBodyShape(request.body);
   const body = typeof call.body === 'object' ? call.body.parse(request.body ?? {}) : undefined;
-  const attempt = attemptOf(request, (session ?? scope)?.user_id);
+  const attempt = attemptOf(request, (session ?? scope)?.user_id, scope?.org_id);
   const earlier = attempt && (await earlierAnswer(database.read, attempt));
   // An answer is recorded when its plan is committed, which can be long before the work is done.
   const finishFirstAttempt = async (): Promise<void> => scope && finishPlans(database, scope.org_id);

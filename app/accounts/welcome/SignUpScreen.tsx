@@ -12,24 +12,33 @@ import { tokenLink } from '@/store/tokenLink';
 
 import { FormEmail, FormPassword, Submit } from '../fields';
 import { useServerInfo, useTokenLink } from '../hooks';
+import { OpenInApp } from '../links/OpenInApp';
+import { PrivacyLink } from '../PrivacyLink';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): ReactNode {
   const link = useTokenLink();
   const invitation = link?.kind === 'invite' ? link.token : undefined;
+  const setupToken = link?.kind === 'setup' ? link.token : undefined;
+  const hasLink = Boolean(invitation ?? setupToken);
   const inviteOnly = useServerInfo()?.signup === 'invite';
   const form = useAppForm(
     signUp.body,
     { display_name: '', email: route.params?.email ?? '', password: '' },
     async (body) => {
-      await completeSignIn(await request(signUp, { body: { ...body, invite_token: invitation } }));
+      await completeSignIn(
+        await request(signUp, { body: { ...body, invite_token: invitation, setup_token: setupToken } }),
+      );
       tokenLink.close();
     },
   );
   return (
-    <WelcomeScreen title="Create account">
-      {inviteOnly && !invitation && (
-        <Notice text="After its first account, this server admits only people with an invitation." />
+    <WelcomeScreen
+      title={setupToken ? 'Create the first account' : 'Create account'}
+      lead={setupToken && 'After you, only invited people can join this server.'}
+    >
+      {inviteOnly && !hasLink && (
+        <Notice text="This server admits only invited people. If you have just installed it, open the link that it printed when it started." />
       )}
       <FormText
         form={form}
@@ -43,9 +52,16 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
       <FormEmail form={form} name="email" returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
       <FormPassword isNew form={form} name="password" returnKeyType="go" onSubmitEditing={form.submit} />
       <Submit form={form} label={invitation ? 'Sign up and join' : 'Sign up'} />
-      {!invitation && (
+      {!!setupToken && (
+        <>
+          <OpenInApp />
+          <Button kind="quiet" label="I already have an account" onPress={tokenLink.close} />
+        </>
+      )}
+      {!hasLink && (
         <Button kind="quiet" label="I have an invitation" onPress={() => navigation.navigate('PasteInvitation')} />
       )}
+      <PrivacyLink />
     </WelcomeScreen>
   );
 }
