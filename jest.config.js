@@ -9,6 +9,7 @@ module.exports = {
   projects: [
     {
       displayName: 'server',
+      globalSetup: '<rootDir>/test/support/buildServer.js',
       testMatch: ['<rootDir>/test/{api,chaos,domain,map,samples,senders,system}/**/*.test.ts'],
       transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`node_modules/(?!(${esOnlyPackages}))`],

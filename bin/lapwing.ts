@@ -1,6 +1,5 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { startThread } from '@/api/platform/threads';
 
@@ -11,7 +10,7 @@ import { startThread } from '@/api/platform/threads';
 const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 2000 };
 
 if (existsSync('.env')) process.loadEnvFile();
-const command = startThread(join(__dirname, 'commandWorker'), { argv: process.argv.slice(2), resourceLimits: HEAP });
+const command = startThread('commandWorker', { argv: process.argv.slice(2), resourceLimits: HEAP });
 command.on('exit', (code) => (process.exitCode = code));
 // Signals reach only the main thread. A command that must stop in good order asks to be told of them.
 command.once('message', (signals: NodeJS.Signals[]) => {

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 
 import { readSettings, type Environment } from '@/api/platform/settings';
-import { threadDefaults } from '@/api/platform/threads';
+import { workerScripts } from '@/api/platform/threads';
 import { startServer, type RunningServer, type ServerOptions } from '@/api/server';
 
-threadDefaults.execArgv = ['--require', 'tsx/cjs'];
+workerScripts.folder = join(__dirname, '../dist/server');
 
-/** The real server, run from its source and serving the built web app. */
+/** The real server, run from its source, with the built threads and web app. */
 export function startFromSource(
   environment: Environment,
   options: Partial<ServerOptions> = {},

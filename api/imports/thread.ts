@@ -1,5 +1,4 @@
 import { on } from 'node:events';
-import { join } from 'node:path';
 import { clearTimeout, setTimeout } from 'node:timers';
 import type { Worker } from 'node:worker_threads';
 
@@ -46,6 +45,6 @@ async function readOnThread(thread: Worker, job: ThreadJob): Promise<ThreadResul
 }
 
 export function fileReader(): (job: ThreadJob) => Promise<ThreadResult> {
-  const withThread = threadPool(join(__dirname, 'importWorker'));
+  const withThread = threadPool('importWorker');
   return (job) => withThread((thread) => readOnThread(thread, job));
 }

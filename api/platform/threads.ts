@@ -1,13 +1,13 @@
-import { extname } from 'node:path';
+import { join } from 'node:path';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
 
-/** Options for every thread. An entry point that runs the server from source names its loader here. */
-export const threadDefaults: WorkerOptions = {};
+/** The build puts each `*Worker.ts` beside the server. An entry point that runs from source names that folder here. */
+export const workerScripts = { folder: __dirname };
 
-/**
- * Starts a `*Worker.ts` script, given as `join(__dirname, name)` without its extension. The build puts each such
- * script beside the server, so that path holds there too.
- */
-export function startThread(script: string, options: WorkerOptions): Worker {
-  return new Worker(script + extname(__filename), { ...threadDefaults, ...options });
+export function workerScript(name: string): string {
+  return join(workerScripts.folder, `${name}.js`);
+}
+
+export function startThread(name: string, options: WorkerOptions): Worker {
+  return new Worker(workerScript(name), options);
 }

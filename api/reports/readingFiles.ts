@@ -1,5 +1,4 @@
 import { on } from 'node:events';
-import { join } from 'node:path';
 
 import { chunk, groupBy } from 'es-toolkit';
 
@@ -49,7 +48,7 @@ export async function storeRows(
 ): Promise<BuiltFile[]> {
   let next = await slices.next();
   async function* packedFile(counts: { rows: number; size: number }): AsyncGenerator<Uint8Array> {
-    const thread = startThread(join(__dirname, 'rowsWorker'), {
+    const thread = startThread('rowsWorker', {
       workerData: format,
       resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
     });

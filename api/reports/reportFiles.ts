@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { uniq } from 'es-toolkit';
 
 import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
@@ -62,9 +61,7 @@ async function buildPdf(building: Building, { scope, widgets }: Edition): Promis
     .executeTakeFirstOrThrow();
   const { units } = JSON.parse(owner.preferences) as Preferences;
   const content: PdfContent = { title: report.name, orgName, time, timeZone: report.timezone, units, sections };
-  const pdf = (await once(startThread(join(__dirname, 'pdfWorker'), { workerData: content }), 'message')) as [
-    Uint8Array,
-  ];
+  const pdf = (await once(startThread('pdfWorker', { workerData: content }), 'message')) as [Uint8Array];
   const description = { org_id: report.org_id, name: `${fileName(building)}.pdf`, content_type: 'application/pdf' };
   return [{ ...(await storePacked(database, description, pdf)), rows: null }];
 }

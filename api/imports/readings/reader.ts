@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { join } from 'node:path';
 import type { Worker } from 'node:worker_threads';
 
 import type { Batch, ReadPlan } from '@/domain/loggers/batches';
@@ -51,7 +50,7 @@ async function* batchesFrom(thread: Worker, plan: ReadPlan): AsyncGenerator<Batc
 }
 
 export function loggerFileReader(mostInHand?: number): WithLoggerFile {
-  const withThread = threadPool(join(__dirname, 'loggerWorker'), mostInHand);
+  const withThread = threadPool('loggerWorker', mostInHand);
   return (request, work) =>
     withThread(async (thread) => {
       try {

@@ -1,10 +1,9 @@
 import { fork } from 'node:child_process';
 import { on } from 'node:events';
-import { extname, join } from 'node:path';
 
 import type { BulkInsert, Database } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
-import { threadDefaults } from '@/api/platform/threads';
+import { workerScript } from '@/api/platform/threads';
 import { MINUTE } from '@/domain/time';
 
 import type { LayerContent, PackFormat, PackMessage } from './pack';
@@ -24,8 +23,8 @@ export async function storePack(
   format: PackFormat,
   path: string,
 ): Promise<LayerContent> {
-  const reader = fork(join(__dirname, `tilePackWorker${extname(__filename)}`), [format, path], {
-    execArgv: [...(threadDefaults.execArgv ?? []), '--max-old-space-size=256'],
+  const reader = fork(workerScript('tilePackWorker'), [format, path], {
+    execArgv: ['--max-old-space-size=256'],
     serialization: 'advanced',
     env: {} as NodeJS.ProcessEnv,
   });

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { join } from 'node:path';
 
 import { startThread } from '../threads';
 import { SqliteConnection } from './sqliteConnection';
@@ -16,7 +15,7 @@ export type OpenLine = (onReply: (reply: SqliteReply) => void) => Line;
 /** No query or fsync on such a connection holds up the sockets. */
 export function onOwnThread(options: SqliteOptions): OpenLine {
   return (onReply) => {
-    const thread = startThread(join(__dirname, 'sqliteWorker'), {
+    const thread = startThread('sqliteWorker', {
       workerData: options,
       resourceLimits: { maxYoungGenerationSizeMb: 3 },
     }).on('message', onReply);
