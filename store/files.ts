@@ -2,6 +2,8 @@ import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { CallError, UNREACHABLE } from './http';
+import { store } from './index';
 import { sharingFolder } from './storage/documents';
 
 export interface PickedFile {
@@ -27,12 +29,32 @@ export async function pickFiles(): Promise<PickedFile[]> {
   return (await getDocumentAsync({ multiple: true })).assets?.map(toPicked) ?? [];
 }
 
-/** Opens the system's share sheet. Only the last file is kept, since it can hold keys or another user's data. */
-export async function saveFile(name: string, mimeType: string, content: ArrayBuffer | string): Promise<void> {
+/** Only the last file is kept, since it can hold keys or another user's data. */
+function fileToShare(name: string): File {
   const folder = sharingFolder();
   if (folder.exists) folder.delete();
   folder.create({ intermediates: true });
-  const file = new File(folder, name.replace(/[\\/:*?"<>|#%]/g, '_'));
-  file.write(typeof content === 'string' ? content : new Uint8Array(content));
+  // Beyond what file systems refuse, Android fails on the characters that Expo leaves unescaped in an address.
+  return new File(folder, name.replace(/[\\/:*?"<>|#%[\]^`{}\p{Cc}]/gu, '_'));
+}
+
+/** Opens the system's share sheet. */
+export async function saveFile(name: string, mimeType: string, text: string): Promise<void> {
+  const file = fileToShare(name);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** The same for a file on the server. The system writes it to disk as it comes, so it need not fit in memory. */
+export async function saveDownload(name: string, mimeType: string, path: string): Promise<void> {
+  const { session, credentials } = store.getState();
+  const headers = { Authorization: `Bearer ${credentials.token}`, 'X-Org-Id': session.orgId ?? '' };
+  const file = fileToShare(name);
+  // On Android a task bears a minute of silence, and `File.downloadFileAsync` only ten seconds.
+  const task = File.createDownloadTask(session.serverUrl + path, file, { headers, sessionType: 'foreground' });
+  await task.downloadAsync().catch((error: Error) => {
+    if (!/HTTP 4\d\d/.test(error.message)) throw new CallError(UNREACHABLE);
+    throw new Error('The server no longer offers you this file. Export it again.');
+  });
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { MINUTE } from '@/domain/time';
 
 import type { PickedFile } from './files';
+import { download } from './request';
 
 async function pick(multiple: boolean): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ base64: false, multiple });
@@ -23,4 +24,8 @@ export async function saveFile(name: string, mimeType: string, content: ArrayBuf
   const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+}
+
+export async function saveDownload(name: string, mimeType: string, path: string): Promise<void> {
+  await saveFile(name, mimeType, await download(path));
 }

@@ -16,7 +16,7 @@ export interface Failure extends ErrorBody {
   status: number;
 }
 
-const UNREACHABLE: Failure = {
+export const UNREACHABLE: Failure = {
   status: 0,
   code: 'unreachable',
   message: 'This needs a connection to the server. Check your signal and try again.',

@@ -3,13 +3,12 @@ import { changesBetween } from '@/domain/patches';
 import { createReport, deleteReport, getDownload, runReport, updateReport } from '@/domain/reports/calls';
 import type { Download, Report } from '@/domain/reports/schemas';
 
-import { saveFile } from './files';
+import { saveDownload } from './files';
 import { urlOf } from './http';
 import { newId } from './ids';
 import { store } from './index';
 import { submitChange, submitNew, submitRemoval } from './queue/listed';
 import { submit } from './queue/sender';
-import { download } from './request';
 import { toastShown } from './toasts';
 
 const TOGETHER = [
@@ -37,5 +36,5 @@ export async function runReportNow({ id, name }: Report): Promise<void> {
 
 /** Opens the share sheet on a phone, and saves the file on the web. The app's own address for the server is used. */
 export async function fetchFile({ id, name, content_type: type }: Download): Promise<void> {
-  await saveFile(name, type.split(';')[0], await download(urlOf(getDownload, { params: { id } })));
+  await saveDownload(name, type.split(';')[0], urlOf(getDownload, { params: { id } }));
 }

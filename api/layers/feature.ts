@@ -1,5 +1,3 @@
-import type { Response } from 'express';
-
 import { sendFile } from '@/api/files/store';
 import { ownSite } from '@/api/places/load';
 import { locked, paginate } from '@/api/platform/database/queries';
@@ -14,11 +12,6 @@ import { seenLayer, selectLayers, toLayer, toRow } from './load';
 import { isGzip } from './packs/pack';
 import { layerSweep } from './sweep';
 import { uploadLayer } from './upload';
-
-/** A layer's content never changes, so a phone on a poor signal need not fetch it twice with the same sign-in. */
-function allowCaching(response: Response): void {
-  response.set('Cache-Control', 'private, max-age=86400').vary('Authorization');
-}
 
 function uploadRoute(): Route {
   const uploading = new Set<string>();
@@ -69,7 +62,6 @@ const layerRoutes = [
       .where('content_id', '=', id)
       .where('tile', '=', tileNumber(address))
       .executeTakeFirst();
-    allowCaching(response);
     if (!tile) return void response.status(204).end();
     if (isGzip(tile.bytes)) response.set('Content-Encoding', 'gzip');
     response.type('application/octet-stream').end(tile.bytes);
@@ -79,7 +71,6 @@ const layerRoutes = [
     await seenLayer(db, scope, id);
     const content = await db.selectFrom('layer_contents').select('file_id').where('id', '=', id).executeTakeFirst();
     const fileId = found(content?.file_id ?? undefined, 'plan');
-    allowCaching(response);
     await sendFile(db, response, fileId);
   }),
 ];

@@ -5,9 +5,8 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Select } from '@/components/ui/Select';
 import { ASSET_TYPES, exportAssetCalls, type AssetFormat } from '@/domain/imports/calls';
 import type { Kind } from '@/domain/imports/fields';
-import { saveFile } from '@/store/files';
+import { saveDownload } from '@/store/files';
 import { urlOf } from '@/store/http';
-import { download } from '@/store/request';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { KIND_OPTIONS } from './draft';
@@ -21,8 +20,8 @@ export function ExportAssetsDialog({ onClose }: { onClose(): void }): ReactNode 
   const [kind, setKind] = useState<Kind>('sites');
   const [format, setFormat] = useState<AssetFormat>('csv');
   async function save(): Promise<void> {
-    const content = await download(urlOf(exportAssetCalls[kind], { query: { format } }));
-    await saveFile(`${kind}.${format}`, ASSET_TYPES[format], content);
+    const path = urlOf(exportAssetCalls[kind], { query: { format } });
+    await saveDownload(`${kind}.${format}`, ASSET_TYPES[format], path);
   }
   return (
     <ConfirmDialog

@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import { LRUCache } from 'lru-cache';
 
 import { getLayerImage, getLayerTile } from '@/domain/layers/calls';
 import type { TileAddress } from '@/domain/layers/schemas';
@@ -15,6 +16,12 @@ export interface LayerFile {
   layerId: string;
   tile: TileAddress | null;
 }
+
+/** Spares a poor signal a second download. An HTTP cache would do that too, but would outlast signing out. */
+const recentFiles = new LRUCache<string, string>({
+  maxSize: 24 * 2 ** 20,
+  sizeCalculation: (text, key) => text.length + key.length,
+});
 
 function urlOfFile({ layerId: id, tile }: LayerFile): string {
   if (!tile) return urlOf(getLayerImage, { params: { id } });
@@ -39,9 +46,13 @@ export async function loadLayerFile(layerId: string, tile: TileAddress | null): 
   const state = store.getState();
   const owner = selectOwner(state);
   if (!owner) return null;
+  const key = documentKeyOf(owner, { layerId, tile });
   try {
-    const kept = await readDocument(documentKeyOf(owner, { layerId, tile }));
-    return (kept ?? (state.connection.status === 'offline' ? null : await fetchLayerFile({ layerId, tile }))) || null;
+    const copy = recentFiles.get(key) ?? (await readDocument(key));
+    if (copy !== undefined || state.connection.status === 'offline') return copy || null;
+    const fetched = await fetchLayerFile({ layerId, tile });
+    recentFiles.set(key, fetched);
+    return fetched || null;
   } catch {
     return null;
   }

@@ -42,6 +42,7 @@ test('an MBTiles pack is served with rows counted from the north, and its credit
   expect(layer.tiles.bounds).toEqual([0, expect.closeTo(-85.05), 180, 0]);
 
   expect(await admin.get(`/layers/${layer.id}/tiles/1/1/1`)).toEqual(RED);
+  expect((await admin.send('GET', `/layers/${layer.id}/tiles/1/1/1`)).headers.get('Cache-Control')).toBe('no-store');
   expect((await admin.send('GET', `/layers/${layer.id}/tiles/1/1/0`)).status).toBe(204);
   for (const address of ['1/2/0', '99/0/0', 'a/b/c'])
     expect((await admin.send('GET', `/layers/${layer.id}/tiles/${address}`)).status).toBe(400);
