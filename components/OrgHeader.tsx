@@ -3,8 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE, type Tone } from '@/constants/theme';
+import { listOrgsInAlarm } from '@/domain/accounts/calls';
+import { countOf } from '@/domain/measures/format';
+import { MINUTE } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useMembership } from '@/hooks/useSession';
+import { useRead } from '@/hooks/useRead';
+import { useMayCreateOrgs, useMembership } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { LinkStatus } from '@/store/connection';
 import { orgChosen } from '@/store/session';
@@ -15,6 +19,7 @@ import { Row } from './ui/Layout';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
+const ALARM_ICON = 'bell-ring';
 const LINK_LOOKS: Record<LinkStatus, { label: string; tone: Tone; icon: IconName }> = {
   connecting: { label: 'Connecting', tone: 'offline', icon: 'sync' },
   live: { label: 'Live', tone: 'ok', icon: 'circle-medium' },
@@ -27,19 +32,25 @@ export function OrgHeader(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const active = useMembership();
-  const memberships = useAppSelector((state) => state.session.me?.memberships);
+  const memberships = useAppSelector((state) => state.session.me?.memberships) ?? [];
   const link = LINK_LOOKS[useAppSelector((state) => state.connection.status)];
   const [open, setOpen] = useState(false);
-  const choices = (memberships ?? []).map((membership): MenuAction => ({
-    label: membership.org_name,
-    detail: capitalize(membership.role),
-    icon: membership === active ? 'check' : 'domain',
-    onPress: () => dispatch(orgChosen(membership.org_id)),
-  }));
+  const mayCreate = useMayCreateOrgs();
+  // The live socket follows only the active organisation.
+  const alarms = useRead(listOrgsInAlarm, memberships.length > 1 ? {} : null, { everyMs: MINUTE }).data?.items ?? [];
+  const elsewhere = alarms.filter((alarm) => alarm.org_id !== active?.org_id);
+  const choices = memberships.map((membership): MenuAction => {
+    const alarm = elsewhere.find(({ org_id: orgId }) => orgId === membership.org_id);
+    const choice = { label: membership.org_name, onPress: () => dispatch(orgChosen(membership.org_id)) };
+    const role = capitalize(membership.role);
+    return alarm
+      ? { ...choice, danger: true, icon: ALARM_ICON, detail: `${role} · ${countOf(alarm.devices, 'device')} in alarm` }
+      : { ...choice, icon: membership === active ? 'check' : 'domain', detail: role };
+  });
   return (
     <Row style={styles.header}>
       <Touchable
-        aria-label={`Switch organisation: ${active?.org_name}`}
+        aria-label={`Switch organisation: ${active?.org_name}${elsewhere.length > 0 ? '. Another has an alarm' : ''}`}
         onPress={() => setOpen(true)}
         style={styles.switcher}
       >
@@ -47,6 +58,7 @@ export function OrgHeader(): ReactNode {
           {active?.org_name}
         </Text>
         <Icon name="chevron-down" colour="muted" />
+        {elsewhere.length > 0 && <Icon name={ALARM_ICON} size={18} colour="alarm" />}
       </Touchable>
       <Row gap="xs" role="status">
         <Icon name={link.icon} size={16} colour={link.tone} />
@@ -59,7 +71,11 @@ export function OrgHeader(): ReactNode {
           title="Organisations"
           actions={[
             ...choices,
-            { label: 'Create organisation', icon: 'plus', onPress: () => navigation.navigate('CreateOrg') },
+            mayCreate && {
+              label: 'Create organisation',
+              icon: 'plus',
+              onPress: () => navigation.navigate('CreateOrg'),
+            },
           ]}
           onClose={() => setOpen(false)}
         />

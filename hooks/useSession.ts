@@ -18,6 +18,11 @@ export function useHasRole(needed: Role): boolean {
   return useAppSelector((state) => roleAllows(selectMembership(state)?.role ?? 'viewer', needed));
 }
 
+export function useMayCreateOrgs(): boolean {
+  // A session that release 0.1 stored does not say.
+  return useAppSelector((state) => state.session.me?.may_create_orgs ?? true);
+}
+
 export function useUnits(): UnitSystem {
   return useAppSelector((state) => state.session.me?.user.preferences.units ?? 'metric');
 }

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { getMe, getServerInfo, updateMe, updateOrg } from '@/domain/accounts/calls';
+import { deleteAccount, getMe, getServerInfo, updateMe, updateOrg } from '@/domain/accounts/calls';
 import { serverInfoSchema, type Me, type Org, type SignedIn } from '@/domain/accounts/schemas';
 import type { BodyOf } from '@/domain/call';
 import { changesBetween } from '@/domain/patches';
@@ -16,6 +16,7 @@ import { request } from './request';
 import { selectOwnWrites } from './selectors';
 import { meLoaded, orgChosen, serverChosen, signedIn, signedOut } from './session';
 import { clearDocuments } from './storage/documents';
+import { toastShown } from './toasts';
 
 const SERVER_PATIENCE = 12 * SECOND;
 
@@ -30,14 +31,24 @@ export async function completeSignIn({ token }: SignedIn): Promise<void> {
   store.dispatch(signedIn({ token, me }));
 }
 
-/** Forgets the user's stored data and unsent writes. The screen warns of those first. */
-export async function signOut(): Promise<void> {
-  // The iOS keychain outlives the app, so after a reinstall there can be a token whose server is not known.
-  if (store.getState().session.me) await endCurrentSignIn();
+async function forgetUser(): Promise<void> {
   store.dispatch(writesRemoved(selectOwnWrites(store.getState()).map(({ id }) => id)));
   store.dispatch(signedOut());
   store.dispatch(reads.util.resetApiState());
   await clearDocuments();
+}
+
+/** Forgets the user's stored data and unsent writes. The screen warns of those first. */
+export async function signOut(): Promise<void> {
+  // The iOS keychain outlives the app, so after a reinstall there can be a token whose server is not known.
+  if (store.getState().session.me) await endCurrentSignIn();
+  await forgetUser();
+}
+
+export async function deleteOwnAccount(body: BodyOf<typeof deleteAccount>): Promise<void> {
+  await request(deleteAccount, { body });
+  await forgetUser();
+  store.dispatch(toastShown('Your account is deleted'));
 }
 
 /** The address is tried without any token, and used only once the last server's token is gone. */

@@ -4,11 +4,15 @@ import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { queueMails } from '@/api/platform/mailQueue';
 import type { Scope } from '@/api/platform/scope';
-import { isSameName } from '@/domain/accounts/typedName';
 
 import { startErasing } from './eraseOrg';
 
 type AdminScope = Scope & { user_id: string };
+
+/** Forgives letter case, and the curly apostrophe that a phone's keyboard types. */
+function foldName(name: string): string {
+  return name.normalize().replace(/\s+/g, ' ').replace(/[‘’]/g, "'").toLowerCase();
+}
 
 /** They stop getting alerts, and must not take the silence for calm. */
 async function tellOtherMembers(tx: Tx, scope: AdminScope, orgName: string): Promise<void> {
@@ -44,11 +48,11 @@ export async function closeOrg(tx: Tx, scope: AdminScope, typedName: string): Pr
   const orgId = scope.org_id;
   await lockAsAdmin(tx, scope);
   const { name } = await tx.db.selectFrom('orgs').select('name').where('id', '=', orgId).executeTakeFirstOrThrow();
-  if (!isSameName(typedName, name)) throw invalid('name', `Type ${name} to delete it`);
+  if (foldName(typedName) !== foldName(name)) throw invalid('name', `Type ${name} to delete it`);
   await tellOtherMembers(tx, scope, name);
-  for (const table of ['memberships', 'api_tokens', 'integration_keys'] as const)
+  for (const table of ['memberships', 'api_tokens', 'integration_keys', 'mqtt_sources'] as const)
     await tx.db.deleteFrom(table).where('org_id', '=', orgId).execute();
   await endShares(tx, orgId);
-  tx.announce({ topic: 'access', org_id: orgId });
+  for (const topic of ['access', 'org-deleted']) tx.announce({ topic, org_id: orgId });
   await startErasing(tx, orgId);
 }

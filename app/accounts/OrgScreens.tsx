@@ -4,17 +4,19 @@ import { FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { deviceTimeZone, FormTimeZone } from '@/components/TimeZoneSelect';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { createOrg } from '@/domain/accounts/calls';
 import type { Org } from '@/domain/accounts/schemas';
 import { useAppForm, type AppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { useMembership } from '@/hooks/useSession';
+import { useMayCreateOrgs, useMembership } from '@/hooks/useSession';
 import { enterOrg, saveOrg } from '@/store/account';
 import { failureOf } from '@/store/http';
 import { newId } from '@/store/ids';
 import { request } from '@/store/request';
 
+import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { Submit } from './fields';
 import { SignOutButton } from './SignOutButton';
 import { WelcomeScreen } from './welcome/WelcomeScreen';
@@ -50,17 +52,37 @@ function useNewOrgForm(): OrgForm {
   });
 }
 
+const CREATING = {
+  title: 'Create your organisation',
+  lead: 'It holds your sites, devices and team: a farm, a water scheme, a plant. You will be its admin.',
+};
+const WAITING = {
+  title: 'You are in no organisation',
+  lead: 'On this server only admins create organisations. Ask one of them for an invitation.',
+};
+
 export function FirstOrgScreen({ navigation }: ScreenProps<'CreateOrg'>): ReactNode {
   const form = useNewOrgForm();
+  const mayCreate = useMayCreateOrgs();
+  const [deleting, setDeleting] = useState(false);
   return (
-    <WelcomeScreen
-      title="Create your organisation"
-      lead="It holds your sites, devices and team: a farm, a water scheme, a plant. You will be its admin."
-    >
-      <OrgFields form={form} />
-      <Submit form={form} label="Create organisation" />
-      <Button kind="secondary" label="I have an invitation" onPress={() => navigation.navigate('PasteInvitation')} />
-      <SignOutButton kind="quiet" />
+    <WelcomeScreen {...(mayCreate ? CREATING : WAITING)}>
+      {mayCreate && (
+        <>
+          <OrgFields form={form} />
+          <Submit form={form} label="Create organisation" />
+        </>
+      )}
+      <Button
+        kind={mayCreate ? 'secondary' : 'primary'}
+        label="I have an invitation"
+        onPress={() => navigation.navigate('PasteInvitation')}
+      />
+      <Row wrap>
+        <SignOutButton fill kind="quiet" />
+        <Button fill kind="quiet" label="Delete account" onPress={() => setDeleting(true)} />
+      </Row>
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
     </WelcomeScreen>
   );
 }

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormText, type Bound } from '@/components/form/Fields';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button, IconButton, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/States';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { userSchema } from '@/domain/accounts/schemas';
@@ -54,16 +54,15 @@ export function FormPassword<Values extends FieldValues, Output>({
 /** For a form so short that its button can follow the last field. */
 export function Submit({
   form,
-  label,
-}: {
+  ...button
+}: Pick<ButtonProps, 'label' | 'kind'> & {
   form: Pick<AppForm<FieldValues, unknown>, 'submit' | 'busy' | 'formState'>;
-  label: string;
 }): ReactNode {
   const problem = form.formState.errors.root?.message;
   return (
     <>
       {!!problem && <Notice tone="alarm" text={problem} />}
-      <Button label={label} busy={form.busy} onPress={form.submit} />
+      <Button {...button} busy={form.busy} onPress={form.submit} />
     </>
   );
 }

@@ -1,9 +1,12 @@
 import type { ScreenList } from '../navigation/screenList';
 import { PasteInvitationScreen } from './links/PasteInvitationScreen';
 import { CreateOrgScreen, EditOrgScreen } from './OrgScreens';
+import { ChangeEmailScreen } from './settings/ChangeEmailScreen';
 import { ChangePasswordScreen } from './settings/ChangePasswordScreen';
+import { DeleteOrgScreen } from './settings/DeleteOrgScreen';
 import { ProfileScreen } from './settings/ProfileScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { SignInsScreen } from './settings/SignInsScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -19,7 +22,10 @@ declare module '@/constants/screens' {
     PasteInvitation: undefined;
     Profile: undefined;
     ChangePassword: undefined;
+    ChangeEmail: undefined;
+    SignIns: undefined;
     EditOrg: undefined;
+    DeleteOrg: undefined;
   }
 }
 
@@ -30,6 +36,9 @@ export const accountScreens: ScreenList = {
   Settings: { component: SettingsScreen, path: 'settings' },
   Profile: { component: ProfileScreen, path: 'profile' },
   ChangePassword: { component: ChangePasswordScreen, path: 'password' },
+  ChangeEmail: { component: ChangeEmailScreen, path: 'email' },
+  SignIns: { component: SignInsScreen, path: 'sign-ins' },
   CreateOrg: { component: CreateOrgScreen, path: 'new-organisation' },
   EditOrg: { component: EditOrgScreen, path: 'organisation', role: 'admin' },
+  DeleteOrg: { component: DeleteOrgScreen, path: 'delete-organisation', role: 'admin' },
 };

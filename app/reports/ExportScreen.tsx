@@ -9,13 +9,14 @@ import { Field } from '@/components/ui/TextField';
 import { WithSaved } from '@/components/WithSaved';
 import type { Widget } from '@/domain/dashboards/schemas';
 import { channelIdOf } from '@/domain/devices/channelId';
+import type { DeviceProfile } from '@/domain/devices/schemas';
 import { periodOf, rangeIn, rangeSchema, type Range } from '@/domain/graphs/ranges';
 import { createExport } from '@/domain/reports/calls';
 import { EXPORT_FORMATS, exportChoices, MAX_EXPORT_CHANNELS, type Export } from '@/domain/reports/schemas';
-import { toIso } from '@/domain/time';
+import { DAY, toIso } from '@/domain/time';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useEntity } from '@/hooks/useEstate';
+import { useEntity, useEstate } from '@/hooks/useEstate';
 import { serverNow } from '@/store/clock';
 import { request } from '@/store/request';
 
@@ -54,15 +55,22 @@ function ExportForm({ channelIds, range = '7d' }: { channelIds: string[]; range?
   );
 }
 
+function channelIdsOf(device: DeviceProfile): string[] {
+  return device.channels.map(({ slot }) => channelIdOf(device.id, slot));
+}
+
 export function ExportScreen({ route: { params } }: ScreenProps<'Export'>): ReactNode {
   const device = useEntity('devices', params?.deviceId);
   if (params?.deviceId && !device) return <MissingScreen thing="Device" />;
-  return (
-    <ExportForm
-      channelIds={device?.channels.map(({ slot }) => channelIdOf(device.id, slot)) ?? []}
-      range={rangeIn(params)}
-    />
-  );
+  return <ExportForm channelIds={device ? channelIdsOf(device) : []} range={rangeIn(params)} />;
+}
+
+/** Starts from every reading of the organisation's own devices, archived ones too. */
+export function ExportAllScreen(): ReactNode {
+  const { devices, sites, loaded } = useEstate('devices', 'sites');
+  if (!loaded) return <MissingScreen thing="Export" />;
+  const own = [...devices.values()].filter((device) => !sites.get(device.site_id)?.shared_by);
+  return <ExportForm channelIds={own.flatMap(channelIdsOf)} range={{ from: toIso(0), to: toIso(serverNow() + DAY) }} />;
 }
 
 function earliestRange(widgets: Widget[]): Range | undefined {

@@ -10,7 +10,7 @@ import { accessFaults, overflowing, visit } from '../support/screens';
 import { addWebhook, ALLOW_LOOPBACK } from '../support/target';
 
 const SCREENS = registeredScreens();
-const OWN_ACCOUNT = ['Profile', 'ChangePassword'];
+const OWN_ACCOUNT = ['Settings', 'Profile', 'ChangePassword'];
 const LONG_NAME = 'Lower_Murray_Darling_Irrigation_Cooperative_North and the old river road pumping district';
 const NOT_THE_SCREEN = /^(Something went wrong|No access|This could not be loaded|(\w+ )?not found)$/i;
 

@@ -32,6 +32,9 @@ export function OrgSection(): ReactNode {
           trailing={null}
           onPress={() => setLeaving(true)}
         />
+        {own.role === 'admin' && (
+          <ListRow icon="delete" colour="alarm" title="Delete organisation" onPress={() => navigate('DeleteOrg')} />
+        )}
       </Card>
       {leaving && (
         <ConfirmDialog

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Layout';
@@ -14,7 +14,9 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
 
+import { DeleteAccountDialog } from '../DeleteAccountDialog';
 import { useServerInfo, useServerUrl } from '../hooks';
+import { PrivacyLink } from '../PrivacyLink';
 import { SignOutButton } from '../SignOutButton';
 import { OrgSection } from './OrgSection';
 import { DisplaySection, NotificationSection } from './Preferences';
@@ -24,6 +26,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
   const user = useUser();
   const server = useServerInfo();
   const serverUrl = useServerUrl();
+  const [deleting, setDeleting] = useState(false);
   const [resend, resending] = useAction(async () => {
     await request(resendConfirmation, {});
     dispatch(toastShown('A new link is on its way'));
@@ -40,10 +43,18 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
           detail={user.phone ?? 'Add one for alerts by SMS and voice call'}
           onPress={() => navigate('Profile')}
         />
+        <ListRow icon="email" title="Change email" onPress={() => navigate('ChangeEmail')} />
         <ListRow icon="lock" title="Change password" onPress={() => navigate('ChangePassword')} />
+        <ListRow icon="devices" title="Sign-ins" detail="Sign out a lost phone" onPress={() => navigate('SignIns')} />
       </Card>
-      {server?.senders.email && !user.email_confirmed && (
-        <Notice text="Your address is not confirmed yet. Open the link that was emailed to you.">
+      {server?.senders.email && (!!user.pending_email || !user.email_confirmed) && (
+        <Notice
+          text={
+            user.pending_email
+              ? `Your address changes when you open the link that was emailed to ${user.pending_email}.`
+              : 'Your address is not confirmed yet. Open the link that was emailed to you.'
+          }
+        >
           <Button kind="secondary" label="Send the link again" busy={resending} onPress={resend} />
         </Notice>
       )}
@@ -51,6 +62,17 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
       <DisplaySection />
       <OrgSection />
       <SignOutButton kind="secondary" icon="logout" />
+      <Card flush>
+        <ListRow
+          icon="account-remove"
+          colour="alarm"
+          title="Delete account"
+          trailing={null}
+          onPress={() => setDeleting(true)}
+        />
+      </Card>
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+      <PrivacyLink />
       <Text selectable variant="caption" colour="muted" style={{ textAlign: 'center' }}>
         Lapwing {server?.version} at {serverUrl}
       </Text>
