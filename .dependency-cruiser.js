@@ -11,6 +11,7 @@ const API_LAYERS = [
   'files',
   'places',
   'fleet',
+  'calculations',
   'members',
   'accounts',
   'alerts',

@@ -1,5 +1,7 @@
 import { accountFeature } from './accounts/feature';
 import { alertFeature } from './alerts/feature';
+import { calculationJobs } from './calculations/recalculate';
+import { correctionRoutes } from './corrections/routes';
 import { dashboardFeature } from './dashboards/feature';
 import { deletionFeature } from './deletion/feature';
 import { deviceFeature } from './devices/feature';
@@ -27,6 +29,7 @@ export function createFeatures(services: Services, intake: Intake): Feature[] {
   return [
     { routes: [snapshotRoute(services)], jobs: [deviceChecks(services), fileCleanup(services)] },
     { routes: readingRoutes, jobs: readingJobs(services) },
+    { routes: correctionRoutes, jobs: calculationJobs(services) },
     accountFeature(services),
     memberFeature(services),
     siteFeature(services),

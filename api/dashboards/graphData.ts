@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 
 import { visibleChannels, type VisibleChannel } from '@/api/fleet/channels';
+import { selectCorrections, toCorrection } from '@/api/fleet/corrections';
 import { loadVersions } from '@/api/fleet/load';
 import { readDueTime, readLine } from '@/api/graphs/line';
 import { findWaterChannels } from '@/api/graphs/water';
@@ -33,7 +34,7 @@ function describeChannel(channel: VisibleChannel): Omit<GraphSeries, 'bucket_s' 
 export async function readGraphData(
   db: Db,
   scope: Scope,
-  plot: Omit<Plot, 'show_annotations'>,
+  plot: Omit<Plot, 'show_annotations'> & { as_sent?: boolean },
   now: number,
 ): Promise<GraphData> {
   const period = periodToRead(plot.range, now);
@@ -56,6 +57,13 @@ export async function readGraphData(
     .orderBy('start_ts', 'desc')
     .limit(MOST_EVENTS)
     .execute();
+  const corrections = await selectCorrections(db, scope)
+    .where('device_id', 'in', deviceIds)
+    .where('from_ts', '<', period.to)
+    .where('to_ts', '>', period.from)
+    .orderBy('corrections.created_at', 'desc')
+    .limit(MOST_EVENTS)
+    .execute();
   const versions = await loadVersions(db, deviceIds);
   const series: GraphSeries[] = [];
   for (const channel of channels) {
@@ -65,7 +73,8 @@ export async function readGraphData(
       thresholds: rules
         .filter((rule) => rule.device_id === channel.device_id && rule.slot === channel.slot)
         .map(({ threshold, severity }) => ({ value: threshold, severity })),
-      ...(await readLine(db, channel, period, plot.aggregation, now)),
+      ...(await readLine(db, { ...channel, as_sent: plot.as_sent }, period, plot.aggregation, now)),
+      corrections: corrections.map(toCorrection).filter((each) => each.channel_id === channel.id),
       due_at: channels.length === 1 && typeof plot.range === 'string' ? await readDueTime(db, channel, now) : null,
     });
   }
@@ -79,6 +88,6 @@ export async function readGraphData(
 
 export const graphDataRoute = route(getGraphData, ({ query, scope, services: { database, now } }) => {
   const range = query.from || query.to ? fixedRangeSchema.parse(query) : query.range;
-  const plot = { channel_ids: query.channel_ids, range, aggregation: query.agg };
+  const plot = { channel_ids: query.channel_ids, range, aggregation: query.agg, as_sent: query.as_sent };
   return database.snapshot((db) => readGraphData(db, scope, plot, now()));
 });

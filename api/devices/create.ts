@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { memoize } from 'es-toolkit';
 
 import { insertRules, type NewRule } from '@/api/alerts/rules';
+import { checkedCalculations } from '@/api/calculations/check';
+import { linkInputs } from '@/api/calculations/follow';
 import { insertInitialStates } from '@/api/fleet/monitor/monitors';
 import { requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
 import { addToGroups } from '@/api/groups/members';
@@ -11,6 +13,7 @@ import { invalid } from '@/api/platform/http/errors';
 import { found, type Scope } from '@/api/platform/scope';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
 import type { NotificationPolicy } from '@/domain/alerts/schemas';
+import { completeCalculations } from '@/domain/calculations/complete';
 import type { NewDevice } from '@/domain/devices/calls';
 import { distinctTags } from '@/domain/devices/changes';
 import { completeChannel, type ChannelInput } from '@/domain/devices/channels';
@@ -35,7 +38,7 @@ export function prepareDevices(
   policy: NotificationPolicy,
 ): PreparedDevice[] {
   const templatesById = new Map(templates.map((template) => [template.id, template]));
-  const complete = memoize((channels: ChannelInput[]) => channels.map(completeChannel));
+  const complete = memoize((channels: ChannelInput[]) => completeCalculations(channels.map(completeChannel)));
   return devices.map(({ id = randomUUID(), template_id: templateId, ...device }) => {
     const template = templateId ? found(templatesById.get(templateId), 'template', 'template_id') : undefined;
     const channels = complete(device.channels ?? template?.channels ?? []);
@@ -88,6 +91,7 @@ export async function insertDevices(tx: Tx, scope: Scope, devices: PreparedDevic
     devices.map((device) => device.site_id),
     'site_id',
   );
+  for (const device of devices) await checkedCalculations(tx.db, device);
   const firstNo = await takeNumbers(tx, devices.length);
   await writeDevices(
     tx,
@@ -96,6 +100,10 @@ export async function insertDevices(tx: Tx, scope: Scope, devices: PreparedDevic
     devices.map((device, index) => extended(device, { no: firstNo + index })),
   );
   await insertInitialStates(tx, ids);
+  await linkInputs(
+    tx,
+    devices.map((after) => ({ after })),
+  );
   await insertRules(
     tx,
     orgId,

@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 
 import { followChannelEdits } from '@/api/alerts/followDevices';
-import { toProfile } from '@/api/fleet/load';
+import { checkedCalculations } from '@/api/calculations/check';
+import { followDeviceEdits } from '@/api/calculations/follow';
 import { reviewAlerts } from '@/api/fleet/monitor/alertTimers';
 import { lockDevices, reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import { checkDevices, loadStoredDevices, requireOwned, writeDevices, type StoredDevice } from '@/api/fleet/store';
@@ -13,6 +14,7 @@ import type { DeviceChanges } from '@/domain/devices/calls';
 import { applyChanges, slotAfter } from '@/domain/devices/changes';
 
 import { recordActions, type DeviceAction } from './activity';
+import { convertHistories, unitChangesIn, type UnitChange } from './convertUnits';
 
 interface Changes extends DeviceChanges {
   key_hash?: string;
@@ -24,6 +26,7 @@ interface Edit {
   before: StoredDevice;
   after: StoredDevice;
   heirSlot: number | undefined;
+  unitChanges: UnitChange[];
 }
 
 function withNew(edits: Edit[], ...fields: (keyof StoredDevice)[]): Edit[] {
@@ -57,20 +60,29 @@ async function followChannels(tx: Tx, orgId: string, edits: Edit[]): Promise<voi
   const gone = edits.flatMap(({ before, after, heirSlot }) =>
     before.channels
       .filter((old) => heirSlot === undefined && !after.channels.some(({ slot }) => slot === old.slot))
-      .map(({ slot }) => ({ device_no: before.no, slot })),
+      .map(({ slot }) => ({ device_id: before.id, device_no: before.no, slot })),
   );
+  for (const { device_id, slot } of gone)
+    await tx.db
+      .deleteFrom('corrections')
+      .where(({ and }) => and({ device_id, slot }))
+      .execute();
   await purgeReadings(tx, gone);
 }
 
 export type Change = (device: StoredDevice) => Changes;
 
 async function workOutEdits(db: Db, deviceIds: string[], change: Change): Promise<Edit[]> {
-  return (await loadStoredDevices(db, deviceIds)).map((before): Edit => {
+  const edits = (await loadStoredDevices(db, deviceIds)).map((before): Edit => {
     const { key_hash = before.key_hash, heir_slot: heirSlot, ...changes } = change(before);
     const profile = applyChanges(before, changes, before.next_slot);
     const next_slot = Math.max(before.next_slot, slotAfter(profile.channels));
-    return { before, after: Object.assign(profile, { no: before.no, key_hash, next_slot }), heirSlot };
+    const after = Object.assign(profile, { no: before.no, key_hash, next_slot });
+    return { before, after, heirSlot, unitChanges: unitChangesIn(before, changes.channels) };
   });
+  for (const { before, after } of withNew(edits, 'channels'))
+    after.channels = await checkedCalculations(db, after, before);
+  return edits;
 }
 
 /** Refuses what `editDevices` would refuse, and tells what it would do, without changing anything. */
@@ -90,6 +102,10 @@ export async function applyEdits(tx: Tx, scope: Scope, deviceIds: string[], chan
   const newSiteIds = withNew(edits, 'site_id').map(({ after }) => after.site_id);
   await requireOwned(tx.db, scope, 'site', newSiteIds, 'site_id');
   const reconfigured = withNew(edits, 'key_hash', 'channels', 'expected_interval_s', 'archived', 'site_id');
+  await convertHistories(
+    tx,
+    edits.flatMap((edit) => edit.unitChanges),
+  );
   await reconfigureDevices(tx, idsOf(reconfigured), async () => {
     await writeDevices(
       tx,
@@ -100,6 +116,7 @@ export async function applyEdits(tx: Tx, scope: Scope, deviceIds: string[], chan
     await followChannels(tx, orgId, withNew(edits, 'channels'));
   });
   await syncGroupRules(tx, orgId, idsOf(withNew(edits, 'site_id', 'type', 'tags', 'channels', 'archived')));
+  await followDeviceEdits(tx, withNew(edits, 'channels', 'expected_interval_s', 'site_id'));
   await reviewAlerts(tx, idsOf(withNew(edits, 'maintenance_until')));
   // Whom a rule reaches depends on who sees its device's site.
   if (withNew(edits, 'site_id', 'archived').length > 0) tx.announce({ topic: 'rules', org_id: orgId });

@@ -1,3 +1,4 @@
+import { rangesOf, recalculateDependents } from '@/api/calculations/schedule';
 import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
 import { withMonitors } from '@/api/fleet/monitor/monitors';
 import type { DeviceMonitor } from '@/api/fleet/monitor/types';
@@ -51,6 +52,7 @@ async function moveReadings(
   const latest = moved.slice(-1);
   observe(monitor, latest, tx.now, await rateHistoryFor(tx.db, monitor, latest));
   monitor.accepted = moved;
+  await recalculateDependents(tx, monitor.config, rangesOf(moved));
   const anyRemain = newest.length === READINGS_PER_WRITE;
   await replaceRange(tx, monitor, source.slot, anyRemain ? { ...ALL_TIME, from: newest[0].ts } : ALL_TIME, []);
   return anyRemain;
@@ -75,6 +77,7 @@ export async function mergeChannels(tx: Tx, scope: Scope, sourceId: string, targ
       'channel',
       'into',
     );
+    if (source.calculation || target.calculation) throw invalid('into', 'A calculated channel cannot be merged');
     if (source.kind === 'counter' && target.kind === 'amount')
       throw invalid('into', `${source.key} is a running total, but ${target.label} holds amounts that add up`);
     const merge: Merge = {

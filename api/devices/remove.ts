@@ -1,3 +1,4 @@
+import { followDeviceRemoval } from '@/api/calculations/follow';
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import { DEVICE_CHECK } from '@/api/fleet/monitor/save';
 import { deleteDeviceRows, requireOwned } from '@/api/fleet/store';
@@ -21,6 +22,7 @@ export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<vo
   const groups = await db.selectFrom('group_members').select('group_id as id').where('device_id', '=', id).execute();
   const devices = await deleteDeviceRows(tx, [id]);
 
+  await followDeviceRemoval(tx, id);
   await cancelJobs(tx, DEVICE_CHECK, [id]);
   await purgeReadings(
     tx,

@@ -11,9 +11,10 @@ import { invalid } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
 import { requireRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
+import { channelWithKey, portableChannels } from '@/domain/calculations/inputs';
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { createTemplate, deleteTemplate, getTemplate, listTemplates, renameTemplate } from '@/domain/devices/calls';
-import { NOT_REPORTING, type Template, type TemplateRule } from '@/domain/devices/templates';
+import { NOT_REPORTING, ruleOnChannels, type Template, type TemplateRule } from '@/domain/devices/templates';
 import type { OnlyWhile } from '@/domain/monitor/state';
 import { foldText } from '@/domain/search';
 
@@ -55,9 +56,12 @@ async function contentOf(db: Db, scope: Scope, deviceId: string): Promise<Conten
     .orderBy('name')
     .execute();
   const keys = new Map<number | null, string>(channels.map(({ slot, key }) => [slot, key]));
-  const rules = rows.map((row) => toTemplateRule(row, keys));
+  const portable = portableChannels(channels);
+  const rules = rows
+    .map((row) => toTemplateRule(row, keys))
+    .filter((rule) => ruleOnChannels(rule, portable, ({ key }) => channelWithKey(portable, key)));
   if (!rules.some(({ condition }) => condition === 'offline')) rules.push(NOT_REPORTING);
-  return { type, expected_interval_s, channels: channels.map(({ slot, ...channel }) => channel), rules };
+  return { type, expected_interval_s, channels: portable, rules };
 }
 
 /** An import finds a template by its name, so no two may share one. */

@@ -70,6 +70,8 @@ export function toState(
     values: state.values,
     times: state.times,
     fix: state.fix,
+    flags: state.flags,
+    calculating: state.calculating,
   };
 }
 

@@ -3,6 +3,7 @@ import type { Db } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { found, inScope, type Scope } from '@/api/platform/scope';
 import { toFlag } from '@/api/platform/tables';
+import { withInputIds } from '@/domain/calculations/inputs';
 import type { QueryOf } from '@/domain/call';
 import type { listDevices } from '@/domain/devices/calls';
 import type { listChannels } from '@/domain/devices/channelCalls';
@@ -27,11 +28,13 @@ function toDevice(row: Row, now: number): Device {
   const profile = toProfile(row);
   const state = toState(row, now);
   const channels = profile.channels.map((channel) => ({
-    ...channel,
+    ...withInputIds(channel, profile),
     id: channelIdOf(row.id, channel.slot),
     device_id: row.id,
     last_value: state.values[channel.slot] ?? null,
     last_at: toIso(state.times[channel.slot] ?? null),
+    flag: state.flags?.[channel.slot],
+    calculating: state.calculating?.[channel.slot],
   }));
   return { ...profile, org_id: row.org_id, status: state.status, last_seen_at: toIso(state.last_seen_at), channels };
 }

@@ -25,7 +25,16 @@ export interface DeviceStateRow {
   tail: Uint8Array;
 }
 
+/** A calculated channel, and one of its inputs that is on another device. */
+export interface CalculationInputRow {
+  device_id: string;
+  slot: number;
+  input_device_id: string;
+  input_slot: number;
+}
+
 export interface DeviceTables {
+  calculation_inputs: CalculationInputRow;
   devices: DeviceRow;
   device_states: DeviceStateRow;
   last_messages: { device_id: string; detail: string };

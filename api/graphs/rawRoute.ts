@@ -15,7 +15,7 @@ export const rawRoute = route(getRawReadings, async ({ params, query, scope, ser
   const points = await database.snapshot(async (db) => {
     const channel = found((await visibleChannels(db, scope, [params.id])).at(0), 'channel');
     await requireConverted(db, [channel], range.from);
-    return readPoints(db, channel, range, query.limit + 1);
+    return readPoints(db, { ...channel, as_sent: query.as_sent }, range, query.limit + 1);
   });
   const next = points.length > query.limit ? points.pop() : undefined;
   return {

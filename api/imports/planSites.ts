@@ -1,4 +1,5 @@
 import { followTimeZones } from '@/api/alerts/followDevices';
+import { followSiteEdits } from '@/api/calculations/follow';
 import { deviceIdsAt } from '@/api/fleet/select';
 import { syncRulesStep } from '@/api/groups/syncAll';
 import { activityStep, RENAMED_FROM } from '@/api/places/activity';
@@ -25,7 +26,10 @@ import { upsertStep } from './upsert';
 const timeZonesStep = defineTask({
   kind: 'imports.timeZones',
   smallestSlice: 10,
-  apply: (tx, siteIds: string[], _context: null) => followTimeZones(tx, siteIds),
+  async apply(tx, siteIds: string[], _context: null) {
+    await followTimeZones(tx, siteIds);
+    await followSiteEdits(tx, siteIds);
+  },
 });
 
 /** Sites are matched as if they all stood on one site, which only nearness bears out. */
@@ -117,7 +121,7 @@ export const planSites: Planner = async (db, job) => {
         }));
       });
       const rezonedIds = changed.flatMap(({ before, after }) =>
-        before && before.timezone !== after.timezone ? after.id : [],
+        before && (before.timezone !== after.timezone || before.lat !== after.lat) ? after.id : [],
       );
       return {
         steps: [

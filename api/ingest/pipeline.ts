@@ -1,3 +1,4 @@
+import { calculate } from '@/api/calculations/live';
 import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
 import { recordLastMessages, type Receipt } from '@/api/fleet/lastMessages';
 import { saveMonitors } from '@/api/fleet/monitor/save';
@@ -74,8 +75,11 @@ async function receive(tx: Tx, arrival: Arrival): Promise<IngestResult> {
   const fresh = await withoutDuplicates(tx, monitor, valid);
   monitor.accepted = monitor.accepted.concat(fresh);
 
+  // Calculate
+  const judged = await calculate(tx, monitor, valid, fresh);
+
   // Evaluate. A duplicate that only an import has brought is still news to the rules, which pass over the others.
-  observe(monitor, valid, tx.now, await rateHistoryFor(tx.db, monitor, valid));
+  observe(monitor, judged, tx.now, await rateHistoryFor(tx.db, monitor, judged));
   return { accepted: fresh.length, duplicates: valid.length - fresh.length, rejected };
 }
 

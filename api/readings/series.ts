@@ -5,6 +5,8 @@ export interface SeriesRef {
   device_id: string;
   device_no: number;
   slot: number;
+  /** Reads ignore its corrections. */
+  as_sent?: boolean;
 }
 
 /** One integer for a channel keeps the key of a reading short, and a device's readings next to each other. */

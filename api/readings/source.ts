@@ -4,6 +4,7 @@ import type { Db } from '@/api/platform/database/types';
 
 import { blocksWithin, unpackBlock } from './blocks';
 import { join, merge, within, type Columns, type TimeRange } from './columns';
+import { correctColumns, loadAdjustments, type Adjustment } from './corrections';
 import { seriesOf, type SeriesRef } from './series';
 import type { Block } from './tables';
 import { channelInTail, EMPTY_TAIL } from './tail';
@@ -15,6 +16,7 @@ const MOST_BLOCKS_A_PAGE = 32;
 export interface Source {
   series: number;
   tail: Columns;
+  adjustments: Adjustment[];
 }
 
 export async function openSources(db: Db, channels: SeriesRef[]): Promise<Source[]> {
@@ -22,18 +24,31 @@ export async function openSources(db: Db, channels: SeriesRef[]): Promise<Source
   const rows = await db
     .selectFrom('device_states')
     .select(['device_id', 'tail'])
+    .select(({ selectFrom }) =>
+      selectFrom('corrections')
+        .select('id')
+        .whereRef('corrections.device_id', '=', 'device_states.device_id')
+        .limit(1)
+        .as('correction'),
+    )
     .where('device_id', 'in', deviceIds)
     .execute();
   const tails = new Map(rows.map((row) => [row.device_id, row.tail]));
+  const correctedIds = rows.filter((row) => row.correction).map((row) => row.device_id);
+  const adjustments = correctedIds.length > 0 ? await loadAdjustments(db, correctedIds) : [];
   return channels.map((channel) => ({
     series: seriesOf(channel),
     tail: channelInTail(tails.get(channel.device_id) ?? EMPTY_TAIL, channel.slot),
+    adjustments: channel.as_sent
+      ? []
+      : adjustments.filter((each) => each.device_id === channel.device_id && each.slot === channel.slot),
   }));
 }
 
 /** Every reading that the store gives out or summarises comes from here. The blocks are in time order. */
-export function columnsOf({ tail }: Source, blocks: Pick<Block, 'packed'>[], range: TimeRange): Columns {
-  return merge(join(blocks.map((block) => within(unpackBlock(block), range))), within(tail, range));
+export function columnsOf({ tail, adjustments }: Source, blocks: Pick<Block, 'packed'>[], range: TimeRange): Columns {
+  const asSent = merge(join(blocks.map((block) => within(unpackBlock(block), range))), within(tail, range));
+  return correctColumns(asSent, adjustments);
 }
 
 /** Reads a range from one end, some blocks at a time. No page is empty. */

@@ -1,3 +1,5 @@
+import type { Correction } from '@/domain/corrections/calls';
+
 /** `series` is a channel's number: see `seriesOf`. */
 export interface Block {
   series: number;
@@ -26,7 +28,19 @@ interface UndoRow {
   packed: Uint8Array;
 }
 
+export interface CorrectionRow extends Pick<Correction, 'id' | 'action' | 'reason'> {
+  device_id: string;
+  slot: number;
+  from_ts: number;
+  to_ts: number;
+  amount: number;
+  /** Other than 1 only for a change of unit. */
+  gain: number;
+  created_at: number;
+}
+
 export interface ReadingTables {
+  corrections: CorrectionRow;
   reading_blocks: Block;
   reading_summaries: SummaryRow;
   reading_undo: UndoRow;

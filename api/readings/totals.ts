@@ -93,7 +93,7 @@ export async function readTotals(
   const range = { from: Math.max(from, edges[0]), to: Math.min(to, edges[totals.length]) };
   const [source] = await openSources(db, [channel]);
   const holdsHours = range.to - range.from >= HOUR && edges[totals.length] - edges[0] >= totals.length * HOUR;
-  for (const part of holdsHours ? await addSummaries(db, buckets, source, range) : [range])
+  for (const part of holdsHours && !channel.as_sent ? await addSummaries(db, buckets, source, range) : [range])
     for await (const page of pagesOf(db, source, part)) addReadings(buckets, page);
   return totals.map((bucket) => (bucket.count > 0 ? bucket : undefined));
 }

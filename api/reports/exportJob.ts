@@ -30,7 +30,8 @@ async function updateExport(db: Db, id: string, changes: Partial<ExportRow>): Pr
 async function buildExport({ database }: Services, job: ExportRow, signal: AbortSignal): Promise<void> {
   const scope = found(await memberScope(database.read, job.user_id, job.org_id), 'organisation');
   const channels = await exportedChannels(database.read, scope, JSON.parse(job.channel_ids) as string[]);
-  const selections = channels.map((channel) => ({ channel, period: { from: job.from_ts, to: job.to_ts } }));
+  const period = { from: job.from_ts, to: job.to_ts };
+  const selections = channels.map((channel) => ({ channel: { ...channel, as_sent: job.as_sent === 1 }, period }));
   let written = 0;
   async function* notingProgress(): AsyncGenerator<Slice> {
     let noted = 0;
@@ -43,7 +44,7 @@ async function buildExport({ database }: Services, job: ExportRow, signal: Abort
     }
   }
   const days = [job.from_ts, job.to_ts - 1].map((time) => wallClockAt(time, channels[0].timezone).format('YYYY-MM-DD'));
-  const name = `Readings ${days.join(' to ')}`;
+  const name = `Readings ${job.as_sent ? 'as sent ' : ''}${days.join(' to ')}`;
   const files = await storeRows(database, { orgId: job.org_id, name, format: job.format }, notingProgress());
   await database.write(async (tx) => {
     await offerDownloads(tx, job.id, files, { user_ids: [job.user_id], team: false, sites: channels });

@@ -6,6 +6,7 @@ import { ApiError, unavailable } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
 import { found } from '@/api/platform/scope';
+import { toFlag } from '@/api/platform/tables';
 import { periodOf } from '@/domain/graphs/ranges';
 import { createExport, getExport } from '@/domain/reports/calls';
 import type { Export } from '@/domain/reports/schemas';
@@ -67,6 +68,7 @@ export const exportRoutes = [
       from_ts: period.from,
       to_ts: period.to,
       format: body.format,
+      as_sent: toFlag(body.as_sent ?? false),
       expected_rows: await expectRows(
         db,
         channels.map((channel) => ({ channel, period })),

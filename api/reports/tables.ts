@@ -1,3 +1,4 @@
+import type { Flag } from '@/api/platform/tables';
 import type { ExportFormat, Progress, Report } from '@/domain/reports/schemas';
 
 export interface ExportRow {
@@ -8,6 +9,7 @@ export interface ExportRow {
   from_ts: number;
   to_ts: number;
   format: ExportFormat;
+  as_sent: Flag;
   status: Progress;
   error: string | null;
   written_rows: number;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { compact } from 'es-toolkit';
 
 import { followTimeZones } from '@/api/alerts/followDevices';
+import { followSiteEdits } from '@/api/calculations/follow';
 import { syncDevicesAt } from '@/api/groups/syncAll';
 import { changedParts, recordActivity, RENAMED_FROM } from '@/api/places/activity';
 import { loadProjects, loadSites, ownSite, selectSites, toSite } from '@/api/places/load';
@@ -31,6 +32,8 @@ const PART_NAMES = {
   season_start: 'season start',
   water_allocation_m3: 'water allocation',
 };
+
+const CALCULATED_FROM = ['lat', 'timezone', 'elevation_m', 'season_start'] as const;
 
 async function checkProject(tx: Tx, scope: Scope, projectId: string | null | undefined): Promise<void> {
   if (projectId) found((await loadProjects(tx.db, scope, [projectId]))[0], 'project', 'project_id');
@@ -84,6 +87,7 @@ export const siteRoutes = [
         await syncDevicesAt(tx, scope.org_id, [id]);
       }
       if (after.timezone !== before.timezone) await followTimeZones(tx, [id]);
+      if (CALCULATED_FROM.some((field) => after[field] !== before[field])) await followSiteEdits(tx, [id]);
       await recordActivity(
         tx,
         scope,

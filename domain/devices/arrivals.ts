@@ -69,13 +69,13 @@ export function adaptedTo(channel: ChannelSpec, field: Omit<FieldDescription, 'k
 }
 
 /** Nobody has said more of this channel than its key and perhaps its unit. */
-export function isUnnamed({ key, label, quantity }: ChannelSpec): boolean {
-  return label === key && quantity === null;
+export function isUnnamed({ key, label, quantity, calculation }: ChannelSpec): boolean {
+  return label === key && quantity === null && !calculation;
 }
 
 /** Whether a channel that has no readings may take a field of another name. */
 export function isAwaitingField(channel: ChannelSpec): boolean {
-  return !channel.from_device && !isUnnamed(channel) && channel.aliases.length === 0;
+  return !channel.from_device && !channel.calculation && !isUnnamed(channel) && channel.aliases.length === 0;
 }
 
 function measuresTheSame(channel: ChannelSpec, other: ChannelInput): boolean {
@@ -88,7 +88,7 @@ function measuresTheSame(channel: ChannelSpec, other: ChannelInput): boolean {
 function withMainFirst(channels: ChannelInput[], arrived: (channel: ChannelInput) => boolean): ChannelInput[] {
   const [first] = channels;
   const best = minBy(channels.filter(arrived), rankOf);
-  if (!best || isHousekeeping(best)) return channels;
+  if (!best || isHousekeeping(best) || first.calculation) return channels;
   const showsNothing =
     rankOf(best) < RANK.measured &&
     !channels.some((channel) => arrived(channel) && channel.quantity === first.quantity);

@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
+import { completeCalculations } from '../calculations/complete';
 import { withSharedMarks } from '../marks/setting';
 import type { BulkChanges, DeviceChanges } from './calls';
 import { editChannels, given } from './channels';
@@ -40,8 +41,10 @@ export function applyChanges(
   nextSlot = provisionalSlot(device),
 ): DeviceProfile {
   const changed = { ...device, ...given(fields) };
-  if (channels || removedSlots)
-    changed.channels = editChannels(device.channels, channels ?? [], removedSlots ?? [], nextSlot);
+  if (channels || removedSlots) {
+    const edited = editChannels(device.channels, channels ?? [], removedSlots ?? [], nextSlot);
+    changed.channels = completeCalculations(edited, device.channels, device.id);
+  }
   if (fields.tags || addedTags || removedTags) changed.tags = changeTags(changed.tags, addedTags, removedTags);
   changed.external_id ||= null;
   return changed;

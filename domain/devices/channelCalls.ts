@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { defineCall } from '../call';
 import { idField, pageOf, pageQuery } from '../fields';
 import { channelIdField } from './channelId';
-import { channelDraftSchema, channelInputSchema } from './channels';
+import { channelDraftSchema, channelInputSchema, unitChangeSchema } from './channels';
 import { channelSchema } from './schemas';
 
 export const createChannel = defineCall({
@@ -35,9 +35,9 @@ export const getChannel = defineCall({
 export const updateChannel = defineCall({
   method: 'PATCH',
   path: '/channels/:id',
-  summary: "Change a channel. A new unit converts its rules' thresholds, and leaves its readings as they were sent",
+  summary: "Change a channel. A new unit converts its rules' thresholds, and with convert_before its history too",
   access: 'admin',
-  body: channelDraftSchema.partial(),
+  body: channelDraftSchema.partial().extend(unitChangeSchema.shape),
   response: channelSchema,
   topics: ['channels'],
 });

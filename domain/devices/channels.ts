@@ -1,12 +1,19 @@
 import { isNil, omitBy, pick } from 'es-toolkit';
 import * as z from 'zod';
 
+import { timeField } from '../fields';
 import { QUANTITIES, QUANTITY_NAMES, type Quantity } from '../measures/quantities';
 import { foldText } from '../search';
 import { channelExtrasSchema, channelSpecSchema, MAX_CHANNELS, type ChannelSpec } from './schemas';
 
+export const unitChangeSchema = z.object({
+  convert_before: timeField
+    .optional()
+    .describe('With a new unit: when the device began to send it. Older readings are converted'),
+});
+
 /** A channel as it is sent: only its key is needed. */
-export const channelInputSchema = channelSpecSchema.partial().required({ key: true });
+export const channelInputSchema = channelSpecSchema.partial().required({ key: true }).extend(unitChangeSchema.shape);
 export type ChannelInput = z.infer<typeof channelInputSchema>;
 
 export const channelDraftSchema = channelSpecSchema.omit({ slot: true });

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { FLAGS } from '../calculations/flags';
+import { calculationSchema, MAX_EARLIER_CALCULATIONS } from '../calculations/schemas';
 import { idField, latField, lonField, nameField, textField, timeField } from '../fields';
 import { MARK_STYLE_NAMES } from '../marks/marks';
 import { CHANNEL_KINDS, QUANTITY_NAMES } from '../measures/quantities';
@@ -48,6 +50,12 @@ export const channelExtrasSchema = z.object({
     .describe('The unit of each alias that is sent in another one, and converted'),
   from_device: z.boolean().nullish().describe('A message made or described it'),
   not_sent: z.boolean().nullish().describe('An admin has said that none of the fields that arrived is this channel'),
+  calculation: calculationSchema.nullish().describe('How it is worked out from other channels'),
+  earlier_calculations: z
+    .array(calculationSchema)
+    .max(MAX_EARLIER_CALCULATIONS)
+    .nullish()
+    .describe('The settings that apply before the date of the present ones. Kept by the server'),
   part_of: channelIdField.nullish().describe('The meter that counts this water or energy too'),
 });
 
@@ -86,6 +94,9 @@ export const deviceProfileSchema = z.object({
 });
 export type DeviceProfile = z.infer<typeof deviceProfileSchema>;
 
+const flagField = z.enum(FLAGS).describe("Why a calculated channel's newest input gave no ordinary value");
+const progressField = z.number().describe('The per cent of its history that is worked out, until all is');
+
 /** What readings set on a device. Times are epoch milliseconds; `values` and `times` are indexed by channel slot. */
 export const deviceStateSchema = z.object({
   id: idField,
@@ -97,6 +108,8 @@ export const deviceStateSchema = z.object({
   values: z.array(z.number().nullable()),
   times: z.array(z.number().nullable()),
   fix: z.tuple([latField, lonField]).optional().describe('The last position that the device reported'),
+  flags: z.record(z.string(), flagField).optional().describe('By slot'),
+  calculating: z.record(z.string(), progressField).optional().describe('By slot'),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 
@@ -105,6 +118,8 @@ export const channelSchema = channelSpecSchema.extend({
   device_id: idField,
   last_value: z.number().nullable(),
   last_at: timeField.nullable(),
+  flag: flagField.optional(),
+  calculating: progressField.optional(),
 });
 export type Channel = z.infer<typeof channelSchema>;
 

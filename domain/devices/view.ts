@@ -1,3 +1,4 @@
+import { isBeyondTable, isFailure } from '../calculations/flags';
 import { QUANTITIES, type Quantity } from '../measures/quantities';
 import { DEVICE_TYPES, type ChannelSpec, type DeviceProfile, type DeviceState, type DeviceType } from './schemas';
 import { isFresh } from './status';
@@ -11,18 +12,22 @@ export interface LatestValue {
   value: number;
   at: number;
   stale: boolean;
+  /** The value is the end of a table, which the reading has passed. */
+  beyond?: 'over' | 'under';
 }
 
 export function latestOf(
   device: Pick<DeviceProfile, 'expected_interval_s'>,
-  state: Pick<DeviceState, 'values' | 'times'>,
+  state: Pick<DeviceState, 'values' | 'times' | 'flags'>,
   channel: ChannelSpec,
   now: number,
 ): LatestValue | null {
   const value = state.values[channel.slot] ?? null;
   const at = state.times[channel.slot] ?? null;
   if (value === null || at === null) return null;
-  return { value, at, stale: !isFresh(at, channel.expected_interval_s ?? device.expected_interval_s, now) };
+  const flag = state.flags?.[channel.slot];
+  const stale = isFailure(flag) || !isFresh(at, channel.expected_interval_s ?? device.expected_interval_s, now);
+  return { value, at, stale, beyond: isBeyondTable(flag) ? flag : undefined };
 }
 
 /** Where the device last said it was, else where an admin put it, else at its site. */

@@ -21,6 +21,7 @@ export const getGraphData = defineCall({
     from: timeField.optional(),
     to: timeField.optional(),
     agg: aggregationField.default('raw'),
+    as_sent: z.stringbool().optional().describe('Ignores corrections'),
   }),
   response: graphDataSchema,
   topics: ['annotations', 'rules', 'channels'],

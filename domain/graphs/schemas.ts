@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { SEVERITIES } from '../alerts/schemas';
+import { correctionSchema } from '../corrections/calls';
 import { channelIdField } from '../devices/channelId';
 import { channelSpecSchema } from '../devices/schemas';
 import { idField, timeField } from '../fields';
@@ -61,6 +62,7 @@ const graphSeriesSchema = z.object({
   timezone: z.string().optional(),
   stats: statsSchema.partial({ gaps: true }).optional(),
   marks: marksSchema.nullish(),
+  corrections: z.array(correctionSchema).optional(),
   due_at: timeField.nullish().describe('When the mark that matters will be reached; only for a single channel'),
 });
 export type GraphSeries = z.infer<typeof graphSeriesSchema>;

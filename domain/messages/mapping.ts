@@ -62,6 +62,8 @@ export function mapToChannels(
     const channel = byKey.get(key);
     if (!channel)
       rejected.push({ index, channel: key, reason: `the device already has its limit of ${MAX_CHANNELS} channels` });
+    else if (channel.calculation)
+      rejected.push({ index, channel: key, reason: 'this channel is calculated, so send the value under another key' });
     else if (reading.sentAs === 'word' && holdsNumbers(channel))
       rejected.push({ index, channel: key, reason: 'value is a word, not a number' });
     else

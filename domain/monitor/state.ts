@@ -1,5 +1,6 @@
 import type { Schedule } from '../alerts/schedule';
 import type { Condition, Severity } from '../alerts/schemas';
+import type { Flag } from '../calculations/flags';
 import type { ChannelSpec } from '../devices/schemas';
 import type { Standing } from '../devices/status';
 import type { LastMessage } from '../readings/calls';
@@ -65,6 +66,14 @@ export interface MonitorState extends Standing {
   check_at?: number;
   /** After an import, or a setback of the clock: the newest time that any stored reading may have. */
   high_water?: number;
+  /** No correction of the device reaches past this. */
+  corrected_until?: number;
+  /** By slot: the time of a latest value that was taken back, as by a correction. */
+  withdrawn_times?: Record<number, number>;
+  /** By the slot of a calculated channel. */
+  flags?: Record<number, Flag>;
+  /** By slot: the per cent of a calculated channel's history that is worked out, until all is. */
+  calculating?: Record<number, number>;
 }
 
 export type ResolveCause = 'recovered' | 'by_hand' | 'rule_changed' | 'rule_removed';

@@ -14,6 +14,7 @@ export const getRawReadings = defineCall({
     from: timeField.optional(),
     to: timeField.optional(),
     limit: z.coerce.number<number>().int().min(1).max(MOST_READINGS_A_PAGE).default(MOST_READINGS_A_PAGE),
+    as_sent: z.stringbool().optional().describe('Ignores corrections'),
     cursor: z
       .string()
       .regex(/^\d{1,15}$/, 'Use the next_cursor of the previous page')

@@ -30,6 +30,7 @@ export type Download = z.infer<typeof downloadSchema>;
 export const exportChoices = z.object({
   channel_ids: channelListField(MAX_EXPORT_CHANNELS).min(1, 'Choose a channel'),
   format: z.enum(EXPORT_FORMATS).default('csv'),
+  as_sent: z.boolean().optional().describe('Ignores corrections'),
 });
 
 export const newExportSchema = fixedRangeSchema.safeExtend({

@@ -53,7 +53,8 @@ const WITHOUT_A_ROLE = {
 const OPEN_TO_VIEWERS = ['POST /exports', 'POST /notifications/test'];
 
 /** What an operator may write. All else is for admins. */
-const OPERATORS_WRITE = /^\/(alerts|rules|group-rules|dashboards|graphs|annotations|reports|map-views)\b/;
+const OPERATORS_WRITE =
+  /^\/(alerts|rules|group-rules|dashboards|graphs|annotations|corrections|manual-readings|reports|map-views)\b/;
 
 let server, admin;
 beforeAll(async () => {

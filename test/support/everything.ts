@@ -16,6 +16,9 @@ export async function addOneOfEverything(admin: Person, now: number, webhookUrl:
   const channel_ids = [device.channels[0].id];
   const rule = await addRule(admin, device);
   await device.report({ moisture: 18 }, now - 1000);
+  const inputs = { own: 'moisture', other: channel_ids[0] };
+  const difference = { key: 'difference', calculation: { type: 'formula', inputs, expression: 'own - other' } };
+  await addDevice(admin, { name: 'Neighbour', site_id, channels: [{ key: 'moisture' }, difference] });
   const groups = await add('/groups', { device_ids: [device.id] });
   const dashboards = await add('/dashboards', { widgets: [{ type: 'line', channel_ids }] });
   const ids = {
@@ -37,6 +40,12 @@ export async function addOneOfEverything(admin: Person, now: number, webhookUrl:
     areas: await add('/areas', { site_id, geometry: square(-34.18, 142.16, 0.01) }),
     reports: await add('/reports', { source_type: 'dashboard', source_id: dashboards, recipients: [admin.email] }),
     annotations: await add('/annotations', { text: 'Pruned', scope: 'site', scope_id: site_id, start_ts: toIso(now) }),
+    corrections: await add('/corrections', {
+      channel_id: channel_ids[0],
+      from: toIso(now - 2 * HOUR),
+      to: toIso(now - HOUR),
+      action: 'exclude',
+    }),
     exports: await add('/exports', { channel_ids, from: toIso(now - HOUR), to: toIso(now) }),
     members: await add('/members', { email: `${device.id}@example.test`, role: 'operator' }),
     webhooks: await add('/webhooks', { url: webhookUrl, secret: 'shared with the target', channel_ids }),

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { TRACK } from './shapes';
 
 export const CIRCLE = { lat: -34.18, lon: 142.16, radius_m: 300 };
@@ -20,6 +22,11 @@ export function writesNaming({ id, device, channel, group, project, rule }, home
     ['POST', '/lines', { site_id: id, ...TRACK }],
     ['POST', '/areas', { site_id: id, circle: CIRCLE }],
     ['POST', '/channels', { device_id: device.id, key: `extra${seed}` }],
+    [
+      'POST',
+      '/corrections',
+      { channel_id: channel, from: '2001-01-01T00:00:00Z', to: '2001-01-02T00:00:00Z', action: 'exclude' },
+    ],
     ['POST', '/device-templates', { name: `Template ${seed}`, device_id: device.id }],
     ['POST', '/devices/bulk', { ids: [device.id], add_tags: ['x'] }],
     ['POST', '/devices/bulk', { ids: [home.device.id], add_group_ids: [group] }],
@@ -35,6 +42,7 @@ export function writesNaming({ id, device, channel, group, project, rule }, home
     ...(id === home.id
       ? []
       : [
+          ['POST', '/manual-readings', { channel_id: channel, ts: new Date(randomInt(1e12)).toISOString(), value: 20 }],
           ['POST', '/devices/keys', { ids: [device.id] }],
           ['POST', '/rules/audience', { rule_ids: [rule], notify: ['widget'], recipient_user_ids: [], repeat_s: 3600 }],
           ['POST', `/channels/${home.channel}/merge`, { into: channel }],

@@ -6,6 +6,7 @@ import type { Db } from '@/api/platform/database/types';
 import type { WatchedRule } from '@/domain/monitor/state';
 
 import { parseChannels } from '../load';
+import type { CalculationInputRow } from '../tables';
 import type { DeviceConfig } from './types';
 import { subscriptionsByDevice } from './webhookQueue';
 
@@ -43,6 +44,11 @@ export function cachedOrgOf(idOrKeyHash: string): string | undefined {
   return cache.peek(deviceIdsByKey.get(idOrKeyHash) ?? idOrKeyHash)?.org_id;
 }
 
+/** What other devices calculate from these. */
+export function loadDependents(db: Db, deviceIds: string[]): Promise<CalculationInputRow[]> {
+  return db.selectFrom('calculation_inputs').selectAll().where('input_device_id', 'in', deviceIds).execute();
+}
+
 /** The configurations of locked devices, in the order given. Only those whose stamp has changed are read. */
 export async function configsOf(
   db: Db,
@@ -61,7 +67,7 @@ export async function configsOf(
   const rows = await db
     .selectFrom('devices')
     .innerJoin('sites', 'sites.id', 'devices.site_id')
-    .select(['devices.id', 'devices.org_id', 'timezone'])
+    .select(['devices.id', 'devices.org_id', 'site_id', 'timezone', 'sites.lat', 'elevation_m', 'season_start'])
     .select(['no', 'key_hash', 'archived', 'expected_interval_s', 'channels', 'next_slot'])
     .select(({ selectFrom }) =>
       selectFrom('webhook_channels')
@@ -82,6 +88,7 @@ export async function configsOf(
   const rulesByDevice = groupBy(rules, (rule) => rule.device_id);
   const followed = rows.filter((row) => row.webhook).map((row) => row.id);
   const subscriptions = followed.length > 0 ? await subscriptionsByDevice(db, followed) : {};
+  const dependents = groupBy(await loadDependents(db, ids), (link) => link.input_device_id);
   for (const row of rows) {
     const index = missing.get(row.id) as number;
     const channels = parseChannels(row.channels);
@@ -94,10 +101,19 @@ export async function configsOf(
       org_id: shared(row.org_id),
       key_hash: row.key_hash,
       timezone: shared(row.timezone),
+      site_id: shared(row.site_id),
+      site: {
+        lat: row.lat,
+        timezone: shared(row.timezone),
+        elevation_m: row.elevation_m,
+        season_start: row.season_start,
+      },
       archived: row.archived === 1,
       expected_interval_s: row.expected_interval_s,
       channels,
       next_slot: row.next_slot,
+      calculates: channels.some((channel) => channel.calculation),
+      dependents: dependents[row.id],
       subscriptions: subscriptions[row.id],
       rules: inForce
         .filter((rule) => rule.slot === null || channels.some(({ slot }) => slot === rule.slot))

@@ -80,7 +80,7 @@ export async function reconfigureDevices<Result>(
   await withMonitors(tx, begun, (monitors) => {
     for (const monitor of monitors) {
       reconcile(monitor, tx.now);
-      monitor.tail = withoutSlots(monitor.tail, (slot) => monitor.state.times[slot] === null);
+      monitor.tail = withoutSlots(monitor.tail, (slot) => !monitor.config.channels.some((each) => each.slot === slot));
     }
   });
   return result;
