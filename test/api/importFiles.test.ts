@@ -161,6 +161,8 @@ function statingSize(zip: Buffer, size: number) {
   return zip;
 }
 const nested = (depth: number) => `${'{"type":"GeometryCollection","geometries":['.repeat(depth)}${']}'.repeat(depth)}`;
+const PSAD_56 =
+  'GEOGCS["GCS_Provisional_S_American_1956",DATUM["D_Provisional_S_American_1956",SPHEROID["International_1924",6378388.0,297.0]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
 const KML = kmlFile(kmlPolygon('', square(142, -34)));
 
 test.each([
@@ -188,6 +190,16 @@ test.each([
     'on a datum with no known shift',
     () => fieldsGeoJson([[{}, square(500_000, 4_400_000, 100)]], crs(2436)),
     /"EPSG:2436" has no known conversion/,
+  ],
+  [
+    'on a datum whose shift is good only to 16 m',
+    () => fieldsGeoJson([[{}, square(280_000, 8_670_000, 100)]], crs(24878)),
+    /"EPSG:24878" has no conversion to GPS positions that is good to 10 m/,
+  ],
+  [
+    'on that datum by its name',
+    () => zipOf({ 'f.shp': shapefileOf('Fundo', square(-77, -12)).shp, 'f.prj': PSAD_56 }),
+    /"GCS_Provisional_S_American_1956" has no conversion/,
   ],
   [
     'on a local grid',

@@ -1,14 +1,16 @@
 import { dirname, relative } from 'node:path';
 
 import { groupBy, noop, round } from 'es-toolkit';
-import initGdal from 'gdal3.js/node';
+import initGdal, { type Gdal } from 'gdal3.js/node';
 
 import { checkLimit, FileError } from '@/domain/imports/limits';
 
+import { shiftErrorAt } from './datumShifts';
 import type { Layer } from './features';
 
 /** About a millimetre. */
 const DECIMALS = 8;
+const LARGEST_ERROR_M = 10;
 const LONGEST_NAME = 80;
 const WGS_84 = 'EPSG:4326';
 const WGS_72 = 'EPSG:4322';
@@ -30,10 +32,14 @@ function collectPoints(value: unknown, points: number[][], depth: number): void 
   else for (const member of value) collectPoints(member, points, depth + 1);
 }
 
-async function transform(points: number[][], from: string, to: string): Promise<number[][]> {
+function loadGdal(): Promise<Gdal> {
   // The library looks for its data from the working directory.
   const path = relative(process.cwd(), dirname(require.resolve('gdal3.js')));
-  const gdal = await initGdal({ path, errorHandler: noop });
+  return initGdal({ path, errorHandler: noop });
+}
+
+async function transform(points: number[][], from: string, to: string): Promise<number[][]> {
+  const gdal = await loadGdal();
   const pairs = points.map(([x, y]) => [x, y]);
   const moved = await gdal.gdaltransform(pairs, ['-s_srs', from, '-t_srs', to, '-output_xy']);
   return moved.map((point) => point.map((degrees) => round(degrees, DECIMALS)));
@@ -69,6 +75,11 @@ export async function convertToDegrees(layers: Layer[]): Promise<void> {
     if (placed.every(([lon, lat]) => !lon && !lat)) throw cannotPlace(projection, 'is not known');
     if (await lacksDatumShift(points, projection, placed))
       throw cannotPlace(projection, 'has no known conversion to GPS positions at this place');
+    if ((await shiftErrorAt(await loadGdal(), projection, placed)) > LARGEST_ERROR_M)
+      throw cannotPlace(
+        projection,
+        `has no conversion to GPS positions that is good to ${LARGEST_ERROR_M} m at this place`,
+      );
     points.forEach((point, index) => point.splice(0, 2, ...placed[index]));
   }
 }
