@@ -61,7 +61,8 @@ export class FairQueue<Item extends Load> {
     const taken = new Weights<Lane>();
     const passedOver = new Set<string>();
     this.entries = this.entries.filter(({ item, lane }) => {
-      if (taken.of(lane) >= COMMIT_WEIGHT || passedOver.has(item.senderKey)) {
+      const fits = taken.of(lane) === 0 || taken.of(lane) + item.weight <= COMMIT_WEIGHT;
+      if (!fits || passedOver.has(item.senderKey)) {
         passedOver.add(item.senderKey);
         return true;
       }

@@ -9,9 +9,10 @@ import { route } from '@/api/platform/http/route';
 import { checkCount } from '@/api/platform/quotas';
 import { found, owned, type Scope } from '@/api/platform/scope';
 import { createArea, deleteArea, getArea, listAreas, updateArea } from '@/domain/sites/calls';
-import { shapeOf } from '@/domain/sites/geometry';
 import type { Area } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
+
+import { measureShape } from './shapes';
 
 const PART_NAMES = {
   name: 'name',
@@ -32,8 +33,8 @@ async function ownArea(tx: Tx, scope: Scope, id: string): Promise<Area> {
 }
 
 export const areaRoutes = [
-  route(createArea, ({ body: { id = randomUUID(), ...fields }, scope, write }) => {
-    const shape = shapeOf(fields);
+  route(createArea, async ({ body: { id = randomUUID(), ...fields }, scope, write }) => {
+    const shape = await measureShape(fields);
     if (!shape) throw invalid('geometry', 'Give a geometry or a circle');
     return write(async (tx) => {
       const site = await ownSite(tx.db, scope, fields.site_id, 'site_id');
@@ -58,18 +59,19 @@ export const areaRoutes = [
 
   route(getArea, async ({ params, scope, db }) => found((await loadAreas(db, scope, [params.id]))[0], 'area')),
 
-  route(updateArea, ({ params: { id }, body, scope, write }) =>
-    write(async (tx) => {
+  route(updateArea, async ({ params: { id }, body, scope, write }) => {
+    const shape = await measureShape(body);
+    return write(async (tx) => {
       const before = await ownArea(tx, scope, id);
-      const after = { ...before, ...body, ...shapeOf(body) };
+      const after = { ...before, ...body, ...shape };
       const site = await ownSite(tx.db, scope, after.site_id, 'site_id');
       await tx.db.updateTable('areas').set(columnsOf(after)).where('id', '=', id).execute();
       const parts = changedParts(before, after, PART_NAMES);
       if (parts) await recordActivity(tx, scope, [{ site_id: site.id, text: `changed the ${parts} of ${after.name}` }]);
       tx.announce({ topic: 'areas', org_id: scope.org_id, ids: [id] });
       return after;
-    }),
-  ),
+    });
+  }),
 
   route(deleteArea, ({ params: { id }, scope, write }) =>
     write(async (tx) => {

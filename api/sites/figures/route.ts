@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { hasMoreDevicesThan, loadMeasuredDevices } from '@/api/fleet/measured';
-import { loadAreaFinder, requireAreaOf } from '@/api/places/areaFinder';
+import { devicesInArea, requireAreaOf } from '@/api/places/areaFinder';
 import { loadSites } from '@/api/places/load';
 import { route, type Route } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
@@ -27,10 +27,7 @@ async function workOutFigures(
   now: number,
 ): Promise<Figure[]> {
   let devices = await loadMeasuredDevices(database.read, scope, { siteIds: [site.id] }, now);
-  if (areaId) {
-    const areaOf = await loadAreaFinder(database.read, scope, [site.id]);
-    devices = devices.filter((device) => areaOf(device) === areaId);
-  }
+  if (areaId) devices = await devicesInArea(database.read, scope, devices, areaId);
   const use: Record<'figures' | 'seasonFigures', readonly FigureId[]> = USES[site.use];
   const isSeason = only ? use.seasonFigures.includes(only) : part === 'season';
   const figures = [];

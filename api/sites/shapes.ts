@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+import { Mutex, sumBy } from 'es-toolkit';
+
+import { startThread } from '@/api/platform/threads';
+import { polygonsOf, shapeOf, type Shape } from '@/domain/sites/geometry';
+import type { Boundary } from '@/domain/sites/schemas';
+
+const FEW_CORNERS = 1000;
+
+const oneThread = new Mutex();
+
+async function hectaresOnThread(boundary: Boundary): Promise<number> {
+  await oneThread.acquire();
+  try {
+    const thread = startThread(join(__dirname, 'hectaresWorker'), { workerData: JSON.stringify(boundary) });
+    const [hectares] = (await once(thread, 'message')) as [number];
+    return hectares;
+  } finally {
+    oneThread.release();
+  }
+}
+
+/** As `shapeOf`, but a detailed boundary is measured on a thread, since readings would wait for it. */
+export async function measureShape(fields: Parameters<typeof shapeOf>[0]): Promise<Shape | undefined> {
+  const { geometry, circle } = fields;
+  if (circle || !geometry) return shapeOf(fields);
+  const corners = sumBy(polygonsOf(geometry).flat(), (ring) => ring.length);
+  if (corners <= FEW_CORNERS) return shapeOf(fields);
+  return { geometry, circle: null, hectares: await hectaresOnThread(geometry) };
+}
