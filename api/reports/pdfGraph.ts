@@ -50,7 +50,10 @@ function draw(pdf: Pdf, { shapes, labels, markers, frame, height }: GraphLayout)
 
 function writeLegend(pdf: Pdf, line: Line, colour: string): void {
   const figures = lineFigures(line).map(({ label, text }) => `${label} ${text}`);
-  const cells = (figures.length > 0 ? figures : ['No readings']).map((text): Cell => ({ text, share: 0.18 }));
+  const cells = (figures.length > 0 ? figures : ['No readings']).map((text, _index, all): Cell => ({
+    text,
+    share: 0.72 / all.length,
+  }));
   writeRow(pdf, [{ text: `■ ${line.name}`, share: 0.28, colour }, ...cells]);
 }
 

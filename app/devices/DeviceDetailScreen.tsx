@@ -12,6 +12,7 @@ import { rangeIn, rangeParams } from '@/domain/graphs/ranges';
 import { PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useOpenAlerts } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useIsWide } from '@/hooks/useTheme';
 
 import { DeviceRules } from '../alerts/DeviceRules';
@@ -20,7 +21,6 @@ import { DeviceFacts } from './DeviceFacts';
 import { DeviceStanding } from './DeviceStanding';
 import { LastMessagePanel } from './LastMessagePanel';
 import { MatchFieldsNotice } from './MatchFieldsNotice';
-import { useMayManage } from './useMayManage';
 
 export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDetail'>): ReactNode {
   const { id, channelId } = route.params;

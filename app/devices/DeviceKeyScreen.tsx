@@ -11,6 +11,7 @@ import { getDevice } from '@/domain/devices/calls';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useRead } from '@/hooks/useRead';
 import { serverNow } from '@/store/clock';
 import { forgetKey, heldKey } from '@/store/deviceKeys';
@@ -18,7 +19,6 @@ import { forgetKey, heldKey } from '@/store/deviceKeys';
 import { NewKeyDialog } from './DeviceDialogs';
 import { LastMessagePanel } from './LastMessagePanel';
 import { MatchFieldsNotice } from './MatchFieldsNotice';
-import { useMayManage } from './useMayManage';
 import { WaysToConnect } from './WaysToConnect';
 
 /** Only what comes after the screen opened counts: an earlier reading says nothing of a new key. */

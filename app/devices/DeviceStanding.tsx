@@ -15,10 +15,9 @@ import { formatAge } from '@/domain/measures/format';
 import type { Site } from '@/domain/sites/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useIsLive } from '@/hooks/useSession';
-
-import { useMayManage } from './useMayManage';
 
 /** The device's status in words, with whatever keeps it from being watched as usual. It leads to the device's site. */
 export function DeviceStanding({ device, site }: { device: DeviceProfile; site: Site }): ReactNode {

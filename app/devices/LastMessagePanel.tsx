@@ -13,13 +13,13 @@ import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { latestOf } from '@/domain/devices/view';
 import { MINUTE, SECOND } from '@/domain/time';
 import { useEntity } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
 import { pointKeyAt } from '@/store/devices';
 
 import { MessageOutcome } from './MessageOutcome';
-import { useMayManage } from './useMayManage';
 
 /** Asked for again and again, because a message that cannot be read changes nothing that the live socket carries. */
 const ASK_EVERY = 5 * SECOND;

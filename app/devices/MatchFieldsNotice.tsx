@@ -7,8 +7,7 @@ import { openQuestions } from '@/domain/devices/questions';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
-
-import { useMayManage } from './useMayManage';
+import { useMayManage } from '@/hooks/useMayManage';
 
 /** Shown to admins until they have said which of the fields that arrived feed the device's waiting channels. */
 export function MatchFieldsNotice({ device }: { device: DeviceProfile }): ReactNode {

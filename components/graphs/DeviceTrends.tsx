@@ -7,7 +7,7 @@ import type { Range } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOpenAlerts } from '@/hooks/useEstate';
-import { useMayManage } from '@/app/devices/useMayManage';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useHasRole } from '@/hooks/useSession';
 
 import { MarksDialog } from '../marks/MarksDialog';

@@ -48,8 +48,8 @@ function readoutAt(cursor: number, line: Line, { period, timeZone }: GraphConten
   if (!point) return {};
   const { value, min, max } = point;
   if (line.isBars) return { value, caption: barCaption(point, timeZone) + (point.partial ? ', in part' : '') };
-  const spread =
-    line.kind !== 'state' && min < max && `${formatNumber(min, line.unit)} to ${formatNumber(max, line.unit)}`;
+  const [low, high] = [min, max].map((end) => formatNumber(end, line.unit));
+  const spread = line.kind !== 'state' && low !== high && `${low} to ${high}`;
   return { value, caption: [formatSiteClock(point.ts, timeZone, now), spread].filter(Boolean).join(' · ') };
 }
 

@@ -8,7 +8,7 @@ import type { GraphLayout } from '@/domain/graphs/layout';
 import type { MarkHandle } from '@/domain/graphs/markShapes';
 import type { MarkSide } from '@/domain/marks/marks';
 import { useEntity } from '@/hooks/useEstate';
-import { useMayManage } from '@/app/devices/useMayManage';
+import { useMayManage } from '@/hooks/useMayManage';
 import { usePalette } from '@/hooks/useTheme';
 
 import { Text } from '../ui/Text';

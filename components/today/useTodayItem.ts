@@ -21,5 +21,6 @@ export function useTodayItem(item: TodayItem): ShownItem | undefined {
   const [system, now] = [useUnits(), useNow(MINUTE)];
   const channel = device?.channels.find(({ slot }) => slot === splitChannelId(item.channel_id).slot);
   if (!device || !channel || !site) return undefined;
-  return { device, channel, site, ...describeItem(item, { channel, timeZone: site.timezone, system, now }) };
+  const capacityL = channel.calculation?.type === 'tank' ? (channel.calculation.capacity_l ?? undefined) : undefined;
+  return { device, channel, site, ...describeItem(item, { channel, capacityL, timeZone: site.timezone, system, now }) };
 }

@@ -20,7 +20,7 @@ export function formatMoment(time: number | string, timeZone: string): string {
 export function formatSiteClock(time: number, timeZone: string, now: number): string {
   const [moment, today] = [wallClockAt(time, timeZone), wallClockAt(now, timeZone)];
   if (moment.isSame(today, 'day')) return moment.format('HH:mm');
-  return moment.format(moment.isSame(today, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm');
+  return moment.format(Math.abs(now - time) < 180 * DAY ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm');
 }
 
 /** "Perth time", unless its clocks agree with the reader's at both ends of the period. */

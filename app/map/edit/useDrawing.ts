@@ -7,9 +7,8 @@ import type { Line } from '@/domain/lines/schemas';
 import type { Area, Site } from '@/domain/sites/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import type { Sketch } from '@/map/protocol';
-
-import { useMayManage } from '../../devices/useMayManage';
 
 type Params = ScreenParams['Map'];
 

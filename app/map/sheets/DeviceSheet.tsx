@@ -18,11 +18,11 @@ import { formatAge } from '@/domain/measures/format';
 import type { Site } from '@/domain/sites/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity, useOpenAlerts } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useDistanceTo } from '@/hooks/useOwnPosition';
 
 import { MatchFieldsNotice } from '../../devices/MatchFieldsNotice';
-import { useMayManage } from '../../devices/useMayManage';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DirectionsButton } from './DirectionsButton';
 

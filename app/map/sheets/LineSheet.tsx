@@ -9,10 +9,10 @@ import { changesBetween } from '@/domain/patches';
 import { formatDistance } from '@/domain/sites/distances';
 import type { Site } from '@/domain/sites/schemas';
 import { useIsPending } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useUnits } from '@/hooks/useSession';
 import { changeLine, removeLine } from '@/store/lines';
 
-import { useMayManage } from '../../devices/useMayManage';
 import { LineDialog } from '../edit/LineDialog';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 

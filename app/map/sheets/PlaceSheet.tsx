@@ -16,13 +16,13 @@ import type { Area, Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEstate, useIsPending } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useDistanceTo } from '@/hooks/useOwnPosition';
 import { useRollups } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
 import { overviewOfDevices } from '@/store/map/overview';
 
-import { useMayManage } from '../../devices/useMayManage';
 import { useProblemRows } from '../attention/useProblemRows';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DirectionsButton } from './DirectionsButton';

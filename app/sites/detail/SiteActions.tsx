@@ -6,9 +6,9 @@ import { formatPosition } from '@/domain/sites/coordinates';
 import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useCounts } from '@/hooks/useRollups';
 
-import { useMayManage } from '../../devices/useMayManage';
 import { useShowOnMap } from '../shared/opening';
 import { DeleteSiteDialog } from './DeleteSiteDialog';
 

@@ -14,9 +14,9 @@ import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { rollups } from '@/store/estate/rollups';
 
-import { useMayManage } from '../../devices/useMayManage';
 import { DetailFrame } from '../shared/DetailFrame';
 import { useShowOnMap } from '../shared/opening';
 import { SiteActions } from './SiteActions';

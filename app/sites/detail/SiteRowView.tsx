@@ -18,11 +18,11 @@ import type { Activity, Area } from '@/domain/sites/schemas';
 import { MINUTE } from '@/domain/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsPending } from '@/hooks/useEstate';
+import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useCounts } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
 
-import { useMayManage } from '../../devices/useMayManage';
 import { useShowOnMap } from '../shared/opening';
 import type { SiteRow } from './rows';
 
