@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { bbox } from '@turf/bbox';
-import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { devicesIn } from '@/api/fleet/select';
-import { activityStep } from '@/api/places/activity';
 import type { Db } from '@/api/platform/database/types';
-import { requireRoom } from '@/api/platform/quotas';
 import { ownScope } from '@/api/platform/scope';
 import type { Position } from '@/domain/devices/view';
 import { NEAREST_SITE, type Change, type Skipped } from '@/domain/imports/calls';
@@ -16,13 +13,13 @@ import type { Entry } from '@/domain/imports/entries';
 import type { StoredShape } from '@/domain/imports/locate';
 import { extentFinder, type Extent } from '@/domain/imports/places';
 import { matchEntries } from '@/domain/imports/questions';
-import { countOf, formatHectares } from '@/domain/measures/format';
+import { formatHectares } from '@/domain/measures/format';
 import { isWithin } from '@/domain/sites/containment';
 import type { Area, Boundary } from '@/domain/sites/schemas';
 
 import { outcomeOf, type ImportJob, type Planner } from './plan';
+import { planAtSites } from './planAtSites';
 import { commonest, SiteDirectory } from './siteDirectory';
-import { upsertStep } from './upsert';
 
 /** In characters. With the size they identify a shape, so that the organisation's boundaries need not all be loaded. */
 const FIRST_CORNERS = 120;
@@ -122,20 +119,5 @@ export const planAreas: Planner = async (db, job) => {
     return { entry, after, site: site.name, ...outcomeOf(changes) };
   });
 
-  const changed = rows.filter(({ action }) => action !== 'keep').map(({ after }) => after);
-  return {
-    rows,
-    skipped,
-    matching,
-    notes: sites.notes(),
-    also_created: { sites: sites.added.size },
-    async prepare() {
-      await requireRoom(db, 'areas', scope.org_id, rows.filter(({ action }) => action === 'create').length);
-      const activity = Object.entries(countBy(changed, (area) => area.site_id)).map(([site_id, count]) => ({
-        site_id,
-        text: `imported ${countOf(count, 'area')} from ${options.filename}`,
-      }));
-      return { steps: [...(await sites.steps(db)), upsertStep(job, 'areas', changed), activityStep(activity, scope)] };
-    },
-  };
+  return planAtSites(db, job, 'areas', { rows, skipped, matching, sites });
 };

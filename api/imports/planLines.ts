@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { countBy } from 'es-toolkit';
-
-import { activityStep } from '@/api/places/activity';
 import type { Db } from '@/api/platform/database/types';
-import { requireRoom } from '@/api/platform/quotas';
 import type { Change, Skipped } from '@/domain/imports/calls';
 import { keepUsable, nameKey } from '@/domain/imports/cells';
 import { changedCells } from '@/domain/imports/changes';
@@ -13,12 +9,11 @@ import { extentOfLine, lineKindIn, type StoredCourse } from '@/domain/imports/li
 import { matchEntries } from '@/domain/imports/questions';
 import { LINE_KINDS } from '@/domain/lines/kinds';
 import type { Line, LineGeometry } from '@/domain/lines/schemas';
-import { countOf } from '@/domain/measures/format';
 import { formatDistance } from '@/domain/sites/distances';
 
 import { outcomeOf, type Planner } from './plan';
+import { planAtSites } from './planAtSites';
 import { SiteDirectory } from './siteDirectory';
-import { upsertStep } from './upsert';
 
 /** A receiver gives every day's drive the same name, so today's must not replace yesterday's. */
 const DEFAULT_NAME = /^((untitled|active|current|new) )?(log|track|route|path|line)[ _-]?\d*$/i;
@@ -67,7 +62,7 @@ export const planLines: Planner = async (db, job) => {
       ...file,
       things: existing,
       ofEntry: ({ name, course, extent }) => ({
-        name: DEFAULT_NAME.test(name) ? undefined : name,
+        ...(DEFAULT_NAME.test(name) && { name: undefined }),
         place: course && courseKey(course),
         extent,
       }),
@@ -93,20 +88,5 @@ export const planLines: Planner = async (db, job) => {
     return { entry, after, site: site.name, lineKind: after.kind, ...outcomeOf(changes) };
   });
 
-  const changed = rows.filter(({ action }) => action !== 'keep').map(({ after }) => after);
-  return {
-    rows,
-    skipped,
-    matching,
-    notes: sites.notes(),
-    also_created: { sites: sites.added.size },
-    async prepare() {
-      await requireRoom(db, 'lines', scope.org_id, rows.filter(({ action }) => action === 'create').length);
-      const activity = Object.entries(countBy(changed, (line) => line.site_id)).map(([site_id, count]) => ({
-        site_id,
-        text: `imported ${countOf(count, 'line')} from ${options.filename}`,
-      }));
-      return { steps: [...(await sites.steps(db)), upsertStep(job, 'lines', changed), activityStep(activity, scope)] };
-    },
-  };
+  return planAtSites(db, job, 'lines', { rows, skipped, matching, sites });
 };

@@ -20,6 +20,7 @@ const COLUMNS = {
 } as const;
 
 type Table = keyof typeof COLUMNS;
+export type Upserted<Name extends Table> = Record<keyof (typeof COLUMNS)[Name], BulkValue> & { id: string };
 type Row = [id: string, order: number, ...values: BulkValue[]];
 
 const rowsStep = defineTask({
@@ -41,11 +42,7 @@ const rowsStep = defineTask({
 });
 
 /** Creates those that are new and updates the rest. Their order is kept, as a later import pairs repeats by it. */
-export function upsertStep<Name extends Table>(
-  { scope, now }: ImportJob,
-  table: Name,
-  things: (Record<keyof (typeof COLUMNS)[Name], BulkValue> & { id: string })[],
-): Step {
+export function upsertStep<Name extends Table>({ scope, now }: ImportJob, table: Name, things: Upserted<Name>[]): Step {
   const names = Object.keys(COLUMNS[table]) as (keyof (typeof COLUMNS)[Name])[];
   const rows = things.map((thing, order): Row => [thing.id, order, ...names.map((name) => thing[name])]);
   return rowsStep(rows, { table, orgId: scope.org_id, createdAt: now });

@@ -25,7 +25,7 @@ interface Sides<T> {
   entries: Entry[];
   idsAreLocal: boolean;
   things: T[];
-  /** The evidence beyond names and ids. */
+  /** The evidence beyond names and ids. It may also withdraw a name that says nothing. */
   ofEntry(entry: Entry, index: number): Evidence;
   ofThing(thing: T): Evidence;
   siteNameOf?(thing: T): string | undefined;
@@ -50,12 +50,13 @@ export function matchEntries<T extends Thing>(
     // A boundary that has only its place in the file was named after that.
     const number = externalId ?? (shape && unnamed ? name : undefined);
     const isWeak = idsAreLocal || !externalId;
-    return Object.assign(ofEntry(entry, index), {
+    const usual = {
       id,
       name: unnamed ? undefined : name,
       externalId: isWeak ? undefined : externalId,
       number: isWeak ? number : undefined,
-    });
+    };
+    return Object.assign(usual, ofEntry(entry, index));
   });
   const existing = things.map((thing): Evidence => {
     const { id, name, external_id: externalId } = thing;
