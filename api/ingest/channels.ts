@@ -4,7 +4,7 @@ import { editDevices } from '@/api/devices/edit';
 import { hasHistory } from '@/api/fleet/monitor/history';
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import type { DeviceMonitor } from '@/api/fleet/monitor/types';
-import type { Db, Tx } from '@/api/platform/database/types';
+import type { Tx } from '@/api/platform/database/types';
 import { ownScope } from '@/api/platform/scope';
 import { SLOTS_PER_DEVICE } from '@/api/readings/series';
 import { channelsAfterArrival, isUnnamed } from '@/domain/devices/arrivals';
@@ -13,6 +13,7 @@ import { MAX_CHANNELS, type ChannelSpec } from '@/domain/devices/schemas';
 import { describeFields } from '@/domain/messages/describe';
 import { channelsByKey, readingsFor } from '@/domain/messages/mapping';
 
+import { forgetExample } from './example';
 import type { Arrival } from './identify';
 
 /** Channels that the table of known fields could not describe. Devices of one make share their channel objects. */
@@ -38,7 +39,7 @@ function mayChangeChannels({ monitor, message }: Arrival): boolean {
   );
 }
 
-async function planChannels(db: Db, arrivals: Arrival[]): Promise<ChannelInput[] | undefined> {
+async function planChannels(tx: Tx, arrivals: Arrival[]): Promise<ChannelInput[] | undefined> {
   const [{ monitor }] = arrivals;
   const { channels } = monitor.config;
   const readings = uniqBy(
@@ -55,6 +56,10 @@ async function planChannels(db: Db, arrivals: Arrival[]): Promise<ChannelInput[]
       .slice(0, MAX_CHANNELS)
       .map(({ field }) => field),
   });
+  const unsent = channels.filter((channel) => !placed.some(({ key }) => byKey.get(key) === channel));
+  if (unsent.some(({ quantity }) => quantity && fields.some((field) => field.quantity === quantity)))
+    await forgetExample(tx, monitor);
+
   const inUse = new Set(channels.filter(({ slot }) => monitor.state.times[slot]));
   const plan = (): ChannelInput[] | undefined =>
     channelsAfterArrival(channels, fields, { hasReadings: (channel) => inUse.has(channel), room: roomFor(monitor) });
@@ -68,7 +73,7 @@ async function planChannels(db: Db, arrivals: Arrival[]): Promise<ChannelInput[]
   for (const channel of channels) {
     const { unit, kind } = planned.find(({ slot }) => slot === channel.slot) ?? channel;
     if (inUse.has(channel) || (unit === channel.unit && kind === channel.kind)) continue;
-    if (await hasHistory(db, monitor, channel.slot)) inUse.add(channel);
+    if (await hasHistory(tx.db, monitor, channel.slot)) inUse.add(channel);
   }
   return plan();
 }
@@ -79,7 +84,7 @@ export async function provideChannels(tx: Tx, arrivals: Arrival[]): Promise<void
   for (const [id, own] of Object.entries(
     groupBy(arrivals.filter(mayChangeChannels), ({ monitor }) => monitor.config.id),
   )) {
-    const channels = await planChannels(tx.db, own);
+    const channels = await planChannels(tx, own);
     if (channels) plans.set(id, { monitor: own[0].monitor, channels });
   }
   if (plans.size === 0) return;

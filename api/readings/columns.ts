@@ -10,6 +10,8 @@ export interface TimeRange {
   to: number;
 }
 
+export const ALL_TIME: TimeRange = { from: 0, to: Number.MAX_SAFE_INTEGER };
+
 export type { Columns };
 
 function newColumns(length: number): Columns {

@@ -10,7 +10,7 @@ import { sliceRows, toPoints, within, join, type Columns, type TimeRange } from 
 import type { SeriesRef } from './series';
 import { columnsOf, openSources, pagesOf } from './source';
 
-export { byTime, toColumns, toPoints, type TimeRange } from './columns';
+export { ALL_TIME, byTime, toColumns, toPoints, type TimeRange } from './columns';
 
 const CHANNELS_A_QUERY = 100;
 

@@ -24,15 +24,26 @@ const ORDINARY: Partial<Record<Quantity, number>> = {
   battery_voltage: 12.6,
 };
 
-/** A made-up count would be taken for use once the real one arrives, so a counter is left out, or else sent as null. */
+/** A made-up count would be taken for use once the real one arrives, so a counter is left out. */
+export function exampleReadings(channels: ChannelSpec[]): { slot: number; key: string; value: number }[] {
+  return channels
+    .filter(({ kind }) => kind !== 'counter')
+    .map((channel) => {
+      const metric = (channel.quantity && ORDINARY[channel.quantity]) ?? 0;
+      return {
+        slot: channel.slot,
+        key: channel.key,
+        value: Number((fromMetric(metric, channel) ?? metric).toFixed(2)),
+      };
+    });
+}
+
 function exampleValues(channels: ChannelSpec[]): [key: string, value: number | null][] {
   if (channels.length === 0) return [['value', 1]];
-  const others = channels.filter(({ kind }) => kind !== 'counter');
-  if (others.length === 0) return channels.map(({ key }) => [key, null]);
-  return others.map((channel) => {
-    const metric = (channel.quantity && ORDINARY[channel.quantity]) ?? 0;
-    return [channel.key, Number((fromMetric(metric, channel) ?? metric).toFixed(2))];
-  });
+  const readings = exampleReadings(channels);
+  return readings.length === 0
+    ? channels.map(({ key }) => [key, null])
+    : readings.map(({ key, value }) => [key, value]);
 }
 
 function shellText(text: string): string {

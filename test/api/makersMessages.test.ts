@@ -2,10 +2,12 @@ import { backfill } from '@/api/ingest/backfill';
 import { Client } from '@/dev/client';
 import { consoleSetup } from '@/domain/devices/consoles';
 import { openQuestions } from '@/domain/devices/questions';
+import { exampleReadings } from '@/domain/devices/snippets';
 import { MINUTE } from '@/domain/time';
 
 import { addRule, alertsOf, statusOf } from '../support/alerts';
 import { newAdmin } from '../support/people';
+import { rawReadings } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { addDevice, shareSite } from '../support/things';
 
@@ -77,6 +79,32 @@ test("a template's channels take a console's fields, with their units, rules and
     { key: 'rain', kind: 'counter', unit: 'in', last_value: 9 },
   ]);
   expect(await questionsOf(device)).toEqual([]);
+});
+
+describe("after the Connect screen's example", () => {
+  async function consoleAfter(...earlier) {
+    const device = await fromTemplate('weather_station');
+    const example = Object.fromEntries(exampleReadings(device.channels).map(({ key, value }) => [key, value]));
+    for (const values of [...earlier, example, example]) await device.report(values);
+    await server.advance(MINUTE);
+    await post(device, 'dateutc=now&tempf=50&humidity=80&windspeedmph=3&yearlyrainin=9');
+    return device;
+  }
+  const valuesOf = async ({ id }) => (await rawReadings(admin, id)).map(({ value }) => value);
+
+  test("a template's channels still take a console's fields, and drop the made-up values", async () => {
+    const device = await consoleAfter();
+    expect(await alertsOf(admin, device)).toEqual([]);
+    await post(device, 'dateutc=now&tempf=35.5');
+    expect(await alertsOf(admin, device)).toMatchObject([{ name: 'Frost risk', threshold: 35.6 }]);
+    const { air_temperature: air, rain } = await channelsOf(device);
+    expect([await valuesOf(air), await valuesOf(rain), rain.kind]).toEqual([[50, 35.5], [9], 'counter']);
+  });
+
+  test('nothing is dropped from a device that has also measured', async () => {
+    const { air_temperature: air } = await channelsOf(await consoleAfter({ humidity: 61 }));
+    expect([await valuesOf(air), air.unit]).toEqual([[20, 20], '°C']);
+  });
 });
 
 test('neither an indoor temperature nor a soil index is taken for what it is not', async () => {

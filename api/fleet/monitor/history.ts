@@ -1,6 +1,6 @@
 import type { Db, Tx } from '@/api/platform/database/types';
-import { byTime, readPoints } from '@/api/readings/read';
-import type { SeriesRef } from '@/api/readings/series';
+import { ALL_TIME, byTime, readPoints } from '@/api/readings/read';
+import { channelOf, type SeriesRef } from '@/api/readings/series';
 import { noteRepeats } from '@/api/readings/write';
 import type { Point, RateHistory, Reading } from '@/domain/monitor/readings';
 import { judgesRise, risesOf } from '@/domain/monitor/rises';
@@ -29,9 +29,8 @@ export async function withoutDuplicates(tx: Tx, monitor: DeviceMonitor, readings
 }
 
 /** Whether anything is stored for a channel. One that was never fed may hold imported readings. */
-export async function hasHistory(db: Db, { config }: DeviceMonitor, slot: number): Promise<boolean> {
-  const channel = { device_id: config.id, device_no: config.no, slot };
-  return (await readPoints(db, channel, { from: 0, to: Number.MAX_SAFE_INTEGER }, 1)).length > 0;
+export async function hasHistory(db: Db, monitor: DeviceMonitor, slot: number): Promise<boolean> {
+  return (await readPoints(db, channelOf(monitor, slot), ALL_TIME, 1)).length > 0;
 }
 
 async function pointsForRates(db: Db, channel: SeriesRef, fresh: Point[]): Promise<Point[]> {
