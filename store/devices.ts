@@ -11,6 +11,7 @@ import {
 } from '@/domain/devices/calls';
 import { applyChanges, changesFor } from '@/domain/devices/changes';
 import { mergeChannel, updateChannel } from '@/domain/devices/channelCalls';
+import { withWholeChannels } from '@/domain/devices/channelChanges';
 import { channelIdOf } from '@/domain/devices/channelId';
 import { mergeChanges, withChannel } from '@/domain/devices/channels';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
@@ -31,7 +32,7 @@ function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_id
 
 export async function saveDevice(device: DeviceProfile, body: BodyOf<typeof updateDevice>): Promise<void> {
   const { id, name } = device;
-  const { add_group_ids, remove_group_ids, ...changes } = body;
+  const { add_group_ids, remove_group_ids, ...changes } = withWholeChannels(device.channels, body);
   const edits: Edit[] = [{ kind: 'devices', id, patch: applyChanges(device, changes) }, ...groupEdits([id], body)];
   await submit(updateDevice, { params: { id }, body }, { label: `Edit ${name}`, edits });
 }

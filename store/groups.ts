@@ -1,5 +1,6 @@
 import type { BodyInputOf } from '@/domain/call';
 import * as calls from '@/domain/groups/calls';
+import { changeFilter } from '@/domain/groups/changes';
 import type { Group, GroupRule } from '@/domain/groups/schemas';
 import { changesBetween } from '@/domain/patches';
 
@@ -20,11 +21,16 @@ export async function addGroup(fields: BodyInputOf<typeof calls.createGroup>): P
   return id;
 }
 
-export async function changeGroup({ id, name }: Group, body: BodyInputOf<typeof calls.updateGroup>): Promise<void> {
+export async function changeGroup(
+  { id, name, filter }: Group,
+  body: BodyInputOf<typeof calls.updateGroup>,
+): Promise<void> {
+  const { change_filter: change, ...patch } = body;
+  if (change && filter) patch.filter = changeFilter(filter, change);
   await submit(
     calls.updateGroup,
     { params: { id }, body },
-    { label: `Edit ${name}`, edits: [{ kind: 'groups', id, patch: body }] },
+    { label: `Edit ${name}`, edits: [{ kind: 'groups', id, patch }] },
   );
 }
 

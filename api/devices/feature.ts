@@ -18,6 +18,7 @@ import {
   renewKey,
   updateDevice,
 } from '@/domain/devices/calls';
+import { withWholeChannels } from '@/domain/devices/channelChanges';
 
 import { bulkRoutes, regroup } from './bulk';
 import { channelRoutes } from './channels';
@@ -52,7 +53,7 @@ const deviceRoutes: Route[] = [
   route(updateDevice, ({ params: { id }, body, scope, write }) =>
     write(async (tx) => {
       const { add_group_ids, remove_group_ids, ...changes } = body;
-      await editDevices(tx, scope, [id], () => changes);
+      await editDevices(tx, scope, [id], ({ channels }) => withWholeChannels(channels, changes));
       await requireFreeExternalId(tx, scope, id, changes.external_id);
       await regroup(tx, scope, [id], body);
       return readDevice(tx.db, scope, id, tx.now);

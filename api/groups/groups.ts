@@ -12,6 +12,7 @@ import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { BodyOf } from '@/domain/call';
 import { createGroup, deleteGroup, getGroup, listGroups, updateGroup } from '@/domain/groups/calls';
+import { changeFilter, emptiesAList } from '@/domain/groups/changes';
 import { canCarryRules, NO_RULES_BY_STATUS } from '@/domain/groups/rules';
 import type { Group } from '@/domain/groups/schemas';
 import { isListChange, resolvePatch } from '@/domain/patches';
@@ -67,10 +68,19 @@ async function checkReferences(db: Db, scope: Scope, before: Group, after: Group
   );
 }
 
+function wholeFilter(before: Group, { filter, change_filter: change }: Patch): Patch['filter'] {
+  if (!change) return filter;
+  const base = filter ?? before.filter;
+  if (!base) throw invalid('change_filter', `${before.name} now has members that are picked by hand`);
+  if (emptiesAList(base, change))
+    throw invalid('change_filter', `This would empty a list of ${before.name}'s filter, and so let more devices in`);
+  return changeFilter(base, change);
+}
+
 function patched(before: Group, patch: Patch): Group {
   if (before.filter && isListChange(patch.device_ids))
     throw invalid('device_ids', `${before.name} now picks its members by a filter`);
-  const body = resolvePatch(updateGroup, before, patch);
+  const body = resolvePatch(updateGroup, before, { ...patch, filter: wholeFilter(before, patch) });
   if (body.filter && body.device_ids?.length)
     throw invalid('device_ids', 'Give a list of devices or a filter, not both');
   const { name = before.name, filter = body.device_ids ? null : before.filter } = body;

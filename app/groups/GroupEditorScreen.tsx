@@ -7,9 +7,9 @@ import { MissingScreen } from '@/components/ReadView';
 import { Segmented } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/States';
 import { Field } from '@/components/ui/TextField';
+import { groupChangesBetween } from '@/domain/groups/changes';
 import { canCarryRules, NO_RULES_BY_STATUS } from '@/domain/groups/rules';
 import { groupSchema, type Group } from '@/domain/groups/schemas';
-import { changesBetween } from '@/domain/patches';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
@@ -45,9 +45,7 @@ function GroupForm({ group }: { group: Group | undefined }): ReactNode {
   const [lastFilter, setLastFilter] = useState(start.filter ?? {});
   const form = useAppForm(formSchema, start, async (values) => {
     if (!group) return showAdded(await addGroup(values));
-    const before = start.filter ? { ...start, device_ids: [] } : start;
-    const sameWay = !start.filter === !values.filter;
-    await changeGroup(group, changesBetween(before, values, sameWay ? [] : [['filter', 'device_ids']]));
+    await changeGroup(group, groupChangesBetween(start, values));
     navigation.goBack();
   });
   const { field: picked } = useController({ control: form.control, name: 'device_ids' });

@@ -6,6 +6,7 @@ import { idField, idListField, nameField, pageOf, pageQuery, textField } from '.
 import { sharedMarksSchema } from '../marks/setting';
 import { messageDetailSchema } from '../messages/calls';
 import { lastMessageSchema } from '../readings/calls';
+import { channelChangesSchema } from './channelChanges';
 import { channelListSchema } from './channels';
 import { deviceProfileSchema, deviceSchema, MAX_CHANNELS, tagsField } from './schemas';
 import { templateRulesField, templateSchema } from './templates';
@@ -66,6 +67,7 @@ export const updateDevice = defineCall({
     .extend({
       channels: channelListSchema.describe('Matched by slot, or else by key. Channels that are left out are kept'),
       remove_slots: z.array(z.int()).max(MAX_CHANNELS).describe('Channels to delete, with their readings and rules'),
+      ...channelChangesSchema.shape,
       ...tagChanges,
       ...groupChanges,
     })
@@ -73,7 +75,10 @@ export const updateDevice = defineCall({
   response: deviceSchema,
   topics: ['channels'],
 });
-export type DeviceChanges = Omit<z.output<typeof updateDevice.body>, keyof typeof groupChanges>;
+export type DeviceChanges = Omit<
+  z.output<typeof updateDevice.body>,
+  keyof typeof groupChanges | keyof typeof channelChangesSchema.shape
+>;
 
 export const deleteDevice = defineCall({
   method: 'DELETE',

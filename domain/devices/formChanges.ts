@@ -1,8 +1,9 @@
-import { difference, isEqual } from 'es-toolkit';
+import { difference, intersection, isEqual, union } from 'es-toolkit';
 
 import type { BodyOf } from '../call';
 import { changesBetween } from '../patches';
 import type { updateDevice } from './calls';
+import { slotOrKey, type ChannelChange } from './channelChanges';
 import type { ChannelInput } from './channels';
 
 type DevicePatch = BodyOf<typeof updateDevice>;
@@ -17,14 +18,25 @@ type DeviceFields = Pick<
 
 const slotsOf = (channels: ChannelInput[]): number[] => channels.flatMap(({ slot }) => slot ?? []);
 
-/** Every channel is named, since the list gives their order, but a stored one carries only its changed fields. */
+function changeOf(old: ChannelInput | undefined, channel: ChannelInput): ChannelChange[] {
+  if (!old) return [channel];
+  const change = changesBetween(old, channel, [['aliases']]) as ChannelChange;
+  const name = slotOrKey(old);
+  if (Object.keys(change).length === 0) return [];
+  return [typeof name === 'number' ? { ...change, slot: name } : { key: name, ...change }];
+}
+
+/** The order is sent only if it is not the one that follows by itself, with new channels last. */
 function channelChanges(before: ChannelInput[], after: ChannelInput[]): DevicePatch {
   if (isEqual(before, after)) return {};
-  const channels = after.map((channel) => {
-    const old = before.find(({ slot }) => slot === channel.slot);
-    return old ? { ...changesBetween(old, channel, [['aliases']]), slot: channel.slot, key: channel.key } : channel;
-  }) as ChannelInput[];
-  return { channels, remove_slots: difference(slotsOf(before), slotsOf(after)) };
+  const oldOf = (channel: ChannelInput): ChannelInput | undefined => before.find(({ slot }) => slot === channel.slot);
+  const order = after.map(slotOrKey);
+  const isReordered = !isEqual(order, union(intersection(before.map(slotOrKey), order), order));
+  return {
+    change_channels: after.flatMap((channel) => changeOf(oldOf(channel), channel)),
+    remove_slots: difference(slotsOf(before), slotsOf(after)),
+    ...(isReordered && { channel_order: order }),
+  };
 }
 
 /** As `changesBetween`, in the terms of a device's PATCH. */

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { defineCall } from '../call';
 import { idField, pageOf, pageQuery } from '../fields';
 import { patchOf } from '../patches';
-import { groupRuleSchema, groupSchema } from './schemas';
+import { deviceFilterSchema, groupRuleSchema, groupSchema } from './schemas';
 
 export const MAX_RULES_IN_A_GROUP = 50;
 export const MOST_NAMED_MEMBERS = 1000;
@@ -36,12 +36,16 @@ export const getGroup = defineCall({
   response: groupSchema,
 });
 
+export const filterChangeSchema = patchOf(deviceFilterSchema)
+  .strict()
+  .describe("Changes some of the filter's lists, and leaves the others as they are");
+
 export const updateGroup = defineCall({
   method: 'PATCH',
   path: '/groups/:id',
   summary: 'Change a group. A whole list of devices or a filter replaces its members, and its rules follow',
   access: 'admin',
-  body: patchOf(groupFields.omit({ id: true })),
+  body: patchOf(groupFields.omit({ id: true })).extend({ change_filter: filterChangeSchema.optional() }),
   response: groupSchema,
 });
 

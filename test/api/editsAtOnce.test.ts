@@ -1,4 +1,5 @@
 import { deviceChangesBetween } from '@/domain/devices/formChanges';
+import { groupChangesBetween } from '@/domain/groups/changes';
 
 import { addOneOfEverything } from '../support/everything';
 import { newAdmin, newMember } from '../support/people';
@@ -159,6 +160,37 @@ test("a device's form keeps the tag and the channel label that a colleague saved
     tags: ['drip', 'North'],
     channels: [{ label: 'Canopy' }, { label: 'Roots' }],
   });
+});
+
+test('an edit of one channel keeps the key, the order and the removal that a colleague saved', async () => {
+  const device = await addDevice(admin, { channels: [{ key: 'air' }, { key: 'soil' }, { key: 'spare' }] });
+  const opened = { tags: [], channels: device.channels, group_ids: [] };
+  const [air, soil, spare] = device.channels;
+  const save = (channels) =>
+    admin.patch(`/devices/${device.id}`, deviceChangesBetween(opened, { ...opened, channels }));
+  await save([{ key: 'tank' }, { ...soil, key: 'vwc' }, air]);
+  const { channels } = await save([air, { ...soil, label: 'Roots' }, { ...spare, label: 'Late' }, { key: 'wind' }]);
+  expect(channels).toMatchObject([{ key: 'tank' }, { key: 'vwc', label: 'Roots' }, { key: 'air' }, { key: 'wind' }]);
+});
+
+test("a group's form keeps what a colleague changed in its filter, and empties a list only on purpose", async () => {
+  const filter = { tags: ['north', 'south'], types: ['pump'] };
+  const opened = await admin.post('/groups', { name: 'Pumps', filter });
+  const save = (lists) =>
+    admin.send(
+      'PATCH',
+      `/groups/${opened.id}`,
+      groupChangesBetween(opened, { ...opened, filter: { ...filter, ...lists } }),
+    );
+  await save({ tags: ['north'], quantities: ['flow'] });
+  expect((await save({ types: [], quantities: ['pressure'] })).body.filter).toEqual({
+    tags: ['north'],
+    types: [],
+    quantities: ['flow', 'pressure'],
+  });
+  expect((await save({ tags: ['south'] })).body.message).toMatch(/empty a list/);
+  await admin.patch(`/groups/${opened.id}`, { device_ids: [] });
+  expect((await save({ types: ['sensor'] })).body.message).toMatch(/picked by hand/);
 });
 
 test('two people who resolve one alert both keep their note', async () => {
