@@ -7,6 +7,7 @@ import { toIso } from '@/domain/time';
 
 import { databaseFault } from '../database/faults';
 import { isolateFailure, type Failure } from '../database/isolate';
+import type { Tx } from '../database/types';
 import type { Services } from '../services';
 import { claimJobs, dueKinds, finishJobs, LEASE_MS, releaseJobs, renewLeases, retryJobs } from './leases';
 import { ID_LENGTH, scheduleJobs, type Job, type JobHandler } from './schedule';
@@ -22,14 +23,16 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
-interface Run {
-  kind: string;
+/** The jobs of one run. */
+interface Claim {
+  handler: JobHandler;
+  lease: string;
+  jobs: Job[];
   orgIds: string[];
-  done: Promise<void>;
 }
 
 /** The organisations that have their share of a kind's places. Once half are taken, the rest are for newcomers. */
-function busyOrgIds({ concurrency = 1, concurrencyPerOrg = concurrency }: JobHandler, runs: Run[]): string[] {
+function busyOrgIds({ concurrency = 1, concurrencyPerOrg = concurrency }: JobHandler, runs: Claim[]): string[] {
   const share = runs.length < concurrency / 2 ? concurrencyPerOrg : 1;
   const places = countBy(
     runs.flatMap((run) => run.orgIds),
@@ -41,7 +44,7 @@ function busyOrgIds({ concurrency = 1, concurrencyPerOrg = concurrency }: JobHan
 /** Each kind of job has its own places, so that a slow one holds up no other. */
 export async function startJobRunner({ database, now, log }: Services, given: JobHandler[]): Promise<JobRunner> {
   const handlers = [...given, clockMark];
-  const running = new Map<string, Run>();
+  const running = new Map<string, Claim & { done: Promise<void> }>();
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
   const warnOfOutage = throttle((text: string) => log.warn(text), OUTAGE_WARNING_MS, {
@@ -71,23 +74,36 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
     });
   }
 
-  async function fillPlaces(handler: JobHandler): Promise<void> {
-    const taken = (): Run[] => [...running.values()].filter(({ kind }) => kind === handler.kind);
-    while (!shutdown.signal.aborted && taken().length < (handler.concurrency ?? 1)) {
+  async function claimFreePlaces(tx: Tx, handler: JobHandler): Promise<Claim[]> {
+    const underWay = [...running.values()].filter((each) => each.handler === handler);
+    const claims: Claim[] = [];
+    while (!shutdown.signal.aborted && underWay.length + claims.length < (handler.concurrency ?? 1)) {
       const lease = randomUUID();
-      const jobs = await database.write((tx) =>
-        claimJobs(tx, handler, lease, [...running.keys()], busyOrgIds(handler, taken())),
-      );
-      if (jobs.length === 0) return;
-      const done = run(handler, jobs, lease)
+      const busy = busyOrgIds(handler, [...underWay, ...claims]);
+      const jobs = await claimJobs(tx, handler, lease, [...running.keys()], busy);
+      if (jobs.length === 0) break;
+      const orgIds = handler.concurrencyPerOrg ? uniq(jobs.map(({ key }) => key.slice(0, ID_LENGTH))) : [];
+      claims.push({ handler, lease, jobs, orgIds });
+    }
+    return claims;
+  }
+
+  /** In one transaction, since on a busy server each further one would wait its turn behind readings. */
+  async function fillPlaces(due: JobHandler[]): Promise<void> {
+    const claims = await database.write(async (tx) => {
+      const all: Claim[] = [];
+      for (const handler of due) all.push(...(await claimFreePlaces(tx, handler)));
+      return all;
+    });
+    for (const claim of claims) {
+      const done = run(claim.handler, claim.jobs, claim.lease)
         .catch(reportOutage)
         .finally(() => {
-          running.delete(lease);
+          running.delete(claim.lease);
           void lookForWork();
         });
       runsStarted++;
-      const orgIds = handler.concurrencyPerOrg ? uniq(jobs.map(({ key }) => key.slice(0, ID_LENGTH))) : [];
-      running.set(lease, { kind: handler.kind, orgIds, done });
+      running.set(claim.lease, { ...claim, done });
     }
   }
 
@@ -104,7 +120,7 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
       handlers.map(({ kind }) => kind),
       now(),
     );
-    for (const handler of handlers) if (kinds.includes(handler.kind)) await fillPlaces(handler);
+    if (kinds.length > 0) await fillPlaces(handlers.filter(({ kind }) => kinds.includes(kind)));
   }
 
   function lookForWork(): Promise<void> {
