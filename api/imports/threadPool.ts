@@ -11,6 +11,8 @@ const READ_AT_ONCE = 2;
 const HEAP_MB = 1024;
 const LONGEST_REST = MINUTE;
 
+export const BUSY = unavailable('The server is busy with other imports. Try again shortly.');
+
 export function badFile(message: string): ApiError {
   return new ApiError(400, 'bad_file', message, [{ field: 'file', message }]);
 }
@@ -59,7 +61,7 @@ export function threadPool(script: string, mostInHand = 10): WithThread {
   };
 
   return async (work) => {
-    if (inHand >= mostInHand) throw unavailable('The server is busy with other imports. Try again shortly.');
+    if (inHand >= mostInHand) throw BUSY;
     inHand++;
     await turns.acquire();
     try {

@@ -21,11 +21,11 @@ export interface ReadPlan {
 }
 
 /** Readings of one series in the order of the file, each with the number of its row. */
-export interface SeriesReadings<Numbers = Float64Array> {
+export interface SeriesReadings {
   series: number;
-  times: Numbers;
-  values: Numbers;
-  rows: Numbers;
+  times: Float64Array;
+  values: Float64Array;
+  rows: Int32Array;
 }
 
 export interface Batch {
@@ -58,7 +58,7 @@ export function* readBatches(
 ): Generator<Batch, undefined> {
   const timeOf = rowClock(layout.time, plan.order, plan.now);
   const runs = index.series.map((): Run => ({}));
-  let gathered: SeriesReadings<number[]>[] = [];
+  let gathered: { series: number; times: number[]; values: number[]; rows: number[] }[] = [];
   let skipped = noSkippedRows();
   let count = 0;
 
@@ -96,7 +96,7 @@ export function* readBatches(
       series: own.series,
       times: new Float64Array(own.times),
       values: new Float64Array(own.values),
-      rows: new Float64Array(own.rows),
+      rows: new Int32Array(own.rows),
     }));
     const batch = { readings, skipped };
     gathered = [];

@@ -94,6 +94,7 @@ const readingResultSchema = z.object({
   preview: z
     .object({
       sheets: z.array(z.string()),
+      headers: z.array(z.string()).describe('Those that `station_column` may name'),
       date_choices: z
         .array(z.object({ order: z.enum(DATE_ORDERS), first: z.number(), last: z.number() }))
         .describe(

@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import { MAX_CHANNELS, type ChannelSpec } from '../devices/schemas';
+import { MAX_CHANNELS, type ChannelSpec, type DeviceProfile } from '../devices/schemas';
 import { nameKey } from '../imports/cells';
 import { QUANTITIES, type Quantity } from '../measures/quantities';
 import { findUnit, recogniseUnit } from '../measures/units';
@@ -42,11 +42,14 @@ function describe(all: Series[], choiceFor: (series: Series) => ColumnChoice): P
     const unit = units[place] ?? known[place].unit;
     const named = series.quantity ?? known[place].quantity ?? entry?.quantity;
     const fitsUnit = named !== undefined && findUnit(QUANTITIES[named].dimension, unit) !== undefined;
-    const kind = entry && (fitsUnit || !unit) ? (entry.kind ?? QUANTITIES[entry.quantity].kind) : known[place].kind;
-    const { key, label, isTotal, depth_cm = known[place].depth_cm } = series;
+    const namedKind =
+      entry && (fitsUnit || !unit) ? (entry.kind ?? QUANTITIES[entry.quantity].kind) : known[place].kind;
+    const statedKind = series.isTotal ? 'amount' : namedKind;
+    const kind = statedKind === 'amount' && series.isRunningTotal ? 'counter' : statedKind;
+    const { key, label, depth_cm = known[place].depth_cm } = series;
     return {
       series,
-      field: { key, label, unit, depth_cm, kind: isTotal ? 'amount' : kind, quantity: fitsUnit ? named : null },
+      field: { key, label, unit, depth_cm, kind, quantity: fitsUnit ? named : null },
       likelyQuantity: named ?? guessed[place].quantity,
     };
   });
@@ -64,7 +67,8 @@ function isConvertible(from: string, to: string): boolean {
 
 const plainName = (name: string): string => nameKey(name).replace(/[ _-]/g, '');
 
-function isSameMeasure(channel: ChannelSpec, { label, unit, quantity }: FieldDescription): boolean {
+function isSameMeasure(channel: ChannelSpec, { label, unit, kind, quantity }: FieldDescription): boolean {
+  if (kind !== channel.kind && kind !== 'gauge' && channel.kind !== 'gauge') return false;
   if (unit && channel.unit && !isConvertible(unit, channel.unit)) return false;
   return (
     [channel.key, channel.label].some((name) => plainName(name) === plainName(label)) ||
@@ -73,6 +77,7 @@ function isSameMeasure(channel: ChannelSpec, { label, unit, quantity }: FieldDes
 }
 
 function whyNotFed(channel: ChannelSpec, { unit }: FieldDescription): string | undefined {
+  if (channel.calculation) return `${channel.label} is calculated from other channels`;
   const areBothKnown = recogniseUnit(unit) && recogniseUnit(channel.unit);
   if (areBothKnown && !isConvertible(unit, channel.unit))
     return `It is in ${unit}, and the channel ${channel.label} is in ${channel.unit}`;
@@ -82,7 +87,7 @@ function whyNotFed(channel: ChannelSpec, { unit }: FieldDescription): string | u
 /** Gives each series of one device the channel that was chosen, or has its key, or alone goes by its name. */
 export function placeSeries(
   all: Series[],
-  channels: ChannelSpec[],
+  { channels, expected_interval_s: deviceIntervalS }: Pick<DeviceProfile, 'channels' | 'expected_interval_s'>,
   choices: Record<string, ColumnChoice> = {},
 ): Placed[] {
   const choiceFor = ({ key }: Series): ColumnChoice => (Object.hasOwn(choices, key) ? choices[key] : {});
@@ -94,7 +99,7 @@ export function placeSeries(
   const taken = new Set(placed.map(({ field }) => byKey.get(field.key)));
   const open = placed.filter(({ series, field }) => !byKey.has(field.key) && choiceFor(series).channel === undefined);
   const pairs = channels
-    .filter((channel) => !taken.has(channel))
+    .filter((channel) => !taken.has(channel) && !channel.calculation)
     .flatMap((channel) =>
       open.filter(({ field }) => isSameMeasure(channel, field)).map(({ field }) => ({ channel, field })),
     );
@@ -106,6 +111,9 @@ export function placeSeries(
     const channel = byKey.get(each.field.key);
     const leftOut =
       choiceFor(each.series).channel === null ? LEFT_OUT_BY_CHOICE : channel && whyNotFed(channel, each.field);
-    return { ...each, leftOut };
+    // Readings that are further apart than their channel expects would be drawn as nothing but gaps.
+    const { intervalS = 0 } = each.series;
+    const ownInterval = !channel && intervalS > deviceIntervalS ? intervalS : undefined;
+    return { ...each, leftOut, field: { ...each.field, expected_interval_s: ownInterval } };
   });
 }

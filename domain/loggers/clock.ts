@@ -5,7 +5,7 @@ import { memoizeByName } from '../messages/names';
 import { FUTURE_ALLOWANCE } from '../monitor/readings';
 import { END_OF_1970 } from '../readings/decode';
 import { DAY, SECOND } from '../time';
-import { timeReader, timeText, type TimeColumns } from './timeColumns';
+import { statedZone, timeReader, timeText, type TimeColumns } from './timeColumns';
 import { readDate, type DateOrder } from './times';
 import { instantsOf, readZone } from './zones';
 
@@ -41,7 +41,7 @@ export function rowClock(
   order: DateOrder,
   now: number,
 ): (cells: string[], zones: StationZones, run: Run) => RowTime | string {
-  const { zone: zoneColumn, millisecond } = columns.columns;
+  const { millisecond } = columns.columns;
   const timeOf = timeReader(columns);
   const midnightOf = memoizeByName((date) => readDate(date, order));
   const zonesAt = memoize((site: string) => memoizeByName((text) => readZone(text, site, now)));
@@ -52,7 +52,7 @@ export function rowClock(
     if (!time || midnight === undefined)
       return written() === '""' ? 'It has no time' : `${written()} is not a date and time`;
 
-    const stated = time.zone ?? ((zoneColumn !== undefined && cells[zoneColumn]) || columns.zone);
+    const stated = statedZone(columns, time, cells);
     const zone = zonesAt(site)(stated ?? logger) ?? zonesAt(site)(logger) ?? site;
     const wallClock =
       midnight +

@@ -7,7 +7,7 @@ export interface NameAndUnit {
   unit?: string;
 }
 
-const BRACKETS = /\s*(?:\[([^\]]*)\]|\(([^()]*)\))/g;
+const BRACKETS = /\s*(?:\[([^\]]*)\]|[(（]([^()（）]*)[)）])/g;
 const UNIT_SIGNS = /^[^\d\s]\S*\/\S+$|^[%°µμ]/;
 /** Beside a name, these are more often words than units. */
 const ALSO_A_WORD = /^([a-z]|in|bar|ph|af|ac|percent|meter|volts?|amps?|fraction)$/i;

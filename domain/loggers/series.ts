@@ -1,6 +1,8 @@
 import { splitChannelId } from '../devices/channelId';
+import { nameKey } from '../imports/cells';
 import { checkLimit } from '../imports/limits';
 import { numbering } from '../imports/table';
+import { memoizeByName } from '../messages/names';
 import type { FieldValue } from '../messages/values';
 import { LONGEST_KEY, type Heading } from './header';
 import type { Layout } from './layout';
@@ -21,6 +23,8 @@ export interface Series extends Heading {
   slot?: number;
   /** Its first number or, if it has none, its first state. Absent if it holds neither. */
   sample?: FieldValue;
+  intervalS?: number;
+  isRunningTotal?: boolean;
 }
 
 interface StationEntry {
@@ -28,6 +32,9 @@ interface StationEntry {
   byVariable: Map<string, Series[]>;
   distinctKey(name: string): string;
 }
+
+/** "North" and "NORTH" are one name, but symbols such as `P` and `p` are not. */
+const sameName = memoizeByName((name) => (name.length > 2 ? nameKey(name.normalize('NFKC')) : name));
 
 function cellAt(cells: string[], column: number | undefined): string {
   return column === undefined ? '' : (cells[column] ?? '');
@@ -83,10 +90,10 @@ export class SeriesIndex {
     const { long, station } = this.layout;
     const id = long?.channelId === undefined ? undefined : splitChannelId(cellAt(cells, long.channelId));
     const channel = id && id.slot >= 0 ? id : undefined;
-    const name = channel ? String(channel.slot) : cellAt(cells, long?.variable);
+    const name = channel ? String(channel.slot) : sameName(cellAt(cells, long?.variable));
     const unit = cellAt(cells, long?.unit);
     return {
-      stationKey: channel?.deviceId ?? cellAt(cells, station),
+      stationKey: channel?.deviceId ?? sameName(cellAt(cells, station)),
       variable: unit ? `${name}\n${unit}` : name,
       channel,
     };

@@ -2,11 +2,14 @@ import { nameKey } from '../imports/cells';
 import { checkLimit, FileError } from '../imports/limits';
 import type { Row } from '../imports/table';
 import { Calendar, type DateReading } from './calendar';
+import { Movement, Spacing } from './habits';
 import type { Layout } from './layout';
 import { readNumber, readWorded } from './numbers';
 import type { Series, SeriesIndex, Station } from './series';
-import { timeReader } from './timeColumns';
+import { statedZone, timeReader } from './timeColumns';
 import type { DateOrder } from './times';
+import { MENTIONS_RAIN } from './vocabulary';
+import { readZone } from './zones';
 
 /** What a first pass over all the rows finds, before anything is stored. */
 export interface Survey {
@@ -38,24 +41,49 @@ export function survey(
   const { decimalMark, time: timeColumns } = layout;
   const timeOf = timeReader(timeColumns);
   const calendar = new Calendar();
-  let zone: string | undefined;
+  const spacings: Spacing[] = [];
+  const movements: (Movement | undefined)[] = [];
+  let stated: string | undefined;
+
+  function addSeries(cells: string[]): Series[] {
+    const added = index.add(cells);
+    const spacing = new Spacing();
+    for (const { name } of added) {
+      spacings.push(spacing);
+      movements.push(MENTIONS_RAIN.test(name) ? new Movement() : undefined);
+    }
+    return added;
+  }
+
+  function noteCell(series: Series, cell: string): void {
+    const movement = movements[series.index];
+    const hasNumber = series.sample && !series.sample.sentAs;
+    if (!cell || (hasNumber && !movement)) return;
+    const value = readNumber(cell, decimalMark ?? '.');
+    if (series.missing.includes(value)) return;
+    if (!Number.isNaN(value)) movement?.add(value);
+    if (hasNumber) return;
+    series.sample = Number.isNaN(value) ? (readWorded(cell, decimalMark) ?? series.sample) : { value };
+    series.unit ??= series.sample?.unit;
+  }
+
   for (const row of rows) {
     const { cells } = row;
     const time = timeOf(cells);
     if (!time) checkForOtherHeader(row, layout);
     if (!time || row.fault) continue;
-    if (calendar.size === 0) zone = time.zone ?? (cells[timeColumns.columns.zone ?? -1] || timeColumns.zone);
+    if (calendar.size === 0) stated = statedZone(timeColumns, time, cells);
     calendar.add(time);
     checkLimit('dates', calendar.size);
-    for (const series of index.known(cells) ?? index.add(cells)) {
-      const cell = cells[series.column];
-      if (!cell || (series.sample && !series.sample.sentAs)) continue;
-      const value = readNumber(cell, decimalMark ?? '.');
-      if (series.missing.includes(value)) continue;
-      series.sample = Number.isNaN(value) ? (readWorded(cell, decimalMark) ?? series.sample) : { value };
-      series.unit ??= series.sample?.unit;
-    }
+    const inRow = index.known(cells) ?? addSeries(cells);
+    spacings[inRow[0]?.index]?.add(time);
+    for (const series of inRow) noteCell(series, cells[series.column]);
   }
+  for (const series of index.series) {
+    series.intervalS = spacings[series.index].usualSeconds();
+    series.isRunningTotal = movements[series.index]?.isRunningTotal();
+  }
+  const zone = stated && readZone(stated, 'UTC', now) !== undefined ? stated : undefined;
   const dateReadings = calendar.likelyReadings(now);
   const nightTimes = zone ? [] : calendar.nightTimes(order ?? dateReadings[0].order);
   return { layout, stations: index.stations, series: index.series, dateReadings, nightTimes, zone };

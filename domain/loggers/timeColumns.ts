@@ -11,7 +11,7 @@ import { zoneIn } from './zones';
 type Part = keyof typeof TIME_PARTS;
 
 export interface TimeColumns {
-  columns: Partial<Record<Part | 'date', number>>;
+  columns: Partial<Record<Part | 'date' | 'halfOfDay', number>>;
   /** A clock of 130 is half past one. Otherwise a bare number is an hour. */
   isClockPacked: boolean;
   /** Stated in the header, or above it. */
@@ -51,7 +51,8 @@ function findColumns({ headings }: Header, kinds: CellKind[], rows: string[][]):
   const following = (column: number | undefined, name: RegExp): number | undefined =>
     column !== undefined && kinds[column] === 'number' && name.test(names[column + 1] ?? '') ? column + 1 : undefined;
   const minute = following(clock, TIME_PARTS.minute);
-  const ofDay = { clock, minute, second: following(minute, TIME_PARTS.second), ...extras };
+  const halfOfDay = clock !== undefined && /^[ap]\.?m\.?$/i.test(rows[0][clock + 1]) ? clock + 1 : undefined;
+  const ofDay = { clock, halfOfDay, minute, second: following(minute, TIME_PARTS.second), ...extras };
   if (date) return { date: date.column, ...ofDay };
 
   const year = named('year');
@@ -83,8 +84,12 @@ function dateText({ date, year = 0, month, day = 0, dayOfYear = 0 }: TimeColumns
   return isDay ? toIso(Date.UTC(Number(whole(year)), 0, days)).slice(0, 10) : '';
 }
 
-function clockText({ columns: { clock = 0, minute, second }, isClockPacked }: TimeColumns, cells: string[]): string {
+function clockText(
+  { columns: { clock = 0, halfOfDay, minute, second }, isClockPacked }: TimeColumns,
+  cells: string[],
+): string {
   const cell = cells[clock] ?? '';
+  if (halfOfDay !== undefined) return `${cell} ${cells[halfOfDay]}`;
   if (!/^\d{1,6}([.,]\d+)?$/.test(cell)) return cell;
   if (isClockPacked) return cell.padStart(cell.length > 4 ? 6 : 4, '0').replace(/\d\d(?=\d)/g, '$&:');
   const hours = Number(cell.replace(',', '.'));
@@ -98,6 +103,11 @@ export function timeText(time: TimeColumns, cells: string[]): string {
   const date = dateText(time.columns, cells);
   // A spreadsheet gives a date the time of midnight.
   return time.columns.clock === undefined ? date : `${date.replace(/[T ]0?0:00[:0.]*$/, '')} ${clockText(time, cells)}`;
+}
+
+/** In the time itself, in a column of zones or in the header. */
+export function statedZone({ columns, zone }: TimeColumns, time: WrittenTime, cells: string[]): string | undefined {
+  return time.zone ?? ((columns.zone !== undefined && cells[columns.zone]) || zone);
 }
 
 /** Neighbouring rows often share their time, which is then read once. */

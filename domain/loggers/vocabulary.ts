@@ -10,6 +10,8 @@ export function folded(name: string): string {
 export const MENTIONS_TIME =
   /date|time|zeit|datum|fecha|hora|heure|tijd|epoch|^(ts|dt|yy(yy)?(mmdd)?|year|(created|measured|recorded|observed)at)$/;
 
+export const MENTIONS_RAIN = /rain|precip|prcp|ppt|niederschlag|regen|lluvia|pluie/i;
+
 export const TIME_PARTS = {
   year: anyName('year yr yy yyyy jahr ano annee anno'),
   month: anyName('month mon mo mm monat mes mois mese'),
@@ -29,7 +31,7 @@ export const STATION_NAMES = [
   'device(name|id)? deveui',
   'station(name|id|no|number|code)? stationsid statname stn stid estacion estacao wbanno',
   '(logger|node|receiver|probe|well|bore)(name|id|no|sn)? serial(no|number)? sensor(name|id)?',
-  '(site|location)(name|id|no|number|code)?',
+  '(site|location|plot)(name|id|no|number|code)?',
 ].map(anyName);
 
 /** The columns of a long table, which has a row for each reading. */

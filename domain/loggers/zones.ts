@@ -39,7 +39,8 @@ const OFFSET_IN_TEXT = /(?:UTC|GMT) ?[+\-−] ?\d{1,2}(?::?\d\d)?|[+\-−]\d\d:?
 /** Of `+10:00`, `GMT-7` or `9.5`, in milliseconds. */
 export function fixedOffset(zone: string): number | undefined {
   const [, sign, hours, minutes = 0, fraction = 0] = OFFSET.exec(zone) ?? [];
-  if (hours === undefined) return undefined;
+  // Three digits would be minutes as often as hours and minutes.
+  if (hours === undefined || /^\D*\d{3}$/.test(zone)) return undefined;
   const size = (Number(hours) + Number(fraction)) * HOUR + Number(minutes) * MINUTE;
   return sign === '' || sign === '+' ? size : -size;
 }

@@ -57,6 +57,7 @@ export async function addOneOfEverything(admin: Person, now: number, webhookUrl:
     'api-tokens': await add('/api-tokens'),
     'integration-keys': await add('/integration-keys'),
     shares: await add('/shares', { site_id }),
+    imports: (await admin.post(`/imports/readings?device_id=${device.id}`, 'Time,Level\n2020-01-31 06:00,1')).id,
     layers: (await uploadLayer(admin, mbTiles([[0, 0, 0, png(256, 256)]]))).body.id,
   };
   return { ids, device };

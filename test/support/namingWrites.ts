@@ -34,6 +34,7 @@ export function writesNaming({ id, device, channel, group, project, rule }, home
     ['POST', '/rules', { ...watch, device_id: home.device.id, channel_id: channel }],
     ['POST', '/group-rules', { ...watch, group_id: group, quantity: 'soil_moisture' }],
     ['POST', `/imports/devices?filename=list.csv&dry_run=true&site_id=${id}`, 'name,lat,lon\nProbe,1,2'],
+    ['POST', `/imports/readings?dry_run=true&device_id=${device.id}`, 'Time,Level\n2020-01-31 06:00,1'],
     ['PATCH', `/devices/${home.device.id}`, { site_id: id }],
     ['PATCH', `/sites/${home.id}`, { project_id: project }],
     ['PATCH', `/projects/${home.project}`, { site_ids: [id] }],

@@ -59,7 +59,7 @@ function* piecesOf(source: ByteSource, encoding: string): Generator<string, unde
     if (rest.length > LONGEST_LINE && !rest.includes('\n')) throw new FileError(NO_TABLE);
     if (end > 0) yield lines.slice(0, end);
   }
-  if (rest) yield withPlainLineEnds(rest);
+  yield* withPlainLineEnds(rest).match(/^[^]*\n|[^]+/g) ?? [];
 }
 
 /** A row that a power cut has damaged must not take those after it along, so then each line is read by itself. */

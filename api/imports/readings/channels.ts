@@ -1,4 +1,4 @@
-import { differenceWith, isEqual, uniqBy } from 'es-toolkit';
+import { differenceWith, isEqual, pick, uniqBy } from 'es-toolkit';
 
 import { applyEdits, editDevices } from '@/api/devices/edit';
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
@@ -43,6 +43,14 @@ async function withReadings(
   return used;
 }
 
+/** A message may give an unfed channel its unit and interval. History must not, as the device may yet send the old ones. */
+function inOwnUnit(planned: ChannelInput, channels: ChannelSpec[]): ChannelInput {
+  const old = channels.find(({ slot }) => slot === planned.slot);
+  return old?.unit
+    ? { ...old, ...pick(planned, ['kind', 'quantity', 'depth_cm', 'rules_judge_rise', 'aliases']) }
+    : planned;
+}
+
 /** The channels that a device will have. Series for which it has no room are marked as left out. */
 export async function planChannels(db: Db, target: Target): Promise<ChannelPlan> {
   const { device, placed } = target;
@@ -52,10 +60,13 @@ export async function planChannels(db: Db, target: Target): Promise<ChannelPlan>
   );
   const used = await withReadings(db, device, device.channels);
   const room = Math.min(MAX_CHANNELS - device.channels.length, SLOTS_PER_DEVICE - device.next_slot);
-  const edit = channelsAfterArrival(device.channels, fields, { hasReadings: (channel) => used.has(channel), room });
+  const edit = channelsAfterArrival(device.channels, fields, {
+    hasReadings: (channel) => used.has(channel),
+    room,
+  })?.map((channel) => inOwnUnit(channel, device.channels));
   const channels = edit ? editChannels(device.channels, edit, [], device.next_slot) : device.channels;
   for (const each of placed) if (!channelsByKey(channels).has(each.field.key)) each.leftOut ??= NO_ROOM;
-  return { target, edit, channels };
+  return { target, edit: isEqual(channels, device.channels) ? undefined : edit, channels };
 }
 
 export async function makeChannels(

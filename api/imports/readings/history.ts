@@ -9,6 +9,7 @@ import type { Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { byChannel, includes } from '@/api/readings/columns';
 import { scanPoints } from '@/api/readings/read';
+import { quoted } from '@/domain/imports/cells';
 import type { ReadingOptions, ReadingResult } from '@/domain/loggers/calls';
 import { addSkipped, noSkippedRows } from '@/domain/loggers/skipped';
 import type { Survey } from '@/domain/loggers/survey';
@@ -23,7 +24,7 @@ import { destinationsOf, slicesOf, type Slice } from './slices';
 import { distinctTargets, findTargets, planOf, type Target } from './targets';
 
 /** Enough that even a wide file fills whole blocks, and only a few megabytes. */
-const BATCH_READINGS = 200_000;
+const BATCH_READINGS = 260_000;
 const MOST_REPLANS = 5;
 
 /** A preview shows these as questions. */
@@ -38,8 +39,9 @@ export function refuseOpenQuestions(survey: Survey, targets: (Target | string)[]
     );
   }
   if (distinctTargets(targets).length === 0) {
-    const names = stations.slice(0, 3).map(({ name }) => name);
-    const column = layout.headings[layout.station ?? 0].key;
+    if (layout.station === undefined) throw invalid('device_id', 'Choose a device, as the file has no station column');
+    const names = stations.slice(0, 3).map(({ name }) => quoted(name));
+    const column = layout.headings[layout.station].key;
     throw invalid(
       'stations',
       `The column "${column}" names stations (${names.join(', ')}), and none is the name or external id of ${options.device_id ? 'this' : 'a single'} device. Say which is which, or leave station_column empty`,

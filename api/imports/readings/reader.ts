@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 
+import { noop } from 'es-toolkit';
+
 import type { Batch, ReadPlan } from '@/domain/loggers/batches';
 import type { ReadingOptions } from '@/domain/loggers/calls';
 import type { Survey } from '@/domain/loggers/survey';
@@ -40,23 +42,30 @@ async function ask<Result>(thread: Worker, request: ReaderRequest): Promise<Resu
   return reply.result as Result;
 }
 
-/** A batch is read only when the one before it has been dealt with, so memory does not grow with the file. */
-async function* batchesFrom(thread: Worker, plan: ReadPlan): AsyncGenerator<Batch> {
-  let batch = await ask<Batch | undefined>(thread, { plan });
-  while (batch) {
-    yield batch;
-    batch = await ask(thread, {});
+async function readOnThread<Result>(
+  thread: Worker,
+  request: OpenRequest,
+  work: (file: LoggerFile) => Promise<Result>,
+): Promise<Result> {
+  let coming: Promise<Batch | undefined> | undefined;
+  // The thread is only ever one batch ahead, so memory does not grow with the file.
+  async function* batches(plan: ReadPlan): AsyncGenerator<Batch> {
+    coming = ask(thread, { plan });
+    for (let batch = await coming; batch; batch = await coming) {
+      coming = ask(thread, {});
+      coming.catch(noop);
+      yield batch;
+    }
+  }
+  try {
+    return await work({ survey: await ask(thread, request), batches });
+  } finally {
+    await Promise.allSettled([coming]);
+    thread.postMessage('close');
   }
 }
 
 export function loggerFileReader(mostInHand?: number): WithLoggerFile {
   const withThread = threadPool('loggerWorker', mostInHand);
-  return (request, work) =>
-    withThread(async (thread) => {
-      try {
-        return await work({ survey: await ask(thread, request), batches: (plan) => batchesFrom(thread, plan) });
-      } finally {
-        thread.postMessage('close');
-      }
-    });
+  return (request, work) => withThread((thread) => readOnThread(thread, request, work));
 }

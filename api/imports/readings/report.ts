@@ -58,6 +58,8 @@ export function reportOf(
     .flatMap(({ tally }) => (tally.count > 0 ? [tally.first, tally.last] : []))
     .sort((a, b) => a - b);
 
+  const timeColumns = Object.values(layout.time.columns);
+  const otherHeaders = layout.headings.flatMap(({ key }, column) => (timeColumns.includes(column) ? [] : key));
   const notes = columns.flatMap(({ column, left_out: reason }) =>
     reason && reason !== LEFT_OUT_BY_CHOICE ? `${quoted(column)} is left out. ${reason}.` : [],
   );
@@ -74,7 +76,7 @@ export function reportOf(
     notes,
     mapping: {
       format: layout.format,
-      time: Object.values(layout.time.columns).flatMap((column) => layout.headings[column]?.key ?? []),
+      time: timeColumns.flatMap((column) => layout.headings[column]?.key ?? []),
       timezone: zone ?? zones?.logger ?? null,
       timezone_stated: zone !== undefined,
       date_order: options.date_order ?? dateReadings[0].order,
@@ -90,6 +92,6 @@ export function reportOf(
       columns,
       unused: unusedColumns(survey),
     },
-    preview: options.preview ? { sheets, date_choices: dateReadings } : undefined,
+    preview: options.preview ? { sheets, headers: otherHeaders, date_choices: dateReadings } : undefined,
   };
 }

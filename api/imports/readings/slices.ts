@@ -51,6 +51,19 @@ export function destinationsOf(plans: ChannelPlan[]): Map<number, Destination> {
   return destinations;
 }
 
+type RowReading = Reading & { row: number };
+
+/** Two values for one time mean that the file mixes sensors, or that its clock was set back. That is no mere repeat. */
+function withoutClashes(readings: RowReading[], skipped: SkippedRows): RowReading[] {
+  if (readings.every(({ ts }, place) => place === 0 || readings[place - 1].ts < ts)) return readings;
+  const firstAt = new Map(readings.toReversed().map((reading) => [reading.ts, reading]));
+  return readings.filter(({ ts, value, row }) => {
+    const agrees = firstAt.get(ts)?.value === value;
+    if (!agrees) skip(skipped, row, 'An earlier row has the same time, and another value');
+    return agrees;
+  });
+}
+
 function usableReadings(
   { times, values, rows }: SeriesReadings,
   start: number,
@@ -59,12 +72,12 @@ function usableReadings(
   skipped: SkippedRows,
 ): Reading[] {
   const { channel, channels, unit, lastValues, tally } = destination;
-  const readings: (Reading & { row: number })[] = [];
+  const readings: RowReading[] = [];
   for (let place = start; place < end; place++) {
     const value = inChannelsUnit(values[place], unit, channel);
     readings.push({ slot: channel.slot, ts: times[place], value, row: rows[place] });
   }
-  const { valid, invalid } = validate(channels, readings, lastValues);
+  const { valid, invalid } = validate(channels, withoutClashes(readings, skipped), lastValues);
   for (const { reading, reason } of invalid) skip(skipped, reading.row, `${channel.label}: ${reason}`);
   for (const reading of valid) tally.add(reading);
   lastValues[channel.slot] = valid.at(-1)?.value ?? null;

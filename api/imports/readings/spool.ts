@@ -11,7 +11,11 @@ import type { StorageEngine } from 'multer';
 import { invalid, tooLarge } from '@/api/platform/http/errors';
 import { MAX_LOGGER_FILE_BYTES } from '@/domain/imports/limits';
 
+import { BUSY } from '../threadPool';
 import { formReader, optionsIn } from '../upload';
+
+const MOST_SPOOLED = 10;
+let spooled = 0;
 
 async function copy(upload: Readable, file: FileHandle): Promise<void> {
   let size = 0;
@@ -45,11 +49,14 @@ export async function withSpooledUpload<Result>(
 ): Promise<Result> {
   const path = join(tmpdir(), `lapwing-${randomUUID()}`);
   const file = await open(path, 'wx+', 0o600);
+  spooled++;
   try {
     await unlink(path);
+    if (spooled > MOST_SPOOLED) throw BUSY;
     await receive(request, response, file);
     return await work(file.fd, optionsIn(request));
   } finally {
+    spooled--;
     await file.close();
   }
 }

@@ -1,10 +1,11 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
+
 import { memoize, uniq } from 'es-toolkit';
 
 import { findByExternalId } from '@/api/fleet/externalIds';
 import { DEVICES_READ_AT_ONCE, devicesIn, visibleDeviceIds } from '@/api/fleet/select';
 import { loadStoredDevices, requireOwned, type StoredDevice } from '@/api/fleet/store';
 import type { Db } from '@/api/platform/database/types';
-import { invalid } from '@/api/platform/http/errors';
 import { ownScope, type Scope } from '@/api/platform/scope';
 import { nameKey, quoted } from '@/domain/imports/cells';
 import { standardTimeKept } from '@/domain/loggers/calendar';
@@ -14,7 +15,6 @@ import type { StationZones } from '@/domain/loggers/clock';
 import type { ReadPlan } from '@/domain/loggers/batches';
 import type { Series, Station } from '@/domain/loggers/series';
 import type { Survey } from '@/domain/loggers/survey';
-import { setImmediate as giveWay } from 'node:timers/promises';
 
 /** A device that a file has readings for. */
 export interface Target {
@@ -47,7 +47,7 @@ async function matchStations(
 ): Promise<Match[]> {
   const { device_id: onlyId, stations: chosen = {} } = options;
   if (onlyId && stations.filter(({ name }) => name).length <= 1) return stations.map(() => ({ deviceId: onlyId }));
-  if (layout.station === undefined) throw invalid('device_id', 'Choose a device, as the file has no station column');
+  if (layout.station === undefined) return stations.map(() => ({ reason: 'No column says which device it is of' }));
 
   const named = await idsByName(db, orgId, stations);
   const exported = new Set(
@@ -107,7 +107,7 @@ export async function findTargets(
   const targets = new Map<string, Target>();
   for (const device of devices) {
     const site = siteZones.get(device.site_id) ?? 'UTC';
-    const placed = placeSeries(seriesByDevice.get(device.id) ?? [], device.channels, options.columns);
+    const placed = placeSeries(seriesByDevice.get(device.id) ?? [], device, options.columns);
     targets.set(device.id, { device, zones: { site, logger: loggerZone(site) }, placed });
     await giveWay();
   }

@@ -38,7 +38,9 @@ function channelOptions({ column }: ImportedColumn, channels: ChannelSpec[]): Op
       ? []
       : [{ value: column, label: 'A new channel', icon: 'plus' as const }]),
     { value: null, label: 'Leave it out', icon: 'close' },
-    ...channels.map(({ key, label, unit }) => ({ value: key, label, detail: unit })),
+    ...channels
+      .filter(({ calculation }) => !calculation)
+      .map(({ key, label, unit }) => ({ value: key, label, detail: unit })),
   ];
 }
 

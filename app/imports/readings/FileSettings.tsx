@@ -64,7 +64,6 @@ interface FileSettingsProps {
   onChoose(choices: FileChoices): void;
 }
 
-/** Only what there is a choice about. */
 export function FileSettings({ result: { mapping, preview }, chosen, onChoose }: FileSettingsProps): ReactNode {
   const sheets = preview?.sheets ?? [];
   const texts = [
@@ -72,40 +71,42 @@ export function FileSettings({ result: { mapping, preview }, chosen, onChoose }:
     ...mapping.stations.map(({ name }) => name),
   ];
   const example = texts.find((text) => /[^ -~]/.test(text)) ?? '';
-  const fields = [
-    sheets.length > 1 && (
-      <Select
-        key="sheet"
-        label="Sheet"
-        options={sheets.map((value) => ({ value, label: value }))}
-        value={chosen.sheet ?? mapping.sheet}
-        onChange={(sheet) => onChoose({ sheet })}
-      />
-    ),
-    (chosen.decimal_mark || !mapping.decimal_mark) && (
-      <Select
-        key="mark"
-        label="Decimal mark"
-        options={DECIMAL_MARKS}
-        value={chosen.decimal_mark}
-        onChange={(mark) => onChoose({ decimal_mark: mark })}
-      />
-    ),
-    mapping.encoding && (example || chosen.encoding) && (
-      <EncodingChoice
-        key="encoding"
-        encoding={{ name: mapping.encoding, example }}
-        chosen={chosen.encoding}
-        onChange={(encoding) => onChoose({ encoding })}
-      />
-    ),
-  ].filter(Boolean);
+  const named = (value: string): Option<string> => ({ value, label: value });
   return (
-    fields.length > 0 && (
-      <>
-        <SectionHeader title="How this file is read" />
-        {fields}
-      </>
-    )
+    <>
+      <SectionHeader title="How this file is read" />
+      {sheets.length > 1 && (
+        <Select
+          label="Sheet"
+          options={sheets.map(named)}
+          value={chosen.sheet ?? mapping.sheet}
+          onChange={(sheet) => onChoose({ sheet, station_column: undefined })}
+        />
+      )}
+      <Select
+        label="Station column"
+        options={[
+          { value: '', label: 'None', detail: 'All rows are of one device' },
+          ...(preview?.headers ?? []).map(named),
+        ]}
+        value={chosen.station_column ?? mapping.station_column ?? ''}
+        onChange={(column) => onChoose({ station_column: column })}
+      />
+      {(chosen.decimal_mark || !mapping.decimal_mark) && (
+        <Select
+          label="Decimal mark"
+          options={DECIMAL_MARKS}
+          value={chosen.decimal_mark}
+          onChange={(mark) => onChoose({ decimal_mark: mark })}
+        />
+      )}
+      {mapping.encoding !== undefined && !!(example || chosen.encoding) && (
+        <EncodingChoice
+          encoding={{ name: mapping.encoding, example }}
+          chosen={chosen.encoding}
+          onChange={(encoding) => onChoose({ encoding })}
+        />
+      )}
+    </>
   );
 }

@@ -170,7 +170,7 @@ export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProp
               {hasOpenDates(result) && (
                 <DateQuestion result={result} answer={own[shown].date_order} onAnswer={answerDates} />
               )}
-              {(!shared?.device_id || result.mapping.stations.length > 1) && (
+              {result.mapping.station_column !== null && (!shared?.device_id || result.mapping.stations.length > 1) && (
                 <StationList
                   stations={result.mapping.stations}
                   chosen={shared?.stations}

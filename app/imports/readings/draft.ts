@@ -7,7 +7,7 @@ import { formOf } from '../draft';
 
 /** These hold for all the files of an import. */
 export type SharedChoices = Pick<ReadingOptions, 'device_id' | 'timezone' | 'columns' | 'stations'>;
-export type FileChoices = Pick<ReadingOptions, 'date_order' | 'decimal_mark' | 'sheet' | 'encoding'>;
+export type FileChoices = Pick<ReadingOptions, 'station_column' | 'date_order' | 'decimal_mark' | 'sheet' | 'encoding'>;
 
 export interface FileOutcome {
   result?: ReadingResult;
