@@ -1,3 +1,5 @@
+import { groupBy, partition } from 'es-toolkit';
+
 import { rangesOf, recalculateDependents } from '@/api/calculations/schedule';
 import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
 import { withMonitors } from '@/api/fleet/monitor/monitors';
@@ -6,18 +8,21 @@ import { requireOwned } from '@/api/fleet/store';
 import type { Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
+import { writeInTurn } from '@/api/platform/plans/apply';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { purgeReadings } from '@/api/readings/purge';
 import { readPoints } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
-import { replaceRange } from '@/api/readings/write';
+import { undoIdsByTime } from '@/api/readings/undo';
+import { addMissing, replaceRange } from '@/api/readings/write';
 import { inChannelsUnit } from '@/domain/devices/aliases';
 import { splitChannelId } from '@/domain/devices/channelId';
 import { keysOf, mergeChanges } from '@/domain/devices/channels';
 import type { ChannelSpec } from '@/domain/devices/schemas';
 import { validate } from '@/domain/messages/validate';
-import { observe } from '@/domain/monitor/readings';
+import { observe, type Reading } from '@/domain/monitor/readings';
+import { raiseHighWater } from '@/domain/monitor/revise';
 
 import { editDevices } from './edit';
 
@@ -29,6 +34,23 @@ interface Merge {
   source: SeriesRef & { unit?: string };
   /** The key finds the target again should that be merged into a third channel meanwhile. */
   target: Pick<ChannelSpec, 'slot' | 'key'>;
+}
+
+/** What an import gave the source it now gives the target, so that it can still be undone. Returns the rest. */
+async function moveImported(
+  tx: Tx,
+  monitor: DeviceMonitor,
+  source: SeriesRef,
+  readings: Reading[],
+): Promise<Reading[]> {
+  if (readings.length === 0) return [];
+  const undoIds = await undoIdsByTime(tx.db, source, rangesOf(readings)[0]);
+  const [imported, sent] = partition(readings, ({ ts }) => undoIds.has(ts));
+  for (const [undoId, added] of Object.entries(groupBy(imported, ({ ts }) => undoIds.get(ts) ?? ''))) {
+    await addMissing(tx, monitor, added, undoId);
+    raiseHighWater(monitor.state, added[added.length - 1].ts);
+  }
+  return sent;
 }
 
 /**
@@ -47,12 +69,13 @@ async function moveReadings(
     ts,
     value: inChannelsUnit(value, source.unit, target),
   }));
-  const moved = await withoutDuplicates(tx, monitor, validate(monitor.config.channels, readings).valid);
+  const { valid } = validate(monitor.config.channels, readings);
+  const moved = await withoutDuplicates(tx, monitor, await moveImported(tx, monitor, source, valid));
   // Rules see only the latest: a frost that holds now opens an alert, and one that is over wakes nobody.
   const latest = moved.slice(-1);
   observe(monitor, latest, tx.now, await rateHistoryFor(tx.db, monitor, latest));
   monitor.accepted = moved;
-  await recalculateDependents(tx, monitor.config, rangesOf(moved));
+  await recalculateDependents(tx, monitor.config, rangesOf(valid));
   const anyRemain = newest.length === READINGS_PER_WRITE;
   await replaceRange(tx, monitor, source.slot, anyRemain ? { ...ALL_TIME, from: newest[0].ts } : ALL_TIME, []);
   return anyRemain;
@@ -112,7 +135,7 @@ export function channelMerges({ database }: Services): JobHandler {
     async run([job], signal) {
       const merge = JSON.parse(job.key) as Merge;
       do signal.throwIfAborted();
-      while (await database.write((tx) => continueMerge(tx, merge)));
+      while (await writeInTurn(database, (tx) => continueMerge(tx, merge)));
     },
   };
 }

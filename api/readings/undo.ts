@@ -40,6 +40,22 @@ export async function recordForUndo(tx: Tx, undoId: string, channel: SeriesRef, 
     .execute();
 }
 
+/** The ids of the imports that would take away a channel's readings in this range, by the times of those readings. */
+export async function undoIdsByTime(db: Db, channel: SeriesRef, { from, to }: TimeRange): Promise<Map<number, string>> {
+  const notes = await db
+    .selectFrom('reading_undo')
+    .select(['undo_id', 'packed'])
+    .where('series', '=', seriesOf(channel))
+    .where('first_ts', '<', to)
+    .where('last_ts', '>=', from)
+    .execute();
+  const undoIds = new Map<number, string>();
+  for (const note of notes) {
+    for (const time of unpackTimes(note.packed)) if (time >= from && time < to) undoIds.set(time, note.undo_id);
+  }
+  return undoIds;
+}
+
 /** Strikes these times from the notes of every import. */
 export async function keepOnUndo(tx: Tx, series: number, times: Float64Array): Promise<void> {
   const notes = await tx.db

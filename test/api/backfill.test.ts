@@ -83,6 +83,24 @@ test('an import to several devices is undone though one of them has been deleted
   expect([await valuesOf(devices[0]), await valuesOf(devices[2])]).toEqual([[], []]);
 });
 
+test('an import is undone though its channel has been merged into another that it also filled', async () => {
+  const channels = ['depth', 'level'].map((key) => ({ key, label: key, unit: 'm' }));
+  const device = await addDevice(admin, { channels });
+  const [source, target] = device.channels.map(({ id }) => id);
+  await device.report({ depth: 7 }, server.now() - 90 * SECOND);
+  await device.report({ level: 8 }, server.now() - 30 * SECOND);
+  const history = evenly(server.now(), MINUTE, 12_000, () => 5);
+  await importTo(device, history);
+  const overlap = history.slice(-10).map((point) => ({ ...point, slot: 1 }));
+  await server.services.database.write((tx) => backfill(tx, device.id, overlap, device.id));
+
+  await admin.post(`/channels/${source}/merge`, { into: target });
+  await server.advance(SECOND);
+  expect(await rawReadings(admin, target)).toHaveLength(12_002);
+  await undo(device.id);
+  expect((await rawReadings(admin, target)).map(({ value }) => value)).toEqual([7, 8]);
+});
+
 test('an import can be undone for 30 days', async () => {
   const devices = [await addDevice(admin), await addDevice(admin)];
   for (const device of devices) await importTo(device, [{ ts: server.now(), value: 25 }]);
