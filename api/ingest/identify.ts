@@ -2,12 +2,15 @@ import { findKeyHolders } from '@/api/fleet/monitor/configs';
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import type { DeviceMonitor } from '@/api/fleet/monitor/types';
 import type { Tx } from '@/api/platform/database/types';
+import type { IngestResult } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
 
 /** A message from the holder of a device key, or from an integration that has already found its device. */
 export interface Delivery {
   sender: { keyHash: string } | { deviceId: string };
   message: DecodedMessage;
+  /** Of a message that is taken in parts: what came of those before this one. */
+  resultSoFar?: IngestResult;
 }
 
 /** A message with its device, which the transaction has locked. */

@@ -5,7 +5,7 @@ import type { IngestResult } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
 
 import type { Delivery } from './identify';
-import { joinResults, Postponed, splitMessage } from './parts';
+import { Postponed, splitMessage } from './parts';
 import { ingest, type Outcome } from './pipeline';
 import { FairQueue, type Load } from './queue';
 
@@ -57,7 +57,7 @@ function loadOf(sender: Delivery['sender'], weight: number): Load {
 function noteOutcome(waiting: Waiting, outcome: Outcome): IngestResult | Refusal | undefined {
   if (typeof outcome === 'string') return outcome;
   if (outcome instanceof Postponed) waiting.laterParts.unshift(...splitMessage(decoded(waiting), outcome.mostReadings));
-  else waiting.result = waiting.result ? joinResults([waiting.result, outcome]) : outcome;
+  else waiting.result = outcome;
   const next = waiting.laterParts.shift();
   if (!next) return waiting.result;
   waiting.message = next;
@@ -75,7 +75,7 @@ export function createIntake({ database, log }: Services): Intake {
     const outcomes = await database.write((tx) =>
       ingest(
         tx,
-        batch().map((waiting) => ({ sender: waiting.sender, message: decoded(waiting) })),
+        batch().map((waiting) => ({ sender: waiting.sender, message: decoded(waiting), resultSoFar: waiting.result })),
       ),
     );
     const answers = batch().map((waiting, index) => noteOutcome(waiting, outcomes[index]));

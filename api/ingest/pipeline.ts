@@ -13,7 +13,7 @@ import type { IngestResult } from '@/domain/readings/calls';
 import { provideChannels } from './channels';
 import { isRepeatedFrame, validateReadings } from './checks';
 import { identify, type Arrival, type Delivery } from './identify';
-import { postponeCostly, Postponed } from './parts';
+import { joinResults, postponeCostly, Postponed } from './parts';
 
 /*
  * The path of a reading. Each way in decodes its message (domain/messages/) and submits it to the intake, which brings
@@ -30,13 +30,15 @@ export async function ingest(tx: Tx, deliveries: Delivery[]): Promise<Outcome[]>
 
   const outcomes: Outcome[] = [];
   const lastMessages = new Map<DeviceMonitor, Receipt>();
-  for (const arrival of arrivals) {
+  for (const [index, arrival] of arrivals.entries()) {
     if (!isTaken(arrival)) {
       outcomes.push(arrival);
       continue;
     }
     const { monitor, message } = arrival;
-    const result = message.fault || message.simulated ? withoutEffect(arrival) : await receive(tx, arrival);
+    const { resultSoFar } = deliveries[index];
+    const own = message.fault || message.simulated ? withoutEffect(arrival) : await receive(tx, arrival);
+    const result = resultSoFar ? joinResults([resultSoFar, own]) : own;
     lastMessages.set(monitor, { message, result });
     outcomes.push(result);
   }

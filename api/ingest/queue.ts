@@ -29,7 +29,7 @@ class Weights<Key> {
 }
 
 /**
- * Messages waiting for a commit. Every commit takes from each lane, so a single reading passes other devices' backlogs
+ * Messages waiting for a commit. Each lane has its own room, so a single reading passes other devices' backlogs
  * and other organisations' floods, and is not refused because of them. One sender's messages keep their order.
  */
 export class FairQueue<Item extends Load> {
@@ -37,6 +37,7 @@ export class FairQueue<Item extends Load> {
   private readonly senders = new Weights<string>();
   private readonly orgs = new Weights<string | undefined>();
   private readonly lanes = new Weights<Lane>();
+  private lastBatchWasHeavy = false;
 
   get isEmpty(): boolean {
     return this.entries.length === 0;
@@ -60,9 +61,12 @@ export class FairQueue<Item extends Load> {
     const batch: Item[] = [];
     const taken = new Weights<Lane>();
     const passedOver = new Set<string>();
+    // A reading that has waited for one backlog does not wait for another in its own commit.
+    const othersWait = this.lanes.of('light') + this.lanes.of('busyOrg') > 0;
+    const restingLane = this.lastBatchWasHeavy && othersWait ? 'heavySender' : undefined;
     this.entries = this.entries.filter(({ item, lane }) => {
       const fits = taken.of(lane) === 0 || taken.of(lane) + item.weight <= COMMIT_WEIGHT;
-      if (!fits || passedOver.has(item.senderKey)) {
+      if (!fits || lane === restingLane || passedOver.has(item.senderKey)) {
         passedOver.add(item.senderKey);
         return true;
       }
@@ -71,6 +75,7 @@ export class FairQueue<Item extends Load> {
       this.count(item, lane, -item.weight);
       return false;
     });
+    this.lastBatchWasHeavy = taken.of('heavySender') > 0;
     return batch;
   }
 

@@ -3,7 +3,7 @@ import { sumBy, uniqBy } from 'es-toolkit';
 import { hasMoreDevicesThan, loadMeasuredDevices, type MeasuredFilter, type StoredChannel } from '@/api/fleet/measured';
 import { presentMembers } from '@/api/groups/candidates';
 import { loadGroups } from '@/api/groups/load';
-import { loadAreaFinder, requireAreaOf } from '@/api/places/areaFinder';
+import { devicesInArea, requireAreaOf } from '@/api/places/areaFinder';
 import { loadProjects, loadSites } from '@/api/places/load';
 import type { Database, Db } from '@/api/platform/database/types';
 import { route, type Feature } from '@/api/platform/http/route';
@@ -55,9 +55,7 @@ async function loadDevices(db: Db, scope: Scope, question: Question, now: number
   // Nothing is due without marks, and only a tank has them from the start.
   const quantities = show === 'due_soon' ? ['tank_level' as const] : TODAY_QUANTITIES;
   const devices = await loadMeasuredDevices(db, scope, { siteIds, deviceIds, quantities, orMarked: true }, now);
-  if (!areaId) return devices;
-  const areaOf = await loadAreaFinder(db, scope, siteIds ?? []);
-  return devices.filter((device) => areaOf(device) === areaId);
+  return areaId ? devicesInArea(db, scope, devices, areaId) : devices;
 }
 
 export function todayFeature(services: Services): Feature {

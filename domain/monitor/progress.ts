@@ -1,7 +1,7 @@
 import { nextScheduledTime } from '../alerts/schedule';
 import { freshFor } from '../devices/status';
 import { SECOND } from '../time';
-import type { Monitor, MonitorConfig, ResolveCause, RuleProgress, WatchedRule } from './state';
+import type { Monitor, MonitorConfig, MonitorEvent, ResolveCause, RuleProgress, WatchedRule } from './state';
 
 type Test = Pick<WatchedRule, 'condition' | 'threshold' | 'clear_threshold'>;
 
@@ -73,9 +73,12 @@ export function openIfDue(monitor: Monitor, rule: WatchedRule, time: number): vo
 
 export function openAlert(monitor: Monitor, rule: WatchedRule, at: number, startedAt: number): void {
   const progress = progressOf(monitor, rule);
-  progress.alert = { id: monitor.newAlertId(), opened_at: at };
+  const alertToCarryOn = monitor.flapping?.get(rule.id)?.alert;
+  progress.alert = alertToCarryOn ?? { id: monitor.newAlertId(), opened_at: at };
   progress.breach_since = undefined;
   progress.dismissed = undefined;
+  monitor.flapping?.set(rule.id, { alert: progress.alert, end: undefined });
+  if (alertToCarryOn) return;
   monitor.events.push({
     type: 'opened',
     rule_id: rule.id,
@@ -86,17 +89,25 @@ export function openAlert(monitor: Monitor, rule: WatchedRule, at: number, start
   });
 }
 
-export function resolveAlert({ state, events }: Monitor, ruleId: string, at: number, cause: ResolveCause): void {
+export function resolveAlert(
+  { state, events, flapping }: Monitor,
+  ruleId: string,
+  at: number,
+  cause: ResolveCause,
+): void {
   const progress = state.rules[ruleId];
   if (!progress?.alert) return;
   // A device's clock can run ahead of the server's, and no alert ends before it began.
-  events.push({
+  const end: MonitorEvent = {
     type: 'resolved',
     rule_id: ruleId,
     alert_id: progress.alert.id,
     at: Math.max(at, progress.alert.opened_at),
     cause,
-  });
+  };
+  const flap = flapping?.get(ruleId);
+  if (flap) flap.end = end;
+  else events.push(end);
   progress.alert = undefined;
   progress.clear_since = undefined;
 }

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
-import { joinFlappingAlerts } from './flapping';
+import { endFlapping, watchForFlapping } from './flapping';
 import {
   channelFreshFor,
   freshUntil,
@@ -144,6 +144,7 @@ export function observe(monitor: Monitor, readings: Reading[], now: number, rate
     // Readings of one instant count together: a pump that stops sends "no flow" and "not running" in either order.
     if (breached.length > 0) for (const rule of breached.splice(0)) openIfDue(monitor, rule, ts);
     if (tracked) followPosition(monitor);
+    watchForFlapping(monitor);
   }
-  joinFlappingAlerts(monitor);
+  endFlapping(monitor);
 }

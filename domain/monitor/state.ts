@@ -89,6 +89,8 @@ export interface Monitor {
   config: MonitorConfig;
   state: MonitorState;
   events: MonitorEvent[];
+  /** While a batch flaps: each rule's last alert, whose end is held back in case the rule breaches again. */
+  flapping?: Map<string, { alert: RuleProgress['alert']; end: MonitorEvent | undefined }>;
   newAlertId(): string;
 }
 

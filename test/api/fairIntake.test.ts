@@ -2,6 +2,7 @@ import { countBy, range } from 'es-toolkit';
 
 import { FairQueue } from '@/api/ingest/queue';
 import { Client } from '@/dev/client';
+import { getLastMessage } from '@/domain/devices/calls';
 import { SECOND } from '@/domain/time';
 
 import { newAdmin } from '../support/people';
@@ -23,6 +24,10 @@ test("a single reading passes other devices' backlogs, but not its own", () => {
   queue.push(follower);
   queue.push(frost);
   expect(queue.takeBatch()).toEqual([backlog('logger 0'), frost]);
+  queue.push(frost);
+  expect(queue.takeBatch()).toEqual([frost]);
+  queue.push(frost);
+  expect(queue.takeBatch()).toEqual([backlog('logger 1'), frost]);
 
   const rest = [];
   while (!queue.isEmpty) rest.push(...queue.takeBatch());
@@ -59,6 +64,7 @@ test('a backlog that flaps across many rules is stored whole, and leaves each ru
       readings: [{ channel: 'level', value: 'high' }, ...readings.toReversed()],
     });
     expect(answer).toMatchObject({ accepted: 9999, duplicates: 0, rejected: [{ index: 0 }] });
+    expect((await admin.call(getLastMessage, undefined, { id: device.id })).last_message).toMatchObject(answer);
 
     const alerts = await server.services.database.read.selectFrom('alerts').selectAll().orderBy('opened_at').execute();
     expect(alerts.length).toBeLessThan(2000);

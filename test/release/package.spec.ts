@@ -67,6 +67,13 @@ test('it imports a shapefile on a national grid, and knows its time zone', async
   expect(await listAll(admin, '/sites')).toMatchObject([{ timezone: 'Europe/Brussels' }]);
 });
 
+test('it measures a boundary of thousands of points', async ({ admin }) => {
+  const westSide = Array.from({ length: 2000 }, (_, index) => [0, index / 200_000]);
+  const geometry = { type: 'Polygon', coordinates: [[...westSide, ...square(0, 0, 0.01).slice(1)]] };
+  const area = await admin.post('/areas', { site_id: (await addSite(admin)).id, name: 'Catchment', geometry });
+  expect(area.hectares).toBeCloseTo(123.6, 1);
+});
+
 for (const [format, file] of [
   ['a picture', png(64, 64)],
   ['MBTiles', mbTiles([[0, 0, 0, png(256, 256)]])],
