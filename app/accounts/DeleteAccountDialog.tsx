@@ -18,7 +18,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactNode
         be undone. What you made for a team stays with it.
       </Text>
       <FormPassword form={form} name="password" />
-      <Submit form={form} kind="danger" label="Delete for good" />
+      <Submit form={form} kind="danger" label="Delete permanently" />
     </Dialog>
   );
 }

@@ -45,7 +45,7 @@ function gateName(state: RootState, serverUrl: string, link?: TokenLink): keyof 
   // No screen that sends a link's token is shown until the user has chosen the server that issued it.
   if (link && link.server !== serverUrl) return 'otherServer';
   if (!serverUrl) return 'server';
-  if (link?.kind === 'magic') return 'magic';
+  if (link?.kind === 'magic' || link?.kind === 'setup') return link.kind;
   if (!selectUserId(state)) return link?.kind === 'invite' ? 'invitedGuest' : 'signIn';
   if (state.session.me?.user.must_set_password) return 'password';
   return link?.kind ?? (selectOwner(state) ? undefined : 'firstOrg');

@@ -63,15 +63,15 @@ test('an admin exports the readings, deletes the organisation, and then their ac
   await button(page, 'Back').click();
 
   await field(page, 'Organisation name').fill('Riverbend');
-  await button(page, 'Delete for good').click();
+  await button(page, 'Delete permanently').click();
   await expect(shown(page, 'Type Riverbend Farms to delete it')).toBeVisible();
   await field(page, 'Organisation name').fill('Riverbend Farms');
-  await button(page, 'Delete for good').click();
+  await button(page, 'Delete permanently').click();
   await expect(shown(page, 'Create your organisation')).toBeVisible();
 
   await button(page, 'Delete account').click();
   await field(page, 'Password').fill(admin.password);
-  await button(page, 'Delete for good').click();
+  await button(page, 'Delete permanently').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   expect((await admin.send('GET', '/me')).status).toBe(401);
 });

@@ -22,7 +22,7 @@ export function DeleteOrgScreen({ navigation }: ScreenProps<'DeleteOrg'>): React
   });
   if (!own) return null;
   return (
-    <Screen title="Delete organisation" footer={<Submit form={form} kind="danger" label="Delete for good" />}>
+    <Screen title="Delete organisation" footer={<Submit form={form} kind="danger" label="Delete permanently" />}>
       <Notice
         tone="warning"
         text={`This deletes ${own.org_name} for all its members: every site, device, reading, rule and report. Its alerts stop, and its devices' keys are refused. It cannot be undone.`}
