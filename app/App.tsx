@@ -19,6 +19,7 @@ import { startSync } from '@/store/sync';
 
 import { AlertWatcher } from './alerts/AlertWatcher';
 import { NightWatch } from './alerts/nightWatch/NightWatch';
+import { SameForOthers } from './devices/fleet/SameForOthers';
 import { ConnectivityBanner } from './navigation/ConnectivityBanner';
 import { Navigation } from './navigation/Navigation';
 import { QueueBanner } from './navigation/QueueBanner';
@@ -42,6 +43,7 @@ function Shell(): ReactNode {
           <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
           {owner && <ConnectivityBanner />}
           <QueueBanner />
+          <SameForOthers />
           <Column fill gap="none" role="main">
             <Navigation />
             <Toasts />

@@ -26,13 +26,24 @@ export function registeredScreens(): { name: string; path: string; role?: string
 }
 
 type Kind =
-  'site' | 'area' | 'group' | 'project' | 'device' | 'dashboard' | 'graph' | 'report' | 'webhook' | 'member' | 'layer';
+  | 'site'
+  | 'area'
+  | 'group'
+  | 'project'
+  | 'device'
+  | 'dashboard'
+  | 'graph'
+  | 'report'
+  | 'webhook'
+  | 'source'
+  | 'member'
+  | 'layer';
 
 /** By the name of each screen that takes any. */
 export type ScreenParameters = Record<string, Record<string, string>>;
 
 export function screenParameters(things: Record<Kind, { id: string }>): ScreenParameters {
-  const { site, area, group, project, device, dashboard, graph, report, webhook, member, layer } = things;
+  const { site, area, group, project, device, dashboard, graph, report, webhook, source, member, layer } = things;
   return {
     SiteDetail: { id: site.id },
     SiteEditor: { id: site.id },
@@ -57,6 +68,7 @@ export function screenParameters(things: Record<Kind, { id: string }>): ScreenPa
     ReportEditor: { id: report.id },
     ExportView: { sourceType: 'graph', sourceId: graph.id },
     Webhook: { id: webhook.id },
+    MqttSource: { id: source.id },
     Member: { id: member.id },
     LayerEditor: { id: layer.id },
   };

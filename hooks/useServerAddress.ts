@@ -12,3 +12,13 @@ export function useServerAddress(): { serverUrl: string; isLocal: boolean } {
   const serverUrl = publicUrl && !LOOPBACK.test(publicUrl) ? publicUrl : appUrl || location.origin;
   return { serverUrl, isLocal: LOOPBACK.test(serverUrl) };
 }
+
+export const MQTT_PORT_IS_OFF =
+  'Devices can publish straight to Lapwing once whoever runs this server has set LAPWING_MQTT_PORT.';
+
+/** Where devices may publish, if the server has opened an MQTT port. */
+export function useMqttAddress(): { host: string; port: number; tls: boolean } | undefined {
+  const { serverUrl } = useServerAddress();
+  const mqtt = useRead(getServerInfo, {}, { keep: true }).data?.mqtt;
+  return mqtt && { ...mqtt, host: new URL(serverUrl).hostname };
+}

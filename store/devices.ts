@@ -15,11 +15,13 @@ import { withWholeChannels } from '@/domain/devices/channelChanges';
 import { channelIdOf } from '@/domain/devices/channelId';
 import { mergeChanges, withChannel } from '@/domain/devices/channels';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
+import { channelEditsBetween, type ChannelEdit } from '@/domain/devices/sharedEdits';
 import type { Template } from '@/domain/devices/templates';
 import { countOf } from '@/domain/measures/format';
 
 import { replica, type Edit } from './estate/replica';
 import { newId } from './ids';
+import { offerToOthers } from './offerToOthers';
 import { submit } from './queue/sender';
 
 function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_ids: left = [] }: BulkChanges): Edit[] {
@@ -30,11 +32,17 @@ function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_id
   }));
 }
 
+function offerChannelEdits(deviceId: string, edits: ChannelEdit[]): void {
+  if (edits.length > 0) offerToOthers(deviceId, { kind: 'channels', edits });
+}
+
 export async function saveDevice(device: DeviceProfile, body: BodyOf<typeof updateDevice>): Promise<void> {
   const { id, name } = device;
   const { add_group_ids, remove_group_ids, ...changes } = withWholeChannels(device.channels, body);
-  const edits: Edit[] = [{ kind: 'devices', id, patch: applyChanges(device, changes) }, ...groupEdits([id], body)];
+  const after = applyChanges(device, changes);
+  const edits: Edit[] = [{ kind: 'devices', id, patch: after }, ...groupEdits([id], body)];
   await submit(updateDevice, { params: { id }, body }, { label: `Edit ${name}`, edits });
+  offerChannelEdits(id, channelEditsBetween(device.channels, after.channels, changes.channels));
 }
 
 /** The queue is stored whole in one entry, so a change to more devices than this shows only once the server has it. */
@@ -58,12 +66,14 @@ export async function saveMarks(
   { slot }: ChannelSpec,
   body: Pick<ChannelSpec, 'low_mark' | 'high_mark' | 'mark_style'>,
 ): Promise<void> {
-  const edits: Edit[] = [{ kind: 'devices', id, patch: { channels: withChannel(channels, slot, body) } }];
+  const marked = withChannel(channels, slot, body);
+  const edits: Edit[] = [{ kind: 'devices', id, patch: { channels: marked } }];
   await submit(
     updateChannel,
     { params: { id: channelIdOf(id, slot) }, body },
     { label: `Set marks on ${name}`, edits },
   );
+  offerChannelEdits(id, channelEditsBetween(channels, marked));
 }
 
 export async function pointKeyAt(device: DeviceProfile, source: ChannelSpec, target: ChannelSpec): Promise<void> {
@@ -73,6 +83,7 @@ export async function pointKeyAt(device: DeviceProfile, source: ChannelSpec, tar
     { params: { id: channelIdOf(id, source.slot) }, body: { into: channelIdOf(id, target.slot) } },
     { label: `Point ${source.key} at ${target.label}`, edits: [{ kind: 'devices', id, patch: { channels } }] },
   );
+  offerToOthers(id, { kind: 'field', label: target.label, answer: { channel: target.key, field: source.key } });
 }
 
 export async function saveAsTemplate(device: DeviceProfile, name: string): Promise<void> {

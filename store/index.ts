@@ -5,6 +5,7 @@ import { persistReducer, persistStore, type PersistConfig } from 'redux-persist'
 import { connectionSlice } from './connection';
 import { layersSlice } from './layers/slice';
 import { mapSlice } from './map/slice';
+import { offerSlice } from './offer';
 import { queueSlice } from './queue/slice';
 import { queueStorage } from './queue/storage';
 import { reads } from './reads';
@@ -33,6 +34,7 @@ const reducer = combineReducers({
   layers: persisted(layersSlice),
   queue: persisted(queueSlice, queueOptions),
   connection: connectionSlice.reducer,
+  offer: offerSlice.reducer,
   toasts: toastsSlice.reducer,
   reads: reads.reducer,
 });

@@ -1,3 +1,4 @@
+import { RULE_FIELDS } from '@/domain/alerts/bulkCalls';
 import { createRule, deleteRule, setRuleRecipients, updateRule } from '@/domain/alerts/calls';
 import type { NotificationPolicy, Rule } from '@/domain/alerts/schemas';
 import { countOf } from '@/domain/measures/format';
@@ -5,6 +6,7 @@ import { changesBetween } from '@/domain/patches';
 
 import { newId } from './ids';
 import { store } from './index';
+import { offerToOthers } from './offerToOthers';
 import { afterRuleSaved } from './push';
 import { submitChange, submitNew, submitRemoval } from './queue/listed';
 import { submit } from './queue/sender';
@@ -20,9 +22,11 @@ export async function saveRule(fields: RuleFields, original?: Rule): Promise<voi
   const body =
     fields.condition === 'offline' ? { ...fields, channel_id: null, threshold: 0, only_while: null } : fields;
   const label = `Save the rule ${body.name}`;
-  const saved = original
-    ? await submitChange(updateRule, original.id, changesBetween(original, body, [WATCH]), label)
-    : await submitNew(createRule, { ...body, id: newId() }, label);
+  const id = original?.id ?? newId();
+  const changes = original && changesBetween(original, body, [WATCH]);
+  const saved = changes
+    ? await submitChange(updateRule, id, changes, label)
+    : await submitNew(createRule, { ...body, id }, label);
   const warnings = saved.pending ? [] : saved.data.warnings;
   store.dispatch(
     saved.pending
@@ -30,6 +34,11 @@ export async function saveRule(fields: RuleFields, original?: Rule): Promise<voi
       : toastShown(['Rule saved.', ...warnings].join(' '), warnings.length > 0 ? 'warning' : 'ok'),
   );
   void afterRuleSaved(body);
+  const edit = original && {
+    earlier_name: original.name,
+    fields: RULE_FIELDS.filter((field) => field in (changes ?? {})),
+  };
+  if (edit?.fields.length !== 0) offerToOthers(body.device_id, { kind: 'rule', id, name: body.name, edit });
 }
 
 export async function saveRecipients(ruleIds: string[], policy: NotificationPolicy): Promise<void> {

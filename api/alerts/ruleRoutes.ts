@@ -6,7 +6,7 @@ import { devicesIn } from '@/api/fleet/select';
 import { loadReach } from '@/api/members/people';
 import { recordActivity } from '@/api/places/activity';
 import type { Db } from '@/api/platform/database/types';
-import { conflict, invalid, notFound } from '@/api/platform/http/errors';
+import { conflict, notFound } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { owned, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
@@ -18,12 +18,10 @@ import type { Rule } from '@/domain/alerts/schemas';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { resolvePatch } from '@/domain/patches';
 
+import { requireRoomForRules } from './ownRules';
 import { targetOf } from './ruleTarget';
 import { loadRule, pageOfRules, pageOfUnheardRules, type RuleReader } from './ruleViews';
 import { deleteRules, insertRules, updateRules, type NewRule, type RuleUpdate } from './rules';
-
-/** Every reading is held against all of its device's rules. */
-const MAX_RULES_A_DEVICE = 500;
 
 type RuleDevice = Pick<DeviceProfile, 'id' | 'site_id' | 'name' | 'channels'>;
 
@@ -81,8 +79,7 @@ export const ruleRoutes = [
       const device = await ownDevice(tx.db, scope, body.device_id);
       const target = targetOf(device, body);
       const siblings = await tx.db.selectFrom('rules').select('id').where('device_id', '=', device.id).execute();
-      if (siblings.length >= MAX_RULES_A_DEVICE)
-        throw invalid('device_id', `A device can have at most ${MAX_RULES_A_DEVICE} rules`);
+      requireRoomForRules(siblings.length + 1);
       const reader = await readerOf(tx.db, scope, services);
       const rule: NewRule = {
         name: defaultRuleName({ ...body, ...target }, watchedChannel(device, body.channel_id ?? null)),

@@ -5,6 +5,7 @@ import { requireOwned } from '@/api/fleet/store';
 import { addToGroups, checkHandPicked, removeFromGroups } from '@/api/groups/members';
 import { syncGroupRules } from '@/api/groups/sync';
 import { FEW_DEVICES } from '@/api/groups/syncAll';
+import { loadReach } from '@/api/members/people';
 import { activityStep } from '@/api/places/activity';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
@@ -13,12 +14,17 @@ import { stagePlan } from '@/api/platform/plans/plans';
 import { defineTask, type Step } from '@/api/platform/plans/steps';
 import type { Scope } from '@/api/platform/scope';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
+import { defaultPolicy } from '@/domain/alerts/reach';
 import { renewKeys, updateDevices, type BulkChanges } from '@/domain/devices/calls';
 import { changesFor } from '@/domain/devices/changes';
 import { MAX_IDS_IN_A_CALL } from '@/domain/fields';
 
 import { ActionTally } from './activity';
+import { planTemplate } from './applyTemplate';
+import { bulkRuleRoutes } from './bulkRules';
 import { applyEdits, checkEdits, type Change } from './edit';
+import { templatePreviewRoute } from './templatePreview';
+import { loadTemplate } from './templates';
 
 const MOST_MEMBERSHIPS_IN_A_CALL = 5 * MAX_IDS_IN_A_CALL;
 
@@ -78,8 +84,18 @@ export async function planBulkEdit(db: Db, scope: Scope, deviceIds: string[], ch
 }
 
 export const bulkRoutes: Route[] = [
-  route(updateDevices, async ({ body: { ids, ...changes }, scope, services, db, write }) => {
-    const commit = await stagePlan(services.database, scope.org_id, await planBulkEdit(db, scope, ids, changes));
+  ...bulkRuleRoutes,
+  templatePreviewRoute,
+
+  route(updateDevices, async ({ body, scope, services, db, write }) => {
+    const { ids, template_id: templateId, answers = [], audience, ...changes } = body;
+    const steps = templateId && Object.keys(changes).length === 0 ? [] : await planBulkEdit(db, scope, ids, changes);
+    if (templateId) {
+      const template = await loadTemplate(db, scope.org_id, templateId, 'template_id');
+      const policy = audience ?? defaultPolicy(scope.user_id, await loadReach(db, services, scope.org_id));
+      steps.unshift(...(await planTemplate(db, ids, { scope, template, answers, policy }, services.now())));
+    }
+    const commit = await stagePlan(services.database, scope.org_id, steps);
     const count = new Set(ids).size;
     return write(async (tx) => {
       await commit(tx);

@@ -12,10 +12,11 @@ import { withChannel } from '@/domain/devices/channels';
 import { matchFields, type Answer } from '@/domain/devices/questions';
 
 import { editDevices } from './edit';
+import { followMerge } from './followMerge';
 import { mergeChannels } from './merge';
 
 /** Does nothing where the channel has been fed meanwhile or the field has not come, so it is safe to repeat. */
-async function applyAnswer(tx: Tx, scope: Scope, id: string, answer: Answer): Promise<void> {
+export async function applyAnswer(tx: Tx, scope: Scope, id: string, answer: Answer): Promise<void> {
   const monitor = (await lockMonitors(tx, [id])).at(0);
   if (!monitor) return;
   const { channels } = monitor.config;
@@ -30,7 +31,9 @@ async function applyAnswer(tx: Tx, scope: Scope, id: string, answer: Answer): Pr
     await editDevices(tx, scope, [id], () => ({
       channels: withChannel(channels, channel.slot, adaptedTo(channel, field)),
     }));
-  await mergeChannels(tx, scope, channelIdOf(id, field.slot), channelIdOf(id, channel.slot));
+  const [sourceId, targetId] = [field, channel].map(({ slot }) => channelIdOf(id, slot));
+  await mergeChannels(tx, scope, sourceId, targetId);
+  await followMerge(tx, { sourceId, targetId });
 }
 
 /** Each answer has a write of its own, so that readings get in between. */

@@ -14,6 +14,7 @@ import { found, type Scope } from '@/api/platform/scope';
 import { channelWithKey, portableChannels } from '@/domain/calculations/inputs';
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { createTemplate, deleteTemplate, getTemplate, listTemplates, renameTemplate } from '@/domain/devices/calls';
+import type { ChannelSpec } from '@/domain/devices/schemas';
 import { NOT_REPORTING, ruleOnChannels, type Template, type TemplateRule } from '@/domain/devices/templates';
 import type { OnlyWhile } from '@/domain/monitor/state';
 import { foldText } from '@/domain/search';
@@ -33,7 +34,13 @@ export async function loadTemplates(db: Db, orgId: string): Promise<Template[]> 
   return [...(await selectOwn(db, orgId).execute()).map(toTemplate), ...BUILT_IN_TEMPLATES];
 }
 
-function toTemplateRule(row: RuleRow, keys: Map<number | null, string>): TemplateRule {
+export async function loadTemplate(db: Db, orgId: string, templateId: string, field?: string): Promise<Template> {
+  const own = await selectOwn(db, orgId).where('id', '=', templateId).executeTakeFirst();
+  return found(own ? toTemplate(own) : BUILT_IN_TEMPLATES.find(({ id }) => id === templateId), 'template', field);
+}
+
+export function toTemplateRule(row: RuleRow, channels: ChannelSpec[]): TemplateRule {
+  const keys = new Map<number | null, string>(channels.map(({ slot, key }) => [slot, key]));
   const { name, condition, threshold, clear_threshold, follows_mark, duration_s, severity } = row;
   const { schedule, only_while: onlyWhile } = fromRuleColumns<OnlyWhile>(row);
   const channel = keys.get(row.slot) ?? null;
@@ -55,10 +62,9 @@ async function contentOf(db: Db, scope: Scope, deviceId: string): Promise<Conten
     .where('enabled', '=', 1)
     .orderBy('name')
     .execute();
-  const keys = new Map<number | null, string>(channels.map(({ slot, key }) => [slot, key]));
   const portable = portableChannels(channels);
   const rules = rows
-    .map((row) => toTemplateRule(row, keys))
+    .map((row) => toTemplateRule(row, channels))
     .filter((rule) => ruleOnChannels(rule, portable, ({ key }) => channelWithKey(portable, key)));
   if (!rules.some(({ condition }) => condition === 'offline')) rules.push(NOT_REPORTING);
   return { type, expected_interval_s, channels: portable, rules };
@@ -85,13 +91,7 @@ export const templateRoutes: Route[] = [
   route(listTemplates, ({ query, scope, db }) =>
     paginate(selectOwn(db, scope.org_id), query, { byText: 'device_templates.name' }, toTemplate),
   ),
-  route(getTemplate, async ({ params, scope, db }) => {
-    const templates = await loadTemplates(db, scope.org_id);
-    return found(
-      templates.find(({ id }) => id === params.id),
-      'template',
-    );
-  }),
+  route(getTemplate, ({ params, scope, db }) => loadTemplate(db, scope.org_id, params.id)),
   route(renameTemplate, ({ params: { id }, body: { name }, scope, write }) =>
     write(async ({ db }) => {
       const row = found(await selectOwn(db, scope.org_id).where('id', '=', id).executeTakeFirst(), 'template');

@@ -3,6 +3,7 @@ import type { Feature } from '@/api/platform/http/route';
 import type { Services } from '@/api/platform/services';
 
 import { keyRoutes } from './keys';
+import { adoptionRoutes } from './lorawan/adopt';
 import { unknownDeviceCleanup, unknownDeviceRoutes } from './lorawan/unknownDevices';
 import { uplinkRoutes } from './lorawan/uplinks';
 import { mqttDevicePort } from './mqtt/devicePort';
@@ -21,7 +22,8 @@ export function integrationFeature(services: Services, intake: Intake): Feature 
       ...keyRoutes,
       ...mqttSourceRoutes,
       ...uplinkRoutes(services, intake),
-      ...unknownDeviceRoutes(intake),
+      ...unknownDeviceRoutes,
+      ...adoptionRoutes(services, intake),
     ],
     jobs: [
       webhookDeliveries(services),

@@ -11,9 +11,8 @@ import type { DeviceProfile } from '@/domain/devices/schemas';
 import { countOf, formatInterval } from '@/domain/measures/format';
 import { DAY, HOUR, SECOND, toIso } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch } from '@/hooks/useStore';
 import { changeDevices } from '@/store/devices';
-import { toastShown } from '@/store/toasts';
+import { tellOfChange } from '@/store/fleet';
 
 import { INTERVAL_HINT, intervalOptions, useGroupOptions } from './options';
 import { TagsField } from './TagsField';
@@ -35,17 +34,9 @@ function ChangeDialog({
   onChanged,
   ...dialog
 }: ChangeProps & { changes: BulkChanges } & Omit<ComponentProps<typeof ConfirmDialog>, 'onConfirm'>): ReactNode {
-  const dispatch = useAppDispatch();
   async function confirm(): Promise<void> {
-    const { pending } = await changeDevices(
-      devices.map(({ id }) => id),
-      changes,
-    );
-    dispatch(
-      pending
-        ? toastShown(`The change to ${nameOf(devices)} is pending.`, 'info')
-        : toastShown(`${nameOf(devices)} changed.`),
-    );
+    const ids = devices.map(({ id }) => id);
+    tellOfChange(nameOf(devices), await changeDevices(ids, changes));
     onChanged?.();
   }
   return <ConfirmDialog {...dialog} onConfirm={confirm} />;

@@ -2,66 +2,20 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { MissingScreen } from '@/components/ReadView';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Card } from '@/components/ui/Layout';
-import { ListRow, SectionHeader, ToggleRow } from '@/components/ui/ListRow';
+import { ToggleRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { midSentence } from '@/domain/alerts/describe';
 import { openQuestions, questionsSignature, type Answer, type Question } from '@/domain/devices/questions';
-import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
-import { countOf, formatValue } from '@/domain/measures/format';
+import type { DeviceProfile } from '@/domain/devices/schemas';
+import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useEstate } from '@/hooks/useEstate';
-import { useUnits } from '@/hooks/useSession';
 import { answerQuestions } from '@/store/questions';
 
-interface ChoicesProps {
-  question: Question;
-  values: DeviceState['values'];
-  answer: Answer | undefined;
-  onAnswer(answer: Answer): void;
-}
-
-function Choices({ question: { channel, candidates }, values, answer, onAnswer }: ChoicesProps): ReactNode {
-  const units = useUnits();
-  const title = `Which is ${midSentence(channel.label)}?`;
-  const choices = [
-    ...candidates.map((candidate) => ({
-      field: candidate.key,
-      name: candidate.label,
-      detail: candidate.label === candidate.key ? undefined : candidate.key,
-      value: formatValue(values[candidate.slot] ?? 0, candidate, units),
-    })),
-    { field: null, name: 'None of these', detail: undefined, value: '' },
-  ];
-  return (
-    <>
-      <SectionHeader title={title} />
-      <Card flush role="radiogroup" aria-label={title}>
-        {choices.map(({ field, name, detail, value }) => {
-          const chosen = answer?.field === field;
-          return (
-            <ListRow
-              key={field}
-              role="radio"
-              aria-checked={chosen}
-              title={name}
-              detail={detail}
-              leading={
-                <Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} colour={chosen ? 'accentText' : 'muted'} />
-              }
-              trailing={<Text variant="value">{value}</Text>}
-              onPress={() => onAnswer({ channel: channel.key, field })}
-            />
-          );
-        })}
-      </Card>
-    </>
-  );
-}
+import { FieldChoices } from './FieldChoices';
 
 /** The organisation's other devices that ask exactly the same. */
 function useDevicesAlike(id: string, questions: Question[]): DeviceProfile[] {
@@ -125,7 +79,7 @@ export function MatchFieldsScreen({ navigation, route }: ScreenProps<'MatchField
         channels of their own.
       </Text>
       {questions.map((question) => (
-        <Choices
+        <FieldChoices
           key={question.channel.slot}
           question={question}
           values={state.values}

@@ -23,6 +23,8 @@ import {
   TagDialog,
   type ChangeProps,
 } from './ChangeDialogs';
+import { ApplyTemplateDialog } from './fleet/ApplyTemplateDialog';
+import { RecipientsDialog } from './fleet/RecipientsDialog';
 import { NewKeysDialog } from './NewKeysDialog';
 
 interface BulkAction {
@@ -33,6 +35,8 @@ interface BulkAction {
 }
 
 const ACTIONS: BulkAction[] = [
+  { label: 'Apply a template', icon: 'content-duplicate', Dialog: ApplyTemplateDialog },
+  { label: 'Choose who is told', icon: 'bell-outline', Dialog: RecipientsDialog },
   { label: 'Move to a site', icon: 'map-marker-right', Dialog: MoveDialog },
   { label: 'Change groups', icon: 'select-group', Dialog: GroupDialog },
   { label: 'Change tags', icon: 'tag-outline', Dialog: TagDialog },

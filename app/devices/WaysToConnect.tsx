@@ -12,6 +12,7 @@ import { postWithKeyInPath } from '@/domain/messages/calls';
 import { useServerAddress } from '@/hooks/useServerAddress';
 
 import { ConsoleSettings } from './ConsoleSettings';
+import { MqttSettings } from './MqttSettings';
 import { Snippets } from './Snippets';
 
 interface WayProps {
@@ -38,6 +39,7 @@ function PostAddress({ serverUrl, deviceKey, advice }: WayProps & { advice: stri
 const WAYS: Record<string, (props: WayProps) => ReactNode> = {
   'Your own code': Snippets,
   'Weather console': ConsoleSettings,
+  MQTT: MqttSettings,
   'Any JSON': (way) => (
     <PostAddress
       {...way}

@@ -4,8 +4,7 @@ import { SectionHeader } from '@/components/ui/ListRow';
 import { Select } from '@/components/ui/Select';
 import type { Preview } from '@/domain/imports/calls';
 import { countOf } from '@/domain/measures/format';
-import { USES } from '@/domain/sites/uses';
-import { useTemplates } from '@/hooks/useTemplates';
+import { useTemplateOptions } from '@/hooks/useTemplates';
 
 import type { Choices } from './draft';
 
@@ -17,10 +16,9 @@ interface TemplateChoicesProps {
 
 export function TemplateChoices({ preview, choices, onChoose }: TemplateChoicesProps): ReactNode {
   const { unknown_templates: unknown, rows_without_template: without } = preview;
-  const templates = useTemplates();
   const options = [
     { value: null, label: 'No template', detail: 'No channels or alert rules for now' },
-    ...templates.map(({ id, name, use }) => ({ value: id, label: name, detail: use ? USES[use].label : 'Your own' })),
+    ...useTemplateOptions(),
   ];
   return (
     <>

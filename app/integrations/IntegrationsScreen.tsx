@@ -12,12 +12,14 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 
 import { Addresses } from './Addresses';
 import { KeyList, NewKeyButton } from './Keys';
+import { MqttSources } from './MqttSources';
 import { UnknownDevices } from './UnknownDevices';
 import { describeContent, standingOf } from './webhooks';
 
 const PARTS = [
   { value: 'webhooks', label: 'Webhooks' },
   { value: 'lorawan', label: 'LoRaWAN' },
+  { value: 'mqtt', label: 'MQTT' },
   { value: 'tokens', label: 'API tokens' },
 ] as const;
 
@@ -52,19 +54,20 @@ function WebhookList(): ReactNode {
 
 export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>): ReactNode {
   const [part, setPart] = useState<(typeof PARTS)[number]['value']>('webhooks');
-  const footer =
-    part === 'webhooks' ? (
-      <Button icon="plus" label="Add webhook" onPress={() => navigation.navigate('WebhookEditor')} />
-    ) : (
-      <NewKeyButton calls={part === 'lorawan' ? integrationKeyCalls : apiTokenCalls} />
-    );
+  const footers = {
+    webhooks: <Button icon="plus" label="Add webhook" onPress={() => navigation.navigate('WebhookEditor')} />,
+    lorawan: <NewKeyButton calls={integrationKeyCalls} />,
+    mqtt: <Button icon="plus" label="Add MQTT source" onPress={() => navigation.navigate('MqttSourceEditor')} />,
+    tokens: <NewKeyButton calls={apiTokenCalls} />,
+  };
   return (
-    <Screen title="Integrations" holdsList={part === 'webhooks'} footer={footer}>
+    <Screen title="Integrations" holdsList={part === 'webhooks'} footer={footers[part]}>
       <Segmented<typeof part> label="Show" options={PARTS} value={part} onChange={setPart} />
       {part === 'webhooks' && <WebhookList />}
+      {part === 'mqtt' && <MqttSources />}
+      {(part === 'lorawan' || part === 'mqtt') && <UnknownDevices />}
       {part === 'lorawan' && (
         <>
-          <UnknownDevices />
           <KeyList
             calls={integrationKeyCalls}
             title="Integration keys"

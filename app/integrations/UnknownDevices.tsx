@@ -12,6 +12,7 @@ import { SearchField } from '@/components/ui/TextField';
 import { formatClock } from '@/domain/clockText';
 import {
   addUnknownDevice,
+  addUnknownDevices,
   dismissUnknownDevice,
   listUnknownDevices,
   type UnknownDevice,
@@ -26,9 +27,14 @@ import type { MaybePending } from '@/hooks/useWithQueued';
 import { serverNow } from '@/store/clock';
 import { submitRemoval } from '@/store/queue/listed';
 import { submit } from '@/store/queue/sender';
+import { request } from '@/store/request';
 import { toastShown } from '@/store/toasts';
 
+import { ApplyTemplateDialog } from '../devices/fleet/ApplyTemplateDialog';
+
 const MOST_SHOWN = 20;
+const SEARCH_FROM = 5;
+const NO_SITE = 'Choose the site first.';
 
 function UnknownRow({
   device,
@@ -40,7 +46,7 @@ function UnknownRow({
   const dispatch = useAppDispatch();
   const { id, name } = device;
   const [add, adding] = useAction(async () => {
-    if (!siteId) throw new Error('Choose the site to add it to first.');
+    if (!siteId) throw new Error(NO_SITE);
     const { pending } = await submit(
       addUnknownDevice,
       { params: { id }, body: { site_id: siteId } },
@@ -65,7 +71,13 @@ function UnknownRow({
   );
 }
 
-function UnknownList({ devices }: { devices: MaybePending<UnknownDevice>[] }): ReactNode {
+interface UnknownListProps {
+  devices: MaybePending<UnknownDevice>[];
+  onAdded(devices: { id: string }[]): void;
+}
+
+function UnknownList({ devices, onAdded }: UnknownListProps): ReactNode {
+  const dispatch = useAppDispatch();
   const { navigate } = useAppNavigation();
   const sites = useSiteOptions();
   const [chosen, setChosen] = useState<string>();
@@ -73,6 +85,13 @@ function UnknownList({ devices }: { devices: MaybePending<UnknownDevice>[] }): R
   const siteId = chosen ?? (sites.length === 1 ? sites[0].value : undefined);
   const matches = searchTest(search);
   const found = devices.filter((device) => matches(`${device.name} ${device.external_id}`));
+  const [addAll, addingAll] = useAction(async () => {
+    if (!siteId) throw new Error(NO_SITE);
+    const body = { ids: found.map(({ id }) => id), site_id: siteId };
+    const { device_ids: ids } = await request(addUnknownDevices, { body });
+    dispatch(toastShown(`${countOf(ids.length, 'device')} added to your map`));
+    onAdded(ids.map((id) => ({ id })));
+  });
   return (
     <>
       <SectionHeader title="Heard but not added" detail={String(devices.length)} />
@@ -83,8 +102,17 @@ function UnknownList({ devices }: { devices: MaybePending<UnknownDevice>[] }): R
           <Button kind="secondary" label="Add a site" onPress={() => navigate('SiteEditor')} />
         </Notice>
       )}
-      {(devices.length > MOST_SHOWN || !!search) && (
-        <SearchField label="Search by name or DevEUI" value={search} onChange={setSearch} />
+      {(devices.length >= SEARCH_FROM || !!search) && (
+        <SearchField label="Search by name or id" value={search} onChange={setSearch} />
+      )}
+      {found.length > 1 && (
+        <Button
+          kind="secondary"
+          icon="plus-circle"
+          label={`Add all ${found.length}`}
+          busy={addingAll}
+          onPress={addAll}
+        />
       )}
       {found.slice(0, MOST_SHOWN).map((device) => (
         <Card flush key={device.id}>
@@ -93,9 +121,7 @@ function UnknownList({ devices }: { devices: MaybePending<UnknownDevice>[] }): R
       ))}
       {(found.length === 0 || found.length > MOST_SHOWN) && (
         <Text variant="small" colour="muted">
-          {found.length === 0
-            ? 'Nothing matches this search.'
-            : `And ${found.length - MOST_SHOWN} more. To add many at once, import a list with their DevEUIs.`}
+          {found.length === 0 ? 'Nothing matches this search.' : `And ${found.length - MOST_SHOWN} more.`}
         </Text>
       )}
     </>
@@ -103,9 +129,13 @@ function UnknownList({ devices }: { devices: MaybePending<UnknownDevice>[] }): R
 }
 
 export function UnknownDevices(): ReactNode {
+  const [added, setAdded] = useState<{ id: string }[]>([]);
   return (
-    <ReadView read={useSavedList(listUnknownDevices)}>
-      {(devices) => devices.length > 0 && <UnknownList devices={devices} />}
-    </ReadView>
+    <>
+      <ReadView read={useSavedList(listUnknownDevices)}>
+        {(devices) => devices.length > 0 && <UnknownList devices={devices} onAdded={setAdded} />}
+      </ReadView>
+      {added.length > 0 && <ApplyTemplateDialog devices={added} onClose={() => setAdded([])} />}
+    </>
   );
 }

@@ -26,10 +26,10 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { newId } from '@/store/ids';
 import { submitChange, submitNew } from '@/store/queue/listed';
 
+import { AS_TYPED } from './fields';
 import { describeBatch, WEBHOOK } from './webhooks';
 
 const USUAL_BATCHES = [0, DEFAULT_BATCH_S, 60, 300, 900, 3600];
-const AS_TYPED = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
 
 const fieldsSchema = newWebhookSchema.omit({ id: true, enabled: true });
 const needsContent = { path: ['channel_ids'], error: NO_CONTENT };

@@ -11,7 +11,7 @@ import type { MapTarget } from '@/map/protocol';
 
 import { PushOffNotice } from '../alerts/PushOffNotice';
 import { UnheardRulesNotice } from '../alerts/UnheardRulesNotice';
-import { StoppedWebhooksNotice } from '../integrations/StoppedWebhooksNotice';
+import { BrokenIntegrationsNotice } from '../integrations/BrokenIntegrationsNotice';
 import { AttentionList } from './attention/AttentionList';
 import { AddHereDialog, type PressedSpot } from './edit/AddHereDialog';
 import { MoveBar } from './edit/MoveBar';
@@ -105,7 +105,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
                 <FilterNotice />
                 {/* Hidden rather than removed, so that once closed it stays closed. */}
                 <View style={!browsing && { display: 'none' }}>
-                  <StoppedWebhooksNotice />
+                  <BrokenIntegrationsNotice />
                   <UnheardRulesNotice />
                   <PushOffNotice />
                 </View>

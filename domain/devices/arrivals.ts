@@ -78,7 +78,7 @@ export function isAwaitingField(channel: ChannelSpec): boolean {
   return !channel.from_device && !channel.calculation && !isUnnamed(channel) && channel.aliases.length === 0;
 }
 
-function measuresTheSame(channel: ChannelSpec, other: ChannelInput): boolean {
+export function measuresTheSame(channel: ChannelSpec, other: ChannelInput): boolean {
   return channel.quantity
     ? channel.quantity === other.quantity
     : channel.kind === 'state' && channel.label === other.label;

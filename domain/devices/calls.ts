@@ -8,12 +8,19 @@ import { messageDetailSchema } from '../messages/calls';
 import { lastMessageSchema } from '../readings/calls';
 import { channelChangesSchema } from './channelChanges';
 import { channelListSchema } from './channels';
+import { templateAnswerSchema } from './pairing';
 import { deviceProfileSchema, deviceSchema, MAX_CHANNELS, tagsField } from './schemas';
+import { channelEditSchema } from './sharedEdits';
 import { templateRulesField, templateSchema } from './templates';
 
 const groupIdsField = z.array(idField).max(200);
 const tagChanges = { add_tags: tagsField, remove_tags: tagsField };
 const groupChanges = { add_group_ids: groupIdsField, remove_group_ids: groupIdsField };
+const templateChange = {
+  template_id: textField(120).min(1).describe('They take its type, channels and rules, and keep all of their own'),
+  answers: z.array(templateAnswerSchema).max(MAX_CHANNELS).describe("Which field each of the template's channels is"),
+  audience: notificationPolicySchema.describe("Who the template's new rules tell. By default the caller"),
+};
 
 export const createDevice = defineCall({
   method: 'POST',
@@ -95,13 +102,19 @@ export const updateDevices = defineCall({
   access: 'admin',
   body: deviceProfileSchema
     .pick({ site_id: true, expected_interval_s: true, maintenance_until: true, archived: true })
-    .extend({ ...tagChanges, marks: sharedMarksSchema, ...groupChanges })
+    .extend({
+      ...tagChanges,
+      ...groupChanges,
+      ...templateChange,
+      marks: sharedMarksSchema,
+      channel_edits: z.array(channelEditSchema).max(MAX_CHANNELS).describe("One device's edits, to make on these too"),
+    })
     .partial()
     .extend({ ids: idListField }),
   response: z.object({ count: z.number() }),
   topics: ['channels'],
 });
-export type BulkChanges = Omit<z.output<typeof updateDevices.body>, 'ids'>;
+export type BulkChanges = Omit<z.output<typeof updateDevices.body>, 'ids' | keyof typeof templateChange>;
 
 export const renewKey = defineCall({
   method: 'POST',

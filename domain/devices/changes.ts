@@ -5,6 +5,7 @@ import { withSharedMarks } from '../marks/setting';
 import type { BulkChanges, DeviceChanges } from './calls';
 import { editChannels, given } from './channels';
 import { MAX_CHANNELS, type DeviceProfile } from './schemas';
+import { withChannelEdits } from './sharedEdits';
 
 const foldTag = (tag: string): string => tag.toLowerCase();
 
@@ -23,8 +24,18 @@ export function slotAfter(channels: { slot: number }[]): number {
 
 /** What a change to many devices means for one of them. */
 export function changesFor(device: DeviceProfile, bulk: BulkChanges): Partial<DeviceProfile> {
-  const { add_tags: added = [], remove_tags: removed = [], add_group_ids, remove_group_ids, marks, ...plain } = bulk;
-  const fields = marks ? { ...plain, channels: device.channels.map((each) => withSharedMarks(each, marks)) } : plain;
+  const {
+    add_tags: added = [],
+    remove_tags: removed = [],
+    add_group_ids,
+    remove_group_ids,
+    marks,
+    channel_edits: edits,
+    ...plain
+  } = bulk;
+  const edited = edits ? withChannelEdits(device.channels, edits) : device.channels;
+  const channels = marks ? edited.map((each) => withSharedMarks(each, marks)) : edited;
+  const fields = channels === device.channels ? plain : { ...plain, channels };
   if (added.length + removed.length === 0) return fields;
   return { ...fields, tags: changeTags(device.tags, added, removed) };
 }

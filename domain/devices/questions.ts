@@ -17,7 +17,7 @@ export interface Question {
 }
 
 const { key: keyField } = channelSpecSchema.shape;
-const answerSchema = z.object({
+export const answerSchema = z.object({
   channel: keyField.describe('The key of a channel that has never been fed'),
   field: keyField.nullable().describe('The key of the channel that it takes over; null if the device does not send it'),
 });
@@ -37,7 +37,7 @@ export const matchFields = defineCall({
 
 const cameFromDevice = (channel: ChannelSpec): boolean => Boolean(channel.from_device) || isUnnamed(channel);
 
-function couldFeed(field: ChannelSpec, channel: ChannelSpec): boolean {
+export function couldFeed(field: ChannelSpec, channel: ChannelSpec): boolean {
   if (field.quantity && field.quantity === channel.quantity) return true;
   if (isHousekeeping(field) !== isHousekeeping(channel)) return false;
   if (channel.kind === 'state') return field.unit === '' && !field.quantity;

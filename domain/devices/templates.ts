@@ -66,11 +66,14 @@ export function ruleOnChannels(
   return { ...moved, only_while: { ...rule.only_while, channel: other.after.key, threshold } };
 }
 
-/** The rule as a device stores it, with slots in place of keys. Undefined if the device lacks one of its channels. */
+/** A rule as a device stores it, with slots in place of keys. */
+export type SlottedRule = Trigger & { slot: number | null; only_while?: OnlyWhile | null };
+
+/** Undefined if the device lacks one of its channels. */
 export function slottedRule(
   { channel, only_while: onlyWhile, ...trigger }: TemplateRule,
   channels: ChannelSpec[],
-): (Trigger & { slot: number | null; only_while?: OnlyWhile }) | undefined {
+): SlottedRule | undefined {
   if (trigger.condition === 'offline') return { slot: null, ...trigger };
   const [watched, other] = [channel, onlyWhile?.channel].map((key) => channels.find((each) => each.key === key));
   if (!watched) return undefined;
@@ -78,6 +81,18 @@ export function slottedRule(
   if (!onlyWhile) return slotted;
   const { condition, threshold } = onlyWhile;
   return other && { ...slotted, only_while: { slot: other.slot, condition, threshold } };
+}
+
+/** A rule for `channels` as it is on a device that has `own`, with nothing left unsaid. */
+export function carriedRule(
+  rule: TemplateRule,
+  channels: ChannelDraft[],
+  own: ChannelSpec[],
+  counterpartOf: (channel: ChannelDraft) => ChannelDraft | undefined,
+): SlottedRule | undefined {
+  const converted = ruleOnChannels(rule, channels, counterpartOf);
+  const slotted = converted && slottedRule(converted, own);
+  return slotted && { follows_mark: null, clear_threshold: null, schedule: null, only_while: null, ...slotted };
 }
 
 /** Rules that are not saved yet, once one of their channels has been changed or, without `after`, removed. */

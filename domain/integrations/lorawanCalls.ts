@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { defineCall } from '../call';
 import { deviceSchema } from '../devices/schemas';
-import { idField, pageOf, pageQuery, timeField } from '../fields';
+import { idField, MAX_PAGE_SIZE, pageOf, pageQuery, timeField } from '../fields';
 import { ingestResultSchema } from '../readings/calls';
 import { chirpStackSchema, thingsStackSchema } from './uplinks';
 
@@ -41,7 +41,7 @@ const topics = ['unknown-devices'];
 export const listUnknownDevices = defineCall({
   method: 'GET',
   path: '/unknown-devices',
-  summary: 'List the devices that a LoRaWAN server reports and the organisation lacks',
+  summary: 'List the devices that a LoRaWAN server or an MQTT source reports and the organisation lacks',
   access: 'admin',
   query: pageQuery,
   response: pageOf(unknownDeviceSchema),
@@ -55,6 +55,16 @@ export const addUnknownDevice = defineCall({
   access: 'admin',
   body: z.object({ site_id: idField }),
   response: deviceSchema,
+  topics,
+});
+
+export const addUnknownDevices = defineCall({
+  method: 'POST',
+  path: '/unknown-devices/add',
+  summary: 'Make many of them devices of a site. Those that are no longer listed are passed over',
+  access: 'admin',
+  body: z.object({ ids: z.array(idField).max(MAX_PAGE_SIZE), site_id: idField }),
+  response: z.object({ device_ids: z.array(idField) }),
   topics,
 });
 

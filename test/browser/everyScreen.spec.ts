@@ -33,11 +33,13 @@ async function addEverything(admin: Person) {
   const graph = await admin.post('/graphs', { ...plot, name, visibility: 'org' });
   const source = { source_type: 'graph', source_id: graph.id };
   const mailed = await admin.post('/reports', { ...source, name, schedule: 'daily', recipients: [admin.email] });
+  const broker = { url: admin.url.replace('http', 'mqtt'), topic: 'farm/{id}', enabled: false };
+  const source = await admin.post('/mqtt-sources', broker);
   const webhook = await addWebhook(admin, admin, [west], { enabled: false });
   const member = await admin.post('/members', { email: `${name.split(' ')[0]}@example.test`, role: 'operator' });
   const { body: layer } = await uploadLayer(admin, png(60, 40, [0, 0, 0]), { name, site_id: orchard.id });
   const things = { site: orchard, device: west, report: mailed };
-  return screenParameters({ ...things, area, group, project, dashboard, graph, webhook, member, layer });
+  return screenParameters({ ...things, area, group, project, dashboard, graph, webhook, source, member, layer });
 }
 
 async function expectFinished(page: Page, name: string) {

@@ -56,6 +56,7 @@ const SUBJECTS = {
   ReportEditor: { id: 'report' },
   RuleEditor: { deviceId: 'device', id: 'rule' },
   SiteDetail: { id: 'site' },
+  MqttSource: { id: 'source' },
   Webhook: { id: 'webhook' },
   WidgetEditor: { dashboardId: 'dashboard' },
 };

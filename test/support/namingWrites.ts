@@ -30,6 +30,7 @@ export function writesNaming({ id, device, channel, group, project, rule }, home
     ['POST', '/device-templates', { name: `Template ${seed}`, device_id: device.id }],
     ['POST', '/devices/bulk', { ids: [device.id], add_tags: ['x'] }],
     ['POST', '/devices/bulk', { ids: [home.device.id], add_group_ids: [group] }],
+    ['POST', '/devices/template-preview', { ids: [device.id], template_id: 'tank' }],
     ['POST', '/rules', { ...watch, device_id: device.id, channel_id: channel }],
     ['POST', '/rules', { ...watch, device_id: home.device.id, channel_id: channel }],
     ['POST', '/group-rules', { ...watch, group_id: group, quantity: 'soil_moisture' }],
@@ -44,6 +45,13 @@ export function writesNaming({ id, device, channel, group, project, rule }, home
       ? []
       : [
           ['POST', '/manual-readings', { channel_id: channel, ts: new Date(randomInt(1e12)).toISOString(), value: 20 }],
+          ['POST', '/devices/bulk', { ids: [device.id], template_id: 'tank' }],
+          ['POST', `/rules/${home.rule}/copy`, { device_ids: [device.id] }],
+          [
+            'POST',
+            '/rules/device-audience',
+            { device_ids: [device.id], notify: [], recipient_user_ids: [], repeat_s: 900 },
+          ],
           ['POST', '/devices/keys', { ids: [device.id] }],
           ['POST', '/rules/audience', { rule_ids: [rule], notify: ['widget'], recipient_user_ids: [], repeat_s: 3600 }],
           ['POST', `/channels/${home.channel}/merge`, { into: channel }],

@@ -2,11 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { clamp, pick, uniqBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 
-import { createDevices } from '@/api/devices/create';
 import { withoutSeparators } from '@/api/fleet/externalIds';
-import { readDevice } from '@/api/fleet/read';
-import type { Intake } from '@/api/ingest/intake';
-import { loadReach } from '@/api/members/people';
 import { locked, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { route, type Route } from '@/api/platform/http/route';
@@ -14,14 +10,10 @@ import type { JobHandler } from '@/api/platform/jobs/schedule';
 import { hasRoom } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { defaultPolicy } from '@/domain/alerts/reach';
-import { channelsAfterArrival } from '@/domain/devices/arrivals';
-import type { ChannelInput } from '@/domain/devices/channels';
 import { foldExternalId } from '@/domain/devices/externalId';
 import { DEFAULT_INTERVAL_S, MAX_CHANNELS } from '@/domain/devices/schemas';
-import { addUnknownDevice, dismissUnknownDevice, listUnknownDevices } from '@/domain/integrations/lorawanCalls';
+import { dismissUnknownDevice, listUnknownDevices } from '@/domain/integrations/lorawanCalls';
 import type { Uplink } from '@/domain/integrations/uplinks';
-import { describeFields } from '@/domain/messages/describe';
 import type { DecodedReading } from '@/domain/readings/decode';
 import { DAY, MINUTE, SECOND, toIso } from '@/domain/time';
 
@@ -29,11 +21,11 @@ import type { IntegrationTables } from '../tables';
 
 const LISTED_FOR = 30 * DAY;
 
-type Row = IntegrationTables['unknown_devices'];
+export type UnknownRow = IntegrationTables['unknown_devices'];
 
 type StoredReading = Pick<DecodedReading, 'value' | 'ts' | 'unit' | 'sentAs' | 'about'> & { channel: string };
 
-function readingsOf(row?: Row): DecodedReading[] {
+export function readingsOf(row?: UnknownRow): DecodedReading[] {
   const stored = JSON.parse(row?.readings ?? '[]') as StoredReading[];
   return stored.map(({ channel, ...reading }, index) => ({ ...reading, key: channel, index }));
 }
@@ -53,13 +45,8 @@ function newestOfEachKey(readings: DecodedReading[], now: number): StoredReading
   ).slice(0, MAX_CHANNELS);
 }
 
-function channelsFor(readings: DecodedReading[]): ChannelInput[] {
-  const fields = describeFields(readings, { makersFormat: true });
-  return channelsAfterArrival([], fields, { hasReadings: () => false, room: MAX_CHANNELS }) ?? [];
-}
-
 /** From the last gap between uplinks, so that an hourly probe is not shown as offline once it is added. */
-function intervalOf(earlier: Row | undefined, now: number): number {
+function intervalOf(earlier: UnknownRow | undefined, now: number): number {
   if (!earlier) return DEFAULT_INTERVAL_S;
   const minutes = Math.round((now - earlier.last_seen_at) / MINUTE);
   return minutes === 0 ? earlier.expected_interval_s : clamp(minutes * 60, DEFAULT_INTERVAL_S, DAY / SECOND);
@@ -96,51 +83,26 @@ function stillUnknown(db: Db, scope: Scope) {
       and ${withoutSeparators(sql.ref('devices.external_id'))} = ${withoutSeparators(sql.ref('unknown_devices.external_id'))})`);
 }
 
-async function takeOffList(tx: Tx, scope: Scope, id: string): Promise<Row> {
-  const row = found(await locked(tx, stillUnknown(tx.db, scope).where('id', '=', id)).executeTakeFirst(), 'new device');
-  await tx.db.deleteFrom('unknown_devices').where('id', '=', id).execute();
-  return row;
+/** Returns those of them that were still listed. */
+export async function takeOffList(tx: Tx, scope: Scope, ids: string[]): Promise<UnknownRow[]> {
+  const rows = await locked(tx, stillUnknown(tx.db, scope).where('id', 'in', ids)).execute();
+  await tx.db.deleteFrom('unknown_devices').where('org_id', '=', scope.org_id).where('id', 'in', ids).execute();
+  return rows;
 }
 
-export function unknownDeviceRoutes(intake: Intake): Route[] {
-  return [
-    route(listUnknownDevices, ({ db, scope, query }) =>
-      paginate(stillUnknown(db, scope), query, { byText: 'unknown_devices.name' }, (row) => ({
-        ...pick(row, ['id', 'external_id', 'name', 'lat', 'lon']),
-        channel_keys: readingsOf(row).map(({ key }) => key),
-        last_seen_at: toIso(row.last_seen_at),
-      })),
-    ),
+export const unknownDeviceRoutes: Route[] = [
+  route(listUnknownDevices, ({ db, scope, query }) =>
+    paginate(stillUnknown(db, scope), query, { byText: 'unknown_devices.name' }, (row) => ({
+      ...pick(row, ['id', 'external_id', 'name', 'lat', 'lon']),
+      channel_keys: readingsOf(row).map(({ key }) => key),
+      last_seen_at: toIso(row.last_seen_at),
+    })),
+  ),
 
-    route(dismissUnknownDevice, ({ scope, params, write }) =>
-      write(async (tx) => void (await takeOffList(tx, scope, params.id))),
-    ),
-
-    route(addUnknownDevice, async ({ scope, params, body, services, write }) => {
-      let recent: DecodedReading[] = [];
-      const device = await write(async (tx) => {
-        const row = await takeOffList(tx, scope, params.id);
-        const profile = pick(row, ['name', 'external_id', 'lat', 'lon', 'expected_interval_s']);
-        const policy = defaultPolicy(scope.user_id, await loadReach(tx.db, services, scope.org_id));
-        const [{ id }] = await createDevices(
-          tx,
-          scope,
-          [{ ...profile, ...body, channels: channelsFor(readingsOf(row)) }],
-          policy,
-        );
-        // Storing readings marks the device as heard now, which must not turn a silent one green.
-        recent = tx.now - row.last_seen_at <= row.expected_interval_s * SECOND ? readingsOf(row) : [];
-        return readDevice(tx.db, scope, id, tx.now);
-      });
-      if (recent.length > 0) {
-        const message = { readings: recent, rejected: [], makersFormat: true };
-        const outcome = await intake.submit({ sender: { deviceId: device.id }, message });
-        if (typeof outcome === 'string') services.log.warn({ outcome }, "A new device's last uplink was not stored");
-      }
-      return device;
-    }),
-  ];
-}
+  route(dismissUnknownDevice, ({ scope, params, write }) =>
+    write(async (tx) => void found((await takeOffList(tx, scope, [params.id])).at(0), 'new device')),
+  ),
+];
 
 export function unknownDeviceCleanup({ database }: Services): JobHandler {
   return {
