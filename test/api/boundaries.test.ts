@@ -26,11 +26,11 @@ const some = (items, count) =>
 let rig, server, span;
 const [orgs, sites, readers, downloads] = [[], [], [], []];
 
-/** Every name and value of site 4 bears its number: "Secret4", "14.7531". */
+/** Every name and value of site 4 bears its number: "Secret4", "14.7531" and "34.7531", and so does their mean. */
 const sitesIn = (said) => {
   const text = Buffer.isBuffer(said) ? String(said) : JSON.stringify(said);
   return uniq(
-    [...text.matchAll(/Secret(\d)|[12](\d)\.753/g)].map(([, named, measured]) => Number(named ?? measured)),
+    [...text.matchAll(/Secret(\d)|[123](\d)\.753/g)].map(([, named, measured]) => Number(named ?? measured)),
   ).sort();
 };
 const numbers = (list) => list.map(({ number }) => number).sort();
@@ -176,7 +176,7 @@ describe.each([
     for (const { target } of orgs) target.requests.length = 0;
     for (const reader of readers)
       [reader.live.messages.length, reader.pushesBefore] = [0, rig.senders.push.to(reader.pushToken).length];
-    for (const tens of [20, 10]) {
+    for (const tens of [30, 10]) {
       for (const { device, number } of sites) await device.report({ moisture: Number(`${tens + number}.7531`) });
       await server.advance(MINUTE);
     }
