@@ -7,15 +7,12 @@ import type { Db } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import type { MeasuredDevice } from '@/domain/devices/measured';
 import type { Quantity } from '@/domain/measures/quantities';
+import { metresBetween } from '@/domain/sites/distances';
 import { addsUp } from '@/domain/sums/sums';
 
-function nearestChannel(
-  { position: { lat, lon } }: MeasuredDevice,
-  others: MeasuredDevice[],
-  quantity: Quantity,
-): string[] {
+function nearestChannel(probe: MeasuredDevice, others: MeasuredDevice[], quantity: Quantity): string[] {
   const candidates = others.flatMap(({ position, channels }) => {
-    const distance = Math.hypot(position.lat - lat, (position.lon - lon) * Math.cos((lat * Math.PI) / 180));
+    const distance = metresBetween(probe.position, position);
     const channel = channels.find((each) => each.quantity === quantity && addsUp(each));
     return channel ? { id: channel.id, distance } : [];
   });

@@ -2,10 +2,10 @@ import { bearing } from '@turf/bearing';
 import { distance } from '@turf/distance';
 
 import type { Position } from '../devices/view';
+import { compassPoint } from '../measures/compass';
 import { withThousands } from '../measures/format';
 import { convertValue, type UnitSystem } from '../measures/units';
 
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const LENGTH_UNITS = {
   metric: { small: 'm', large: 'km', ratio: 1000 },
   us: { small: 'ft', large: 'mi', ratio: 5280 },
@@ -13,11 +13,6 @@ const LENGTH_UNITS = {
 
 export function metresBetween(from: Position, to: Position): number {
   return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
-}
-
-/** "NE" for 45 degrees. */
-function compassPoint(degrees: number): string {
-  return COMPASS_POINTS[Math.round((degrees + 360) / 45) % COMPASS_POINTS.length];
 }
 
 /** "340 m", "2.4 km" or "11 km". */
