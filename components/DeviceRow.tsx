@@ -5,8 +5,8 @@ import { SEVERITY_TONES } from '@/domain/alerts/schemas';
 import { badgeOf, BADGES } from '@/domain/devices/badge';
 import { channelIdOf } from '@/domain/devices/channelId';
 import { DEVICE_TYPES, type ChannelSpec, type DeviceProfile } from '@/domain/devices/schemas';
-import { latestOf } from '@/domain/devices/view';
-import { formatAge, formatValue } from '@/domain/measures/format';
+import { formatLatest, latestOf } from '@/domain/devices/view';
+import { formatAge } from '@/domain/measures/format';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending, useOpenAlerts } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
@@ -35,7 +35,7 @@ export function useShownValue(device: DeviceProfile, channel: ChannelSpec): Show
   if (!latest) return { text: '—', colour: 'muted', age: undefined, stale: false };
   const colour = alert ? SEVERITY_TONES[alert.severity] : latest.stale ? 'muted' : 'text';
   return {
-    text: formatValue(latest.value, channel, units),
+    text: formatLatest(latest, channel, units),
     colour,
     age: `${formatAge(now - latest.at)} ago`,
     stale: latest.stale,

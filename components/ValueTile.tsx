@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { formatContents } from '@/domain/calculations/tanks';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
+import { useEntity } from '@/hooks/useEstate';
+import { useUnits } from '@/hooks/useSession';
 import { usePalette } from '@/hooks/useTheme';
 
 import { useShownValue } from './DeviceRow';
@@ -26,6 +29,10 @@ interface ValueTileProps extends TilesProps {
 export function ValueTile({ device, channel, sunken, selected, onPress }: ValueTileProps): ReactNode {
   const { background, accentText } = usePalette();
   const { text, colour, age, stale } = useShownValue(device, channel);
+  const value = useEntity('states', device.id)?.values[channel.slot];
+  const system = useUnits();
+  const contents = typeof value === 'number' && formatContents(value, channel, system);
+  const caption = stale ? age : contents;
   const face = (
     <Card
       gap="xs"
@@ -37,9 +44,9 @@ export function ValueTile({ device, channel, sunken, selected, onPress }: ValueT
       <Text variant="figure" colour={colour}>
         {text}
       </Text>
-      {stale && (
+      {!!caption && (
         <Text variant="caption" colour="muted">
-          {age}
+          {caption}
         </Text>
       )}
     </Card>

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { DEVICE_TYPE_NAMES, DEVICE_TYPES } from '@/domain/devices/schemas';
 import { STATUS_INFO, STATUSES } from '@/domain/devices/status';
-import { QUANTITIES, QUANTITY_NAMES } from '@/domain/measures/quantities';
+import { QUANTITIES, QUANTITY_NAMES, type Quantity } from '@/domain/measures/quantities';
+import { DIMENSIONS } from '@/domain/measures/units';
 import { sortByName } from '@/domain/search';
 import { USE_NAMES, USES } from '@/domain/sites/uses';
 import { useListing } from '@/hooks/useEstate';
@@ -45,4 +46,14 @@ export function useSiteOptions(which: 'own' | 'all' = 'own'): Option<string>[] {
         })),
     [all, which],
   );
+}
+
+export const QUANTITY_OR_NONE: Option<Quantity | null>[] = [
+  { value: null, label: 'Something else', icon: 'dots-horizontal' },
+  ...QUANTITY_OPTIONS,
+];
+
+export function unitOptions(quantity: Quantity, current: string): Option<string>[] {
+  const symbols = new Set([...DIMENSIONS[QUANTITIES[quantity].dimension].map(({ symbol }) => symbol), current]);
+  return [...symbols].map((value) => ({ value, label: value || 'None' }));
 }

@@ -14,7 +14,7 @@ import { mergeChannel, updateChannel } from '@/domain/devices/channelCalls';
 import { withWholeChannels } from '@/domain/devices/channelChanges';
 import { channelIdOf } from '@/domain/devices/channelId';
 import { mergeChanges, withChannel } from '@/domain/devices/channels';
-import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
+import type { ChannelSpec, Device, DeviceProfile } from '@/domain/devices/schemas';
 import { channelEditsBetween, type ChannelEdit } from '@/domain/devices/sharedEdits';
 import type { Template } from '@/domain/devices/templates';
 import { countOf } from '@/domain/measures/format';
@@ -22,7 +22,7 @@ import { countOf } from '@/domain/measures/format';
 import { replica, type Edit } from './estate/replica';
 import { newId } from './ids';
 import { offerToOthers } from './offerToOthers';
-import { submit } from './queue/sender';
+import { submit, type Submitted } from './queue/sender';
 
 function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_ids: left = [] }: BulkChanges): Edit[] {
   return union(joined, left).map((id) => ({
@@ -36,13 +36,14 @@ function offerChannelEdits(deviceId: string, edits: ChannelEdit[]): void {
   if (edits.length > 0) offerToOthers(deviceId, { kind: 'channels', edits });
 }
 
-export async function saveDevice(device: DeviceProfile, body: BodyOf<typeof updateDevice>): Promise<void> {
+export async function saveDevice(device: DeviceProfile, body: BodyOf<typeof updateDevice>): Promise<Submitted<Device>> {
   const { id, name } = device;
   const { add_group_ids, remove_group_ids, ...changes } = withWholeChannels(device.channels, body);
   const after = applyChanges(device, changes);
   const edits: Edit[] = [{ kind: 'devices', id, patch: after }, ...groupEdits([id], body)];
-  await submit(updateDevice, { params: { id }, body }, { label: `Edit ${name}`, edits });
+  const saved = await submit(updateDevice, { params: { id }, body }, { label: `Edit ${name}`, edits });
   offerChannelEdits(id, channelEditsBetween(device.channels, after.channels, changes.channels));
+  return saved;
 }
 
 /** The queue is stored whole in one entry, so a change to more devices than this shows only once the server has it. */

@@ -24,6 +24,13 @@ type Target = Required<
 /** A merged channel's rules go to its heir, in whose unit its readings then are. */
 function changeOf(slot: number, { before, after, heirSlot }: ChannelEdit): [ChannelSpec, ChannelSpec] | undefined {
   const [old, current] = [before, after].map(({ channels }) => channels.find((channel) => channel.slot === slot));
+  if (old?.quantity === 'tank_level' && current && current.quantity !== old.quantity) {
+    // What was taken for per cent has turned out to be a depth, so its rules belong to the level made from it.
+    const level = after.channels.find(
+      ({ calculation }) => calculation?.type === 'tank' && calculation.inputs.value === current.key,
+    );
+    if (level) return [old, level];
+  }
   if (old && current) return [old, current];
   const heir = after.channels.find((channel) => channel.slot === heirSlot);
   return old && heir && [old, { ...heir, quantity: heir.quantity ?? old.quantity }];

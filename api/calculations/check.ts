@@ -52,7 +52,10 @@ async function requireNoReadings(db: Db, device: StoredDevice, { slot, label }: 
   const channel = { device_id: device.id, device_no: device.no, slot, as_sent: true };
   await requireConverted(db, [channel], 0);
   if ((await readPoints(db, channel, ALL_TIME, 1)).length > 0)
-    throw invalid('calculation', `${label} has readings of its own. Add a new channel for the calculation`);
+    throw invalid(
+      'calculation',
+      `${label} of ${device.name} has readings of its own. Add a new channel for the calculation`,
+    );
 }
 
 /** Refuses new or changed calculations that cannot work. Returns the channels as they are to be stored. */

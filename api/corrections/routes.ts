@@ -22,10 +22,9 @@ import {
   listCorrections,
   type Correction,
 } from '@/domain/corrections/calls';
+import { IN_THE_FUTURE, manualReadingProblem } from '@/domain/corrections/manual';
 import { activityText } from '@/domain/corrections/wording';
 import { channelIdOf, splitChannelId } from '@/domain/devices/channelId';
-import { withUnit } from '@/domain/measures/format';
-import { possibleValueTest } from '@/domain/measures/quantities';
 import { FUTURE_ALLOWANCE } from '@/domain/monitor/readings';
 import { raiseHighWater } from '@/domain/monitor/revise';
 
@@ -53,7 +52,7 @@ async function changeChannel(
 
 /** A phone's clock may be a little ahead. */
 function notInFuture(time: string, latest: number, field: string): number {
-  if (Date.parse(time) > latest + FUTURE_ALLOWANCE) throw invalid(field, 'Choose a time that is not in the future');
+  if (Date.parse(time) > latest + FUTURE_ALLOWANCE) throw invalid(field, IN_THE_FUTURE);
   return Math.max(0, Math.min(Date.parse(time), latest));
 }
 
@@ -78,9 +77,8 @@ export const correctionRoutes: Route[] = [
         const { id = randomUUID(), value, reason = '' } = body;
         const { slot, label } = channel;
         const ts = notInFuture(body.ts, tx.now, 'ts');
-        if (channel.calculation) throw invalid('channel_id', `${label} is calculated. Enter a reading of its input`);
-        if (!possibleValueTest(channel)(value))
-          throw invalid('value', `${withUnit(value, channel.unit)} is impossible for ${label}`);
+        const problem = manualReadingProblem(channel, body, tx.now);
+        if (problem) throw invalid(problem.field, problem.message);
         const added = await addMissing(tx, monitor, [{ slot, ts, value }]);
         if (added.length === 0) throw invalid('ts', `${label} has a reading at that very time. Choose a minute later`);
         raiseHighWater(monitor.state, ts);

@@ -18,6 +18,7 @@ import { refusedIdChanges } from '@/domain/imports/externalIds';
 import type { Field } from '@/domain/imports/fields';
 import { markedChannel, withRowMarks } from '@/domain/imports/marks';
 import { matchEntries } from '@/domain/imports/questions';
+import { tankOf } from '@/domain/imports/tanks';
 import { countOf, formatInterval } from '@/domain/measures/format';
 import { formatPosition } from '@/domain/sites/coordinates';
 
@@ -65,6 +66,7 @@ function cellsOf(
 ): Cells {
   const position = positionOf(device);
   const channel = markedChannel(device.channels);
+  const tank = tankOf(device.channels);
   return {
     Name: device.name,
     'External id': device.external_id,
@@ -77,6 +79,9 @@ function cellsOf(
     'Reporting interval': formatInterval(device.expected_interval_s),
     'Low mark': channel?.low_mark?.toString(),
     'High mark': channel?.high_mark?.toString(),
+    'Tank reads when empty': tank?.empty.toString(),
+    'Tank reads when full': tank?.full.toString(),
+    'Tank capacity': tank?.capacity_l?.toString(),
   };
 }
 

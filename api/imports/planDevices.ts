@@ -1,4 +1,4 @@
-import { chunk, compact, countBy, difference, sumBy, uniq } from 'es-toolkit';
+import { chunk, compact, countBy, difference, sumBy, uniq, pick } from 'es-toolkit';
 
 import { checkRecipients } from '@/api/alerts/rules';
 import { prepareDevices, type KeyedDevice } from '@/api/devices/create';
@@ -6,6 +6,7 @@ import { checkDevices } from '@/api/fleet/store';
 import { hashSecret, newSecret } from '@/api/platform/secrets';
 import { recipientIdsOf } from '@/domain/alerts/reach';
 import { withThousands } from '@/domain/measures/format';
+import { TANK_FIELDS } from '@/domain/imports/tanks';
 
 import { deviceRows } from './deviceRows';
 import { deviceSteps } from './deviceSteps';
@@ -99,7 +100,7 @@ export const planDevices: Planner = async (db, job) => {
         .map(({ entry, id, fields, template, takesTemplate, groups: memberOf }) => {
           const [before, after] = [idsOf(groups.groupsOf(id)), idsOf(memberOf)];
           const templateId = takesTemplate ? (template?.id ?? null) : undefined;
-          const marks = { low_mark: entry.low_mark, high_mark: entry.high_mark };
+          const marks = pick(entry, ['low_mark', 'high_mark', ...TANK_FIELDS]);
           return { id, fields, marks, templateId, joins: difference(after, before), leaves: difference(before, after) };
         });
       const steps = [

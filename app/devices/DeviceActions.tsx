@@ -32,6 +32,11 @@ export function DeviceActions({ device }: { device: DeviceProfile }): ReactNode 
             (maintained
               ? { label: 'End maintenance', icon: 'wrench-check', onPress: opens(<EndMaintenanceDialog {...many} />) }
               : { label: 'Put in maintenance', icon: 'wrench', onPress: opens(<MaintenanceDialog {...many} />) }),
+          {
+            label: 'Add a calculated channel',
+            icon: 'function-variant',
+            onPress: () => navigation.navigate('CalculationEditor', { id: device.id }),
+          },
           { label: 'How to connect', icon: 'code-braces', onPress: showKey },
           {
             label: 'Import readings',

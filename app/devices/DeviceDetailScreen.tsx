@@ -16,7 +16,9 @@ import { useMayManage } from '@/hooks/useMayManage';
 import { useIsWide } from '@/hooks/useTheme';
 
 import { DeviceRules } from '../alerts/DeviceRules';
+import { CalculatedChannels } from './calculations/CalculatedChannels';
 import { DeviceActions } from './DeviceActions';
+import { DeviceCorrections } from './DeviceCorrections';
 import { DeviceFacts } from './DeviceFacts';
 import { DeviceStanding } from './DeviceStanding';
 import { LastMessagePanel } from './LastMessagePanel';
@@ -57,10 +59,12 @@ export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDet
     <>
       <DeviceTrends key={channelId ?? id} device={device} channelId={channelId} range={range} onRange={setRange} />
       <DeviceRules deviceId={id} />
+      <DeviceCorrections device={device} site={site} />
     </>
   );
   const setUp = (
     <>
+      <CalculatedChannels device={device} mayManage={mayManage} />
       <LastMessagePanel device={device} />
       <DeviceFacts device={device} site={site} />
     </>

@@ -35,7 +35,7 @@ function PointKeyDialog({
   onClose(): void;
 }): ReactNode {
   const [slot, setSlot] = useState<number>();
-  const others = device.channels.filter((channel) => channel.slot !== source.slot);
+  const others = device.channels.filter((channel) => channel.slot !== source.slot && !channel.calculation);
   const target = others.find((channel) => channel.slot === slot);
   return (
     <ConfirmDialog
@@ -67,7 +67,7 @@ function UnknownKeys({ device, now }: { device: DeviceProfile; now: number }): R
   const [source, setSource] = useState<ChannelSpec>();
   const state = useEntity('states', device.id);
   const silent = device.channels.filter(
-    (channel) => !channel.from_device && state && latestOf(device, state, channel, now)?.stale,
+    (channel) => !channel.from_device && !channel.calculation && state && latestOf(device, state, channel, now)?.stale,
   );
   const successors = device.channels.filter(
     ({ from_device, quantity }) => from_device && quantity && silent.some((channel) => channel.quantity === quantity),

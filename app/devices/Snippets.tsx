@@ -21,8 +21,9 @@ export function Snippets({
   serverUrl: string;
 }): ReactNode {
   const [name, setName] = useState<SnippetName>('curl');
-  const code = SNIPPETS[name]({ serverUrl, key: deviceKey, device });
-  const counters = device.channels.flatMap(({ kind, key }) => (kind === 'counter' ? key : []));
+  const channels = device.channels.filter(({ calculation }) => !calculation);
+  const code = SNIPPETS[name]({ serverUrl, key: deviceKey, device: { ...device, channels } });
+  const counters = channels.flatMap(({ kind, key }) => (kind === 'counter' ? key : []));
   return (
     <>
       <Segmented<SnippetName> label="Language" options={OPTIONS} value={name} onChange={setName} />

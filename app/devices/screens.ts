@@ -1,4 +1,5 @@
 import type { ScreenList } from '../navigation/screenList';
+import { CalculationEditorScreen } from './calculations/CalculationEditorScreen';
 import { DeviceDetailScreen } from './DeviceDetailScreen';
 import { DeviceEditorScreen } from './DeviceEditorScreen';
 import { DeviceKeyScreen } from './DeviceKeyScreen';
@@ -6,6 +7,7 @@ import { MatchFieldsScreen } from './MatchFieldsScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
+    CalculationEditor: { id: string; channel?: string; type?: string };
     DeviceKey: { id: string };
     MatchFields: { id: string };
   }
@@ -15,5 +17,6 @@ export const deviceScreens: ScreenList = {
   DeviceDetail: { component: DeviceDetailScreen, path: 'device/:id' },
   DeviceKey: { component: DeviceKeyScreen, path: 'device/:id/connect' },
   MatchFields: { component: MatchFieldsScreen, path: 'device/:id/fields', role: 'admin' },
+  CalculationEditor: { component: CalculationEditorScreen, path: 'device/:id/calculation', role: 'admin' },
   DeviceEditor: { component: DeviceEditorScreen, path: 'edit-device', role: 'admin' },
 };

@@ -5,6 +5,8 @@ import { FormProvider, useController } from 'react-hook-form';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MissingScreen } from '@/components/ReadView';
 import { Segmented } from '@/components/ui/Choices';
+import { Card } from '@/components/ui/Layout';
+import { ToggleRow } from '@/components/ui/ListRow';
 import { Field } from '@/components/ui/TextField';
 import { WithSaved } from '@/components/WithSaved';
 import type { Widget } from '@/domain/dashboards/schemas';
@@ -38,6 +40,7 @@ function ExportForm({ channelIds, range = '7d' }: { channelIds: string[]; range?
     },
   );
   const { field: format } = useController({ control: form.control, name: 'format' });
+  const { field: asSent } = useController({ control: form.control, name: 'as_sent' });
   return (
     <FormScreen form={form} title="Export" submitLabel="Export">
       <FormProvider {...form}>
@@ -50,6 +53,14 @@ function ExportForm({ channelIds, range = '7d' }: { channelIds: string[]; range?
       >
         <Segmented label="Format" options={FORMAT_OPTIONS} value={format.value ?? 'csv'} onChange={format.onChange} />
       </Field>
+      <Card flush>
+        <ToggleRow
+          label="Readings as sent"
+          detail="Without corrections"
+          value={asSent.value ?? false}
+          onChange={asSent.onChange}
+        />
+      </Card>
       {started && <ExportDialog started={started} onClose={() => setStarted(undefined)} />}
     </FormScreen>
   );

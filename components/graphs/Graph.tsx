@@ -16,8 +16,9 @@ import { useIsWide, usePalette } from '@/hooks/useTheme';
 import { MarkHandles } from '../marks/MarkHandles';
 import { ReadView } from '../ReadView';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Choices';
 import { Icon } from '../ui/Icon';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -51,6 +52,7 @@ function Canvas({ content, layout, deviceIds, onZoom }: CanvasProps): ReactNode 
   const timeAt = (position: number): number => Math.min(period.to, Math.floor(x.invert(position)));
   const [cursor, cursorHandlers] = useCursor(timeAt);
   const selection = useSelection(timeAt);
+  const [followUp, setFollowUp] = useState<ReactNode>();
   const [openId, setOpenId] = useState<string>();
   const openAt = markers.find(({ annotation }) => annotation.id === openId)?.left ?? Infinity;
   const plotBox = { top: frame.top, height: frame.bottom - frame.top };
@@ -117,8 +119,15 @@ function Canvas({ content, layout, deviceIds, onZoom }: CanvasProps): ReactNode 
         ))}
       <Legend content={content} cursor={cursor} />
       {selection.span && selection.isChosen && (
-        <SpanDialog content={content} span={selection.span} onZoom={onZoom} onClose={selection.clear} />
+        <SpanDialog
+          content={content}
+          span={selection.span}
+          onZoom={onZoom}
+          onFollowUp={setFollowUp}
+          onClose={selection.clear}
+        />
       )}
+      {followUp}
     </Column>
   );
 }
@@ -131,7 +140,8 @@ interface GraphProps {
 
 function LiveGraph({ plot, onRange }: GraphProps): ReactNode {
   const { range, zoomIn, zoomOut } = useZoom(plot.range, onRange);
-  const read = useGraph({ ...plot, range });
+  const [asSent, setAsSent] = useState(false);
+  const read = useGraph({ ...plot, range }, asSent);
   const { layout, onLayout } = useGraphLayout(
     read.data,
     useIsWide() ? WIDE_PANEL_HEIGHT : PANEL_HEIGHT,
@@ -154,6 +164,11 @@ function LiveGraph({ plot, onRange }: GraphProps): ReactNode {
           )
         }
       </ReadView>
+      {(asSent || read.data?.lines.some(({ corrected }) => corrected.length > 0)) && (
+        <Row>
+          <Chip icon="eye-outline" label="Show as sent" selected={asSent} onPress={() => setAsSent(!asSent)} />
+        </Row>
+      )}
       {zoomOut && <Button kind="quiet" icon="magnify-minus-outline" label="Zoom out" onPress={zoomOut} />}
     </Column>
   );

@@ -11,6 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 
+import { useCorrectionActions } from '../corrections/useCorrectionActions';
 import { ActionsDialog, type MenuActions } from '../ui/Dialog';
 import type { GraphContent } from './useGraph';
 
@@ -18,11 +19,19 @@ interface SpanDialogProps {
   content: GraphContent;
   span: Period;
   onZoom(range: FixedRange): void;
+  /** Shows a dialog that outlasts this one. */
+  onFollowUp(dialog: ReactNode): void;
   onClose(): void;
 }
 
 /** What can be done with the span that was dragged out on a graph. */
-export function SpanDialog({ content: { lines, timeZone }, span, onZoom, onClose }: SpanDialogProps): ReactNode {
+export function SpanDialog({
+  content: { lines, timeZone },
+  span,
+  onZoom,
+  onFollowUp,
+  onClose,
+}: SpanDialogProps): ReactNode {
   const { navigate } = useAppNavigation();
   const now = useNow(MINUTE);
   const range = { from: toIso(span.from), to: toIso(span.to) };
@@ -30,6 +39,7 @@ export function SpanDialog({ content: { lines, timeZone }, span, onZoom, onClose
   const stats = useRead(getStats, lines.length === 1 ? { params: { id: channelIds[0] }, query: range } : null).data;
   const actions: MenuActions = [
     { label: 'Zoom in', icon: 'magnify-plus-outline', onPress: () => onZoom(range) },
+    ...useCorrectionActions({ lines, timeZone, span }, onFollowUp),
     useHasRole('operator') && {
       label: 'Add event',
       icon: 'calendar-plus',

@@ -47,9 +47,9 @@ function useCatchUp({ data, asOf, reload }: Read<GraphData>): void {
 }
 
 /** A plot's lines and events, kept current and stored for offline use. A rolling range moves with the clock. */
-export function useGraph(plot: Plot): Read<GraphContent> {
+export function useGraph(plot: Plot, asSent = false): Read<GraphContent> {
   const { channel_ids: channelIds, range, aggregation: agg, show_annotations: showsEvents } = plot;
-  const query = { channel_ids: channelIds.join(), agg, ...rangeParams(range) };
+  const query = { channel_ids: channelIds.join(), agg, ...rangeParams(range), ...(asSent && { as_sent: 'true' }) };
   const read = useRead(getGraphData, { query }, { keep: true });
   useCatchUp(read);
 

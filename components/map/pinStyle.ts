@@ -2,8 +2,8 @@ import { clamp } from 'es-toolkit';
 
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { ChannelSpec, DeviceProfile, DeviceState } from '@/domain/devices/schemas';
-import { latestOf } from '@/domain/devices/view';
-import { formatAge, formatValue } from '@/domain/measures/format';
+import { formatLatest, latestOf } from '@/domain/devices/view';
+import { formatAge } from '@/domain/measures/format';
 import { toMetric } from '@/domain/measures/quantities';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { PinAppearance } from '@/map/protocol';
@@ -44,7 +44,7 @@ export function liveLabel(device: DeviceProfile, state: DeviceState, now: number
   const latest = channel && latestOf(device, state, channel, now);
   if (!latest) return { text: '' };
   if (latest.stale) return { text: `${formatAge(now - latest.at)} ago`, stale: true };
-  const text = formatValue(latest.value, channel, units) + trendOf(device, channel);
+  const text = formatLatest(latest, channel, units) + trendOf(device, channel);
   const percent = tank ? toMetric(latest.value, tank) : null;
   return percent === null ? { text } : { text, level: clamp(Math.round(percent) / 100, 0, 1) };
 }

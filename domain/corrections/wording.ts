@@ -19,7 +19,10 @@ export function correctionTitle(correction: Correction, unit: string): string {
   }[correction.action];
 }
 
-export function correctionSpan({ action, from, to }: Correction, timeZone: string): string {
+export function correctionSpan(
+  { action, from, to }: Pick<Correction, 'action' | 'from' | 'to'>,
+  timeZone: string,
+): string {
   const [start, end] = [from, to].map((time) => wallClockAt(Date.parse(time), timeZone).format('D MMM YYYY HH:mm'));
   if (action === 'convert') return `up to ${end}`;
   return start === end ? start : `${start} to ${end}`;

@@ -49,6 +49,11 @@ function template(
 const BATTERY = measured('battery_level', 'Battery');
 const FAULT = onOff('fault', 'Fault');
 const LOW_BATTERY = rule('Low battery', 'warning', ['battery_level', 'below', 20], 60);
+const LOW_TANK = rule('Water shortage', 'critical', ['tank_level', 'below', 20], 30);
+export const WATER_SHORTAGE = {
+  ...LOW_TANK,
+  clear_threshold: proposedClearThreshold(LOW_TANK, measured('tank_level'), 'metric'),
+};
 const EQUIPMENT_FAILURE = rule('Equipment failure', 'critical', ['fault', 'above', STATE_THRESHOLD], 0);
 const NO_FLOW: TemplateRule = {
   ...rule('Running with no flow', 'critical', ['flow', 'below', 0.1], 5),
@@ -133,7 +138,7 @@ const BY_USE: Partial<Record<Use, Omit<Template, 'use'>[]>> = {
     template(
       ['tank', 'Tank', 'sensor', 30],
       ['tank_level', BATTERY],
-      rule('Water shortage', 'critical', ['tank_level', 'below', 20], 30),
+      WATER_SHORTAGE,
       rule('Falling fast', 'warning', ['tank_level', 'rate_change', -3], 60),
       LOW_BATTERY,
     ),

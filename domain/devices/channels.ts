@@ -2,6 +2,7 @@ import { isNil, omitBy, pick } from 'es-toolkit';
 import * as z from 'zod';
 
 import { timeField } from '../fields';
+import { conversionTo, converted } from '../measures/conversion';
 import { QUANTITIES, QUANTITY_NAMES, type Quantity } from '../measures/quantities';
 import { foldText } from '../search';
 import { channelExtrasSchema, channelSpecSchema, MAX_CHANNELS, type ChannelSpec } from './schemas';
@@ -55,6 +56,26 @@ export function completeChannel(channel: ChannelInput, slot: number): ChannelSpe
   return { slot, key, label: label || key, unit, kind, quantity, expected_interval_s, aliases, ...extras };
 }
 
+const LIMITS = ['low_mark', 'high_mark', 'max_rise_per_hour'] as const;
+
+/** The marks and the limit that a channel has, in another unit. Empty if the units cannot be converted. */
+export function limitsInUnit(channel: ChannelDraft, unit: string): Pick<ChannelDraft, (typeof LIMITS)[number]> {
+  const conversion = conversionTo(unit, channel);
+  return Object.fromEntries(
+    LIMITS.flatMap((name) => {
+      const limit = channel[name];
+      return conversion && typeof limit === 'number' ? [[name, converted(limit, conversion)]] : [];
+    }),
+  );
+}
+
+/** When the history is converted, so are the marks that the edit leaves as they were. */
+function editChannel(old: ChannelSpec, entry: ChannelInput): ChannelSpec {
+  const edited = completeChannel({ ...old, ...given(entry) }, old.slot);
+  if (!entry.convert_before) return edited;
+  return { ...edited, ...omitBy(limitsInUnit(old, edited.unit), (_limit, name) => edited[name] !== old[name]) };
+}
+
 /**
  * A device's channels after an edit. An entry changes the channel with its slot or, without one, its key, and so keeps
  * that channel's history. Channels that are not named stay, since the device may have added them during the edit.
@@ -74,7 +95,7 @@ export function editChannels(
     );
     if (!old) return isStored ? [] : [completeChannel(entry, nextSlot++)];
     unnamed.delete(old.slot);
-    return [completeChannel({ ...old, ...given(entry) }, old.slot)];
+    return [editChannel(old, entry)];
   });
   return [...named, ...unnamed.values()];
 }
@@ -98,8 +119,8 @@ export function withChannel(channels: ChannelSpec[], slot: number, fields: Parti
 }
 
 /** A channel that a message created and that nobody has described since. */
-export function isUndescribed({ key, label, unit, quantity }: ChannelDraft): boolean {
-  return label === key && unit === '' && quantity === null;
+export function isUndescribed({ key, label, unit, quantity, calculation }: ChannelDraft): boolean {
+  return !calculation && label === key && unit === '' && quantity === null;
 }
 
 /** The quantity that a key or label spells out, as in `airTemp_2`. It is only ever offered, never applied unasked. */

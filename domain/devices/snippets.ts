@@ -27,7 +27,7 @@ const ORDINARY: Partial<Record<Quantity, number>> = {
 /** A made-up count would be taken for use once the real one arrives, so a counter is left out. */
 export function exampleReadings(channels: ChannelSpec[]): { slot: number; key: string; value: number }[] {
   return channels
-    .filter(({ kind }) => kind !== 'counter')
+    .filter(({ kind, calculation }) => kind !== 'counter' && !calculation)
     .map((channel) => {
       const metric = (channel.quantity && ORDINARY[channel.quantity]) ?? 0;
       return {

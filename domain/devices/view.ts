@@ -1,5 +1,7 @@
 import { isBeyondTable, isFailure } from '../calculations/flags';
+import { formatValue } from '../measures/format';
 import { QUANTITIES, type Quantity } from '../measures/quantities';
+import type { UnitSystem } from '../measures/units';
 import { DEVICE_TYPES, type ChannelSpec, type DeviceProfile, type DeviceState, type DeviceType } from './schemas';
 import { isFresh } from './status';
 
@@ -28,6 +30,15 @@ export function latestOf(
   const flag = state.flags?.[channel.slot];
   const stale = isFailure(flag) || !isFresh(at, channel.expected_interval_s ?? device.expected_interval_s, now);
   return { value, at, stale, beyond: isBeyondTable(flag) ? flag : undefined };
+}
+
+export function formatLatest(
+  { value, beyond }: Pick<LatestValue, 'value' | 'beyond'>,
+  channel: ChannelSpec,
+  system: UnitSystem,
+): string {
+  const text = formatValue(value, channel, system);
+  return beyond ? `${beyond} ${text}` : text;
 }
 
 /** Where the device last said it was, else where an admin put it, else at its site. */

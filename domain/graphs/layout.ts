@@ -4,6 +4,7 @@ import { chunk, clamp } from 'es-toolkit';
 import type { Severity } from '../alerts/schemas';
 import type { Annotation } from './annotations';
 import type { Line } from './lines';
+import { drawCorrections } from './correctionShapes';
 import { drawForecast, drawMarks, endWithForecast, type MarkHandle } from './markShapes';
 import type { Period } from './ranges';
 import { barShapes, lineShapes, rectanglePath, type Shape } from './shapes';
@@ -188,6 +189,7 @@ export function layOutGraph(given: GraphInput): GraphLayout {
   };
   if (fontSize) drawTimeAxis(layout, input, panels);
   drawEvents(layout, input);
+  if (fontSize) drawCorrections(layout, input);
   drawWater(layout, input, panels[0]);
   for (const panel of panels) for (const axis of panel.axes) drawValueAxis(layout, input, axis, panel);
   layout.shapes.sort((a, b) => LAYERS.indexOf(a.part) - LAYERS.indexOf(b.part));

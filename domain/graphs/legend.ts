@@ -32,11 +32,13 @@ export function lineFigures(line: Line): LineFigure[] {
 }
 
 /** Reasons to doubt a line's figures. */
-export function lineRemarks({ stats, points, isBars }: Line): string[] {
+export function lineRemarks({ stats, points, isBars, corrected, entered }: Line): string[] {
   const remarks = [
     stats?.converting_before && 'Older readings are still being converted.',
     stats?.gaps && points.length > 0 && 'Some readings are missing.',
     isBars && points.some(({ partial }) => partial) && 'A hollow bar covers only part of its period.',
+    corrected.length > 0 && 'A bar on the time axis marks a correction.',
+    entered.length > 0 && 'A dot on the time axis marks a reading entered by hand.',
     stats?.flagged && `Not counted: ${countOf(stats.flagged, 'jump')} faster than the channel’s limit.`,
   ];
   return remarks.filter((remark) => typeof remark === 'string');

@@ -1,4 +1,4 @@
-import { clamp, mapValues, minBy, pick, uniq } from 'es-toolkit';
+import { clamp, mapValues, minBy, partition, pick, uniq } from 'es-toolkit';
 
 import { freshFor } from '../devices/status';
 import type { Marks } from '../marks/marks';
@@ -7,6 +7,7 @@ import { QUANTITIES } from '../measures/quantities';
 import { convertValue, findUnit, type UnitSystem } from '../measures/units';
 import { SECOND } from '../time';
 import { barPeriodName } from './bars';
+import type { Period } from './ranges';
 import type { GraphSeries } from './schemas';
 
 /** A faulty device can send any finite number, and the span of an axis must stay finite too. */
@@ -37,6 +38,9 @@ export interface Line extends Pick<GraphSeries, 'channel_id' | 'unit' | 'kind' |
   stats: GraphSeries['stats'];
   marks: Marks | null;
   dueAt: number | null;
+  corrected: Period[];
+  /** The times of readings entered by hand. */
+  entered: number[];
 }
 
 /** Channels of one quantity keep their unit if they agree on it, and otherwise take the quantity's own. */
@@ -94,6 +98,7 @@ export function linesOf(all: GraphSeries[], system: UnitSystem): Line[] {
     const convert = (value: number): number => clamp(toUnit(value), -LARGEST_DRAWN, LARGEST_DRAWN);
     const convertAny = (value?: number | null): number | null => (typeof value === 'number' ? convert(value) : null);
     const { stats, marks } = series;
+    const [entered, corrected] = partition(series.corrections ?? [], ({ action }) => action === 'enter');
     const bucket = series.bucket_s * SECOND;
     const isBars = series.kind === 'amount' || stats?.total !== undefined;
     return {
@@ -112,6 +117,8 @@ export function linesOf(all: GraphSeries[], system: UnitSystem): Line[] {
       stats: stats && { ...stats, ...mapValues(pick(stats, ['min', 'max', 'mean', 'last', 'total']), convertAny) },
       marks: marks ? { ...marks, low: convertAny(marks.low), high: convertAny(marks.high) } : null,
       dueAt: series.due_at ? Date.parse(series.due_at) : null,
+      corrected: corrected.map(({ from, to }) => ({ from: Date.parse(from), to: Date.parse(to) })),
+      entered: entered.map(({ from }) => Date.parse(from)),
       points: series.points.map(({ ts, end, partial, value, min = value, max = value }) => ({
         ts: Date.parse(ts),
         end: end ? Date.parse(end) : Date.parse(ts) + bucket,

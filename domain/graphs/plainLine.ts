@@ -25,5 +25,7 @@ export function plainLine(name: string, unit: string, points: Point[]): Line {
     stats: undefined,
     marks: null,
     dueAt: null,
+    corrected: [],
+    entered: [],
   };
 }

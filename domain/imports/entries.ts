@@ -21,6 +21,7 @@ import type { Chosen } from './propose';
 import { NOT_DEGREES } from './review';
 import { OUT_OF_RANGE } from './shapes';
 import type { Row, Table } from './table';
+import { withHeaderUnit, withoutThousands } from './tanks';
 
 /** What one row says. What it leaves blank is absent. */
 export interface Entry extends RowMarks {
@@ -133,6 +134,18 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
       channels: read('channels', channelsIn),
       low_mark: read('low_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
       high_mark: read('high_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
+      tank_empty: withHeaderUnit(
+        read('tank_empty', markIn, 'is not a plain number, like 21.5 or 1200'),
+        chosen.tank_empty,
+      ),
+      tank_full: withHeaderUnit(
+        read('tank_full', markIn, 'is not a plain number, like 21.5 or 1200'),
+        chosen.tank_full,
+      ),
+      tank_capacity: withHeaderUnit(
+        read('tank_capacity', (text) => markIn(withoutThousands(text)), 'is not a plain number, like 21.5 or 1200'),
+        chosen.tank_capacity,
+      ),
       kind: chosen.kind && lineKindIn(cell('kind')),
       likelyKind: kind === 'lines' ? (lineKindIn(name ?? '') ?? lineKindIn(cells.join(' '))) : undefined,
       purpose: text('purpose', areaSchema.shape.purpose),

@@ -5,6 +5,7 @@ import type { LineGeometry } from '../lines/schemas';
 import type { Boundary } from '../sites/schemas';
 import type { AssetFormat } from './calls';
 import { isShape, KINDS, type Field, type Kind } from './fields';
+import { TANK_FIELDS } from './tanks';
 
 export type ExportedRow = Partial<Record<Field, CsvCell>> & { shape?: Boundary | LineGeometry };
 
@@ -18,7 +19,9 @@ interface AssetWriter {
 
 export function assetWriter(kind: Kind, format: AssetFormat): AssetWriter {
   // Marks are written with their channels.
-  const fields = KINDS[kind].fields.filter((field) => !['position', 'low_mark', 'high_mark'].includes(field));
+  const fields = KINDS[kind].fields.filter(
+    (field) => !['position', 'low_mark', 'high_mark', ...TANK_FIELDS].includes(field),
+  );
   if (format === 'csv') {
     const cells = (row: ExportedRow): CsvCell[] =>
       fields.map((field) => (field === 'geometry' ? toWkt(row.shape as GeoJSONGeometry) : row[field]));

@@ -1,5 +1,6 @@
 import { KINDS, type Field, type Kind } from './fields';
 import { MARK_HEADERS } from './marks';
+import { TANK_HEADERS } from './tanks';
 import { meaningsOf, wordsOf, type Meaning } from './vocabulary';
 
 /** What a file of each kind calls the thing in a row, the closest word first. */
@@ -61,6 +62,9 @@ export function fitsOf(header: string, kind: Kind): Fits {
     groups: about('groups'),
     tags: about('tags'),
     expected_interval_s: first([has('interval'), 6]),
+    tank_empty: first([TANK_HEADERS.tank_empty.test(wordsOf(header.toLowerCase()).join(' ')), 6]),
+    tank_full: first([TANK_HEADERS.tank_full.test(wordsOf(header.toLowerCase()).join(' ')), 6]),
+    tank_capacity: first([TANK_HEADERS.tank_capacity.test(wordsOf(header.toLowerCase()).join(' ')), 6]),
     low_mark: first([MARK_HEADERS.low_mark.test(wordsOf(header).join(' ')), 6]),
     high_mark: first([MARK_HEADERS.high_mark.test(wordsOf(header).join(' ')), 6]),
     purpose: Math.max(about('purpose', 'type'), about('use')),

@@ -5,6 +5,7 @@ import { QUANTITIES } from '../measures/quantities';
 import { convertValue } from '../measures/units';
 import { quoted, RowFault } from './cells';
 import { numberIn } from './positions';
+import { withRowTank, type RowTank } from './tanks';
 
 /** Without a unit it is in the channel's. */
 export interface MarkCell {
@@ -12,7 +13,7 @@ export interface MarkCell {
   unit: string;
 }
 
-export interface RowMarks {
+export interface RowMarks extends RowTank {
   low_mark?: MarkCell;
   high_mark?: MarkCell;
 }
@@ -35,9 +36,11 @@ export function markedChannel<Channel extends ChannelInput>(channels: Channel[])
   return levels.find((channel) => markStyleOf(completeChannel(channel, 0)) !== 'limits') ?? levels[0];
 }
 
-/** Undefined when the row gives no marks. */
-export function withRowMarks(channels: ChannelInput[], row: RowMarks): ChannelInput[] | undefined {
-  if (!row.low_mark && !row.high_mark) return undefined;
+/** With a tank's heights and capacity too. Undefined when the row gives none of these. */
+export function withRowMarks(present: ChannelInput[], row: RowMarks): ChannelInput[] | undefined {
+  const sized = withRowTank(present, row);
+  if (!row.low_mark && !row.high_mark) return sized;
+  const channels = sized ?? present;
   const target = markedChannel(channels);
   if (!target) throw new RowFault('It has marks, but no channel to put them on. Choose a template for it');
   const { quantity, unit, label } = completeChannel(target, 0);
@@ -48,6 +51,10 @@ export function withRowMarks(channels: ChannelInput[], row: RowMarks): ChannelIn
     return Number(value.toFixed(9));
   }
   const marked = { ...target, ...given({ low_mark: inOwnUnit(row.low_mark), high_mark: inOwnUnit(row.high_mark) }) };
+  if (quantity === 'tank_level' && (marked.high_mark ?? 0) > 100)
+    throw new RowFault(
+      'A tank\'s marks are in %. For its heights, choose the columns "Tank reads when empty" and "when full"',
+    );
   const problem = marksProblem(completeChannel(marked, 0));
   if (problem) throw new RowFault(problem);
   return channels.map((channel) => (channel === target ? marked : channel));

@@ -7,6 +7,7 @@ import { FileError } from './limits';
 import { lineKindIn } from './lines';
 import { axesByValues, axisByHeader, pairByValues } from './proposePosition';
 import { LAYER_COLUMN, type Table } from './table';
+import { saysTank, TANK_FIELDS } from './tanks';
 import { meaningsOf, wordsOf } from './vocabulary';
 
 export type Chosen = Partial<Record<Field, Column[]>>;
@@ -79,6 +80,9 @@ export function chooseColumns(
 
   for (const field of ['lapwing_id', 'channels', 'radius_m'] as const)
     byHeader(field, (column) => field !== 'channels' || mostly(/^\[/)(column));
+  const [empty, full, capacity] = TANK_FIELDS.map((field) => fitting(columns, field).at(0));
+  if ((full && capacity) || [empty, full, capacity].some((column) => column && saysTank(column.header)))
+    for (const field of TANK_FIELDS) byHeader(field, mostly(/^-?\d/));
   for (const field of ['low_mark', 'high_mark'] as const) byHeader(field, mostly(/^-?\d/));
   if (!table.hasGeometry)
     propose('geometry', (free) =>

@@ -184,6 +184,46 @@ describe('a calculated channel', () => {
   });
 });
 
+describe('a tank', () => {
+  test('takes over the rules of a depth that was taken for per cent', async () => {
+    const device = await deviceWith(undefined, { template_id: 'tank' });
+    await device.report({ tank_level: 45 });
+    const calculation = { type: 'tank', inputs: { value: 'tank_level' }, empty: 0, full: 300 };
+    const { channels } = await admin.patch(`/devices/${device.id}`, {
+      channels: [
+        { key: 'level', calculation },
+        { key: 'tank_level', quantity: 'water_level', unit: 'cm' },
+      ],
+    });
+    expect(channels[0].last_value).toBe(15);
+    const { items } = await admin.get(`/rules?device_id=${device.id}`);
+    expect(items.find(({ name }) => name === 'Water shortage')).toMatchObject({
+      channel_id: channels[0].id,
+      threshold: 20,
+    });
+    expect(await device.report({ tank_level: 210 })).toMatchObject({ accepted: 1 });
+  });
+
+  test('gets its heights and capacity from a sheet, and new ones from the next', async () => {
+    const importSheet = (...lines: string[]) =>
+      admin.post(`/imports/devices?filename=tanks.csv&site_id=${site.id}`, lines.join('\n'));
+    const channelsOf = async (name: string) => (await admin.get(`/devices?q=${name}`)).items[0].channels;
+    const first = await importSheet(
+      'Name;Template;Empty (mm);Full (mm);Capacity (kL)',
+      'Saltbush;Tank;3200;200;22,000 L',
+      'Woolshed;Tank;0;2400;13,5',
+      'Claypan;Tank;5;5;',
+    );
+    expect(first).toMatchObject({ created: 2, skipped: [{ reason: expect.stringMatching(/different readings/) }] });
+    const saltbush = await channelsOf('Saltbush');
+    expect(saltbush[0].calculation).toMatchObject({ empty: 3200, full: 200, capacity_l: 22_000 });
+    expect(saltbush.at(-1)).toMatchObject({ key: 'distance', unit: 'mm' });
+
+    expect(await importSheet('Name;Tank height (m)', 'Woolshed;2,6')).toMatchObject({ updated: 1 });
+    expect((await channelsOf('Woolshed'))[0].calculation).toMatchObject({ empty: 0, full: 2600, capacity_l: 13_500 });
+  });
+});
+
 describe('a correction', () => {
   const correct = (channel, from: number, to: number, fields = {}) =>
     admin.post('/corrections', {

@@ -8,7 +8,9 @@ import { compileFormula } from '@/domain/calculations/methods/formula';
 import { layerThicknesses } from '@/domain/calculations/methods/rootZone';
 import { lookUp, type Table } from '@/domain/calculations/methods/table';
 import { tankShare } from '@/domain/calculations/methods/tank';
+import { parsePastedTable } from '@/domain/calculations/pastedTable';
 import { calculationSchema } from '@/domain/calculations/schemas';
+import { findSpike } from '@/domain/corrections/spike';
 import { startOfSeason } from '@/domain/sites/season';
 import { DAY, HOUR, toIso } from '@/domain/time';
 
@@ -146,4 +148,36 @@ test('a season begins in midwinter unless the site says otherwise', () => {
   expect(toIso(startOfSeason({ lat: 38, timezone: 'UTC', season_start: '09-01' }, now, 1))).toBe(
     '2027-09-01T00:00:00.000Z',
   );
+});
+
+test.each([
+  'Stage (m)\tFlow\r\n0.5\t30\r\n\r\n2\t1175\r\n',
+  'Pegel;Abfluss\n0,5;30\n2;1175',
+  '0.5,30\n2,"1,175"',
+  '0.5, 30\n2, 1175',
+  '2   1,175\n0.5   30',
+  '# A rating of 2018\n16N\t16N\t1S\n5.0E-01\t3.0E+01\t*\n2.0E+00\t1.175E+03\t*',
+])('the pasted table %j is read', (text) => {
+  expect(parsePastedTable(text)).toEqual([
+    [0.5, 30],
+    [2, 1175],
+  ]);
+});
+
+test('a pasted table that is unclear or broken says where', () => {
+  expect(parsePastedTable('1\t30\n2\t1,175')).toMatch(/"1,175" could be read two ways/);
+  expect(parsePastedTable('1\t30\n2\tn/a')).toMatch(/Row 2 is not two numbers/);
+  expect(parsePastedTable('')).toEqual([]);
+});
+
+test('a spike is a few readings far out, and neither a flood nor a step', () => {
+  const span = { from: 0, to: 60 };
+  const spikeIn = (valueAt) =>
+    findSpike(
+      range(60).map((ts) => ({ ts, value: valueAt(ts) })),
+      span,
+    );
+  expect(spikeIn((ts) => (ts === 20 || ts === 21 ? 87 : 1 + ts / 100))).toMatchObject({ from: 20, to: 22, count: 2 });
+  expect(spikeIn((ts) => 1 + 5 * Math.exp(-(((ts - 30) / 8) ** 2)))).toBeUndefined();
+  expect(spikeIn((ts) => (ts < 40 ? 1 : 3))).toBeUndefined();
 });

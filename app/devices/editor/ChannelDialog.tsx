@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormSelect, FormText } from '@/components/form/Fields';
-import { QUANTITY_OPTIONS } from '@/components/options';
+import { QUANTITY_OR_NONE, unitOptions } from '@/components/options';
 import { Button } from '@/components/ui/Button';
 import { Chip, type Option } from '@/components/ui/Choices';
 import { Dialog } from '@/components/ui/Dialog';
@@ -10,21 +10,18 @@ import { Row } from '@/components/ui/Layout';
 import { Select } from '@/components/ui/Select';
 import { Notice } from '@/components/ui/States';
 import { Field } from '@/components/ui/TextField';
-import { channelDraftSchema, suggestQuantity } from '@/domain/devices/channels';
+import { channelDraftSchema, limitsInUnit, suggestQuantity } from '@/domain/devices/channels';
 import { checkMarks } from '@/domain/marks/setting';
+import { conversionTo } from '@/domain/measures/conversion';
 import { QUANTITIES, type ChannelKind, type Quantity } from '@/domain/measures/quantities';
-import { DIMENSIONS, findUnit } from '@/domain/measures/units';
+import { findUnit } from '@/domain/measures/units';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUnits } from '@/hooks/useSession';
 
 import { intervalOptions } from '../options';
 import { ChannelLimitFields } from './ChannelLimitFields';
 import type { EditedChannel } from './form';
-
-const QUANTITY_OR_NONE: Option<Quantity | null>[] = [
-  { value: null, label: 'Something else', icon: 'dots-horizontal' },
-  ...QUANTITY_OPTIONS,
-];
+import { UnitChangeFields } from './UnitChangeFields';
 
 const KIND_OPTIONS: Option<ChannelKind>[] = [
   { value: 'gauge', label: 'A level', detail: 'The value at that moment, like a temperature' },
@@ -38,29 +35,40 @@ const JUDGED_OPTIONS: Option<boolean>[] = [
   { value: true, label: 'Its rise', detail: 'Within one reporting interval, as for heavy rain' },
 ];
 
-function unitOptions(quantity: Quantity, current: string): Option<string>[] {
-  const symbols = new Set([...DIMENSIONS[QUANTITIES[quantity].dimension].map(({ symbol }) => symbol), current]);
-  return [...symbols].map((value) => ({ value, label: value || 'None' }));
-}
-
 interface ChannelDialogProps {
   channel: EditedChannel;
+  /** The unit of its stored readings. */
+  storedUnit: string | undefined;
   /** The keys that feed the device's other channels. */
   takenKeys: string[];
   onSave(channel: EditedChannel): void;
   onClose(): void;
 }
 
-export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDialogProps): ReactNode {
+export function ChannelDialog({ channel, storedUnit, takenKeys, onSave, onClose }: ChannelDialogProps): ReactNode {
   const system = useUnits();
+  const isAnswered = channel.unit !== storedUnit;
+  const [changedAt, setChangedAt] = useState(isAnswered ? (channel.convert_before ?? null) : undefined);
+  const isRelabelled = (newUnit: string): boolean => !!storedUnit && newUnit !== storedUnit && !channel.calculation;
+  const canConvert = (newUnit: string): boolean =>
+    isRelabelled(newUnit) && conversionTo(newUnit, { ...channel, unit: storedUnit ?? '' }) !== undefined;
   const schema = channelDraftSchema
+    .refine((values) => !canConvert(values.unit) || changedAt !== undefined, {
+      path: ['unit'],
+      error: 'Say below why it changes',
+    })
     .refine(({ key, aliases }) => ![...takenKeys, ...aliases].includes(key), {
       path: ['key'],
       error: 'This key already feeds a channel',
     })
     .superRefine(checkMarks);
   const form = useAppForm(schema, channel, async (values) => {
-    onSave({ ...channel, ...values, label: values.label || values.key });
+    onSave({
+      ...channel,
+      ...values,
+      label: values.label || values.key,
+      convert_before: (canConvert(values.unit) && changedAt) || undefined,
+    });
     onClose();
   });
   const [key, label, unit, quantity, aliases, kind, judgesRise] = useWatch({
@@ -68,6 +76,12 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
     name: ['key', 'label', 'unit', 'quantity', 'aliases', 'kind', 'rules_judge_rise'],
   });
   const suggested = quantity ? undefined : suggestQuantity(`${key} ${label}`);
+
+  function chooseUnit(chosen: string): void {
+    for (const [name, limit] of Object.entries(limitsInUnit(form.getValues(), chosen)))
+      form.setValue(name as keyof ReturnType<typeof limitsInUnit>, limit);
+    form.setValue('unit', chosen);
+  }
 
   function measure(chosen: Quantity | null): void {
     form.setValue('quantity', chosen);
@@ -111,14 +125,28 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
       />
       <FormText form={form} name="label" label="Label" />
       {quantity ? (
-        <FormSelect form={form} name="unit" label="Unit that the device sends" options={unitOptions(quantity, unit)} />
+        <Select
+          label={channel.calculation ? 'Unit' : 'Unit that the device sends'}
+          options={unitOptions(quantity, unit)}
+          value={unit}
+          onChange={chooseUnit}
+        />
       ) : (
         <FormText form={form} name="unit" label="Unit" autoCapitalize="none" />
       )}
-      {channel.slot !== undefined && !!channel.unit && unit !== channel.unit && (
+      {canConvert(unit) && (
+        <UnitChangeFields
+          oldUnit={storedUnit ?? ''}
+          newUnit={unit}
+          value={changedAt}
+          error={form.formState.errors.unit && changedAt === undefined ? 'Choose one' : undefined}
+          onChange={setChangedAt}
+        />
+      )}
+      {isRelabelled(unit) && !canConvert(unit) && (
         <Notice
           tone="warning"
-          text="Stored readings keep their numbers and take the new unit. Thresholds are converted where both units are known."
+          text="Lapwing cannot convert between these units, so stored readings and thresholds keep their numbers."
         />
       )}
       <FormSelect form={form} name="kind" label="Each value is" options={KIND_OPTIONS} />
@@ -131,12 +159,14 @@ export function ChannelDialog({ channel, takenKeys, onSave, onClose }: ChannelDi
         />
       )}
       <ChannelLimitFields form={form} />
-      <FormSelect
-        form={form}
-        name="expected_interval_s"
-        label="Sent every"
-        options={[{ value: null, label: 'Time the device reports' }, ...intervalOptions(channel.expected_interval_s)]}
-      />
+      {!channel.calculation && (
+        <FormSelect
+          form={form}
+          name="expected_interval_s"
+          label="Sent every"
+          options={[{ value: null, label: 'Time the device reports' }, ...intervalOptions(channel.expected_interval_s)]}
+        />
+      )}
       {aliases.length > 0 && (
         <Field label="Other keys that feed it">
           <Row wrap>

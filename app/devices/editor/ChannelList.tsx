@@ -7,6 +7,7 @@ import { ConfirmDialog, Menu } from '@/components/ui/Dialog';
 import { Card, Row } from '@/components/ui/Layout';
 import { ListRow, SectionHeader } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/States';
+import { withInputs } from '@/domain/calculations/inputs';
 import { completeChannel, keysOf } from '@/domain/devices/channels';
 import { MAX_CHANNELS } from '@/domain/devices/schemas';
 import { rulesAfterChannelEdit } from '@/domain/devices/templates';
@@ -25,10 +26,14 @@ export function ChannelList({ form }: { form: DeviceForm }): ReactNode {
   const others = (channel: EditedChannel): EditedChannel[] => channels.filter(({ key }) => key !== channel.key);
 
   function replace(before: EditedChannel, after?: EditedChannel): void {
+    const followKey = ({ calculation, ...channel }: EditedChannel): EditedChannel =>
+      calculation
+        ? { ...channel, calculation: withInputs(calculation, (key) => (after && key === before.key ? after.key : key)) }
+        : channel;
     field.onChange(
       before === BLANK
         ? [...channels, after]
-        : channels.flatMap((old) => (old.key === before.key ? (after ?? []) : old)),
+        : channels.flatMap((old) => (old.key === before.key ? (after ?? []) : followKey(old))),
     );
     form.setValue('rules', rulesAfterChannelEdit(form.getValues('rules'), before, after), AS_TYPED);
   }
@@ -57,7 +62,9 @@ export function ChannelList({ form }: { form: DeviceForm }): ReactNode {
               style={styles.channel}
               icon={channel.quantity ? QUANTITIES[channel.quantity].icon : 'chart-line-variant'}
               title={channel.label}
-              detail={[channel.key, channel.unit, index === 0 && 'on the pin'].filter(Boolean).join(' · ')}
+              detail={[channel.calculation ? 'calculated' : channel.key, channel.unit, index === 0 && 'on the pin']
+                .filter(Boolean)
+                .join(' · ')}
               trailing={null}
               onPress={() => setEdited(channel)}
             />
@@ -85,6 +92,7 @@ export function ChannelList({ form }: { form: DeviceForm }): ReactNode {
       {edited && (
         <ChannelDialog
           channel={edited}
+          storedUnit={form.formState.defaultValues?.channels?.find((stored) => stored?.slot === edited.slot)?.unit}
           takenKeys={others(edited).flatMap(keysOf)}
           onSave={(after) => replace(edited, after)}
           onClose={() => setEdited(undefined)}
@@ -94,7 +102,7 @@ export function ChannelList({ form }: { form: DeviceForm }): ReactNode {
         <ConfirmDialog
           danger
           title={`Remove ${doomed.label}?`}
-          message="When you save, its readings and rules are deleted for good."
+          message="When you save, its readings and rules are deleted for good, and anything calculated from it stops."
           confirmLabel="Remove channel"
           onConfirm={() => replace(doomed)}
           onClose={() => setDoomed(undefined)}

@@ -21,6 +21,7 @@ import { afterRuleSaved } from '@/store/push';
 
 import { BasicFields, FurtherFields } from './DeviceFields';
 import { AS_TYPED, deviceFormSchema } from './form';
+import { TankSensorFields } from './TankSensorFields';
 import { TemplateChooser } from './TemplateChooser';
 
 const EMPTY = { name: '', lat: null, lon: null, external_id: '', tags: [], group_ids: [], channels: [], rules: [] };
@@ -60,6 +61,7 @@ export function NewDeviceForm({
     <FormScreen title="Add device" form={form} submitLabel="Add device">
       <PickerField label="Template" text={template.name} onPress={() => setTemplate(undefined)} />
       <BasicFields form={form} />
+      <TankSensorFields form={form} />
       {expanded ? (
         <FurtherFields form={form} />
       ) : (

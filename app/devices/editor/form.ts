@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { createDevice } from '@/domain/devices/calls';
+import { unitChangeSchema } from '@/domain/devices/channels';
 import { channelSpecSchema } from '@/domain/devices/schemas';
 import type { AppForm } from '@/hooks/useAppForm';
 
 /** A channel has a slot once the server has stored it. */
-const editedChannelSchema = channelSpecSchema.partial({ slot: true });
+const editedChannelSchema = channelSpecSchema.partial({ slot: true }).extend(unitChangeSchema.shape);
 export type EditedChannel = z.infer<typeof editedChannelSchema>;
 
 export const deviceFormSchema = createDevice.body

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormSelect, FormText } from '@/components/form/Fields';
+import { FormNumber, FormSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { USE_OPTIONS } from '@/components/options';
@@ -24,6 +24,7 @@ import { addSite, changeSite } from '@/store/sites';
 import { useShowAdded } from '../shared/opening';
 import { AllocationField } from './AllocationField';
 import { ProjectField } from './ProjectField';
+import { SeasonStartField } from './SeasonStartField';
 import { SitePositionField } from './SitePositionField';
 
 const typedPosition = z
@@ -74,6 +75,7 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
   const position = useController({ control: form.control, name: 'position' });
   const project = useController({ control: form.control, name: 'project_id' });
   const zone = useController({ control: form.control, name: 'timezone' });
+  const season = useController({ control: form.control, name: 'season_start' });
   const allocation = useController({ control: form.control, name: 'water_allocation_m3' });
   const figureNames = USES[form.watch('use')].figures.map((id) => midSentence(FIGURES[id].label));
   return (
@@ -112,6 +114,14 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
             value={zone.field.value}
             onChange={zone.field.onChange}
           />
+          <FormNumber
+            form={form}
+            name="elevation_m"
+            label="Elevation"
+            unit="m"
+            hint="For reference ET, wet bulb and Delta T."
+          />
+          <SeasonStartField value={season.field.value ?? null} onChange={season.field.onChange} />
           {USES[form.watch('use')].seasonFigures.length > 0 && (
             <AllocationField
               value={allocation.field.value}

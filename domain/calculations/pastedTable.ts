@@ -1,0 +1,32 @@
+import Papa from 'papaparse';
+
+import type { Table } from './methods/table';
+
+const GROUPED = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+
+/** The first two columns of rows copied from a spreadsheet, below any headings. Returns why, if they cannot be read. */
+export function parsePastedTable(text: string): Table['points'] | string {
+  const body = text.slice(Math.max(0, text.search(/^[ \t"]*-?[.,]?\d[\d.,eE+-]*"?[\t;, ]+"?-?[.,]?\d/m)));
+  const delimiter = ['\t', ';', ', ', ' ', ','].find((mark) => body.trim().split(/\s*\n/)[0].includes(mark));
+  const rows = Papa.parse<string[]>(body, { delimiter, skipEmptyLines: 'greedy' }).data.map((cells) =>
+    cells
+      .map((cell) => cell.trim())
+      .filter(Boolean)
+      .slice(0, 2),
+  );
+  const cells = rows.flat();
+  const withCommas = cells.filter((cell) => cell.includes(','));
+  const hasDecimalComma = withCommas.some((cell) => !GROUPED.test(cell));
+  if (withCommas.length > 0 && hasDecimalComma === cells.some((cell) => /\.|,.*,/.test(cell)))
+    return `"${withCommas[0]}" could be read two ways. Paste the numbers without thousands separators`;
+
+  const points: Table['points'] = [];
+  for (const row of rows) {
+    const [input, output] = row.map((cell) => Number(cell.replaceAll(',', hasDecimalComma ? '.' : '')));
+    if (!Number.isFinite(input) || !Number.isFinite(output))
+      return `Row ${points.length + 1} is not two numbers: ${row.join(' ')}`;
+    points.push([input, output]);
+  }
+  const isTopDown = points.every(([input], index) => index === 0 || input < points[index - 1][0]);
+  return isTopDown ? points.reverse() : points;
+}
