@@ -115,8 +115,8 @@ test("no write by the receiver reaches the owner's things, shared or not", async
   for (const call of server.calls.filter(({ method, path }) => method !== 'GET' && path.includes(':'))) {
     for (const things of [hidden, given]) {
       const { status } = await outsiders.receiver.send(call.method, pathTo(things, call), body);
-      if (![400, 404, things === given && 403].includes(status))
-        accepted.push(`${call.method} ${call.path}: ${status}`);
+      const refusals = call.path.includes(':key') ? [401] : [400, 404, things === given && 403];
+      if (!refusals.includes(status)) accepted.push(`${call.method} ${call.path}: ${status}`);
     }
   }
   expect(accepted).toEqual([]);

@@ -127,6 +127,12 @@ function searchOf(query) {
 const errorsLogged = () =>
   logged.mock.calls.splice(0).map(([{ err, kind }]) => `${kind ?? ''} ${err?.stack.slice(0, 400)}`);
 
+/** A message's link is opened in a browser, so it is refused with a page. */
+const saysWhy = ({ path }, body) =>
+  path === '/a/:token'
+    ? String(body).includes('This link no longer works')
+    : errorBodySchema.safeParse(body).success || body.rejected;
+
 let sent = 0;
 async function expectNoFaults(chosen: (call) => boolean) {
   const calls = server.calls.filter(chosen);
@@ -139,7 +145,7 @@ async function expectNoFaults(chosen: (call) => boolean) {
         (clients[call.access] ?? admin).send(call.method, url, text, { 'Idempotency-Key': `${sent++}` });
       const answer = await withTimeout(send, HANG).catch((error) => ({ status: String(error), body: undefined }));
       if (answer.status < 300) unreached.delete(call);
-      const isRefusal = answer.status < 500 && (errorBodySchema.safeParse(answer.body).success || answer.body.rejected);
+      const isRefusal = answer.status < 500 && saysWhy(call, answer.body);
       const errors = errorsLogged();
       if (!(answer.status < 300 || isRefusal) || errors.length > 0)
         faults.push(`${call.method} ${url.slice(0, 200)} ${text?.slice(0, 300)}: ${answer.status} ${errors}`);
