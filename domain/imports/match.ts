@@ -40,7 +40,7 @@ export function positionKey({ lat, lon }: Position): string {
 }
 
 /** A spreadsheet turns 0041 into 41. */
-export function withoutLeadingZeros(id: string): string {
+function withoutLeadingZeros(id: string): string {
   return id.replace(/^0+(?=\d+$)/, '');
 }
 
