@@ -31,8 +31,8 @@ async function addEverything(admin: Person) {
   const widgets = ['line', 'value', 'status'].map((type) => ({ ...plot, type, title: name.slice(0, 60) }));
   const dashboard = await admin.post('/dashboards', { name, visibility: 'org', widgets });
   const graph = await admin.post('/graphs', { ...plot, name, visibility: 'org' });
-  const source = { source_type: 'graph', source_id: graph.id };
-  const mailed = await admin.post('/reports', { ...source, name, schedule: 'daily', recipients: [admin.email] });
+  const ofGraph = { source_type: 'graph', source_id: graph.id };
+  const mailed = await admin.post('/reports', { ...ofGraph, name, schedule: 'daily', recipients: [admin.email] });
   const broker = { url: admin.url.replace('http', 'mqtt'), topic: 'farm/{id}', enabled: false };
   const source = await admin.post('/mqtt-sources', broker);
   const webhook = await addWebhook(admin, admin, [west], { enabled: false });
