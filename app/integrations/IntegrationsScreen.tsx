@@ -12,7 +12,7 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 
 import { Addresses } from './Addresses';
 import { KeyList, NewKeyButton } from './Keys';
-import { MqttSources } from './MqttSources';
+import { MqttSourceList } from './MqttSourceList';
 import { UnknownDevices } from './UnknownDevices';
 import { describeContent, standingOf } from './webhooks';
 
@@ -64,7 +64,7 @@ export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>):
     <Screen title="Integrations" holdsList={part === 'webhooks'} footer={footers[part]}>
       <Segmented<typeof part> label="Show" options={PARTS} value={part} onChange={setPart} />
       {part === 'webhooks' && <WebhookList />}
-      {part === 'mqtt' && <MqttSources />}
+      {part === 'mqtt' && <MqttSourceList />}
       {(part === 'lorawan' || part === 'mqtt') && <UnknownDevices />}
       {part === 'lorawan' && (
         <>

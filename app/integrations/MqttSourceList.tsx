@@ -20,7 +20,7 @@ const EMPTY = (
   />
 );
 
-export function MqttSources(): ReactNode {
+export function MqttSourceList(): ReactNode {
   const { navigate } = useAppNavigation();
   const address = useMqttAddress();
   return (
