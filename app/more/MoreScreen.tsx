@@ -40,7 +40,7 @@ export function MoreScreen({ navigation: { navigate } }: ScreenProps<'More'>): R
             <ListRow
               icon="connection"
               title="Integrations"
-              detail="Webhooks, LoRaWAN servers and API tokens"
+              detail="MQTT, LoRaWAN, webhooks and API tokens"
               onPress={() => navigate('Integrations')}
             />
             <ListRow

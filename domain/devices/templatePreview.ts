@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { describeTrigger } from '../alerts/describe';
 import { defineCall } from '../call';
-import type { UnitSystem } from '../measures/units';
+import { UNIT_SYSTEMS, type UnitSystem } from '../measures/units';
 import { updateDevices } from './calls';
 import { channelsAfterAnswers } from './questions';
 import { channelSpecSchema, deviceStateSchema, type ChannelSpec } from './schemas';
@@ -21,7 +21,7 @@ export const previewTemplate = defineCall({
   body: updateDevices.body
     .pick({ ids: true, template_id: true, answers: true })
     .required({ template_id: true })
-    .extend({ units: z.enum(['metric', 'us']).default('metric') }),
+    .extend({ units: z.enum(UNIT_SYSTEMS).default('metric') }),
   response: z.object({
     effects: z.array(effectSchema.extend({ count: z.number().describe('Of devices') })),
     adds_rules: z.boolean(),
