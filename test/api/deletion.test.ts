@@ -90,6 +90,8 @@ describe('deleting an organisation', () => {
     const script = new Client(server.url, (await admin.post('/api-tokens', { name: 'Script' })).token);
     expect((await script.send('GET', '/sites')).status).toBe(200);
     const { closed } = await listen(operator);
+    const theirReadings = await rawReadings(neighbour, theirs.ids.channels);
+    expect(theirReadings.length).toBeGreaterThan(4000);
 
     await deleteOrg(admin);
     expect((await device.send({ values: { moisture: 1 } })).status).toBe(401);
@@ -103,7 +105,7 @@ describe('deleting an organisation', () => {
     );
     for (const kind of ['sites', 'devices', 'rules', 'alerts', 'groups', 'dashboards', 'reports', 'webhooks', 'layers'])
       await neighbour.get(`/${kind}/${theirs.ids[kind]}`);
-    expect(await rawReadings(neighbour, theirs.ids.channels)).toHaveLength(5001);
+    expect(await rawReadings(neighbour, theirs.ids.channels)).toEqual(theirReadings);
   });
 
   test('needs its own admin and its name', async () => {
