@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { loadStoredDevices, type StoredDevice } from '@/api/fleet/store';
 import type { Db } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
-import { readPoints } from '@/api/readings/read';
+import { ALL_TIME, readPoints } from '@/api/readings/read';
 import { requireConverted } from '@/api/readings/unconverted';
 import { withInputUnits } from '@/domain/calculations/complete';
 import { channelWithKey, isChannelId, referencesOf } from '@/domain/calculations/inputs';
@@ -15,7 +15,6 @@ import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { findUnit } from '@/domain/measures/units';
 
 import { loadOtherInputs, loadPlan } from './inputs';
-import { ALL_TIME } from './schedule';
 
 /** Follows the inputs, and theirs, across devices. */
 async function leadsBackToItself(db: Db, device: DeviceProfile, start: ChannelSpec): Promise<boolean> {

@@ -7,6 +7,7 @@ import { reconfigureDevices, withMonitors } from '@/api/fleet/monitor/monitors';
 import { devicesAt } from '@/api/fleet/select';
 import { insertMany } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
+import { ALL_TIME } from '@/api/readings/read';
 import {
   calculationsOf,
   channelWithKey,
@@ -18,7 +19,7 @@ import { channelIdOf, splitChannelId } from '@/domain/devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 
 import { refreshLatest } from './latest';
-import { ALL_TIME, scheduleRecalculations } from './schedule';
+import { scheduleRecalculations } from './schedule';
 
 interface Target {
   device_id: string;

@@ -12,8 +12,6 @@ import { DAY } from '@/domain/time';
 export const RECALCULATE = { recent: 'calculations.recent', history: 'calculations.history' };
 const LONGEST_RECENT = 7 * DAY;
 
-export const ALL_TIME = { from: 0, to: END_OF_TIME };
-
 /** A range of one of a device's channels. */
 export interface SlotRange extends TimeRange {
   slot: number;

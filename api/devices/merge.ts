@@ -12,7 +12,7 @@ import { writeInTurn } from '@/api/platform/plans/apply';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { purgeReadings } from '@/api/readings/purge';
-import { readPoints } from '@/api/readings/read';
+import { ALL_TIME, readPoints } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
 import { undoIdsByTime } from '@/api/readings/undo';
 import { addMissing, replaceRange } from '@/api/readings/write';
@@ -28,7 +28,6 @@ import { editDevices } from './edit';
 
 const MERGE = 'channel.merge';
 const READINGS_PER_WRITE = 10_000;
-const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
 
 interface Merge {
   source: SeriesRef & { unit?: string };

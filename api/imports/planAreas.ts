@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { devicesIn } from '@/api/fleet/select';
 import type { Db } from '@/api/platform/database/types';
 import { ownScope } from '@/api/platform/scope';
+import { commonest } from '@/domain/commonest';
 import type { Position } from '@/domain/devices/view';
 import { NEAREST_SITE, type Change, type Skipped } from '@/domain/imports/calls';
 import { keepUsable, nameKey } from '@/domain/imports/cells';
@@ -19,7 +20,7 @@ import type { Area, Boundary } from '@/domain/sites/schemas';
 
 import { outcomeOf, type ImportJob, type Planner } from './plan';
 import { planAtSites } from './planAtSites';
-import { commonest, SiteDirectory } from './siteDirectory';
+import { SiteDirectory } from './siteDirectory';
 
 /** In characters. With the size they identify a shape, so that the organisation's boundaries need not all be loaded. */
 const FIRST_CORNERS = 120;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { countBy, maxBy, memoize, once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import { activityStep, formerSiteNames } from '@/api/places/activity';
 import { ownSite } from '@/api/places/load';
@@ -7,6 +7,7 @@ import { timeZoneFinderFor } from '@/api/places/timeZones';
 import type { Db } from '@/api/platform/database/types';
 import type { Step } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';
+import { commonest } from '@/domain/commonest';
 import type { Position } from '@/domain/devices/view';
 import { NEAREST_SITE } from '@/domain/imports/calls';
 import { nameKey, quoted, RowFault } from '@/domain/imports/cells';
@@ -26,11 +27,6 @@ export interface Home {
 }
 
 type KnownSite = Home & Position & { external_id: string | null };
-
-export function commonest<Value extends string>(values: Value[]): Value | undefined {
-  const counts = countBy(values, (value) => value);
-  return maxBy(values, (value) => counts[value]);
-}
 
 /** Finds the site of each device or area, and gathers those that have to be made. */
 export class SiteDirectory {

@@ -1,5 +1,6 @@
-import { countBy, maxBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
+import { commonest } from '../commonest';
 import { checkLimit } from '../imports/limits';
 import { isMissingMark, isValue } from './numbers';
 import { readWrittenTime, spelledOut } from './times';
@@ -21,11 +22,6 @@ function kindOf(cell = ''): CellKind {
   if (isValue(cell)) return 'number';
   if (readWrittenTime(spelledOut(cell))) return 'date';
   return readWrittenTime(`2000-01-01 ${cell}`) ? 'clock' : 'text';
-}
-
-function commonest<Value extends string | number>(values: Value[]): Value | undefined {
-  const counts = countBy(values, (value) => value);
-  return maxBy(values, (value) => counts[value]);
 }
 
 function holdsData(cells: string[]): boolean {

@@ -6,7 +6,7 @@ import { loadStoredDevices, type StoredDevice } from '@/api/fleet/store';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { conflict } from '@/api/platform/http/errors';
 import type { Scope } from '@/api/platform/scope';
-import { readPoints } from '@/api/readings/read';
+import { ALL_TIME, readPoints } from '@/api/readings/read';
 import { SLOTS_PER_DEVICE } from '@/api/readings/series';
 import { channelsAfterArrival } from '@/domain/devices/arrivals';
 import { editChannels, type ChannelInput } from '@/domain/devices/channels';
@@ -15,8 +15,6 @@ import { NO_ROOM } from '@/domain/loggers/channels';
 import { channelsByKey } from '@/domain/messages/mapping';
 
 import type { Target } from './targets';
-
-const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
 
 export const CHANNELS_CHANGED = conflict(
   'changed_meanwhile',
