@@ -22,7 +22,7 @@ export interface Move {
   finish(): void;
 }
 
-type PutBack = () => Promise<void>;
+type PutBack = () => Promise<unknown>;
 
 /** A pin can be dragged only after asking to, so that a thumb panning the map never moves one. Each drop is saved. */
 export function useMove(selected: MapTarget | null): [move: Move | undefined, start: () => void] {
@@ -35,7 +35,7 @@ export function useMove(selected: MapTarget | null): [move: Move | undefined, st
   const thing = device ?? site;
   if (!thing || moving !== selected) return [undefined, start];
 
-  function follow(write: Promise<void>, next: PutBack[]): void {
+  function follow(write: Promise<unknown>, next: PutBack[]): void {
     setPutBacks(next);
     write.catch((error: unknown) => {
       setPutBacks(putBacks);
