@@ -36,6 +36,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 /** What each screen opens on: for each of its parameters, a thing in the server's data. */
 const SUBJECTS = {
   AreaEditor: { id: 'area' },
+  CalculationEditor: { id: 'device' },
   Compare: { siteId: 'site' },
   Dashboard: { id: 'dashboard' },
   DeviceDetail: { id: 'device' },
