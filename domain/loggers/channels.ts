@@ -25,6 +25,7 @@ export const LEFT_OUT_BY_CHOICE = 'Left out';
 export const NO_ROOM = `The device already has its limit of ${MAX_CHANNELS} channels`;
 
 const NAMES = MEASURED.map(([names, quantity, kind]) => ({ pattern: anyName(names), quantity, kind }));
+const SOME_TEMPERATURE = /temp|chill$|dew|(heat|ths?w) index/i;
 const MEAN_OR_TOTAL = /[_ ](avg|mean|smp|tot|sum)(\(\d+\))?$/i;
 /** A weather station has one of each, so its file and its uploads mean the same by them, whatever the names. */
 const ONE_TO_A_DEVICE = /^(air_|wind_|indoor_|humidity|dew_point|solar_radiation|uv_index)/;
@@ -50,7 +51,7 @@ function describe(all: Series[], choiceFor: (series: Series) => ColumnChoice): P
     return {
       series,
       field: { key, label, unit, depth_cm, kind, quantity: fitsUnit ? named : null },
-      likelyQuantity: named ?? guessed[place].quantity,
+      likelyQuantity: named ?? guessed[place].quantity ?? (SOME_TEMPERATURE.test(label) ? 'temperature' : null),
     };
   });
   // The same rain may stand in several columns, and must count once.

@@ -87,7 +87,7 @@ export function ColumnList({ columns, unused, channels, timeZone, chosen = {}, o
         </Text>
       )}
       {open && choice && (
-        <Dialog title={open.label} onClose={close} footer={<Button label="Done" onPress={close} />}>
+        <Dialog title={open.label} onClose={close} footer={<Button fill label="Done" onPress={close} />}>
           <Text variant="small" colour="muted">
             {open.column} · {countOf(open.count, 'reading')}
           </Text>

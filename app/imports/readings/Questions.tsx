@@ -44,11 +44,11 @@ export function DateQuestion({ result, answer, onAnswer }: DateQuestionProps): R
   );
 }
 
-/** Asks once for all the columns that are measured alike. One that feeds a channel with a unit is taken to be in that. */
+/** Asks once for all the columns that are measured alike. Until then each is taken to be in its channel's unit. */
 export function UnitQuestions({ columns, chosen = {}, onChoose }: ColumnProps): ReactNode {
   const asked = columns.flatMap((column) => {
     const info = column.quantity && QUANTITIES[column.quantity];
-    const isOpen = (column.unit === null && column.channel_unit === '') || chosen[column.column]?.unit !== undefined;
+    const isOpen = column.unit === null || chosen[column.column]?.unit !== undefined;
     return info?.metric && isOpen && !column.left_out ? { column, info } : [];
   });
   if (asked.length === 0) return null;
@@ -77,7 +77,7 @@ export function UnitQuestions({ columns, chosen = {}, onChoose }: ColumnProps): 
                         key={symbol}
                         label={symbol}
                         name={`${names}: ${symbol}`}
-                        selected={chosen[alike[0].column]?.unit === symbol}
+                        selected={alike.every((each) => (chosen[each.column]?.unit ?? each.channel_unit) === symbol)}
                         onPress={() => answer(alike, symbol)}
                       />
                     ),

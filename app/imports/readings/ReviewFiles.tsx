@@ -84,7 +84,7 @@ export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProp
     onDone(done);
   });
 
-  const isEmpty = readable.length === 0 || (files.length === 1 && result?.accepted === 0);
+  const isEmpty = !outcomes.some((outcome) => outcome?.result?.from) || (files.length === 1 && result?.accepted === 0);
   const amount = files.length > 1 ? countOf(readable.length, 'file') : countOf(result?.accepted ?? 0, 'reading');
   const footer = shared && (
     <>
