@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { join } from 'node:path';
 
 import { Mutex, sumBy } from 'es-toolkit';
 
@@ -14,7 +13,7 @@ const oneThread = new Mutex();
 async function hectaresOnThread(boundary: Boundary): Promise<number> {
   await oneThread.acquire();
   try {
-    const thread = startThread(join(__dirname, 'hectaresWorker'), { workerData: JSON.stringify(boundary) });
+    const thread = startThread('hectaresWorker', { workerData: JSON.stringify(boundary) });
     const [hectares] = (await once(thread, 'message')) as [number];
     return hectares;
   } finally {
