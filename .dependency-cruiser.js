@@ -21,6 +21,8 @@ const API_LAYERS = [
   'ingest',
   'graphs',
   'dashboards',
+  'reports',
+  'layers',
 ];
 
 function forbid(name, from, to) {
