@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { intersection, upperFirst } from 'es-toolkit';
 
 import type { Tone } from '@/constants/theme';
 import { getWebhook, listWebhooks, type Webhook } from '@/domain/integrations/webhooks';
@@ -8,8 +8,8 @@ import type { MaybePending } from '@/hooks/useWithQueued';
 export const WEBHOOK = { title: 'Webhook', list: listWebhooks, get: getWebhook };
 
 /** One that waits in the queue, or was stored by an earlier release, has no such list. */
-export function countLostChannels({ lost_channel_ids: lost = [] }: Partial<Webhook>): number {
-  return lost.length;
+export function countLostChannels({ channel_ids: chosen = [], lost_channel_ids: lost = [] }: Partial<Webhook>): number {
+  return intersection(chosen, lost).length;
 }
 
 function hasNothingToSend(webhook: Webhook): boolean {
@@ -27,8 +27,9 @@ export function standingOf(webhook: MaybePending<Webhook>): { label: string; ton
     : { label: webhook.channel_ids.length > 0 ? 'Awaiting readings' : 'Awaiting alerts', tone: 'info' };
 }
 
-export function describeContent({ channel_ids: { length: count }, alerts }: Webhook): string {
-  if (!alerts) return countOf(count, 'channel');
+export function describeContent(webhook: Webhook): string {
+  const count = webhook.channel_ids.length - countLostChannels(webhook);
+  if (!webhook.alerts) return count > 0 ? countOf(count, 'channel') : 'No channels';
   return count > 0 ? `Alerts and ${countOf(count, 'channel')}` : 'Alerts';
 }
 

@@ -25,25 +25,25 @@ const LISTS = [
   { value: 'shares', label: 'Shared sites' },
 ] as const;
 
-const PENDING_WORDS = { pending: 'Change pending', 'removal pending': 'Removal pending: still has access' };
-
 function MemberRow({ member }: { member: MaybePending<Member> }): ReactNode {
   const { navigate } = useAppNavigation();
   const now = useNow();
   const { id, role, site_ids: sites, display_name: name, email, invite_expires_at: expiry } = member;
   const isYou = useUser()?.id === member.user_id;
+  const isBeingRemoved = member.pending === 'removal pending';
   const facts = [
     ROLE_WORDS[role].name,
     role === 'viewer' && (sites === 'all' ? 'All sites' : countOf(sites.length, 'site')),
     expiry ? describeOffer(expiry, now) : email,
-    member.pending && PENDING_WORDS[member.pending],
+    member.pending && 'Change pending',
   ];
   return (
     <Card flush>
       <ListRow
         icon={expiry ? 'email-outline' : ROLE_ICONS[role]}
         title={isYou ? `${name} (you)` : (name ?? email)}
-        detail={facts.filter(Boolean).join(' · ')}
+        colour={isBeingRemoved ? 'warning' : undefined}
+        detail={isBeingRemoved ? 'Removal pending: still has access' : facts.filter(Boolean).join(' · ')}
         onPress={() => navigate('Member', { id })}
       />
     </Card>

@@ -83,7 +83,7 @@ export function DeleteSiteDialog({ site, onClose }: { site: Site; onClose(): voi
       {mustMove && targets.length > 0 && (
         <Select
           label="Move its devices to"
-          hint={`${holds}. Their keys, readings and rules move with them.${layersMove}`}
+          hint={`${holds}. A device keeps its key, readings and rules.${layersMove}`}
           options={targets}
           value={targetId}
           onChange={setTargetId}
