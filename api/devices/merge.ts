@@ -11,6 +11,7 @@ import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import { writeInTurn } from '@/api/platform/plans/apply';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
+import { correctReadings, inFormerUnits, loadAdjustments } from '@/api/readings/corrections';
 import { purgeReadings } from '@/api/readings/purge';
 import { ALL_TIME, readPoints } from '@/api/readings/read';
 import type { SeriesRef } from '@/api/readings/series';
@@ -68,10 +69,11 @@ async function moveReadings(
     ts,
     value: inChannelsUnit(value, source.unit, target),
   }));
-  const { valid } = validate(monitor.config.channels, readings);
+  const adjustments = await loadAdjustments(tx.db, [source.device_id]);
+  const valid = inFormerUnits(validate(monitor.config.channels, readings).valid, adjustments);
   const moved = await withoutDuplicates(tx, monitor, await moveImported(tx, monitor, source, valid));
   // Rules see only the latest: a frost that holds now opens an alert, and one that is over wakes nobody.
-  const latest = moved.slice(-1);
+  const latest = correctReadings(moved.slice(-1), adjustments);
   observe(monitor, latest, tx.now, await rateHistoryFor(tx.db, monitor, latest));
   monitor.accepted = moved;
   await recalculateDependents(tx, monitor.config, rangesOf(valid));
@@ -100,6 +102,9 @@ export async function mergeChannels(tx: Tx, scope: Scope, sourceId: string, targ
       'into',
     );
     if (source.calculation || target.calculation) throw invalid('into', 'A calculated channel cannot be merged');
+    // Moving it would put the corrected readings in the place of those as sent.
+    if ((await loadAdjustments(tx.db, ids)).some(({ slot }) => slot === source.slot))
+      throw invalid('into', `${source.label} has corrections. Undo them first`);
     if (source.kind === 'counter' && target.kind === 'amount')
       throw invalid('into', `${source.key} is a running total, but ${target.label} holds amounts that add up`);
     const merge: Merge = {

@@ -311,6 +311,16 @@ describe('a correction', () => {
     expect(await valuesOf(distance, 'as_sent=true')).toEqual([1100, 170]);
   });
 
+  test('of the unit converts nothing twice when another channel is merged in', async () => {
+    const device = await deviceWith([DISTANCE, { key: 'range', unit: 'cm' }]);
+    const [distance, range] = device.channels;
+    await device.report({ range: 110 }, server.now() - MINUTE);
+    await admin.patch(`/channels/${distance.id}`, { unit: 'cm', convert_before: toIso(server.now()) });
+    expect(await refusal('POST', `/channels/${distance.id}/merge`, { into: range.id })).toMatch(/has corrections/);
+    expect((await admin.post(`/channels/${range.id}/merge`, { into: distance.id })).last_value).toBe(110);
+    expect(await valuesOf(distance)).toEqual([110]);
+  });
+
   test('leaves a reading entered by hand, which is no sign of life', async () => {
     const device = await deviceWith([DISTANCE]);
     const level = await calculate(device, TANK);

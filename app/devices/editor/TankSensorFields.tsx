@@ -18,7 +18,7 @@ const SENSOR_OPTIONS = [
 /** For a new tank or trough. Few sensors send per cent, so the level is usually calculated from what they do send. */
 export function TankSensorFields({ form }: { form: DeviceForm }): ReactNode {
   const system = useUnits();
-  const { field, fieldState } = useController({ control: form.control, name: 'channels' });
+  const { field, formState } = useController({ control: form.control, name: 'channels' });
   const index = field.value.findIndex(({ quantity }) => quantity === 'tank_level');
   if (index < 0) return null;
   const level = field.value[index];
@@ -66,7 +66,7 @@ export function TankSensorFields({ form }: { form: DeviceForm }): ReactNode {
         <TankSizeFields
           value={tank}
           unit={tank.input_units?.value ?? sensor?.unit}
-          errorOf={(name) => get(fieldState.error, `${index}.calculation.${name}.message`)}
+          errorOf={(name) => get(formState.errors, `channels.${index}.calculation.${name}.message`)}
           onChange={resize}
         />
       )}
