@@ -14,7 +14,7 @@ export const SITES: SitePlan[] = [
     turn: 6,
     notes: 'Enter by the shed gate on the east side. The track past Block 5 is soft after rain.',
     areas: [
-      block('Block 3', 'Navel oranges', [-960, -340], [430, 760]),
+      block('Block 3', 'Navel oranges', [-960, -340], [430, 760], 'weather_station'),
       block('Block 4', 'Almonds', [-500, 20], [470, 400]),
       block('Block 5', 'Almonds', [-500, -340], [470, 330]),
       pivot('Pivot 1', 'Lucerne', [230, 200], 216),
@@ -40,7 +40,7 @@ export const SITES: SitePlan[] = [
       block('Gully', 'Chardonnay', [-520, -280], [300, 560]),
       block('North slope', 'Shiraz', [-200, 10], [370, 270]),
       block('South slope', 'Shiraz', [-200, -280], [370, 270]),
-      block('Crest', 'Table grapes', [190, -200], [320, 420]),
+      block('Crest', 'Table grapes', [190, -200], [320, 420], 'weather_station'),
     ],
   },
   {
@@ -52,7 +52,13 @@ export const SITES: SitePlan[] = [
     turn: 21,
     areas: ['A', 'B', 'C'].flatMap((letter, row) =>
       [0, 1, 2].map((column) =>
-        block(`Stage ${letter}${column + 1}`, 'Almonds', [630 * column - 930, 270 - 510 * row], [600, 480]),
+        block(
+          `Stage ${letter}${column + 1}`,
+          'Almonds',
+          [630 * column - 930, 270 - 510 * row],
+          [600, 480],
+          row + column === 0 ? 'weather_station' : 'frost_station',
+        ),
       ),
     ),
   },
@@ -64,7 +70,7 @@ export const SITES: SitePlan[] = [
     lon: 142.06,
     turn: -27,
     areas: [
-      block('House block', 'Navel oranges', [-640, 15], [380, 330]),
+      block('House block', 'Navel oranges', [-640, 15], [380, 330], 'weather_station'),
       block('Middle block', 'Mandarins', [-235, 15], [460, 330]),
       block('Top block', 'Avocados', [250, 15], [320, 260]),
       block('Levee block', 'Valencia oranges', [-640, -370], [520, 360]),

@@ -1,61 +1,95 @@
-import { groupBy, range, sortBy } from 'es-toolkit';
+import { chunk, groupBy, partition, range, sortBy } from 'es-toolkit';
 
-import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { updateDevices } from '@/domain/devices/calls';
-import type { Template } from '@/domain/devices/templates';
 import { inBreach } from '@/domain/monitor/progress';
-import { DAY, MINUTE, SECOND } from '@/domain/time';
+import { MAX_READINGS_IN_A_MESSAGE } from '@/domain/readings/calls';
+import { DAY, SECOND } from '@/domain/time';
 
 import type { Client } from '../client';
 import type { Sample, SimulatedDevice } from './simulator';
+import { SILENT_FOR_HOURS } from './troubles';
 
-export const HISTORY = 7 * DAY;
+export const WEEK = 7 * DAY;
+const YEAR = 365 * DAY;
 /** Devices have this interval while their history is played, so that they need not report just to stay online. */
-export const PATIENT_INTERVAL_S = HISTORY / SECOND;
-const SHORTEST_STEP = 15 * MINUTE;
+export const PATIENT_INTERVAL_S = WEEK / SECOND;
 
-interface Upload {
-  at: number;
+interface Message {
   device: SimulatedDevice;
   samples: Sample[];
 }
 
-function templateOf(device: SimulatedDevice): Template {
-  return BUILT_IN_TEMPLATES.find(({ id }) => id === device.template_id) as Template;
+interface Upload extends Message {
+  at: number;
 }
 
-function stepOf(device: SimulatedDevice): number {
-  return Math.max(SHORTEST_STEP, templateOf(device).expected_interval_s * SECOND);
+/** Whatever the date, the demo is in the fourth month of its season. */
+export function seasonBegan(startedAt: number): number {
+  const date = new Date(startedAt);
+  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() - 3, 1);
+}
+
+/** Before the last day only every other report is played, which shortens the start and draws no gaps. */
+function olderTimes({ equipment }: SimulatedDevice, from: number, to: number): number[] {
+  const step = 2 * equipment.reportsEvery;
+  return range(to - step, from - 1, -step).reverse();
+}
+
+/** The messages that hold what came before the last week. */
+function seasonsOf(device: SimulatedDevice, until: number): Message[] {
+  function messagesOf(keys: string[] | undefined, from: number, to: number): Message[] {
+    if (!keys) return [];
+    const all = olderTimes(device, from, to).flatMap((ts) => device.measure(ts, keys) ?? []);
+    return chunk(all, Math.floor(MAX_READINGS_IN_A_MESSAGE / keys.length)).map((samples) => ({ device, samples }));
+  }
+  const began = seasonBegan(until) - 2 * DAY;
+  return [
+    ...messagesOf(device.equipment.lastSeasonKeys, began - YEAR, until + WEEK - YEAR),
+    ...messagesOf(device.equipment.seasonKeys, began, until - WEEK),
+  ];
+}
+
+async function sendInTurn(messages: Message[]): Promise<void> {
+  for (const { device, samples } of messages) await device.send(samples);
 }
 
 /** A device's week, in batches that end at each moment when one of its alerts is due to open or resolve. */
 function uploadsOf(device: SimulatedDevice, until: number): Upload[] {
-  // Before the last day only every other report is played, which shortens the start and draws no gaps.
-  const times = [
-    ...range(until - HISTORY, until - DAY, 2 * stepOf(device)),
-    ...range(until - DAY, until + 1, stepOf(device)),
-  ];
+  const { rules, reportsEvery } = device.equipment;
+  const times = [...olderTimes(device, until - WEEK, until - DAY), ...range(until - DAY, until + 1, reportsEvery)];
   const samples = times.flatMap((ts) => device.measure(ts) ?? []);
   const ends = new Set([0, samples.length - 1]);
-  for (const { channel, ...rule } of templateOf(device).rules) {
+  for (const { channel, ...rule } of rules) {
     if (channel === null || rule.condition === 'rate_change') continue;
     const breaches = samples.map(({ values }) => inBreach(rule, values[channel]));
-    const wait = Math.ceil((rule.duration_s * SECOND) / stepOf(device));
+    const wait = Math.ceil((rule.duration_s * SECOND) / reportsEvery);
     breaches.forEach((breach, index) => index > 0 && breach !== breaches[index - 1] && ends.add(index + wait));
   }
-  let sent = 0;
-  return samples.flatMap(({ ts }, index) =>
-    ends.has(index) ? { at: ts, device, samples: samples.slice(sent, (sent = index + 1)) } : [],
-  );
+  return range(samples.length)
+    .filter((index) => ends.has(index))
+    .map((end, batch, all) => ({
+      at: samples[end].ts,
+      device,
+      samples: samples.slice(batch === 0 ? 0 : all[batch - 1] + 1, end + 1),
+    }));
 }
 
-/** Plays the week with the server's clock moved along, so that alerts and status changes are dated as they happened. */
+/**
+ * Plays the week with the server's clock moved along, so that alerts and status changes are dated as they happened.
+ * The months before it are left for the caller to send, so that nobody waits for them.
+ */
 export async function playHistory(
   admin: Client,
   devices: SimulatedDevice[],
   until: number,
   moveClockTo: (time: number) => Promise<void>,
-): Promise<void> {
+): Promise<{ sendSeasons(): Promise<void> }> {
+  // A later message would bring a silent device back online.
+  const [ofSilentDevices, seasons] = partition(
+    devices.flatMap((device) => seasonsOf(device, until)),
+    ({ device }) => device.name in SILENT_FOR_HOURS,
+  );
+  await sendInTurn(ofSilentDevices);
   const uploads = sortBy(
     devices.flatMap((device) => uploadsOf(device, until)),
     ['at'],
@@ -64,6 +98,7 @@ export async function playHistory(
     await moveClockTo(together[0].at);
     await Promise.all(together.map(({ device, samples }) => device.send(samples)));
   }
-  for (const alike of Object.values(groupBy(devices, stepOf)))
-    await admin.call(updateDevices, { ids: alike.map(({ id }) => id), expected_interval_s: stepOf(alike[0]) / SECOND });
+  for (const [interval, alike] of Object.entries(groupBy(devices, ({ equipment }) => equipment.reportsEvery / SECOND)))
+    await admin.call(updateDevices, { ids: alike.map(({ id }) => id), expected_interval_s: Number(interval) });
+  return { sendSeasons: () => sendInTurn(seasons) };
 }

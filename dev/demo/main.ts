@@ -10,7 +10,7 @@ import { DAY, SECOND } from '@/domain/time';
 import { localWeather } from '../localWeather';
 import { startFromSource } from '../sourceServer';
 import { addEstate, addGroups } from './estate';
-import { HISTORY, playHistory } from './history';
+import { playHistory, WEEK } from './history';
 import { NETWORK_MODES, startNetwork } from './network';
 import { printMail, printMessages } from './outbox';
 import { addPeople } from './people';
@@ -30,7 +30,7 @@ async function main(): Promise<void> {
 
   console.log('Filling the demo with a week of readings…');
   const startedAt = Date.now();
-  let pastTime: number | undefined = startedAt - HISTORY;
+  let pastTime: number | undefined = startedAt - WEEK;
   let ready = false;
   const print = (text: string): void => void (ready && console.log(text));
   const server = await startFromSource(
@@ -57,7 +57,7 @@ async function main(): Promise<void> {
   };
   const devices = await addEstate(admin, policy, startedAt);
   await addGroups(admin, policy, devices);
-  await playHistory(admin, devices, startedAt, moveClockTo);
+  const history = await playHistory(admin, devices, startedAt, moveClockTo);
   await moveClockTo(undefined);
   for (const work of [respondToAlerts, addEvents, addDashboards])
     await work({ admin, operator, devices, now: startedAt });
@@ -72,6 +72,8 @@ async function main(): Promise<void> {
     if (mode) network.setMode(mode);
     console.log(mode ? `Connection: ${mode}` : SWITCH_HELP);
   });
+  await history.sendSeasons();
+  console.log("The rest of the season's readings are in.");
 }
 
 main().catch((error: Error) => {

@@ -6,7 +6,7 @@ import type { Use } from '@/domain/sites/uses';
 export type Spot = [x: number, y: number];
 
 export interface DevicePlan {
-  template: string;
+  model: string;
   name: string;
   spot: Spot;
 }
@@ -51,34 +51,39 @@ export function area(
   name: string,
   purpose: string,
   corners: string,
-  ...devices: [template: string, name: string, ...Spot][]
+  ...devices: [model: string, name: string, ...Spot][]
 ): AreaPlan {
   return {
     name,
     purpose,
     shape: corners.split(' ').map((corner) => corner.split(',').map(Number) as Spot),
-    devices: devices.map(([template, deviceName, ...spot]) => ({ template, name: deviceName, spot })),
+    devices: devices.map(([model, deviceName, ...spot]) => ({ model, name: deviceName, spot })),
   };
 }
 
-/** An irrigated block, a little out of square, with two probes, a valve and a station that watches for frost. */
-export function block(name: string, crop: string, [x, y]: Spot, [width, depth]: Spot): AreaPlan {
+/** An irrigated block, a little out of square, with a probe, a valve and a station that watches for frost. */
+export function block(
+  name: string,
+  crop: string,
+  [x, y]: Spot,
+  [width, depth]: Spot,
+  station = 'frost_station',
+): AreaPlan {
   const at = (along: number, across: number): Spot => [x + along * width, y + across * depth];
   return area(
     name,
     crop,
     [at(0, 0), at(1, 0), at(0.98, 1), at(0.03, 0.97)].join(' '),
-    ['soil_probe', `${name} probe west`, ...at(0.24, 0.3)],
-    ['soil_probe', `${name} probe east`, ...at(0.76, 0.72)],
+    ['soil_probe', `${name} probe`, ...at(0.24, 0.3)],
     ['irrigation_valve', `${name} valve`, ...at(0.76, 0.24)],
-    ['weather_station', `${name} weather`, ...at(0.27, 0.74)],
+    [station, `${name} weather`, ...at(0.6, 0.74)],
   );
 }
 
 export function pivot(name: string, crop: string, centre: Spot, radius: number): AreaPlan {
   const devices: DevicePlan[] = [
-    { template: 'irrigation_valve', name, spot: centre },
-    { template: 'soil_probe', name: `${name} probe`, spot: [centre[0] + radius * 0.5, centre[1] - radius * 0.45] },
+    { model: 'irrigation_valve', name, spot: centre },
+    { model: 'soil_probe', name: `${name} probe`, spot: [centre[0] + radius * 0.5, centre[1] - radius * 0.45] },
   ];
   return { name, purpose: crop, shape: { centre, radius }, devices };
 }

@@ -1,4 +1,4 @@
-import { clamp, round } from 'es-toolkit';
+import { clamp, pick, round } from 'es-toolkit';
 
 import type { Device } from '@/domain/devices/schemas';
 import type { Position } from '@/domain/devices/view';
@@ -6,23 +6,33 @@ import { postReadings } from '@/domain/readings/calls';
 import { HOUR, SECOND } from '@/domain/time';
 
 import { Client } from '../client';
+import type { Equipment } from './equipment';
 import type { DevicePlan } from './plans';
-import { SIGNALS } from './signals';
+import { SIGNALS, type Values } from './signals';
 import { SILENT_FOR_HOURS, withTrouble } from './troubles';
 
 /** Far more often than they need to, so that the map is seen to move. */
 const LIVE_REPORT_EVERY = 20 * SECOND;
 /** Its multiples spread evenly between 0 and 1. */
 const GOLDEN_RATIO = 0.618_034;
+/** Nothing adds up in the months between two seasons. */
+const LONGEST_STEP = 2 * HOUR;
+
+/** From 0 to 1, and far from those of its neighbours. */
+export function traitOf(index: number): number {
+  return (0.2 + index * (1 - GOLDEN_RATIO)) % 1;
+}
 
 export interface Sample {
   ts: number;
-  values: Record<string, number>;
+  /** Those of calculated channels only tell when an alert is due, and are never sent. */
+  values: Values;
 }
 
 export interface SimulatedDevice extends Device {
+  equipment: Equipment;
   /** What it measures, or nothing once it has gone silent. Times must not go backwards, as its counters add up. */
-  measure(ts: number): Sample | undefined;
+  measure(ts: number, onlyKeys?: string[]): Sample | undefined;
   send(samples: Sample[]): Promise<unknown>;
 }
 
@@ -31,48 +41,53 @@ interface Setting {
   startedAt: number;
   plan: DevicePlan;
   position: Position;
-  index: number;
+  equipment: Equipment;
+  trait: number;
+  fieldTrait: number;
 }
 
 export function simulate(
   device: Device & { key?: string },
-  { serverUrl, startedAt, plan, position, index }: Setting,
+  { serverUrl, startedAt, plan, position, equipment, trait, fieldTrait }: Setting,
 ): SimulatedDevice {
   const gateway = new Client(serverUrl, device.key);
-  const trait = (index * GOLDEN_RATIO) % 1;
   const hollow = clamp(0.5 - (plan.spot[0] + plan.spot[1] / 2) / 1100, 0, 1);
-  const totals: Record<string, number> = {};
+  const sensors = device.channels.filter(({ calculation }) => !calculation);
+  const totals: Values = {};
   let previous: number | undefined;
 
-  function measure(ts: number): Sample | undefined {
+  function usualAt(hours: number): Values {
+    const hourOfDay = (startedAt / HOUR + hours + position.lon / 15) % 24;
+    return SIGNALS[plan.model]({ hours, hourOfDay, trait, fieldTrait, hollow, position });
+  }
+
+  function measure(ts: number, onlyKeys?: string[]): Sample | undefined {
     const hours = (ts - startedAt) / HOUR;
     if (-hours < (SILENT_FOR_HOURS[device.name] ?? -Infinity)) return undefined;
-    const hourOfDay = (ts / HOUR + position.lon / 15) % 24;
-    const signal = withTrouble(
-      device.name,
-      hours,
-      SIGNALS[plan.template]({ hours, hourOfDay, trait, hollow, position }),
-    );
-    const elapsedHours = (ts - (previous ?? ts)) / HOUR;
+    const values = withTrouble(device.name, hours, usualAt);
+    Object.assign(values, equipment.sense?.(values));
+    const elapsedHours = Math.min(ts - (previous ?? ts), LONGEST_STEP) / HOUR;
     previous = ts;
-    const values = device.channels.map(({ key, kind, unit }): [string, number] => {
-      if (kind === 'state') return [key, Math.round(signal[key])];
-      if (kind === 'gauge') return [key, round(signal[key], unit === '°' ? 6 : 2)];
-      const amount = signal[key] * elapsedHours;
-      totals[key] = (totals[key] ?? 40_000 * trait) + amount;
-      return [key, round(kind === 'amount' ? amount : totals[key], 1)];
-    });
-    return { ts, values: Object.fromEntries(values) };
+    for (const { key, kind, unit } of sensors) {
+      if (kind === 'state') values[key] = Math.round(values[key]);
+      else if (kind === 'gauge') values[key] = round(values[key], unit === '°' ? 6 : 2);
+      else {
+        const amount = values[key] * elapsedHours;
+        totals[key] = (totals[key] ?? 40_000 * trait) + amount;
+        values[key] = round(kind === 'amount' ? amount : totals[key], 1);
+      }
+    }
+    return { ts, values: onlyKeys ? pick(values, onlyKeys) : values };
   }
 
   function send(samples: Sample[]): Promise<unknown> {
     const readings = samples.flatMap(({ ts, values }) =>
-      Object.entries(values).map(([channel, value]) => ({ channel, value, ts })),
+      sensors.filter(({ key }) => key in values).map(({ key }) => ({ channel: key, value: values[key], ts })),
     );
     return gateway.call(postReadings, { readings });
   }
 
-  return { ...device, measure, send };
+  return { ...device, equipment, measure, send };
 }
 
 /** Has the devices report in turn for as long as the process lives. */

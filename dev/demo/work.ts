@@ -7,6 +7,7 @@ import type { Page } from '@/domain/fields';
 import { createAnnotation } from '@/domain/graphs/calls';
 import { createReport } from '@/domain/reports/calls';
 import { DAY, HOUR, toIso } from '@/domain/time';
+import { CHECKED_EVENT } from '@/domain/today/calls';
 
 import type { Client } from '../client';
 import { emailOf } from './people';
@@ -37,11 +38,12 @@ export async function respondToAlerts({ admin, operator, devices, now }: Workpla
 }
 
 const EVENTS = [
-  ['device', 'Block 4 probe west', 18, 0, 'maintenance', 'Dripper line cut by the slasher. Section shut off.'],
-  ['site', 'Block 4 probe west', 62, 6, 'irrigation', 'Six-hour set with fertigation'],
+  ['device', 'Block 4 probe', 18, 0, 'maintenance', 'Dripper line cut by the slasher. Section shut off.'],
+  ['site', 'Block 4 probe', 98, 12, 'irrigation', 'Twelve-hour set with fertigation'],
   ['site', 'Gully weather', 18, 3, 'spraying', 'Sulphur on the Chardonnay and Shiraz'],
   ['site', 'Pivot 4', 120, 9, 'harvest', 'First cut of lucerne'],
   ['device', 'Lift pump 4', 2, 0, 'maintenance', 'Stopped for a new mechanical seal'],
+  ['device', 'Woolshed tank', 0, 0, CHECKED_EVENT.category, CHECKED_EVENT.text],
 ] as const;
 
 export async function addEvents({ operator, devices, now }: Workplace): Promise<void> {
@@ -70,9 +72,9 @@ export async function addDashboards({ operator, devices }: Workplace): Promise<v
     widgets: [
       {
         type: 'line',
-        title: 'Soil moisture, Home Orchard',
+        title: 'Root zones, Home Orchard',
         range: '7d',
-        channel_ids: channels('soil_moisture', /^Block [45]/),
+        channel_ids: channels('root_zone', /^Block [45]/),
       },
       {
         type: 'line',
