@@ -7,6 +7,8 @@ export interface Frame {
   world: Box;
   /** The same in pixels, from 0, 0. */
   canvas: Box;
+  /** The part of the canvas that was on the screen, and under no control, when the drawing was asked for. */
+  inSight?: Box;
 }
 
 export function frameOf(origin: Point, width: number, height: number, zoom: number): Frame {

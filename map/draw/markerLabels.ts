@@ -96,7 +96,10 @@ export class MarkerLabels {
     if (chips.length === 0) return false;
     const earlier = this.placed.get(marker);
     if (earlier) this.space.release(earlier.box);
-    const box = this.space.claim(placesFor(this.pen, marker, chips));
+    const { isInSight } = this.space;
+    // A label that can be read is not given up for a longer one that is cut off.
+    const suits = earlier && isInSight(earlier.box) ? isInSight : undefined;
+    const box = this.space.claim(placesFor(this.pen, marker, chips), suits);
     if (box) this.placed.set(marker, { box, chips });
     else if (earlier) this.space.reserve(earlier.box);
     return box !== undefined;

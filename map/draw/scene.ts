@@ -23,7 +23,7 @@ export function drawScene(pen: Pen, { markers, areas, lines, openSites }: DrawLi
   drawMarkers(pen, markers);
   const ownDot = drawOwnPosition(pen);
 
-  const space = new LabelSpace();
+  const space = new LabelSpace(pen.frame.inSight);
   for (const marker of markers) space.reserve(footprintOf(marker));
   if (ownDot) space.reserve(ownDot);
   if (sketch) drawSketch(pen, space, sketch);

@@ -2,9 +2,9 @@ import { proxy } from 'comlink';
 import { once, throttle } from 'es-toolkit';
 import type { Map as LeafletMap } from 'leaflet';
 
-import { encloses } from '@/domain/layers/mercator';
+import { boxAt, centreOf, encloses, type Box } from '@/domain/layers/mercator';
 
-import type { Frame } from '../frame';
+import { toCanvas, type Frame } from '../frame';
 import { drawListOf, misleads, outdatedIn, sceneOf, type Interaction, type Scene } from '../model/scene';
 import type { World } from '../model/world';
 import type { MapOptions } from '../protocol';
@@ -94,9 +94,17 @@ export class Renderer {
     }
   }
 
+  private partInSight(frame: Frame): Box {
+    const { map, options } = this.parts;
+    const { top, right, bottom, left } = options.insets;
+    const half = map.getSize().divideBy(2);
+    const view = boxAt(toCanvas(frame, centreOf(frameAround(map).world)), half.x, half.y);
+    return { left: view.left + left, top: view.top + top, right: view.right - right, bottom: view.bottom - bottom };
+  }
+
   private async paint(frame: Frame, pixelRatio: number): Promise<ImageBitmap> {
     const { world, options, interaction, onScene } = this.parts;
-    const scene = sceneOf(world, frame, options, interaction);
+    const scene = sceneOf(world, { ...frame, inSight: this.partInSight(frame) }, options, interaction);
     const withBackground = this.backgroundStarted;
     const awaitsBaseMap = !withBackground || loadBaseMap(frame, () => this.redraw());
     const painted = painter.paint(abridged(drawListOf(scene, world, options)), pixelRatio, withBackground);
