@@ -11,7 +11,6 @@ import { useHasRole } from '@/hooks/useSession';
 import { Button } from '../ui/Button';
 import { Card, Column } from '../ui/Layout';
 import { SectionHeader } from '../ui/ListRow';
-import { MachineRow } from './MachineRow';
 import { ShortList } from './ShortList';
 import { TodayRow, type TodayRowProps } from './TodayRow';
 import { useRound } from './useRound';
@@ -27,11 +26,11 @@ interface TodayListProps extends Pick<TodayRowProps, 'showSite' | 'onOpen'> {
   bare?: boolean;
 }
 
-/** A section for each kind of place, the one with the most urgent first, and then the machines. */
+/** A section for each kind of place, the one with the most urgent first. */
 export function TodayList({ today, atFirst = 25, bare, ...row }: TodayListProps): ReactNode {
   const { items, toggle } = useRound(today.data?.items ?? NO_ITEMS, today.asOf);
   const mayCheck = useHasRole('operator');
-  const { machines = [], total = 0 } = today.data ?? {};
+  const total = today.data?.total ?? 0;
   const cardStyle = bare && styles.bare;
 
   function sectionOf(places: TodayItem[]): ReactNode {
@@ -63,16 +62,6 @@ export function TodayList({ today, atFirst = 25, bare, ...row }: TodayListProps)
       {Object.values(groupBy(items, ({ marks }) => marks.style)).map(sectionOf)}
       {today.loadAll && (
         <Button kind="quiet" label={`Load the other ${withThousands(total - items.length)}`} onPress={today.loadAll} />
-      )}
-      {machines.length > 0 && !bare && (
-        <Column gap="s">
-          <SectionHeader title="Machines" detail="Run today" />
-          <Card flush>
-            <ShortList items={machines} atFirst={atFirst}>
-              {(machine) => <MachineRow key={machine.channel_id} machine={machine} />}
-            </ShortList>
-          </Card>
-        </Column>
       )}
     </>
   );

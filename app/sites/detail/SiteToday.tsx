@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { HealthLabel } from '@/components/HealthBar';
 import { KeyFigures } from '@/components/KeyFigures';
 import { ReadView } from '@/components/ReadView';
+import { MachineList } from '@/components/today/MachineList';
 import { TodayList } from '@/components/today/TodayList';
 import { useToday } from '@/components/today/useToday';
 import { Icon } from '@/components/ui/Icon';
@@ -54,6 +55,8 @@ export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps
   const today = useToday('site', site.id);
   const wide = useIsWide();
   const seasonStart = wallClockAt(startOfSeason(site, useNow(HOUR)), site.timezone).format('D MMMM');
+  const atFirst = wide ? 8 : 4;
+  const machines = <MachineList today={today} atFirst={atFirst} />;
   const hasNoPlaces = today.data?.items.length === 0 && today.data.machines.length === 0;
   const nothing = hasNoPlaces && (
     <EmptyState
@@ -68,7 +71,8 @@ export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps
       <Row wrap gap="l" style={styles.columns}>
         {!hasNoPlaces && (
           <Column style={styles.places}>
-            <ReadView read={today}>{() => <TodayList today={today} atFirst={wide ? 8 : 4} />}</ReadView>
+            <ReadView read={today}>{() => <TodayList today={today} atFirst={atFirst} />}</ReadView>
+            {wide && machines}
           </Column>
         )}
         <Column style={styles.figures}>
@@ -82,6 +86,7 @@ export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps
           )}
         </Column>
       </Row>
+      {!wide && machines}
     </>
   );
 });

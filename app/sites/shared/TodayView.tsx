@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ReadView } from '@/components/ReadView';
+import { MachineList } from '@/components/today/MachineList';
 import { TodayList } from '@/components/today/TodayList';
 import type { TodayRead } from '@/components/today/useToday';
 import { EmptyState } from '@/components/ui/States';
@@ -17,7 +18,10 @@ export function TodayView({ today }: { today: TodayRead }): ReactNode {
             text="Soil probes, tanks, rivers and machines appear here once they report. So does any channel that an admin gives marks."
           />
         ) : (
-          <TodayList today={today} showSite />
+          <>
+            <TodayList today={today} showSite />
+            <MachineList today={today} />
+          </>
         )
       }
     </ReadView>
