@@ -56,8 +56,6 @@ export function worstFirst(a: Problem, b: Problem): number {
   return a.rank - b.rank || (a.since ?? 0) - (b.since ?? 0);
 }
 
-const FEWEST_FOLDED = 3;
-
 /** The same problem on several devices, worst first. */
 export interface ProblemGroup {
   key: string;
@@ -70,7 +68,7 @@ export function foldProblems(problems: Problem[]): (Problem | ProblemGroup)[] {
   const groups = groupBy(problems, keyOf);
   return problems.flatMap((problem): (Problem | ProblemGroup)[] => {
     const key = keyOf(problem);
-    if (groups[key].length < FEWEST_FOLDED) return [problem];
+    if (groups[key].length === 1) return [problem];
     return problem === groups[key][0] ? [{ key, problems: groups[key] }] : [];
   });
 }

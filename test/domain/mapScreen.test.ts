@@ -65,7 +65,7 @@ describe('what needs attention', () => {
     ]);
   });
 
-  test('folds one problem on three devices or more, but never an alarm in with warnings', () => {
+  test('folds one problem on several devices, but never an alarm in with warnings', () => {
     const alerts = [
       ...range(9).map((hours) =>
         alert('Frost risk', 'warning', hours, { state: hours % 2 ? 'active' : 'acknowledged' }),
@@ -74,12 +74,7 @@ describe('what needs attention', () => {
       ...range(2).map((hours) => alert('Low battery', 'warning', hours)),
     ];
     const rows = foldProblems([...problemsOf(device, online, alerts, NOW)].sort(worstFirst));
-    expect(rows.map((row) => row.title ?? row.problems.length)).toEqual([
-      'Frost risk',
-      9,
-      'Low battery',
-      'Low battery',
-    ]);
+    expect(rows.map((row) => row.title ?? row.problems.length)).toEqual(['Frost risk', 9, 2]);
   });
 
   test('leaves a device out until its maintenance ends', () => {

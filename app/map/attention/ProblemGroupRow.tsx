@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SPACE } from '@/constants/theme';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import type { ProblemGroup } from '@/domain/map/problems';
+import { markStyleOf } from '@/domain/marks/marks';
 import { countOf, formatAge } from '@/domain/measures/format';
 import { useEntity } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
@@ -16,7 +17,7 @@ function nounFor({ type, channels }: DeviceProfile): string {
   if (type === 'weather_station' || channels[0]?.quantity === 'water_level') return 'station';
   if (type === 'pump') return 'pump';
   if (channels.some(({ quantity }) => quantity === 'tank_level')) return 'tank';
-  return channels[0]?.quantity === 'soil_moisture' ? 'probe' : 'device';
+  return channels.some((channel) => markStyleOf(channel) === 'soil') ? 'probe' : 'device';
 }
 
 interface ProblemGroupRowProps {

@@ -18,7 +18,7 @@ import type { Colouring } from './useColouring';
 function Ramp({ endLabels: [low, high], colours }: Scale): ReactNode {
   return (
     <Row role="img" aria-label={`Scale from ${low} to ${high}`}>
-      <Text variant="value">{low}</Text>
+      <Text variant="caption">{low}</Text>
       <View style={[styles.ramp, { borderColor: usePalette().outline }]}>
         <Svg width="100%" height={10}>
           <Defs>
@@ -31,7 +31,7 @@ function Ramp({ endLabels: [low, high], colours }: Scale): ReactNode {
           <Rect width="100%" height={10} fill="url(#legend)" />
         </Svg>
       </View>
-      <Text variant="value">{high}</Text>
+      <Text variant="caption">{high}</Text>
     </Row>
   );
 }
