@@ -24,7 +24,9 @@ type PatchShape<Shape extends z.ZodRawShape> = {
   >;
 };
 
-export function listChangeOf<Item extends z.core.SomeType>(item: Item) {
+export function listChangeOf<Item extends z.core.SomeType>(
+  item: Item,
+): z.ZodObject<Record<keyof ListChange, z.ZodOptional<z.ZodArray<Item>>>, z.core.$strict> {
   const items = z.array(item).max(MAX_IDS_IN_A_CALL).optional();
   return z.strictObject({ add: items, remove: items });
 }

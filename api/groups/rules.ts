@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { difference, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 
 import { toRuleColumns } from '@/api/alerts/ruleColumns';
 import { checkRecipients } from '@/api/alerts/rules';

@@ -16,7 +16,10 @@ export const CLUES = ['id', 'name', 'position'] as const;
 export type Clue = (typeof CLUES)[number];
 
 /** A query and a form hold only text, so choices with a structure travel as JSON. */
-export function jsonText<Value>(schema: z.ZodType<Value>, description: string) {
+export function jsonText<Value>(
+  schema: z.ZodType<Value>,
+  description: string,
+): z.ZodOptional<z.ZodType<Value, string>> {
   return z
     .string()
     .transform((text, context) => {

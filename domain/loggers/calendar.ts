@@ -57,7 +57,7 @@ export class Calendar {
       ),
     );
     return uniqBy(unbroken, ({ days }) => days.join()).map(({ order, days }) => {
-      const sorted = days.toSorted((a, b) => a - b);
+      const sorted = [...days].sort((a, b) => a - b);
       return { order, first: sorted[0] ?? 0, last: sorted.at(-1) ?? 0 };
     });
   }
