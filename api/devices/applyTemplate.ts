@@ -1,9 +1,10 @@
-import { chunk, isEqual, uniq } from 'es-toolkit';
+import { chunk, difference, isEqual, uniq } from 'es-toolkit';
 
 import { loadOwnRules, requireRoomForRules } from '@/api/alerts/ownRules';
 import { checkRecipients, insertRules, updateRules, type NewRule, type RuleUpdate } from '@/api/alerts/rules';
 import { loadProfiles, loadStates } from '@/api/fleet/load';
 import { lockDevices } from '@/api/fleet/monitor/monitors';
+import { FEW_DEVICES } from '@/api/groups/syncAll';
 import { activityStep } from '@/api/places/activity';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { defineTask, type Step } from '@/api/platform/plans/steps';
@@ -81,36 +82,40 @@ interface TemplateChange {
   policy: NotificationPolicy;
 }
 
-const templateStep = defineTask({
-  kind: 'devices.template',
-  // A merge moves a channel's readings.
-  smallestSlice: 1,
-  async apply(tx, ids: string[], { scope, template, answers, policy }: TemplateChange) {
-    await lockDevices(tx, ids);
-    const states = await statesById(tx.db, scope, ids, tx.now);
-    const planned = new Map<string, DeviceProfile['channels']>();
-    for (const { id, channels } of await loadProfiles(tx.db, scope, ids)) {
-      const plan = planChannels(template, channels, states.get(id)?.times, answers);
-      for (const merge of plan.merges) await applyAnswer(tx, scope, id, merge);
-      if (!isEqual(plan.channels, channels)) planned.set(id, plan.channels);
-    }
-    const shared = { template_id: template.id, type: template.type };
-    const edits = await applyEdits(tx, scope, ids, ({ id }) => ({ ...shared, channels: planned.get(id) }));
-    const { added, updates } = await rulesFor(
-      tx.db,
-      edits.map(({ after }) => after),
-      template,
-      policy,
-    );
-    await updateRules(tx, scope.org_id, updates);
-    await insertRules(tx, scope.org_id, added);
-  },
-});
+async function applyTemplate(
+  tx: Tx,
+  ids: string[],
+  { scope, template, answers, policy }: TemplateChange,
+): Promise<void> {
+  await lockDevices(tx, ids);
+  const states = await statesById(tx.db, scope, ids, tx.now);
+  const planned = new Map<string, DeviceProfile['channels']>();
+  for (const { id, channels } of await loadProfiles(tx.db, scope, ids)) {
+    const plan = planChannels(template, channels, states.get(id)?.times, answers);
+    for (const merge of plan.merges) await applyAnswer(tx, scope, id, merge);
+    if (!isEqual(plan.channels, channels)) planned.set(id, plan.channels);
+  }
+  const shared = { template_id: template.id, type: template.type };
+  const edits = await applyEdits(tx, scope, ids, ({ id }) => ({ ...shared, channels: planned.get(id) }));
+  const { added, updates } = await rulesFor(
+    tx.db,
+    edits.map(({ after }) => after),
+    template,
+    policy,
+  );
+  await updateRules(tx, scope.org_id, updates);
+  await insertRules(tx, scope.org_id, added);
+}
+
+const templateStep = defineTask({ kind: 'devices.template', smallestSlice: FEW_DEVICES, apply: applyTemplate });
+/** A merge moves a channel's readings, so one device may be a whole slice. */
+const mergingStep = defineTask({ kind: 'devices.templateWithMerges', smallestSlice: 1, apply: applyTemplate });
 
 /** Refuses the template unless it suits every one of the devices. */
 export async function planTemplate(db: Db, deviceIds: string[], change: TemplateChange, now: number): Promise<Step[]> {
   const { scope, template, answers, policy } = change;
   const ids = uniq(deviceIds).sort();
+  const merging: string[] = [];
   const tally = new ActionTally();
   await checkRecipients(db, scope.org_id, recipientIdsOf(policy));
   for (const part of chunk(ids, DEVICES_PLANNED_AT_ONCE)) {
@@ -118,9 +123,14 @@ export async function planTemplate(db: Db, deviceIds: string[], change: Template
     await checkEdits(db, scope, part, ({ id, site_id, name, channels: present }) => {
       const { channels, merges } = planChannels(template, present, states.get(id)?.times, answers);
       const merged = present.filter(({ key }) => merges.some(({ field }) => field === key));
+      if (merges.length > 0) merging.push(id);
       tally.add([{ site_id, name, action: `gave % the template ${template.name}` }]);
       return { channels, remove_slots: merged.map(({ slot }) => slot) };
     });
   }
-  return [templateStep(ids, change), activityStep(tally.entries(), scope)];
+  return [
+    templateStep(difference(ids, merging), change),
+    mergingStep(merging, change),
+    activityStep(tally.entries(), scope),
+  ];
 }

@@ -99,6 +99,29 @@ test.each([
   expect(await rawReadings(admin, device.channels[0].id)).toEqual([{ ts, value: 18.5 }]);
 });
 
+test('a message that the database cannot take stays with the broker, unless it alone fails', async () => {
+  await start({ LAPWING_MQTT_ALLOW: '127.0.0.1/32', LAPWING_LOG_LEVEL: 'silent' });
+  const { database } = server.services;
+  const [damaged, sound] = [await addDevice(admin, { external_id: 'a' }), await addDevice(admin, { external_id: 'b' })];
+  await database.write(({ db }) =>
+    db.updateTable('device_states').set({ state: '{' }).where('device_id', '=', damaged.id).execute(),
+  );
+  await addSource();
+  const messages = (flags) =>
+    ['a', 'b'].map((id, index) => published(index + 1, `farm/${id}`, { moisture: 21 }, flags));
+  const first = await subscribedCaller();
+  const failing = jest.spyOn(database, 'write').mockRejectedValue(new Error('The disk failed'));
+  first.send(...messages({}));
+  await first.closed;
+  failing.mockRestore();
+  expect(first.received.filter(({ cmd }) => cmd === 'puback')).toEqual([]);
+
+  const second = await subscribedCaller();
+  second.send(...messages({ dup: true }));
+  expect(await second.take(2)).toMatchObject([{ messageId: 1 }, { messageId: 2 }]);
+  expect(await rawReadings(admin, sound.channels[0].id)).toMatchObject([{ value: 21 }]);
+});
+
 test('a refusal is shown and tried again, a new topic drops the old, and deleting ends the session', async () => {
   await start();
   const source = await addSource();

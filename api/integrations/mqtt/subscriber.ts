@@ -11,11 +11,11 @@ import type { Uplink } from '@/domain/integrations/uplinks';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import { connectionFault } from '../address';
-import { deliverUplink } from '../lorawan/deliver';
 import type { MqttSourceRow } from '../tables';
 import { connectPacket, connectToBroker, runSession } from './broker';
 import { MAX_MESSAGE_BYTES, MqttError, type Fate, type MqttConnection } from './connection';
 import type { RecentMessages } from './repeats';
+import { uplinkStore } from './uplinkStore';
 
 const LONGEST_RETRY_DELAY = 15 * SECOND;
 const NOTHING_QUEUED = 'This broker offers only QoS 0, so what is sent while Lapwing is away is lost';
@@ -33,8 +33,7 @@ export interface SubscriberContext {
 export class Subscriber {
   readonly status: Pick<MqttSourceRow, (typeof STATUS_COLUMNS)[number]>;
   private readonly stopping = new AbortController();
-  /** The newest message under way for each device, which that device's next one waits for. */
-  private readonly underWay = new Map<string, Promise<Fate>>();
+  private readonly store: (uplink: Uplink) => Promise<Fate>;
   private connection: MqttConnection | undefined;
   private failures = 0;
 
@@ -43,6 +42,7 @@ export class Subscriber {
     private readonly context: SubscriberContext,
   ) {
     this.status = { ...pick(source, STATUS_COLUMNS), state: 'connecting', problem: null };
+    this.store = uplinkStore(context.services, context.intake, source.org_id);
     void this.keepSubscribed();
   }
 
@@ -112,33 +112,14 @@ export class Subscriber {
     if (uplink === undefined) return 'taken';
     if (typeof uplink === 'string') return this.noteUnreadable(topic, uplink);
     if (uplink.message.fault) this.noteUnreadable(topic, uplink.message.fault.message);
-    return this.context.recent.storeOnce(this.source.id, packet, uplink.message, () => this.storeInTurn(uplink));
+    const fate = await this.context.recent.storeOnce(this.source.id, packet, uplink.message, () => this.store(uplink));
+    return fate === 'unreadable'
+      ? this.noteUnreadable(topic, "It cannot be stored, and the server's log says why")
+      : fate;
   }
 
   private noteUnreadable(topic: string, reason: string): Fate {
     this.status.last_unreadable = `${topic.slice(0, 200).replaceAll('\0', '')}: ${reason}`;
     return 'unreadable';
-  }
-
-  /** Undated readings are dated as they are stored, so one device's messages must not overtake each other. */
-  private async storeInTurn(uplink: Uplink): Promise<Fate> {
-    const { externalId } = uplink;
-    const fate = this.storeAfter(this.underWay.get(externalId), uplink);
-    this.underWay.set(externalId, fate);
-    await fate;
-    if (this.underWay.get(externalId) === fate) this.underWay.delete(externalId);
-    return fate;
-  }
-
-  private async storeAfter(earlier: Promise<Fate> | undefined, uplink: Uplink): Promise<Fate> {
-    const { services, intake } = this.context;
-    if ((await earlier) === 'refused') return 'refused';
-    try {
-      const outcome = await deliverUplink(services, intake, this.source.org_id, uplink);
-      return outcome === 'overloaded' || outcome === 'not_stored' ? 'refused' : 'taken';
-    } catch (err) {
-      services.log.error({ err }, 'An MQTT message could not be stored');
-      return 'refused';
-    }
   }
 }
