@@ -15,7 +15,6 @@ import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import { createSite, deleteSite, getSite, listSites, updateSite } from '@/domain/sites/calls';
 import { completeSite } from '@/domain/sites/defaults';
-import type { Site } from '@/domain/sites/schemas';
 
 import { planSiteRemoval } from './removal';
 

@@ -5,7 +5,7 @@ import { presentMembers } from '@/api/groups/candidates';
 import { loadGroups } from '@/api/groups/load';
 import { devicesInArea, requireAreaOf } from '@/api/places/areaFinder';
 import { loadProjects, loadSites } from '@/api/places/load';
-import type { Database, Db } from '@/api/platform/database/types';
+import type { Db } from '@/api/platform/database/types';
 import { route, type Feature } from '@/api/platform/http/route';
 import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';

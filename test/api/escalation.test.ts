@@ -135,7 +135,7 @@ describe("a message's link", () => {
     const page = await (await open(linkOf(ben))).text();
     expect(page).toMatch(/&lt;b&gt;Dry.*<form method="post">/s);
     expect((await reread(alert)).state).toBe('active');
-    for (const _tap of [1, 2]) expect(await (await open(linkOf(ben), 'POST')).text()).toContain('Acknowledged');
+    for (let tap = 0; tap < 2; tap++) expect(await (await open(linkOf(ben), 'POST')).text()).toContain('Acknowledged');
     expect(await reread(alert)).toMatchObject({ state: 'acknowledged', ack_by_name: 'Ben' });
     expect((await reread(other)).state).toBe('active');
   });

@@ -188,7 +188,7 @@ describe('the same for the others', () => {
     const edit = { earlier_name: 'Frost risk', fields: ['name', 'channel_id', 'threshold', 'clear_threshold'] };
     await admin.post(`/rules/${frost.id}/copy`, { device_ids: [imperial.id], edit });
     const heat = await addRule(admin, metric, { name: 'Heat', condition: 'above', threshold: 35 });
-    for (const _time of range(2)) await admin.post(`/rules/${heat.id}/copy`, { device_ids: [imperial.id] });
+    for (let time = 0; time < 2; time++) await admin.post(`/rules/${heat.id}/copy`, { device_ids: [imperial.id] });
     expect(await rulesOf(imperial)).toMatchObject([
       { id: theirs.id, name: 'Frost', threshold: 32, clear_threshold: 41, duration_s: 600 },
       { name: 'Heat', threshold: 95 },
