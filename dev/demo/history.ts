@@ -3,7 +3,7 @@ import { chunk, groupBy, partition, range, sortBy } from 'es-toolkit';
 import { updateDevices } from '@/domain/devices/calls';
 import { inBreach } from '@/domain/monitor/progress';
 import { MAX_READINGS_IN_A_MESSAGE } from '@/domain/readings/calls';
-import { DAY, SECOND } from '@/domain/time';
+import { DAY, HOUR, SECOND } from '@/domain/time';
 
 import type { Client } from '../client';
 import type { Sample, SimulatedDevice } from './simulator';
@@ -14,13 +14,10 @@ const YEAR = 365 * DAY;
 /** Devices have this interval while their history is played, so that they need not report just to stay online. */
 export const PATIENT_INTERVAL_S = WEEK / SECOND;
 
-interface Message {
+interface Upload {
+  at: number;
   device: SimulatedDevice;
   samples: Sample[];
-}
-
-interface Upload extends Message {
-  at: number;
 }
 
 /** Whatever the date, the demo is in the fourth month of its season. */
@@ -30,40 +27,44 @@ export function seasonBegan(startedAt: number): number {
 }
 
 /** Before the last day only every other report is played, which shortens the start and draws no gaps. */
-function olderTimes({ equipment }: SimulatedDevice, from: number, to: number): number[] {
-  const step = 2 * equipment.reportsEvery;
-  return range(to - step, from - 1, -step).reverse();
+function olderStepOf({ equipment }: SimulatedDevice): number {
+  return 2 * equipment.reportsEvery;
 }
 
-/** The messages that hold what came before the last week. */
-function seasonsOf(device: SimulatedDevice, until: number): Message[] {
-  function messagesOf(keys: string[] | undefined, from: number, to: number): Message[] {
-    if (!keys) return [];
-    const all = olderTimes(device, from, to).flatMap((ts) => device.measure(ts, keys) ?? []);
-    return chunk(all, Math.floor(MAX_READINGS_IN_A_MESSAGE / keys.length)).map((samples) => ({ device, samples }));
-  }
+/** What came before the last week, as a logger sends its memory. */
+async function sendSeasons(devices: SimulatedDevice[], until: number): Promise<void> {
   const began = seasonBegan(until) - 2 * DAY;
-  return [
-    ...messagesOf(device.equipment.lastSeasonKeys, began - YEAR, until + WEEK - YEAR),
-    ...messagesOf(device.equipment.seasonKeys, began, until - WEEK),
-  ];
+  for (const device of devices) {
+    for (const { keys, ...period } of [
+      { keys: device.equipment.seasonKeys, from: began, to: until - WEEK },
+      { keys: device.equipment.lastSeasonKeys, from: began - YEAR, to: until + WEEK - YEAR },
+    ]) {
+      if (!keys) continue;
+      const samples = device.recall(keys, period, olderStepOf(device));
+      for (const message of chunk(samples, Math.floor(MAX_READINGS_IN_A_MESSAGE / keys.length)))
+        await device.send(message);
+    }
+  }
 }
 
-async function sendInTurn(messages: Message[]): Promise<void> {
-  for (const { device, samples } of messages) await device.send(samples);
-}
-
-/** A device's week, in batches that end at each moment when one of its alerts is due to open or resolve. */
+/** A device's week, in batches that end with each hour in which one of its alerts is due to open or resolve. */
 function uploadsOf(device: SimulatedDevice, until: number): Upload[] {
   const { rules, reportsEvery } = device.equipment;
-  const times = [...olderTimes(device, until - WEEK, until - DAY), ...range(until - DAY, until + 1, reportsEvery)];
+  const times = [
+    ...range(until - WEEK, until - DAY, olderStepOf(device)),
+    ...range(until - DAY, until + 1, reportsEvery),
+  ];
   const samples = times.flatMap((ts) => device.measure(ts) ?? []);
   const ends = new Set([0, samples.length - 1]);
+  const endOfHour = (due: number): number =>
+    samples.findIndex(({ ts }, index) => index >= due && (until - ts) % HOUR === 0);
   for (const { channel, ...rule } of rules) {
     if (channel === null || rule.condition === 'rate_change') continue;
     const breaches = samples.map(({ values }) => inBreach(rule, values[channel]));
     const wait = Math.ceil((rule.duration_s * SECOND) / reportsEvery);
-    breaches.forEach((breach, index) => index > 0 && breach !== breaches[index - 1] && ends.add(index + wait));
+    breaches.forEach(
+      (breach, index) => index > 0 && breach !== breaches[index - 1] && ends.add(endOfHour(index + wait)),
+    );
   }
   return range(samples.length)
     .filter((index) => ends.has(index))
@@ -85,11 +86,8 @@ export async function playHistory(
   moveClockTo: (time: number) => Promise<void>,
 ): Promise<{ sendSeasons(): Promise<void> }> {
   // A later message would bring a silent device back online.
-  const [ofSilentDevices, seasons] = partition(
-    devices.flatMap((device) => seasonsOf(device, until)),
-    ({ device }) => device.name in SILENT_FOR_HOURS,
-  );
-  await sendInTurn(ofSilentDevices);
+  const [silent, reporting] = partition(devices, ({ name }) => name in SILENT_FOR_HOURS);
+  await sendSeasons(silent, until);
   const uploads = sortBy(
     devices.flatMap((device) => uploadsOf(device, until)),
     ['at'],
@@ -100,5 +98,5 @@ export async function playHistory(
   }
   for (const [interval, alike] of Object.entries(groupBy(devices, ({ equipment }) => equipment.reportsEvery / SECOND)))
     await admin.call(updateDevices, { ids: alike.map(({ id }) => id), expected_interval_s: Number(interval) });
-  return { sendSeasons: () => sendInTurn(seasons) };
+  return { sendSeasons: () => sendSeasons(reporting, until) };
 }

@@ -1,7 +1,8 @@
-import { clamp, pick, round } from 'es-toolkit';
+import { clamp, pick, range, round } from 'es-toolkit';
 
 import type { Device } from '@/domain/devices/schemas';
 import type { Position } from '@/domain/devices/view';
+import type { Period } from '@/domain/graphs/ranges';
 import { postReadings } from '@/domain/readings/calls';
 import { HOUR, SECOND } from '@/domain/time';
 
@@ -15,8 +16,8 @@ import { SILENT_FOR_HOURS, withTrouble } from './troubles';
 const LIVE_REPORT_EVERY = 20 * SECOND;
 /** Its multiples spread evenly between 0 and 1. */
 const GOLDEN_RATIO = 0.618_034;
-/** Nothing adds up in the months between two seasons. */
-const LONGEST_STEP = 2 * HOUR;
+/** What every meter read a week ago, which is more than any counts in a season. */
+const FIRST_COUNT = 2_000_000;
 
 /** From 0 to 1, and far from those of its neighbours. */
 export function traitOf(index: number): number {
@@ -32,7 +33,9 @@ export interface Sample {
 export interface SimulatedDevice extends Device {
   equipment: Equipment;
   /** What it measures, or nothing once it has gone silent. Times must not go backwards, as its counters add up. */
-  measure(ts: number, onlyKeys?: string[]): Sample | undefined;
+  measure(ts: number): Sample | undefined;
+  /** What these channels measured at each step of a period that ended before its first measurement. */
+  recall(keys: string[], period: Period, step: number): Sample[];
   send(samples: Sample[]): Promise<unknown>;
 }
 
@@ -53,7 +56,7 @@ export function simulate(
   const gateway = new Client(serverUrl, device.key);
   const hollow = clamp(0.5 - (plan.spot[0] + plan.spot[1] / 2) / 1100, 0, 1);
   const sensors = device.channels.filter(({ calculation }) => !calculation);
-  const totals: Values = {};
+  const latestTotals: Values = {};
   let previous: number | undefined;
 
   function usualAt(hours: number): Values {
@@ -61,23 +64,36 @@ export function simulate(
     return SIGNALS[plan.model]({ hours, hourOfDay, trait, fieldTrait, hollow, position });
   }
 
-  function measure(ts: number, onlyKeys?: string[]): Sample | undefined {
+  /** With a negative `elapsed`, the totals are counted back. */
+  function sampleAt(ts: number, elapsed: number, totals: Values): Sample | undefined {
     const hours = (ts - startedAt) / HOUR;
     if (-hours < (SILENT_FOR_HOURS[device.name] ?? -Infinity)) return undefined;
     const values = withTrouble(device.name, hours, usualAt);
     Object.assign(values, equipment.sense?.(values));
-    const elapsedHours = Math.min(ts - (previous ?? ts), LONGEST_STEP) / HOUR;
-    previous = ts;
     for (const { key, kind, unit } of sensors) {
       if (kind === 'state') values[key] = Math.round(values[key]);
       else if (kind === 'gauge') values[key] = round(values[key], unit === '°' ? 6 : 2);
       else {
-        const amount = values[key] * elapsedHours;
-        totals[key] = (totals[key] ?? 40_000 * trait) + amount;
-        values[key] = round(kind === 'amount' ? amount : totals[key], 1);
+        const amount = (values[key] * elapsed) / HOUR;
+        totals[key] = (totals[key] ?? FIRST_COUNT) + amount;
+        values[key] = round(kind === 'amount' ? Math.abs(amount) : totals[key], 1);
       }
     }
-    return { ts, values: onlyKeys ? pick(values, onlyKeys) : values };
+    return { ts, values };
+  }
+
+  function measure(ts: number): Sample | undefined {
+    const elapsed = ts - (previous ?? ts);
+    previous = ts;
+    return sampleAt(ts, elapsed, latestTotals);
+  }
+
+  function recall(keys: string[], { from, to }: Period, step: number): Sample[] {
+    const totals: Values = {};
+    return range(to - step, from - 1, -step)
+      .flatMap((ts) => sampleAt(ts, -step, totals) ?? [])
+      .map(({ ts, values }) => ({ ts, values: pick(values, keys) }))
+      .reverse();
   }
 
   function send(samples: Sample[]): Promise<unknown> {
@@ -87,7 +103,7 @@ export function simulate(
     return gateway.call(postReadings, { readings });
   }
 
-  return { ...device, equipment, measure, send };
+  return { ...device, equipment, measure, recall, send };
 }
 
 /** Has the devices report in turn for as long as the process lives. */
