@@ -32,7 +32,10 @@ export function DeviceFacts({ device, site }: { device: DeviceProfile; site: Sit
     Groups: groups.flatMap(({ name, holds }) => (state && holds(device, site, state) ? name : [])).join(', '),
     Tags: device.tags.join(', '),
     'External id': device.external_id,
-    'Channel keys': device.channels.map((channel) => keysOf(channel).join(' or ')).join(', '),
+    'Channel keys': device.channels
+      .filter(({ calculation }) => !calculation)
+      .map((channel) => keysOf(channel).join(' or '))
+      .join(', '),
     'Shared by': site.shared_by,
   };
   return (

@@ -1,5 +1,5 @@
 import { combineSources } from '@/domain/sites/figures/combine';
-import { figureRemarks, figureText } from '@/domain/sites/figures/describe';
+import { figureRemarks, figureText, sourceText } from '@/domain/sites/figures/describe';
 import { spanOf } from '@/domain/sites/figures/periods';
 import { toIso } from '@/domain/time';
 
@@ -31,4 +31,11 @@ test('figures read in metric or US units', () => {
   expect(inBoth(figure('worst_quality', 'dissolved_oxygen', 'mg/L', 8, 4))[0]).toBe('4.0 mg/L, Poor');
   expect(inBoth(figure('machines_running', 'running', '', 1, 0, 1))[0]).toBe('2 of 3');
   expect(inBoth(figure('days_until_empty', null, 'd', 0.5))[0]).toBe('12 h');
+});
+
+test.each([
+  [396_166, 'water_volume', 'm³', '396 ML', '321 ac·ft'],
+  [15_020, 'flow', 'L/s', '15.0 m³/s', '530 cfs'],
+])('%d of %s in %s reads in a larger unit', (value, quantity, unit, metric, us) => {
+  expect(['metric', 'us'].map((system) => sourceText({ value, quantity, unit }, system))).toEqual([metric, us]);
 });

@@ -67,6 +67,22 @@ test('it imports a shapefile on a national grid, and knows its time zone', async
   expect(await listAll(admin, '/sites')).toMatchObject([{ timezone: 'Europe/Brussels' }]);
 });
 
+const LOGGED = [
+  ['Time', 'Level (m)'],
+  ['2026-03-01 00:00', 1.25],
+  ['2026-03-01 00:15', 1.5],
+];
+
+for (const [format, file] of [
+  ['text', () => LOGGED.join('\n')],
+  ['XLSX', () => workbookOf({ Readings: LOGGED })],
+]) {
+  test(`it imports a logger's readings from ${format}`, async ({ admin }) => {
+    const { id } = await addDevice(admin);
+    expect(await importFile(admin, 'readings', await file(), { device_id: id })).toMatchObject({ accepted: 2 });
+  });
+}
+
 test('it measures a boundary of thousands of points', async ({ admin }) => {
   const westSide = Array.from({ length: 2000 }, (_, index) => [0, index / 200_000]);
   const geometry = { type: 'Polygon', coordinates: [[...westSide, ...square(0, 0, 0.01).slice(1)]] };

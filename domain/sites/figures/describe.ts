@@ -10,6 +10,15 @@ const LENGTHS_OF_TIME: Record<string, number | undefined> = { s: SECOND, d: DAY 
 /** In metres an hour. */
 const STEADY_WITHIN = 0.005;
 
+/** A season's water and a river's flow are too long to read in the figure's own unit, in which these are given. */
+const LARGER_UNITS: Record<
+  string,
+  ({ from: number } & Record<UnitSystem, { unit: string; size: number }>) | undefined
+> = {
+  'm³': { from: 10_000, metric: { unit: 'ML', size: 1000 }, us: { unit: 'ac·ft', size: 1233.48 } },
+  'L/s': { from: 1000, metric: { unit: 'm³/s', size: 1000 }, us: { unit: 'cfs', size: 28.3168 } },
+};
+
 function measureOf({ quantity, unit }: Pick<Source, 'quantity' | 'unit'>): Measure {
   return { quantity, unit, kind: quantity ? QUANTITIES[quantity].kind : 'gauge' };
 }
@@ -17,6 +26,9 @@ function measureOf({ quantity, unit }: Pick<Source, 'quantity' | 'unit'>): Measu
 export function sourceText(source: Pick<Source, 'value' | 'quantity' | 'unit'>, system: UnitSystem): string {
   const length = LENGTHS_OF_TIME[source.unit];
   if (length) return formatAge(source.value * length);
+  const larger = LARGER_UNITS[source.unit];
+  if (larger && source.value >= larger.from)
+    return withUnit(formatNumber(source.value / larger[system].size), larger[system].unit);
   return source.unit === 'h'
     ? withUnit(source.value.toFixed(1), 'h')
     : formatValue(source.value, measureOf(source), system);
