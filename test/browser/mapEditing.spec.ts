@@ -120,6 +120,7 @@ test('a line is drawn, outlives "Show on map", and gives its length', async ({ p
 
   await openTab(page, 'Sites');
   await button(page, /^Home Orchard/).click();
+  await page.getByRole('tablist', { name: 'About the site' }).getByRole('tab', { name: 'Devices' }).click();
   await button(page, 'Show on the map').click();
   await button(page, 'Keep drawing').click();
 
