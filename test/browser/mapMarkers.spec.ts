@@ -102,17 +102,20 @@ test('an alarm that comes while a slow picture is being drawn shows in the next'
   colorScheme,
 }) => {
   const probe = await addDevice(admin, { site_id: (await addSite(admin)).id });
+  // A site of two devices shows no value, so only its marker is drawn again.
+  const other = await addDevice(admin, { site_id: probe.site_id, name: 'Block 5 probe' });
+  await other.report({ moisture: 24 });
   await addSite(admin, { name: 'Back Country', lat: -25, lon: 133 });
   await alarmWhenDry(admin, probe);
   await signIn(page, admin);
-  await centreOf(page, /, site, 1 device, 1 offline/);
+  await centreOf(page, /, site, 2 devices, 1 offline/);
   const redPixels = pixelsOf(page, PALETTES[colorScheme].alarm);
 
   const resume = await stallPainter(page);
   await probe.report({ moisture: 24 });
   await expect(drawn(page, /1 offline/)).toBeHidden();
   await probe.report({ moisture: 17.8 });
-  await expect(drawn(page, /, site, 1 device, 1 alarm/)).toBeVisible();
+  await expect(drawn(page, /, site, 2 devices, 1 alarm/)).toBeVisible();
   expect(await redPixels()).toBe(0);
   await resume();
   await expect.poll(redPixels).toBeGreaterThan(100);
