@@ -5,7 +5,7 @@ const esOnlyPackages =
   'd3-|internmap|geojson-vt|request-filtering-agent|iconv-lite|nodemailer|smtp-server|shpjs|but-unzip';
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'server',

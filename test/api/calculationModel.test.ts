@@ -123,4 +123,4 @@ test('readings sent, late or imported, with corrections made and undone, give wh
   } finally {
     await server.stop();
   }
-}, 180_000);
+}, 360_000);

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { range } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import { Client } from '@/dev/client';
 import { freePort, startBuiltServer } from '@/dev/processes';
@@ -85,7 +85,8 @@ test('a backup taken under load restores to equal data, and never over other dat
   expect((await runCommand(['backup', backup], server.env)).code).toBe(0);
   await traffic.stopAndVerify(admin);
   const saved = contentsOf(backup);
-  expect(saved.readings.length + saved.device_states.length * 64).toBeGreaterThanOrEqual(acknowledged);
+  const inBlocks = sumBy(saved.reading_blocks, (row) => JSON.parse(row).count);
+  expect(inBlocks + saved.device_states.length * 64).toBeGreaterThanOrEqual(acknowledged);
 
   const target = await emptyStorage();
   expect((await runCommand(['restore', backup], target.env)).stdout).toMatch(/counts match/);
@@ -113,7 +114,7 @@ test('a backup of a folder without data is refused', async () => {
   await traffic.flowing();
   await expectRefusal(['move-to-postgres'], settings, /Stop it first/);
   await small.stop();
-  expect((await runCommand(['move-to-postgres'], settings)).stdout).toMatch(/readings: .*counts match/s);
+  expect((await runCommand(['move-to-postgres'], settings)).stdout).toMatch(/reading_blocks: .*counts match/s);
   const large = await startBuiltServer(settings);
   await traffic.flowing();
   await traffic.stopAndVerify(owner);
