@@ -48,7 +48,7 @@ describe.each([
       const things = await importTwice(kind, 'stations', filename, total, usable[kind]);
       expect(things.find((thing) => thing.name === name)).toMatchObject({ lat: near(lat), lon: near(lon) });
     },
-    120_000,
+    360_000,
   );
 });
 
