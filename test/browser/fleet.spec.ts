@@ -8,6 +8,7 @@ import { test as base, button, choose, expect, openTab, shown, signIn } from '..
 import { connectDevice } from '../support/mqtt';
 import { addDevice, addSite } from '../support/things';
 
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
 const test = base.extend({
   serverOptions: async ({}, provide) =>
     provide({ env: { LAPWING_MQTT_ALLOW: '127.0.0.1/32', LAPWING_MQTT_PORT: String(await freePort()) } }),
