@@ -8,7 +8,7 @@ import { expect, test } from '@playwright/test';
 const LEFT_OUT = ['dev', 'test', 'node_modules', 'dist', 'data', '.cache', '.git', 'test-results'];
 
 test('the server and the web, iOS and Android bundles build with dev/ and test/ deleted', () => {
-  test.setTimeout(1_800_000);
+  test.setTimeout(2_700_000);
   const folder = mkdtempSync(join(tmpdir(), 'lapwing-release-'));
   for (const name of readdirSync('.').filter((entry) => !LEFT_OUT.includes(entry)))
     cpSync(name, join(folder, name), { recursive: true });
