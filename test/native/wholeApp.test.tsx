@@ -17,7 +17,6 @@ import { fillPath } from '@/domain/call';
 import { store } from '@/store';
 
 jest.mock('expo-linking', () => ({ getLinkingURL: () => null, addEventListener() {} }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-safe-area-context', () => {
   const { View } = jest.requireActual('react-native');
