@@ -55,15 +55,15 @@ function Handle({ handle, frame, onChoose }: HandleProps): ReactNode {
         style={[styles.handle, { left, top: handle.y - TOUCH_TARGET / 2 }]}
         onStartShouldSetResponderCapture={({ nativeEvent }) => {
           startY.current = nativeEvent.pageY;
-          // A phone's scroll view takes an upright drag unless it is claimed at once.
-          return Platform.OS !== 'web';
+          // Unless the drag is claimed at once, a phone's scroll view takes it, and a quick mouse leaves the handle.
+          return true;
         }}
-        onMoveShouldSetResponderCapture={({ nativeEvent }) => Math.abs(nativeEvent.pageY - startY.current) > LEAST_DRAG}
         onResponderGrant={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderMove={({ nativeEvent }) =>
-          setY(clamp(handle.y + nativeEvent.pageY - startY.current, frame.top, frame.bottom))
-        }
+        onResponderMove={({ nativeEvent }) => {
+          const moved = nativeEvent.pageY - startY.current;
+          if (y !== undefined || Math.abs(moved) > LEAST_DRAG) setY(clamp(handle.y + moved, frame.top, frame.bottom));
+        }}
         onResponderRelease={drop}
         onResponderTerminate={() => setY(undefined)}
       >

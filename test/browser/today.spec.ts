@@ -59,7 +59,7 @@ test('a water run is read and ticked off without a connection', async ({ page, a
   const fields = { site_id: site.id, name: 'Ridge tank', days: 3 };
   const tank = await addLevel(admin, server.now(), level, (daysAgo) => 50 + 5 * daysAgo, fields);
   await signIn(page, admin, `/app/sites/site/${site.id}`);
-  await expect(button(page, /^Ridge tank.*Empty in 10 days.*50 %/)).toBeVisible();
+  await expect(button(page, /^Ridge tank 50 % Empty in 10 days/)).toBeVisible();
 
   await server.halt();
   const tick = page.getByRole('checkbox', { name: 'Checked Ridge tank' });
