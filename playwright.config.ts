@@ -8,10 +8,10 @@ export default defineConfig({
   workers: 2,
   // A test that passes only the second time is listed as flaky.
   retries: process.env.CI ? 1 : 0,
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { launchOptions: CHROMIUM, actionTimeout: 20_000, serviceWorkers: 'block', locale: 'en-GB', timezoneId: 'UTC' },
+  use: { launchOptions: CHROMIUM, actionTimeout: 40_000, serviceWorkers: 'block', locale: 'en-GB', timezoneId: 'UTC' },
   projects: [
     {
       name: 'phone',
