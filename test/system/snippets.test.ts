@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
@@ -30,7 +31,7 @@ const RUNNERS = {
   curl: async (code: string) => (await promisify(execFile)('sh', ['-c', code])).stdout,
   async Python(code: string) {
     const program = spawn('python3', ['-c', code], { stdio: ['ignore', 'pipe', 'inherit'] });
-    const [line] = await Promise.race([once(program.stdout, 'data'), once(program, 'exit')]);
+    const [line] = await Promise.race([once(createInterface(program.stdout), 'line'), once(program, 'exit')]);
     program.kill();
     return String(line);
   },
