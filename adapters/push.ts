@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { PushPermission, PushService } from '@/store/pushService';
+import type { PushPermission, PushService } from '@/store/platform/pushService';
 
 // Without a handler, a notification that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({

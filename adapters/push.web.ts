@@ -1,4 +1,4 @@
-import type { PushPermission, PushService } from '@/store/pushService';
+import type { PushPermission, PushService } from '@/store/platform/pushService';
 
 /** Browsers offer both only over HTTPS and on localhost. */
 const supported = 'Notification' in window && 'serviceWorker' in navigator;

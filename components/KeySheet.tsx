@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { CSV_TYPE, csvFile } from '@/domain/csv';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
-import { saveFile } from '@/store/files';
+import { saveFile } from '@/store/platform/files';
 
 import { Button } from './ui/Button';
 import { Column } from './ui/Layout';

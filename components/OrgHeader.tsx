@@ -11,7 +11,7 @@ import { useRead } from '@/hooks/useRead';
 import { useMayCreateOrgs, useMembership } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { LinkStatus } from '@/store/connection';
-import { orgChosen } from '@/store/session';
+import { orgChosen } from '@/store/session/slice';
 
 import { ActionsDialog, type MenuAction } from './ui/Dialog';
 import { Icon, type IconName } from './ui/Icon';

@@ -1,4 +1,4 @@
-import type { PushPermission, PushService } from '@/store/pushService';
+import type { PushPermission, PushService } from '@/store/platform/pushService';
 
 const handlers = new Set<(link: string) => void>();
 let permission: PushPermission = 'undetermined';

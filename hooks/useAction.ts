@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { failureOf } from '@/store/http';
-import { toastShown } from '@/store/toasts';
+import { failureOf } from '@/store/server/http';
+import { toastShown } from '@/store/toasts/slice';
 
 import { useAppDispatch } from './useStore';
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { get, useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { failureOf } from '@/store/http';
+import { failureOf } from '@/store/server/http';
 
 export interface AppForm<Input extends FieldValues, Output> extends UseFormReturn<Input, unknown, Output> {
   submit(): Promise<void>;

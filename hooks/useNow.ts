@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { SECOND } from '@/domain/time';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 
 const TICK = 5 * SECOND;
 

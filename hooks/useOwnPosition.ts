@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 
 import type { Position } from '@/domain/devices/view';
 import { distanceAndDirection } from '@/domain/sites/distances';
-import { watchIfAllowed, type Fix } from '@/store/location';
+import { watchIfAllowed, type Fix } from '@/store/platform/location';
 
 import { useUnits } from './useSession';
 

@@ -2,10 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 
 import type { Call, ResponseOf } from '@/domain/call';
-import { urlOf, type CallInput, type Failure } from '@/store/http';
-import { reads } from '@/store/reads';
+import { urlOf, type CallInput, type Failure } from '@/store/server/http';
+import { reads } from '@/store/server/reads';
 import { selectOwner } from '@/store/selectors';
-import { readKept, type Kept, type Owner } from '@/store/storage/kept';
+import { readCache, type Cached, type Owner } from '@/store/storage/cache';
 
 import { useAppSelector } from './useStore';
 
@@ -33,27 +33,34 @@ export function useRead<C extends Call>(
 ): Read<ResponseOf<C>> {
   const owner = useAppSelector(selectOwner);
   const url = input && urlOf(call, input);
-  const keepAs = (url && (options.keep === true ? url : options.keep)) ?? undefined;
-  const query = reads.useReadQuery(url ? { owner, url, keepAs, topics: call.topics ?? [] } : skipToken, {
+  const cacheKey = (url && (options.keep === true ? url : options.keep)) ?? undefined;
+  const query = reads.useReadQuery(url ? { owner, url, cacheKey, topics: call.topics ?? [] } : skipToken, {
     pollingInterval: options.everyMs,
   });
 
-  const [earlier, setEarlier] = useState<{ owner: Owner; keepAs: string; kept: Kept<unknown>; fromPhone: boolean }>();
-  if (owner && keepAs && query.currentData && query.currentData !== earlier?.kept) {
-    setEarlier({ owner, keepAs, kept: query.currentData, fromPhone: false });
+  const [earlier, setEarlier] = useState<{
+    owner: Owner;
+    cacheKey: string;
+    cached: Cached<unknown>;
+    fromPhone: boolean;
+  }>();
+  if (owner && cacheKey && query.currentData && query.currentData !== earlier?.cached) {
+    setEarlier({ owner, cacheKey, cached: query.currentData, fromPhone: false });
   }
   useEffect(() => {
-    if (!owner || !keepAs) return;
+    if (!owner || !cacheKey) return;
     let wanted = true;
-    void readKept(owner, keepAs).then((kept) => wanted && kept && setEarlier({ owner, keepAs, kept, fromPhone: true }));
+    void readCache(owner, cacheKey).then(
+      (cached) => wanted && cached && setEarlier({ owner, cacheKey, cached, fromPhone: true }),
+    );
     return () => void (wanted = false);
-  }, [owner, keepAs]);
+  }, [owner, cacheKey]);
 
   const failure = query.error as Failure | undefined;
-  const fallback = earlier && earlier.owner === owner && earlier.keepAs === keepAs ? earlier : undefined;
+  const fallback = earlier && earlier.owner === owner && earlier.cacheKey === cacheKey ? earlier : undefined;
   // What the server now refuses or no longer has must not live on in a stored copy.
   const withdrawn = failure?.status === 403 || failure?.status === 404;
-  const answer = withdrawn ? undefined : (query.currentData ?? fallback?.kept);
+  const answer = withdrawn ? undefined : (query.currentData ?? fallback?.cached);
   return {
     data: answer?.data as ResponseOf<C> | undefined,
     asOf: answer?.asOf,

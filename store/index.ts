@@ -5,14 +5,14 @@ import { persistReducer, persistStore, type PersistConfig } from 'redux-persist'
 import { connectionSlice } from './connection';
 import { layersSlice } from './layers/slice';
 import { mapSlice } from './map/slice';
-import { offerSlice } from './offer';
+import { offerSlice } from './offer/slice';
 import { queueSlice } from './queue/slice';
 import { queueStorage } from './queue/storage';
-import { reads } from './reads';
-import { credentialsSlice, sessionSlice } from './session';
+import { reads } from './server/reads';
+import { credentialsSlice, sessionSlice } from './session/slice';
 import { settingsSlice } from './settings';
 import { secureStorage } from './storage/secure';
-import { toastsSlice } from './toasts';
+import { toastsSlice } from './toasts/slice';
 
 /** Without `timeout: 0`, a slow phone would start empty and then save that over what it had. */
 function persisted<State>(

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { OwnMembership } from '@/domain/accounts/schemas';
 
 import type { RootState } from './index';
-import type { Owner } from './storage/kept';
+import type { Owner } from './storage/cache';
 
 export function selectUserId({ session, credentials }: RootState): string | undefined {
   return credentials.token ? session.me?.user.id : undefined;

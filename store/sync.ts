@@ -12,8 +12,8 @@ import { store, type RootState } from './index';
 import { sendQueue } from './queue/sender';
 import { selectOwner, selectPendingWrites } from './selectors';
 import { clearDocuments } from './storage/documents';
-import { folderOf } from './storage/kept';
-import { toastShown } from './toasts';
+import { folderOf } from './storage/cache';
+import { toastShown } from './toasts/slice';
 
 function watch<Value>(select: (state: RootState) => Value, onChange: (value: Value, before: Value) => void): void {
   let seen = select(store.getState());

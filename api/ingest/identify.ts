@@ -6,7 +6,7 @@ import type { IngestResult } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
 
 /** A message from the holder of a device key, or from an integration that has already found its device. */
-export interface Delivery {
+export interface InboundMessage {
   sender: { keyHash: string } | { deviceId: string };
   message: DecodedMessage;
   /** Of a message that is taken in parts: what came of those before this one. */
@@ -20,8 +20,8 @@ export interface Arrival {
 }
 
 /** Finds and locks the device of each message. Messages of one device share its monitor. */
-export async function identify(tx: Tx, deliveries: Delivery[]): Promise<(Arrival | 'unknown_key' | 'archived')[]> {
-  const senders = deliveries.map(({ sender }) => sender);
+export async function identify(tx: Tx, inbound: InboundMessage[]): Promise<(Arrival | 'unknown_key' | 'archived')[]> {
+  const senders = inbound.map(({ sender }) => sender);
   const keyHashes = senders.filter((sender) => 'keyHash' in sender).map(({ keyHash }) => keyHash);
   const holders = await findKeyHolders(tx.db, keyHashes);
   const ids = senders.map((sender) => ('keyHash' in sender ? holders.get(sender.keyHash) : sender.deviceId));
@@ -32,7 +32,7 @@ export async function identify(tx: Tx, deliveries: Delivery[]): Promise<(Arrival
   const monitorsById = new Map<string | undefined, DeviceMonitor>(
     monitors.map((monitor) => [monitor.config.id, monitor]),
   );
-  return deliveries.map(({ sender, message }, index) => {
+  return inbound.map(({ sender, message }, index) => {
     const monitor = monitorsById.get(ids[index]);
     if (!monitor || ('keyHash' in sender && sender.keyHash !== monitor.config.key_hash)) return 'unknown_key';
     return monitor.config.archived ? 'archived' : { monitor, message };

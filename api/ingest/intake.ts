@@ -4,7 +4,7 @@ import type { Services } from '@/api/platform/services';
 import type { IngestResult } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
 
-import type { Delivery } from './identify';
+import type { InboundMessage } from './identify';
 import { Postponed, splitMessage } from './parts';
 import { ingest, type Outcome } from './pipeline';
 import { FairQueue, type Load } from './queue';
@@ -18,7 +18,7 @@ export type Refusal = 'unknown_key' | 'archived' | 'overloaded' | 'not_stored';
 
 /** A long message can be left to be decoded in its turn, so that hundreds arriving together hold nobody up. */
 export interface Submission {
-  sender: Delivery['sender'];
+  sender: InboundMessage['sender'];
   /** `decode` is called more than once, so it should remember its result. */
   message: DecodedMessage | { bytes: number; decode(): DecodedMessage };
 }
@@ -27,7 +27,7 @@ export interface Intake {
   /** Resolves once the readings are on disk, or the message is refused. It never rejects. */
   submit(submission: Submission): Promise<IngestResult | Refusal>;
   /** Whether a message of this size is worth receiving now. */
-  hasRoomFor(sender: Delivery['sender'], bytes: number): boolean;
+  hasRoomFor(sender: InboundMessage['sender'], bytes: number): boolean;
   /** Readings since the process started. */
   totals: Record<keyof IngestResult, number>;
 }
@@ -48,7 +48,7 @@ function weightOf(message: DecodedMessage | { bytes: number }): number {
   return MESSAGE_WEIGHT + message.readings.length + message.rejected.length;
 }
 
-function loadOf(sender: Delivery['sender'], weight: number): Load {
+function loadOf(sender: InboundMessage['sender'], weight: number): Load {
   const senderKey = 'keyHash' in sender ? sender.keyHash : sender.deviceId;
   return { senderKey, orgId: cachedOrgOf(senderKey), weight };
 }

@@ -12,7 +12,7 @@ import type { IngestResult } from '@/domain/readings/calls';
 
 import { provideChannels } from './channels';
 import { isRepeatedFrame, validateReadings } from './checks';
-import { identify, type Arrival, type Delivery } from './identify';
+import { identify, type Arrival, type InboundMessage } from './identify';
 import { joinResults, postponeCostly, Postponed } from './parts';
 
 /*
@@ -22,10 +22,10 @@ import { joinResults, postponeCostly, Postponed } from './parts';
 
 export type Outcome = IngestResult | Postponed | 'unknown_key' | 'archived';
 
-/** Answers each delivery, in order. */
-export async function ingest(tx: Tx, deliveries: Delivery[]): Promise<Outcome[]> {
+/** Answers each message, in order. */
+export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome[]> {
   // Identify
-  const arrivals = postponeCostly(await identify(tx, deliveries));
+  const arrivals = postponeCostly(await identify(tx, inbound));
   await provideChannels(tx, arrivals.filter(isTaken));
 
   const outcomes: Outcome[] = [];
@@ -36,7 +36,7 @@ export async function ingest(tx: Tx, deliveries: Delivery[]): Promise<Outcome[]>
       continue;
     }
     const { monitor, message } = arrival;
-    const { resultSoFar } = deliveries[index];
+    const { resultSoFar } = inbound[index];
     const own = message.fault || message.simulated ? withoutEffect(arrival) : await receive(tx, arrival);
     const result = resultSoFar ? joinResults([resultSoFar, own]) : own;
     lastMessages.set(monitor, { message, result });

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { deleteAccount } from '@/domain/accounts/calls';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUser } from '@/hooks/useSession';
-import { deleteOwnAccount } from '@/store/account';
+import { deleteOwnAccount } from '@/store/session/account';
 
 import { FormPassword, Submit } from './fields';
 

@@ -11,10 +11,10 @@ import { useAppForm, type AppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMayCreateOrgs, useMembership } from '@/hooks/useSession';
-import { enterOrg, saveOrg } from '@/store/account';
-import { failureOf } from '@/store/http';
-import { newId } from '@/store/ids';
-import { request } from '@/store/request';
+import { enterOrg, saveOrg } from '@/store/session/account';
+import { failureOf } from '@/store/server/http';
+import { newId } from '@/store/writes/ids';
+import { request } from '@/store/server/request';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { Submit } from './fields';

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useAppSelector } from '@/hooks/useStore';
-import { signOut } from '@/store/account';
+import { signOut } from '@/store/session/account';
 import { selectPendingWrites } from '@/store/selectors';
 
 interface SignOutButtonProps extends Partial<Pick<ButtonProps, 'kind' | 'label' | 'icon' | 'fill'>> {

@@ -6,7 +6,7 @@ import type { TokenLink } from '@/domain/accounts/links';
 import type { ServerInfo } from '@/domain/accounts/schemas';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
-import { tokenLink } from '@/store/tokenLink';
+import { tokenLink } from '@/store/session/tokenLink';
 
 export function useTokenLink(): TokenLink | undefined {
   return useSyncExternalStore(tokenLink.subscribe, tokenLink.get);

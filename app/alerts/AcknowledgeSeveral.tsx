@@ -8,7 +8,7 @@ import { SEVERITY_TONES, type Alert } from '@/domain/alerts/schemas';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useHasRole } from '@/hooks/useSession';
-import { acknowledgeAll } from '@/store/alerts';
+import { acknowledgeAll } from '@/store/writes/alerts';
 
 const MOST_NAMES = 10;
 

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { confirmNtfyTopic, getNtfyTopic, replaceNtfyTopic } from '@/domain/notifications/calls';
 import { useAction } from '@/hooks/useAction';
 import { useRead } from '@/hooks/useRead';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 import { useTestMessage } from './TestNotifications';
 

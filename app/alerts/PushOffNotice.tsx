@@ -4,7 +4,7 @@ import { getNtfyTopic } from '@/domain/notifications/calls';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRead } from '@/hooks/useRead';
 import { useUser } from '@/hooks/useSession';
-import { pushService } from '@/store/push';
+import { pushService } from '@/store/platform/push';
 
 import { SilenceWarning } from './SilenceWarning';
 

@@ -23,7 +23,7 @@ import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { textField } from '@/domain/fields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { removeRule, saveRule } from '@/store/rules';
+import { removeRule, saveRule } from '@/store/writes/rules';
 
 const triggerDraftSchema = triggerSchema.extend({ name: textField(120), only_while: ruleSchema.shape.only_while });
 

@@ -16,7 +16,7 @@ import { getUnheardRules } from '@/domain/alerts/calls';
 import { MAX_PAGE_SIZE } from '@/domain/fields';
 import { countOf } from '@/domain/measures/format';
 import { useRead } from '@/hooks/useRead';
-import { saveRecipients } from '@/store/rules';
+import { saveRecipients } from '@/store/writes/rules';
 
 import { RuleEntry } from './RuleEntry';
 

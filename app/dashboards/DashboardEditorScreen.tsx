@@ -7,7 +7,7 @@ import { dashboardFields, type Dashboard } from '@/domain/dashboards/schemas';
 import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { addDashboard, changeDashboard } from '@/store/dashboards';
+import { addDashboard, changeDashboard } from '@/store/writes/dashboards';
 
 import { NameFields } from './fields';
 import { DASHBOARD } from './kinds';

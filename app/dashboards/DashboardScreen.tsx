@@ -15,7 +15,7 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useHasRole } from '@/hooks/useSession';
 import { useIsWide } from '@/hooks/useTheme';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { changeDashboard } from '@/store/dashboards';
+import { changeDashboard } from '@/store/writes/dashboards';
 
 import { DASHBOARD } from './kinds';
 import { ViewActions } from './ViewActions';

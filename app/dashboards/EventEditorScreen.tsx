@@ -21,8 +21,8 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { useRead } from '@/hooks/useRead';
 import { useMembership } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/clock';
-import { removeEvent, saveEvent } from '@/store/dashboards';
+import { serverNow } from '@/store/server/clock';
+import { removeEvent, saveEvent } from '@/store/writes/dashboards';
 
 import { EventScopeFields } from './EventScopeFields';
 

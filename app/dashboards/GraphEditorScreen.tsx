@@ -8,7 +8,7 @@ import { rangeIn } from '@/domain/graphs/ranges';
 import { MAX_LINES, PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { saveGraph } from '@/store/dashboards';
+import { saveGraph } from '@/store/writes/dashboards';
 
 import { ChannelsField, GraphOptionFields, NameFields } from './fields';
 import { SAVED_GRAPH } from './kinds';

@@ -8,7 +8,7 @@ import { rangeParams, type Range } from '@/domain/graphs/ranges';
 import { MAX_LINES } from '@/domain/graphs/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasRole } from '@/hooks/useSession';
-import { removeView } from '@/store/dashboards';
+import { removeView } from '@/store/writes/dashboards';
 
 interface ViewActionsProps {
   kind: ViewKind;

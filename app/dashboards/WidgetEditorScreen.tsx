@@ -11,8 +11,8 @@ import { PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { changeDashboard } from '@/store/dashboards';
-import { newId } from '@/store/ids';
+import { changeDashboard } from '@/store/writes/dashboards';
+import { newId } from '@/store/writes/ids';
 
 import { ChannelsField, GraphOptionFields } from './fields';
 import { DASHBOARD } from './kinds';

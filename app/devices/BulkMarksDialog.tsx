@@ -14,7 +14,7 @@ import { countOf } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUnits } from '@/hooks/useSession';
-import { changeDevices } from '@/store/devices';
+import { changeDevices } from '@/store/writes/devices';
 
 interface BulkMarksProps {
   devices: DeviceProfile[];

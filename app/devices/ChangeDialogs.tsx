@@ -11,8 +11,8 @@ import type { DeviceProfile } from '@/domain/devices/schemas';
 import { countOf, formatInterval } from '@/domain/measures/format';
 import { DAY, HOUR, SECOND, toIso } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
-import { changeDevices } from '@/store/devices';
-import { tellOfChange } from '@/store/fleet';
+import { changeDevices } from '@/store/writes/devices';
+import { tellOfChange } from '@/store/writes/fleet';
 
 import { INTERVAL_HINT, intervalOptions, useGroupOptions } from './options';
 import { TagsField } from './TagsField';

@@ -15,7 +15,7 @@ import type { Site } from '@/domain/sites/schemas';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 import { useWithQueued, type MaybePending } from '@/hooks/useWithQueued';
-import { undoCorrection } from '@/store/corrections';
+import { undoCorrection } from '@/store/writes/corrections';
 
 import { EnterReadingDialog } from './EnterReadingDialog';
 

@@ -13,8 +13,8 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { useMayManage } from '@/hooks/useMayManage';
 import { useRead } from '@/hooks/useRead';
-import { serverNow } from '@/store/clock';
-import { forgetKey, heldKey } from '@/store/deviceKeys';
+import { serverNow } from '@/store/server/clock';
+import { forgetKey, heldKey } from '@/store/writes/deviceKeys';
 
 import { NewKeyDialog } from './DeviceDialogs';
 import { LastMessagePanel } from './LastMessagePanel';

@@ -11,8 +11,8 @@ import { channelIdOf } from '@/domain/devices/channelId';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { toIso } from '@/domain/time';
 import { useAppForm } from '@/hooks/useAppForm';
-import { serverNow } from '@/store/clock';
-import { addManualReading } from '@/store/corrections';
+import { serverNow } from '@/store/server/clock';
+import { addManualReading } from '@/store/writes/corrections';
 
 export function EnterReadingDialog({ device, onClose }: { device: DeviceProfile; onClose(): void }): ReactNode {
   const measured = device.channels.filter(({ calculation, slot }) => !calculation && slot >= 0);

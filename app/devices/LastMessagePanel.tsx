@@ -17,7 +17,7 @@ import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
-import { pointKeyAt } from '@/store/devices';
+import { pointKeyAt } from '@/store/writes/devices';
 
 import { MessageOutcome } from './MessageOutcome';
 

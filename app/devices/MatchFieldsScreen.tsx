@@ -13,7 +13,7 @@ import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useEstate } from '@/hooks/useEstate';
-import { answerQuestions } from '@/store/questions';
+import { answerQuestions } from '@/store/writes/questions';
 
 import { FieldChoices } from './FieldChoices';
 

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { renewKeys } from '@/domain/devices/calls';
 import { useAction } from '@/hooks/useAction';
 import { useEstate } from '@/hooks/useEstate';
-import { failureOf } from '@/store/http';
-import { request } from '@/store/request';
+import { failureOf } from '@/store/server/http';
+import { request } from '@/store/server/request';
 
 import { nameOf, type ChangeProps } from './ChangeDialogs';
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { inMaintenance } from '@/domain/devices/view';
 import { withThousands } from '@/domain/measures/format';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 
 import { BulkMarksDialog } from './BulkMarksDialog';
 import {

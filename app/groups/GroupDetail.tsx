@@ -21,7 +21,7 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
 import { useHasRole } from '@/hooks/useSession';
-import { removeGroup } from '@/store/groups';
+import { removeGroup } from '@/store/writes/groups';
 
 import { DeleteDialog } from '../sites/shared/DeleteDialog';
 import { DetailFrame } from '../sites/shared/DetailFrame';

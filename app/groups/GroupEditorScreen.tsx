@@ -15,7 +15,7 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { replica } from '@/store/estate/replica';
 import { rollups } from '@/store/estate/rollups';
-import { addGroup, changeGroup } from '@/store/groups';
+import { addGroup, changeGroup } from '@/store/writes/groups';
 
 import { useShowAdded } from '../sites/shared/opening';
 import { FilterFields } from './FilterFields';

@@ -34,7 +34,7 @@ import { useEntity } from '@/hooks/useEstate';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import { rollups } from '@/store/estate/rollups';
-import { removeGroupRule, saveGroupRule } from '@/store/groups';
+import { removeGroupRule, saveGroupRule } from '@/store/writes/groups';
 
 import { DeleteDialog } from '../sites/shared/DeleteDialog';
 import { CoverageNotice } from './CoverageNotice';

@@ -13,7 +13,7 @@ import { SAMPLE_FILES } from '@/domain/imports/samples';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { saveFile } from '@/store/files';
+import { saveFile } from '@/store/platform/files';
 
 import { ConnectionNotice } from './ConnectionNotice';
 

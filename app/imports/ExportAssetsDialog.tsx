@@ -5,8 +5,8 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Select } from '@/components/ui/Select';
 import { ASSET_TYPES, exportAssetCalls, type AssetFormat } from '@/domain/imports/calls';
 import type { Kind } from '@/domain/imports/fields';
-import { saveDownload } from '@/store/files';
-import { urlOf } from '@/store/http';
+import { saveDownload } from '@/store/platform/files';
+import { urlOf } from '@/store/server/http';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { KIND_OPTIONS } from './draft';

@@ -6,7 +6,7 @@ import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 import { MAX_FILE_BYTES } from '@/domain/imports/limits';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { pickFile, type PickedFile } from '@/store/files';
+import { pickFile, type PickedFile } from '@/store/platform/files';
 
 import { ChooseStep } from './ChooseStep';
 import { DoneStep } from './DoneStep';

@@ -12,9 +12,9 @@ import { isShape, KINDS } from '@/domain/imports/fields';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useIsWide } from '@/hooks/useTheme';
-import type { PickedFile } from '@/store/files';
-import { failureOf } from '@/store/http';
-import { afterRuleSaved } from '@/store/push';
+import type { PickedFile } from '@/store/platform/files';
+import { failureOf } from '@/store/server/http';
+import { afterRuleSaved } from '@/store/platform/push';
 
 import { AlertChoices } from './AlertChoices';
 import type { StepProps } from './ChooseStep';

@@ -3,8 +3,8 @@ import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import { importCalls, type ImportOptions, type ImportResult, type Preview } from '@/domain/imports/calls';
 import { KIND_NAMES, KINDS, type Kind } from '@/domain/imports/fields';
 import { megabytes } from '@/domain/imports/limits';
-import type { PickedFile } from '@/store/files';
-import { request, type OnProgress } from '@/store/request';
+import type { PickedFile } from '@/store/platform/files';
+import { request, type OnProgress } from '@/store/server/request';
 
 export const KIND_OPTIONS: Option<Kind>[] = KIND_NAMES.map((value) => ({ value, label: KINDS[value].label }));
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { failureOf, type Failure } from '@/store/http';
+import { failureOf, type Failure } from '@/store/server/http';
 
 import { sendDraft, type Draft, type Previewed } from './draft';
 

@@ -12,7 +12,7 @@ import { formatClock } from '@/domain/clockText';
 import { listWebhookDeliveries, type WebhookDelivery } from '@/domain/integrations/webhooks';
 import { countOf } from '@/domain/measures/format';
 import { useRead } from '@/hooks/useRead';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 
 const [FIRST_SHOWN, MOST_SHOWN] = [20, 200];
 

@@ -14,9 +14,9 @@ import type { KeyCalls, NamedKey } from '@/domain/integrations/keys';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSavedList } from '@/hooks/useSavedList';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 import { submitRemoval } from '@/store/queue/listed';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 import { Submit } from '../accounts/fields';
 

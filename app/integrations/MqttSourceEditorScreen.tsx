@@ -18,7 +18,7 @@ import { nameOrHost } from '@/domain/integrations/naming';
 import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { newId } from '@/store/ids';
+import { newId } from '@/store/writes/ids';
 import { submitChange, submitNew } from '@/store/queue/listed';
 
 import { AS_TYPED } from './fields';

@@ -14,7 +14,7 @@ import { deleteMqttSource, MQTT_FORMATS, updateMqttSource, type MqttSource } fro
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 import { submitChange, submitRemoval } from '@/store/queue/listed';
 
 import { MQTT_ICON, MQTT_SOURCE, stateOf } from './mqttSources';

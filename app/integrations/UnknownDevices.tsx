@@ -24,11 +24,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSavedList } from '@/hooks/useSavedList';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 import { submitRemoval } from '@/store/queue/listed';
 import { submit } from '@/store/queue/sender';
-import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
+import { request } from '@/store/server/request';
+import { toastShown } from '@/store/toasts/slice';
 
 import { ApplyTemplateDialog } from '../devices/fleet/ApplyTemplateDialog';
 

@@ -21,10 +21,10 @@ import { useAction } from '@/hooks/useAction';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 import { submitChange, submitRemoval } from '@/store/queue/listed';
-import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
+import { request } from '@/store/server/request';
+import { toastShown } from '@/store/toasts/slice';
 
 import { DeliveryLog } from './DeliveryLog';
 import { countLostChannels, describeBatch, describeContent, standingOf, WEBHOOK } from './webhooks';

@@ -13,8 +13,8 @@ import { formatBytes, LAYER_LIMITS } from '@/domain/layers/schemas';
 import { useAction } from '@/hooks/useAction';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { pickFile } from '@/store/files';
-import { request } from '@/store/request';
+import { pickFile } from '@/store/platform/files';
+import { request } from '@/store/server/request';
 
 import { useSiteField } from './useSiteField';
 

@@ -9,7 +9,7 @@ import { inviteMember } from '@/domain/members/calls';
 import { OFFER_DAYS, type Invited } from '@/domain/members/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 import { FormEmail } from '../accounts/fields';
 import { AccessFields, memberFormSchema } from './AccessFields';

@@ -21,7 +21,7 @@ import { useRead } from '@/hooks/useRead';
 import { useUser } from '@/hooks/useSession';
 import { useWithQueued } from '@/hooks/useWithQueued';
 import { submitChange, submitRemoval } from '@/store/queue/listed';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 import { AccessFields, memberFormSchema } from './AccessFields';
 import { InvitedDialog } from './InviteScreen';

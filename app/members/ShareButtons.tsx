@@ -12,8 +12,8 @@ import { OFFER_DAYS } from '@/domain/members/schemas';
 import { acceptShare, offerShare } from '@/domain/members/shareCalls';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppDispatch } from '@/hooks/useStore';
-import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
+import { request } from '@/store/server/request';
+import { toastShown } from '@/store/toasts/slice';
 
 import { Submit } from '../accounts/fields';
 

@@ -9,7 +9,7 @@ import type { Share } from '@/domain/members/schemas';
 import { endShare, listShares } from '@/domain/members/shareCalls';
 import { useMembership } from '@/hooks/useSession';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 import { submitRemoval } from '@/store/queue/listed';
 
 import { describeOffer } from './offers';

@@ -14,7 +14,7 @@ import { Platform } from 'react-native';
 
 import { useAppSelector } from '@/hooks/useStore';
 import { usePalette, useThemeName } from '@/hooks/useTheme';
-import { reportEndedSignIns } from '@/store/endedSignIns';
+import { reportEndedSignIns } from '@/store/session/endedSignIns';
 import { selectOwner } from '@/store/selectors';
 
 import { useGate } from '../accounts/gates';

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { ToastStack } from '@/components/ui/ToastStack';
 import { SECOND } from '@/domain/time';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { toastDismissed, type Toast } from '@/store/toasts';
+import { toastDismissed, type Toast } from '@/store/toasts/slice';
 
 /** Speaks a toast once and ends it in time, however many windows draw it. */
 function ToastLife({ id, text, tone }: Toast): ReactNode {

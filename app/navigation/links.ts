@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { parseTokenLink } from '@/domain/accounts/links';
 import { store } from '@/store';
-import { orgChosen } from '@/store/session';
-import { tokenLink } from '@/store/tokenLink';
+import { orgChosen } from '@/store/session/slice';
+import { tokenLink } from '@/store/session/tokenLink';
 
 /** A link to a screen in the tabs. It waits through signing in and switching organisation. */
 let waiting: { path: string; orgId?: string } | undefined;

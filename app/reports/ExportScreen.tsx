@@ -19,8 +19,8 @@ import { DAY, toIso } from '@/domain/time';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useEstate } from '@/hooks/useEstate';
-import { serverNow } from '@/store/clock';
-import { request } from '@/store/request';
+import { serverNow } from '@/store/server/clock';
+import { request } from '@/store/server/request';
 
 import { ChannelsField, TimeRangeField } from '../dashboards/fields';
 import { DASHBOARD, SAVED_GRAPH } from '../dashboards/kinds';

@@ -7,7 +7,7 @@ import { countOf } from '@/domain/measures/format';
 import type { Download } from '@/domain/reports/schemas';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/useTheme';
-import { fetchFile } from '@/store/reports';
+import { fetchFile } from '@/store/writes/reports';
 
 function formatSize(bytes: number): string {
   return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;

@@ -14,8 +14,8 @@ import { newReportSchema, type Report } from '@/domain/reports/schemas';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMembership } from '@/hooks/useSession';
-import { serverNow } from '@/store/clock';
-import { saveReport } from '@/store/reports';
+import { serverNow } from '@/store/server/clock';
+import { saveReport } from '@/store/writes/reports';
 
 import { REPORT } from './kind';
 import { RecipientsField } from './RecipientsField';

@@ -22,7 +22,7 @@ import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useHasRole } from '@/hooks/useSession';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { removeReport, runReportNow } from '@/store/reports';
+import { removeReport, runReportNow } from '@/store/writes/reports';
 
 import { FileRow } from './FileRow';
 import { REPORT } from './kind';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Alert } from '@/domain/alerts/schemas';
 import { useAction } from '@/hooks/useAction';
-import { acknowledge } from '@/store/alerts';
+import { acknowledge } from '@/store/writes/alerts';
 
 import { Button, IconButton } from '../ui/Button';
 import { Row } from '../ui/Layout';

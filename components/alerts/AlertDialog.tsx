@@ -8,7 +8,7 @@ import { SECOND } from '@/domain/time';
 import { useAction } from '@/hooks/useAction';
 import { useEntity } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
-import { resolve, snooze } from '@/store/alerts';
+import { resolve, snooze } from '@/store/writes/alerts';
 
 import { ActionsDialog, ConfirmDialog, type MenuAction } from '../ui/Dialog';
 import { Notice } from '../ui/States';

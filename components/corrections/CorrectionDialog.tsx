@@ -8,7 +8,7 @@ import { splitChannelId } from '@/domain/devices/channelId';
 import type { Line } from '@/domain/graphs/lines';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useEntity } from '@/hooks/useEstate';
-import { addCorrection } from '@/store/corrections';
+import { addCorrection } from '@/store/writes/corrections';
 
 import { FormDateTime, FormNumber, FormSelect, FormText } from '../form/Fields';
 import { Button } from '../ui/Button';

@@ -9,7 +9,7 @@ import { toIso } from '@/domain/time';
 import { useEstate } from '@/hooks/useEstate';
 import { useRawReadings } from '@/hooks/useRawReadings';
 import { useHasRole } from '@/hooks/useSession';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 
 import type { MenuActions } from '../ui/Dialog';
 import { CorrectionDialog, type CorrectionDraft } from './CorrectionDialog';

@@ -11,7 +11,7 @@ import {
 } from '@/domain/graphs/ranges';
 import { foreignZoneName, wallClockAt } from '@/domain/graphs/timeAxis';
 import { instantOfWallClock, MINUTE, toIso } from '@/domain/time';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 
 import { deviceTimeZone } from '../TimeZoneSelect';
 import { Segmented, type Option } from '../ui/Choices';

@@ -8,12 +8,12 @@ import { useAction } from '@/hooks/useAction';
 import { useEstate } from '@/hooks/useEstate';
 import { useAppSelector } from '@/hooks/useStore';
 import {
-  keepSiteOffline,
+  downloadSite,
   offlinePlanFor,
-  readKeptSites,
-  recordKeptSite,
+  readOfflineSites,
+  recordOfflineSite,
   shortfallOf,
-  type KeptSite,
+  type OfflineSite,
 } from '@/store/layers/offline';
 import { selectOwner } from '@/store/selectors';
 
@@ -29,32 +29,32 @@ export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: stri
   const owner = useAppSelector(selectOwner);
   const estate = useEstate('sites', 'areas', 'lines', 'devices');
   const options = useSiteOptions();
-  const [keptSites, setKeptSites] = useState<Record<string, KeptSite>>({});
+  const [offlineSites, setOfflineSites] = useState<Record<string, OfflineSite>>({});
   const [choosing, setChoosing] = useState(false);
   const [fraction, setFraction] = useState<number>();
 
-  const [setKept, busy] = useAction(async (id: string, wanted: boolean) => {
+  const [setOffline, busy] = useAction(async (id: string, wanted: boolean) => {
     const site = estate.sites.get(id);
     setFraction(undefined);
     if (!owner) return;
-    if (!wanted || !site) return recordKeptSite(owner, id, null);
+    if (!wanted || !site) return recordOfflineSite(owner, id, null);
     const plan = offlinePlanFor(site, layers);
     if (plan.layers.length === 0) throw new Error(`No layer covers ${site.name}, so there is nothing to keep.`);
-    await keepSiteOffline(owner, id, plan, (done) => setFraction(Math.round(done * 50) / 50));
+    await downloadSite(owner, id, plan, (done) => setFraction(Math.round(done * 50) / 50));
   });
-  useEffect(() => void (owner && !busy && readKeptSites(owner).then(setKeptSites)), [owner, busy]);
+  useEffect(() => void (owner && !busy && readOfflineSites(owner).then(setOfflineSites)), [owner, busy]);
 
   const rows = useMemo(
     () =>
-      Object.entries(keptSites).map(([id, kept]) => {
+      Object.entries(offlineSites).map(([id, stored]) => {
         const site = estate.sites.get(id);
-        const problem = site ? shortfallOf(kept, offlinePlanFor(site, layers)) : 'No longer needed';
-        const detail = problem ?? `${countOf(kept.layers.length, 'layer')} · ${formatBytes(kept.bytes ?? 0)}`;
+        const problem = site ? shortfallOf(stored, offlinePlanFor(site, layers)) : 'No longer needed';
+        const detail = problem ?? `${countOf(stored.layers.length, 'layer')} · ${formatBytes(stored.bytes ?? 0)}`;
         return { id, name: site?.name ?? 'A deleted site', detail, canUpdate: site && problem !== undefined };
       }),
-    [keptSites, estate, layers],
+    [offlineSites, estate, layers],
   );
-  const offered = siteId && !(siteId in keptSites) ? estate.sites.get(siteId) : undefined;
+  const offered = siteId && !(siteId in offlineSites) ? estate.sites.get(siteId) : undefined;
 
   if (layers.length + rows.length === 0) return null;
   return (
@@ -75,7 +75,7 @@ export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: stri
                       icon="refresh"
                       label={`Update ${name}`}
                       disabled={busy}
-                      onPress={() => setKept(id, true)}
+                      onPress={() => setOffline(id, true)}
                     />
                   )}
                   <IconButton
@@ -83,7 +83,7 @@ export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: stri
                     colour="muted"
                     label={`Stop keeping ${name}`}
                     disabled={busy}
-                    onPress={() => setKept(id, false)}
+                    onPress={() => setOffline(id, false)}
                   />
                 </Row>
               }
@@ -100,7 +100,7 @@ export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: stri
           kind="secondary"
           icon="cloud-download-outline"
           label={offered ? `Keep ${offered.name} offline` : 'Keep a site offline'}
-          onPress={() => (offered ? setKept(offered.id, true) : setChoosing(true))}
+          onPress={() => (offered ? setOffline(offered.id, true) : setChoosing(true))}
         />
       )}
       {choosing && (
@@ -108,7 +108,7 @@ export function KeepOffline({ layers, siteId }: { layers: Layer[]; siteId?: stri
           title="Keep a site offline"
           options={options}
           selected={[]}
-          onPick={(id) => void setKept(id, true)}
+          onPick={(id) => void setOffline(id, true)}
           onClose={() => setChoosing(false)}
         />
       )}

@@ -11,8 +11,8 @@ import { DAY, toIso } from '@/domain/time';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
-import { serverNow } from '@/store/clock';
-import { saveMarks } from '@/store/devices';
+import { serverNow } from '@/store/server/clock';
+import { saveMarks } from '@/store/writes/devices';
 
 import { FormNumber, FormSelect } from '../form/Fields';
 import { Button } from '../ui/Button';

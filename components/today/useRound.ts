@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useEstate } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useWithQueued } from '@/hooks/useWithQueued';
-import { checkDevice, uncheckDevice } from '@/store/today';
+import { checkDevice, uncheckDevice } from '@/store/writes/today';
 
 type Check = Pick<Annotation, 'id' | 'scope_id' | 'start_ts' | 'text'>;
 

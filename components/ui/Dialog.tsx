@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsWide, usePalette } from '@/hooks/useTheme';
-import { failureOf } from '@/store/http';
+import { failureOf } from '@/store/server/http';
 
 import { Button, IconButton } from './Button';
 import { DialogWindow } from './DialogWindow';

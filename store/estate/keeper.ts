@@ -1,10 +1,10 @@
 import { packSnapshot, type Snapshot } from '@/domain/live/snapshot';
 import { SECOND } from '@/domain/time';
 
-import { keep, keepInSlices, readKept, type Kept, type Owner } from '../storage/kept';
+import { writeCache, writeCacheInSlices, readCache, type Cached, type Owner } from '../storage/cache';
 import { replica } from './replica';
 
-const KEPT_NAME = 'estate';
+const CACHE_KEY = 'estate';
 /** A large estate costs more battery to store, so it is stored less often. */
 const SPACING = 3 * SECOND;
 const SPACING_A_DEVICE = 3;
@@ -19,14 +19,14 @@ export class EstateKeeper {
     private readonly asOf: () => number | null,
   ) {}
 
-  read(): Promise<Kept<Snapshot> | undefined> {
-    return readKept(this.owner, KEPT_NAME);
+  read(): Promise<Cached<Snapshot> | undefined> {
+    return readCache(this.owner, CACHE_KEY);
   }
 
   /** In one go, for when the app or the replica may be gone in a moment. */
   keepNow(): void {
     const copy = this.freshCopy();
-    if (copy) void keep(this.owner, KEPT_NAME, copy);
+    if (copy) void writeCache(this.owner, CACHE_KEY, copy);
   }
 
   /** Without holding up the screen. */
@@ -34,7 +34,7 @@ export class EstateKeeper {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => {
       const copy = this.freshCopy();
-      if (copy) void keepInSlices(this.owner, KEPT_NAME, copy, (this.storing = new AbortController()).signal);
+      if (copy) void writeCacheInSlices(this.owner, CACHE_KEY, copy, (this.storing = new AbortController()).signal);
     }, delay);
   }
 
@@ -49,7 +49,7 @@ export class EstateKeeper {
   }
 
   /** An older copy that is half written must not land on top of this one. */
-  private freshCopy(): Kept<Snapshot> | undefined {
+  private freshCopy(): Cached<Snapshot> | undefined {
     this.cancel();
     const asOf = this.asOf();
     return asOf === null ? undefined : { data: packSnapshot(replica.confirmedEstate(), asOf), asOf };

@@ -2,14 +2,14 @@ import { HEARTBEAT_MS, LIVE_PATH, type Changes, type Hello, type ServerMessage }
 import { getSnapshot, unpackSnapshot, type Snapshot } from '@/domain/live/snapshot';
 import { MINUTE, SECOND } from '@/domain/time';
 
-import { noteServerTime } from '../clock';
+import { noteServerTime } from '../server/clock';
 import { connectionChanged, type LinkStatus } from '../connection';
-import { failureOf, send } from '../http';
+import { failureOf, send } from '../server/http';
 import { store } from '../index';
 import { sendQueue } from '../queue/sender';
-import { refreshTopics } from '../request';
-import { runInSlices } from '../slices';
-import type { Owner } from '../storage/kept';
+import { refreshTopics } from '../server/request';
+import { runInSlices } from '../timeSlicing';
+import type { Owner } from '../storage/cache';
 import { EstateKeeper } from './keeper';
 import { forgetDeliveredBefore, SOCKET_LAG } from './overlay';
 import { replica } from './replica';
@@ -62,11 +62,11 @@ export class EstateLink {
   }
 
   private async restore(): Promise<void> {
-    const kept = await this.keeper.read();
-    if (!kept || this.stopped || this.asOf !== null) return;
-    this.asOf = kept.asOf;
-    store.dispatch(connectionChanged({ asOf: kept.asOf }));
-    replica.replace(unpackSnapshot(kept.data));
+    const cached = await this.keeper.read();
+    if (!cached || this.stopped || this.asOf !== null) return;
+    this.asOf = cached.asOf;
+    store.dispatch(connectionChanged({ asOf: cached.asOf }));
+    replica.replace(unpackSnapshot(cached.data));
   }
 
   private hangUp(): void {

@@ -3,7 +3,7 @@ import { debounce } from 'es-toolkit';
 import { sortByName } from '@/domain/search';
 import { SECOND } from '@/domain/time';
 
-import { runInSlices } from '../slices';
+import { runInSlices } from '../timeSlicing';
 import { directories } from './directory';
 import { replica } from './replica';
 import { rollups } from './rollups';

@@ -8,9 +8,9 @@ import { tilesCovering } from '@/domain/layers/tiles';
 import type { Site } from '@/domain/sites/schemas';
 
 import { replica } from '../estate/replica';
-import type { OnProgress } from '../request';
+import type { OnProgress } from '../server/request';
 import { readDocument, removeDocument, writeDocument } from '../storage/documents';
-import { keep, readKept, type Owner } from '../storage/kept';
+import { writeCache, readCache, type Owner } from '../storage/cache';
 import { documentKeyOf, fetchLayerFile, type LayerFile } from './files';
 
 const MARGIN_METRES = 250;
@@ -20,7 +20,7 @@ const FETCHES_AT_ONCE = 6;
 const RECORD = 'offline-layers';
 
 /** Enough to work out again which files a site has on this phone. `bytes` is null until all of them are there. */
-export interface KeptSite {
+export interface OfflineSite {
   box: Box;
   layers: Layer[];
   bytes: number | null;
@@ -48,21 +48,21 @@ function surroundingsOf(site: Site): Box {
 }
 
 /** The site's own plans, and the packs that reach it. */
-export function offlinePlanFor(site: Site, layers: Layer[]): KeptSite {
+export function offlinePlanFor(site: Site, layers: Layer[]): OfflineSite {
   const box = surroundingsOf(site);
   const reaches = ({ tiles, site_id }: Layer): boolean =>
     tiles ? tilesCovering(box, tiles, MOST_TILES).length > 0 : site_id === site.id;
   return { box, layers: layers.filter(reaches), bytes: null };
 }
 
-function filesOf({ box, layers }: KeptSite): LayerFile[] {
+function filesOf({ box, layers }: OfflineSite): LayerFile[] {
   return layers.flatMap(({ id, tiles }) =>
     (tiles ? tilesCovering(box, tiles, MOST_TILES) : [null]).map((tile) => ({ layerId: id, tile })),
   );
 }
 
 /** Why what is stored of a site will no longer do, if it will not. */
-export function shortfallOf(stored: KeptSite, needed: KeptSite): string | undefined {
+export function shortfallOf(stored: OfflineSite, needed: OfflineSite): string | undefined {
   if (stored.bytes === null) return 'Only partly kept';
   if (xorBy(stored.layers, needed.layers, ({ id }) => id).length > 0) return 'Its layers have changed';
   const missing = differenceBy(filesOf(needed), filesOf(stored), (file) => JSON.stringify(file));
@@ -70,31 +70,31 @@ export function shortfallOf(stored: KeptSite, needed: KeptSite): string | undefi
 }
 
 /** By site id. */
-export async function readKeptSites(owner: Owner): Promise<Record<string, KeptSite>> {
-  return (await readKept<Record<string, KeptSite>>(owner, RECORD))?.data ?? {};
+export async function readOfflineSites(owner: Owner): Promise<Record<string, OfflineSite>> {
+  return (await readCache<Record<string, OfflineSite>>(owner, RECORD))?.data ?? {};
 }
 
 /** Sets what a site keeps, or with null nothing, and removes the files that no site needs any longer. */
-export async function recordKeptSite(owner: Owner, siteId: string, kept: KeptSite | null): Promise<void> {
-  const before = await readKeptSites(owner);
-  const sites: Record<string, KeptSite> = kept ? { ...before, [siteId]: kept } : omit(before, [siteId]);
-  const keysOf = (site: KeptSite): string[] => filesOf(site).map((file) => documentKeyOf(owner, file));
+export async function recordOfflineSite(owner: Owner, siteId: string, plan: OfflineSite | null): Promise<void> {
+  const before = await readOfflineSites(owner);
+  const sites: Record<string, OfflineSite> = plan ? { ...before, [siteId]: plan } : omit(before, [siteId]);
+  const keysOf = (site: OfflineSite): string[] => filesOf(site).map((file) => documentKeyOf(owner, file));
   const needed = new Set(Object.values(sites).flatMap(keysOf));
   for (const key of siteId in before ? keysOf(before[siteId]) : []) if (!needed.has(key)) await removeDocument(key);
-  await keep(owner, RECORD, { data: sites, asOf: Date.now() });
+  await writeCache(owner, RECORD, { data: sites, asOf: Date.now() });
 }
 
 /** After a break in the signal, a second try goes on from the files that are already there. */
-export async function keepSiteOffline(
+export async function downloadSite(
   owner: Owner,
   siteId: string,
-  plan: KeptSite,
+  plan: OfflineSite,
   onProgress: OnProgress,
 ): Promise<void> {
-  await recordKeptSite(owner, siteId, plan);
+  await recordOfflineSite(owner, siteId, plan);
   const files = filesOf(plan);
   let [done, bytes] = [0, 0];
-  async function keepFile(file: LayerFile): Promise<void> {
+  async function downloadFile(file: LayerFile): Promise<void> {
     const key = documentKeyOf(owner, file);
     const stored = await readDocument(key);
     const base64 = stored ?? (await fetchLayerFile(file));
@@ -102,6 +102,6 @@ export async function keepSiteOffline(
     bytes += base64.length;
     onProgress(++done / files.length);
   }
-  for (const some of chunk(files, FETCHES_AT_ONCE)) await Promise.all(some.map(keepFile));
-  await recordKeptSite(owner, siteId, { ...plan, bytes });
+  for (const some of chunk(files, FETCHES_AT_ONCE)) await Promise.all(some.map(downloadFile));
+  await recordOfflineSite(owner, siteId, { ...plan, bytes });
 }

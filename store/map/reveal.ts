@@ -2,7 +2,7 @@ import type { MapTarget } from '@/map/protocol';
 
 import { replica } from '../estate/replica';
 import { store } from '../index';
-import { toastShown } from '../toasts';
+import { toastShown } from '../toasts/slice';
 import { recallMap, rememberMap } from './memory';
 import { hiddenByFilters } from './overview';
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Camera, SavedView } from '@/domain/map/views';
 
-import { meLoaded, signedOut } from '../session';
+import { meLoaded, signedOut } from '../session/slice';
 
 /** What the map remembers of one user in one organisation. */
 export interface MapMemory extends Pick<SavedView, 'filters' | 'quantity'> {

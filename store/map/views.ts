@@ -1,7 +1,7 @@
 import { createView, deleteView, updateView, type SavedView } from '@/domain/map/views';
 import { changesBetween } from '@/domain/patches';
 
-import { newId } from '../ids';
+import { newId } from '../writes/ids';
 import { store } from '../index';
 import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { selectMembership, selectUserId } from '../selectors';

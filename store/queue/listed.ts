@@ -1,6 +1,6 @@
 import type { BodyInputOf, Call, ResponseOf } from '@/domain/call';
 
-import type { CallInput } from '../http';
+import type { CallInput } from '../server/http';
 import { listPathOf } from './edits';
 import { submit, type Submitted } from './sender';
 

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Call } from '@/domain/call';
 
 import type { Edit } from '../estate/replica';
-import type { Owner } from '../storage/kept';
+import type { Owner } from '../storage/cache';
 import type { ListedEdit } from './edits';
 
 /** Stored on the phone, so its fields are part of the data format. */

@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { store } from '@/store';
-import { toastShown } from '@/store/toasts';
+import { toastShown } from '@/store/toasts/slice';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -5,12 +5,12 @@ import axios, { AxiosError } from 'axios';
 import { ESTATE_KINDS } from '@/domain/live/protocol';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 import { store } from '@/store';
-import { completeSignIn, signOut } from '@/store/account';
-import { snooze } from '@/store/alerts';
+import { completeSignIn, signOut } from '@/store/session/account';
+import { snooze } from '@/store/writes/alerts';
 import { replica } from '@/store/estate/replica';
 import { rememberMap } from '@/store/map/memory';
-import { orgChosen, serverChosen, signedIn, signedOut } from '@/store/session';
-import { keep, readKept } from '@/store/storage/kept';
+import { orgChosen, serverChosen, signedIn, signedOut } from '@/store/session/slice';
+import { writeCache, readCache } from '@/store/storage/cache';
 import { startSync } from '@/store/sync';
 
 const ORCHARD = { userId: 'mara', orgId: 'orchard' };
@@ -79,7 +79,7 @@ afterEach(async () => {
 
 test('the stored copy shows first, with its own time, until the snapshot replaces it', async () => {
   const asOf = Date.now() - HOUR;
-  await keep(ORCHARD, 'estate', { data: snapshotOf(pump('alarm', 9)), asOf });
+  await writeCache(ORCHARD, 'estate', { data: snapshotOf(pump('alarm', 9)), asOf });
   await signIn();
   expect([shown(), store.getState().connection.asOf]).toEqual(['connecting: alarm', asOf]);
 
@@ -90,7 +90,7 @@ test('the stored copy shows first, with its own time, until the snapshot replace
   });
   expect(shown()).toBe('live: ok');
   await pass(SECOND);
-  expect((await readKept(ORCHARD, 'estate')).data).toMatchObject(pump('ok', 5));
+  expect((await readCache(ORCHARD, 'estate')).data).toMatchObject(pump('ok', 5));
 });
 
 test.each([
@@ -179,7 +179,7 @@ test('loading the estate again announces only what has changed or gone', async (
 
 describe('a large estate is stored in slices', () => {
   const states = Array.from({ length: 5001 }, (_unused, index) => ({ id: `Ñ ${index}`, status: 'ok', version: 1 }));
-  const stored = async () => (await readKept(ORCHARD, 'estate'))?.data.states;
+  const stored = async () => (await readCache(ORCHARD, 'estate'))?.data.states;
   let clock;
   beforeEach(async () => {
     server.estate = { states: [...pump('ok', 5).states, ...states] };
@@ -232,25 +232,25 @@ test("a write sent while a slow snapshot loads does not go on hiding the server'
 });
 
 test('removal from an organisation deletes what was stored of it, and of it alone', async () => {
-  await keep(WATER, 'estate', { data: snapshotOf(pump('warning', 1)), asOf: 1 });
-  await keep(ORCHARD, '/dashboards', { data: [], asOf: 1 });
+  await writeCache(WATER, 'estate', { data: snapshotOf(pump('warning', 1)), asOf: 1 });
+  await writeCache(ORCHARD, '/dashboards', { data: [], asOf: 1 });
   await goLive();
   rememberMap({ quantity: 'soil_moisture' });
   server.me = meOf('mara', 'water');
   FakeSocket.latest.onclose();
   await pass(5 * SECOND);
   expect([shown(), store.getState().map.byOwner]).toEqual(['connecting: warning', {}]);
-  expect([await readKept(ORCHARD, 'estate'), await readKept(ORCHARD, '/dashboards')]).toEqual([undefined, undefined]);
+  expect([await readCache(ORCHARD, 'estate'), await readCache(ORCHARD, '/dashboards')]).toEqual([undefined, undefined]);
 });
 
 test('what is stored outlasts an ended sign-in, until someone else signs in', async () => {
   await goLive();
   await pass(SECOND);
   store.dispatch(signedOut());
-  expect(await readKept(ORCHARD, 'estate')).toBeDefined();
+  expect(await readCache(ORCHARD, 'estate')).toBeDefined();
   server.me = meOf('tom', 'orchard');
   await signIn();
-  expect([shown(), await readKept(ORCHARD, 'estate')]).toEqual(['connecting: undefined', undefined]);
+  expect([shown(), await readCache(ORCHARD, 'estate')]).toEqual(['connecting: undefined', undefined]);
 });
 
 test('the refusal of another token leaves the user signed in', async () => {

@@ -2,8 +2,8 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { store } from '@/store';
-import { saveDownload, saveFile } from '@/store/files';
-import { serverChosen, signedIn } from '@/store/session';
+import { saveDownload, saveFile } from '@/store/platform/files';
+import { serverChosen, signedIn } from '@/store/session/slice';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

@@ -5,7 +5,7 @@ import { Provider } from 'react-redux';
 import { Graph } from '@/components/graphs/Graph';
 import { PLOT_DEFAULTS } from '@/domain/graphs/schemas';
 import { store } from '@/store';
-import { signedIn } from '@/store/session';
+import { signedIn } from '@/store/session/slice';
 
 const mockNavigate = jest.fn();
 jest.mock('@/hooks/useAppNavigation', () => ({ useAppNavigation: () => ({ navigate: mockNavigate }) }));

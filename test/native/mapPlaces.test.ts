@@ -10,7 +10,7 @@ import { overviewOfEstate } from '@/store/map/overview';
 import { pastStatuses } from '@/store/map/past';
 import { revealOnMap } from '@/store/map/reveal';
 import { surroundingsOf } from '@/store/map/surroundings';
-import { signedIn } from '@/store/session';
+import { signedIn } from '@/store/session/slice';
 
 import { square } from '../support/shapes';
 

@@ -7,7 +7,7 @@ import { DirectionsButton } from '@/app/map/sheets/DirectionsButton';
 import { useBackToClose } from '@/app/map/useBackToClose';
 import { store } from '@/store';
 import { recallMap, rememberMap } from '@/store/map/memory';
-import { orgChosen, signedIn, signedOut } from '@/store/session';
+import { orgChosen, signedIn, signedOut } from '@/store/session/slice';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));

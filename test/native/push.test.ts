@@ -3,11 +3,11 @@ import { Platform } from 'react-native';
 
 import { pushService } from '@/adapters/push';
 import { store } from '@/store';
-import { afterRuleSaved, installPushService, PUSH_DENIED, registerPushToken } from '@/store/push';
-import { request } from '@/store/request';
-import { signedIn, signedOut } from '@/store/session';
+import { afterRuleSaved, installPushService, PUSH_DENIED, registerPushToken } from '@/store/platform/push';
+import { request } from '@/store/server/request';
+import { signedIn, signedOut } from '@/store/session/slice';
 
-jest.mock('@/store/request', () => ({ request: jest.fn(async () => {}) }));
+jest.mock('@/store/server/request', () => ({ request: jest.fn(async () => {}) }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6, MAX: 7 },
   AndroidAudioUsage: { ALARM: 4 },

@@ -28,7 +28,7 @@ async function launch() {
   };
   app = Object.assign(
     {},
-    ...['@/store', '@/store/queue/sender', '@/store/session'].map((name) => jest.requireActual(name)),
+    ...['@/store', '@/store/queue/sender', '@/store/session/slice'].map((name) => jest.requireActual(name)),
   );
   await pass(100);
 }

@@ -55,11 +55,11 @@ test('a phone that ran 0.1.0 starts without a signal on all that it had, and lat
     'snoozed',
   ]);
 
-  const dashboards = await jest.requireActual('@/store/storage/kept').readKept(owner, '/dashboards');
+  const dashboards = await jest.requireActual('@/store/storage/cache').readCache(owner, '/dashboards');
   expect(dashboards.data.items).toMatchObject([{ name: 'Soil' }]);
   const [layerId] = state.layers.hiddenIds;
-  const keptSites = await jest.requireActual('@/store/layers/offline').readKeptSites(owner);
-  expect(keptSites[site.id].layers).toMatchObject([{ id: layerId }]);
+  const offlineSites = await jest.requireActual('@/store/layers/offline').readOfflineSites(owner);
+  expect(offlineSites[site.id].layers).toMatchObject([{ id: layerId }]);
   const tile = await jest.requireActual('@/store/layers/files').loadLayerFile(layerId, { z: 0, x: 0, y: 0 });
   expect(atob(tile)).toMatch(/^.PNG/);
 

@@ -7,8 +7,8 @@ import { Provider } from 'react-redux';
 import { Navigation } from '@/app/navigation/Navigation';
 import { phoneLink } from '@/domain/accounts/links';
 import { persistor, store } from '@/store';
-import { signOut } from '@/store/account';
-import { serverChosen, signedIn, signedOut } from '@/store/session';
+import { signOut } from '@/store/session/account';
+import { serverChosen, signedIn, signedOut } from '@/store/session/slice';
 
 const mockKeychain = new Map();
 jest.mock('expo-secure-store', () => ({

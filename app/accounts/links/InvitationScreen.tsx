@@ -9,10 +9,10 @@ import { acceptInvitation, previewInvitation } from '@/domain/members/calls';
 import type { Invitation } from '@/domain/members/schemas';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useUser } from '@/hooks/useSession';
-import { enterOrg } from '@/store/account';
-import { failureOf, type Failure } from '@/store/http';
-import { request } from '@/store/request';
-import { tokenLink } from '@/store/tokenLink';
+import { enterOrg } from '@/store/session/account';
+import { failureOf, type Failure } from '@/store/server/http';
+import { request } from '@/store/server/request';
+import { tokenLink } from '@/store/session/tokenLink';
 
 import { ROLE_ICONS } from '../../members/roleIcons';
 import { useTokenLink } from '../hooks';

@@ -12,10 +12,10 @@ import { webLink } from '@/domain/accounts/links';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUser } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
-import { chooseServer, completeSignIn } from '@/store/account';
-import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
-import { finishLink, tokenLink } from '@/store/tokenLink';
+import { chooseServer, completeSignIn } from '@/store/session/account';
+import { request } from '@/store/server/request';
+import { toastShown } from '@/store/toasts/slice';
+import { finishLink, tokenLink } from '@/store/session/tokenLink';
 
 import { Submit } from '../fields';
 import { useServerUrl, useTokenLink } from '../hooks';

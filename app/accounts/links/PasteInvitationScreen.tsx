@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { FormText } from '@/components/form/Fields';
 import { parseTokenLink } from '@/domain/accounts/links';
 import { useAppForm } from '@/hooks/useAppForm';
-import { tokenLink } from '@/store/tokenLink';
+import { tokenLink } from '@/store/session/tokenLink';
 
 import { Submit, VERBATIM } from '../fields';
 import { useServerInfo, useServerUrl } from '../hooks';

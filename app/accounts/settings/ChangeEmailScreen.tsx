@@ -7,8 +7,8 @@ import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useUser } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
-import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
+import { request } from '@/store/server/request';
+import { toastShown } from '@/store/toasts/slice';
 
 import { FormEmail, FormPassword } from '../fields';
 import { useServerInfo } from '../hooks';

@@ -6,8 +6,8 @@ import { changePassword } from '@/domain/accounts/calls';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useStore';
-import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
+import { request } from '@/store/server/request';
+import { toastShown } from '@/store/toasts/slice';
 
 import { FormPassword } from '../fields';
 

@@ -9,7 +9,7 @@ import { deleteOrg } from '@/domain/accounts/calls';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useMembership } from '@/hooks/useSession';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 import { ExportAssetsDialog } from '../../imports/ExportAssetsDialog';
 import { Submit, VERBATIM } from '../fields';

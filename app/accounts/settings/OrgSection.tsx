@@ -7,7 +7,7 @@ import { ROLE_WORDS } from '@/domain/accounts/roles';
 import { leaveOrg } from '@/domain/members/calls';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMembership } from '@/hooks/useSession';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 export function OrgSection(): ReactNode {
   const { navigate } = useAppNavigation();

@@ -12,10 +12,10 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { saveProfile } from '@/store/account';
-import { failureOf } from '@/store/http';
+import { saveProfile } from '@/store/session/account';
+import { failureOf } from '@/store/server/http';
 import { settingsChanged } from '@/store/settings';
-import { toastShown } from '@/store/toasts';
+import { toastShown } from '@/store/toasts/slice';
 
 import { TestNotifications } from '../../alerts/TestNotifications';
 

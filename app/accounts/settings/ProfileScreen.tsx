@@ -7,7 +7,7 @@ import { changesBetween } from '@/domain/patches';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useUser } from '@/hooks/useSession';
-import { saveProfile } from '@/store/account';
+import { saveProfile } from '@/store/session/account';
 
 import { FormPhone, optionalPhoneField } from '../fields';
 

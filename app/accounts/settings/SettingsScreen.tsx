@@ -11,8 +11,8 @@ import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useUser } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
-import { request } from '@/store/request';
-import { toastShown } from '@/store/toasts';
+import { request } from '@/store/server/request';
+import { toastShown } from '@/store/toasts/slice';
 
 import { DeleteAccountDialog } from '../DeleteAccountDialog';
 import { useServerInfo, useServerUrl } from '../hooks';

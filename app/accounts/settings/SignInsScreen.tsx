@@ -16,7 +16,7 @@ import { formatAge } from '@/domain/measures/format';
 import { DAY } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 function SignInRow({ signIn, onEnd }: { signIn: SignIn; onEnd?(): void }): ReactNode {
   const now = useNow();

@@ -5,8 +5,8 @@ import { FormText } from '@/components/form/Fields';
 import { parseTokenLink, serverAddressField } from '@/domain/accounts/links';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { chooseServer } from '@/store/account';
-import { tokenLink } from '@/store/tokenLink';
+import { chooseServer } from '@/store/session/account';
+import { tokenLink } from '@/store/session/tokenLink';
 
 import { Submit, VERBATIM } from '../fields';
 import { useServerUrl } from '../hooks';

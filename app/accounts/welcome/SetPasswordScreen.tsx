@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { changePassword, updateMe } from '@/domain/accounts/calls';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUser } from '@/hooks/useSession';
-import { request } from '@/store/request';
+import { request } from '@/store/server/request';
 
 import { FormPassword, FormPhone, optionalPhoneField, Submit } from '../fields';
 import { SignOutButton } from '../SignOutButton';

@@ -6,9 +6,9 @@ import { Notice } from '@/components/ui/States';
 import { signUp } from '@/domain/accounts/calls';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { completeSignIn } from '@/store/account';
-import { request } from '@/store/request';
-import { tokenLink } from '@/store/tokenLink';
+import { completeSignIn } from '@/store/session/account';
+import { request } from '@/store/server/request';
+import { tokenLink } from '@/store/session/tokenLink';
 
 import { FormEmail, FormPassword, Submit } from '../fields';
 import { useServerInfo, useTokenLink } from '../hooks';

@@ -16,7 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useEntity } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useHasRole, useMembership, useUnits } from '@/hooks/useSession';
-import { acknowledgeAll } from '@/store/alerts';
+import { acknowledgeAll } from '@/store/writes/alerts';
 
 import { SERVER_LOST_MINUTES } from './hooks';
 

@@ -23,7 +23,7 @@ import { toIso } from '@/domain/time';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 
 import { deviceChanges, draftChannel, waitingTankLevel } from './draft';
 import {

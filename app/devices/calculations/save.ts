@@ -3,10 +3,10 @@ import { WATER_SHORTAGE } from '@/domain/devices/builtInTemplates';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import type { Site } from '@/domain/sites/schemas';
 import { store } from '@/store';
-import { saveDevice } from '@/store/devices';
-import { saveRule } from '@/store/rules';
-import { changeSite } from '@/store/sites';
-import { toastShown } from '@/store/toasts';
+import { saveDevice } from '@/store/writes/devices';
+import { saveRule } from '@/store/writes/rules';
+import { changeSite } from '@/store/writes/sites';
+import { toastShown } from '@/store/toasts/slice';
 
 import { deviceChanges, draftChannel } from './draft';
 import type { CalculationOutput } from './form';

@@ -6,7 +6,7 @@ import type { DeviceProfile } from '@/domain/devices/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEstate } from '@/hooks/useEstate';
-import { saveDevice } from '@/store/devices';
+import { saveDevice } from '@/store/writes/devices';
 
 import { BasicFields, FurtherFields } from './DeviceFields';
 import { deviceFormSchema, type DeviceValues } from './form';

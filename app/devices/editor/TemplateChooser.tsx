@@ -15,7 +15,7 @@ import type { Site } from '@/domain/sites/schemas';
 import { USE_NAMES, USES } from '@/domain/sites/uses';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTemplates } from '@/hooks/useTemplates';
-import { removeTemplate } from '@/store/devices';
+import { removeTemplate } from '@/store/writes/devices';
 
 const NO_TEMPLATE: Template = {
   id: '',

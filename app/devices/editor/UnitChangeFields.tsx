@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Select } from '@/components/ui/Select';
 import { toIso } from '@/domain/time';
-import { serverNow } from '@/store/clock';
+import { serverNow } from '@/store/server/clock';
 
 interface UnitChangeFieldsProps {
   oldUnit: string;

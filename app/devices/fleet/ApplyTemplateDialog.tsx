@@ -14,7 +14,7 @@ import { questionsSignature } from '@/domain/devices/questions';
 import type { TemplatePreview } from '@/domain/devices/templatePreview';
 import { countOf, withThousands } from '@/domain/measures/format';
 import { useTemplateOptions } from '@/hooks/useTemplates';
-import { applyTemplate } from '@/store/fleet';
+import { applyTemplate } from '@/store/writes/fleet';
 
 import { FieldChoices } from '../FieldChoices';
 import { useTemplatePreview } from './useTemplatePreview';

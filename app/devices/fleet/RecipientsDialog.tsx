@@ -6,7 +6,7 @@ import { useDefaultPolicy } from '@/components/rules/useDefaultPolicy';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { MultiSelect } from '@/components/ui/Select';
 import { SEVERITIES, type NotificationPolicy, type Severity } from '@/domain/alerts/schemas';
-import { saveDeviceRecipients } from '@/store/fleet';
+import { saveDeviceRecipients } from '@/store/writes/fleet';
 
 import { nameOf, type ChangeProps } from '../ChangeDialogs';
 

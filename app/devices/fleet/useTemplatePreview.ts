@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import type { TemplateAnswer } from '@/domain/devices/pairing';
 import { previewTemplate, type TemplatePreview } from '@/domain/devices/templatePreview';
 import { useIsLive, useUnits } from '@/hooks/useSession';
-import { failureOf, type Failure } from '@/store/http';
-import { request } from '@/store/request';
+import { failureOf, type Failure } from '@/store/server/http';
+import { request } from '@/store/server/request';
 
 interface Outcome {
   asked?: { template_id: string };

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Layout';
 import { ListRow, SectionHeader } from '@/components/ui/ListRow';
 import { Select } from '@/components/ui/Select';
 import { countOf } from '@/domain/measures/format';
-import type { PickedFile } from '@/store/files';
+import type { PickedFile } from '@/store/platform/files';
 
 import type { FileOutcome } from './draft';
 import { daysText } from './wording';

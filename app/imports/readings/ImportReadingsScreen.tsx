@@ -9,7 +9,7 @@ import { sortByName } from '@/domain/search';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
-import { pickFiles, type PickedFile } from '@/store/files';
+import { pickFiles, type PickedFile } from '@/store/platform/files';
 
 import { ConnectionNotice } from '../ConnectionNotice';
 import { checkSize } from '../draft';

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/States';
 import { countOf } from '@/domain/measures/format';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { PickedFile } from '@/store/files';
+import type { PickedFile } from '@/store/platform/files';
 
 import type { FileOutcome } from './draft';
 import { ReadingCounts } from './ReadingCounts';

@@ -14,7 +14,7 @@ import { countOf } from '@/domain/measures/format';
 import { useEntity } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
-import { refreshTopics, request } from '@/store/request';
+import { refreshTopics, request } from '@/store/server/request';
 
 import { daysText } from './wording';
 

@@ -12,9 +12,9 @@ import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useEntity } from '@/hooks/useEstate';
 import { useIsWide } from '@/hooks/useTheme';
-import type { PickedFile } from '@/store/files';
-import { failureOf } from '@/store/http';
-import { refreshTopics } from '@/store/request';
+import type { PickedFile } from '@/store/platform/files';
+import { failureOf } from '@/store/server/http';
+import { refreshTopics } from '@/store/server/request';
 
 import { reviewStyles, Sending } from '../reviewParts';
 import { ColumnList } from './ColumnList';

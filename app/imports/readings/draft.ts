@@ -1,7 +1,7 @@
 import { importReadings, type ReadingOptions, type ReadingResult } from '@/domain/loggers/calls';
-import type { PickedFile } from '@/store/files';
-import type { Failure } from '@/store/http';
-import { request, type OnProgress } from '@/store/request';
+import type { PickedFile } from '@/store/platform/files';
+import type { Failure } from '@/store/server/http';
+import { request, type OnProgress } from '@/store/server/request';
 
 import { formOf } from '../draft';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { PickedFile } from '@/store/files';
-import { failureOf } from '@/store/http';
+import type { PickedFile } from '@/store/platform/files';
+import { failureOf } from '@/store/server/http';
 
 import { SETTLE_MS } from '../usePreview';
 import { sendReadings, type FileChoices, type FileOutcome, type SharedChoices } from './draft';

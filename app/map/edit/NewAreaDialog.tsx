@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/States';
 import { areaSchema, type Area, type Site } from '@/domain/sites/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
-import { addArea } from '@/store/sites';
+import { addArea } from '@/store/writes/sites';
 
 const namingSchema = areaSchema.pick({ name: true, purpose: true });
 

@@ -15,8 +15,8 @@ import { crossesItself, shapeOf } from '@/domain/sites/geometry';
 import { useAction } from '@/hooks/useAction';
 import { useUnits } from '@/hooks/useSession';
 import type { MapTarget, Sketch } from '@/map/protocol';
-import { addLine, changeLine } from '@/store/lines';
-import { changeArea } from '@/store/sites';
+import { addLine, changeLine } from '@/store/writes/lines';
+import { changeArea } from '@/store/writes/sites';
 
 import { MapCard } from '../MapCard';
 import { LineDialog } from './LineDialog';

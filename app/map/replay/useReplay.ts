@@ -16,8 +16,8 @@ import type { Camera } from '@/domain/map/views';
 import { toIso } from '@/domain/time';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
-import { serverNow } from '@/store/clock';
-import type { Failure } from '@/store/http';
+import { serverNow } from '@/store/server/clock';
+import type { Failure } from '@/store/server/http';
 import { recallMap, selectMapMemory } from '@/store/map/memory';
 import { pastStatuses, type PastStatuses, type StatusHistory, type ValueHistory } from '@/store/map/past';
 

@@ -8,7 +8,7 @@ import type { Position } from '@/domain/devices/view';
 import { formatPosition } from '@/domain/sites/coordinates';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
-import { toastShown } from '@/store/toasts';
+import { toastShown } from '@/store/toasts/slice';
 
 /** Hands the place to the phone's own maps app. Where there is none, as on the web, it copies the coordinates. */
 export function DirectionsButton({ position }: { position: Position }): ReactNode {

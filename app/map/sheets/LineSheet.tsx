@@ -11,7 +11,7 @@ import type { Site } from '@/domain/sites/schemas';
 import { useIsPending } from '@/hooks/useEstate';
 import { useMayManage } from '@/hooks/useMayManage';
 import { useUnits } from '@/hooks/useSession';
-import { changeLine, removeLine } from '@/store/lines';
+import { changeLine, removeLine } from '@/store/writes/lines';
 
 import { LineDialog } from '../edit/LineDialog';
 import { DetailSheet, type SheetActions } from './DetailSheet';

@@ -12,7 +12,7 @@ import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { useEstate } from '@/hooks/useEstate';
 import { rollups } from '@/store/estate/rollups';
-import { removeSite } from '@/store/sites';
+import { removeSite } from '@/store/writes/sites';
 
 import { DeleteDialog } from '../shared/DeleteDialog';
 

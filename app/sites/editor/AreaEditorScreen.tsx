@@ -24,7 +24,7 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { useCounts } from '@/hooks/useRollups';
 import { useUnits } from '@/hooks/useSession';
-import { changeArea, removeArea } from '@/store/sites';
+import { changeArea, removeArea } from '@/store/writes/sites';
 
 import { DeleteDialog } from '../shared/DeleteDialog';
 import { useShowOnMap } from '../shared/opening';

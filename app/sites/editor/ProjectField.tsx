@@ -7,7 +7,7 @@ import { Select } from '@/components/ui/Select';
 import { TextField } from '@/components/ui/TextField';
 import { nameField } from '@/domain/fields';
 import { useEstate } from '@/hooks/useEstate';
-import { addProject } from '@/store/sites';
+import { addProject } from '@/store/writes/sites';
 
 const NEW_PROJECT = 'new';
 

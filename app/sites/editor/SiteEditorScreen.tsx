@@ -19,7 +19,7 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
 import { revealOnMap } from '@/store/map/reveal';
-import { addSite, changeSite } from '@/store/sites';
+import { addSite, changeSite } from '@/store/writes/sites';
 
 import { useShowAdded } from '../shared/opening';
 import { AllocationField } from './AllocationField';

@@ -2,7 +2,7 @@ import { withTimeout } from 'es-toolkit';
 import * as Location from 'expo-location';
 
 import { SECOND } from '@/domain/time';
-import type { Fix } from '@/store/location';
+import type { Fix } from '@/store/platform/location';
 
 /** The only place that asks for the location permission. It throws a message that says what to do instead. */
 export async function findMyLocation(): Promise<Fix> {

@@ -1,5 +1,5 @@
 import { SECOND } from '@/domain/time';
-import type { Fix } from '@/store/location';
+import type { Fix } from '@/store/platform/location';
 
 /** expo-location takes a cached position of any age on the web, which could be that of the last site visited. */
 export async function findMyLocation(): Promise<Fix> {

@@ -19,7 +19,7 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending, useListing } from '@/hooks/useEstate';
 import { useRollups } from '@/hooks/useRollups';
 import { useHasRole, useUnits } from '@/hooks/useSession';
-import { removeProject } from '@/store/sites';
+import { removeProject } from '@/store/writes/sites';
 
 import { SiteCard, sizeOf } from '../list/SiteCard';
 import { DeleteDialog } from '../shared/DeleteDialog';

@@ -9,7 +9,7 @@ import type { Project } from '@/domain/sites/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity, useEstate, useListing } from '@/hooks/useEstate';
-import { addProject, changeProject } from '@/store/sites';
+import { addProject, changeProject } from '@/store/writes/sites';
 
 import { useShowAdded } from '../shared/opening';
 

@@ -2,8 +2,8 @@ import type { BodyOf } from '@/domain/call';
 import { createCorrection, deleteCorrection, enterReading, listCorrections } from '@/domain/corrections/calls';
 
 import { newId } from './ids';
-import { submitNew, submitRemoval } from './queue/listed';
-import { submit } from './queue/sender';
+import { submitNew, submitRemoval } from '../queue/listed';
+import { submit } from '../queue/sender';
 
 export async function addCorrection(fields: BodyOf<typeof createCorrection>, channelLabel: string): Promise<void> {
   await submitNew(createCorrection, { ...fields, id: newId() }, `Correct ${channelLabel}`);

@@ -1,21 +1,21 @@
 import { isPlainObject } from 'es-toolkit';
 
-import { runInSlices } from '../slices';
+import { runInSlices } from '../timeSlicing';
 import { draftDocument, readDocument, removeDocument, writeDocument } from './documents';
 
-/** Kept data is a copy of the server's. A change to its shape takes a new version and a migration here. */
+/** Cached data is a copy of the server's. A change to its shape takes a new version and a migration here. */
 const FORMAT_VERSION = 1;
 const MOST_ANSWERS = 500;
 const ANSWER_LIST = 'answers';
 const ENTRIES_A_STEP = 500;
 
-/** Whose data it is. Nothing kept for one user or organisation is ever shown to another. */
+/** Whose data it is. Nothing cached for one user or organisation is ever shown to another. */
 export interface Owner {
   userId: string;
   orgId: string;
 }
 
-export interface Kept<Data> {
+export interface Cached<Data> {
   data: Data;
   /** When the server gave the data. */
   asOf: number;
@@ -30,18 +30,18 @@ export function keyOf(owner: Owner, name: string): string {
 }
 
 /** A copy that cannot be read is as good as none: the server has the original. */
-export async function readKept<Data>(owner: Owner, name: string): Promise<Kept<Data> | undefined> {
+export async function readCache<Data>(owner: Owner, name: string): Promise<Cached<Data> | undefined> {
   try {
     const text = await readDocument(keyOf(owner, name));
-    return text ? (JSON.parse(text) as Kept<Data>) : undefined;
+    return text ? (JSON.parse(text) as Cached<Data>) : undefined;
   } catch {
     return undefined;
   }
 }
 
 /** A full phone keeps the older copy, whose "as of" time stays true. */
-export async function keep<Data>(owner: Owner, name: string, kept: Kept<Data>): Promise<void> {
-  await writeDocument(keyOf(owner, name), JSON.stringify(kept)).catch(() => {});
+export async function writeCache<Data>(owner: Owner, name: string, cached: Cached<Data>): Promise<void> {
+  await writeDocument(keyOf(owner, name), JSON.stringify(cached)).catch(() => {});
 }
 
 /** Writes the text of `JSON.stringify`, a few hundred entries of a list at a step. */
@@ -61,16 +61,16 @@ function* writeJson(value: unknown, write: (text: string) => void): Generator<vo
   } else write(JSON.stringify(value));
 }
 
-/** As `keep`, for what is too large to write in one task. Once `signal` is aborted, the older copy stays. */
-export async function keepInSlices<Data>(
+/** As `writeCache`, for what is too large to write in one task. Once `signal` is aborted, the older copy stays. */
+export async function writeCacheInSlices<Data>(
   owner: Owner,
   name: string,
-  kept: Kept<Data>,
+  cached: Cached<Data>,
   signal: AbortSignal,
 ): Promise<void> {
   await draftDocument(keyOf(owner, name))
     .then(async (draft) => {
-      await runInSlices(writeJson(kept, draft.append), signal);
+      await runInSlices(writeJson(cached, draft.append), signal);
       if (!signal.aborted) await draft.finish();
     })
     .catch(() => {});
@@ -78,13 +78,13 @@ export async function keepInSlices<Data>(
 
 let lastListing = Promise.resolve();
 
-/** Keeps the answer of a read, and forgets those read longest ago, since every graph ever opened would pile up. */
-export async function keepAnswer<Data>(owner: Owner, name: string, kept: Kept<Data>): Promise<void> {
-  await keep(owner, name, kept);
+/** Caches the answer of a read, and forgets those read longest ago, since every graph ever opened would pile up. */
+export async function cacheAnswer<Data>(owner: Owner, name: string, cached: Cached<Data>): Promise<void> {
+  await writeCache(owner, name, cached);
   lastListing = lastListing.then(async () => {
-    const names = [...new Set([name, ...((await readKept<string[]>(owner, ANSWER_LIST))?.data ?? [])])];
+    const names = [...new Set([name, ...((await readCache<string[]>(owner, ANSWER_LIST))?.data ?? [])])];
     await Promise.allSettled(names.splice(MOST_ANSWERS).map((old) => removeDocument(keyOf(owner, old))));
-    await keep(owner, ANSWER_LIST, { data: names, asOf: kept.asOf });
+    await writeCache(owner, ANSWER_LIST, { data: names, asOf: cached.asOf });
   });
   return lastListing;
 }

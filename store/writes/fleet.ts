@@ -5,13 +5,13 @@ import { updateDevices } from '@/domain/devices/calls';
 import { countOf } from '@/domain/measures/format';
 
 import { changeDevices } from './devices';
-import { replica } from './estate/replica';
-import { store } from './index';
-import { offerClosed, type RepeatableEdit } from './offer';
-import { afterRuleSaved } from './push';
+import { replica } from '../estate/replica';
+import { store } from '../index';
+import { offerClosed, type RepeatableEdit } from '../offer/slice';
+import { afterRuleSaved } from '../platform/push';
 import { answerQuestions } from './questions';
-import { submit } from './queue/sender';
-import { toastShown } from './toasts';
+import { submit } from '../queue/sender';
+import { toastShown } from '../toasts/slice';
 
 const named = (ids: string[]): string => countOf(ids.length, 'device');
 

@@ -6,8 +6,8 @@ import { fillPath, type BodyInputOf, type Call, type ParamsOf, type QueryInputOf
 import { errorBodySchema, type ErrorBody } from '@/domain/fields';
 import { SECOND } from '@/domain/time';
 
-import { signedOut, type SessionState } from './session';
-import { toastShown } from './toasts';
+import { signedOut, type SessionState } from '../session/slice';
+import { toastShown } from '../toasts/slice';
 
 const TIMEOUT = 20 * SECOND;
 

@@ -7,16 +7,16 @@ import { changesBetween } from '@/domain/patches';
 import { SECOND } from '@/domain/time';
 
 import { endSignIn } from './endedSignIns';
-import { send } from './http';
-import { persistor, store } from './index';
-import { submit } from './queue/sender';
-import { writesRemoved } from './queue/slice';
-import { reads } from './reads';
-import { request } from './request';
-import { selectOwnWrites } from './selectors';
-import { meLoaded, orgChosen, serverChosen, signedIn, signedOut } from './session';
-import { clearDocuments } from './storage/documents';
-import { toastShown } from './toasts';
+import { send } from '../server/http';
+import { persistor, store } from '../index';
+import { submit } from '../queue/sender';
+import { writesRemoved } from '../queue/slice';
+import { reads } from '../server/reads';
+import { request } from '../server/request';
+import { selectOwnWrites } from '../selectors';
+import { meLoaded, orgChosen, serverChosen, signedIn, signedOut } from './slice';
+import { clearDocuments } from '../storage/documents';
+import { toastShown } from '../toasts/slice';
 
 const SERVER_PATIENCE = 12 * SECOND;
 

@@ -4,9 +4,9 @@ import { getMe } from '@/domain/accounts/calls';
 import type { Call, ResponseOf } from '@/domain/call';
 
 import { send, urlOf, type CallInput } from './http';
-import { store } from './index';
+import { store } from '../index';
 import { topicsChanged } from './reads';
-import { meLoaded } from './session';
+import { meLoaded } from '../session/slice';
 
 export type OnProgress = (fraction: number) => void;
 

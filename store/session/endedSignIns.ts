@@ -3,8 +3,8 @@ import axios from 'axios';
 import { logOut } from '@/domain/accounts/calls';
 import { SECOND } from '@/domain/time';
 
-import { failureOf } from './http';
-import { secureStorage } from './storage/secure';
+import { failureOf } from '../server/http';
+import { secureStorage } from '../storage/secure';
 
 const KEY = 'lapwing.endedSignIns';
 const RETRY_AFTER = 10 * SECOND;

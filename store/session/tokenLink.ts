@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { MAGIC_LINK_MINUTES, type TokenLink } from '@/domain/accounts/links';
 import { MINUTE } from '@/domain/time';
 
-import { secureStorage } from './storage/secure';
+import { secureStorage } from '../storage/secure';
 
 let held: TokenLink | undefined;
 const listeners = new Set<() => void>();

@@ -7,11 +7,11 @@ import { completeSite } from '@/domain/sites/defaults';
 import { shapeOf } from '@/domain/sites/geometry';
 import type { Area, Project, Site } from '@/domain/sites/schemas';
 
-import { replica, type Edit } from './estate/replica';
-import { rollups } from './estate/rollups';
+import { replica, type Edit } from '../estate/replica';
+import { rollups } from '../estate/rollups';
 import { newId } from './ids';
-import { store } from './index';
-import { submit } from './queue/sender';
+import { store } from '../index';
+import { submit } from '../queue/sender';
 
 /** The ids of something that is about to be made in the active organisation. */
 export function newIdentity(): { id: string; org_id: string } {

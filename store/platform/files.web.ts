@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { MINUTE } from '@/domain/time';
 
 import type { PickedFile } from './files';
-import { download } from './request';
+import { download } from '../server/request';
 
 async function pick(multiple: boolean): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ base64: false, multiple });

@@ -5,12 +5,12 @@ import { countOf } from '@/domain/measures/format';
 import { changesBetween } from '@/domain/patches';
 
 import { newId } from './ids';
-import { store } from './index';
-import { offerToOthers } from './offerToOthers';
-import { afterRuleSaved } from './push';
-import { submitChange, submitNew, submitRemoval } from './queue/listed';
-import { submit } from './queue/sender';
-import { toastShown } from './toasts';
+import { store } from '../index';
+import { offerToOthers } from '../offer/offerToOthers';
+import { afterRuleSaved } from '../platform/push';
+import { submitChange, submitNew, submitRemoval } from '../queue/listed';
+import { submit } from '../queue/sender';
+import { toastShown } from '../toasts/slice';
 
 type RuleFields = Omit<Rule, 'id' | 'group_rule_id'>;
 

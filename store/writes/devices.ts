@@ -19,10 +19,10 @@ import { channelEditsBetween, type ChannelEdit } from '@/domain/devices/sharedEd
 import type { Template } from '@/domain/devices/templates';
 import { countOf } from '@/domain/measures/format';
 
-import { replica, type Edit } from './estate/replica';
+import { replica, type Edit } from '../estate/replica';
 import { newId } from './ids';
-import { offerToOthers } from './offerToOthers';
-import { submit, type Submitted } from './queue/sender';
+import { offerToOthers } from '../offer/offerToOthers';
+import { submit, type Submitted } from '../queue/sender';
 
 function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_ids: left = [] }: BulkChanges): Edit[] {
   return union(joined, left).map((id) => ({

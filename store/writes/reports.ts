@@ -3,13 +3,13 @@ import { changesBetween } from '@/domain/patches';
 import { createReport, deleteReport, getDownload, runReport, updateReport } from '@/domain/reports/calls';
 import type { Download, Report } from '@/domain/reports/schemas';
 
-import { saveDownload } from './files';
-import { urlOf } from './http';
+import { saveDownload } from '../platform/files';
+import { urlOf } from '../server/http';
 import { newId } from './ids';
-import { store } from './index';
-import { submitChange, submitNew, submitRemoval } from './queue/listed';
-import { submit } from './queue/sender';
-import { toastShown } from './toasts';
+import { store } from '../index';
+import { submitChange, submitNew, submitRemoval } from '../queue/listed';
+import { submit } from '../queue/sender';
+import { toastShown } from '../toasts/slice';
 
 const TOGETHER = [
   ['source_type', 'source_id'],

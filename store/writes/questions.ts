@@ -4,8 +4,8 @@ import { channelsAfterAnswers, matchFields, MAX_DEVICES_ANSWERED, type Answer } 
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { countOf } from '@/domain/measures/format';
 
-import type { Edit } from './estate/replica';
-import { submit } from './queue/sender';
+import type { Edit } from '../estate/replica';
+import { submit } from '../queue/sender';
 
 export async function answerQuestions(devices: DeviceProfile[], answers: Answer[]): Promise<{ pending: boolean }> {
   let last = { pending: false };

@@ -2,9 +2,9 @@ import { minBy } from 'es-toolkit';
 
 import { SEVERITIES, SEVERITY_TONES, type Alert } from '@/domain/alerts/schemas';
 
-import { replica } from './estate/replica';
-import { store } from './index';
-import { toastShown } from './toasts';
+import { replica } from '../estate/replica';
+import { store } from '../index';
+import { toastShown } from './slice';
 
 function toastedAmong(ids: string[]): Alert[] {
   return ids

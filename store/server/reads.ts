@@ -2,14 +2,14 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import { serverNow } from './clock';
 import { failureOf, send, type Failure } from './http';
-import { keepAnswer, type Kept, type Owner } from './storage/kept';
+import { cacheAnswer, type Cached, type Owner } from '../storage/cache';
 
 export interface ReadRequest {
   /** Part of the cache key, so that one organisation's answers are never shown in another. */
   owner: Owner | null;
   url: string;
   topics: readonly string[];
-  keepAs?: string;
+  cacheKey?: string;
 }
 
 /** The answers of reads that are not part of the estate. Screens use it through `useRead`. */
@@ -19,15 +19,15 @@ export const reads = createApi({
   tagTypes: ['topic'],
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
-    read: build.query<Kept<unknown>, ReadRequest>({
-      async queryFn({ owner, url, keepAs }, api) {
+    read: build.query<Cached<unknown>, ReadRequest>({
+      async queryFn({ owner, url, cacheKey }, api) {
         try {
-          const kept = {
+          const cached = {
             data: await send(api, { url, headers: { 'X-Org-Id': owner?.orgId }, signal: api.signal }),
             asOf: serverNow(),
           };
-          if (owner && keepAs) void keepAnswer(owner, keepAs, kept);
-          return { data: kept };
+          if (owner && cacheKey) void cacheAnswer(owner, cacheKey, cached);
+          return { data: cached };
         } catch (error) {
           return { error: failureOf(error) };
         }

@@ -14,9 +14,9 @@ import { createAnnotation, deleteAnnotation, updateAnnotation } from '@/domain/g
 import { changesBetween } from '@/domain/patches';
 
 import { newId } from './ids';
-import type { ListedEdit } from './queue/edits';
-import { submitChange, submitNew, submitRemoval } from './queue/listed';
-import { submit } from './queue/sender';
+import type { ListedEdit } from '../queue/edits';
+import { submitChange, submitNew, submitRemoval } from '../queue/listed';
+import { submit } from '../queue/sender';
 
 export async function addDashboard(fields: Pick<Dashboard, 'name' | 'visibility'>): Promise<string> {
   const id = newId();

@@ -4,7 +4,7 @@ import type { RuleEdit } from '@/domain/alerts/bulkCalls';
 import type { Answer } from '@/domain/devices/questions';
 import type { ChannelEdit } from '@/domain/devices/sharedEdits';
 
-import { orgChosen, signedOut } from './session';
+import { orgChosen, signedOut } from '../session/slice';
 
 export type RepeatableEdit =
   | { kind: 'channels'; edits: ChannelEdit[] }

@@ -4,7 +4,7 @@ import { metresAlong } from '@/domain/lines/geometry';
 import type { Line } from '@/domain/lines/schemas';
 
 import { newId } from './ids';
-import { submit } from './queue/sender';
+import { submit } from '../queue/sender';
 
 export async function addLine(fields: Omit<Line, 'id' | 'length_m'>): Promise<string> {
   const id = newId();

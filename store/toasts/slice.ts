@@ -2,7 +2,7 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Tone } from '@/constants/theme';
 
-import { orgChosen, signedOut } from './session';
+import { orgChosen, signedOut } from '../session/slice';
 
 const MOST_TOASTS = 3;
 

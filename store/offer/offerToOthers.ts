@@ -1,6 +1,6 @@
-import { replica } from './estate/replica';
-import { store } from './index';
-import { offerClosed, offerMade, type RepeatableEdit } from './offer';
+import { replica } from '../estate/replica';
+import { store } from '../index';
+import { offerClosed, offerMade, type RepeatableEdit } from './slice';
 
 /** Call it once an edit is saved or queued. It takes the place of any earlier offer. */
 export function offerToOthers(deviceId: string, edit: RepeatableEdit): void {

@@ -2,9 +2,9 @@ import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { CallError, UNREACHABLE } from './http';
-import { store } from './index';
-import { sharingFolder } from './storage/documents';
+import { CallError, UNREACHABLE } from '../server/http';
+import { store } from '../index';
+import { sharingFolder } from '../storage/documents';
 
 export interface PickedFile {
   name: string;

@@ -1,8 +1,8 @@
 import type { BodyOf } from '@/domain/call';
 import { createDevice, renewKey } from '@/domain/devices/calls';
 
-import { failureOf } from './http';
-import { request } from './request';
+import { failureOf } from '../server/http';
+import { request } from '../server/request';
 
 /** A new key passes to the screen that shows it through memory alone: never a URL, the store or the phone's storage. */
 let held: { id: string; key: string | undefined } | undefined;

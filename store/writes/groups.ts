@@ -5,9 +5,9 @@ import type { Group, GroupRule } from '@/domain/groups/schemas';
 import { changesBetween } from '@/domain/patches';
 
 import { newId } from './ids';
-import { afterRuleSaved } from './push';
-import { submitChange, submitNew, submitRemoval } from './queue/listed';
-import { submit } from './queue/sender';
+import { afterRuleSaved } from '../platform/push';
+import { submitChange, submitNew, submitRemoval } from '../queue/listed';
+import { submit } from '../queue/sender';
 import { newIdentity } from './sites';
 
 export async function addGroup(fields: BodyInputOf<typeof calls.createGroup>): Promise<string> {
