@@ -45,19 +45,19 @@ interface FigureSourcesProps {
   siteId: string;
   areaId?: string;
   /** The figure with its first few sources, which is all that there is offline. */
-  brief: Figure;
+  summary: Figure;
   onClose(): void;
 }
 
 /** How a key figure was worked out: the devices behind it, and those that had to be left out. */
-export function FigureSources({ siteId, areaId, brief, onClose }: FigureSourcesProps): ReactNode {
-  const isCut = brief.sources.length < brief.source_count || brief.left_out.length < brief.left_out_count;
+export function FigureSources({ siteId, areaId, summary, onClose }: FigureSourcesProps): ReactNode {
+  const isCut = summary.sources.length < summary.source_count || summary.left_out.length < summary.left_out_count;
   const whole = useRead(
     getFigures,
-    isCut ? { params: { id: siteId }, query: { area_id: areaId, figure: brief.id } } : null,
+    isCut ? { params: { id: siteId }, query: { area_id: areaId, figure: summary.id } } : null,
     { everyMs: MINUTE },
   );
-  const figure = whole.data?.figures[0] ?? brief;
+  const figure = whole.data?.figures[0] ?? summary;
   const entries = [...figure.sources, ...figure.left_out];
   const missing = figure.source_count + figure.left_out_count - entries.length;
   const long = entries.length > LONG_LIST;

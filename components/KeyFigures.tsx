@@ -82,7 +82,7 @@ function FigureTile({ figure, sunken, onPress }: { figure: Figure; sunken?: bool
 
 /** The key figures of a site's use, or of one of its areas. */
 export function KeyFigures({ siteId, areaId, sunken, whenNone, part, heading }: KeyFiguresProps): ReactNode {
-  const read = useRead(getFigures, { params: { id: siteId }, query: { area_id: areaId, part } }, { keep: true });
+  const read = useRead(getFigures, { params: { id: siteId }, query: { area_id: areaId, part } }, { cache: true });
   const pending = useIsPending(areaId ?? siteId);
   const [openId, setOpenId] = useState<FigureId>();
   // A season takes long to add up, and one more reading hardly changes it.
@@ -107,7 +107,7 @@ export function KeyFigures({ siteId, areaId, sunken, whenNone, part, heading }: 
         ))}
       </Row>
       <AsOf read={read} />
-      {open && <FigureSources siteId={siteId} areaId={areaId} brief={open} onClose={() => setOpenId(undefined)} />}
+      {open && <FigureSources siteId={siteId} areaId={areaId} summary={open} onClose={() => setOpenId(undefined)} />}
     </Column>
   );
 }

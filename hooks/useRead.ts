@@ -11,7 +11,7 @@ import { useAppSelector } from './useStore';
 
 export interface ReadOptions {
   /** Keeps the answer on the phone for offline use: under its URL, or under a name when the URL holds the time. */
-  keep?: true | string;
+  cache?: true | string;
   everyMs?: number;
 }
 
@@ -33,7 +33,7 @@ export function useRead<C extends Call>(
 ): Read<ResponseOf<C>> {
   const owner = useAppSelector(selectOwner);
   const url = input && urlOf(call, input);
-  const cacheKey = (url && (options.keep === true ? url : options.keep)) ?? undefined;
+  const cacheKey = (url && (options.cache === true ? url : options.cache)) ?? undefined;
   const query = reads.useReadQuery(url ? { owner, url, cacheKey, topics: call.topics ?? [] } : skipToken, {
     pollingInterval: options.everyMs,
   });

@@ -10,7 +10,7 @@ export type ListCall<Item> = Call & { query: typeof pageQuery; response: z.ZodTy
 
 /** A resource that fits in one page, kept for offline use, with the writes that wait to be sent. */
 export function useSavedList<Item extends { id: string }>(call: ListCall<Item>): Read<MaybePending<Item>[]> {
-  const read = useRead<ListCall<unknown>>(call, { query: { limit: MAX_PAGE_SIZE } }, { keep: true }) as Read<
+  const read = useRead<ListCall<unknown>>(call, { query: { limit: MAX_PAGE_SIZE } }, { cache: true }) as Read<
     Page<Item>
   >;
   const items = useWithQueued(call.path, read.data?.items, read.asOf);

@@ -10,7 +10,7 @@ import { useRead } from './useRead';
 
 /** For admins: the organisation's own templates once they have loaded, then those that are built in. */
 export function useTemplates(): Template[] {
-  const { data } = useRead(listTemplates, { query: { limit: MAX_PAGE_SIZE } }, { keep: true });
+  const { data } = useRead(listTemplates, { query: { limit: MAX_PAGE_SIZE } }, { cache: true });
   return useMemo(() => [...(data?.items ?? []), ...BUILT_IN_TEMPLATES], [data]);
 }
 

@@ -10,7 +10,7 @@ import { DAY } from '@/domain/time';
 export const SESSION_IDLE_LIMIT = 400 * DAY;
 
 export function createAuthenticator({ database, now, log }: Services): Authenticator {
-  const db = database.brief.read;
+  const db = database.inline.read;
 
   async function session(token: string): Promise<Session> {
     const tokenHash = hashSecret(token);

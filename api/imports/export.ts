@@ -23,12 +23,12 @@ const SITE_COLUMNS = ['sites.name as site', 'sites.lat as site_lat', 'sites.lon 
 
 /** Without slots and defaults, to keep a fleet's file within what can be imported. */
 function channelsCell(channels: ChannelSpec[]): string {
-  const brief = channels.map((channel) => {
+  const compact = channels.map((channel) => {
     const { key, quantity, slot } = channel;
     const plain = completeChannel({ key, quantity }, slot);
     return { key, quantity: quantity ?? undefined, ...omitBy(channel, (value, field) => isEqual(value, plain[field])) };
   });
-  return JSON.stringify(brief);
+  return JSON.stringify(compact);
 }
 
 const LOADERS: Record<Kind, PageLoader> = {

@@ -23,14 +23,15 @@ export const LOADERS: Loaders = {
   alerts: loadOpenAlerts,
 };
 
-const MOST_IN_A_BRIEF_READ: Partial<Record<EstateKind, number>> = { states: 400, alerts: 200 };
+const MOST_IN_AN_INLINE_READ: Partial<Record<EstateKind, number>> = { states: 400, alerts: 200 };
 
 export type IdsByKind = Partial<Record<EstateKind, string[]>>;
 
 /** What the scope may see of the estate: all of it, or those of the given ids. */
 export function loadEstate({ database, now }: Services, scope: Scope, only?: IdsByKind): Promise<Estate> {
-  const isBrief = only && ESTATE_KINDS.every((kind) => (only[kind]?.length ?? 0) <= (MOST_IN_A_BRIEF_READ[kind] ?? 0));
-  return (isBrief ? database.brief : database).snapshot(async (db) => {
+  const isSmall =
+    only && ESTATE_KINDS.every((kind) => (only[kind]?.length ?? 0) <= (MOST_IN_AN_INLINE_READ[kind] ?? 0));
+  return (isSmall ? database.inline : database).snapshot(async (db) => {
     const entries = [];
     for (const kind of ESTATE_KINDS)
       entries.push([kind, only && !only[kind] ? [] : await LOADERS[kind](db, scope, only?.[kind], now())]);

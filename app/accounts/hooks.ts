@@ -18,5 +18,5 @@ export function useServerUrl(): string {
 }
 
 export function useServerInfo(): ServerInfo | undefined {
-  return useRead(getServerInfo, {}, { keep: true }).data;
+  return useRead(getServerInfo, {}, { cache: true }).data;
 }

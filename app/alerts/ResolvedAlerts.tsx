@@ -14,7 +14,7 @@ import { AlertList } from './AlertList';
 export function ResolvedAlerts({ severity }: { severity: Severity | undefined }): ReactNode {
   const [cursors, setCursors] = useState<string[]>([]);
   const [cursor, ...earlier] = cursors;
-  const read = useRead(listAlerts, { query: { state: 'resolved', severity, cursor } }, cursor ? {} : { keep: true });
+  const read = useRead(listAlerts, { query: { state: 'resolved', severity, cursor } }, cursor ? {} : { cache: true });
   return (
     <ReadView read={read}>
       {({ items, next_cursor: next }) =>

@@ -8,7 +8,7 @@ const SET_BY_SERVER = { group_rule_id: null, warnings: [] };
 
 /** A device's rules as they will be once the queued writes have gone through. */
 export function useDeviceRules(deviceId: string): Read<MaybePending<WarnedRule>[]> {
-  const read = useRead(listRules, { query: { device_id: deviceId, limit: MAX_PAGE_SIZE } }, { keep: true });
+  const read = useRead(listRules, { query: { device_id: deviceId, limit: MAX_PAGE_SIZE } }, { cache: true });
   const rules = useWithQueued(listRules.path, read.data?.items, read.asOf)
     .filter((rule) => rule.device_id === deviceId)
     .map((rule) => ({ ...SET_BY_SERVER, ...rule }));

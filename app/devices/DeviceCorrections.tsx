@@ -76,7 +76,7 @@ export function DeviceCorrections({ device, site }: { device: DeviceProfile; sit
   const mayCorrect = useHasRole('operator') && !site.shared_by;
   const [entering, setEntering] = useState(false);
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const read = useRead(listCorrections, { query: { device_id: device.id, limit } }, { keep: true });
+  const read = useRead(listCorrections, { query: { device_id: device.id, limit } }, { cache: true });
   const corrections = useWithQueued(listCorrections.path, read.data?.items, read.asOf).flatMap((correction) => {
     const channel = device.channels.find(({ slot }) => channelIdOf(device.id, slot) === correction.channel_id);
     return channel ? { correction, channel } : [];

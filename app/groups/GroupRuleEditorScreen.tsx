@@ -182,7 +182,7 @@ function RuleForm({ group, rule }: { group: Group; rule: GroupRule | undefined }
 export function GroupRuleEditorScreen({ route }: ScreenProps<'GroupRuleEditor'>): ReactNode {
   const { id, groupId } = route.params ?? {};
   // A device's copy of the rule knows the rule, but not its group.
-  const lookUp = useRead(getGroupRule, id && !groupId ? { params: { id } } : null, { keep: true });
+  const lookUp = useRead(getGroupRule, id && !groupId ? { params: { id } } : null, { cache: true });
   const group = useEntity('groups', groupId ?? lookUp.data?.group_id);
   const { rules, read } = useGroupRules(group?.id);
   const rule = rules.find((each) => each.id === id);

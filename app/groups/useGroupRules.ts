@@ -14,7 +14,7 @@ import { rollups } from '@/store/estate/rollups';
 /** A group's rules, with those that wait in the queue. */
 export function useGroupRules(groupId: string | undefined): { rules: MaybePending<GroupRule>[]; read: Read<unknown> } {
   const read = useRead(listGroupRules, groupId ? { query: { group_id: groupId, limit: MAX_PAGE_SIZE } } : null, {
-    keep: true,
+    cache: true,
   });
   const rules = useWithQueued(createGroupRule.path, read.data?.items, read.asOf);
   return { read, rules: rules.filter((rule) => rule.group_id === groupId) };

@@ -59,7 +59,7 @@ export function DeliveryLog({ webhookId }: { webhookId: string }): ReactNode {
   const read = useRead(
     listWebhookDeliveries,
     { params: { id: webhookId }, query: { limit } },
-    { keep: `deliveries ${webhookId}` },
+    { cache: `deliveries ${webhookId}` },
   );
   return (
     <>

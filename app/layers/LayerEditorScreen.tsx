@@ -21,7 +21,7 @@ import { PlanPlacer } from './PlanPlacer';
 import { useSiteField } from './useSiteField';
 
 export function LayerEditorScreen({ route: { params } }: ScreenProps<'LayerEditor'>): ReactNode {
-  const read = useRead(getLayer, { params }, { keep: true });
+  const read = useRead(getLayer, { params }, { cache: true });
   if (read.data) return <LayerForm key={params.id} layer={read.data} />;
   return (
     <Screen title="Map layer">

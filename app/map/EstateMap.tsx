@@ -26,7 +26,10 @@ const NO_SITES: string[] = [];
 
 function useTrail(target: MapTarget | null | undefined): Position[] {
   const state = useEntity('states', target?.kind === 'device' ? target.id : null);
-  const { data } = useRead(getTrail, state?.fix ? { params: { id: state.id } } : null, { keep: true, everyMs: MINUTE });
+  const { data } = useRead(getTrail, state?.fix ? { params: { id: state.id } } : null, {
+    cache: true,
+    everyMs: MINUTE,
+  });
   if (!data || !state?.fix) return [];
   return [...data.points.map(({ lat, lon }) => ({ lat, lon })), { lat: state.fix[0], lon: state.fix[1] }];
 }

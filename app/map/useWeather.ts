@@ -29,7 +29,7 @@ export function useWeather(siteIds: readonly string[]): Weather[] {
     .join();
   const [pending, setPending] = useState(false);
   const { data } = useRead(getWeather, others ? { query: { site_ids: others } } : null, {
-    keep: siteIds.length === 1 ? 'site-weather' : 'map-weather',
+    cache: siteIds.length === 1 ? 'site-weather' : 'map-weather',
     everyMs: pending ? 3 * SECOND : 10 * MINUTE,
   });
   if (data && data.pending !== pending) setPending(data.pending);

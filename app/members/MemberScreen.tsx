@@ -97,7 +97,7 @@ export function MemberScreen({ route: { params } }: ScreenProps<'Member'>): Reac
   const read = useRead(getMember, { params });
   // Without a connection the member comes from the stored list.
   const list = useRead(listMembers, read.failure?.status === 0 ? { query: { limit: MAX_PAGE_SIZE } } : null, {
-    keep: true,
+    cache: true,
   });
   const stored = useWithQueued(listMembers.path, list.data?.items, list.asOf);
   const data = read.data ?? stored.find(({ id }) => id === params.id);

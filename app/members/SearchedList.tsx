@@ -30,7 +30,7 @@ export function SearchedList<Item extends { id: string }>({
   empty,
 }: SearchedListProps<Item>): ReactNode {
   const [search, setSearch] = useState('');
-  const first = useRead(call, { query: { limit: MAX_PAGE_SIZE } }, { keep: true });
+  const first = useRead(call, { query: { limit: MAX_PAGE_SIZE } }, { cache: true });
   const found = useRead(call, first.data?.next_cursor && search ? { query: { q: search } } : null);
   const page = (found.data ?? first.data) as Page<Item> | undefined;
   const items = useWithQueued(call.path, page?.items, first.asOf);

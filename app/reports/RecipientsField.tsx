@@ -22,7 +22,7 @@ export function RecipientsField({ value, onChange, error }: RecipientsFieldProps
   const [text, setText] = useState(value.join(', '));
   const [picking, setPicking] = useState(false);
   const canMail = useRead(getServerInfo, {}).data?.senders.email;
-  const members = useRead(listMembers, { query: { limit: MAX_PAGE_SIZE } }, { keep: true }).data?.items ?? [];
+  const members = useRead(listMembers, { query: { limit: MAX_PAGE_SIZE } }, { cache: true }).data?.items ?? [];
   const mistyped = value.find((address) => !emailField.safeParse(address).success);
 
   function enter(entered: string): void {

@@ -56,7 +56,7 @@ function RunCard({ run, timeZone }: { run: ReportRun; timeZone: string }): React
 
 function Runs({ report }: { report: Report }): ReactNode {
   return (
-    <ReadView read={useRead(listReportRuns, { params: report }, { keep: true })}>
+    <ReadView read={useRead(listReportRuns, { params: report }, { cache: true })}>
       {({ items }) =>
         items.length > 0 ? (
           items.map((run) => <RunCard key={run.id} run={run} timeZone={report.timezone} />)

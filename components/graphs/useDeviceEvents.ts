@@ -9,7 +9,7 @@ import { useWithQueued, type MaybePending } from '@/hooks/useWithQueued';
 export function useDeviceEvents(deviceId: string | undefined): Read<MaybePending<Annotation>[]> {
   const device = useEntity('devices', deviceId);
   const query = { device_id: deviceId, limit: MAX_PAGE_SIZE };
-  const read = useRead(listAnnotations, deviceId ? { query } : null, { keep: true });
+  const read = useRead(listAnnotations, deviceId ? { query } : null, { cache: true });
   const events = useWithQueued(listAnnotations.path, read.data?.items, read.asOf)
     .filter((event) => device && appliesTo(event, { device_id: device.id, site_id: device.site_id }))
     .sort((a, b) => Date.parse(b.start_ts) - Date.parse(a.start_ts));

@@ -50,7 +50,7 @@ function useCatchUp({ data, asOf, reload }: Read<GraphData>): void {
 export function useGraph(plot: Plot, asSent = false): Read<GraphContent> {
   const { channel_ids: channelIds, range, aggregation: agg, show_annotations: showsEvents } = plot;
   const query = { channel_ids: channelIds.join(), agg, ...rangeParams(range), ...(asSent && { as_sent: 'true' }) };
-  const read = useRead(getGraphData, { query }, { keep: true });
+  const read = useRead(getGraphData, { query }, { cache: true });
   useCatchUp(read);
 
   const { series, water: waterSeries, annotations } = read.data ?? {};

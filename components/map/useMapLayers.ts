@@ -14,7 +14,7 @@ import type { MapCanvasProps } from './MapCanvas';
 
 /** The layers that the user may see. Those of a deleted site go with it at once. */
 export function useLayers(): Read<Layer[]> {
-  const read: Read<Page<Layer>> = useRead(listLayers, { query: { limit: LAYER_LIMITS.layersInOrg } }, { keep: true });
+  const read: Read<Page<Layer>> = useRead(listLayers, { query: { limit: LAYER_LIMITS.layersInOrg } }, { cache: true });
   const estate = useEstate('sites');
   const items = useWithQueued(listLayers.path, read.data?.items, read.asOf);
   const data = useMemo(

@@ -8,7 +8,7 @@ import { useHasRole, useUser } from '@/hooks/useSession';
 
 /** The people whom a rule can tell, and the senders that are set up. */
 export function useReach(): Read<Reach> {
-  return useRead(getReach, useHasRole('operator') ? {} : null, { keep: true });
+  return useRead(getReach, useHasRole('operator') ? {} : null, { cache: true });
 }
 
 /** The user, by the senders that are set up. It changes once when those have loaded. */

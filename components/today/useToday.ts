@@ -26,14 +26,14 @@ export interface TodayRead extends Read<Today> {
 export function useToday(kind: keyof typeof CALLS, id: string, areaId?: string): TodayRead {
   const [limit, setLimit] = useState(FIRST_LOAD);
   const input = { params: { id }, query: { limit, area_id: areaId } };
-  const read = useRead(CALLS[kind], input, { keep: `today/${areaId ?? id}` });
+  const read = useRead(CALLS[kind], input, { cache: `today/${areaId ?? id}` });
   useSiteChanges(kind === 'site' ? id : undefined, read.reload);
   const hasMore = limit < MAX_PAGE_SIZE && (read.data?.total ?? 0) > limit;
   return { ...read, loadAll: hasMore ? () => setLimit(MAX_PAGE_SIZE) : undefined };
 }
 
 function useOrgToday(show: 'due_soon' | 'site_leads', limit: number): TodayItem[] | undefined {
-  const read = useRead(getOrgToday, { query: { show, limit } }, { keep: true });
+  const read = useRead(getOrgToday, { query: { show, limit } }, { cache: true });
   useSiteChanges(undefined, read.reload);
   return read.data?.items;
 }

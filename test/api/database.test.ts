@@ -39,10 +39,10 @@ test('a long read holds up no other', async () => {
   expect(inner).toEqual(['device_no']);
 });
 
-test('a brief read sees the write that has just committed', async () => {
-  const read = () => database.brief.read.selectFrom('counters').select('value').where('name', '=', 'brief').execute();
+test('an inline read sees the write that has just committed', async () => {
+  const read = () => database.inline.read.selectFrom('counters').select('value').where('name', '=', 'inline').execute();
   expect(await read()).toEqual([]);
-  await database.write((tx) => tx.bulkInsert(INSERT, ['brief', 7]));
+  await database.write((tx) => tx.bulkInsert(INSERT, ['inline', 7]));
   expect(await read()).toEqual([{ value: 7 }]);
 });
 

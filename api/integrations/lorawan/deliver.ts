@@ -16,7 +16,7 @@ export async function deliverUplink(
   uplink: Uplink,
 ): Promise<IngestResult | Refusal | 'unknown_device'> {
   const { externalId, position, message } = uplink;
-  const device = (await findByExternalId(database.brief.read, orgId, externalId)).at(0);
+  const device = (await findByExternalId(database.inline.read, orgId, externalId)).at(0);
   const isReal = !message.simulated && !message.fault;
   if (!device) {
     if (isReal) await database.write((tx) => noteUnknownDevice(tx, orgId, uplink));

@@ -18,7 +18,7 @@ const NOTHING: IngestResult = { accepted: 0, duplicates: 0, rejected: [] };
 export function uplinkRoutes(services: Services, intake: Intake): Route[] {
   const { database, now } = services;
   const checkKey: RequestHandler = async (request, response, next) => {
-    const key = await database.brief.read
+    const key = await database.inline.read
       .selectFrom('integration_keys')
       .select('org_id')
       .where('token_hash', '=', hashSecret(bearerToken(request) ?? ''))

@@ -37,7 +37,7 @@ async function signIn(
   { password = Buffer.alloc(0), protocolVersion = 4, keepalive = 0, clientId }: IConnectPacket,
 ): Promise<string | undefined> {
   const keyHash = hashSecret(password.toString());
-  const answer = await isKeyInUse(database.brief.read, keyHash).then(
+  const answer = await isKeyInUse(database.inline.read, keyHash).then(
     (isKnown) => (isKnown ? CONNACK.accepted : CONNACK.wrongKey),
     () => CONNACK.unavailable,
   );

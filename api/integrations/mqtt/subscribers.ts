@@ -18,7 +18,7 @@ const RECHECK_AFTER = [TOPIC, 'org-deleted'];
 
 /** Takes or renews the lease of each source that no other process holds. Only one process serves a SQLite file. */
 async function claimSources(database: Database, holder: string): Promise<MqttSourceRow[]> {
-  const enabled = await database.brief.read.selectFrom('mqtt_sources').selectAll().where('enabled', '=', 1).execute();
+  const enabled = await database.inline.read.selectFrom('mqtt_sources').selectAll().where('enabled', '=', 1).execute();
   if (database.engine === 'sqlite' || enabled.length === 0) return enabled;
   return database.write(({ db }) =>
     db
@@ -84,7 +84,7 @@ export function mqttSubscribers(services: Services, intake: Intake): Listener {
       if (held.get(id)?.version === subscriber.source.version) continue;
       subscribers.delete(id);
       await subscriber.stop();
-      const remaining = database.brief.read.selectFrom('mqtt_sources').select('id').where('id', '=', id);
+      const remaining = database.inline.read.selectFrom('mqtt_sources').select('id').where('id', '=', id);
       if (!(await remaining.executeTakeFirst())) await subscriber.endSession();
     }
     for (const [id, source] of held) {

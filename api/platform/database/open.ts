@@ -105,7 +105,7 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const database: Database = {
     engine: engine.name,
     ...engine.reader,
-    brief: engine.brief,
+    inline: engine.inline,
     async write(work) {
       const [result, followUps] = await writeAgainAfterDeadlock(work);
       for (const followUp of followUps) {

@@ -71,7 +71,7 @@ export async function postgresEngine(url: string, log: Logger, onForeignChanges:
   return {
     name: 'postgres',
     reader,
-    brief: reader,
+    inline: reader,
     writer,
     async bulkInsert(db, { table, columns, onConflict = '' }, values) {
       const names = Object.keys(columns).map((name) => `"${name}"`);

@@ -41,12 +41,12 @@ export function sqliteEngine(file: string): Engine {
     return { read, snapshot: (work) => read.transaction().execute(work) };
   }
   const reader = readerOn(onOwnThread({ file, readonly: true }), READERS);
-  const brief = readerOn(onThisThread({ file, readonly: true }), 1);
-  const stopCheckpoints = checkpointAhead(brief.read, reader.read);
+  const inline = readerOn(onThisThread({ file, readonly: true }), 1);
+  const stopCheckpoints = checkpointAhead(inline.read, reader.read);
   return {
     name: 'sqlite',
     reader,
-    brief,
+    inline,
     writer,
     async bulkInsert(db, { table, columns, onConflict = '' }, values) {
       const names = Object.keys(columns).map((name) => `"${name}"`);
@@ -60,7 +60,7 @@ export function sqliteEngine(file: string): Engine {
     giveBackSpace: (_tables, withinMs) => writer.connection().execute((db) => vacuumWithin(db, withinMs)),
     async close() {
       stopCheckpoints();
-      for (const db of new Set([brief.read, reader.read, writer])) await db.destroy();
+      for (const db of new Set([inline.read, reader.read, writer])) await db.destroy();
     },
   };
 }

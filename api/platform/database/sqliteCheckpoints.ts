@@ -10,11 +10,11 @@ const BEGIN_AT_PAGES = 0.75 * LONGEST_LOG_PAGES;
  * The writer empties a full log into the database, and readings wait meanwhile. A reader's thread does nearly all of
  * that copying shortly before. Returns the way to stop.
  */
-export function checkpointAhead(brief: Db, reader: Db): () => void {
+export function checkpointAhead(inline: Db, reader: Db): () => void {
   let busy = false;
   async function look(): Promise<void> {
     const [{ log, checkpointed }] = (
-      await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(brief)
+      await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(inline)
     ).rows;
     if (log >= BEGIN_AT_PAGES && checkpointed < log) await sql`pragma wal_checkpoint(passive)`.execute(reader);
   }

@@ -53,7 +53,7 @@ export interface Reader {
 export interface Database extends Reader {
   engine: EngineName;
   /** Quicker, but only for reads that can never take more than a few milliseconds: SQLite runs them on this thread. */
-  brief: Reader;
+  inline: Reader;
   /** SQLite runs one at a time, so keep it short. `work` is run again after a deadlock, so it must not send anything. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** When this process last committed, by `performance.now()`. */
@@ -75,7 +75,7 @@ export interface Database extends Reader {
 export interface Engine {
   name: EngineName;
   reader: Reader;
-  brief: Reader;
+  inline: Reader;
   writer: Db;
   bulkInsert(db: Db, insert: BulkInsert, values: BulkValue[]): Promise<void>;
   giveBackSpace: Database['giveBackSpace'];

@@ -116,7 +116,7 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
     }
     lastLookAt = time;
     const kinds = await dueKinds(
-      database.brief.read,
+      database.inline.read,
       handlers.map(({ kind }) => kind),
       now(),
     );

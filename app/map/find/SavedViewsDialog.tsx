@@ -44,7 +44,7 @@ function ViewRow({ view, onPress }: { view: MaybePending<SavedView>; onPress(): 
 }
 
 export function SavedViewsDialog({ onOpen, onClose }: { onOpen(view: SavedView): void; onClose(): void }): ReactNode {
-  const read = useRead(listViews, { query: { limit: MAX_PAGE_SIZE } }, { keep: true });
+  const read = useRead(listViews, { query: { limit: MAX_PAGE_SIZE } }, { cache: true });
   const localViews = useAppSelector((state) => selectMapMemory(state).localViews);
   const views = sortByName([...useWithQueued(listViews.path, read.data?.items, read.asOf), ...localViews]);
   const [form, setForm] = useState<{ view?: SavedView }>();

@@ -35,10 +35,10 @@ export function useSiteTab(site: Site, tab: SiteTab, search: string): SiteTabCon
   const alerted = useEstate('alerts', 'devices');
   const [limit, setLimit] = useState(PAGE_SIZE);
   const activity = useRead(listActivity, tab === 'activity' ? { params: { id }, query: { limit } } : null, {
-    keep: `activity/${id}`,
+    cache: `activity/${id}`,
   });
   const resolved = useRead(listAlerts, tab === 'alerts' ? { query: { site_id: id, state: 'resolved', limit } } : null, {
-    keep: `resolved/${id}`,
+    cache: `resolved/${id}`,
   });
   useSiteChanges(id, activity.reload);
 
