@@ -14,9 +14,21 @@ const ABSENT_FROM_HERMES = [
 ];
 const NOT_ON_PHONES = 'Hermes, which runs the app on phones, lacks this. es-toolkit has most of what it lacks.';
 
+const HIDDEN_SIDE_EFFECT = {
+  selector:
+    ':not(ExpressionStatement, ForStatement, ForStatement > SequenceExpression) > :matches(AssignmentExpression, UpdateExpression)',
+  message: 'Give an assignment, ++ or -- a statement of its own.',
+};
+
+/** A later setting of a rule replaces an earlier one, so each must repeat what is refused everywhere. */
+function restrictedSyntax(...more) {
+  return ['error', HIDDEN_SIDE_EFFECT, ...more];
+}
+
 module.exports = defineConfig([
   expoConfig,
   { ignores: ['dist', 'data', '.cache', '.expo', 'assets/generated', 'test-results'] },
+  { rules: { 'no-restricted-syntax': restrictedSyntax() } },
   { files: ['*.js', 'scripts/**', 'dev/**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.ts', '**/*.tsx'],
@@ -35,10 +47,9 @@ module.exports = defineConfig([
     files: ['{app,components,constants,domain,hooks,store}/**/*.{ts,tsx}', 'adapters/push.ts', 'map/protocol.ts'],
     ignores: ['**/*.web.*', 'app/offline/**'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
+      'no-restricted-syntax': restrictedSyntax(
         ...ABSENT_FROM_HERMES.map((selector) => ({ selector, message: NOT_ON_PHONES })),
-      ],
+      ),
       'no-restricted-globals': [
         'error',
         ...['Buffer', 'crypto', 'document', 'FinalizationRegistry', 'indexedDB', 'Iterator', 'localStorage'].map(
@@ -52,14 +63,11 @@ module.exports = defineConfig([
     // The store of readings keeps each device's newest in its state row.
     ignores: ['api/fleet/**', 'api/readings/**'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            'CallExpression[callee.property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/][arguments.0.value=/^(devices|device_states)\\b/]',
-          message: 'Devices are read and written through api/fleet.',
-        },
-      ],
+      'no-restricted-syntax': restrictedSyntax({
+        selector:
+          'CallExpression[callee.property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/][arguments.0.value=/^(devices|device_states)\\b/]',
+        message: 'Devices are read and written through api/fleet.',
+      }),
     },
   },
   {

@@ -6,7 +6,10 @@ let permission: PushPermission = 'undetermined';
 /** Built into the app with LAPWING_APP_PUSH=dev/localPush. It needs no account with Apple or Google. */
 export const pushService: PushService = {
   getPermission: async () => permission,
-  requestPermission: async () => (permission = 'granted'),
+  async requestPermission() {
+    permission = 'granted';
+    return permission;
+  },
   getToken: async () => 'local:test-phone',
   onNotification(handler) {
     handlers.add(handler);

@@ -49,7 +49,9 @@ export async function startProcess(
   const child = spawn(command, args, { cwd: tmpdir(), ...options, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
   let ended = false;
-  const note = (text: unknown): string => (output = (output + String(text)).slice(-20_000));
+  const note = (text: unknown): void => {
+    output = (output + String(text)).slice(-20_000);
+  };
   const kill = (): boolean => child.kill('SIGKILL');
   for (const stream of [child.stdout, child.stderr]) stream.on('data', note);
   process.once('exit', kill);

@@ -32,7 +32,10 @@ type Search<Item> = (search: string) => readonly Item[];
 export function searchOfFolded<Item>(items: readonly Item[], folded: readonly string[]): Search<Item> {
   const joined = folded.join('\n');
   let length = 0;
-  const ends = folded.map((text) => (length += text.length + 1));
+  const ends = folded.map((text) => {
+    length += text.length + 1;
+    return length;
+  });
   return (search) => {
     const [word, matches] = [wordsOf(search).pop(), foldedSearchTest(search)];
     if (!word) return items;

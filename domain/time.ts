@@ -15,7 +15,8 @@ function remembering<Value>(lookUp: (key: number) => Value): (key: number) => Va
     let value = known.get(key);
     if (value === undefined) {
       if (known.size >= MOST_REMEMBERED) known.clear();
-      known.set(key, (value = lookUp(key)));
+      value = lookUp(key);
+      known.set(key, value);
     }
     return value;
   };

@@ -14,9 +14,11 @@ export function useAction<Args extends unknown[]>(
   const running = useRef(false);
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
-    setBusy((running.current = true));
+    running.current = true;
+    setBusy(true);
     await action(...args).catch((error: unknown) => dispatch(toastShown(failureOf(error).message, 'alarm')));
-    setBusy((running.current = false));
+    running.current = false;
+    setBusy(false);
   }
   return [run, busy];
 }

@@ -53,7 +53,9 @@ export function useRead<C extends Call>(
     void readCache(owner, cacheKey).then(
       (cached) => wanted && cached && setEarlier({ owner, cacheKey, cached, fromPhone: true }),
     );
-    return () => void (wanted = false);
+    return () => {
+      wanted = false;
+    };
   }, [owner, cacheKey]);
 
   const failure = query.error as Failure | undefined;

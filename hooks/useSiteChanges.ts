@@ -17,11 +17,15 @@ function mayConcern(siteId: string, change: ReplicaChange): boolean {
 /** Keeps a read current while its screen is in sight: each minute, and sooner when something changes at its site. */
 export function useSiteChanges(siteId: string | undefined, reload: () => void): void {
   const watch = useRef({ reload, reloadedAt: 0, changed: false });
-  useEffect(() => void (watch.current.reload = reload));
+  useEffect(() => {
+    watch.current.reload = reload;
+  });
   useEffect(() => {
     watch.current.reloadedAt = performance.now() - SHORTEST_SPACING;
     if (!siteId) return;
-    return replica.subscribe((change) => void (watch.current.changed ||= mayConcern(siteId, change)));
+    return replica.subscribe((change) => {
+      watch.current.changed ||= mayConcern(siteId, change);
+    });
   }, [siteId]);
   useFocusEffect(
     useCallback(() => {

@@ -145,12 +145,9 @@ export function buildBaseMap(): Record<string, BaseMapFile> {
     }
     for (const { name, x, y, fromZoom } of towns.filter((town) => town.fromZoom < until)) {
       const within = (at: number): number => Math.round(((at * across) % 1) * BASE_MAP_EXTENT);
-      (tileAt(Math.floor(x * across), Math.floor(y * across)).towns ??= []).push([
-        name,
-        within(x),
-        within(y),
-        fromZoom,
-      ]);
+      const tile = tileAt(Math.floor(x * across), Math.floor(y * across));
+      tile.towns ??= [];
+      tile.towns.push([name, within(x), within(y), fromZoom]);
     }
   }
   return files;

@@ -35,7 +35,8 @@ export async function storeFile(
   let storedSize = 0;
   let part = 0;
   const storePart = async (): Promise<void> => {
-    const row = { file_id: id, part: part++, bytes: Buffer.concat(pieces) };
+    const row = { file_id: id, part, bytes: Buffer.concat(pieces) };
+    part++;
     [pieces, storedSize] = [[], size];
     await database.write((tx) => tx.db.insertInto('file_parts').values(row).execute());
   };

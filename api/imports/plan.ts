@@ -49,5 +49,9 @@ export function outcomeOf(changes: Change[] | undefined): Pick<PlannedRow, 'acti
 export function risingIds(most: number): () => string {
   const ids = once(() => Array.from({ length: most }, () => randomUUID()).sort());
   let taken = 0;
-  return () => ids()[taken++];
+  return () => {
+    const id = ids()[taken];
+    taken++;
+    return id;
+  };
 }

@@ -59,7 +59,10 @@ export async function planEditions(
     }
     const [{ widgets }] = await narrowViews(db, scope, [whole]);
     let edition = editions.find((other) => isEqual(other.widgets, widgets));
-    if (!edition) editions.push((edition = { scope, widgets, emails: [], user_ids: [], team: false }));
+    if (!edition) {
+      edition = { scope, widgets, emails: [], user_ids: [], team: false };
+      editions.push(edition);
+    }
     edition.emails.push(email);
     if (userId) edition.user_ids.push(userId);
   }

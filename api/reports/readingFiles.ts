@@ -55,7 +55,10 @@ export async function storeRows(
     try {
       for await (const [message] of on(thread, 'message') as AsyncIterable<[RowsMessage]>) {
         if (message !== 'more') {
-          if ('size' in message) return void (counts.size = message.size);
+          if ('size' in message) {
+            counts.size = message.size;
+            return;
+          }
           yield message.packed;
         } else if (next.done || counts.rows === MAX_ROWS_IN_A_FILE) {
           thread.postMessage(undefined);

@@ -77,8 +77,11 @@ function sheetRowsOf(slice: Slice): (string | number)[][] {
 
 const sheetXml: FileContent = async function* (slices) {
   let rowNumber = 0;
-  const rowXml = (row: (string | number)[]): string =>
-    `<row r="${++rowNumber}">${row.map((cell, column) => cellXml(cell, COLUMN_LETTERS[column] + rowNumber)).join('')}</row>`;
+  const rowXml = (row: (string | number)[]): string => {
+    rowNumber++;
+    const cells = row.map((cell, column) => cellXml(cell, COLUMN_LETTERS[column] + rowNumber));
+    return `<row r="${rowNumber}">${cells.join('')}</row>`;
+  };
   const columns = COLUMN_WIDTHS.map(
     (width, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
   );

@@ -14,7 +14,8 @@ function useOwnPushes(): void {
   const seen = useRef<Set<string>>(undefined);
   useEffect(() => {
     if (!data) return;
-    const known = (seen.current ??= new Set(data.items.map(({ id }) => id)));
+    seen.current ??= new Set(data.items.map(({ id }) => id));
+    const known = seen.current;
     for (const item of data.items.filter(({ id }) => !known.has(id))) {
       known.add(item.id);
       void pushService()?.show?.(item);

@@ -41,7 +41,9 @@ export function waitingPath(): string | undefined {
 /** The tabs start on the waiting link, and from then on are shown links as they come. */
 export function attachTabs(opened: NonNullable<typeof tabs>): () => void {
   [tabs, waiting] = [opened, undefined];
-  return () => void (tabs = undefined);
+  return () => {
+    tabs = undefined;
+  };
 }
 
 export function listenForLinks(): void {

@@ -22,7 +22,9 @@ export async function startNetwork(address: { host: string; port: number }): Pro
   const clients = new Set<Socket>();
   let mode: NetworkMode = 'normal';
   let openTo!: Network['openTo'];
-  const serverPort = new Promise<number>((resolve) => (openTo = resolve));
+  const serverPort = new Promise<number>((resolve) => {
+    openTo = resolve;
+  });
 
   async function* delayed(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
     for await (const chunk of chunks) yield mode === 'delay' ? await sleep(DELAY, chunk) : chunk;

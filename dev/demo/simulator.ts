@@ -110,7 +110,8 @@ export function simulate(
 export function keepReporting(devices: SimulatedDevice[]): void {
   let turn = 0;
   setInterval(() => {
-    const device = devices[turn++ % devices.length];
+    const device = devices[turn % devices.length];
+    turn++;
     const sample = device.measure(Date.now());
     // Whoever tries the demo may archive a device, delete it or change its key. It is then refused, as a real one is.
     if (sample) device.send([sample]).catch(() => {});

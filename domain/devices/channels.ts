@@ -93,7 +93,12 @@ export function editChannels(
     const old = [...unnamed.values()].find(
       ({ slot, key }) => slot === entry.slot || (!isStored && key === entry.key && !claimed.has(slot)),
     );
-    if (!old) return isStored ? [] : [completeChannel(entry, nextSlot++)];
+    if (!old) {
+      if (isStored) return [];
+      const added = completeChannel(entry, nextSlot);
+      nextSlot++;
+      return [added];
+    }
     unnamed.delete(old.slot);
     return [editChannel(old, entry)];
   });

@@ -30,7 +30,9 @@ export function channelSearch(
     byName.forEach((device, index) => {
       const unmatched = words.filter((word) => !texts[index].includes(word));
       labelsOf(device.channels).forEach((label, place) => {
-        if (!unmatched.every((word) => label.includes(word)) || total++ >= most) return;
+        if (!unmatched.every((word) => label.includes(word))) return;
+        total++;
+        if (total > most) return;
         const channel = device.channels[place];
         matches.push({ id: channelIdOf(device.id, channel.slot), device, channel, siteName: siteNameOf(device) });
       });

@@ -18,9 +18,10 @@ const channelsByColumn = new WeakMap<readonly ChannelSpec[], Map<string, Channel
  * column. Devices of one make share their list of channels, so this is worked out once for each make.
  */
 export function columnChannels({ channels }: Pick<DeviceProfile, 'channels'>): ReadonlyMap<string, ChannelSpec> {
-  let columns = channelsByColumn.get(channels);
-  if (columns) return columns;
-  channelsByColumn.set(channels, (columns = new Map()));
+  const known = channelsByColumn.get(channels);
+  if (known) return known;
+  const columns = new Map<string, ChannelSpec>();
+  channelsByColumn.set(channels, columns);
   for (const channel of channels) {
     let id: string = channel.quantity ?? JSON.stringify([channel.key, channel.unit]);
     while (columns.has(id)) id += '+';

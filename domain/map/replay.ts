@@ -81,7 +81,10 @@ export function countsByFrame(devices: StatusRuns[], frames: number, status: Sta
     });
   }
   let count = 0;
-  return steps.slice(0, frames).map((step) => (count += step));
+  return steps.slice(0, frames).map((step) => {
+    count += step;
+    return count;
+  });
 }
 
 /** Each frame's last reading, or else an earlier one for as long as that would have counted as fresh. */

@@ -54,7 +54,10 @@ function blindAt(monitor: Monitor, rule: WatchedRule): number {
 function watchSight(monitor: Monitor, rule: WatchedRule, online: boolean, now: number): void {
   const progress = monitor.state.rules[rule.id];
   if (blindAt(monitor, rule) > now) {
-    if (progress) progress.blind_since = progress.blind_told = undefined;
+    if (progress) {
+      progress.blind_since = undefined;
+      progress.blind_told = undefined;
+    }
     return;
   }
   if (online) progressOf(monitor, rule).blind_since ??= now;

@@ -90,7 +90,10 @@ export function areaFinder<Item extends Outline>(
   const bandOf = (lat: number): number => Math.floor(((lat - south) / (north - south || 1)) * bandCount);
   const bands: (typeof boxed | undefined)[] = [];
   for (const entry of boxed) {
-    for (let band = bandOf(entry.box[1]); band <= bandOf(entry.box[3]); band++) (bands[band] ??= []).push(entry);
+    for (let band = bandOf(entry.box[1]); band <= bandOf(entry.box[3]); band++) {
+      bands[band] ??= [];
+      bands[band]?.push(entry);
+    }
   }
   return ({ lat, lon }, accepts) =>
     bands[bandOf(lat)]?.find(

@@ -64,8 +64,8 @@ export function arrangeSites(
   const sections = new Map<string, SiteSection>();
   for (const { site, counts } of order === 'worst' ? worstFirst(shown, (listed) => listed.counts) : shown) {
     const name = sectionName(site, view.sections, projects);
-    let section = sections.get(name);
-    if (!section) sections.set(name, (section = { name, sites: [], devices: 0 }));
+    const section = sections.get(name) ?? { name, sites: [], devices: 0 };
+    sections.set(name, section);
     section.sites.push(site);
     section.devices += counts.total;
   }

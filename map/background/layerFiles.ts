@@ -49,7 +49,8 @@ export class LayerFiles {
     if (due && ask && this.requests.size < MAX_REQUESTS) {
       entry = { lastDrawing: this.drawing, missingSince: entry && Date.now() };
       this.entries.set(key, entry);
-      this.requests.set(++this.nextRequest, entry);
+      this.nextRequest++;
+      this.requests.set(this.nextRequest, entry);
       this.unsent.push({ request: this.nextRequest, layerId: layer.id, kind: layer.kind, tile });
     }
     if (entry) entry.lastDrawing = this.drawing;

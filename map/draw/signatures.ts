@@ -18,7 +18,10 @@ export function ringEnds(tally: Tally): number[] {
   const counted = counts.reduce((sum, count) => sum + count) || 1;
   const shared = RING_STEPS - LEAST_STEPS * counts.filter(Boolean).length;
   let end = 0;
-  return counts.map((count) => Math.round((end += count && LEAST_STEPS + (shared * count) / counted)));
+  return counts.map((count) => {
+    if (count > 0) end += LEAST_STEPS + (shared * count) / counted;
+    return Math.round(end);
+  });
 }
 
 export function groupBadge(tally: Tally): Badge | null {

@@ -46,7 +46,8 @@ export class World {
     if (reset) {
       for (const features of [this.sites, this.areas, this.lines, this.labels]) features.clear();
       this.slots.length = 0;
-      this.clusters = this.pinsById = undefined;
+      this.clusters = undefined;
+      this.pinsById = undefined;
     }
     // The next drawing would start afresh anyway. Doing so now spares unsettling the clusters pin by pin.
     if (hideEmptySites === !this.hideEmptySites) {

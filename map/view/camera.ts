@@ -48,9 +48,15 @@ export class Camera {
     this.map = map;
     this.world = world;
     this.options = options;
-    map.on('dragstart zoomanim', () => (this.aimed = undefined));
+    map.on('dragstart zoomanim', () => {
+      this.aimed = undefined;
+    });
+    const yieldToUser = (): void => {
+      this.last = undefined;
+      this.pendingFit = undefined;
+    };
     for (const gesture of ['pointerdown', 'wheel', 'keydown'])
-      map.getContainer().addEventListener(gesture, () => (this.last = this.pendingFit = undefined), { passive: true });
+      map.getContainer().addEventListener(gesture, yieldToUser, { passive: true });
   }
 
   /** The view is only a stand-in, and not one to come back to. */
@@ -70,7 +76,9 @@ export class Camera {
 
   move(move: CameraMove, animate: boolean): void {
     const { map, world, waiting: wasWaiting } = this;
-    this.last = this.pendingFit = this.aimed = undefined;
+    this.last = undefined;
+    this.pendingFit = undefined;
+    this.aimed = undefined;
     if (move.to === 'zoom') return void map.setZoomAround(this.middle(), map.getZoom() + move.by);
     if (move.to === 'view') return this.go(project(move.view.lat, move.view.lon), move.view.zoom, animate);
     if (move.to === 'bounds') return this.show(move.bounds, animate);

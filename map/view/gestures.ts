@@ -20,7 +20,9 @@ export function listenForGestures(
   // Android reports a long press as well as Leaflet does, and lifting the finger afterwards can count as a click.
   let held = false;
   const container = map.getContainer();
-  container.addEventListener('pointerdown', () => (held = false));
+  container.addEventListener('pointerdown', () => {
+    held = false;
+  });
   map.on('contextmenu', ({ latlng }) => {
     if (!held) longPress(fromLatLng(map, latlng));
     held = true;
@@ -40,8 +42,12 @@ export function listenForGestures(
   // Leaflet's own event is not used, and would look for its listeners at every move of a drag.
   // @ts-expect-error -- Leaflet documents this form, but its types lack it.
   DomEvent.off(container, 'mousemove');
-  map.on('load dragend', () => (container.onmousemove = hover));
-  map.on('dragstart', () => (container.onmousemove = null));
+  map.on('load dragend', () => {
+    container.onmousemove = hover;
+  });
+  map.on('dragstart', () => {
+    container.onmousemove = null;
+  });
 }
 
 export function allowGestures(map: LeafletMap, { gestures, sketch }: MapOptions): void {

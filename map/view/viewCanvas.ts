@@ -93,7 +93,8 @@ export class ViewCanvas {
   /** A pan mostly goes on as it went, so the margin is put ahead of it, where it lasts twice as long. */
   private nextFrame(margin: number): Frame {
     const { map, corner: before } = this;
-    const { x, y } = (this.corner = cornerOf(map));
+    this.corner = cornerOf(map);
+    const { x, y } = this.corner;
     const reach = this.wanted?.zoom === map.getZoom() ? LEAD * margin : 0;
     const ahead = (from: number, to: number): number => Math.round(to + clamp(to - from, -reach, reach));
     const expected = { x: ahead(before.x, x), y: ahead(before.y, y) };
@@ -153,7 +154,9 @@ export class ViewCanvas {
   private holdStillThroughJumps(): void {
     const { map, canvas } = this;
     let panned = point(0, 0);
-    map.on('moveend', () => (panned = DomUtil.getPosition(map.getPanes().mapPane)));
+    map.on('moveend', () => {
+      panned = DomUtil.getPosition(map.getPanes().mapPane);
+    });
     map.on('viewprereset', () => {
       this.wanted = undefined;
       DomUtil.setPosition(canvas, DomUtil.getPosition(canvas).add(panned));

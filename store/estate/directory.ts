@@ -68,7 +68,8 @@ class Directory<Kind extends ListedKind> {
   get listing(): Listing<Entity<Kind>> {
     if (this.current) return this.current;
     this.file([...this.waiting()]);
-    return (this.current = listingOf(this.entries.sort(byKey)));
+    this.current = listingOf(this.entries.sort(byKey));
+    return this.current;
   }
 
   /** Does in steps, ahead of time, what the next `listing` would have to. */
@@ -78,7 +79,8 @@ class Directory<Kind extends ListedKind> {
   }
 
   private waiting(): Set<string> {
-    return this.unfiled === 'all' ? (this.unfiled = new Set(this.source.maps[this.filing.kind].keys())) : this.unfiled;
+    if (this.unfiled === 'all') this.unfiled = new Set(this.source.maps[this.filing.kind].keys());
+    return this.unfiled;
   }
 
   private file(ids: string[]): void {

@@ -96,7 +96,8 @@ export class Replica {
     const change: ReplicaChange = {};
     for (const { kind, id, confirmed } of touched.values()) {
       this.confirm(kind, id, confirmed);
-      (change[kind] ??= []).push(id);
+      change[kind] ??= [];
+      change[kind].push(id);
     }
     this.notify(change);
   }

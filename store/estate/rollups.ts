@@ -25,7 +25,8 @@ export class Rollups {
   }
 
   private get index(): RollupIndex {
-    return (this.built ??= new RollupIndex(this.source.maps));
+    this.built ??= new RollupIndex(this.source.maps);
+    return this.built;
   }
 
   /** By device id. */

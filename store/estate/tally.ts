@@ -20,23 +20,29 @@ export class Tally {
   private shownDevices: DeviceProfile[] | undefined;
 
   get counts(): StatusCounts {
-    return (this.shownCounts ??= { ...this.running });
+    this.shownCounts ??= { ...this.running };
+    return this.shownCounts;
   }
 
   get devices(): readonly DeviceProfile[] {
-    return (this.shownDevices ??= Array.from(this.members, ({ device }) => device));
+    this.shownDevices ??= Array.from(this.members, ({ device }) => device);
+    return this.shownDevices;
   }
 
   count(entry: Counted, sign: 1 | -1): void {
     if (sign === 1) this.members.add(entry);
     else this.members.delete(entry);
     addToCounts(this.running, entry, sign);
-    this.shownCounts = this.shownDevices = undefined;
+    this.shownCounts = undefined;
+    this.shownDevices = undefined;
   }
 }
 
 export function tallyIn(tallies: Map<string, Tally>, key: string): Tally {
   let tally = tallies.get(key);
-  if (!tally) tallies.set(key, (tally = new Tally()));
+  if (!tally) {
+    tally = new Tally();
+    tallies.set(key, tally);
+  }
   return tally;
 }

@@ -100,7 +100,8 @@ export async function downloadSite(
     const base64 = stored ?? (await fetchLayerFile(file));
     if (stored === undefined) await writeDocument(key, base64);
     bytes += base64.length;
-    onProgress(++done / files.length);
+    done++;
+    onProgress(done / files.length);
   }
   for (const some of chunk(files, FETCHES_AT_ONCE)) await Promise.all(some.map(downloadFile));
   await recordOfflineSite(owner, siteId, { ...plan, bytes });

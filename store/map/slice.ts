@@ -23,7 +23,9 @@ export const mapSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedOut, (state) => void (state.byOwner = {}))
+      .addCase(signedOut, (state) => {
+        state.byOwner = {};
+      })
       .addCase(meLoaded, ({ byOwner }, { payload: { memberships } }) => {
         for (const owner of Object.keys(byOwner)) {
           if (!memberships.some(({ org_id: orgId }) => owner.endsWith(orgId))) delete byOwner[owner];

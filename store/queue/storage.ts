@@ -42,7 +42,9 @@ export const queueStorage: Storage = {
     for (const write of writes) saved.set(write.id, write);
     return { writes: writes.sort((a, b) => a.order - b.order) };
   },
-  setItem: (_key: string, { writes }: { writes: QueuedWrite[] }) =>
-    (lastSave = lastSave.catch(() => {}).then(() => save(writes))),
+  setItem(_key: string, { writes }: { writes: QueuedWrite[] }) {
+    lastSave = lastSave.catch(() => {}).then(() => save(writes));
+    return lastSave;
+  },
   removeItem: () => save([]),
 };

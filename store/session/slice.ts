@@ -21,11 +21,17 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    serverChosen: (state, { payload }: PayloadAction<string>) => void (state.serverUrl = payload),
+    serverChosen: (state, { payload }: PayloadAction<string>) => {
+      state.serverUrl = payload;
+    },
     signedIn: (state, { payload }: PayloadAction<{ token: string; me: Me }>) => adopt(state, payload.me),
     meLoaded: (state, { payload }: PayloadAction<Me>) => adopt(state, payload),
-    orgChosen: (state, { payload }: PayloadAction<string>) => void (state.orgId = payload),
-    signedOut: (state) => void (state.me = null),
+    orgChosen: (state, { payload }: PayloadAction<string>) => {
+      state.orgId = payload;
+    },
+    signedOut: (state) => {
+      state.me = null;
+    },
   },
 });
 export const { serverChosen, signedIn, meLoaded, orgChosen, signedOut } = sessionSlice.actions;
@@ -37,6 +43,10 @@ export const credentialsSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(signedIn, (state, { payload }) => void (state.token = payload.token))
-      .addCase(signedOut, (state) => void (state.token = null)),
+      .addCase(signedIn, (state, { payload }) => {
+        state.token = payload.token;
+      })
+      .addCase(signedOut, (state) => {
+        state.token = null;
+      }),
 });

@@ -11,7 +11,9 @@ import { addSite, SOIL_MOISTURE } from '../support/things';
 const DEVICES = 5000;
 
 let rig;
-beforeAll(async () => void (rig = await startNotifyingServer()));
+beforeAll(async () => {
+  rig = await startNotifyingServer();
+});
 afterAll(() => rig.stop());
 
 test('5,000 alerts open in one transaction, make at most two messages, and resolve in another', async () => {

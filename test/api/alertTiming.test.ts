@@ -8,9 +8,14 @@ const WHAT = 'Low soil moisture - Block 4 probe at Home Orchard';
 const [OPENED, REMINDER] = [`Critical: ${WHAT}`, `Critical, still active: ${WHAT}`];
 
 let rig, server, admin;
-beforeAll(async () => void ({ server } = rig = await startNotifyingServer()));
+beforeAll(async () => {
+  rig = await startNotifyingServer();
+  server = rig.server;
+});
 afterAll(() => rig.stop());
-beforeEach(async () => void (admin = await rig.reachableAdmin()));
+beforeEach(async () => {
+  admin = await rig.reachableAdmin();
+});
 
 async function watchedDevice(rule = {}, fields = {}) {
   const device = await addDevice(admin, { expected_interval_s: 3600, ...fields });

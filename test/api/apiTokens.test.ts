@@ -15,7 +15,9 @@ import { addDevice } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin, device, token, child, printed;
-beforeAll(async () => (server = await startTestServer({ env: ALLOW_LOOPBACK })));
+beforeAll(async () => {
+  server = await startTestServer({ env: ALLOW_LOOPBACK });
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await newAdmin(server);
@@ -29,7 +31,10 @@ function runExample(heading, env = {}) {
   child = spawn(process.execPath, ['--input-type=module', '--eval', exampleUnder('integrations.md', heading)], {
     env: { LAPWING_URL: server.url, LAPWING_TOKEN: token.token, ...env },
   });
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (printed += text));
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (text) => {
+      printed += text;
+    });
 }
 
 const untilPrinted = (text) => eventually(() => expect(printed).toContain(text));

@@ -19,9 +19,11 @@ jest.setTimeout(180_000);
 
 const TILE_PACK = mbTiles([[0, 0, 0, png(256, 256)]]);
 
-let seed = 7;
-const some = (items, count) =>
-  fc.sample(fc.shuffledSubarray(items, { minLength: count, maxLength: count }), { seed: seed++, numRuns: 1 })[0];
+let seed = 6;
+function some(items, count) {
+  seed++;
+  return fc.sample(fc.shuffledSubarray(items, { minLength: count, maxLength: count }), { seed, numRuns: 1 })[0];
+}
 
 let rig, server, span;
 const [orgs, sites, readers, downloads] = [[], [], [], []];
@@ -140,7 +142,8 @@ async function withdrawAccess() {
 }
 
 beforeAll(async () => {
-  ({ server } = rig = await startNotifyingServer(ALLOW_LOOPBACK));
+  rig = await startNotifyingServer(ALLOW_LOOPBACK);
+  server = rig.server;
   span = { from: toIso(server.now() - HOUR), to: toIso(server.now() + HOUR) };
   for (const index of range(3)) {
     orgs.push({ admin: await newAdmin(server), shares: new Map(), target: await startTarget() });

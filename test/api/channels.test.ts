@@ -10,7 +10,9 @@ import { startTestServer } from '../support/server';
 import { addDevice } from '../support/things';
 
 let server, admin, station, air;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await newAdmin(server);

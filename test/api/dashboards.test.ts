@@ -8,7 +8,9 @@ import { startTestServer } from '../support/server';
 import { addDevice, addSite } from '../support/things';
 
 let server, admin, orchard, vineyard;
-beforeAll(async () => void (server = await startTestServer({ startAt: Date.UTC(2027, 0, 5, 12) })));
+beforeAll(async () => {
+  server = await startTestServer({ startAt: Date.UTC(2027, 0, 5, 12) });
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await newAdmin(server);

@@ -13,7 +13,9 @@ import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin, site;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await newAdmin(server);

@@ -9,9 +9,13 @@ import { startTestServer } from '../support/server';
 import { addDevice, addSite } from '../support/things';
 
 let server, admin;
-beforeAll(async () => void (server = await startTestServer({ startAt: Date.UTC(2026, 9, 25, 12) })));
+beforeAll(async () => {
+  server = await startTestServer({ startAt: Date.UTC(2026, 9, 25, 12) });
+});
 afterAll(() => server.stop());
-beforeEach(async () => void (admin = await newAdmin(server)));
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 
 function exportOf(devices, fields = {}) {
   const range = { from: toIso(server.now() - 30 * DAY), to: toIso(server.now() + 1) };

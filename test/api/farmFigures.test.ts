@@ -9,7 +9,10 @@ import { square } from '../support/shapes';
 import { addDevice, addSite } from '../support/things';
 
 let server, admin;
-beforeAll(async () => (admin = await newAdmin((server = await startTestServer({ startAt: NOON })))));
+beforeAll(async () => {
+  server = await startTestServer({ startAt: NOON });
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const siteFor = (use: string) => measuredSite(admin, use);

@@ -11,9 +11,13 @@ import { startTestServer } from '../support/server';
 import { addDevice, addSite } from '../support/things';
 
 let server, admin;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 afterAll(() => server.stop());
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 
 const FOUR_DEPTHS = {
   BatV: 3.6,

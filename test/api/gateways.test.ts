@@ -15,7 +15,9 @@ const MESSAGE = {
 const { signal } = new AbortController();
 
 let gateway;
-beforeEach(async () => (gateway = await startTarget()));
+beforeEach(async () => {
+  gateway = await startTarget();
+});
 afterEach(() => gateway.stop());
 
 /** The documented settings, with the mock in place of their host. */

@@ -7,8 +7,13 @@ import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin, site;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (site = await addSite((admin = await newAdmin(server)))));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+  site = await addSite(admin);
+});
 afterAll(() => server.stop());
 
 const FROST = {

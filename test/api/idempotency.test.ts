@@ -2,8 +2,12 @@ import { newAdmin } from '../support/people';
 import { startTestServer } from '../support/server';
 
 let server, admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const KEY = { 'Idempotency-Key': 'one key' };

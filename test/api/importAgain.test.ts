@@ -10,8 +10,12 @@ import { addDevice, addSite } from '../support/things';
 
 let server;
 let admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const TANKS = 'Name,Site,Lat,Lon\nRidge,Home,-34.11,142.11\nCreek,Home,-34.12,142.12\nShed,Home,-34.13,142.13';

@@ -23,8 +23,12 @@ import { startTestServer } from '../support/server';
 
 let server;
 let admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const UTM_31N =
@@ -131,7 +135,9 @@ test('a workbook is read from the sheet that fits, or the one that is asked for'
         ['Sur', -40.5, -70.5],
       ],
     },
-    (sheet) => (sheet.getCell('A5').numFmt = '00000'),
+    (sheet) => {
+      sheet.getCell('A5').numFmt = '00000';
+    },
   );
   expect((await importFile(admin, 'sites', file)).notes).toContain('Of the 3 sheets, only "North" was read.');
   await importFile(admin, 'sites', file, { sheet: 'South' });

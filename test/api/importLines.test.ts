@@ -4,7 +4,9 @@ import { startTestServer } from '../support/server';
 import { addSite } from '../support/things';
 
 let server, admin, site;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 beforeEach(async () => {
   admin = await newAdmin(server);
   site = await addSite(admin);

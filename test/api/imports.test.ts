@@ -10,8 +10,12 @@ import { addDevice, addSite } from '../support/things';
 
 let server;
 let admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const FLEET = `Name,Serial,Lat,Lon,Site,Template,Groups,Tags

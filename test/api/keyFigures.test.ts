@@ -8,7 +8,10 @@ import { newAdmin } from '../support/people';
 import { startTestServer } from '../support/server';
 
 let server, admin;
-beforeAll(async () => (admin = await newAdmin((server = await startTestServer({ startAt: NOON })))));
+beforeAll(async () => {
+  server = await startTestServer({ startAt: NOON });
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const siteFor = (use: string) => measuredSite(admin, use);
@@ -123,10 +126,10 @@ describe('industrial', () => {
     const property = fc.asyncProperty(usage, resets, async (used, resetAt) => {
       const site = await siteFor('industrial');
       let register = 50_000;
-      const readings = used.map((amount, minute) => [
-        MIDNIGHT + (minute + 1) * MINUTE,
-        (register = amount + (resetAt.includes(minute) ? 0 : register)),
-      ]);
+      const readings = used.map((amount, minute) => {
+        register = amount + (resetAt.includes(minute) ? 0 : register);
+        return [MIDNIGHT + (minute + 1) * MINUTE, register];
+      });
       await site.measure('energy', 'Wh', [[MIDNIGHT - 5 * MINUTE, 49_000], [MIDNIGHT, 50_000], ...readings]);
       expect((await site.figures()).energy_today).toMatchObject({
         value: expect.closeTo(sum(used) / 1000, 6),

@@ -16,9 +16,13 @@ const VECTOR = Buffer.from([0x1a, 5, 0x0a, 1, 0x61, 0x78, 2]);
 
 let server;
 let admin;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 afterAll(() => server.stop());
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 
 const rowsOf = (table: string) => server.services.database.read.selectFrom(table).selectAll().execute();
 

@@ -6,8 +6,12 @@ import { addSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const addLine = (site, name = 'Bore track') => admin.post('/lines', { site_id: site.id, name, ...TRACK });

@@ -8,7 +8,9 @@ import { addDevice } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 afterAll(() => server.stop());
 
 test("a socket hears its own organisation's devices, values and silences, and nothing of another's", async () => {

@@ -9,7 +9,9 @@ import { addDevice, addSite, shareSite } from '../support/things';
 const EUI = '70b3d57ed0001a2b';
 
 let server, admin, key, network;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await newAdmin(server);

@@ -12,8 +12,12 @@ import { startTestServer } from '../support/server';
 import { addDevice, shareSite } from '../support/things';
 
 let server, admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const fromTemplate = (template_id) =>

@@ -141,8 +141,8 @@ async function expectNoFaults(chosen: (call) => boolean) {
   for (const call of calls) {
     for (const { path, query, body } of requestsFor(call)) {
       const [url, text] = [`${path}?${searchOf(query)}`, call.body === 'file' ? body : toJson(body)];
-      const send = () =>
-        (clients[call.access] ?? admin).send(call.method, url, text, { 'Idempotency-Key': `${sent++}` });
+      sent++;
+      const send = () => (clients[call.access] ?? admin).send(call.method, url, text, { 'Idempotency-Key': `${sent}` });
       const answer = await withTimeout(send, HANG).catch((error) => ({ status: String(error), body: undefined }));
       if (answer.status < 300) unreached.delete(call);
       const isRefusal = answer.status < 500 && saysWhy(call, answer.body);

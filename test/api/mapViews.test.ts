@@ -8,8 +8,12 @@ const camera = { lat: -34.18, lon: 142.16, zoom: 14.5 };
 
 let server: TestServer;
 let admin: Person;
-beforeAll(async () => void (server = await startTestServer()));
-beforeEach(async () => void (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 async function namesFor(person: Person) {

@@ -3,8 +3,12 @@ import { startTestServer } from '../support/server';
 import { addDevice, addSite, SOIL_MOISTURE } from '../support/things';
 
 let server, admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const probe = (name, marks = {}) => addDevice(admin, { name, channels: [{ ...SOIL_MOISTURE, ...marks }] });

@@ -14,7 +14,9 @@ beforeAll(async () => {
   mailbox = await startMailbox();
   server = await startTestServer({ env: { LAPWING_SMTP_URL: mailbox.url, LAPWING_EMAILS_PER_HOUR: '3' } });
 });
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(async () => {
   await server.stop();
   await mailbox.stop();
@@ -90,7 +92,9 @@ describe('an invitation', () => {
   test('still gives its link when the mail fails', async () => {
     await server.settle();
     mailbox.refusing = true;
-    const invited = await invite().finally(() => (mailbox.refusing = false));
+    const invited = await invite().finally(() => {
+      mailbox.refusing = false;
+    });
     expect(invited.emailed).toBe(false);
     expect((await accept(await signUp(server), invited)).status).toBe(200);
   });

@@ -19,7 +19,9 @@ beforeAll(async () => {
   admin = await newAdmin(server);
 });
 afterAll(() => server.stop());
-beforeEach(async () => (device = await addDevice(admin)));
+beforeEach(async () => {
+  device = await addDevice(admin);
+});
 afterEach(() => jest.restoreAllMocks());
 
 const moisture = (id, value, flags?) => published(id, 'readings', { values: { moisture: value } }, flags);
@@ -44,7 +46,9 @@ test('nothing is acknowledged before the commit, and then in the order of arriva
   const client = stopAfter(await connectRaw(port, device.key));
   const write = database.write.bind(database);
   let release;
-  const held = new Promise((resolve) => (release = resolve));
+  const held = new Promise((resolve) => {
+    release = resolve;
+  });
   jest.spyOn(database, 'write').mockImplementation((work) => held.then(() => write(work)));
   client.send(moisture(1, 21), published(2, 'tele/probe/LWT', 'Online'), moisture(3, 22), { cmd: 'pingreq' });
   expect(await client.take()).toMatchObject([{ cmd: 'pingresp' }]);

@@ -9,7 +9,10 @@ import { addDevice, addSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let rig, server, senders, admin, device;
-beforeAll(async () => void ({ server, senders } = rig = await startNotifyingServer({ LAPWING_CALLS_PER_HOUR: '2' })));
+beforeAll(async () => {
+  rig = await startNotifyingServer({ LAPWING_CALLS_PER_HOUR: '2' });
+  ({ server, senders } = rig);
+});
 afterAll(() => rig.stop());
 beforeEach(async () => {
   admin = await rig.reachableAdmin();

@@ -65,7 +65,9 @@ test('a plan of several megabytes is applied once, in slices, before its write a
 
 test('another write gets in between two slices', async () => {
   let other;
-  beforeSlice = () => void (other ??= database.write(async () => slices.push('other')));
+  beforeSlice = () => {
+    other ??= database.write(async () => slices.push('other'));
+  };
   await run(countStep(range(500), { name: 'long' }));
   await other;
   expect(slices.indexOf('other')).toBeLessThan(slices.length - 1);

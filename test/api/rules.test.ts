@@ -9,7 +9,9 @@ import { startTestServer } from '../support/server';
 import { addDevice, shareSite } from '../support/things';
 
 let server, admin, device;
-beforeAll(async () => void (server = await startTestServer({ adapters: { sms: recordingSenders().sms } })));
+beforeAll(async () => {
+  server = await startTestServer({ adapters: { sms: recordingSenders().sms } });
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await newAdmin(server);

@@ -7,7 +7,9 @@ import { addDevice } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, owner, receiver, device, offer;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => {
+  server = await startTestServer();
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   [owner, receiver] = [await newAdmin(server), await newAdmin(server, { name: 'Water Board' })];

@@ -115,7 +115,7 @@ async function expectTotals(db, channel, timezone, inSpan, { span, width }) {
   let row = 0;
   const wrong = totals.filter((actual, bucket) => {
     const values = [];
-    while (inSpan[row]?.ts < edges[bucket + 1]) values.push(inSpan[row++].value);
+    for (; inSpan[row]?.ts < edges[bucket + 1]; row++) values.push(inSpan[row].value);
     if (!actual) return values.length > 0;
     const size = sum(values.map(Math.abs));
     const sumIsRight = size === Infinity || Math.abs(actual.sum - sum(values)) <= size * 1e-9;

@@ -16,8 +16,13 @@ import { addDevice, addSite } from '../support/things';
 const STEP = 15 * MINUTE;
 
 let server, admin, site;
-beforeAll(async () => (admin = await newAdmin((server = await startTestServer({ startAt: NOON })))));
-beforeEach(async () => (site = await measuredSite(admin, 'agriculture')));
+beforeAll(async () => {
+  server = await startTestServer({ startAt: NOON });
+  admin = await newAdmin(server);
+});
+beforeEach(async () => {
+  site = await measuredSite(admin, 'agriculture');
+});
 afterAll(() => server.stop());
 
 async function channelWith(quantity, unit, history, fields = {}) {

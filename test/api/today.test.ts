@@ -11,8 +11,12 @@ import { startTestServer } from '../support/server';
 import { addDevice } from '../support/things';
 
 let server, admin;
-beforeAll(async () => (server = await startTestServer({ startAt: NOON })));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer({ startAt: NOON });
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 /** Three days of a level that stands at `value` at `until`, having changed steadily. */

@@ -64,7 +64,11 @@ test('a place with no coverage is left out, and the source is asked once in ten 
 
 test('a slow source holds nothing up', async () => {
   let answer;
-  reportAt.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  reportAt.mockReturnValue(
+    new Promise((resolve) => {
+      answer = resolve;
+    }),
+  );
   const [measured, other] = [await addSite(admin), await addSite(admin, { lat: -35 })];
   await (await addStation(measured)).report({ air: 50 });
   expect(await weatherAt(measured, other)).toMatchObject({ items: [{ site_id: measured.id }], pending: true });

@@ -12,7 +12,9 @@ const OWN = ['127.0.0.1/32'];
 const UNLISTED = '::ffff:127.0.0.1';
 
 let target;
-beforeEach(async () => (target = await startTarget()));
+beforeEach(async () => {
+  target = await startTarget();
+});
 afterEach(() => target.stop());
 
 function post(origin, allowed, addresses = ['127.0.0.1']) {

@@ -14,7 +14,10 @@ import { addDevice, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let rig, server, admin, device, target;
-beforeAll(async () => ({ server } = rig = await startNotifyingServer(ALLOW_LOOPBACK)));
+beforeAll(async () => {
+  rig = await startNotifyingServer(ALLOW_LOOPBACK);
+  server = rig.server;
+});
 afterAll(() => rig.stop());
 beforeEach(async () => {
   admin = await rig.reachableAdmin();

@@ -53,7 +53,9 @@ test('forty four-depth probes go from first uplink to right values and working r
 
   await page.goto('/app/');
   let taps = 0;
-  await page.exposeFunction('countTap', () => taps++);
+  await page.exposeFunction('countTap', () => {
+    taps++;
+  });
   await page.evaluate(() => document.addEventListener('pointerdown', () => window.countTap(), true));
   await openTab(page, 'More');
   await button(page, /^Integrations/).click();

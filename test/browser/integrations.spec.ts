@@ -8,7 +8,9 @@ import { addDevice, addSite } from '../support/things';
 test.use({ serverOptions: { env: { ...ALLOW_LOOPBACK, LAPWING_WEBHOOK_BACKOFF_MS: '10' } } });
 
 let target;
-test.beforeEach(async () => (target = await startTarget(500)));
+test.beforeEach(async () => {
+  target = await startTarget(500);
+});
 test.afterEach(() => target.stop());
 
 test('a target that answers 500 shows five retries and a failure', async ({ page, admin }) => {

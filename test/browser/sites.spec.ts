@@ -221,7 +221,10 @@ test('an estate too large to be stored in one piece opens from the stored copy',
   await signIn(page, admin, '/app/sites');
   const storedBlobs = () =>
     page.evaluate(async () => {
-      const answer = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const answer = (request) =>
+        new Promise((resolve) => {
+          request.onsuccess = () => resolve(request.result);
+        });
       const database = await answer(indexedDB.open('lapwing'));
       const documents = await answer(database.transaction('documents').objectStore('documents').getAll());
       return documents.filter((stored) => stored instanceof Blob).length;

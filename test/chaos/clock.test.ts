@@ -20,7 +20,9 @@ beforeEach(async () => {
   admin = await newAdmin(server);
   await server.advance(HOUR);
 });
-afterAll(() => (Date.now = systemTime));
+afterAll(() => {
+  Date.now = systemTime;
+});
 
 async function stepClock(by: number, stopped = false) {
   if (stopped) await server.halt();
@@ -29,7 +31,9 @@ async function stepClock(by: number, stopped = false) {
   await server.settle();
 }
 
-const signInAgain = async () => (admin.token = (await admin.post('/auth/login', admin)).token);
+const signInAgain = async () => {
+  admin.token = (await admin.post('/auth/login', admin)).token;
+};
 
 async function addWatched() {
   const device = await addDevice(admin);

@@ -56,7 +56,10 @@ test('a write whose answer is lost is made once when it is sent again', async ()
 
 test('devices whose answers are lost get no reading or alert twice', async () => {
   let requests = 0;
-  relay.losesAnswerTo = () => ++requests % 5 === 0;
+  relay.losesAnswerTo = () => {
+    requests++;
+    return requests % 5 === 0;
+  };
   await (await startWatchedFleet(server, relay.url)).stopAndVerify();
   expect(relay.lost).toBeGreaterThan(10);
 });

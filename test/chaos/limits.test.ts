@@ -28,7 +28,9 @@ const REFUSED_WITHIN = 30 * SECOND;
 jest.setTimeout(10 * MINUTE);
 
 let server, admin, device;
-beforeAll(async () => (server = await spawnTestServer({ NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}` })));
+beforeAll(async () => {
+  server = await spawnTestServer({ NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}` });
+});
 afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await newAdmin(server);

@@ -16,7 +16,9 @@ import { startWatchedFleet } from '../support/watchedFleet';
 jest.setTimeout(5 * MINUTE);
 
 let cluster, mailbox;
-beforeAll(async () => ([cluster, mailbox] = await Promise.all([startPostgresCluster(), startMailbox()])));
+beforeAll(async () => {
+  [cluster, mailbox] = await Promise.all([startPostgresCluster(), startMailbox()]);
+});
 afterAll(() => Promise.all([cluster.stop(), mailbox.stop()]));
 
 test('PostgreSQL restarting or crashing under load loses nothing, and apps stop showing "Live"', async () => {
@@ -39,7 +41,11 @@ test('commits whose answers are lost store nothing twice', async () => {
   const server = stopAfter(await spawnTestServer({ DATABASE_URL: relay.url, LAPWING_SMTP_URL: mailbox.url }));
   const fleet = await startWatchedFleet(server);
   let commits = 0;
-  relay.losesAnswerTo = (bytes) => relay.lost < 12 && bytes.includes('commit\0') && ++commits % 4 === 0;
+  relay.losesAnswerTo = (bytes) => {
+    if (relay.lost >= 12 || !bytes.includes('commit\0')) return false;
+    commits++;
+    return commits % 4 === 0;
+  };
   while (relay.lost < 12) await fleet.flowing();
   await fleet.stopAndVerify();
 });
@@ -50,7 +56,10 @@ test('open apps load afresh after a commit whose answer was lost', async () => {
   const device = await addDevice(admin);
   const app = await listen(admin);
   let announced = false;
-  relay.losesAnswerTo = (bytes) => (announced ||= bytes.includes('pg_notify')) && bytes.includes('commit\0');
+  relay.losesAnswerTo = (bytes) => {
+    announced ||= bytes.includes('pg_notify');
+    return announced && bytes.includes('commit\0');
+  };
   expect((await device.send({ values: { moisture: 18 } })).status).toBe(503);
   await eventually(() => expect(app.socket.readyState).toBe(app.socket.CLOSED));
 });

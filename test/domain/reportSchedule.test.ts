@@ -11,7 +11,10 @@ function timing(schedule: ScheduleName, first: string, timezone = 'UTC', minutes
 /** The first runs, as instants in UTC. */
 function runs(of: ReturnType<typeof timing>, count: number) {
   let time = 0;
-  return Array.from({ length: count }, () => toIso((time = nextRunAfter(of, time))).slice(0, 16));
+  return Array.from({ length: count }, () => {
+    time = nextRunAfter(of, time);
+    return toIso(time).slice(0, 16);
+  });
 }
 
 test('07:00 stays 07:00 across both clock changes', () => {

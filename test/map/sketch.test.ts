@@ -21,8 +21,12 @@ function cornersOf(sketch) {
 function afterTaps(sketch, ...taps) {
   const editing = {
     frame,
-    change: (changed) => (sketch = changed),
-    chooseCorner: (corner) => (editing.chosenCorner = corner),
+    change: (changed) => {
+      sketch = changed;
+    },
+    chooseCorner: (corner) => {
+      editing.chosenCorner = corner;
+    },
   };
   for (const [name, point] of taps)
     sketchHandles(sketch, editing)

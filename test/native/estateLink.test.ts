@@ -186,7 +186,10 @@ describe('a large estate is stored in slices', () => {
     await goLive();
     // Each step seems slow, so each is a slice.
     let now = performance.now();
-    clock = jest.spyOn(performance, 'now').mockImplementation(() => (now += 10));
+    clock = jest.spyOn(performance, 'now').mockImplementation(() => {
+      now += 10;
+      return now;
+    });
     await pass(302);
     expect(await stored()).toBeUndefined();
   });

@@ -63,7 +63,8 @@ test('a phone that ran 0.1.0 starts without a signal on all that it had, and lat
   const tile = await jest.requireActual('@/store/layers/files').loadLayerFile(layerId, { z: 0, x: 0, y: 0 });
   expect(atob(tile)).toMatch(/^.PNG/);
 
-  const send = (axios.defaults.adapter = jest.fn(async () => ({ status: 200, data: {} })));
+  const send = jest.fn(async () => ({ status: 200, data: {} }));
+  axios.defaults.adapter = send;
   await jest.advanceTimersByTimeAsync(5000);
   expect(send.mock.calls).toMatchObject([
     [

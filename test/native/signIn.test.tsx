@@ -16,7 +16,12 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (key, value) => void mockKeychain.set(key, value),
 }));
 jest.mock('expo-linking', () => {
-  const linking = { getLinkingURL: () => null, addEventListener: (_type, listener) => (linking.arrive = listener) };
+  const linking = {
+    getLinkingURL: () => null,
+    addEventListener: (_type, listener) => {
+      linking.arrive = listener;
+    },
+  };
   return linking;
 });
 jest.mock(

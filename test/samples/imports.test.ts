@@ -10,7 +10,9 @@ import { startInstalledServer } from '../support/installed';
 import { newAdmin } from '../support/people';
 
 let server;
-beforeAll(async () => (server = await startInstalledServer()));
+beforeAll(async () => {
+  server = await startInstalledServer();
+});
 afterAll(() => server.stop());
 
 const near = (degrees: number) => expect.closeTo(degrees, 3.7);

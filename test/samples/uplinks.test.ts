@@ -71,7 +71,9 @@ const SAMPLES = [
 ];
 
 let server;
-beforeAll(async () => (server = await startInstalledServer({ startAt: Date.parse('2026-02-01T00:00:00Z') })));
+beforeAll(async () => {
+  server = await startInstalledServer({ startAt: Date.parse('2026-02-01T00:00:00Z') });
+});
 afterAll(() => server.stop());
 
 test('every file is covered', () => {

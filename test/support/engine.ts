@@ -27,7 +27,10 @@ export function engineDevice(rules, intervalS: number, startAt: number) {
     },
     state: initialState(),
     events: [],
-    newAlertId: () => String(++alertCount),
+    newAlertId() {
+      alertCount++;
+      return String(alertCount);
+    },
   };
   return {
     monitor,

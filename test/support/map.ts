@@ -97,7 +97,9 @@ export async function stallPainter(page: Page, error?: string) {
       const original = createImageBitmap;
       self.createImageBitmap = (source) =>
         message ? Promise.reject(new Error(message)) : promise.then(() => original(source));
-      void promise.then(() => (self.createImageBitmap = original));
+      void promise.then(() => {
+        self.createImageBitmap = original;
+      });
       return resolve;
     }, error);
   return () => release.evaluate((resolve) => resolve());

@@ -20,7 +20,10 @@ export async function startRelay(target: string) {
   };
   const server = createServer((socket) => {
     sockets.add(socket.on('error', () => {}).once('close', () => sockets.delete(socket)));
-    if (relay.hanging) return void relay.hung++;
+    if (relay.hanging) {
+      relay.hung++;
+      return;
+    }
     const onward = connect(Number(new URL(target).port), '127.0.0.1');
     socket.on('data', (bytes) => {
       if (!relay.losesAnswerTo(bytes)) return;

@@ -12,7 +12,9 @@ export async function startTarget(status: number | null = 200) {
     target.requests.push({ method, url, headers, body: await text(request), status: answerWith });
     if (answerWith) response.writeHead(answerWith, target.headers).end(JSON.stringify(target.answer));
   });
-  server.on('connection', () => target.connections++);
+  server.on('connection', () => {
+    target.connections++;
+  });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address();
   const target = {

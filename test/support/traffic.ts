@@ -32,7 +32,9 @@ export function startTraffic(urls: string[], devices) {
         ts: first + index * STEP_MS,
       }));
       await eventually(async () => {
-        const { status } = await new Client(urls[tries++ % urls.length], key).send('POST', '/ingest', { readings });
+        const url = urls[tries % urls.length];
+        tries++;
+        const { status } = await new Client(url, key).send('POST', '/ingest', { readings });
         assert.equal(status, 200);
       }, 60_000);
       acknowledged[position] += readings.length;

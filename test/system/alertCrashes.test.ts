@@ -23,7 +23,9 @@ afterAll(async () => {
   await relay.stop();
   await mailbox.stop();
 });
-beforeEach(async () => void (device = await addDevice(admin)));
+beforeEach(async () => {
+  device = await addDevice(admin);
+});
 
 const subjects = () =>
   mailbox.received.filter(({ text }) => text.includes(device.id)).map(({ subject }) => subject.split(':')[0]);

@@ -14,7 +14,9 @@ beforeAll(async () => {
   // Either setting would stop the server from starting, were it read.
   const env = { ...process.env, PORT: '0', DATABASE_URL: 'not a database', LAPWING_SMTP_URL: 'not a mail server' };
   demo = spawn(process.execPath, ['--import', 'tsx', 'dev/demo/main.ts'], { env, stdio: ['pipe', 'pipe', 'inherit'] });
-  demo.stdout.on('data', (text) => (output += text));
+  demo.stdout.on('data', (text) => {
+    output += text;
+  });
   url = await eventually(
     () => `http://127.0.0.1:${/ready at http:\/\/localhost:(\d+)/.exec(output)[1]}`,
     START_TIMEOUT,

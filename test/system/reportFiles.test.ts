@@ -7,7 +7,9 @@ import { addDevice } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server;
-beforeAll(async () => void (server = await spawnTestServer()));
+beforeAll(async () => {
+  server = await spawnTestServer();
+});
 afterAll(() => server.stop());
 
 test('past 1,000,000 rows an export is split, with no row lost or repeated', async () => {

@@ -54,7 +54,8 @@ let rowsQueued = 0;
 
 /** Counted, so that the rows of one millisecond keep their order. */
 function nextRowId(): string {
-  return `${PROCESS_ID}.${(rowsQueued++).toString(36).padStart(9, '0')}`;
+  rowsQueued++;
+  return `${PROCESS_ID}.${rowsQueued.toString(36).padStart(9, '0')}`;
 }
 
 export async function subscriptionsByDevice(

@@ -64,7 +64,10 @@ async function openDelivery(tx: Tx, webhookId: string): Promise<DeliveryRow | un
   const alerts = await backlog.where(HOLDS_ALERTS).execute();
   const oldest = alerts.length > 0 ? alerts : await backlog.where('type', '=', 'readings').execute();
   let room = READINGS_IN_A_DELIVERY;
-  const taken = takeWhile(oldest, (row) => (room -= row.reading_count) >= 0);
+  const taken = takeWhile(oldest, (row) => {
+    room -= row.reading_count;
+    return room >= 0;
+  });
   if (taken.length === 0) return undefined;
   const delivery = {
     ...newDelivery(webhookId, taken[0].type, tx.now),

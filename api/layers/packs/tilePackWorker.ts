@@ -63,11 +63,13 @@ async function sendTiles(pack: Pack): Promise<LayerContent> {
   let batch: [number, Uint8Array][] = [];
   let [count, bytes, sentBytes, seen] = [0, 0, 0, 0];
   for await (const tile of pack.tiles) {
-    if (++seen > LAYER_LIMITS.packTiles)
+    seen++;
+    if (seen > LAYER_LIMITS.packTiles)
       throw new Refusal(`This pack has over ${countOf(LAYER_LIMITS.packTiles, 'tile')}`);
     const tileKind = kindOf(tile);
     if (!tileKind) continue;
-    if (tileKind !== (kind ??= tileKind)) throw new Refusal('This pack mixes picture tiles and vector tiles');
+    kind ??= tileKind;
+    if (tileKind !== kind) throw new Refusal('This pack mixes picture tiles and vector tiles');
     count++;
     bytes += tile.bytes.length;
     if (bytes > LAYER_LIMITS.packBytes)

@@ -25,7 +25,8 @@ export function watchContinuity(start: number): Continuity {
   return {
     since(now) {
       look();
-      return (unbrokenSince = Math.min(unbrokenSince ?? now, now));
+      unbrokenSince = Math.min(unbrokenSince ?? now, now);
+      return unbrokenSince;
     },
     interrupt() {
       unbrokenSince = undefined;

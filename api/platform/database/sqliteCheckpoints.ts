@@ -24,7 +24,9 @@ export function checkpointAhead(inline: Db, reader: Db): () => void {
     // What fails here, such as a full disk, the writer meets and reports.
     void look()
       .catch(() => {})
-      .finally(() => (busy = false));
+      .finally(() => {
+        busy = false;
+      });
   }, LOOK_EVERY_MS);
   return () => clearInterval(timer);
 }

@@ -124,9 +124,12 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
   }
 
   function lookForWork(): Promise<void> {
-    return (looking ??= startDueJobs()
+    looking ??= startDueJobs()
       .catch(reportOutage)
-      .finally(() => (looking = undefined)));
+      .finally(() => {
+        looking = undefined;
+      });
+    return looking;
   }
 
   function reportOutage(error: Error): void {
