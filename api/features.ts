@@ -14,7 +14,7 @@ import { readingImportFeature } from './imports/readings/feature';
 import type { Intake } from './ingest/intake';
 import { integrationFeature } from './integrations/feature';
 import { layerFeature } from './layers/feature';
-import { snapshotRoute } from './live/snapshotRoute';
+import { liveRoutes } from './live/routes';
 import { mapFeature } from './map/feature';
 import { memberFeature } from './members/feature';
 import { notificationFeature } from './notifications/feature';
@@ -27,7 +27,7 @@ import { todayFeature } from './today/feature';
 
 export function createFeatures(services: Services, intake: Intake): Feature[] {
   return [
-    { routes: [snapshotRoute(services)], jobs: [deviceChecks(services), fileCleanup(services)] },
+    { routes: liveRoutes(services), jobs: [deviceChecks(services), fileCleanup(services)] },
     { routes: readingRoutes, jobs: readingJobs(services) },
     { routes: correctionRoutes, jobs: calculationJobs(services) },
     accountFeature(services),

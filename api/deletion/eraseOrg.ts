@@ -7,6 +7,7 @@ import { WEBHOOK_SEND } from '@/api/fleet/monitor/webhookQueue';
 import { deviceIdsOf } from '@/api/fleet/select';
 import { deleteDeviceRows, loadStoredDevices } from '@/api/fleet/store';
 import { discardContent } from '@/api/layers/sweep';
+import { withoutRevision } from '@/api/platform/database/assetGuard';
 import type { Database, Tx } from '@/api/platform/database/types';
 import { cancelJobs, scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import { runPlan } from '@/api/platform/plans/plans';
@@ -72,8 +73,11 @@ async function eraseDevices(tx: Tx, ids: string[]): Promise<void> {
 const eraseStep = defineTask({
   kind: 'orgs.eraseRows',
   smallestSlice: 1,
-  apply: (tx, ids: string[], table: Table) =>
-    table === 'devices' ? eraseDevices(tx, ids) : tx.db.deleteFrom(table).where('id', 'in', ids).execute(),
+  async apply(tx, ids: string[], table: Table) {
+    withoutRevision(tx);
+    if (table === 'devices') await eraseDevices(tx, ids);
+    else await tx.db.deleteFrom(table).where('id', 'in', ids).execute();
+  },
 });
 
 /** The write waits for the first round of devices, so that a farm's keys are all refused by the time it answers. */

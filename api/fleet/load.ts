@@ -1,8 +1,10 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
+import type { Tables } from '@/api/tables';
 import type { ChannelSpec, DeviceProfile, DeviceState } from '@/domain/devices/schemas';
 import { statusAt } from '@/domain/devices/status';
 import { isBlind, type MonitorState } from '@/domain/monitor/state';
@@ -54,11 +56,15 @@ export function toProfile(row: Pick<DeviceRow, (typeof PROFILE_COLUMNS)[number]>
   };
 }
 
+interface StateRow {
+  id: string;
+  expected_interval_s: number;
+  version: number;
+  state: string;
+}
+
 /** The status is worked out for `now`, so it is right even before the offline check has run. */
-export function toState(
-  row: { id: string; expected_interval_s: number; version: number; state: string },
-  now: number,
-): DeviceState {
+export function toState(row: StateRow, now: number): DeviceState {
   const state = JSON.parse(row.state) as MonitorState;
   return {
     id: row.id,
@@ -85,14 +91,16 @@ export async function loadProfiles(db: Db, scope: Scope, ids?: string[]): Promis
   return rows.map(toProfile);
 }
 
-export async function loadStates(db: Db, scope: Scope, ids: string[] | undefined, now: number): Promise<DeviceState[]> {
-  const rows = await db
+export function selectStates(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'devices' | 'device_states', StateRow> {
+  return db
     .selectFrom('devices')
     .innerJoin('device_states', 'device_id', 'id')
     .select(['id', 'expected_interval_s', 'version', 'state'])
-    .where(inScope(scope, 'devices'))
-    .where(among('id', ids))
-    .execute();
+    .where(inScope(scope, 'devices'));
+}
+
+export async function loadStates(db: Db, scope: Scope, ids: string[] | undefined, now: number): Promise<DeviceState[]> {
+  const rows = await selectStates(db, scope).where(among('id', ids)).execute();
   return rows.map((row) => toState(row, now));
 }
 

@@ -23,6 +23,10 @@ export interface DeviceStateRow {
   state: string;
   /** The newest readings, until there are enough to be worth moving into `readings`. */
   tail: Uint8Array;
+  /** This and `ok_until` let an app catch up, with no log or index for readings to write. */
+  saved_at: number;
+  /** Until when the device is sure to be OK if nothing more happens. */
+  ok_until: number;
 }
 
 /** A calculated channel, and one of its inputs that is on another device. */

@@ -23,6 +23,9 @@ export const LOADERS: Loaders = {
   alerts: loadOpenAlerts,
 };
 
+export const KINDS_AT_SITES = ['sites', 'areas', 'lines', 'devices'] as const;
+export const IDS_IN_A_PAGE = 500;
+
 const MOST_IN_AN_INLINE_READ: Partial<Record<EstateKind, number>> = { states: 400, alerts: 200 };
 
 export type IdsByKind = Partial<Record<EstateKind, string[]>>;

@@ -1,33 +1,38 @@
-import { Mutex } from 'es-toolkit';
-import type { WebSocket } from 'ws';
+import { Mutex, partition } from 'es-toolkit';
 
 import type { Change } from '@/api/platform/database/types';
 import { toApiError } from '@/api/platform/http/errors';
 import type { Authenticator } from '@/api/platform/http/router';
 import { viewKey, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
-import { CLOSE_CODES, HEARTBEAT_MS, type Hello, type ServerMessage } from '@/domain/live/protocol';
+import { CLOSE_CODES, HEARTBEAT_MS } from '@/domain/live/protocol';
 
-import { Audience } from './audience';
+import { paceOf } from './routineValues';
+import { sendToAll, type Subscriber } from './subscriber';
+import { SubscriberGroup } from './subscriberGroup';
 
 const BATCH_MS = 100;
 const TRY_AGAIN_LATER = 1013;
 
-interface Seat {
-  hello: Hello;
+interface Subscription {
   scope: Scope;
-  audienceKey: string;
+  groupKey: string;
 }
 
 export interface Hub {
-  join(socket: WebSocket, hello: Hello): void;
+  join(subscriber: Subscriber): void;
   stop(): Promise<void>;
 }
 
-/** Sorts sockets into audiences by what they may see, and hands each audience its changes in batches. */
+function closeCodeFor(status: number): number {
+  if (status === 401) return CLOSE_CODES.signedOut;
+  return status < 500 ? CLOSE_CODES.noAccess : TRY_AGAIN_LATER;
+}
+
+/** Sorts subscribers into groups by what they may see, and hands each group its changes in batches. */
 export function startHub(services: Services, authenticator: Authenticator): Hub {
-  const seats = new Map<WebSocket, Seat>();
-  const audiences = new Map<string, Audience>();
+  const subscriptions = new Map<Subscriber, Subscription>();
+  const groups = new Map<string, SubscriberGroup>();
   let pending: Change[] = [];
   let lastBeat = performance.now();
 
@@ -43,69 +48,61 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
   /** When changes may have been missed, no app may go on showing "Live". */
   function dropEveryone(error?: unknown): void {
     if (error) services.log.warn({ err: error }, 'Live updates were interrupted');
-    for (const socket of seats.keys()) dismiss(socket, TRY_AGAIN_LATER);
+    for (const subscriber of subscriptions.keys()) dismiss(subscriber, TRY_AGAIN_LATER);
   }
 
-  function dismiss(socket: WebSocket, code: number): void {
-    leave(socket);
-    socket.close(code);
+  function dismiss(subscriber: Subscriber, code: number): void {
+    unsubscribe(subscriber);
+    subscriber.socket.close(code);
   }
 
-  function leave(socket: WebSocket): void {
-    const key = seats.get(socket)?.audienceKey ?? '';
-    seats.delete(socket);
-    audiences.get(key)?.sockets.delete(socket);
-    if (audiences.get(key)?.sockets.size === 0) audiences.delete(key);
+  function unsubscribe(subscriber: Subscriber): void {
+    const key = subscriptions.get(subscriber)?.groupKey ?? '';
+    subscriptions.delete(subscriber);
+    groups.get(key)?.subscribers.delete(subscriber);
+    if (groups.get(key)?.subscribers.size === 0) groups.delete(key);
   }
 
-  async function seat(socket: WebSocket, hello: Hello): Promise<void> {
+  async function subscribe(subscriber: Subscriber): Promise<void> {
+    const { socket, hello } = subscriber;
     try {
       const scope = await authenticator.scope(hello.token, hello.org_id);
-      const audienceKey = `${viewKey(scope)} ${!!hello.low_data}`;
-      if (seats.get(socket)?.audienceKey === audienceKey) return;
-      leave(socket);
-      const audience =
-        audiences.get(audienceKey) ?? new Audience(services, { ...scope, user_id: null }, !!hello.low_data);
-      if (!audiences.has(audienceKey)) await audience.learnWhatIsSeen();
+      const groupKey = `${viewKey(scope)} ${paceOf(hello)}`;
+      if (subscriptions.get(subscriber)?.groupKey === groupKey) return;
+      unsubscribe(subscriber);
+      const existing = groups.get(groupKey);
+      const group = existing ?? new SubscriberGroup(services, { ...scope, user_id: null }, paceOf(hello));
+      if (!existing) await group.learnWhatIsSeen();
       if (socket.readyState !== socket.OPEN) return;
-      audiences.set(audienceKey, audience);
-      audience.sockets.add(socket);
-      seats.set(socket, { hello, scope, audienceKey });
-      socket.send(JSON.stringify({ type: 'ready', now: services.now() } satisfies ServerMessage));
+      groups.set(groupKey, group);
+      group.subscribers.add(subscriber);
+      subscriptions.set(subscriber, { scope, groupKey });
+      sendToAll([subscriber], { type: 'ready', now: services.now() });
     } catch (error) {
-      const { status } = toApiError(error);
-      dismiss(socket, status === 401 ? CLOSE_CODES.signedOut : status < 500 ? CLOSE_CODES.noAccess : TRY_AGAIN_LATER);
+      dismiss(subscriber, closeCodeFor(toApiError(error).status));
+    }
+  }
+
+  async function followAccess(change: Change): Promise<void> {
+    for (const [subscriber, { scope }] of [...subscriptions]) {
+      const isNamed = change.ids?.includes(scope.user_id ?? '');
+      if (isNamed || change.org_id === scope.org_id) await subscribe(subscriber);
+      // The user's access may have changed in another organisation than the one that they have open.
+      if (isNamed && subscriptions.has(subscriber))
+        sendToAll([subscriber], { type: 'changes', now: services.now(), upserts: {}, removed: {}, stale: ['me'] });
     }
   }
 
   async function flush(): Promise<void> {
-    const changes = pending;
+    const [ofAccess, others] = partition(pending, ({ topic }) => topic === 'access');
     pending = [];
-    for (const change of changes) {
-      if (change.topic !== 'access') continue;
-      for (const [socket, { hello, scope }] of [...seats]) {
-        const isNamed = change.ids?.includes(scope.user_id ?? '');
-        if (isNamed || change.org_id === scope.org_id) await seat(socket, hello);
-        // The user's access may have changed in another organisation than the one that they have open.
-        if (isNamed && seats.has(socket)) {
-          const stale: ServerMessage = {
-            type: 'changes',
-            now: services.now(),
-            upserts: {},
-            removed: {},
-            stale: ['me'],
-          };
-          socket.send(JSON.stringify(stale));
-        }
-      }
-    }
-    for (const audience of audiences.values())
-      for (const change of changes) if (change.topic !== 'access') audience.note(change);
-    await Promise.all([...audiences.values()].map((audience) => audience.flush()));
+    for (const change of ofAccess) await followAccess(change);
+    for (const group of groups.values()) for (const change of others) group.note(change);
+    await Promise.all([...groups.values()].map((group) => group.flush()));
     // The heartbeat follows a flush, so that it stops when changes cannot be read.
     if (performance.now() - lastBeat < HEARTBEAT_MS) return;
     lastBeat = performance.now();
-    audiences.forEach((audience) => audience.send({ type: 'heartbeat', now: services.now() }));
+    sendToAll(subscriptions.keys(), { type: 'heartbeat', now: services.now() });
   }
 
   services.database.onChanges((changes) => {
@@ -115,9 +112,9 @@ export function startHub(services: Services, authenticator: Authenticator): Hub 
   const batches = setInterval(() => void (turn.isLocked || inTurn(flush)), BATCH_MS);
 
   return {
-    join(socket, hello) {
-      socket.once('close', () => leave(socket));
-      void inTurn(() => flush().then(() => seat(socket, hello)));
+    join(subscriber) {
+      subscriber.socket.once('close', () => unsubscribe(subscriber));
+      void inTurn(() => flush().then(() => subscribe(subscriber)));
     },
     async stop() {
       clearInterval(batches);

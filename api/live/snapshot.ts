@@ -6,9 +6,8 @@ import { inScope, type Scope } from '@/api/platform/scope';
 import { ESTATE_KINDS, type EstateKind } from '@/domain/live/protocol';
 import { devicePacker } from '@/domain/live/snapshot';
 
-import { LOADERS } from './estate';
-
-const IDS_IN_A_PAGE = 500;
+import { currentCursor } from './cursor';
+import { IDS_IN_A_PAGE, LOADERS } from './estate';
 
 async function pagesOfIds(db: Db, scope: Scope, table: 'sites' | 'areas' | 'lines' | 'devices'): Promise<string[][]> {
   const rows = await db.selectFrom(table).select('id').where(inScope(scope, table)).execute();
@@ -35,7 +34,7 @@ export async function* snapshotText(db: Db, scope: Scope, now: number): AsyncGen
         ? (await LOADERS.devices(db, scope, ids, now)).map(packDevice)
         : LOADERS[kind](db, scope, ids, now);
   }
-  yield `{"now":${now}`;
+  yield `{"now":${now},"cursor":${JSON.stringify(await currentCursor(db, scope))}`;
   for (const kind of ESTATE_KINDS) {
     yield `,"${kind}":[`;
     let separator = '';

@@ -5,13 +5,17 @@ import { WebSocketServer, type WebSocket } from 'ws';
 
 import type { Authenticator } from '@/api/platform/http/router';
 import type { Services } from '@/api/platform/services';
-import { CLOSE_CODES, helloSchema, LIVE_PATH } from '@/domain/live/protocol';
+import { CLOSE_CODES, helloSchema, LIVE_PATH, watchSchema } from '@/domain/live/protocol';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import { startHub } from './hub';
+import { Subscriber } from './subscriber';
 
 const HELLO_WITHIN = 20 * SECOND;
-const MAX_HELLO_BYTES = 1024;
+/** Room for the longest `watch`. */
+const MAX_MESSAGE_BYTES = 20_000;
+/** For clients that do not ask for `compact` messages. Each has a compressor of its own, so it is a small, quick one. */
+const PER_MESSAGE_DEFLATE = { serverMaxWindowBits: 10, zlibDeflateOptions: { level: 1, memLevel: 4 } };
 
 export function attachLiveSocket(
   server: Server,
@@ -19,8 +23,21 @@ export function attachLiveSocket(
   authenticator: Authenticator,
 ): { count(): number; close(): Promise<void> } {
   const hub = startHub(services, authenticator);
-  const sockets = new WebSocketServer({ server, path: LIVE_PATH, maxPayload: MAX_HELLO_BYTES });
+  const sockets = new WebSocketServer({
+    server,
+    path: LIVE_PATH,
+    maxPayload: MAX_MESSAGE_BYTES,
+    perMessageDeflate: PER_MESSAGE_DEFLATE,
+  });
   const unanswered = new WeakSet<WebSocket>();
+
+  function admit(subscriber: Subscriber): void {
+    hub.join(subscriber);
+    subscriber.socket.on('message', (data) => {
+      const [, watch] = attempt(() => watchSchema.parse(JSON.parse(String(data))));
+      if (watch) subscriber.watch(watch.device_ids);
+    });
+  }
 
   // The HTTP server's errors come here, as when it runs out of files. Unheard, one would end the process.
   sockets.on('error', (error) => services.log.error({ err: error }, 'A connection could not be accepted'));
@@ -32,7 +49,7 @@ export function attachLiveSocket(
     socket.once('message', (data) => {
       clearTimeout(deadline);
       const [, hello] = attempt(() => helloSchema.parse(JSON.parse(String(data))));
-      if (hello) hub.join(socket, hello);
+      if (hello) admit(new Subscriber(socket, hello));
       else socket.close(CLOSE_CODES.badMessage, 'Send {"type":"hello","token":"...","org_id":"..."} first');
     });
   });

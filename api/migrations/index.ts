@@ -20,6 +20,7 @@ import { calculations } from './019-calculations';
 import { mqtt } from './020-mqtt';
 import { readingImports } from './021-reading-imports';
 import { ownAccounts } from './022-own-accounts';
+import { revisions } from './023-revisions';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
@@ -48,4 +49,5 @@ export const MIGRATIONS: Record<string, string> = {
   '020-mqtt': mqtt,
   '021-reading-imports': readingImports,
   '022-own-accounts': ownAccounts,
+  '023-revisions': revisions,
 };

@@ -1,6 +1,7 @@
 import { sql, type ColumnMetadata } from 'kysely';
 
 import { MIGRATIONS } from '@/api/migrations';
+import { withoutRevision } from '@/api/platform/database/assetGuard';
 import type { BulkInsert, BulkValue, Database, Db, EngineName, Tx } from '@/api/platform/database/types';
 import { readAhead } from '@/api/platform/readAhead';
 import { StartupError } from '@/api/platform/startupError';
@@ -78,6 +79,7 @@ async function attachSource(tx: Tx, engine: EngineName, from: Db): Promise<boole
 export function copyDatabase(source: Database, target: Database, onProgress: OnProgress): Promise<number> {
   return source.snapshot((from) =>
     target.write(async (tx) => {
+      withoutRevision(tx);
       const described = await tx.db.introspection.getTables();
       const attached = await attachSource(tx, source.engine, from);
       let allRows = 0;

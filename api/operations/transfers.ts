@@ -7,6 +7,7 @@ import { attempt } from 'es-toolkit';
 import { pino } from 'pino';
 
 import { openDatabase, type DatabaseLocation } from '@/api/platform/database/open';
+import { markRestored } from '@/api/platform/database/revisions';
 import { claimDataFolder } from '@/api/platform/database/soleServer';
 import type { Database } from '@/api/platform/database/types';
 import { StartupError } from '@/api/platform/startupError';
@@ -112,6 +113,7 @@ export function restore(
       ),
     );
     if (!isWhole) throw new StartupError(`${file} is not a Lapwing backup, or is damaged. Nothing was changed.`);
+    await withDatabase({ file: scratch }, (backup) => backup.write(markRestored));
     return transfer({ file: scratch }, location, options);
   });
 }

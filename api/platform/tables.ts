@@ -32,6 +32,7 @@ export interface PlatformTables {
     refusal: string | null;
   };
   plan_steps: { plan_id: string; step: number; content: string };
+  revisions: { org_id: string; number: number; stamp: string; edits: string };
   counters: { name: string; value: number };
   idempotency_records: {
     user_id: string;

@@ -45,7 +45,9 @@ const deleteStep = defineTask({
   kind: 'projects.delete',
   smallestSlice: 1,
   async apply(tx, ids: string[], orgId: string) {
+    const latecomers = await tx.db.selectFrom('sites').select('id').where('project_id', 'in', ids).execute();
     await tx.db.deleteFrom('projects').where('id', 'in', ids).execute();
+    tx.announce({ topic: 'sites', org_id: orgId, ids: latecomers.map((site) => site.id) });
     tx.announce({ topic: 'projects', org_id: orgId, ids });
   },
 });

@@ -7,6 +7,7 @@ import { estateSchema, type Estate } from './protocol';
 /** An estate in which each distinct list of channels is written once. */
 export const snapshotSchema = estateSchema.extend({
   now: z.number(),
+  cursor: z.string().optional().describe('For `GET /changes`'),
   channel_sets: z.array(z.array(channelSpecSchema)),
   devices: z.array(deviceProfileSchema.extend({ channels: z.number().describe('An index into channel_sets') })),
 });

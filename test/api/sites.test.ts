@@ -167,7 +167,10 @@ describe('projects', () => {
 
   test('are limited in number', async () => {
     const rows = range(4999).map(() => ({ id: randomUUID(), org_id: admin.orgId, name: 'One of many' }));
-    await server.services.database.write((tx) => insertMany(tx, 'projects', rows));
+    await server.services.database.write(async (tx) => {
+      await insertMany(tx, 'projects', rows);
+      tx.announce({ topic: 'projects', org_id: admin.orgId, ids: rows.map(({ id }) => id) });
+    });
     await admin.post('/projects', { name: 'The last' });
     expect((await admin.send('POST', '/projects', { name: 'Too many' })).body.message).toContain(
       'at most 5,000 projects',

@@ -15,7 +15,7 @@ export async function insertInitialStates(tx: Tx, deviceIds: string[]): Promise<
   const stamp = newConfigStamp();
   await tx.bulkInsert(
     UPSERT_STATES,
-    deviceIds.flatMap((id) => [id, stamp, 0, state, EMPTY_TAIL]),
+    deviceIds.flatMap((id) => [id, stamp, 0, state, EMPTY_TAIL, tx.now, 0]),
   );
 }
 

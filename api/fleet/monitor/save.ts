@@ -3,8 +3,9 @@ import { groupBy } from 'es-toolkit';
 import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
 import { appendReadings } from '@/api/readings/append';
+import { freshFor } from '@/domain/devices/status';
 import { advance, nextDeadline } from '@/domain/monitor/clockwork';
-import { isBlind } from '@/domain/monitor/state';
+import { isBlind, type MonitorConfig, type MonitorState } from '@/domain/monitor/state';
 
 import { recordAlertEvents } from './alertEvents';
 import type { DeviceMonitor } from './types';
@@ -14,9 +15,18 @@ export const DEVICE_CHECK = 'device.check';
 
 export const UPSERT_STATES: BulkInsert = {
   table: 'device_states',
-  columns: { device_id: 'text', config_stamp: 'bigint', version: 'bigint', state: 'text', tail: 'bytea' },
+  columns: {
+    device_id: 'text',
+    config_stamp: 'bigint',
+    version: 'bigint',
+    state: 'text',
+    tail: 'bytea',
+    saved_at: 'bigint',
+    ok_until: 'bigint',
+  },
   onConflict: `on conflict (device_id) do update
-    set config_stamp = excluded.config_stamp, version = excluded.version, state = excluded.state, tail = excluded.tail`,
+    set config_stamp = excluded.config_stamp, version = excluded.version, state = excluded.state, tail = excluded.tail,
+      saved_at = excluded.saved_at, ok_until = excluded.ok_until`,
 };
 
 const UPSERT_STATUS_CHANGES: BulkInsert = {
@@ -51,10 +61,15 @@ function scheduleChecks(tx: Tx, monitors: DeviceMonitor[]): Promise<void> {
   return scheduleJobs(tx, DEVICE_CHECK, checks);
 }
 
+function okUntil(state: MonitorState, config: MonitorConfig): number {
+  if (state.last_seen_at === null || state.alert_level !== 'ok' || isBlind(state)) return 0;
+  return state.last_seen_at + freshFor(config.expected_interval_s);
+}
+
 function writeStates(tx: Tx, monitors: DeviceMonitor[]): Promise<void> {
   const values: BulkValue[] = [];
   for (const { config, version, state, tail } of monitors)
-    values.push(config.id, config.stamp, version + 1, JSON.stringify(state), tail);
+    values.push(config.id, config.stamp, version + 1, JSON.stringify(state), tail, tx.now, okUntil(state, config));
   return tx.bulkInsert(UPSERT_STATES, values);
 }
 

@@ -5,11 +5,13 @@ import type { Logger } from 'pino';
 
 import { ApiError } from '../http/errors';
 import { StartupError } from '../startupError';
+import { AssetGuard } from './assetGuard';
 import { distributeReadings } from './citus';
 import { watchContinuity } from './continuity';
 import { databaseFault } from './faults';
 import { requireRoomToUpgrade } from './freeSpace';
 import { migrate } from './migrate';
+import { recordRevisions } from './revisions';
 import { IN_MEMORY, sqliteEngine } from './sqlite';
 import type { Change, ChangeListener, Database, Engine, FollowUp, Tx } from './types';
 
@@ -66,15 +68,26 @@ export async function openDatabase(location: DatabaseLocation, options: Database
     let committing = false;
     const transaction = engine.writer.transaction().execute(async (db) => {
       const now = options.now();
-      const outcome = await work({
-        db,
+      const guard = new AssetGuard();
+      const tx: Tx = {
+        db: db.withPlugin(guard.plugin),
         engine: engine.name,
         now,
         writableSince: continuity.since(now),
-        announce: (change) => void (change.ids?.length !== 0 && changes.push(change)),
+        announce(change) {
+          if (change.ids) guard.noteAnnouncement(change.topic);
+          if (change.ids?.length !== 0) changes.push(change);
+        },
         afterCommit: (followUp) => void followUps.push(followUp),
-        bulkInsert: async (insert, values) => (values.length > 0 ? engine.bulkInsert(db, insert, values) : undefined),
-      });
+        async bulkInsert(insert, values) {
+          if (values.length === 0) return;
+          guard.noteWrite(insert.table);
+          await engine.bulkInsert(db, insert, values);
+        },
+      };
+      const outcome = await work(tx);
+      guard.check();
+      await recordRevisions(tx, changes);
       if (changes.length > 0) await engine.broadcast?.(db, changes);
       committing = true;
       return outcome;

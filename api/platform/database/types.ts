@@ -32,7 +32,7 @@ export interface Tx {
   now: number;
   /** Since when this process has been able to store readings without a break. */
   writableSince: number;
-  /** Published once the transaction has committed. */
+  /** Published once the transaction has committed. The ids of assets also become a revision of their organisation. */
   announce(change: Change): void;
   /** Runs after the commit. The write waits for it, but fails only by its `ApiError`, so back it with a job. */
   afterCommit(work: FollowUp): void;
