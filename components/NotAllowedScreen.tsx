@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Screen } from './ui/Screen';
 import { EmptyState } from './ui/States';
 
-const AUDIENCES = { admin: 'For admins', operator: 'For operators and admins' };
+const TITLES = { admin: 'For admins', operator: 'For operators and admins' };
 
-export type NeededRole = keyof typeof AUDIENCES;
+export type NeededRole = keyof typeof TITLES;
 
 function Locked({ title, text }: { title: string; text: string }): ReactNode {
   return (
@@ -17,9 +17,7 @@ function Locked({ title, text }: { title: string; text: string }): ReactNode {
 
 /** In place of a screen that was opened by its address, or was open when the user's role changed. */
 export function NotAllowedScreen({ needed }: { needed: NeededRole }): ReactNode {
-  return (
-    <Locked title={AUDIENCES[needed]} text="Ask an admin of this organisation to do this, or to change your role." />
-  );
+  return <Locked title={TITLES[needed]} text="Ask an admin of this organisation to do this, or to change your role." />;
 }
 
 export function SharedWithYouScreen({ sharedBy }: { sharedBy: string }): ReactNode {

@@ -20,7 +20,7 @@ import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
 const ALARM_ICON = 'bell-ring';
-const LINK_LOOKS: Record<LinkStatus, { label: string; tone: Tone; icon: IconName }> = {
+const LINK_BADGES: Record<LinkStatus, { label: string; tone: Tone; icon: IconName }> = {
   connecting: { label: 'Connecting', tone: 'offline', icon: 'sync' },
   live: { label: 'Live', tone: 'ok', icon: 'circle-medium' },
   reconnecting: { label: 'Reconnecting', tone: 'warning', icon: 'sync' },
@@ -33,7 +33,7 @@ export function OrgHeader(): ReactNode {
   const navigation = useAppNavigation();
   const active = useMembership();
   const memberships = useAppSelector((state) => state.session.me?.memberships) ?? [];
-  const link = LINK_LOOKS[useAppSelector((state) => state.connection.status)];
+  const link = LINK_BADGES[useAppSelector((state) => state.connection.status)];
   const [open, setOpen] = useState(false);
   const mayCreate = useMayCreateOrgs();
   // The live socket follows only the active organisation.

@@ -4,7 +4,7 @@ import { getCalendars } from 'expo-localization';
 import { useMemo, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import type { Bound } from './form/Fields';
+import type { FieldBinding } from './form/Fields';
 import type { Option } from './ui/Choices';
 import { Select } from './ui/Select';
 import type { FieldProps } from './ui/TextField';
@@ -47,7 +47,7 @@ export function FormTimeZone<Values extends FieldValues, Output>({
   form,
   name,
   ...props
-}: Bound<Values, Output> & Omit<TimeZoneSelectProps, 'value' | 'onChange'>): ReactNode {
+}: FieldBinding<Values, Output> & Omit<TimeZoneSelectProps, 'value' | 'onChange'>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   return <TimeZoneSelect value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />;
 }

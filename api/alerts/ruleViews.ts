@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { found, inScope, type Scope } from '@/api/platform/scope';
-import type { WarnedRule } from '@/domain/alerts/calls';
+import type { RuleWithWarnings } from '@/domain/alerts/calls';
 import { recipientWarnings, reachedBy } from '@/domain/alerts/reach';
 import type { Reach } from '@/domain/alerts/schemas';
 import { channelIdOf } from '@/domain/devices/channelId';
@@ -30,7 +30,7 @@ function rulesIn({ db, scope }: RuleReader) {
     .where(inScope({ ...scope, shared_site_ids: [] }, 'devices'));
 }
 
-function toRule(row: RuleRow & { site_id: string }, { scope, reach }: RuleReader): WarnedRule {
+function toRule(row: RuleRow & { site_id: string }, { scope, reach }: RuleReader): RuleWithWarnings {
   const { org_id, created_at, slot, site_id: siteId, ...shown } = row;
   const { only_while: onlyWhile, ...settings } = fromRuleColumns<OnlyWhile>(row);
   return {
@@ -48,12 +48,15 @@ function toRule(row: RuleRow & { site_id: string }, { scope, reach }: RuleReader
   };
 }
 
-export async function loadRule(reader: RuleReader, id: string): Promise<WarnedRule> {
+export async function loadRule(reader: RuleReader, id: string): Promise<RuleWithWarnings> {
   const row = await rulesIn(reader).selectAll('rules').select('site_id').where('rules.id', '=', id).executeTakeFirst();
   return toRule(found(row, 'rule'), reader);
 }
 
-export function pageOfRules(reader: RuleReader, query: PageQuery & { device_id?: string }): Promise<Page<WarnedRule>> {
+export function pageOfRules(
+  reader: RuleReader,
+  query: PageQuery & { device_id?: string },
+): Promise<Page<RuleWithWarnings>> {
   const all = rulesIn(reader).selectAll('rules').select('site_id');
   const rules = query.device_id
     ? all.where('device_id', '=', query.device_id)
@@ -65,7 +68,7 @@ export function pageOfRules(reader: RuleReader, query: PageQuery & { device_id?:
 export async function pageOfUnheardRules(
   reader: RuleReader,
   query: PageQuery,
-): Promise<Page<WarnedRule> & { total: number }> {
+): Promise<Page<RuleWithWarnings> & { total: number }> {
   const { db, scope, reach } = reader;
   const lists = await db
     .selectFrom('rules')

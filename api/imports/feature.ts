@@ -19,7 +19,7 @@ import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 import { exportedText } from './export';
 import { fileReader } from './thread';
 import { receiveUpload, uploadIn } from './upload';
-import { workOutImport } from './workOut';
+import { prepareImport } from './prepare';
 
 const MOST_REPLANS = 10;
 const OUTDATED = unavailable(
@@ -73,7 +73,7 @@ export function importFeature(services: Services): Feature {
             job,
             location: canBeShared(location) ? location : undefined,
           });
-          const { answerJson, changes } = 'file' in reply ? await workOutImport(db, kind, { ...job, ...reply }) : reply;
+          const { answerJson, changes } = 'file' in reply ? await prepareImport(db, kind, { ...job, ...reply }) : reply;
           if (!changes) return answerJson;
 
           const commit = await stagePlan(database, scope.org_id, changes.plan);

@@ -9,7 +9,7 @@ import { readFile } from './read/file';
 import { templatesByKey } from './templateChoice';
 import { FILE_READ, type ThreadJob, type ThreadReply } from './thread';
 import { badFile } from './threadPool';
-import { workOutImport } from './workOut';
+import { prepareImport } from './prepare';
 
 async function answer({ bytes, kind, job, location }: ThreadJob): Promise<ThreadReply> {
   try {
@@ -18,7 +18,7 @@ async function answer({ bytes, kind, job, location }: ThreadJob): Promise<Thread
     const file = interpret(table, kind, mapping, [...templatesByKey(job.templates).keys()]);
     if (file.layout.problem && !job.options.preview) throw badFile(file.layout.problem);
     parentPort?.postMessage(FILE_READ);
-    return location ? await withReader(location, (db) => workOutImport(db, kind, { ...job, file })) : { file };
+    return location ? await withReader(location, (db) => prepareImport(db, kind, { ...job, file })) : { file };
   } catch (error) {
     const { status, code, message, details, retryAfterS } =
       error instanceof FileError ? badFile(error.message) : toApiError(error);

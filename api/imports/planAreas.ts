@@ -88,7 +88,7 @@ export const planAreas: Planner = async (db, job) => {
   const entries = file.entries as AreaEntry[];
   const sites = await SiteDirectory.open(db, job);
   const occupants = await occupantSiteIds(db, job, entries);
-  const homes = entries.map((entry, index) => sites.find(entry, occupants[index]));
+  const siteMatches = entries.map((entry, index) => sites.find(entry, occupants[index]));
   const existing = (await loadLookalikes(db, scope.org_id, entries)).map((area) => ({
     ...area,
     extent: bbox(JSON.parse(area.geometry) as Boundary) as Extent,
@@ -107,7 +107,7 @@ export const planAreas: Planner = async (db, job) => {
   const skipped: Skipped[] = [];
   const rows = keepUsable(entries, skipped, (entry, index) => {
     const before = matching.thingOf(index);
-    const site = sites.settle(entry, homes[index], before?.site_id);
+    const site = sites.settle(entry, siteMatches[index], before?.site_id);
     const after = {
       id: before?.id ?? randomUUID(),
       site_id: site.id,

@@ -51,7 +51,7 @@ export const planLines: Planner = async (db, job) => {
   const { scope, options, file } = job;
   const entries = file.entries as LineEntry[];
   const sites = await SiteDirectory.open(db, job);
-  const homes = entries.map((entry) => sites.find(entry));
+  const siteMatches = entries.map((entry) => sites.find(entry));
   const existing = (await loadLookalikes(db, scope.org_id, entries)).map((line) => ({
     ...line,
     external_id: null,
@@ -76,7 +76,7 @@ export const planLines: Planner = async (db, job) => {
   const skipped: Skipped[] = [];
   const rows = keepUsable(entries, skipped, (entry, index) => {
     const before = matching.thingOf(index);
-    const site = sites.settle(entry, homes[index], before?.site_id);
+    const site = sites.settle(entry, siteMatches[index], before?.site_id);
     const after = {
       id: before?.id ?? randomUUID(),
       site_id: site.id,

@@ -21,23 +21,23 @@ import type { Use } from '@/domain/sites/uses';
 import type { ImportJob } from './plan';
 import { upsertStep } from './upsert';
 
-export interface Home {
+export interface SiteMatch {
   id: string;
   name: string;
 }
 
-type KnownSite = Home & Position & { external_id: string | null };
+type KnownSite = SiteMatch & Position & { external_id: string | null };
 
 /** Finds the site of each device or area, and gathers those that have to be made. */
 export class SiteDirectory {
   private readonly byKey = new Map<string, KnownSite[]>();
-  private readonly proposed = new Map<string, Home>();
+  private readonly proposed = new Map<string, SiteMatch>();
   /** Where the rows of each site that does not exist yet lie. */
-  private readonly positions = new Map<Home, Position[]>();
+  private readonly positions = new Map<SiteMatch, Position[]>();
   private readonly byFormerName = new Map<string, KnownSite | undefined>();
-  private readonly renamed = new Map<Home, string>();
+  private readonly renamed = new Map<SiteMatch, string>();
   /** With the uses of the templates of their devices. */
-  readonly added = new Map<Home, Use[]>();
+  readonly added = new Map<SiteMatch, Use[]>();
 
   static async open(db: Db, job: ImportJob): Promise<SiteDirectory> {
     const {
@@ -62,7 +62,7 @@ export class SiteDirectory {
     private readonly job: ImportJob,
     private readonly sites: KnownSite[],
     formerNames: { site_id: string; name: string }[],
-    private readonly chosen: Home | undefined,
+    private readonly chosen: SiteMatch | undefined,
   ) {
     for (const site of sites) {
       const key = nameKey(site.name);
@@ -79,7 +79,7 @@ export class SiteDirectory {
   private readonly nearestOfAll = once(() => nearestFinder(this.sites, NEAREST_WITHIN_KM));
 
   /** Every farm has a "fields.kml", and fields do not move: one that lies far away is another farm's. */
-  private readonly siteOfFile = once((): Home | undefined => {
+  private readonly siteOfFile = once((): SiteMatch | undefined => {
     const key = nameKey(siteNameOfFile(this.job.options.filename));
     const namesakes = this.byKey.get(key) ?? [this.byFormerName.get(key) ?? []].flat();
     const nearby = nearestFinder(namesakes, NEAREST_WITHIN_KM);
@@ -89,7 +89,7 @@ export class SiteDirectory {
     }
   });
 
-  private propose(name: string, entry: Entry): Home {
+  private propose(name: string, entry: Entry): SiteMatch {
     // An export can hold two sites of one name, and tells them apart by position.
     const key = nameKey(name) + (entry.lapwing_id && entry.site_position ? positionKey(entry.site_position) : '');
     const site = this.proposed.get(key) ?? { id: randomUUID(), name };
@@ -101,7 +101,7 @@ export class SiteDirectory {
   }
 
   /** A sheet keeps a site's old name. One that lies far away has only taken up that name. */
-  private formerlyNamed(name: string, position: Position | undefined): Home | undefined {
+  private formerlyNamed(name: string, position: Position | undefined): SiteMatch | undefined {
     const site = this.byFormerName.get(nameKey(name));
     if (!site || (position && !areNear(site, position))) return undefined;
     this.renamed.set(site, name);
@@ -121,7 +121,7 @@ export class SiteDirectory {
   }
 
   /** Where the row would go. Undefined when it names several sites alike and has no position to choose by. */
-  find(entry: Entry, occupantSiteId = ''): Home | undefined {
+  find(entry: Entry, occupantSiteId = ''): SiteMatch | undefined {
     const position = entry.site_position ?? entry.position;
     if (entry.site) {
       const namesakes = this.byKey.get(nameKey(entry.site));
@@ -135,7 +135,7 @@ export class SiteDirectory {
   }
 
   /** Where it does go, once every row has been through `find`. A thing is moved only to a site that was asked for. */
-  settle(entry: Entry, found: Home | undefined, presentSiteId: string | undefined, use?: Use | null): Home {
+  settle(entry: Entry, found: SiteMatch | undefined, presentSiteId: string | undefined, use?: Use | null): SiteMatch {
     const present = this.byKey.get(presentSiteId ?? '')?.[0];
     if (present && (entry.site ? nameKey(entry.site) === nameKey(present.name) : !this.chosen)) return present;
     if (!found)

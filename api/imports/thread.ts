@@ -10,7 +10,7 @@ import { MINUTE } from '@/domain/time';
 
 import type { ImportJob } from './plan';
 import { threadPool } from './threadPool';
-import type { WorkedOutImport } from './workOut';
+import type { PreparedImport } from './prepare';
 
 const LONGEST_READ = MINUTE;
 
@@ -24,7 +24,7 @@ export interface ThreadJob {
   location: DatabaseLocation | undefined;
 }
 
-type ThreadResult = WorkedOutImport | { file: Interpretation };
+type ThreadResult = PreparedImport | { file: Interpretation };
 export type ThreadReply =
   ThreadResult | { refusal: Pick<ApiError, 'status' | 'code' | 'message' | 'details' | 'retryAfterS'> };
 

@@ -4,7 +4,7 @@ import { withMonitors } from '@/api/fleet/monitor/monitors';
 import type { Tx } from '@/api/platform/database/types';
 import { found } from '@/api/platform/scope';
 import { inFormerUnits, loadAdjustments } from '@/api/readings/corrections';
-import { nextDeviceToUndo, undoStep, type Undone } from '@/api/readings/undo';
+import { nextDeviceToUndo, undoStep, type UndoneRange } from '@/api/readings/undo';
 import { addMissing } from '@/api/readings/write';
 import type { Reading } from '@/domain/monitor/readings';
 import { raiseHighWater } from '@/domain/monitor/revise';
@@ -28,7 +28,7 @@ export function backfill(
 }
 
 /** Takes away one part of what was added under this id. Call it, a write at a time, until it returns undefined. */
-export async function undoBackfill(tx: Tx, undoId: string): Promise<Undone | undefined> {
+export async function undoBackfill(tx: Tx, undoId: string): Promise<UndoneRange | undefined> {
   const deviceId = await nextDeviceToUndo(tx.db, undoId);
   if (!deviceId) return undefined;
   const undone = await withMonitors(tx, [deviceId], async (monitors) => {

@@ -11,7 +11,7 @@ import { channelOf, seriesOf, slotOf, type LockedDevice, type SeriesRef } from '
 export const UNDO_PERIOD = 30 * DAY;
 
 /** What one step of an undo has taken away. */
-export interface Undone {
+export interface UndoneRange {
   channel: SeriesRef;
   range: TimeRange;
   removed: number;
@@ -87,7 +87,7 @@ export async function nextDeviceToUndo(db: Db, undoId: string): Promise<string |
 }
 
 /** Takes away what one write of the import added to one of the device's channels. */
-export async function undoStep(tx: Tx, device: LockedDevice, undoId: string): Promise<Undone | undefined> {
+export async function undoStep(tx: Tx, device: LockedDevice, undoId: string): Promise<UndoneRange | undefined> {
   const note = await tx.db
     .selectFrom('reading_undo')
     .select(['series', 'first_ts', 'last_ts', 'packed'])

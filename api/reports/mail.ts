@@ -9,12 +9,12 @@ import { formatMoment } from '@/domain/graphs/timeAxis';
 
 import type { BuiltFile } from './downloads';
 import { readUnpacked } from './packedFiles';
-import type { Building } from './reportFiles';
+import type { BuildContext } from './reportFiles';
 
 /** Once encoded, this stays under the 25 MB that large mail services accept. */
 const MOST_ATTACHED_MB = 17;
 
-async function compose({ publicUrl }: Services, building: Building, files: BuiltFile[]): Promise<Omit<Mail, 'to'>> {
+async function compose({ publicUrl }: Services, building: BuildContext, files: BuiltFile[]): Promise<Omit<Mail, 'to'>> {
   const { database, report, orgName, time } = building;
   return {
     subject: `${report.name}, ${formatMoment(time, report.timezone)}`,
@@ -35,7 +35,7 @@ interface Mailing {
   settle(address: string, refusal: string | null): Promise<void>;
 }
 
-export interface Obstacle {
+export interface MailFailure {
   sentence: string;
   mayPass?: boolean;
 }
@@ -43,10 +43,10 @@ export interface Obstacle {
 /** Mails the files to each address on its own, and returns what kept any from being settled. */
 export async function mailFiles(
   services: Services,
-  building: Building,
+  building: BuildContext,
   files: BuiltFile[],
   { addresses, settle }: Mailing,
-): Promise<Obstacle[]> {
+): Promise<MailFailure[]> {
   const { mailer, database, settings, log } = services;
   if (addresses.length === 0) return [];
   if (!mailer) return [{ sentence: 'Not emailed: this server has no mail server set up.' }];
@@ -55,10 +55,10 @@ export async function mailFiles(
 
   const mail = await compose(services, building, files);
   const sending = { org_id: building.report.org_id, channel: 'email', purpose: 'routine' } as const;
-  const obstacles: Obstacle[] = [];
+  const obstacles: MailFailure[] = [];
   for (const [index, to] of addresses.entries()) {
     // Each further address would meet the same cap, or wait out the same time-out.
-    const stop = (cause: string): Obstacle[] => [
+    const stop = (cause: string): MailFailure[] => [
       ...obstacles,
       { sentence: `Not sent to ${addresses.slice(index).join(', ')}: ${cause}.`, mayPass: true },
     ];

@@ -17,7 +17,7 @@ import { expectRows, storeRows } from './readingFiles';
 import { readSlices } from './slices';
 import type { ReportRow } from './tables';
 
-export interface Building {
+export interface BuildContext {
   database: Database;
   report: ReportRow;
   orgName: string;
@@ -26,14 +26,14 @@ export interface Building {
   signal: AbortSignal;
 }
 
-function fileName({ report, time }: Building): string {
+function fileName({ report, time }: BuildContext): string {
   const name = report.name.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_');
   return `${name} ${wallClockAt(time, report.timezone).format('YYYY-MM-DD HHmm')}`;
 }
 
 /** A channel that several widgets show is written once, over all the time that they cover. */
-async function buildCsv(building: Building, { widgets }: Edition, channels: VisibleChannel[]): Promise<BuiltFile[]> {
-  const { database, report, time, signal } = building;
+async function buildCsv(context: BuildContext, { widgets }: Edition, channels: VisibleChannel[]): Promise<BuiltFile[]> {
+  const { database, report, time, signal } = context;
   // Tiles and lists have no range of their own, and so cover the report's.
   const sinceLastRun = { from: stepBefore(report, time) + 1, to: time + 1 };
   const selections = channels.flatMap((channel) => {
@@ -44,13 +44,13 @@ async function buildCsv(building: Building, { widgets }: Edition, channels: Visi
   await expectRows(database.read, selections);
   return storeRows(
     database,
-    { orgId: report.org_id, name: fileName(building), format: 'csv' },
+    { orgId: report.org_id, name: fileName(context), format: 'csv' },
     readSlices(database, selections, signal),
   );
 }
 
-async function buildPdf(building: Building, { scope, widgets }: Edition): Promise<BuiltFile[]> {
-  const { database, report, orgName, time } = building;
+async function buildPdf(context: BuildContext, { scope, widgets }: Edition): Promise<BuiltFile[]> {
+  const { database, report, orgName, time } = context;
   const sections: Section[] = [];
   for (const widget of widgets) sections.push(await database.snapshot((db) => readSection(db, scope, widget, time)));
   if (!sections.some(hasContent)) return [];
@@ -62,17 +62,17 @@ async function buildPdf(building: Building, { scope, widgets }: Edition): Promis
   const { units } = JSON.parse(owner.preferences) as Preferences;
   const content: PdfContent = { title: report.name, orgName, time, timeZone: report.timezone, units, sections };
   const pdf = (await once(startThread('pdfWorker', { workerData: content }), 'message')) as [Uint8Array];
-  const description = { org_id: report.org_id, name: `${fileName(building)}.pdf`, content_type: 'application/pdf' };
+  const description = { org_id: report.org_id, name: `${fileName(context)}.pdf`, content_type: 'application/pdf' };
   return [{ ...(await storePacked(database, description, pdf)), rows: null }];
 }
 
 /** Gives no files when there is nothing to show. */
 export async function buildEdition(
-  building: Building,
+  context: BuildContext,
   edition: Edition,
 ): Promise<{ files: BuiltFile[]; channels: VisibleChannel[] }> {
   const channelIds = uniq(edition.widgets.flatMap((widget) => widget.channel_ids));
-  const channels = await visibleChannels(building.database.read, edition.scope, channelIds);
-  const build = building.report.format === 'csv' ? buildCsv : buildPdf;
-  return { files: await build(building, edition, channels), channels };
+  const channels = await visibleChannels(context.database.read, edition.scope, channelIds);
+  const build = context.report.format === 'csv' ? buildCsv : buildPdf;
+  return { files: await build(context, edition, channels), channels };
 }

@@ -23,14 +23,14 @@ export async function discardFiles(tx: Tx, runIds: string[]): Promise<void> {
 }
 
 /** Discards all but the newest runs, with their files. */
-export async function trimRuns(tx: Tx, reportId: string, kept: number): Promise<void> {
+export async function trimRuns(tx: Tx, reportId: string, limit: number): Promise<void> {
   const runs = await tx.db
     .selectFrom('report_runs')
     .select('id')
     .where('report_id', '=', reportId)
     .orderBy('ts', 'desc')
     .execute();
-  const old = runs.slice(kept).map(({ id }) => id);
+  const old = runs.slice(limit).map(({ id }) => id);
   await discardFiles(tx, old);
   await tx.db.deleteFrom('report_runs').where('id', 'in', old).execute();
 }

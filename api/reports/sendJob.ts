@@ -11,9 +11,9 @@ import { DAY, MINUTE } from '@/domain/time';
 import { offerDownloads, type BuiltFile, type FileAccess } from './downloads';
 import { planEditions } from './editions';
 import { reasonOfFailure } from './failure';
-import { mailFiles, type Obstacle } from './mail';
+import { mailFiles, type MailFailure } from './mail';
 import { linkRecipients } from './recipients';
-import { buildEdition, type Building } from './reportFiles';
+import { buildEdition, type BuildContext } from './reportFiles';
 import { discardFiles, SEND_JOB } from './runs';
 import type { RunRow } from './tables';
 
@@ -34,7 +34,7 @@ async function keepForDownload(tx: Tx, runId: string, files: BuiltFile[], access
 }
 
 /** A retry builds its files afresh, so that it mails only what each may see by then, and leaves the downloads alone. */
-async function buildAndSend(services: Services, building: Building, run: Run): Promise<Outcome> {
+async function buildAndSend(services: Services, building: BuildContext, run: Run): Promise<Outcome> {
   const { database, report } = building;
   const isRetry = run.status === 'failed';
   const settled = JSON.parse(run.settled) as Record<string, string | null>;
@@ -55,7 +55,7 @@ async function buildAndSend(services: Services, building: Building, run: Run): P
     return linkRecipients(tx, report);
   });
   const { editions, skipped } = await planEditions(database.read, report, recipients);
-  const obstacles: Obstacle[] = [];
+  const obstacles: MailFailure[] = [];
   for (const edition of editions) {
     const { files, channels } = await buildEdition(building, edition);
     if (files.length === 0) {

@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormText, type Bound } from '@/components/form/Fields';
+import { FormText, type FieldBinding } from '@/components/form/Fields';
 import { Button, IconButton, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/States';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { userSchema } from '@/domain/accounts/schemas';
 import type { AppForm } from '@/hooks/useAppForm';
 
-type Props<Values extends FieldValues, Output> = Bound<Values, Output> & Partial<TextFieldProps>;
+type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & Partial<TextFieldProps>;
 
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import type { WarnedRule } from '@/domain/alerts/calls';
+import type { RuleWithWarnings } from '@/domain/alerts/calls';
 import { describeTrigger, watchedChannel } from '@/domain/alerts/describe';
 import { SEVERITY_TONES, WAY_INFO } from '@/domain/alerts/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -14,7 +14,13 @@ import { useEntity } from '@/hooks/useEstate';
 import { useHasRole, useUnits } from '@/hooks/useSession';
 import type { MaybePending } from '@/hooks/useWithQueued';
 
-export function RuleEntry({ rule, showDevice }: { rule: MaybePending<WarnedRule>; showDevice?: boolean }): ReactNode {
+export function RuleEntry({
+  rule,
+  showDevice,
+}: {
+  rule: MaybePending<RuleWithWarnings>;
+  showDevice?: boolean;
+}): ReactNode {
   const navigation = useAppNavigation();
   const mayEdit = useHasRole('operator');
   const device = useEntity('devices', rule.device_id);

@@ -33,7 +33,7 @@ export function GroupList(list: ListProps): ReactNode {
       {...list}
       kind="group"
       items={groups}
-      lookOf={(group) => ({
+      detailsOf={(group) => ({
         icon: group.filter ? 'filter-outline' : 'group',
         facts: [describeMembership(group, estate)],
       })}

@@ -8,12 +8,12 @@ import type { Preview } from '@/domain/imports/calls';
 import { countOf } from '@/domain/measures/format';
 import { useTemplates } from '@/hooks/useTemplates';
 
-import type { Finish } from './draft';
+import type { FinishingOptions } from './draft';
 
 interface AlertChoicesProps {
   counts: Preview['template_counts'];
-  finish: Finish & { audience: NotificationPolicy };
-  onEdit(changes: Finish): void;
+  finish: FinishingOptions & { audience: NotificationPolicy };
+  onEdit(changes: FinishingOptions): void;
 }
 
 /** Who is told, and the rules that the templates of the new devices bring. */

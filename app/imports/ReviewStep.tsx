@@ -19,7 +19,7 @@ import { afterRuleSaved } from '@/store/platform/push';
 import { AlertChoices } from './AlertChoices';
 import type { StepProps } from './ChooseStep';
 import { ColumnChoices } from './ColumnChoices';
-import { sendDraft, type Choices, type Draft, type Finish } from './draft';
+import { sendDraft, type Choices, type Draft, type FinishingOptions } from './draft';
 import { Outcome } from './Outcome';
 import { Questions } from './Questions';
 import { reviewStyles, Sending } from './reviewParts';
@@ -49,8 +49,8 @@ export function ReviewStep({ kind, file, siteId, kindChoice, onPick, onDone }: R
     setDraft((last) => ({ ...last, choices: { ...last.choices, ...choices } }));
   const { result, failure, loading, sent } = usePreview(draft);
 
-  const [edited, setEdited] = useState<Finish>({});
-  const edit = (changes: Finish): void => setEdited({ ...edited, ...changes });
+  const [edited, setEdited] = useState<FinishingOptions>({});
+  const edit = (changes: FinishingOptions): void => setEdited({ ...edited, ...changes });
   const finish = { audience: useDefaultPolicy(), ...edited };
   const [atRules, setAtRules] = useState(false);
   const [uploaded, setUploaded] = useState(0);

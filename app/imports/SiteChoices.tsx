@@ -8,14 +8,14 @@ import { NEAREST_SITE } from '@/domain/imports/calls';
 import { NEAREST_WITHIN_KM, siteNameOfFile } from '@/domain/imports/fields';
 import { USE_NAMES } from '@/domain/sites/uses';
 
-import type { Choices, Draft, Finish, Previewed } from './draft';
+import type { Choices, Draft, FinishingOptions, Previewed } from './draft';
 
 interface SiteChoicesProps {
   draft: Draft;
   result: Previewed;
-  finish: Finish;
+  finish: FinishingOptions;
   onChoose(choices: Choices): void;
-  onEdit(changes: Finish): void;
+  onEdit(changes: FinishingOptions): void;
 }
 
 export function SiteChoices({

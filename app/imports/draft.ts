@@ -15,7 +15,7 @@ export type Choices = Pick<
 >;
 
 /** These do not change which rows are created or updated. */
-export type Finish = Pick<ImportOptions, 'use' | 'rules'> & { audience?: NotificationPolicy };
+export type FinishingOptions = Pick<ImportOptions, 'use' | 'rules'> & { audience?: NotificationPolicy };
 
 export interface Draft {
   kind: Kind;
@@ -41,7 +41,7 @@ export function formOf(file: PickedFile, options: object): FormData {
 
 export function sendDraft(
   { kind, file, choices }: Draft,
-  extra: Finish | { preview: 'true' },
+  extra: FinishingOptions | { preview: 'true' },
   onProgress: OnProgress,
 ): Promise<ImportResult> {
   return request(importCalls[kind], { query: {} }, { bytes: formOf(file, { ...choices, ...extra }), onProgress });

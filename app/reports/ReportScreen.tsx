@@ -28,14 +28,14 @@ import { FileRow } from './FileRow';
 import { REPORT } from './kind';
 import { useSources } from './useSources';
 
-const RUN_LOOKS = {
+const RUN_BADGES = {
   running: { label: 'Running', tone: 'info', icon: 'progress-clock' },
   ok: { label: 'OK', tone: 'ok', icon: 'check-circle' },
   failed: { label: 'Failed', tone: 'alarm', icon: 'alert-octagon' },
 } as const;
 
 function RunCard({ run, timeZone }: { run: ReportRun; timeZone: string }): ReactNode {
-  const { label, tone, icon } = RUN_LOOKS[run.status];
+  const { label, tone, icon } = RUN_BADGES[run.status];
   const status = (
     <Row gap="xs">
       <Icon name={icon} size={16} colour={tone} />

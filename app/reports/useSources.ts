@@ -10,8 +10,10 @@ type Source = Option<string> & { kind: ViewKind };
 export function useSources(): Source[] | undefined {
   const dashboards = useSavedList(listDashboards).data;
   const graphs = useSavedList(listGraphs).data;
-  const optionsOf = (views: { id: string; name: string }[] = [], look: Omit<Source, 'value' | 'label'>): Source[] =>
-    sortByName(views).map(({ id, name }) => ({ value: id, label: name, ...look }));
+  const optionsOf = (
+    views: { id: string; name: string }[] = [],
+    appearance: Omit<Source, 'value' | 'label'>,
+  ): Source[] => sortByName(views).map(({ id, name }) => ({ value: id, label: name, ...appearance }));
   return (
     (dashboards ?? graphs) && [
       ...optionsOf(dashboards, { kind: 'dashboard', detail: 'Dashboard', icon: 'view-dashboard' }),

@@ -6,13 +6,13 @@ import { MultiSelect, Select, type SelectProps } from '../ui/Select';
 import { NumberField, TextField, type FieldProps, type NumberFieldProps, type TextFieldProps } from '../ui/TextField';
 
 /** Ties a control to a field of a `useAppForm` form. */
-export interface Bound<Values extends FieldValues, Output> {
+export interface FieldBinding<Values extends FieldValues, Output> {
   form: { control: Control<Values, unknown, Output> };
   name: Path<Values>;
 }
 
 function useBinding<Values extends FieldValues, Output>(
-  { control }: Bound<Values, Output>['form'],
+  { control }: FieldBinding<Values, Output>['form'],
   name: Path<Values>,
 ) {
   const { field, fieldState } = useController({ control, name });
@@ -23,7 +23,7 @@ export function FormText<Values extends FieldValues, Output>({
   form,
   name,
   ...props
-}: Bound<Values, Output> & TextFieldProps): ReactNode {
+}: FieldBinding<Values, Output> & TextFieldProps): ReactNode {
   const { value, onChange, error, inputRef } = useBinding(form, name);
   return <TextField ref={inputRef} value={value ?? ''} onChangeText={onChange} error={error} {...props} />;
 }
@@ -32,7 +32,7 @@ export function FormNumber<Values extends FieldValues, Output>({
   form,
   name,
   ...props
-}: Bound<Values, Output> & Omit<NumberFieldProps, 'value' | 'onChange'>): ReactNode {
+}: FieldBinding<Values, Output> & Omit<NumberFieldProps, 'value' | 'onChange'>): ReactNode {
   const { inputRef, ...binding } = useBinding(form, name);
   return <NumberField ref={inputRef} {...binding} {...props} />;
 }
@@ -41,7 +41,7 @@ export function FormSelect<Values extends FieldValues, Output, Value>({
   form,
   name,
   ...props
-}: Bound<Values, Output> & SelectProps<Value>): ReactNode {
+}: FieldBinding<Values, Output> & SelectProps<Value>): ReactNode {
   const { inputRef, ...binding } = useBinding(form, name);
   return <Select<Value> {...binding} {...props} />;
 }
@@ -50,7 +50,7 @@ export function FormMultiSelect<Values extends FieldValues, Output, Value>({
   form,
   name,
   ...props
-}: Bound<Values, Output> & SelectProps<Value>): ReactNode {
+}: FieldBinding<Values, Output> & SelectProps<Value>): ReactNode {
   const { inputRef, ...binding } = useBinding(form, name);
   return <MultiSelect<Value> {...binding} {...props} />;
 }
@@ -59,7 +59,7 @@ export function FormDateTime<Values extends FieldValues, Output>({
   form,
   name,
   ...props
-}: Bound<Values, Output> & FieldProps): ReactNode {
+}: FieldBinding<Values, Output> & FieldProps): ReactNode {
   const { inputRef, ...binding } = useBinding(form, name);
   return <DateTimeField {...binding} {...props} />;
 }

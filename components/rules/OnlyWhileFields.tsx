@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { watchedLabel, type Watched } from '@/domain/alerts/describe';
+import { watchedLabel, type WatchedMeasure } from '@/domain/alerts/describe';
 import type { LevelTest } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
 
@@ -12,7 +12,7 @@ const ALWAYS = { value: null, label: 'No other condition' };
 
 interface OnlyWhileFieldsProps<Id> {
   /** The device's other channels, or for a group's rule the other quantities. */
-  choices: { id: Id; watched: Watched | undefined }[];
+  choices: { id: Id; watched: WatchedMeasure | undefined }[];
   chosenId: Id | undefined;
   test: LevelTest | null | undefined;
   error?: string;

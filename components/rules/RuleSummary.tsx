@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { describeRule, type Watched } from '@/domain/alerts/describe';
+import { describeRule, type WatchedMeasure } from '@/domain/alerts/describe';
 import { describePolicy } from '@/domain/alerts/reach';
 import { SEVERITY_TONES, type NotificationPolicy, type LevelTest, type Trigger } from '@/domain/alerts/schemas';
 import { useUnits } from '@/hooks/useSession';
@@ -12,9 +12,9 @@ import { useReach } from './useDefaultPolicy';
 interface RuleSummaryProps {
   title: string;
   trigger: Trigger & { only_while?: LevelTest | null };
-  watched: Watched | undefined;
+  watched: WatchedMeasure | undefined;
   /** What "Only while" looks at. */
-  other: Watched | undefined;
+  other: WatchedMeasure | undefined;
   policy: NotificationPolicy;
 }
 

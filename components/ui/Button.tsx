@@ -43,10 +43,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const share = { flexBasis: FILL_WIDTH * useWindowDimensions().fontScale };
-  const look = KINDS[kind];
+  const appearance = KINDS[kind];
   const colours = {
-    backgroundColor: look.fill && palette[look.fill],
-    borderColor: look.edge ? palette[look.edge] : 'transparent',
+    backgroundColor: appearance.fill && palette[appearance.fill],
+    borderColor: appearance.edge ? palette[appearance.edge] : 'transparent',
   };
   return (
     <Touchable
@@ -57,11 +57,11 @@ export function Button({
       style={[styles.button, colours, fill && [styles.fill, share], style]}
     >
       {busy ? (
-        <ActivityIndicator size={18} color={palette[look.ink]} aria-hidden />
+        <ActivityIndicator size={18} color={palette[appearance.ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={18} colour={look.ink} />
+        icon && <Icon name={icon} size={18} colour={appearance.ink} />
       )}
-      <Text variant="label" colour={look.ink} style={styles.label}>
+      <Text variant="label" colour={appearance.ink} style={styles.label}>
         {label}
       </Text>
     </Touchable>

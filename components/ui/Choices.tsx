@@ -35,7 +35,7 @@ export function Chip({ label, name, selected, icon, iconColour = 'muted', onPres
       onPress={onPress}
       style={styles.chipTarget}
     >
-      <View style={[styles.chipGround, { backgroundColor: palette.card }]}>
+      <View style={[styles.chipBackground, { backgroundColor: palette.card }]}>
         <View
           style={[
             styles.chip,
@@ -99,7 +99,7 @@ export function Segmented<Value extends string | number>({
 
 const styles = StyleSheet.create({
   chipTarget: { justifyContent: 'center', maxWidth: '100%' },
-  chipGround: { borderRadius: RADIUS.small },
+  chipBackground: { borderRadius: RADIUS.small },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,10 +32,14 @@ export function Dialog({ title, onClose, children, footer, holdsList, shownOnce 
   const palette = usePalette();
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
-  const ground = { backgroundColor: palette.background, borderColor: palette.border, paddingBottom: wide ? 0 : bottom };
+  const cardSurface = {
+    backgroundColor: palette.background,
+    borderColor: palette.border,
+    paddingBottom: wide ? 0 : bottom,
+  };
   return (
     <DialogWindow title={title} centred={wide} onClose={onClose} onTapOutside={shownOnce ? noop : onClose}>
-      <View style={[styles.panel, wide && styles.card, holdsList && styles.tall, ground]}>
+      <View style={[styles.panel, wide && styles.card, holdsList && styles.tall, cardSurface]}>
         <Row style={styles.header}>
           <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
             {title}

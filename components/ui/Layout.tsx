@@ -30,13 +30,13 @@ interface CardProps extends StackProps {
 
 export function Card({ edge, flush, style, ...props }: CardProps): ReactNode {
   const palette = usePalette();
-  const { ground } = useCardStyles();
+  const { cardSurface } = useCardStyles();
   return (
     <Column
       gap={flush ? 'none' : 'm'}
       style={[
         styles.card,
-        ground,
+        cardSurface,
         !flush && styles.padded,
         edge && { borderLeftWidth: 4, borderLeftColor: palette[edge] },
         style,

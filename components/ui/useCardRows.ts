@@ -5,7 +5,7 @@ import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 export const useCardStyles = themedStyles(({ card, border }, theme) => ({
-  ground: { backgroundColor: card, borderColor: theme === 'light' ? border : card },
+  cardSurface: { backgroundColor: card, borderColor: theme === 'light' ? border : card },
   row: { borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.medium, borderBottomRightRadius: RADIUS.medium },
@@ -16,7 +16,7 @@ export function useCardRows(): (first: boolean, last: boolean) => StyleProp<View
   const styles = useCardStyles();
   // A row whose style is the same object is not drawn again.
   return useMemo(() => {
-    const middle = [styles.row, styles.ground];
+    const middle = [styles.row, styles.cardSurface];
     const top = [middle, styles.first];
     const bottom = [middle, styles.last];
     const only = [top, styles.last];

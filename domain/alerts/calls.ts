@@ -17,8 +17,10 @@ import {
 } from './schemas';
 
 const warningsField = z.array(z.string());
-const warnedRuleSchema = ruleSchema.extend({ warnings: warningsField.describe('Who will not be reached, and why') });
-export type WarnedRule = z.infer<typeof warnedRuleSchema>;
+const ruleWithWarningsSchema = ruleSchema.extend({
+  warnings: warningsField.describe('Who will not be reached, and why'),
+});
+export type RuleWithWarnings = z.infer<typeof ruleWithWarningsSchema>;
 
 const ruleChanges = ruleSchema
   .omit({ id: true, device_id: true, group_rule_id: true })
@@ -35,7 +37,7 @@ export const createRule = defineCall({
   summary: 'Create an alert rule',
   access: 'operator',
   body: ruleChanges.extend({ id: idField.optional(), device_id: idField }).required({ condition: true }),
-  response: warnedRuleSchema,
+  response: ruleWithWarningsSchema,
   topics: ['rules'],
 });
 
@@ -45,7 +47,7 @@ export const listRules = defineCall({
   summary: 'List alert rules. Viewers are not shown their recipients',
   access: 'viewer',
   query: pageQuery.extend({ device_id: idField.optional() }),
-  response: pageOf(warnedRuleSchema),
+  response: pageOf(ruleWithWarningsSchema),
   topics: REACH_TOPICS,
 });
 
@@ -54,7 +56,7 @@ export const getRule = defineCall({
   path: '/rules/:id',
   summary: 'Read an alert rule',
   access: 'viewer',
-  response: warnedRuleSchema,
+  response: ruleWithWarningsSchema,
   topics: REACH_TOPICS,
 });
 
@@ -64,7 +66,7 @@ export const updateRule = defineCall({
   summary: 'Change an alert rule',
   access: 'operator',
   body: patchOf(ruleChanges),
-  response: warnedRuleSchema,
+  response: ruleWithWarningsSchema,
   topics: ['rules'],
 });
 
@@ -91,7 +93,11 @@ export const getUnheardRules = defineCall({
   summary: 'List the rules in force that reach nobody outside the app',
   access: 'operator',
   query: pageQuery,
-  response: z.object({ total: z.number().int(), items: z.array(warnedRuleSchema), next_cursor: z.string().nullable() }),
+  response: z.object({
+    total: z.number().int(),
+    items: z.array(ruleWithWarningsSchema),
+    next_cursor: z.string().nullable(),
+  }),
   topics: REACH_TOPICS,
 });
 

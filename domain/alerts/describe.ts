@@ -11,7 +11,7 @@ import type { Alert, LevelTest, Trigger } from './schemas';
 import { thresholdScale } from './thresholds';
 
 /** What a rule watches: a channel, or for a group's rule a quantity. */
-export type Watched = Measure & { label: string; key?: string } & Pick<ChannelSpec, 'rules_judge_rise'>;
+export type WatchedMeasure = Measure & { label: string; key?: string } & Pick<ChannelSpec, 'rules_judge_rise'>;
 
 type Test = Pick<Trigger, 'condition' | 'threshold' | 'follows_mark'>;
 
@@ -23,7 +23,7 @@ export function watchedChannel(
   return device?.channels.find((channel) => channel.slot === slot);
 }
 
-export function watchedLabel(watched: Watched | undefined): string {
+export function watchedLabel(watched: WatchedMeasure | undefined): string {
   return watched?.label || watched?.key || 'Value';
 }
 
@@ -51,12 +51,12 @@ function describeTest(test: Test, measure: Measure | undefined, units: UnitSyste
 
 type Described = Omit<Trigger, 'name' | 'severity'> & { only_while?: LevelTest | null };
 
-function judgedBy({ condition }: Test, watched: Watched | undefined): Watched | undefined {
+function judgedBy({ condition }: Test, watched: WatchedMeasure | undefined): WatchedMeasure | undefined {
   if (!watched || !judgesRise(watched) || condition === 'rate_change') return watched;
   return { ...watched, label: `The rise in ${midSentence(watchedLabel(watched))}` };
 }
 
-function describeClause(test: Test, watched: Watched | undefined, units: UnitSystem): string {
+function describeClause(test: Test, watched: WatchedMeasure | undefined, units: UnitSystem): string {
   const subject = watchedLabel(watched) === 'Running' ? 'The device' : watchedLabel(watched);
   return `${subject} is ${describeTest(test, watched, units)}`;
 }
@@ -64,9 +64,9 @@ function describeClause(test: Test, watched: Watched | undefined, units: UnitSys
 /** "Flow is below 0.1 L/s for 5 min while the device is running". `other` is what "Only while" looks at. */
 export function describeTrigger(
   trigger: Described,
-  watched: Watched | undefined,
+  watched: WatchedMeasure | undefined,
   units: UnitSystem,
-  other?: Watched,
+  other?: WatchedMeasure,
 ): string {
   const { only_while: onlyWhile, duration_s: duration } = trigger;
   const parts =
@@ -83,9 +83,9 @@ export function describeTrigger(
 /** "When soil moisture is below 20 % for 5 min, open a critical alert. It clears at 22 %." */
 export function describeRule(
   trigger: Described & Pick<Trigger, 'severity'>,
-  watched: Watched | undefined,
+  watched: WatchedMeasure | undefined,
   units: UnitSystem,
-  other?: Watched,
+  other?: WatchedMeasure,
 ): string {
   const alert = `${trigger.severity === 'info' ? 'an' : 'a'} ${trigger.severity} alert`;
   const opening = `When ${midSentence(describeTrigger(trigger, watched, units, other))}, open ${alert}.`;
@@ -116,7 +116,7 @@ export function midSentence(text: string): string {
   return text.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
 }
 
-export function defaultRuleName(test: Test, watched: Watched | undefined): string {
+export function defaultRuleName(test: Test, watched: WatchedMeasure | undefined): string {
   if (test.condition === 'offline') return 'Not reporting';
   const label = watchedLabel(watched).slice(0, 100);
   if (test.condition === 'rate_change') return `${label} ${test.threshold < 0 ? 'falling' : 'rising'} fast`;
@@ -127,8 +127,8 @@ export function defaultRuleName(test: Test, watched: Watched | undefined): strin
 
 /** A name that nobody typed follows the rule, so that a rule turned round is not called "Low" at 104 °F. */
 export function nameAfterEdit(
-  before: Test & { name: string; watched: Watched | undefined },
-  after: Test & { name: string; watched: Watched | undefined },
+  before: Test & { name: string; watched: WatchedMeasure | undefined },
+  after: Test & { name: string; watched: WatchedMeasure | undefined },
 ): string {
   const isAutomatic = after.name === before.name && before.name === defaultRuleName(before, before.watched);
   return isAutomatic ? defaultRuleName(after, after.watched) : after.name;

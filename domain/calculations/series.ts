@@ -8,7 +8,7 @@ import { startOfSeason } from '../sites/season';
 import { DAY, SECOND, startOfLocalDay, zoneOffset } from '../time';
 import type { Flag } from './flags';
 import { coversDay } from './methods/days';
-import type { Beyond } from './methods/table';
+import type { OutOfRange } from './methods/table';
 import type { BoundCalculation, Input } from './plan';
 import { typeInfoOf, type CalculationSite, type Day, type PerDay } from './types';
 
@@ -35,7 +35,7 @@ function inMethodsUnits({ inputs }: BoundCalculation, series: Point[][]): Point[
 function toResult(
   { channel: { slot }, conversion, isPossible }: BoundCalculation,
   ts: number,
-  given: number | Beyond,
+  given: number | OutOfRange,
 ): Result {
   if (typeof given !== 'number') return { slot, ts, value: given.value, flag: given.flag };
   const value = conversion ? converted(given, conversion) : rounded(given);

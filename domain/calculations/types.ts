@@ -13,7 +13,7 @@ import { degreeDays } from './methods/degreeDays';
 import { referenceEt } from './methods/et0';
 import { compileFormula } from './methods/formula';
 import { layerThicknesses } from './methods/rootZone';
-import { lookUp, type Beyond } from './methods/table';
+import { lookUp, type OutOfRange } from './methods/table';
 import { tankShare } from './methods/tank';
 import type { Calculation, CalculationOf, CalculationType } from './schemas';
 
@@ -28,11 +28,11 @@ export interface Day extends Period {
 }
 
 /** Takes a value for each input, in the order of `inputs`. NaN is no value. */
-export type PerReading = (values: number[], site: CalculationSite) => number | Beyond;
+export type PerReading = (values: number[], site: CalculationSite) => number | OutOfRange;
 /** Is given the days of one season in turn. */
 export type PerDay = (day: Day, site: CalculationSite) => number;
 
-export interface Wanted {
+export interface RequiredInput {
   quantity: Quantity;
   unit: string;
 }
@@ -40,7 +40,7 @@ export interface Wanted {
 interface TypeInfo<Settings> {
   label: string;
   /** What its method takes in each role. Without this, the settings are in the inputs' own units. */
-  takes?(role: string): Wanted;
+  takes?(role: string): RequiredInput;
   /** What its method gives, for a channel in this unit. Without this, the user says what the result is. */
   gives?(settings: Settings, unit: string): { quantity: Quantity | null; unit: string };
   perReading?(settings: Settings, inputs: ChannelSpec[], unit: string): PerReading;
@@ -49,7 +49,7 @@ interface TypeInfo<Settings> {
   carriesState?: true;
 }
 
-export const WEATHER_ROLES: Record<string, Wanted> = {
+export const WEATHER_ROLES: Record<string, RequiredInput> = {
   temperature: { quantity: 'air_temperature', unit: '°C' },
   humidity: { quantity: 'humidity', unit: '%' },
   dew_point: { quantity: 'dew_point', unit: '°C' },

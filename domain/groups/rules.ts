@@ -1,4 +1,4 @@
-import type { Watched } from '../alerts/describe';
+import type { WatchedMeasure } from '../alerts/describe';
 import { followedMark, levelsAtMark, markName } from '../alerts/followMark';
 import { levelsInNewUnit, thresholdInNewUnit } from '../alerts/thresholds';
 import type { ChannelSpec } from '../devices/schemas';
@@ -22,7 +22,7 @@ type Watch = Pick<
 type Measured = Pick<GroupRule, 'quantity' | 'unit'>;
 
 /** Where a group's rule lands on one device. The slot is null for a rule on the device as a whole. */
-export interface Fitting {
+export interface RulePlacement {
   slot: number | null;
   threshold: number;
   clear_threshold: number | null;
@@ -38,7 +38,7 @@ function comparableChannels({ quantity }: Measured, channels: readonly ChannelSp
   );
 }
 
-export function fittingsOf(rule: Watch, channels: readonly ChannelSpec[]): Fitting[] {
+export function fittingsOf(rule: Watch, channels: readonly ChannelSpec[]): RulePlacement[] {
   if (rule.condition === 'offline') return [{ slot: null, threshold: 0, clear_threshold: null, only_while: null }];
   let onlyWhile: OnlyWhile | null = null;
   if (rule.only_while) {
@@ -79,7 +79,7 @@ export function whyUnfit(
 }
 
 /** The quantity in the form of a channel, for the words and fields that rules share. */
-export function watchedBy(measured: Measured | null | undefined): Watched | undefined {
+export function watchedBy(measured: Measured | null | undefined): WatchedMeasure | undefined {
   if (!measured?.quantity) return undefined;
   const { quantity, unit } = measured;
   return { quantity, unit, kind: QUANTITIES[quantity].kind, label: QUANTITIES[quantity].label };

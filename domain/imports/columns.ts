@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 
 import { isBlank } from './cells';
 import type { Field, Kind } from './fields';
-import { fitsOf, type Fits } from './headers';
+import { fitsOf, type FieldScores } from './headers';
 import type { Table } from './table';
 
 const SAMPLE_SIZE = 200;
@@ -11,7 +11,7 @@ const SAMPLE_SIZE = 200;
 export interface Column {
   index: number;
   header: string;
-  fits: Fits;
+  fits: FieldScores;
   /** Filled cells from all along the file. */
   sample: string[];
   /** The share of rows in which it is filled. */

@@ -17,7 +17,7 @@ import { locator, type StoredShape } from './locate';
 import type { Extent } from './places';
 import { markIn, type RowMarks } from './marks';
 import { positionIn } from './positions';
-import type { Chosen } from './propose';
+import type { ColumnsByField } from './propose';
 import { NOT_DEGREES } from './review';
 import { OUT_OF_RANGE } from './shapes';
 import type { Row, Table } from './table';
@@ -69,7 +69,7 @@ function checked<Value>(field: Field, schema: z.ZodType<Value>, value: unknown):
   return result.data;
 }
 
-function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => Entry {
+function entryReader(table: Table, kind: Kind, chosen: ColumnsByField): (row: Row) => Entry {
   const locate = locator(kind, chosen);
   // Devices of one make share a list, which is then checked, copied and stored once.
   const channelsIn = memoize((cell: string) =>
@@ -153,7 +153,7 @@ function entryReader(table: Table, kind: Kind, chosen: Chosen): (row: Row) => En
   };
 }
 
-export function entriesOf(table: Table, kind: Kind, chosen: Chosen): { entries: Entry[]; skipped: Skipped[] } {
+export function entriesOf(table: Table, kind: Kind, chosen: ColumnsByField): { entries: Entry[]; skipped: Skipped[] } {
   const readEntry = entryReader(table, kind, chosen);
   const skipped: Skipped[] = [];
   const entries = keepUsable(table.rows, skipped, (row) => {

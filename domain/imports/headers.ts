@@ -11,14 +11,14 @@ const SUBJECTS: Record<Kind, Meaning[]> = {
   lines: [],
 };
 
-export type Fits = Partial<Record<Field, number>>;
+export type FieldScores = Partial<Record<Field, number>>;
 
 /** From this fit up a header names its field outright. Below it the values must bear it out. */
 export const PLAIN_FIT = 5;
 const EXPORTED_FIT = 9;
 
 /** How well a header fits each field: 0 for not at all. */
-export function fitsOf(header: string, kind: Kind): Fits {
+export function fitsOf(header: string, kind: Kind): FieldScores {
   const meanings = meaningsOf(header);
   const has = (...wanted: Meaning[]): boolean => wanted.some((meaning) => meanings.has(meaning));
   const only = (...allowed: Meaning[]): boolean => [...meanings].every((meaning) => allowed.includes(meaning));
@@ -41,7 +41,7 @@ export function fitsOf(header: string, kind: Kind): Fits {
   const axis = (own: Meaning, opposite: Meaning, letter: Meaning): number =>
     first([has(opposite), 0], [is(own, ...subjects), 6], [has(own), has('other') ? 3 : 5], [has(letter), 2]);
 
-  const fits: Fits = {
+  const fits: FieldScores = {
     name: Math.max(naming('name'), first([has(...subjects) && only(...subjects), 3])),
     external_id: first([has('serial') && !has('other'), 8], [has('registry'), 3], [true, naming('id')]),
     lat: axis('lat', 'lon', 'y'),

@@ -11,7 +11,7 @@ import { checkLimit } from './limits';
 import { courseIn, type StoredCourse } from './lines';
 import type { Extent } from './places';
 import { countsBackwards, numberIn, pairIn, positionIn, putsLongitudeFirst } from './positions';
-import type { Chosen } from './propose';
+import type { ColumnsByField } from './propose';
 import { boundaryOf, partsOf, pointCount, positionOfParts, type Parts } from './shapes';
 
 /** As the database holds it. Text also passes between threads much faster than a million small arrays. */
@@ -64,7 +64,7 @@ function shapeIn(parts: Parts, circle: Circle | undefined): { shape: StoredShape
 /** Reads where a row is: from its feature if the file has them, or else from the chosen columns. */
 export function locator(
   kind: Kind,
-  chosen: Chosen,
+  chosen: ColumnsByField,
 ): (
   feature: unknown,
   cell: Cell,

@@ -7,17 +7,17 @@ import { FileError } from './limits';
 import { lineKindIn } from './lines';
 import { axesByValues, axisByHeader, pairByValues } from './proposePosition';
 import { LAYER_COLUMN, type Table } from './table';
-import { saysTank, TANK_FIELDS } from './tanks';
+import { isTankHeader, TANK_FIELDS } from './tanks';
 import { meaningsOf, wordsOf } from './vocabulary';
 
-export type Chosen = Partial<Record<Field, Column[]>>;
+export type ColumnsByField = Partial<Record<Field, Column[]>>;
 
 const PLAIN_NUMBER = /^(0|[1-9]\d{0,5})$/;
 const NUMBER_HEADER = /^((s|sl|sr|lfd|item) )?(no|nr|num|number|nummer|numero|номер|番号)$/;
 const WORDY = /\p{L}{3}/u;
 const MACHINE_MADE = /^[\w{}-]{20,}$|[<:/]|\d{5}/;
 
-function givenColumns(columns: Column[], kind: Kind, given: Mapping): Chosen {
+function givenColumns(columns: Column[], kind: Kind, given: Mapping): ColumnsByField {
   const named = (header: string): Column => {
     const column = columns.find((candidate) => candidate.header === header);
     if (!column) throw new FileError(`The mapping names the column ${quoted(header)}, which the file does not have.`);
@@ -64,7 +64,7 @@ export function chooseColumns(
   kind: Kind,
   given: Mapping,
   templateKeys: string[],
-): Chosen {
+): ColumnsByField {
   const chosen = givenColumns(columns, kind, given);
   const propose = (field: Field, pick: (free: Column[]) => Column[] | Column | undefined): void => {
     if (chosen[field] || !KINDS[kind].fields.includes(field)) return;
@@ -81,7 +81,7 @@ export function chooseColumns(
   for (const field of ['lapwing_id', 'channels', 'radius_m'] as const)
     byHeader(field, (column) => field !== 'channels' || mostly(/^\[/)(column));
   const [empty, full, capacity] = TANK_FIELDS.map((field) => fitting(columns, field).at(0));
-  if ((full && capacity) || [empty, full, capacity].some((column) => column && saysTank(column.header)))
+  if ((full && capacity) || [empty, full, capacity].some((column) => column && isTankHeader(column.header)))
     for (const field of TANK_FIELDS) byHeader(field, mostly(/^-?\d/));
   for (const field of ['low_mark', 'high_mark'] as const) byHeader(field, mostly(/^-?\d/));
   if (!table.hasGeometry)
@@ -155,7 +155,7 @@ export function chooseColumns(
   return chosen;
 }
 
-export function mappingOf(chosen: Chosen): Mapping {
+export function mappingOf(chosen: ColumnsByField): Mapping {
   const used = Object.entries(chosen).filter(([, columns]) => columns.length > 0);
   return Object.fromEntries(
     used.map(([field, columns]) => [

@@ -2,7 +2,7 @@ import { quoted } from './cells';
 import { fitting, shareOf, type Column } from './columns';
 import type { Kind, Mapping } from './fields';
 import { countsBackwards, numberIn } from './positions';
-import type { Chosen } from './propose';
+import type { ColumnsByField } from './propose';
 import { readableShare } from './proposePosition';
 import type { Table } from './table';
 
@@ -17,7 +17,7 @@ export function problemWith(
   table: Table,
   columns: Column[],
   kind: Kind,
-  chosen: Chosen,
+  chosen: ColumnsByField,
   given: Mapping,
 ): string | null {
   if (table.hasGeometry || chosen.position?.length || chosen.geometry?.length) return null;
@@ -49,7 +49,7 @@ export function problemWith(
     : 'No names, ids or positions were found. Choose the column that names each device.';
 }
 
-export function notesOn(columns: Column[], chosen: Chosen): string[] {
+export function notesOn(columns: Column[], chosen: ColumnsByField): string[] {
   const notes = (['lat', 'lon'] as const).flatMap((axis) => {
     const header = chosen[axis]?.[0]?.header;
     return header && countsBackwards(header, axis)

@@ -28,7 +28,7 @@ export const TANK_HEADERS = {
 };
 
 /** "Empty" and "Full" alone are marks, unless the sheet also gives a capacity. */
-export function saysTank(header: string): boolean {
+export function isTankHeader(header: string): boolean {
   return new RegExp(`tank|${MEASURE}`, 'i').test(header);
 }
 

@@ -74,7 +74,7 @@ export class Calendar {
 }
 
 /** A logger that wrote rows all through the hour that its zone skips in spring keeps standard time: this offset. */
-export function standardTimeKept(nightTimes: number[], zone: string): string | undefined {
+export function yearRoundOffset(nightTimes: number[], zone: string): string | undefined {
   const skipped = nightTimes.find((wallClock) => instantsOf(wallClock, zone).length === 0);
   return skipped === undefined ? undefined : offsetText(standardOffset(zone, skipped));
 }

@@ -13,7 +13,7 @@ import type { Series } from './series';
 import { folded, MEASURED } from './vocabulary';
 
 /** A series as a field of its device, whose key is that of the channel to feed. */
-export interface Placed {
+export interface MappedSeries {
   series: Series;
   field: FieldDescription;
   /** What its name suggests. Without a unit that is not enough to give it the quantity. */
@@ -30,7 +30,7 @@ const MEAN_OR_TOTAL = /[_ ](avg|mean|smp|tot|sum)(\(\d+\))?$/i;
 /** A weather station has one of each, so its file and its uploads mean the same by them, whatever the names. */
 const ONE_TO_A_DEVICE = /^(air_|wind_|indoor_|humidity|dew_point|solar_radiation|uv_index)/;
 
-function describe(all: Series[], choiceFor: (series: Series) => ColumnChoice): Placed[] {
+function describe(all: Series[], choiceFor: (series: Series) => ColumnChoice): MappedSeries[] {
   const names = all.map(({ name }) => name.replace(MEAN_OR_TOTAL, '').replaceAll('.', ''));
   const units = all.map((series) => choiceFor(series).unit ?? series.unit);
   const asFields = all.map(({ sample }, place) => ({ ...sample, key: names[place], unit: units[place] }));
@@ -38,7 +38,7 @@ function describe(all: Series[], choiceFor: (series: Series) => ColumnChoice): P
   const guessed = describeFields(asFields, { makersFormat: true });
   const entries = names.map((name) => NAMES.find(({ pattern }) => pattern.test(folded(name))));
 
-  const placed = all.map((series, place): Placed => {
+  const placed = all.map((series, place): MappedSeries => {
     const entry = known[place].quantity ? undefined : entries[place];
     const unit = units[place] ?? known[place].unit;
     const named = series.quantity ?? known[place].quantity ?? entry?.quantity;
@@ -90,7 +90,7 @@ export function placeSeries(
   all: Series[],
   { channels, expected_interval_s: deviceIntervalS }: Pick<DeviceProfile, 'channels' | 'expected_interval_s'>,
   choices: Record<string, ColumnChoice> = {},
-): Placed[] {
+): MappedSeries[] {
   const choiceFor = ({ key }: Series): ColumnChoice => (Object.hasOwn(choices, key) ? choices[key] : {});
   const byKey = channelsByKey(channels);
   const placed = describe(all, choiceFor);

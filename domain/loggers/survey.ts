@@ -2,7 +2,7 @@ import { nameKey } from '../imports/cells';
 import { checkLimit, FileError } from '../imports/limits';
 import type { Row } from '../imports/table';
 import { Calendar, type DateReading } from './calendar';
-import { Movement, Spacing } from './habits';
+import { RunningTotalDetector, IntervalDetector } from './detectors';
 import type { Layout } from './layout';
 import { readNumber, readWorded } from './numbers';
 import type { Series, SeriesIndex, Station } from './series';
@@ -41,16 +41,16 @@ export function survey(
   const { decimalMark, time: timeColumns } = layout;
   const timeOf = timeReader(timeColumns);
   const calendar = new Calendar();
-  const spacings: Spacing[] = [];
-  const movements: (Movement | undefined)[] = [];
+  const spacings: IntervalDetector[] = [];
+  const movements: (RunningTotalDetector | undefined)[] = [];
   let stated: string | undefined;
 
   function addSeries(cells: string[]): Series[] {
     const added = index.add(cells);
-    const spacing = new Spacing();
+    const spacing = new IntervalDetector();
     for (const { name } of added) {
       spacings.push(spacing);
-      movements.push(MENTIONS_RAIN.test(name) ? new Movement() : undefined);
+      movements.push(MENTIONS_RAIN.test(name) ? new RunningTotalDetector() : undefined);
     }
     return added;
   }

@@ -1,6 +1,6 @@
 import { capitalize, memoize, uniq } from 'es-toolkit';
 
-import { describeAlert, midSentence, watchedLabel, type Watched } from '../alerts/describe';
+import { describeAlert, midSentence, watchedLabel, type WatchedMeasure } from '../alerts/describe';
 import { SEVERITIES, type Alert, type NoticeKind, type Sender, type Severity, type Wording } from '../alerts/schemas';
 import { countOf, formatValue } from '../measures/format';
 import type { UnitSystem } from '../measures/units';
@@ -28,7 +28,7 @@ export interface Subject extends Pick<Alert, 'name' | 'condition' | 'threshold' 
   site_id: string;
   site_name: string;
   timezone: string;
-  channel: Watched | undefined;
+  channel: WatchedMeasure | undefined;
   started_at: number;
   resolved_at: number | null;
   /** The channel's newest value. */

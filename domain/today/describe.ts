@@ -9,7 +9,7 @@ import type { UnitSystem } from '../measures/units';
 import { DAY, HOUR } from '../time';
 import type { TodayItem } from './calls';
 
-export interface Circumstances {
+export interface ItemContext {
   channel: Measure;
   /** What a tank holds when full, if that is known. */
   capacityL?: number;
@@ -18,7 +18,7 @@ export interface Circumstances {
   now: number;
 }
 
-type Place = TodayItem & Circumstances & { value: number };
+type Place = TodayItem & ItemContext & { value: number };
 
 interface Wording {
   title: string;
@@ -130,10 +130,10 @@ export interface Description {
   tone: 'alarm' | 'warning' | 'ok' | 'muted';
 }
 
-export function describeItem(item: TodayItem, circumstances: Circumstances): Description {
+export function describeItem(item: TodayItem, context: ItemContext): Description {
   if (item.value === null || item.at === null)
     return { figure: '—', status: 'No readings yet', facts: [], tone: 'muted' };
-  const place = { ...item, ...circumstances, value: item.value };
+  const place = { ...item, ...context, value: item.value };
   const { marks, value, now, per_hour: perHour } = place;
   const wording = WORDINGS[marks.style];
   const figure = wording.figure(place);

@@ -14,12 +14,12 @@ const AREA_ROOM = { x: 240, y: 240 };
 /** The room leaves out edges for labels. Boundaries have none there, and may spill over by this many pixels. */
 const SPILL = 60;
 
-export interface Aim {
+export interface CameraTarget {
   centre: Point;
   zoom: number;
 }
 
-function fit(box: Box, room: Point): Aim {
+function fit(box: Box, room: Point): CameraTarget {
   const [width, height] = [box.right - box.left, box.bottom - box.top];
   const zoom = Math.min(zoomFor(width, room.x), zoomFor(height, room.y), CLOSEST_FIT);
   return { centre: centreOf(box), zoom: isOneSpot(Math.max(width, height)) ? POINT_ZOOM : Math.floor(zoom * 4) / 4 };
@@ -38,7 +38,7 @@ function zoomAlone(pin: Pin, from: number): number {
 }
 
 /** Where to look so that these features fill `room`, in pixels. One site or pin is always brought out of its cluster. */
-export function aimAt(features: Feature[], room: Point, zoomNow: number): Aim | null {
+export function aimAt(features: Feature[], room: Point, zoomNow: number): CameraTarget | null {
   const box = boxAround(features.map(extentOf));
   if (!box) return null;
   const aim = fit(box, room);
@@ -54,7 +54,7 @@ export function aimAt(features: Feature[], room: Point, zoomNow: number): Aim | 
 }
 
 /** Where to look to break a cluster up. Null when zooming cannot. */
-export function aimInto({ members, spread }: Cluster, room: Point, zoomNow: number): Aim | null {
+export function aimInto({ members, spread }: Cluster, room: Point, zoomNow: number): CameraTarget | null {
   const canOpen = members.some((member) => member.kind === 'site' && member.tally.total > 0);
   const aim = zoomNow >= MAX_ZOOM || (isOneSpot(spread) && !canOpen) ? null : aimAt(members, room, zoomNow);
   return aim && { ...aim, zoom: Math.max(aim.zoom, Math.floor(zoomNow) + 1) };

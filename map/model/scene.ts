@@ -112,7 +112,7 @@ function areasDiffer({ areas, scale }: Scene, world: World): boolean {
 }
 
 /** Whether a status on the canvas is wrong, and not just the shares of a ring or a shade of the scale. */
-export function misleads(scene: Scene, world: World): boolean {
+export function showsWrongStatus(scene: Scene, world: World): boolean {
   return (
     scene.markers.some((marker, index) => statusShownBy(marker) !== scene.statuses[index]) || areasDiffer(scene, world)
   );

@@ -18,13 +18,13 @@ import type { Box, Point } from '@/domain/layers/mercator';
 import type { Bounds } from '@/domain/map/views';
 
 import { toCanvas, toWorld } from '../frame';
-import { aimAt, aimInto, type Aim } from '../model/framing';
+import { aimAt, aimInto, type CameraTarget } from '../model/framing';
 import type { Cluster } from '../model/features';
 import type { World } from '../model/world';
 import type { CameraMove, MapOptions, MapView } from '../protocol';
 import { frameAround, fromLatLng, toLatLng } from './leaflet';
 
-const WHOLE_WORLD: Aim = { centre: project(20, 10), zoom: 0 };
+const WHOLE_WORLD: CameraTarget = { centre: project(20, 10), zoom: 0 };
 /** A sheet is measured just after it opens. For this long, a change of insets still belongs to the last move. */
 const SETTLING_MS = 1200;
 /** As the map opens, its chips and notices can take this long to arrive. */
@@ -181,7 +181,7 @@ export class Camera {
     this.centreOn({ centre, zoom: Math.floor(zoom * 4) / 4 }, animate, clear);
   }
 
-  private centreOn(aim: Aim, animate: boolean, within = this.fitBox()): void {
+  private centreOn(aim: CameraTarget, animate: boolean, within = this.fitBox()): void {
     const zoom = clamp(aim.zoom, this.map.getMinZoom(), MAX_ZOOM);
     const clear = centreOf(within);
     this.aimed = aim.centre;

@@ -5,7 +5,7 @@ import type { Map as LeafletMap } from 'leaflet';
 import { boxAt, centreOf, encloses, type Box } from '@/domain/layers/mercator';
 
 import { toCanvas, type Frame } from '../frame';
-import { drawListOf, misleads, outdatedIn, sceneOf, type Interaction, type Scene } from '../model/scene';
+import { drawListOf, showsWrongStatus, outdatedIn, sceneOf, type Interaction, type Scene } from '../model/scene';
 import type { World } from '../model/world';
 import type { MapOptions } from '../protocol';
 import { loadBaseMap } from './baseMapLoader';
@@ -137,7 +137,7 @@ export class Renderer {
   }
 
   private correctStatuses(): void {
-    if (this.scene && misleads(this.scene, this.parts.world)) this.redraw();
+    if (this.scene && showsWrongStatus(this.scene, this.parts.world)) this.redraw();
   }
 
   /** Once the view stands still, draws what was put off and moves the buttons to their markers. */

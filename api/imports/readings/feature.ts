@@ -7,14 +7,14 @@ import { importReadings, listReadingImports, readingOptionsSchema, undoReadingIm
 
 import { importHistory } from './history';
 import { loggerFileReader } from './reader';
-import { beginUndo, finishImport, finishUndo, importUpkeep, pageOfImports } from './records';
+import { beginUndo, finishImport, finishUndo, importCleanup, pageOfImports } from './records';
 import { withSpooledUpload } from './spool';
 
 export function readingImportFeature(services: Services): Feature {
   const { database, now } = services;
   const withFile = loggerFileReader();
   return {
-    jobs: [importUpkeep(services)],
+    jobs: [importCleanup(services)],
     routes: [
       route(importReadings, ({ scope, request, response, db, write }) =>
         withSpooledUpload(request, response, async (file, given) => {
@@ -25,7 +25,7 @@ export function readingImportFeature(services: Services): Feature {
           );
           const { id } = result;
           if (!id) return result;
-          return write(async (tx) => ({ ...result, id: (await finishImport(tx, id)).isKept ? id : null }));
+          return write(async (tx) => ({ ...result, id: (await finishImport(tx, id)).isRecorded ? id : null }));
         }),
       ),
       route(listReadingImports, ({ db, scope, query }) => pageOfImports(db, scope, query, now())),

@@ -11,7 +11,7 @@ import type { Services } from '@/api/platform/services';
 import type { Batch } from '@/domain/loggers/batches';
 import type { DateReading } from '@/domain/loggers/calendar';
 import { readingOptionsSchema, type ReadingOptions } from '@/domain/loggers/calls';
-import type { Placed } from '@/domain/loggers/channels';
+import type { MappedSeries } from '@/domain/loggers/channels';
 import type { DateOrder } from '@/domain/loggers/times';
 import type { IngestResult } from '@/domain/readings/calls';
 import { faultyMessage, type DecodedMessage } from '@/domain/readings/decode';
@@ -44,7 +44,7 @@ function orderEndingNow(readings: DateReading[], now: number): DateOrder | undef
   )?.order;
 }
 
-function messageOf({ readings, skipped }: Batch, placed: Placed[]): DecodedMessage {
+function messageOf({ readings, skipped }: Batch, placed: MappedSeries[]): DecodedMessage {
   return {
     readings: placed.flatMap(({ series, field }) => {
       const { times = [], values = [], rows = [] } = readings.find((own) => own.series === series.index) ?? {};

@@ -50,7 +50,7 @@ export async function storeSlice(tx: Tx, id: string, { device, readings }: Slice
 }
 
 /** An import that changed nothing leaves no record. */
-export async function finishImport(tx: Tx, id: string): Promise<{ isKept: boolean }> {
+export async function finishImport(tx: Tx, id: string): Promise<{ isRecorded: boolean }> {
   const channelNotes = tx.db.selectFrom('reading_import_channels').select('import_id').where('import_id', '=', id);
   const { numDeletedRows } = await tx.db
     .deleteFrom('reading_imports')
@@ -62,7 +62,7 @@ export async function finishImport(tx: Tx, id: string): Promise<{ isKept: boolea
     .set('state', 'done')
     .where(({ and }) => and({ id, state: 'unfinished' }))
     .execute();
-  return { isKept: Number(numDeletedRows) === 0 };
+  return { isRecorded: Number(numDeletedRows) === 0 };
 }
 
 export function pageOfImports(
@@ -111,7 +111,7 @@ export async function finishUndo(database: Database, orgId: string, id: string):
 }
 
 /** Finishes an undoing that a crash interrupted, and forgets the imports that can no longer be undone. */
-export function importUpkeep({ database }: Services): JobHandler {
+export function importCleanup({ database }: Services): JobHandler {
   return {
     kind: 'imports.upkeep',
     batchSize: 1,

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { channelIdOf } from '@/domain/devices/channelId';
 import { quoted } from '@/domain/imports/cells';
 import type { ImportedColumn, ReadingOptions, ReadingResult } from '@/domain/loggers/calls';
-import { LEFT_OUT_BY_CHOICE, type Placed } from '@/domain/loggers/channels';
+import { LEFT_OUT_BY_CHOICE, type MappedSeries } from '@/domain/loggers/channels';
 import { toIso } from '@/domain/time';
 
 import type { FileSurvey } from './reader';
@@ -11,7 +11,11 @@ import type { Destination } from './slices';
 import { distinctTargets, type Target } from './targets';
 
 /** `alike` is the column at each station. */
-function describeColumn(alike: Placed[], destinations: Map<number, Destination>, withPoints: boolean): ImportedColumn {
+function describeColumn(
+  alike: MappedSeries[],
+  destinations: Map<number, Destination>,
+  withPoints: boolean,
+): ImportedColumn {
   const [{ series, field, likelyQuantity }] = alike;
   const fed = alike.flatMap((each) => destinations.get(each.series.index) ?? []);
   const first = fed.at(0);
@@ -50,7 +54,7 @@ export function reportOf(
   const found = distinctTargets(targets);
   const zones = found.at(0)?.zones;
   const byKey = new Map(
-    found.flatMap(({ placed }) => placed.map(({ series }): [string, Placed[]] => [series.key, []])),
+    found.flatMap(({ placed }) => placed.map(({ series }): [string, MappedSeries[]] => [series.key, []])),
   );
   for (const each of found.flatMap(({ placed }) => placed)) byKey.get(each.series.key)?.push(each);
   const columns = Array.from(byKey.values(), (alike) => describeColumn(alike, destinations, options.preview === true));

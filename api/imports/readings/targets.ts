@@ -8,9 +8,9 @@ import { loadStoredDevices, requireOwned, type StoredDevice } from '@/api/fleet/
 import type { Db } from '@/api/platform/database/types';
 import { ownScope, type Scope } from '@/api/platform/scope';
 import { nameKey, quoted } from '@/domain/imports/cells';
-import { standardTimeKept } from '@/domain/loggers/calendar';
+import { yearRoundOffset } from '@/domain/loggers/calendar';
 import type { ReadingOptions } from '@/domain/loggers/calls';
-import { placeSeries, type Placed } from '@/domain/loggers/channels';
+import { placeSeries, type MappedSeries } from '@/domain/loggers/channels';
 import type { StationZones } from '@/domain/loggers/clock';
 import type { ReadPlan } from '@/domain/loggers/batches';
 import type { Series, Station } from '@/domain/loggers/series';
@@ -20,7 +20,7 @@ import type { Survey } from '@/domain/loggers/survey';
 export interface Target {
   device: StoredDevice;
   zones: StationZones;
-  placed: Placed[];
+  placed: MappedSeries[];
 }
 
 type Match = { deviceId: string } | { reason: string };
@@ -102,7 +102,7 @@ export async function findTargets(
   const siteIds = uniq(devices.map((device) => device.site_id));
   const sites = await db.selectFrom('sites').select(['id', 'timezone']).where('id', 'in', siteIds).execute();
   const siteZones = new Map(sites.map(({ id, timezone }) => [id, timezone]));
-  const loggerZone = memoize((site: string) => options.timezone ?? standardTimeKept(survey.nightTimes, site) ?? site);
+  const loggerZone = memoize((site: string) => options.timezone ?? yearRoundOffset(survey.nightTimes, site) ?? site);
 
   const targets = new Map<string, Target>();
   for (const device of devices) {

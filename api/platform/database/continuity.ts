@@ -16,15 +16,15 @@ export interface Continuity {
 export function watchContinuity(start: number): Continuity {
   let unbrokenSince: number | undefined = start;
   let interruptions = 0;
-  let lastLook = Date.now();
-  function look(): void {
-    if (Math.abs(Date.now() - lastLook) > LONGEST_GAP) unbrokenSince = undefined;
-    lastLook = Date.now();
+  let lastTickAt = Date.now();
+  function tick(): void {
+    if (Math.abs(Date.now() - lastTickAt) > LONGEST_GAP) unbrokenSince = undefined;
+    lastTickAt = Date.now();
   }
-  const looks = setInterval(look, SECOND).unref();
+  const timer = setInterval(tick, SECOND).unref();
   return {
     since(now) {
-      look();
+      tick();
       unbrokenSince = Math.min(unbrokenSince ?? now, now);
       return unbrokenSince;
     },
@@ -33,6 +33,6 @@ export function watchContinuity(start: number): Continuity {
       interruptions++;
     },
     interruptions: () => interruptions,
-    stop: () => clearInterval(looks),
+    stop: () => clearInterval(timer),
   };
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { LONGEST_LOG_PAGES } from './sqliteProtocol';
 import type { Db } from './types';
 
-const LOOK_EVERY_MS = 100;
+const POLL_MS = 100;
 const BEGIN_AT_PAGES = 0.75 * LONGEST_LOG_PAGES;
 
 /**
@@ -12,7 +12,7 @@ const BEGIN_AT_PAGES = 0.75 * LONGEST_LOG_PAGES;
  */
 export function checkpointAhead(inline: Db, reader: Db): () => void {
   let busy = false;
-  async function look(): Promise<void> {
+  async function checkpointIfDue(): Promise<void> {
     const [{ log, checkpointed }] = (
       await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(inline)
     ).rows;
@@ -22,11 +22,11 @@ export function checkpointAhead(inline: Db, reader: Db): () => void {
     if (busy) return;
     busy = true;
     // What fails here, such as a full disk, the writer meets and reports.
-    void look()
+    void checkpointIfDue()
       .catch(() => {})
       .finally(() => {
         busy = false;
       });
-  }, LOOK_EVERY_MS);
+  }, POLL_MS);
   return () => clearInterval(timer);
 }

@@ -51,9 +51,9 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
     edges: ['leading'],
     signal: shutdown.signal,
   });
-  let looking: Promise<void> | undefined;
+  let polling: Promise<void> | undefined;
   let runsStarted = 0;
-  let lastLookAt = await lastMarkedTime(database.read);
+  let lastPollAt = await lastMarkedTime(database.read);
 
   async function run(handler: JobHandler, jobs: Job[], lease: string): Promise<void> {
     const work = (part: Job[]): Promise<void> => handler.run(part, shutdown.signal);
@@ -100,7 +100,7 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
         .catch(reportOutage)
         .finally(() => {
           running.delete(claim.lease);
-          void lookForWork();
+          void pollForJobs();
         });
       runsStarted++;
       running.set(claim.lease, { ...claim, done });
@@ -110,11 +110,11 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
   async function startDueJobs(): Promise<void> {
     if (shutdown.signal.aborted) return;
     const time = now();
-    if (time < lastLookAt - SMALLEST_SETBACK) {
+    if (time < lastPollAt - SMALLEST_SETBACK) {
       await database.write((tx) => recoverFromSetback(tx, handlers));
-      log.warn(`The clock was set back from ${toIso(lastLookAt)}, so every timer is set again`);
+      log.warn(`The clock was set back from ${toIso(lastPollAt)}, so every timer is set again`);
     }
-    lastLookAt = time;
+    lastPollAt = time;
     const kinds = await dueKinds(
       database.inline.read,
       handlers.map(({ kind }) => kind),
@@ -123,13 +123,13 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
     if (kinds.length > 0) await fillPlaces(handlers.filter(({ kind }) => kinds.includes(kind)));
   }
 
-  function lookForWork(): Promise<void> {
-    looking ??= startDueJobs()
+  function pollForJobs(): Promise<void> {
+    polling ??= startDueJobs()
       .catch(reportOutage)
       .finally(() => {
-        looking = undefined;
+        polling = undefined;
       });
-    return looking;
+    return polling;
   }
 
   function reportOutage(error: Error): void {
@@ -143,7 +143,7 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
     for (const { kind, every } of handlers)
       if (every) await scheduleJobs(tx, kind, [{ key: RECURRING_KEY, due_at: tx.now }]);
   });
-  const poll = setInterval(lookForWork, POLL_MS);
+  const poll = setInterval(pollForJobs, POLL_MS);
   const renewal = setInterval(() => {
     if (running.size > 0) database.write((tx) => renewLeases(tx, [...running.keys()])).catch(reportOutage);
   }, LEASE_MS / 3);
@@ -155,14 +155,14 @@ export async function startJobRunner({ database, now, log }: Services, given: Jo
       do {
         seen = runsStarted;
         await allDone();
-        await looking;
-        await lookForWork();
+        await polling;
+        await pollForJobs();
       } while (seen !== runsStarted);
     },
     async stop() {
       shutdown.abort();
       clearInterval(poll);
-      await looking;
+      await polling;
       await allDone();
       clearInterval(renewal);
     },

@@ -8,13 +8,13 @@ import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { sharedAnswers } from '@/api/platform/sharedAnswers';
 import type { QueryOf } from '@/domain/call';
-import { getFigures, SOURCES_IN_BRIEF, type Figure } from '@/domain/sites/figures/calls';
+import { getFigures, SOURCES_IN_SUMMARY, type Figure } from '@/domain/sites/figures/calls';
 import type { FigureId } from '@/domain/sites/figures/specs';
 import type { Site } from '@/domain/sites/schemas';
 import { USES } from '@/domain/sites/uses';
 import { toIso } from '@/domain/time';
 
-import { workOutFigure } from './workOut';
+import { computeFigure } from './compute';
 
 /** The figures of a site with more devices than this are shared by all who ask for a while. */
 const LARGE_SITE = 250;
@@ -32,7 +32,7 @@ async function workOutFigures(
   const isSeason = only ? use.seasonFigures.includes(only) : part === 'season';
   const figures = [];
   for (const id of isSeason ? use.seasonFigures : use.figures)
-    figures.push(await workOutFigure(database, id, devices, site, now));
+    figures.push(await computeFigure(database, id, devices, site, now));
   const allocation = areaId ? undefined : (site.water_allocation_m3 ?? undefined);
   return compact(figures).map((figure) => (figure.id === 'water_season' ? { ...figure, allocation } : figure));
 }
@@ -40,8 +40,8 @@ async function workOutFigures(
 function withFirstSources(figure: Figure): Figure {
   return {
     ...figure,
-    sources: figure.sources.slice(0, SOURCES_IN_BRIEF),
-    left_out: figure.left_out.slice(0, SOURCES_IN_BRIEF),
+    sources: figure.sources.slice(0, SOURCES_IN_SUMMARY),
+    left_out: figure.left_out.slice(0, SOURCES_IN_SUMMARY),
   };
 }
 

@@ -19,7 +19,7 @@ import { applyTemplate } from '@/store/writes/fleet';
 import { FieldChoices } from '../FieldChoices';
 import { useTemplatePreview } from './useTemplatePreview';
 
-const EFFECT_LOOKS = {
+const EFFECT_STYLES = {
   added: { name: 'plus', colour: 'ok' },
   changed: { name: 'pencil', colour: 'info' },
   warning: { name: 'alert', colour: 'warning' },
@@ -34,7 +34,7 @@ function Effects({ effects, total }: Pick<TemplatePreview, 'effects'> & { total:
         {effects.map(({ kind, title, detail, count }) => (
           <ListRow
             key={title + detail}
-            leading={<IconTile {...EFFECT_LOOKS[kind]} />}
+            leading={<IconTile {...EFFECT_STYLES[kind]} />}
             title={title}
             detail={detail}
             trailing={

@@ -42,7 +42,7 @@ export function ProjectList(list: ListProps): ReactNode {
       {...list}
       kind="project"
       items={projects}
-      lookOf={({ id }) => ({
+      detailsOf={({ id }) => ({
         icon: 'folder-outline',
         facts: [countOf(sitesIn[id]?.length ?? 0, 'site'), sizeOf(sitesIn[id] ?? [], units)],
       })}

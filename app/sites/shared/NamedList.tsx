@@ -16,14 +16,14 @@ export const SHORT_LIST = 3;
 interface NamedListProps<Item> extends ListProps {
   kind: 'group' | 'project';
   items: Item[];
-  lookOf(item: Item): Pick<HealthCardProps, 'icon' | 'facts'>;
+  detailsOf(item: Item): Pick<HealthCardProps, 'icon' | 'facts'>;
 }
 
 /** Groups or projects, with a search. */
 export function NamedList<Item extends { id: string; name: string }>({
   kind,
   items,
-  lookOf,
+  detailsOf,
   ...list
 }: NamedListProps<Item>): ReactNode {
   const [search, setSearch] = useState('');
@@ -46,7 +46,7 @@ export function NamedList<Item extends { id: string; name: string }>({
           <HealthCard
             kind={kind}
             entity={item}
-            {...lookOf(item)}
+            {...detailsOf(item)}
             selected={item.id === list.openId}
             onPress={() => list.onOpen(item.id)}
           />

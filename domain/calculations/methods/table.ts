@@ -4,7 +4,7 @@ export interface Table {
 }
 
 /** What lies past an end of a table is known only to be over or under that end's value. */
-export interface Beyond {
+export interface OutOfRange {
   value: number;
   flag: 'over' | 'under';
 }
@@ -33,7 +33,7 @@ function rowAt(points: Table['points'], input: number): number {
   return low;
 }
 
-export function lookUp({ points, log_offset: offset }: Table, input: number): number | Beyond {
+export function lookUp({ points, log_offset: offset }: Table, input: number): number | OutOfRange {
   const first = points[0];
   const last = points[points.length - 1];
   const rises = last[1] >= first[1];

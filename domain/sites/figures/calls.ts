@@ -6,7 +6,7 @@ import { QUANTITY_NAMES } from '../../measures/quantities';
 import { FIGURE_IDS } from './specs';
 
 /** Enough to show offline what is behind a figure, and small enough to reload every few seconds. */
-export const SOURCES_IN_BRIEF = 20;
+export const SOURCES_IN_SUMMARY = 20;
 
 export const LEFT_OUT_REASONS = {
   stale: 'No fresh reading',

@@ -22,14 +22,14 @@ const RATES: Partial<Record<Quantity, { total: Quantity; inAnHour: number }>> = 
 };
 
 /** Undefined when the channel has nothing to say, as a tank that is not falling. */
-export type Finding = Omit<Source, 'device_id' | 'channel_id'> | undefined;
+export type SourceValue = Omit<Source, 'device_id' | 'channel_id'> | undefined;
 
 /** On and off have no unit to convert. Null when the unit is unknown. */
 function metricValue(value: number, channel: MeasuredChannel): number | null {
   return channel.quantity === 'running' ? Number(value !== 0) : toMetric(value, channel);
 }
 
-function inMetric(value: number, channel: MeasuredChannel, quantity = channel.quantity): NonNullable<Finding> {
+function inMetric(value: number, channel: MeasuredChannel, quantity = channel.quantity): NonNullable<SourceValue> {
   const unit = quantity ? QUANTITIES[quantity].metric : '';
   return { value: withoutNoise(metricValue(value, channel) ?? value), quantity, unit };
 }
@@ -53,7 +53,7 @@ export const FROM_SUMS = {
     if (isSilent(channel, sums, isAwaited)) return undefined;
     return { value: withoutNoise(sums.valueHours), quantity: null, unit: 'h', gaps: sums.gaps };
   },
-} satisfies Record<string, (channel: MeasuredChannel, sums: Sums, isAwaited: boolean) => Finding>;
+} satisfies Record<string, (channel: MeasuredChannel, sums: Sums, isAwaited: boolean) => SourceValue>;
 
 interface Evidence {
   channel: MeasuredChannel;
@@ -94,7 +94,7 @@ export const FROM_LATEST = {
     quantity: null,
     unit: 's',
   }),
-} satisfies Record<string, (evidence: Evidence) => Finding>;
+} satisfies Record<string, (evidence: Evidence) => SourceValue>;
 
 export function isFromSums(method: Method): method is keyof typeof FROM_SUMS {
   return method in FROM_SUMS;

@@ -13,13 +13,13 @@ import { previewOf, resultOf } from './result';
 const PLANNERS: Record<Kind, Planner> = { sites: planSites, devices: planDevices, areas: planAreas, lines: planLines };
 
 /** Whatever has a part for each row is JSON already, which crosses between threads in a few milliseconds. */
-export interface WorkedOutImport {
+export interface PreparedImport {
   answerJson: string;
   /** Absent for a preview or a dry run. */
   changes?: { plan: EncodedPlan; resultWithoutKeys: ImportResult };
 }
 
-export async function workOutImport(db: Db, kind: Kind, job: ImportJob): Promise<WorkedOutImport> {
+export async function prepareImport(db: Db, kind: Kind, job: ImportJob): Promise<PreparedImport> {
   const { file, options } = job;
   const plan = await PLANNERS[kind](db, job);
   const result = resultOf(file, plan);

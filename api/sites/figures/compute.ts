@@ -8,7 +8,14 @@ import type { Columns } from '@/domain/readings/columns';
 import type { Figure, LeftOut, Source } from '@/domain/sites/figures/calls';
 import { channelsFor } from '@/domain/sites/figures/channels';
 import { combineSources } from '@/domain/sites/figures/combine';
-import { FROM_LATEST, FROM_SUMS, isFromSums, isStale, whyLeftOut, type Finding } from '@/domain/sites/figures/methods';
+import {
+  FROM_LATEST,
+  FROM_SUMS,
+  isFromSums,
+  isStale,
+  whyLeftOut,
+  type SourceValue,
+} from '@/domain/sites/figures/methods';
 import { seasonsUpTo, spanOf } from '@/domain/sites/figures/periods';
 import { FIGURES, type FigureId, type Method } from '@/domain/sites/figures/specs';
 import type { Site } from '@/domain/sites/schemas';
@@ -18,14 +25,14 @@ function refOf(channel: StoredChannel): Pick<Source, 'device_id' | 'channel_id'>
   return { device_id: channel.device_id, channel_id: channel.id };
 }
 
-function find(method: Method, channel: StoredChannel, readings: Columns, period: Period, now: number): Finding {
+function find(method: Method, channel: StoredChannel, readings: Columns, period: Period, now: number): SourceValue {
   const isAwaited = period.to > now && !isStale(channel, now);
   if (isFromSums(method))
     return FROM_SUMS[method](channel, sumPeriod(channel, toPoints(readings), period, now), isAwaited);
   return channel.latest ? FROM_LATEST[method]({ channel, latest: channel.latest, readings, period, now }) : undefined;
 }
 
-async function findSeasonTotal(db: Db, channel: StoredChannel, site: Site, now: number): Promise<Finding> {
+async function findSeasonTotal(db: Db, channel: StoredChannel, site: Site, now: number): Promise<SourceValue> {
   const [current, last] = seasonsUpTo(now, site);
   const [sums] = await readSums(db, channel, [current.from, current.to], now);
   const [lastSums] = await readSums(db, channel, [last.from, last.to], now);
@@ -37,7 +44,7 @@ async function findSeasonTotal(db: Db, channel: StoredChannel, site: Site, now: 
 }
 
 /** Undefined when nothing measures the figure, or what does has nothing to say. */
-export async function workOutFigure(
+export async function computeFigure(
   database: Database,
   id: FigureId,
   devices: MeasuredDevice<StoredChannel>[],
@@ -58,7 +65,7 @@ export async function workOutFigure(
     if (reason) leaveOut(channel, reason);
     else usable.push(channel);
   }
-  function take(channel: StoredChannel, finding: Finding): void {
+  function take(channel: StoredChannel, finding: SourceValue): void {
     if (finding) sources.push({ ...refOf(channel), ...finding });
     else if (isStale(channel, now)) leaveOut(channel, 'stale');
   }

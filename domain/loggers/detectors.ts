@@ -8,7 +8,7 @@ const STEPS_COMPARED = 25;
 const FEWEST_STEPS = 3;
 const FEWEST_RISES = 5;
 
-export class Spacing {
+export class IntervalDetector {
   private readonly steps: number[] = [];
   private last: WrittenTime | undefined;
 
@@ -26,7 +26,7 @@ export class Spacing {
   }
 }
 
-export class Movement {
+export class RunningTotalDetector {
   private rises = 0;
   private falls = 0;
   private holds = 0;
