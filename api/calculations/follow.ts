@@ -4,7 +4,7 @@ import { groupBy, isEqual, uniq } from 'es-toolkit';
 import { parseChannels } from '@/api/fleet/load';
 import { loadDependents } from '@/api/fleet/monitor/configs';
 import { reconfigureDevices, withMonitors } from '@/api/fleet/monitor/monitors';
-import { devicesAt } from '@/api/fleet/select';
+import { devicesAt, mayHaveChannel } from '@/api/fleet/select';
 import { insertMany } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { ALL_TIME } from '@/api/readings/read';
@@ -15,6 +15,7 @@ import {
   isChannelId,
   referencesOf,
 } from '@/domain/calculations/inputs';
+import type { CalculationType } from '@/domain/calculations/schemas';
 import { channelIdOf, splitChannelId } from '@/domain/devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 
@@ -122,16 +123,20 @@ export async function followDeviceRemoval(tx: Tx, deviceId: string): Promise<voi
   await startAfresh(tx, await loadDependents(tx.db, [deviceId]));
 }
 
-/** Call it after changing the latitude, elevation, time zone or season of these sites. */
-export async function followSiteEdits(tx: Tx, siteIds: string[]): Promise<void> {
-  const devices = await devicesAt(tx.db, siteIds)
+/** Call it once the site is written, with the `typesAffectedBy` its edit. */
+export async function followSiteEdit(tx: Tx, siteId: string, types: CalculationType[]): Promise<void> {
+  if (types.length === 0) return;
+  const isAffected = (channel: ChannelSpec): boolean =>
+    calculationsOf(channel).some(({ type }) => types.includes(type));
+  const atSite = devicesAt(tx.db, [siteId]);
+  const devices = await atSite
     .select(['id', 'channels'])
-    .where('channels', 'like', '%"calculation":%')
+    .where(await mayHaveChannel(atSite, isAffected))
     .execute();
   if (devices.length === 0) return;
   const work = devices.flatMap(({ id, channels }) =>
     parseChannels(channels)
-      .filter((channel) => calculationsOf(channel).some(({ inputs }) => 'temperature' in inputs))
+      .filter(isAffected)
       .map(({ slot }) => ({ device_id: id, slot, ...ALL_TIME })),
   );
   await reconfigureDevices(tx, uniq(work.map((each) => each.device_id)), () => scheduleRecalculations(tx, work));

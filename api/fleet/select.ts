@@ -1,13 +1,18 @@
 // Every query of devices outside this folder starts from one of these, so none can forget whose devices it reads.
 import { chunk } from 'es-toolkit';
-import type { SelectQueryBuilder } from 'kysely';
+import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import type { Db } from '@/api/platform/database/types';
 import { inScope, ownScope, type Scope } from '@/api/platform/scope';
 import type { Tables } from '@/api/tables';
+import type { ChannelSpec } from '@/domain/devices/schemas';
+
+import { parseChannels } from './load';
 
 /** So many rows keep the serving thread busy for a few milliseconds. */
 export const DEVICES_READ_AT_ONCE = 1000;
+
+const MOST_LISTS_TESTED = 2000;
 
 type DeviceQuery = SelectQueryBuilder<Tables, 'devices', object>;
 
@@ -19,6 +24,20 @@ export function devicesIn(db: Db, scope: Scope): DeviceQuery {
 /** Archived devices too. The caller has checked the sites. */
 export function devicesAt(db: Db, siteIds: string[]): DeviceQuery {
   return db.selectFrom('devices').where('devices.site_id', 'in', siteIds);
+}
+
+/**
+ * A condition that spares reading those of `devices` that have no such channel. Devices of one make share a list of
+ * channels, so each list is tested once. Among thousands of different lists some pass untested, so test what is read.
+ */
+export async function mayHaveChannel(
+  devices: DeviceQuery,
+  isWanted: (channel: ChannelSpec) => boolean,
+): Promise<Expression<SqlBool>> {
+  const lists = await devices.select('channels').distinct().limit(MOST_LISTS_TESTED).execute();
+  const unwanted = lists.map((row) => row.channels).filter((list) => !parseChannels(list).some(isWanted));
+  const where = expressionBuilder<Tables, 'devices'>();
+  return where.not(where('channels', 'in', unwanted));
 }
 
 async function idsOf(devices: DeviceQuery): Promise<string[]> {

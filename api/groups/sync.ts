@@ -7,7 +7,7 @@ import type { Tx } from '@/api/platform/database/types';
 import { ownScope } from '@/api/platform/scope';
 import { notificationPolicySchema, triggerSchema } from '@/domain/alerts/schemas';
 import type { ChannelSpec } from '@/domain/devices/schemas';
-import { fittingsOf } from '@/domain/groups/rules';
+import { placementsOf } from '@/domain/groups/rules';
 import type { DeviceFilter } from '@/domain/groups/schemas';
 
 import { candidateTest, loadCandidates, type Candidate } from './candidates';
@@ -91,12 +91,16 @@ async function syncPart(
   for (const row of groupRules) {
     const { id, ...rule } = toGroupRule(row);
     // Devices of one make share their list of channels.
-    const fittingsFor = memoize((channels: ChannelSpec[]) => fittingsOf(rule, channels));
+    const placementsFor = memoize((channels: ChannelSpec[]) => placementsOf(rule, channels));
     for (const { device } of members.get(row.group_id) ?? []) {
-      for (const fitting of fittingsFor(device.channels)) {
-        const copy = { group_rule_id: id, device_id: device.id, ...rule, ...fitting };
+      for (const placement of placementsFor(device.channels)) {
+        const copy = { group_rule_id: id, device_id: device.id, ...rule, ...placement };
         const present = surplus.get(placeOf(copy));
-        const wanted = { ...row, ...fitting, only_while: fitting.only_while && JSON.stringify(fitting.only_while) };
+        const wanted = {
+          ...row,
+          ...placement,
+          only_while: placement.only_while && JSON.stringify(placement.only_while),
+        };
         surplus.delete(placeOf(copy));
         if (!present) missing.push(copy);
         else if (COPIED.some((column) => present[column] !== wanted[column]))

@@ -39,7 +39,7 @@ const LOADERS: Record<Kind, PageLoader> = {
       .selectAll('sites')
       .select('projects.name as project')
       .where(inScope(scope, 'sites'));
-    return paginate(sites, query, { byText: 'sites.name' }, (site) => extended(site, { lapwing_id: site.id }));
+    return paginate(sites, query, { byText: 'sites.name' }, (site) => ({ ...site, lapwing_id: site.id }));
   },
 
   areas(db, scope, query) {

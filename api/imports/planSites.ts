@@ -1,5 +1,5 @@
 import { followTimeZones } from '@/api/alerts/followDevices';
-import { followSiteEdits } from '@/api/calculations/follow';
+import { followSiteEdit } from '@/api/calculations/follow';
 import { deviceIdsAt } from '@/api/fleet/select';
 import { syncRulesStep } from '@/api/groups/syncAll';
 import { activityStep, RENAMED_FROM } from '@/api/places/activity';
@@ -7,6 +7,8 @@ import { loadProjects } from '@/api/places/load';
 import { timeZoneFinderFor, zoneAfterMove } from '@/api/places/timeZones';
 import { defineTask } from '@/api/platform/plans/steps';
 import { requireRoom } from '@/api/platform/quotas';
+import type { CalculationType } from '@/domain/calculations/schemas';
+import { typesAffectedBy } from '@/domain/calculations/types';
 import type { Position } from '@/domain/devices/view';
 import type { Skipped } from '@/domain/imports/calls';
 import { keepUsable } from '@/domain/imports/cells';
@@ -28,7 +30,14 @@ const timeZonesStep = defineTask({
   smallestSlice: 10,
   async apply(tx, siteIds: string[], _context: null) {
     await followTimeZones(tx, siteIds);
-    await followSiteEdits(tx, siteIds);
+  },
+});
+
+const calculationsStep = defineTask({
+  kind: 'imports.calculations',
+  smallestSlice: 10,
+  async apply(tx, sites: { id: string; types: CalculationType[] }[], _context: null) {
+    for (const { id, types } of sites) await followSiteEdit(tx, id, types);
   },
 });
 
@@ -121,14 +130,19 @@ export const planSites: Planner = async (db, job) => {
         }));
       });
       const rezonedIds = changed.flatMap(({ before, after }) =>
-        before && (before.timezone !== after.timezone || before.lat !== after.lat) ? after.id : [],
+        before && before.timezone !== after.timezone ? after.id : [],
       );
+      const toRecalculate = changed.flatMap(({ before, after: { id, lat, timezone } }) => {
+        const types = before ? typesAffectedBy(before, { ...before, lat, timezone }) : [];
+        return types.length > 0 ? { id, types } : [];
+      });
       return {
         steps: [
           await projects.step(db, orgId),
           upsertStep(job, 'sites', sites),
           syncRulesStep(await deviceIdsAt(db, updatedIds), { orgId }),
           timeZonesStep(rezonedIds, null),
+          calculationsStep(toRecalculate, null),
           activityStep(activity, scope),
         ],
       };

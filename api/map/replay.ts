@@ -2,9 +2,8 @@ import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { parseChannels } from '@/api/fleet/load';
-import { devicesIn } from '@/api/fleet/select';
+import { devicesIn, mayHaveChannel } from '@/api/fleet/select';
 import { visitReadings } from '@/api/graphs/sums';
-import { containsText } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
 import { type Scope } from '@/api/platform/scope';
@@ -94,10 +93,11 @@ async function nearestChannels(
   // PostgreSQL fails a product that is too small to represent.
   const north = sql`(abs(coalesce(devices.lat, sites.lat) - ${lat}) + 1e-9)`;
   const east = sql`((180 - abs(180 - abs(coalesce(devices.lon, sites.lon) - ${lon}))) * ${Math.cos((lat * Math.PI) / 180)})`;
-  const rows = await mappedDevices(db, scope)
+  let devices = mappedDevices(db, scope);
+  if (quantity) devices = devices.where(await mayHaveChannel(devices, (channel) => channel.quantity === quantity));
+  const rows = await devices
     .innerJoin('sites', 'sites.id', 'devices.site_id')
     .select(['devices.id', 'no', 'expected_interval_s', 'channels'])
-    .where(containsText('channels', quantity && `"quantity":"${quantity}"`))
     .orderBy(sql`${north} * ${north} + ${east} * ${east}`)
     .limit(MAX_REPLAYED_CHANNELS + 1)
     .execute();

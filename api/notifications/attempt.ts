@@ -4,7 +4,7 @@ import { hashSecret } from '@/api/platform/secrets';
 import { sendersIn } from '@/api/platform/senders';
 import { countSending, type Sending } from '@/api/platform/sendingCap';
 import type { Services } from '@/api/platform/services';
-import { notSetUp, obstacleOf } from '@/domain/alerts/reach';
+import { notSetUp, whyUnreachable } from '@/domain/alerts/reach';
 import { WAY_INFO, type Outcome, type Sender, type Wording } from '@/domain/alerts/schemas';
 import { SECOND } from '@/domain/time';
 
@@ -101,8 +101,8 @@ export async function attemptSending(services: Services, attempt: Attempt): Prom
   const { person, way } = attempt;
   const addresses = person.accepts[way] ? await addressesOf(services, attempt) : [];
   if (addresses.length === 0) {
-    const obstacle = way === 'push' && !sendersIn(services).push ? undefined : obstacleOf(person, way);
-    return { status: 'skipped', reason: obstacle ?? notSetUp(way) };
+    const cause = way === 'push' && !sendersIn(services).push ? undefined : whyUnreachable(person, way);
+    return { status: 'skipped', reason: cause ?? notSetUp(way) };
   }
   const capped = await outcomeIfCapped(services, attempt);
   if (capped) return capped;

@@ -2,7 +2,7 @@ import type { MessageRow } from '@/api/alerts/tables';
 import { loadPeople, type Person } from '@/api/members/people';
 import { sendersIn } from '@/api/platform/senders';
 import type { Services } from '@/api/platform/services';
-import { obstacleOf, seesSite } from '@/domain/alerts/reach';
+import { whyUnreachable, seesSite } from '@/domain/alerts/reach';
 import type { Wording } from '@/domain/alerts/schemas';
 import { IN_MAINTENANCE } from '@/domain/notifications/mute';
 import { allOver, wordingOf } from '@/domain/notifications/wording';
@@ -27,7 +27,7 @@ async function toldWithoutCall(services: Services, person: Person, subjects: Mes
     .execute();
   const senders = sendersIn(services);
   const arriving = others.filter(
-    ({ way, status }) => status === 'sent' || (status === 'pending' && senders[way] && !obstacleOf(person, way)),
+    ({ way, status }) => status === 'sent' || (status === 'pending' && senders[way] && !whyUnreachable(person, way)),
   );
   return new Set(arriving.map((row) => row.alert_id));
 }

@@ -55,11 +55,11 @@ export async function mailFiles(
 
   const mail = await compose(services, building, files);
   const sending = { org_id: building.report.org_id, channel: 'email', purpose: 'routine' } as const;
-  const obstacles: MailFailure[] = [];
+  const failures: MailFailure[] = [];
   for (const [index, to] of addresses.entries()) {
     // Each further address would meet the same cap, or wait out the same time-out.
     const stop = (cause: string): MailFailure[] => [
-      ...obstacles,
+      ...failures,
       { sentence: `Not sent to ${addresses.slice(index).join(', ')}: ${cause}.`, mayPass: true },
     ];
     const { allowed } = await database.write((tx) => countSending(tx, settings, sending));
@@ -74,11 +74,11 @@ export async function mailFiles(
       if (!response) return stop('the mail server could not be reached');
       refusal = `Not sent to ${to}: the mail server answered "${response}".`;
       if (!response.startsWith('5')) {
-        obstacles.push({ sentence: refusal, mayPass: true });
+        failures.push({ sentence: refusal, mayPass: true });
         continue;
       }
     }
     await settle(to, refusal);
   }
-  return obstacles;
+  return failures;
 }

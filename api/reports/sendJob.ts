@@ -55,7 +55,7 @@ async function buildAndSend(services: Services, building: BuildContext, run: Run
     return linkRecipients(tx, report);
   });
   const { editions, skipped } = await planEditions(database.read, report, recipients);
-  const obstacles: MailFailure[] = [];
+  const mailFailures: MailFailure[] = [];
   for (const edition of editions) {
     const { files, channels } = await buildEdition(building, edition);
     if (files.length === 0) {
@@ -66,17 +66,17 @@ async function buildAndSend(services: Services, building: BuildContext, run: Run
     const access = { user_ids: edition.user_ids, team: edition.team, sites: channels };
     if (!isRetry) await database.write((tx) => keepForDownload(tx, run.id, files, access));
     const addresses = edition.emails.filter((email) => !(email in settled));
-    obstacles.push(...(await mailFiles(services, building, files, { addresses, settle })));
+    mailFailures.push(...(await mailFiles(services, building, files, { addresses, settle })));
   }
 
   const refusals = compact(Object.values(settled));
   const sent = Object.keys(settled).length - refusals.length;
   const summary = sent > 0 ? [`Sent to ${countOf(sent, 'address', 'addresses')}.`] : [];
-  const problems = [...refusals, ...uniq(obstacles.map(({ sentence }) => sentence))];
+  const problems = [...refusals, ...uniq(mailFailures.map(({ sentence }) => sentence))];
   return {
     status: problems.length > 0 ? 'failed' : 'ok',
     note: [...summary, ...problems, ...skipped].join(' '),
-    worthRetrying: obstacles.some(({ mayPass }) => mayPass),
+    worthRetrying: mailFailures.some(({ mayPass }) => mayPass),
   };
 }
 

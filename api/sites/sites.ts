@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { compact } from 'es-toolkit';
 
 import { followTimeZones } from '@/api/alerts/followDevices';
-import { followSiteEdits } from '@/api/calculations/follow';
+import { followSiteEdit } from '@/api/calculations/follow';
 import { syncDevicesAt } from '@/api/groups/syncAll';
 import { changedParts, recordActivity, RENAMED_FROM } from '@/api/places/activity';
 import { loadProjects, loadSites, ownSite, selectSites, toSite } from '@/api/places/load';
@@ -13,6 +13,7 @@ import { route } from '@/api/platform/http/route';
 import { stagePlan } from '@/api/platform/plans/plans';
 import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
+import { typesAffectedBy } from '@/domain/calculations/types';
 import { createSite, deleteSite, getSite, listSites, updateSite } from '@/domain/sites/calls';
 import { completeSite } from '@/domain/sites/defaults';
 
@@ -31,8 +32,6 @@ const PART_NAMES = {
   season_start: 'season start',
   water_allocation_m3: 'water allocation',
 };
-
-const CALCULATED_FROM = ['lat', 'timezone', 'elevation_m', 'season_start'] as const;
 
 async function checkProject(tx: Tx, scope: Scope, projectId: string | null | undefined): Promise<void> {
   if (projectId) found((await loadProjects(tx.db, scope, [projectId]))[0], 'project', 'project_id');
@@ -86,7 +85,7 @@ export const siteRoutes = [
         await syncDevicesAt(tx, scope.org_id, [id]);
       }
       if (after.timezone !== before.timezone) await followTimeZones(tx, [id]);
-      if (CALCULATED_FROM.some((field) => after[field] !== before[field])) await followSiteEdits(tx, [id]);
+      await followSiteEdit(tx, id, typesAffectedBy(before, after));
       await recordActivity(
         tx,
         scope,

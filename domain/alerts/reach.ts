@@ -39,7 +39,7 @@ export function seesSite({ site_ids: siteIds }: Recipient, siteId: string | unde
 }
 
 /** Why this person cannot be reached in this way, if so. */
-export function obstacleOf(person: Recipient, way: Sender): string | undefined {
+export function whyUnreachable(person: Recipient, way: Sender): string | undefined {
   if (!person.accepts[way]) return `${person.name} has turned off ${WAY_INFO[way].noun}`;
   return person.has_address[way] ? undefined : `${person.name} ${MISSING_ADDRESS[way]}`;
 }
@@ -52,7 +52,7 @@ export function notSetUp(way: Sender): string {
 export function reachedBy(policy: NotificationPolicy, reach: Reach): Recipient[] {
   return [policy, ...(policy.escalation ?? [])].flatMap((recipients) => {
     const ways = sendersOf(recipients).filter((way) => reach.senders[way]);
-    return peopleOf(recipients, reach).filter((person) => ways.some((way) => !obstacleOf(person, way)));
+    return peopleOf(recipients, reach).filter((person) => ways.some((way) => !whyUnreachable(person, way)));
   });
 }
 
@@ -63,9 +63,9 @@ function warningsOf(recipients: Recipients, reach: Reach, siteId?: string): stri
   const ofPeople = people.flatMap((person) => {
     if (!seesSite(person, siteId)) return `${person.name} cannot see this site and will be skipped.`;
     return ways.flatMap((way) => {
-      const obstacle = way === 'push' && !reach.senders.push ? undefined : obstacleOf(person, way);
+      const reason = way === 'push' && !reach.senders.push ? undefined : whyUnreachable(person, way);
       const skipped = person.accepts[way] && way !== 'push' ? ` and will be skipped for ${WAY_INFO[way].noun}` : '';
-      return obstacle ? `${obstacle}${skipped}.` : [];
+      return reason ? `${reason}${skipped}.` : [];
     });
   });
   return [

@@ -4,7 +4,7 @@ import type { Period } from '../graphs/ranges';
 import type { Quantity } from '../measures/quantities';
 import { findUnit } from '../measures/units';
 import type { Point } from '../monitor/readings';
-import type { SeasonalSite } from '../sites/season';
+import { seasonStartOf, type SeasonalSite } from '../sites/season';
 import { SECOND } from '../time';
 import { dewPoint, vapourPressureDeficit, wetBulb } from './methods/air';
 import { chillHours, chillPortionCounter } from './methods/chill';
@@ -47,6 +47,8 @@ interface TypeInfo<Settings> {
   perDay?(settings: Settings): PerDay;
   /** A day's result depends on all of the season before it. */
   carriesState?: true;
+  /** What its method takes from the site. */
+  siteFields?: ('lat' | 'elevation_m')[];
 }
 
 export const WEATHER_ROLES: Record<string, RequiredInput> = {
@@ -107,14 +109,16 @@ export const CALCULATION_TYPES: { [Type in CalculationType]: TypeInfo<Calculatio
     },
   },
   dew_point: { ...weather('Dew point', 'dew_point', '°C'), perReading: ofAir(dewPoint) },
-  wet_bulb: { ...weather('Wet bulb', 'wet_bulb', '°C'), perReading: ofAir(wetBulb) },
+  wet_bulb: { ...weather('Wet bulb', 'wet_bulb', '°C'), siteFields: ['elevation_m'], perReading: ofAir(wetBulb) },
   delta_t: {
     ...weather('Delta T', 'delta_t', '°C'),
+    siteFields: ['elevation_m'],
     perReading: ofAir((temperature, humidity, elevationM) => temperature - wetBulb(temperature, humidity, elevationM)),
   },
   vpd: { ...weather('Vapour pressure deficit', 'vpd', 'kPa'), perReading: ofAir(vapourPressureDeficit) },
   et0: {
     ...weather('Reference ET', 'et0', 'mm'),
+    siteFields: ['lat', 'elevation_m'],
     perDay: (settings) => (day, site) => {
       const { temperature, humidity, dew_point: dewPoints, wind, radiation } = day.readings;
       return referenceEt({
@@ -166,4 +170,14 @@ export function typeInfoOf({ type }: Pick<Calculation, 'type'>): TypeInfo<Calcul
 
 export function isDaily(calculation: Pick<Calculation, 'type'>): boolean {
   return typeInfoOf(calculation).perDay !== undefined;
+}
+
+/** The types whose results an edit of their site changes. */
+export function typesAffectedBy(before: CalculationSite, after: CalculationSite): CalculationType[] {
+  return (Object.keys(CALCULATION_TYPES) as CalculationType[]).filter((type) => {
+    const { carriesState, siteFields = [] } = typeInfoOf({ type });
+    if (isDaily({ type }) && before.timezone !== after.timezone) return true;
+    if (carriesState && seasonStartOf(before) !== seasonStartOf(after)) return true;
+    return siteFields.some((field) => (before[field] ?? 0) !== (after[field] ?? 0));
+  });
 }

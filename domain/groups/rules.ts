@@ -38,7 +38,7 @@ function comparableChannels({ quantity }: Measured, channels: readonly ChannelSp
   );
 }
 
-export function fittingsOf(rule: Watch, channels: readonly ChannelSpec[]): RulePlacement[] {
+export function placementsOf(rule: Watch, channels: readonly ChannelSpec[]): RulePlacement[] {
   if (rule.condition === 'offline') return [{ slot: null, threshold: 0, clear_threshold: null, only_while: null }];
   let onlyWhile: OnlyWhile | null = null;
   if (rule.only_while) {

@@ -45,7 +45,7 @@ export function fitOf(column: Column, field: Field): number {
 }
 
 /** The best first, and among equals the leftmost. */
-export function fitting(columns: Column[], field: Field): Column[] {
+export function candidateColumns(columns: Column[], field: Field): Column[] {
   return orderBy(
     columns.filter((column) => fitOf(column, field) > 0),
     [(column) => fitOf(column, field)],

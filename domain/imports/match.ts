@@ -73,7 +73,7 @@ const hasOnlyAName = (row: Item): boolean => hasNoId(row) && row.place === undef
 const cameFromAName = ({ spelling = '', place }: Item): boolean => /^\d{0,3}$/.test(spelling) && place === undefined;
 const sameSpot = (row: Item, thing: Item): boolean => !differ('place', row, thing);
 const sameMake = (row: Item, thing: Item): boolean => !differ('template', row, thing);
-const samePlace = (row: Item, thing: Item): boolean =>
+const extentsOverlap = (row: Item, thing: Item): boolean =>
   !!row.extent && !!thing.extent && mostlyOverlap(row.extent, thing.extent);
 /** Every farm has a "devices.csv" with a "Tank 1" in it. */
 const sameFarm = (row: Item, thing: Item): boolean =>
@@ -157,8 +157,8 @@ export function matchRows(rowEvidence: Evidence[], thingEvidence: Evidence[]): M
   if (rows.some((row) => row.extent)) {
     // 4. Fields are renamed and redrawn, but they do not move.
     pairWithoutIds(['place']);
-    pairWithoutIds(['name'], { both: samePlace });
-    pair(['number'], { both: samePlace });
+    pairWithoutIds(['name'], { both: extentsOverlap });
+    pair(['number'], { both: extentsOverlap });
     return matchesOf(rows, pairing.pairs, doubts);
   }
 

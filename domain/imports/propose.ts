@@ -1,6 +1,6 @@
 import { isTimeZone } from '../time';
 import { choiceKey, deviceTypeIn, intervalIn, quoted, siteUseIn } from './cells';
-import { distinctShare, fitOf, fitting, shareOf, type Column } from './columns';
+import { distinctShare, fitOf, candidateColumns, shareOf, type Column } from './columns';
 import { headersOf, KINDS, type Field, type Kind, type Mapping } from './fields';
 import { PLAIN_FIT } from './headers';
 import { FileError } from './limits';
@@ -42,7 +42,7 @@ function isRowNumber({ rows }: Table, { header, index }: Column): boolean {
 
 /** One column that tells the rows apart or, as with a station's USAF and WBAN numbers, two side by side. */
 function idColumns(table: Table, columns: Column[]): Column[] {
-  const candidates = fitting(columns, 'external_id').filter((column) => !isRowNumber(table, column));
+  const candidates = candidateColumns(columns, 'external_id').filter((column) => !isRowNumber(table, column));
   const complete = candidates.filter((column) => column.filled === 1 && shareOf(column, /\d|^[^a-z]+$/) > 0.9);
   const single =
     candidates.find(
@@ -73,14 +73,14 @@ export function chooseColumns(
     if (picked.length > 0) chosen[field] = picked;
   };
   const byHeader = (field: Field, test: (column: Column) => boolean = () => true): void =>
-    propose(field, (free) => fitting(free, field).find(test));
+    propose(field, (free) => candidateColumns(free, field).find(test));
   const mostly = (test: RegExp | ((cell: string) => unknown)) => (column: Column) => shareOf(column, test) >= 0.5;
   const isTemplate = (cell: string): boolean => templateKeys.includes(choiceKey(cell));
   const repeats = (column: Column): boolean => distinctShare(table, column) <= 0.5;
 
   for (const field of ['lapwing_id', 'channels', 'radius_m'] as const)
     byHeader(field, (column) => field !== 'channels' || mostly(/^\[/)(column));
-  const [empty, full, capacity] = TANK_FIELDS.map((field) => fitting(columns, field).at(0));
+  const [empty, full, capacity] = TANK_FIELDS.map((field) => candidateColumns(columns, field).at(0));
   if ((full && capacity) || [empty, full, capacity].some((column) => column && isTankHeader(column.header)))
     for (const field of TANK_FIELDS) byHeader(field, mostly(/^-?\d/));
   for (const field of ['low_mark', 'high_mark'] as const) byHeader(field, mostly(/^-?\d/));
@@ -106,7 +106,7 @@ export function chooseColumns(
   }
 
   byHeader('template', (column) => /template/i.test(column.header) || shareOf(column, isTemplate) > 0);
-  propose('template', (free) => fitting(free, 'type').find((column) => shareOf(column, isTemplate) > 0));
+  propose('template', (free) => candidateColumns(free, 'type').find((column) => shareOf(column, isTemplate) > 0));
   byHeader('type', mostly(deviceTypeIn));
   byHeader('kind', mostly(lineKindIn));
   byHeader('use', mostly(siteUseIn));
@@ -115,7 +115,7 @@ export function chooseColumns(
     mostly((cell) => /^[a-z]/i.test(cell) && isTimeZone(cell)),
   );
   byHeader('expected_interval_s', (column) => mostly((cell) => intervalIn(cell, column.header))(column));
-  for (const field of ['groups', 'tags'] as const) propose(field, (free) => fitting(free, field));
+  for (const field of ['groups', 'tags'] as const) propose(field, (free) => candidateColumns(free, field));
   for (const field of ['project', 'purpose'] as const) byHeader(field);
 
   const tellsApart = (column: Column): boolean => column.filled > 0.5 && !repeats(column);

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 
-import { fitOf, fitting, shareOf, type Column } from './columns';
+import { fitOf, candidateColumns, shareOf, type Column } from './columns';
 import { PLAIN_FIT } from './headers';
 import { coordinateIn, pairIn, putsLongitudeFirst, type Axis } from './positions';
 import { wordsOf } from './vocabulary';
@@ -39,7 +39,7 @@ function withParts(columns: Column[], degrees: Column, axis: Axis): Column[] {
 
 /** Of several columns for one axis, the one that holds degrees, and most precisely. */
 export function axisByHeader(columns: Column[], axis: Axis): Column[] {
-  const candidates = fitting(columns, axis).filter(
+  const candidates = candidateColumns(columns, axis).filter(
     (column) => fitOf(column, axis) >= PLAIN_FIT || shareOf(column, /\d[.,]\d|\d{5}/) > 0.5,
   );
   const [best] = orderBy(

@@ -1,5 +1,5 @@
 import { quoted } from './cells';
-import { fitting, shareOf, type Column } from './columns';
+import { candidateColumns, shareOf, type Column } from './columns';
 import type { Kind, Mapping } from './fields';
 import { countsBackwards, numberIn } from './positions';
 import type { ColumnsByField } from './propose';
@@ -56,7 +56,7 @@ export function notesOn(columns: Column[], chosen: ColumnsByField): string[] {
       ? [`${quoted(header)} was read as degrees ${axis === 'lat' ? 'south' : 'west'}.`]
       : [];
   });
-  const [interval] = fitting(columns, 'expected_interval_s');
+  const [interval] = candidateColumns(columns, 'expected_interval_s');
   if (interval?.filled && !chosen.expected_interval_s)
     notes.push(
       `${quoted(interval.header)} was left out, as it has no unit. Write "15 min", or put the unit in the header.`,

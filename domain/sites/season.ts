@@ -17,7 +17,7 @@ export interface SeasonalSite {
 }
 
 /** As MM-DD. Unless the site says otherwise, its season begins in its own midwinter. */
-function seasonStartOf(site: Omit<SeasonalSite, 'timezone'>): string {
+export function seasonStartOf(site: Omit<SeasonalSite, 'timezone'>): string {
   return site.season_start ?? (site.lat < 0 ? '07-01' : '01-01');
 }
 

@@ -16,7 +16,7 @@ export const painter = wrap<Painter>(worker);
 let sentShapes = new Set<Area | Line>();
 
 /** Every draw list must come through here, in the order in which the worker gets them. */
-export function abridged(drawList: DrawList): SentDrawList {
+export function withoutSentShapes(drawList: DrawList): SentDrawList {
   const areas = drawList.areas.map((drawn) => (sentShapes.has(drawn.area) ? { ...drawn, area: drawn.area.id } : drawn));
   const lines = drawList.lines.map((line) => (sentShapes.has(line) ? line.id : line));
   sentShapes = new Set([...drawList.areas.map(({ area }) => area), ...drawList.lines]);

@@ -14,7 +14,7 @@ import { askForFile } from './files';
 import { FONT_FILES } from './fontFiles';
 import { frameAround } from './leaflet';
 import { showScaleAndCredits } from './notices';
-import { abridged, painter } from './painter';
+import { withoutSentShapes, painter } from './painter';
 import { ViewCanvas } from './viewCanvas';
 
 /** How long the buttons over the canvas may lag behind it. */
@@ -107,7 +107,7 @@ export class Renderer {
     const scene = sceneOf(world, { ...frame, inSight: this.partInSight(frame) }, options, interaction);
     const withBackground = this.backgroundStarted;
     const awaitsBaseMap = !withBackground || loadBaseMap(frame, () => this.redraw());
-    const painted = painter.paint(abridged(drawListOf(scene, world, options)), pixelRatio, withBackground);
+    const painted = painter.paint(withoutSentShapes(drawListOf(scene, world, options)), pixelRatio, withBackground);
     this.scene = scene;
     this.hasUndrawnChanges = false;
     this.correctSoon.cancel();
@@ -133,7 +133,7 @@ export class Renderer {
     const outdated = outdatedIn(scene, world, options);
     if (outdated === 'all') this.redraw();
     else if (outdated.length > 0)
-      this.canvas.touchUp(() => painter.patch(abridged(drawListOf(scene, world, options)), outdated));
+      this.canvas.touchUp(() => painter.patch(withoutSentShapes(drawListOf(scene, world, options)), outdated));
   }
 
   private correctStatuses(): void {

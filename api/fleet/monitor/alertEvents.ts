@@ -5,7 +5,6 @@ import { orgJobKey } from '@/api/platform/jobs/schedule';
 import { toFlag } from '@/api/platform/tables';
 import { ALERT_HISTORY } from '@/domain/alerts/calls';
 import type { NotificationPolicy } from '@/domain/alerts/schemas';
-import { extended } from '@/domain/objects';
 
 import { ALERT_OPENED, announceAlerts, BLIND_NOTICE, runSoon } from './alertTimers';
 import type { DeviceMonitor } from './types';
@@ -65,7 +64,7 @@ export async function recordAlertEvents(tx: Tx, monitors: DeviceMonitor[]): Prom
   const opened = openings.map(({ alert_id: id, rule_id, at, started_at, value }) => {
     const [rule] = rules[rule_id];
     const widget = toFlag((JSON.parse(rule.notify) as NotificationPolicy['notify']).includes('widget'));
-    return extended(rule, { id, rule_id, widget, value, started_at, opened_at: at, recorded_at: tx.now });
+    return { ...rule, id, rule_id, widget, value, started_at, opened_at: at, recorded_at: tx.now };
   });
   const earlier = await tx.db
     .selectFrom('alerts')

@@ -1,6 +1,6 @@
 import { displayValue, formatAge, formatNumber, formatValue, withThousands, withUnit } from '../../measures/format';
 import { QUANTITIES, type Measure } from '../../measures/quantities';
-import type { UnitSystem } from '../../measures/units';
+import { convertValue, type UnitSystem } from '../../measures/units';
 import { DAY, SECOND } from '../../time';
 import type { Figure, Source } from './calls';
 import { gradeOf } from './combine';
@@ -10,14 +10,25 @@ const LENGTHS_OF_TIME: Record<string, number | undefined> = { s: SECOND, d: DAY 
 /** In metres an hour. */
 const STEADY_WITHIN = 0.005;
 
-/** A season's water and a river's flow are too long to read in the figure's own unit, in which these are given. */
-const LARGER_UNITS: Record<
-  string,
-  ({ from: number } & Record<UnitSystem, { unit: string; size: number }>) | undefined
-> = {
-  'm³': { from: 10_000, metric: { unit: 'ML', size: 1000 }, us: { unit: 'ac·ft', size: 1233.48 } },
-  'L/s': { from: 1000, metric: { unit: 'm³/s', size: 1000 }, us: { unit: 'cfs', size: 28.3168 } },
-};
+/** Megalitres are only shown, never read, so they are not among the units. */
+const CUBIC_METRES_A_MEGALITRE = 1000;
+
+/** A season's water and a river's flow are too long to read in the figure's own unit. */
+function inLargerUnit(
+  value: number,
+  unit: string,
+  system: UnitSystem,
+): { value: number | null; unit: string } | undefined {
+  if (unit === 'm³' && value >= 10_000) {
+    if (system === 'metric') return { value: value / CUBIC_METRES_A_MEGALITRE, unit: 'ML' };
+    return { value: convertValue(value, 'volume', unit, 'ac·ft'), unit: 'ac·ft' };
+  }
+  if (unit === 'L/s' && value >= 1000) {
+    const larger = system === 'metric' ? 'm³/s' : 'cfs';
+    return { value: convertValue(value, 'flow', unit, larger), unit: larger };
+  }
+  return undefined;
+}
 
 function measureOf({ quantity, unit }: Pick<Source, 'quantity' | 'unit'>): Measure {
   return { quantity, unit, kind: quantity ? QUANTITIES[quantity].kind : 'gauge' };
@@ -26,9 +37,8 @@ function measureOf({ quantity, unit }: Pick<Source, 'quantity' | 'unit'>): Measu
 export function sourceText(source: Pick<Source, 'value' | 'quantity' | 'unit'>, system: UnitSystem): string {
   const length = LENGTHS_OF_TIME[source.unit];
   if (length) return formatAge(source.value * length);
-  const larger = LARGER_UNITS[source.unit];
-  if (larger && source.value >= larger.from)
-    return withUnit(formatNumber(source.value / larger[system].size), larger[system].unit);
+  const larger = inLargerUnit(source.value, source.unit, system);
+  if (larger?.value) return withUnit(formatNumber(larger.value), larger.unit);
   return source.unit === 'h'
     ? withUnit(source.value.toFixed(1), 'h')
     : formatValue(source.value, measureOf(source), system);
