@@ -7,7 +7,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
-import { ICON_FONT } from '@/components/ui/Icon';
+import { ICON_FONT } from '@/components/ui/Glyph';
 import { Column } from '@/components/ui/Layout';
 import { FONT_FILES } from '@/constants/fonts';
 import { PALETTES } from '@/constants/theme';

@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
-import { BASE_MAP_FOLDER, buildMap, MAP_FOLDER } from './buildMap';
-import { buildServiceWorker } from './buildServiceWorker';
+import { buildIcons, ICONS_FILE } from './buildIcons';
+import { buildMap, MAP_FOLDER } from './buildMap';
+import { buildWeb, WEB_FOLDER } from './buildWeb';
 import { expoExport } from './expoExport';
 
 interface Step {
@@ -60,16 +61,8 @@ const STEPS: Record<string, Step> = {
       }),
   },
   map: { title: 'the map', inputs: ['map', 'domain', 'constants'], output: MAP_FOLDER, run: buildMap },
-  web: {
-    title: 'the web app',
-    inputs: APP_INPUTS,
-    output: 'dist/web',
-    async run() {
-      expoExport('dist/web', ['--platform', 'web']);
-      cpSync(BASE_MAP_FOLDER, 'dist/web/basemap', { recursive: true });
-      await buildServiceWorker('dist/web');
-    },
-  },
+  icons: { title: "the web app's icons", inputs: ['constants/icons.ts'], output: ICONS_FILE, run: buildIcons },
+  web: { title: 'the web app', inputs: [...APP_INPUTS, 'public'], output: WEB_FOLDER, run: buildWeb },
   phones: {
     title: 'the iOS and Android bundles',
     inputs: APP_INPUTS,
@@ -108,5 +101,5 @@ async function buildWhatIsOutOfDate(names: string[]): Promise<void> {
 
 // npm runs `prepare` when it packs or installs from git, which need the build, but also after `npm ci`, which does not.
 if (process.env.npm_command !== 'ci') {
-  void buildWhatIsOutOfDate(process.argv.length > 2 ? process.argv.slice(2) : ['server', 'map', 'web']);
+  void buildWhatIsOutOfDate(process.argv.length > 2 ? process.argv.slice(2) : ['server', 'map', 'icons', 'web']);
 }

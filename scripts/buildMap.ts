@@ -2,8 +2,6 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import * as materialIcons from '@mdi/js';
-import { camelCase } from 'es-toolkit';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 
 import { BADGES } from '@/domain/devices/badge';
@@ -13,6 +11,7 @@ import { USES } from '@/domain/sites/uses';
 import { WEATHER_ICONS } from '@/map/protocol';
 
 import { buildBaseMap } from './buildBaseMap';
+import { iconPaths } from './buildIcons';
 
 export const MAP_FOLDER = 'assets/generated/map';
 export const MAP_PAGE = join(MAP_FOLDER, 'map.html');
@@ -22,16 +21,9 @@ const WEB_MAP_PAGE = join(MAP_FOLDER, 'map-web.html');
 /** The page may use what is inside it, and can reach no other host. */
 const POLICY = "default-src 'none'; script-src 'unsafe-inline'; worker-src blob:; style-src 'unsafe-inline'";
 
-function iconPaths(): Record<string, string> {
+function markerIcons(): Record<string, string> {
   const worn = [BADGES, DEVICE_TYPES, QUANTITIES, USES].flatMap((table) => Object.values<{ icon: string }>(table));
-  const names = [...worn.map(({ icon }) => icon), ...WEATHER_ICONS, 'map-marker'];
-  return Object.fromEntries(
-    names.map((name) => {
-      const path: unknown = materialIcons[camelCase(`mdi-${name}`) as keyof typeof materialIcons];
-      if (typeof path !== 'string') throw new Error(`There is no icon named ${name}`);
-      return [name, path];
-    }),
-  );
+  return iconPaths([...worn.map(({ icon }) => icon), ...WEATHER_ICONS, 'map-marker']);
 }
 
 /** The domain is pure. Saying so lets the bundler leave out the schemas that the page never uses, and zod with them. */
@@ -81,7 +73,7 @@ function pageWith(style: string, script: string, connectTo: string, data = ''): 
  * the base map's files from its own server. Both draw the pins without waiting for it.
  */
 export async function buildMap(): Promise<void> {
-  const painter = await bundle('map/painter/paintWorker.ts', { define: { ICON_PATHS: JSON.stringify(iconPaths()) } });
+  const painter = await bundle('map/painter/paintWorker.ts', { define: { ICON_PATHS: JSON.stringify(markerIcons()) } });
   const style = await bundle('map/page.css', { loader: { '.png': 'empty' } });
   const scriptFor = (baseMapUrl: string | null): Promise<string> =>
     bundle('map/main.ts', {

@@ -1,12 +1,6 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
 import { PasteInvitationScreen } from './links/PasteInvitationScreen';
-import { CreateOrgScreen, EditOrgScreen } from './OrgScreens';
-import { ChangeEmailScreen } from './settings/ChangeEmailScreen';
-import { ChangePasswordScreen } from './settings/ChangePasswordScreen';
-import { DeleteOrgScreen } from './settings/DeleteOrgScreen';
-import { ProfileScreen } from './settings/ProfileScreen';
-import { SettingsScreen } from './settings/SettingsScreen';
-import { SignInsScreen } from './settings/SignInsScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -33,12 +27,12 @@ export const joinScreens: ScreenList = { PasteInvitation: { component: PasteInvi
 
 export const accountScreens: ScreenList = {
   ...joinScreens,
-  Settings: { component: SettingsScreen, path: 'settings' },
-  Profile: { component: ProfileScreen, path: 'profile' },
-  ChangePassword: { component: ChangePasswordScreen, path: 'password' },
-  ChangeEmail: { component: ChangeEmailScreen, path: 'email' },
-  SignIns: { component: SignInsScreen, path: 'sign-ins' },
-  CreateOrg: { component: CreateOrgScreen, path: 'new-organisation' },
-  EditOrg: { component: EditOrgScreen, path: 'organisation', role: 'admin' },
-  DeleteOrg: { component: DeleteOrgScreen, path: 'delete-organisation', role: 'admin' },
+  Settings: { component: deferred('SettingsScreen'), path: 'settings' },
+  Profile: { component: deferred('ProfileScreen'), path: 'profile' },
+  ChangePassword: { component: deferred('ChangePasswordScreen'), path: 'password' },
+  ChangeEmail: { component: deferred('ChangeEmailScreen'), path: 'email' },
+  SignIns: { component: deferred('SignInsScreen'), path: 'sign-ins' },
+  CreateOrg: { component: deferred('CreateOrgScreen'), path: 'new-organisation' },
+  EditOrg: { component: deferred('EditOrgScreen'), path: 'organisation', role: 'admin' },
+  DeleteOrg: { component: deferred('DeleteOrgScreen'), path: 'delete-organisation', role: 'admin' },
 };

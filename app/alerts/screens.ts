@@ -1,8 +1,5 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { AlertsScreen } from './AlertsScreen';
-import { NtfyScreen } from './NtfyScreen';
-import { RuleEditorScreen } from './RuleEditorScreen';
-import { UnheardRulesScreen } from './UnheardRulesScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -11,8 +8,8 @@ declare module '@/constants/screens' {
 }
 
 export const alertScreens: ScreenList = {
-  Alerts: { component: AlertsScreen, path: '' },
-  Ntfy: { component: NtfyScreen, path: 'ntfy' },
-  RuleEditor: { component: RuleEditorScreen, path: 'rule/:deviceId', role: 'operator' },
-  UnheardRules: { component: UnheardRulesScreen, path: 'unheard-rules', role: 'operator' },
+  Alerts: { component: deferred('AlertsScreen'), path: '' },
+  Ntfy: { component: deferred('NtfyScreen'), path: 'ntfy' },
+  RuleEditor: { component: deferred('RuleEditorScreen'), path: 'rule/:deviceId', role: 'operator' },
+  UnheardRules: { component: deferred('UnheardRulesScreen'), path: 'unheard-rules', role: 'operator' },
 };

@@ -1,12 +1,5 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { CompareScreen } from './CompareScreen';
-import { DashboardEditorScreen } from './DashboardEditorScreen';
-import { DashboardScreen } from './DashboardScreen';
-import { DashboardsScreen } from './DashboardsScreen';
-import { EventEditorScreen } from './EventEditorScreen';
-import { GraphEditorScreen } from './GraphEditorScreen';
-import { GraphScreen } from './GraphScreen';
-import { WidgetEditorScreen } from './WidgetEditorScreen';
 
 // Lists of ids are separated by commas.
 declare module '@/constants/screens' {
@@ -22,12 +15,12 @@ declare module '@/constants/screens' {
 }
 
 export const dashboardScreens: ScreenList = {
-  Dashboards: { component: DashboardsScreen, path: '' },
-  Dashboard: { component: DashboardScreen, path: 'dashboard/:id' },
-  DashboardEditor: { component: DashboardEditorScreen, path: 'edit-dashboard', role: 'operator' },
-  WidgetEditor: { component: WidgetEditorScreen, path: 'edit-widget/:dashboardId', role: 'operator' },
-  Graph: { component: GraphScreen, path: 'graph/:id' },
-  GraphEditor: { component: GraphEditorScreen, path: 'edit-graph', role: 'operator' },
-  EventEditor: { component: EventEditorScreen, path: 'event', role: 'operator' },
-  Compare: { component: CompareScreen, path: 'compare' },
+  Dashboards: { component: deferred('DashboardsScreen'), path: '' },
+  Dashboard: { component: deferred('DashboardScreen'), path: 'dashboard/:id' },
+  DashboardEditor: { component: deferred('DashboardEditorScreen'), path: 'edit-dashboard', role: 'operator' },
+  WidgetEditor: { component: deferred('WidgetEditorScreen'), path: 'edit-widget/:dashboardId', role: 'operator' },
+  Graph: { component: deferred('GraphScreen'), path: 'graph/:id' },
+  GraphEditor: { component: deferred('GraphEditorScreen'), path: 'edit-graph', role: 'operator' },
+  EventEditor: { component: deferred('EventEditorScreen'), path: 'event', role: 'operator' },
+  Compare: { component: deferred('CompareScreen'), path: 'compare' },
 };

@@ -1,9 +1,5 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { CalculationEditorScreen } from './calculations/CalculationEditorScreen';
-import { DeviceDetailScreen } from './DeviceDetailScreen';
-import { DeviceEditorScreen } from './DeviceEditorScreen';
-import { DeviceKeyScreen } from './DeviceKeyScreen';
-import { MatchFieldsScreen } from './MatchFieldsScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -14,9 +10,9 @@ declare module '@/constants/screens' {
 }
 
 export const deviceScreens: ScreenList = {
-  DeviceDetail: { component: DeviceDetailScreen, path: 'device/:id' },
-  DeviceKey: { component: DeviceKeyScreen, path: 'device/:id/connect' },
-  MatchFields: { component: MatchFieldsScreen, path: 'device/:id/fields', role: 'admin' },
-  CalculationEditor: { component: CalculationEditorScreen, path: 'device/:id/calculation', role: 'admin' },
-  DeviceEditor: { component: DeviceEditorScreen, path: 'edit-device', role: 'admin' },
+  DeviceDetail: { component: deferred('DeviceDetailScreen'), path: 'device/:id' },
+  DeviceKey: { component: deferred('DeviceKeyScreen'), path: 'device/:id/connect' },
+  MatchFields: { component: deferred('MatchFieldsScreen'), path: 'device/:id/fields', role: 'admin' },
+  CalculationEditor: { component: deferred('CalculationEditorScreen'), path: 'device/:id/calculation', role: 'admin' },
+  DeviceEditor: { component: deferred('DeviceEditorScreen'), path: 'edit-device', role: 'admin' },
 };

@@ -1,8 +1,7 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { ImportScreen } from './ImportScreen';
-import { ImportReadingsScreen } from './readings/ImportReadingsScreen';
 
 export const importScreens: ScreenList = {
-  Import: { component: ImportScreen, path: 'import', role: 'admin' },
-  ImportReadings: { component: ImportReadingsScreen, path: 'import/readings', role: 'admin' },
+  Import: { component: deferred('ImportScreen'), path: 'import', role: 'admin' },
+  ImportReadings: { component: deferred('ImportReadingsScreen'), path: 'import/readings', role: 'admin' },
 };

@@ -1,9 +1,5 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { IntegrationsScreen } from './IntegrationsScreen';
-import { MqttSourceEditorScreen } from './MqttSourceEditorScreen';
-import { MqttSourceScreen } from './MqttSourceScreen';
-import { WebhookEditorScreen } from './WebhookEditorScreen';
-import { WebhookScreen } from './WebhookScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -15,9 +11,9 @@ declare module '@/constants/screens' {
 }
 
 export const integrationScreens: ScreenList = {
-  Integrations: { component: IntegrationsScreen, path: 'integrations', role: 'admin' },
-  MqttSource: { component: MqttSourceScreen, path: 'mqtt-source/:id', role: 'admin' },
-  MqttSourceEditor: { component: MqttSourceEditorScreen, path: 'edit-mqtt-source', role: 'admin' },
-  Webhook: { component: WebhookScreen, path: 'webhook/:id', role: 'admin' },
-  WebhookEditor: { component: WebhookEditorScreen, path: 'edit-webhook', role: 'admin' },
+  Integrations: { component: deferred('IntegrationsScreen'), path: 'integrations', role: 'admin' },
+  MqttSource: { component: deferred('MqttSourceScreen'), path: 'mqtt-source/:id', role: 'admin' },
+  MqttSourceEditor: { component: deferred('MqttSourceEditorScreen'), path: 'edit-mqtt-source', role: 'admin' },
+  Webhook: { component: deferred('WebhookScreen'), path: 'webhook/:id', role: 'admin' },
+  WebhookEditor: { component: deferred('WebhookEditorScreen'), path: 'edit-webhook', role: 'admin' },
 };

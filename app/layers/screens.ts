@@ -1,7 +1,5 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { AddLayerScreen } from './AddLayerScreen';
-import { LayerEditorScreen } from './LayerEditorScreen';
-import { MapLayersScreen } from './MapLayersScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -11,7 +9,7 @@ declare module '@/constants/screens' {
 }
 
 export const layerScreens: ScreenList = {
-  MapLayers: { component: MapLayersScreen, path: 'layers' },
-  AddLayer: { component: AddLayerScreen, path: 'add-layer', role: 'admin' },
-  LayerEditor: { component: LayerEditorScreen, path: 'layer/:id', role: 'admin' },
+  MapLayers: { component: deferred('MapLayersScreen'), path: 'layers' },
+  AddLayer: { component: deferred('AddLayerScreen'), path: 'add-layer', role: 'admin' },
+  LayerEditor: { component: deferred('LayerEditorScreen'), path: 'layer/:id', role: 'admin' },
 };

@@ -14,11 +14,12 @@ import { MINUTE } from '@/domain/time';
 import { useEntity, useEstate } from '@/hooks/useEstate';
 import { useOwnPosition } from '@/hooks/useOwnPosition';
 import { useRead } from '@/hooks/useRead';
-import { useUnits } from '@/hooks/useSession';
+import { useIsLive, useUnits } from '@/hooks/useSession';
 import type { MapTarget, WeatherLabel } from '@/map/protocol';
 import { recallMap, rememberMap } from '@/store/map/memory';
 import { shownTest, type StatusReader } from '@/store/map/overview';
 
+import { loadDeferredScreens } from '../navigation/deferred';
 import { useMapFilters } from './useMapFilters';
 import { useWeather } from './useWeather';
 
@@ -74,6 +75,11 @@ export function EstateMap({ map, pinStyle, past, ...canvas }: EstateMapProps): R
     if (wasEmpty.current && hasSites) map.current?.fit();
     wasEmpty.current = loaded && !hasSites;
   }, [loaded, hasSites, map]);
+
+  // Once the page has answered, the pins need no more of the connection. One that comes back is tried again.
+  const drawn = loaded && sitesInSight !== NO_SITES;
+  const isLive = useIsLive();
+  useEffect(() => void (drawn && loadDeferredScreens()), [drawn, isLive]);
 
   return (
     <MapCanvas

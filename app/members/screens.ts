@@ -1,7 +1,5 @@
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { InviteScreen } from './InviteScreen';
-import { MemberScreen } from './MemberScreen';
-import { MembersScreen } from './MembersScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -11,7 +9,7 @@ declare module '@/constants/screens' {
 }
 
 export const memberScreens: ScreenList = {
-  Members: { component: MembersScreen, path: 'members', role: 'admin' },
-  InviteMember: { component: InviteScreen, path: 'invite-member', role: 'admin' },
-  Member: { component: MemberScreen, path: 'member/:id', role: 'admin' },
+  Members: { component: deferred('MembersScreen'), path: 'members', role: 'admin' },
+  InviteMember: { component: deferred('InviteScreen'), path: 'invite-member', role: 'admin' },
+  Member: { component: deferred('MemberScreen'), path: 'member/:id', role: 'admin' },
 };

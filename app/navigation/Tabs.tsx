@@ -2,16 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
-import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { afterPaint } from '@/components/ui/afterPaint';
 import { Icon } from '@/components/ui/Icon';
 import { FONT } from '@/constants/fonts';
 import type { TabParams } from '@/constants/screens';
-import { SECOND } from '@/domain/time';
-import { useEstateLoaded, useFromEstate } from '@/hooks/useEstate';
+import { useFromEstate } from '@/hooks/useEstate';
 import { useIsWide, usePalette, useThemeName } from '@/hooks/useTheme';
 import { activeAlertCount } from '@/store/estate/alertIndex';
 
@@ -49,21 +47,12 @@ function alertBadge(): number | string | undefined {
   return activeAlertCount() > 99 ? '99+' : activeAlertCount() || undefined;
 }
 
-/** True once the first screen has had time to draw the estate. */
-function useHasSettled(): boolean {
-  const loaded = useEstateLoaded();
-  const [settled, setSettled] = useState(false);
-  useEffect(() => (loaded ? afterPaint(SECOND, () => startTransition(() => setSettled(true))) : undefined), [loaded]);
-  return settled;
-}
-
 export function Tabs(): ReactNode {
   const palette = usePalette();
   const theme = useThemeName();
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const badge = useFromEstate(alertBadge);
-  const settled = useHasSettled();
   const blurred = Platform.OS === 'ios' && !wide;
   return (
     <Tab.Navigator
@@ -96,8 +85,6 @@ export function Tabs(): ReactNode {
             component={Stack}
             options={{
               title: name,
-              // The tab that is most often opened next is built before it is asked for.
-              lazy: !(settled && name === 'Sites'),
               tabBarAccessibilityLabel: count ? `${name}, ${count} active` : name,
               tabBarIcon: ({ focused }) => <Icon name={icon} size={24} colour={focused ? 'accentText' : 'muted'} />,
               tabBarBadge: count,

@@ -10,9 +10,9 @@ import { integrationScreens } from '../integrations/screens';
 import { layerScreens } from '../layers/screens';
 import { mapScreens } from '../map/screens';
 import { memberScreens } from '../members/screens';
-import { MoreScreen } from '../more/MoreScreen';
 import { reportScreens } from '../reports/screens';
 import { siteScreens } from '../sites/screens';
+import { deferred } from './deferred';
 import type { ScreenList } from './screenList';
 
 export const TABS: { name: TabName; icon: IconName }[] = [
@@ -35,7 +35,7 @@ const SCREENS: ScreenList = {
   ...memberScreens,
   ...integrationScreens,
   ...accountScreens,
-  More: { component: MoreScreen, path: '' },
+  More: { component: deferred('MoreScreen'), path: '' },
 };
 
 /** Every tab can open every screen but the first of another tab, so the tab bar stays in sight and Back stays in the tab. */

@@ -3,7 +3,7 @@
 import './notificationTaps';
 
 declare const SHELL_FILES: string[];
-declare const BASE_MAP_FILES: string[];
+declare const OPTIONAL_FILES: string[];
 declare const BUILD_ID: string;
 
 interface WorkerEvent {
@@ -40,9 +40,9 @@ self.addEventListener('activate', (event) => {
 });
 
 /** One file at a time, which leaves a slow connection to the app, and goes on next time from where it broke off. */
-async function storeBaseMap(): Promise<void> {
+async function storeOptionalFiles(): Promise<void> {
   const cache = await caches.open(CACHE);
-  for (const file of BASE_MAP_FILES) {
+  for (const file of OPTIONAL_FILES) {
     if (await cache.match(file, { ignoreVary: true })) continue;
     const fromLastBuild = await caches.match(file, { ignoreVary: true });
     await (fromLastBuild ? cache.put(file, fromLastBuild) : cache.add(file));
@@ -51,7 +51,7 @@ async function storeBaseMap(): Promise<void> {
 
 // The map asks for this once it has been drawn.
 self.addEventListener('message', (event) => {
-  if (event.data === 'store-base-map') event.waitUntil(storeBaseMap().catch(() => {}));
+  if (event.data === 'store-optional-files') event.waitUntil(storeOptionalFiles().catch(() => {}));
 });
 
 self.addEventListener('fetch', (event) => {

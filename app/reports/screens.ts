@@ -1,11 +1,8 @@
 import type { ViewKind } from '@/domain/dashboards/schemas';
 import type { RangeParams } from '@/domain/graphs/ranges';
 
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { ExportAllScreen, ExportScreen, ExportViewScreen } from './ExportScreen';
-import { ReportEditorScreen } from './ReportEditorScreen';
-import { ReportScreen } from './ReportScreen';
-import { ReportsScreen } from './ReportsScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -17,10 +14,10 @@ declare module '@/constants/screens' {
 }
 
 export const reportScreens: ScreenList = {
-  Reports: { component: ReportsScreen, path: 'reports' },
-  Report: { component: ReportScreen, path: 'report/:id' },
-  ReportEditor: { component: ReportEditorScreen, path: 'edit-report', role: 'operator' },
-  Export: { component: ExportScreen, path: 'export' },
-  ExportAll: { component: ExportAllScreen, path: 'export-all', role: 'admin' },
-  ExportView: { component: ExportViewScreen, path: 'export/:sourceType/:sourceId' },
+  Reports: { component: deferred('ReportsScreen'), path: 'reports' },
+  Report: { component: deferred('ReportScreen'), path: 'report/:id' },
+  ReportEditor: { component: deferred('ReportEditorScreen'), path: 'edit-report', role: 'operator' },
+  Export: { component: deferred('ExportScreen'), path: 'export' },
+  ExportAll: { component: deferred('ExportAllScreen'), path: 'export-all', role: 'admin' },
+  ExportView: { component: deferred('ExportViewScreen'), path: 'export/:sourceType/:sourceId' },
 };

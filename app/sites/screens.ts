@@ -1,13 +1,5 @@
-import { GroupDetailScreen } from '../groups/GroupDetail';
-import { GroupEditorScreen } from '../groups/GroupEditorScreen';
-import { GroupRuleEditorScreen } from '../groups/GroupRuleEditorScreen';
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
-import { SiteDetailScreen } from './detail/SiteDetail';
-import { AreaEditorScreen } from './editor/AreaEditorScreen';
-import { SiteEditorScreen } from './editor/SiteEditorScreen';
-import { ProjectDetailScreen } from './projects/ProjectDetail';
-import { ProjectEditorScreen } from './projects/ProjectEditorScreen';
-import { SitesScreen } from './SitesScreen';
 
 declare module '@/constants/screens' {
   interface ScreenParams {
@@ -20,13 +12,13 @@ declare module '@/constants/screens' {
 }
 
 export const siteScreens: ScreenList = {
-  Sites: { component: SitesScreen, path: '' },
-  SiteDetail: { component: SiteDetailScreen, path: 'site/:id' },
-  SiteEditor: { component: SiteEditorScreen, path: 'site-editor', role: 'admin' },
-  AreaEditor: { component: AreaEditorScreen, path: 'area/:id', role: 'admin' },
-  GroupDetail: { component: GroupDetailScreen, path: 'group/:id' },
-  GroupEditor: { component: GroupEditorScreen, path: 'group-editor', role: 'admin' },
-  GroupRuleEditor: { component: GroupRuleEditorScreen, path: 'group-rule', role: 'operator' },
-  ProjectDetail: { component: ProjectDetailScreen, path: 'project/:id' },
-  ProjectEditor: { component: ProjectEditorScreen, path: 'project-editor', role: 'admin' },
+  Sites: { component: deferred('SitesScreen'), path: '' },
+  SiteDetail: { component: deferred('SiteDetailScreen'), path: 'site/:id' },
+  SiteEditor: { component: deferred('SiteEditorScreen'), path: 'site-editor', role: 'admin' },
+  AreaEditor: { component: deferred('AreaEditorScreen'), path: 'area/:id', role: 'admin' },
+  GroupDetail: { component: deferred('GroupDetailScreen'), path: 'group/:id' },
+  GroupEditor: { component: deferred('GroupEditorScreen'), path: 'group-editor', role: 'admin' },
+  GroupRuleEditor: { component: deferred('GroupRuleEditorScreen'), path: 'group-rule', role: 'operator' },
+  ProjectDetail: { component: deferred('ProjectDetailScreen'), path: 'project/:id' },
+  ProjectEditor: { component: deferred('ProjectEditorScreen'), path: 'project-editor', role: 'admin' },
 };

@@ -1,12 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactNode } from 'react';
 
+import type { IconName } from '@/constants/icons';
 import type { Palette } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import { Glyph } from './Glyph';
 
-export const ICON_FONT = MaterialCommunityIcons.font;
+export type { IconName };
 
 /** Decoration only: whatever an icon means is also said in text or in a label. */
 export const Icon = memo(function Icon({
@@ -18,5 +18,5 @@ export const Icon = memo(function Icon({
   size?: number;
   colour?: keyof Palette;
 }): ReactNode {
-  return <MaterialCommunityIcons name={name} size={size} color={usePalette()[colour]} aria-hidden />;
+  return <Glyph name={name} size={size} colour={usePalette()[colour]} />;
 });

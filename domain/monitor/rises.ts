@@ -1,4 +1,5 @@
-import { sortedIndexBy } from 'es-toolkit/compat';
+// The library's index would put all of it into the app.
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
 import type { ChannelSpec } from '../devices/schemas';
 import { followCounter, type CounterChannel } from '../sums/counter';

@@ -20,7 +20,7 @@ const loading = new Set<string>();
 
 const storeForOfflineUse = once(() => {
   const askServiceWorker = async (): Promise<void> =>
-    (await navigator.serviceWorker?.ready)?.active?.postMessage('store-base-map');
+    (await navigator.serviceWorker?.ready)?.active?.postMessage('store-optional-files');
   if (BASE_MAP_URL) setTimeout(askServiceWorker, STORE_AFTER);
 });
 

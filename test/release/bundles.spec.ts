@@ -13,7 +13,7 @@ test('the server and the web, iOS and Android bundles build with dev/ and test/ 
   for (const name of readdirSync('.').filter((entry) => !LEFT_OUT.includes(entry)))
     cpSync(name, join(folder, name), { recursive: true });
   symlinkSync(realpathSync('node_modules'), join(folder, 'node_modules'));
-  execFileSync('npx', ['tsx', 'scripts/build.ts', 'server', 'map', 'web', 'phones'], { cwd: folder });
+  execFileSync('npx', ['tsx', 'scripts/build.ts', 'server', 'map', 'icons', 'web', 'phones'], { cwd: folder });
   const built = readdirSync(join(folder, 'dist'), { recursive: true });
   rmSync(folder, { recursive: true });
   expect(built).toEqual(

@@ -1,8 +1,9 @@
 import { extname } from 'node:path';
 
-import express, { Router } from 'express';
+import { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 
-/** Expo puts a hash of the content into the names of these files. */
+/** The build puts a hash of the content into the names of these files. */
 const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
 
 export function webAppRouter(directory: string): Router {
@@ -10,12 +11,16 @@ export function webAppRouter(directory: string): Router {
   router.get('/', (_request, response) => response.redirect('/app/'));
   router.use(
     '/app',
-    express.static(directory, {
-      setHeaders: (response, file) =>
-        response.setHeader(
-          'Cache-Control',
-          HASHED_FILE.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
-        ),
+    expressStaticGzip(directory, {
+      enableBrotli: true,
+      orderPreference: ['br'],
+      serveStatic: {
+        setHeaders: (response, file) =>
+          response.setHeader(
+            'Cache-Control',
+            HASHED_FILE.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+          ),
+      },
     }),
   );
   router.get('/app/*screen', (request, response, next) => {
