@@ -4,6 +4,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { DateTimeField } from '../ui/DateTimeField';
 import { MultiSelect, Select, type SelectProps } from '../ui/Select';
 import { NumberField, TextField, type FieldProps, type NumberFieldProps, type TextFieldProps } from '../ui/TextField';
+import { ConvertedField, type ConvertedFieldProps } from './ConvertedField';
 
 /** Ties a control to a field of a `useAppForm` form. */
 export interface FieldBinding<Values extends FieldValues, Output> {
@@ -35,6 +36,15 @@ export function FormNumber<Values extends FieldValues, Output>({
 }: FieldBinding<Values, Output> & Omit<NumberFieldProps, 'value' | 'onChange'>): ReactNode {
   const { inputRef, ...binding } = useBinding(form, name);
   return <NumberField ref={inputRef} {...binding} {...props} />;
+}
+
+export function FormConverted<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...props
+}: FieldBinding<Values, Output> & Omit<ConvertedFieldProps, 'value' | 'onChange'>): ReactNode {
+  const { inputRef, ...binding } = useBinding(form, name);
+  return <ConvertedField ref={inputRef} {...binding} {...props} />;
 }
 
 export function FormSelect<Values extends FieldValues, Output, Value>({

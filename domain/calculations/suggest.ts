@@ -1,5 +1,8 @@
+import { sortBy } from 'es-toolkit';
+
 import type { ChannelSpec } from '../devices/schemas';
 import type { Quantity } from '../measures/quantities';
+import { nameKey } from '../search';
 import type { CalculationType } from './schemas';
 import { TANK_SENSORS } from './tanks';
 import { WEATHER_ROLES } from './types';
@@ -31,10 +34,11 @@ export function suggestedInputs(type: CalculationType, channels: ChannelSpec[]):
     };
   if (type === 'formula') return { a: channels.at(0)?.key };
   if (type === 'root_zone') {
-    const probes = channels.filter(
-      ({ quantity, depth_cm }) => quantity === 'soil_moisture' && typeof depth_cm === 'number',
-    );
-    return probeInputs(probes.map(({ key }) => key));
+    const probes = channels.filter(({ quantity }) => quantity === 'soil_moisture');
+    const placed = probes.filter(({ depth_cm }) => typeof depth_cm === 'number');
+    // A single sensor at an unknown depth is no profile.
+    const profile = placed.length > 0 || probes.length === 1 ? placed : probes;
+    return probeInputs(sortBy(profile, [({ label }) => nameKey(label)]).map(({ key }) => key));
   }
   const roles = WEATHER_TYPES[type];
   if (!roles) return { value: channels.at(0)?.key };

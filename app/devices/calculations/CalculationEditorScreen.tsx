@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { FormDateTime, FormNumber, FormText } from '@/components/form/Fields';
+import { FormConverted, FormDateTime, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { MissingScreen } from '@/components/ReadView';
@@ -135,13 +135,13 @@ function Editor({ device, site, edited, type }: EditorProps): ReactNode {
       <InputFields form={form} values={values} inputs={inputs} />
       <SettingFields form={form} values={values} inputs={inputs} inputUnit={inputUnit} />
       {NEED_ELEVATION.includes(values.type) && typeof site.elevation_m !== 'number' && (
-        <FormNumber
+        <FormConverted
           form={form}
           name="elevation_m"
           label="Elevation of the site"
-          unit="m"
+          storedIn="m"
           placeholder="Sea level"
-          hint="It gives the air pressure. To the nearest 100 m is enough."
+          hint="It gives the air pressure. A rough figure is enough."
         />
       )}
       <FormText form={form} name="label" label="Name" />

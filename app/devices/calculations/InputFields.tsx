@@ -11,6 +11,7 @@ import { WEATHER_ROLES } from '@/domain/calculations/types';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import { findUnit } from '@/domain/measures/units';
 
+import { DepthFields } from './DepthFields';
 import { sensorOf, setValues, type CalculationForm, type CalculationValues } from './form';
 import type { InputOption, Inputs } from './useInputs';
 
@@ -60,18 +61,23 @@ export function InputFields({ form, values, inputs }: FieldsProps): ReactNode {
   }
 
   if (type === 'root_zone') {
-    const probes = inputs.all
-      .filter((option) => couldMeasure(option, 'soil_moisture') && typeof option.channel.depth_cm === 'number')
-      .map((option) => ({ ...option, detail: `${option.channel.depth_cm} cm deep` }));
+    const probes = inputs.all.filter(
+      (option) =>
+        couldMeasure(option, 'soil_moisture') &&
+        (inputs.own.includes(option) || typeof option.channel.depth_cm === 'number'),
+    );
     return (
-      <MultiSelect
-        label="Probes"
-        hint="Soil moisture channels that have a depth. Give a channel its depth under Edit device."
-        options={probes}
-        value={Object.values(chosen).filter((reference) => reference !== undefined)}
-        error={errorAt('inputs')}
-        onChange={(references) => setValues(form, { inputs: probeInputs(references) })}
-      />
+      <>
+        <MultiSelect
+          label="Sensors"
+          hint={probes.length === 0 ? 'No channel here measures soil moisture.' : undefined}
+          options={probes}
+          value={Object.values(chosen).filter((reference) => reference !== undefined)}
+          error={errorAt('inputs')}
+          onChange={(references) => setValues(form, { inputs: probeInputs(references) })}
+        />
+        <DepthFields form={form} values={values} own={inputs.own} />
+      </>
     );
   }
   if (type === 'formula') {

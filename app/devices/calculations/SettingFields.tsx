@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FormNumber, FormSelect, FormText } from '@/components/form/Fields';
+import { FormConverted, FormNumber, FormSelect, FormText } from '@/components/form/Fields';
 import { QUANTITY_OR_NONE, unitOptions } from '@/components/options';
 import { Segmented } from '@/components/ui/Choices';
 import { Card } from '@/components/ui/Layout';
@@ -175,9 +175,9 @@ function OwnFields(props: SettingProps): ReactNode {
         />
       );
     case 'root_zone':
-      return <FormNumber form={form} name="depth_cm" label="Roots reach down to" unit="cm" />;
+      return <FormConverted form={form} name="depth_cm" label="Roots reach down to" storedIn="cm" />;
     case 'et0':
-      return <FormNumber form={form} name="wind_height_m" label="Wind is measured at a height of" unit="m" />;
+      return <FormConverted form={form} name="wind_height_m" label="Wind is measured at a height of" storedIn="m" />;
     case 'degree_days':
       return (
         <FieldPair>

@@ -50,6 +50,8 @@ export function deviceChanges(output: CalculationOutput, draft: ChannelSpec): z.
     const { label } = TANK_SENSOR_NAMES[sensor];
     changes.push({ key: output.inputs.value, label, quantity: sensor, unit, low_mark: null, high_mark: null });
   }
+  if (type === 'root_zone')
+    changes.push(...output.depths.filter(({ key }) => Object.values(output.inputs).includes(key)));
   const goesOnPin = draft.slot === NEW_SLOT && (type === 'tank' || type === 'root_zone');
   return { change_channels: changes, channel_order: goesOnPin ? [draft.key] : [] };
 }

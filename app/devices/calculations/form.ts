@@ -1,5 +1,5 @@
 // The editor's fields, and the calculation that they stand for.
-import { pick, pickBy } from 'es-toolkit';
+import { isNil, pick, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { channelWithKey } from '@/domain/calculations/inputs';
@@ -39,6 +39,8 @@ export interface CalculationValues extends TankSize, Partial<Record<NumberName, 
   sensor: TankSensor;
   /** For a tank's input that does not say yet what it measures. */
   sensor_unit?: string;
+  /** Those typed here, for a root zone's sensors. */
+  depths: Pick<ChannelSpec, 'key' | 'depth_cm'>[];
   scale_by: 'points' | 'gain';
   /** As pasted. */
   points: string;
@@ -58,6 +60,10 @@ export function sensorOf(input: ChannelSpec | undefined): TankSensor {
 /** It has no unit, or was taken for per cent although it is a depth or a distance. */
 export function needsSensorUnit(input: ChannelSpec | undefined): boolean {
   return input !== undefined && !input.calculation && (!input.unit || input.quantity === 'tank_level');
+}
+
+export function depthOf(sensor: ChannelSpec, { depths }: CalculationValues): ChannelSpec['depth_cm'] {
+  return (depths.find(({ key }) => key === sensor.key) ?? sensor).depth_cm;
 }
 
 /** The fields that begin anew with each type. */
@@ -89,6 +95,7 @@ export function startingValues(
     unit: '',
     quantity: null,
     from: null,
+    depths: [],
     scale_by: 'points',
     points: '',
     is_rating: false,
@@ -134,6 +141,17 @@ const descriptionSchema = z.object({
 
 type Problem = Pick<z.core.$ZodIssue, 'path' | 'message'>;
 
+function depthProblems(values: CalculationValues, find: FindInput): Problem[] {
+  return Object.entries(values.inputs).flatMap(([role, reference]) => {
+    const sensor = find(reference);
+    const depth = sensor && depthOf(sensor, values);
+    const message = isNil(depth)
+      ? 'Enter its depth'
+      : channelSpecSchema.shape.depth_cm.safeParse(depth).error?.issues[0].message;
+    return message ? { path: ['inputs', role], message } : [];
+  });
+}
+
 /** The settings that the editor asks for in other terms than the API's. */
 function translatedSettings(values: CalculationValues, find: FindInput): object | Problem[] {
   const { type, inputs, empty, full } = values;
@@ -146,6 +164,10 @@ function translatedSettings(values: CalculationValues, find: FindInput): object 
     const points = parsePastedTable(values.points);
     if (typeof points === 'string') return [{ path: ['points'], message: points }];
     return { points, log_offset: values.is_rating ? (values.log_offset ?? 0) : undefined };
+  }
+  if (type === 'root_zone') {
+    const problems = depthProblems(values, find);
+    if (problems.length > 0) return problems;
   }
   if (type === 'et0' && findUnit('temperature', find(inputs.humidity)?.unit ?? ''))
     return { inputs: { ...inputs, humidity: undefined, dew_point: inputs.humidity } };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 
-import { FormNumber } from '@/components/form/Fields';
+import { FormConverted, FormNumber } from '@/components/form/Fields';
 import { ChannelPicker } from '@/components/graphs/ChannelPicker';
 import type { ChannelDraft } from '@/domain/devices/channels';
 import { MARK_STYLES, markStyleOf } from '@/domain/marks/marks';
@@ -11,7 +11,7 @@ import { usualRiseLimit } from '@/domain/sums/counter';
 
 const METERED: (Quantity | null)[] = ['water_volume', 'flow', 'energy', 'power'];
 
-/** A level's marks, a counter's limit, and the meter that a meter is part of. */
+/** A soil sensor's depth, a level's marks, a counter's limit, and the meter that a meter is part of. */
 export function ChannelLimitFields({
   form,
 }: {
@@ -24,6 +24,7 @@ export function ChannelLimitFields({
   const usualLimit = usualRiseLimit(unit);
   return (
     <>
+      {quantity?.startsWith('soil_') && <FormConverted form={form} name="depth_cm" label="Depth" storedIn="cm" />}
       {kind === 'gauge' && (
         <>
           <FormNumber form={form} name="high_mark" label={`${names.high} mark`} unit={unit} />

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormNumber, FormSelect, FormText } from '@/components/form/Fields';
+import { FormConverted, FormSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SharedWithYouScreen } from '@/components/NotAllowedScreen';
 import { USE_OPTIONS } from '@/components/options';
@@ -22,7 +22,6 @@ import { revealOnMap } from '@/store/map/reveal';
 import { addSite, changeSite } from '@/store/writes/sites';
 
 import { useShowAdded } from '../shared/opening';
-import { AllocationField } from './AllocationField';
 import { ProjectField } from './ProjectField';
 import { SeasonStartField } from './SeasonStartField';
 import { SitePositionField } from './SitePositionField';
@@ -76,7 +75,6 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
   const project = useController({ control: form.control, name: 'project_id' });
   const zone = useController({ control: form.control, name: 'timezone' });
   const season = useController({ control: form.control, name: 'season_start' });
-  const allocation = useController({ control: form.control, name: 'water_allocation_m3' });
   const figureNames = USES[form.watch('use')].figures.map((id) => midSentence(FIGURES[id].label));
   return (
     <FormScreen form={form} title={site ? 'Edit site' : 'Add site'}>
@@ -114,19 +112,21 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
             value={zone.field.value}
             onChange={zone.field.onChange}
           />
-          <FormNumber
+          <FormConverted
             form={form}
             name="elevation_m"
             label="Elevation"
-            unit="m"
+            storedIn="m"
             hint="For reference ET, wet bulb and Delta T."
           />
           <SeasonStartField value={season.field.value ?? null} onChange={season.field.onChange} />
           {USES[form.watch('use')].seasonFigures.length > 0 && (
-            <AllocationField
-              value={allocation.field.value}
-              error={allocation.fieldState.error?.message}
-              onChange={allocation.field.onChange}
+            <FormConverted
+              form={form}
+              name="water_allocation_m3"
+              label="Water allocation"
+              storedIn="m³"
+              hint="For one season. Today shows how much of it has been used."
             />
           )}
           <FormText
@@ -145,7 +145,7 @@ function SiteForm({ site, position: startAt }: { site: Site | undefined; positio
           />
         </>
       ) : (
-        <Button kind="quiet" icon="chevron-down" label="Time zone, notes and id" onPress={() => setShowsAll(true)} />
+        <Button kind="quiet" icon="chevron-down" label="Season, time zone and more" onPress={() => setShowsAll(true)} />
       )}
     </FormScreen>
   );
