@@ -2,7 +2,7 @@ import { setImmediate as giveWay } from 'node:timers/promises';
 
 import { chunk } from 'es-toolkit';
 
-import { among, containsText } from '@/api/platform/database/queries';
+import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { SeriesRef } from '@/api/readings/series';
@@ -48,7 +48,9 @@ export async function loadMeasuredDevices(
     .where(among('site_id', siteIds))
     .where(among('devices.id', deviceIds))
     .where('archived', '=', 0)
-    .$if(!!quantities, (query) => query.where(({ or }) => or(mentions.map((text) => containsText('channels', text)))))
+    .$if(!!quantities, (query) =>
+      query.where(({ eb, or }) => or(mentions.map((text) => eb('channels', 'like', `%${text}%`)))),
+    )
     .execute();
 
   function toDevice(row: (typeof rows)[number]): MeasuredDevice<StoredChannel> {

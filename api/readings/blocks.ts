@@ -1,13 +1,13 @@
 // A channel's readings lie in blocks that never overlap. The newest is the open block, which exists from the first
 // write on and may be empty. It is left undeflated, since it is written again and again until it is full and sealed.
-import { range as numbersBelow } from 'es-toolkit';
+import { range as numbersBelow, sumBy } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import type { Tables } from '@/api/tables';
 
-import { pack, stepsToTimes, timesToSteps, unpack } from './codec';
-import { sliceRows, type Columns, type TimeRange } from './columns';
+import { pack, stepsToTimes, timesToSteps, unpack, unpackInto } from './codec';
+import { merge, newColumns, sliceRows, type Columns, type TimeRange } from './columns';
 import type { Block } from './tables';
 
 export const BLOCK_SIZE = 1024;
@@ -21,9 +21,28 @@ const UPSERT_BLOCKS: BulkInsert = {
     set first_ts = excluded.first_ts, count = excluded.count, packed = excluded.packed`,
 };
 
+export type PackedBlock = Pick<Block, 'count' | 'packed'>;
+
 export function unpackBlock({ packed }: Pick<Block, 'packed'>): Columns {
   const [steps, values] = unpack(packed);
   return { times: stepsToTimes(steps), values };
+}
+
+/** A channel's blocks, which are in time order, and its part of the tail, as one pair of columns. */
+export function unpackWithTail(blocks: PackedBlock[], tail: Columns): Columns {
+  const all = newColumns(sumBy(blocks, ({ count }) => count) + tail.times.length);
+  let row = 0;
+  for (const { count, packed } of blocks) {
+    const { times, values } = sliceRows(all, row, row + count);
+    unpackInto([times, values], packed);
+    stepsToTimes(times);
+    row += count;
+  }
+  const hasLateReadings = tail.times[0] <= all.times[row - 1];
+  if (hasLateReadings) return merge(sliceRows(all, 0, row), tail);
+  all.times.set(tail.times, row);
+  all.values.set(tail.values, row);
+  return all;
 }
 
 function packBlock(series: number, { times, values }: Columns, firstTs: number, lastTs: number): Block {

@@ -6,6 +6,7 @@
  * All numbers are base-128 varints. A token is the difference from the row before, counted in the column's last
  * decimal place and zigzagged, or one of the two marks below.
  */
+import assert from 'node:assert';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 
 const { abs, floor, round } = Math;
@@ -22,6 +23,8 @@ const SCALES = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8, 1e9];
 /** Keeps every token an exact integer. */
 const MOST_UNITS = 2 ** 50;
 const MOST_BYTES_A_NUMBER = 9;
+/** Holds most blocks, and is small enough for Node to take it from its pool of buffers. */
+const POOLED_BYTES = 2700;
 
 /** Tells 0 from -0, as `Object.is` does much more slowly. */
 function isSame(a: number, b: number): boolean {
@@ -94,23 +97,22 @@ function writeColumn(cursor: Cursor, column: Float64Array): void {
   }
 }
 
-function readColumn(cursor: Cursor, rows: number): Float64Array {
+function readColumn(cursor: Cursor, column: Float64Array): Float64Array {
   const scale = SCALES[cursor.readVarint()];
-  const column = new Float64Array(rows);
   let units = 0;
-  for (let row = 0; row < rows;) {
+  for (let row = 0; row < column.length; row++) {
     const token = cursor.readVarint();
     if (token === FLOAT) {
-      column[row++] = cursor.bytes.readDoubleLE(cursor.at);
+      column[row] = cursor.bytes.readDoubleLE(cursor.at);
       cursor.at += Float64Array.BYTES_PER_ELEMENT;
     } else if (token === RUN) {
       const repeats = cursor.readVarint();
       column.fill(units / scale, row, row + repeats);
-      row += repeats;
+      row += repeats - 1;
     } else {
       const isNegative = token & 1;
       units += (token - FIRST_DIFFERENCE + isNegative) * (0.5 - isNegative);
-      column[row++] = units / scale;
+      column[row] = units / scale;
     }
   }
   return column;
@@ -130,13 +132,24 @@ export function pack(columns: Float64Array[], { deflate }: { deflate: boolean })
   return packed;
 }
 
-export function unpack(packed: Uint8Array): Float64Array[] {
+function cursorOver(packed: Uint8Array): Cursor {
   const body = Buffer.from(packed.buffer, packed.byteOffset + 1, packed.length - 1);
-  const cursor = new Cursor(packed[0] ? inflateRawSync(body) : body);
+  return new Cursor(packed[0] ? inflateRawSync(body, { chunkSize: POOLED_BYTES }) : body);
+}
+
+export function unpack(packed: Uint8Array): Float64Array[] {
+  const cursor = cursorOver(packed);
   const rows = cursor.readVarint();
   const columns: Float64Array[] = [];
-  while (cursor.at < cursor.bytes.length) columns.push(readColumn(cursor, rows));
+  while (cursor.at < cursor.bytes.length) columns.push(readColumn(cursor, new Float64Array(rows)));
   return columns;
+}
+
+/** For a caller that knows the number of rows. Making a column takes about as long as filling it. */
+export function unpackInto(columns: Float64Array[], packed: Uint8Array): void {
+  const cursor = cursorOver(packed);
+  assert.equal(cursor.readVarint(), columns[0].length);
+  for (const column of columns) readColumn(cursor, column);
 }
 
 /** Times are packed as the seconds since the one before, which seldom change. */

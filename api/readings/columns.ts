@@ -14,7 +14,7 @@ export const ALL_TIME: TimeRange = { from: 0, to: Number.MAX_SAFE_INTEGER };
 
 export type { Columns };
 
-function newColumns(length: number): Columns {
+export function newColumns(length: number): Columns {
   return { times: new Float64Array(length), values: new Float64Array(length) };
 }
 

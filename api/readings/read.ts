@@ -3,12 +3,13 @@ import { chunk, groupBy, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Db } from '@/api/platform/database/types';
+import { readAhead } from '@/api/platform/readAhead';
 import type { Point } from '@/domain/monitor/readings';
 
-import { BLOCK_SIZE, blocksWithin, unpackBlock } from './blocks';
+import { BLOCK_SIZE, blocksWithin, unpackBlock, type PackedBlock } from './blocks';
 import { sliceRows, toPoints, within, join, type Columns, type TimeRange } from './columns';
 import type { SeriesRef } from './series';
-import { columnsOf, openSources, pagesOf } from './source';
+import { columnsOf, openSources, pagesOf, type Source } from './source';
 
 export { ALL_TIME, byTime, toColumns, toPoints, type TimeRange } from './columns';
 
@@ -40,23 +41,33 @@ export async function* scanPoints(db: Db, channel: SeriesRef, range: TimeRange):
   for await (const page of pagesOf(db, source, range)) yield toPoints(page);
 }
 
-/** Many channels over a short range, in the order given. Only one of them is unpacked at a time. */
+/** The blocks of each source, for a hundred sources at a time. */
+async function* blocksOfEach(db: Db, sources: Source[], range: TimeRange): AsyncGenerator<PackedBlock[][]> {
+  for (const part of chunk(sources, CHANNELS_A_QUERY)) {
+    const allSeries = part.map((source) => source.series);
+    const rows = await blocksWithin(db, allSeries, range)
+      .select(['series', 'count', 'packed'])
+      .orderBy('series')
+      .orderBy('last_ts')
+      .execute();
+    const blocks = groupBy(rows, (row) => row.series);
+    yield allSeries.map((series) => blocks[series] ?? []);
+  }
+}
+
+/** Some hundreds of channels over a short range, in the order given. Only one of them is unpacked at a time. */
 export async function* columnsOfEach<Channel extends SeriesRef>(
   db: Db,
   channels: Channel[],
   range: TimeRange,
 ): AsyncGenerator<[Channel, Columns]> {
-  for (const part of chunk(channels, CHANNELS_A_QUERY)) {
-    const sources = await openSources(db, part);
-    const series = sources.map((source) => source.series);
-    const rows = await blocksWithin(db, series, range)
-      .select(['series', 'packed'])
-      .orderBy('series')
-      .orderBy('last_ts')
-      .execute();
-    const blocks = groupBy(rows, (row) => row.series);
-    for (const [index, source] of sources.entries())
-      yield [part[index], columnsOf(source, blocks[source.series] ?? [], range)];
+  const sources = await openSources(db, channels);
+  let index = 0;
+  for await (const page of readAhead(blocksOfEach(db, sources, range))) {
+    for (const blocks of page) {
+      yield [channels[index], columnsOf(sources[index], blocks, range)];
+      index++;
+    }
   }
 }
 

@@ -2,11 +2,10 @@ import { setImmediate as giveWay } from 'node:timers/promises';
 
 import type { Db } from '@/api/platform/database/types';
 
-import { blocksWithin, unpackBlock } from './blocks';
-import { join, merge, within, type Columns, type TimeRange } from './columns';
+import { blocksWithin, unpackWithTail, type PackedBlock } from './blocks';
+import { within, type Columns, type TimeRange } from './columns';
 import { correctColumns, loadAdjustments, type Adjustment } from './corrections';
 import { seriesOf, type SeriesRef } from './series';
-import type { Block } from './tables';
 import { channelInTail, EMPTY_TAIL } from './tail';
 
 /** Unpacked in a millisecond or two. */
@@ -46,9 +45,8 @@ export async function openSources(db: Db, channels: SeriesRef[]): Promise<Source
 }
 
 /** Every reading that the store gives out or summarises comes from here. The blocks are in time order. */
-export function columnsOf({ tail, adjustments }: Source, blocks: Pick<Block, 'packed'>[], range: TimeRange): Columns {
-  const asSent = merge(join(blocks.map((block) => within(unpackBlock(block), range))), within(tail, range));
-  return correctColumns(asSent, adjustments);
+export function columnsOf({ tail, adjustments }: Source, blocks: PackedBlock[], range: TimeRange): Columns {
+  return correctColumns(within(unpackWithTail(blocks, tail), range), adjustments);
 }
 
 /** Reads a range from one end, some blocks at a time. No page is empty. */
@@ -62,7 +60,7 @@ export async function* pagesOf(
   let { from, to } = range;
   while (from < to) {
     const rows = await blocksWithin(db, [source.series], { from, to })
-      .select(['first_ts', 'last_ts', 'packed'])
+      .select(['first_ts', 'last_ts', 'count', 'packed'])
       .orderBy('last_ts', end === 'first' ? 'asc' : 'desc')
       .limit(pageSize)
       .execute();

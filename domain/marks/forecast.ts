@@ -1,10 +1,10 @@
-import { clamp, mean, meanBy, range, sumBy } from 'es-toolkit';
+import { clamp, mean, range, sum } from 'es-toolkit';
 
 import { periodToRead, type Period } from '../graphs/ranges';
 import type { Point } from '../monitor/readings';
 import type { Columns } from '../readings/columns';
 import { DAY, HOUR } from '../time';
-import { hourlyCourse, levelAt, noiseOf, refillsOf, type Refill } from './course';
+import { courseFrom, hourlyCourse, levelAt, noiseOf, pointOf, refillsOf, type Course, type Refill } from './course';
 import { markThatMatters, type Marks, type MarkStyle } from './marks';
 
 /** The readings that a forecast is made from. */
@@ -44,7 +44,7 @@ export interface Forecast {
 
 /** The course of a level as its height above the mark, so that a river's rise is a fall too. */
 interface Approach {
-  course: Point[];
+  course: Course;
   newest: Point;
   refills: Refill[];
   noise: number;
@@ -58,20 +58,20 @@ interface Arrival {
 }
 
 /** The fall in a millisecond over `span`, up to `end`. */
-function fallOver(course: Point[], end: number, span: number): number {
+function fallOver(course: Course, end: number, span: number): number {
   return (levelAt(course, end - span) - levelAt(course, end)) / span;
 }
 
 /** The mean fall over the whole days that fit between two times, in which any daily cycle cancels. */
-function dailyFall(course: Point[], from: number, to: number): number {
+function dailyFall(course: Course, from: number, to: number): number {
   const ends = range(to, from + DAY - 1, -3 * HOUR);
   return mean(ends.map((end) => fallOver(course, end, DAY)).filter(Number.isFinite));
 }
 
-function fittedFall(points: Point[]): number {
-  const [midTime, midLevel] = [meanBy(points, ({ ts }) => ts), meanBy(points, ({ value }) => value)];
-  const covariance = sumBy(points, ({ ts, value }) => (ts - midTime) * (value - midLevel));
-  return -covariance / sumBy(points, ({ ts }) => (ts - midTime) ** 2);
+function fittedFall({ times, levels }: Course): number {
+  const [midTime, midLevel] = [mean(times), mean(levels)];
+  const covariance = sum(times.map((time, index) => (time - midTime) * (levels[index] - midLevel)));
+  return -covariance / sum(times.map((time) => (time - midTime) ** 2));
 }
 
 /** The fall of the last two hours, if it is still going on and far steeper than around this time on earlier days. */
@@ -80,7 +80,7 @@ function suddenFall({ course, newest, noise, width }: Approach, since: number): 
   const hourly = [newest.ts, newest.ts - HOUR].map((end) => fallOver(course, end, HOUR));
   const isClear = recent * SUDDEN_SPAN > Math.max(SUDDEN_SHARE * width, 8 * noise) && Math.min(...hourly) > recent / 3;
   if (!isClear) return undefined;
-  const earlierEnds = range(newest.ts - DAY, course[0].ts, -DAY).flatMap((end) =>
+  const earlierEnds = range(newest.ts - DAY, course.times[0], -DAY).flatMap((end) =>
     range(end - SUDDEN_SPAN, end + SUDDEN_SPAN + 1, HOUR),
   );
   const earlier = earlierEnds.map((end) => fallOver(course, end, SUDDEN_SPAN));
@@ -106,14 +106,15 @@ function toppedUpArrival({ course, newest, refills, width }: Approach): Arrival 
 }
 
 /** When the level reaches the mark if each coming day repeats the last one, lower by a day's fall. */
-function repeatLastDay({ course, newest }: Approach, fall: number): number {
-  const lastDay = course.filter(({ ts }) => ts > newest.ts - DAY);
-  const arrivals = lastDay.map(({ ts, value }, index) => {
-    const days = Math.max(1, Math.ceil(value / (fall * DAY)));
-    const step = ts - (lastDay[index - 1]?.ts ?? newest.ts - DAY);
-    return ts + Math.max(value / fall, days * DAY - step);
-  });
-  return Math.min(...arrivals);
+function repeatLastDay({ course: { times, levels }, newest }: Approach, fall: number): number {
+  const dayStart = newest.ts - DAY;
+  let earliest = Infinity;
+  for (let index = times.length - 1; index >= 0 && times[index] > dayStart; index--) {
+    const days = Math.max(1, Math.ceil(levels[index] / (fall * DAY)));
+    const step = times[index] - Math.max(times[index - 1] ?? dayStart, dayStart);
+    earliest = Math.min(earliest, times[index] + Math.max(levels[index] / fall, days * DAY - step));
+  }
+  return earliest;
 }
 
 function steadyArrival(approach: Approach, since: number): Arrival {
@@ -121,7 +122,7 @@ function steadyArrival(approach: Approach, since: number): Arrival {
   // The first day after a refill is left out once there is another to go by.
   const lastDays = dailyFall(course, clamp(since + DAY, newest.ts - 3 * DAY, newest.ts - DAY), newest.ts);
   if (newest.ts - since < DAY || Number.isNaN(lastDays)) {
-    const fall = fittedFall(course.filter(({ ts }) => ts >= since));
+    const fall = fittedFall(courseFrom(course, course.times.indexOf(since)));
     return { at: newest.ts + newest.value / fall, fall };
   }
   const lastDay = fallOver(course, newest.ts, DAY);
@@ -134,11 +135,12 @@ function arrivalOf(approach: Approach, latest: Point, style: MarkStyle): Arrival
   const toppedUp = toppedUpArrival(approach);
   if (toppedUp) return toppedUp;
 
-  const since = (refills.at(-1)?.peak ?? course[0]).ts;
+  const since = refills.at(-1)?.peak.ts ?? course.times[0];
   const age = newest.ts - since;
   const isFilling =
     style !== 'soil' && latest.value - levelAt(course, latest.ts - SUDDEN_SPAN) > (REFILL_SHARE / 2) * width;
-  if (isFilling || age < PATIENCE[style].shortestFall || course[course.length - 3].ts < since) return undefined;
+  const hasFewPoints = course.times[course.times.length - 3] < since;
+  if (isFilling || age < PATIENCE[style].shortestFall || hasFewPoints) return undefined;
   const sudden = suddenFall(approach, since);
   if (sudden) return { at: latest.ts + latest.value / sudden, fall: sudden };
   const steady = steadyArrival(approach, since);
@@ -146,7 +148,7 @@ function arrivalOf(approach: Approach, latest: Point, style: MarkStyle): Arrival
 }
 
 /** A soil probe's reading swings with the day's warmth, so it has been watered only if it beats the day before. */
-function isWatering({ peak }: Refill, course: Point[], width: number): boolean {
+function isWatering({ peak }: Refill, course: Course, width: number): boolean {
   return !(peak.value <= levelAt(course, peak.ts - DAY) + (REFILL_SHARE / 2) * width);
 }
 
@@ -154,24 +156,26 @@ function isWatering({ peak }: Refill, course: Point[], width: number): boolean {
 export function forecast(readings: Columns, marks: Marks): Forecast {
   const nothing: Forecast = { due_at: null, per_hour: null, refilled_at: null };
   const { times, values } = readings;
-  const latest = { ts: times[times.length - 1], value: values[values.length - 1] };
-  const mark = times.length > 0 && markThatMatters(latest.value, marks);
+  const last = times.length - 1;
+  const mark = last >= 0 && markThatMatters(values[last], marks);
   if (!mark) return nothing;
 
   const sign = mark.side === 'low' ? 1 : -1;
   const heightOf = (value: number): number => sign * (value - mark.value);
+  const latest = { ts: times[last], value: heightOf(values[last]) };
   const course = hourlyCourse(readings);
-  for (const point of [...course, latest]) point.value = heightOf(point.value);
-  const width =
-    marks.low !== null && marks.high !== null ? marks.high - marks.low : Math.max(...course.map(({ value }) => value));
+  const { levels } = course;
+  for (let index = 0; index < levels.length; index++) levels[index] = heightOf(levels[index]);
+  const width = marks.low !== null && marks.high !== null ? marks.high - marks.low : Math.max(...levels);
   const refills = refillsOf(course, REFILL_SHARE * width).filter(
     (refill) => marks.style !== 'soil' || isWatering(refill, course, width),
   );
   const known = { ...nothing, refilled_at: refills.at(-1)?.at ?? null };
   if (latest.value <= 0) return { ...known, due_at: times[values.findLastIndex((value) => heightOf(value) > 0) + 1] };
-  if (course.length < 3) return known;
+  if (levels.length < 3) return known;
 
-  const approach = { course, newest: course[course.length - 1], refills, noise: noiseOf(course.slice(-48)), width };
+  const noise = noiseOf(courseFrom(course, -48));
+  const approach = { course, newest: pointOf(course, levels.length - 1), refills, noise, width };
   const arrival = arrivalOf(approach, latest, marks.style);
   if (!arrival || !(arrival.fall > 0 && arrival.at - latest.ts <= PATIENCE[marks.style].furthest)) return known;
   return { ...known, due_at: Math.round(Math.max(arrival.at, latest.ts)), per_hour: -sign * arrival.fall * HOUR };
