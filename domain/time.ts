@@ -27,8 +27,14 @@ const minuteText = remembering((minute) => new Date(minute * MINUTE).toISOString
 
 export function toIso(time: number): string;
 export function toIso(time: number | null): string | null;
-/** `toISOString`, which alone would be the larger part of writing a graph or an export. */
 export function toIso(time: number | null): string | null {
+  return time === null ? null : new Date(time).toISOString();
+}
+
+export function toIsoFast(time: number): string;
+export function toIsoFast(time: number | null): string | null;
+/** Only for loops over readings, where `toISOString` would be the larger part of writing a graph or an export. */
+export function toIsoFast(time: number | null): string | null {
   if (time === null) return null;
   const utcDay = Math.floor(time / DAY);
   const inDay = Math.floor(time - utcDay * DAY);

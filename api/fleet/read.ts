@@ -10,7 +10,7 @@ import type { listChannels } from '@/domain/devices/channelCalls';
 import { channelIdOf, splitChannelId } from '@/domain/devices/channelId';
 import type { Channel, Device } from '@/domain/devices/schemas';
 import type { Page } from '@/domain/fields';
-import { toIso } from '@/domain/time';
+import { toIsoFast } from '@/domain/time';
 
 import { PROFILE_COLUMNS, toProfile, toState } from './load';
 
@@ -32,11 +32,17 @@ function toDevice(row: Row, now: number): Device {
     id: channelIdOf(row.id, channel.slot),
     device_id: row.id,
     last_value: state.values[channel.slot] ?? null,
-    last_at: toIso(state.times[channel.slot] ?? null),
+    last_at: toIsoFast(state.times[channel.slot] ?? null),
     flag: state.flags?.[channel.slot],
     calculating: state.calculating?.[channel.slot],
   }));
-  return { ...profile, org_id: row.org_id, status: state.status, last_seen_at: toIso(state.last_seen_at), channels };
+  return {
+    ...profile,
+    org_id: row.org_id,
+    status: state.status,
+    last_seen_at: toIsoFast(state.last_seen_at),
+    channels,
+  };
 }
 
 function findRow(db: Db, scope: Scope, id: string): Promise<Row | undefined> {

@@ -5,7 +5,7 @@ import { found } from '@/api/platform/scope';
 import { readPoints } from '@/api/readings/read';
 import { requireConverted } from '@/api/readings/unconverted';
 import { getRawReadings } from '@/domain/readings/rawCall';
-import { toIso } from '@/domain/time';
+import { toIsoFast } from '@/domain/time';
 
 export const rawRoute = route(getRawReadings, async ({ params, query, scope, services: { database } }) => {
   const from = query.from ? Date.parse(query.from) : 0;
@@ -19,7 +19,7 @@ export const rawRoute = route(getRawReadings, async ({ params, query, scope, ser
   });
   const next = points.length > query.limit ? points.pop() : undefined;
   return {
-    items: points.map(({ ts, value }) => ({ ts: toIso(ts), value })),
+    items: points.map(({ ts, value }) => ({ ts: toIsoFast(ts), value })),
     next_cursor: next ? String(next.ts) : null,
   };
 });

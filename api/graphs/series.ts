@@ -8,12 +8,12 @@ import { bucketsFor } from '@/domain/readings/buckets';
 import { MAX_GRAPH_POINTS, type Aggregation, type Series } from '@/domain/readings/calls';
 import { meanOf } from '@/domain/sums/stats';
 import { isDirection, type Totals } from '@/domain/sums/sums';
-import { SECOND, toIso } from '@/domain/time';
+import { SECOND, toIsoFast } from '@/domain/time';
 
 import { readSums } from './sums';
 
 function pointOf(start: number, totals: Totals, aggregation: Aggregation): Series['points'][number] {
-  const [ts, mean] = [toIso(start), totals.sum / totals.count];
+  const [ts, mean] = [toIsoFast(start), totals.sum / totals.count];
   if (aggregation === 'raw') return { ts, value: mean, min: totals.min, max: totals.max };
   return { ts, value: aggregation === 'avg' ? mean : totals[aggregation] };
 }
@@ -26,7 +26,9 @@ async function readMeanDirections(
 ): Promise<Series['points']> {
   const cut = edges.map((edge) => clamp(edge, from, to));
   const periods = await readSums(db, channel, cut, to);
-  return periods.flatMap((sums, index) => (sums.last ? { ts: toIso(edges[index]), value: meanOf(sums, channel) } : []));
+  return periods.flatMap((sums, index) =>
+    sums.last ? { ts: toIsoFast(edges[index]), value: meanOf(sums, channel) } : [],
+  );
 }
 
 /** A channel as at most 500 points. Too many raw readings become an envelope, so that a short frost stays visible. */
@@ -40,7 +42,7 @@ export async function readSeries(
   if (aggregation === 'raw') {
     const points = await readPoints(db, channel, range, MAX_GRAPH_POINTS + 1);
     if (points.length <= MAX_GRAPH_POINTS)
-      return { bucket_s: 0, points: points.map(({ ts, value }) => ({ ts: toIso(ts), value })) };
+      return { bucket_s: 0, points: points.map(({ ts, value }) => ({ ts: toIsoFast(ts), value })) };
   }
   const buckets = bucketsFor(range.from, range.to, channel.timezone, bucketS && bucketS * SECOND);
   if (isDirection(channel) && (aggregation === 'raw' || aggregation === 'avg'))

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { bbox } from '@turf/bbox';
 import { sql } from 'kysely';
 
@@ -7,8 +6,8 @@ import type { Db } from '@/api/platform/database/types';
 import { ownScope } from '@/api/platform/scope';
 import { commonest } from '@/domain/commonest';
 import type { Position } from '@/domain/devices/view';
-import { NEAREST_SITE, type Change, type Skipped } from '@/domain/imports/calls';
-import { keepUsable, nameKey } from '@/domain/imports/cells';
+import { NEAREST_SITE, type Change } from '@/domain/imports/calls';
+import { nameKey } from '@/domain/imports/cells';
 import { changedCells, externalIdFor, isEmptied, nameFor } from '@/domain/imports/changes';
 import type { Entry } from '@/domain/imports/entries';
 import type { StoredShape } from '@/domain/imports/locate';
@@ -18,7 +17,7 @@ import { formatHectares } from '@/domain/measures/format';
 import { isWithin } from '@/domain/sites/containment';
 import type { Area, Boundary } from '@/domain/sites/schemas';
 
-import { outcomeOf, type ImportJob, type Planner } from './plan';
+import type { ImportJob, Planner } from './plan';
 import { planAtSites } from './planAtSites';
 import { SiteDirectory } from './siteDirectory';
 
@@ -104,21 +103,19 @@ export const planAreas: Planner = async (db, job) => {
     options,
   );
 
-  const skipped: Skipped[] = [];
-  const rows = keepUsable(entries, skipped, (entry, index) => {
-    const before = matching.thingOf(index);
-    const site = sites.settle(entry, siteMatches[index], before?.site_id);
-    const after = {
-      id: before?.id ?? randomUUID(),
-      site_id: site.id,
+  return planAtSites<'areas', AreaEntry, StoredArea>(db, job, 'areas', {
+    entries,
+    matching,
+    sites,
+    siteMatches,
+    changesTo,
+    toStored: ({ id, site_id }, entry, before) => ({
+      id,
+      site_id,
       name: nameFor(entry, before),
       external_id: externalIdFor(file, entry, before),
       purpose: entry.purpose ?? (isEmptied(file, entry, before, 'purpose') ? '' : (before?.purpose ?? '')),
       ...entry.shape,
-    };
-    const changes = before && changesTo(before, after, [sites.nameOf(before.site_id), site.name]);
-    return { entry, after, site: site.name, ...outcomeOf(changes) };
+    }),
   });
-
-  return planAtSites(db, job, 'areas', { rows, skipped, matching, sites });
 };

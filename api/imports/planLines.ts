@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Db } from '@/api/platform/database/types';
-import type { Change, Skipped } from '@/domain/imports/calls';
-import { keepUsable, nameKey } from '@/domain/imports/cells';
+import type { Change } from '@/domain/imports/calls';
+import { nameKey } from '@/domain/imports/cells';
 import { changedCells } from '@/domain/imports/changes';
 import type { Entry } from '@/domain/imports/entries';
 import { extentOfLine, lineKindIn, type StoredCourse } from '@/domain/imports/lines';
@@ -11,7 +9,7 @@ import { LINE_KINDS } from '@/domain/lines/kinds';
 import type { Line, LineGeometry } from '@/domain/lines/schemas';
 import { formatDistance } from '@/domain/sites/distances';
 
-import { outcomeOf, type Planner } from './plan';
+import type { Planner } from './plan';
 import { planAtSites } from './planAtSites';
 import { SiteDirectory } from './siteDirectory';
 
@@ -73,20 +71,18 @@ export const planLines: Planner = async (db, job) => {
   );
 
   const kindOfFile = lineKindIn(options.filename) ?? 'track';
-  const skipped: Skipped[] = [];
-  const rows = keepUsable(entries, skipped, (entry, index) => {
-    const before = matching.thingOf(index);
-    const site = sites.settle(entry, siteMatches[index], before?.site_id);
-    const after = {
-      id: before?.id ?? randomUUID(),
-      site_id: site.id,
+  return planAtSites<'lines', LineEntry, StoredLine>(db, job, 'lines', {
+    entries,
+    matching,
+    sites,
+    siteMatches,
+    changesTo,
+    toStored: ({ id, site_id }, entry, before) => ({
+      id,
+      site_id,
       name: before && DEFAULT_NAME.test(entry.name) ? before.name : entry.name,
       kind: entry.kind ?? before?.kind ?? entry.likelyKind ?? kindOfFile,
       ...entry.course,
-    };
-    const changes = before && changesTo(before, after, [sites.nameOf(before.site_id), site.name]);
-    return { entry, after, site: site.name, lineKind: after.kind, ...outcomeOf(changes) };
+    }),
   });
-
-  return planAtSites(db, job, 'lines', { rows, skipped, matching, sites });
 };

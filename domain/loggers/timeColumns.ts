@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { FileError } from '../imports/limits';
-import { toIso } from '../time';
+import { toIsoFast } from '../time';
 import type { CellKind } from './body';
 import type { Header } from './header';
 import { readWrittenTime, spelledOut, type WrittenTime } from './times';
@@ -81,7 +81,7 @@ function dateText({ date, year = 0, month, day = 0, dayOfYear = 0 }: TimeColumns
   if (month !== undefined) return `${whole(year)}-${whole(month)}-${whole(day)}`;
   const days = Number(whole(dayOfYear));
   const isDay = /^\d{4}$/.test(whole(year)) && days >= 1 && days < 367;
-  return isDay ? toIso(Date.UTC(Number(whole(year)), 0, days)).slice(0, 10) : '';
+  return isDay ? toIsoFast(Date.UTC(Number(whole(year)), 0, days)).slice(0, 10) : '';
 }
 
 function clockText(

@@ -1,5 +1,5 @@
 import { foldText } from '../search';
-import { DAY, HOUR, MINUTE, SECOND, toIso } from '../time';
+import { DAY, HOUR, MINUTE, SECOND, toIsoFast } from '../time';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -39,10 +39,10 @@ const SPREADSHEET_START = Date.UTC(1899, 11, 30);
 export function spelledOut(cell: string): string {
   const [, year, month, day, hour, minute = '00', second = '00', zone = ''] = COMPACT.exec(cell) ?? [];
   if (year) return `${year}-${month}-${day}${hour ? ` ${hour}:${minute}:${second}${zone}` : ''}`;
-  if (EPOCH.test(cell)) return toIso(Math.round(Number(cell) * (/^\d{13}$/.test(cell) ? 1 : SECOND)));
+  if (EPOCH.test(cell)) return toIsoFast(Math.round(Number(cell) * (/^\d{13}$/.test(cell) ? 1 : SECOND)));
   if (!SPREADSHEET_DAYS.test(cell)) return cell;
   const seconds = Math.round((Number(cell.replace(',', '.')) * DAY) / SECOND);
-  return toIso(SPREADSHEET_START + seconds * SECOND).slice(0, -1);
+  return toIsoFast(SPREADSHEET_START + seconds * SECOND).slice(0, -1);
 }
 
 export function readWrittenTime(text: string): WrittenTime | undefined {

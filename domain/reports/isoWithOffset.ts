@@ -1,4 +1,4 @@
-import { QUARTER_HOUR, toIso, zoneOffset } from '../time';
+import { QUARTER_HOUR, toIsoFast, zoneOffset } from '../time';
 
 /** Writes instants as ISO 8601 on the zone's clocks. The offset is looked up once for each quarter of an hour. */
 export function isoWithOffset(timeZone: string): (time: number) => string {
@@ -9,8 +9,8 @@ export function isoWithOffset(timeZone: string): (time: number) => string {
     if (quarter !== Math.floor(time / QUARTER_HOUR)) {
       quarter = Math.floor(time / QUARTER_HOUR);
       offset = zoneOffset(time, timeZone);
-      suffix = (offset < 0 ? '-' : '+') + toIso(Math.abs(offset)).slice(11, 16);
+      suffix = (offset < 0 ? '-' : '+') + toIsoFast(Math.abs(offset)).slice(11, 16);
     }
-    return toIso(time + offset).slice(0, -1) + suffix;
+    return toIsoFast(time + offset).slice(0, -1) + suffix;
   };
 }

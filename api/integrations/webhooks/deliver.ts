@@ -7,7 +7,7 @@ import type { Db } from '@/api/platform/database/types';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
 import type { WebhookAttempt } from '@/domain/integrations/webhooks';
-import { toIso } from '@/domain/time';
+import { toIsoFast } from '@/domain/time';
 
 import type { DeliveryRow, WebhookRow } from '../tables';
 import { abandonDelivery, dueDelivery, lockWebhook, recordAttempt } from './deliveries';
@@ -31,7 +31,7 @@ async function itemsToSend(db: Db, webhook: WebhookRow, delivery: DeliveryRow): 
     const channel = channels.get(id);
     if (!channel) return [];
     const { key, unit, device_id, device_name, site_id } = channel;
-    return { channel_id: id, channel: key, ts: toIso(ts), value, unit, device_id, device_name, site_id };
+    return { channel_id: id, channel: key, ts: toIsoFast(ts), value, unit, device_id, device_name, site_id };
   });
 }
 
@@ -44,13 +44,13 @@ export async function attemptDelivery(
 ): Promise<WebhookAttempt> {
   const body = JSON.stringify({
     delivery_id: id,
-    created_at: toIso(createdAt),
+    created_at: toIsoFast(createdAt),
     webhook_id: webhook.id,
     type,
     // Every request has `readings`, on which receivers may count.
     ...(type === 'alerts' ? { readings: [], alerts: items } : { readings: items }),
   });
-  return { at: toIso(now()), ...(await postSigned(webhook, body, { allowed: settings.webhookAllow, signal })) };
+  return { at: toIsoFast(now()), ...(await postSigned(webhook, body, { allowed: settings.webhookAllow, signal })) };
 }
 
 async function deliver(services: Services, webhookId: string, signal: AbortSignal): Promise<void> {
