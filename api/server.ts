@@ -94,6 +94,7 @@ export async function startServer({
     await Promise.all([live.close(), jobs.stop(), closed, ...listeners.map((listener) => listener.stop())]);
     clearInterval(idleSweep);
     clearTimeout(deadline);
+    await intake.stop();
     await database.close();
     letGoOfData();
   }

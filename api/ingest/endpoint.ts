@@ -1,21 +1,17 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 
-import { once } from 'es-toolkit';
-
 import { tooLarge, unauthorized } from '@/api/platform/http/errors';
 import { bearerToken, sendError, sendJson } from '@/api/platform/http/replies';
 import { MAX_JSON_BYTES } from '@/api/platform/http/router';
 import { hashSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
 import { postWithKeyInPath, uploadAsWeatherUnderground } from '@/domain/messages/calls';
-import { decodeOwnPayload, decodePayload, isTable } from '@/domain/messages/payload';
+import { isTable } from '@/domain/messages/payload';
 import { postReadings, type IngestResult } from '@/domain/readings/calls';
-import type { DecodedMessage } from '@/domain/readings/decode';
 
+import type { RawMessage } from './decode';
 import { ingestStatus, REFUSALS, submitOrThrow } from './http';
 import type { Intake } from './intake';
-
-const LONG_MESSAGE_BYTES = 64 * 1024;
 
 interface DeviceEndpoint {
   method: string;
@@ -23,7 +19,7 @@ interface DeviceEndpoint {
   keyIn(request: IncomingMessage): string | null | undefined;
   whereTheKeyGoes: string;
   read(request: IncomingMessage): Promise<Buffer> | string;
-  decode(text: string, now: number): DecodedMessage;
+  format: RawMessage['format'];
   answer(response: ServerResponse, result: IngestResult): void;
 }
 
@@ -63,7 +59,7 @@ const ENDPOINTS: DeviceEndpoint[] = [
     keyIn: bearerToken,
     whereTheKeyGoes: 'in the Authorization header, as "Bearer KEY"',
     read: readBody,
-    decode: decodeOwnPayload,
+    format: 'lapwing',
     answer: answerInJson,
   },
   {
@@ -72,7 +68,7 @@ const ENDPOINTS: DeviceEndpoint[] = [
     keyIn: ({ url = '' }) => KEY_IN_PATH.exec(url)?.[1],
     whereTheKeyGoes: 'at the end of the address',
     read: readBody,
-    decode: decodePayload,
+    format: 'any',
     answer: answerInJson,
   },
   {
@@ -81,7 +77,7 @@ const ENDPOINTS: DeviceEndpoint[] = [
     keyIn: (request) => new URLSearchParams(queryOf(request)).get('PASSWORD'),
     whereTheKeyGoes: 'as PASSWORD',
     read: queryOf,
-    decode: decodePayload,
+    format: 'any',
     answer(response, result) {
       if (ingestStatus(result) !== 200) answerInJson(response, result);
       else response.writeHead(200, { 'Content-Type': 'text/plain', 'Cache-Control': 'no-store' }).end('success');
@@ -111,9 +107,7 @@ export function withDeviceEndpoints(
         const query = new URLSearchParams(queryOf(request));
         return endpoint.answer(response, await takeFile({ ...sender, bytes: body, text, query }));
       }
-      const arrivedAt = now();
-      const decode = (): DecodedMessage => endpoint.decode(text, arrivedAt);
-      const message = text.length > LONG_MESSAGE_BYTES ? { bytes: text.length, decode: once(decode) } : decode();
+      const message = { format: endpoint.format, text, receivedAt: now() };
       endpoint.answer(response, await submitOrThrow(intake, { sender, message }));
     } catch (error) {
       sendError(response, error, log);

@@ -1,7 +1,8 @@
 import { forbidden, invalid, unauthorized, unavailable, type ApiError } from '@/api/platform/http/errors';
 import type { IngestResult } from '@/domain/readings/calls';
 
-import { decoded, type Intake, type Refusal, type Submission } from './intake';
+import type { Intake, Refusal } from './intake';
+import type { InboundMessage } from './pipeline';
 
 export const REFUSALS: Record<Refusal, ApiError> = {
   unknown_key: unauthorized('This device key is not known. It may have been replaced by a new one.'),
@@ -16,10 +17,10 @@ export function ingestStatus({ accepted, duplicates, rejected }: IngestResult): 
 }
 
 /** A message that cannot be read is submitted too, so that Last message shows it. */
-export async function submitOrThrow(intake: Intake, submission: Submission): Promise<IngestResult> {
-  const outcome = await intake.submit(submission);
+export async function submitOrThrow(intake: Intake, inbound: InboundMessage): Promise<IngestResult> {
+  const outcome = await intake.submit(inbound);
   if (typeof outcome === 'string') throw REFUSALS[outcome];
-  const { fault } = decoded(submission);
+  const { fault, result } = outcome;
   if (fault) throw invalid(fault.field, fault.message);
-  return outcome;
+  return result;
 }

@@ -1,101 +1,112 @@
-import { cachedOrgOf } from '@/api/fleet/monitor/configs';
+import { sumBy } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+
 import { isolateFailure } from '@/api/platform/database/isolate';
 import type { Services } from '@/api/platform/services';
 import type { IngestResult } from '@/domain/readings/calls';
 import type { DecodedMessage } from '@/domain/readings/decode';
 
-import type { InboundMessage } from './identify';
-import { Postponed, splitMessage } from './parts';
-import { ingest, type Outcome } from './pipeline';
+import { createCommitter } from './committer';
+import type { Sender } from './identify';
+import type { InboundMessage, Outcome, Taken } from './pipeline';
 import { FairQueue, type Load } from './queue';
+import { ReplyQueue } from './replies';
 
 /** Work is weighed in readings. A message costs about as much again as this many. */
 const MESSAGE_WEIGHT = 30;
 const BYTES_IN_A_READING = 50;
+const SENDERS_REMEMBERED = 250_000;
 
 /** Why a message was not taken. After the last two, the sender should try again. */
 export type Refusal = 'unknown_key' | 'archived' | 'overloaded' | 'not_stored';
 
-/** A long message can be left to be decoded in its turn, so that hundreds arriving together hold nobody up. */
-export interface Submission {
-  sender: InboundMessage['sender'];
-  /** `decode` is called more than once, so it should remember its result. */
-  message: DecodedMessage | { bytes: number; decode(): DecodedMessage };
-}
-
 export interface Intake {
   /** Resolves once the readings are on disk, or the message is refused. It never rejects. */
-  submit(submission: Submission): Promise<IngestResult | Refusal>;
+  submit(inbound: InboundMessage): Promise<Taken | Refusal>;
   /** Whether a message of this size is worth receiving now. */
-  hasRoomFor(sender: InboundMessage['sender'], bytes: number): boolean;
+  hasRoomFor(sender: Sender, bytes: number): boolean;
   /** Readings since the process started. */
   totals: Record<keyof IngestResult, number>;
+  /** Whether the server is so busy that readings have a thread of their own. */
+  hasThread(): boolean;
+  stop(): Promise<void>;
 }
 
-interface Waiting extends Submission, Load {
-  /** Of a message that is taken in parts: those after `message`, and the sum of those before it. */
+interface Waiting extends Load {
+  inbound: InboundMessage;
+  /** Of a message that is taken in parts: those after the one in `inbound`. */
   laterParts: DecodedMessage[];
-  result: IngestResult | undefined;
-  settle(outcome: IngestResult | Refusal): void;
+  settle(outcome: Taken | Refusal): void;
 }
 
-export function decoded({ message }: Submission): DecodedMessage {
-  return 'decode' in message ? message.decode() : message;
+function weightOfBytes(bytes: number): number {
+  return MESSAGE_WEIGHT + Math.ceil(bytes / BYTES_IN_A_READING);
 }
 
-function weightOf(message: DecodedMessage | { bytes: number }): number {
-  if ('bytes' in message) return MESSAGE_WEIGHT + Math.ceil(message.bytes / BYTES_IN_A_READING);
+function weightOf(message: InboundMessage['message']): number {
+  if ('format' in message) return weightOfBytes(message.text.length);
   return MESSAGE_WEIGHT + message.readings.length + message.rejected.length;
 }
 
-function loadOf(sender: InboundMessage['sender'], weight: number): Load {
-  const senderKey = 'keyHash' in sender ? sender.keyHash : sender.deviceId;
-  return { senderKey, orgId: cachedOrgOf(senderKey), weight };
-}
-
 /** Returns the answer for the sender, or undefined when there is more of the message to take. */
-function noteOutcome(waiting: Waiting, outcome: Outcome): IngestResult | Refusal | undefined {
-  if (typeof outcome === 'string') return outcome;
-  if (outcome instanceof Postponed) waiting.laterParts.unshift(...splitMessage(decoded(waiting), outcome.mostReadings));
-  else waiting.result = outcome;
-  const next = waiting.laterParts.shift();
-  if (!next) return waiting.result;
-  waiting.message = next;
-  waiting.weight = weightOf(next);
+function noteOutcome(waiting: Waiting, outcome: Outcome): Taken | Refusal | undefined {
+  if (typeof outcome === 'string' || ('result' in outcome && waiting.laterParts.length === 0)) return outcome;
+  const [message, ...laterParts] = 'parts' in outcome ? [...outcome.parts, ...waiting.laterParts] : waiting.laterParts;
+  const resultSoFar = 'result' in outcome ? outcome.result : waiting.inbound.resultSoFar;
+  waiting.inbound = { sender: waiting.inbound.sender, message, resultSoFar };
+  waiting.laterParts = laterParts;
+  waiting.weight = weightOf(message);
   return undefined;
 }
 
 /** Messages that arrive while one commit is under way share the next, so that one fsync serves them all. */
-export function createIntake({ database, log }: Services): Intake {
+export function createIntake(services: Services): Intake {
   const queue = new FairQueue<Waiting>();
-  let committing = false;
+  const replies = new ReplyQueue();
+  const committer = createCommitter(services);
+  // Unlike `max`, a size sets no memory aside.
+  const orgsOfSenders = new LRUCache<string, string>({ maxSize: SENDERS_REMEMBERED, sizeCalculation: () => 1 });
   const totals = { accepted: 0, duplicates: 0, rejected: 0 };
+  let committing = false;
+
+  function loadOf(sender: Sender, weight: number): Load {
+    const senderKey = 'keyHash' in sender ? sender.keyHash : sender.deviceId;
+    return { senderKey, orgId: orgsOfSenders.peek(senderKey), weight };
+  }
+
+  function answer({ senderKey, orgId, settle }: Waiting, outcome: Taken | Refusal): void {
+    settle(outcome);
+    if (typeof outcome === 'string') return;
+    if (outcome.orgId !== orgId) orgsOfSenders.set(senderKey, outcome.orgId);
+    if (outcome.fault) return;
+    totals.accepted += outcome.result.accepted;
+    totals.duplicates += outcome.result.duplicates;
+    totals.rejected += outcome.result.rejected.length;
+  }
 
   async function commit(batch: () => Waiting[]): Promise<void> {
-    const outcomes = await database.write((tx) =>
-      ingest(
-        tx,
-        batch().map((waiting) => ({ sender: waiting.sender, message: decoded(waiting), resultSoFar: waiting.result })),
-      ),
-    );
-    const answers = batch().map((waiting, index) => noteOutcome(waiting, outcomes[index]));
-    queue.putBack(batch().filter((_waiting, index) => !answers[index]));
-    // The answers go out while the database is already at work on the next batch.
-    setImmediate(() => answers.forEach((answer, index) => answer && batch()[index].settle(answer)));
+    const outcomes = await committer.commit(() => batch().map(({ inbound }) => inbound));
+    committer.noteWeight(sumBy(batch(), ({ weight }) => weight));
+    const unfinished: Waiting[] = [];
+    batch().forEach((waiting, index) => {
+      const outcome = noteOutcome(waiting, outcomes[index]);
+      if (outcome) replies.add(() => answer(waiting, outcome));
+      else unfinished.push(waiting);
+    });
+    queue.putBack(unfinished);
   }
 
   async function commitAll(): Promise<void> {
     committing = true;
     while (!queue.isEmpty) {
       let batch: Waiting[] | undefined;
-      // The batch is taken once the transaction has begun, to gather all that came meanwhile.
       const take = (): Waiting[] => {
         batch ??= queue.takeBatch();
         return batch;
       };
       await commit(take).catch(async (error: unknown) => {
         const failures = await isolateFailure({ items: take(), error }, (part) => commit(() => part));
-        log.error({ err: failures.at(0)?.error ?? error }, 'Readings could not be stored');
+        services.log.error({ err: failures.at(0)?.error ?? error }, 'Readings could not be stored');
         for (const waiting of failures.flatMap(({ items }) => items)) waiting.settle('not_stored');
       });
     }
@@ -104,21 +115,17 @@ export function createIntake({ database, log }: Services): Intake {
 
   return {
     totals,
-    hasRoomFor: (sender, bytes) => queue.hasRoomFor(loadOf(sender, weightOf({ bytes }))),
-    async submit(submission) {
-      const { sender, message } = submission;
-      const load = loadOf(sender, weightOf(message));
-      if (!queue.hasRoomFor(load)) return 'overloaded';
+    hasThread: committer.hasThread,
+    stop: committer.stop,
+    hasRoomFor: (sender, bytes) => queue.hasRoomFor(loadOf(sender, weightOfBytes(bytes))),
+    submit(inbound) {
+      const load = loadOf(inbound.sender, weightOf(inbound.message));
+      if (!queue.hasRoomFor(load)) return Promise.resolve('overloaded');
       const { senderKey, orgId, weight } = load;
-      const outcome = await new Promise<IngestResult | Refusal>((settle) => {
-        queue.push({ senderKey, orgId, weight, sender, message, laterParts: [], result: undefined, settle });
+      return new Promise((settle) => {
+        queue.push({ senderKey, orgId, weight, inbound, laterParts: [], settle });
         if (!committing) void commitAll();
       });
-      if (typeof outcome === 'string' || decoded(submission).fault) return outcome;
-      totals.accepted += outcome.accepted;
-      totals.duplicates += outcome.duplicates;
-      totals.rejected += outcome.rejected.length;
-      return outcome;
     },
   };
 }

@@ -12,9 +12,9 @@ import type { Arrival } from './identify';
 const CHECKS_IN_A_COMMIT = 150_000;
 const FEW_CHECKS = 2000;
 
-/** A message that is left untouched for a later commit, which can take this many of its readings at once. */
-export class Postponed {
-  constructor(readonly mostReadings: number) {}
+/** A message that is left untouched, in parts of which a later commit can take one each. */
+export interface Postponed {
+  parts: DecodedMessage[];
 }
 
 /** For the messages of one commit. Once one of a device's is postponed, so are those after it. */
@@ -32,7 +32,7 @@ export function postponeCostly<Refusal extends string>(
     const mostReadings = Math.max(MAX_CHANNELS, Math.ceil(CHECKS_IN_A_COMMIT / ruleCount));
     if (heldBack.has(monitor) || spent >= CHECKS_IN_A_COMMIT || message.readings.length > mostReadings) {
       heldBack.add(monitor);
-      return new Postponed(mostReadings);
+      return { parts: splitMessage(message, mostReadings) };
     }
     spent += checks;
     return arrival;
@@ -40,7 +40,7 @@ export function postponeCostly<Refusal extends string>(
 }
 
 /** In time order, with the readings of one instant together. The last part carries what must count only once. */
-export function splitMessage(message: DecodedMessage, mostReadings: number): DecodedMessage[] {
+function splitMessage(message: DecodedMessage, mostReadings: number): DecodedMessage[] {
   if (message.readings.length <= mostReadings) return [message];
   const rest = sortBy(message.readings, [({ ts }) => ts ?? Infinity]);
   const parts: DecodedMessage[] = [];

@@ -9,23 +9,48 @@ import { mapToChannels, readingsFor } from '@/domain/messages/mapping';
 import { advance } from '@/domain/monitor/clockwork';
 import { observe } from '@/domain/monitor/readings';
 import type { IngestResult } from '@/domain/readings/calls';
+import { isDated, type DecodedMessage } from '@/domain/readings/decode';
 
 import { provideChannels } from './channels';
 import { isRepeatedFrame, validateReadings } from './checks';
-import { identify, type Arrival, type InboundMessage } from './identify';
-import { joinResults, postponeCostly, Postponed } from './parts';
+import { decode, type RawMessage } from './decode';
+import { identify, type Arrival, type Sender } from './identify';
+import { joinResults, postponeCostly, type Postponed } from './parts';
 
 /*
- * The path of a reading. Each way in decodes its message (domain/messages/) and submits it to the intake, which brings
- * here all the messages that share one commit. Nothing from here on knows how a message came.
+ * The path of a reading. Each way in submits its messages to the intake, which brings here all that share one commit.
+ * Once a message is decoded, nothing knows how it came.
  */
 
-export type Outcome = IngestResult | Postponed | 'unknown_key' | 'archived';
+export interface InboundMessage {
+  sender: Sender;
+  message: RawMessage | DecodedMessage;
+  /** Of a message that is taken in parts: what came of those before this one. */
+  resultSoFar?: IngestResult;
+}
+
+export interface Taken extends Pick<DecodedMessage, 'fault'> {
+  result: IngestResult;
+  orgId: string;
+  isDated: boolean;
+}
+
+export type Outcome = Taken | Postponed | 'unknown_key' | 'archived';
 
 /** Answers each message, in order. */
 export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome[]> {
   // Identify
-  const arrivals = postponeCostly(await identify(tx, inbound));
+  const monitors = await identify(
+    tx,
+    inbound.map(({ sender }) => sender),
+  );
+
+  // Decode
+  const arrivals = postponeCostly(
+    monitors.map((monitor, index) =>
+      typeof monitor === 'string' ? monitor : { monitor, message: decode(inbound[index].message) },
+    ),
+  );
   await provideChannels(tx, arrivals.filter(isTaken));
 
   const outcomes: Outcome[] = [];
@@ -40,7 +65,7 @@ export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome
     const own = message.fault || message.simulated ? withoutEffect(arrival) : await receive(tx, arrival);
     const result = resultSoFar ? joinResults([resultSoFar, own]) : own;
     lastMessages.set(monitor, { message, result });
-    outcomes.push(result);
+    outcomes.push({ result, orgId: monitor.config.org_id, isDated: isDated(message), fault: message.fault });
   }
 
   // Store: readings, states, status changes, alerts and notifications.
@@ -50,7 +75,7 @@ export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome
 }
 
 function isTaken(arrival: Arrival | Postponed | string): arrival is Arrival {
-  return typeof arrival !== 'string' && !(arrival instanceof Postponed);
+  return typeof arrival !== 'string' && 'monitor' in arrival;
 }
 
 async function receive(tx: Tx, arrival: Arrival): Promise<IngestResult> {

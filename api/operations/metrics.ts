@@ -37,6 +37,14 @@ export function metricsRouter(
   });
   new Gauge({
     registers,
+    name: 'lapwing_ingest_thread',
+    help: '1 while the server is so busy that readings have a thread of their own',
+    collect() {
+      this.set(Number(intake.hasThread()));
+    },
+  });
+  new Gauge({
+    registers,
     name: 'lapwing_job_delay_seconds',
     help: 'How long the oldest due job of each kind has waited',
     labelNames: ['kind'],

@@ -81,6 +81,11 @@ export function keyFault(key: string): string | undefined {
   return isKey ? undefined : `channel must be a key of 1 to ${MAX_CHANNEL_KEY_LENGTH} characters`;
 }
 
+/** Every reading bears its own time, so the same message again would add nothing. */
+export function isDated({ readings }: DecodedMessage): boolean {
+  return readings.every(({ ts }) => ts !== null);
+}
+
 export function faultyMessage(field: string, message: string): DecodedMessage {
   return { readings: [], rejected: [], fault: { field, message } };
 }

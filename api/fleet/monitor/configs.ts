@@ -39,11 +39,6 @@ export async function findKeyHolders(db: Db, keyHashes: string[]): Promise<Map<s
   return holders;
 }
 
-/** The organisation of a device, by its id or its key's hash, if this process has heard from it. */
-export function cachedOrgOf(idOrKeyHash: string): string | undefined {
-  return cache.peek(deviceIdsByKey.get(idOrKeyHash) ?? idOrKeyHash)?.org_id;
-}
-
 /** What other devices calculate from these. */
 export function loadDependents(db: Db, deviceIds: string[]): Promise<CalculationInputRow[]> {
   return db.selectFrom('calculation_inputs').selectAll().where('input_device_id', 'in', deviceIds).execute();

@@ -28,5 +28,6 @@ export async function deliverUplink(
     await database.write((tx) =>
       editDevices(tx, ownScope(orgId), [device.id], ({ lat }) => (lat === null ? position : {})),
     );
-  return intake.submit({ sender: { deviceId: device.id }, message });
+  const outcome = await intake.submit({ sender: { deviceId: device.id }, message });
+  return typeof outcome === 'string' ? outcome : outcome.result;
 }

@@ -61,7 +61,7 @@ export async function runSession(connection: MqttConnection, source: MqttSourceR
   const pings = setInterval(() => connection.send({ cmd: 'pingreq' }), KEEP_ALIVE_S * SECOND);
   try {
     connection.send(connectPacket(source, false));
-    for await (const packet of connection.packets()) {
+    await connection.receive(async (packet) => {
       silence.refresh();
       if (packet.cmd === 'publish') await connection.acknowledge(packet, on.message(packet));
       if (packet.cmd === 'connack') {
@@ -75,7 +75,7 @@ export async function runSession(connection: MqttConnection, source: MqttSourceR
         if (qos > 2) throw new MqttError('The broker does not let this user subscribe to the topic');
         on.subscribed(qos);
       }
-    }
+    });
   } finally {
     clearTimeout(silence);
     clearInterval(pings);

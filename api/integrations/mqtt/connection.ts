@@ -1,8 +1,10 @@
 // Both directions use mqtt-packet directly. MQTT.js hands over a message only once the one before it is acknowledged,
 // which would give each message a commit of its own.
 import type { Socket } from 'node:net';
+import { Writable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 
-import { parser as createParser, writeToStream, type IPublishPacket, type Packet } from 'mqtt-packet';
+import { generate, parser as createParser, writeToStream, type IPublishPacket, type Packet } from 'mqtt-packet';
 
 export const MAX_MESSAGE_BYTES = 1024 * 1024;
 /** Past either of these, nothing more is read from the peer until its messages are stored. */
@@ -30,7 +32,7 @@ export class MqttConnection {
     readonly socket: Socket,
     public maxPacketBytes: number,
   ) {
-    // `packets` throws the socket's error. One that comes after the last packet harms nothing.
+    // `receive` rejects with the socket's error. One that comes after the last packet harms nothing.
     socket.setNoDelay().on('error', () => {});
   }
 
@@ -38,30 +40,40 @@ export class MqttConnection {
     return !this.isClosing && !this.socket.destroyed;
   }
 
-  /** The socket is read only as fast as these are taken. */
-  async *packets(): AsyncGenerator<Packet> {
+  /**
+   * Hands over each packet in order. While `handle` has returned a promise, nothing more is read. Resolves when the
+   * peer has left, and rejects when the connection breaks or `handle` fails.
+   */
+  receive(handle: (packet: Packet) => Promise<void> | void): Promise<void> {
     const parsed: (Packet | Error)[] = [];
     const parser = createParser()
       .on('packet', (packet) => parsed.push(packet))
       .on('error', () => parsed.push(new MqttError('What answers at this address does not speak MQTT')));
-    for await (const chunk of this.socket.iterator({ destroyOnReturn: false })) {
-      const unparsedBytes = parser.parse(chunk as Buffer);
+    const read = async (chunk: Buffer): Promise<void> => {
+      if (this.isClosing) return;
+      const unparsedBytes = parser.parse(chunk);
       for (const packet of parsed.splice(0)) {
         if (this.isClosing) return;
         if (packet instanceof Error) throw packet;
         this.requireWithinLimit(packet.length ?? 0);
-        yield packet;
+        await handle(packet);
       }
       this.requireWithinLimit(unparsedBytes);
-    }
+    };
+    const reader = new Writable({
+      write: (chunk: Buffer, _encoding, done) => void read(chunk).then(() => done(), done),
+    });
+    this.socket.pipe(reader);
+    finished(this.socket, { writable: false }).catch((error: Error) => reader.destroy(error));
+    return finished(reader);
   }
 
   send(packet: Packet): void {
-    if (this.socket.writable) writeToStream(packet, this.socket, { protocolVersion: this.protocolVersion });
+    if (this.socket.writable) this.socket.write(generate(packet, { protocolVersion: this.protocolVersion }));
   }
 
-  /** Answers in the order of arrival, as MQTT requires. `fate` must not reject. Resolves when more may be read. */
-  async acknowledge({ qos, messageId, length = 0 }: IPublishPacket, fate: Promise<Fate> | Fate): Promise<void> {
+  /** Answers in the order of arrival, as MQTT requires. `fate` must not reject. Wait for this before reading more. */
+  acknowledge({ qos, messageId, length = 0 }: IPublishPacket, fate: Promise<Fate> | Fate): Promise<void> | undefined {
     const { unanswered } = this;
     unanswered.messages += 1;
     unanswered.bytes += length;
@@ -73,8 +85,8 @@ export class MqttConnection {
       if (outcome === 'refused') this.socket.destroy(new MqttError('Lapwing could not store a message'));
       else if (qos > 0) this.send({ cmd: qos === 1 ? 'puback' : 'pubrec', messageId, reasonCode });
     });
-    if (unanswered.messages >= MOST_UNANSWERED.messages || unanswered.bytes >= MOST_UNANSWERED.bytes)
-      await this.answered;
+    const isFull = unanswered.messages >= MOST_UNANSWERED.messages || unanswered.bytes >= MOST_UNANSWERED.bytes;
+    return isFull ? this.answered : undefined;
   }
 
   /** Takes no more messages, answers those under way, and hangs up. */

@@ -4,10 +4,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { IConnectPacket, IPublishPacket, Packet } from 'mqtt-packet';
 
 import { isKeyInUse } from '@/api/fleet/keys';
+import type { RawMessage } from '@/api/ingest/decode';
 import type { Intake } from '@/api/ingest/intake';
 import { hashSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
-import { decodePublished } from '@/domain/integrations/mqttMessages';
 import { mayHoldReadings } from '@/domain/integrations/mqttTopics';
 import { SECOND } from '@/domain/time';
 
@@ -58,13 +58,15 @@ function store(
   keyHash: string,
   packet: IPublishPacket,
 ): Promise<Fate> | Fate {
+  const { topic, messageId } = packet;
   const text = packet.payload.toString();
-  if (!mayHoldReadings(packet.topic, text)) return 'taken';
-  const message = decodePublished(packet.topic.split('/'), text, services.now());
-  return recent.storeOnce(keyHash, packet, message, async () => {
+  if (!mayHoldReadings(topic, text)) return 'taken';
+  const message: RawMessage = { format: 'mqtt', text, receivedAt: services.now(), topic };
+  return recent.storeOnce(keyHash, packet, async () => {
     const outcome = await intake.submit({ sender: { keyHash }, message });
     if (typeof outcome === 'string') return 'refused';
-    return message.fault ? 'unreadable' : 'taken';
+    if (outcome.isDated) recent.forget(keyHash, messageId);
+    return outcome.fault ? 'unreadable' : 'taken';
   });
 }
 
@@ -88,25 +90,28 @@ function answerTo(packet: Packet): Packet | undefined {
 /** Resolves when the device leaves or is turned away, and rejects when the connection breaks. */
 export async function serveDevice(port: DevicePort, connection: MqttConnection): Promise<void> {
   const { socket } = connection;
-  const packets = connection.packets();
   const deadline = setTimeout(() => socket.destroy(), SIGN_IN_WITHIN);
-  const first = await packets.next().finally(() => clearTimeout(deadline));
-  if (first.done || first.value.cmd !== 'connect') return;
-  const keyHash = await signIn(port.services, connection, first.value);
-  if (!keyHash) return;
-
   socket.on('timeout', () => socket.destroy());
-  for await (const packet of packets) {
-    // Answers would pile up for a device that does not read them.
-    if (socket.writableLength > MAX_MESSAGE_BYTES) return;
-    if (packet.cmd === 'publish') {
-      while (connection.isOpen && !port.intake.hasRoomFor({ keyHash }, packet.payload.length))
-        await sleep(WAIT_FOR_ROOM_MS);
-      await connection.acknowledge(packet, store(port, keyHash, packet));
-      continue;
-    }
-    const answer = answerTo(packet);
-    if (!answer) return;
-    connection.send(answer);
+  let keyHash: string | undefined;
+
+  async function greet(packet: Packet): Promise<void> {
+    clearTimeout(deadline);
+    if (packet.cmd === 'connect') keyHash = await signIn(port.services, connection, packet);
+    if (!keyHash) await connection.close();
   }
+
+  function handle(packet: Packet): Promise<void> | void {
+    if (!keyHash) return greet(packet);
+    // Answers would pile up for a device that does not read them.
+    if (socket.writableLength > MAX_MESSAGE_BYTES) return connection.close();
+    if (packet.cmd !== 'publish') {
+      const answer = answerTo(packet);
+      return answer ? connection.send(answer) : connection.close();
+    }
+    if (connection.isOpen && !port.intake.hasRoomFor({ keyHash }, packet.payload.length))
+      return sleep(WAIT_FOR_ROOM_MS).then(() => handle(packet));
+    return connection.acknowledge(packet, store(port, keyHash, packet));
+  }
+
+  await connection.receive(handle).finally(() => clearTimeout(deadline));
 }

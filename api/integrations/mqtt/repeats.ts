@@ -1,12 +1,15 @@
-import { hash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
 import type { IPublishPacket } from 'mqtt-packet';
 
-import type { DecodedMessage } from '@/domain/readings/decode';
 import { MINUTE } from '@/domain/time';
 
 import type { Fate } from './connection';
+
+function keyOf(sender: string, messageId: number | undefined): string {
+  return `${messageId} ${sender}`;
+}
 
 /**
  * A sender that missed an acknowledgement sends the message again. Dated readings are known by their times; an undated
@@ -14,23 +17,25 @@ import type { Fate } from './connection';
  */
 export class RecentMessages {
   private readonly recent = new LRUCache<string, { digest: string; fate: Promise<Fate> }>({
-    max: 20_000,
+    // With `max`, the cache would wipe all its room whenever its last entry is forgotten.
+    maxSize: 20_000,
+    sizeCalculation: () => 1,
     ttl: 10 * MINUTE,
   });
 
-  storeOnce(
-    sender: string,
-    packet: IPublishPacket,
-    message: DecodedMessage,
-    store: () => Promise<Fate>,
-  ): Promise<Fate> {
-    if (packet.qos === 0 || message.readings.every(({ ts }) => ts !== null)) return store();
-    const key = `${packet.messageId} ${sender}`;
-    const digest = hash('sha1', packet.payload, 'base64url') + packet.topic;
+  storeOnce(sender: string, packet: IPublishPacket, store: () => Promise<Fate>): Promise<Fate> {
+    if (packet.qos === 0) return store();
+    const key = keyOf(sender, packet.messageId);
+    const digest = `${crc32(packet.payload)} ${packet.topic}`;
     const earlier = packet.dup ? this.recent.get(key) : undefined;
     const fate =
       earlier?.digest === digest ? earlier.fate.then((first) => (first === 'refused' ? store() : first)) : store();
     this.recent.set(key, { digest, fate });
     return fate;
+  }
+
+  /** For a message that turns out to be dated, so that it takes no other's room. */
+  forget(sender: string, messageId: number | undefined): void {
+    this.recent.delete(keyOf(sender, messageId));
   }
 }

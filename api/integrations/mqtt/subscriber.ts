@@ -8,6 +8,7 @@ import type { Services } from '@/api/platform/services';
 import { readFromBroker } from '@/domain/integrations/mqttMessages';
 import { topicFilter } from '@/domain/integrations/mqttTopics';
 import type { Uplink } from '@/domain/integrations/uplinks';
+import { isDated } from '@/domain/readings/decode';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import { connectionFault } from '../address';
@@ -112,7 +113,10 @@ export class Subscriber {
     if (uplink === undefined) return 'taken';
     if (typeof uplink === 'string') return this.noteUnreadable(topic, uplink);
     if (uplink.message.fault) this.noteUnreadable(topic, uplink.message.fault.message);
-    const fate = await this.context.recent.storeOnce(this.source.id, packet, uplink.message, () => this.store(uplink));
+    const store = (): Promise<Fate> => this.store(uplink);
+    const fate = await (isDated(uplink.message)
+      ? store()
+      : this.context.recent.storeOnce(this.source.id, packet, store));
     return fate === 'unreadable'
       ? this.noteUnreadable(topic, "It cannot be stored, and the server's log says why")
       : fate;

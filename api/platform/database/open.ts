@@ -5,15 +5,14 @@ import type { Logger } from 'pino';
 
 import { ApiError } from '../http/errors';
 import { StartupError } from '../startupError';
-import { AssetGuard } from './assetGuard';
 import { distributeReadings } from './citus';
 import { watchContinuity } from './continuity';
 import { databaseFault } from './faults';
 import { requireRoomToUpgrade } from './freeSpace';
 import { migrate } from './migrate';
-import { recordRevisions } from './revisions';
 import { IN_MEMORY, sqliteEngine } from './sqlite';
-import type { Change, ChangeListener, Database, Engine, FollowUp, Tx } from './types';
+import { runTransaction } from './transaction';
+import type { ChangeListener, Database, Engine, FollowUp, Moment } from './types';
 
 const DEADLOCK_TRIES = 5;
 
@@ -63,50 +62,17 @@ export async function openDatabase(location: DatabaseLocation, options: Database
   const continuity = watchContinuity(options.now());
   let lastWriteAt = 0;
 
-  async function writeOnce<Result>(work: (tx: Tx) => Promise<Result>, followUps: FollowUp[]): Promise<Result> {
-    const changes: Change[] = [];
-    let committing = false;
-    const transaction = engine.writer.transaction().execute(async (db) => {
-      const now = options.now();
-      const guard = new AssetGuard();
-      const tx: Tx = {
-        db: db.withPlugin(guard.plugin),
-        engine: engine.name,
-        now,
-        writableSince: continuity.since(now),
-        announce(change) {
-          if (change.ids) guard.noteAnnouncement(change.topic);
-          if (change.ids?.length !== 0) changes.push(change);
-        },
-        afterCommit: (followUp) => void followUps.push(followUp),
-        async bulkInsert(insert, values) {
-          if (values.length === 0) return;
-          guard.noteWrite(insert.table);
-          await engine.bulkInsert(db, insert, values);
-        },
-      };
-      const outcome = await work(tx);
-      guard.check();
-      await recordRevisions(tx, changes);
-      if (changes.length > 0) await engine.broadcast?.(db, changes);
-      committing = true;
-      return outcome;
-    });
-    const result = await transaction.catch((error: unknown) => {
-      // Only the answer may have been lost, and this process does not hear its own broadcasts.
-      if (committing && changes.length > 0 && engine.broadcast) publish('lost');
-      throw error;
-    });
-    lastWriteAt = performance.now();
-    publish(changes);
-    return result;
+  function moment(): Moment {
+    const now = options.now();
+    return { now, writableSince: continuity.since(now) };
   }
 
-  async function writeAgainAfterDeadlock<Result>(work: (tx: Tx) => Promise<Result>): Promise<[Result, FollowUp[]]> {
+  async function againAfterDeadlock<Result>(write: () => Promise<Result>): Promise<Result> {
     for (let tries = 1; ; tries++) {
-      const followUps: FollowUp[] = [];
       try {
-        return [await writeOnce(work, followUps), followUps];
+        const result = await write();
+        lastWriteAt = performance.now();
+        return result;
       } catch (error) {
         const fault = databaseFault(error);
         if (fault === 'unavailable') continuity.interrupt();
@@ -120,13 +86,26 @@ export async function openDatabase(location: DatabaseLocation, options: Database
     ...engine.reader,
     inline: engine.inline,
     async write(work) {
-      const [result, followUps] = await writeAgainAfterDeadlock(work);
+      let followUps: FollowUp[] = [];
+      const afterCommit = (followUp: FollowUp): void => void followUps.push(followUp);
+      const result = await againAfterDeadlock(() => {
+        followUps = [];
+        return runTransaction(engine, { moment, afterCommit, publish }, work);
+      });
       for (const followUp of followUps) {
         await followUp(database).catch((error: unknown) => {
           if (error instanceof ApiError) throw error;
           options.log.warn({ err: error }, 'Work was left to a job');
         });
       }
+      return result;
+    },
+    async lendTurn(write) {
+      // Holding SQLite's one writer keeps this thread's writes in their queue meanwhile.
+      const { result, changes } = await againAfterDeadlock(() =>
+        engine.writer.connection().execute(() => write(moment())),
+      );
+      publish(changes);
       return result;
     },
     lastWriteAt: () => lastWriteAt,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { CompiledQuery, Kysely, PostgresDialect, PostgresQueryCompiler, sql, type BinaryOperationNode } from 'kysely';
 import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
@@ -5,8 +7,8 @@ import type { Logger } from 'pino';
 import { SECOND } from '@/domain/time';
 
 import { withListAsParameter } from './listParameter';
-import { postgresFanOut } from './postgresFanOut';
-import type { BulkValue, ChangeListener, Db, Engine, Reader } from './types';
+import { broadcastAs, postgresFanOut } from './postgresFanOut';
+import type { BulkInsert, BulkValue, ChangeListener, Db, Engine, Reader, Writer } from './types';
 
 const POOL_SIZE = 8;
 /** Otherwise a machine that loses power in mid-write keeps its devices locked for two hours. */
@@ -58,6 +60,24 @@ export function postgresReader(url: string): Db {
   return connect(connectionTo(url));
 }
 
+async function bulkInsert(db: Db, { table, columns, onConflict = '' }: BulkInsert, values: BulkValue[]): Promise<void> {
+  const names = Object.keys(columns).map((name) => `"${name}"`);
+  const arrays: BulkValue[][] = names.map(() => []);
+  values.forEach((value, index) => arrays[index % names.length].push(value));
+  const casts = Object.values(columns).map((type, index) => `$${index + 1}::${type}[]`);
+  await db.executeQuery(
+    CompiledQuery.raw(
+      `insert into "${table}" (${names.join()}) select * from unnest(${casts.join()}) ${onConflict}`,
+      arrays,
+    ),
+  );
+}
+
+/** Every process hears of its changes as of another's, its own process too. */
+export function postgresWriter(url: string): Writer {
+  return { name: 'postgres', writer: connect(connectionTo(url)), bulkInsert, broadcast: broadcastAs(randomUUID()) };
+}
+
 export async function postgresEngine(url: string, log: Logger, onForeignChanges: ChangeListener): Promise<Engine> {
   const connection = connectionTo(url);
   const fanOut = await postgresFanOut(connection, log, onForeignChanges);
@@ -73,18 +93,7 @@ export async function postgresEngine(url: string, log: Logger, onForeignChanges:
     reader,
     inline: reader,
     writer,
-    async bulkInsert(db, { table, columns, onConflict = '' }, values) {
-      const names = Object.keys(columns).map((name) => `"${name}"`);
-      const arrays: BulkValue[][] = names.map(() => []);
-      values.forEach((value, index) => arrays[index % names.length].push(value));
-      const casts = Object.values(columns).map((type, index) => `$${index + 1}::${type}[]`);
-      await db.executeQuery(
-        CompiledQuery.raw(
-          `insert into "${table}" (${names.join()}) select * from unnest(${casts.join()}) ${onConflict}`,
-          arrays,
-        ),
-      );
-    },
+    bulkInsert,
     async giveBackSpace(tables) {
       // Unlike `truncate`, this leaves the rows for a backup that is under way.
       for (const table of tables) await sql`vacuum full ${sql.table(table)}`.execute(writer);

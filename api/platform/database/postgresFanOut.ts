@@ -18,6 +18,17 @@ export interface FanOut {
   close(): Promise<void>;
 }
 
+export function broadcastAs(self: string): FanOut['broadcast'] {
+  return async (db, changes) => {
+    const payloads = changes
+      .flatMap((change) =>
+        change.ids ? chunk(change.ids, IDS_PER_NOTIFICATION).map((ids) => ({ ...change, ids })) : [change],
+      )
+      .map((change) => self + JSON.stringify(change));
+    await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+  };
+}
+
 /** Carries changes between the processes that share a database. */
 export async function postgresFanOut(connection: ClientConfig, log: Logger, listener: ChangeListener): Promise<FanOut> {
   const self = randomUUID();
@@ -45,14 +56,7 @@ export async function postgresFanOut(connection: ClientConfig, log: Logger, list
   await listen();
   wanted = true;
   return {
-    async broadcast(db, changes) {
-      const payloads = changes
-        .flatMap((change) =>
-          change.ids ? chunk(change.ids, IDS_PER_NOTIFICATION).map((ids) => ({ ...change, ids })) : [change],
-        )
-        .map((change) => self + JSON.stringify(change));
-      await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
-    },
+    broadcast: broadcastAs(self),
     async close() {
       wanted = false;
       clearTimeout(retry);

@@ -7,7 +7,7 @@ import { onOwnThread, onThisThread, type OpenLine } from './sqliteLines';
 import { SqlitePool } from './sqlitePool';
 import { ROWS_MARK } from './sqliteProtocol';
 import { vacuumWithin } from './sqliteVacuum';
-import type { Db, Engine, Reader } from './types';
+import type { BulkInsert, BulkValue, Db, Engine, Reader, Writer } from './types';
 
 export const IN_MEMORY = ':memory:';
 const READERS = 3;
@@ -34,6 +34,22 @@ export function sqliteReader(file: string): Db {
   return connect(new SqlitePool(onOwnThread({ file, readonly: true }), 'begin', 1));
 }
 
+async function bulkInsert(db: Db, { table, columns, onConflict = '' }: BulkInsert, values: BulkValue[]): Promise<void> {
+  const names = Object.keys(columns).map((name) => `"${name}"`);
+  // `or fail` spares SQLite a journal for each statement; a failure rolls the whole transaction back anyway.
+  const statement = CompiledQuery.raw(
+    `insert or fail into "${table}" (${names.join()}) values ${ROWS_MARK} ${onConflict}`,
+  );
+  const query: SqliteQuery = { ...statement, parameters: values, rowWidth: names.length };
+  await db.executeQuery(query);
+}
+
+/** Runs its statements on the calling thread, which must therefore not be the one that serves sockets. */
+export function sqliteWriter(file: string): Writer {
+  const writer = connect(new SqlitePool(onThisThread({ file, readonly: false }), 'begin immediate', 1));
+  return { name: 'sqlite', writer, bulkInsert };
+}
+
 export function sqliteEngine(file: string): Engine {
   const writer = connect(new SqlitePool(onOwnThread({ file, readonly: false }), 'begin immediate', 1));
   function readerOn(openLine: OpenLine, size: number): Reader {
@@ -48,15 +64,7 @@ export function sqliteEngine(file: string): Engine {
     reader,
     inline,
     writer,
-    async bulkInsert(db, { table, columns, onConflict = '' }, values) {
-      const names = Object.keys(columns).map((name) => `"${name}"`);
-      // `or fail` spares SQLite a journal for each statement; a failure rolls the whole transaction back anyway.
-      const statement = CompiledQuery.raw(
-        `insert or fail into "${table}" (${names.join()}) values ${ROWS_MARK} ${onConflict}`,
-      );
-      const query: SqliteQuery = { ...statement, parameters: values, rowWidth: names.length };
-      await db.executeQuery(query);
-    },
+    bulkInsert,
     giveBackSpace: (_tables, withinMs) => writer.connection().execute((db) => vacuumWithin(db, withinMs)),
     async close() {
       stopCheckpoints();

@@ -57,7 +57,8 @@ export class SqliteConnection {
     return (this.opened ??= open(this.options));
   }
 
-  private execute({ sql, parameters, rowWidth, inTransaction }: SqliteRequest): SqliteReply {
+  private execute({ sql, parameters, rowWidth, inTransaction, begin }: SqliteRequest): SqliteReply {
+    if (begin) this.statements.memo(begin).run();
     // A full disk rolls the transaction back by itself; what follows must not be committed alone.
     if (inTransaction && !this.db.inTransaction) {
       if (sql === 'rollback') return { changes: 0 };

@@ -1,12 +1,13 @@
-import { CompiledQuery, type DatabaseConnection, type QueryResult } from 'kysely';
+import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
 
 import type { Line, OpenLine } from './sqliteLines';
-import type { SqliteReply, SqliteRequest } from './sqliteProtocol';
+import type { Begin, SqliteReply, SqliteRequest } from './sqliteProtocol';
 
 export type SqliteQuery = CompiledQuery & Pick<SqliteRequest, 'rowWidth'>;
 
 export class LineConnection implements DatabaseConnection {
   inTransaction = false;
+  private unsentBegin: Begin | undefined;
   private readonly line: Line;
   private readonly waiting: ((reply: SqliteReply) => void)[] = [];
 
@@ -17,7 +18,8 @@ export class LineConnection implements DatabaseConnection {
   async executeQuery<Row>({ sql, parameters, rowWidth }: SqliteQuery): Promise<QueryResult<Row>> {
     const reply = await new Promise<SqliteReply>((resolve) => {
       this.waiting.push(resolve);
-      this.line.send({ sql, parameters, rowWidth, inTransaction: this.inTransaction });
+      this.line.send({ sql, parameters, rowWidth, inTransaction: this.inTransaction, begin: this.unsentBegin });
+      this.unsentBegin = undefined;
     });
     if ('error' in reply) throw Object.assign(new Error(reply.error.message), { code: reply.error.code });
     if ('changes' in reply) return { rows: [], numAffectedRows: BigInt(reply.changes) };
@@ -31,8 +33,8 @@ export class LineConnection implements DatabaseConnection {
     return { rows };
   }
 
-  async begin(sql: string): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw(sql));
+  begin(statement: Begin): void {
+    this.unsentBegin = statement;
     this.inTransaction = true;
   }
 

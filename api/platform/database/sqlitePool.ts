@@ -6,6 +6,7 @@ import { MINUTE } from '@/domain/time';
 
 import { LineConnection } from './sqliteDriver';
 import type { OpenLine } from './sqliteLines';
+import type { Begin } from './sqliteProtocol';
 
 /** About as long as a thread takes to start. */
 const WAIT_BEFORE_GROWING_MS = 40;
@@ -20,7 +21,7 @@ export class SqlitePool implements Driver {
 
   constructor(
     private readonly openLine: OpenLine,
-    private readonly begin: 'begin' | 'begin immediate',
+    private readonly begin: Begin,
     private readonly most: number,
   ) {}
 
@@ -42,7 +43,7 @@ export class SqlitePool implements Driver {
   }
 
   async beginTransaction(connection: LineConnection): Promise<void> {
-    await connection.begin(this.begin);
+    connection.begin(this.begin);
   }
 
   async commitTransaction(connection: LineConnection): Promise<void> {

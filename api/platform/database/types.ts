@@ -40,6 +40,13 @@ export interface Tx {
   bulkInsert(insert: BulkInsert, values: BulkValue[]): Promise<void>;
 }
 
+export type Moment = Pick<Tx, 'now' | 'writableSince'>;
+
+export interface Committed<Result> {
+  result: Result;
+  changes: Change[];
+}
+
 /** `'lost'` means that changes may have been missed, so listeners must load afresh. */
 export type ChangeListener = (changes: Change[] | 'lost') => void;
 
@@ -56,6 +63,8 @@ export interface Database extends Reader {
   inline: Reader;
   /** SQLite runs one at a time, so keep it short. `work` is run again after a deadlock, so it must not send anything. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** Gives a turn at writing to another thread, which has a connection of its own: see `ThreadWriter`. */
+  lendTurn<Result>(write: (moment: Moment) => Promise<Committed<Result>>): Promise<Result>;
   /** When this process last committed, by `performance.now()`. */
   lastWriteAt(): number;
   onChanges(listener: ChangeListener): void;
@@ -71,15 +80,18 @@ export interface Database extends Reader {
   close(): Promise<void>;
 }
 
-/** All that differs between SQLite and PostgreSQL. */
-export interface Engine {
+export interface Writer {
   name: EngineName;
-  reader: Reader;
-  inline: Reader;
   writer: Db;
   bulkInsert(db: Db, insert: BulkInsert, values: BulkValue[]): Promise<void>;
-  giveBackSpace: Database['giveBackSpace'];
   /** Tells the other processes, as part of the transaction. */
   broadcast?(db: Db, changes: Change[]): Promise<void>;
+}
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine extends Writer {
+  reader: Reader;
+  inline: Reader;
+  giveBackSpace: Database['giveBackSpace'];
   close(): Promise<void>;
 }

@@ -1,0 +1,29 @@
+import { parentPort, workerData } from 'node:worker_threads';
+
+import type { DatabaseLocation } from '@/api/platform/database/open';
+import { openThreadWriter, type ThreadWriter } from '@/api/platform/database/threadWriter';
+import type { Committed, Moment } from '@/api/platform/database/types';
+
+import { ingest, type InboundMessage, type Outcome } from './pipeline';
+
+export interface IngestRequest {
+  moment: Moment;
+  inbound: InboundMessage[];
+}
+
+/** An error loses its `code` between threads. */
+export type IngestReply = Committed<Outcome[]> | { error: Error; code: string | undefined };
+
+function answer(writer: ThreadWriter, { moment, inbound }: IngestRequest): Promise<IngestReply> {
+  return writer
+    .write(moment, (tx) => ingest(tx, inbound))
+    .catch((error: NodeJS.ErrnoException) => ({ error, code: error.code }));
+}
+
+void openThreadWriter(workerData as DatabaseLocation).then((writer) => {
+  parentPort?.on('message', (request: IngestRequest | 'close') => {
+    if (request === 'close') void writer.close().finally(() => parentPort?.close());
+    else void answer(writer, request).then((reply) => parentPort?.postMessage(reply));
+  });
+  parentPort?.postMessage('ready');
+});
