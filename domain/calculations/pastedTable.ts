@@ -3,17 +3,25 @@ import Papa from 'papaparse';
 import type { Table } from './methods/table';
 
 const GROUPED = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+const NUMERIC = /^-?[.,]?\d[\d.,eE+-]*$/;
+/** An expanded USGS rating has a column between level and flow, for a shift that the flow already includes. */
+const USGS_SHIFTS = /^INDEP\W+SHIFT\W+DEP/m;
 
-/** The first two columns of rows copied from a spreadsheet, below any headings. Returns why, if they cannot be read. */
+/** The two columns of rows copied from a spreadsheet, below any headings. Returns why, if they cannot be read. */
 export function parsePastedTable(text: string): Table['points'] | string {
   const body = text.slice(Math.max(0, text.search(/^[ \t"]*-?[.,]?\d[\d.,eE+-]*"?[\t;, ]+"?-?[.,]?\d/m)));
   const delimiter = ['\t', ';', ', ', ' ', ','].find((mark) => body.trim().split(/\s*\n/)[0].includes(mark));
-  const rows = Papa.parse<string[]>(body, { delimiter, skipEmptyLines: 'greedy' }).data.map((cells) =>
+  const hasShifts = USGS_SHIFTS.test(text);
+  const wholeRows = Papa.parse<string[]>(body, { delimiter, skipEmptyLines: 'greedy' }).data.map((cells) =>
     cells
       .map((cell) => cell.trim())
       .filter(Boolean)
-      .slice(0, 2),
+      .filter((_cell, column) => !hasShifts || column !== 1),
   );
+  const crowded = wholeRows.findIndex((cells) => cells.slice(2).some((cell) => NUMERIC.test(cell)));
+  if (crowded >= 0) return `Row ${crowded + 1} has more than two numbers. Paste only the reading and its result`;
+
+  const rows = wholeRows.map((cells) => cells.slice(0, 2));
   const cells = rows.flat();
   const withCommas = cells.filter((cell) => cell.includes(','));
   const hasDecimalComma = withCommas.some((cell) => !GROUPED.test(cell));

@@ -6,9 +6,8 @@ import { converted, rounded } from '../measures/conversion';
 import type { Point, Reading } from '../monitor/readings';
 import { startOfSeason } from '../sites/season';
 import { DAY, SECOND, startOfLocalDay, zoneOffset } from '../time';
-import type { Flag } from './flags';
+import type { Flag, Flagged } from './flags';
 import { coversDay } from './methods/days';
-import type { OutOfRange } from './methods/table';
 import type { BoundCalculation, Input } from './plan';
 import { typeInfoOf, type CalculationSite, type Day, type PerDay } from './types';
 
@@ -35,7 +34,7 @@ function inMethodsUnits({ inputs }: BoundCalculation, series: Point[][]): Point[
 function toResult(
   { channel: { slot }, conversion, isPossible }: BoundCalculation,
   ts: number,
-  given: number | OutOfRange,
+  given: number | Flagged,
 ): Result {
   if (typeof given !== 'number') return { slot, ts, value: given.value, flag: given.flag };
   const value = conversion ? converted(given, conversion) : rounded(given);

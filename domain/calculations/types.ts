@@ -6,6 +6,7 @@ import { findUnit } from '../measures/units';
 import type { Point } from '../monitor/readings';
 import { seasonStartOf, type SeasonalSite } from '../sites/season';
 import { SECOND } from '../time';
+import type { Flagged } from './flags';
 import { dewPoint, vapourPressureDeficit, wetBulb } from './methods/air';
 import { chillHours, chillPortionCounter } from './methods/chill';
 import { extremesOf, hourlyValues, meanOverDay } from './methods/days';
@@ -13,8 +14,8 @@ import { degreeDays } from './methods/degreeDays';
 import { referenceEt } from './methods/et0';
 import { compileFormula } from './methods/formula';
 import { layerThicknesses } from './methods/rootZone';
-import { lookUp, type OutOfRange } from './methods/table';
-import { tankShare } from './methods/tank';
+import { lookUp } from './methods/table';
+import { isEchoLost, tankShare } from './methods/tank';
 import type { Calculation, CalculationOf, CalculationType } from './schemas';
 
 export interface CalculationSite extends SeasonalSite {
@@ -28,7 +29,7 @@ export interface Day extends Period {
 }
 
 /** Takes a value for each input, in the order of `inputs`. NaN is no value. */
-export type PerReading = (values: number[], site: CalculationSite) => number | OutOfRange;
+export type PerReading = (values: number[], site: CalculationSite) => number | Flagged;
 /** Is given the days of one season in turn. */
 export type PerDay = (day: Day, site: CalculationSite) => number;
 
@@ -81,7 +82,8 @@ export const CALCULATION_TYPES: { [Type in CalculationType]: TypeInfo<Calculatio
       litresWanted(tank, unit) ? { quantity: null, unit: 'L' } : { quantity: 'tank_level', unit: '%' },
     perReading(tank, _inputs, unit) {
       const whenFull = litresWanted(tank, unit) ?? 100;
-      return (values) => whenFull * tankShare(tank, values[0]);
+      return ([reading]) =>
+        isEchoLost(tank, reading) ? { value: NaN, flag: 'no_echo' } : whenFull * tankShare(tank, reading);
     },
   },
   scale: {

@@ -337,3 +337,16 @@ describe('a correction', () => {
     expect(await valuesOf(level)).toEqual([]);
   });
 });
+
+test.each([0, 20])(
+  'a distance sensor that fails to %i mm neither fills its tank nor clears the alarm',
+  async (code) => {
+    const device = await deviceWith([DISTANCE]);
+    const level = await calculate(device, TANK);
+    await watch(level, 'below', 20);
+    await device.report({ distance: 2750 });
+    await device.report({ distance: code });
+    expect(await latest(level)).toMatchObject({ last_value: 15, flag: 'no_echo' });
+    expect([await valuesOf(level), (await openAlerts(device)).length]).toEqual([[15], 1]);
+  },
+);

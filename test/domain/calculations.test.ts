@@ -167,7 +167,24 @@ test.each([
 test('a pasted table that is unclear or broken says where', () => {
   expect(parsePastedTable('1\t30\n2\t1,175')).toMatch(/"1,175" could be read two ways/);
   expect(parsePastedTable('1\t30\n2\tn/a')).toMatch(/Row 2 is not two numbers/);
+  expect(parsePastedTable('1\t0.4\t30')).toMatch(/Row 1 has more than two numbers/);
+  expect(parsePastedTable('1 30\n2 1 175')).toMatch(/Row 2 has more than two numbers/);
   expect(parsePastedTable('')).toEqual([]);
+});
+
+test("a USGS rating's shifts are not taken for its flows", () => {
+  expect(parsePastedTable('INDEP\tSHIFT\tDEP\tSTOR\n16N\t16N\t16N\t1S\n1.21\t0.00\t1.3\t*')).toEqual([[1.21, 1.3]]);
+});
+
+test('a rating may begin with rows of no flow, but not return to them', () => {
+  const rating = (text) => ({
+    type: 'table',
+    inputs: { value: 'level' },
+    points: parsePastedTable(text),
+    log_offset: 0.5,
+  });
+  expect(problemOf(rating('0 0\n0.5 0\n1 2.5'))).toBeUndefined();
+  expect(problemOf(rating('0.6 1\n0.7 0\n1 2.5'))).toMatch(/Row 2 does not fit/);
 });
 
 test('a spike is a few readings far out, and neither a flood nor a step', () => {

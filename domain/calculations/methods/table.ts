@@ -1,12 +1,8 @@
+import type { Flagged } from '../flags';
+
 export interface Table {
   points: [number, number][];
   log_offset?: number | null;
-}
-
-/** What lies past an end of a table is known only to be over or under that end's value. */
-export interface OutOfRange {
-  value: number;
-  flag: 'over' | 'under';
 }
 
 export function tableProblem({ points, log_offset: offset }: Table): string | undefined {
@@ -14,10 +10,12 @@ export function tableProblem({ points, log_offset: offset }: Table): string | un
   if (misplaced > 0)
     return `Row ${misplaced + 1} is out of order: ${points[misplaced][0]} must be more than the ${points[misplaced - 1][0]} above it`;
   if (typeof offset !== 'number') return undefined;
-  const unfit = points.findIndex(([input, output], row) => {
-    const isZeroFlow = row === 0 && output === 0 && input >= offset;
-    return !isZeroFlow && (input <= offset || output <= 0);
-  });
+  // A creek that dries up has rows of no flow, down to its bed.
+  const firstFlow = Math.max(
+    0,
+    points.findIndex(([, output]) => output !== 0),
+  );
+  const unfit = points.findIndex(([input, output], row) => row >= firstFlow && (input <= offset || output <= 0));
   if (unfit < 0) return undefined;
   return `Row ${unfit + 1} does not fit a rating: its reading must be above the offset, and its result above 0`;
 }
@@ -33,7 +31,8 @@ function rowAt(points: Table['points'], input: number): number {
   return low;
 }
 
-export function lookUp({ points, log_offset: offset }: Table, input: number): number | OutOfRange {
+/** What lies past an end of a table is known only to be over or under that end's value. */
+export function lookUp({ points, log_offset: offset }: Table, input: number): number | Flagged {
   const first = points[0];
   const last = points[points.length - 1];
   const rises = last[1] >= first[1];

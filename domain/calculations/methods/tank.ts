@@ -15,3 +15,11 @@ export function tankShare({ empty, full, shape }: Tank, reading: number): number
   const wettedAngle = 2 * Math.acos(1 - 2 * height);
   return (wettedAngle - Math.sin(wettedAngle)) / (2 * Math.PI);
 }
+
+/**
+ * A distance sensor that is unplugged or fouled reads next to nothing (a Dragino sends 0 or 20 mm), which is far nearer
+ * than the water can come. Held at full, that would clear the alarm of an empty tank.
+ */
+export function isEchoLost({ empty, full }: Tank, reading: number): boolean {
+  return empty > full && full > 0 && reading <= full / 5;
+}
