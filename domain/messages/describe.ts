@@ -52,9 +52,11 @@ function splitKey(key: string): { stem: string; unit?: string; depth_cm?: number
   }
   const suffix = UNIT_SUFFIX.exec(key);
   const unit = suffix ? UNIT_SUFFIXES[suffix[1].toLowerCase()] : '';
-  // `phase_C` is no temperature, and `total_in` no length.
+  // `phase_C` is no temperature, `total_in` no length, and `dust_mg_m3` no volume.
   const isChance =
-    (/^°./.test(unit) && !TEMPERATURE.test(key)) || (unit === 'in' && !/rain|precip|level|depth|dist/i.test(key));
+    (/^°./.test(unit) && !TEMPERATURE.test(key)) ||
+    (unit === 'in' && !/rain|precip|level|depth|dist/i.test(key)) ||
+    (unit === 'm³' && /_(.?g|m3|bq|per)_m3$/i.test(key));
   return suffix && !isChance ? { stem: key.slice(0, suffix.index), unit } : { stem: key };
 }
 

@@ -25,6 +25,7 @@ export interface FieldSet {
 }
 
 const COUNTER = { kind: 'counter' } as const;
+const ON_OR_OFF: FieldDetails = { kind: 'state', usual: [0, 1], whole: true };
 const LIKELY_CELSIUS: FieldDetails = { usual: [-60, 50] };
 
 /** The first entry that fits a field describes it. Of several rain fields, the one listed first is the rain. */
@@ -273,6 +274,9 @@ export const FIELD_SETS: Record<string, FieldSet> = {
       ['turbidity', 'turbidity', 'NTU'],
       ['ph', 'ph', 'pH', { usual: [0, 14] }],
       ['flow(rate)?', 'flow', null],
+      ['(water|flow)?total(i[sz]er)? total(water|flow|volume) (water)?meter(reading)?', 'water_volume', null],
+      ['(is)?running (pump|motor)\\d*(on|run|running)', 'running', '', ON_OR_OFF],
+      ['(pump|motor)?(fault|trip|tripped)', null, '', { ...ON_OR_OFF, label: 'Fault' }],
       ['energytotal', 'energy', 'kWh'],
       ['energypower', 'power', 'W'],
       ['energycurrent', 'current', 'A'],
@@ -321,6 +325,20 @@ export const UNIT_SUFFIXES: Record<string, string> = {
   bar: 'bar',
   psi: 'psi',
   inhg: 'inHg',
+  lps: 'L/s',
+  l_s: 'L/s',
+  lpm: 'L/min',
+  l_min: 'L/min',
+  m3h: 'm³/h',
+  m3_h: 'm³/h',
+  m3s: 'm³/s',
+  gpm: 'gpm',
+  cfs: 'cfs',
+  m3: 'm³',
+  kl: 'm³',
+  litres: 'L',
+  liters: 'L',
+  gal: 'gal',
   deg: '°',
   lux: 'lx',
   klx: 'klx',

@@ -39,6 +39,12 @@ function holdsNumbers({ kind, unit, from_device }: ChannelSpec): boolean {
   return kind !== 'state' && (unit !== '' || from_device === true);
 }
 
+function valueOn(channel: ChannelSpec, { key, value, unit, sentAs }: DecodedReading): number {
+  // "Tripped" turns a fault on, but a pump whose status it is has stopped.
+  if (sentAs === 'fault' && channel.quantity === 'running') return 0;
+  return inChannelsUnit(value, unit ?? aliasUnit(channel, key), channel);
+}
+
 /** Gives each reading its channel and its time. `newestTimes` are those of the channels' newest readings, by slot. */
 export function mapToChannels(
   channels: ChannelSpec[],
@@ -64,13 +70,13 @@ export function mapToChannels(
       rejected.push({ index, channel: key, reason: `the device already has its limit of ${MAX_CHANNELS} channels` });
     else if (channel.calculation)
       rejected.push({ index, channel: key, reason: 'this channel is calculated, so send the value under another key' });
-    else if (reading.sentAs === 'word' && holdsNumbers(channel))
+    else if ((reading.sentAs === 'word' || reading.sentAs === 'fault') && holdsNumbers(channel))
       rejected.push({ index, channel: key, reason: 'value is a word, not a number' });
     else
       mapped.push({
         slot: channel.slot,
         ts: ts ?? stamp(channel.slot),
-        value: inChannelsUnit(reading.value, reading.unit ?? aliasUnit(channel, key), channel),
+        value: valueOn(channel, reading),
         index,
         key,
       });

@@ -3,8 +3,8 @@ import { recogniseUnit } from '../measures/units';
 export interface FieldValue {
   value: number;
   unit?: string;
-  /** A state, sent as `true` or `false`, or as a word. */
-  sentAs?: 'boolean' | 'word';
+  /** A state, sent as `true` or `false`, or as a word. A `fault` is a word such as "tripped". */
+  sentAs?: 'boolean' | 'word' | 'fault';
 }
 
 const MAX_UNIT_LENGTH = 20;
@@ -16,10 +16,11 @@ const LONGEST_VALUE_TEXT = 80;
  */
 const NUMBER_IN_TEXT = /^([+-]?(?:0|[1-9]\d{0,9})(?:\.\d+)?(?:e[+-]\d\d?)?) ?([^\d\s.(][^\s(]{0,9})? ?(?:\(.*\))?$/;
 
-const ON_WORDS = `true on yes open opened leak leaking leakage flood wet alarm alert trigger triggered active enable
-  enabled running occupied detected motion tilt fault tamper tampered raining`;
+const ON_WORDS = `true on yes open opened leak leaking leakage flood wet trigger triggered active enable
+  enabled run running occupied detected motion tilt tamper tampered raining`;
 const OFF_WORDS = `false off no close closed shut normal ok good none noleak dry noalarm noalert clear cleared idle
-  inactive disable disabled stopped standby vacant unoccupied notdetected nomotion nofault norain`;
+  inactive disable disabled stop stopped healthy standby vacant unoccupied notdetected nomotion nofault norain`;
+const FAULT_WORDS = new Set('alarm alert fault faulted trip tripped fail failed overload'.split(' '));
 
 const STATE_WORDS = new Map([
   ...ON_WORDS.split(/\s+/).map((word) => [word, 1] as const),
@@ -49,6 +50,7 @@ export function readFieldValue(name: string, sent: unknown): FieldValue | undefi
     return unit && { value: Number(digits), unit: unit.symbol };
   }
   const word = sent.toLowerCase().replace(/[\s_-]/g, '');
+  if (FAULT_WORDS.has(word)) return { value: 1, sentAs: 'fault' };
   const state = STATE_WORDS.get(word) ?? (WIRE.test(name) ? LOGIC_LEVELS.get(word) : undefined);
   return state === undefined ? undefined : { value: state, sentAs: 'word' };
 }

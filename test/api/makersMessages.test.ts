@@ -232,3 +232,19 @@ test('a channel that holds imported history keeps its unit', async () => {
   });
   expect((await channelsOf(device)).air_temperature).toMatchObject({ unit: '°C', last_value: 10 });
 });
+
+test("a pump controller's fields find their channels, and a tripped pump is not running", async () => {
+  const device = await fromTemplate('pump');
+  const send = (status) =>
+    post(device, { pump: { running: status, trip: status === 'TRIPPED' }, flow_m3h: 108, total_m3: 7, dust_mg_m3: 1 });
+  await send('RUN');
+  expect(await channelsOf(device)).toMatchObject({
+    running: { last_value: 1 },
+    flow: { last_value: 108, unit: 'm³/h' },
+    total_m3: { quantity: 'water_volume', kind: 'counter', unit: 'm³' },
+    dust_mg_m3: { unit: '' },
+  });
+  await send('TRIPPED');
+  expect(await channelsOf(device)).toMatchObject({ running: { last_value: 0 }, fault: { last_value: 1 } });
+  expect((await admin.get(`/devices/${device.id}`)).status).toBe('alarm');
+});
