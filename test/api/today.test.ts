@@ -191,8 +191,8 @@ test('a project and a group rank rivers across sites, and a viewer sees only the
       { device_id: high.id, percent: 90, due_at: null },
     ]);
     expect(inBothSystems(items[0], rising.channels[0])).toEqual([
-      '2.5 m | ↑ 0.25 m an hour · flood about 18:00 | 1.5 m below flood | warning',
-      '8.2 ft | ↑ 0.82 ft an hour · flood about 18:00 | 4.9 ft below flood | warning',
+      '2.50 m | ↑ 0.25 m an hour · flood about 18:00 | 1.5 m below flood | warning',
+      '8.20 ft | ↑ 0.82 ft an hour · flood about 18:00 | 4.9 ft below flood | warning',
     ]);
     expect(await itemsOf(path, viewer)).toMatchObject([{ device_id: high.id }]);
   }

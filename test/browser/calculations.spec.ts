@@ -37,7 +37,7 @@ test("a spike leaves a year's graph in three taps, and comes back on Undo", asyn
   const count = async () => (await rawReadings(admin, gauge.channels[0].id)).length;
   await signIn(page, admin, `/app/sites/device/${gauge.id}`);
   await page.getByRole('tab', { name: '1 y' }).click();
-  const spiked = page.getByRole('group', { name: 'Highest: 87.0 m' });
+  const spiked = page.getByRole('group', { name: 'Highest: 87.00 m' });
   await expect(spiked).toBeVisible();
 
   const graph = page.getByRole('img', { name: /^Graph of/ });
@@ -50,7 +50,7 @@ test("a spike leaves a year's graph in three taps, and comes back on Undo", asyn
   });
   await button(page, /^Leave out only the spike/).click();
   await button(page, 'Leave out').click();
-  await expect(page.getByRole('group', { name: 'Highest: 2.0 m' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Highest: 2.00 m' })).toBeVisible();
   expect(await count()).toBe(8699);
 
   await button(page, 'Show as sent').click();

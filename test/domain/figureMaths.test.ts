@@ -26,7 +26,7 @@ test('figures read in metric or US units', () => {
   expect(inBoth(figure('pressure_range', 'pressure', 'kPa', 480, 212))).toEqual(['212–480 kPa', '30.7–69.6 psi']);
   expect(inBoth(figure('water_level', 'water_level', 'm', 3.048))).toEqual([
     '3.05 m, Down 0.305 m/h',
-    '10.0 ft, Down 1.0 ft/h',
+    '10.00 ft, Down 1.00 ft/h',
   ]);
   expect(inBoth(figure('worst_quality', 'dissolved_oxygen', 'mg/L', 8, 4))[0]).toBe('4.0 mg/L, Poor');
   expect(inBoth(figure('machines_running', 'running', '', 1, 0, 1))[0]).toBe('2 of 3');

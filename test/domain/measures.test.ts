@@ -61,6 +61,8 @@ test.each([
   [-0.0001, '°C', '0.0'],
   [8.46, '%', '8.5'],
   [0.042, '%', '0.042'],
+  [121.432, 'm', '121.43'],
+  [1204.6, 'ft', '1,204.60'],
 ])('%d %s reads %s', (value, unit, text) => {
   expect(formatNumber(value, unit)).toBe(text);
 });
