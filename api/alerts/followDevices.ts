@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import { devicesAt } from '@/api/fleet/select';
 import type { Tx } from '@/api/platform/database/types';
-import { levelsAtMark } from '@/domain/alerts/followMark';
+import { awaitsMark, levelsAtMark } from '@/domain/alerts/followMark';
 import { levelsInNewUnit, thresholdInNewUnit } from '@/domain/alerts/thresholds';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import type { OnlyWhile } from '@/domain/monitor/state';
@@ -19,7 +19,8 @@ interface ChannelEdit {
 
 type Target = Required<
   Pick<NewRule, 'slot' | 'condition' | 'threshold' | 'clear_threshold' | 'follows_mark' | 'only_while'>
->;
+> &
+  Pick<NewRule, 'enabled'>;
 
 /** A merged channel's rules go to its heir, in whose unit its readings then are. */
 function changeOf(slot: number, { before, after, heirSlot }: ChannelEdit): [ChannelSpec, ChannelSpec] | undefined {
@@ -36,14 +37,19 @@ function changeOf(slot: number, { before, after, heirSlot }: ChannelEdit): [Chan
   return old && heir && [old, { ...heir, quantity: heir.quantity ?? old.quantity }];
 }
 
+function levelsAfter(target: Target, old: ChannelSpec, current: ChannelSpec): Partial<Target> | undefined {
+  const atMark = levelsAtMark(target, current);
+  if (awaitsMark(target, old)) return atMark && { ...atMark, enabled: true };
+  // A rule whose mark is cleared goes on watching the level at which that stood.
+  return atMark ?? { ...levelsInNewUnit(target, old, current), follows_mark: null };
+}
+
 /** Undefined when a channel that the rule needs is gone. */
 function targetAfter(target: Target, edit: ChannelEdit): Target | undefined {
   if (target.slot === null) return target;
   const watched = changeOf(target.slot, edit);
   if (!watched) return undefined;
-  // A rule whose mark is cleared goes on watching the level at which that stood.
-  const levels = levelsAtMark(target, watched[1]) ?? { ...levelsInNewUnit(target, ...watched), follows_mark: null };
-  const moved = { ...target, ...levels, slot: watched[1].slot };
+  const moved = { ...target, ...levelsAfter(target, ...watched), slot: watched[1].slot };
   if (!target.only_while) return moved;
   const other = changeOf(target.only_while.slot, edit);
   if (!other) return undefined;

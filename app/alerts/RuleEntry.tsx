@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import type { RuleWithWarnings } from '@/domain/alerts/calls';
 import { describeTrigger, watchedChannel } from '@/domain/alerts/describe';
+import { awaitsMark, markName } from '@/domain/alerts/followMark';
 import { SEVERITY_TONES, WAY_INFO } from '@/domain/alerts/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
@@ -26,8 +27,10 @@ export function RuleEntry({
   const device = useEntity('devices', rule.device_id);
   const channel = watchedChannel(device, rule.channel_id);
   const trigger = describeTrigger(rule, channel, useUnits(), watchedChannel(device, rule.only_while?.channel_id));
+  const awaited = channel && awaitsMark(rule, channel) && rule.follows_mark;
+  const whyOff = awaited ? `Starts once its ${markName(awaited, channel)} is set` : 'Turned off';
   const remarks = [
-    rule.enabled ? capitalize(rule.severity) : 'Turned off',
+    rule.enabled ? capitalize(rule.severity) : whyOff,
     rule.notify.map((way) => WAY_INFO[way].label).join(', '),
     rule.escalation?.length && 'Escalates',
     rule.group_rule_id && 'From a group',

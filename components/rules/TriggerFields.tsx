@@ -91,7 +91,9 @@ export function TriggerFields<Value extends Trigger & { only_while?: LevelTest |
   const watchesValues = value.condition !== 'offline';
   const hasLevels = watchesValues && !(isSwitch(value.condition) && value.threshold === STATE_THRESHOLD);
   const markOptions = MARK_SIDES.filter(
-    (side) => followedMark({ ...value, follows_mark: side }) && (hasOwnMarks || typeof marks?.[side] === 'number'),
+    (side) =>
+      followedMark({ ...value, follows_mark: side }) &&
+      (hasOwnMarks || side === first.value.follows_mark || typeof marks?.[side] === 'number'),
   ).map((side) => ({ value: side, label: `Its ${markName(side, measure)}`, detail: 'The rule moves with the mark' }));
   return (
     <Column>

@@ -16,6 +16,14 @@ export function followedMark({
   return condition === 'above' || condition === 'below' ? (side ?? null) : null;
 }
 
+/** A template's rule on a mark that nobody has set yet. It stays turned off until then. */
+export function awaitsMark(
+  rule: Pick<Trigger, 'condition' | 'follows_mark'>,
+  channel: MarkedChannel & Measure,
+): boolean {
+  return followedMark(rule) !== null && !levelsAtMark(rule, channel);
+}
+
 /** The levels that a rule takes from a channel's mark. Undefined if it follows none, or the channel lacks that mark. */
 export function levelsAtMark(
   rule: Pick<Trigger, 'condition' | 'follows_mark'>,

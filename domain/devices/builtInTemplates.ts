@@ -92,6 +92,7 @@ const BY_USE: Partial<Record<Use, Omit<Template, 'use'>[]>> = {
       ['river_gauge', 'River gauge', 'sensor', 15],
       ['water_level', 'water_temperature', BATTERY],
       rule('Fast rise', 'critical', ['water_level', 'rate_change', 0.3], 0),
+      { ...rule('Flood', 'critical', ['water_level', 'above', 0], 0), follows_mark: 'high', clear_threshold: null },
     ),
     template(
       ['water_quality_sonde', 'Water quality sonde', 'sensor', 15],

@@ -143,7 +143,8 @@ export function planRules<Existing extends SlottedRule>(
       continue;
     }
     differing.delete(before);
-    plan.changed.push({ before, after });
+    // A rule that still awaits its mark must not replace one that works.
+    if (after.enabled !== false) plan.changed.push({ before, after });
   }
   return plan;
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { checkClearThreshold } from '../alerts/clearing';
-import { levelsAtMark } from '../alerts/followMark';
+import { awaitsMark, levelsAtMark } from '../alerts/followMark';
 import { levelTestSchema, triggerSchema, type Trigger } from '../alerts/schemas';
 import { levelsInNewUnit, thresholdInNewUnit } from '../alerts/thresholds';
 import { nameField } from '../fields';
@@ -67,7 +67,7 @@ export function ruleOnChannels(
 }
 
 /** A rule as a device stores it, with slots in place of keys. */
-export type SlottedRule = Trigger & { slot: number | null; only_while?: OnlyWhile | null };
+export type SlottedRule = Trigger & { slot: number | null; only_while?: OnlyWhile | null; enabled?: boolean };
 
 /** Undefined if the device lacks one of its channels. */
 export function slottedRule(
@@ -77,7 +77,8 @@ export function slottedRule(
   if (trigger.condition === 'offline') return { slot: null, ...trigger };
   const [watched, other] = [channel, onlyWhile?.channel].map((key) => channels.find((each) => each.key === key));
   if (!watched) return undefined;
-  const slotted = { slot: watched.slot, ...trigger, ...(levelsAtMark(trigger, watched) ?? { follows_mark: null }) };
+  const slotted: SlottedRule = { slot: watched.slot, ...trigger, ...levelsAtMark(trigger, watched) };
+  if (awaitsMark(trigger, watched)) slotted.enabled = false;
   if (!onlyWhile) return slotted;
   const { condition, threshold } = onlyWhile;
   return other && { ...slotted, only_while: { slot: other.slot, condition, threshold } };
@@ -91,7 +92,12 @@ export function carriedRule(
   counterpartOf: (channel: ChannelDraft) => ChannelDraft | undefined,
 ): SlottedRule | undefined {
   const converted = ruleOnChannels(rule, channels, counterpartOf);
-  const slotted = converted && slottedRule(converted, own);
+  if (!converted) return undefined;
+  const source = channels.find(({ key }) => key === rule.channel);
+  const target = own.find(({ key }) => key === converted.channel);
+  // A device that lacks the mark watches the level at which the original's stands.
+  const losesMark = source && target && !awaitsMark(rule, source) && awaitsMark(rule, target);
+  const slotted = slottedRule(losesMark ? { ...converted, follows_mark: null } : converted, own);
   return slotted && { follows_mark: null, clear_threshold: null, schedule: null, only_while: null, ...slotted };
 }
 

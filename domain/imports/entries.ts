@@ -15,7 +15,7 @@ import { FileError } from './limits';
 import { lineKindIn, type StoredCourse } from './lines';
 import { locator, type StoredShape } from './locate';
 import type { Extent } from './places';
-import { markIn, type RowMarks } from './marks';
+import { markIn, type MarkCell, type RowMarks } from './marks';
 import { positionIn } from './positions';
 import type { ColumnsByField } from './propose';
 import { NOT_DEGREES } from './review';
@@ -98,6 +98,8 @@ function entryReader(table: Table, kind: Kind, chosen: ColumnsByField): (row: Ro
       if (value === undefined) throw new RowFault(`${FIELD_LABELS[field]} ${quoted(cell(field))} ${advice}`);
       return value;
     };
+    const amount = (field: Field, reader = markIn): MarkCell | undefined =>
+      withHeaderUnit(read(field, reader, 'is not a plain number, like 21.5 or 1200'), chosen[field]);
 
     const place = locate(table.hasGeometry ? (geometry ?? {}) : undefined, cell);
     const externalId = read(
@@ -132,20 +134,11 @@ function entryReader(table: Table, kind: Kind, chosen: ColumnsByField): (row: Ro
       tags: read('tags', tagsIn),
       expected_interval_s: interval === undefined ? undefined : checked('expected_interval_s', intervalField, interval),
       channels: read('channels', channelsIn),
-      low_mark: read('low_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
-      high_mark: read('high_mark', markIn, 'is not a plain number, like 21.5 or 1200'),
-      tank_empty: withHeaderUnit(
-        read('tank_empty', markIn, 'is not a plain number, like 21.5 or 1200'),
-        chosen.tank_empty,
-      ),
-      tank_full: withHeaderUnit(
-        read('tank_full', markIn, 'is not a plain number, like 21.5 or 1200'),
-        chosen.tank_full,
-      ),
-      tank_capacity: withHeaderUnit(
-        read('tank_capacity', (text) => markIn(withoutThousands(text)), 'is not a plain number, like 21.5 or 1200'),
-        chosen.tank_capacity,
-      ),
+      low_mark: amount('low_mark'),
+      high_mark: amount('high_mark'),
+      tank_empty: amount('tank_empty'),
+      tank_full: amount('tank_full'),
+      tank_capacity: amount('tank_capacity', (text) => markIn(withoutThousands(text))),
       kind: chosen.kind && lineKindIn(cell('kind')),
       likelyKind: kind === 'lines' ? (lineKindIn(name ?? '') ?? lineKindIn(cells.join(' '))) : undefined,
       purpose: text('purpose', areaSchema.shape.purpose),

@@ -5,7 +5,7 @@ import { QUANTITIES } from '../measures/quantities';
 import { convertValue } from '../measures/units';
 import { quoted, RowFault } from './cells';
 import { numberIn } from './positions';
-import { withRowTank, type RowTank } from './tanks';
+import { HEADER_UNIT, withRowTank, type RowTank } from './tanks';
 
 /** Without a unit it is in the channel's. */
 export interface MarkCell {
@@ -18,9 +18,11 @@ export interface RowMarks extends RowTank {
   high_mark?: MarkCell;
 }
 
+const markHeader = (names: string): RegExp => new RegExp(`^(${names})( (point|mark|level|stage))?${HEADER_UNIT}$`);
+
 export const MARK_HEADERS = {
-  low_mark: /^(low mark|(refill|empty|normal)( (point|mark|level))?)$/,
-  high_mark: /^(high mark|field capacity|(full|flood)( (point|mark|level))?)$/,
+  low_mark: markHeader('low mark|refill|empty|normal( height)?'),
+  high_mark: markHeader('high mark|field capacity|full|(minor )?flood( height)?'),
 };
 
 /** "21", "21,5" or "140 mm". "1,200" could be either of two numbers. */

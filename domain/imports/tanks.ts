@@ -14,22 +14,22 @@ interface Amount {
 export type RowTank = Partial<Record<(typeof TANK_FIELDS)[number], Amount>>;
 
 const MEASURE = '(reads|reading|height|depth|distance|pressure)';
-const UNIT = '( in)?( (mm|cm|m|in|inches|ft|feet|kpa|psi|bar|l|litres|liters|kl|gal|gallons))?';
+export const HEADER_UNIT = '( in)?( (mm|cm|m|in|inches|ft|feet|kpa|psi|bar|l|litres|liters|kl|gal|gallons))?';
 
 function heightHeader(state: string, others = ''): RegExp {
-  return new RegExp(`^(tank )?(${state}( ${MEASURE})?|${MEASURE} (when |at )?${state}${others})${UNIT}$`);
+  return new RegExp(`^(tank )?(${state}( ${MEASURE})?|${MEASURE} (when |at )?${state}${others})${HEADER_UNIT}$`);
 }
 
 /** They match a header's words. */
 export const TANK_HEADERS = {
   tank_empty: heightHeader('empty'),
   tank_full: heightHeader('full', '|tank (height|depth)'),
-  tank_capacity: new RegExp(`^((tank )?capacity|tank (volume|size)|holds)${UNIT}$`),
+  tank_capacity: new RegExp(`^((tank )?capacity|tank (volume|size)|holds)${HEADER_UNIT}$`),
 };
 
-/** "Empty" and "Full" alone are marks, unless the sheet also gives a capacity. */
+/** "Empty" and "Full" alone are marks, unless the sheet also gives a capacity or they are lengths. */
 export function isTankHeader(header: string): boolean {
-  return new RegExp(`tank|${MEASURE}`, 'i').test(header);
+  return new RegExp(`tank|${MEASURE}|empty[^a-z]+([cm]?m|in|ft)\\b`, 'i').test(header);
 }
 
 /** A cell without a unit takes that of its header, as in "Capacity (kL)" or "empty_cm". */

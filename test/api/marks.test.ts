@@ -72,3 +72,31 @@ test('an import sets marks on new and existing devices, and skips a row whose ma
     { low_mark: 0.21, high_mark: 0.32 },
   ]);
 });
+
+test("a river gauge's flood alarm waits for the flood mark, and then sounds above it", async () => {
+  const gauge = await addDevice(admin, { template_id: 'river_gauge', channels: undefined });
+  const path = `/channels/${gauge.channels[0].id}`;
+  await admin.patch(path, { low_mark: 0.8 });
+  await gauge.report({ water_level: 3.2 });
+  expect((await admin.get('/alerts')).items).toEqual([]);
+  await admin.patch(path, { high_mark: 3 });
+  await gauge.report({ water_level: 3.2 });
+  expect((await admin.get('/alerts')).items).toMatchObject([{ name: 'Flood', threshold: 3 }]);
+});
+
+test("applying the template leaves a gauge's own flood rule working", async () => {
+  const gauge = await addDevice(admin, { channels: [{ key: 'stage', unit: 'm', quantity: 'water_level' }] });
+  const own = { name: 'Flood', channel_id: gauge.channels[0].id, condition: 'above', threshold: 4, enabled: true };
+  await admin.post('/rules', { ...own, device_id: gauge.id });
+  await admin.post('/devices/bulk', { ids: [gauge.id], template_id: 'river_gauge' });
+  expect((await rulesOf(gauge)).filter(({ name }) => name === 'Flood')).toMatchObject([own]);
+});
+
+test("a sheet's marks are in the unit of their header", async () => {
+  const site = await addSite(admin);
+  const file = 'Name,Template,Normal level (cm),Flood stage (ft)\nWeir,River gauge,80,10';
+  await admin.post(`/imports/devices?filename=gauges.csv&site_id=${site.id}`, file);
+  const [gauge] = (await admin.get('/devices')).items;
+  expect(gauge.channels[0]).toMatchObject({ low_mark: 0.8, high_mark: 3.048 });
+  expect(await rulesOf(gauge)).toContainEqual(expect.objectContaining({ threshold: 3.048, enabled: true }));
+});

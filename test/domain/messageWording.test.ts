@@ -41,10 +41,13 @@ test.each([
   expect(proposedClearThreshold({ condition, threshold }, measure, units)).toBe(level);
 });
 
-test('every built-in rule on a measured value has a valid "Clears at"', () => {
+test('every built-in rule on a fixed level has a valid "Clears at"', () => {
   const without = BUILT_IN_TEMPLATES.map((template) => templateSchema.parse(template)).flatMap(({ rules, channels }) =>
     rules.filter(
-      (rule) => rule.clear_threshold === null && channels.find(({ key }) => key === rule.channel).kind !== 'state',
+      (rule) =>
+        rule.clear_threshold === null &&
+        !rule.follows_mark &&
+        channels.find(({ key }) => key === rule.channel).kind !== 'state',
     ),
   );
   expect(without).toEqual([]);
