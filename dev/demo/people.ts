@@ -4,7 +4,7 @@ import { acceptInvitation, inviteMember } from '@/domain/members/calls';
 
 import { Client } from '../client';
 
-const PASSWORD = 'plover-on-the-levee';
+export const PASSWORD = 'plover-on-the-levee';
 
 /** The phone numbers are among those that Australia sets aside for fiction. */
 const PEOPLE: Record<Role, { display_name: string; phone: string | null }> = {

@@ -26,9 +26,9 @@ beforeEach(async () => {
 });
 afterEach(() => void child?.kill());
 
-function runExample(heading, env = {}) {
+function runExample(page, heading, env = {}) {
   printed = '';
-  child = spawn(process.execPath, ['--input-type=module', '--eval', exampleUnder('integrations.md', heading)], {
+  child = spawn(process.execPath, ['--input-type=module', '--eval', exampleUnder(page, heading)], {
     env: { LAPWING_URL: server.url, LAPWING_TOKEN: token.token, ...env },
   });
   for (const stream of [child.stdout, child.stderr])
@@ -56,7 +56,7 @@ test('a token is shown once, and makes no call but the reads of a viewer', async
 test('the example of pulling readings prints every raw reading', async () => {
   const readings = evenly(server.now() - MINUTE, MINUTE, 1200);
   await postHistory(device, readings);
-  runExample('Pulling readings');
+  runExample('connecting/api.md', 'Pulling readings');
   await once(child, 'close');
   expect(printed.trim().split('\n')).toEqual(
     readings.map(({ ts, value }) => `${toIso(ts)} Block 4 probe moisture ${value}`),
@@ -65,7 +65,7 @@ test('the example of pulling readings prints every raw reading', async () => {
 
 test('the example of the live stream follows values and alerts until its token is revoked', async () => {
   await addRule(admin, device, { name: 'Dry soil' });
-  runExample('Following the live stream');
+  runExample('connecting/api.md', 'Following the live stream');
   await untilPrinted('Following');
   await device.report({ moisture: 18.5 });
   await untilPrinted(`${device.id} alarm 18.5`);
@@ -76,7 +76,7 @@ test('the example of the live stream follows values and alerts until its token i
 });
 
 test('the example of a receiver takes a signed delivery, and refuses one with another secret', async () => {
-  runExample('Verifying a webhook', { SECRET: 'a shared secret', PORT: '0' });
+  runExample('connecting/webhooks.md', 'Verifying a webhook', { SECRET: 'a shared secret', PORT: '0' });
   await untilPrinted('Listening on');
   const { id } = await addWebhook(admin, { url: `http://127.0.0.1:${/on (\d+)/.exec(printed)[1]}` }, [device]);
   await device.report({ moisture: 18.5 });

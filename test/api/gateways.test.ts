@@ -22,7 +22,7 @@ afterEach(() => gateway.stop());
 
 /** The documented settings, with the mock in place of their host. */
 function documented(heading) {
-  const settings = exampleUnder('integrations.md', heading).replace(/https?:\/\/[^/]+/g, gateway.url);
+  const settings = exampleUnder('operating/senders.md', heading).replace(/https?:\/\/[^/]+/g, gateway.url);
   return loadAdapters({ ...parseEnv(settings) });
 }
 

@@ -32,7 +32,7 @@ const during = (events, type, now) =>
 const possible = (events) =>
   events.filter(({ type, minute }) => type === 'outage' || during(events, 'outage', minute).length === 0);
 
-/** The rules of docs/alerts.md, a minute at a time: it counts the minutes in which somebody could have answered. */
+/** Escalation, a minute at a time: it counts the minutes in which somebody could have answered. */
 function modelMessages({ first, repeat, steps }, events) {
   const messages = [];
   let [state, snoozeEnd, unanswered, stepsTaken, repeatAt] = ['active', 0, 0, 0, 0];

@@ -57,7 +57,7 @@ beforeAll(async () => {
   centre = await startProcess('/usr/lib/kannel/test/fakesmsc', listenOnly, status);
   programs.push(centre);
   await statusShows(/smsbox.*FAKE.*online/s);
-  documented = exampleUnder('integrations.md', 'SMS through Kannel').replace('13013', ports[3]);
+  documented = exampleUnder('operating/senders.md', 'SMS through Kannel').replace('13013', ports[3]);
 });
 afterEach(() => server.stop());
 afterAll(async () => {

@@ -24,7 +24,7 @@ beforeAll(async () => {
   };
   writeFileSync(env.NTFY_CONFIG_FILE, `auth-file: ${join(folder, 'user.db')}\nauth-default-access: deny-all\n`);
   ntfy = await startProcess('ntfy', ['serve', '--listen-http', address], `http://${address}/v1/health`, { env });
-  const commands = exampleUnder('notifications.md', 'Push through ntfy');
+  const commands = exampleUnder('operating/senders.md', 'Push through ntfy');
   [token] = /tk_\w+/.exec(execFileSync('sh', ['-ec', `exec 2>&1\n${commands}`], { env, encoding: 'utf8' }));
 });
 afterEach(() => server.stop());

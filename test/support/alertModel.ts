@@ -1,4 +1,4 @@
-// The rules of docs/alerts.md written the slow and obvious way: it keeps every reading and looks back each time.
+// The rules of docs/using/alerts.md written the slow and obvious way: it keeps every reading and looks back each time.
 import { groupBy, memoize } from 'es-toolkit';
 import fc from 'fast-check';
 

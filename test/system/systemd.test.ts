@@ -12,7 +12,7 @@ import { exampleUnder } from '../support/docs';
 import { stopAfter } from '../support/stopAfter';
 import { eventually } from '../support/waiting';
 
-const unit = exampleUnder('operating.md', 'Run it under systemd');
+const unit = exampleUnder('operating/installing.md', 'Run it under systemd');
 const folder = mkdtempSync(join(tmpdir(), 'lapwing-systemd-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
