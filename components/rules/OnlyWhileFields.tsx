@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { watchedLabel, type WatchedMeasure } from '@/domain/alerts/describe';
+import { judgedBy, watchedLabel, type WatchedMeasure } from '@/domain/alerts/describe';
 import type { LevelTest } from '@/domain/alerts/schemas';
 import { STATE_THRESHOLD } from '@/domain/alerts/thresholds';
 
@@ -50,7 +50,7 @@ export function OnlyWhileFields<Id extends string>(props: OnlyWhileFieldsProps<I
       )}
       {chosen && test && chosen.watched?.kind !== 'state' && (
         <LevelField
-          label={`${watchedLabel(chosen.watched)} ${test.condition}`}
+          label={`${watchedLabel(judgedBy(test, chosen.watched))} ${test.condition}`}
           error={error}
           condition={test.condition}
           measure={chosen.watched}

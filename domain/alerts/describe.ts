@@ -1,10 +1,10 @@
 import { splitChannelId } from '../devices/channelId';
+import { judgesRise } from '../devices/channels';
 import type { ChannelSpec, DeviceProfile } from '../devices/schemas';
 import { formatInterval, formatNumber, formatValue, withThousands, withUnit } from '../measures/format';
 import type { Measure } from '../measures/quantities';
 import type { UnitSystem } from '../measures/units';
 import { inBreach } from '../monitor/progress';
-import { judgesRise } from '../monitor/rises';
 import { markName } from './followMark';
 import { describeSchedule } from './schedule';
 import type { Alert, LevelTest, Trigger } from './schemas';
@@ -51,7 +51,8 @@ function describeTest(test: Test, measure: Measure | undefined, units: UnitSyste
 
 type Described = Omit<Trigger, 'name' | 'severity'> & { only_while?: LevelTest | null };
 
-function judgedBy({ condition }: Test, watched: WatchedMeasure | undefined): WatchedMeasure | undefined {
+/** For a counter that is judged by its rise, a measure that is named so. */
+export function judgedBy({ condition }: Test, watched: WatchedMeasure | undefined): WatchedMeasure | undefined {
   if (!watched || !judgesRise(watched) || condition === 'rate_change') return watched;
   return { ...watched, label: `The rise in ${midSentence(watchedLabel(watched))}` };
 }
@@ -75,7 +76,7 @@ export function describeTrigger(
       : [
           describeClause(trigger, judgedBy(trigger, watched), units),
           duration > 0 && `for ${formatInterval(duration)}`,
-          onlyWhile && `while ${midSentence(describeClause(onlyWhile, other, units))}`,
+          onlyWhile && `while ${midSentence(describeClause(onlyWhile, judgedBy(onlyWhile, other), units))}`,
         ];
   return [...parts, describeSchedule(trigger.schedule)].filter(Boolean).join(' ');
 }

@@ -123,6 +123,10 @@ export function withChannel(channels: ChannelSpec[], slot: number, fields: Parti
   return channels.map((channel) => (channel.slot === slot ? { ...channel, ...fields } : channel));
 }
 
+export function judgesRise({ kind, rules_judge_rise }: Pick<ChannelSpec, 'kind' | 'rules_judge_rise'>): boolean {
+  return kind === 'counter' && rules_judge_rise === true;
+}
+
 /** A channel that a message created and that nobody has described since. */
 export function isUndescribed({ key, label, unit, quantity, calculation }: ChannelDraft): boolean {
   return !calculation && label === key && unit === '' && quantity === null;

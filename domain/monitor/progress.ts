@@ -1,4 +1,5 @@
 import { nextScheduledTime } from '../alerts/schedule';
+import { judgesRise } from '../devices/channels';
 import { freshFor } from '../devices/status';
 import { SECOND } from '../time';
 import type { Monitor, MonitorConfig, MonitorEvent, ResolveCause, RuleProgress, WatchedRule } from './state';
@@ -39,8 +40,11 @@ export function isClear(test: Test, measure: number): boolean {
 }
 
 /** Since when the rule's "Only while" has held: always, if it has none, and Infinity while it does not hold. */
-export function onlyWhileHeldSince({ state }: Monitor, { id, only_while: onlyWhile }: WatchedRule): number {
+export function onlyWhileHeldSince({ config, state }: Monitor, { id, only_while: onlyWhile }: WatchedRule): number {
   if (!onlyWhile) return -Infinity;
+  // A counter's latest value is its total, which says nothing of its rise.
+  if (config.channels.some((channel) => channel.slot === onlyWhile.slot && judgesRise(channel)))
+    return state.rules[id]?.only_while_since ?? Infinity;
   const value = state.values[onlyWhile.slot];
   if (typeof value !== 'number' || !inBreach(onlyWhile, value)) return Infinity;
   return state.rules[id]?.only_while_since ?? state.times[onlyWhile.slot] ?? Infinity;

@@ -70,7 +70,7 @@ function evaluate(monitor: Monitor, rule: WatchedRule, { slot, ts }: Reading, me
   }
 }
 
-function evaluateOnlyWhile(monitor: Monitor, rule: WatchedRule, test: OnlyWhile, { ts, value }: Reading): void {
+function evaluateOnlyWhile(monitor: Monitor, rule: WatchedRule, test: OnlyWhile, { ts, value }: Point): void {
   openIfDue(monitor, rule, ts - 1);
   const heldSince = ts > freshUntil(monitor, test.slot) ? ts : Math.min(onlyWhileHeldSince(monitor, rule), ts);
   const holds = inBreach(test, value);
@@ -123,7 +123,7 @@ function takeReading(
     const onlyWhile = rule.only_while?.slot === slot ? rule.only_while : undefined;
     if (rule.slot !== slot && !onlyWhile) continue;
     if (isHistory) cancelDurations(monitor, rule, slot);
-    else if (onlyWhile) evaluateOnlyWhile(monitor, rule, onlyWhile, reading);
+    else if (onlyWhile) evaluateOnlyWhile(monitor, rule, onlyWhile, { ts, value: judged });
     else if (rule.condition !== 'rate_change') evaluate(monitor, rule, reading, judged);
     else evaluate(monitor, rule, reading, changePerHour(rateHistory?.points.get(slot) ?? [reading], reading));
     if (state.rules[rule.id]?.breach_since !== undefined) breached.push(rule);

@@ -1,14 +1,9 @@
 // The library's index would put all of it into the app.
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 
-import type { ChannelSpec } from '../devices/schemas';
 import { followCounter, type CounterChannel } from '../sums/counter';
 import { SECOND } from '../time';
 import type { Point } from './readings';
-
-export function judgesRise({ kind, rules_judge_rise }: Pick<ChannelSpec, 'kind' | 'rules_judge_rise'>): boolean {
-  return kind === 'counter' && rules_judge_rise === true;
-}
 
 /**
  * What a counter has counted within one interval up to each of its readings, by time. A console that reports every

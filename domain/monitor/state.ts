@@ -30,7 +30,7 @@ export interface MonitorConfig {
   expected_interval_s: number;
   /** The site's. */
   timezone: string;
-  channels: Pick<ChannelSpec, 'slot' | 'expected_interval_s' | 'quantity'>[];
+  channels: Pick<ChannelSpec, 'slot' | 'expected_interval_s' | 'quantity' | 'kind' | 'rules_judge_rise'>[];
   rules: WatchedRule[];
 }
 

@@ -2,8 +2,10 @@ import type { Db, Tx } from '@/api/platform/database/types';
 import { ALL_TIME, byTime, readPoints } from '@/api/readings/read';
 import { channelOf, type SeriesRef } from '@/api/readings/series';
 import { noteRepeats } from '@/api/readings/write';
+import { judgesRise } from '@/domain/devices/channels';
 import type { Point, RateHistory, Reading } from '@/domain/monitor/readings';
-import { judgesRise, risesOf } from '@/domain/monitor/rises';
+import { risesOf } from '@/domain/monitor/rises';
+import type { WatchedRule } from '@/domain/monitor/state';
 import { HOUR, SECOND } from '@/domain/time';
 
 import type { DeviceMonitor } from './types';
@@ -48,6 +50,11 @@ async function pointsForRises(db: Db, channel: SeriesRef, [first]: Point[], inte
   return [...earlier, ...(await readPoints(db, channel, { from, to: first.ts }))];
 }
 
+/** What the rules test, with "Only while" where it could be of a counter's rise. */
+function testsOf({ rules, channels }: DeviceMonitor['config']): Pick<WatchedRule, 'condition' | 'slot'>[] {
+  return channels.some(judgesRise) ? [...rules, ...rules.flatMap((rule) => rule.only_while ?? [])] : rules;
+}
+
 /** The earlier readings against which rules measure these new ones, which are in time order. Most rules need none. */
 export async function rateHistoryFor(
   db: Db,
@@ -55,7 +62,7 @@ export async function rateHistoryFor(
   readings: Reading[],
 ): Promise<RateHistory | undefined> {
   let history: RateHistory | undefined;
-  for (const { condition, slot } of config.rules) {
+  for (const { condition, slot } of testsOf(config)) {
     const counter =
       condition === 'rate_change'
         ? undefined
