@@ -3,7 +3,7 @@ import { freshFor } from '../devices/status';
 import type { Period } from '../graphs/ranges';
 import type { Measure } from '../measures/quantities';
 import type { Point } from '../monitor/readings';
-import { HOUR, SECOND } from '../time';
+import { DAY, HOUR, SECOND } from '../time';
 import { followCounter, type CounterChannel, type CounterStep } from './counter';
 
 export const DEGREE = Math.PI / 180;
@@ -58,6 +58,12 @@ export function isDirection({ quantity }: Pick<Measure, 'quantity'>): boolean {
   return quantity === 'wind_direction';
 }
 
+/** A longer silence is a gap. For a daily amount, such as ET, one missing day is. */
+function longestStepOf({ kind, expected_interval_s: intervalS }: SummedChannel): number {
+  const interval = intervalS * SECOND;
+  return kind === 'amount' && interval >= DAY ? 1.5 * interval : freshFor(intervalS);
+}
+
 /** The readings that a period's sums depend on: a value carried in from before, and a glitch at either end. */
 export function withMargins({ from, to }: Period, channel: Pick<SummedChannel, 'expected_interval_s'>): Period {
   const margin = 2 * freshFor(channel.expected_interval_s);
@@ -73,6 +79,7 @@ export class PeriodSums {
   private readonly from: number;
   private readonly end: number;
   private readonly fresh: number;
+  private readonly longestStep: number;
   private readonly counter?: ReturnType<typeof followCounter>;
   private previous?: Point;
   private cursor = 0;
@@ -86,6 +93,7 @@ export class PeriodSums {
     this.from = edges[0];
     this.end = Math.min(now, edges[edges.length - 1]);
     this.fresh = freshFor(channel.expected_interval_s);
+    this.longestStep = longestStepOf(channel);
     if (channel.kind === 'counter') this.counter = followCounter(channel, (step) => this.addStep(step));
   }
 
@@ -155,7 +163,7 @@ export class PeriodSums {
     const { previous, edges, periods } = this;
     const from = Math.max(this.from, previous?.ts ?? this.from);
     const to = Math.min(next, this.end);
-    if (to - from > this.fresh) this.markGap(from, to);
+    if (to - from > this.longestStep) this.markGap(from, to);
     if (!previous) return;
 
     // A value stands until the next, or until it goes stale.

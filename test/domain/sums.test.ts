@@ -166,3 +166,15 @@ describe('against a plain list of readings', () => {
     });
   });
 });
+
+test.each([
+  ['none', -1, 35, false],
+  ['the first', 0, 30, true],
+  ['one in the middle', 3, 30, true],
+  ['the last', 6, 30, true],
+])('a week of daily ET that lacks %s of its days', (_which, missing, total, gaps) => {
+  const days = range(7).filter((day) => day !== missing);
+  const points = days.map((day) => ({ ts: (day + 1) * DAY - SECOND, value: 5 }));
+  const channel = channelOf('amount', 'mm', { expected_interval_s: DAY / SECOND });
+  expect(sumPeriod(channel, points, { from: 0, to: 8 * DAY }, 7 * DAY + 23 * HOUR)).toMatchObject({ total, gaps });
+});
