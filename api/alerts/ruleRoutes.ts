@@ -13,6 +13,7 @@ import type { Services } from '@/api/platform/services';
 import * as calls from '@/domain/alerts/calls';
 import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
 import { defaultRuleName, nameAfterEdit, watchedChannel } from '@/domain/alerts/describe';
+import { withMergedEscalation } from '@/domain/alerts/escalationEdits';
 import { defaultPolicy } from '@/domain/alerts/reach';
 import type { Rule } from '@/domain/alerts/schemas';
 import type { DeviceProfile } from '@/domain/devices/schemas';
@@ -102,7 +103,7 @@ export const ruleRoutes = [
       const rule = await loadRule(reader, id);
       refuseGroupCopies([rule]);
       const device = await ownDevice(tx.db, scope, rule.device_id);
-      const body = resolvePatch(calls.updateRule, rule, patch);
+      const body = resolvePatch(calls.updateRule, rule, withMergedEscalation(rule, patch));
       await updateRules(tx, scope.org_id, [changesTo(rule, device, body)]);
       await recordActivity(tx, scope, [{ ...device, text: `changed the rule ${rule.name} of ${device.name}` }]);
       return loadRule(reader, id);

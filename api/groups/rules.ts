@@ -13,6 +13,7 @@ import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { clearThresholdAfterEdit } from '@/domain/alerts/clearing';
 import { defaultRuleName, nameAfterEdit } from '@/domain/alerts/describe';
+import { withMergedEscalation } from '@/domain/alerts/escalationEdits';
 import { followedMark } from '@/domain/alerts/followMark';
 import { recipientWarnings, defaultPolicy, recipientIdsOf } from '@/domain/alerts/reach';
 import * as calls from '@/domain/groups/calls';
@@ -172,7 +173,10 @@ export const groupRuleRoutes = [
     const members = await membersOf(db, scope, (await seenRule(db, scope, id)).group_id, services.now());
     return write(async (tx) => {
       const before = await seenRule(tx.db, scope, id);
-      const rule = withChanges(before, resolvePatch(calls.updateGroupRule, before, patch));
+      const rule = withChanges(
+        before,
+        resolvePatch(calls.updateGroupRule, before, withMergedEscalation(before, patch)),
+      );
       await checkRecipients(tx.db, scope.org_id, difference(recipientIdsOf(rule), recipientIdsOf(before)));
       await tx.db.updateTable('group_rules').set(toRow(rule, scope.org_id)).where('id', '=', id).execute();
       await syncEveryDevice(tx, scope.org_id);

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { defineCall } from '../call';
 import { idField, idListField, pageOf, pageQuery, textField, timeField } from '../fields';
 import { patchOf } from '../patches';
+import { escalationEditFields } from './escalationEdits';
 import {
   ALERT_STATES,
   alertSchema,
@@ -65,7 +66,7 @@ export const updateRule = defineCall({
   path: '/rules/:id',
   summary: 'Change an alert rule',
   access: 'operator',
-  body: patchOf(ruleChanges),
+  body: patchOf(ruleChanges).extend(escalationEditFields),
   response: ruleWithWarningsSchema,
   topics: ['rules'],
 });

@@ -1,12 +1,14 @@
 import { sortBy } from 'es-toolkit';
 import * as z from 'zod';
 
+import { changeList, isListChange, patchOf } from '../patches';
 import { channelInputSchema, type ChannelInput } from './channels';
 import { channelSpecSchema, MAX_CHANNELS, type ChannelSpec } from './schemas';
 
-const channelChangeSchema = channelInputSchema
-  .partial()
-  .refine(({ slot, key }) => slot !== undefined || key !== undefined, 'Name the channel by its slot or its key');
+const channelChangeSchema = patchOf(channelInputSchema).refine(
+  ({ slot, key }) => slot !== undefined || key !== undefined,
+  'Name the channel by its slot or its key',
+);
 export type ChannelChange = z.infer<typeof channelChangeSchema>;
 
 /** Unlike a whole list of channels, these say nothing of the keys and the order that others may have changed. */
@@ -33,6 +35,14 @@ export function slotOrKey({ slot = -1, key = '' }: ChannelChange): number | stri
   return slot >= 0 ? slot : key;
 }
 
+function withWholeAliases({ aliases, ...fields }: ChannelChange, present: string[]): Partial<ChannelInput> {
+  if (!aliases) return fields;
+  return {
+    ...fields,
+    aliases: isListChange(aliases) ? channelSpecSchema.shape.aliases.parse(changeList(present, aliases)) : aliases,
+  };
+}
+
 /** The same edit, with `change_channels` and `channel_order` written out as a whole list. */
 export function withWholeChannels<Edit extends WholeChannels & z.infer<typeof channelChangesSchema>>(
   present: ChannelSpec[],
@@ -45,13 +55,15 @@ export function withWholeChannels<Edit extends WholeChannels & z.infer<typeof ch
   const unplaced = new Map(entries.map((entry) => [slotOrKey(entry), entry]));
   const staying = present
     .filter(({ slot }) => !edit.remove_slots?.includes(slot))
-    .map(({ slot, key }) => {
+    .map(({ slot, key, aliases }) => {
       const name = unplaced.has(slot) ? slot : key;
       const change = unplaced.get(name);
       unplaced.delete(name);
-      return { ...change, slot, key: change?.key ?? key };
+      return { ...withWholeAliases(change ?? {}, aliases), slot, key: change?.key ?? key };
     });
-  const added = [...unplaced.values()].filter((entry): entry is ChannelInput => entry.key !== undefined);
+  const added = [...unplaced.values()]
+    .map((entry) => withWholeAliases(entry, []))
+    .filter((entry): entry is ChannelInput => entry.key !== undefined);
 
   function placeOf({ slot, key }: ChannelInput): number {
     const place = order.findIndex((name) => name === slot || name === key);

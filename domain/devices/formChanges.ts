@@ -20,7 +20,7 @@ const slotsOf = (channels: ChannelInput[]): number[] => channels.flatMap(({ slot
 
 function changeOf(old: ChannelInput | undefined, channel: ChannelInput): ChannelChange[] {
   if (!old) return [channel];
-  const change = changesBetween(old, channel, [['aliases']]) as ChannelChange;
+  const change = changesBetween(old, channel) as ChannelChange;
   const name = slotOrKey(old);
   if (Object.keys(change).length === 0) return [];
   return [typeof name === 'number' ? { ...change, slot: name } : { key: name, ...change }];

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { escalationEditFields } from '../alerts/escalationEdits';
 import { defineCall } from '../call';
 import { idField, pageOf, pageQuery } from '../fields';
 import { patchOf } from '../patches';
@@ -103,7 +104,7 @@ export const updateGroupRule = defineCall({
   path: '/group-rules/:id',
   summary: "Change a group's rule on every member",
   access: 'operator',
-  body: patchOf(ruleFields.omit({ id: true, group_id: true })),
+  body: patchOf(ruleFields.omit({ id: true, group_id: true })).extend(escalationEditFields),
   response: appliedRuleSchema,
   topics: ['group_rules'],
 });

@@ -1,4 +1,5 @@
 import type { BodyInputOf } from '@/domain/call';
+import { withEscalationBefore } from '@/domain/alerts/escalationEdits';
 import * as calls from '@/domain/groups/calls';
 import { changeFilter } from '@/domain/groups/changes';
 import type { Group, GroupRule } from '@/domain/groups/schemas';
@@ -50,7 +51,8 @@ export async function saveGroupRule(fields: Omit<GroupRule, 'id'>, original?: Gr
   const body =
     fields.condition === 'offline' ? { ...fields, quantity: null, unit: '', threshold: 0, only_while: null } : fields;
   const label = `Save the rule ${body.name}`;
-  if (original) await submitChange(calls.updateGroupRule, original.id, changesBetween(original, body, [WATCH]), label);
+  const changes = original && withEscalationBefore(original, changesBetween(original, body, [WATCH]));
+  if (changes) await submitChange(calls.updateGroupRule, original.id, changes, label);
   else await submitNew(calls.createGroupRule, { ...body, id: newId() }, label);
   void afterRuleSaved(body);
 }

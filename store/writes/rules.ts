@@ -1,5 +1,6 @@
 import { RULE_FIELDS } from '@/domain/alerts/bulkCalls';
 import { createRule, deleteRule, setRuleRecipients, updateRule } from '@/domain/alerts/calls';
+import { withEscalationBefore } from '@/domain/alerts/escalationEdits';
 import type { NotificationPolicy, Rule } from '@/domain/alerts/schemas';
 import { countOf } from '@/domain/measures/format';
 import { changesBetween } from '@/domain/patches';
@@ -23,7 +24,7 @@ export async function saveRule(fields: RuleFields, original?: Rule): Promise<voi
     fields.condition === 'offline' ? { ...fields, channel_id: null, threshold: 0, only_while: null } : fields;
   const label = `Save the rule ${body.name}`;
   const id = original?.id ?? newId();
-  const changes = original && changesBetween(original, body, [WATCH]);
+  const changes = original && withEscalationBefore(original, changesBetween(original, body, [WATCH]));
   const saved = changes
     ? await submitChange(updateRule, id, changes, label)
     : await submitNew(createRule, { ...body, id }, label);

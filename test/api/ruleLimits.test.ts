@@ -136,3 +136,28 @@ test.each([
   await change(device).then(server.settle);
   expect(await alertsOf(admin, device)).toHaveLength(1);
 });
+
+test('"Only while" it rains means while the console\'s counter rises, not once it has ever counted', async () => {
+  const station = await fromTemplate('weather_station');
+  await station.report({ windspeedmph: 5, yearlyrainin: 9.2 });
+  const { channels } = await admin.get(`/devices/${station.id}`);
+  const [wind, rain] = ['wind_speed', 'rain'].map((key) => channels.find((channel) => channel.key === key).id);
+  const onlyWhile = { channel_id: rain, condition: 'above', threshold: 0.05 };
+  await addRule(admin, station, { channel_id: wind, condition: 'above', threshold: 10, only_while: onlyWhile });
+  for (const [yearlyrainin, alerts] of [
+    [9.2, 0],
+    [9.22, 0],
+    [9.3, 1],
+  ]) {
+    await server.advance(10 * MINUTE);
+    await station.report({ windspeedmph: 15, yearlyrainin });
+    expect(await alertsOf(admin, station)).toHaveLength(alerts);
+  }
+});
+
+test("two people's new escalation steps are both kept", async () => {
+  const path = `/rules/${(await addRule(admin, await addDevice(admin))).id}`;
+  const steps = [600, 1200].map((after_s) => ({ after_s, notify: ['email'], recipient_user_ids: [admin.userId] }));
+  for (const step of steps) await admin.patch(path, { escalation: [step], escalation_before: [] });
+  expect((await admin.get(path)).escalation).toEqual(steps);
+});

@@ -1,6 +1,8 @@
 import { thresholdInNewUnit } from '@/domain/alerts/thresholds';
 import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
+import { withWholeChannels } from '@/domain/devices/channelChanges';
 import { completeChannel, editChannels, suggestQuantity } from '@/domain/devices/channels';
+import { deviceChangesBetween } from '@/domain/devices/formChanges';
 import { rulesAfterChannelEdit } from '@/domain/devices/templates';
 
 const station = BUILT_IN_TEMPLATES.find(({ id }) => id === 'weather_station');
@@ -51,4 +53,10 @@ test('an edit that waited in the queue neither revives a removed channel nor cha
     { slot: 4, unit: 'V' },
     { slot: 3, key: 'sent_meanwhile' },
   ]);
+});
+
+test('removing one of the keys that feed a channel leaves a key that was added meanwhile', () => {
+  const fedBy = (...aliases) => ({ channels: [{ ...air, slot: 0, aliases }], tags: [], group_ids: [] });
+  const edit = deviceChangesBetween(fedBy('temp1f'), fedBy());
+  expect(withWholeChannels(fedBy('temp1f', 'tempf').channels, edit).channels).toMatchObject([{ aliases: ['tempf'] }]);
 });
