@@ -3,6 +3,7 @@
 import { map as createMap } from 'leaflet';
 
 import { centreOf, MAX_ZOOM, unproject, type Point } from '@/domain/layers/mercator';
+import { setLocale } from '@/domain/locale';
 
 import { emit, onCommand } from './bridge';
 import { COLOURS } from './draw/colours';
@@ -79,6 +80,7 @@ map.on('zoomstart', () => {
 
 function setOptions(changed: Partial<MapOptions>): void {
   Object.assign(options, changed);
+  setLocale(options.locale);
   const { style } = document.documentElement;
   for (const [name, colour] of Object.entries(COLOURS[options.theme])) style.setProperty(`--${name}`, colour);
   for (const [edge, inset] of Object.entries(options.insets)) style.setProperty(`--${edge}`, `${inset}px`);

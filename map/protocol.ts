@@ -6,6 +6,7 @@ import { ALERT_LEVELS, STATUSES, type Standing } from '@/domain/devices/status';
 import type { DeviceIcon, Position } from '@/domain/devices/view';
 import type { Layer, TileAddress } from '@/domain/layers/schemas';
 import type { Line } from '@/domain/lines/schemas';
+import { DEFAULT_LOCALE, type Locale } from '@/domain/locale';
 import type { Bounds } from '@/domain/map/views';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { Area, Boundary, Circle } from '@/domain/sites/schemas';
@@ -80,6 +81,7 @@ export function shapeOf(sketch: Sketch): { circle: Circle } | { geometry: Bounda
 export interface MapOptions {
   theme: ThemeName;
   units: UnitSystem;
+  locale: Locale;
   /** False draws pins as outlines, so that a stored or replayed status never passes for live. */
   live: boolean;
   /** `none` is a picture; `embedded` leaves the mouse wheel to the form around it. */
@@ -108,6 +110,7 @@ export interface MapOptions {
 export const DEFAULT_OPTIONS: MapOptions = {
   theme: 'dark',
   units: 'metric',
+  locale: DEFAULT_LOCALE,
   live: true,
   gestures: 'all',
   insets: { top: 0, right: 0, bottom: 0, left: 0 },

@@ -5,7 +5,7 @@ import { sumBy } from 'es-toolkit';
 import type { Mail } from '@/api/platform/mailer';
 import { countSending } from '@/api/platform/sendingCap';
 import type { Services } from '@/api/platform/services';
-import { formatMoment } from '@/domain/graphs/timeAxis';
+import { formatMoment } from '@/domain/clockText';
 
 import type { BuiltFile } from './downloads';
 import { readUnpacked } from './packedFiles';

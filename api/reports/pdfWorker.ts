@@ -4,9 +4,9 @@ import { parentPort, workerData } from 'node:worker_threads';
 
 import PDFDocument from 'pdfkit';
 
+import { formatMoment } from '@/domain/clockText';
 import { CHANNELS_GONE, widgetTitle } from '@/domain/dashboards/schemas';
 import { STATUS_INFO } from '@/domain/devices/status';
-import { formatMoment } from '@/domain/graphs/timeAxis';
 import { formatValue } from '@/domain/measures/format';
 
 import type { ChannelNow, PdfContent, Section } from './pdfContent';

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 
 import { ReadView } from '@/components/ReadView';
@@ -8,7 +7,7 @@ import { Card, Row } from '@/components/ui/Layout';
 import { SectionHeader } from '@/components/ui/ListRow';
 import { TONE_ICONS } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { formatClock } from '@/domain/clockText';
+import { formatClock, formatTime } from '@/domain/clockText';
 import { listWebhookDeliveries, type WebhookDelivery } from '@/domain/integrations/webhooks';
 import { countOf } from '@/domain/measures/format';
 import { useRead } from '@/hooks/useRead';
@@ -22,7 +21,7 @@ const LOOKS = {
   failed: { label: 'Failed', tone: 'alarm' },
 } as const;
 
-const toTheSecond = (time: string): string => dayjs(time).format('HH:mm:ss');
+const toTheSecond = (time: string): string => formatTime(time, 'clockWithSeconds');
 
 function DeliveryCard({ delivery }: { delivery: WebhookDelivery }): ReactNode {
   const { type, retries, attempts, retry_at: retryAt } = delivery;

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { withDecimalMark } from '@/domain/locale';
 import { countOf } from '@/domain/measures/format';
 import type { Download } from '@/domain/reports/schemas';
 import { useAction } from '@/hooks/useAction';
@@ -10,7 +11,7 @@ import { usePalette } from '@/hooks/useTheme';
 import { fetchFile } from '@/store/writes/reports';
 
 function formatSize(bytes: number): string {
-  return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
+  return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${withDecimalMark((bytes / 1e6).toFixed(1))} MB`;
 }
 
 /** With `atOnce` the download starts as soon as the row is shown. */

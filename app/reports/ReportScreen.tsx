@@ -10,7 +10,7 @@ import { ListRow, SectionHeader } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { WithSaved } from '@/components/WithSaved';
-import { formatMoment } from '@/domain/graphs/timeAxis';
+import { formatMoment } from '@/domain/clockText';
 import { countOf } from '@/domain/measures/format';
 import { listReportRuns } from '@/domain/reports/calls';
 import { describeSchedule, nextRunAfter } from '@/domain/reports/schedule';

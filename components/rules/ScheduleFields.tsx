@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { formatHour, MONTH_NAMES, type Schedule } from '@/domain/alerts/schedule';
+import { MONTH_NAMES, type Schedule } from '@/domain/alerts/schedule';
+import { formatHour } from '@/domain/clockText';
 
 import { Column, Row } from '../ui/Layout';
 import { MultiSelect, Select } from '../ui/Select';

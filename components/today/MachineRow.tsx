@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { countOf } from '@/domain/measures/format';
+import { countOf, formatHours } from '@/domain/measures/format';
 import type { Machine } from '@/domain/today/calls';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
@@ -21,11 +21,11 @@ export function MachineRow({
   return (
     <ListRow
       title={device.name}
-      detail={`This week ${week.hours.toFixed(1)} h, ${countOf(week.starts, 'start')}${week.gaps ? ' · has gaps' : ''}`}
+      detail={`This week ${formatHours(week.hours)}, ${countOf(week.starts, 'start')}${week.gaps ? ' · has gaps' : ''}`}
       leading={<StatusPin device={device} />}
       trailing={
         <Column gap="none" style={{ alignItems: 'flex-end' }}>
-          <Text variant="value">{today.hours.toFixed(1)} h</Text>
+          <Text variant="value">{formatHours(today.hours)}</Text>
           <Text variant="caption" colour="muted">
             {countOf(today.starts, 'start')}
           </Text>

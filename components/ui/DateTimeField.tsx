@@ -1,8 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { formatMoment } from '@/domain/clockText';
+import { currentLocale } from '@/domain/locale';
 import { useThemeName } from '@/hooks/useTheme';
 
 import { Row } from './Layout';
@@ -29,10 +30,8 @@ export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps)
   }
   // Android has no picker for both, so the time follows the date.
   const askTime = (_event: unknown, date: Date): void =>
-    DateTimePickerAndroid.open({ mode: 'time', value: date, onValueChange: choose });
+    DateTimePickerAndroid.open({ mode: 'time', value: date, is24Hour: !currentLocale().hour12, onValueChange: choose });
   const askDate = (): void =>
     DateTimePickerAndroid.open({ mode: 'date', value: new Date(value), onValueChange: askTime });
-  return (
-    <PickerField {...field} icon="calendar-clock" text={dayjs(value).format('D MMM YYYY, HH:mm')} onPress={askDate} />
-  );
+  return <PickerField {...field} icon="calendar-clock" text={formatMoment(value)} onPress={askDate} />;
 }

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps, type ViewSt
 
 import { FONT } from '@/constants/fonts';
 import { FONT_SIZE, RADIUS, SPACE } from '@/constants/theme';
+import { parseTypedNumber, rivalReadings, withDecimalMark } from '@/domain/locale';
 import { usePalette } from '@/hooks/useTheme';
 
 import { IconButton } from './Button';
@@ -113,20 +114,17 @@ const NUMBER_KEYPAD = Platform.select({
   default: 'default',
 } as const);
 
-function numberOf(text: string): number | null {
-  // "1,000" is a thousand to some and one to others, so it is not guessed.
-  if (/^\s*-?[1-9]\d{0,2},\d{3}\s*$/.test(text)) return NaN;
-  return text.trim() ? Number(text.replace(',', '.').replace('−', '-')) : null;
-}
-
-/** The keypad has a minus sign and the text may have a decimal comma, because frost is below zero everywhere. */
-export function NumberField({ value = null, onChange, ...props }: NumberFieldProps): ReactNode {
+/** The keypad has a minus sign, because frost is below zero everywhere. */
+export function NumberField({ value = null, onChange, error, ...props }: NumberFieldProps): ReactNode {
   const [typed, setTyped] = useState('');
+  const text = Object.is(parseTypedNumber(typed), value) ? typed : withDecimalMark(value ?? '');
+  const readings = rivalReadings(text);
   return (
     <TextField
       keyboardType={NUMBER_KEYPAD}
-      value={Object.is(numberOf(typed), value) ? typed : String(value ?? '')}
-      onChangeText={(text) => (setTyped(text), onChange(numberOf(text)))}
+      value={text}
+      error={readings ? `This could be read two ways. Type ${readings.join(' or ')}` : error}
+      onChangeText={(changed) => (setTyped(changed), onChange(parseTypedNumber(changed)))}
       {...props}
     />
   );

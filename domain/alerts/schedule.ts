@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { formatHour } from '../clockText';
 import { listOf } from '../names';
 import { HOUR, instantOfWallClock, zoneOffset } from '../time';
 
@@ -40,10 +41,6 @@ export function nextScheduledTime(schedule: Schedule | null | undefined, time: n
     else if (!includesHour(schedule, date.getUTCHours())) candidate = (Math.floor(candidate / HOUR) + 1) * HOUR;
     else return candidate === wallClock ? time : instantOfWallClock(candidate, timeZone);
   }
-}
-
-export function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
 }
 
 /** "Mar and Nov to Jan". Nothing for the whole year, in which no run of months has a start. */

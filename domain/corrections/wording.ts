@@ -1,4 +1,4 @@
-import { wallClockAt } from '../graphs/timeAxis';
+import { formatTime } from '../clockText';
 import { withThousands, withUnit } from '../measures/format';
 import type { Correction } from './calls';
 
@@ -23,7 +23,9 @@ export function correctionSpan(
   { action, from, to }: Pick<Correction, 'action' | 'from' | 'to'>,
   timeZone: string,
 ): string {
-  const [start, end] = [from, to].map((time) => wallClockAt(Date.parse(time), timeZone).format('D MMM YYYY HH:mm'));
+  const [start, end] = [from, to].map(
+    (time) => `${formatTime(time, 'date', timeZone)} ${formatTime(time, 'clock', timeZone)}`,
+  );
   if (action === 'convert') return `up to ${end}`;
   return start === end ? start : `${start} to ${end}`;
 }

@@ -1,3 +1,5 @@
+import { formatTime } from '../clockText';
+import type { DateStyle } from '../locale';
 import { formatInterval } from '../measures/format';
 import { bucketsFor, type Buckets } from '../readings/buckets';
 import { DAY, HOUR, MINUTE, SECOND, startOfLocalDay, zoneOffset } from '../time';
@@ -29,7 +31,7 @@ export function barPeriodName(width: number): string {
 
 /** "4 Jan, 06:00 to 07:00", "Mon 4 Jan" or "4 Jan to 10 Jan 2027". */
 export function barCaption({ ts, end }: { ts: number; end: number }, timeZone: string): string {
-  const at = (time: number, format: string): string => wallClockAt(time, timeZone).format(format);
-  if (end - ts <= HOUR) return `${at(ts, 'D MMM, HH:mm')} to ${at(end, 'HH:mm')}`;
-  return end - ts < 2 * DAY ? at(ts, 'ddd D MMM') : `${at(ts, 'D MMM')} to ${at(end - 1, 'D MMM YYYY')}`;
+  const at = (time: number, style: DateStyle): string => formatTime(time, style, timeZone);
+  if (end - ts <= HOUR) return `${at(ts, 'day')}, ${at(ts, 'clock')} to ${at(end, 'clock')}`;
+  return end - ts < 2 * DAY ? `${at(ts, 'weekday')} ${at(ts, 'day')}` : `${at(ts, 'day')} to ${at(end - 1, 'date')}`;
 }

@@ -1,4 +1,4 @@
-import { countOf, withThousands, withUnit } from '../measures/format';
+import { countOf, formatHours, withThousands } from '../measures/format';
 import { isDirection } from '../sums/sums';
 import { barPeriodName } from './bars';
 import { formatLineValue, type Line } from './lines';
@@ -22,7 +22,7 @@ export function lineFigures(line: Line): LineFigure[] {
   }
   if (line.kind === 'state') {
     return [
-      { label: 'Time on', text: withUnit((stats.hours_on ?? 0).toFixed(1), 'h') },
+      { label: 'Time on', text: formatHours(stats.hours_on ?? 0) },
       { label: 'Starts', text: withThousands(stats.starts ?? 0) },
       ...figures({ Last: stats.last && 1 }),
     ];

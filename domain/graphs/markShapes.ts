@@ -42,7 +42,7 @@ export function drawMarks(layout: GraphLayout, input: GraphInput, { marks, unit 
     if (!fontSize) continue;
     const hasRoomBelow = side === 'low' && y(value) + 1.4 * fontSize <= frame.bottom;
     labels.push({
-      text: `${style[side]} ${formatNumber(value, unit).replace(/\.0$/, '')}`,
+      text: `${style[side]} ${formatNumber(value, unit).replace(/[.,]0$/, '')}`,
       x: side === 'low' ? frame.left + 4 : frame.right - 4,
       y: y(value) + (hasRoomBelow ? 1.2 : -0.4) * fontSize,
       anchor: side === 'low' ? 'start' : 'end',

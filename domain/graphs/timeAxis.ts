@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { uniq } from 'es-toolkit';
 
+import { formatWallClock, type DateStyle } from '../locale';
 import { DAY, instantOfWallClock, MINUTE, zoneOffset } from '../time';
 import type { Period } from './ranges';
 
@@ -12,15 +13,12 @@ export function wallClockAt(time: number, timeZone: string): dayjs.Dayjs {
   return dayjs.utc(time + zoneOffset(time, timeZone));
 }
 
-export function formatMoment(time: number | string, timeZone: string): string {
-  return wallClockAt(new Date(time).getTime(), timeZone).format('D MMM YYYY, HH:mm');
-}
-
 /** "07:42", with the date unless that is today, on the zone's clocks. */
 export function formatSiteClock(time: number, timeZone: string, now: number): string {
   const [moment, today] = [wallClockAt(time, timeZone), wallClockAt(now, timeZone)];
-  if (moment.isSame(today, 'day')) return moment.format('HH:mm');
-  return moment.format(Math.abs(now - time) < 180 * DAY ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm');
+  const clock = formatWallClock(+moment, 'clock');
+  if (moment.isSame(today, 'day')) return clock;
+  return `${formatWallClock(+moment, Math.abs(now - time) < 180 * DAY ? 'day' : 'date')} ${clock}`;
 }
 
 /** "Perth time", unless its clocks agree with the reader's at both ends of the period. */
@@ -29,11 +27,11 @@ export function foreignZoneName(timeZone: string, readerZone: string, { from, to
   return `${timeZone.replace(/^.*\//, '').replaceAll('_', ' ')} time`;
 }
 
-function tickFormat(wallClock: dayjs.Dayjs, span: number): string {
-  if (+wallClock % MINUTE !== 0) return 'HH:mm:ss';
-  if (+wallClock % DAY !== 0) return 'HH:mm';
-  if (wallClock.date() !== 1 || span < 120 * DAY) return 'D MMM';
-  return wallClock.month() === 0 ? 'YYYY' : 'MMM';
+function tickStyle(wallClock: dayjs.Dayjs, span: number): DateStyle {
+  if (+wallClock % MINUTE !== 0) return 'clockWithSeconds';
+  if (+wallClock % DAY !== 0) return 'clock';
+  if (wallClock.date() !== 1 || span < 120 * DAY) return 'day';
+  return wallClock.month() === 0 ? 'year' : 'month';
 }
 
 /** At most `most` round times on the zone's own clocks. */
@@ -45,6 +43,6 @@ export function timeTicks({ from, to }: Period, timeZone: string, most: number):
     .filter((time) => time >= from && time <= to)
     .map((time) => {
       const wallClock = wallClockAt(time, timeZone);
-      return { time, label: wallClock.format(tickFormat(wallClock, to - from)) };
+      return { time, label: formatWallClock(+wallClock, tickStyle(wallClock, to - from)) };
     });
 }

@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { groupBy, isEqual, uniqBy } from 'es-toolkit';
 
+import { withDecimalMark } from '../locale';
 import type { Marks } from '../marks/marks';
 import { compassPoint } from '../measures/compass';
 import { isDirection } from '../sums/sums';
@@ -54,7 +55,7 @@ function numberAxis(lines: Line[]): ValueAxis {
   if (shownMarks.length > 0) scale.domain([-MARK_NAME_ROOM, 1 + MARK_NAME_ROOM].map(scale.invert));
   else scale.nice(TICKS);
   const format = scale.tickFormat(TICKS, Math.max(-low, high) >= 1e6 ? '~s' : 'f');
-  const ticks = scale.ticks(TICKS).map((value) => ({ value, label: format(value) }));
+  const ticks = scale.ticks(TICKS).map((value) => ({ value, label: withDecimalMark(format(value)) }));
   return { unit, lines, domain: scale.domain(), ticks, thresholds, marks };
 }
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { idField, latField, lonField, nameField, textField } from '../fields';
+import { withDecimalMark } from '../locale';
 
 const MB = 2 ** 20;
 
@@ -21,7 +22,8 @@ export const MAX_ATTRIBUTION_LENGTH = 300;
 
 export function formatBytes(bytes: number): string {
   if (bytes < MB) return `${Math.ceil(bytes / 1024)} kB`;
-  return bytes < 1024 * MB ? `${Number((bytes / MB).toFixed(1))} MB` : `${Number((bytes / 1024 / MB).toFixed(1))} GB`;
+  const [size, unit] = bytes < 1024 * MB ? [bytes / MB, 'MB'] : [bytes / 1024 / MB, 'GB'];
+  return `${withDecimalMark(Number(size.toFixed(1)))} ${unit}`;
 }
 
 export const LAYER_KINDS = {

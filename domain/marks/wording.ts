@@ -1,3 +1,4 @@
+import { formatHour } from '../clockText';
 import { wallClockAt } from '../graphs/timeAxis';
 import { DAY, HOUR } from '../time';
 import { isPastMark, percentLeft, type Marks } from './marks';
@@ -13,7 +14,7 @@ export function whenText(time: number, timeZone: string, now: number): string {
   if (days < 0) return days === -1 ? 'yesterday' : `${-days} days ago`;
   if (time <= now) return 'today';
   if (time - now < HOUR) return 'within the hour';
-  const hour = wallClockAt(time + HOUR / 2, timeZone).format('HH:00');
+  const hour = formatHour(wallClockAt(time + HOUR / 2, timeZone).hour());
   if (days === 0 || time - now < 12 * HOUR) return `about ${hour}`;
   if (days === 1) return 'tomorrow';
   return days < 7 ? wallClockAt(time, timeZone).format('dddd') : `in ${days} days`;

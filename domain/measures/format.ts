@@ -1,10 +1,12 @@
+import { currentLocale, withDecimalMark } from '../locale';
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
 import { QUANTITIES, type Measure } from './quantities';
 import { convertValue, findUnit, type UnitSystem } from './units';
 
-/** 12345.678 reads 12,345.678. */
+/** 12345.678 reads 12,345.678, or 12.345,678 in Germany. */
 export function withThousands(amount: string | number): string {
-  return String(amount).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  const { thousandsMark } = currentLocale();
+  return withDecimalMark(amount).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, thousandsMark));
 }
 
 /**
@@ -14,15 +16,20 @@ export function withThousands(amount: string | number): string {
 export function formatNumber(value: number, unit?: string): string {
   const size = Math.abs(value);
   const inTenths = size >= 10 || unit === '°C' || unit === '°F' || (unit === '%' && size >= 1);
-  if (size >= 1e9 || (!inTenths && size > 0 && size < 0.0005)) return value.toExponential(2);
+  if (size >= 1e9 || (!inTenths && size > 0 && size < 0.0005)) return withDecimalMark(value.toExponential(2));
   if (size >= 1 && (unit === 'm' || unit === 'ft')) return withThousands(value.toFixed(2));
   if (size >= 100) return withThousands(value.toFixed(0));
-  if (inTenths) return (size < 0.05 ? 0 : value).toFixed(1);
-  return value.toFixed(size >= 1 ? 2 : 3).replace(/(\.\d+?)0+$/, '$1');
+  if (inTenths) return withDecimalMark((size < 0.05 ? 0 : value).toFixed(1));
+  return withDecimalMark(value.toFixed(size >= 1 ? 2 : 3).replace(/(\.\d+?)0+$/, '$1'));
 }
 
 export function withUnit(amount: string | number, unit: string): string {
-  return unit ? `${amount} ${unit}` : String(amount);
+  const text = typeof amount === 'number' ? withDecimalMark(amount) : amount;
+  return unit ? `${text} ${unit}` : text;
+}
+
+export function formatHours(hours: number): string {
+  return `${withDecimalMark(hours.toFixed(1))} h`;
 }
 
 /** A channel keeps its own unit unless that belongs to the other system. */
@@ -66,9 +73,6 @@ export function formatInterval(seconds: number): string {
   return `${seconds} s`;
 }
 
-// On Hermes, `toLocaleString` builds a native formatter on every call, and list rows call this.
-const countFormat = new Intl.NumberFormat('en');
-
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+  return `${withThousands(count)} ${count === 1 ? singular : plural}`;
 }

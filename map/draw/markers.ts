@@ -1,6 +1,7 @@
 import { BADGES, type Badge } from '@/domain/devices/badge';
 import { STATUSES, worstStatus } from '@/domain/devices/status';
 import type { Box } from '@/domain/layers/mercator';
+import { withDecimalMark } from '@/domain/locale';
 import { USES } from '@/domain/sites/uses';
 
 import { countIn, PIN_RADIUS, type Fan } from '../model/markers';
@@ -15,7 +16,7 @@ const RING_START = 0.195;
 const SEGMENT_GAP = 0.012;
 
 function shortCount(count: number): string {
-  return count < 1000 ? String(count) : `${Number((count / 1000).toFixed(count < 9950 ? 1 : 0))}k`;
+  return count < 1000 ? String(count) : `${withDecimalMark(Number((count / 1000).toFixed(count < 9950 ? 1 : 0)))}k`;
 }
 
 /** The whole pixels that a marker can cover, with a badge at its upper right. */

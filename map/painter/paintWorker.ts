@@ -2,6 +2,8 @@
 
 import { expose, transfer } from 'comlink';
 
+import { setLocale } from '@/domain/locale';
+
 import type { DrawList, SentDrawList, WrittenName } from '../draw/drawList';
 import { drawPatches, drawScene } from '../draw/scene';
 import type { FileRequest } from '../background/layerFiles';
@@ -47,6 +49,7 @@ const painter = {
   receiveFile: background.receiveFile.bind(background),
 
   async paint(sent: SentDrawList, pixelRatio: number, withBackground: boolean): Promise<Painting> {
+    setLocale(sent.options.locale);
     const drawList = completed(sent);
     const pen = surface.penFor(drawList);
     surface.clear(drawList.frame, pixelRatio);

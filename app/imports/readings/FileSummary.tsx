@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { formatMoment } from '@/domain/clockText';
 import { isHousekeeping } from '@/domain/devices/arrivals';
-import { formatMoment } from '@/domain/graphs/timeAxis';
 import type { ReadingResult } from '@/domain/loggers/calls';
 
 import { ColumnGraph } from './ColumnGraph';

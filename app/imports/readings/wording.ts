@@ -1,12 +1,12 @@
 import { uniq } from 'es-toolkit';
 
-import { wallClockAt } from '@/domain/graphs/timeAxis';
+import { formatTime } from '@/domain/clockText';
 import type { ImportedColumn } from '@/domain/loggers/calls';
 import { formatNumber, withUnit } from '@/domain/measures/format';
 
 /** "3 Feb 2026 to 9 Mar 2026", or the one day. */
 export function daysText(from: number | string, to: number | string, zone: string): string {
-  return uniq([from, to].map((time) => wallClockAt(new Date(time).getTime(), zone).format('D MMM YYYY'))).join(' to ');
+  return uniq([from, to].map((time) => formatTime(time, 'date', zone))).join(' to ');
 }
 
 export function valuesText({ min, max, channel_unit: unit }: ImportedColumn): string {

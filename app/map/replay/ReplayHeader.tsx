@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { formatTime } from '@/domain/clockText';
 import { frameTimes } from '@/domain/map/replay';
 import { usePalette } from '@/hooks/useTheme';
 
@@ -15,7 +15,8 @@ import type { Replay } from './useReplay';
 /** "Tue 5 Jan, 03:15–03:30", in the reader's own zone. */
 export function frameLabel({ window, frame }: Replay): string {
   const { start, end } = frameTimes(window, frame);
-  return `${dayjs(start).format('ddd D MMM, HH:mm')}–${dayjs(end).format('HH:mm')}`;
+  const day = `${formatTime(start, 'weekday')} ${formatTime(start, 'day')}`;
+  return `${day}, ${formatTime(start, 'clock')}–${formatTime(end, 'clock')}`;
 }
 
 /** Takes the place of the header that says "Live". */

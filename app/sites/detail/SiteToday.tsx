@@ -13,8 +13,8 @@ import { SectionHeader } from '@/components/ui/ListRow';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatTime } from '@/domain/clockText';
 import { worstStatus } from '@/domain/devices/status';
-import { wallClockAt } from '@/domain/graphs/timeAxis';
 import type { Site } from '@/domain/sites/schemas';
 import { startOfSeason } from '@/domain/sites/season';
 import { USES } from '@/domain/sites/uses';
@@ -54,7 +54,7 @@ function Trouble({ site, onTab }: SiteTodayProps): ReactNode {
 export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps): ReactNode {
   const today = useToday('site', site.id);
   const wide = useIsWide();
-  const seasonStart = wallClockAt(startOfSeason(site, useNow(HOUR)), site.timezone).format('D MMMM');
+  const seasonStart = formatTime(startOfSeason(site, useNow(HOUR)), 'longDay', site.timezone);
   const atFirst = wide ? 8 : 4;
   const machines = <MachineList today={today} atFirst={atFirst} />;
   const hasNoPlaces = today.data?.items.length === 0 && today.data.machines.length === 0;

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 
 import { Select } from '@/components/ui/Select';
+import { formatTime } from '@/domain/clockText';
 
 export function SeasonStartField({
   value,
@@ -15,7 +16,7 @@ export function SeasonStartField({
     const days = range(365).map((day) => dayjs('2001-01-01').add(day, 'day'));
     return [
       { value: null, label: 'Midwinter', detail: '1 January, or 1 July south of the equator' },
-      ...days.map((day) => ({ value: day.format('MM-DD'), label: day.format('D MMMM') })),
+      ...days.map((day) => ({ value: day.format('MM-DD'), label: formatTime(+day, 'longDay') })),
     ];
   }, []);
   return (

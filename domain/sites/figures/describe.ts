@@ -1,4 +1,12 @@
-import { displayValue, formatAge, formatNumber, formatValue, withThousands, withUnit } from '../../measures/format';
+import {
+  displayValue,
+  formatAge,
+  formatHours,
+  formatNumber,
+  formatValue,
+  withThousands,
+  withUnit,
+} from '../../measures/format';
 import { QUANTITIES, type Measure } from '../../measures/quantities';
 import { convertValue, type UnitSystem } from '../../measures/units';
 import { DAY, SECOND } from '../../time';
@@ -39,9 +47,7 @@ export function sourceText(source: Pick<Source, 'value' | 'quantity' | 'unit'>, 
   if (length) return formatAge(source.value * length);
   const larger = inLargerUnit(source.value, source.unit, system);
   if (larger?.value) return withUnit(formatNumber(larger.value), larger.unit);
-  return source.unit === 'h'
-    ? withUnit(source.value.toFixed(1), 'h')
-    : formatValue(source.value, measureOf(source), system);
+  return source.unit === 'h' ? formatHours(source.value) : formatValue(source.value, measureOf(source), system);
 }
 
 export function figureText(figure: Figure, system: UnitSystem): string {
