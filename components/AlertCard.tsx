@@ -49,8 +49,8 @@ function ValueNow({
   unless: number | null;
 }): ReactNode {
   const value = useEntity('states', device.id)?.values[channel.slot] ?? unless;
-  const { text, stale, age } = useShownValue(device, channel);
-  const unbroken = (stale ? `${text} ${age}` : `now ${text}`).replaceAll(' ', '\u00a0');
+  const { text, age } = useShownValue(device, channel);
+  const unbroken = (age ? `${text} ${age}` : `now ${text}`).replaceAll(' ', '\u00a0');
   return value !== unless && <Text variant="label">{` · ${unbroken}`}</Text>;
 }
 

@@ -10,7 +10,7 @@ import { formatAge } from '@/domain/measures/format';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntity, useIsPending, useOpenAlerts } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
-import { useUnits } from '@/hooks/useSession';
+import { useUnits, useValuesAreCurrent } from '@/hooks/useSession';
 
 import { StatusPin } from './StatusPin';
 import { Column } from './ui/Layout';
@@ -21,6 +21,7 @@ export interface ShownValue {
   text: string;
   /** That of the worst alert on the channel; muted when stale. */
   colour: keyof Palette;
+  /** Set when it must be shown: the value is stale, or a newer one may be on its way. */
   age: string | undefined;
   stale: boolean;
 }
@@ -31,25 +32,26 @@ export function useShownValue(device: DeviceProfile, channel: ChannelSpec): Show
   const alert = useOpenAlerts(device.id).find((open) => open.channel_id === channelIdOf(device.id, channel.slot));
   const now = useNow();
   const units = useUnits();
+  const isCurrent = useValuesAreCurrent();
   const latest = state && latestOf(device, state, channel, now);
   if (!latest) return { text: '—', colour: 'muted', age: undefined, stale: false };
   const colour = alert ? SEVERITY_TONES[alert.severity] : latest.stale ? 'muted' : 'text';
   return {
     text: formatLatest(latest, channel, units),
     colour,
-    age: `${formatAge(now - latest.at)} ago`,
+    age: latest.stale || !isCurrent ? `${formatAge(now - latest.at)} ago` : undefined,
     stale: latest.stale,
   };
 }
 
 function TrailingValue({ device, channel }: { device: DeviceProfile; channel: ChannelSpec }): ReactNode {
-  const { text, colour, age, stale } = useShownValue(device, channel);
+  const { text, colour, age } = useShownValue(device, channel);
   const value = (
     <Text variant="value" colour={colour}>
       {text}
     </Text>
   );
-  if (!stale) return value;
+  if (!age) return value;
   return (
     <Column gap="none" style={{ alignItems: 'flex-end' }}>
       {value}

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRead } from '@/hooks/useRead';
 import { useMayCreateOrgs, useMembership } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import type { LinkStatus } from '@/store/connection';
+import type { LinkStatus } from '@/store/live/slice';
 import { orgChosen } from '@/store/session/slice';
 
 import { ActionsDialog, type MenuAction } from './ui/Dialog';

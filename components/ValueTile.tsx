@@ -32,7 +32,7 @@ export function ValueTile({ device, channel, sunken, selected, onPress }: ValueT
   const value = useEntity('states', device.id)?.values[channel.slot];
   const system = useUnits();
   const contents = typeof value === 'number' && formatContents(value, channel, system);
-  const caption = stale ? age : contents;
+  const caption = [!stale && contents, age].filter(Boolean).join('\n');
   const face = (
     <Card
       gap="xs"

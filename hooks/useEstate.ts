@@ -11,6 +11,7 @@ import { replica, type Entity, type EstateMaps } from '@/store/estate/replica';
 import { selectPendingWrites } from '@/store/selectors';
 
 import { useAppSelector } from './useStore';
+import { useValuesOnScreen } from './useValuesOnScreen';
 
 /** Views over the whole estate work at most this often, however fast readings arrive. */
 const REDRAW_SPACING_MS = 400;
@@ -49,6 +50,7 @@ export function useEntity<Kind extends EstateKind>(
   kind: Kind,
   id: string | null | undefined,
 ): Entity<Kind> | undefined {
+  useValuesOnScreen(useMemo(() => (kind === 'states' && id ? [{ id }] : undefined), [kind, id]));
   return useSyncExternalStore(replica.subscribe, () => (id ? (replica.maps[kind].get(id) as Entity<Kind>) : undefined));
 }
 

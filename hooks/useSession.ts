@@ -31,3 +31,8 @@ export function useUnits(): UnitSystem {
 export function useIsLive(): boolean {
   return useAppSelector((state) => state.connection.status === 'live');
 }
+
+/** False while the server may have newer values than those shown, which must then show their age. */
+export function useValuesAreCurrent(): boolean {
+  return useAppSelector((state) => state.connection.valuesCurrent);
+}

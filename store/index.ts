@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig } from 'redux-persist';
 
-import { connectionSlice } from './connection';
 import { layersSlice } from './layers/slice';
+import { connectionSlice } from './live/slice';
 import { mapSlice } from './map/slice';
 import { offerSlice } from './offer/slice';
 import { queueSlice } from './queue/slice';

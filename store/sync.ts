@@ -5,10 +5,10 @@ import { AppState } from 'react-native';
 import type { Me } from '@/domain/accounts/schemas';
 import { HEARTBEAT_MS } from '@/domain/live/protocol';
 
-import { EstateLink } from './estate/link';
 import { showQueuedEdits } from './estate/overlay';
 import { keepListsReady } from './estate/readyLists';
 import { store, type RootState } from './index';
+import { EstateLink } from './live/link';
 import { sendQueue } from './queue/sender';
 import { selectOwner, selectPendingWrites } from './selectors';
 import { clearDocuments } from './storage/documents';
@@ -45,7 +45,7 @@ export function startSync(): void {
   let link: EstateLink | undefined;
   const follow = (): void => {
     const owner = selectOwner(store.getState());
-    if (link && selectOwnFolders(store.getState())?.includes(folderOf(link.owner))) link.keeper.keepNow();
+    if (link && selectOwnFolders(store.getState())?.includes(folderOf(link.owner))) link.cache.writeNow();
     link?.stop();
     link = owner ? new EstateLink(owner) : undefined;
     showQueuedEdits();
@@ -66,15 +66,16 @@ export function startSync(): void {
   // Whether the internet is reachable does not matter: a server on the farm's own network is live.
   let network: string | undefined;
   addNetworkStateListener(({ isConnected, type }) => {
-    if (network !== (network = `${isConnected} ${type}`))
-      link?.reconnect(isConnected === false ? 'offline' : undefined);
+    const before = network;
+    network = `${isConnected} ${type}`;
+    if (network !== before) link?.reconnect(isConnected === false ? 'offline' : undefined);
   });
 
   let leftAt = Infinity;
   AppState.addEventListener('change', (state) => {
     if (state === 'background') {
       leftAt = Date.now();
-      link?.keeper.keepNow();
+      link?.cache.writeNow();
     } else if (state === 'active') {
       // A phone suspends the app without closing its socket, which would go on looking live.
       if (Date.now() - leftAt > HEARTBEAT_MS) link?.reconnect();

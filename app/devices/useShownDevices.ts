@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { orderDevices, type DeviceOrder } from '@/domain/devices/order';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { useEstate, useListing } from '@/hooks/useEstate';
+import { useValuesOnScreen } from '@/hooks/useValuesOnScreen';
 
 interface ShownDevices {
   /** The archived devices or the others, whichever are asked for, before the search. */
@@ -20,6 +21,7 @@ export function useShownDevices(search: string, order: DeviceOrder, archived: bo
     () => (search ? find(search).filter((device) => device.archived === archived) : listed),
     [find, search, archived, listed],
   );
+  useValuesOnScreen(order === 'silence' ? matching : undefined);
   const shown = useMemo(() => orderDevices(matching, order, estate), [matching, order, estate]);
   return { listed, shown, archivedCount: archived ? listed.length : all.length - listed.length };
 }

@@ -68,7 +68,7 @@ function Value({ device, channel }: { device: DeviceProfile; channel: ChannelSpe
   const shown = useShownValue(device, channel);
   const units = useUnits();
   const { text, comparable } = value === null ? { ...shown, comparable: true } : cellText(value, channel, units);
-  const remark = shown.stale ? shown.age : !comparable && 'unit unknown';
+  const remark = [!shown.stale && !comparable && 'unit unknown', shown.age].filter(Boolean).join('\n');
   return (
     <>
       <Text variant="value" colour={shown.colour} style={styles.value}>

@@ -7,6 +7,7 @@ import { countsAs, type Status } from '@/domain/devices/status';
 import { orderByColumn, tableColumns, type TableColumn, type TableOrder } from '@/domain/groups/table';
 import { useEstate, useListing } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
+import { useValuesOnScreen } from '@/hooks/useValuesOnScreen';
 import { rollups } from '@/store/estate/rollups';
 
 const NARROW = { name: 180, value: 86 };
@@ -37,6 +38,7 @@ export function useMemberTable(groupId: string, status: Status | undefined, widt
   const [order, setOrder] = useState<TableOrder>();
   const [asked, setAsked] = useState<string[]>([]);
   const { devices } = rollups.group(groupId);
+  useValuesOnScreen(order && order.column !== NAME_COLUMN.id ? devices : undefined);
   const { sort } = useListing('devices');
   const byName = useMemo(() => sort(devices), [sort, devices]);
   const allColumns = useMemo(() => tableColumns(byName), [byName]);

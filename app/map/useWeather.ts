@@ -5,21 +5,24 @@ import { MINUTE, SECOND } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { useRollups } from '@/hooks/useRollups';
+import { useValuesOnScreen } from '@/hooks/useValuesOnScreen';
 
 /** Stations are read from the live estate. The server is asked only about the sites that have no fresh one. */
 export function useWeather(siteIds: readonly string[]): Weather[] {
   const estate = useRollups();
   const now = useNow(5 * SECOND);
+  const stationsBySite = useMemo(
+    () => siteIds.map((id) => estate.rollups.site(id).devices.filter(({ type }) => type === 'weather_station')),
+    [siteIds, estate],
+  );
+  useValuesOnScreen(useMemo(() => stationsBySite.flat(), [stationsBySite]));
   const measured = useMemo(
     () =>
-      siteIds.map((id) => {
-        const stations = estate.rollups.site(id).devices.filter(({ type }) => type === 'weather_station');
-        return stationWeather(
-          stations.map((device) => ({ device, state: estate.states.get(device.id) })),
-          now,
-        );
+      stationsBySite.map((stations) => {
+        const reporters = stations.map((device) => ({ device, state: estate.states.get(device.id) }));
+        return stationWeather(reporters, now);
       }),
-    [siteIds, estate, now],
+    [stationsBySite, estate, now],
   );
 
   const others = siteIds

@@ -11,6 +11,7 @@ import { useFromEstate } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useRead, type Read } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
+import { useValuesOnScreen } from '@/hooks/useValuesOnScreen';
 import { useWithQueued } from '@/hooks/useWithQueued';
 import { replica } from '@/store/estate/replica';
 
@@ -30,6 +31,7 @@ export interface GraphContent {
 /** Reads again while a device is ahead of its line, but no more often than the picture can change. */
 function useCatchUp({ data, asOf, reload }: Read<GraphData>): void {
   const series = data?.series ?? [];
+  useValuesOnScreen(useMemo(() => data?.series.map((line) => ({ id: line.device_id })), [data]));
   const lag = useFromEstate(() =>
     sumBy(series, (line) => Math.max(0, (replica.maps.states.get(line.device_id)?.version ?? 0) - line.device_version)),
   );

@@ -6,6 +6,7 @@ import type { Position } from '@/domain/devices/view';
 import type { TileAddress } from '@/domain/layers/schemas';
 import { useIsLive, useUnits } from '@/hooks/useSession';
 import { usePalette, useThemeName } from '@/hooks/useTheme';
+import { useValuesOnScreen } from '@/hooks/useValuesOnScreen';
 import { DEFAULT_OPTIONS } from '@/map/protocol';
 import type { CameraMove, InSight, MapOptions, MapTarget, MapView, PageEvent, Sketch } from '@/map/protocol';
 
@@ -55,6 +56,7 @@ export function MapCanvas({ ref, label = 'Map', source, initialView, style, ...p
     link.setSource(source);
     return () => link.setSource(undefined);
   }, [link, source]);
+  useValuesOnScreen(source?.valuesShown);
 
   // A move waits for the render that it came with, whose filters and insets decide where it ends.
   const [move, setMove] = useState<CameraMove>();

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { badgeOf } from '@/domain/devices/badge';
 import type { DeviceProfile, DeviceState } from '@/domain/devices/schemas';
 import { iconOf } from '@/domain/devices/view';
+import { formatAge } from '@/domain/measures/format';
 import type { UnitSystem } from '@/domain/measures/units';
 import type { Site } from '@/domain/sites/schemas';
 import { SECOND } from '@/domain/time';
@@ -50,7 +51,9 @@ const UNHEARD: DeviceState = {
 
 /** Keeps a page in step with the replica. It remembers what the page has, and sends only what differs. */
 export class EstateFeed implements MapSource {
+  readonly valuesShown = { [Symbol.iterator]: () => this.devicesWithValuesShown() };
   private options: FeedOptions = {};
+  private showsAges = false;
   private units: UnitSystem = 'metric';
   private send: ((batch: Batch) => void) | undefined;
   private batch: Batch = {};
@@ -95,6 +98,18 @@ export class EstateFeed implements MapSource {
   watch(deviceIds: string[]): void {
     this.labels = new Map(deviceIds.map((id) => [id, this.labels.get(id)]));
     this.follow({});
+  }
+
+  showAges(showsAges: boolean): void {
+    this.showsAges = showsAges;
+    if (this.send) this.follow({});
+  }
+
+  /** A device that reports its position could drive into sight. */
+  private *devicesWithValuesShown(): Generator<DeviceProfile> {
+    const measuring = this.options.pinStyle?.measure !== undefined;
+    for (const { device, state, row } of this.sent.device.values())
+      if (row[1] !== HIDDEN && (measuring || state.fix || this.labels.has(device.id))) yield device;
   }
 
   private followClock(): void {
@@ -223,7 +238,8 @@ export class EstateFeed implements MapSource {
     if (!device || !this.sent.device.has(id)) return void this.labels.set(id, undefined);
     const state = replica.maps.states.get(id) ?? UNHEARD;
     const label = this.options.pinStyle?.label?.(device, state, now) ?? liveLabel(device, state, now, this.units);
-    const row: LabelRow = [id, device.name, label.text, label.stale ?? false];
+    const text = this.showsAges && label.at ? `${label.text} · ${formatAge(now - label.at)}` : label.text;
+    const row: LabelRow = [id, device.name, text, label.stale ?? false];
     if (label.level !== undefined) row.push(label.level);
     if (!isEqual(row, this.labels.get(id))) this.rowsOf('labels').push(row);
     this.labels.set(id, row);

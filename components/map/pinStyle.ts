@@ -11,6 +11,8 @@ import { openAlertsOf } from '@/store/estate/alertIndex';
 
 export interface PinLabel {
   text: string;
+  /** When the value was read. */
+  at?: number | null;
   /** Drawn muted. */
   stale?: boolean;
   /** How full a tank is, from 0 to 1. */
@@ -46,5 +48,7 @@ export function liveLabel(device: DeviceProfile, state: DeviceState, now: number
   if (latest.stale) return { text: `${formatAge(now - latest.at)} ago`, stale: true };
   const text = formatLatest(latest, channel, units) + trendOf(device, channel);
   const percent = tank ? toMetric(latest.value, tank) : null;
-  return percent === null ? { text } : { text, level: clamp(Math.round(percent) / 100, 0, 1) };
+  return percent === null
+    ? { text, at: latest.at }
+    : { text, at: latest.at, level: clamp(Math.round(percent) / 100, 0, 1) };
 }

@@ -6,6 +6,8 @@ export interface MapSource {
   connect(send: (batch: Batch) => void): () => void;
   /** Told which pins need their labels. */
   watch?(deviceIds: string[]): void;
+  /** The devices whose new values would change the picture. */
+  readonly valuesShown?: Iterable<{ id: string }>;
 }
 
 /** Things that never change, such as the rows of a file. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useUnits } from '@/hooks/useSession';
+import { useUnits, useValuesAreCurrent } from '@/hooks/useSession';
 
 import { EstateFeed, type FeedOptions } from './estateFeed';
 import type { MapSource } from './source';
@@ -16,5 +16,7 @@ export function useEstateFeed({ siteFilter, deviceFilter, pinStyle }: FeedOption
     () => feed.configure({ siteFilter, deviceFilter, pinStyle }, units),
     [feed, siteFilter, deviceFilter, pinStyle, units],
   );
+  const valuesAreCurrent = useValuesAreCurrent();
+  useEffect(() => feed.showAges(!valuesAreCurrent), [feed, valuesAreCurrent]);
   return feed;
 }

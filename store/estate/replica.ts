@@ -40,6 +40,8 @@ export class Replica {
     string,
     { kind: EstateKind; id: string; confirmed: AnyEntity | undefined; edits: Edit[] }
   >();
+  /** The devices whose states date from before the last catching up. */
+  private readonly awaited = new Set<string>();
   private readonly listeners = new Set<(change: ReplicaChange) => void>();
 
   get maps(): EstateMaps {
@@ -65,6 +67,7 @@ export class Replica {
 
   /** Without an estate, empties the replica. */
   replace(estate?: Estate): void {
+    this.awaited.clear();
     if (estate && this.loaded) return this.reconcile(estate);
     this.loaded = estate !== undefined;
     this.shown = mapsOf(estate);
@@ -77,11 +80,21 @@ export class Replica {
     const change: ReplicaChange = {};
     for (const kind of ESTATE_KINDS) {
       const newer = ((upserts[kind] ?? []) as AnyEntity[]).filter(
-        ({ id, version = 0 }) => version >= (this.shown[kind].get(id)?.version ?? 0),
+        ({ id, version = 0 }) => version >= (this.shown[kind].get(id)?.version ?? 0) || this.awaited.has(id),
       );
       this.take(change, kind, newer, removed[kind === 'states' ? 'devices' : kind] ?? []);
     }
+    for (const { id } of upserts.states ?? []) this.awaited.delete(id);
     this.notify(change);
+  }
+
+  /** The next state of each is taken whatever its version, in case the server's database has been put back. */
+  awaitStates(deviceIds: string[]): void {
+    for (const id of deviceIds) this.awaited.add(id);
+  }
+
+  awaitsState(deviceId: string): boolean {
+    return this.awaited.has(deviceId);
   }
 
   /** Shows these edits over the server's data, in place of the edits shown before. */
@@ -107,6 +120,10 @@ export class Replica {
     return Object.fromEntries(ESTATE_KINDS.map((kind) => [kind, this.allConfirmed(kind)])) as Estate;
   }
 
+  confirmedIds(kind: EstateKind): string[] {
+    return this.allConfirmed(kind).map(({ id }) => id);
+  }
+
   private allConfirmed(kind: EstateKind): AnyEntity[] {
     const shown = [...this.shown[kind].values()];
     const edited = [...this.covered.values()].filter((entry) => entry.kind === kind);
@@ -120,7 +137,7 @@ export class Replica {
     return entry ? entry.confirmed : this.shown[kind].get(id);
   }
 
-  /** The estate is loaded again each time the app is opened, and little of it has changed. Only that is announced. */
+  /** When the estate is loaded again, little of it has changed. Only that is announced. */
   private reconcile(estate: Estate): void {
     const change: ReplicaChange = {};
     for (const kind of ESTATE_KINDS) {

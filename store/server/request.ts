@@ -1,6 +1,7 @@
 import type { AxiosProgressEvent } from 'axios';
 
 import { getMe } from '@/domain/accounts/calls';
+import type { Me } from '@/domain/accounts/schemas';
 import type { Call, ResponseOf } from '@/domain/call';
 
 import { send, urlOf, type CallInput } from './http';
@@ -49,5 +50,10 @@ export async function refreshTopics(topics?: readonly string[]): Promise<void> {
   store.dispatch(topicsChanged(topics));
   if (topics && !topics.includes('me')) return;
   const me = await request(getMe, {}).catch(() => null);
-  if (me && me.user.id === store.getState().session.me?.user.id) store.dispatch(meLoaded(me));
+  if (me) updateMe(me);
+}
+
+/** Someone else may have signed in since it was asked for. */
+export function updateMe(me: Me): void {
+  if (me.user.id === store.getState().session.me?.user.id) store.dispatch(meLoaded(me));
 }

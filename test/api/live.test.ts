@@ -1,5 +1,5 @@
 import { Client } from '@/dev/client';
-import { SECOND } from '@/domain/time';
+import { MINUTE, SECOND } from '@/domain/time';
 
 import { listen } from '../support/live';
 import { newAdmin } from '../support/people';
@@ -37,6 +37,51 @@ test('in low-data mode values wait, and status changes do not', async () => {
   await eventually(() => expect(full.upserts('states').at(-1).values).toEqual([23]));
   await server.advance(181 * SECOND);
   await eventually(() => expect(frugal.upserts('states').map(({ status }) => status)).toEqual(['ok', 'offline']));
+});
+
+test('in low-data mode a socket gets the values that it watches, and every status', async () => {
+  const admin = await newAdmin(server);
+  const [shown, hidden] = [await addDevice(admin), await addDevice(admin)];
+  await shown.report({ moisture: 20 });
+  const [watching, other] = [await listen(admin, { low_data: true }), await listen(admin, { low_data: true })];
+  const valuesOn = (live) => live.upserts('states').map(({ values }) => values[0]);
+  watching.socket.send(JSON.stringify({ type: 'watch', device_ids: [shown.id] }));
+  await eventually(() => expect(valuesOn(watching)).toEqual([20]));
+  await hidden.report({ moisture: 30 });
+  await eventually(() => expect(valuesOn(watching)).toEqual([20, 30]));
+
+  await server.advance(SECOND);
+  await hidden.report({ moisture: 31 });
+  await shown.report({ moisture: 21 });
+  const realNow = performance.now.bind(performance);
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => realNow() + MINUTE);
+  await eventually(() => expect(valuesOn(other).sort()).toEqual([21, 30, 31]));
+  await eventually(() => expect(valuesOn(watching)).toEqual([20, 30, 21]));
+  clock.mockRestore();
+});
+
+test("watching another organisation's device gives nothing", async () => {
+  const [admin, stranger] = [await newAdmin(server), await newAdmin(server)];
+  const [own, foreign] = [await addDevice(admin), await addDevice(stranger)];
+  const live = await listen(admin);
+  live.socket.send('not JSON');
+  live.socket.send(JSON.stringify({ type: 'watch', device_ids: [foreign.id, own.id] }));
+  await eventually(() => expect(live.upserts('states')).toMatchObject([{ id: own.id }]));
+});
+
+test('messages are text under permessage-deflate, or deflated binary for those that ask', async () => {
+  const admin = await newAdmin(server);
+  const sockets = [await listen(admin), await listen(admin, { compact: true })];
+  const gotBinary = [false, false];
+  for (const [index, { socket }] of sockets.entries()) {
+    socket.on('message', (_data, isBinary) => {
+      gotBinary[index] ||= isBinary;
+    });
+  }
+  const { id } = await addDevice(admin, { name: 'Viña Ñuble' });
+  for (const live of sockets)
+    await eventually(() => expect(live.upserts('devices')).toMatchObject([{ id, name: 'Viña Ñuble' }]));
+  expect([sockets[0].socket.extensions, gotBinary]).toEqual(['permessage-deflate', [false, true]]);
 });
 
 test('a socket without the right to listen is closed', async () => {

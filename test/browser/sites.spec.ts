@@ -230,7 +230,7 @@ test('an estate too large to be stored in one piece opens from the stored copy',
       return documents.filter((stored) => stored instanceof Blob).length;
     });
   await expect.poll(storedBlobs).toBe(1);
-  await page.route('**/snapshot', (route) => route.abort());
+  await page.route(/\/(snapshot|changes)\b/, (route) => route.abort());
   await page.reload();
   await page.getByRole('searchbox', { name: 'Search 3,000 sites' }).fill('vina 2999');
   await expect(button(page, /^Viña 2999 /)).toBeVisible();

@@ -8,9 +8,11 @@ import { store } from '@/store';
 import { completeSignIn, signOut } from '@/store/session/account';
 import { snooze } from '@/store/writes/alerts';
 import { replica } from '@/store/estate/replica';
+import { addValueView } from '@/store/live/onScreen';
 import { rememberMap } from '@/store/map/memory';
 import { orgChosen, serverChosen, signedIn, signedOut } from '@/store/session/slice';
 import { writeCache, readCache } from '@/store/storage/cache';
+import { settingsChanged } from '@/store/settings';
 import { startSync } from '@/store/sync';
 
 const ORCHARD = { userId: 'mara', orgId: 'orchard' };
@@ -27,12 +29,13 @@ const snapshotOf = (estate) => ({
 });
 
 let server;
-axios.defaults.adapter = async ({ url, headers }) => {
+axios.defaults.adapter = async ({ url, headers, params }) => {
   if (!server.reachable) throw new AxiosError('Network Error');
   if (headers.Authorization === 'Bearer ended') {
     const data = { code: 'unauthorized', message: 'Sign in.', details: [] };
     throw Object.assign(new AxiosError('Refused'), { response: { status: 401, data } });
   }
+  if (server.answers?.[url]) return { status: 200, data: await server.answers[url](params) };
   if (url !== '/snapshot') return { status: 200, data: url === '/me' ? server.me : {} };
   const data = snapshotOf(server.estate);
   await new Promise((resolve) => setTimeout(resolve, server.snapshotTakes));
@@ -93,6 +96,47 @@ test('the stored copy shows first, with its own time, until the snapshot replace
   expect((await readCache(ORCHARD, 'estate')).data).toMatchObject(pump('ok', 5));
 });
 
+describe('a stored copy with a cursor', () => {
+  const valuesAreCurrent = () => store.getState().connection.valuesCurrent;
+  const watched = () => FakeSocket.latest.sent.slice(1).map((message) => message.device_ids);
+  let storedAt, listStates;
+  beforeEach(async () => {
+    storedAt = Date.now() - HOUR;
+    const data = { ...snapshotOf({ ...pump('alarm', 9), alerts: [FROST] }), cursor: 'old', values_as_of: storedAt };
+    await writeCache(ORCHARD, 'estate', { data, asOf: storedAt });
+    const nothing = { upserts: {}, removed: {}, remaining: {}, counts: {}, problems: [] };
+    listStates = jest.fn(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 5 * SECOND));
+      return { items: pump('ok', 12).states, next_cursor: null };
+    });
+    server.answers = {
+      '/changes': ({ cursor }) => ({ ...nothing, reload: cursor !== 'old', cursor: 'new', now: Date.now() }),
+      '/states': listStates,
+    };
+  });
+  afterEach(() => void store.dispatch(settingsChanged({ lowData: false })));
+
+  test('is live on its statuses alone, and its values are not current until they have followed', async () => {
+    await goLive();
+    expect([replica.maps.alerts.size, valuesAreCurrent(), watched()]).toEqual([0, false, [['pump']]]);
+    await pass(5 * SECOND);
+    expect(listStates.mock.calls).toMatchObject([[{ since: storedAt - MINUTE }]]);
+    expect([replica.maps.states.get('pump').version, valuesAreCurrent()]).toEqual([12, true]);
+  });
+
+  test('in low-data mode asks only for what has recovered or is on screen', async () => {
+    store.dispatch(settingsChanged({ lowData: true }));
+    await goLive();
+    change(pump('ok', 12));
+    const leaveScreen = addValueView(() => [{ id: 'tank' }]);
+    await pass(3 * SECOND);
+    leaveScreen();
+    await pass(3 * SECOND);
+    expect(watched()).toEqual([[], ['pump'], ['tank'], []]);
+    expect([listStates.mock.calls, valuesAreCurrent()]).toEqual([[], false]);
+  });
+});
+
 test.each([
   [6, 'alarm'],
   [4, 'ok'],
@@ -115,7 +159,10 @@ test('a socket that falls silent stops being live, as of its last word, and the 
   await pass(24 * SECOND);
   expect(shown()).toBe('live: ok');
   await pass(2 * SECOND);
-  expect([silent.closed, store.getState().connection]).toEqual([true, { status: 'offline', asOf: lastWord }]);
+  expect([silent.closed, store.getState().connection]).toEqual([
+    true,
+    { status: 'offline', asOf: lastWord, valuesCurrent: false },
+  ]);
 
   Object.assign(server, { reachable: true, estate: pump('alarm', 6) });
   await accept();
@@ -130,7 +177,7 @@ test('a socket that lags is not live, and the next one asks for less', async () 
   await pass(SECOND);
   expect(shown()).toBe('reconnecting: ok');
   await accept();
-  expect(FakeSocket.latest.sent).toMatchObject([{ low_data: true }]);
+  expect(FakeSocket.latest.sent).toMatchObject([{ low_data: true }, { type: 'watch', device_ids: [] }]);
 });
 
 test('where sockets are blocked, the snapshot is loaded again and never called live', async () => {

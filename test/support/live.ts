@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { once } from 'node:events';
+import { inflateRawSync } from 'node:zlib';
 
 import { WebSocket } from 'ws';
 
@@ -11,7 +12,7 @@ import { eventually } from './waiting';
 export async function listen({ url, token, orgId }: Client, hello = {}) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
   const messages = [];
-  socket.on('message', (data) => messages.push(JSON.parse(String(data))));
+  socket.on('message', (data, isBinary) => messages.push(JSON.parse(String(isBinary ? inflateRawSync(data) : data))));
   const closed = once(socket, 'close').then(([code]) => code);
   await once(socket, 'open');
   socket.send(JSON.stringify({ type: 'hello', token, org_id: orgId, ...hello }));

@@ -1,4 +1,6 @@
 // What a phone gives the app. Import this before any of the app's modules.
+import { deflateRawSync } from 'node:zlib';
+
 import { AppState } from 'react-native';
 
 jest.mock('expo-secure-store', () => {
@@ -40,7 +42,8 @@ export class FakeSocket {
 
   /** A message from the server, sent just now unless it says otherwise. */
   receive(message) {
-    this.onmessage?.({ data: JSON.stringify({ now: Date.now(), ...message }) });
+    const text = JSON.stringify({ now: Date.now(), ...message });
+    this.onmessage?.({ data: message.type === 'changes' ? Uint8Array.from(deflateRawSync(text)).buffer : text });
   }
 }
 globalThis.WebSocket = FakeSocket;

@@ -111,7 +111,7 @@ export function DisplaySection(): ReactNode {
       <Card flush>
         <ToggleRow
           label="Use less data"
-          detail="Values update once a minute. Alarms still come at once"
+          detail="Only values on screen update, once a minute. Alarms still come at once"
           value={settings.lowData}
           onChange={(lowData) => dispatch(settingsChanged({ lowData }))}
         />

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { PinStyle } from '@/components/map/pinStyle';
 import { marginMeasurer, measurer, type ValueReader } from '@/domain/map/colouring';
+import { channelMeasuring } from '@/domain/map/measuring';
 import { formatNumber, formatValue, withUnit } from '@/domain/measures/format';
 import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import type { UnitSystem } from '@/domain/measures/units';
@@ -21,9 +22,14 @@ function measuredPins(
   const measure = byMarks ? marginMeasurer(quantity) : valueOf;
   return {
     measure: (device, _state, now) => measure(device, pastValues ?? freshValues(now)),
-    label(device, _state, now) {
+    label(device, state, now) {
       const value = valueOf(device, pastValues ?? freshValues(now));
-      return { text: value === null ? '' : withUnit(formatNumber(value), QUANTITIES[quantity][units]) };
+      if (value === null) return { text: '' };
+      const channel = pastValues ? undefined : channelMeasuring(device.channels, quantity);
+      return {
+        text: withUnit(formatNumber(value), QUANTITIES[quantity][units]),
+        at: channel && state.times[channel.slot],
+      };
     },
   };
 }

@@ -7,9 +7,11 @@ export interface ConnectionState {
   status: LinkStatus;
   /** When the estate was last known to be current. It is not kept up while live. */
   asOf: number | null;
+  /** Values come after the statuses, and in low-data mode only some do. While this is false, each shows its age. */
+  valuesCurrent: boolean;
 }
 
-const initialState: ConnectionState = { status: 'connecting', asOf: null };
+const initialState: ConnectionState = { status: 'connecting', asOf: null, valuesCurrent: false };
 
 export const connectionSlice = createSlice({
   name: 'connection',
