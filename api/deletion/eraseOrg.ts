@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { planHistoryRemoval } from '@/api/fleet/historyRemoval';
 import { ALERT_TIMER, BLIND_NOTICE } from '@/api/fleet/monitor/alertTimers';
 import { lockDevices } from '@/api/fleet/monitor/monitors';
 import { DEVICE_CHECK } from '@/api/fleet/monitor/save';
@@ -8,10 +9,10 @@ import { deviceIdsOf } from '@/api/fleet/select';
 import { deleteDeviceRows, loadStoredDevices } from '@/api/fleet/store';
 import { discardContent } from '@/api/layers/sweep';
 import { withoutRevision } from '@/api/platform/database/assetGuard';
-import type { Database, Tx } from '@/api/platform/database/types';
+import type { Database, Db, Tx } from '@/api/platform/database/types';
 import { cancelJobs, scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
-import { runPlan } from '@/api/platform/plans/plans';
-import { defineTask } from '@/api/platform/plans/steps';
+import { runPlan, stagePlan } from '@/api/platform/plans/plans';
+import { defineTask, type Step } from '@/api/platform/plans/steps';
 import type { Services } from '@/api/platform/services';
 import { purgeReadings } from '@/api/readings/purge';
 import { DUE_JOB } from '@/api/reports/runs';
@@ -80,6 +81,11 @@ const eraseStep = defineTask({
   },
 });
 
+async function planErasing(db: Db, table: Table, ids: string[]): Promise<Step[]> {
+  const history = table === 'devices' ? await planHistoryRemoval(db, ids) : [];
+  return [...history, eraseStep(ids, table)];
+}
+
 /** The write waits for the first round of devices, so that a farm's keys are all refused by the time it answers. */
 export async function startErasing(tx: Tx, orgId: string): Promise<void> {
   for (const { table, timer } of SENDING_TABLES) {
@@ -88,7 +94,7 @@ export async function startErasing(tx: Tx, orgId: string): Promise<void> {
   }
   // An import that is under way need not be finished first.
   await tx.db.deleteFrom('plans').where('queue', '=', orgId).where('turn', 'is not', null).execute();
-  await runPlan(tx, orgId, [eraseStep(await deviceIdsOf(tx.db, orgId, ROWS_PER_ROUND), 'devices')]);
+  await runPlan(tx, orgId, await planErasing(tx.db, 'devices', await deviceIdsOf(tx.db, orgId, ROWS_PER_ROUND)));
   await scheduleJobs(tx, ERASE, [{ key: orgId, due_at: tx.now }]);
 }
 
@@ -97,7 +103,7 @@ async function eraseRound(database: Database, orgId: string, table: Table, signa
   const rows = database.read.selectFrom(table).select('id').where('org_id', '=', orgId).limit(ROWS_PER_ROUND);
   const ids = idsOf(await rows.execute());
   if (ids.length === 0) return false;
-  await database.write((tx) => runPlan(tx, orgId, [eraseStep(ids, table)]));
+  await database.write(await stagePlan(database, orgId, await planErasing(database.read, table, ids)));
   if (table === 'layers') for (const id of ids) await discardContent(database, id, signal);
   return true;
 }

@@ -1,17 +1,19 @@
 import { followDeviceRemoval } from '@/api/calculations/follow';
+import { planHistoryRemoval } from '@/api/fleet/historyRemoval';
 import { lockMonitors } from '@/api/fleet/monitor/monitors';
 import { DEVICE_CHECK } from '@/api/fleet/monitor/save';
 import { deleteDeviceRows, requireOwned } from '@/api/fleet/store';
 import type { Tx } from '@/api/platform/database/types';
 import { cancelJobs } from '@/api/platform/jobs/schedule';
+import { runPlan } from '@/api/platform/plans/plans';
+import { defineTask } from '@/api/platform/plans/steps';
 import { found, type Scope } from '@/api/platform/scope';
 import { purgeReadings } from '@/api/readings/purge';
 
 import { recordActions } from './activity';
 
-export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<void> {
+async function deleteNow(tx: Tx, scope: Scope, id: string): Promise<void> {
   const { db } = tx;
-  await requireOwned(db, scope, 'device', [id]);
   const { config } = found((await lockMonitors(tx, [id])).at(0), 'device');
   const alerts = await db
     .selectFrom('alerts')
@@ -32,4 +34,15 @@ export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<vo
   for (const [topic, rows] of Object.entries({ alerts, groups, devices }))
     tx.announce({ topic, org_id: scope.org_id, ids: rows.map((row) => row.id) });
   tx.announce({ topic: 'rules', org_id: scope.org_id });
+}
+
+const deleteStep = defineTask({
+  kind: 'devices.delete',
+  smallestSlice: 1,
+  apply: (tx, [id]: string[], scope: Scope) => deleteNow(tx, scope, id),
+});
+
+export async function removeDevice(tx: Tx, scope: Scope, id: string): Promise<void> {
+  await requireOwned(tx.db, scope, 'device', [id]);
+  await runPlan(tx, scope.org_id, [...(await planHistoryRemoval(tx.db, [id])), deleteStep([id], scope)]);
 }
