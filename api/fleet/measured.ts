@@ -1,9 +1,6 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
-
-import { chunk } from 'es-toolkit';
-
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
+import { mapInTurns } from '@/api/platform/mapInTurns';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { SeriesRef } from '@/api/readings/series';
 import { channelIdOf } from '@/domain/devices/channelId';
@@ -14,8 +11,6 @@ import type { Quantity } from '@/domain/measures/quantities';
 import { extended } from '@/domain/objects';
 
 import { parseChannels, toState } from './load';
-
-const DEVICES_AT_A_TIME = 2000;
 
 export type StoredChannel = MeasuredChannel & SeriesRef;
 
@@ -78,12 +73,7 @@ export async function loadMeasuredDevices(
     };
   }
 
-  const devices: MeasuredDevice<StoredChannel>[] = [];
-  for (const part of chunk(rows, DEVICES_AT_A_TIME)) {
-    if (devices.length > 0) await giveWay();
-    devices.push(...part.map(toDevice));
-  }
-  return devices;
+  return mapInTurns(rows, toDevice);
 }
 
 export async function hasMoreDevicesThan(

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 
 import type { VisibleChannel } from '@/api/fleet/channels';
 import { loadMeasuredDevices } from '@/api/fleet/measured';
-import { loadAreaFinder } from '@/api/places/areaFinder';
+import { findAreasOf } from '@/api/places/areaFinder';
 import type { Db } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import type { MeasuredDevice } from '@/domain/devices/measured';
@@ -26,10 +26,10 @@ export async function findWaterChannels(db: Db, scope: Scope, soil: VisibleChann
   const sources = await loadMeasuredDevices(db, scope, { siteIds, quantities: ['rain', 'water_volume'] }, now);
   const [probe] = await loadMeasuredDevices(db, scope, { deviceIds: [soil.device_id] }, now);
   if (!probe || sources.length === 0) return [];
-  const areaOf = await loadAreaFinder(db, scope, siteIds);
-  const field = areaOf(probe);
+  const areaIds = await findAreasOf(db, scope, [probe, ...sources]);
+  const field = areaIds.get(probe.id);
   const meters = sources.filter(
-    (source) => source.id === probe.id || (source.type === 'irrigation' && areaOf(source) === field),
+    (source) => source.id === probe.id || (source.type === 'irrigation' && areaIds.get(source.id) === field),
   );
   return [...nearestChannel(probe, sources, 'rain'), ...nearestChannel(probe, meters, 'water_volume')];
 }

@@ -1,41 +1,34 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
-
-import { chunk, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { among } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
+import { mapInTurns } from '@/api/platform/mapInTurns';
 import { found, type Scope } from '@/api/platform/scope';
 import type { MeasuredDevice } from '@/domain/devices/measured';
 import { areaFinder } from '@/domain/sites/geometry';
 
 import { selectAreas, toArea } from './load';
 
-/** Even in a boundary of 100,000 points, so many take a few milliseconds. */
-const DEVICES_AT_A_TIME = 100;
+type PlacedDevice = Pick<MeasuredDevice, 'id' | 'site_id' | 'position'>;
 
-/** Builds the search for the area that a device of these sites stands in. */
-export async function loadAreaFinder(
-  db: Db,
-  scope: Scope,
-  siteIds: string[],
-): Promise<(device: Pick<MeasuredDevice, 'site_id' | 'position'>) => string | null> {
-  const areaAt = areaFinder((await selectAreas(db, scope).where(among('site_id', siteIds)).execute()).map(toArea));
-  return (device) => areaAt(device.position, (area) => area.site_id === device.site_id)?.id ?? null;
+/** The id of the area that each device stands in, or null, by the device's id. */
+export async function findAreasOf(db: Db, scope: Scope, devices: PlacedDevice[]): Promise<Map<string, string | null>> {
+  const siteIds = uniq(devices.map((device) => device.site_id));
+  const rows = await selectAreas(db, scope).where(among('site_id', siteIds)).execute();
+  const areaAt = areaFinder(await mapInTurns(rows, toArea));
+  const areaIdOf = (device: PlacedDevice): string | null =>
+    areaAt(device.position, (area) => area.site_id === device.site_id)?.id ?? null;
+  return new Map(await mapInTurns(devices, (device) => [device.id, areaIdOf(device)]));
 }
 
-export async function devicesInArea<Device extends Pick<MeasuredDevice, 'site_id' | 'position'>>(
+export async function devicesInArea<Device extends PlacedDevice>(
   db: Db,
   scope: Scope,
   devices: Device[],
   areaId: string,
 ): Promise<Device[]> {
-  const areaOf = await loadAreaFinder(db, scope, uniq(devices.map((device) => device.site_id)));
-  const inside: Device[] = [];
-  for (const part of chunk(devices, DEVICES_AT_A_TIME)) {
-    await giveWay();
-    inside.push(...part.filter((device) => areaOf(device) === areaId));
-  }
-  return inside;
+  const areaIds = await findAreasOf(db, scope, devices);
+  return devices.filter((device) => areaIds.get(device.id) === areaId);
 }
 
 /** Refuses an `area_id` that is not one of the site's. */

@@ -2,8 +2,9 @@ import { once } from 'node:events';
 
 import { Mutex, sumBy } from 'es-toolkit';
 
+import { invalid } from '@/api/platform/http/errors';
 import { startThread } from '@/api/platform/threads';
-import { polygonsOf, shapeOf, type Shape } from '@/domain/sites/geometry';
+import { hectaresOf, polygonsOf, shapeOf, type Shape } from '@/domain/sites/geometry';
 import type { Boundary } from '@/domain/sites/schemas';
 
 const FEW_CORNERS = 1000;
@@ -26,6 +27,7 @@ export async function measureShape(fields: Parameters<typeof shapeOf>[0]): Promi
   const { geometry, circle } = fields;
   if (circle || !geometry) return shapeOf(fields);
   const corners = sumBy(polygonsOf(geometry).flat(), (ring) => ring.length);
-  if (corners <= FEW_CORNERS) return shapeOf(fields);
-  return { geometry, circle: null, hectares: await hectaresOnThread(geometry) };
+  const hectares = corners <= FEW_CORNERS ? hectaresOf(geometry) : await hectaresOnThread(geometry);
+  if (!(hectares > 0)) throw invalid('geometry', 'This boundary encloses no ground');
+  return { geometry, circle: null, hectares };
 }

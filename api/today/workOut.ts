@@ -1,9 +1,8 @@
-import { uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import type { StoredChannel } from '@/api/fleet/measured';
 import { visitReadings } from '@/api/graphs/sums';
-import { loadAreaFinder } from '@/api/places/areaFinder';
+import { findAreasOf } from '@/api/places/areaFinder';
 import type { Database, Db } from '@/api/platform/database/types';
 import type { Scope } from '@/api/platform/scope';
 import { toPoints } from '@/api/readings/read';
@@ -73,7 +72,8 @@ export async function withAreasAndChecks(
   now: number,
 ): Promise<TodayItem[]> {
   const byId = new Map(devices.map((device) => [device.id, device]));
-  const areaOf = await loadAreaFinder(db, scope, uniq(items.map((item) => item.site_id)));
+  const listed = items.flatMap((item) => byId.get(item.device_id) ?? []);
+  const areaIds = await findAreasOf(db, scope, listed);
   const events = await db
     .selectFrom('annotations')
     .select(['id', 'device_id', 'start_ts'])
@@ -86,7 +86,7 @@ export async function withAreasAndChecks(
   return items.flatMap((item) => {
     const device = byId.get(item.device_id);
     if (!device) return [];
-    const placed = { ...item, area_id: areaOf(device) };
+    const placed = { ...item, area_id: areaIds.get(device.id) ?? null };
     const check = checks.get(device.id);
     const isToday = check && startOfLocalDay(check.start_ts, device.timezone) === startOfLocalDay(now, device.timezone);
     return isToday ? { ...placed, check_id: check.id, checked_at: toIso(check.start_ts) } : placed;

@@ -3,8 +3,7 @@ import * as z from 'zod';
 import { defineCall } from '../call';
 import { idField, idListField, pageOf, pageQuery, textField } from '../fields';
 import { patchOf } from '../patches';
-import { hectaresOf } from './geometry';
-import { activitySchema, areaSchema, boundarySchema, projectSchema, siteSchema } from './schemas';
+import { activitySchema, areaSchema, projectSchema, siteSchema } from './schemas';
 
 const siteFields = siteSchema.omit({ org_id: true, shared_by: true }).partial();
 
@@ -62,11 +61,7 @@ export const listActivity = defineCall({
   topics: ['activity'],
 });
 
-const enclosingBoundary = boundarySchema.refine((boundary) => hectaresOf(boundary) > 0, {
-  error: 'This boundary encloses no ground',
-  when: ({ issues }) => issues.length === 0,
-});
-const areaFields = areaSchema.omit({ hectares: true }).extend({ geometry: enclosingBoundary }).partial();
+const areaFields = areaSchema.omit({ hectares: true }).partial();
 
 export const createArea = defineCall({
   method: 'POST',
