@@ -1,17 +1,14 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { once, sortBy, uniqBy } from 'es-toolkit';
-import { getCalendars } from 'expo-localization';
 import { useMemo, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+
+import { deviceTimeZone } from '@/store/platform/timeZone';
 
 import type { FieldBinding } from './form/Fields';
 import type { Option } from './ui/Choices';
 import { Select } from './ui/Select';
 import type { FieldProps } from './ui/TextField';
-
-export function deviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
-}
 
 function optionOf(zone: string, detail?: string): Option<string> {
   return { value: zone, label: zone.replaceAll('_', ' '), detail };

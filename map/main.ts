@@ -17,7 +17,7 @@ import { DEFAULT_OPTIONS, type Batch, type InSight, type MapOptions } from './pr
 import { Buttons } from './view/buttons';
 import { Camera } from './view/camera';
 import { handOverFile } from './view/files';
-import { FONT_FILES } from './view/fontFiles';
+import { fetchFonts } from './view/fontFiles';
 import { allowGestures, listenForGestures } from './view/gestures';
 import { hitAt, siteIdNear } from './view/hits';
 import { element } from './view/notices';
@@ -116,5 +116,8 @@ window.addEventListener('resize', () => {
   camera.roomChanged();
 });
 
-void loadFonts(document.fonts, FONT_FILES);
-emit({ type: 'ready' });
+void fetchFonts().then((fontFiles) => {
+  void loadFonts(document.fonts, fontFiles);
+  renderer.start(fontFiles);
+  emit({ type: 'ready' });
+});

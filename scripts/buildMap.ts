@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { mapValues } from 'es-toolkit';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 
 import { BADGES } from '@/domain/devices/badge';
@@ -11,6 +12,7 @@ import { USES } from '@/domain/sites/uses';
 import { WEATHER_ICONS } from '@/map/protocol';
 
 import { buildBaseMap } from './buildBaseMap';
+import { FACES, fontFile } from './buildFonts';
 import { iconPaths } from './buildIcons';
 
 export const MAP_FOLDER = 'assets/generated/map';
@@ -70,16 +72,18 @@ function pageWith(style: string, script: string, connectTo: string, data = ''): 
 
 /**
  * Builds the page twice. The phones' needs no network, and holds the base map after its script. The web app's fetches
- * the base map's files from its own server. Both draw the pins without waiting for it.
+ * fonts and base map from its own server. Both draw the pins without waiting for it.
  */
 export async function buildMap(): Promise<void> {
   const painter = await bundle('map/painter/paintWorker.ts', { define: { ICON_PATHS: JSON.stringify(markerIcons()) } });
   const style = await bundle('map/page.css', { loader: { '.png': 'empty' } });
-  const scriptFor = (baseMapUrl: string | null): Promise<string> =>
-    bundle('map/main.ts', {
-      loader: { '.woff2': 'binary' },
-      define: { PAINTER_SCRIPT: JSON.stringify(painter), BASE_MAP_URL: JSON.stringify(baseMapUrl) },
-    });
+  const scriptFor = (baseMapUrl: string | null, fontUrls: Record<string, string>): Promise<string> => {
+    const constants = { PAINTER_SCRIPT: painter, BASE_MAP_URL: baseMapUrl, FONT_URLS: fontUrls };
+    return bundle('map/main.ts', { define: mapValues(constants, (value) => JSON.stringify(value)) });
+  };
+  const fonts = mapValues(FACES, (face) => fontFile(face, 'latin'));
+  const inlineFonts = mapValues(fonts, ({ content }) => `data:font/woff2;base64,${content.toString('base64')}`);
+  const servedFonts = mapValues(fonts, ({ path }) => `/app/${path}`);
   const files = Object.entries(buildBaseMap()).map(([name, file]) => ({ name, json: JSON.stringify(file) }));
   const elements = files
     .map(
@@ -92,6 +96,9 @@ export async function buildMap(): Promise<void> {
 
   mkdirSync(BASE_MAP_FOLDER, { recursive: true });
   for (const { name, json } of files) writeFileSync(join(BASE_MAP_FOLDER, `${name}.${ending}`), json);
-  writeFileSync(MAP_PAGE, pageWith(style, await scriptFor(null), 'data:', elements));
-  writeFileSync(WEB_MAP_PAGE, pageWith(style, await scriptFor(`/app/basemap/*.${ending}`), "data: 'self'"));
+  writeFileSync(MAP_PAGE, pageWith(style, await scriptFor(null, inlineFonts), 'data:', elements));
+  writeFileSync(
+    WEB_MAP_PAGE,
+    pageWith(style, await scriptFor(`/app/basemap/*.${ending}`, servedFonts), "data: 'self'"),
+  );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { deviceTimeZone, FormTimeZone } from '@/components/TimeZoneSelect';
+import { FormTimeZone } from '@/components/TimeZoneSelect';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { createOrg } from '@/domain/accounts/calls';
@@ -11,6 +11,7 @@ import { useAppForm, type AppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMayCreateOrgs, useMembership } from '@/hooks/useSession';
+import { deviceTimeZone } from '@/store/platform/timeZone';
 import { enterOrg, saveOrg } from '@/store/session/account';
 import { failureOf } from '@/store/server/http';
 import { newId } from '@/store/writes/ids';

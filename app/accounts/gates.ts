@@ -5,15 +5,14 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { RootState } from '@/store';
 import { selectOwner, selectUserId } from '@/store/selectors';
 
+import { deferred } from '../navigation/deferred';
 import type { ScreenList } from '../navigation/screenList';
 import { useServerUrl, useTokenLink } from './hooks';
 import { InvitationScreen } from './links/InvitationScreen';
 import { ConfirmEmailScreen, OtherServerScreen, RedeemLinkScreen } from './links/LinkScreens';
 import { joinScreens } from './screens';
-import { FirstOrgScreen } from './OrgScreens';
 import { EmailCodeScreen } from './welcome/EmailCodeScreen';
 import { ServerScreen } from './welcome/ServerScreen';
-import { SetPasswordScreen } from './welcome/SetPasswordScreen';
 import { SignInScreen } from './welcome/SignInScreen';
 import { SignUpScreen } from './welcome/SignUpScreen';
 
@@ -37,8 +36,8 @@ const GATES = {
   magic: { RedeemLink: { component: RedeemLinkScreen, path: 'magic' } },
   confirm: { ConfirmEmail: { component: ConfirmEmailScreen, path: 'confirm' } },
   setup: { SignUp: { component: SignUpScreen, path: 'setup' } },
-  password: { SetPassword: { component: SetPasswordScreen, path: 'set-password' } },
-  firstOrg: { CreateOrg: { component: FirstOrgScreen, path: 'new-organisation' }, ...joinScreens },
+  password: { SetPassword: { component: deferred('SetPasswordScreen'), path: 'set-password' } },
+  firstOrg: { CreateOrg: { component: deferred('FirstOrgScreen'), path: 'new-organisation' }, ...joinScreens },
 } satisfies Record<string, ScreenList>;
 
 function gateName(state: RootState, serverUrl: string, link?: TokenLink): keyof typeof GATES | undefined {

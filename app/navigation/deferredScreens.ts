@@ -1,12 +1,13 @@
 // The screens that the web app fetches after the map. Nothing else may import them, or they join the first download.
 
-export { CreateOrgScreen, EditOrgScreen } from '../accounts/OrgScreens';
+export { CreateOrgScreen, EditOrgScreen, FirstOrgScreen } from '../accounts/OrgScreens';
 export { ChangeEmailScreen } from '../accounts/settings/ChangeEmailScreen';
 export { ChangePasswordScreen } from '../accounts/settings/ChangePasswordScreen';
 export { DeleteOrgScreen } from '../accounts/settings/DeleteOrgScreen';
 export { ProfileScreen } from '../accounts/settings/ProfileScreen';
 export { SettingsScreen } from '../accounts/settings/SettingsScreen';
 export { SignInsScreen } from '../accounts/settings/SignInsScreen';
+export { SetPasswordScreen } from '../accounts/welcome/SetPasswordScreen';
 export { AlertsScreen } from '../alerts/AlertsScreen';
 export { NtfyScreen } from '../alerts/NtfyScreen';
 export { RuleEditorScreen } from '../alerts/RuleEditorScreen';

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 
 import { FormNumber, FormSelect, FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { deviceTimeZone, FormTimeZone } from '@/components/TimeZoneSelect';
+import { FormTimeZone } from '@/components/TimeZoneSelect';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Select } from '@/components/ui/Select';
 import { WithSaved } from '@/components/WithSaved';
@@ -14,6 +14,7 @@ import { newReportSchema, type Report } from '@/domain/reports/schemas';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMembership } from '@/hooks/useSession';
+import { deviceTimeZone } from '@/store/platform/timeZone';
 import { serverNow } from '@/store/server/clock';
 import { saveReport } from '@/store/writes/reports';
 

@@ -14,8 +14,8 @@ import { formatNumber } from '@/domain/measures/format';
 import { MINUTE } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import { useThemeName } from '@/hooks/useTheme';
+import { deviceTimeZone } from '@/store/platform/timeZone';
 
-import { deviceTimeZone } from '../TimeZoneSelect';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import type { GraphContent } from './useGraph';

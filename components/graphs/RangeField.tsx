@@ -11,9 +11,9 @@ import {
 } from '@/domain/graphs/ranges';
 import { foreignZoneName, wallClockAt } from '@/domain/graphs/timeAxis';
 import { instantOfWallClock, MINUTE, toIso } from '@/domain/time';
+import { deviceTimeZone } from '@/store/platform/timeZone';
 import { serverNow } from '@/store/server/clock';
 
-import { deviceTimeZone } from '../TimeZoneSelect';
 import { Segmented, type Option } from '../ui/Choices';
 import { DateTimeField } from '../ui/DateTimeField';
 import { Column } from '../ui/Layout';

@@ -1,7 +1,6 @@
 import { splitChannelId } from '@/domain/devices/channelId';
 import { useEntity } from '@/hooks/useEstate';
-
-import { deviceTimeZone } from '../TimeZoneSelect';
+import { deviceTimeZone } from '@/store/platform/timeZone';
 
 /** The time zone of a device's site, and the phone's until there is one. */
 export function useDeviceZone(deviceId: string | null | undefined): string {

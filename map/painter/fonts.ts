@@ -1,4 +1,4 @@
-export type FontFiles = Record<'regular' | 'strong' | 'figures', Uint8Array<ArrayBuffer>>;
+export type FontFiles = Record<'regular' | 'strong' | 'figures', ArrayBuffer>;
 
 /** Where a font is refused, as in iOS's Lockdown Mode, the system's takes its place. */
 export async function loadFonts(fonts: FontFaceSet, { regular, strong, figures }: FontFiles): Promise<void> {

@@ -7,11 +7,11 @@ import { boxAt, centreOf, encloses, type Box } from '@/domain/layers/mercator';
 import { toCanvas, type Frame } from '../frame';
 import { drawListOf, showsWrongStatus, outdatedIn, sceneOf, type Interaction, type Scene } from '../model/scene';
 import type { World } from '../model/world';
+import type { FontFiles } from '../painter/fonts';
 import type { MapOptions } from '../protocol';
 import { loadBaseMap } from './baseMapLoader';
 import type { Buttons } from './buttons';
 import { askForFile } from './files';
-import { FONT_FILES } from './fontFiles';
 import { frameAround } from './leaflet';
 import { showScaleAndCredits } from './notices';
 import { withoutSentShapes, painter } from './painter';
@@ -72,8 +72,11 @@ export class Renderer {
       this.moving = false;
       this.settleSoon();
     });
+  }
+
+  start(fontFiles: FontFiles): void {
     void painter.start(
-      FONT_FILES,
+      fontFiles,
       proxy(() => this.redraw()),
     );
   }

@@ -1,5 +1,3 @@
-import { getCalendars } from 'expo-localization';
-
 import type { BodyInputOf } from '@/domain/call';
 import { changeList, isListChange, type ListChange } from '@/domain/patches';
 import * as calls from '@/domain/sites/calls';
@@ -11,6 +9,7 @@ import { replica, type Edit } from '../estate/replica';
 import { rollups } from '../estate/rollups';
 import { newId } from './ids';
 import { store } from '../index';
+import { deviceTimeZone } from '../platform/timeZone';
 import { submit } from '../queue/sender';
 
 /** The ids of something that is about to be made in the active organisation. */
@@ -21,7 +20,7 @@ export function newIdentity(): { id: string; org_id: string } {
 /** Like the other `add` functions, it gives the new id, which can be used before the server has answered. */
 export async function addSite(fields: BodyInputOf<typeof calls.createSite>): Promise<string> {
   // Only the server has the zones' boundaries. Until it answers, the phone's own zone is the likeliest.
-  const timezone = fields.timezone ?? getCalendars()[0].timeZone ?? 'UTC';
+  const timezone = fields.timezone ?? deviceTimeZone();
   const site = { ...completeSite({ ...fields, timezone, ...newIdentity() }), shared_by: null };
   await submit(
     calls.createSite,

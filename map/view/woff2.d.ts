@@ -1,4 +1,0 @@
-declare module '*.woff2' {
-  const bytes: Uint8Array<ArrayBuffer>;
-  export default bytes;
-}
