@@ -1,6 +1,7 @@
 import type { Db, Tx } from '@/api/platform/database/types';
 import { route } from '@/api/platform/http/route';
-import { getMe, setPushToken, updateMe } from '@/domain/accounts/calls';
+import { getMe, setPushToken } from '@/domain/accounts/calls';
+import { updateMe } from '@/domain/accounts/profile';
 import type { OwnMembership } from '@/domain/accounts/schemas';
 
 import { mayCreateOrgs } from './admission';

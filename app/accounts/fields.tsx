@@ -1,22 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { z } from 'zod';
 
 import { FormText, type FieldBinding } from '@/components/form/Fields';
 import { Button, IconButton, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/States';
 import type { TextFieldProps } from '@/components/ui/TextField';
-import { userSchema } from '@/domain/accounts/schemas';
 import type { AppForm } from '@/hooks/useAppForm';
 
 type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & Partial<TextFieldProps>;
 
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
-
-export const optionalPhoneField = z
-  .string()
-  .transform((text) => text.trim() || null)
-  .pipe(userSchema.shape.phone);
 
 export function FormEmail<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
   return <FormText label="Email" inputMode="email" autoComplete="email" {...VERBATIM} {...props} />;

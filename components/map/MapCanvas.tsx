@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Position } from '@/domain/devices/view';
 import type { TileAddress } from '@/domain/layers/schemas';
+import { currentLocale } from '@/domain/locale';
 import { useIsLive, useUnits } from '@/hooks/useSession';
 import { usePalette, useThemeName } from '@/hooks/useTheme';
 import { useValuesOnScreen } from '@/hooks/useValuesOnScreen';
@@ -25,7 +26,7 @@ export interface MapHandle {
   zoomBy(levels: number): void;
 }
 
-export interface MapCanvasProps extends Partial<Omit<MapOptions, 'theme' | 'units'>> {
+export interface MapCanvasProps extends Partial<Omit<MapOptions, 'theme' | 'units' | 'locale'>> {
   ref?: Ref<MapHandle>;
   label?: string;
   source?: MapSource;
@@ -47,7 +48,13 @@ export interface MapCanvasProps extends Partial<Omit<MapOptions, 'theme' | 'unit
 export function MapCanvas({ ref, label = 'Map', source, initialView, style, ...props }: MapCanvasProps): ReactNode {
   const frame = useRef<FrameHandle>(null);
   const [link] = useState(() => new PageLink(initialView ? { to: 'view', view: initialView } : { to: 'fit' }));
-  const defaults = { ...DEFAULT_OPTIONS, theme: useThemeName(), units: useUnits(), live: useIsLive() };
+  const defaults = {
+    ...DEFAULT_OPTIONS,
+    theme: useThemeName(),
+    units: useUnits(),
+    locale: currentLocale(),
+    live: useIsLive(),
+  };
   const given: Partial<MapOptions> = props;
   const options = mapValues(defaults, (fallback, name) => given[name] ?? fallback) as MapOptions;
 

@@ -1,4 +1,5 @@
-import { createOrg, signUp, updateMe } from '@/domain/accounts/calls';
+import { createOrg, signUp } from '@/domain/accounts/calls';
+import { updateMe } from '@/domain/accounts/profile';
 import type { Role } from '@/domain/accounts/roles';
 import { acceptInvitation, inviteMember } from '@/domain/members/calls';
 

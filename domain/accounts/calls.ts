@@ -6,7 +6,6 @@ import {
   meSchema,
   orgSchema,
   passwordField,
-  preferencesSchema,
   serverInfoSchema,
   signedInSchema,
   signInSchema,
@@ -108,19 +107,6 @@ export const getMe = defineCall({
   summary: 'Read the signed-in user and their memberships',
   access: 'user',
   response: meSchema,
-  topics: ['me'],
-});
-
-export const updateMe = defineCall({
-  method: 'PATCH',
-  path: '/me',
-  summary: 'Change the profile or preferences',
-  access: 'user',
-  body: userSchema
-    .pick({ display_name: true, phone: true })
-    .extend({ preferences: preferencesSchema.partial() })
-    .partial(),
-  response: userSchema,
   topics: ['me'],
 });
 

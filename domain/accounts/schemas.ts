@@ -1,4 +1,3 @@
-import { isPossiblePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as z from 'zod';
 
 import { emailField, idField, nameField, timeField, timeZoneField } from '../fields';
@@ -6,15 +5,6 @@ import { UNIT_SYSTEMS } from '../measures/units';
 import { ROLES } from './roles';
 
 export const passwordField = z.string().min(8, 'Use at least 8 characters').max(200, 'Use at most 200 characters');
-
-/** Stored as E.164, which drops a trunk prefix such as the (0) of +44 (0)7700 900123. */
-const phoneField = z
-  .string()
-  .overwrite((typed) => parsePhoneNumberFromString(typed)?.number ?? typed)
-  .refine(
-    (phone) => isPossiblePhoneNumber(phone),
-    'Enter the whole number with + and its country code, like +64 21 555 0100',
-  );
 
 export const CODE_DIGITS = 8;
 
@@ -41,7 +31,7 @@ export const userSchema = z.object({
   email: emailField,
   pending_email: emailField.nullable().describe('A new address whose link has not been opened yet'),
   display_name: nameField,
-  phone: phoneField.nullable(),
+  phone: z.string().nullable(),
   push_tokens: z.array(z.string()),
   preferences: preferencesSchema,
   email_confirmed: z.boolean(),

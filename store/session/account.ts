@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { deleteAccount, getMe, getServerInfo, updateMe, updateOrg } from '@/domain/accounts/calls';
+import { deleteAccount, getMe, getServerInfo, updateOrg } from '@/domain/accounts/calls';
 import { serverInfoSchema, type Me, type Org, type SignedIn } from '@/domain/accounts/schemas';
 import type { BodyOf } from '@/domain/call';
 import { changesBetween } from '@/domain/patches';
@@ -74,14 +74,9 @@ export async function enterOrg(orgId: string): Promise<void> {
 }
 
 /** Shows a queued change at once. The queue reloads the real thing when the server has answered. */
-function foresee(change: (me: Me) => Partial<Me>): void {
+export function foresee(change: (me: Me) => Partial<Me>): void {
   const { me } = store.getState().session;
   if (me) store.dispatch(meLoaded({ ...me, ...change(me) }));
-}
-
-export async function saveProfile(body: BodyOf<typeof updateMe>): Promise<void> {
-  foresee(({ user }) => ({ user: { ...user, ...body, preferences: { ...user.preferences, ...body.preferences } } }));
-  await submit(updateMe, { body }, { label: 'Change your settings' });
 }
 
 type OrgFields = Pick<Org, 'name' | 'timezone'>;

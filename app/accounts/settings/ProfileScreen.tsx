@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 
 import { FormText } from '@/components/form/Fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { optionalPhoneField } from '@/domain/accounts/profile';
 import { userSchema } from '@/domain/accounts/schemas';
 import { changesBetween } from '@/domain/patches';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useUser } from '@/hooks/useSession';
-import { saveProfile } from '@/store/session/account';
+import { saveProfile } from '@/store/session/profile';
 
-import { FormPhone, optionalPhoneField } from '../fields';
+import { FormPhone } from '../fields';
 
 const schema = userSchema.pick({ display_name: true }).extend({ phone: optionalPhoneField });
 

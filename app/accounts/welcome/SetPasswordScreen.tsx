@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { changePassword, updateMe } from '@/domain/accounts/calls';
+import { changePassword } from '@/domain/accounts/calls';
+import { optionalPhoneField, updateMe } from '@/domain/accounts/profile';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUser } from '@/hooks/useSession';
 import { request } from '@/store/server/request';
 
-import { FormPassword, FormPhone, optionalPhoneField, Submit } from '../fields';
+import { FormPassword, FormPhone, Submit } from '../fields';
 import { SignOutButton } from '../SignOutButton';
 import { WelcomeScreen } from './WelcomeScreen';
 
