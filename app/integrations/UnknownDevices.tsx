@@ -18,7 +18,7 @@ import {
   type UnknownDevice,
 } from '@/domain/integrations/lorawanCalls';
 import { countOf } from '@/domain/measures/format';
-import { searchTest } from '@/domain/search';
+import { searchTest, sortByName } from '@/domain/search';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSavedList } from '@/hooks/useSavedList';
@@ -84,7 +84,7 @@ function UnknownList({ devices, onAdded }: UnknownListProps): ReactNode {
   const [search, setSearch] = useState('');
   const siteId = chosen ?? (sites.length === 1 ? sites[0].value : undefined);
   const matches = searchTest(search);
-  const found = devices.filter((device) => matches(`${device.name} ${device.external_id}`));
+  const found = sortByName(devices).filter((device) => matches(`${device.name} ${device.external_id}`));
   const [addAll, addingAll] = useAction(async () => {
     if (!siteId) throw new Error(NO_SITE);
     const body = { ids: found.map(({ id }) => id), site_id: siteId };

@@ -26,7 +26,7 @@ export interface Pair {
   placeholder?: ChannelSpec;
   /** Where it is unclear: the channels that it could be. */
   candidates: ChannelSpec[];
-  /** A person has said that it is none of them. */
+  /** A person has said that it is none of them, or it is a battery's per cent and the device sends volts. */
   isDeclined?: boolean;
 }
 
@@ -83,7 +83,11 @@ export function pairChannels(
     const channel =
       onlyMatch(wanted, wantedChannels, placeholder ? candidates : others) ??
       candidates.find(({ key }) => key === answer?.field);
-    if (!channel || taken.has(channel)) return { wanted, placeholder, candidates, isDeclined: answer?.field === null };
+    const sendsVolts =
+      wanted.quantity === 'battery_level' &&
+      inUse.some(({ quantity, slot }) => quantity === 'battery_voltage' && times?.[slot]);
+    if (!channel || taken.has(channel))
+      return { wanted, placeholder, candidates, isDeclined: answer?.field === null || sendsVolts };
     taken.add(channel);
     return { wanted, channel, placeholder, candidates: channel.key === answer?.field ? candidates : [] };
   });
