@@ -25,6 +25,7 @@ import { bulkRuleRoutes } from './bulkRules';
 import { applyEdits, checkEdits, type Change } from './edit';
 import { templatePreviewRoute } from './templatePreview';
 import { loadTemplate } from './templates';
+import { planUsualMarks } from './usualMarks';
 
 const MOST_MEMBERSHIPS_IN_A_CALL = 5 * MAX_IDS_IN_A_CALL;
 
@@ -88,15 +89,18 @@ export const bulkRoutes: Route[] = [
   templatePreviewRoute,
 
   route(updateDevices, async ({ body, scope, services, db, write }) => {
-    const { ids, template_id: templateId, answers = [], audience, ...changes } = body;
-    const steps = templateId && Object.keys(changes).length === 0 ? [] : await planBulkEdit(db, scope, ids, changes);
+    const { ids, template_id: templateId, answers = [], audience, usual_marks: markedQuantity, ...changes } = body;
+    const hasNoPlainEdit = (templateId ?? markedQuantity) && Object.keys(changes).length === 0;
+    const steps = hasNoPlainEdit ? [] : await planBulkEdit(db, scope, ids, changes);
     if (templateId) {
       const template = await loadTemplate(db, scope.org_id, templateId, 'template_id');
       const policy = audience ?? defaultPolicy(scope.user_id, await loadReach(db, services, scope.org_id));
       steps.unshift(...(await planTemplate(db, ids, { scope, template, answers, policy }, services.now())));
     }
+    const marking = markedQuantity && (await planUsualMarks(db, scope, ids, markedQuantity, services.now()));
+    if (marking) steps.push(...marking.steps);
     const commit = await stagePlan(services.database, scope.org_id, steps);
-    const count = new Set(ids).size;
+    const count = marking?.count ?? new Set(ids).size;
     return write(async (tx) => {
       await commit(tx);
       return { count };

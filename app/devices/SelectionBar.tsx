@@ -1,6 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BulkMarksDialog } from '@/components/marks/BulkMarksDialog';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ActionsDialog } from '@/components/ui/Dialog';
 import type { IconName } from '@/components/ui/Icon';
@@ -11,7 +12,6 @@ import { inMaintenance } from '@/domain/devices/view';
 import { withThousands } from '@/domain/measures/format';
 import { serverNow } from '@/store/server/clock';
 
-import { BulkMarksDialog } from './BulkMarksDialog';
 import {
   ArchiveDialog,
   EndMaintenanceDialog,

@@ -7,13 +7,14 @@ import { splitChannelId } from '@/domain/devices/channelId';
 import type { GraphLayout } from '@/domain/graphs/layout';
 import type { MarkHandle } from '@/domain/graphs/markShapes';
 import type { MarkSide } from '@/domain/marks/marks';
+import { roundMark } from '@/domain/marks/setting';
 import { useEntity } from '@/hooks/useEstate';
 import { useMayManage } from '@/hooks/useMayManage';
 import { usePalette } from '@/hooks/useTheme';
 
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { MarksDialog, roundMark } from './MarksDialog';
+import { MarksDialog } from './MarksDialog';
 
 const HANDLE_WIDTH = 88;
 const LEAST_DRAG = 4;

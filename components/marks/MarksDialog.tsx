@@ -5,9 +5,9 @@ import { thresholdScale } from '@/domain/alerts/thresholds';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import { MARK_SIDES, MARK_STYLES, marksOf, marksSchema, markStyleOf, type MarkSide } from '@/domain/marks/marks';
-import { marksProblem, offeredMarks } from '@/domain/marks/setting';
+import { MARKS_HISTORY, marksProblem, offeredMarks, roundMark } from '@/domain/marks/setting';
 import { getReadings } from '@/domain/readings/calls';
-import { DAY, toIso } from '@/domain/time';
+import { toIso } from '@/domain/time';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
@@ -21,20 +21,12 @@ import { Dialog } from '../ui/Dialog';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/States';
 
-const HISTORY = 120 * DAY;
-
 const STYLE_OPTIONS = [
   { value: 'soil', label: 'Refill and full', detail: 'Soil. It is due at the low mark' },
   { value: 'tank', label: 'Empty and full', detail: 'A tank or trough. It is due at the low mark' },
   { value: 'river', label: 'Normal and flood', detail: 'A river or dam. The high mark is the bad one' },
   { value: 'limits', label: 'Low and high', detail: 'It should stay between the two' },
 ];
-
-/** As many digits as anyone would type: 138, 21.5 or 0.215, but 412.36 for a dam that moves by little. */
-export function roundMark(value: number, spread: number): number {
-  const decimals = 2 - Math.floor(Math.log10(3 * spread || 1));
-  return Number(value.toFixed(Math.min(9, Math.max(0, decimals))));
-}
 
 interface MarksDialogProps {
   device: DeviceProfile;
@@ -46,7 +38,7 @@ interface MarksDialogProps {
 
 export function MarksDialog({ device, channel, dragged, onClose }: MarksDialogProps): ReactNode {
   const { unit, toShown, toStored } = thresholdScale('above', channel, useUnits());
-  const [from] = useState(() => toIso(serverNow() - HISTORY));
+  const [from] = useState(() => toIso(serverNow() - MARKS_HISTORY));
   const history = useRead(getReadings, { params: { id: channelIdOf(device.id, channel.slot) }, query: { from } });
   const [low, high] = MARK_SIDES.map((side) => marksOf(channel)?.[side] ?? null);
   const fieldsOf = (marks: ReturnType<typeof marksSchema.parse>) => ({

@@ -8,10 +8,13 @@ const ROWS_IN_A_STEP = 25;
 export function ShortList<Item>({
   items,
   atFirst,
+  last,
   children,
 }: {
   items: Item[];
   atFirst: number;
+  /** Shown under the last row. */
+  last?: ReactNode;
   children(item: Item): ReactNode;
 }): ReactNode {
   const [count, setCount] = useState(atFirst);
@@ -21,7 +24,7 @@ export function ShortList<Item>({
   return (
     <>
       {shown.map(children)}
-      {more > 0 && <Button kind="quiet" label={`Show ${more} more`} onPress={() => setCount(count + more)} />}
+      {more > 0 ? <Button kind="quiet" label={`Show ${more} more`} onPress={() => setCount(count + more)} /> : last}
     </>
   );
 }

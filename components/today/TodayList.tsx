@@ -1,16 +1,18 @@
 import { countBy, groupBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { withThousands } from '@/domain/measures/format';
 import type { TodayItem } from '@/domain/today/calls';
 import { WORDINGS } from '@/domain/today/describe';
+import { onePerField } from '@/domain/today/items';
 import { useHasRole } from '@/hooks/useSession';
 
 import { Button } from '../ui/Button';
 import { Card, Column } from '../ui/Layout';
 import { SectionHeader } from '../ui/ListRow';
+import { SetMarksButton } from './SetMarksButton';
 import { ShortList } from './ShortList';
 import { TodayRow, type TodayRowProps } from './TodayRow';
 import { useRound } from './useRound';
@@ -30,6 +32,7 @@ interface TodayListProps extends Pick<TodayRowProps, 'showSite' | 'onOpen'> {
 export function TodayList({ today, atFirst = 25, bare, ...row }: TodayListProps): ReactNode {
   const { items, toggle } = useRound(today.data?.items ?? NO_ITEMS, today.asOf);
   const mayCheck = useHasRole('operator');
+  const [showsEveryProbe, setShowsEveryProbe] = useState(false);
   const total = today.data?.total ?? 0;
   const cardStyle = bare && styles.bare;
 
@@ -37,11 +40,26 @@ export function TodayList({ today, atFirst = 25, bare, ...row }: TodayListProps)
     const { title, detail, isRound } = WORDINGS[places[0].marks.style];
     const checked = places.filter((place) => place.checked_at).length;
     const inArea = countBy(places, (place) => place.area_id ?? '');
+    const isSoil = places[0].marks.style === 'soil';
+    // A list of one field is there to show its probes.
+    const fields = isSoil && Object.keys(inArea).length > 1 ? onePerField(places) : places;
     return (
       <Column key={title} gap={bare ? 'none' : 's'}>
         <SectionHeader title={title} detail={isRound ? `${checked} of ${places.length} checked today` : detail} />
         <Card flush style={cardStyle}>
-          <ShortList items={places} atFirst={atFirst}>
+          <ShortList
+            items={showsEveryProbe ? places : fields}
+            atFirst={atFirst}
+            last={
+              fields.length < places.length && (
+                <Button
+                  kind="quiet"
+                  label={showsEveryProbe ? 'Show one row a field' : 'Show every probe'}
+                  onPress={() => setShowsEveryProbe(!showsEveryProbe)}
+                />
+              )
+            }
+          >
             {(item) => (
               <TodayRow
                 key={item.channel_id}
@@ -53,6 +71,7 @@ export function TodayList({ today, atFirst = 25, bare, ...row }: TodayListProps)
             )}
           </ShortList>
         </Card>
+        {isSoil && !bare && <SetMarksButton probes={places} />}
       </Column>
     );
   }

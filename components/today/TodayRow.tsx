@@ -48,8 +48,10 @@ function Place({ item, shown, showSite, sharesArea, onOpen }: TodayRowProps & { 
   const now = useNow(MINUTE);
   const field = useEntity('areas', style === 'soil' ? item.area_id : null);
   const distance = useDistanceTo(positionOf(device, undefined, site));
+  // "Block 4 north" names its field already.
+  const isNamedAfterField = !!field && sharesArea && device.name.startsWith(`${field.name} `);
   const asides = compact([
-    field && (sharesArea ? device.name : field.purpose),
+    field && (sharesArea && !isNamedAfterField ? device.name : field.purpose),
     style === 'limits' && channel.label,
     showSite && site.name !== device.name && site.name,
     WORDINGS[style].isRound && distance,
@@ -61,7 +63,7 @@ function Place({ item, shown, showSite, sharesArea, onOpen }: TodayRowProps & { 
     <Touchable style={styles.place} onPress={onOpen ? () => onOpen(device.id) : openGraph}>
       <Row>
         <Text numberOfLines={2} style={styles.name}>
-          {(field ?? device).name}{' '}
+          {field && !isNamedAfterField ? field.name : device.name}{' '}
           <Text variant="caption" colour="muted">
             {asides.join(' · ')}
           </Text>

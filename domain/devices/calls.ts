@@ -107,6 +107,9 @@ export const updateDevices = defineCall({
       ...groupChanges,
       ...templateChange,
       marks: sharedMarksSchema,
+      usual_marks: sharedMarksSchema.shape.quantity.describe(
+        'Gives each channel of this quantity its own usual low and high as marks. `count` is then of the devices that got marks',
+      ),
       channel_edits: z.array(channelEditSchema).max(MAX_CHANNELS).describe("One device's edits, to make on these too"),
     })
     .partial()
@@ -114,7 +117,10 @@ export const updateDevices = defineCall({
   response: z.object({ count: z.number() }),
   topics: ['channels'],
 });
-export type BulkChanges = Omit<z.output<typeof updateDevices.body>, 'ids' | keyof typeof templateChange>;
+export type BulkChanges = Omit<
+  z.output<typeof updateDevices.body>,
+  'ids' | 'usual_marks' | keyof typeof templateChange
+>;
 
 export const renewKey = defineCall({
   method: 'POST',

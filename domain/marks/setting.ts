@@ -4,7 +4,9 @@ import type { ChannelSpec } from '../devices/schemas';
 import { textField } from '../fields';
 import { QUANTITIES, QUANTITY_NAMES } from '../measures/quantities';
 import { convertValue, findUnit } from '../measures/units';
+import type { Point } from '../monitor/readings';
 import type { Series } from '../readings/calls';
+import { DAY } from '../time';
 import { MARK_STYLES, marksOf, type MarkedChannel, type MarkSide, type MarkStyle } from './marks';
 
 /** Why a channel cannot have its marks, if it cannot. */
@@ -48,11 +50,20 @@ export function withSharedMarks(channel: ChannelSpec, shared: SharedMarks): Chan
   return { ...channel, low_mark: markOf('low_mark'), high_mark: markOf('high_mark') };
 }
 
+export const MARKS_HISTORY = 120 * DAY;
+export const MAX_DEVICES_MARKED_FROM_HISTORY = 200;
 const FEWEST_POINTS = 10;
+const SHORTEST_HISTORY = 7 * DAY;
+
+/** As many digits as anyone would type: 138, 21.5 or 0.215, but 412.36 for a dam that moves by little. */
+export function roundMark(value: number, spread: number): number {
+  const decimals = 2 - Math.floor(Math.log10(3 * spread || 1));
+  return Number(value.toFixed(Math.min(9, Math.max(0, decimals))));
+}
 
 /** Values for the marks from a channel's history. "Usual" leaves out the extreme twentieth, such as soil still draining. */
 export function offeredMarks(
-  points: Series['points'],
+  points: Omit<Series['points'][number], 'ts'>[],
   style: MarkStyle,
 ): Record<MarkSide, { label: string; value: number }[]> {
   if (points.length < FEWEST_POINTS) return { low: [], high: [] };
@@ -68,4 +79,14 @@ export function offeredMarks(
       { label: 'Highest', value: Math.max(...points.map(({ value, max = value }) => max)) },
     ],
   };
+}
+
+/** A probe's usual low and high. Undefined with too short a history, or one that never changes. */
+export function usualMarks(readings: Point[]): { low_mark: number; high_mark: number } | undefined {
+  // A sensor that is unplugged, or not yet in the ground, reads 0.
+  const points = readings.filter(({ value }) => value !== 0);
+  if (points.length < FEWEST_POINTS || points[points.length - 1].ts - points[0].ts < SHORTEST_HISTORY) return undefined;
+  const offers = offeredMarks(points, 'soil');
+  const [low, high] = [offers.low[0].value, offers.high[0].value];
+  return low < high ? { low_mark: roundMark(low, high - low), high_mark: roundMark(high, high - low) } : undefined;
 }

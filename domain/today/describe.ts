@@ -8,6 +8,10 @@ import { QUANTITIES, toMetric, type Measure } from '../measures/quantities';
 import type { UnitSystem } from '../measures/units';
 import { DAY, HOUR } from '../time';
 import type { TodayItem } from './calls';
+import { soilUnchangedFor } from './items';
+
+/** Soil that reads the same for this long may have a stuck probe, and is not shown as fine. */
+const STUCK_AFTER = 3 * DAY;
 
 export interface ItemContext {
   channel: Measure;
@@ -139,6 +143,10 @@ export function describeItem(item: TodayItem, context: ItemContext): Description
   const figure = wording.figure(place);
   if (item.standing === 'stale')
     return { figure, status: `No reading for ${formatAge(now - Date.parse(item.at))}`, facts: [], tone: 'muted' };
+
+  const unchangedFor = marks.style === 'soil' && item.standing !== 'past' ? soilUnchangedFor(item) : 0;
+  if (unchangedFor >= STUCK_AFTER)
+    return { figure, status: `No change for ${formatAge(unchangedFor)}`, facts: ['check the probe'], tone: 'muted' };
 
   const dueAt = item.due_at ? Date.parse(item.due_at) : null;
   const tone = markThatMatters(value, marks) ? markTone(value, marks, dueAt, now) : 'muted';

@@ -13,6 +13,7 @@ import { DAY, toIso } from '../time';
 import { STANDINGS, type TodayItem } from './calls';
 
 const TREND_STEPS = 28;
+const SOIL_TREND_SPAN = 7 * DAY;
 
 export const TODAY_QUANTITIES: Quantity[] = [...MARKED_QUANTITIES, 'running'];
 
@@ -72,7 +73,7 @@ function trendOf({ times, values }: Columns, span: number, end: number): TodayIt
 /** Adds what the last week's readings tell. Nothing is forecast from a stale value. */
 export function withHistory(item: TodayItem, readings: Columns, now: number): TodayItem {
   const { marks, standing } = item;
-  const trend = trendOf(readings, (marks.style === 'soil' ? 7 : 2) * DAY, readings.times.at(-1) ?? now);
+  const trend = trendOf(readings, marks.style === 'soil' ? SOIL_TREND_SPAN : 2 * DAY, readings.times.at(-1) ?? now);
   if (standing === 'stale') return { ...item, trend };
 
   const outlook = forecast(readings, marks);
@@ -97,7 +98,8 @@ export function rankItems(items: TodayItem[]): TodayItem[] {
       standing: STANDINGS.indexOf(standing),
       due: standing === 'due' && dueAt ? Date.parse(dueAt) : 0,
       left: (value === null ? null : percentLeft(value, marks)) ?? (isMarked ? 100 : Number.MAX_VALUE),
-      rise: item.per_hour ?? 0,
+      // Without marks, the driest soil and the fastest rising river come first.
+      urgency: marks.style === 'soil' ? -(value ?? 0) : (item.per_hour ?? 0),
     };
   });
   ranked.sort(
@@ -105,7 +107,7 @@ export function rankItems(items: TodayItem[]): TodayItem[] {
       a.standing - b.standing ||
       a.due - b.due ||
       a.left - b.left ||
-      b.rise - a.rise ||
+      b.urgency - a.urgency ||
       (a.item.channel_id < b.item.channel_id ? -1 : 1),
   );
   return ranked.map(({ item }) => item);
@@ -114,4 +116,15 @@ export function rankItems(items: TodayItem[]): TodayItem[] {
 /** A probe with four depths is one place, shown by its most urgent depth. */
 export function onePerProbe(ranked: TodayItem[]): TodayItem[] {
   return uniqBy(ranked, (item) => (item.marks.style === 'soil' ? item.device_id : item.channel_id));
+}
+
+/** A field is watered as one, so it is shown by its most urgent probe. A silent probe keeps a row of its own. */
+export function onePerField(ranked: TodayItem[]): TodayItem[] {
+  return uniqBy(ranked, (item) => (item.standing !== 'stale' && item.area_id) || item.channel_id);
+}
+
+/** For how long a soil probe has read exactly the same, as a stuck one does. */
+export function soilUnchangedFor({ trend }: TodayItem): number {
+  const lastChange = trend.findLastIndex((value) => value !== trend.at(-1));
+  return (Math.max(0, trend.length - 2 - lastChange) * SOIL_TREND_SPAN) / TREND_STEPS;
 }

@@ -1,4 +1,5 @@
 import { newAdmin } from '../support/people';
+import { addLevel } from '../support/places';
 import { startTestServer } from '../support/server';
 import { addDevice, addSite, SOIL_MOISTURE } from '../support/things';
 
@@ -99,4 +100,28 @@ test("a sheet's marks are in the unit of their header", async () => {
   const [gauge] = (await admin.get('/devices')).items;
   expect(gauge.channels[0]).toMatchObject({ low_mark: 0.8, high_mark: 3.048 });
   expect(await rulesOf(gauge)).toContainEqual(expect.objectContaining({ threshold: 3.048, enabled: true }));
+});
+
+test('sand and clay each get marks from their own history, and a new or stuck probe gets none', async () => {
+  // Watered every ten days, and 6 % drier by then: a twentieth of that is 0.3 %.
+  const cycle = (full) => (daysAgo) => full - 6 + (daysAgo % 10) * 0.6;
+  const withFaults = (daysAgo) => (daysAgo === 5 ? 98 : daysAgo >= 30 ? 0 : cycle(40)(daysAgo));
+  const soil = { unit: '%', quantity: 'soil_moisture' };
+  const ids = [];
+  for (const [valueAt, days] of [
+    [cycle(18), 30],
+    [withFaults, 35],
+    [cycle(30), 3],
+    [() => 25, 30],
+  ])
+    ids.push((await addLevel(admin, server.now(), soil, valueAt, { days, name: `Probe ${ids.length}` })).id);
+
+  expect(await admin.post('/devices/bulk', { ids, usual_marks: 'soil_moisture' })).toEqual({ count: 2 });
+  const { items } = await admin.get('/devices');
+  expect(items.map(({ channels: [{ low_mark, high_mark }] }) => [low_mark ?? null, high_mark ?? null])).toEqual([
+    [12.3, 17.7],
+    [34.3, 39.7],
+    [null, null],
+    [null, null],
+  ]);
 });

@@ -1,6 +1,10 @@
+import { range } from 'es-toolkit';
+
+import { HOUR, toIso } from '@/domain/time';
+
 import { button, expect, shown, signIn, test } from '../support/browser';
 import { addLevel } from '../support/places';
-import { addSite } from '../support/things';
+import { addDevice, addSite } from '../support/things';
 
 async function drag(page, from, to) {
   await page.mouse.move(...from);
@@ -51,6 +55,55 @@ test('a grower sets marks from history, drags one, zooms in, and sees when the f
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await expect(button(page, /^Block 4 probe.*Due since/)).toBeVisible();
+});
+
+test('probes that send no depths get a root zone, and each its own marks', async ({ page, admin, server }) => {
+  const site = await addSite(admin);
+  const channels = ['Top', 'Deep'].map((key) => ({ key, unit: '%', quantity: 'soil_moisture' }));
+  const probes = [];
+  for (const [name, full] of [
+    ['Sand', 28],
+    ['Clay', 40],
+  ]) {
+    const probe = await addDevice(admin, {
+      name,
+      site_id: site.id,
+      template_id: 'soil_probe',
+      expected_interval_s: 3600,
+      channels,
+      rules: [],
+    });
+    const readings = range(201).flatMap((hour) =>
+      channels.map(({ key }) => ({ channel: key, ts: server.now() - (200 - hour) * HOUR, value: full - hour / 20 })),
+    );
+    await probe.send({ readings });
+    probes.push(probe);
+  }
+  await signIn(page, admin, `/app/sites/device/${probes[0].id}`);
+  await button(page, 'Calculate Root zone').click();
+  await page.getByLabel('Top is at').fill('15');
+  await page.getByLabel('Roots reach down to').fill('60');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Enter its depth')).toBeVisible();
+  await page.getByLabel('Deep is at').fill('45');
+  // 18 % of 600 mm.
+  await expect(shown(page, /^108 mm$/)).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, 'Do the same').click();
+  await button(page, 'Change 1 device').click();
+
+  const rootZoneOf = async ({ id }) => (await admin.get(`/devices/${id}`)).channels.find((each) => each.calculation);
+  const from = toIso(server.now() - 201 * HOUR);
+  for (const probe of probes) {
+    await expect.poll(() => rootZoneOf(probe)).toBeDefined();
+    const stats = `/channels/${(await rootZoneOf(probe)).id}/stats?from=${from}`;
+    await expect.poll(async () => (await admin.get(stats)).count).toBe(201);
+  }
+  await page.goto(`/app/sites/site/${site.id}`);
+  await button(page, 'Set marks for 2 probes').click();
+  await button(page, 'Save').click();
+  // Clay's usual high is 39.5 % of 600 mm, and it holds 180 mm.
+  await expect(button(page, /^Clay.*Due since.* 57 mm/)).toBeVisible();
 });
 
 test('a water run is read and ticked off without a connection', async ({ page, admin, server }) => {

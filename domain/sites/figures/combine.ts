@@ -1,4 +1,4 @@
-import { groupBy, meanBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, meanBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Quantity } from '../../measures/quantities';
 import type { Figure, LeftOut, Source } from './calls';
@@ -57,9 +57,10 @@ function lastSeasonOf(sources: Source[], merge: Combiner['merge']): Figure['last
   return { value: merge(known).value ?? 0, gaps: known.length < sources.length || known.some(({ gaps }) => gaps) };
 }
 
-export function combineSources(id: FigureId, unsorted: Source[], leftOut: LeftOut[]): Figure {
+export function combineSources(id: FigureId, unsorted: Source[], channelsLeftOut: LeftOut[]): Figure {
   const { rank, merge } = COMBINERS[FIGURES[id].combine];
   const sources = sortBy(FIGURES[id].perProbe ? meanOfEachDevice(unsorted) : unsorted, [rank, 'channel_id']);
+  const leftOut = FIGURES[id].perProbe ? uniqBy(channelsLeftOut, (each) => each.device_id) : channelsLeftOut;
   const lists = { id, sources, source_count: sources.length, left_out: leftOut, left_out_count: leftOut.length };
   if (sources.length === 0) return { ...lists, value: null, quantity: null, unit: '' };
   const [{ quantity, unit }] = sources;
