@@ -5,8 +5,8 @@ import { useDeviceZone } from '@/components/graphs/useSiteZone';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { Select } from '@/components/ui/Select';
 import { EmptyState } from '@/components/ui/States';
+import { devicesNamedBy } from '@/domain/loggers/fileNames';
 import type { DateOrder } from '@/domain/loggers/times';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
@@ -18,21 +18,23 @@ import { refreshTopics } from '@/store/server/request';
 
 import { reviewStyles, Sending } from '../reviewParts';
 import { ColumnList } from './ColumnList';
-import { hasOpenDates, sendReadings, type FileChoices, type FileOutcome, type SharedChoices } from './draft';
+import { DeviceChoice, FileDeviceChoice } from './DeviceChoice';
+import {
+  choicesByName,
+  hasOpenDates,
+  lacksDevice,
+  sendReadings,
+  type FileChoices,
+  type FileOutcome,
+  type SharedChoices,
+} from './draft';
 import { FileList } from './FileList';
 import { FileSettings, ZoneChoice } from './FileSettings';
 import { FileSummary } from './FileSummary';
 import { DateQuestion, UnitQuestions } from './Questions';
 import { StationList } from './StationList';
-import { useDeviceOptions } from './useDeviceOptions';
+import { useOwnDevices } from './useDeviceOptions';
 import { usePreviews } from './usePreviews';
-
-const BY_STATION = {
-  value: 'stations',
-  label: 'Several devices',
-  detail: 'A station column gives their names or external ids',
-  icon: 'table-column',
-} as const;
 
 interface ReviewFilesProps {
   files: PickedFile[];
@@ -42,22 +44,39 @@ interface ReviewFilesProps {
 }
 
 export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProps): ReactNode {
-  const [shared, setShared] = useState<SharedChoices | undefined>(deviceId ? { device_id: deviceId } : undefined);
+  const devices = useOwnDevices();
+  const [named] = useState(() =>
+    devicesNamedBy(
+      files.map(({ name }) => name),
+      devices,
+    ),
+  );
+  const [shared, setShared] = useState<SharedChoices | undefined>(
+    deviceId ? { device_id: deviceId } : choicesByName(named),
+  );
+  const [fileDevices, setFileDevices] = useState(named);
   const [own, setOwn] = useState(files.map((): FileChoices => ({})));
   const [shown, setShown] = useState(0);
   const choose = (choices: SharedChoices): void => setShared({ ...shared, ...choices });
   const replaceOwn = (choices: FileChoices): void =>
     setOwn(own.map((other, index) => (index === shown ? choices : other)));
-  const { outcomes, loading, sent, retry } = usePreviews(files, shown, shared, own);
+  const isByFile = !shared?.device_id && files.length > 1;
+  const fileChoices = isByFile ? own.map((choices, index) => ({ ...choices, device_id: fileDevices[index] })) : own;
+  const { outcomes, loading, sent, retry } = usePreviews(files, shown, shared, fileChoices);
   const { result, failure } = outcomes[shown] ?? {};
 
-  const deviceOptions = useDeviceOptions(BY_STATION);
   const firstDeviceId = shared?.device_id ?? result?.mapping.stations.find((station) => station.device_id)?.device_id;
   const channels = useEntity('devices', firstDeviceId)?.channels ?? [];
   const timeZone = useDeviceZone(firstDeviceId);
+  // Only the file that spans the start of summer time shows that the logger ignores it, but so it does in the others.
+  const standardTime = outcomes
+    .map((outcome) => outcome?.result?.mapping)
+    .find((mapping) => mapping && !mapping.timezone_stated && /^[+-]/.test(mapping.timezone ?? ''))?.timezone;
+  if (standardTime && files.length > 1 && shared?.device_id && !shared.timezone && !loading)
+    choose({ timezone: standardTime });
   const isSideBySide = useIsWide() && !!result;
 
-  const readable = [...files.keys()].filter((index) => outcomes[index]?.result);
+  const readable = [...files.keys()].filter((index) => outcomes[index]?.result && !lacksDevice(outcomes[index].result));
   const unanswered = readable.filter((index) => hasOpenDates(outcomes[index]?.result) && !own[index].date_order);
   // Files that are imported together are mostly of one logger, so an answer is given to the others that wait for it.
   function answerDates(order: DateOrder): void {
@@ -73,7 +92,7 @@ export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProp
     const done = outcomes.map((outcome): FileOutcome => ({ failure: outcome?.failure }));
     for (const index of readable) {
       setProgress({ index, fraction: 0 });
-      done[index] = await sendReadings(files[index], { ...shared, ...own[index] }, (fraction) =>
+      done[index] = await sendReadings(files[index], { ...shared, ...fileChoices[index] }, (fraction) =>
         setProgress({ index, fraction }),
       ).then(
         (stored) => ({ result: stored }),
@@ -130,24 +149,27 @@ export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProp
         style={[isSideBySide && reviewStyles.sideBySide, running && reviewStyles.frozen]}
       >
         <Column fill={isSideBySide}>
-          <Select
-            label="Device"
-            placeholder="Whose readings are these?"
-            options={deviceOptions}
-            value={shared && (shared.device_id ?? BY_STATION.value)}
-            onChange={(value) =>
-              setShared({ timezone: shared?.timezone, device_id: value === BY_STATION.value ? undefined : value })
-            }
+          <DeviceChoice
+            chosen={shared}
+            named={named}
+            onChoose={(id) => setShared({ timezone: shared?.timezone, device_id: id })}
           />
           <FileList
             files={files}
             outcomes={outcomes}
+            deviceIds={isByFile ? fileDevices : []}
             unanswered={unanswered}
             timeZone={timeZone}
             shown={shown}
             onShow={setShown}
             onPick={onPick}
           />
+          {shared && isByFile && (
+            <FileDeviceChoice
+              chosen={fileDevices[shown] || result?.mapping.station_column ? fileChoices[shown] : undefined}
+              onChoose={(id) => setFileDevices(fileDevices.map((other, index) => (index === shown ? id : other)))}
+            />
+          )}
           {failure && !loading && (
             <EmptyState
               tone="alarm"
@@ -170,13 +192,14 @@ export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProp
               {hasOpenDates(result) && (
                 <DateQuestion result={result} answer={own[shown].date_order} onAnswer={answerDates} />
               )}
-              {result.mapping.station_column !== null && (!shared?.device_id || result.mapping.stations.length > 1) && (
-                <StationList
-                  stations={result.mapping.stations}
-                  chosen={shared?.stations}
-                  onChoose={(stations) => choose({ stations })}
-                />
-              )}
+              {result.mapping.station_column !== null &&
+                (!(shared?.device_id ?? fileChoices[shown].device_id) || result.mapping.stations.length > 1) && (
+                  <StationList
+                    stations={result.mapping.stations}
+                    chosen={shared?.stations}
+                    onChoose={(stations) => choose({ stations })}
+                  />
+                )}
               {!unanswered.includes(shown) && (
                 <FileSummary name={files[shown].name} result={result} timeZone={timeZone} />
               )}
