@@ -10,11 +10,19 @@ import type { Arrival } from './identify';
 /** A node that splits its readings over frames may repeat any of them. */
 const FRAMES_REMEMBERED = 4;
 
+function noteFailure(state: Arrival['monitor']['state'], slot: number | undefined, ts: number): void {
+  if (slot === undefined || ts <= (state.times[slot] ?? 0)) return;
+  state.failed_at ??= {};
+  state.failed_at[slot] = Math.max(state.failed_at[slot] ?? 0, ts);
+}
+
 /** Rejects what a working probe cannot have sent, and notes the failure, which makes the channel's rules blind. */
 export function validateReadings(
   { monitor: { config, state }, message }: Arrival,
   readings: MappedReading[],
 ): { valid: MappedReading[]; rejected: Rejection[] } {
+  for (const { key, ts } of message.failures ?? [])
+    noteFailure(state, channelsByKey(config.channels).get(key)?.slot, ts);
   let { valid, invalid } = validate(config.channels, readings, state.values);
   if (invalid.length === 0 && message.rejected.length === 0 && !message.ignored) return { valid, rejected: [] };
 
@@ -26,11 +34,7 @@ export function validateReadings(
   const byKey = channelsByKey(config.channels);
   if (unusableKeys.some((key) => isCoordinate(byKey.get(key))))
     ({ valid, invalid } = withoutHalfPositions(config.channels, { valid, invalid }));
-  for (const { reading } of invalid) {
-    if (reading.ts <= (state.times[reading.slot] ?? 0)) continue;
-    state.failed_at ??= {};
-    state.failed_at[reading.slot] = Math.max(state.failed_at[reading.slot] ?? 0, reading.ts);
-  }
+  for (const { reading } of invalid) noteFailure(state, reading.slot, reading.ts);
   return { valid, rejected: invalid.map(({ reading: { index, key }, reason }) => ({ index, channel: key, reason })) };
 }
 

@@ -14,9 +14,9 @@ export function MatchFieldsNotice({ device }: { device: DeviceProfile }): ReactN
   const navigation = useAppNavigation();
   const questions = openQuestions(device.channels, useEntity('states', device.id)?.times ?? []);
   if (!useMayManage(device) || questions.length === 0) return null;
-  const names = questions.map(({ channel }) => midSentence(channel.label)).join(' or ');
+  const names = questions.map(({ channel }) => midSentence(channel.label)).join(', ');
   return (
-    <Notice tone="warning" text={`Readings are arriving, but it is not clear which is ${names}.`}>
+    <Notice tone="warning" text={`Readings are arriving under other names. Still to match: ${names}.`}>
       <Button
         kind="secondary"
         icon="swap-horizontal"

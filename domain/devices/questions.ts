@@ -51,7 +51,10 @@ export function couldFeed(field: ChannelSpec, channel: ChannelSpec): boolean {
 
 /** `times` are those of the channels' newest readings, by slot. Fields of the channel's own quantity come first. */
 export function openQuestions(channels: ChannelSpec[], times: (number | null)[]): Question[] {
-  const waiting = channels.filter((channel) => !times[channel.slot] && isAwaitingField(channel) && !channel.not_sent);
+  // Its other keys may be those of imported history, which say nothing of what the device sends.
+  const waiting = channels.filter(
+    (channel) => !times[channel.slot] && isAwaitingField({ ...channel, aliases: [] }) && !channel.not_sent,
+  );
   if (waiting.length === 0) return [];
   const fields = channels.filter((channel) => times[channel.slot] && cameFromDevice(channel));
   return waiting.flatMap((channel) => {

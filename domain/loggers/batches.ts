@@ -31,6 +31,8 @@ export interface SeriesReadings {
 export interface Batch {
   readings: SeriesReadings[];
   skipped: SkippedRows;
+  /** By series, the newest time so far at which the logger wrote a mark such as `NAN` in place of a value. */
+  missingAt: (number | undefined)[];
 }
 
 /** The number, undefined for no value, or why the cell cannot be read. */
@@ -58,6 +60,7 @@ export function* readBatches(
 ): Generator<Batch, undefined> {
   const timeOf = rowClock(layout.time, plan.order, plan.now);
   const runs = index.series.map((): Run => ({}));
+  const missingAt: Batch['missingAt'] = [];
   let gathered: { series: number; times: number[]; values: number[]; rows: number[] }[] = [];
   let skipped = noSkippedRows();
   let count = 0;
@@ -74,7 +77,12 @@ export function* readBatches(
       const cell = cells[series.column];
       const use = plan.series[series.index];
       const value = cell && use !== 'left_out' ? readCell(cell, series, layout.decimalMark) : undefined;
-      if (value === undefined) continue;
+      if (value === undefined) {
+        // A series without a single value is never read, yet it is the one whose probe has failed.
+        if (cell && (use !== 'left_out' || !series.sample))
+          missingAt[series.index] = Math.max(time.ts, missingAt[series.index] ?? 0);
+        continue;
+      }
       const ts = use === 'amount' ? time.periodEnd : time.ts;
       if (typeof value === 'string') {
         skip(skipped, row, value);
@@ -98,7 +106,7 @@ export function* readBatches(
       values: new Float64Array(own.values),
       rows: new Int32Array(own.rows),
     }));
-    const batch = { readings, skipped };
+    const batch = { readings, skipped, missingAt };
     gathered = [];
     skipped = noSkippedRows();
     count = 0;

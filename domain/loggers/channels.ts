@@ -85,6 +85,12 @@ function whyNotFed(channel: ChannelSpec, { unit }: FieldDescription): string | u
   return undefined;
 }
 
+/** A program's variable such as `Rain_mm_Tot` is called "Rain", unless the device has another. */
+function plainLabel({ label, quantity }: FieldDescription, all: Pick<ChannelSpec, 'quantity'>[]): string {
+  const isOnlyOne = all.filter((other) => other.quantity === quantity).length === 1;
+  return quantity && isOnlyOne && /^\D+_\D+$/.test(label) ? QUANTITIES[quantity].label : label;
+}
+
 /** Gives each series of one device the channel that was chosen, or has its key, or alone goes by its name. */
 export function placeSeries(
   all: Series[],
@@ -115,6 +121,9 @@ export function placeSeries(
     // Readings that are further apart than their channel expects would be drawn as nothing but gaps.
     const { intervalS = 0 } = each.series;
     const ownInterval = !channel && intervalS > deviceIntervalS ? intervalS : undefined;
-    return { ...each, leftOut, field: { ...each.field, expected_interval_s: ownInterval } };
+    const label = channel
+      ? each.field.label
+      : plainLabel(each.field, [...placed.map(({ field }) => field), ...channels]);
+    return { ...each, leftOut, field: { ...each.field, label, expected_interval_s: ownInterval } };
   });
 }

@@ -106,7 +106,8 @@ export function readHeader(grid: string[][], body: Body): Header {
   const groups = rows > 1 ? over.slice(1 - rows) : [];
 
   const [distinctKey, distinctLabel] = [numbering(), numbering()];
-  const headings = names.map((cell, column): Heading => {
+  const headings = names.map((name, column): Heading => {
+    const cell = name || (under.at(-1)?.[column] ?? '');
     const parts = [...groups.map((cells) => cells[column]), cell.replace(/^# ?(?=\S)/, '')].filter(Boolean);
     const key = parts.join(joint) || `Column ${column + 1}`;
     const [own = key, ...groupNames] = joint === ' ' ? [key] : parts.toReversed();
@@ -114,7 +115,8 @@ export function readHeader(grid: string[][], body: Body): Header {
     const label = groupNames.length > 0 ? `${heading.label}, ${groupNames.at(-1)}` : heading.label;
     return {
       ...heading,
-      key: distinctKey(key.slice(0, LONGEST_KEY).trim()),
+      // A database calls the level in one export "Value", and the flow in the next.
+      key: distinctKey((/^value$/i.test(key) ? label : key).slice(0, LONGEST_KEY).trim()),
       label: distinctLabel(label.slice(0, LONGEST_KEY).trim()),
       unit: unitInCell(units?.[column]) ?? heading.unit,
       isTotal: /^(tot|total|sum)$/i.test(statistics?.[column] ?? ''),

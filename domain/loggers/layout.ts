@@ -30,7 +30,8 @@ function whyNotMeasured({ key, name }: Heading, column: number): string | undefi
   if (/_cd$/i.test(key)) return 'Flags';
   // A unit marks a measurement, whatever its name: "NO (ppb)", "Well (m)".
   const [reason] = NOT_MEASURED.find(([, pattern]) => pattern.test(folded(name))) ?? [];
-  if (key !== name && reason !== 'A position' && reason !== 'Times') return undefined;
+  const hasUnit = key.replace(/ \(\d+\)$/, '') !== name;
+  if (hasUnit && reason !== 'A position' && reason !== 'Times') return undefined;
   const isId = roleOfName(name) === 'identifier' || STATION_NAMES.some((pattern) => pattern.test(folded(name)));
   return reason ?? (isId ? 'Ids' : undefined);
 }

@@ -25,8 +25,16 @@ export interface Maker {
 export const MISSING_NUMBERS = [-999, -999.9, -6999, -7999, -9999, -9999.9, -9999.99, -99_999, -999_999];
 
 export const MAKERS: Record<string, Maker> = {
+  'AQUARIUS Time-Series': {
+    mark: /^# Time-series identifier: /im,
+    note: /^# (?<column>Value) units: (?<unit>.+)\n# Value parameter: (?<description>.+)$/gim,
+  },
   'Campbell Scientific TOA5': { mark: /^TOA5 /m },
   'Davis WeatherLink': { mark: /^Date Time Out Temp Temp/im, names: { rows: 2, joint: ' ' } },
+  'KISTERS WISKI': {
+    mark: /^#ts_unitsymbol /m,
+    note: /^#stationparameter_name (?<description>.+)(?:\n.*){0,9}?\n#ts_unitsymbol (?<unit>.+)(?:\n.*){0,9}?\n#Timestamp (?<column>Value)/gm,
+  },
   'METER ZENTRA': { mark: /Port ?\d.*\n(# )?Records: \d/i, names: { rows: 3, joint: ' / ' } },
   'Onset HOBO': { mark: /LGR S\/N/i, clutter: / ?\(LGR S\/N[^)]*?(?:LBL: (?<label>[^)]*))?\)/i },
   'Sentek IrriMAX': {

@@ -28,6 +28,7 @@ const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?`;
 const CLOCK = String.raw`(\d{1,2})[:.h](\d\d)(?:[:.](\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.? ?(?:m\.?)?(?![a-z]))?`;
 const ZONE = String.raw`[a-z]{1,5}|(?:UTC|GMT)?[+-]\d\d?(?::?\d\d)?`;
 const TIME = new RegExp(String.raw`^${WEEKDAY}(${DATE})(?:[T_,\s-]+${CLOCK}\s*(${ZONE})?)?$`, 'i');
+const CLOCK_FIRST = /^(\d\d?:\d\d(?::\d\d)?) +(\S+)$/;
 const LONGEST_TIME = 60;
 
 const COMPACT = /^((?:19|20)\d\d)(0[1-9]|1[0-2])([0-3]\d)(?:[T _]?(\d\d):?(\d\d)?:?(\d\d)?(Z)?)?$/;
@@ -46,7 +47,7 @@ export function spelledOut(cell: string): string {
 }
 
 export function readWrittenTime(text: string): WrittenTime | undefined {
-  const match = text.length <= LONGEST_TIME && TIME.exec(text);
+  const match = text.length <= LONGEST_TIME && (TIME.exec(text) ?? TIME.exec(text.replace(CLOCK_FIRST, '$2 $1')));
   if (!match) return undefined;
   const [, date, hours, minutes, seconds = '0', half, zone] = match;
   if (hours === undefined) return { date };

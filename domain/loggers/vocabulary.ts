@@ -58,7 +58,9 @@ export const NOT_MEASURED: [string, RegExp][] = [
   ],
   [
     'Flags',
-    anyName('.*flags? .*(qc|qa|qualifiers?|attributes) q[cnf]\\d* (data)?quality(code)? grade(code)? approval(level)?'),
+    anyName(
+      '.*flags? .*(qc|qa|qualifiers?|attributes) q[cnf]\\d* (data)?qual(ity)?(code)? grade(code)? approval(level)?',
+    ),
   ],
   ['A position', anyName('(gps)?(lat|latit|latitude|lon|long|lng|lontit|longit|longitude)(gps|dd)? easting northing')],
   [
@@ -96,8 +98,9 @@ export const MEASURED: [names: string, quantity: Quantity, kind?: ChannelKind][]
   ['winddir wdir wd windrichtung', 'wind_direction'],
   ['bar baro barompres bp(mbar|mmhg|kpa)? (rel)?luftdruck relpressure', 'air_pressure'],
   ['solarrad slrw solarfluxdensity sonneneinstrahlung globalstrahlung', 'solar_radiation'],
-  ['level waterlvl stage ga(u)?geheight wasserstand pegel', 'water_level'],
-  ['discharge streamflow abfluss', 'flow'],
+  ['(water|river|stream)?(level|lvl|stage)([cm]?m|ft)? (gau?ge|river)height waterhead', 'water_level'],
+  ['(waterlevel)?niveaud.?eau wasserstand pegel', 'water_level'],
+  ['discharge streamflow q (discharge)?debit abfluss', 'flow'],
   ['conduct spcond specificconductance', 'conductivity'],
   ['batt(ery)?(v|volt|voltage)?(min)?', 'battery_voltage'],
 ];

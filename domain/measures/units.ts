@@ -12,12 +12,16 @@ export interface Unit {
 
 /** Also writes a negative power as a division: `W⋅m⁻²` is `w/m2`. */
 function fold(spelling: string): string {
-  return spelling
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[⋅·. ]([a-z]+)\^?[−-](?:1|(\d))$/, '/$1$2')
-    .replace(/[\s^]/g, '')
-    .replace('μ', 'u');
+  return (
+    spelling
+      .normalize('NFKC')
+      // Case alone tells a river's megalitres a day from a dosing pump's millilitres.
+      .replace(/^ML(?=\/[dD])/, 'megalitres')
+      .toLowerCase()
+      .replace(/[⋅·. ]([a-z]+)\^?[−-](?:1|(\d))$/, '/$1$2')
+      .replace(/[\s^]/g, '')
+      .replace('μ', 'u')
+  );
 }
 
 function unit(symbol: string, factor: number, system?: UnitSystem, otherSpellings = '', offset = 0): Unit {
@@ -46,7 +50,7 @@ export const DIMENSIONS = {
     unit('m³/m³', 100, undefined, 'cm3/cm3 v/v fraction'),
   ],
   length: [
-    unit('m', 1, 'metric', 'metre metres meter meters'),
+    unit('m', 1, 'metric', 'metre metres meter meters mahd maod masl'),
     unit('cm', 0.01, 'metric'),
     unit('mm', 0.001, 'metric'),
     unit('in', 0.0254, 'us', 'inch inches'),
@@ -80,7 +84,8 @@ export const DIMENSIONS = {
     unit('L/min', 1 / 60, 'metric', 'lpm'),
     unit('L/h', 1 / 3600, 'metric'),
     unit('m³/h', 1 / 3.6, 'metric'),
-    unit('m³/s', 1000, 'metric', 'cumecs'),
+    unit('m³/s', 1000, 'metric', 'cumec cumecs cms'),
+    unit('ML/d', 1e6 / 86_400, 'metric', 'ML/day'),
     unit('gpm', GALLON / 60, 'us', 'gal/min'),
     unit('cfs', 28.316846592, 'us', 'ft3/s'),
   ],

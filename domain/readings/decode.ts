@@ -31,6 +31,8 @@ export interface DecodedMessage {
   /** It is in a maker's own shape, whose field names are read by the table of known fields in full. */
   makersFormat?: boolean;
   ignored?: IgnoredField[];
+  /** Where the sender itself says that a probe gave no value. */
+  failures?: { key: string; ts: number }[];
   /** Numbers among the ignored fields. They are stored only if a channel has their key. */
   onRequest?: DecodedReading[];
 }

@@ -248,3 +248,10 @@ test("a pump controller's fields find their channels, and a tripped pump is not 
   expect(await channelsOf(device)).toMatchObject({ running: { last_value: 0 }, fault: { last_value: 1 } });
   expect((await admin.get(`/devices/${device.id}`)).status).toBe('alarm');
 });
+
+test("history under a logger's name for a channel does not stop the question about what the device sends", async () => {
+  const device = await fromTemplate('river_gauge');
+  await admin.post(`/imports/readings?device_id=${device.id}`, 'Time,Stage (m)\n2020-03-14 10:00,1.5');
+  await post(device, { water_level_cm: 150 });
+  expect(await questionsOf(device)).toEqual([['water_level', 'water_level_cm']]);
+});

@@ -11,7 +11,7 @@ import type { Services } from '@/api/platform/services';
 import type { Batch } from '@/domain/loggers/batches';
 import type { DateReading } from '@/domain/loggers/calendar';
 import { readingOptionsSchema, type ReadingOptions } from '@/domain/loggers/calls';
-import type { MappedSeries } from '@/domain/loggers/channels';
+import { placeSeries, type MappedSeries } from '@/domain/loggers/channels';
 import type { DateOrder } from '@/domain/loggers/times';
 import type { IngestResult } from '@/domain/readings/calls';
 import { faultyMessage, type DecodedMessage } from '@/domain/readings/decode';
@@ -42,6 +42,13 @@ function orderEndingNow(readings: DateReading[], now: number): DateOrder | undef
     readings.filter((reading) => age(reading) < RECENT),
     age,
   )?.order;
+}
+
+function failuresIn({ missingAt }: Batch, columns: MappedSeries[]): DecodedMessage['failures'] {
+  return columns.flatMap(({ series, field }) => {
+    const ts = missingAt[series.index];
+    return ts ? { key: field.key, ts } : [];
+  });
 }
 
 function messageOf({ readings, skipped }: Batch, placed: MappedSeries[]): DecodedMessage {
@@ -82,6 +89,12 @@ export function postedFileHandler({ database, now }: Services, intake: Intake): 
       // A logger whose probes have all failed is still heard from.
       if (survey.series.some(({ sample }) => sample)) refuseOpenQuestions(survey, targets, options);
       const placed = distinctTargets(targets).flatMap((target) => target.placed);
+      const valueless = distinctTargets(targets).flatMap((target) =>
+        placeSeries(
+          survey.series.filter(({ sample, station }) => !sample && targets[station] === target),
+          target.device,
+        ),
+      );
       const order = options.date_order ?? survey.dateReadings[0].order;
       const results: IngestResult[] = [];
       for await (const batch of batches({
@@ -90,7 +103,9 @@ export function postedFileHandler({ database, now }: Services, intake: Intake): 
         now: now(),
         batchSize: READINGS_IN_A_MESSAGE,
       }))
-        results.push(await submit(messageOf(batch, placed)));
+        results.push(
+          await submit({ ...messageOf(batch, placed), failures: failuresIn(batch, [...placed, ...valueless]) }),
+        );
       return joinResults(results);
     }
 
