@@ -16,6 +16,7 @@ import { defaultRuleName, nameAfterEdit, watchedChannel } from '@/domain/alerts/
 import { withMergedEscalation } from '@/domain/alerts/escalationEdits';
 import { defaultPolicy } from '@/domain/alerts/reach';
 import type { Rule } from '@/domain/alerts/schemas';
+import { channelIdOf } from '@/domain/devices/channelId';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { resolvePatch } from '@/domain/patches';
 
@@ -75,9 +76,11 @@ export const ruleRoutes = [
     loadRule(await readerOf(db, scope, services), params.id),
   ),
 
-  route(calls.createRule, ({ body: { id = randomUUID(), ...body }, scope, services, write }) =>
+  route(calls.createRule, ({ body: { id = randomUUID(), channel_key: key, ...body }, scope, services, write }) =>
     write(async (tx) => {
       const device = await ownDevice(tx.db, scope, body.device_id);
+      const keyed = device.channels.find((channel) => channel.key === key);
+      if (keyed) body.channel_id = channelIdOf(device.id, keyed.slot);
       const target = targetOf(device, body);
       const siblings = await tx.db.selectFrom('rules').select('id').where('device_id', '=', device.id).execute();
       requireRoomForRules(siblings.length + 1);

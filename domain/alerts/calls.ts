@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { defineCall } from '../call';
+import { channelSpecSchema } from '../devices/schemas';
 import { idField, idListField, pageOf, pageQuery, textField, timeField } from '../fields';
 import { patchOf } from '../patches';
 import { escalationEditFields } from './escalationEdits';
@@ -37,7 +38,15 @@ export const createRule = defineCall({
   path: '/rules',
   summary: 'Create an alert rule',
   access: 'operator',
-  body: ruleChanges.extend({ id: idField.optional(), device_id: idField }).required({ condition: true }),
+  body: ruleChanges
+    .extend({
+      id: idField.optional(),
+      device_id: idField,
+      channel_key: channelSpecSchema.shape.key
+        .optional()
+        .describe('In place of `channel_id`, for a channel made by a write that is still queued'),
+    })
+    .required({ condition: true }),
   response: ruleWithWarningsSchema,
   topics: ['rules'],
 });

@@ -57,7 +57,11 @@ export function channelEditsBetween(
   return later.flatMap((after): ChannelEdit | [] => {
     const before = earlier.find(({ slot }) => slot === after.slot) ?? null;
     const isSame = before && !nameChanges(before, after) && isEqual(keysOf(before), keysOf(after));
-    return isSame ? [] : { before, after, convert_before: sent.find(({ key }) => key === after.key)?.convert_before };
+    // A rating holds for one stretch of one river.
+    const isRating = after.calculation?.type === 'table' && typeof after.calculation.log_offset === 'number';
+    return isSame || isRating
+      ? []
+      : { before, after, convert_before: sent.find(({ key }) => key === after.key)?.convert_before };
   });
 }
 

@@ -13,7 +13,7 @@ import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { submit } from '../queue/sender';
 import { toastShown } from '../toasts/slice';
 
-type RuleFields = Omit<Rule, 'id' | 'group_rule_id'>;
+type RuleFields = Omit<Rule, 'id' | 'group_rule_id'> & { channel_key?: string };
 
 /** A threshold means something only with its channel and condition. */
 const WATCH = ['channel_id', 'condition', 'threshold', 'clear_threshold', 'follows_mark'] as const;

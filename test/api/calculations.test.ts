@@ -350,3 +350,11 @@ test.each([0, 20])(
     expect([await valuesOf(level), (await openAlerts(device)).length]).toEqual([[15], 1]);
   },
 );
+
+test('a rule that was queued behind its new channel names it by key', async () => {
+  const device = await deviceWith([DISTANCE]);
+  const rule = { device_id: device.id, channel_id: null, channel_key: 'tank', condition: 'below', threshold: 20 };
+  expect(await refusal('POST', '/rules', rule)).toContain('Choose a channel');
+  const level = await calculate(device, TANK);
+  expect(await admin.post('/rules', rule)).toMatchObject({ channel_id: level.id });
+});

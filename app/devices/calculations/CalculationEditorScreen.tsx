@@ -23,12 +23,14 @@ import { toIso } from '@/domain/time';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEntity } from '@/hooks/useEstate';
+import { useUnits } from '@/hooks/useSession';
 import { serverNow } from '@/store/server/clock';
 
 import { deviceChanges, draftChannel, waitingTankLevel } from './draft';
 import {
   calculationFormSchema,
   calculationOf,
+  ratingValues,
   setValues,
   startingValues,
   typedUnits,
@@ -80,6 +82,10 @@ function planOf(
   return planCalculations(channels, inputs.others).findLast(({ channel }) => channel.key === draft.key);
 }
 
+function isRiverGauge({ channels }: DeviceProfile, site: Site): boolean {
+  return site.use === 'environmental' && channels.some(({ quantity }) => quantity === 'water_level');
+}
+
 interface EditorProps {
   device: DeviceProfile;
   site: Site;
@@ -101,7 +107,11 @@ function Editor({ device, site, edited, type }: EditorProps): ReactNode {
   const offersAlarm = (values: CalculationValues): boolean =>
     values.type === 'tank' && !edited && !device.channels.some(({ quantity }) => quantity === 'tank_level');
 
-  const [start] = useState(() => startingValues(type, device.channels, edited));
+  const system = useUnits();
+  const [start] = useState(() => ({
+    ...startingValues(type, device.channels, edited),
+    ...(type === 'table' && !edited && isRiverGauge(device, site) && ratingValues(system)),
+  }));
   const form = useAppForm(calculationFormSchema(inputs.find, edited), start, async (output) => {
     const alarmPolicy = offersAlarm(output) && output.adds_alarm ? policy : undefined;
     await saveCalculation(output, { device, site, target: targetOf(output), alarmPolicy });
@@ -113,6 +123,7 @@ function Editor({ device, site, edited, type }: EditorProps): ReactNode {
   const inputUnit = Object.values(typedUnits(values, edited)).at(0) ?? chosen.at(0)?.unit;
 
   function chooseType(next: CalculationType): void {
+    if (values.is_rating && !edited) setValues(form, { is_rating: false, quantity: null, unit: '' });
     setValues(
       form,
       valuesForType(
@@ -178,7 +189,7 @@ function OpenedEditor({
       device={opened}
       site={site}
       edited={edited}
-      type={asked ?? offeredCalculations(opened.channels).at(0) ?? 'tank'}
+      type={asked ?? offeredCalculations(opened.channels).at(0) ?? (isRiverGauge(opened, site) ? 'table' : 'tank')}
     />
   );
 }

@@ -13,7 +13,7 @@ import { QUANTITIES, type Quantity } from '@/domain/measures/quantities';
 import { useUnits } from '@/hooks/useSession';
 
 import { FieldPair } from './FieldPair';
-import { needsSensorUnit, setValues } from './form';
+import { needsSensorUnit, ratingValues, setValues } from './form';
 import type { FieldsProps } from './InputFields';
 import { TankSizeFields } from './TankSizeFields';
 
@@ -96,6 +96,8 @@ function ScaleFields({ form, values, inputUnit }: SettingProps): ReactNode {
 }
 
 function TableFields({ form, values, inputUnit }: SettingProps): ReactNode {
+  const system = useUnits();
+  const isDescribed = Boolean(values.label || values.unit);
   return (
     <>
       <FormText
@@ -112,7 +114,9 @@ function TableFields({ form, values, inputUnit }: SettingProps): ReactNode {
           label="It is a river's rating"
           detail="Follows a log curve between rows, not a straight line"
           value={values.is_rating}
-          onChange={(isRating) => setValues(form, { is_rating: isRating })}
+          onChange={(isRating) =>
+            setValues(form, isRating && !isDescribed ? ratingValues(system) : { is_rating: isRating })
+          }
         />
       </Card>
       {values.is_rating && (

@@ -11,7 +11,7 @@ import { CALCULATION_TYPES, STANDARD_WIND_HEIGHT_M } from '@/domain/calculations
 import { channelSpecSchema, type ChannelSpec } from '@/domain/devices/schemas';
 import { nameField } from '@/domain/fields';
 import type { Quantity } from '@/domain/measures/quantities';
-import { findUnit } from '@/domain/measures/units';
+import { findUnit, type UnitSystem } from '@/domain/measures/units';
 import { siteSchema } from '@/domain/sites/schemas';
 import type { AppForm } from '@/hooks/useAppForm';
 
@@ -83,6 +83,11 @@ export function valuesForType(
     empty: sensor === 'distance' ? null : 0,
     base: lead?.unit === '°F' ? 50 : 10,
   };
+}
+
+/** What a table starts as once it is known to be a river's rating. */
+export function ratingValues(system: UnitSystem): Partial<CalculationValues> {
+  return { is_rating: true, label: 'Flow', quantity: 'flow', unit: system === 'us' ? 'cfs' : 'm³/s' };
 }
 
 export function startingValues(

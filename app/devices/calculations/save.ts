@@ -2,11 +2,9 @@ import type { NotificationPolicy } from '@/domain/alerts/schemas';
 import { WATER_SHORTAGE } from '@/domain/devices/builtInTemplates';
 import type { ChannelSpec, DeviceProfile } from '@/domain/devices/schemas';
 import type { Site } from '@/domain/sites/schemas';
-import { store } from '@/store';
 import { saveDevice } from '@/store/writes/devices';
 import { saveRule } from '@/store/writes/rules';
 import { changeSite } from '@/store/writes/sites';
-import { toastShown } from '@/store/toasts/slice';
 
 import { deviceChanges, draftChannel } from './draft';
 import type { CalculationOutput } from './form';
@@ -26,15 +24,15 @@ export async function saveCalculation(
 ): Promise<void> {
   if (typeof output.elevation_m === 'number') await changeSite(site, { elevation_m: output.elevation_m });
   const draft = draftChannel(output, device.channels, target);
-  const saved = await saveDevice(device, deviceChanges(output, draft));
+  await saveDevice(device, deviceChanges(output, draft));
   if (!alarmPolicy) return;
-  const level = saved.pending ? undefined : saved.data.channels.find(({ key }) => key === draft.key);
-  if (!level) {
-    store.dispatch(
-      toastShown('The tank waits to be sent, and has no alarm. Add its rule once you are online.', 'warning'),
-    );
-    return;
-  }
   const { channel, only_while, ...trigger } = WATER_SHORTAGE;
-  await saveRule({ ...trigger, ...alarmPolicy, enabled: true, device_id: device.id, channel_id: level.id });
+  await saveRule({
+    ...trigger,
+    ...alarmPolicy,
+    enabled: true,
+    device_id: device.id,
+    channel_id: null,
+    channel_key: draft.key,
+  });
 }
