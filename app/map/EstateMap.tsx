@@ -72,9 +72,11 @@ export function EstateMap({ map, pinStyle, past, ...canvas }: EstateMapProps): R
   const hasSites = sites.size > 0;
   const wasEmpty = useRef(false);
   useEffect(() => {
+    // Behind an editor or an import, the map has neither its size nor yet all of the devices.
+    if (!focused) return;
     if (wasEmpty.current && hasSites) map.current?.fit();
     wasEmpty.current = loaded && !hasSites;
-  }, [loaded, hasSites, map]);
+  }, [loaded, hasSites, focused, map]);
 
   // Once the page has answered, the pins need no more of the connection. One that comes back is tried again.
   const drawn = loaded && sitesInSight !== NO_SITES;

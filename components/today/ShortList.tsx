@@ -17,14 +17,15 @@ export function ShortList<Item>({
   last?: ReactNode;
   children(item: Item): ReactNode;
 }): ReactNode {
-  const [count, setCount] = useState(atFirst);
+  const [added, setAdded] = useState(0);
+  const count = atFirst + added;
   // A button is no shorter than the one row that it would hide.
   const shown = items.length === count + 1 ? items : items.slice(0, count);
   const more = Math.min(ROWS_IN_A_STEP, items.length - shown.length);
   return (
     <>
       {shown.map(children)}
-      {more > 0 ? <Button kind="quiet" label={`Show ${more} more`} onPress={() => setCount(count + more)} /> : last}
+      {more > 0 ? <Button kind="quiet" label={`Show ${more} more`} onPress={() => setAdded(added + more)} /> : last}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTime } from '@/domain/clockText';
 import { worstStatus } from '@/domain/devices/status';
+import { DUE_SOON } from '@/domain/marks/wording';
 import type { Site } from '@/domain/sites/schemas';
 import { startOfSeason } from '@/domain/sites/season';
 import { USES } from '@/domain/sites/uses';
@@ -24,6 +26,8 @@ import { useCounts } from '@/hooks/useRollups';
 import { useIsWide } from '@/hooks/useTheme';
 
 import type { SiteTab } from './useSiteTab';
+
+const MOST_ROWS_AT_FIRST = 25;
 
 interface SiteTodayProps {
   site: Site;
@@ -54,8 +58,14 @@ function Trouble({ site, onTab }: SiteTodayProps): ReactNode {
 export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps): ReactNode {
   const today = useToday('site', site.id);
   const wide = useIsWide();
-  const seasonStart = formatTime(startOfSeason(site, useNow(HOUR)), 'longDay', site.timezone);
+  const now = useNow(HOUR);
+  const seasonStart = formatTime(startOfSeason(site, now), 'longDay', site.timezone);
   const atFirst = wide ? 8 : 4;
+  // A river that floods within the hour ranks below every dead sensor, and must not be behind "Show more".
+  const urgent = (today.data?.items ?? []).filter(
+    ({ standing, due_at: dueAt }) => standing !== 'other' && (!dueAt || Date.parse(dueAt) - now <= DUE_SOON),
+  );
+  const placesAtFirst = clamp(urgent.length, atFirst, MOST_ROWS_AT_FIRST);
   const machines = <MachineList today={today} atFirst={atFirst} />;
   const hasNoPlaces = today.data?.items.length === 0 && today.data.machines.length === 0;
   const nothing = hasNoPlaces && (
@@ -71,7 +81,7 @@ export const SiteToday = memo(function SiteToday({ site, onTab }: SiteTodayProps
       <Row wrap gap="l" style={styles.columns}>
         {!hasNoPlaces && (
           <Column style={styles.places}>
-            <ReadView read={today}>{() => <TodayList today={today} atFirst={atFirst} />}</ReadView>
+            <ReadView read={today}>{() => <TodayList today={today} atFirst={placesAtFirst} />}</ReadView>
             {wide && machines}
           </Column>
         )}

@@ -44,6 +44,7 @@ function measureOf({ quantity, unit }: Pick<Source, 'quantity' | 'unit'>): Measu
 
 export function sourceText(source: Pick<Source, 'value' | 'quantity' | 'unit'>, system: UnitSystem): string {
   const length = LENGTHS_OF_TIME[source.unit];
+  if (source.unit === 'd' && source.value <= 0) return 'Now';
   if (length) return formatAge(source.value * length);
   const larger = inLargerUnit(source.value, source.unit, system);
   if (larger?.value) return withUnit(formatNumber(larger.value), larger.unit);
