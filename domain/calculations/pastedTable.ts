@@ -1,11 +1,16 @@
 import Papa from 'papaparse';
 
+import { currentLocale, rivalReadings } from '../locale';
 import type { Table } from './methods/table';
 
 const GROUPED = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const NUMERIC = /^-?[.,]?\d[\d.,eE+-]*$/;
 /** An expanded USGS rating has a column between level and flow, for a shift that the flow already includes. */
 const USGS_SHIFTS = /^INDEP\W+SHIFT\W+DEP/m;
+
+function ambiguity(cell: string): string {
+  return `"${cell}" could be read two ways. Paste the numbers without thousands separators`;
+}
 
 /** The two columns of rows copied from a spreadsheet, below any headings. Returns why, if they cannot be read. */
 export function parsePastedTable(text: string): Table['points'] | string {
@@ -24,9 +29,12 @@ export function parsePastedTable(text: string): Table['points'] | string {
   const rows = wholeRows.map((cells) => cells.slice(0, 2));
   const cells = rows.flat();
   const withCommas = cells.filter((cell) => cell.includes(','));
-  const hasDecimalComma = withCommas.some((cell) => !GROUPED.test(cell));
-  if (withCommas.length > 0 && hasDecimalComma === cells.some((cell) => /\.|,.*,/.test(cell)))
-    return `"${withCommas[0]}" could be read two ways. Paste the numbers without thousands separators`;
+  const withPoints = cells.filter((cell) => cell.includes('.'));
+  const hasOtherMarks = cells.some((cell) => /\.|,.*,/.test(cell));
+  const hasDecimalComma =
+    withCommas.some((cell) => !GROUPED.test(cell)) || (currentLocale().decimalMark === ',' && !hasOtherMarks);
+  if (withCommas.length > 0 && hasDecimalComma === hasOtherMarks) return ambiguity(withCommas[0]);
+  if (withPoints.length > 0 && withPoints.every(rivalReadings)) return ambiguity(withPoints[0]);
 
   const points: Table['points'] = [];
   for (const row of rows) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { parsePastedTable } from '@/domain/calculations/pastedTable';
 import { formatHour, formatMoment } from '@/domain/clockText';
 import { timeTicks } from '@/domain/graphs/timeAxis';
 import { DEFAULT_LOCALE, localeOf, parseTypedNumber, rivalReadings, setLocale, withDecimalMark } from '@/domain/locale';
@@ -101,4 +102,11 @@ test.each(Object.keys(PHONES))('in %s, a number typed as it is shown is never mi
     }),
     { seed: 1 },
   );
+});
+
+test('a table pasted on a German phone has decimal commas, and a point that may group thousands is not guessed', () => {
+  setPhone('de-DE');
+  expect(parsePastedTable('1,125\t30')).toEqual([[1.125, 30]]);
+  expect(parsePastedTable('1.125\t30.5')).toEqual([[1.125, 30.5]]);
+  expect(parsePastedTable('10\t600\n20\t1.250')).toMatch('"1.250" could be read two ways');
 });

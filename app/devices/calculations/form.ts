@@ -10,6 +10,7 @@ import { TANK_SENSORS, type TankSensor } from '@/domain/calculations/tanks';
 import { CALCULATION_TYPES, STANDARD_WIND_HEIGHT_M } from '@/domain/calculations/types';
 import { channelSpecSchema, type ChannelSpec } from '@/domain/devices/schemas';
 import { nameField } from '@/domain/fields';
+import { withDecimalMark } from '@/domain/locale';
 import type { Quantity } from '@/domain/measures/quantities';
 import { findUnit, type UnitSystem } from '@/domain/measures/units';
 import { siteSchema } from '@/domain/sites/schemas';
@@ -125,7 +126,10 @@ export function startingValues(
         ? 'distance'
         : sensorOf(channelWithKey(channels, inputs.value ?? '')),
     scale_by: 'gain',
-    points: calculation.type === 'table' ? calculation.points.map((row) => row.join('\t')).join('\n') : '',
+    points:
+      calculation.type === 'table'
+        ? calculation.points.map((row) => row.map(withDecimalMark).join('\t')).join('\n')
+        : '',
     is_rating: calculation.type === 'table' && typeof calculation.log_offset === 'number',
   };
 }
