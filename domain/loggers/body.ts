@@ -30,14 +30,21 @@ function holdsData(cells: string[]): boolean {
   return filled.length >= 2 && filled.some((kind) => kind !== 'missing');
 }
 
-/** The last rows show what the data is like. It starts at the first row that is like them, whatever stands above. */
-export function findBody(grid: string[][]): Body | undefined {
-  const lastRows: string[][] = [];
+function lastRowsOfData(grid: string[][]): string[][] {
+  const rows: string[][] = [];
   for (const cells of grid.toReversed()) {
     checkLimit('columns', cells.length);
-    if (holdsData(cells)) lastRows.push(cells);
-    if (lastRows.length === ROWS_COMPARED) break;
+    if (holdsData(cells)) rows.push(cells);
+    if (rows.length === ROWS_COMPARED) break;
   }
+  // In a short file these reach up to the notes above the header, whose serial numbers would pass for readings.
+  const dated = rows.filter((cells) => cells.some((cell) => kindOf(cell) === 'date'));
+  return dated.length >= rows.length / 2 ? dated : rows;
+}
+
+/** The last rows show what the data is like. It starts at the first row that is like them, whatever stands above. */
+export function findBody(grid: string[][]): Body | undefined {
+  const lastRows = lastRowsOfData(grid);
   const kinds = range(Math.max(0, ...lastRows.map(({ length }) => length))).map(
     (column) =>
       commonest(lastRows.map((cells) => kindOf(cells[column])).filter((kind) => kind !== 'missing')) ?? 'missing',
