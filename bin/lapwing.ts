@@ -11,7 +11,9 @@ const HEAP = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 2000 };
 
 if (existsSync('.env')) process.loadEnvFile();
 const command = startThread('commandWorker', { argv: process.argv.slice(2), resourceLimits: HEAP });
-command.on('exit', (code) => (process.exitCode = code));
+command.on('exit', (code) => {
+  process.exitCode = code;
+});
 // Signals reach only the main thread. A command that must stop in good order asks to be told of them.
 command.once('message', (signals: NodeJS.Signals[]) => {
   for (const signal of signals) process.on(signal, () => command.postMessage(signal));

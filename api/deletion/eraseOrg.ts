@@ -15,7 +15,7 @@ import { runPlan, stagePlan } from '@/api/platform/plans/plans';
 import { defineTask, type Step } from '@/api/platform/plans/steps';
 import type { Services } from '@/api/platform/services';
 import { purgeReadings } from '@/api/readings/purge';
-import { DUE_JOB } from '@/api/reports/runs';
+import { DUE_JOB } from '@/api/reports/scheduled/runs';
 
 const ERASE = 'orgs.erase';
 /** A shutdown waits for one round. */

@@ -19,14 +19,14 @@ const UPSERT_DETAILS: BulkInsert = {
   onConflict: 'on conflict (device_id) do update set detail = excluded.detail',
 };
 
-export interface Receipt {
+export interface ReceivedMessage {
   message: DecodedMessage;
   result: IngestResult;
 }
 
 type Detail = MessageDetail & Pick<LastMessage, 'rejected'>;
 
-function detailOf({ message: { text, simulated, ignored = [] }, result }: Receipt): Detail {
+function detailOf({ message: { text, simulated, ignored = [] }, result }: ReceivedMessage): Detail {
   return {
     text: text && withoutSecrets(text),
     simulated,
@@ -38,7 +38,7 @@ function detailOf({ message: { text, simulated, ignored = [] }, result }: Receip
 }
 
 /** A device's state holds only the counts, because every reading and every map reads it. The rest has a table. */
-export function recordLastMessages(tx: Tx, receipts: Map<DeviceMonitor, Receipt>): Promise<void> {
+export function recordLastMessages(tx: Tx, receipts: Map<DeviceMonitor, ReceivedMessage>): Promise<void> {
   const values: string[] = [];
   for (const [{ config, state }, receipt] of receipts) {
     const { accepted, duplicates, rejected } = receipt.result;

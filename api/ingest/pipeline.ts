@@ -1,12 +1,12 @@
 import { calculate } from '@/api/calculations/live';
 import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
-import { recordLastMessages, type Receipt } from '@/api/fleet/lastMessages';
+import { recordLastMessages, type ReceivedMessage } from '@/api/fleet/lastMessages';
 import { saveMonitors } from '@/api/fleet/monitor/save';
 import type { DeviceMonitor } from '@/api/fleet/monitor/types';
 import type { Tx } from '@/api/platform/database/types';
 import { byTime } from '@/api/readings/read';
 import { mapToChannels, readingsFor } from '@/domain/messages/mapping';
-import { advance } from '@/domain/monitor/clockwork';
+import { advance } from '@/domain/monitor/deadlines';
 import { observe } from '@/domain/monitor/readings';
 import type { IngestResult } from '@/domain/readings/calls';
 import { isDated, type DecodedMessage } from '@/domain/readings/decode';
@@ -54,7 +54,7 @@ export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome
   await provideChannels(tx, arrivals.filter(isTaken));
 
   const outcomes: Outcome[] = [];
-  const lastMessages = new Map<DeviceMonitor, Receipt>();
+  const lastMessages = new Map<DeviceMonitor, ReceivedMessage>();
   for (const [index, arrival] of arrivals.entries()) {
     if (!isTaken(arrival)) {
       outcomes.push(arrival);

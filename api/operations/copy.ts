@@ -18,7 +18,11 @@ const TABLE_NAMES = [
 
 async function* postgresPages(db: Db, table: string, size: number): AsyncGenerator<Row[]> {
   await sql`declare pages no scroll cursor for select * from ${sql.id(table)}`.execute(db);
-  for (let rows; (rows = (await sql<Row>`fetch ${sql.lit(size)} from pages`.execute(db)).rows).length > 0;) yield rows;
+  while (true) {
+    const { rows } = await sql<Row>`fetch ${sql.lit(size)} from pages`.execute(db);
+    if (rows.length === 0) break;
+    yield rows;
+  }
   await sql`close pages`.execute(db);
 }
 
@@ -63,7 +67,8 @@ async function* copyPages(
     const values: BulkValue[] = [];
     for (const row of rows) for (const { name } of fields) values.push(row[name]);
     await tx.bulkInsert({ table, columns }, values);
-    yield (copied += rows.length);
+    copied += rows.length;
+    yield copied;
   }
 }
 

@@ -56,15 +56,21 @@ class Cursor {
 
   writeVarint(value: number): void {
     let rest = value;
-    for (; rest >= 128; rest = floor(rest / 128)) this.bytes[this.at++] = (rest & 127) | 128;
-    this.bytes[this.at++] = rest;
+    for (; rest >= 128; rest = floor(rest / 128)) {
+      this.bytes[this.at] = (rest & 127) | 128;
+      this.at++;
+    }
+    this.bytes[this.at] = rest;
+    this.at++;
   }
 
   readVarint(): number {
-    let byte = this.bytes[this.at++];
+    let byte = this.bytes[this.at];
+    this.at++;
     let value = byte & 127;
     for (let weight = 128; byte >= 128; weight *= 128) {
-      byte = this.bytes[this.at++];
+      byte = this.bytes[this.at];
+      this.at++;
       value += (byte & 127) * weight;
     }
     return value;

@@ -99,14 +99,15 @@ export function merge(winner: Columns, other: Columns): Columns {
   let count = 0;
   function take(source: Columns, row: number): void {
     times[count] = source.times[row];
-    values[count++] = source.values[row];
+    values[count] = source.values[row];
+    count++;
   }
   let next = 0;
   for (let row = 0; row < other.times.length; row++) {
-    while (next < winner.times.length && winner.times[next] <= other.times[row]) take(winner, next++);
+    for (; next < winner.times.length && winner.times[next] <= other.times[row]; next++) take(winner, next);
     if (count === 0 || times[count - 1] !== other.times[row]) take(other, row);
   }
-  while (next < winner.times.length) take(winner, next++);
+  for (; next < winner.times.length; next++) take(winner, next);
   return sliceRows({ times, values }, 0, count);
 }
 
@@ -116,7 +117,8 @@ export function without(columns: Columns, unwanted: Float64Array): Columns {
   for (let row = 0; row < times.length; row++) {
     if (includes(unwanted, columns.times[row])) continue;
     times[count] = columns.times[row];
-    values[count++] = columns.values[row];
+    values[count] = columns.values[row];
+    count++;
   }
   return sliceRows({ times, values }, 0, count);
 }

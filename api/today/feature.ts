@@ -22,7 +22,7 @@ import {
 } from '@/domain/today/calls';
 import { TODAY_QUANTITIES } from '@/domain/today/items';
 
-import { newItemMemory, rankPlaces, readMachines, withAreasAndChecks } from './workOut';
+import { newItemCache, rankPlaces, readMachines, withAreasAndChecks } from './rank';
 
 interface Question extends Pick<MeasuredFilter, 'siteIds' | 'deviceIds'> {
   limit: number;
@@ -61,7 +61,7 @@ async function loadDevices(db: Db, scope: Scope, question: Question, now: number
 export function todayFeature(services: Services): Feature {
   const { database } = services;
   const [ofManyDevices, ofManyReadings] = [sharedAnswers<Today>(), sharedAnswers<Today>()];
-  const memory = newItemMemory();
+  const memory = newItemCache();
 
   async function workOutToday(scope: Scope, devices: Device[], { limit, show }: Question, now: number): Promise<Today> {
     const ranked = await rankPlaces(database, memory, devices, now);

@@ -60,8 +60,8 @@ self.addEventListener('fetch', (event) => {
   // Safari plays a sound only from an answer to its range request, which the cache cannot give.
   if (event.request.destination === 'audio') return;
   const isScreen = event.request.destination === 'document';
-  const kept = isScreen
+  const cached = isScreen
     ? caches.match('/app/index.html', { cacheName: CACHE, ignoreVary: true })
     : caches.match(pathname, { ignoreVary: true });
-  event.respondWith(kept.then((response) => response ?? fetch(event.request)));
+  event.respondWith(cached.then((response) => response ?? fetch(event.request)));
 });

@@ -9,7 +9,7 @@ import type { Columns } from '../readings/columns';
 import { isStale } from '../sites/figures/methods';
 import { withoutNoise } from '../sums/stats';
 import { hourlyTrend } from '../sums/trend';
-import { DAY, toIso } from '../time';
+import { DAY, toIsoFast } from '../time';
 import { STANDINGS, type TodayItem } from './calls';
 
 const TREND_STEPS = 28;
@@ -49,7 +49,7 @@ export function itemOf(channel: MeasuredChannel, siteId: string, now: number): T
     standing: isStale(channel, now) ? 'stale' : liveStanding,
     marks,
     value: latest && latest.value,
-    at: latest && toIso(latest.ts),
+    at: latest && toIsoFast(latest.ts),
     percent: percent && withoutNoise(percent),
     due_at: null,
     per_hour: null,
@@ -82,9 +82,9 @@ export function withHistory(item: TodayItem, readings: Columns, now: number): To
     ...item,
     trend,
     standing: standing === 'other' && outlook.due_at !== null ? 'due' : standing,
-    due_at: toIso(outlook.due_at),
+    due_at: toIsoFast(outlook.due_at),
     per_hour: perHour && withoutNoise(perHour),
-    refilled_at: toIso(outlook.refilled_at),
+    refilled_at: toIsoFast(outlook.refilled_at),
   };
 }
 

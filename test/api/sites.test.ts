@@ -13,8 +13,12 @@ import { addDevice, addSite, shareSite } from '../support/things';
 import { eventually } from '../support/waiting';
 
 let server, admin;
-beforeAll(async () => (server = await startTestServer()));
-beforeEach(async () => (admin = await newAdmin(server)));
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
 afterAll(() => server.stop());
 
 const names = async (client, path) => (await client.get(path)).items.map(({ name }) => name);

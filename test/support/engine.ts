@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
-import { advance, nextDeadline } from '@/domain/monitor/clockwork';
+import { advance, nextDeadline } from '@/domain/monitor/deadlines';
 import { observe } from '@/domain/monitor/readings';
 import { initialState } from '@/domain/monitor/state';
 

@@ -4,7 +4,7 @@ import type { BulkInsert, BulkValue, Tx } from '@/api/platform/database/types';
 import { scheduleJobs } from '@/api/platform/jobs/schedule';
 import { appendReadings } from '@/api/readings/append';
 import { freshFor } from '@/domain/devices/status';
-import { advance, nextDeadline } from '@/domain/monitor/clockwork';
+import { advance, nextDeadline } from '@/domain/monitor/deadlines';
 import { isBlind, type MonitorConfig, type MonitorState } from '@/domain/monitor/state';
 
 import { recordAlertEvents } from './alertEvents';

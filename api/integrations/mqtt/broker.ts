@@ -8,7 +8,7 @@ import { SECOND } from '@/domain/time';
 
 import { hostOf } from '../address';
 import type { MqttSourceRow } from '../tables';
-import { MAX_MESSAGE_BYTES, MqttConnection, MqttError, type Fate } from './connection';
+import { MAX_MESSAGE_BYTES, MqttConnection, MqttError, type MessageOutcome } from './connection';
 
 const KEEP_ALIVE_S = 30;
 const ANSWER_WITHIN_S = 15;
@@ -45,7 +45,7 @@ export function connectPacket({ id, username, password }: MqttSourceRow, clean: 
 export interface SessionEvents {
   /** At QoS 0 the broker keeps nothing for a subscriber that is away. */
   subscribed(qos: number): void;
-  message(packet: IPublishPacket): Promise<Fate>;
+  message(packet: IPublishPacket): Promise<MessageOutcome>;
 }
 
 function subscribe(connection: MqttConnection, { topic, subscribed_filter: earlier }: MqttSourceRow): void {

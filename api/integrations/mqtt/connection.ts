@@ -15,7 +15,7 @@ const PAYLOAD_FORMAT_INVALID = 0x99;
 writeToStream.cacheNumbers = false;
 
 /** What became of a message. One that was `refused` is not acknowledged, so that its sender sends it again. */
-export type Fate = 'taken' | 'unreadable' | 'refused';
+export type MessageOutcome = 'taken' | 'unreadable' | 'refused';
 
 /** Its message is fit to show to an admin. */
 export class MqttError extends Error {}
@@ -73,7 +73,10 @@ export class MqttConnection {
   }
 
   /** Answers in the order of arrival, as MQTT requires. `fate` must not reject. Wait for this before reading more. */
-  acknowledge({ qos, messageId, length = 0 }: IPublishPacket, fate: Promise<Fate> | Fate): Promise<void> | undefined {
+  acknowledge(
+    { qos, messageId, length = 0 }: IPublishPacket,
+    fate: Promise<MessageOutcome> | MessageOutcome,
+  ): Promise<void> | undefined {
     const { unanswered } = this;
     unanswered.messages += 1;
     unanswered.bytes += length;

@@ -11,7 +11,7 @@ import type { Services } from '@/api/platform/services';
 import { mayHoldReadings } from '@/domain/integrations/mqttTopics';
 import { SECOND } from '@/domain/time';
 
-import { MAX_MESSAGE_BYTES, type Fate, type MqttConnection } from './connection';
+import { MAX_MESSAGE_BYTES, type MessageOutcome, type MqttConnection } from './connection';
 import type { RecentMessages } from './repeats';
 
 export const SIGN_IN_WITHIN = 10 * SECOND;
@@ -57,7 +57,7 @@ function store(
   { services, intake, recent }: DevicePort,
   keyHash: string,
   packet: IPublishPacket,
-): Promise<Fate> | Fate {
+): Promise<MessageOutcome> | MessageOutcome {
   const { topic, messageId } = packet;
   const text = packet.payload.toString();
   if (!mayHoldReadings(topic, text)) return 'taken';

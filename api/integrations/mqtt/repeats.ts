@@ -5,7 +5,7 @@ import type { IPublishPacket } from 'mqtt-packet';
 
 import { MINUTE } from '@/domain/time';
 
-import type { Fate } from './connection';
+import type { MessageOutcome } from './connection';
 
 function keyOf(sender: string, messageId: number | undefined): string {
   return `${messageId} ${sender}`;
@@ -16,14 +16,14 @@ function keyOf(sender: string, messageId: number | undefined): string {
  * message is known here, so that one tip of a rain gauge is not counted twice.
  */
 export class RecentMessages {
-  private readonly recent = new LRUCache<string, { digest: string; fate: Promise<Fate> }>({
+  private readonly recent = new LRUCache<string, { digest: string; fate: Promise<MessageOutcome> }>({
     // With `max`, the cache would wipe all its room whenever its last entry is forgotten.
     maxSize: 20_000,
     sizeCalculation: () => 1,
     ttl: 10 * MINUTE,
   });
 
-  storeOnce(sender: string, packet: IPublishPacket, store: () => Promise<Fate>): Promise<Fate> {
+  storeOnce(sender: string, packet: IPublishPacket, store: () => Promise<MessageOutcome>): Promise<MessageOutcome> {
     if (packet.qos === 0) return store();
     const key = keyOf(sender, packet.messageId);
     const digest = `${crc32(packet.payload)} ${packet.topic}`;

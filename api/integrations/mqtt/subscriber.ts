@@ -14,7 +14,7 @@ import { MINUTE, SECOND } from '@/domain/time';
 import { connectionFault } from '../address';
 import type { MqttSourceRow } from '../tables';
 import { connectPacket, connectToBroker, runSession } from './broker';
-import { MAX_MESSAGE_BYTES, MqttError, type Fate, type MqttConnection } from './connection';
+import { MAX_MESSAGE_BYTES, MqttError, type MessageOutcome, type MqttConnection } from './connection';
 import type { RecentMessages } from './repeats';
 import { uplinkStore } from './uplinkStore';
 
@@ -34,7 +34,7 @@ export interface SubscriberContext {
 export class Subscriber {
   readonly status: Pick<MqttSourceRow, (typeof STATUS_COLUMNS)[number]>;
   private readonly stopping = new AbortController();
-  private readonly store: (uplink: Uplink) => Promise<Fate>;
+  private readonly store: (uplink: Uplink) => Promise<MessageOutcome>;
   private connection: MqttConnection | undefined;
   private failures = 0;
 
@@ -102,7 +102,7 @@ export class Subscriber {
     this.context.onStateChange();
   }
 
-  private async take(packet: IPublishPacket): Promise<Fate> {
+  private async take(packet: IPublishPacket): Promise<MessageOutcome> {
     // A broker sets this flag only on what it replays to a new subscription, which may be months old.
     if (packet.retain) return 'taken';
     const { topic, payload } = packet;
@@ -113,7 +113,7 @@ export class Subscriber {
     if (uplink === undefined) return 'taken';
     if (typeof uplink === 'string') return this.noteUnreadable(topic, uplink);
     if (uplink.message.fault) this.noteUnreadable(topic, uplink.message.fault.message);
-    const store = (): Promise<Fate> => this.store(uplink);
+    const store = (): Promise<MessageOutcome> => this.store(uplink);
     const fate = await (isDated(uplink.message)
       ? store()
       : this.context.recent.storeOnce(this.source.id, packet, store));
@@ -122,7 +122,7 @@ export class Subscriber {
       : fate;
   }
 
-  private noteUnreadable(topic: string, reason: string): Fate {
+  private noteUnreadable(topic: string, reason: string): MessageOutcome {
     this.status.last_unreadable = `${topic.slice(0, 200).replaceAll('\0', '')}: ${reason}`;
     return 'unreadable';
   }

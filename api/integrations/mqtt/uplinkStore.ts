@@ -6,15 +6,19 @@ import type { Uplink } from '@/domain/integrations/uplinks';
 import { SECOND } from '@/domain/time';
 
 import { deliverUplink } from '../lorawan/deliver';
-import type { Fate } from './connection';
+import type { MessageOutcome } from './connection';
 
 /** Stores one source's messages: those of different devices together, and each device's in order. */
-export function uplinkStore(services: Services, intake: Intake, orgId: string): (uplink: Uplink) => Promise<Fate> {
+export function uplinkStore(
+  services: Services,
+  intake: Intake,
+  orgId: string,
+): (uplink: Uplink) => Promise<MessageOutcome> {
   const { database, log } = services;
-  const newestUnderWay = new Map<string, Promise<Fate>>();
+  const newestUnderWay = new Map<string, Promise<MessageOutcome>>();
   const readingsTaken = (): number => intake.totals.accepted + intake.totals.duplicates;
 
-  async function attempt(uplink: Uplink): Promise<Fate | 'failed'> {
+  async function attempt(uplink: Uplink): Promise<MessageOutcome | 'failed'> {
     try {
       const outcome = await deliverUplink(services, intake, orgId, uplink);
       if (outcome === 'not_stored') return 'failed';
@@ -25,7 +29,7 @@ export function uplinkStore(services: Services, intake: Intake, orgId: string): 
     }
   }
 
-  async function storeAfter(earlier: Promise<Fate> | undefined, uplink: Uplink): Promise<Fate> {
+  async function storeAfter(earlier: Promise<MessageOutcome> | undefined, uplink: Uplink): Promise<MessageOutcome> {
     const before = { outages: database.outages(), readings: readingsTaken() };
     if ((await earlier) === 'refused') return 'refused';
     const first = await attempt(uplink);

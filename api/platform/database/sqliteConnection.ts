@@ -54,7 +54,8 @@ export class SqliteConnection {
 
   /** Opened by the first request, so that a failure reaches its caller like any other. */
   private get db(): Sqlite.Database {
-    return (this.opened ??= open(this.options));
+    this.opened ??= open(this.options);
+    return this.opened;
   }
 
   private execute({ sql, parameters, rowWidth, inTransaction, begin }: SqliteRequest): SqliteReply {

@@ -52,7 +52,9 @@ export class SqlitePool implements Driver {
   }
 
   async rollbackTransaction(connection: LineConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('rollback')).finally(() => (connection.inTransaction = false));
+    await connection.executeQuery(CompiledQuery.raw('rollback')).finally(() => {
+      connection.inTransaction = false;
+    });
   }
 
   async destroy(): Promise<void> {

@@ -24,9 +24,9 @@ const MOST_FORECASTS = 5000;
 const REMEMBERED_FOR = 15 * MINUTE;
 
 /** Each channel's last item, which holds until its readings or marks change. */
-export type ItemMemory = LRUCache<string, { basis: string; at: number; item: TodayItem }>;
+export type ItemCache = LRUCache<string, { basis: string; at: number; item: TodayItem }>;
 
-export function newItemMemory(): ItemMemory {
+export function newItemCache(): ItemCache {
   return new LRUCache({ max: 4 * MOST_FORECASTS });
 }
 
@@ -36,7 +36,7 @@ function basisOf(channel: StoredChannel, { standing, marks, site_id: siteId }: T
 
 export async function rankPlaces(
   database: Database,
-  memory: ItemMemory,
+  memory: ItemCache,
   devices: Device[],
   now: number,
 ): Promise<TodayItem[]> {

@@ -10,8 +10,8 @@ import { GRAPH_AGGREGATIONS, type GraphData } from '@/domain/graphs/schemas';
 import { foreignZoneName } from '@/domain/graphs/timeAxis';
 import type { Widget } from '@/domain/dashboards/schemas';
 
-import type { PdfContent } from './pdfContent';
-import { CONTENT_WIDTH, makeRoom, MARGIN, writeHeading, writeRemark, writeRow, type Cell, type Pdf } from './pdfPage';
+import type { PdfContent } from './content';
+import { CONTENT_WIDTH, makeRoom, MARGIN, writeHeading, writeRemark, writeRow, type Cell, type Pdf } from './page';
 
 const COLOURS = GRAPH_COLOURS.light;
 const FONT_SIZE = 8;

@@ -12,7 +12,7 @@ import { CSV_TYPE } from '@/domain/csv';
 import { countOf } from '@/domain/measures/format';
 import { MAX_ROWS_IN_A_FILE, type ExportFormat } from '@/domain/reports/schemas';
 
-import type { BuiltFile } from './downloads';
+import type { BuiltFile } from '../downloads/downloads';
 import type { RowsMessage } from './rowsWorker';
 import type { Selection, Slice } from './slices';
 

@@ -7,11 +7,11 @@ import { found, type Scope } from '@/api/platform/scope';
 import type { Services } from '@/api/platform/services';
 import { wallClockAt } from '@/domain/graphs/timeAxis';
 
-import { offerDownloads } from './downloads';
-import { reasonOfFailure } from './failure';
-import { storeRows } from './readingFiles';
-import { readSlices, type Slice } from './slices';
-import type { ExportRow } from './tables';
+import { offerDownloads } from '../downloads/downloads';
+import { reasonOfFailure } from '../failure';
+import { storeRows } from '../spreadsheets/storeRows';
+import { readSlices, type Slice } from '../spreadsheets/slices';
+import type { ExportRow } from '../tables';
 
 export const EXPORT_JOB = 'exports.build';
 const ROWS_BETWEEN_PROGRESS_NOTES = 25_000;

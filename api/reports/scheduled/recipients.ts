@@ -1,7 +1,7 @@
 import { insertMany } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 
-import type { ReportRow, ReportTables } from './tables';
+import type { ReportRow, ReportTables } from '../tables';
 
 type ReportRef = Pick<ReportRow, 'id' | 'org_id'>;
 export type Recipient = ReportTables['report_recipients'];

@@ -9,13 +9,13 @@ import { mergePeriods, periodOf } from '@/domain/graphs/ranges';
 import { wallClockAt } from '@/domain/graphs/timeAxis';
 import { stepBefore } from '@/domain/reports/schedule';
 
-import type { BuiltFile } from './downloads';
+import type { BuiltFile } from '../downloads/downloads';
 import type { Edition } from './editions';
-import { storePacked } from './packedFiles';
-import { hasContent, readSection, type PdfContent, type Section } from './pdfContent';
-import { expectRows, storeRows } from './readingFiles';
-import { readSlices } from './slices';
-import type { ReportRow } from './tables';
+import { storePacked } from '../downloads/packedFiles';
+import { hasContent, readSection, type PdfContent, type Section } from '../pdf/content';
+import { expectRows, storeRows } from '../spreadsheets/storeRows';
+import { readSlices } from '../spreadsheets/slices';
+import type { ReportRow } from '../tables';
 
 export interface BuildContext {
   database: Database;

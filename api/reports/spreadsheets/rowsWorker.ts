@@ -3,7 +3,7 @@ import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 
 import type { ExportFormat } from '@/domain/reports/schemas';
 
-import { pack } from './packing';
+import { pack } from '../downloads/packing';
 import { csvContent, jsonContent, type FileContent } from './rows';
 import type { Slice } from './slices';
 import { xlsxContent } from './xlsx';

@@ -17,7 +17,7 @@ import { toIso } from '@/domain/time';
 
 import { saveRecipients } from './recipients';
 import { DUE_JOB } from './runs';
-import type { ReportRow } from './tables';
+import type { ReportRow } from '../tables';
 
 /** A viewer learns of no recipient but themself. */
 function recipientsInScope(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'report_recipients', object> {

@@ -17,10 +17,10 @@ import {
 import { newReportSchema, type Download, type ReportRun } from '@/domain/reports/schemas';
 import { toIso } from '@/domain/time';
 
-import { visibleDownloads } from './downloads';
-import { loadReport, presentReports, reportsInScope, saveReport } from './reports';
+import { visibleDownloads } from '../downloads/downloads';
+import { loadReport, presentReports, reportsInScope, saveReport } from './store';
 import { DUE_JOB, startRun, trimRuns } from './runs';
-import type { RunRow } from './tables';
+import type { RunRow } from '../tables';
 
 function toRun(run: RunRow, files: Download[]): ReportRun {
   return { ...omit(run, ['settled']), ts: toIso(run.ts), file_url: files.at(0)?.url ?? null, files };

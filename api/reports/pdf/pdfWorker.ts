@@ -9,9 +9,9 @@ import { CHANNELS_GONE, widgetTitle } from '@/domain/dashboards/schemas';
 import { STATUS_INFO } from '@/domain/devices/status';
 import { formatValue } from '@/domain/measures/format';
 
-import type { ChannelNow, PdfContent, Section } from './pdfContent';
-import { writeGraph } from './pdfGraph';
-import { INK, makeRoom, MARGIN, writeHeading, writeRemark, writeRow, type Cell, type Pdf } from './pdfPage';
+import type { ChannelNow, PdfContent, Section } from './content';
+import { writeGraph } from './graph';
+import { INK, makeRoom, MARGIN, writeHeading, writeRemark, writeRow, type Cell, type Pdf } from './page';
 
 const TABLE_SHARES = [0.3, 0.22, 0.15, 0.22, 0.11];
 

@@ -7,7 +7,7 @@ import { scheduleJobs, type JobHandler } from '@/api/platform/jobs/schedule';
 import type { Services } from '@/api/platform/services';
 import { nextRunAfter } from '@/domain/reports/schedule';
 
-import type { RunRow } from './tables';
+import type { RunRow } from '../tables';
 
 export const DUE_JOB = 'reports.due';
 export const SEND_JOB = 'reports.send';

@@ -7,9 +7,9 @@ import { countSending } from '@/api/platform/sendingCap';
 import type { Services } from '@/api/platform/services';
 import { formatMoment } from '@/domain/clockText';
 
-import type { BuiltFile } from './downloads';
-import { readUnpacked } from './packedFiles';
-import type { BuildContext } from './reportFiles';
+import type { BuiltFile } from '../downloads/downloads';
+import { readUnpacked } from '../downloads/packedFiles';
+import type { BuildContext } from './buildEdition';
 
 /** Once encoded, this stays under the 25 MB that large mail services accept. */
 const MOST_ATTACHED_MB = 17;

@@ -8,14 +8,14 @@ import type { Services } from '@/api/platform/services';
 import { countOf } from '@/domain/measures/format';
 import { DAY, MINUTE } from '@/domain/time';
 
-import { offerDownloads, type BuiltFile, type FileAccess } from './downloads';
+import { offerDownloads, type BuiltFile, type FileAccess } from '../downloads/downloads';
 import { planEditions } from './editions';
-import { reasonOfFailure } from './failure';
+import { reasonOfFailure } from '../failure';
 import { mailFiles, type MailFailure } from './mail';
 import { linkRecipients } from './recipients';
-import { buildEdition, type BuildContext } from './reportFiles';
+import { buildEdition, type BuildContext } from './buildEdition';
 import { discardFiles, SEND_JOB } from './runs';
-import type { RunRow } from './tables';
+import type { RunRow } from '../tables';
 
 const FIRST_RETRY_DELAY = 5 * MINUTE;
 const RETRIED_FOR = DAY;

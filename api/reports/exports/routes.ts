@@ -12,10 +12,10 @@ import { createExport, getExport } from '@/domain/reports/calls';
 import type { Export } from '@/domain/reports/schemas';
 import { DAY } from '@/domain/time';
 
-import { visibleDownloads, type Reader } from './downloads';
-import { EXPORT_JOB, exportedChannels } from './exportJob';
-import { expectRows } from './readingFiles';
-import type { ExportRow } from './tables';
+import { visibleDownloads, type Reader } from '../downloads/downloads';
+import { EXPORT_JOB, exportedChannels } from './job';
+import { expectRows } from '../spreadsheets/storeRows';
+import type { ExportRow } from '../tables';
 
 const MOST_RUNNING_FOR_A_USER = 5;
 const POLL_MS = 100;
