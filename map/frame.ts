@@ -9,6 +9,8 @@ export interface Frame {
   canvas: Box;
   /** The part of the canvas that was on the screen, and under no control, when the drawing was asked for. */
   inSight?: Box;
+  /** Where the app's search bar, chips and buttons float. No label is put there. */
+  controls?: Box[];
 }
 
 export function frameOf(origin: Point, width: number, height: number, zoom: number): Frame {

@@ -87,6 +87,8 @@ export interface MapOptions {
   /** `none` is a picture; `embedded` leaves the mouse wheel to the form around it. */
   gestures: 'all' | 'embedded' | 'none';
   insets: Insets;
+  /** How far the app's buttons reach down the right inset, from the top one. */
+  buttonsHeight: number;
   /** Wears a halo, and is brought out from under the insets when it is chosen. */
   selected: MapTarget | null;
   /** Lets the selected device or site be dragged. */
@@ -114,6 +116,7 @@ export const DEFAULT_OPTIONS: MapOptions = {
   live: true,
   gestures: 'all',
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  buttonsHeight: 0,
   selected: null,
   movable: false,
   marker: null,

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { useCallback, useState, type ReactNode, type RefObject } from 'react';
+import { useCallback, useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import type { MapHandle } from '@/components/map/MapCanvas';
@@ -25,9 +25,11 @@ interface MapButtonsProps {
   siteId: string | undefined;
   /** Absent during a replay or an edit. */
   onReplay: (() => void) | undefined;
+  /** Told how far down the buttons reach. */
+  onHeight(height: number): void;
 }
 
-export function MapButtons({ map, siteId, onReplay }: MapButtonsProps): ReactNode {
+export function MapButtons({ map, siteId, onReplay, onHeight }: MapButtonsProps): ReactNode {
   const [dialog, setDialog] = useState<'layers' | 'views' | 'tools'>();
   const close = useCallback(() => setDialog(undefined), []);
   // A dialog would stay on top of a screen that it opens.
@@ -54,6 +56,7 @@ export function MapButtons({ map, siteId, onReplay }: MapButtonsProps): ReactNod
   // The buttons keep to one column at the edge. Those that a short screen has no room for go into a menu.
   const [slots, setSlots] = useState(Infinity);
   const shownCount = tools.length <= slots ? tools.length : Math.max(0, slots - 1);
+  useEffect(() => onHeight(Math.min(tools.length, slots) * (TOUCH_TARGET + SPACE.s)), [onHeight, tools.length, slots]);
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width > 0) setSlots(Math.floor((layout.height + SPACE.s) / (TOUCH_TARGET + SPACE.s)));
   }

@@ -44,6 +44,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
   const map = useRef<MapHandle>(null);
   const [drawing, params] = useDrawing(route.params);
   const { selected, lastSiteId, select, visit, show, draw } = useMapRoute(params, map);
+  const [buttonsHeight, setButtonsHeight] = useState(0);
   const [search, setSearch] = useState('');
   const [spot, setSpot] = useState<MapTarget[]>();
   const [pressed, setPressed] = useState<PressedSpot>();
@@ -123,7 +124,14 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
           }
           sheet={browsing && sheet}
           buttons={
-            hasSites && <MapButtons map={map} siteId={lastSiteId} onReplay={browsing ? startReplay : undefined} />
+            hasSites && (
+              <MapButtons
+                map={map}
+                siteId={lastSiteId}
+                onReplay={browsing ? startReplay : undefined}
+                onHeight={setButtonsHeight}
+              />
+            )
           }
           legend={colouring && <Legend colouring={colouring} />}
           bar={hasSites ? bar : <MapPrompt />}
@@ -132,6 +140,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
             <EstateMap
               map={map}
               insets={insets}
+              buttonsHeight={buttonsHeight}
               pinStyle={pinStyle}
               past={replay?.statusReader}
               scale={colouring?.scale}

@@ -8,8 +8,8 @@ import type { LabelSpace } from './labelSpace';
 import { disc, FONTS, text, widthOf, type Pen } from './pen';
 
 const TITLE_LINE = CHIP_HEIGHT + 2;
-/** How far above a site its title is tried, in pixels. */
-const TITLE_RISES = [10, 30, 56, 82, 108, 134, 160];
+/** How far from a site its title is tried, in pixels. */
+const TITLE_GAPS = [10, 30, 56, 82, 108, 134, 160];
 
 export function weatherChips({ options, colours }: Pen, site: DrawnSite): Chip[] {
   const weather = options.weather[site.id];
@@ -18,7 +18,7 @@ export function weatherChips({ options, colours }: Pen, site: DrawnSite): Chip[]
   return [{ words: weather.text, font: FONTS.plain, icon: { name: weather.icon, colour } }];
 }
 
-/** A site that has given way to its pins keeps its name above them. */
+/** A site that has given way to its pins keeps its name above them or, without room there, below. */
 export function drawSiteTitle(pen: Pen, space: LabelSpace, site: OpenSite): Box | undefined {
   const { extent } = site;
   const { x, y } = toCanvas(pen.frame, { x: centreOf(extent).x, y: extent.top });
@@ -27,7 +27,12 @@ export function drawSiteTitle(pen: Pen, space: LabelSpace, site: OpenSite): Box 
   const chips = [{ words: shortened(site.name), font: FONTS.name, icon }, ...weatherChips(pen, site)];
   const widths = chips.map((chip) => chipWidth(pen, chip));
   const [halfWidth, halfHeight] = [Math.max(...widths) / 2, (chips.length * TITLE_LINE) / 2 - 1];
-  const box = space.claim(TITLE_RISES.map((rise) => boxAt({ x, y: y - rise - halfHeight }, halfWidth, halfHeight)));
+  const bottom = y + (extent.bottom - extent.top) * pen.frame.scale;
+  const rows = [
+    ...TITLE_GAPS.map((gap) => y - gap - halfHeight),
+    ...TITLE_GAPS.map((gap) => bottom + gap + halfHeight),
+  ];
+  const box = space.claim(rows.map((row) => boxAt({ x, y: row }, halfWidth, halfHeight)));
   if (!box) return undefined;
   chips.forEach((chip, row) => {
     const centre = { x, y: Math.round(box.top + row * TITLE_LINE + CHIP_HEIGHT / 2) };

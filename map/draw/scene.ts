@@ -24,6 +24,7 @@ export function drawScene(pen: Pen, { markers, areas, lines, openSites }: DrawLi
   const ownDot = drawOwnPosition(pen);
 
   const space = new LabelSpace(pen.frame.inSight);
+  for (const control of pen.frame.controls ?? []) space.reserve(control);
   for (const marker of markers) space.reserve(footprintOf(marker));
   if (ownDot) space.reserve(ownDot);
   if (sketch) drawSketch(pen, space, sketch);

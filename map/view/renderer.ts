@@ -1,5 +1,5 @@
 import { proxy } from 'comlink';
-import { once, throttle } from 'es-toolkit';
+import { isEqual, once, throttle } from 'es-toolkit';
 import type { Map as LeafletMap } from 'leaflet';
 
 import { boxAt, centreOf, encloses, type Box } from '@/domain/layers/mercator';
@@ -31,6 +31,13 @@ interface RendererParts {
   buttons: Buttons;
   /** Called with each new scene, while its picture is being painted. */
   onScene(scene: Scene): void;
+}
+
+function controlsAround({ left, top, right }: Box, { insets, buttonsHeight }: MapOptions): Box[] {
+  const edge = right + insets.right;
+  const bar = { left, top: top - insets.top, right: edge, bottom: top };
+  const buttons = { left: right, top, right: edge, bottom: top + buttonsHeight };
+  return [bar, buttons].filter((box) => box.bottom > box.top && box.right > box.left);
 }
 
 /** Decides when the world is drawn again, and how much of it. */
@@ -107,7 +114,13 @@ export class Renderer {
 
   private async paint(frame: Frame, pixelRatio: number): Promise<ImageBitmap> {
     const { world, options, interaction, onScene } = this.parts;
-    const scene = sceneOf(world, { ...frame, inSight: this.partInSight(frame) }, options, interaction);
+    const inSight = this.partInSight(frame);
+    const scene = sceneOf(
+      world,
+      { ...frame, inSight, controls: controlsAround(inSight, options) },
+      options,
+      interaction,
+    );
     const withBackground = this.backgroundStarted;
     const awaitsBaseMap = !withBackground || loadBaseMap(frame, () => this.redraw());
     const painted = painter.paint(withoutSentShapes(drawListOf(scene, world, options)), pixelRatio, withBackground);
@@ -154,5 +167,7 @@ export class Renderer {
     if (shown?.frame.zoom !== view.zoom || !encloses(shown.frame.world, view.world)) return;
     buttons.update(shown, view, world, options);
     buttons.setBusy(this.awaitingBackground);
+    // A short pan only slides the picture, and takes labels under the app's controls.
+    if (!isEqual(controlsAround(this.partInSight(scene.frame), options), scene.frame.controls)) this.redraw();
   }
 }
