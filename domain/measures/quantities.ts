@@ -53,6 +53,11 @@ export const QUANTITIES = {
   wind_gust: quantity('Wind gust', 'weather-windy', 'speed', ['km/h', 'mph'], [-1, 500]),
   wind_direction: quantity('Wind direction', 'compass-outline', 'angle', ['°'], [0, 360]),
   air_pressure: quantity('Air pressure', 'gauge-low', 'pressure', ['hPa', 'inHg'], [250, 1200]),
+  // No figure counts these four. They are here so that a console's other fields are shown in the reader's units.
+  other_rain: quantity('Other rain figure', 'weather-pouring', 'length', ['mm', 'in'], [0, Infinity]),
+  other_wind: quantity('Other wind figure', 'weather-windy', 'speed', ['km/h', 'mph'], [-1, 500]),
+  other_temperature: quantity('Other temperature', 'thermometer', 'temperature', ['°C', '°F'], [-110, 400]),
+  absolute_pressure: quantity('Absolute pressure', 'gauge-low', 'pressure', ['hPa', 'inHg'], [250, 1200]),
   solar_radiation: quantity('Solar radiation', 'white-balance-sunny', 'irradiance', ['W/m²'], [-50, 2500]),
   illuminance: quantity('Light', 'brightness-6', 'illuminance', ['lx'], [-10, 500_000]),
   uv_index: quantity('UV index', 'sun-wireless', 'none', [''], [-1, 50]),

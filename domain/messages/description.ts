@@ -15,8 +15,9 @@ export interface ArrivingField extends Partial<FieldValue> {
   about?: Partial<FieldDescription>;
 }
 
-/** A field that repeats another is stored, but has no quantity, so that nothing counts it twice. */
+/** A field that repeats another is stored, but loses its quantity, so that nothing counts it twice. */
 export function asRepeat<Field extends FieldDescription>(field: Field): Field {
   const hasOwnLabel = !field.quantity || field.label !== QUANTITIES[field.quantity].label;
-  return { ...field, label: hasOwnLabel ? field.label : field.key, quantity: null, kind: 'gauge' };
+  const quantity = field.quantity === 'rain' ? 'other_rain' : null;
+  return { ...field, label: hasOwnLabel ? field.label : field.key, quantity, kind: 'gauge' };
 }

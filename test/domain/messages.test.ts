@@ -134,7 +134,7 @@ test.each([
   [{ AM2301: { Temperature: 71, Humidity: 40 }, TempUnit: 'F' }, ['air_temperature °F', 'humidity %']],
   [
     { tempinf: 70, soilmoisture1: 40, dailyrainin: 0, yearlyrainin: 3 },
-    ['indoor_temperature °F', 'soil_moisture_index %', '? in', 'rain in counter'],
+    ['indoor_temperature °F', 'soil_moisture_index %', 'other_rain in', 'rain in counter'],
   ],
   [{ model: 'WH24', rain_mm: 22.2, wind_max_m_s: 2 }, ['rain mm counter', 'wind_gust m/s']],
   [{ pm1_0: 1, pm10: 2, total_in: 3, phase_C: 4, config: { temperature: 5 } }, ['?', 'pm10 µg/m³', '?', '?', '?']],
