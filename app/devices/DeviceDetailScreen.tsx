@@ -42,7 +42,7 @@ export function DeviceDetailScreen({ navigation, route }: ScreenProps<'DeviceDet
       {alerts.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
-      <ValueTiles device={device} />
+      <ValueTiles device={device} atFirst={wide ? Infinity : undefined} />
       <Row wrap>
         {!device.archived && <Button fill kind="secondary" icon="map-marker" label="Show on map" onPress={showOnMap} />}
         <Button

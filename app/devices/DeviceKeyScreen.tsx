@@ -34,7 +34,7 @@ function Arrival({ device }: { device: DeviceProfile }): ReactNode {
   return (
     <>
       <Notice tone="ok" text={`${device.name} is connected.`} />
-      <ValueTiles device={device} limit={12} />
+      <ValueTiles device={device} />
     </>
   );
 }

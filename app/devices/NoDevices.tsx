@@ -26,7 +26,7 @@ export function NoDevices(): ReactNode {
           <ListRow
             icon="numeric-2-circle"
             title="Copy its device key"
-            detail="It is shown once, with code for curl, ESP32 and Python."
+            detail="It is shown once, with what to type into the device."
           />
           <ListRow
             icon="numeric-3-circle"

@@ -33,7 +33,7 @@ function FirstDeviceSteps(): ReactNode {
     <Column style={styles.steps}>
       <Text variant="small" colour="muted">
         {isAdmin
-          ? 'Add a device and copy its device key, which comes with code for curl, ESP32 and Python. Its pin goes live with the first reading that it posts.'
+          ? 'Add a weather console, a probe, a tank or a logger, and Lapwing shows how to connect it. Its pin goes live with the first reading.'
           : 'Ask an admin to add one. Its pin appears here at once.'}
       </Text>
       {isAdmin && (

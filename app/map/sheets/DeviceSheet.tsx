@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AlertCard } from '@/components/AlertCard';
 import { Sparkline } from '@/components/graphs/Sparkline';
@@ -7,7 +6,7 @@ import { StatusPin } from '@/components/StatusPin';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/States';
-import { ValueTile } from '@/components/ValueTile';
+import { ValueTiles } from '@/components/ValueTile';
 import { watchedChannel } from '@/domain/alerts/describe';
 import { formatClock } from '@/domain/clockText';
 import { BADGES } from '@/domain/devices/badge';
@@ -26,33 +25,20 @@ import { MatchFieldsNotice } from '../../devices/MatchFieldsNotice';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DirectionsButton } from './DirectionsButton';
 
-const TILES_AT_FIRST = 6;
-
 /** The latest values, and the last day of the one that was tapped: at first the one in breach, else the main one. */
 function Readings({ device, inBreach }: { device: DeviceProfile; inBreach: ChannelSpec | undefined }): ReactNode {
   const { channels } = device;
   const [slot, setSlot] = useState(inBreach?.slot);
-  const [limit, setLimit] = useState(TILES_AT_FIRST);
   const graphed = channels.find((channel) => channel.slot === slot) ?? channels[0];
-  const tiles = channels.filter((channel, index) => index < limit || channel === inBreach || channel === graphed);
   return (
     <>
-      <Row wrap style={styles.tiles}>
-        {tiles.map((channel) => (
-          <ValueTile
-            key={channel.slot}
-            sunken
-            device={device}
-            channel={channel}
-            selected={channels.length > 1 && channel === graphed}
-            onPress={() => setSlot(channel.slot)}
-          />
-        ))}
-      </Row>
+      <ValueTiles
+        sunken
+        device={device}
+        selected={channels.length > 1 ? graphed : undefined}
+        onSelect={(channel) => setSlot(channel.slot)}
+      />
       <Sparkline channelId={channelIdOf(device.id, graphed.slot)} />
-      {tiles.length < channels.length && (
-        <Button kind="quiet" label={`Show all ${channels.length} values`} onPress={() => setLimit(Infinity)} />
-      )}
     </>
   );
 }
@@ -128,5 +114,3 @@ export function DeviceSheet({
     </DetailSheet>
   );
 }
-
-const styles = StyleSheet.create({ tiles: { alignItems: 'stretch' } });
