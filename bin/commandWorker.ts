@@ -3,7 +3,7 @@ import { throttle } from 'es-toolkit';
 
 import { resetPassword } from '@/api/accounts/passwords';
 import type { OnProgress } from '@/api/operations/copy';
-import { backUp, restore, transfer, withExistingDatabase } from '@/api/operations/transfers';
+import { backUp, compact, restore, transfer, withExistingDatabase } from '@/api/operations/transfers';
 import { locationOf } from '@/api/platform/database/open';
 import { readSettings } from '@/api/platform/settings';
 import { StartupError } from '@/api/platform/startupError';
@@ -14,6 +14,8 @@ import { description, version } from '@/package.json';
 import { serve } from './serve';
 
 const REPLACE = ['--replace', 'overwrite a database that already holds data'] as const;
+
+const megabytes = (bytes: number): string => `${withThousands(Math.ceil(bytes / 1e6))} MB`;
 
 const printProgress: OnProgress = (table, copied, total) =>
   console.log(`${table}: ${withThousands(copied)} of ${countOf(total, 'row')}`);
@@ -55,6 +57,14 @@ program
     if (!databaseUrl) throw new StartupError('Set DATABASE_URL to the PostgreSQL database that is to take the data.');
     const rows = await transfer(locationOf({ dataDir }), { url: databaseUrl }, { onProgress, replace });
     console.log(`Copied ${countOf(rows, 'row')}. The counts match. Start the server with DATABASE_URL set.`);
+  });
+
+program
+  .command('compact')
+  .description('give the unused space of a SQLite database back to the disk; stop the server first')
+  .action(async () => {
+    const [before, after] = (await compact(locationOf(readSettings(process.env)))).map(megabytes);
+    console.log(before === after ? 'There is little to give back.' : `Compacted from ${before} to ${after}.`);
   });
 
 program

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
@@ -116,4 +116,14 @@ export function restore(
     await withDatabase({ file: scratch }, (backup) => backup.write(markRestored));
     return transfer({ file: scratch }, location, options);
   });
+}
+
+/** For a file too large for the server to rewrite while it starts. Returns the bytes that it had, and has now. */
+export async function compact(location: DatabaseLocation): Promise<[before: number, after: number]> {
+  if (!('file' in location)) throw new StartupError('This is for SQLite. PostgreSQL looks after its own space.');
+  requireData(location);
+  const letGo = claimDataFolder(location);
+  const before = statSync(location.file).size;
+  await withDatabase(location, (database) => database.giveBackSpace([], Infinity)).finally(letGo);
+  return [before, statSync(location.file).size];
 }

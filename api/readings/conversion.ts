@@ -154,9 +154,10 @@ export function readingConversion({ database, log }: Services): JobHandler {
         while (await writeInTurn(database, stage));
       }
       const isGivenBack = await database.giveBackSpace(OLD_TABLES, LONGEST_WAIT_OF_A_READING);
-      log.info(
-        `All readings are converted, and their old space ${isGivenBack ? 'has been given back' : 'is free for new ones'}`,
-      );
+      const space = isGivenBack
+        ? 'Their old space has been given back.'
+        : 'New ones will fill their old space. To give it back now, stop the server and run "lapwing compact".';
+      log.info(`All readings are converted. ${space}`);
     },
   };
 }

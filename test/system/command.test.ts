@@ -7,6 +7,7 @@ import { range, sumBy } from 'es-toolkit';
 
 import { Client } from '@/dev/client';
 import { freePort, startBuiltServer } from '@/dev/processes';
+import { changeStorage } from '@/dev/storage';
 import { version } from '@/package.json';
 
 import { newAdmin } from '../support/people';
@@ -59,6 +60,19 @@ test('a second server on one SQLite file is refused', async () => {
   await expectRefusal(['serve'], { ...settings, PORT: String(await freePort()) }, /server is using/);
   await first.stop();
   expect(first.child.exitCode).toBe(0);
+});
+
+test('compact shrinks a SQLite file once its server has stopped, and changes no data', async () => {
+  const settings = { LAPWING_DATA_DIR: join(folder, 'roomy'), DATABASE_URL: '' };
+  const running = await startBuiltServer(settings);
+  await newAdmin(running);
+  await expectRefusal(['compact'], settings, /server is using/);
+  await running.stop();
+  await changeStorage(settings, 'create table filler as select zeroblob(20000000); drop table filler');
+  const file = join(settings.LAPWING_DATA_DIR, 'lapwing.sqlite');
+  const contents = contentsOf(file);
+  expect((await runCommand(['compact'], settings)).stdout).toMatch(/^Compacted from 2\d MB to \d MB/);
+  expect(contentsOf(file)).toEqual(contents);
 });
 
 test('reset-password signs the account out and prints a password that works', async () => {
