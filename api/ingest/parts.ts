@@ -9,7 +9,7 @@ import type { DecodedMessage } from '@/domain/readings/decode';
 import type { Arrival } from './identify';
 
 /** Counted in readings times rules. */
-const CHECKS_IN_A_COMMIT = 150_000;
+const CHECKS_IN_A_COMMIT = 75_000;
 const FEW_CHECKS = 2000;
 
 /** A message that is left untouched, in parts of which a later commit can take one each. */

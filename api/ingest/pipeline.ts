@@ -62,6 +62,7 @@ export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome
     }
     const { monitor, message } = arrival;
     const { resultSoFar } = inbound[index];
+    monitor.isLaterPart = resultSoFar !== undefined;
     const own = message.fault || message.simulated ? withoutEffect(arrival) : await receive(tx, arrival);
     const result = resultSoFar ? joinResults([resultSoFar, own]) : own;
     lastMessages.set(monitor, { message, result });

@@ -10,7 +10,8 @@ import { mutePlans } from './mute';
 import { queueMessages } from './queue';
 import { lockAlerts, saveProgress } from './trackedAlerts';
 
-const ALERTS_AT_ONCE = 1000;
+/** Readings wait for one such transaction. */
+const ALERTS_AT_ONCE = 500;
 
 /** From an alert's timer to messages that wait to be sent, in one transaction: due, mute, group, route, queue. */
 async function notify(tx: Tx, alertIds: string[]): Promise<void> {

@@ -74,6 +74,8 @@ export interface MonitorState extends Standing {
   flags?: Record<number, Flag>;
   /** By slot: the per cent of a calculated channel's history that is worked out, until all is. */
   calculating?: Record<number, number>;
+  /** The last batch flapped, so the rest of its message opens no more than one alert a rule and part. */
+  flapped?: true;
 }
 
 export type ResolveCause = 'recovered' | 'by_hand' | 'rule_changed' | 'rule_removed';
@@ -91,6 +93,8 @@ export interface Monitor {
   events: MonitorEvent[];
   /** While a batch flaps: each rule's last alert, whose end is held back in case the rule breaches again. */
   flapping?: Map<string, { alert: RuleProgress['alert']; end: MonitorEvent | undefined }>;
+  /** The readings being judged are a later part of a long message. */
+  isLaterPart?: boolean;
   newAlertId(): string;
 }
 

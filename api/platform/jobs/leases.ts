@@ -26,6 +26,8 @@ export function claimJobs(
   held: string[],
   busyOrgIds: string[],
 ): Promise<Job[]> {
+  // As a list of keys, so that the index alone serves to pass over a busy organisation's backlog.
+  const heldKeys = tx.db.selectFrom('jobs').select('key').where('lease', 'in', held).where('kind', '=', kind);
   const due = tx.db
     .selectFrom('jobs')
     .select('key')
@@ -35,7 +37,7 @@ export function claimJobs(
     .$if(busyOrgIds.length > 0, (jobs) =>
       jobs.where(sql<string>`substr(key, 1, ${sql.lit(ID_LENGTH)})`, 'not in', busyOrgIds),
     )
-    .where((job) => job('lease', 'is', null).or('lease', 'not in', held))
+    .where('key', 'not in', heldKeys)
     .orderBy('due_at')
     .limit(batchSize);
   return tx.db
