@@ -8,11 +8,11 @@ export async function mapInTurns<Item, Result>(items: Item[], transform: (item: 
   const results: Result[] = [];
   let turnEnd = performance.now() + TURN_MS;
   for (const item of items) {
+    results.push(transform(item));
     if (performance.now() > turnEnd) {
       await giveWay();
       turnEnd = performance.now() + TURN_MS;
     }
-    results.push(transform(item));
   }
   return results;
 }

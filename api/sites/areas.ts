@@ -22,8 +22,8 @@ const PART_NAMES = {
   external_id: 'external id',
 };
 
-function columnsOf(area: Area): Omit<Area, 'geometry' | 'circle'> & { geometry: string; circle: string | null } {
-  return { ...area, geometry: JSON.stringify(area.geometry), circle: area.circle && JSON.stringify(area.circle) };
+function columnsOf({ geometry, ...area }: Area): Omit<Area, 'geometry' | 'circle'> & { circle: string | null } {
+  return { ...area, circle: area.circle && JSON.stringify(area.circle) };
 }
 
 async function ownArea(tx: Tx, scope: Scope, id: string): Promise<Area> {
@@ -34,14 +34,14 @@ async function ownArea(tx: Tx, scope: Scope, id: string): Promise<Area> {
 
 export const areaRoutes = [
   route(createArea, async ({ body: { id = randomUUID(), ...fields }, scope, write }) => {
-    const shape = await measureShape(fields);
-    if (!shape) throw invalid('geometry', 'Give a geometry or a circle');
+    const measured = await measureShape(fields);
+    if (!measured) throw invalid('geometry', 'Give a geometry or a circle');
     return write(async (tx) => {
       const site = await ownSite(tx.db, scope, fields.site_id, 'site_id');
-      const area = { purpose: '', external_id: null, ...fields, ...shape, id };
+      const area = { purpose: '', external_id: null, ...fields, ...measured.shape, id };
       await tx.db
         .insertInto('areas')
-        .values({ ...columnsOf(area), org_id: scope.org_id, created_at: tx.now })
+        .values({ ...columnsOf(area), geometry: measured.geometryJson, org_id: scope.org_id, created_at: tx.now })
         .execute();
       await checkCount(tx.db, 'areas', scope.org_id);
       await recordActivity(tx, scope, [
@@ -60,12 +60,13 @@ export const areaRoutes = [
   route(getArea, async ({ params, scope, db }) => found((await loadAreas(db, scope, [params.id]))[0], 'area')),
 
   route(updateArea, async ({ params: { id }, body, scope, write }) => {
-    const shape = await measureShape(body);
+    const measured = await measureShape(body);
     return write(async (tx) => {
       const before = await ownArea(tx, scope, id);
-      const after = { ...before, ...body, ...shape };
+      const after = { ...before, ...body, ...measured?.shape };
       const site = await ownSite(tx.db, scope, after.site_id, 'site_id');
-      await tx.db.updateTable('areas').set(columnsOf(after)).where('id', '=', id).execute();
+      const columns = { ...columnsOf(after), geometry: measured?.geometryJson };
+      await tx.db.updateTable('areas').set(columns).where('id', '=', id).execute();
       const parts = changedParts(before, after, PART_NAMES);
       if (parts) await recordActivity(tx, scope, [{ site_id: site.id, text: `changed the ${parts} of ${after.name}` }]);
       tx.announce({ topic: 'areas', org_id: scope.org_id, ids: [id] });

@@ -1,13 +1,12 @@
 import * as z from 'zod';
 
-import { idField, latField, lonField, nameField } from '../fields';
+import { idField, nameField } from '../fields';
+import { pointField } from '../sites/points';
 import { LINE_KIND_NAMES } from './kinds';
 
 export const MAX_LINE_POINTS = 100_000;
 
-const pathSchema = z
-  .array(z.tuple([lonField, latField], 'Give each point as [longitude, latitude]'))
-  .min(2, 'A line needs at least two points');
+const pathSchema = z.array(pointField).min(2, 'A line needs at least two points');
 
 const lineGeometrySchema = z
   .discriminatedUnion('type', [

@@ -28,8 +28,12 @@ function cellOf(box: number[], depth: number, coordinates: Corner[][][]): Cell {
 }
 
 /** Of each run of corners on the far side of a line, only the first and last matter to the near side. */
-function shorten(ring: Corner[], isFar: (corner: Corner | undefined) => boolean): Corner[] {
-  return ring.filter((corner, index) => !(isFar(corner) && isFar(ring[index - 1]) && isFar(ring[index + 1])));
+function shorten(ring: Corner[], isFar: (corner: Corner) => boolean): Corner[] {
+  const far = ring.map(isFar);
+  const last = ring.length - 1;
+  return ring.filter(
+    (_corner, index) => index === 0 || index === last || !(far[index - 1] && far[index] && far[index + 1]),
+  );
 }
 
 function halfAround(cell: Cell, point: Corner): Cell {
@@ -39,8 +43,7 @@ function halfAround(cell: Cell, point: Corner): Cell {
   const known = cell.halves[Number(isUpper)];
   if (known) return known;
 
-  const isFar = (corner: Corner | undefined): boolean =>
-    corner !== undefined && (isUpper ? corner[axis] < middle : corner[axis] > middle);
+  const isFar = (corner: Corner): boolean => (isUpper ? corner[axis] < middle : corner[axis] > middle);
   const parts = cell.shape.coordinates
     .filter(([outline]) => !outline.every(isFar))
     .map((rings) => rings.filter((ring) => !ring.every(isFar)).map((ring) => shorten(ring, isFar)));

@@ -1,8 +1,9 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { STATUSES } from '../devices/status';
 import { idField, latField, lonField, nameField, textField, timeField, timeZoneField } from '../fields';
+import { pointField } from './points';
 import { seasonStartField } from './season';
 import { USE_NAMES } from './uses';
 
@@ -31,7 +32,7 @@ export type Site = z.infer<typeof siteSchema>;
 export const MAX_BOUNDARY_POINTS = 100_000;
 
 const ringSchema = z
-  .array(z.tuple([lonField, latField], 'Give each point as [longitude, latitude]'))
+  .array(pointField)
   .min(4, 'A boundary needs at least three corners')
   .refine((ring) => isEqual(ring[0], ring[ring.length - 1]), 'End the ring on its first point');
 const polygonRings = z.array(ringSchema).min(1);
@@ -43,7 +44,7 @@ export const boundarySchema = z
   ])
   .refine(
     ({ type, coordinates }) =>
-      (type === 'Polygon' ? coordinates.flat() : coordinates.flat(2)).length <= MAX_BOUNDARY_POINTS,
+      sumBy(type === 'Polygon' ? coordinates : coordinates.flat(), (ring) => ring.length) <= MAX_BOUNDARY_POINTS,
     'A boundary can have at most 100,000 points',
   );
 export type Boundary = z.infer<typeof boundarySchema>;
