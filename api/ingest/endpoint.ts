@@ -18,7 +18,7 @@ interface DeviceEndpoint {
   address: RegExp;
   keyIn(request: IncomingMessage): string | null | undefined;
   whereTheKeyGoes: string;
-  read(request: IncomingMessage): Promise<Buffer> | string;
+  read(request: IncomingMessage, hasRoom: () => boolean): Promise<Buffer> | string;
   format: RawMessage['format'];
   answer(response: ServerResponse, result: IngestResult): void;
 }
@@ -32,17 +32,23 @@ export type PostedFileHandler = (post: {
 
 export const DEVICE_CALLS = [postReadings, postWithKeyInPath, uploadAsWeatherUnderground];
 
-function readBody(request: IncomingMessage): Promise<Buffer> {
+/** The room may be taken while a long body arrives. What is still to come is then dropped unread. */
+function readBody(request: IncomingMessage, hasRoom: () => boolean): Promise<Buffer> {
   return new Promise((resolve, reject) => {
     const chunks: Buffer[] = [];
     let size = 0;
-    request.on('data', (chunk: Buffer) => {
+    const finish = (): void => resolve(Buffer.concat(chunks));
+    function refuse(error: Error): void {
+      request.off('data', gather).off('end', finish);
+      reject(error);
+    }
+    function gather(chunk: Buffer): void {
       size += chunk.length;
-      if (size <= MAX_JSON_BYTES) chunks.push(chunk);
-      else reject(tooLarge(MAX_JSON_BYTES));
-    });
-    request.on('end', () => resolve(Buffer.concat(chunks)));
-    request.on('error', reject);
+      if (size > MAX_JSON_BYTES) refuse(tooLarge(MAX_JSON_BYTES));
+      else if (chunks.length > 0 && !hasRoom()) refuse(REFUSALS.overloaded);
+      else chunks.push(chunk);
+    }
+    request.on('data', gather).on('end', finish).on('error', reject);
   });
 }
 
@@ -100,8 +106,9 @@ export function withDeviceEndpoints(
       const key = endpoint.keyIn(request);
       if (!key) throw unauthorized(`Send the device key ${endpoint.whereTheKeyGoes}.`);
       const sender = { keyHash: hashSecret(key) };
-      if (!intake.hasRoomFor(sender, Number(request.headers['content-length'] ?? 0))) throw REFUSALS.overloaded;
-      const body = await endpoint.read(request);
+      const hasRoom = (): boolean => intake.hasRoomFor(sender, Number(request.headers['content-length'] ?? 0));
+      if (!hasRoom()) throw REFUSALS.overloaded;
+      const body = await endpoint.read(request, hasRoom);
       const text = body.toString();
       if (typeof body !== 'string' && isTable(text)) {
         const query = new URLSearchParams(queryOf(request));
