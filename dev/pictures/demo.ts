@@ -85,15 +85,10 @@ async function picturePhone(browser: Browser, url: string, ids: Record<string, s
 async function pictureDesktop(browser: Browser, url: string, ids: Record<string, string>): Promise<void> {
   const page = await openPage(browser, DESKTOP, url);
   await signIn(page);
-  const map = await visit(page, `map?siteId=${ids['Home Orchard']}`, async () => {
-    await settle(page);
-    await button(page, 'Close the sheet').click();
-    await hidePushNotice(page);
-    await settle(page);
-    await button(page, 'Zoom in').click();
-  });
-  await savePicture(browser, 'map', map);
   await savePicture(browser, 'graph', await visit(page, `sites/device/${ids['Block 5 probe']}?range=30d`));
+  // The map needs room between its two panels.
+  await page.setViewportSize({ width: 1700, height: 860 });
+  await savePicture(browser, 'map', await visit(page, `map?siteId=${ids['Home Orchard']}`, () => hidePushNotice(page)));
   await page.close();
 }
 
