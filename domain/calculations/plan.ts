@@ -5,6 +5,7 @@ import { conversionTo, type Conversion } from '../measures/conversion';
 import { possibleValueTest } from '../measures/quantities';
 import { startOf } from './complete';
 import { calculationsOf, channelWithKey, inDependencyOrder, inputsOf, isChannelId } from './inputs';
+import { isSolarEnergy } from './methods/radiation';
 import type { Calculation } from './schemas';
 import { typeInfoOf, WEATHER_ROLES, type PerReading } from './types';
 
@@ -51,6 +52,8 @@ function bindInput(calculation: Calculation, role: string, channel: InputChannel
   if (!channel) return 'That channel does not exist, or is not at this site';
   if (calculation.type === 'root_zone' && typeof channel.depth_cm !== 'number')
     return `Give ${channel.label} its depth first`;
+  if (calculation.type === 'et0' && role === 'radiation' && isSolarEnergy(channel))
+    return { role, channel, conversion: unlessSame(conversionTo('J/m²', channel)) };
   const wanted = calculation.type === 'degree_days' ? WEATHER_ROLES.temperature : typeInfoOf(calculation).takes?.(role);
   const toWanted = wanted && conversionTo(wanted.unit, { quantity: wanted.quantity, unit: channel.unit });
   if (wanted && !toWanted) return `${channel.label} needs a unit that converts to ${wanted.unit}`;

@@ -8,6 +8,7 @@ import { startOfSeason } from '../sites/season';
 import { DAY, SECOND, startOfLocalDay, zoneOffset } from '../time';
 import type { Flag, Flagged } from './flags';
 import { coversDay } from './methods/days';
+import { irradianceOf, isSolarEnergy } from './methods/radiation';
 import type { BoundCalculation, Input } from './plan';
 import { typeInfoOf, type CalculationSite, type Day, type PerDay } from './types';
 
@@ -96,14 +97,17 @@ export function calculateDays(bound: BoundCalculation, series: Point[][], device
   const results: Result[] = [];
   let season: { end: number; calculate: PerDay } | undefined;
   if (!perDay) return results;
+  const energy = bound.inputs.find(({ channel }) => isSolarEnergy(channel));
   for (const day of daysOf(bound, inMethodsUnits(bound, series), site.timezone)) {
     if (!season || day.from >= season.end)
       season = { end: startOfSeason(site, day.from, 1), calculate: perDay(bound.calculation) };
-    // One temperature cannot be both the day's lowest and its highest.
+    // One temperature cannot be both the day's lowest and its highest, and one energy does not say what time it is of.
     const isCovered =
       day.readings.temperature.length > 1 &&
+      (!energy || day.readings.radiation.length > 1) &&
       bound.inputs.every((input) => coversDay(day.readings[input.role], day, intervalOf(input, device) * SECOND));
     if (!isCovered && !carriesState) continue;
+    if (energy) day.readings.radiation = irradianceOf(day.readings.radiation, energy.channel.kind);
     const value = season.calculate(day, site);
     if (isCovered) results.push(toResult(bound, day.to - SECOND, value));
   }

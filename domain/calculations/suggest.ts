@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { ChannelSpec } from '../devices/schemas';
 import type { Quantity } from '../measures/quantities';
 import { nameKey } from '../search';
+import { isSolarEnergy } from './methods/radiation';
 import type { CalculationType } from './schemas';
 import { TANK_SENSORS } from './tanks';
 import { WEATHER_ROLES } from './types';
@@ -43,7 +44,9 @@ export function suggestedInputs(type: CalculationType, channels: ChannelSpec[]):
   const roles = WEATHER_TYPES[type];
   if (!roles) return { value: channels.at(0)?.key };
   const inputs = Object.fromEntries(roles.map((role) => [role, keyOf(channels, WEATHER_ROLES[role].quantity)]));
-  return type === 'et0' ? { ...inputs, humidity: keyOf(channels, 'humidity', 'dew_point') } : inputs;
+  if (type !== 'et0') return inputs;
+  const radiation = inputs.radiation ?? channels.find(isSolarEnergy)?.key;
+  return { ...inputs, humidity: keyOf(channels, 'humidity', 'dew_point'), radiation };
 }
 
 export function probeInputs(references: string[]): Record<string, string> {

@@ -5,6 +5,7 @@ import { get } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { MultiSelect, Select } from '@/components/ui/Select';
+import { isSolarEnergy } from '@/domain/calculations/methods/radiation';
 import { MAX_INPUTS } from '@/domain/calculations/schemas';
 import { probeInputs, WEATHER_TYPES } from '@/domain/calculations/suggest';
 import { WEATHER_ROLES } from '@/domain/calculations/types';
@@ -25,6 +26,7 @@ export interface FieldsProps {
 
 function couldMeasure({ channel }: InputOption, quantity: Quantity): boolean {
   const { dimension } = QUANTITIES[quantity];
+  if (quantity === 'solar_radiation' && isSolarEnergy(channel)) return true;
   if (!findUnit(dimension, channel.unit)) return false;
   // Degree days are counted in soil too, but no battery's per cent is a humidity.
   return (
