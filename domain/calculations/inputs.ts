@@ -85,3 +85,8 @@ export function inDependencyOrder(channels: ChannelSpec[]): ChannelSpec[] {
   channels.forEach(visit);
   return ordered;
 }
+
+/** A new tank level or root zone is what its device is there for, so it goes first, onto the pin. */
+export function belongsOnPin({ calculation }: Pick<ChannelSpec, 'calculation'>): boolean {
+  return calculation?.type === 'tank' || calculation?.type === 'root_zone';
+}

@@ -1,7 +1,7 @@
 import { difference, isEqual, union } from 'es-toolkit';
 import type * as z from 'zod';
 
-import { channelWithKey, inputsOf } from '../calculations/inputs';
+import { belongsOnPin, channelWithKey, inputsOf } from '../calculations/inputs';
 import { adaptedTo } from './arrivals';
 import {
   channelDraftSchema,
@@ -79,14 +79,19 @@ function edited(channel: ChannelSpec, before: ChannelDraft, after: ChannelDraft,
   return completeChannel({ ...channel, ...changes, key, aliases }, channel.slot);
 }
 
+function withAdded(channels: ChannelSpec[], draft: ChannelDraft): ChannelSpec[] {
+  const newSlot = Math.min(0, ...channels.map(({ slot }) => slot)) - 1;
+  const added = completeChannel({ ...draft, part_of: null }, newSlot);
+  return belongsOnPin(added) ? [added, ...channels] : [...channels, added];
+}
+
 /** Makes one device's edits on another. Only the fields that were changed are touched. */
 export function withChannelEdits(present: ChannelSpec[], edits: ChannelEdit[]): ChannelSpec[] {
   return edits.reduce((channels, { before, after, convert_before }) => {
     const inputs = after.calculation ? inputsOf(after.calculation) : [];
     if (inputs.some(([, key]) => !channelWithKey(channels, key))) return channels;
     const own = channels.find((channel) => sharesKey(before ?? after, channel));
-    const newSlot = Math.min(0, ...channels.map(({ slot }) => slot)) - 1;
-    if (!before) return own ? channels : [...channels, completeChannel({ ...after, part_of: null }, newSlot)];
+    if (!before) return own ? channels : withAdded(channels, after);
     if (!own || !unitsAgree(before, own) || !own.calculation !== !before.calculation) return channels;
     const otherKeys = channels.filter((channel) => channel !== own).flatMap(keysOf);
     const changed = { ...edited(own, before, after, otherKeys), convert_before };

@@ -3,6 +3,7 @@ import { BUILT_IN_TEMPLATES } from '@/domain/devices/builtInTemplates';
 import { withWholeChannels } from '@/domain/devices/channelChanges';
 import { completeChannel, editChannels, suggestQuantity } from '@/domain/devices/channels';
 import { deviceChangesBetween } from '@/domain/devices/formChanges';
+import { withChannelEdits } from '@/domain/devices/sharedEdits';
 import { rulesAfterChannelEdit } from '@/domain/devices/templates';
 
 const station = BUILT_IN_TEMPLATES.find(({ id }) => id === 'weather_station');
@@ -59,4 +60,13 @@ test('removing one of the keys that feed a channel leaves a key that was added m
   const fedBy = (...aliases) => ({ channels: [{ ...air, slot: 0, aliases }], tags: [], group_ids: [] });
   const edit = deviceChangesBetween(fedBy('temp1f'), fedBy());
   expect(withWholeChannels(fedBy('temp1f', 'tempf').channels, edit).channels).toMatchObject([{ aliases: ['tempf'] }]);
+});
+
+test.each([
+  ['root_zone', ['new', 'top']],
+  ['scale', ['top', 'new']],
+])("a %s that is copied to another device takes the same place among that one's channels", (type, keys) => {
+  const after = completeChannel({ key: 'new', calculation: { type, inputs: { value: 'top' } } }, 1);
+  const channels = withChannelEdits([completeChannel({ key: 'top' }, 0)], [{ before: null, after }]);
+  expect(channels.map(({ key }) => key)).toEqual(keys);
 });

@@ -2,7 +2,7 @@
 import { pick } from 'es-toolkit';
 import type { z } from 'zod';
 
-import { channelWithKey, inputsOf } from '@/domain/calculations/inputs';
+import { belongsOnPin, channelWithKey, inputsOf } from '@/domain/calculations/inputs';
 import { TANK_SENSOR_NAMES } from '@/domain/calculations/tanks';
 import { CALCULATION_TYPES } from '@/domain/calculations/types';
 import type { ChannelChange, channelChangesSchema } from '@/domain/devices/channelChanges';
@@ -52,6 +52,6 @@ export function deviceChanges(output: CalculationOutput, draft: ChannelSpec): z.
   }
   if (type === 'root_zone')
     changes.push(...output.depths.filter(({ key }) => Object.values(output.inputs).includes(key)));
-  const goesOnPin = draft.slot === NEW_SLOT && (type === 'tank' || type === 'root_zone');
+  const goesOnPin = draft.slot === NEW_SLOT && belongsOnPin(draft);
   return { change_channels: changes, channel_order: goesOnPin ? [draft.key] : [] };
 }
