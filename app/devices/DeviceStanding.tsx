@@ -19,6 +19,8 @@ import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useIsLive } from '@/hooks/useSession';
 
+import { BlindRulesNotice } from './BlindRulesNotice';
+
 /** The device's status in words, with whatever keeps it from being watched as usual. It leads to the device's site. */
 export function DeviceStanding({ device, site }: { device: DeviceProfile; site: Site }): ReactNode {
   const navigation = useAppNavigation();
@@ -49,12 +51,7 @@ export function DeviceStanding({ device, site }: { device: DeviceProfile; site: 
           text={`In maintenance until ${formatClock(device.maintenance_until, now)}. Nobody is notified before then.`}
         />
       )}
-      {blind && status !== 'offline' && (
-        <Notice
-          tone="warning"
-          text="The device reports, but a rule's channel gets no data, so that rule cannot fire."
-        />
-      )}
+      {blind && status !== 'offline' && <BlindRulesNotice device={device} />}
       {awaiting && mayManage && (
         <Button
           icon="code-braces"

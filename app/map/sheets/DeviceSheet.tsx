@@ -21,6 +21,7 @@ import { useMayManage } from '@/hooks/useMayManage';
 import { useNow } from '@/hooks/useNow';
 import { useDistanceTo } from '@/hooks/useOwnPosition';
 
+import { BlindRulesNotice } from '../../devices/BlindRulesNotice';
 import { MatchFieldsNotice } from '../../devices/MatchFieldsNotice';
 import { DetailSheet, type SheetActions } from './DetailSheet';
 import { DirectionsButton } from './DirectionsButton';
@@ -87,9 +88,7 @@ export function DeviceSheet({
       {isOffline && !!seenAt && !alerts.some(({ condition }) => condition === 'offline') && (
         <Notice tone="offline" text={`Not reporting since ${formatClock(seenAt, now)}`} />
       )}
-      {!isOffline && state?.blind && (
-        <Notice tone="warning" text="A rule's channel gets no data, so that rule cannot fire." />
-      )}
+      {!isOffline && state?.blind && <BlindRulesNotice device={device} />}
       <MatchFieldsNotice device={device} />
       {!!seenAt && device.channels.length > 0 && (
         <Readings device={device} inBreach={watchedChannel(device, alerts[0]?.channel_id ?? null)} />
