@@ -59,7 +59,7 @@ export function DurationField({ value, onChange, least = 0, ...field }: Duration
         onChange={(newAmount) => change(newAmount, unitS)}
         trailing={
           <Touchable aria-label={`Unit of time: ${unitLabel}`} onPress={() => setChoosing(true)} style={styles.unit}>
-            <Text>{unitLabel}</Text>
+            <Text>{amount === 1 ? unitLabel?.replace(/s$/, '') : unitLabel}</Text>
             <Icon name="chevron-down" colour="muted" />
           </Touchable>
         }

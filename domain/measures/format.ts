@@ -9,13 +9,15 @@ export function withThousands(amount: string | number): string {
   return withDecimalMark(amount).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, thousandsMark));
 }
 
+const UNITS_IN_TENTHS = new Set<string | undefined>(['°C', '°F', 'km/h', 'mph']);
+
 /**
- * About three significant digits (2,226, 17.8, 3.61, 0.167), but tenths at most of degrees and whole percentages, and
- * hundredths of a level however far above its datum it is (121.43 m).
+ * About three significant digits (2,226, 17.8, 3.61, 0.167), but tenths at most of degrees, wind and whole percentages,
+ * and hundredths of a level however far above its datum it is (121.43 m).
  */
 export function formatNumber(value: number, unit?: string): string {
   const size = Math.abs(value);
-  const inTenths = size >= 10 || unit === '°C' || unit === '°F' || (unit === '%' && size >= 1);
+  const inTenths = size >= 10 || UNITS_IN_TENTHS.has(unit) || (unit === '%' && size >= 1);
   if (size >= 1e9 || (!inTenths && size > 0 && size < 0.0005)) return withDecimalMark(value.toExponential(2));
   if (size >= 1 && (unit === 'm' || unit === 'ft')) return withThousands(value.toFixed(2));
   if (size >= 100) return withThousands(value.toFixed(0));

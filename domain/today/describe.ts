@@ -8,10 +8,7 @@ import { QUANTITIES, toMetric, type Measure } from '../measures/quantities';
 import type { UnitSystem } from '../measures/units';
 import { DAY, HOUR } from '../time';
 import type { TodayItem } from './calls';
-import { soilUnchangedFor } from './items';
-
-/** Soil that reads the same for this long may have a stuck probe, and is not shown as fine. */
-const STUCK_AFTER = 3 * DAY;
+import { stuckFor } from './items';
 
 export interface ItemContext {
   channel: Measure;
@@ -57,7 +54,8 @@ function soilFacts(place: Place): (string | false)[] {
   const { channel, marks, value, percent } = place;
   const isDepthOfWater = channel.quantity && QUANTITIES[channel.quantity].dimension === 'length';
   if (!isDepthOfWater) return [percent !== null && `reads ${valueText(place)}`];
-  return [marks.high !== null && marks.high > value && differenceText(marks.high - value, place)];
+  const isFull = Math.round(percent ?? 0) >= 100;
+  return [!isFull && marks.high !== null && marks.high > value && differenceText(marks.high - value, place)];
 }
 
 function tankFacts(place: Place): (string | false)[] {
@@ -144,8 +142,8 @@ export function describeItem(item: TodayItem, context: ItemContext): Description
   if (item.standing === 'stale')
     return { figure, status: `No reading for ${formatAge(now - Date.parse(item.at))}`, facts: [], tone: 'muted' };
 
-  const unchangedFor = marks.style === 'soil' && item.standing !== 'past' ? soilUnchangedFor(item) : 0;
-  if (unchangedFor >= STUCK_AFTER)
+  const unchangedFor = stuckFor(item);
+  if (unchangedFor)
     return { figure, status: `No change for ${formatAge(unchangedFor)}`, facts: ['check the probe'], tone: 'muted' };
 
   const dueAt = item.due_at ? Date.parse(item.due_at) : null;

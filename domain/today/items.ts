@@ -14,6 +14,7 @@ import { STANDINGS, type TodayItem } from './calls';
 
 const TREND_STEPS = 28;
 const SOIL_TREND_SPAN = 7 * DAY;
+const STUCK_AFTER = 3 * DAY;
 
 export const TODAY_QUANTITIES: Quantity[] = [...MARKED_QUANTITIES, 'running'];
 
@@ -118,13 +119,17 @@ export function onePerProbe(ranked: TodayItem[]): TodayItem[] {
   return uniqBy(ranked, (item) => (item.marks.style === 'soil' ? item.device_id : item.channel_id));
 }
 
-/** A field is watered as one, so it is shown by its most urgent probe. A silent probe keeps a row of its own. */
-export function onePerField(ranked: TodayItem[]): TodayItem[] {
-  return uniqBy(ranked, (item) => (item.standing !== 'stale' && item.area_id) || item.channel_id);
+/** For how long a soil probe has read exactly the same, if that is long enough for it to be stuck. */
+export function stuckFor({ trend, marks, standing }: TodayItem): number | undefined {
+  if (marks.style !== 'soil' || standing === 'past') return undefined;
+  const lastChange = trend.findLastIndex((value) => value !== trend.at(-1));
+  const unchangedFor = ((trend.length - 2 - lastChange) * SOIL_TREND_SPAN) / TREND_STEPS;
+  return unchangedFor >= STUCK_AFTER ? unchangedFor : undefined;
 }
 
-/** For how long a soil probe has read exactly the same, as a stuck one does. */
-export function soilUnchangedFor({ trend }: TodayItem): number {
-  const lastChange = trend.findLastIndex((value) => value !== trend.at(-1));
-  return (Math.max(0, trend.length - 2 - lastChange) * SOIL_TREND_SPAN) / TREND_STEPS;
+/** A field is watered as one, so it is shown by its most urgent probe. A silent or stuck one keeps a row of its own. */
+export function onePerField(ranked: TodayItem[]): TodayItem[] {
+  const standsForField = (item: TodayItem): boolean =>
+    item.marks.style === 'soil' && item.standing !== 'stale' && !stuckFor(item);
+  return uniqBy(ranked, (item) => (standsForField(item) && item.area_id) || item.channel_id);
 }

@@ -15,15 +15,16 @@ test('probes without marks are listed driest first', () => {
   expect(idsOf(rankItems([probe('a', 35), probe('b', 11), probe('c', 24)]))).toEqual(['b', 'c', 'a']);
 });
 
-test('a field is shown by its most urgent probe, and by any that is silent', () => {
+test('a field is shown by its most urgent probe, and by any that is silent or stuck', () => {
   const items = [
     probe('wet', 28, { ...MARKS, area: 'one' }),
     probe('dry', 22, { ...MARKS, area: 'one' }),
     probe('dead', 29, { ...MARKS, area: 'one', ts: NOW - DAY }),
+    { ...probe('stuck', 27, { ...MARKS, area: 'one' }), trend: Array(29).fill(27) },
     probe('outside', 25, MARKS),
     probe('also outside', 26, MARKS),
   ];
-  expect(idsOf(onePerField(rankItems(items)))).toEqual(['dead', 'dry', 'outside', 'also outside']);
+  expect(idsOf(onePerField(rankItems(items)))).toEqual(['dead', 'dry', 'outside', 'also outside', 'stuck']);
 });
 
 test.each([

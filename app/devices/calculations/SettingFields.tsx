@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FormConverted, FormNumber, FormSelect, FormText } from '@/components/form/Fields';
 import { QUANTITY_OR_NONE, unitOptions } from '@/components/options';
+import { LevelField } from '@/components/rules/LevelField';
 import { Segmented } from '@/components/ui/Choices';
 import { Card } from '@/components/ui/Layout';
 import { ToggleRow } from '@/components/ui/ListRow';
@@ -157,8 +158,25 @@ function ResultFields({ form, values }: FieldsProps): ReactNode {
   );
 }
 
+function DegreeDayFields({ form, values, inputUnit }: SettingProps): ReactNode {
+  const bindingOf = (name: 'base' | 'cap') =>
+    ({
+      condition: 'above',
+      measure: { quantity: 'air_temperature', unit: inputUnit ?? '', kind: 'gauge' },
+      value: values[name],
+      error: form.formState.errors[name]?.message,
+      onChange: (level: number | null) => setValues(form, { [name]: level }),
+    }) as const;
+  return (
+    <FieldPair>
+      <LevelField label="Growth starts at" {...bindingOf('base')} />
+      <LevelField label="No faster above" placeholder="No cap" {...bindingOf('cap')} />
+    </FieldPair>
+  );
+}
+
 function OwnFields(props: SettingProps): ReactNode {
-  const { form, values, inputUnit } = props;
+  const { form, values } = props;
   switch (values.type) {
     case 'tank':
       return <TankFields {...props} />;
@@ -183,12 +201,7 @@ function OwnFields(props: SettingProps): ReactNode {
     case 'et0':
       return <FormConverted form={form} name="wind_height_m" label="Wind is measured at a height of" storedIn="m" />;
     case 'degree_days':
-      return (
-        <FieldPair>
-          <FormNumber form={form} name="base" label="Growth starts at" unit={inputUnit} />
-          <FormNumber form={form} name="cap" label="No faster above" placeholder="No cap" unit={inputUnit} />
-        </FieldPair>
-      );
+      return <DegreeDayFields {...props} />;
     default:
       return null;
   }
