@@ -2,6 +2,7 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { chunk, clamp } from 'es-toolkit';
 
 import type { Severity } from '../alerts/schemas';
+import { formatWallClock } from '../locale';
 import type { Annotation } from './annotations';
 import type { Line } from './lines';
 import { drawCorrections } from './correctionShapes';
@@ -95,9 +96,16 @@ function gutterFor(panels: Panel[], side: number, fontSize: number): number {
   return EDGE + (longest && (Math.min(longest, 10) * DIGIT_WIDTH + 0.5) * fontSize);
 }
 
+/** In font sizes. "10:00 PM" needs more than "28 Dec". */
+function timeLabelRoom(): number {
+  const sample = Date.UTC(2000, 11, 28, 22);
+  const longest = Math.max(formatWallClock(sample, 'clock').length, formatWallClock(sample, 'day').length);
+  return 0.75 * longest;
+}
+
 function drawTimeAxis({ frame, x, shapes, labels }: GraphLayout, input: GraphInput, panels: Panel[]): void {
   const { period, timeZone, width, fontSize, colours } = input;
-  const most = Math.max(2, Math.floor((frame.right - frame.left) / (fontSize * 4.5)));
+  const most = Math.max(2, Math.floor((frame.right - frame.left) / (fontSize * timeLabelRoom())));
   for (const { time, label } of timeTicks(period, timeZone, most)) {
     const half = (label.length * DIGIT_WIDTH * fontSize) / 2;
     const path = panels.map(({ top, bottom }) => `M${x(time)},${top}V${bottom}`).join('');
