@@ -126,7 +126,8 @@ export async function createDevices(
 ): Promise<{ id: string; key: string }[]> {
   const keys = devices.map(() => newSecret('deviceKey'));
   const keyed = devices.map((device, index) => ({ ...device, key_hash: hashSecret(keys[index]) }));
-  const prepared = prepareDevices(keyed, await loadTemplates(tx.db, scope.org_id), policy);
+  const templateIds = devices.flatMap((device) => device.template_id ?? []);
+  const prepared = prepareDevices(keyed, await loadTemplates(tx.db, scope.org_id, templateIds), policy);
   await insertDevices(tx, scope, prepared);
   await recordActions(tx, scope, devices.map(additionOf));
   return prepared.map(({ id }, index) => ({ id, key: keys[index] }));

@@ -5,7 +5,7 @@ import type { RuleRow } from '@/api/alerts/tables';
 import { loadProfiles } from '@/api/fleet/load';
 import { requireOwned } from '@/api/fleet/store';
 import type { DeviceTables } from '@/api/fleet/tables';
-import { paginate } from '@/api/platform/database/queries';
+import { among, paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { invalid } from '@/api/platform/http/errors';
 import { route, type Route } from '@/api/platform/http/route';
@@ -29,9 +29,10 @@ function selectOwn(db: Db, orgId: string) {
   return db.selectFrom('device_templates').selectAll().where('org_id', '=', orgId);
 }
 
-/** The organisation's own templates, then those that are built in. */
-export async function loadTemplates(db: Db, orgId: string): Promise<Template[]> {
-  return [...(await selectOwn(db, orgId).execute()).map(toTemplate), ...BUILT_IN_TEMPLATES];
+/** The organisation's own templates, or only those with these ids, then those that are built in. */
+export async function loadTemplates(db: Db, orgId: string, ids?: string[]): Promise<Template[]> {
+  const own = await selectOwn(db, orgId).where(among('id', ids)).execute();
+  return [...own.map(toTemplate), ...BUILT_IN_TEMPLATES];
 }
 
 export async function loadTemplate(db: Db, orgId: string, templateId: string, field?: string): Promise<Template> {
@@ -71,8 +72,9 @@ async function contentOf(db: Db, scope: Scope, deviceId: string): Promise<Conten
 }
 
 /** An import finds a template by its name, so no two may share one. */
-function requireFreeName(templates: Template[], name: string, id: string): void {
-  if (templates.some((other) => other.id !== id && foldText(other.name) === foldText(name)))
+async function requireFreeName(db: Db, orgId: string, name: string, id: string): Promise<void> {
+  const own = await db.selectFrom('device_templates').select(['id', 'name']).where('org_id', '=', orgId).execute();
+  if ([...own, ...BUILT_IN_TEMPLATES].some((other) => other.id !== id && foldText(other.name) === foldText(name)))
     throw invalid('name', 'A template with this name already exists');
 }
 
@@ -80,8 +82,7 @@ export const templateRoutes: Route[] = [
   route(createTemplate, ({ body: { id = randomUUID(), name, device_id }, scope, write }) =>
     write(async ({ db }) => {
       const content = JSON.stringify(await contentOf(db, scope, device_id));
-      const templates = await loadTemplates(db, scope.org_id);
-      requireFreeName(templates, name, id);
+      await requireFreeName(db, scope.org_id, name, id);
       await requireRoom(db, 'device_templates', scope.org_id);
       const row = { id, org_id: scope.org_id, name, content };
       await db.insertInto('device_templates').values(row).execute();
@@ -95,7 +96,7 @@ export const templateRoutes: Route[] = [
   route(renameTemplate, ({ params: { id }, body: { name }, scope, write }) =>
     write(async ({ db }) => {
       const row = found(await selectOwn(db, scope.org_id).where('id', '=', id).executeTakeFirst(), 'template');
-      requireFreeName(await loadTemplates(db, scope.org_id), name, id);
+      await requireFreeName(db, scope.org_id, name, id);
       await db.updateTable('device_templates').set({ name }).where('id', '=', id).execute();
       return toTemplate({ ...row, name });
     }),
