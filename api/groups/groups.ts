@@ -3,11 +3,12 @@ import { difference, isEqual, uniq } from 'es-toolkit';
 
 import { visibleDeviceIds } from '@/api/fleet/select';
 import { loadProjects, loadSites } from '@/api/places/load';
-import { among, paginate } from '@/api/platform/database/queries';
+import { among, locked, lockOrg, paginate } from '@/api/platform/database/queries';
 import type { Db, Tx } from '@/api/platform/database/types';
 import { invalid, notFound } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
 import { runPlan } from '@/api/platform/plans/plans';
+import { defineTask } from '@/api/platform/plans/steps';
 import { checkCount } from '@/api/platform/quotas';
 import { found, type Scope } from '@/api/platform/scope';
 import type { BodyOf } from '@/domain/call';
@@ -20,12 +21,24 @@ import { isListChange, resolvePatch } from '@/domain/patches';
 import { presentMembers } from './candidates';
 import { loadGroups } from './load';
 import { joinStep, leaveStep } from './members';
+import { syncGroupRules } from './sync';
 import { syncEveryDevice } from './syncAll';
 
 type Patch = BodyOf<typeof updateGroup>;
 
 export async function seenGroup(db: Db, scope: Scope, id: string, field?: string): Promise<Group> {
   return found((await loadGroups(db, scope, [id]))[0], 'group', field);
+}
+
+/** Locks a group without reading its members, for which readings would wait. */
+export async function lockFilterOf(tx: Tx, scope: Scope, id: string, field?: string): Promise<Group['filter']> {
+  const group = tx.db
+    .selectFrom('device_groups')
+    .select('filter')
+    .where('org_id', '=', scope.org_id)
+    .where('id', '=', id);
+  const { filter } = found(await locked(tx, group).executeTakeFirst(), 'group', field);
+  return JSON.parse(filter ?? 'null') as Group['filter'];
 }
 
 export async function countRules(db: Db, groupId: string): Promise<number> {
@@ -115,6 +128,21 @@ async function changeGroup(tx: Tx, scope: Scope, before: Group, patch: Patch, pr
   return withMembers(tx.db, scope, after, tx.now);
 }
 
+/** Few members are left by now, or none. */
+const deleteStep = defineTask({
+  kind: 'groups.delete',
+  smallestSlice: 1,
+  async apply(tx, [id]: string[], orgId: string) {
+    // So that no device joins, and gains the group's rules, unseen.
+    await lockOrg(tx, orgId);
+    const members = await tx.db.deleteFrom('group_members').where('group_id', '=', id).returning('device_id').execute();
+    await tx.db.deleteFrom('device_groups').where('id', '=', id).execute();
+    const memberIds = members.map((member) => member.device_id);
+    await syncGroupRules(tx, orgId, memberIds, 'groups');
+    tx.announce({ topic: 'groups', org_id: orgId, ids: [id] });
+  },
+});
+
 export const groupRoutes = [
   route(createGroup, async ({ body: { id = randomUUID(), ...body }, scope, services, db, write }) => {
     const row = { id, org_id: scope.org_id, name: body.name, filter: null };
@@ -153,12 +181,12 @@ export const groupRoutes = [
     return write(async (tx) => changeGroup(tx, scope, await seenGroup(tx.db, scope, id), body, preview));
   }),
 
-  route(deleteGroup, ({ params: { id }, scope, write }) =>
-    write(async (tx) => {
-      await seenGroup(tx.db, scope, id);
-      await tx.db.deleteFrom('device_groups').where('id', '=', id).execute();
-      await syncEveryDevice(tx, scope.org_id);
-      tx.announce({ topic: 'groups', org_id: scope.org_id, ids: [id] });
-    }),
-  ),
+  route(deleteGroup, async ({ params: { id }, scope, db, write }) => {
+    const { org_id: orgId, device_ids: memberIds } = await seenGroup(db, scope, id);
+    return write(async (tx) => {
+      const filter = await lockFilterOf(tx, scope, id);
+      await runPlan(tx, orgId, [leaveStep(filter ? [] : memberIds, { orgId, groupId: id }), deleteStep([id], orgId)]);
+      if (filter) await syncEveryDevice(tx, orgId);
+    });
+  }),
 ];

@@ -5,7 +5,7 @@ import { toRuleColumns } from '@/api/alerts/ruleColumns';
 import { checkRecipients } from '@/api/alerts/rules';
 import { requireValidLevels } from '@/api/alerts/ruleTarget';
 import { loadReach } from '@/api/members/people';
-import { among, locked, paginate } from '@/api/platform/database/queries';
+import { among, paginate } from '@/api/platform/database/queries';
 import type { Db } from '@/api/platform/database/types';
 import { conflict, invalid } from '@/api/platform/http/errors';
 import { route } from '@/api/platform/http/route';
@@ -25,7 +25,7 @@ import { resolvePatch } from '@/domain/patches';
 import { sortByName } from '@/domain/search';
 
 import { presentMembers, type Candidate } from './candidates';
-import { countRules, seenGroup } from './groups';
+import { countRules, lockFilterOf, seenGroup } from './groups';
 import { toGroupRule } from './load';
 import { syncEveryDevice } from './syncAll';
 import type { GroupRuleRow } from './tables';
@@ -122,17 +122,9 @@ export const groupRuleRoutes = [
     const members = await membersOf(db, scope, body.group_id, services.now());
     return write(async (tx) => {
       // So that the group does not gain a status filter while it gains its first rule.
-      await locked(
-        tx,
-        tx.db
-          .selectFrom('device_groups')
-          .select('id')
-          .where('org_id', '=', scope.org_id)
-          .where('id', '=', body.group_id),
-      ).execute();
-      const group = await seenGroup(tx.db, scope, body.group_id, 'group_id');
-      if (!canCarryRules(group)) throw invalid('group_id', NO_RULES_BY_STATUS);
-      if ((await countRules(tx.db, group.id)) >= calls.MAX_RULES_IN_A_GROUP) {
+      const filter = await lockFilterOf(tx, scope, body.group_id, 'group_id');
+      if (!canCarryRules({ filter })) throw invalid('group_id', NO_RULES_BY_STATUS);
+      if ((await countRules(tx.db, body.group_id)) >= calls.MAX_RULES_IN_A_GROUP) {
         throw conflict('too_many', `A group can carry at most ${calls.MAX_RULES_IN_A_GROUP} rules.`);
       }
       const target = targetOf(body);
