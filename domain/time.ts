@@ -24,6 +24,8 @@ function remembering<Value>(lookUp: (key: number) => Value): (key: number) => Va
 
 const dateText = remembering((utcDay) => new Date(utcDay * DAY).toISOString().slice(0, -13));
 const minuteText = remembering((minute) => new Date(minute * MINUTE).toISOString().slice(-13, -7));
+const secondText = remembering((second) => new Date(second * SECOND).toISOString().slice(-7, -5));
+const millisecondText = remembering((millisecond) => new Date(millisecond).toISOString().slice(-5));
 
 export function toIso(time: number): string;
 export function toIso(time: number | null): string | null;
@@ -38,8 +40,8 @@ export function toIsoFast(time: number | null): string | null {
   if (time === null) return null;
   const utcDay = Math.floor(time / DAY);
   const inDay = Math.floor(time - utcDay * DAY);
-  const digits = String(100_000 + (inDay % MINUTE));
-  return `${dateText(utcDay)}${minuteText(Math.floor(inDay / MINUTE))}${digits.slice(1, 3)}.${digits.slice(3)}Z`;
+  const clock = minuteText(Math.floor(inDay / MINUTE)) + secondText(Math.floor(inDay / SECOND) % 60);
+  return dateText(utcDay) + clock + millisecondText(inDay % SECOND);
 }
 
 // dayjs's `tz()` builds a formatter on every call, too slow for a year of day edges or a million export rows.
