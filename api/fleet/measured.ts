@@ -11,6 +11,7 @@ import type { Quantity } from '@/domain/measures/quantities';
 import { extended } from '@/domain/objects';
 
 import { parseChannels, toState } from './load';
+import { devicesIn, mayHaveChannel } from './select';
 
 export type StoredChannel = MeasuredChannel & SeriesRef;
 
@@ -29,23 +30,19 @@ export async function loadMeasuredDevices(
   { siteIds, deviceIds, quantities, orMarked }: MeasuredFilter,
   now: number,
 ): Promise<MeasuredDevice<StoredChannel>[]> {
-  const mentions = [...(quantities ?? []).map((name) => `"quantity":"${name}"`), ...(orMarked ? ['_mark":'] : [])];
   const isWanted = ({ quantity, low_mark: low, high_mark: high }: ChannelSpec): boolean =>
     !quantities || quantities.some((name) => name === quantity) || (!!orMarked && (low ?? high ?? null) !== null);
-  const rows = await db
-    .selectFrom('devices')
+  let chosen = devicesIn(db, scope)
+    .where(among('site_id', siteIds))
+    .where(among('devices.id', deviceIds))
+    .where('archived', '=', 0);
+  if (quantities) chosen = chosen.where(await mayHaveChannel(chosen, isWanted));
+  const rows = await chosen
     .innerJoin('device_states', 'device_id', 'devices.id')
     .innerJoin('sites', 'sites.id', 'site_id')
     .select(['devices.id', 'no', 'site_id', 'type', 'devices.lat', 'devices.lon', 'devices.created_at'])
     .select(['expected_interval_s', 'channels', 'version', 'state'])
     .select(['sites.lat as site_lat', 'sites.lon as site_lon', 'timezone'])
-    .where(inScope(scope, 'devices'))
-    .where(among('site_id', siteIds))
-    .where(among('devices.id', deviceIds))
-    .where('archived', '=', 0)
-    .$if(!!quantities, (query) =>
-      query.where(({ eb, or }) => or(mentions.map((text) => eb('channels', 'like', `%${text}%`)))),
-    )
     .execute();
 
   function toDevice(row: (typeof rows)[number]): MeasuredDevice<StoredChannel> {
