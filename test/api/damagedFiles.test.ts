@@ -1,7 +1,6 @@
-import fc from 'fast-check';
-
 import { errorBodySchema } from '@/domain/fields';
 
+import { damagedCopies, garbledCopies } from '../support/damage';
 import {
   fieldsGeoJson,
   kmlFile,
@@ -18,7 +17,6 @@ import { startTestServer } from '../support/server';
 import { addSite } from '../support/things';
 
 const CASES = Number(process.env.FUZZ_CASES ?? 10);
-const seed = Number(process.env.FUZZ_SEED ?? 1);
 jest.setTimeout(CASES * 10_000);
 
 let server, admin;
@@ -28,21 +26,10 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Copies with a few bytes overwritten, one in four of them also cut short. */
-function damagedCopies(file: string | Uint8Array, count: number) {
-  const place = fc.nat(file.length - 1);
-  const byte = fc.oneof(fc.nat(255), fc.constantFrom(0, 255, ...Buffer.from('9e-,"')));
-  const damage = fc.array(fc.tuple(place, byte), { minLength: 1, maxLength: 3 });
-  return fc.sample(fc.noBias(damage), { seed, numRuns: Math.ceil(count) }).map((edits, index) => {
-    const copy = Buffer.from(file);
-    for (const [at, value] of edits) copy[at] = value;
-    return index % 4 === 1 ? copy.subarray(0, edits[0][0]) : copy;
-  });
-}
-
 async function expectTakenOrRefused(file: string | Uint8Array, count: number, send) {
   expect(await send(Buffer.from(file))).toMatchObject({ status: 200 });
-  for (const copy of damagedCopies(file, count)) {
+  const garbled = typeof file === 'string' ? garbledCopies(file, count / 2) : [];
+  for (const copy of [...damagedCopies(file, count), ...garbled]) {
     const { status, body } = await send(copy);
     if (status !== 200) expect({ status, ...errorBodySchema.parse(body) }).toMatchObject({ status: 400 });
   }
@@ -50,6 +37,9 @@ async function expectTakenOrRefused(file: string | Uint8Array, count: number, se
 
 const RING = square(142, -34);
 const KML = kmlFile(kmlPolygon('<name>Block 4</name>', RING));
+const POINTS = RING.map(([lon, lat]) => `<trkpt lat="${lat}" lon="${lon}"><ele>52</ele></trkpt>`).join('');
+const GPX = `<?xml version="1.0" encoding="UTF-8"?><gpx version="1.1"><wpt lat="-34.1" lon="142.2"><name>Dam</name></wpt>
+  <trk><name>Bore run</name><type>pipe</type><trkseg>${POINTS}</trkseg></trk></gpx>`;
 const { shp, dbf } = shapefileOf('Block 4', RING);
 const ROWS = [
   ['name', 'site', 'lat', 'lon', 'External id'],
@@ -63,6 +53,8 @@ test.each([
   ['workbook', 'devices', () => workbookOf({ Devices: ROWS })],
   ['GeoJSON', 'areas', () => fieldsGeoJson([[{ name: 'Block 4' }, RING]])],
   ['KML', 'areas', () => KML],
+  ['GPX of waypoints', 'sites', () => GPX],
+  ['GPX track', 'lines', () => GPX],
   ['KMZ', 'areas', () => zipOf({ 'doc.kml': KML })],
 ])('a damaged %s is imported or refused', async (_format, kind, file) => {
   await expectTakenOrRefused(await file(), CASES, (bytes) => sendImport(admin, kind, bytes));
