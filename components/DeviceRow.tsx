@@ -36,16 +36,21 @@ export function useShownValue(device: DeviceProfile, channel: ChannelSpec): Show
   const latest = state && latestOf(device, state, channel, now);
   if (!latest) return { text: '—', colour: 'muted', age: undefined, stale: false };
   const colour = alert ? SEVERITY_TONES[alert.severity] : latest.stale ? 'muted' : 'text';
+  // The alert can arrive before the value that raised it.
+  const isOvertaken = !isCurrent && alert && latest.at < Date.parse(alert.started_at ?? alert.opened_at);
   return {
     text: formatLatest(latest, channel, units),
-    colour,
+    colour: isOvertaken ? 'muted' : colour,
     age: latest.stale || !isCurrent ? `${formatAge(now - latest.at)} ago` : undefined,
     stale: latest.stale,
   };
 }
 
 function TrailingValue({ device, channel }: { device: DeviceProfile; channel: ChannelSpec }): ReactNode {
-  const { text, colour, age } = useShownValue(device, channel);
+  return <ValueWithAge {...useShownValue(device, channel)} />;
+}
+
+export function ValueWithAge({ text, colour, age }: ShownValue): ReactNode {
   const value = (
     <Text variant="value" colour={colour}>
       {text}

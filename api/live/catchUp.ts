@@ -90,8 +90,15 @@ async function loadProblems(view: View): Promise<CatchUp['problems']> {
   const suspects = await selectStates(db, scope).clearSelect().select('id').where('ok_until', '<', now).execute();
   const ids = uniq([...Object.keys(alertsByDevice), ...suspects.map(({ id }) => id)]);
   return (await loadInPages(view, 'states', ids))
-    .map((state) => ({ state, alerts: alertsByDevice[state.id] ?? [] }))
-    .filter(({ state, alerts }) => hasProblem(state) || alerts.length > 0);
+    .filter((state) => hasProblem(state) || state.id in alertsByDevice)
+    .map(({ id, status, alert_level, blind, last_seen_at }) => ({
+      id,
+      status,
+      alert_level,
+      blind,
+      last_seen_at,
+      alerts: alertsByDevice[id] ?? [],
+    }));
 }
 
 /** All that a copy of the estate needs before it can be called live. */

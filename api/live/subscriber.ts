@@ -3,6 +3,7 @@ import { deflateRawSync } from 'node:zlib';
 import { once } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 
+import { packMessage } from '@/domain/live/compact';
 import type { Hello, ServerMessage, Watch } from '@/domain/live/protocol';
 
 /** A client that falls this far behind is dropped. It reconnects and catches up, which is less than it missed. */
@@ -37,13 +38,18 @@ export class Subscriber {
   }
 }
 
+function compactFrame(message: ServerMessage): Buffer | string {
+  const text = JSON.stringify(packMessage(message));
+  return text.length < SMALLEST_TO_DEFLATE ? text : deflateRawSync(text);
+}
+
 /** The message is written out, and deflated, once for all of them. */
 export function sendToAll(subscribers: Iterable<Subscriber>, message: ServerMessage): void {
-  const text = Buffer.from(JSON.stringify(message));
-  const deflated = once(() => deflateRawSync(text));
+  const plain = once(() => Buffer.from(JSON.stringify(message)));
+  const compact = once(() => compactFrame(message));
   for (const { socket, hello } of subscribers) {
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-    else if (hello.compact && text.length >= SMALLEST_TO_DEFLATE) socket.send(deflated(), { compress: false });
-    else socket.send(text, { binary: false, compress: !hello.compact });
+    else if (hello.compact) socket.send(compact(), { compress: false });
+    else socket.send(plain(), { binary: false });
   }
 }

@@ -8,6 +8,13 @@ import { ASSET_KINDS, estateSchema } from './protocol';
 
 const assetKindField = z.enum(ASSET_KINDS);
 const idsByKindField = z.partialRecord(assetKindField, z.array(idField));
+const standingSchema = deviceStateSchema.pick({
+  id: true,
+  status: true,
+  alert_level: true,
+  blind: true,
+  last_seen_at: true,
+});
 
 const catchUpSchema = z.object({
   reload: z.literal(false),
@@ -19,9 +26,9 @@ const catchUpSchema = z.object({
   counts: z
     .partialRecord(assetKindField, z.number())
     .describe('How many there are now. A copy that then holds another number must load the snapshot'),
-  // A device's alerts stand beside its state, where compression finds their shared id.
+  // A device's alerts stand beside its status, where compression finds their shared id.
   problems: z
-    .array(z.object({ state: deviceStateSchema, alerts: z.array(alertSchema) }))
+    .array(standingSchema.extend({ alerts: z.array(alertSchema) }))
     .describe('Every device that is not OK, or has an open alert. All the others are OK'),
 });
 export type CatchUp = z.infer<typeof catchUpSchema>;
@@ -29,7 +36,7 @@ export type CatchUp = z.infer<typeof catchUpSchema>;
 export const getChanges = defineCall({
   method: 'GET',
   path: '/changes',
-  summary: 'Bring a snapshot up to date, but for the values of devices that are OK',
+  summary: 'Bring a snapshot up to date, but for its values',
   access: 'viewer',
   query: z.object({
     cursor: textField(10_000).default('').describe('The latest from the snapshot, this call or the live socket'),

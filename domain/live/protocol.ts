@@ -48,8 +48,8 @@ export const helloSchema = z.object({
   org_id: z.guid().optional(),
   low_data: z.boolean().optional(),
   /**
-   * Asks for routine values to be gathered for a few seconds, and for longer messages as binary frames of raw deflate.
-   * React Native's socket offers the standard `permessage-deflate` on Android, but not on iOS.
+   * Asks for routine values to be gathered for a few seconds, for packed states, and for longer messages as binary
+   * frames of raw deflate. React Native's socket offers the standard `permessage-deflate` on Android, but not on iOS.
    */
   compact: z.boolean().optional(),
 });

@@ -171,7 +171,11 @@ export class EstateLink {
     // The signal is too weak for all the values, so the next socket asks for fewer.
     if (loss === 'lagging') this.lagging = true;
     this.hangUp();
-    if (this.live) this.report('reconnecting');
+    if (this.live) {
+      this.report('reconnecting');
+      // Most breaks are brief, and on a weak signal asking why takes as long as coming back.
+      if (loss === 'broken') return this.retrySoon();
+    }
     const signal = this.replaceRequests();
     const reachable = await serverAnswers(signal);
     if (signal.aborted) return;
@@ -179,6 +183,10 @@ export class EstateLink {
     if (reachable) void sendQueue();
     if (this.refusals > 1) void this.poll();
     this.report(reachable ? 'reconnecting' : 'offline');
+    this.retrySoon();
+  }
+
+  private retrySoon(): void {
     const delay = Math.min(LONGEST_RETRY_DELAY, FIRST_RETRY_DELAY * 2 ** this.failures);
     this.failures += 1;
     this.retry = setTimeout(() => this.connect(), delay * (0.5 + Math.random() / 2));

@@ -1,13 +1,14 @@
-import { difference, retry } from 'es-toolkit';
+import { retry } from 'es-toolkit';
 
 import type { Call, QueryInputOf, ResponseOf } from '@/domain/call';
-import { getChanges, hasProblem, listStates, NO_PROBLEM, type CatchUp } from '@/domain/live/catchUp';
-import { ASSET_KINDS, ESTATE_KINDS, type Changes, type EstateKind } from '@/domain/live/protocol';
+import { getChanges, listStates } from '@/domain/live/catchUp';
+import { ASSET_KINDS, type Changes } from '@/domain/live/protocol';
 import { getSnapshot, packSnapshot, unpackSnapshot, type Snapshot } from '@/domain/live/snapshot';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import type { Replica } from '../estate/replica';
 import { runInSlices } from '../timeSlicing';
+import { applyCatchUp } from './applyCatchUp';
 
 /** About three seconds of a weak signal, which is as long as a status may have to wait behind them. */
 const VALUES_IN_A_PAGE = 500;
@@ -59,7 +60,7 @@ export class Replicator {
     return { ...snapshot, cursor: this.cursor, values_as_of: this.valuesAsOf };
   }
 
-  /** Call it whenever the socket says `ready`. Afterwards all but the values of devices that are OK is current. */
+  /** Call it whenever the socket says `ready`. Afterwards all but the values is current. */
   async catchUp(signal: AbortSignal, restoring?: Promise<void>): Promise<CaughtUp> {
     const early: Changes[] = [];
     this.early = early;
@@ -101,7 +102,7 @@ export class Replicator {
     const answer = await this.get(getChanges, { cursor: this.cursor }, signal);
     stopIfAborted(signal);
     if (answer.reload) return undefined;
-    const recoveredIds = this.applyCatchUp(answer);
+    const recoveredIds = applyCatchUp(this.replica, answer);
     const countsDiffer = ASSET_KINDS.some(
       (kind) => kind in answer.counts && answer.counts[kind] !== this.replica.confirmedIds(kind).length,
     );
@@ -111,29 +112,6 @@ export class Replicator {
     this.asOf = answer.now;
     this.cursor = answer.cursor;
     return { hasAllValues: false, recoveredIds };
-  }
-
-  private applyCatchUp({ upserts, removed, remaining, problems }: CatchUp): string[] {
-    const { replica } = this;
-    const alerts = problems.flatMap((problem) => problem.alerts);
-    const sent = [...(upserts.states ?? []), ...problems.map(({ state }) => state)];
-    const settledIds = new Set([...sent.map(({ id }) => id), ...(removed.devices ?? [])]);
-    const recovered = [...replica.maps.states.values()]
-      .filter((state) => hasProblem(state) && !settledIds.has(state.id))
-      .map((state) => ({ ...state, ...NO_PROBLEM }));
-
-    const gone: Changes['removed'] = { ...removed };
-    const allThatRemain: Partial<Record<EstateKind, string[]>> = { ...remaining, alerts: alerts.map(({ id }) => id) };
-    for (const kind of ESTATE_KINDS) {
-      const ids = allThatRemain[kind];
-      if (ids) gone[kind] = difference(replica.confirmedIds(kind), ids);
-    }
-
-    replica.awaitStates(replica.confirmedIds('states'));
-    replica.apply({ upserts: { ...upserts, alerts, states: [...sent, ...recovered] }, removed: gone });
-    const recoveredIds = recovered.map(({ id }) => id);
-    replica.awaitStates(recoveredIds);
-    return recoveredIds;
   }
 
   private async loadSnapshot(signal: AbortSignal): Promise<CaughtUp> {

@@ -1,12 +1,21 @@
 import { inflateSync, strFromU8 } from 'fflate';
 
-import { HEARTBEAT_MS, LIVE_PATH, type Hello, type ServerMessage, type Watch } from '@/domain/live/protocol';
+import { unpackMessage, type CompactMessage } from '@/domain/live/compact';
+import {
+  CLOSE_CODES,
+  HEARTBEAT_MS,
+  LIVE_PATH,
+  type Hello,
+  type ServerMessage,
+  type Watch,
+} from '@/domain/live/protocol';
 
 const SILENCE_LIMIT = 2.5 * HEARTBEAT_MS;
 /** Changes that take this long to arrive are not live. */
 const LAG_LIMIT = 2 * HEARTBEAT_MS;
+const REFUSALS: unknown[] = Object.values(CLOSE_CODES);
 
-export type SocketLoss = 'closed' | 'silent' | 'lagging';
+export type SocketLoss = 'broken' | 'refused' | 'silent' | 'lagging';
 
 interface SocketListener {
   /** `lateness` is how much longer it took than the quickest message. */
@@ -15,7 +24,8 @@ interface SocketListener {
 }
 
 function parseMessage(data: string | ArrayBuffer): ServerMessage {
-  return JSON.parse(typeof data === 'string' ? data : strFromU8(inflateSync(new Uint8Array(data)))) as ServerMessage;
+  const text = typeof data === 'string' ? data : strFromU8(inflateSync(new Uint8Array(data)));
+  return unpackMessage(JSON.parse(text) as CompactMessage);
 }
 
 /** One connection to `/live`, which is also lost when it falls silent or behind. */
@@ -33,7 +43,7 @@ export class LiveSocket {
     this.socket.binaryType = 'arraybuffer';
     this.socket.onopen = () => this.greet();
     this.socket.onmessage = ({ data }: { data: string | ArrayBuffer }) => this.receive(parseMessage(data));
-    this.socket.onclose = () => listener.onLoss('closed');
+    this.socket.onclose = ({ code }) => listener.onLoss(REFUSALS.includes(code) ? 'refused' : 'broken');
     this.expectMessage();
   }
 

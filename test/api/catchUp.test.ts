@@ -46,7 +46,7 @@ test('readings make no revision: only the problems come, and then the values tha
 
   const changes = await changesSince(cursor);
   expect([changes.cursor, changes.upserts, changes.removed]).toEqual([cursor, {}, {}]);
-  expect(changes.problems.map(({ state, alerts }) => [state.status, state.id, alerts.length]).sort()).toEqual([
+  expect(changes.problems.map(({ status, id, alerts }) => [status, id, alerts.length]).sort()).toEqual([
     ['alarm', dry.id, 1],
     ['offline', silent.id, 0],
   ]);

@@ -183,7 +183,7 @@ test('a socket that lags is not live, and the next one asks for less', async () 
 test('where sockets are blocked, the snapshot is loaded again and never called live', async () => {
   async function refuseSocketsFor(duration) {
     for (let passed = 0; passed < duration; passed += SECOND) {
-      FakeSocket.latest.onclose?.();
+      FakeSocket.latest.onclose?.({ code: 1006 });
       await pass(SECOND);
     }
   }
@@ -287,7 +287,7 @@ test('removal from an organisation deletes what was stored of it, and of it alon
   await goLive();
   rememberMap({ quantity: 'soil_moisture' });
   server.me = meOf('mara', 'water');
-  FakeSocket.latest.onclose();
+  FakeSocket.latest.onclose({ code: 4403 });
   await pass(5 * SECOND);
   expect([shown(), store.getState().map.byOwner]).toEqual(['connecting: warning', {}]);
   expect([await readCache(ORCHARD, 'estate'), await readCache(ORCHARD, '/dashboards')]).toEqual([undefined, undefined]);

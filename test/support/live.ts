@@ -5,6 +5,7 @@ import { inflateRawSync } from 'node:zlib';
 import { WebSocket } from 'ws';
 
 import type { Client } from '@/dev/client';
+import { unpackMessage } from '@/domain/live/compact';
 
 import { eventually } from './waiting';
 
@@ -12,7 +13,9 @@ import { eventually } from './waiting';
 export async function listen({ url, token, orgId }: Client, hello = {}) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
   const messages = [];
-  socket.on('message', (data, isBinary) => messages.push(JSON.parse(String(isBinary ? inflateRawSync(data) : data))));
+  socket.on('message', (data, isBinary) =>
+    messages.push(unpackMessage(JSON.parse(String(isBinary ? inflateRawSync(data) : data)))),
+  );
   const closed = once(socket, 'close').then(([code]) => code);
   await once(socket, 'open');
   socket.send(JSON.stringify({ type: 'hello', token, org_id: orgId, ...hello }));

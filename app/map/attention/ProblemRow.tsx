@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { DeviceRow, useShownValue } from '@/components/DeviceRow';
+import { DeviceRow, useShownValue, ValueWithAge } from '@/components/DeviceRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { watchedChannel } from '@/domain/alerts/describe';
@@ -24,12 +24,8 @@ interface ProblemRowProps {
 }
 
 function ValueInBreach({ device, channel }: { device: DeviceProfile; channel: ChannelSpec }): ReactNode {
-  const { text, colour, stale } = useShownValue(device, channel);
-  return (
-    <Text variant="value" colour={stale ? 'muted' : colour}>
-      {text}
-    </Text>
-  );
+  const shown = useShownValue(device, channel);
+  return <ValueWithAge {...shown} colour={shown.stale ? 'muted' : shown.colour} />;
 }
 
 /** What is wrong, where, and for how long. Each overview makes its problems anew, so they are compared by content. */
