@@ -15,7 +15,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { ThemeContext } from '@/hooks/useTheme';
 import { persistor, store } from '@/store';
 import { selectOwner } from '@/store/selectors';
-import { startSync } from '@/store/sync';
+import { startSync } from '@/store/live/sync';
 
 import { AlertWatcher } from './alerts/AlertWatcher';
 import { NightWatch } from './alerts/nightWatch/NightWatch';

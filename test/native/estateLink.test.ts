@@ -13,7 +13,7 @@ import { rememberMap } from '@/store/map/memory';
 import { orgChosen, serverChosen, signedIn, signedOut } from '@/store/session/slice';
 import { writeCache, readCache } from '@/store/storage/cache';
 import { settingsChanged } from '@/store/settings';
-import { startSync } from '@/store/sync';
+import { startSync } from '@/store/live/sync';
 
 const ORCHARD = { userId: 'mara', orgId: 'orchard' };
 const WATER = { userId: 'mara', orgId: 'water' };

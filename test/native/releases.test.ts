@@ -47,7 +47,7 @@ test.each(RELEASES)(
     const { store } = jest.requireActual('@/store');
     const { replica } = jest.requireActual('@/store/estate/replica');
     await jest.advanceTimersByTimeAsync(100);
-    jest.requireActual('@/store/sync').startSync();
+    jest.requireActual('@/store/live/sync').startSync();
     await jest.advanceTimersByTimeAsync(100);
 
     const state = store.getState();

@@ -5,15 +5,15 @@ import { AppState } from 'react-native';
 import type { Me } from '@/domain/accounts/schemas';
 import { HEARTBEAT_MS } from '@/domain/live/protocol';
 
-import { showQueuedEdits } from './estate/overlay';
-import { keepListsReady } from './estate/readyLists';
-import { store, type RootState } from './index';
-import { EstateLink } from './live/link';
-import { sendQueue } from './queue/sender';
-import { selectOwner, selectPendingWrites } from './selectors';
-import { clearDocuments } from './storage/documents';
-import { folderOf } from './storage/cache';
-import { toastShown } from './toasts/slice';
+import { showQueuedEdits } from '../estate/overlay';
+import { keepListsReady } from '../estate/readyLists';
+import { store, type RootState } from '../index';
+import { sendQueue } from '../queue/sender';
+import { selectOwner, selectPendingWrites } from '../selectors';
+import { clearDocuments } from '../storage/documents';
+import { folderOf } from '../storage/cache';
+import { toastShown } from '../toasts/slice';
+import { EstateLink } from './link';
 
 function watch<Value>(select: (state: RootState) => Value, onChange: (value: Value, before: Value) => void): void {
   let seen = select(store.getState());
