@@ -5,6 +5,8 @@ const MEGABYTE = 2 ** 20;
 export const MAX_FILE_BYTES = 50 * MEGABYTE;
 export const MAX_LOGGER_FILE_BYTES = 250 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
+/** Unpacked: about a million cells. A workbook is read whole, in over ten times as much memory. */
+export const MAX_LOGGER_WORKBOOK_BYTES = 50 * MEGABYTE;
 
 const MOST = {
   rows: 100_000,

@@ -1,8 +1,8 @@
 // A logger's file can be far longer than a list of sites, so its text is read a piece at a time, as often as is needed.
-import { attempt, isPlainObject, maxBy } from 'es-toolkit';
+import { attempt, isPlainObject, maxBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { FileError } from '@/domain/imports/limits';
+import { FileError, MAX_LOGGER_WORKBOOK_BYTES } from '@/domain/imports/limits';
 import type { Row } from '@/domain/imports/table';
 import { findBody } from '@/domain/loggers/body';
 
@@ -147,6 +147,10 @@ export async function streamTable(source: ByteSource, options: ReadOptions): Pro
     if (tables.length === 1) return streamText(bytesAsSource(tables[0][1]), options.encoding);
     throw new FileError(archive.has('content.xml') ? NO_TABLE : 'Unpack the zip, and choose the files in it.');
   }
+  if (sumBy([...archive.values()], ({ length }) => length) > MAX_LOGGER_WORKBOOK_BYTES)
+    throw new FileError(
+      'The workbook is over the limit of about a million cells. Save the sheet as CSV, and import that.',
+    );
   const { names, sheets } = await sheetsOf(archive, options.sheet, timedCellOf);
   const { sheet, grid } =
     sheets.find((each) => findBody(each.grid.slice(0, HEAD_ROWS))?.kinds.includes('date')) ??
