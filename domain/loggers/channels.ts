@@ -27,8 +27,9 @@ export const NO_ROOM = `The device already has its limit of ${MAX_CHANNELS} chan
 const NAMES = MEASURED.map(([names, quantity, kind]) => ({ pattern: anyName(names), quantity, kind }));
 const SOME_TEMPERATURE = /temp|chill$|dew|(heat|ths?w) index/i;
 const MEAN_OR_TOTAL = /[_ ](avg|mean|smp|tot|sum)(\(\d+\))?$/i;
-/** A weather station has one of each, so its file and its uploads mean the same by them, whatever the names. */
-const ONE_TO_A_DEVICE = /^(air_|wind_|indoor_|humidity|dew_point|solar_radiation|uv_index)/;
+/** A weather or river station has one of each, so its files and uploads mean the same, whatever the names. */
+const ONE_TO_A_DEVICE =
+  /^(air_|wind_|water_level|water_temperature|indoor_|humidity|dew_point|solar_radiation|uv_index)/;
 
 function describe(all: Series[], choiceFor: (series: Series) => ColumnChoice): MappedSeries[] {
   const names = all.map(({ name }) => name.replace(MEAN_OR_TOTAL, '').replaceAll('.', ''));

@@ -345,3 +345,12 @@ test.each(['NAN', '-7999'])('a posted %s makes the rule blind until a value foll
   }
   expect(blind).toEqual([false, true, false]);
 });
+
+test("a river's history joins the level that its gauge already sends, unless the file has two levels", async () => {
+  const device = await newDevice({ channels: [{ key: 'h', label: 'Height', unit: 'm', quantity: 'water_level' }] });
+  await device.report({ h: 2 });
+  const channelsFor = async (file) =>
+    (await importTo(device, file, { dry_run: true })).mapping.columns.map(({ channel }) => channel);
+  expect(await channelsFor('Time,Stage (ft)\n2026-03-14 10:00,10')).toEqual(['h']);
+  expect(await channelsFor('Time,Stage (ft),Level (m)\n2026-03-14 10:00,10,1')).toEqual(['Stage (ft)', 'Level (m)']);
+});

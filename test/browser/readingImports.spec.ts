@@ -45,3 +45,21 @@ test('logger files are asked about, imported together, and undone one at a time'
   const left = await rawReadings(admin, air.id);
   expect([left.length, left[0]]).toEqual([24, { ts: Date.parse('2024-02-01T00:00+10:00'), value: 38 }]);
 });
+
+test('the files of several stations go each to the device that it is named after', async ({ page, admin }) => {
+  const weir = await addDevice(admin, { name: 'Weir', external_id: '405201', channels: [] });
+  const ford = await addDevice(admin, { name: 'Ford', channels: [] });
+  await signIn(page, admin, '/app/more/import/readings');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose files').click();
+  const levelFile = (name: string, level: number) => fileOf(name, ['Time,Level (m)', `2024-02-20 10:00,${level}`]);
+  await (await chooser).setFiles([levelFile('405201_Hourly.csv', 1), levelFile('download.csv', 2)]);
+  await page.getByRole('radio', { name: /download.csv Needs a device/ }).click();
+  await choose(page, 'This file goes to', 'Ford');
+  await button(page, 'Import 2 files').click();
+  await expect(shown(page, 'Imported 2 readings from 2 files.')).toBeVisible();
+  for (const [index, { id }] of [weir, ford].entries()) {
+    const [level] = (await admin.get(`/devices/${id}`)).channels;
+    expect(await rawReadings(admin, level.id)).toMatchObject([{ value: index + 1 }]);
+  }
+});

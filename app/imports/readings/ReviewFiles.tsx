@@ -76,6 +76,7 @@ export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProp
     choose({ timezone: standardTime });
   const isSideBySide = useIsWide() && !!result;
 
+  const needsDevice = isByFile && lacksDevice(result) && !result?.mapping.station_column;
   const readable = [...files.keys()].filter((index) => outcomes[index]?.result && !lacksDevice(outcomes[index].result));
   const unanswered = readable.filter((index) => hasOpenDates(outcomes[index]?.result) && !own[index].date_order);
   // Files that are imported together are mostly of one logger, so an answer is given to the others that wait for it.
@@ -187,7 +188,7 @@ export function ReviewFiles({ files, deviceId, onPick, onDone }: ReviewFilesProp
               />
             </EmptyState>
           )}
-          {result && (
+          {result && !needsDevice && (
             <>
               {hasOpenDates(result) && (
                 <DateQuestion result={result} answer={own[shown].date_order} onAnswer={answerDates} />
