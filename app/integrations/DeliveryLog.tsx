@@ -71,7 +71,7 @@ export function DeliveryLog({ webhookId }: { webhookId: string }): ReactNode {
             ))}
             {items.length === 0 && (
               <Text variant="small" colour="muted">
-                Nothing has been sent yet. Send a test, or wait for the next reading.
+                Nothing has been sent yet. Send a test, or wait for the next reading or alert.
               </Text>
             )}
             {!!more && limit < MOST_SHOWN && (

@@ -19,7 +19,7 @@ export function TodayView({ today }: { today: TodayRead }): ReactNode {
           />
         ) : (
           <>
-            <TodayList today={today} showSite />
+            <TodayList today={today} showSite={items.some((item) => item.site_id !== items[0].site_id)} />
             <MachineList today={today} />
           </>
         )
