@@ -3,6 +3,7 @@ import type { Db } from '@/api/platform/database/types';
 import { mapInTurns } from '@/api/platform/mapInTurns';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { SeriesRef } from '@/api/readings/series';
+import { isFailure } from '@/domain/calculations/flags';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { MeasuredChannel, MeasuredDevice } from '@/domain/devices/measured';
 import type { ChannelSpec } from '@/domain/devices/schemas';
@@ -55,6 +56,7 @@ export async function loadMeasuredDevices(
         device_no: row.no,
         expected_interval_s: spec.expected_interval_s ?? row.expected_interval_s,
         latest: ts === null || value === null ? null : { ts, value },
+        has_failed: isFailure(state.flags?.[spec.slot]),
         device_version: row.version,
         device_made_at: row.created_at,
         device_seen_at: state.last_seen_at,

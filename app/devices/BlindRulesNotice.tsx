@@ -29,9 +29,12 @@ export function BlindRulesNotice({ device }: { device: DeviceProfile }): ReactNo
       .find((channel) => state && latestOf(device, state, channel, now)?.stale !== false);
     return rule.enabled && silent ? { name: rule.name, silent } : [];
   });
-  const sentences = [
-    ...blindRules.map(({ name, silent }) => `No ${midSentence(silent.label)} arrives, so “${name}” cannot warn you.`),
-    ...uniq(compact(blindRules.map(({ silent }) => adviceFor(silent, state)))),
-  ];
+  const sentences = uniq(blindRules.map(({ silent }) => silent)).flatMap((channel) => {
+    const names = blindRules.filter(({ silent }) => silent === channel).map(({ name }) => `“${name}”`);
+    return compact([
+      `No ${midSentence(channel.label)} arrives, so ${names.join(' and ')} cannot warn you.`,
+      adviceFor(channel, state),
+    ]);
+  });
   return <Notice tone="warning" text={sentences.join(' ') || 'A rule gets no data, so it cannot warn you.'} />;
 }

@@ -10,6 +10,8 @@ export interface MeasuredChannel extends ChannelSpec {
   expected_interval_s: number;
   latest: Point | null;
   /** Rises whenever the device's readings change. */
+  /** Its calculation has given nothing for the newest reading, so `latest` no longer holds. */
+  has_failed?: boolean;
   device_version: number;
   device_made_at: number;
   device_seen_at: number | null;

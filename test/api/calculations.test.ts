@@ -348,6 +348,8 @@ test.each([0, 20])(
     await device.report({ distance: code });
     expect(await latest(level)).toMatchObject({ last_value: 15, flag: 'no_echo' });
     expect([await valuesOf(level), (await openAlerts(device)).length]).toEqual([[15], 1]);
+    const { items } = await admin.get(`/sites/${site.id}/today`);
+    expect(items.find((item) => item.channel_id === level.id).standing).toBe('stale');
   },
 );
 

@@ -100,8 +100,8 @@ export function isFromSums(method: Method): method is keyof typeof FROM_SUMS {
   return method in FROM_SUMS;
 }
 
-export function isStale({ latest, expected_interval_s: interval }: MeasuredChannel, now: number): boolean {
-  return !isFresh(latest?.ts ?? null, interval, now);
+export function isStale(channel: MeasuredChannel, now: number): boolean {
+  return Boolean(channel.has_failed) || !isFresh(channel.latest?.ts ?? null, channel.expected_interval_s, now);
 }
 
 export function whyLeftOut(channel: MeasuredChannel, method: Method, now: number): LeftOut['reason'] | undefined {
