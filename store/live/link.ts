@@ -12,6 +12,7 @@ import { store } from '../index';
 import { sendQueue } from '../queue/sender';
 import { noteServerTime } from '../server/clock';
 import { failureOf, send } from '../server/http';
+import { holdReads } from '../server/reads';
 import { refreshTopics, updateMe } from '../server/request';
 import type { Owner } from '../storage/cache';
 import { EstateCache } from './estateCache';
@@ -48,6 +49,7 @@ export class EstateLink {
   readonly cache: EstateCache;
   private readonly replicator = new Replicator(replica, get);
   private readonly restoring: Promise<void>;
+  private readonly releaseReads = holdReads();
   private socket?: LiveSocket;
   private retry?: ReturnType<typeof setTimeout>;
   /** The requests that belong to the present socket, or follow its loss. */
@@ -80,6 +82,7 @@ export class EstateLink {
 
   stop(): void {
     this.stopped = true;
+    this.releaseReads();
     this.cache.cancel();
     this.polling?.abort();
     this.hangUp();
@@ -89,7 +92,8 @@ export class EstateLink {
 
   private async restore(): Promise<void> {
     const cached = await this.cache.read();
-    if (!cached || this.stopped || this.replicator.asOf !== null) return;
+    if (!cached) return this.releaseReads();
+    if (this.stopped || this.replicator.asOf !== null) return;
     store.dispatch(connectionChanged({ asOf: cached.asOf }));
     this.replicator.restore(cached.data, cached.asOf);
   }
@@ -210,6 +214,7 @@ export class EstateLink {
   private report(status: LinkStatus): void {
     if (this.live && status !== 'live') this.cache.writeAfter(0);
     this.live = status === 'live';
+    if (status !== 'connecting') this.releaseReads();
     store.dispatch(connectionChanged({ status, asOf: this.replicator.asOf, valuesCurrent: false }));
   }
 }

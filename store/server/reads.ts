@@ -1,5 +1,7 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
+import { SECOND } from '@/domain/time';
+
 import { serverNow } from './clock';
 import { failureOf, send, type Failure } from './http';
 import { cacheAnswer, type Cached, type Owner } from '../storage/cache';
@@ -12,6 +14,23 @@ export interface ReadRequest {
   cacheKey?: string;
 }
 
+const LONGEST_HOLD = 5 * SECOND;
+
+let hold: Promise<void> | undefined;
+
+/** Leaves a weak signal to the alerts and statuses for a moment. Returns the way to let the reads go. */
+export function holdReads(): () => void {
+  let release = (): void => {};
+  hold = new Promise((resolve) => {
+    const timer = setTimeout(resolve, LONGEST_HOLD);
+    release = () => {
+      clearTimeout(timer);
+      resolve();
+    };
+  });
+  return release;
+}
+
 /** The answers of reads that are not part of the estate. Screens use it through `useRead`. */
 export const reads = createApi({
   reducerPath: 'reads',
@@ -21,6 +40,7 @@ export const reads = createApi({
   endpoints: (build) => ({
     read: build.query<Cached<unknown>, ReadRequest>({
       async queryFn({ owner, url, cacheKey }, api) {
+        if (owner) await hold;
         try {
           const cached = {
             data: await send(api, { url, headers: { 'X-Org-Id': owner?.orgId }, signal: api.signal }),
