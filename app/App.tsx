@@ -14,8 +14,8 @@ import { PALETTES } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useStore';
 import { ThemeContext } from '@/hooks/useTheme';
 import { persistor, store } from '@/store';
-import { selectOwner } from '@/store/selectors';
 import { startSync } from '@/store/live/sync';
+import { selectOwner } from '@/store/selectors';
 
 import { AlertWatcher } from './alerts/AlertWatcher';
 import { NightWatch } from './alerts/nightWatch/NightWatch';

@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 
 import type { Call, ResponseOf } from '@/domain/call';
+import { selectOwner } from '@/store/selectors';
 import { urlOf, type CallInput, type Failure } from '@/store/server/http';
 import { reads } from '@/store/server/reads';
-import { selectOwner } from '@/store/selectors';
 import { readCache, type Cached, type Owner } from '@/store/storage/cache';
 
 import { useAppSelector } from './useStore';

@@ -112,7 +112,7 @@ function noteProgress(tx: Tx, { config, state }: DeviceMonitor, slot: number, pe
 }
 
 /** Returns undefined once the job is done. A stopped calculation keeps the history that it has. */
-async function workOutSlice(
+async function computeSlice(
   tx: Tx,
   monitor: DeviceMonitor,
   job: Recalculation,
@@ -145,18 +145,18 @@ async function workOutSlice(
 }
 
 export function calculationJobs({ database }: Services): JobHandler[] {
-  async function workOut(job: Recalculation, signal: AbortSignal, cursor: Cursor): Promise<void> {
+  async function compute(job: Recalculation, signal: AbortSignal, cursor: Cursor): Promise<void> {
     signal.throwIfAborted();
     const next = await writeInTurn(database, (tx) =>
-      withMonitors(tx, [job.device_id], ([monitor]) => monitor && workOutSlice(tx, monitor, job, cursor)),
+      withMonitors(tx, [job.device_id], ([monitor]) => monitor && computeSlice(tx, monitor, job, cursor)),
     );
-    if (next) await workOut(job, signal, next);
+    if (next) await compute(job, signal, next);
   }
   return Object.values(RECALCULATE).map((kind) => ({
     kind,
     batchSize: 20,
     async run(jobs, signal) {
-      for (const { key } of jobs) await workOut(JSON.parse(key) as Recalculation, signal, { reached: 0 });
+      for (const { key } of jobs) await compute(JSON.parse(key) as Recalculation, signal, { reached: 0 });
     },
   }));
 }

@@ -72,7 +72,7 @@ async function followChannels(tx: Tx, orgId: string, edits: Edit[]): Promise<voi
 
 export type Change = (device: StoredDevice) => Changes;
 
-async function workOutEdits(db: Db, deviceIds: string[], change: Change): Promise<Edit[]> {
+async function computeEdits(db: Db, deviceIds: string[], change: Change): Promise<Edit[]> {
   const edits = (await loadStoredDevices(db, deviceIds)).map((before): Edit => {
     const { key_hash = before.key_hash, heir_slot: heirSlot, ...changes } = change(before);
     const profile = applyChanges(before, changes, before.next_slot);
@@ -88,7 +88,7 @@ async function workOutEdits(db: Db, deviceIds: string[], change: Change): Promis
 /** Refuses what `editDevices` would refuse, and tells what it would do, without changing anything. */
 export async function checkEdits(db: Db, scope: Scope, deviceIds: string[], change: Change): Promise<DeviceAction[]> {
   await requireOwned(db, scope, 'device', deviceIds);
-  const edits = await workOutEdits(db, deviceIds, change);
+  const edits = await computeEdits(db, deviceIds, change);
   checkDevices(edits.map(({ after }) => after));
   return edits.flatMap(actionsOf);
 }
@@ -98,7 +98,7 @@ export async function applyEdits(tx: Tx, scope: Scope, deviceIds: string[], chan
   const { org_id: orgId } = scope;
   // Ingest takes this lock to add a channel, so neither loses what the other wrote.
   await lockDevices(tx, deviceIds);
-  const edits = await workOutEdits(tx.db, deviceIds, change);
+  const edits = await computeEdits(tx.db, deviceIds, change);
   const newSiteIds = withNew(edits, 'site_id').map(({ after }) => after.site_id);
   await requireOwned(tx.db, scope, 'site', newSiteIds, 'site_id');
   const reconfigured = withNew(edits, 'key_hash', 'channels', 'expected_interval_s', 'archived', 'site_id');

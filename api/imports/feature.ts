@@ -17,9 +17,9 @@ import { ASSET_TYPES, exportAssetCalls, importCalls, importOptionsSchema } from 
 import { KIND_NAMES, type Kind } from '@/domain/imports/fields';
 
 import { exportedText } from './export';
+import { prepareImport } from './prepare';
 import { fileReader } from './thread';
 import { receiveUpload, uploadIn } from './upload';
-import { prepareImport } from './prepare';
 
 const MOST_REPLANS = 10;
 const OUTDATED = unavailable(

@@ -5,11 +5,11 @@ import { toApiError } from '@/api/platform/http/errors';
 import { interpret } from '@/domain/imports/interpret';
 import { FileError } from '@/domain/imports/limits';
 
+import { prepareImport } from './prepare';
 import { readFile } from './read/file';
 import { templatesByKey } from './templateChoice';
 import { FILE_READ, type ThreadJob, type ThreadReply } from './thread';
 import { badFile } from './threadPool';
-import { prepareImport } from './prepare';
 
 async function answer({ bytes, kind, job, location }: ThreadJob): Promise<ThreadReply> {
   try {

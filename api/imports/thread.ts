@@ -9,8 +9,8 @@ import type { Interpretation } from '@/domain/imports/interpret';
 import { MINUTE } from '@/domain/time';
 
 import type { ImportJob } from './plan';
-import { threadPool } from './threadPool';
 import type { PreparedImport } from './prepare';
+import { threadPool } from './threadPool';
 
 const LONGEST_READ = MINUTE;
 

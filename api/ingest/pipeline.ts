@@ -1,6 +1,6 @@
 import { calculate } from '@/api/calculations/live';
-import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
 import { recordLastMessages, type ReceivedMessage } from '@/api/fleet/lastMessages';
+import { rateHistoryFor, withoutDuplicates } from '@/api/fleet/monitor/history';
 import { saveMonitors } from '@/api/fleet/monitor/save';
 import type { DeviceMonitor } from '@/api/fleet/monitor/types';
 import type { Tx } from '@/api/platform/database/types';

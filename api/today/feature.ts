@@ -63,7 +63,7 @@ export function todayFeature(services: Services): Feature {
   const [ofManyDevices, ofManyReadings] = [sharedAnswers<Today>(), sharedAnswers<Today>()];
   const memory = newItemCache();
 
-  async function workOutToday(scope: Scope, devices: Device[], { limit, show }: Question, now: number): Promise<Today> {
+  async function computeToday(scope: Scope, devices: Device[], { limit, show }: Question, now: number): Promise<Today> {
     const ranked = await rankPlaces(database, memory, devices, now);
     const listed = show ? ORG_LISTS[show](ranked, now) : ranked;
     return {
@@ -77,16 +77,16 @@ export function todayFeature(services: Services): Feature {
     const now = services.now();
     const key = JSON.stringify([scope.org_id, scope.site_ids, scope.shared_site_ids, question]);
     const load = (): Promise<Device[]> => loadDevices(database.read, scope, question, now);
-    const workOut = (devices: Device[]): Promise<Today> => workOutToday(scope, devices, question, now);
+    const compute = (devices: Device[]): Promise<Today> => computeToday(scope, devices, question, now);
     if (await hasMoreDevicesThan(database.read, scope, question, MANY_DEVICES))
-      return ofManyDevices(key, now, () => load().then(workOut));
+      return ofManyDevices(key, now, () => load().then(compute));
     const devices = await load();
     const readingsASecond = sumBy(devices, ({ channels }) =>
       sumBy(channels, (channel) => 1 / channel.expected_interval_s),
     );
     return readingsASecond > MANY_READINGS_A_SECOND
-      ? ofManyReadings(key, now, () => workOut(devices))
-      : workOut(devices);
+      ? ofManyReadings(key, now, () => compute(devices))
+      : compute(devices);
   }
   const routes = [
     route(getOrgToday, ({ query, scope }) => answer(scope, query)),

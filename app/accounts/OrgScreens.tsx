@@ -12,10 +12,10 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMayCreateOrgs, useMembership } from '@/hooks/useSession';
 import { deviceTimeZone } from '@/store/platform/timeZone';
-import { enterOrg, saveOrg } from '@/store/session/account';
 import { failureOf } from '@/store/server/http';
-import { newId } from '@/store/writes/ids';
 import { request } from '@/store/server/request';
+import { enterOrg, saveOrg } from '@/store/session/account';
+import { newId } from '@/store/writes/ids';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { Submit } from './fields';

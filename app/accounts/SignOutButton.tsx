@@ -5,8 +5,8 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useAppSelector } from '@/hooks/useStore';
-import { signOut } from '@/store/session/account';
 import { selectPendingWrites } from '@/store/selectors';
+import { signOut } from '@/store/session/account';
 
 interface SignOutButtonProps extends Partial<Pick<ButtonProps, 'kind' | 'label' | 'icon' | 'fill'>> {
   /** Something else that signs out as it goes, such as a change of server. */

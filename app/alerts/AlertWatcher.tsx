@@ -3,8 +3,8 @@ import { useEffect, useRef } from 'react';
 import { listRecentPushes } from '@/domain/alerts/calls';
 import { useRead } from '@/hooks/useRead';
 import { useIsLive } from '@/hooks/useSession';
-import { toastActiveAlerts } from '@/store/toasts/activeAlerts';
 import { pushService, registerPushToken } from '@/store/platform/push';
+import { toastActiveAlerts } from '@/store/toasts/activeAlerts';
 
 import { openLink } from '../navigation/links';
 

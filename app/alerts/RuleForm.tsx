@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormScreen } from '@/components/form/FormScreen';
-import { RecipientFields } from '@/components/rules/RecipientFields';
 import { OnlyWhileFields } from '@/components/rules/OnlyWhileFields';
+import { RecipientFields } from '@/components/rules/RecipientFields';
 import { RuleSummary } from '@/components/rules/RuleSummary';
 import { TriggerFields } from '@/components/rules/TriggerFields';
 import { useDefaultPolicy } from '@/components/rules/useDefaultPolicy';

@@ -9,10 +9,10 @@ import { sendTestNotification } from '@/domain/alerts/calls';
 import { SENDERS, WAY_INFO, type Sender } from '@/domain/alerts/schemas';
 import { TEST_WORDING } from '@/domain/notifications/wording';
 import { useAction } from '@/hooks/useAction';
-import { newId } from '@/store/writes/ids';
 import { askForPush, PUSH_DENIED, pushService } from '@/store/platform/push';
 import type { PushPermission } from '@/store/platform/pushService';
 import { request } from '@/store/server/request';
+import { newId } from '@/store/writes/ids';
 
 interface TestResult {
   tone: Tone;

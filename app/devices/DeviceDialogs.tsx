@@ -5,10 +5,10 @@ import { TextField } from '@/components/ui/TextField';
 import type { DeviceProfile } from '@/domain/devices/schemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useStore';
-import { issueKey } from '@/store/writes/deviceKeys';
-import { removeDevice, saveAsTemplate } from '@/store/writes/devices';
 import { failureOf } from '@/store/server/http';
 import { toastShown } from '@/store/toasts/slice';
+import { issueKey } from '@/store/writes/deviceKeys';
+import { removeDevice, saveAsTemplate } from '@/store/writes/devices';
 
 interface DeviceDialogProps {
   device: DeviceProfile;

@@ -13,8 +13,8 @@ import { countOf } from '@/domain/measures/format';
 import { useAction } from '@/hooks/useAction';
 import { useIsWide } from '@/hooks/useTheme';
 import type { PickedFile } from '@/store/platform/files';
-import { failureOf } from '@/store/server/http';
 import { afterRuleSaved } from '@/store/platform/push';
+import { failureOf } from '@/store/server/http';
 
 import { AlertChoices } from './AlertChoices';
 import type { StepProps } from './ChooseStep';

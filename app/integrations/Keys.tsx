@@ -14,8 +14,8 @@ import type { KeyCalls, NamedKey } from '@/domain/integrations/keys';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useSavedList } from '@/hooks/useSavedList';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/server/clock';
 import { submitRemoval } from '@/store/queue/listed';
+import { serverNow } from '@/store/server/clock';
 import { request } from '@/store/server/request';
 
 import { Submit } from '../accounts/fields';

@@ -18,8 +18,8 @@ import { nameOrHost } from '@/domain/integrations/naming';
 import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { newId } from '@/store/writes/ids';
 import { submitChange, submitNew } from '@/store/queue/listed';
+import { newId } from '@/store/writes/ids';
 
 import { AS_TYPED } from './fields';
 import { MQTT_SOURCE } from './mqttSources';

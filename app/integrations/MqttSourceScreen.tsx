@@ -14,8 +14,8 @@ import { deleteMqttSource, MQTT_FORMATS, updateMqttSource, type MqttSource } fro
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/server/clock';
 import { submitChange, submitRemoval } from '@/store/queue/listed';
+import { serverNow } from '@/store/server/clock';
 
 import { MQTT_ICON, MQTT_SOURCE, stateOf } from './mqttSources';
 import { UnknownDevices } from './UnknownDevices';

@@ -24,9 +24,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSavedList } from '@/hooks/useSavedList';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/server/clock';
 import { submitRemoval } from '@/store/queue/listed';
 import { submit } from '@/store/queue/sender';
+import { serverNow } from '@/store/server/clock';
 import { request } from '@/store/server/request';
 import { toastShown } from '@/store/toasts/slice';
 

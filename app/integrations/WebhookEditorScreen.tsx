@@ -23,8 +23,8 @@ import {
 import { changesBetween } from '@/domain/patches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useEditForm } from '@/hooks/useEditForm';
-import { newId } from '@/store/writes/ids';
 import { submitChange, submitNew } from '@/store/queue/listed';
+import { newId } from '@/store/writes/ids';
 
 import { AS_TYPED } from './fields';
 import { describeBatch, WEBHOOK } from './webhooks';

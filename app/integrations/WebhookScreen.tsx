@@ -21,8 +21,8 @@ import { useAction } from '@/hooks/useAction';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/server/clock';
 import { submitChange, submitRemoval } from '@/store/queue/listed';
+import { serverNow } from '@/store/server/clock';
 import { request } from '@/store/server/request';
 import { toastShown } from '@/store/toasts/slice';
 

@@ -9,8 +9,8 @@ import type { Share } from '@/domain/members/schemas';
 import { endShare, listShares } from '@/domain/members/shareCalls';
 import { useMembership } from '@/hooks/useSession';
 import type { MaybePending } from '@/hooks/useWithQueued';
-import { serverNow } from '@/store/server/clock';
 import { submitRemoval } from '@/store/queue/listed';
+import { serverNow } from '@/store/server/clock';
 
 import { describeOffer } from './offers';
 import { SearchedList } from './SearchedList';

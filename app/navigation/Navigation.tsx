@@ -14,8 +14,8 @@ import { Platform } from 'react-native';
 
 import { useAppSelector } from '@/hooks/useStore';
 import { usePalette, useThemeName } from '@/hooks/useTheme';
-import { reportEndedSignIns } from '@/store/session/endedSignIns';
 import { selectOwner } from '@/store/selectors';
+import { reportEndedSignIns } from '@/store/session/endedSignIns';
 
 import { useGate } from '../accounts/gates';
 import { attachTabs, listenForLinks, waitingPath } from './links';

@@ -9,10 +9,10 @@ import type { Site } from '@/domain/sites/schemas';
 import { SECOND } from '@/domain/time';
 import { HIDDEN, appearanceCode } from '@/map/protocol';
 import type { AreaRow, Batch, LabelRow, LineRow, MapTarget, PinRow, SiteRow } from '@/map/protocol';
-import { serverNow } from '@/store/server/clock';
 import { openAlertsOf } from '@/store/estate/alertIndex';
 import { replica, type ReplicaChange } from '@/store/estate/replica';
 import { rollups } from '@/store/estate/rollups';
+import { serverNow } from '@/store/server/clock';
 
 import { liveLabel, type PinStyle } from './pinStyle';
 import type { MapSource } from './source';

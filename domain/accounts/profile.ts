@@ -7,7 +7,7 @@ import { defineCall } from '../call';
 import { preferencesSchema, userSchema } from './schemas';
 
 /** Stored as E.164, which drops a trunk prefix such as the (0) of +44 (0)7700 900123. */
-export const phoneField = z
+const phoneField = z
   .string()
   .overwrite((typed) => parsePhoneNumberFromString(typed)?.number ?? typed)
   .refine(

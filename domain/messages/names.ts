@@ -5,11 +5,11 @@ import { MAX_CHANNEL_KEY_LENGTH } from '../devices/schemas';
 const NAMES_REMEMBERED = 10_000;
 
 /** Remembers what was worked out for each name, since a fleet sends the same few over and over. */
-export function memoizeByName<Result>(workOut: (name: string) => Result): (name: string) => Result {
-  const remembered = memoize(workOut);
+export function memoizeByName<Result>(compute: (name: string) => Result): (name: string) => Result {
+  const remembered = memoize(compute);
   return (name) => {
     if (remembered.cache.size >= NAMES_REMEMBERED) remembered.cache.clear();
-    return name.length > MAX_CHANNEL_KEY_LENGTH ? workOut(name) : remembered(name);
+    return name.length > MAX_CHANNEL_KEY_LENGTH ? compute(name) : remembered(name);
   };
 }
 

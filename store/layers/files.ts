@@ -4,12 +4,12 @@ import { LRUCache } from 'lru-cache';
 import { getLayerImage, getLayerTile } from '@/domain/layers/calls';
 import type { TileAddress } from '@/domain/layers/schemas';
 
-import { send, urlOf } from '../server/http';
 import { store } from '../index';
-import { download } from '../server/request';
 import { selectOwner } from '../selectors';
-import { readDocument } from '../storage/documents';
+import { send, urlOf } from '../server/http';
+import { download } from '../server/request';
 import { keyOf, type Owner } from '../storage/cache';
+import { readDocument } from '../storage/documents';
 
 /** One tile of a pack, or without a tile the image of a plan. */
 export interface LayerFile {

@@ -9,8 +9,8 @@ import type { Site } from '@/domain/sites/schemas';
 
 import { replica } from '../estate/replica';
 import type { OnProgress } from '../server/request';
-import { readDocument, removeDocument, writeDocument } from '../storage/documents';
 import { writeCache, readCache, type Owner } from '../storage/cache';
+import { readDocument, removeDocument, writeDocument } from '../storage/documents';
 import { documentKeyOf, fetchLayerFile, type LayerFile } from './files';
 
 const MARGIN_METRES = 250;

@@ -10,8 +10,8 @@ import { keepListsReady } from '../estate/readyLists';
 import { store, type RootState } from '../index';
 import { sendQueue } from '../queue/sender';
 import { selectOwner, selectPendingWrites } from '../selectors';
-import { clearDocuments } from '../storage/documents';
 import { folderOf } from '../storage/cache';
+import { clearDocuments } from '../storage/documents';
 import { toastShown } from '../toasts/slice';
 import { EstateLink } from './link';
 

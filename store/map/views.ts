@@ -1,10 +1,10 @@
 import { createView, deleteView, updateView, type SavedView } from '@/domain/map/views';
 import { changesBetween } from '@/domain/patches';
 
-import { newId } from '../writes/ids';
 import { store } from '../index';
 import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { selectMembership, selectUserId } from '../selectors';
+import { newId } from '../writes/ids';
 import { recallMap, rememberMap } from './memory';
 
 type ViewChanges = Partial<Omit<SavedView, 'id' | 'owner_id'>>;

@@ -2,8 +2,8 @@ import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { CallError, UNREACHABLE } from '../server/http';
 import { store } from '../index';
+import { CallError, UNREACHABLE } from '../server/http';
 import { sharingFolder } from '../storage/documents';
 
 export interface PickedFile {

@@ -2,8 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { MINUTE } from '@/domain/time';
 
-import type { PickedFile } from './files';
 import { download } from '../server/request';
+import type { PickedFile } from './files';
 
 async function pick(multiple: boolean): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ base64: false, multiple });

@@ -2,9 +2,9 @@ import { setPushToken } from '@/domain/accounts/calls';
 import type { NotificationPolicy } from '@/domain/alerts/schemas';
 
 import { store } from '../index';
-import type { PushPermission, PushService } from './pushService';
 import { request } from '../server/request';
 import { toastShown } from '../toasts/slice';
+import type { PushPermission, PushService } from './pushService';
 
 /** On plain HTTP a browser has no setting that would allow them. */
 export const PUSH_DENIED =

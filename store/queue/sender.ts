@@ -2,12 +2,12 @@ import type { Call, ResponseOf } from '@/domain/call';
 import { SECOND } from '@/domain/time';
 
 import { forgetDeliveredBefore, noteDelivered, SOCKET_LAG } from '../estate/overlay';
-import { CallError, failureOf, send, urlOf, type CallInput, type Failure } from '../server/http';
-import { newId } from '../writes/ids';
 import { persistor, store } from '../index';
-import { refreshTopics } from '../server/request';
 import { selectOwner, selectPendingWrites } from '../selectors';
+import { CallError, failureOf, send, urlOf, type CallInput, type Failure } from '../server/http';
+import { refreshTopics } from '../server/request';
 import { toastShown } from '../toasts/slice';
+import { newId } from '../writes/ids';
 import { nextToSend } from './order';
 import { writeFailed, writeQueued, writeRefused, writesRemoved, type QueuedWrite } from './slice';
 import { isSaved } from './storage';

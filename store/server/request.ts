@@ -4,10 +4,10 @@ import { getMe } from '@/domain/accounts/calls';
 import type { Me } from '@/domain/accounts/schemas';
 import type { Call, ResponseOf } from '@/domain/call';
 
-import { send, urlOf, type CallInput } from './http';
 import { store } from '../index';
-import { topicsChanged } from './reads';
 import { meLoaded } from '../session/slice';
+import { send, urlOf, type CallInput } from './http';
+import { topicsChanged } from './reads';
 
 export type OnProgress = (fraction: number) => void;
 

@@ -6,17 +6,17 @@ import type { BodyOf } from '@/domain/call';
 import { changesBetween } from '@/domain/patches';
 import { SECOND } from '@/domain/time';
 
-import { endSignIn } from './endedSignIns';
-import { send } from '../server/http';
 import { persistor, store } from '../index';
 import { submit } from '../queue/sender';
 import { writesRemoved } from '../queue/slice';
+import { selectOwnWrites } from '../selectors';
+import { send } from '../server/http';
 import { reads } from '../server/reads';
 import { request } from '../server/request';
-import { selectOwnWrites } from '../selectors';
-import { meLoaded, orgChosen, serverChosen, signedIn, signedOut } from './slice';
 import { clearDocuments } from '../storage/documents';
 import { toastShown } from '../toasts/slice';
+import { endSignIn } from './endedSignIns';
+import { meLoaded, orgChosen, serverChosen, signedIn, signedOut } from './slice';
 
 const SERVER_PATIENCE = 12 * SECOND;
 

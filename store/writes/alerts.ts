@@ -3,10 +3,10 @@ import type { Alert } from '@/domain/alerts/schemas';
 import { countOf } from '@/domain/measures/format';
 import { SECOND, toIso } from '@/domain/time';
 
-import { serverNow } from '../server/clock';
 import type { Edit } from '../estate/replica';
 import { store } from '../index';
 import { submit } from '../queue/sender';
+import { serverNow } from '../server/clock';
 
 function shownAs(verb: string, { id, name }: Alert, patch: Partial<Alert>): { label: string; edits: Edit[] } {
   return { label: `${verb} ${name}`, edits: [{ kind: 'alerts', id, patch }] };

@@ -1,9 +1,9 @@
 import type { BodyOf } from '@/domain/call';
 import { createCorrection, deleteCorrection, enterReading, listCorrections } from '@/domain/corrections/calls';
 
-import { newId } from './ids';
 import { submitNew, submitRemoval } from '../queue/listed';
 import { submit } from '../queue/sender';
+import { newId } from './ids';
 
 export async function addCorrection(fields: BodyOf<typeof createCorrection>, channelLabel: string): Promise<void> {
   await submitNew(createCorrection, { ...fields, id: newId() }, `Correct ${channelLabel}`);

@@ -13,10 +13,10 @@ import type { Annotation } from '@/domain/graphs/annotations';
 import { createAnnotation, deleteAnnotation, updateAnnotation } from '@/domain/graphs/calls';
 import { changesBetween } from '@/domain/patches';
 
-import { newId } from './ids';
 import type { ListedEdit } from '../queue/edits';
 import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { submit } from '../queue/sender';
+import { newId } from './ids';
 
 export async function addDashboard(fields: Pick<Dashboard, 'name' | 'visibility'>): Promise<string> {
   const id = newId();

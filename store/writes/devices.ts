@@ -20,9 +20,9 @@ import type { Template } from '@/domain/devices/templates';
 import { countOf } from '@/domain/measures/format';
 
 import { replica, type Edit } from '../estate/replica';
-import { newId } from './ids';
 import { offerToOthers } from '../offer/offerToOthers';
 import { submit, type Submitted } from '../queue/sender';
+import { newId } from './ids';
 
 function groupEdits(ids: string[], { add_group_ids: joined = [], remove_group_ids: left = [] }: BulkChanges): Edit[] {
   return union(joined, left).map((id) => ({

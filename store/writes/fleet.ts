@@ -4,14 +4,14 @@ import type { BodyOf } from '@/domain/call';
 import { updateDevices } from '@/domain/devices/calls';
 import { countOf } from '@/domain/measures/format';
 
-import { changeDevices } from './devices';
 import { replica } from '../estate/replica';
 import { store } from '../index';
 import { offerClosed, type RepeatableEdit } from '../offer/slice';
 import { afterRuleSaved } from '../platform/push';
-import { answerQuestions } from './questions';
 import { submit } from '../queue/sender';
 import { toastShown } from '../toasts/slice';
+import { changeDevices } from './devices';
+import { answerQuestions } from './questions';
 
 const named = (ids: string[]): string => countOf(ids.length, 'device');
 

@@ -1,14 +1,14 @@
-import type { BodyInputOf } from '@/domain/call';
 import { withEscalationBefore } from '@/domain/alerts/escalationEdits';
+import type { BodyInputOf } from '@/domain/call';
 import * as calls from '@/domain/groups/calls';
 import { changeFilter } from '@/domain/groups/changes';
 import type { Group, GroupRule } from '@/domain/groups/schemas';
 import { changesBetween } from '@/domain/patches';
 
-import { newId } from './ids';
 import { afterRuleSaved } from '../platform/push';
 import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { submit } from '../queue/sender';
+import { newId } from './ids';
 import { newIdentity } from './sites';
 
 export async function addGroup(fields: BodyInputOf<typeof calls.createGroup>): Promise<string> {

@@ -3,8 +3,8 @@ import { createLine, deleteLine, updateLine } from '@/domain/lines/calls';
 import { metresAlong } from '@/domain/lines/geometry';
 import type { Line } from '@/domain/lines/schemas';
 
-import { newId } from './ids';
 import { submit } from '../queue/sender';
+import { newId } from './ids';
 
 export async function addLine(fields: Omit<Line, 'id' | 'length_m'>): Promise<string> {
   const id = newId();

@@ -3,13 +3,13 @@ import { changesBetween } from '@/domain/patches';
 import { createReport, deleteReport, getDownload, runReport, updateReport } from '@/domain/reports/calls';
 import type { Download, Report } from '@/domain/reports/schemas';
 
-import { saveDownload } from '../platform/files';
-import { urlOf } from '../server/http';
-import { newId } from './ids';
 import { store } from '../index';
+import { saveDownload } from '../platform/files';
 import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { submit } from '../queue/sender';
+import { urlOf } from '../server/http';
 import { toastShown } from '../toasts/slice';
+import { newId } from './ids';
 
 const TOGETHER = [
   ['source_type', 'source_id'],

@@ -5,13 +5,13 @@ import type { NotificationPolicy, Rule } from '@/domain/alerts/schemas';
 import { countOf } from '@/domain/measures/format';
 import { changesBetween } from '@/domain/patches';
 
-import { newId } from './ids';
 import { store } from '../index';
 import { offerToOthers } from '../offer/offerToOthers';
 import { afterRuleSaved } from '../platform/push';
 import { submitChange, submitNew, submitRemoval } from '../queue/listed';
 import { submit } from '../queue/sender';
 import { toastShown } from '../toasts/slice';
+import { newId } from './ids';
 
 type RuleFields = Omit<Rule, 'id' | 'group_rule_id'> & { channel_key?: string };
 

@@ -7,10 +7,10 @@ import type { Area, Project, Site } from '@/domain/sites/schemas';
 
 import { replica, type Edit } from '../estate/replica';
 import { rollups } from '../estate/rollups';
-import { newId } from './ids';
 import { store } from '../index';
 import { deviceTimeZone } from '../platform/timeZone';
 import { submit } from '../queue/sender';
+import { newId } from './ids';
 
 /** The ids of something that is about to be made in the active organisation. */
 export function newIdentity(): { id: string; org_id: string } {

@@ -72,16 +72,16 @@ export class MqttConnection {
     if (this.socket.writable) this.socket.write(generate(packet, { protocolVersion: this.protocolVersion }));
   }
 
-  /** Answers in the order of arrival, as MQTT requires. `fate` must not reject. Wait for this before reading more. */
+  /** Answers in the order of arrival, as MQTT requires. `result` must not reject. Wait for this before reading more. */
   acknowledge(
     { qos, messageId, length = 0 }: IPublishPacket,
-    fate: Promise<MessageOutcome> | MessageOutcome,
+    result: Promise<MessageOutcome> | MessageOutcome,
   ): Promise<void> | undefined {
     const { unanswered } = this;
     unanswered.messages += 1;
     unanswered.bytes += length;
     this.answered = this.answered.then(async () => {
-      const outcome = await fate;
+      const outcome = await result;
       unanswered.messages -= 1;
       unanswered.bytes -= length;
       const reasonCode = outcome === 'unreadable' ? PAYLOAD_FORMAT_INVALID : 0;

@@ -16,7 +16,7 @@ function keyOf(sender: string, messageId: number | undefined): string {
  * message is known here, so that one tip of a rain gauge is not counted twice.
  */
 export class RecentMessages {
-  private readonly recent = new LRUCache<string, { digest: string; fate: Promise<MessageOutcome> }>({
+  private readonly recent = new LRUCache<string, { digest: string; outcome: Promise<MessageOutcome> }>({
     // With `max`, the cache would wipe all its room whenever its last entry is forgotten.
     maxSize: 20_000,
     sizeCalculation: () => 1,
@@ -28,10 +28,10 @@ export class RecentMessages {
     const key = keyOf(sender, packet.messageId);
     const digest = `${crc32(packet.payload)} ${packet.topic}`;
     const earlier = packet.dup ? this.recent.get(key) : undefined;
-    const fate =
-      earlier?.digest === digest ? earlier.fate.then((first) => (first === 'refused' ? store() : first)) : store();
-    this.recent.set(key, { digest, fate });
-    return fate;
+    const outcome =
+      earlier?.digest === digest ? earlier.outcome.then((first) => (first === 'refused' ? store() : first)) : store();
+    this.recent.set(key, { digest, outcome });
+    return outcome;
   }
 
   /** For a message that turns out to be dated, so that it takes no other's room. */

@@ -114,12 +114,12 @@ export class Subscriber {
     if (typeof uplink === 'string') return this.noteUnreadable(topic, uplink);
     if (uplink.message.fault) this.noteUnreadable(topic, uplink.message.fault.message);
     const store = (): Promise<MessageOutcome> => this.store(uplink);
-    const fate = await (isDated(uplink.message)
+    const outcome = await (isDated(uplink.message)
       ? store()
       : this.context.recent.storeOnce(this.source.id, packet, store));
-    return fate === 'unreadable'
+    return outcome === 'unreadable'
       ? this.noteUnreadable(topic, "It cannot be stored, and the server's log says why")
-      : fate;
+      : outcome;
   }
 
   private noteUnreadable(topic: string, reason: string): MessageOutcome {

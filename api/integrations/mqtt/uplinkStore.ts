@@ -33,8 +33,8 @@ export function uplinkStore(
     const before = { outages: database.outages(), readings: readingsTaken() };
     if ((await earlier) === 'refused') return 'refused';
     const first = await attempt(uplink);
-    const fate = first === 'failed' ? await sleep(SECOND).then(() => attempt(uplink)) : first;
-    if (fate !== 'failed') return fate;
+    const result = first === 'failed' ? await sleep(SECOND).then(() => attempt(uplink)) : first;
+    if (result !== 'failed') return result;
     // One that fails while others are stored would come back for ever, and hold up the broker's whole queue.
     const failsAlone = database.outages() === before.outages && readingsTaken() > before.readings;
     return failsAlone ? 'unreadable' : 'refused';
@@ -42,10 +42,10 @@ export function uplinkStore(
 
   return async (uplink) => {
     const { externalId } = uplink;
-    const fate = storeAfter(newestUnderWay.get(externalId), uplink);
-    newestUnderWay.set(externalId, fate);
-    await fate;
-    if (newestUnderWay.get(externalId) === fate) newestUnderWay.delete(externalId);
-    return fate;
+    const result = storeAfter(newestUnderWay.get(externalId), uplink);
+    newestUnderWay.set(externalId, result);
+    await result;
+    if (newestUnderWay.get(externalId) === result) newestUnderWay.delete(externalId);
+    return result;
   };
 }

@@ -9,8 +9,8 @@ import { wallClockAt } from '@/domain/graphs/timeAxis';
 
 import { offerDownloads } from '../downloads/downloads';
 import { reasonOfFailure } from '../failure';
-import { storeRows } from '../spreadsheets/storeRows';
 import { readSlices, type Slice } from '../spreadsheets/slices';
+import { storeRows } from '../spreadsheets/storeRows';
 import type { ExportRow } from '../tables';
 
 export const EXPORT_JOB = 'exports.build';

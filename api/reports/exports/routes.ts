@@ -13,9 +13,9 @@ import type { Export } from '@/domain/reports/schemas';
 import { DAY } from '@/domain/time';
 
 import { visibleDownloads, type Reader } from '../downloads/downloads';
-import { EXPORT_JOB, exportedChannels } from './job';
 import { expectRows } from '../spreadsheets/storeRows';
 import type { ExportRow } from '../tables';
+import { EXPORT_JOB, exportedChannels } from './job';
 
 const MOST_RUNNING_FOR_A_USER = 5;
 const POLL_MS = 100;

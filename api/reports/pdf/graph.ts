@@ -2,13 +2,13 @@ import { uniq } from 'es-toolkit';
 
 import { GRAPH_COLOURS } from '@/constants/graphColours';
 import { formatMoment } from '@/domain/clockText';
+import type { Widget } from '@/domain/dashboards/schemas';
 import { CATEGORIES } from '@/domain/graphs/annotations';
 import { layOutGraph, spacedOut, waterColour, type GraphLayout, type Label } from '@/domain/graphs/layout';
 import { lineFigures, lineRemarks } from '@/domain/graphs/legend';
 import { linesOf, newestReading, sharedNames, type Line } from '@/domain/graphs/lines';
 import { GRAPH_AGGREGATIONS, type GraphData } from '@/domain/graphs/schemas';
 import { foreignZoneName } from '@/domain/graphs/timeAxis';
-import type { Widget } from '@/domain/dashboards/schemas';
 
 import type { PdfContent } from './content';
 import { CONTENT_WIDTH, makeRoom, MARGIN, writeHeading, writeRemark, writeRow, type Cell, type Pdf } from './page';

@@ -10,12 +10,12 @@ import { wallClockAt } from '@/domain/graphs/timeAxis';
 import { stepBefore } from '@/domain/reports/schedule';
 
 import type { BuiltFile } from '../downloads/downloads';
-import type { Edition } from './editions';
 import { storePacked } from '../downloads/packedFiles';
 import { hasContent, readSection, type PdfContent, type Section } from '../pdf/content';
-import { expectRows, storeRows } from '../spreadsheets/storeRows';
 import { readSlices } from '../spreadsheets/slices';
+import { expectRows, storeRows } from '../spreadsheets/storeRows';
 import type { ReportRow } from '../tables';
+import type { Edition } from './editions';
 
 export interface BuildContext {
   database: Database;

@@ -7,8 +7,8 @@ import { conflict } from '@/api/platform/http/errors';
 import type { Scope } from '@/api/platform/scope';
 import type { Widget } from '@/domain/dashboards/schemas';
 
-import type { Recipient } from './recipients';
 import type { ReportRow } from '../tables';
+import type { Recipient } from './recipients';
 
 /** The report as some of its recipients may see it. */
 export interface Edition {

@@ -18,9 +18,9 @@ import { newReportSchema, type Download, type ReportRun } from '@/domain/reports
 import { toIso } from '@/domain/time';
 
 import { visibleDownloads } from '../downloads/downloads';
-import { loadReport, presentReports, reportsInScope, saveReport } from './store';
-import { DUE_JOB, startRun, trimRuns } from './runs';
 import type { RunRow } from '../tables';
+import { DUE_JOB, startRun, trimRuns } from './runs';
+import { loadReport, presentReports, reportsInScope, saveReport } from './store';
 
 function toRun(run: RunRow, files: Download[]): ReportRun {
   return { ...omit(run, ['settled']), ts: toIso(run.ts), file_url: files.at(0)?.url ?? null, files };

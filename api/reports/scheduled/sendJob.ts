@@ -9,13 +9,13 @@ import { countOf } from '@/domain/measures/format';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { offerDownloads, type BuiltFile, type FileAccess } from '../downloads/downloads';
-import { planEditions } from './editions';
 import { reasonOfFailure } from '../failure';
+import type { RunRow } from '../tables';
+import { buildEdition, type BuildContext } from './buildEdition';
+import { planEditions } from './editions';
 import { mailFiles, type MailFailure } from './mail';
 import { linkRecipients } from './recipients';
-import { buildEdition, type BuildContext } from './buildEdition';
 import { discardFiles, SEND_JOB } from './runs';
-import type { RunRow } from '../tables';
 
 const FIRST_RETRY_DELAY = 5 * MINUTE;
 const RETRIED_FOR = DAY;

@@ -15,9 +15,9 @@ import { LOCAL_TIME_FORMAT, nextRunAfter } from '@/domain/reports/schedule';
 import type { Report } from '@/domain/reports/schemas';
 import { toIso } from '@/domain/time';
 
+import type { ReportRow } from '../tables';
 import { saveRecipients } from './recipients';
 import { DUE_JOB } from './runs';
-import type { ReportRow } from '../tables';
 
 /** A viewer learns of no recipient but themself. */
 function recipientsInScope(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'report_recipients', object> {

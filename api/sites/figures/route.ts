@@ -19,7 +19,7 @@ import { computeFigure } from './compute';
 /** The figures of a site with more devices than this are shared by all who ask for a while. */
 const LARGE_SITE = 250;
 
-async function workOutFigures(
+async function computeFigures(
   { database }: Services,
   scope: Scope,
   site: Site,
@@ -52,9 +52,9 @@ export function figuresRoute(services: Services): Route {
     const site = found((await loadSites(db, scope, [params.id]))[0], 'site');
     await requireAreaOf(db, site.id, areaId);
     const now = services.now();
-    const workOut = async () => ({ at: toIso(now), figures: await workOutFigures(services, scope, site, query, now) });
+    const compute = async () => ({ at: toIso(now), figures: await computeFigures(services, scope, site, query, now) });
     const isLarge = await hasMoreDevicesThan(db, scope, { siteIds: [site.id] }, LARGE_SITE);
-    const { at, figures } = await (isLarge ? shared(JSON.stringify([site, query]), now, workOut) : workOut());
+    const { at, figures } = await (isLarge ? shared(JSON.stringify([site, query]), now, compute) : compute());
     return { at, figures: only ? figures.filter(({ id }) => id === only) : figures.map(withFirstSources) };
   });
 }

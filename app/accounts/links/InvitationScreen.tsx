@@ -9,9 +9,9 @@ import { acceptInvitation, previewInvitation } from '@/domain/members/calls';
 import type { Invitation } from '@/domain/members/schemas';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useUser } from '@/hooks/useSession';
-import { enterOrg } from '@/store/session/account';
 import { failureOf, type Failure } from '@/store/server/http';
 import { request } from '@/store/server/request';
+import { enterOrg } from '@/store/session/account';
 import { tokenLink } from '@/store/session/tokenLink';
 
 import { ROLE_ICONS } from '../../members/roleIcons';

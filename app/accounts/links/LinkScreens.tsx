@@ -12,10 +12,10 @@ import { webLink } from '@/domain/accounts/links';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useUser } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
-import { chooseServer, completeSignIn } from '@/store/session/account';
 import { request } from '@/store/server/request';
-import { toastShown } from '@/store/toasts/slice';
+import { chooseServer, completeSignIn } from '@/store/session/account';
 import { finishLink, tokenLink } from '@/store/session/tokenLink';
+import { toastShown } from '@/store/toasts/slice';
 
 import { Submit } from '../fields';
 import { useServerUrl, useTokenLink } from '../hooks';

@@ -12,8 +12,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRead } from '@/hooks/useRead';
 import { useUnits } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { saveProfile } from '@/store/session/profile';
 import { failureOf } from '@/store/server/http';
+import { saveProfile } from '@/store/session/profile';
 import { settingsChanged } from '@/store/settings';
 import { toastShown } from '@/store/toasts/slice';
 

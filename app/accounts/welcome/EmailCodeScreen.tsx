@@ -11,10 +11,10 @@ import { useAction } from '@/hooks/useAction';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useStore';
-import { completeSignIn } from '@/store/session/account';
 import { request } from '@/store/server/request';
-import { toastShown } from '@/store/toasts/slice';
+import { completeSignIn } from '@/store/session/account';
 import { setInvitationAside } from '@/store/session/tokenLink';
+import { toastShown } from '@/store/toasts/slice';
 
 import { FormEmail, Submit } from '../fields';
 import { useServerInfo } from '../hooks';

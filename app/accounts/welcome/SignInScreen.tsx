@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { logIn } from '@/domain/accounts/calls';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { completeSignIn } from '@/store/session/account';
 import { request } from '@/store/server/request';
+import { completeSignIn } from '@/store/session/account';
 
 import { FormEmail, FormPassword, Submit } from '../fields';
 import { useServerInfo, useServerUrl, useTokenLink } from '../hooks';

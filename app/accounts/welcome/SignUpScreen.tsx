@@ -6,8 +6,8 @@ import { Notice } from '@/components/ui/States';
 import { signUp } from '@/domain/accounts/calls';
 import { useAppForm } from '@/hooks/useAppForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { completeSignIn } from '@/store/session/account';
 import { request } from '@/store/server/request';
+import { completeSignIn } from '@/store/session/account';
 import { tokenLink } from '@/store/session/tokenLink';
 
 import { FormEmail, FormPassword, Submit } from '../fields';

@@ -14,10 +14,10 @@ import type { Position } from '@/domain/devices/view';
 import type { Site } from '@/domain/sites/schemas';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { addDevice } from '@/store/writes/deviceKeys';
-import { newId } from '@/store/writes/ids';
 import { revealOnMap } from '@/store/map/reveal';
 import { afterRuleSaved } from '@/store/platform/push';
+import { addDevice } from '@/store/writes/deviceKeys';
+import { newId } from '@/store/writes/ids';
 
 import { BasicFields, FurtherFields } from './DeviceFields';
 import { AS_TYPED, deviceFormSchema } from './form';

@@ -13,8 +13,8 @@ import { countOf } from '@/domain/measures/format';
 import { useEntity } from '@/hooks/useEstate';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { usePalette } from '@/hooks/useTheme';
-import { repeatEdit } from '@/store/writes/fleet';
 import { offerClosed, type Offer, type RepeatableEdit } from '@/store/offer/slice';
+import { repeatEdit } from '@/store/writes/fleet';
 
 const RULE_PARTS: Record<RuleEdit['fields'][number], string> = {
   name: 'name',

@@ -5,10 +5,10 @@ import type { Position } from '@/domain/devices/view';
 import { useEntity } from '@/hooks/useEstate';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { MapTarget } from '@/map/protocol';
-import { saveDevice } from '@/store/writes/devices';
 import { failureOf } from '@/store/server/http';
-import { changeSite } from '@/store/writes/sites';
 import { toastShown } from '@/store/toasts/slice';
+import { saveDevice } from '@/store/writes/devices';
+import { changeSite } from '@/store/writes/sites';
 
 export interface Move {
   id: string;

@@ -7,8 +7,8 @@ import { TOUCH_TARGET } from '@/constants/theme';
 import { countsByFrame } from '@/domain/map/replay';
 import { usePalette } from '@/hooks/useTheme';
 import { replica } from '@/store/estate/replica';
-import type { StatusHistory } from '@/store/map/past';
 import { shownTest } from '@/store/map/overview';
+import type { StatusHistory } from '@/store/map/past';
 
 import { useMapFilters } from '../useMapFilters';
 import { frameLabel } from './ReplayHeader';

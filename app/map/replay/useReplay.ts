@@ -16,10 +16,10 @@ import type { Camera } from '@/domain/map/views';
 import { toIso } from '@/domain/time';
 import { useRead } from '@/hooks/useRead';
 import { useAppSelector } from '@/hooks/useStore';
-import { serverNow } from '@/store/server/clock';
-import type { Failure } from '@/store/server/http';
 import { recallMap, selectMapMemory } from '@/store/map/memory';
 import { pastStatuses, type PastStatuses, type StatusHistory, type ValueHistory } from '@/store/map/past';
+import { serverNow } from '@/store/server/clock';
+import type { Failure } from '@/store/server/http';
 
 const FRAME_MS = 250;
 const NO_VALUES: ValueHistory['values'] = {};
