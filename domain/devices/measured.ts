@@ -9,9 +9,9 @@ export interface MeasuredChannel extends ChannelSpec {
   /** The channel's own, or else the device's. */
   expected_interval_s: number;
   latest: Point | null;
-  /** Rises whenever the device's readings change. */
   /** Its calculation has given nothing for the newest reading, so `latest` no longer holds. */
   has_failed?: boolean;
+  /** Rises whenever the device's readings change. */
   device_version: number;
   device_made_at: number;
   device_seen_at: number | null;
