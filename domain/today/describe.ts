@@ -33,6 +33,9 @@ interface Wording {
   facts(place: Place): (string | false)[];
 }
 
+/** In per cent of the range. Nobody waters for the rest. */
+const AS_GOOD_AS_FULL = 97;
+
 const valueText = ({ value, channel, system }: Place): string => formatValue(value, channel, system);
 const percentText = (percent: number): string => `${Math.round(Math.max(0, percent))} %`;
 
@@ -54,7 +57,7 @@ function soilFacts(place: Place): (string | false)[] {
   const { channel, marks, value, percent } = place;
   const isDepthOfWater = channel.quantity && QUANTITIES[channel.quantity].dimension === 'length';
   if (!isDepthOfWater) return [percent !== null && `reads ${valueText(place)}`];
-  const isFull = Math.round(percent ?? 0) >= 100;
+  const isFull = (percent ?? 0) > AS_GOOD_AS_FULL;
   return [!isFull && marks.high !== null && marks.high > value && differenceText(marks.high - value, place)];
 }
 

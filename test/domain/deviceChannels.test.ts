@@ -4,6 +4,7 @@ import { withWholeChannels } from '@/domain/devices/channelChanges';
 import { completeChannel, editChannels, suggestQuantity } from '@/domain/devices/channels';
 import { deviceChangesBetween } from '@/domain/devices/formChanges';
 import { withChannelEdits } from '@/domain/devices/sharedEdits';
+import { planChannels } from '@/domain/devices/templatePlan';
 import { rulesAfterChannelEdit } from '@/domain/devices/templates';
 
 const station = BUILT_IN_TEMPLATES.find(({ id }) => id === 'weather_station');
@@ -69,4 +70,11 @@ test.each([
   const after = completeChannel({ key: 'new', calculation: { type, inputs: { value: 'top' } } }, 1);
   const channels = withChannelEdits([completeChannel({ key: 'top' }, 0)], [{ before: null, after }]);
   expect(channels.map(({ key }) => key)).toEqual(keys);
+});
+
+test("a template adds no battery in per cent to a probe that sends its battery's volts", () => {
+  const template = BUILT_IN_TEMPLATES.find(({ id }) => id === 'soil_probe');
+  const volts = completeChannel({ key: 'BatV', unit: 'V', quantity: 'battery_voltage', from_device: true }, 0);
+  const { channels } = planChannels(template, [volts], [1000]);
+  expect(channels.map(({ key }) => key)).toEqual(['BatV', 'soil_moisture', 'soil_temperature']);
 });
