@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { difference, isEqual, uniq } from 'es-toolkit';
+import { difference, intersection, isEqual, uniq } from 'es-toolkit';
 
 import { visibleDeviceIds } from '@/api/fleet/select';
 import { loadProjects, loadSites } from '@/api/places/load';
@@ -31,14 +31,23 @@ export async function seenGroup(db: Db, scope: Scope, id: string, field?: string
 }
 
 /** Locks a group without reading its members, for which readings would wait. */
-export async function lockFilterOf(tx: Tx, scope: Scope, id: string, field?: string): Promise<Group['filter']> {
-  const group = tx.db
-    .selectFrom('device_groups')
-    .select('filter')
-    .where('org_id', '=', scope.org_id)
-    .where('id', '=', id);
-  const { filter } = found(await locked(tx, group).executeTakeFirst(), 'group', field);
-  return JSON.parse(filter ?? 'null') as Group['filter'];
+export async function lockGroup(tx: Tx, scope: Scope, id: string, field?: string): Promise<Omit<Group, 'device_ids'>> {
+  const group = tx.db.selectFrom('device_groups').selectAll().where('org_id', '=', scope.org_id).where('id', '=', id);
+  const row = found(await locked(tx, group).executeTakeFirst(), 'group', field);
+  return { ...row, filter: JSON.parse(row.filter ?? 'null') as Group['filter'] };
+}
+
+/** A group as it is now. Only members who joined since it was read are looked up, which is the slow part. */
+async function rereadGroup(tx: Tx, scope: Scope, earlier: Group): Promise<Group> {
+  const group = await lockGroup(tx, scope, earlier.id);
+  const members = await tx.db
+    .selectFrom('group_members')
+    .select('device_id')
+    .where('group_id', '=', group.id)
+    .execute();
+  const ids = members.map((member) => member.device_id);
+  const joined = await visibleDeviceIds(tx.db, scope, difference(ids, earlier.device_ids));
+  return { ...group, device_ids: [...intersection(earlier.device_ids, ids), ...joined] };
 }
 
 export async function countRules(db: Db, groupId: string): Promise<number> {
@@ -177,14 +186,15 @@ export const groupRoutes = [
   ),
 
   route(updateGroup, async ({ params: { id }, body, scope, services, db, write }) => {
-    const preview = await previewChange(db, scope, await seenGroup(db, scope, id), body, services.now());
-    return write(async (tx) => changeGroup(tx, scope, await seenGroup(tx.db, scope, id), body, preview));
+    const earlier = await seenGroup(db, scope, id);
+    const preview = await previewChange(db, scope, earlier, body, services.now());
+    return write(async (tx) => changeGroup(tx, scope, await rereadGroup(tx, scope, earlier), body, preview));
   }),
 
   route(deleteGroup, async ({ params: { id }, scope, db, write }) => {
     const { org_id: orgId, device_ids: memberIds } = await seenGroup(db, scope, id);
     return write(async (tx) => {
-      const filter = await lockFilterOf(tx, scope, id);
+      const { filter } = await lockGroup(tx, scope, id);
       await runPlan(tx, orgId, [leaveStep(filter ? [] : memberIds, { orgId, groupId: id }), deleteStep([id], orgId)]);
       if (filter) await syncEveryDevice(tx, orgId);
     });

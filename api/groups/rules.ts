@@ -25,7 +25,7 @@ import { resolvePatch } from '@/domain/patches';
 import { sortByName } from '@/domain/search';
 
 import { presentMembers, type Candidate } from './candidates';
-import { countRules, lockFilterOf, seenGroup } from './groups';
+import { countRules, lockGroup, seenGroup } from './groups';
 import { toGroupRule } from './load';
 import { syncEveryDevice } from './syncAll';
 import type { GroupRuleRow } from './tables';
@@ -122,7 +122,7 @@ export const groupRuleRoutes = [
     const members = await membersOf(db, scope, body.group_id, services.now());
     return write(async (tx) => {
       // So that the group does not gain a status filter while it gains its first rule.
-      const filter = await lockFilterOf(tx, scope, body.group_id, 'group_id');
+      const { filter } = await lockGroup(tx, scope, body.group_id, 'group_id');
       if (!canCarryRules({ filter })) throw invalid('group_id', NO_RULES_BY_STATUS);
       if ((await countRules(tx.db, body.group_id)) >= calls.MAX_RULES_IN_A_GROUP) {
         throw conflict('too_many', `A group can carry at most ${calls.MAX_RULES_IN_A_GROUP} rules.`);
