@@ -64,5 +64,5 @@ export function findBody(grid: string[][]): Body | undefined {
   if (start < 0) return undefined;
   while (isDated(grid[start - 1])) start--;
   const isHeaded = grid.slice(0, start).some(({ length }) => length > kinds.length * 0.75);
-  return { start, kinds, merit: (dateColumn >= 0 ? 4000 : 0) + (isHeaded ? 2000 : 0) + numberColumns.length };
+  return { start, kinds, merit: (dateColumn >= 0 ? 4000 : 0) + (isHeaded ? 2000 : 0) };
 }

@@ -46,6 +46,7 @@ test.each([
   ["a month's name", 'Date\tLevel\r14-Mar-26 15:30\t1234.5\r'],
   ['a column for AM and PM', 'Date,Time,Half,Level\n3/14/2026,3:30,PM,1234.5'],
   ['the time before the date', 'Time,Level\n15:30:00 14/03/2026,1234.5'],
+  ['tabs, and a number in a name', 'Station\tTime\tLevel\nBore 7\t2026-03-14 15:30\t1234.5'],
   ['an offset', 'ts,Level\n2026-03-15T01:30:00+10:00,1234.5'],
   ['a zone in a note', 'Time zone: UTC-03:00\nTime,Level\n2026-03-14 12:30,1234.5'],
   ['epoch seconds', 'timestamp,Level\n1773502200,1234.5'],

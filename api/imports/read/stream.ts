@@ -98,10 +98,12 @@ function readersFor(sample: string[]): { separator?: string; read(lines: string)
   ];
 }
 
-function merit(grid: string[][]): number {
+function merit(grid: string[][], mostColumnsCounted = Infinity): number {
   const [error, body] = attempt(() => findBody(grid.slice(0, HEAD_ROWS)));
   // A grid with too many columns is chosen over one with no readings, so that its limit is named.
-  return error ? 1 : (body?.merit ?? 0);
+  if (error) return 1;
+  if (!body) return 0;
+  return body.merit + Math.min(body.kinds.filter((kind) => kind === 'number').length, mostColumnsCounted);
 }
 
 function streamText(source: ByteSource, chosenEncoding?: string): StreamedTable {
@@ -113,7 +115,8 @@ function streamText(source: ByteSource, chosenEncoding?: string): StreamedTable 
     ...reader,
     head: reader.read(sample.join('\n')).map(({ cells }) => cells),
   }));
-  const { read, head, separator } = maxBy(tried, (each) => merit(each.head)) ?? tried[0];
+  // Spaces also part "Bore 7", so finding more numbers must not make them win over a tab.
+  const { read, head, separator } = maxBy(tried, (each) => merit(each.head, each.separator ? Infinity : 1)) ?? tried[0];
 
   function* rows(): Generator<Row> {
     let row = 0;
