@@ -40,6 +40,10 @@ jest.mock('@/app/navigation/screens', () => {
   };
 });
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@/app/navigation/deferredScreens', () => ({
+  ...jest.requireActual('@/app/accounts/OrgScreens'),
+  ...jest.requireActual('@/app/accounts/welcome/SetPasswordScreen'),
+}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const FARM = 'https://farm.example.test';
