@@ -7,6 +7,7 @@ import { useEstateFeed } from '@/components/map/useEstateFeed';
 import { HIDDEN, APPEARANCES } from '@/map/protocol';
 import { store } from '@/store';
 import { replica } from '@/store/estate/replica';
+import { connectionChanged } from '@/store/live/slice';
 
 const mockPosted = [];
 
@@ -71,6 +72,7 @@ async function startMap(props = {}) {
 }
 
 beforeEach(() => {
+  store.dispatch(connectionChanged({ valuesCurrent: true }));
   const [devices, states] = [['west', 'east'].map(device), [state('west', 24), state('east', 25)]];
   replica.replace({ projects: [], areas: [], lines: [], groups: [], alerts: [], sites: [site], devices, states });
   posted();
