@@ -8,18 +8,7 @@ import { MINUTE } from '@/domain/time';
 import { Client } from '../client';
 import { emailOf, PASSWORD } from '../demo/people';
 import { environmentWith, freePort, startProcess, type ServerProcess } from '../processes';
-import {
-  button,
-  DESKTOP,
-  field,
-  openPage,
-  PHONE,
-  savePicture,
-  screenshot,
-  scrollToTop,
-  settle,
-  text,
-} from './screenshots';
+import { button, DESKTOP, field, openPage, PHONE, savePicture, screenshot, scrollToTop, text } from './screenshots';
 
 async function startDemo(): Promise<ServerProcess> {
   const port = String(await freePort());
