@@ -51,7 +51,7 @@ const UNHEARD: DeviceState = {
 
 /** Keeps a page in step with the replica. It remembers what the page has, and sends only what differs. */
 export class EstateFeed implements MapSource {
-  readonly valuesShown = { [Symbol.iterator]: () => this.devicesWithValuesShown() };
+  readonly valuesShown = { [Symbol.iterator]: (): Generator<DeviceProfile> => this.devicesWithValuesShown() };
   private options: FeedOptions = {};
   private showsAges = false;
   private units: UnitSystem = 'metric';
