@@ -7,11 +7,11 @@ import { EDITS_REMEMBERED, type Edits } from '@/api/platform/database/revisions'
 import type { Db } from '@/api/platform/database/types';
 import { viewKey, type Scope } from '@/api/platform/scope';
 
-/** Before an organisation's first revision, its number is 0 and it has no stamp. */
+/** Before an organisation's first revision, its number is 0 and its stamp is empty. */
 interface Position {
   org_id: string;
   number: number;
-  stamp: string | null;
+  stamp: string;
 }
 
 export interface EditsSince {
@@ -36,51 +36,61 @@ async function latestPositions(db: Db, scope: Scope): Promise<Position[]> {
     .where('id', 'in', [scope.org_id, ...sharers.map((sharer) => sharer.org_id)])
     .orderBy('id')
     .execute();
-  return rows.map(({ id, number, stamp }) => ({ org_id: id, number: number ?? 0, stamp }));
+  return rows.map(({ id, number, stamp }) => ({ org_id: id, number: number ?? 0, stamp: stamp ?? '' }));
+}
+
+/** Changes with the scope, an upgrade or a restore. */
+async function digestOf(db: Db, scope: Scope): Promise<string> {
+  const restored = await db.selectFrom('counters').select('value').where('name', '=', 'restored_at').executeTakeFirst();
+  const facts = JSON.stringify([viewKey(scope), Object.keys(MIGRATIONS).length, restored?.value]);
+  return hash('sha256', facts, 'base64url').slice(0, 16);
 }
 
 /**
- * A cursor is a digest followed by revision numbers. The digest stops matching after a change of scope, an upgrade or
- * a restore. Its stamps also expose a database that other tools have put back, and that has since reached those numbers.
+ * Revisions are named by their random stamps. Their numbers would tell how much was edited out of the caller's sight,
+ * and are used again by a database that other tools have put back.
  */
-async function cursorAt(db: Db, scope: Scope, positions: Position[]): Promise<string> {
-  const restored = await db.selectFrom('counters').select('value').where('name', '=', 'restored_at').executeTakeFirst();
-  const stamps = positions.map(({ stamp }) => stamp);
-  const facts = JSON.stringify([viewKey(scope), Object.keys(MIGRATIONS).length, restored?.value, stamps]);
-  return [hash('sha256', facts, 'base64url').slice(0, 16), ...positions.map(({ number }) => number)].join('.');
+function cursorOf(digest: string, positions: Position[]): string {
+  return [digest, ...positions.map(({ stamp }) => stamp)].join('.');
+}
+
+async function numberOf(db: Db, orgId: string, stamp: string): Promise<number | undefined> {
+  if (stamp === '') return 0;
+  const revision = await db
+    .selectFrom('revisions')
+    .select('number')
+    .where('org_id', '=', orgId)
+    .where('stamp', '=', stamp)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return revision?.number;
 }
 
 /** Like `editsSince`, this needs the `db` of a snapshot. */
 export async function currentCursor(db: Db, scope: Scope): Promise<string> {
-  return cursorAt(db, scope, await latestPositions(db, scope));
+  return cursorOf(await digestOf(db, scope), await latestPositions(db, scope));
 }
 
 /** Undefined if the cursor cannot be followed. The edits include things that the scope may not see. */
 export async function editsSince(db: Db, scope: Scope, cursor: string): Promise<EditsSince | undefined> {
+  const [digest, ...stamps] = cursor.split('.');
   const latest = await latestPositions(db, scope);
-  const numbers = cursor.split('.').slice(1).map(Number);
-  const earlier: Position[] = [];
+  if (stamps.length !== latest.length || digest !== (await digestOf(db, scope))) return undefined;
   const edits: EditsSince['edits'] = [];
-  for (const [index, position] of latest.entries()) {
-    const { org_id } = position;
-    const number = numbers[index];
-    const behind = position.number - number;
+  for (const [index, { org_id, number, stamp }] of latest.entries()) {
+    if (stamps[index] === stamp) continue;
+    const reached = await numberOf(db, org_id, stamps[index]);
     const room = EDITS_REMEMBERED - sumBy(edits, ({ ids }) => ids.length);
-    if (!Number.isInteger(number) || behind < 0 || behind > room) return undefined;
-    if (behind === 0) {
-      earlier.push(position);
-      continue;
-    }
+    if (reached === undefined || number - reached > room) return undefined;
     const revisions = await db
       .selectFrom('revisions')
-      .selectAll()
+      .select('edits')
       .where('org_id', '=', org_id)
-      .where('number', '>=', number)
+      .where('number', '>', reached)
       .execute();
-    earlier.push({ org_id, number, stamp: revisions.find((revision) => revision.number === number)?.stamp ?? null });
-    for (const later of revisions.filter((revision) => revision.number > number))
-      for (const edit of JSON.parse(later.edits) as Edits[]) edits.push({ ...edit, org_id });
+    for (const revision of revisions)
+      for (const edit of JSON.parse(revision.edits) as Edits[]) edits.push({ ...edit, org_id });
   }
-  if (cursor !== (await cursorAt(db, scope, earlier))) return undefined;
-  return { cursor: await cursorAt(db, scope, latest), edits };
+  return { cursor: cursorOf(digest, latest), edits };
 }

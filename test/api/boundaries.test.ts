@@ -163,6 +163,8 @@ async function everyList({ client }) {
     for (const search of query?.shape.q ? ['', '&q=secret'] : [''])
       answers[path + search] = (await client.send('GET', `${path}?${new URLSearchParams(all)}${search}`)).body;
   }
+  // It is drawn at random with every edit of the organisation, and so counts nothing.
+  delete answers['/snapshot'].cursor;
   return answers;
 }
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 
@@ -35,7 +35,7 @@ async function addRevision(tx: Tx, orgId: string, edits: Edits[]): Promise<void>
   const number = (latest?.number ?? 0) + sumBy(edits, ({ ids }) => ids.length);
   await tx.db
     .insertInto('revisions')
-    .values({ org_id: orgId, number, stamp: randomUUID(), edits: JSON.stringify(edits) })
+    .values({ org_id: orgId, number, stamp: randomBytes(9).toString('base64url'), edits: JSON.stringify(edits) })
     .execute();
   await tx.db
     .deleteFrom('revisions')
