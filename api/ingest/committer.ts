@@ -3,7 +3,7 @@ import { debounce, Mutex } from 'es-toolkit';
 import { locationOf } from '@/api/platform/database/open';
 import { canBeShared } from '@/api/platform/database/reader';
 import type { Services } from '@/api/platform/services';
-import { MINUTE } from '@/domain/time';
+import { MINUTE, SECOND } from '@/domain/time';
 
 import { IngestThread } from './ingestThread';
 import { ingest, type InboundMessage, type Outcome } from './pipeline';
@@ -11,7 +11,9 @@ import { ingest, type InboundMessage, type Outcome } from './pipeline';
 /** Commits stay above this weight, about 15 small messages, only while the serving thread is falling behind. */
 const BUSY_WEIGHT = 500;
 const COMMITS_AVERAGED = 20;
-const THREAD_LINGERS = 2 * MINUTE;
+/** A burst, as after a restart, is over before a thread would help. */
+const BUSY_BEFORE_STARTING = 3 * SECOND;
+const THREAD_LINGERS = MINUTE;
 
 export interface Committer {
   /** `batch` is called once it is the commit's turn, to gather all that came meanwhile. */
@@ -31,11 +33,14 @@ export function createCommitter({ database, settings, log }: Services): Committe
   let thread: IngestThread | undefined;
   let mayStartThread = canBeShared(location);
   let usualWeight = 0;
+  let keptUpAt = 0;
+  let lastCommitAt = -Infinity;
 
   async function stopThread(): Promise<void> {
     await turn.acquire();
     const stopping = thread?.stop();
     thread = undefined;
+    usualWeight = 0;
     turn.release();
     await stopping;
   }
@@ -44,7 +49,10 @@ export function createCommitter({ database, settings, log }: Services): Committe
   function noteWeight(weight: number): void {
     // One long backlog does not make a busy server.
     usualWeight += (Math.min(weight, 3 * BUSY_WEIGHT) - usualWeight) / COMMITS_AVERAGED;
-    if (usualWeight < BUSY_WEIGHT || !mayStartThread) return;
+    const now = performance.now();
+    if (usualWeight < BUSY_WEIGHT || now - lastCommitAt > BUSY_BEFORE_STARTING) keptUpAt = now;
+    lastCommitAt = now;
+    if (now - keptUpAt < BUSY_BEFORE_STARTING || !mayStartThread) return;
     thread ??= new IngestThread(location, log);
     stopThreadLater();
   }
