@@ -33,7 +33,8 @@ const RUNNERS = {
     const program = spawn('python3', ['-c', code], { stdio: ['ignore', 'pipe', 'inherit'] });
     const [line] = await Promise.race([once(createInterface(program.stdout), 'line'), once(program, 'exit')]);
     program.kill();
-    return String(line);
+    // A refusal is printed after its status.
+    return String(line).replace(/^\d+ /, '');
   },
 };
 
@@ -51,7 +52,7 @@ test.each(Object.keys(RUNNERS))('the %s snippet runs as it is, and keys stay tex
 
 test.each(Object.keys(RUNNERS))('the %s snippet gives a meter no count', async (name) => {
   const device = await addDevice(admin, { channels: [{ key: 'total', kind: 'counter' }] });
-  await run(name, device);
+  expect(await run(name, device)).toMatchObject({ accepted: 0 });
   expect(await admin.get(`/devices/${device.id}`)).toMatchObject({ status: 'ok', channels: [{ last_value: null }] });
 });
 
