@@ -137,6 +137,15 @@ async function changeGroup(tx: Tx, scope: Scope, before: Group, patch: Patch, pr
   return withMembers(tx.db, scope, after, tx.now);
 }
 
+/** Leaves the members unread, since readings wait for the transaction. */
+async function renameGroup(tx: Tx, scope: Scope, renamed: Group): Promise<Group> {
+  const { id, name } = renamed;
+  await lockGroup(tx, scope, id);
+  await tx.db.updateTable('device_groups').set({ name }).where('id', '=', id).execute();
+  tx.announce({ topic: 'groups', org_id: scope.org_id, ids: [id] });
+  return renamed;
+}
+
 /** Few members are left by now, or none. */
 const deleteStep = defineTask({
   kind: 'groups.delete',
@@ -188,6 +197,7 @@ export const groupRoutes = [
   route(updateGroup, async ({ params: { id }, body, scope, services, db, write }) => {
     const earlier = await seenGroup(db, scope, id);
     const preview = await previewChange(db, scope, earlier, body, services.now());
+    if (isEqual(Object.keys(body), ['name'])) return write((tx) => renameGroup(tx, scope, preview));
     return write(async (tx) => changeGroup(tx, scope, await rereadGroup(tx, scope, earlier), body, preview));
   }),
 
