@@ -79,7 +79,7 @@ export async function readGraphData(
     });
   }
   const isOneProbe = new Set(deviceIds).size === 1 && channels.every((channel) => markStyleOf(channel) === 'soil');
-  const waterIds = isOneProbe ? await findWaterChannels(db, scope, channels[0], now) : [];
+  const waterIds = isOneProbe ? await findWaterChannels(db, scope, channels[0]) : [];
   const water: GraphSeries[] = [];
   for (const channel of await visibleChannels(db, scope, waterIds))
     water.push({ ...describeChannel(channel), ...(await readLine(db, channel, period, 'raw', now)) });

@@ -50,7 +50,7 @@ export async function planUsualMarks(
   if (deviceIds.length > MAX_DEVICES_MARKED_FROM_HISTORY)
     throw invalid('ids', `Take marks from the history of at most ${MAX_DEVICES_MARKED_FROM_HISTORY} devices at a time`);
   const entries: DeviceMarks[] = [];
-  for (const device of await loadMeasuredDevices(db, scope, { deviceIds, quantities: [quantity] }, now)) {
+  for (const device of await loadMeasuredDevices(db, scope, { deviceIds, quantities: [quantity] })) {
     const found: DeviceMarks[1] = [];
     for (const channel of device.channels) {
       const points = await readPoints(db, channel, { from: now - MARKS_HISTORY, to: now + 1 }, MOST_READINGS, 'last');

@@ -9,9 +9,10 @@ import type { MeasuredChannel, MeasuredDevice } from '@/domain/devices/measured'
 import type { ChannelSpec } from '@/domain/devices/schemas';
 import { positionOf } from '@/domain/devices/view';
 import type { Quantity } from '@/domain/measures/quantities';
+import type { MonitorState } from '@/domain/monitor/state';
 import { extended } from '@/domain/objects';
 
-import { parseChannels, toState } from './load';
+import { parseChannels } from './load';
 import { devicesIn, mayHaveChannel } from './select';
 
 export type StoredChannel = MeasuredChannel & SeriesRef;
@@ -29,7 +30,6 @@ export async function loadMeasuredDevices(
   db: Db,
   scope: Scope,
   { siteIds, deviceIds, quantities, orMarked }: MeasuredFilter,
-  now: number,
 ): Promise<MeasuredDevice<StoredChannel>[]> {
   const isWanted = ({ quantity, low_mark: low, high_mark: high }: ChannelSpec): boolean =>
     !quantities || quantities.some((name) => name === quantity) || (!!orMarked && (low ?? high ?? null) !== null);
@@ -47,7 +47,7 @@ export async function loadMeasuredDevices(
     .execute();
 
   function toDevice(row: (typeof rows)[number]): MeasuredDevice<StoredChannel> {
-    const state = toState(row, now);
+    const state = JSON.parse(row.state) as MonitorState;
     const toChannel = (spec: ChannelSpec): StoredChannel => {
       const [ts, value] = [state.times[spec.slot] ?? null, state.values[spec.slot] ?? null];
       return extended(spec, {
@@ -56,7 +56,7 @@ export async function loadMeasuredDevices(
         device_no: row.no,
         expected_interval_s: spec.expected_interval_s ?? row.expected_interval_s,
         latest: ts === null || value === null ? null : { ts, value },
-        has_failed: isFailure(state.flags?.[spec.slot]),
+        has_failed: Boolean(state.failed_at?.[spec.slot]) || isFailure(state.flags?.[spec.slot]),
         device_version: row.version,
         device_made_at: row.created_at,
         device_seen_at: state.last_seen_at,

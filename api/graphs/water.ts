@@ -21,10 +21,10 @@ function nearestChannel(probe: MeasuredDevice, others: MeasuredDevice[], quantit
 }
 
 /** The ids of the site's nearest rain gauge, and of the nearest irrigation meter in the same field as a probe. */
-export async function findWaterChannels(db: Db, scope: Scope, soil: VisibleChannel, now: number): Promise<string[]> {
+export async function findWaterChannels(db: Db, scope: Scope, soil: VisibleChannel): Promise<string[]> {
   const siteIds = [soil.site_id];
-  const sources = await loadMeasuredDevices(db, scope, { siteIds, quantities: ['rain', 'water_volume'] }, now);
-  const [probe] = await loadMeasuredDevices(db, scope, { deviceIds: [soil.device_id] }, now);
+  const sources = await loadMeasuredDevices(db, scope, { siteIds, quantities: ['rain', 'water_volume'] });
+  const [probe] = await loadMeasuredDevices(db, scope, { deviceIds: [soil.device_id] });
   if (!probe || sources.length === 0) return [];
   const areaIds = await findAreasOf(db, scope, [probe, ...sources]);
   const field = areaIds.get(probe.id);

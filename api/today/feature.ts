@@ -50,11 +50,11 @@ const MANY_READINGS_A_SECOND = 5;
 
 type Device = MeasuredDevice<StoredChannel>;
 
-async function loadDevices(db: Db, scope: Scope, question: Question, now: number): Promise<Device[]> {
+async function loadDevices(db: Db, scope: Scope, question: Question): Promise<Device[]> {
   const { siteIds, deviceIds, area_id: areaId, show } = question;
   // Nothing is due without marks, and only a tank has them from the start.
   const quantities = show === 'due_soon' ? ['tank_level' as const] : TODAY_QUANTITIES;
-  const devices = await loadMeasuredDevices(db, scope, { siteIds, deviceIds, quantities, orMarked: true }, now);
+  const devices = await loadMeasuredDevices(db, scope, { siteIds, deviceIds, quantities, orMarked: true });
   return areaId ? devicesInArea(db, scope, devices, areaId) : devices;
 }
 
@@ -76,7 +76,7 @@ export function todayFeature(services: Services): Feature {
   async function answer(scope: Scope, question: Question): Promise<Today> {
     const now = services.now();
     const key = JSON.stringify([scope.org_id, scope.site_ids, scope.shared_site_ids, question]);
-    const load = (): Promise<Device[]> => loadDevices(database.read, scope, question, now);
+    const load = (): Promise<Device[]> => loadDevices(database.read, scope, question);
     const compute = (devices: Device[]): Promise<Today> => computeToday(scope, devices, question, now);
     if (await hasMoreDevicesThan(database.read, scope, question, MANY_DEVICES))
       return ofManyDevices(key, now, () => load().then(compute));

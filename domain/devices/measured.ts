@@ -9,7 +9,7 @@ export interface MeasuredChannel extends ChannelSpec {
   /** The channel's own, or else the device's. */
   expected_interval_s: number;
   latest: Point | null;
-  /** Its calculation has given nothing for the newest reading, so `latest` no longer holds. */
+  /** Its probe has sent a failure code, or its calculation has given nothing, so `latest` no longer holds. */
   has_failed?: boolean;
   /** Rises whenever the device's readings change. */
   device_version: number;

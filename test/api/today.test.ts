@@ -226,3 +226,14 @@ test('the Tank template warns of a fast fall', async () => {
   await tank.send({ readings: readings.map(([ts, value]) => ({ channel: 'tank_level', ts, value })) });
   expect((await admin.get('/alerts')).items).toMatchObject([{ name: 'Falling fast' }]);
 });
+
+test('a probe that sends an impossible value is stale at once, until its next good one', async () => {
+  const probe = await addDevice(admin, { expected_interval_s: 1800 });
+  const standingAfter = async (moisture, minutesAgo) => {
+    await probe.send({ values: { moisture }, ts: server.now() - minutesAgo * MINUTE });
+    return (await itemsOf(`/sites/${probe.site_id}/today`)).map(({ standing, value }) => [standing, value]);
+  };
+  expect(await standingAfter(30, 3)).toEqual([['other', 30]]);
+  expect(await standingAfter(655.35, 2)).toEqual([['stale', 30]]);
+  expect(await standingAfter(29, 1)).toEqual([['other', 29]]);
+});

@@ -26,7 +26,7 @@ async function computeFigures(
   { area_id: areaId, part, figure: only }: QueryOf<typeof getFigures>,
   now: number,
 ): Promise<Figure[]> {
-  let devices = await loadMeasuredDevices(database.read, scope, { siteIds: [site.id] }, now);
+  let devices = await loadMeasuredDevices(database.read, scope, { siteIds: [site.id] });
   if (areaId) devices = await devicesInArea(database.read, scope, devices, areaId);
   const use: Record<'figures' | 'seasonFigures', readonly FigureId[]> = USES[site.use];
   const isSeason = only ? use.seasonFigures.includes(only) : part === 'season';
