@@ -19,7 +19,7 @@ import type { Group } from '@/domain/groups/schemas';
 import { isListChange, resolvePatch } from '@/domain/patches';
 
 import { presentMembers } from './candidates';
-import { loadGroups } from './load';
+import { loadGroups, parseFilter } from './load';
 import { joinStep, leaveStep } from './members';
 import { syncGroupRules } from './sync';
 import { syncEveryDevice } from './syncAll';
@@ -34,7 +34,7 @@ export async function seenGroup(db: Db, scope: Scope, id: string, field?: string
 export async function lockGroup(tx: Tx, scope: Scope, id: string, field?: string): Promise<Omit<Group, 'device_ids'>> {
   const group = tx.db.selectFrom('device_groups').selectAll().where('org_id', '=', scope.org_id).where('id', '=', id);
   const row = found(await locked(tx, group).executeTakeFirst(), 'group', field);
-  return { ...row, filter: JSON.parse(row.filter ?? 'null') as Group['filter'] };
+  return { ...row, filter: parseFilter(row.filter) };
 }
 
 /** A group as it is now. Only members who joined since it was read are looked up, which is the slow part. */

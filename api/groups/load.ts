@@ -9,6 +9,10 @@ import type { DeviceFilter, Group, GroupRule } from '@/domain/groups/schemas';
 import { candidateTest, loadCandidates } from './candidates';
 import type { GroupRuleRow } from './tables';
 
+export function parseFilter(stored: string | null): DeviceFilter | null {
+  return JSON.parse(stored ?? 'null') as DeviceFilter | null;
+}
+
 /** A viewer of some sites sees a group only through its members there, and a filter names nothing beyond those. */
 async function narrowToScope(db: Db, scope: Scope, groups: Group[]): Promise<Group[]> {
   const candidates = groups.some(({ filter }) => filter) ? await loadCandidates(db, scope) : [];
@@ -53,7 +57,7 @@ export async function loadGroups(db: Db, scope: Scope, ids?: string[]): Promise<
   const membersByGroup = groupBy(members, (member) => member.group_id);
   const groups = rows.map((row) => ({
     ...row,
-    filter: JSON.parse(row.filter ?? 'null') as DeviceFilter | null,
+    filter: parseFilter(row.filter),
     device_ids: (membersByGroup[row.id] ?? []).map((member) => member.device_id),
   }));
   return scope.site_ids === 'all' ? groups : narrowToScope(db, scope, groups);

@@ -8,10 +8,9 @@ import { ownScope } from '@/api/platform/scope';
 import { notificationPolicySchema, triggerSchema } from '@/domain/alerts/schemas';
 import type { ChannelSpec } from '@/domain/devices/schemas';
 import { placementsOf } from '@/domain/groups/rules';
-import type { DeviceFilter } from '@/domain/groups/schemas';
 
 import { candidateTest, loadCandidates, type Candidate } from './candidates';
-import { toGroupRule } from './load';
+import { parseFilter, toGroupRule } from './load';
 import type { GroupRuleRow } from './tables';
 
 /** Fifty rules on 50,000 devices are too many to hold in memory together. */
@@ -60,7 +59,7 @@ async function membersAmong(
   const joined: string[] = [];
   for (const { id, filter } of groups) {
     const isMember = candidateTest({
-      filter: JSON.parse(filter ?? 'null') as DeviceFilter | null,
+      filter: parseFilter(filter),
       device_ids: (picksByGroup[id] ?? []).map((pick) => pick.device_id),
     });
     if (ruledIds.includes(id)) members.set(id, candidates.filter(isMember));
