@@ -1,8 +1,8 @@
 import type { Tx } from '@/api/platform/database/types';
 import type { Reading } from '@/domain/monitor/readings';
 
-import { OPEN, repack, saveBlocks, unpackBlock } from './blocks';
-import { byChannel, merge, type Columns } from './columns';
+import { addToOpenBlock, OPEN, repack, saveBlocks } from './blocks';
+import { byChannel, type Columns } from './columns';
 import { addToBlocks } from './edit';
 import { seriesOf, type LockedDevice } from './series';
 import { summariseDenseBlocks } from './summaries';
@@ -22,7 +22,7 @@ async function moveToBlocks(tx: Tx, overflows: Overflow[]): Promise<void> {
   const allSeries = overflows.map(({ series }) => series);
   const rows = await tx.db
     .selectFrom('reading_blocks')
-    .select(['series', 'first_ts', 'packed'])
+    .selectAll()
     .where('series', 'in', allSeries)
     .where('last_ts', '=', OPEN)
     .execute();
@@ -32,9 +32,10 @@ async function moveToBlocks(tx: Tx, overflows: Overflow[]): Promise<void> {
     const open = openBlocks.get(series);
     if (open && readings.times[0] < open.first_ts) {
       await addToBlocks(tx, device, slot, readings);
+    } else if (open) {
+      written.push({ device, blocks: addToOpenBlock(open, readings) });
     } else {
-      const all = open ? merge(unpackBlock(open), readings) : readings;
-      written.push({ device, blocks: repack({ series, first_ts: all.times[0], last_ts: OPEN }, all) });
+      written.push({ device, blocks: repack({ series, first_ts: readings.times[0], last_ts: OPEN }, readings) });
     }
   }
   await saveBlocks(

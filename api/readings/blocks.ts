@@ -6,7 +6,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { BulkInsert, Db, Tx } from '@/api/platform/database/types';
 import type { Tables } from '@/api/tables';
 
-import { pack, stepsToTimes, timesToSteps, unpack, unpackInto } from './codec';
+import { pack, packMore, stepsToTimes, timesToSteps, unpack, unpackInto } from './codec';
 import { merge, newColumns, sliceRows, type Columns, type TimeRange } from './columns';
 import type { Block } from './tables';
 
@@ -69,6 +69,22 @@ export function repack(old: Pick<Block, 'series' | 'first_ts' | 'last_ts'>, read
     ...sealBlocks(old.series, sliceRows(readings, 0, sealedCount)),
     packBlock(old.series, rest, rest.times.at(0) ?? old.first_ts, OPEN),
   ];
+}
+
+const scratch = newColumns(BLOCK_SIZE);
+
+/** Nearly always the readings are later than the block's and fit in it, and then only they need packing. */
+export function addToOpenBlock(open: Block, readings: Columns): Block[] {
+  const count = open.count + readings.times.length;
+  if (open.count > 0 && count <= BLOCK_SIZE) {
+    const { times, values } = sliceRows(scratch, 0, open.count);
+    const old = unpackInto([times, values], open.packed);
+    const lastTs = stepsToTimes(times)[open.count - 1];
+    const packed =
+      readings.times[0] > lastTs && packMore(old, open.count, [timesToSteps(readings.times, lastTs), readings.values]);
+    if (packed) return [{ series: open.series, last_ts: OPEN, first_ts: open.first_ts, count, packed }];
+  }
+  return repack(open, merge(unpackBlock(open), readings));
 }
 
 export function saveBlocks(tx: Tx, blocks: Block[]): Promise<void> {

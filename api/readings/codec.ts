@@ -9,6 +9,8 @@
 import assert from 'node:assert';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 
+import { sumBy } from 'es-toolkit';
+
 const { abs, floor, round } = Math;
 const { isNaN } = Number;
 
@@ -77,11 +79,16 @@ class Cursor {
   }
 }
 
-function writeColumn(cursor: Cursor, column: Float64Array): void {
-  const places = decimalPlacesOf(column);
+/** A column as it was read, which is all that adding rows to it takes. */
+export interface PackedColumn {
+  bytes: Uint8Array;
+  places: number;
+  lastUnits: number;
+}
+
+function writeTokens(cursor: Cursor, column: Float64Array, places: number, lastUnits: number): void {
   const scale = SCALES[places];
-  cursor.writeVarint(places);
-  let previous = 0;
+  let previous = lastUnits;
   for (let row = 0; row < column.length; row++) {
     const value = column[row];
     const units = scaled(value, scale);
@@ -103,8 +110,10 @@ function writeColumn(cursor: Cursor, column: Float64Array): void {
   }
 }
 
-function readColumn(cursor: Cursor, column: Float64Array): Float64Array {
-  const scale = SCALES[cursor.readVarint()];
+function readColumn(cursor: Cursor, column: Float64Array): PackedColumn {
+  const start = cursor.at;
+  const places = cursor.readVarint();
+  const scale = SCALES[places];
   let units = 0;
   for (let row = 0; row < column.length; row++) {
     const token = cursor.readVarint();
@@ -121,7 +130,16 @@ function readColumn(cursor: Cursor, column: Float64Array): Float64Array {
       column[row] = units / scale;
     }
   }
-  return column;
+  return { bytes: cursor.bytes.subarray(start, cursor.at), places, lastUnits: units };
+}
+
+function finish(cursor: Cursor, deflate: boolean): Uint8Array {
+  const plain = cursor.bytes.subarray(0, cursor.at);
+  const body = deflate ? deflateRawSync(plain) : plain;
+  const packed = new Uint8Array(1 + body.length);
+  packed[0] = Number(deflate);
+  packed.set(body, 1);
+  return packed;
 }
 
 /** The columns are of one length. Deflating takes longer than all the rest, so it is for what will be kept as it is. */
@@ -129,13 +147,27 @@ export function pack(columns: Float64Array[], { deflate }: { deflate: boolean })
   const rows = columns[0].length;
   const cursor = new Cursor(Buffer.allocUnsafe((rows + 1) * columns.length * MOST_BYTES_A_NUMBER));
   cursor.writeVarint(rows);
-  for (const column of columns) writeColumn(cursor, column);
-  const plain = cursor.bytes.subarray(0, cursor.at);
-  const body = deflate ? deflateRawSync(plain) : plain;
-  const packed = new Uint8Array(1 + body.length);
-  packed[0] = Number(deflate);
-  packed.set(body, 1);
-  return packed;
+  for (const column of columns) {
+    const places = decimalPlacesOf(column);
+    cursor.writeVarint(places);
+    writeTokens(cursor, column, places, 0);
+  }
+  return finish(cursor, deflate);
+}
+
+/** Adds rows after `oldRows` that stay packed. Undefined if a new number has more decimal places than its column. */
+export function packMore(old: PackedColumn[], oldRows: number, columns: Float64Array[]): Uint8Array | undefined {
+  if (columns.some((column, index) => decimalPlacesOf(column) > old[index].places)) return undefined;
+  const rows = columns[0].length;
+  const room = sumBy(old, ({ bytes }) => bytes.length + (rows + 1) * MOST_BYTES_A_NUMBER);
+  const cursor = new Cursor(Buffer.allocUnsafe(room));
+  cursor.writeVarint(oldRows + rows);
+  old.forEach(({ bytes, places, lastUnits }, index) => {
+    cursor.bytes.set(bytes, cursor.at);
+    cursor.at += bytes.length;
+    writeTokens(cursor, columns[index], places, lastUnits);
+  });
+  return finish(cursor, false);
 }
 
 function cursorOver(packed: Uint8Array): Cursor {
@@ -147,21 +179,26 @@ export function unpack(packed: Uint8Array): Float64Array[] {
   const cursor = cursorOver(packed);
   const rows = cursor.readVarint();
   const columns: Float64Array[] = [];
-  while (cursor.at < cursor.bytes.length) columns.push(readColumn(cursor, new Float64Array(rows)));
+  while (cursor.at < cursor.bytes.length) {
+    const column = new Float64Array(rows);
+    readColumn(cursor, column);
+    columns.push(column);
+  }
   return columns;
 }
 
 /** For a caller that knows the number of rows. Making a column takes about as long as filling it. */
-export function unpackInto(columns: Float64Array[], packed: Uint8Array): void {
+export function unpackInto(columns: Float64Array[], packed: Uint8Array): PackedColumn[] {
   const cursor = cursorOver(packed);
   assert.equal(cursor.readVarint(), columns[0].length);
-  for (const column of columns) readColumn(cursor, column);
+  return columns.map((column) => readColumn(cursor, column));
 }
 
 /** Times are packed as the seconds since the one before, which seldom change. */
-export function timesToSteps(times: Float64Array): Float64Array {
+export function timesToSteps(times: Float64Array, timeBefore = 0): Float64Array {
   const steps = new Float64Array(times.length);
-  for (let row = 0; row < times.length; row++) steps[row] = (times[row] - (row > 0 ? times[row - 1] : 0)) / 1000;
+  for (let row = 0; row < times.length; row++)
+    steps[row] = (times[row] - (row > 0 ? times[row - 1] : timeBefore)) / 1000;
   return steps;
 }
 

@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { addToOpenBlock, OPEN, repack, unpackBlock } from '@/api/readings/blocks';
 import { pack, stepsToTimes, timesToSteps, unpack } from '@/api/readings/codec';
+import { join, toColumns } from '@/api/readings/columns';
 import { MINUTE } from '@/domain/time';
 
 const decimal = fc.tuple(fc.maxSafeInteger(), fc.nat(18)).map(([digits, places]) => Number(`${digits}e-${places}`));
@@ -21,6 +23,28 @@ test('any numbers come back bit for bit', () => {
       expect(unpack(pack(columns, { deflate }))).toEqual(columns);
     }),
     { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('readings that are added to an open block, some at a time, come back bit for bit', () => {
+  const part = fc.tuple(fc.array(run, { minLength: 1, maxLength: 3 }), fc.constantFrom(1, 1000, 1500, 15 * MINUTE));
+  fc.assert(
+    fc.property(fc.array(part, { minLength: 2, maxLength: 20 }), (parts) => {
+      let ts = Date.UTC(2026, 0);
+      const [first, ...later] = parts.map(([runs, step]) =>
+        toColumns(
+          runs.flat().map((value) => {
+            ts += step;
+            return { ts, value };
+          }),
+        ),
+      );
+      const blocks = repack({ series: 1, first_ts: first.times[0], last_ts: OPEN }, first);
+      for (const readings of later) blocks.push(...addToOpenBlock(blocks.pop(), readings));
+      expect(join(blocks.map(unpackBlock))).toEqual(join([first, ...later]));
+      expect(blocks.map(({ count }) => count)).toEqual(blocks.map((block) => unpackBlock(block).times.length));
+    }),
+    { seed: 3, numRuns: 300 },
   );
 });
 
