@@ -1,4 +1,4 @@
-import { debounce, Mutex } from 'es-toolkit';
+import { clamp, debounce, Mutex } from 'es-toolkit';
 
 import { locationOf } from '@/api/platform/database/open';
 import { canBeShared } from '@/api/platform/database/reader';
@@ -13,6 +13,8 @@ const BUSY_WEIGHT = 500;
 const COMMITS_AVERAGED = 20;
 /** A burst, as after a restart, is over before a thread would help. */
 const BUSY_BEFORE_STARTING = 3 * SECOND;
+/** Bursts add up if they fill more than this share of the time. */
+const BUSY_SHARE = 0.2;
 const THREAD_LINGERS = MINUTE;
 
 export interface Committer {
@@ -33,14 +35,15 @@ export function createCommitter({ database, settings, log }: Services): Committe
   let thread: IngestThread | undefined;
   let mayStartThread = canBeShared(location);
   let usualWeight = 0;
-  let keptUpAt = 0;
-  let lastCommitAt = -Infinity;
+  let busyFor = 0;
+  let lastCommitAt = performance.now();
 
   async function stopThread(): Promise<void> {
     await turn.acquire();
     const stopping = thread?.stop();
     thread = undefined;
     usualWeight = 0;
+    busyFor = 0;
     turn.release();
     await stopping;
   }
@@ -49,10 +52,11 @@ export function createCommitter({ database, settings, log }: Services): Committe
   function noteWeight(weight: number): void {
     // One long backlog does not make a busy server.
     usualWeight += (Math.min(weight, 3 * BUSY_WEIGHT) - usualWeight) / COMMITS_AVERAGED;
-    const now = performance.now();
-    if (usualWeight < BUSY_WEIGHT || now - lastCommitAt > BUSY_BEFORE_STARTING) keptUpAt = now;
-    lastCommitAt = now;
-    if (now - keptUpAt < BUSY_BEFORE_STARTING || !mayStartThread) return;
+    const elapsed = performance.now() - lastCommitAt;
+    lastCommitAt += elapsed;
+    const isBusy = usualWeight >= BUSY_WEIGHT && elapsed < SECOND;
+    busyFor = clamp(busyFor + (isBusy ? elapsed : -BUSY_SHARE * elapsed), 0, 2 * BUSY_BEFORE_STARTING);
+    if (busyFor < BUSY_BEFORE_STARTING || !mayStartThread) return;
     thread ??= new IngestThread(location, log);
     stopThreadLater();
   }
@@ -60,7 +64,7 @@ export function createCommitter({ database, settings, log }: Services): Committe
   function write(batch: () => InboundMessage[]): Promise<Outcome[]> {
     const own = thread;
     return own?.state === 'ready'
-      ? database.lendTurn((moment) => own.ask({ moment, inbound: batch() }))
+      ? database.lendTurn((moment) => own.ask(moment, batch()))
       : database.write((tx) => ingest(tx, batch()));
   }
 

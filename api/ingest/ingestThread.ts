@@ -4,11 +4,12 @@ import type { Worker } from 'node:worker_threads';
 import type { Logger } from 'pino';
 
 import type { DatabaseLocation } from '@/api/platform/database/open';
-import type { Committed } from '@/api/platform/database/types';
+import type { Committed, Moment } from '@/api/platform/database/types';
 import { startThread } from '@/api/platform/threads';
 
+import { flattenMessages, restoreOutcomes } from './crossing';
 import type { IngestReply, IngestRequest } from './ingestWorker';
-import type { Outcome } from './pipeline';
+import type { InboundMessage, Outcome } from './pipeline';
 
 /** Room for all that a commit makes, so that little of it is ever copied. */
 const HEAP = { maxYoungGenerationSizeMb: 48 };
@@ -32,12 +33,12 @@ export class IngestThread {
   }
 
   /** One at a time. */
-  async ask(request: IngestRequest): Promise<Committed<Outcome[]>> {
+  async ask(moment: Moment, inbound: InboundMessage[]): Promise<Committed<Outcome[]>> {
     if (this.state !== 'ready') throw new Error('The thread that takes readings has ended');
-    this.thread.postMessage(request);
+    this.thread.postMessage({ moment, messages: flattenMessages(inbound) } satisfies IngestRequest);
     const [reply] = (await once(this.thread, 'message')) as [IngestReply];
     if ('error' in reply) throw Object.assign(reply.error, { code: reply.code });
-    return reply;
+    return { result: restoreOutcomes(reply.result), changes: reply.changes };
   }
 
   /** Not while a request is under way. */

@@ -4,19 +4,20 @@ import type { DatabaseLocation } from '@/api/platform/database/open';
 import { openThreadWriter, type ThreadWriter } from '@/api/platform/database/threadWriter';
 import type { Committed, Moment } from '@/api/platform/database/types';
 
-import { ingest, type InboundMessage, type Outcome } from './pipeline';
+import { flattenOutcomes, restoreMessages } from './crossing';
+import { ingest } from './pipeline';
 
 export interface IngestRequest {
   moment: Moment;
-  inbound: InboundMessage[];
+  messages: unknown[];
 }
 
 /** An error loses its `code` between threads. */
-export type IngestReply = Committed<Outcome[]> | { error: Error; code: string | undefined };
+export type IngestReply = Committed<unknown[]> | { error: Error; code: string | undefined };
 
-function answer(writer: ThreadWriter, { moment, inbound }: IngestRequest): Promise<IngestReply> {
+function answer(writer: ThreadWriter, { moment, messages }: IngestRequest): Promise<IngestReply> {
   return writer
-    .write(moment, (tx) => ingest(tx, inbound))
+    .write(moment, (tx) => ingest(tx, restoreMessages(messages)).then(flattenOutcomes))
     .catch((error: NodeJS.ErrnoException) => ({ error, code: error.code }));
 }
 

@@ -4,6 +4,7 @@ import type { Socket } from 'node:net';
 import { Writable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
+import { attempt } from 'es-toolkit';
 import { generate, parser as createParser, writeToStream, type IPublishPacket, type Packet } from 'mqtt-packet';
 
 export const MAX_MESSAGE_BYTES = 1024 * 1024;
@@ -49,19 +50,26 @@ export class MqttConnection {
     const parser = createParser()
       .on('packet', (packet) => parsed.push(packet))
       .on('error', () => parsed.push(new MqttError('What answers at this address does not speak MQTT')));
-    const read = async (chunk: Buffer): Promise<void> => {
-      if (this.isClosing) return;
-      const unparsedBytes = parser.parse(chunk);
-      for (const packet of parsed.splice(0)) {
-        if (this.isClosing) return;
+    // Not `async`, since promises for each packet would cost as much as parsing it.
+    const handleParsed = (unparsedBytes: number): Promise<void> | undefined => {
+      while (!this.isClosing) {
+        const packet = parsed.shift();
         if (packet instanceof Error) throw packet;
-        this.requireWithinLimit(packet.length ?? 0);
-        await handle(packet);
+        this.requireWithinLimit(packet ? (packet.length ?? 0) : unparsedBytes);
+        if (!packet) break;
+        const handling = handle(packet);
+        if (handling) return handling.then(() => handleParsed(unparsedBytes));
       }
-      this.requireWithinLimit(unparsedBytes);
+      return undefined;
     };
     const reader = new Writable({
-      write: (chunk: Buffer, _encoding, done) => void read(chunk).then(() => done(), done),
+      write: (chunk: Buffer, _encoding, done) => {
+        const [error, handling] = attempt<Promise<void> | undefined, Error>(() =>
+          this.isClosing ? undefined : handleParsed(parser.parse(chunk)),
+        );
+        if (handling) handling.then(() => done(), done);
+        else done(error);
+      },
     });
     this.socket.pipe(reader);
     finished(this.socket, { writable: false }).catch((error: Error) => reader.destroy(error));
@@ -80,8 +88,8 @@ export class MqttConnection {
     const { unanswered } = this;
     unanswered.messages += 1;
     unanswered.bytes += length;
-    this.answered = this.answered.then(async () => {
-      const outcome = await result;
+    const turn = unanswered.messages === 1 ? Promise.resolve(result) : this.answered.then(() => result);
+    this.answered = turn.then((outcome) => {
       unanswered.messages -= 1;
       unanswered.bytes -= length;
       const reasonCode = outcome === 'unreadable' ? PAYLOAD_FORMAT_INVALID : 0;

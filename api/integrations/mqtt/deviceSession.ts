@@ -5,7 +5,8 @@ import type { IConnectPacket, IPublishPacket, Packet } from 'mqtt-packet';
 
 import { isKeyInUse } from '@/api/fleet/keys';
 import type { RawMessage } from '@/api/ingest/decode';
-import type { Intake } from '@/api/ingest/intake';
+import type { Intake, Refusal } from '@/api/ingest/intake';
+import type { Taken } from '@/api/ingest/pipeline';
 import { hashSecret } from '@/api/platform/secrets';
 import type { Services } from '@/api/platform/services';
 import { mayHoldReadings } from '@/domain/integrations/mqttTopics';
@@ -53,21 +54,24 @@ async function signIn(
   return keyHash;
 }
 
+function outcomeOf(outcome: Taken | Refusal): MessageOutcome | 'dated' {
+  if (typeof outcome === 'string') return 'refused';
+  if (outcome.fault) return 'unreadable';
+  return outcome.isDated ? 'dated' : 'taken';
+}
+
 function store(
   { services, intake, recent }: DevicePort,
   keyHash: string,
   packet: IPublishPacket,
 ): Promise<MessageOutcome> | MessageOutcome {
-  const { topic, messageId } = packet;
+  const { qos, dup, messageId, topic } = packet;
   const text = packet.payload.toString();
   if (!mayHoldReadings(topic, text)) return 'taken';
   const message: RawMessage = { format: 'mqtt', text, receivedAt: services.now(), topic };
-  return recent.storeOnce(keyHash, packet, async () => {
-    const outcome = await intake.submit({ sender: { keyHash }, message });
-    if (typeof outcome === 'string') return 'refused';
-    if (outcome.isDated) recent.forget(keyHash, messageId);
-    return outcome.fault ? 'unreadable' : 'taken';
-  });
+  return recent.storeOnce(keyHash, { qos, dup, messageId, topic, text }, () =>
+    intake.submit({ sender: { keyHash }, message }).then(outcomeOf),
+  );
 }
 
 /** Undefined for a packet that ends the connection. Nothing is ever published to a device. */

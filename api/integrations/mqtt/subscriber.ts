@@ -109,14 +109,15 @@ export class Subscriber {
     const now = this.context.services.now();
     this.status.last_message_at = now - (now % MINUTE);
     if (payload.length > MAX_MESSAGE_BYTES) return this.noteUnreadable(topic, 'It is larger than 1 MB');
-    const uplink = readFromBroker(this.source, topic, payload.toString(), now);
+    const text = payload.toString();
+    const uplink = readFromBroker(this.source, topic, text, now);
     if (uplink === undefined) return 'taken';
     if (typeof uplink === 'string') return this.noteUnreadable(topic, uplink);
     if (uplink.message.fault) this.noteUnreadable(topic, uplink.message.fault.message);
     const store = (): Promise<MessageOutcome> => this.store(uplink);
     const outcome = await (isDated(uplink.message)
       ? store()
-      : this.context.recent.storeOnce(this.source.id, packet, store));
+      : this.context.recent.storeOnce(this.source.id, { ...packet, text }, store));
     return outcome === 'unreadable'
       ? this.noteUnreadable(topic, "It cannot be stored, and the server's log says why")
       : outcome;
