@@ -2,7 +2,8 @@ import { groupBy, uniq } from 'es-toolkit';
 import { sql, type Updateable } from 'kysely';
 
 import { ALERT_TIMER, runSoon } from '@/api/fleet/monitor/alertTimers';
-import { lockDevices, withMonitors } from '@/api/fleet/monitor/monitors';
+import { lockDevices } from '@/api/fleet/monitor/lockedStates';
+import { withMonitors } from '@/api/fleet/monitor/monitors';
 import { queueAlertsForWebhooks } from '@/api/fleet/monitor/webhookAlerts';
 import { recordActivity } from '@/api/places/activity';
 import type { Tx } from '@/api/platform/database/types';

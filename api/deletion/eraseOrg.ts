@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { planHistoryRemoval } from '@/api/fleet/historyRemoval';
 import { ALERT_TIMER, BLIND_NOTICE } from '@/api/fleet/monitor/alertTimers';
-import { lockDevices } from '@/api/fleet/monitor/monitors';
+import { lockDevices } from '@/api/fleet/monitor/lockedStates';
 import { DEVICE_CHECK } from '@/api/fleet/monitor/save';
 import { WEBHOOK_SEND } from '@/api/fleet/monitor/webhookQueue';
 import { deviceIdsOf } from '@/api/fleet/select';

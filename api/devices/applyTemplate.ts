@@ -3,7 +3,7 @@ import { chunk, difference, isEqual, uniq } from 'es-toolkit';
 import { loadOwnRules, requireRoomForRules } from '@/api/alerts/ownRules';
 import { checkRecipients, insertRules, updateRules, type NewRule, type RuleUpdate } from '@/api/alerts/rules';
 import { loadProfiles, loadStates } from '@/api/fleet/load';
-import { lockDevices } from '@/api/fleet/monitor/monitors';
+import { lockDevices } from '@/api/fleet/monitor/lockedStates';
 import { FEW_DEVICES } from '@/api/groups/syncAll';
 import { activityStep } from '@/api/places/activity';
 import type { Db, Tx } from '@/api/platform/database/types';

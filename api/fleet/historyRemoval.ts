@@ -2,7 +2,7 @@
 import type { Db } from '@/api/platform/database/types';
 import { defineTask, type Step } from '@/api/platform/plans/steps';
 
-import { lockDevices } from './monitor/monitors';
+import { lockDevices } from './monitor/lockedStates';
 
 /** An item of these steps is a device's id, and stands for this many of its oldest rows. */
 const ROWS_AN_ITEM = 500;

@@ -1,5 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
+import { rememberStatesFromNow } from '@/api/fleet/monitor/lockedStates';
 import type { DatabaseLocation } from '@/api/platform/database/open';
 import { openThreadWriter, type ThreadWriter } from '@/api/platform/database/threadWriter';
 import type { Committed, Moment } from '@/api/platform/database/types';
@@ -18,9 +19,13 @@ export type IngestReply = Committed<unknown[]> | { error: Error; code: string | 
 function answer(writer: ThreadWriter, { moment, messages }: IngestRequest): Promise<IngestReply> {
   return writer
     .write(moment, (tx) => ingest(tx, restoreMessages(messages)).then(flattenOutcomes))
-    .catch((error: NodeJS.ErrnoException) => ({ error, code: error.code }));
+    .catch((error: NodeJS.ErrnoException) => {
+      rememberStatesFromNow();
+      return { error, code: error.code };
+    });
 }
 
+rememberStatesFromNow();
 void openThreadWriter(workerData as DatabaseLocation).then((writer) => {
   parentPort?.on('message', (request: IngestRequest | 'close') => {
     if (request === 'close') void writer.close().finally(() => parentPort?.close());

@@ -51,12 +51,12 @@ export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome
       typeof monitor === 'string' ? monitor : { monitor, message: decode(inbound[index].message) },
     ),
   );
-  await provideChannels(tx, arrivals.filter(isTaken));
+  await provideChannels(tx, arrivals.filter(isArrival));
 
   const outcomes: Outcome[] = [];
   const lastMessages = new Map<DeviceMonitor, ReceivedMessage>();
   for (const [index, arrival] of arrivals.entries()) {
-    if (!isTaken(arrival)) {
+    if (!isArrival(arrival)) {
       outcomes.push(arrival);
       continue;
     }
@@ -75,7 +75,7 @@ export async function ingest(tx: Tx, inbound: InboundMessage[]): Promise<Outcome
   return outcomes;
 }
 
-function isTaken(arrival: Arrival | Postponed | string): arrival is Arrival {
+function isArrival(arrival: Arrival | Postponed | string): arrival is Arrival {
   return typeof arrival !== 'string' && 'monitor' in arrival;
 }
 

@@ -1,7 +1,7 @@
 import { groupBy, pickBy, uniq } from 'es-toolkit';
 
 import { policyOf } from '@/api/alerts/ruleColumns';
-import { lockDevices } from '@/api/fleet/monitor/monitors';
+import { lockDevices } from '@/api/fleet/monitor/lockedStates';
 import type { Tx } from '@/api/platform/database/types';
 import type { Plan } from '@/domain/notifications/due';
 

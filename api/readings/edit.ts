@@ -94,7 +94,7 @@ export async function editHistory(
     device.tail = withoutSlots(device.tail, (each) => each === slot);
     await tx.db
       .updateTable('device_states')
-      .set('tail', device.tail)
+      .set((column) => ({ tail: device.tail, version: column('version', '+', 1) }))
       .where('device_id', '=', device.config.id)
       .execute();
     await addToBlocks(tx, device, slot, recent);

@@ -1,12 +1,17 @@
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import { ALL_TIME, NO_READINGS } from '@/api/readings/columns';
+import { editHistory } from '@/api/readings/edit';
+import { lockTails } from '@/api/readings/lock';
+import { seriesOf } from '@/api/readings/series';
 import { Client } from '@/dev/client';
 import { HOUR, SECOND } from '@/domain/time';
 
 import { addRule, alertsOf } from '../support/alerts';
 import { listen } from '../support/live';
 import { newAdmin } from '../support/people';
+import { rawReadings, storedChannel } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { addDevice } from '../support/things';
 import { eventually } from '../support/waiting';
@@ -63,6 +68,27 @@ test('readings and edits that come at once are all stored', async () => {
   expect((await admin.get('/projects')).items).toHaveLength(40);
 });
 
+test('what is done to a device between two of its readings is not undone by the second', async () => {
+  const device = await addDevice(admin);
+  await addRule(admin, device, { threshold: 9, notify: [] });
+  const [first, second, third] = [3, 2, 1].map((ago) => server.now() - ago * SECOND);
+  await device.report({ moisture: 8 }, first);
+  const [alert] = await alertsOf(admin, device);
+  await admin.post(`/alerts/${alert.id}/resolve`);
+  await device.report({ moisture: 7 }, second);
+  expect((await alertsOf(admin, device)).map(({ state }) => state).sort()).toEqual(['active', 'resolved']);
+
+  // The store's own jobs change a tail without saving the rest of the state.
+  const { device_no: no, slot } = await storedChannel(server, device);
+  await server.services.database.write(async (tx) => {
+    const series = seriesOf({ device_no: no, slot });
+    const devices = await lockTails(tx, [{ device_id: device.id, series, timezone: 'UTC' }]);
+    await editHistory(tx, devices.get(device.id), slot, ALL_TIME, () => NO_READINGS);
+  });
+  await device.report({ moisture: 6 }, third);
+  expect(await rawReadings(admin, device.channels[0].id)).toEqual([{ ts: third, value: 6 }]);
+});
+
 test('a bad key, a bad message and one that the database refuses cost the others nothing', async () => {
   const [first, twin, other] = [await addDevice(admin), await addDevice(admin), await addDevice(admin)];
   const post = async (key, body) => (await new Client(server.url).send('POST', `/ingest/k/${key}`, body)).status;
@@ -78,4 +104,6 @@ test('a bad key, a bad message and one that the database refuses cost the others
       post(other.key, { moisture: 2 }),
     ]),
   ).toEqual([401, 400, 503, 200]);
+  expect(await post(twin.key, { moisture: 3 })).toBe(200);
+  expect((await rawReadings(admin, twin.channels[0].id)).map(({ value }) => value)).toEqual([3]);
 });

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { range } from 'es-toolkit';
 
+import { FairQueue } from '@/api/ingest/queue';
 import { freePort } from '@/dev/processes';
 
 import { addRule, alertsOf } from '../support/alerts';
@@ -89,6 +90,18 @@ test('a burst at QoS 0 from a device that hangs up at once is stored whole and i
   client.send(...values.map((value) => moisture(undefined, value, { qos: 0 })), { cmd: 'disconnect' });
   await client.closed;
   expect(await stored()).toEqual(values);
+});
+
+test('messages that find the server full wait their turn, and none is lost', async () => {
+  const full = jest.spyOn(FairQueue.prototype, 'hasRoomFor').mockReturnValue(false);
+  const client = stopAfter(await connectRaw(port, device.key));
+  client.send(moisture(1, 21), moisture(2, 22));
+  await sleep(250);
+  expect(client.received).toEqual([]);
+  full.mockRestore();
+  client.send(moisture(3, 23));
+  expect(await client.take(3)).toMatchObject([1, 2, 3].map((messageId) => ({ cmd: 'puback', messageId })));
+  expect(await stored()).toEqual([21, 22, 23]);
 });
 
 test('a wrong, replaced or archived key is refused, also on a connection that is open', async () => {

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { locked } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { EMPTY_TAIL, withoutSlots } from '@/api/readings/tail';
 import { reconcile } from '@/domain/monitor/edits';
-import { initialState, isBlind, type MonitorState } from '@/domain/monitor/state';
+import { initialState, isBlind } from '@/domain/monitor/state';
 
 import { configsOf, newConfigStamp } from './configs';
+import { lockDevices, lockStates } from './lockedStates';
 import { saveMonitors, UPSERT_STATES } from './save';
 import type { DeviceMonitor } from './types';
 
@@ -19,32 +19,20 @@ export async function insertInitialStates(tx: Tx, deviceIds: string[]): Promise<
   );
 }
 
-/** Locks devices, in id order so that no two transactions wait for each other. Follow with `saveMonitors`. */
+/** Follow with `saveMonitors`. */
 export async function lockMonitors(tx: Tx, deviceIds: string[]): Promise<DeviceMonitor[]> {
-  const rows = await locked(
-    tx,
-    tx.db.selectFrom('device_states').selectAll().where('device_id', 'in', deviceIds).orderBy('device_id'),
-  ).execute();
+  const rows = await lockStates(tx, deviceIds);
   const configs = await configsOf(tx.db, rows);
-  return rows.map((row, index) => {
-    const state = JSON.parse(row.state) as MonitorState;
-    return {
-      config: configs[index],
-      state,
-      events: [],
-      newAlertId: randomUUID,
-      version: row.version,
-      tail: row.tail,
-      accepted: [],
-      before: { blind: isBlind(state), last_seen_at: state.last_seen_at },
-    };
-  });
-}
-
-/** The same lock, for work that needs nothing from the engine. */
-export function lockDevices(tx: Tx, deviceIds: string[]): Promise<{ device_id: string; version: number }[]> {
-  const states = tx.db.selectFrom('device_states').select(['device_id', 'version']);
-  return locked(tx, states.where('device_id', 'in', deviceIds).orderBy('device_id')).execute();
+  return rows.map(({ state, version, tail }, index) => ({
+    config: configs[index],
+    state,
+    events: [],
+    newAlertId: randomUUID,
+    version,
+    tail,
+    accepted: [],
+    before: { blind: isBlind(state), last_seen_at: state.last_seen_at },
+  }));
 }
 
 /** Whatever changes a device's alerts goes through here, or through `reconfigureDevices`. */

@@ -8,6 +8,7 @@ import { advance, nextDeadline } from '@/domain/monitor/deadlines';
 import { isBlind, type MonitorConfig, type MonitorState } from '@/domain/monitor/state';
 
 import { recordAlertEvents } from './alertEvents';
+import { noteSavedState } from './lockedStates';
 import type { DeviceMonitor } from './types';
 import { queueForWebhooks } from './webhookQueue';
 
@@ -68,8 +69,10 @@ function okUntil(state: MonitorState, config: MonitorConfig): number {
 
 function writeStates(tx: Tx, monitors: DeviceMonitor[]): Promise<void> {
   const values: BulkValue[] = [];
-  for (const { config, version, state, tail } of monitors)
+  for (const { config, version, state, tail } of monitors) {
     values.push(config.id, config.stamp, version + 1, JSON.stringify(state), tail, tx.now, okUntil(state, config));
+    noteSavedState({ device_id: config.id, config_stamp: config.stamp, version: version + 1, state, tail });
+  }
   return tx.bulkInsert(UPSERT_STATES, values);
 }
 

@@ -1,7 +1,8 @@
 import { difference, uniq } from 'es-toolkit';
 
 import { visibleChannels } from '@/api/fleet/channels';
-import { lockDevices, reconfigureDevices } from '@/api/fleet/monitor/monitors';
+import { lockDevices } from '@/api/fleet/monitor/lockedStates';
+import { reconfigureDevices } from '@/api/fleet/monitor/monitors';
 import { insertMany } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
 import { notFound } from '@/api/platform/http/errors';
