@@ -92,9 +92,10 @@ export async function editHistory(
   const recent = channelInTail(device.tail, slot);
   if (recent.times.length > 0) {
     device.tail = withoutSlots(device.tail, (each) => each === slot);
+    // A new stamp tells whoever remembers this row that it has changed.
     await tx.db
       .updateTable('device_states')
-      .set((column) => ({ tail: device.tail, version: column('version', '+', 1) }))
+      .set((column) => ({ tail: device.tail, config_stamp: column('config_stamp', '+', 1) }))
       .where('device_id', '=', device.config.id)
       .execute();
     await addToBlocks(tx, device, slot, recent);
