@@ -1,3 +1,5 @@
+// Open blocks and device states are rewritten all day. PostgreSQL reuses their old versions at once, with no vacuum, if
+// the new one fits in the same page. So their pages are left half empty, and sealed blocks lie apart, in full pages.
 export const blocks = `
 create table reading_blocks (
   series bigint not null,
@@ -6,7 +8,13 @@ create table reading_blocks (
   count integer not null,
   packed bytea not null,
   primary key (series, last_ts)
-);
+) [postgres: partition by range (last_ts)];
+[postgres:
+create table sealed_blocks partition of reading_blocks for values from (minvalue) to (9007199254740991);
+create table open_blocks partition of reading_blocks for values from (9007199254740991) to (maxvalue)
+  with (fillfactor = 40, toast_tuple_target = 8160);
+alter table device_states set (fillfactor = 50);
+]
 
 create table reading_summaries (
   series bigint not null,

@@ -21,10 +21,12 @@ import { mqtt } from './020-mqtt';
 import { readingImports } from './021-reading-imports';
 import { ownAccounts } from './022-own-accounts';
 import { revisions } from './023-revisions';
+import { dailySummaries } from './024-daily-summaries';
 
 /**
  * SQL that both engines accept, run in the order of the names. A statement ends with a semicolon at the end of a line,
- * and `without rowid` is dropped for PostgreSQL. A migration that has been released is never edited.
+ * `without rowid` is dropped for PostgreSQL, and `[postgres: ...]` for SQLite. A migration that has been released is
+ * never edited.
  */
 export const MIGRATIONS: Record<string, string> = {
   '001-core': core,
@@ -50,4 +52,5 @@ export const MIGRATIONS: Record<string, string> = {
   '021-reading-imports': readingImports,
   '022-own-accounts': ownAccounts,
   '023-revisions': revisions,
+  '024-daily-summaries': dailySummaries,
 };

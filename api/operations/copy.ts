@@ -13,7 +13,7 @@ export type OnProgress = (table: string, copied: number, total: number) => void;
 const TABLE_NAMES = [
   ...Object.values(MIGRATIONS)
     .join()
-    .matchAll(/create table (\w+)/g),
+    .matchAll(/create table (\w+) \(/g),
 ].map(([, name]) => name as BulkInsert['table']);
 
 async function* postgresPages(db: Db, table: string, size: number): AsyncGenerator<Row[]> {

@@ -71,12 +71,14 @@ export function repack(old: Pick<Block, 'series' | 'first_ts' | 'last_ts'>, read
   ];
 }
 
+/** Readings that are added a few at a time form no runs. It divides the size of a block. */
+const REPACK_EVERY = 256;
 const scratch = newColumns(BLOCK_SIZE);
 
 /** Nearly always the readings are later than the block's and fit in it, and then only they need packing. */
 export function addToOpenBlock(open: Block, readings: Columns): Block[] {
   const count = open.count + readings.times.length;
-  if (open.count > 0 && count <= BLOCK_SIZE) {
+  if (Math.ceil(open.count / REPACK_EVERY) === Math.ceil(count / REPACK_EVERY)) {
     const { times, values } = sliceRows(scratch, 0, open.count);
     const old = unpackInto([times, values], open.packed);
     const lastTs = stepsToTimes(times)[open.count - 1];

@@ -1,5 +1,5 @@
-// Hourly totals, kept only for channels with so many readings that unpacking a year of them would be slow. A job
-// builds them from the blocks, so they may lag or be missing: `valid_to` says how far each can be trusted.
+// Totals by hour and day, kept only for channels with so many readings that unpacking a year of them would be slow. A
+// job builds them from the blocks, so they may lag or be missing: `valid_to` says how far each can be trusted.
 import { sql } from 'kysely';
 
 import type { Tx } from '@/api/platform/database/types';
@@ -28,6 +28,11 @@ export interface Hours {
   maxes: Float64Array;
 }
 
+/** Hours or days. */
+export interface Periods extends Hours {
+  ends: Float64Array;
+}
+
 export interface SummaryJob {
   device_id: string;
   timezone: string;
@@ -42,6 +47,15 @@ export function packHours({ starts, counts, sums, mins, maxes }: Hours): Uint8Ar
 export function unpackHours(packed: Uint8Array): Hours {
   const [steps, counts, sums, mins, maxes] = unpack(packed);
   return { starts: stepsToTimes(steps), counts, sums, mins, maxes };
+}
+
+export function packDays({ starts, ends, counts, sums, mins, maxes }: Periods): Uint8Array {
+  return pack([timesToSteps(starts), timesToSteps(ends), counts, sums, mins, maxes], { deflate: false });
+}
+
+export function unpackDays(packed: Uint8Array): Periods {
+  const [starts, ends, counts, sums, mins, maxes] = unpack(packed);
+  return { starts: stepsToTimes(starts), ends: stepsToTimes(ends), counts, sums, mins, maxes };
 }
 
 export function spanStartOf(time: number): number {

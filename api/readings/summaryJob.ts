@@ -1,17 +1,17 @@
-import { mapValues } from 'es-toolkit';
+import { groupBy, mapValues, sum } from 'es-toolkit';
 
 import type { Tx } from '@/api/platform/database/types';
 import type { JobHandler } from '@/api/platform/jobs/schedule';
 import { writeInTurn } from '@/api/platform/plans/apply';
 import type { Services } from '@/api/platform/services';
-import { HOUR, zoneOffset } from '@/domain/time';
+import { HOUR, startOfLocalDay, zoneOffset } from '@/domain/time';
 
 import { OPEN } from './blocks';
 import { countBefore, type Columns } from './columns';
 import { lockTails } from './lock';
 import { channelOf, slotOf } from './series';
 import { openSources, pagesOf } from './source';
-import { packHours, SUMMARISE, SUMMARY_SPAN, unpackHours, type Hours, type SummaryJob } from './summaries';
+import { packDays, packHours, SUMMARISE, SUMMARY_SPAN, unpackHours, type Hours, type Periods, type SummaryJob } from './summaries';
 
 const PAGES_A_WRITE = 3;
 
@@ -49,13 +49,28 @@ function addReadings(hours: Hours, { times, values }: Columns, hourOf: (time: nu
   }
 }
 
+/** A day runs from its first hour with readings to the end of its last. */
+function daysOf({ starts, counts, sums, mins, maxes }: Hours, timezone: string): Periods {
+  const days = Object.values(groupBy([...starts.keys()], (hour) => `day ${startOfLocalDay(starts[hour], timezone)}`));
+  const column = (source: Float64Array, combine: (values: number[]) => number): Float64Array =>
+    Float64Array.from(days, (hours) => combine(hours.map((hour) => source[hour])));
+  return {
+    starts: column(starts, (times) => times[0]),
+    ends: column(starts, (times) => times[times.length - 1] + HOUR),
+    counts: column(counts, sum),
+    sums: column(sums, sum),
+    mins: column(mins, (values) => Math.min(...values)),
+    maxes: column(maxes, (values) => Math.max(...values)),
+  };
+}
+
 /** 0.1 + 0.2 would take nine bytes. A sum is rounded only by as much as adding it up may have put it out. */
 function withRoundSums(hours: Hours): Hours {
   const { counts, mins, maxes } = hours;
-  const sums = hours.sums.map((sum, hour) => {
-    const rounded = Math.round(sum * 1e6) / 1e6;
+  const sums = hours.sums.map((exact, hour) => {
+    const rounded = Math.round(exact * 1e6) / 1e6;
     const error = counts[hour] ** 2 * Math.max(-mins[hour], maxes[hour]) * Number.EPSILON;
-    return Math.abs(rounded - sum) <= error ? rounded : sum;
+    return Math.abs(rounded - exact) <= error ? rounded : exact;
   });
   return { ...hours, sums };
 }
@@ -96,7 +111,8 @@ async function extendSummary(tx: Tx, job: SummaryJob): Promise<boolean> {
     addReadings(hours, page, hourOf);
     pages++;
   }
-  const built = { valid_to: validTo, packed: packHours(withRoundSums(hoursBefore(hours, validTo))) };
+  const valid = withRoundSums(hoursBefore(hours, validTo));
+  const built = { valid_to: validTo, packed: packHours(valid), days: packDays(daysOf(valid, job.timezone)) };
   await tx.db
     .insertInto('reading_summaries')
     .values({ series, start, ...built })

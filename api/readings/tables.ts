@@ -15,6 +15,8 @@ export interface SummaryRow {
   start: number;
   valid_to: number;
   packed: Uint8Array;
+  /** The same hours, added up by the site's days. */
+  days: Uint8Array | null;
 }
 
 /** Times that one import added to one channel. */

@@ -5,8 +5,8 @@ import { HOUR } from '@/domain/time';
 import { countBefore, within, type Columns, type TimeRange } from './columns';
 import type { SeriesRef } from './series';
 import { openSources, pagesOf, type Source } from './source';
-import { spanStartOf, SUMMARY_SPAN, unpackHours } from './summaries';
-import type { SummaryRow } from './tables';
+import { SUMMARY_SPAN } from './summaries';
+import { loadSummaries, type Summary } from './summaryRows';
 
 interface Buckets {
   edges: number[];
@@ -29,17 +29,17 @@ function addReadings({ edges, totals }: Buckets, { times, values }: Columns): vo
   }
 }
 
-/** Adds the hours that lie wholly in the range and in one bucket. Returns the others. */
-function addHours({ edges, totals }: Buckets, row: SummaryRow, range: TimeRange): TimeRange[] {
-  const { starts, counts, sums, mins, maxes } = unpackHours(row.packed);
+/** Adds the periods that lie wholly in the range and in one bucket. Returns the others. */
+function addPeriods({ edges, totals }: Buckets, { start, periods }: Summary, range: TimeRange): TimeRange[] {
+  const { starts, ends, counts, sums, mins, maxes } = periods;
   const others: TimeRange[] = [];
   let bucket = 0;
-  for (let hour = countBefore(starts, range.from - HOUR + 1); hour < starts.length && starts[hour] < range.to; hour++) {
-    const from = Math.max(starts[hour], row.start);
-    const to = Math.min(starts[hour] + HOUR, row.start + SUMMARY_SPAN);
+  for (let row = countBefore(ends, range.from + 1); row < starts.length && starts[row] < range.to; row++) {
+    const from = Math.max(starts[row], start);
+    const to = Math.min(ends[row], start + SUMMARY_SPAN);
     while (edges[bucket + 1] <= from) bucket++;
     if (from >= range.from && to <= range.to && to <= edges[bucket + 1])
-      add(totals[bucket], counts[hour], sums[hour], mins[hour], maxes[hour]);
+      add(totals[bucket], counts[row], sums[row], mins[row], maxes[row]);
     else others.push({ from: Math.max(from, range.from), to: Math.min(to, range.to) });
   }
   return others;
@@ -53,15 +53,7 @@ function splitAround({ from, to }: TimeRange, holes: Float64Array): TimeRange[] 
 
 /** Adds what the summaries know of the range, and returns the parts of it that must be read from the blocks. */
 async function addSummaries(db: Db, buckets: Buckets, source: Source, range: TimeRange): Promise<TimeRange[]> {
-  const rows = await db
-    .selectFrom('reading_summaries')
-    .selectAll()
-    .where('series', '=', source.series)
-    .where('start', '>=', spanStartOf(range.from))
-    .where('start', '<', range.to)
-    .where('valid_to', '>', range.from)
-    .orderBy('start')
-    .execute();
+  const rows = await loadSummaries(db, source.series, range, buckets.edges);
   const rest: TimeRange[] = [];
   function leave({ from, to }: TimeRange): void {
     const previous = rest.at(-1);
@@ -73,7 +65,7 @@ async function addSummaries(db: Db, buckets: Buckets, source: Source, range: Tim
     const valid = { from: Math.max(range.from, row.start), to: Math.min(range.to, row.valid_to) };
     for (const covered of splitAround(valid, within(source.tail, valid).times)) {
       leave({ from: reached, to: covered.from });
-      addHours(buckets, row, covered).forEach(leave);
+      addPeriods(buckets, row, covered).forEach(leave);
       reached = covered.to;
     }
   }

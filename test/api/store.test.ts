@@ -174,6 +174,14 @@ test('summaries of more readings than one write adds up equal the readings, also
   await ACTIONS.wait();
   const late = [ORIGIN - 5 * HOUR, ORIGIN + DAY + 1].map((ts) => ({ ts, value: -3 }));
   await ACTIONS.send(device, lists, { slot: 0, points: late });
-  const question = { span: { from: ORIGIN - DAY, to: ORIGIN + 9 * DAY }, width: DAY };
-  await server.services.database.snapshot((db) => expectTotals(db, channel, timezone, plainList(lists[0]), question));
+  // By hours; by days, with a part day at the start; and by the days of a zone that the summaries were not made in.
+  for (const [zone, from, days] of [
+    [timezone, ORIGIN - DAY, 10],
+    [timezone, ORIGIN + 7 * HOUR + 1, 90],
+    ['America/Denver', ORIGIN - DAY, 90],
+  ]) {
+    const span = { from, to: from + days * DAY };
+    const inSpan = plainList(lists[0]).filter(isIn(span));
+    await server.services.database.snapshot((db) => expectTotals(db, channel, zone, inSpan, { span, width: DAY }));
+  }
 });

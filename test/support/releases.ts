@@ -9,6 +9,7 @@ import { Client as Postgres } from 'pg';
 
 import { resetPassword } from '@/api/accounts/passwords';
 import { MIGRATIONS } from '@/api/migrations';
+import { statementsOf } from '@/api/platform/database/migrate';
 import { Client } from '@/dev/client';
 
 import { startNotifyingServer } from './notifying';
@@ -33,12 +34,12 @@ export async function readAnswer(client: Client, path: string) {
 /** Gives PostgreSQL the release's tables and the same rows. Tables are filled in the order in which they were made. */
 async function copyToPostgres(file: string, url: string, migrations: string[]) {
   const [source, target] = [new Sqlite(file), new Postgres(url)];
-  const schema = migrations.map((name) => MIGRATIONS[name].replaceAll(' without rowid', '')).join('\n');
+  const schema = migrations.flatMap((name) => statementsOf(MIGRATIONS[name], 'postgres')).join(';');
   const script = `create table kysely_migration (name varchar(255) primary key, timestamp varchar(255) not null); ${schema}`;
   await target.connect();
   try {
     await target.query(script);
-    for (const [, table] of script.matchAll(/create table (\w+)/g)) {
+    for (const [, table] of script.matchAll(/create table (\w+) \(/g)) {
       await target.query(`delete from ${table}`);
       for (const row of source.prepare(`select * from ${table}`).raw().all()) {
         await target.query(`insert into ${table} values (${row.map((_, index) => `$${index + 1}`)})`, row);

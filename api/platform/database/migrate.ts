@@ -4,13 +4,22 @@ import { Migrator, sql } from 'kysely';
 import { MIGRATIONS } from '@/api/migrations';
 
 import { StartupError } from '../startupError';
-import type { Db, Engine } from './types';
+import type { Db, Engine, EngineName } from './types';
+
+const ONLY_POSTGRES = /\s?\[postgres:([^\]]*)\]/g;
+
+export function statementsOf(script: string, engine: EngineName): string[] {
+  const own =
+    engine === 'sqlite'
+      ? script.replace(ONLY_POSTGRES, '')
+      : script.replace(ONLY_POSTGRES, '$1').replaceAll(' without rowid', '');
+  return own.split(/;$/m).filter((text) => text.trim());
+}
 
 export async function migrate(engine: Engine): Promise<void> {
   const migrations = mapValues(MIGRATIONS, (script) => ({
     async up(db: Db) {
-      const portable = engine.name === 'sqlite' ? script : script.replaceAll(' without rowid', '');
-      for (const statement of portable.split(/;$/m).filter((text) => text.trim())) await sql.raw(statement).execute(db);
+      for (const statement of statementsOf(script, engine.name)) await sql.raw(statement).execute(db);
     },
   }));
   const { error } = await new Migrator({

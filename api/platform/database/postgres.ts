@@ -8,6 +8,7 @@ import { SECOND } from '@/domain/time';
 
 import { withListAsParameter } from './listParameter';
 import { broadcastAs, postgresFanOut } from './postgresFanOut';
+import { readInTransaction } from './snapshot';
 import type { BulkInsert, BulkValue, ChangeListener, Db, Engine, Reader, Writer } from './types';
 
 const POOL_SIZE = 8;
@@ -86,7 +87,7 @@ export async function postgresEngine(url: string, log: Logger, onForeignChanges:
   const writer = connect(connection, log);
   const reader: Reader = {
     read,
-    snapshot: (work) => read.transaction().setIsolationLevel('repeatable read').execute(work),
+    snapshot: (work) => readInTransaction(read.transaction().setIsolationLevel('repeatable read'), work),
   };
   return {
     name: 'postgres',

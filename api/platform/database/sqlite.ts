@@ -1,5 +1,6 @@
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteIntrospector } from 'kysely';
 
+import { readInTransaction } from './snapshot';
 import { checkpointAhead } from './sqliteCheckpoints';
 import { SqliteCompiler } from './sqliteCompiler';
 import type { SqliteQuery } from './sqliteDriver';
@@ -54,7 +55,7 @@ export function sqliteEngine(file: string): Engine {
   const writer = connect(new SqlitePool(onOwnThread({ file, readonly: false }), 'begin immediate', 1));
   function readerOn(openLine: OpenLine, size: number): Reader {
     const read = file === IN_MEMORY ? writer : connect(new SqlitePool(openLine, 'begin', size));
-    return { read, snapshot: (work) => read.transaction().execute(work) };
+    return { read, snapshot: (work) => readInTransaction(read.transaction(), work) };
   }
   const reader = readerOn(onOwnThread({ file, readonly: true }), READERS);
   const inline = readerOn(onThisThread({ file, readonly: true }), 1);

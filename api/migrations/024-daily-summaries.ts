@@ -1,0 +1,3 @@
+export const dailySummaries = `
+alter table reading_summaries add column days bytea;
+`;
