@@ -1,4 +1,5 @@
 import { memberScope, orgScope } from '@/api/members/scopes';
+import { prepared } from '@/api/platform/database/prepared';
 import { ApiError, invalid, unauthorized } from '@/api/platform/http/errors';
 import type { Authenticator } from '@/api/platform/http/router';
 import type { Scope, Session } from '@/api/platform/scope';
@@ -18,6 +19,7 @@ export function createAuthenticator({ database, now, log }: Services): Authentic
       .selectFrom('sessions')
       .select(['user_id', 'last_used_at'])
       .where('token_hash', '=', tokenHash)
+      .$call(prepared)
       .executeTakeFirst();
     if (!row || now() - row.last_used_at > SESSION_IDLE_LIMIT) throw unauthorized();
     if (now() - row.last_used_at > DAY) {

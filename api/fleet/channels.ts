@@ -1,3 +1,4 @@
+import { prepared } from '@/api/platform/database/prepared';
 import type { Db } from '@/api/platform/database/types';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { SeriesRef } from '@/api/readings/series';
@@ -38,6 +39,7 @@ export async function visibleChannels(db: Db, scope: Scope, channelIds: string[]
       wanted.map(({ deviceId }) => deviceId),
     )
     .where(inScope(scope, 'devices'))
+    .$call(prepared)
     .execute();
   const devices = new Map(rows.map((row) => [row.device_id, row]));
   return wanted.flatMap(({ id, deviceId, slot }) => {

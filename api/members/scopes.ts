@@ -1,3 +1,4 @@
+import { prepared } from '@/api/platform/database/prepared';
 import type { Db } from '@/api/platform/database/types';
 import { ownScope, type Scope } from '@/api/platform/scope';
 
@@ -23,6 +24,7 @@ export async function memberScope(db: Db, userId: string, orgId: string): Promis
     )
     .where('user_id', '=', userId)
     .where('org_id', '=', orgId)
+    .$call(prepared)
     .executeTakeFirst();
   if (!membership) return undefined;
   const ofOrg = membership.shared_site_id ? await orgScope(db, orgId) : ownScope(orgId);

@@ -1,5 +1,6 @@
 import { setImmediate as giveWay } from 'node:timers/promises';
 
+import { prepared } from '@/api/platform/database/prepared';
 import type { Db } from '@/api/platform/database/types';
 
 import { blocksWithin, unpackWithTail, type PackedBlock } from './blocks';
@@ -31,6 +32,7 @@ export async function openSources(db: Db, channels: SeriesRef[]): Promise<Source
         .as('correction'),
     )
     .where('device_id', 'in', deviceIds)
+    .$call(prepared)
     .execute();
   const tails = new Map(rows.map((row) => [row.device_id, row.tail]));
   const correctedIds = rows.filter((row) => row.correction).map((row) => row.device_id);
@@ -63,6 +65,7 @@ export async function* pagesOf(
       .select(['first_ts', 'last_ts', 'count', 'packed'])
       .orderBy('last_ts', end === 'first' ? 'asc' : 'desc')
       .limit(pageSize)
+      .$call(prepared)
       .execute();
     const furthest = rows.at(pageSize - 1);
     const covered = { from, to };

@@ -1,3 +1,4 @@
+import { prepared } from '@/api/platform/database/prepared';
 import type { Db } from '@/api/platform/database/types';
 import { DAY, HOUR } from '@/domain/time';
 
@@ -35,6 +36,7 @@ export async function loadSummaries(db: Db, series: number, range: TimeRange, ed
       .where('start', '<', range.to)
       .where('valid_to', '>', range.from)
       .orderBy('start')
+      .$call(prepared)
       .execute();
     return rows.flatMap(({ bytes, ...span }) => (bytes ? { ...span, periods: unpack(bytes) } : []));
   }

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { CompiledQuery, Kysely, PostgresDialect, PostgresQueryCompiler, sql, type BinaryOperationNode } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  sql,
+  type BinaryOperationNode,
+  type PostgresPool,
+} from 'kysely';
 import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
 
@@ -8,6 +16,7 @@ import { SECOND } from '@/domain/time';
 
 import { withListAsParameter } from './listParameter';
 import { broadcastAs, postgresFanOut } from './postgresFanOut';
+import { withPreparedReads } from './prepared';
 import { readInTransaction } from './snapshot';
 import type { BulkInsert, BulkValue, ChangeListener, Db, Engine, Reader, Writer } from './types';
 
@@ -32,7 +41,7 @@ class Dialect extends PostgresDialect {
   }
 }
 
-function connect(connection: ClientConfig, log?: Logger): Db {
+function openPool(connection: ClientConfig, log?: Logger): Pool {
   const numbers = new TypeOverrides();
   numbers.setTypeParser(types.builtins.INT8, Number);
   numbers.setTypeParser(types.builtins.NUMERIC, Number);
@@ -45,6 +54,10 @@ function connect(connection: ClientConfig, log?: Logger): Db {
   // A dropped connection also fails the query that used it; unheard, its event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (error) => log?.warn(`An idle database connection was lost: ${error.message}`));
+  return pool;
+}
+
+function connect(pool: PostgresPool): Db {
   return new Kysely({ dialect: new Dialect({ pool }) });
 }
 
@@ -58,7 +71,7 @@ function connectionTo(url: string): ClientConfig {
 }
 
 export function postgresReader(url: string): Db {
-  return connect(connectionTo(url));
+  return connect(openPool(connectionTo(url)));
 }
 
 async function bulkInsert(db: Db, { table, columns, onConflict = '' }: BulkInsert, values: BulkValue[]): Promise<void> {
@@ -76,15 +89,20 @@ async function bulkInsert(db: Db, { table, columns, onConflict = '' }: BulkInser
 
 /** Every process hears of its changes as of another's, its own process too. */
 export function postgresWriter(url: string): Writer {
-  return { name: 'postgres', writer: connect(connectionTo(url)), bulkInsert, broadcast: broadcastAs(randomUUID()) };
+  return {
+    name: 'postgres',
+    writer: connect(openPool(connectionTo(url))),
+    bulkInsert,
+    broadcast: broadcastAs(randomUUID()),
+  };
 }
 
 export async function postgresEngine(url: string, log: Logger, onForeignChanges: ChangeListener): Promise<Engine> {
   const connection = connectionTo(url);
   const fanOut = await postgresFanOut(connection, log, onForeignChanges);
   // Two pools, so that a burst of writes cannot keep the map from loading.
-  const read = connect(connection, log);
-  const writer = connect(connection, log);
+  const read = connect(withPreparedReads(openPool(connection, log)));
+  const writer = connect(openPool(connection, log));
   const reader: Reader = {
     read,
     snapshot: (work) => readInTransaction(read.transaction().setIsolationLevel('repeatable read'), work),
