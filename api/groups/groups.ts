@@ -37,13 +37,23 @@ export async function lockGroup(tx: Tx, scope: Scope, id: string, field?: string
   return { ...row, filter: parseFilter(row.filter) };
 }
 
-/** A group as it is now. Only members who joined since it was read are looked up, which is the slow part. */
-async function rereadGroup(tx: Tx, scope: Scope, earlier: Group): Promise<Group> {
+/** The only devices that a patch can add or remove. Undefined if it can change any. */
+function devicesNamedIn({ device_ids: change = {}, filter, change_filter: filterChange }: Patch): string[] | undefined {
+  if (!isListChange(change) || filter !== undefined || filterChange) return undefined;
+  return [...(change.add ?? []), ...(change.remove ?? [])];
+}
+
+/**
+ * A group as it is now, with its members among `deviceIds`. Readings wait for this, so only members who joined since
+ * the group was read are looked up.
+ */
+async function rereadGroup(tx: Tx, scope: Scope, earlier: Group, deviceIds: string[] | undefined): Promise<Group> {
   const group = await lockGroup(tx, scope, earlier.id);
   const members = await tx.db
     .selectFrom('group_members')
     .select('device_id')
     .where('group_id', '=', group.id)
+    .where(among('device_id', deviceIds))
     .execute();
   const ids = members.map((member) => member.device_id);
   const joined = await visibleDeviceIds(tx.db, scope, difference(ids, earlier.device_ids));
@@ -137,15 +147,6 @@ async function changeGroup(tx: Tx, scope: Scope, before: Group, patch: Patch, pr
   return withMembers(tx.db, scope, after, tx.now);
 }
 
-/** Leaves the members unread, since readings wait for the transaction. */
-async function renameGroup(tx: Tx, scope: Scope, renamed: Group): Promise<Group> {
-  const { id, name } = renamed;
-  await lockGroup(tx, scope, id);
-  await tx.db.updateTable('device_groups').set({ name }).where('id', '=', id).execute();
-  tx.announce({ topic: 'groups', org_id: scope.org_id, ids: [id] });
-  return renamed;
-}
-
 /** Few members are left by now, or none. */
 const deleteStep = defineTask({
   kind: 'groups.delete',
@@ -197,8 +198,11 @@ export const groupRoutes = [
   route(updateGroup, async ({ params: { id }, body, scope, services, db, write }) => {
     const earlier = await seenGroup(db, scope, id);
     const preview = await previewChange(db, scope, earlier, body, services.now());
-    if (isEqual(Object.keys(body), ['name'])) return write((tx) => renameGroup(tx, scope, preview));
-    return write(async (tx) => changeGroup(tx, scope, await rereadGroup(tx, scope, earlier), body, preview));
+    const named = devicesNamedIn(body);
+    return write(async (tx) => {
+      const changed = await changeGroup(tx, scope, await rereadGroup(tx, scope, earlier, named), body, preview);
+      return named && !changed.filter ? { ...changed, device_ids: preview.device_ids } : changed;
+    });
   }),
 
   route(deleteGroup, async ({ params: { id }, scope, db, write }) => {
