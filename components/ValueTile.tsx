@@ -37,7 +37,8 @@ function remarkOn(value: number, channel: ChannelSpec, system: UnitSystem): stri
   const { quantity, kind, depth_cm: depth } = channel;
   if (quantity === 'wind_direction') return `From ${compassPoint(value)}`;
   if (quantity === 'rain' && kind === 'counter') return 'Running total';
-  if (typeof depth === 'number')
+  const labelSaysDepth = system === 'metric' && channel.label.endsWith(` ${depth} cm`);
+  if (typeof depth === 'number' && !labelSaysDepth)
     return `${formatValue(depth, { quantity: 'distance', unit: 'cm', kind: 'gauge' }, system)} deep`;
   return formatContents(value, channel, system);
 }

@@ -76,6 +76,7 @@ export function toState(row: StateRow, now: number): DeviceState {
     values: state.values,
     times: state.times,
     fix: state.fix,
+    failed_at: state.failed_at,
     flags: state.flags,
     calculating: state.calculating,
   };

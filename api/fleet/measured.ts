@@ -3,11 +3,10 @@ import type { Db } from '@/api/platform/database/types';
 import { mapInTurns } from '@/api/platform/mapInTurns';
 import { inScope, type Scope } from '@/api/platform/scope';
 import type { SeriesRef } from '@/api/readings/series';
-import { isFailure } from '@/domain/calculations/flags';
 import { channelIdOf } from '@/domain/devices/channelId';
 import type { MeasuredChannel, MeasuredDevice } from '@/domain/devices/measured';
 import type { ChannelSpec } from '@/domain/devices/schemas';
-import { positionOf } from '@/domain/devices/view';
+import { hasFailed, positionOf } from '@/domain/devices/view';
 import type { Quantity } from '@/domain/measures/quantities';
 import type { MonitorState } from '@/domain/monitor/state';
 import { extended } from '@/domain/objects';
@@ -56,7 +55,7 @@ export async function loadMeasuredDevices(
         device_no: row.no,
         expected_interval_s: spec.expected_interval_s ?? row.expected_interval_s,
         latest: ts === null || value === null ? null : { ts, value },
-        has_failed: Boolean(state.failed_at?.[spec.slot]) || isFailure(state.flags?.[spec.slot]),
+        has_failed: hasFailed(state, spec.slot),
         device_version: row.version,
         device_made_at: row.created_at,
         device_seen_at: state.last_seen_at,

@@ -11,7 +11,16 @@ import { countBefore, type Columns } from './columns';
 import { lockTails } from './lock';
 import { channelOf, slotOf } from './series';
 import { openSources, pagesOf } from './source';
-import { packDays, packHours, SUMMARISE, SUMMARY_SPAN, unpackHours, type Hours, type Periods, type SummaryJob } from './summaries';
+import {
+  packDays,
+  packHours,
+  SUMMARISE,
+  SUMMARY_SPAN,
+  unpackHours,
+  type Hours,
+  type Periods,
+  type SummaryJob,
+} from './summaries';
 
 const PAGES_A_WRITE = 3;
 

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { GRAPH_COLOURS } from '@/constants/graphColours';
 import type { Palette } from '@/constants/theme';
+import { splitChannelId } from '@/domain/devices/channelId';
+import { hasFailed } from '@/domain/devices/view';
 import { barCaption } from '@/domain/graphs/bars';
 import { waterColour } from '@/domain/graphs/layout';
 import { lineFigures, lineRemarks } from '@/domain/graphs/legend';
@@ -12,6 +14,7 @@ import { foreignZoneName, formatSiteClock } from '@/domain/graphs/timeAxis';
 import { markTone } from '@/domain/marks/wording';
 import { formatNumber } from '@/domain/measures/format';
 import { MINUTE } from '@/domain/time';
+import { useEntity } from '@/hooks/useEstate';
 import { useNow } from '@/hooks/useNow';
 import { useThemeName } from '@/hooks/useTheme';
 import { deviceTimeZone } from '@/store/platform/timeZone';
@@ -32,13 +35,13 @@ interface Readout {
   colour?: keyof Palette;
 }
 
-function restingReadout(line: Line, { period, timeZone }: GraphContent, now: number): Readout {
+function restingReadout(line: Line, { period, timeZone }: GraphContent, now: number, failed: boolean): Readout {
   const { stats, marks } = line;
   if (!stats) return { value: line.points.at(-1)?.value, caption: 'Last point' };
   if (line.isBars) return { value: stats.total, caption: 'Total' };
   if (stats.last === null || stats.last_at === null) return {};
   const at = Date.parse(stats.last_at);
-  if (period.to - at > line.freshFor)
+  if (failed || period.to - at > line.freshFor)
     return { value: stats.last, caption: formatSiteClock(at, timeZone, now), colour: 'muted' };
   return { value: stats.last, colour: marks ? markTone(stats.last, marks, line.dueAt, now) : 'text' };
 }
@@ -56,8 +59,11 @@ function readoutAt(cursor: number, line: Line, { period, timeZone }: GraphConten
 /** A line's name and value. Without a swatch it is the heading of a graph that has no other line. */
 export function LineRow({ line, swatch, content, cursor }: LegendProps & { line: Line; swatch?: string }): ReactNode {
   const now = useNow(MINUTE);
+  const { deviceId, slot } = splitChannelId(line.channel_id);
+  const state = useEntity('states', deviceId);
+  const failed = !!state && hasFailed(state, slot);
   const { value, caption, colour } =
-    cursor === undefined ? restingReadout(line, content, now) : readoutAt(cursor, line, content, now);
+    cursor === undefined ? restingReadout(line, content, now, failed) : readoutAt(cursor, line, content, now);
   const hasValue = typeof value === 'number';
   return (
     <Row style={styles.line}>

@@ -108,6 +108,10 @@ export const deviceStateSchema = z.object({
   values: z.array(z.number().nullable()),
   times: z.array(z.number().nullable()),
   fix: z.tuple([latField, lonField]).optional().describe('The last position that the device reported'),
+  failed_at: z
+    .record(z.string(), z.number())
+    .optional()
+    .describe('By slot: when a channel sent what no working probe can, if it has sent nothing good since'),
   flags: z.record(z.string(), flagField).optional().describe('By slot'),
   calculating: z.record(z.string(), progressField).optional().describe('By slot'),
 });

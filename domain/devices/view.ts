@@ -18,9 +18,14 @@ export interface LatestValue {
   beyond?: 'over' | 'under';
 }
 
+/** Whether the channel's newest word is a failure, so that its last value is out of date however recent. */
+export function hasFailed(state: Pick<DeviceState, 'failed_at' | 'flags'>, slot: number): boolean {
+  return Boolean(state.failed_at?.[slot]) || isFailure(state.flags?.[slot]);
+}
+
 export function latestOf(
   device: Pick<DeviceProfile, 'expected_interval_s'>,
-  state: Pick<DeviceState, 'values' | 'times' | 'flags'>,
+  state: Pick<DeviceState, 'values' | 'times' | 'failed_at' | 'flags'>,
   channel: ChannelSpec,
   now: number,
 ): LatestValue | null {
@@ -28,7 +33,8 @@ export function latestOf(
   const at = state.times[channel.slot] ?? null;
   if (value === null || at === null) return null;
   const flag = state.flags?.[channel.slot];
-  const stale = isFailure(flag) || !isFresh(at, channel.expected_interval_s ?? device.expected_interval_s, now);
+  const stale =
+    hasFailed(state, channel.slot) || !isFresh(at, channel.expected_interval_s ?? device.expected_interval_s, now);
   return { value, at, stale, beyond: isBeyondTable(flag) ? flag : undefined };
 }
 

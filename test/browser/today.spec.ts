@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { HOUR, toIso } from '@/domain/time';
 
+import { addRule } from '../support/alerts';
 import { button, expect, shown, signIn, test } from '../support/browser';
 import { addLevel } from '../support/places';
 import { addDevice, addSite } from '../support/things';
@@ -125,4 +126,24 @@ test('a water run is read and ticked off without a connection', async ({ page, a
   await expect(tick).toBeChecked();
   await tick.click();
   await expect.poll(events).toEqual([]);
+});
+
+test('the last good value of a probe that sends a failure code shows its age at once', async ({
+  page,
+  admin,
+  server,
+}) => {
+  const probe = await addDevice(admin, {
+    expected_interval_s: 3600,
+    channels: [{ key: 'soil', label: 'Soil moisture', unit: '%', quantity: 'soil_moisture', low_mark: 20 }],
+  });
+  await addRule(admin, probe, { name: 'Dry soil', threshold: 20 });
+  await probe.report({ soil: 31 }, server.now() - HOUR);
+  await signIn(page, admin, `/app/sites/device/${probe.id}`);
+  await expect(page.getByRole('group', { name: 'Mean: 31.0 %' })).toBeVisible();
+  await expect(shown(page, /^1 h ago$/)).toBeHidden();
+
+  await probe.send({ values: { soil: -9999 } });
+  await expect(shown(page, /^1 h ago$/)).toBeVisible();
+  await expect(shown(page, /^No soil moisture arrives, so “Dry soil” cannot warn you/)).toBeVisible();
 });
