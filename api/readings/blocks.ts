@@ -71,7 +71,7 @@ export function repack(old: Pick<Block, 'series' | 'first_ts' | 'last_ts'>, read
   ];
 }
 
-/** Readings that are added a few at a time form no runs. It divides the size of a block. */
+/** Readings added a few at a time form no runs, so a block is packed whole now and then. It divides `BLOCK_SIZE`. */
 const REPACK_EVERY = 256;
 const scratch = newColumns(BLOCK_SIZE);
 

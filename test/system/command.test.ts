@@ -48,6 +48,8 @@ test('a wrong setting, a busy port or a newer database stops it with one line', 
     /DATABASE_URL.*ECONNREFUSED/,
   );
   await expectRefusal(['serve'], { PORT: server.env.PORT }, /already in use/);
+  const mqttOnBusyPort = { PORT: String(await freePort()), LAPWING_MQTT_PORT: server.env.PORT };
+  await expectRefusal(['serve'], mqttOnBusyPort, /already in use.*LAPWING_MQTT_PORT/);
   new Sqlite(join(folder, 'scratch/lapwing.sqlite'))
     .exec("insert into kysely_migration values ('999-later', '2099-01-01')")
     .close();

@@ -7,7 +7,7 @@ import { listen } from '@/api/platform/listen';
 import type { Settings } from '@/api/platform/settings';
 import { StartupError } from '@/api/platform/startupError';
 import { callerOver } from '@/api/platform/threadCalls';
-import { MINUTE } from '@/domain/time';
+import { MINUTE, SECOND } from '@/domain/time';
 
 import { MqttConnection } from './connection';
 import { serveDevice, SIGN_IN_WITHIN, type DeviceCalls } from './deviceSession';
@@ -58,6 +58,8 @@ async function stop(server: Server): Promise<void> {
   server.close();
   await Promise.all([...connections].map((connection) => connection.close()));
   for (const port of Object.values(order.calls)) port.close();
+  // A socket in the middle of its TLS handshake would keep the thread alive. This ends only the thread.
+  setTimeout(() => process.exit(), SECOND).unref();
 }
 
 async function open(): Promise<void> {
