@@ -153,7 +153,7 @@ export function readingConversion({ database, log }: Services): JobHandler {
         do signal.throwIfAborted();
         while (await writeInTurn(database, stage));
       }
-      const isGivenBack = await database.giveBackSpace(OLD_TABLES, LONGEST_WAIT_OF_A_READING);
+      const isGivenBack = await database.giveBackSpace(OLD_TABLES, LONGEST_WAIT_OF_A_READING, signal);
       const space = isGivenBack
         ? 'Their old space has been given back.'
         : 'New ones will fill their old space. To give it back now, stop the server and run "lapwing compact".';

@@ -1,7 +1,8 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { range, sortBy } from 'es-toolkit';
+import { delay, range, sortBy } from 'es-toolkit';
+import { Client as Postgres } from 'pg';
 
 import { backfill } from '@/api/ingest/backfill';
 import { restore } from '@/api/operations/transfers';
@@ -17,8 +18,9 @@ import { addOldReadings, OLD_END, OLD_RELEASE, oldReading } from '../support/old
 import { rawReadings } from '../support/readings';
 import { factsOf, openRelease, storageOfRelease } from '../support/releases';
 import { stopAfter } from '../support/stopAfter';
-import { emptyStorage } from '../support/storage';
+import { emptyStorage, POSTGRES_URL } from '../support/storage';
 
+const onPostgres = POSTGRES_URL ? test : test.skip;
 const { ids } = factsOf(OLD_RELEASE);
 const channelId = channelIdOf(ids.device, 0);
 const AWKWARD = [0.1 + 0.2, Math.fround(21.3), Math.PI, 1e100, -1e-100, 2 ** 53 + 2, 48_210.125];
@@ -77,6 +79,20 @@ test("the old rows go, a deleted device's too, and their space is given back", a
   stopAfter(await openRelease(OLD_RELEASE, storage));
   expect(await askStorage(storage.env, 'select series from readings union select series from summaries')).toEqual([]);
   expect((await bytesOnDisk(storage.env)) - empty).toBeLessThan((full - empty) / 5);
+});
+
+onPostgres('the space is given back although another database of the server had a write open meanwhile', async () => {
+  const storage = await storageOfRelease(OLD_RELEASE);
+  await addOldReadings(storage.env, 0, 10_000);
+  const neighbour = new Postgres(POSTGRES_URL);
+  await neighbour.connect();
+  await neighbour.query('begin; select pg_current_xact_id()');
+  const opening = openRelease(OLD_RELEASE, storage);
+  while ((await askStorage(storage.env, 'select series from readings limit 1')).length > 0) await delay(50);
+  await Promise.race([opening, delay(2000)]);
+  await neighbour.end();
+  stopAfter(await opening);
+  expect(await askStorage(storage.env, "select pg_relation_size('readings') as bytes")).toEqual([{ bytes: '0' }]);
 });
 
 describe('half way through', () => {

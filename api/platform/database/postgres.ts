@@ -16,6 +16,7 @@ import { SECOND } from '@/domain/time';
 
 import { withListAsParameter } from './listParameter';
 import { broadcastAs, postgresFanOut } from './postgresFanOut';
+import { vacuumEmptied } from './postgresVacuum';
 import { withPreparedReads } from './prepared';
 import { readInTransaction } from './snapshot';
 import type { BulkInsert, BulkValue, ChangeListener, Db, Engine, Reader, Writer } from './types';
@@ -113,11 +114,7 @@ export async function postgresEngine(url: string, log: Logger, onForeignChanges:
     inline: reader,
     writer,
     bulkInsert,
-    async giveBackSpace(tables) {
-      // Unlike `truncate`, this leaves the rows for a backup that is under way.
-      for (const table of tables) await sql`vacuum full ${sql.table(table)}`.execute(writer);
-      return true;
-    },
+    giveBackSpace: (tables, _withinMs, signal) => vacuumEmptied(writer, tables, signal),
     broadcast: fanOut.broadcast,
     async close() {
       await Promise.all([fanOut.close(), read.destroy(), writer.destroy()]);

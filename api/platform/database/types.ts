@@ -74,9 +74,10 @@ export interface Database extends Reader {
   outages(): number;
   /**
    * Returns to the disk what these emptied tables took up, and says whether it did. SQLite rewrites its whole file
-   * while writes wait, so it declines when that would take longer than `withinMs` or gain little.
+   * while writes wait, so it declines when that would take longer than `withinMs` or gain little. PostgreSQL first
+   * waits for older transactions, until `signal` aborts.
    */
-  giveBackSpace(tables: string[], withinMs: number): Promise<boolean>;
+  giveBackSpace(tables: string[], withinMs: number, signal?: AbortSignal): Promise<boolean>;
   close(): Promise<void>;
 }
 
