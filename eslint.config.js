@@ -71,6 +71,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['api/fleet/**', 'api/readings/**'],
+    ignores: ['api/fleet/monitor/monitors.ts', 'api/readings/edit.ts'],
+    rules: {
+      'no-restricted-syntax': restrictedSyntax({
+        selector: 'CallExpression[callee.property.name="updateTable"][arguments.0.value=/^device_states\\b/]',
+        message: 'The ingest thread remembers these rows, so an update must change their version or config_stamp.',
+      }),
+    },
+  },
+  {
     files: ['test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },

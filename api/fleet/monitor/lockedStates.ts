@@ -1,12 +1,17 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import { locked } from '@/api/platform/database/queries';
 import type { Tx } from '@/api/platform/database/types';
+import type { Tables } from '@/api/tables';
 import type { MonitorState } from '@/domain/monitor/state';
 
 import type { DeviceStateRow } from '../tables';
 
 const MOST_REMEMBERED = 20_000;
 
-export interface LockedState extends Pick<DeviceStateRow, 'device_id' | 'config_stamp' | 'version' | 'tail'> {
+type StateVersion = Pick<DeviceStateRow, 'device_id' | 'config_stamp' | 'version'>;
+
+export interface LockedState extends StateVersion, Pick<DeviceStateRow, 'tail'> {
   state: MonitorState;
 }
 
@@ -25,19 +30,19 @@ export function noteSavedState(saved: LockedState): void {
   if (remembered && remembered.size < MOST_REMEMBERED) remembered.set(saved.device_id, saved);
 }
 
+function selectLocked(tx: Tx, deviceIds: string[]): SelectQueryBuilder<Tables, 'device_states', StateVersion> {
+  const states = tx.db.selectFrom('device_states').select(['device_id', 'config_stamp', 'version']);
+  return locked(tx, states.where('device_id', 'in', deviceIds).orderBy('device_id'));
+}
+
 async function readStates(tx: Tx, deviceIds: string[]): Promise<LockedState[]> {
-  const states = tx.db.selectFrom('device_states').select(['device_id', 'config_stamp', 'version', 'state', 'tail']);
-  const rows = await locked(tx, states.where('device_id', 'in', deviceIds).orderBy('device_id')).execute();
+  const rows = await selectLocked(tx, deviceIds).select(['state', 'tail']).execute();
   return rows.map((row) => Object.assign(row, { state: JSON.parse(row.state) as MonitorState }));
 }
 
 /** The same lock as `lockStates`, for work that needs nothing from the engine. */
-export function lockDevices(
-  tx: Tx,
-  deviceIds: string[],
-): Promise<Pick<DeviceStateRow, 'device_id' | 'config_stamp' | 'version'>[]> {
-  const states = tx.db.selectFrom('device_states').select(['device_id', 'config_stamp', 'version']);
-  return locked(tx, states.where('device_id', 'in', deviceIds).orderBy('device_id')).execute();
+export function lockDevices(tx: Tx, deviceIds: string[]): Promise<StateVersion[]> {
+  return selectLocked(tx, deviceIds).execute();
 }
 
 /** Locks devices, in id order so that no two transactions wait for each other. The caller may change the states. */

@@ -83,12 +83,12 @@ export class MqttConnection {
   /** Answers in the order of arrival, as MQTT requires. `result` must not reject. Wait for this before reading more. */
   acknowledge(
     { qos, messageId, length = 0 }: IPublishPacket,
-    result: Promise<MessageOutcome> | MessageOutcome,
+    result: Promise<MessageOutcome>,
   ): Promise<void> | undefined {
     const { unanswered } = this;
     unanswered.messages += 1;
     unanswered.bytes += length;
-    const turn = unanswered.messages === 1 ? Promise.resolve(result) : this.answered.then(() => result);
+    const turn = unanswered.messages === 1 ? result : this.answered.then(() => result);
     this.answered = turn.then((outcome) => {
       unanswered.messages -= 1;
       unanswered.bytes -= length;

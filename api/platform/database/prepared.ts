@@ -5,8 +5,6 @@ import type { Pool } from 'pg';
 import { hashSecret } from '../secrets';
 
 const MARK = '/* prepared */';
-/** PostgreSQL cuts a longer name short. */
-const LONGEST_NAME = 63;
 
 /**
  * Lets PostgreSQL plan a read once for each connection, since planning takes longer than finding a few rows by their
@@ -18,7 +16,7 @@ export function prepared<Schema, Table extends keyof Schema, Row>(
   return query.modifyEnd(sql.raw(MARK));
 }
 
-const nameOf = memoize((text: string) => hashSecret(text).slice(0, LONGEST_NAME));
+const nameOf = memoize(hashSecret);
 
 export function withPreparedReads(pool: Pool): PostgresPool {
   return {
