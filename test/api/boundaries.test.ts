@@ -1,8 +1,9 @@
-import { range, uniq } from 'es-toolkit';
+import { mapValues, range, sortBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { Client } from '@/dev/client';
 import { isRole } from '@/domain/accounts/roles';
+import { unpackSnapshot } from '@/domain/live/snapshot';
 import { HOUR, MINUTE, toIso } from '@/domain/time';
 
 import { addRule, givePhone } from '../support/alerts';
@@ -163,9 +164,10 @@ async function everyList({ client }) {
     for (const search of query?.shape.q ? ['', '&q=secret'] : [''])
       answers[path + search] = (await client.send('GET', `${path}?${new URLSearchParams(all)}${search}`)).body;
   }
-  // It is drawn at random with every edit of the organisation, and so counts nothing.
-  delete answers['/snapshot'].cursor;
-  return answers;
+  // A snapshot's things come in no order. Its cursor is drawn at random with every edit, and so counts nothing.
+  const { cursor, ...snapshot } = answers['/snapshot'];
+  const estate = mapValues(unpackSnapshot(snapshot), (things) => sortBy(things, ['id']));
+  return { ...answers, '/snapshot': { estate, channelSets: snapshot.channel_sets.map(JSON.stringify).sort() } };
 }
 
 describe.each([
