@@ -52,6 +52,8 @@ export async function readGraphData(
     )
     .where('enabled', '=', 1)
     .where('condition', 'in', ['above', 'below'])
+    .orderBy('threshold')
+    .orderBy('severity')
     .execute();
   const events = await annotationsInScope(db, scope, { deviceIds, ...range })
     .orderBy('start_ts', 'desc')

@@ -53,6 +53,8 @@ export async function loadGroups(db: Db, scope: Scope, ids?: string[]): Promise<
       rows.map(({ id }) => id),
     )
     .where(inScope(scope, 'devices'))
+    .orderBy('group_id')
+    .orderBy('device_id')
     .execute();
   const membersByGroup = groupBy(members, (member) => member.group_id);
   const groups = rows.map((row) => ({

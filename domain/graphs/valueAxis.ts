@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
-import { groupBy, isEqual, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, sortBy, uniqBy } from 'es-toolkit';
 
+import { SEVERITIES } from '../alerts/schemas';
 import { withDecimalMark } from '../locale';
 import type { Marks } from '../marks/marks';
 import { compassPoint } from '../measures/compass';
@@ -33,6 +34,12 @@ function directionAxis(lines: Line[]): ValueAxis {
   return { unit: '', lines, domain: [0, 360], ticks, thresholds: [] };
 }
 
+/** Rules that share a threshold share one line, in the colour of the gravest. */
+function gravestThresholds(lines: Line[]): Line['thresholds'] {
+  const all = lines.flatMap((line) => line.thresholds);
+  return uniqBy(sortBy(all, [({ severity }) => SEVERITIES.indexOf(severity)]), ({ value }) => value);
+}
+
 function numberAxis(lines: Line[]): ValueAxis {
   const [{ unit, isBars }] = lines;
   const points = lines.flatMap((line) => line.points);
@@ -42,9 +49,7 @@ function numberAxis(lines: Line[]): ValueAxis {
   // A threshold or a flood mark far from the readings would flatten them, so it is left off the graph.
   const near = Math.max(2 * (highest - lowest), Math.abs(highest) / 2);
   const isNear = (value: number): boolean => value >= lowest - near && value <= highest + near;
-  const thresholds = uniqBy(isBars ? [] : lines.flatMap((line) => line.thresholds), ({ value }) => value).filter(
-    ({ value }) => isNear(value),
-  );
+  const thresholds = isBars ? [] : gravestThresholds(lines).filter(({ value }) => isNear(value));
   const marks = !isBars && lines.every((line) => isEqual(line.marks, lines[0].marks)) ? lines[0].marks : null;
   const shownMarks = [marks?.low ?? NaN, marks?.high ?? NaN].filter((value) =>
     marks?.style === 'soil' || marks?.style === 'tank' ? !Number.isNaN(value) : isNear(value),

@@ -5,6 +5,7 @@ import { layOutGraph } from '@/domain/graphs/layout';
 import { linesOf, pointAt, sharedNames, stretchesOf } from '@/domain/graphs/lines';
 import type { GraphSeries } from '@/domain/graphs/schemas';
 import { timeTicks } from '@/domain/graphs/timeAxis';
+import { valueAxes } from '@/domain/graphs/valueAxis';
 import { DAY, HOUR, MINUTE, toIso } from '@/domain/time';
 
 const START = Date.UTC(2027, 5, 1);
@@ -65,6 +66,15 @@ test("one quantity shares one unit, the reader's, and thresholds follow it", () 
   expect(shown('us')).toEqual(['50 °F', '50 °F', '50 °F', '7 counts']);
   expect(linesOf(all, 'us')[0].thresholds[0].value).toBe(32);
   expect(linesOf([series({ 0: 2 }, { quantity: 'pressure', unit: 'bar' })], 'metric')[0].unit).toBe('bar');
+});
+
+test('a threshold that two rules share is drawn once, as the graver', () => {
+  const [warning, critical] = (['warning', 'critical'] as const).map((severity) => ({ value: 2, severity }));
+  const lines = linesOf(
+    [warning, critical].map((rule) => series({ 0: 3 }, { thresholds: [rule] })),
+    'metric',
+  );
+  expect(valueAxes(lines)[0].thresholds).toEqual([critical]);
 });
 
 test('lines are named by what sets them apart', () => {
