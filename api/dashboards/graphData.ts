@@ -57,6 +57,7 @@ export async function readGraphData(
     .execute();
   const events = await annotationsInScope(db, scope, { deviceIds, ...range })
     .orderBy('start_ts', 'desc')
+    .orderBy('id')
     .limit(MOST_EVENTS)
     .execute();
   const corrections = await selectCorrections(db, scope)
@@ -64,6 +65,7 @@ export async function readGraphData(
     .where('from_ts', '<', period.to)
     .where('to_ts', '>', period.from)
     .orderBy('corrections.created_at', 'desc')
+    .orderBy('corrections.id')
     .limit(MOST_EVENTS)
     .execute();
   const versions = await loadVersions(db, deviceIds);

@@ -26,6 +26,7 @@ export async function loadPeople(db: Db, { adapters }: Services, orgId: string, 
     .where('org_id', '=', orgId)
     .where(among('memberships.user_id', userIds))
     .orderBy('display_name')
+    .orderBy('email')
     .execute();
   return Object.values(groupBy(rows, ({ id }) => id)).map((signIns) => {
     const [user] = signIns;

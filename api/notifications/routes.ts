@@ -45,6 +45,7 @@ export const notificationRoutes = [
       .where('gathering', '=', 0)
       .where('reason', 'is distinct from', IN_MAINTENANCE)
       .orderBy('created_at', 'desc')
+      .orderBy('id')
       .limit(MOST_RECENT_PUSHES)
       .execute();
     const items = [];

@@ -34,6 +34,7 @@ export async function loadSubjects(db: Db, message: { id: string; created_at: nu
     .orderBy((row) => row('resolved_at', 'is not', null))
     .orderBy('devices.name')
     .orderBy('opened_at')
+    .orderBy('rules.name')
     .execute();
   return uniqBy(rows, (row) => row.alert_id ?? row.id).map((row) => {
     const { values, times } = JSON.parse(row.monitor) as MonitorState;

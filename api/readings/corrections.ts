@@ -14,6 +14,7 @@ export function loadAdjustments(db: Db, deviceIds: string[]): Promise<Adjustment
     .select(['device_id', 'slot', 'from_ts', 'to_ts', 'action', 'amount', 'gain'])
     .where('device_id', 'in', deviceIds)
     .orderBy('created_at')
+    .orderBy('id')
     .execute();
 }
 
