@@ -53,7 +53,8 @@ const STEPS: Record<string, Step> = {
         external: Object.keys(dependencies).filter((name) => ![...BUNDLED, ...ES_MODULES].includes(name)),
         platform: 'node',
         target: 'node20',
-        // A process keeps its source in memory. Names stay, for stack traces.
+        // A process keeps its source in memory, at twice the size if a regular expression has a character beyond
+        // Latin-1 unescaped. Names stay, for stack traces.
         minifyWhitespace: true,
         minifySyntax: true,
         lineLimit: 200,

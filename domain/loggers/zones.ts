@@ -33,8 +33,8 @@ const ABBREVIATIONS = new Map(
 );
 
 /** The sign may be absent, since a plus in an address arrives as a space. */
-const OFFSET = /^(?:UTC|GMT)? ?([+\-−]?) ?(0?\d|1[0-4])(?::?([0-5]\d)|(\.\d+))?$/i;
-const OFFSET_IN_TEXT = /(?:UTC|GMT) ?[+\-−] ?\d{1,2}(?::?\d\d)?|[+\-−]\d\d:?\d\d\b/i;
+const OFFSET = /^(?:UTC|GMT)? ?([+\-\u2212]?) ?(0?\d|1[0-4])(?::?([0-5]\d)|(\.\d+))?$/i;
+const OFFSET_IN_TEXT = /(?:UTC|GMT) ?[+\-\u2212] ?\d{1,2}(?::?\d\d)?|[+\-\u2212]\d\d:?\d\d\b/i;
 
 /** Of `+10:00`, `GMT-7` or `9.5`, in milliseconds. */
 export function fixedOffset(zone: string): number | undefined {

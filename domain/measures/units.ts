@@ -18,7 +18,7 @@ function fold(spelling: string): string {
       // Case alone tells a river's megalitres a day from a dosing pump's millilitres.
       .replace(/^ML(?=\/[dD])/, 'megalitres')
       .toLowerCase()
-      .replace(/[⋅·. ]([a-z]+)\^?[−-](?:1|(\d))$/, '/$1$2')
+      .replace(/[\u22c5·. ]([a-z]+)\^?[\u2212-](?:1|(\d))$/, '/$1$2')
       .replace(/[\s^]/g, '')
       .replace('μ', 'u')
   );
