@@ -9,21 +9,29 @@ import { deviceInTopic, mayHoldReadings } from './mqttTopics';
 import { chirpStackSchema, fromChirpStack, fromThingsStack, thingsStackSchema, type Uplink } from './uplinks';
 
 const LONE_VALUE = /^\s*[\w.+-]{1,40}\s*$/;
+const VALUE_OBJECT = /^\s*\{[^{]*"[vV]alue"\s*:/;
+/** One of several alike on a Shelly: `temperature:100`. */
+const COMPONENT = /^[a-z]\w*:\d+$/;
 
-/** ESPHome and Shelly give each value a topic of its own, whose levels are then the field's path. */
-function decodeLoneValue(levels: string[], text: string, now: number): DecodedMessage | undefined {
+function decodeUnder(levels: string[], content: unknown, text: string, now: number): DecodedMessage | undefined {
   const path = levels.filter((level, index) => level && (level !== 'state' || index === 0));
-  const body = (path.length > 0 ? path : ['value']).reduceRight<unknown>(
-    (inner, level) => ({ [level]: inner }),
-    text.trim(),
-  );
+  const body = (path.length > 0 ? path : ['value']).reduceRight((inner, level) => ({ [level]: inner }), content);
   const message = decodeJson(body, now);
   return message.readings.length > 0 ? { ...message, text } : undefined;
 }
 
+/** ESPHome, Shelly and Victron give each sensor a topic of its own, and only that tells them apart. */
+function decodeByTopic(levels: string[], text: string, now: number): DecodedMessage | undefined {
+  if (LONE_VALUE.test(text)) return decodeUnder(levels, text.trim(), text, now);
+  const isComponent = COMPONENT.test(levels.at(-1) ?? '');
+  if (!isComponent && !VALUE_OBJECT.test(text)) return undefined;
+  const [, body] = attempt<unknown, Error>(() => JSON.parse(text));
+  return isPlainObject(body) ? decodeUnder(isComponent ? levels.slice(-1) : levels, body, text, now) : undefined;
+}
+
 /** `levels` are those of the topic that do not name the device. */
 export function decodePublished(levels: string[], text: string, now: number): DecodedMessage {
-  const message = (LONE_VALUE.test(text) && decodeLoneValue(levels, text, now)) || decodePayload(text, now);
+  const message = decodeByTopic(levels, text, now) ?? decodePayload(text, now);
   // As over HTTP, a sound message in Lapwing's own format is not worth a write to the disk.
   if (!message.makersFormat && !message.fault && message.rejected.length === 0) message.text = undefined;
   return message;

@@ -2,14 +2,18 @@
 import { median } from 'es-toolkit';
 
 import { DAY, SECOND } from '../time';
-import type { WrittenTime } from './times';
+import { readDate, type DateOrder, type WrittenTime } from './times';
 
 const STEPS_COMPARED = 25;
 const FEWEST_STEPS = 3;
 const FEWEST_RISES = 5;
+const LONG_RUN = 10;
+/** No gauge's bucket holds more, in millimetres or inches. */
+const LARGEST_TIP = 1;
 
 export class IntervalDetector {
   private readonly steps: number[] = [];
+  private first: WrittenTime | undefined;
   private last: WrittenTime | undefined;
 
   /** Only the time of day is compared, as the order of the dates is not known yet. */
@@ -18,7 +22,15 @@ export class IntervalDetector {
       const step = Math.abs((time.clock ?? 0) - (this.last.clock ?? 0));
       if (step > 0 || time.date !== this.last.date) this.steps.push(Math.min(step, DAY - step) || DAY);
     }
+    this.first ??= time;
     this.last = time;
+  }
+
+  isNewestFirst(order: DateOrder): boolean {
+    const [first, last] = [this.first, this.last].map((time) =>
+      time ? (readDate(time.date, order) ?? NaN) + (time.clock ?? 0) : NaN,
+    );
+    return last < first;
   }
 
   usualSeconds(): number | undefined {
@@ -31,16 +43,27 @@ export class RunningTotalDetector {
   private falls = 0;
   private holds = 0;
   private last = NaN;
+  private lowest = Infinity;
+  private highest = 0;
 
   add(value: number): void {
     if (value > this.last) this.rises++;
     else if (value < this.last) this.falls++;
     else if (value > 0) this.holds++;
     this.last = value;
+    if (value > 0) this.lowest = Math.min(this.lowest, value);
+    this.highest = Math.max(this.highest, value);
   }
 
-  /** Rain for each interval falls back to zero after a shower. A running total stays where it is. */
-  isRunningTotal(): boolean {
-    return this.rises >= FEWEST_RISES && this.holds > this.rises && this.falls * 3 < this.rises;
+  /** Rain for each interval falls back to zero after a shower. A running total falls only when it is reset. */
+  isRunningTotal(isNewestFirst: boolean): boolean {
+    const { holds, lowest, highest } = this;
+    const [rises, falls] = isNewestFirst ? [this.falls, this.rises] : [this.rises, this.falls];
+    const restsBetweenShowers = rises >= FEWEST_RISES && holds > rises && falls * 3 < rises;
+    const climbsWithEachTip = rises >= LONG_RUN * Math.max(1, falls);
+    // An event logger may write the bucket's size, and nothing else, for each tip.
+    const repeatsOneTip = lowest === highest && highest <= LARGEST_TIP;
+    const restsThroughDrySpell = falls === 0 && holds >= LONG_RUN && !repeatsOneTip;
+    return restsBetweenShowers || climbsWithEachTip || restsThroughDrySpell;
   }
 }

@@ -22,12 +22,14 @@ export function unitInCell(cell = ''): string | undefined {
   return /^(-*|unitless|none)$/i.test(text) ? undefined : (knownUnit(text) ?? statedUnit(text));
 }
 
-/** Takes the unit out of `Temp [C]`, `Wind(km/h)`, `Temp, °F`, `Level m³/s` or `kPa Matric Potential`. */
+/** Takes the unit out of `Temp [C]`, `Wind(km/h)`, `Temp, °F`, `Rain - in`, `Level m³/s` or `kPa Matric Potential`. */
 export function splitUnit(header: string): NameAndUnit {
   for (const [whole, square, round] of [...header.matchAll(BRACKETS)].reverse()) {
     if (square === undefined ? knownUnit(round) || UNIT_SIGNS.test(round) : /\D|^$/.test(square))
       return { name: header.replace(whole, '').trim() || header, unit: unitInCell(square ?? round) };
   }
+  const [, beforeDash, afterDash = ''] = /^(.+) - (%|.{2,})$/.exec(header) ?? [];
+  if (beforeDash && knownUnit(afterDash)) return { name: beforeDash, unit: knownUnit(afterDash) };
   const clauses = header.split(/, | \/ |:/);
   const clause = clauses.slice(1).findLast(knownUnit);
   if (clause) return { name: clauses.filter((other) => other !== clause).join(', '), unit: knownUnit(clause) };

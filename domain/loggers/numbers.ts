@@ -10,7 +10,7 @@ const GROUPED = {
 };
 const MISSING_WORD =
   /^([+-]?inf(inity)?|-nan|m{1,2}|missing|no ?data|n\.?[ad]\.?|err(or)?|[*#/_]+|#[a-z/0]+[!?]|#-\d)$/i;
-const STATE_WORD = /^(true|false|on|off|open|closed)$/i;
+const STATE_WORD = /^(true|false|on|off|open|closed|running|stopped)$/i;
 
 export function isMissingMark(cell: string): boolean {
   return isBlank(cell) || MISSING_WORD.test(cell);

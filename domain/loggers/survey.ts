@@ -79,12 +79,14 @@ export function survey(
     spacings[inRow[0]?.index]?.add(time);
     for (const series of inRow) noteCell(series, cells[series.column]);
   }
-  for (const series of index.series) {
-    series.intervalS = spacings[series.index].usualSeconds();
-    series.isRunningTotal = movements[series.index]?.isRunningTotal();
-  }
   const zone = stated && readZone(stated, 'UTC', now) !== undefined ? stated : undefined;
   const dateReadings = calendar.likelyReadings(now);
-  const nightTimes = zone ? [] : calendar.nightTimes(order ?? dateReadings[0].order);
+  const dateOrder = order ?? dateReadings[0].order;
+  for (const series of index.series) {
+    const spacing = spacings[series.index];
+    series.intervalS = spacing.usualSeconds();
+    series.isRunningTotal = movements[series.index]?.isRunningTotal(spacing.isNewestFirst(dateOrder));
+  }
+  const nightTimes = zone ? [] : calendar.nightTimes(dateOrder);
   return { layout, stations: index.stations, series: index.series, dateReadings, nightTimes, zone };
 }

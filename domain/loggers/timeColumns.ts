@@ -19,6 +19,8 @@ export interface TimeColumns {
 }
 
 const ZONE_NOTE = /(?:time ?zone|utc offset|(?:times|timestamps) (?:are )?in)\b.{0,60}/i;
+/** Open-Meteo puts a table of one row above its readings. */
+const ZONE_IN_TABLE = /timezone_abbreviation\n.*/;
 
 function findColumns({ headings }: Header, kinds: CellKind[], rows: string[][]): TimeColumns['columns'] {
   const all = range(headings.length);
@@ -71,7 +73,7 @@ export function findTimeColumns(header: Header, kinds: CellKind[], rows: string[
     isClockPacked: clock !== undefined && rows.some((cells) => /^\d{3,}$/.test(cells[clock])),
     zone:
       zoneIn(headings.map(({ key, unit = '' }) => `${key} ${unit}`).join(' ')) ??
-      zoneIn(ZONE_NOTE.exec(header.text)?.[0] ?? ''),
+      zoneIn((ZONE_IN_TABLE.exec(header.text) ?? ZONE_NOTE.exec(header.text))?.[0] ?? ''),
   };
 }
 

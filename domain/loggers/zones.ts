@@ -32,6 +32,29 @@ const ABBREVIATIONS = new Map(
   }).flatMap(([names, hours]) => names.split(' ').map((name) => [name, hours.map((hour) => hour * HOUR)] as const)),
 );
 
+/** A header that names a zone's winter and summer, as `Date-Time (MST/MDT)`, has times that follow its clocks. */
+const CHANGING_CLOCKS = Object.entries({
+  'GMT BST': 'Europe/London',
+  'GMT IST': 'Europe/Dublin',
+  'WET WEST': 'Europe/Lisbon',
+  'CET CEST': 'Europe/Berlin',
+  'MEZ MESZ': 'Europe/Berlin',
+  'EET EEST': 'Europe/Helsinki',
+  'ACST ACDT': 'Australia/Adelaide',
+  'AEST AEDT': 'Australia/Sydney',
+  'NZST NZDT': 'Pacific/Auckland',
+  'NST NDT': 'America/St_Johns',
+  'AST ADT': 'America/Halifax',
+  'EST EDT': 'America/New_York',
+  'CST CDT': 'America/Chicago',
+  'MST MDT': 'America/Denver',
+  'PST PDT': 'America/Los_Angeles',
+  'AKST AKDT': 'America/Anchorage',
+});
+const SPELLED_OUT =
+  /(?<![A-Za-z] )\b(?=Atlantic|Eastern|Central|Mountain|Pacific)(\w)\w+ (S|D)(?:tandard|aylight) Time/g;
+const LOCAL_STANDARD_TIME = 'LST';
+
 /** The sign may be absent, since a plus in an address arrives as a space. */
 const OFFSET = /^(?:UTC|GMT)? ?([+\-\u2212]?) ?(0?\d|1[0-4])(?::?([0-5]\d)|(\.\d+))?$/i;
 const OFFSET_IN_TEXT = /(?:UTC|GMT) ?[+\-\u2212] ?\d{1,2}(?::?\d\d)?|[+\-\u2212]\d\d:?\d\d\b/i;
@@ -56,11 +79,15 @@ export function standardOffset(zone: string, time: number): number {
 
 /** The zone that a header or a note states: `Date Time, GMT-07:00`, `Date-Time (ADT)`, `time_utc`. */
 export function zoneIn(text: string): string | undefined {
-  const words = text.replace(/utc/gi, ' UTC ').split(/[^A-Za-z]+/);
+  const words = text
+    .replace(/utc/gi, ' UTC ')
+    .replace(SPELLED_OUT, '$1$2T')
+    .split(/[^A-Za-z]+/);
   return (
     OFFSET_IN_TEXT.exec(text)?.[0] ??
     text.match(/[A-Z][a-z]+\/[A-Z][\w/]+/g)?.find(isTimeZone) ??
-    words.find((word) => ABBREVIATIONS.has(word))
+    CHANGING_CLOCKS.find(([pair]) => pair.split(' ').every((name) => words.includes(name)))?.[1] ??
+    words.find((word) => ABBREVIATIONS.has(word) || (word === LOCAL_STANDARD_TIME && !words.includes('LDT')))
   );
 }
 
@@ -69,6 +96,7 @@ export type Zone = number | string;
 
 /** `local` is the name of the device's own zone, which tells China's CST from America's. */
 export function readZone(text: string, local: string, now: number): Zone | undefined {
+  if (text === LOCAL_STANDARD_TIME) return standardOffset(local, now);
   const meanings = ABBREVIATIONS.get(text.toUpperCase());
   if (meanings) return meanings.find((offset) => offset === standardOffset(local, now)) ?? meanings[0];
   return fixedOffset(text) ?? (isTimeZone(text) ? text : undefined);

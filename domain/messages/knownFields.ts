@@ -79,11 +79,19 @@ export const FIELD_SETS: Record<string, FieldSet> = {
       ['wh(24|25|26|65)batt lowbatt', null, '', { kind: 'state', label: 'Battery low' }],
     ],
   },
+  // Ecowitt's fields of the same names are 1 when the battery is low.
+  "Ambient Weather's batteries": {
+    beside: 'battout battin',
+    fields: [['batt(\\d+|out|in)', null, '', { kind: 'state', label: 'Battery OK' }]],
+  },
   'Names that mean something else outside a console': {
     beside: 'dateutc stationtype softwaretype passkey tempf tempinf indoortempf soilbatt\\d+',
     fields: [
       ['humidity\\d+', null, '%', { label: 'Humidity' }],
       ['humidity', 'humidity', '%'],
+      ['dewpoint', 'dew_point', '°F'],
+      ['feelslike', 'other_temperature', '°F', { label: 'Feels like' }],
+      ['soiltemp', 'soil_temperature', '°F'],
       ['soilmoisture', 'soil_moisture_index', '%'],
       ['soilec', 'soil_conductivity', 'µS/cm'],
       ['leafwetness', 'leaf_wetness', '%'],
@@ -129,6 +137,14 @@ export const FIELD_SETS: Record<string, FieldSet> = {
       // The sensor that Ecowitt sells as WH51.
       ['moisture', 'soil_moisture_index', '%'],
       ['batteryok', null, '', { label: 'Battery OK' }],
+    ],
+  },
+  Zigbee2MQTT: {
+    beside: 'linkquality',
+    fields: [
+      ['power', 'power', 'W'],
+      ['current', 'current', 'A'],
+      ['energy', 'energy', 'kWh'],
     ],
   },
   Dragino: {

@@ -1,9 +1,10 @@
-import { attempt, isPlainObject, isPrimitive } from 'es-toolkit';
+import { attempt, isPlainObject, isPrimitive, mapValues } from 'es-toolkit';
 
 import { decodeMessage, faultyMessage, type DecodedMessage } from '../readings/decode';
 import { decodeJson } from './json';
 
 const FORM_START = /^[?&]?[\w.%-]+=/;
+const PADDED_NUMBER = /^-?0\d{1,2}(\.\d+)?$/;
 
 /** Whether a body is that of `POST /ingest`, and not a maker's that happens to use one of its two names. */
 function isOwnFormat({ values, readings }: Record<string, unknown>): boolean {
@@ -11,8 +12,14 @@ function isOwnFormat({ values, readings }: Record<string, unknown>): boolean {
   return Array.isArray(readings) && readings.some((entry) => isPlainObject(entry) && typeof entry.channel === 'string');
 }
 
+/** WeeWX and some consoles pad their numbers: `winddir=045`. More digits than that are an id. */
+function readForm(text: string): Record<string, string> {
+  const fields = Object.fromEntries(new URLSearchParams(text));
+  return mapValues(fields, (value) => (PADDED_NUMBER.test(value) ? String(Number(value)) : value));
+}
+
 function decodeText(text: string, now: number): DecodedMessage {
-  if (FORM_START.test(text)) return decodeJson(Object.fromEntries(new URLSearchParams(text)), now);
+  if (FORM_START.test(text)) return decodeJson(readForm(text), now);
   const [, body] = attempt<unknown, Error>(() => JSON.parse(text));
   if (isPrimitive(body)) return faultyMessage('body', 'Is neither a JSON object nor a form');
   return isPlainObject(body) && isOwnFormat(body) ? decodeMessage(body, now) : decodeJson(body, now);

@@ -1,3 +1,4 @@
+import { decodePublished } from '@/domain/integrations/mqttMessages';
 import { describeFields } from '@/domain/messages/describe';
 import { decodeJson } from '@/domain/messages/json';
 import { decodePayload } from '@/domain/messages/payload';
@@ -145,4 +146,33 @@ test('a depth in a name is the depth of its channel', () => {
   expect(describeFields([{ key: 'soil_moisture_12in', value: 30 }], { makersFormat: true })).toMatchObject([
     { label: 'Soil moisture at 30 cm', depth_cm: 30, unit: '%' },
   ]);
+});
+
+test("a console's padded numbers are readings, and its padded ids are not", () => {
+  const { readings } = decodePayload('tempf=031&winddir=045&humidity=008&dewptf=-03.5&code=00123', NOW);
+  expect(readings.map(({ value }) => value)).toEqual([31, 45, 8, -3.5]);
+});
+
+test("plain names take their maker's units", () => {
+  expect(described({ power: 1500, current: 6.5, linkquality: 80 }).slice(0, 2)).toEqual(['power W', 'current A']);
+  expect(described({ tempf: 33.1, dewPoint: 28.3, soiltemp1: 45.1 }).slice(1)).toEqual([
+    'dew_point °F',
+    'soil_temperature °F',
+  ]);
+  const labelOf = (body) => describeFields(decodeJson(body, NOW).readings, { makersFormat: true })[0].label;
+  expect([labelOf({ batt1: 1, tempf: 50 }), labelOf({ batt1: 1, tempf: 50, battout: 1 })]).toEqual([
+    'Battery low 1',
+    'Battery OK 1',
+  ]);
+});
+
+test.each([
+  ['addon/status/temperature:100', '{"tC":3.1}', 'temperature:100.tC'],
+  ['addon/status/temperature:101', '{"tC":-18.2}', 'temperature:101.tC'],
+  ['N/abc/tank/20/Level', '{"value":71.5}', 'N.abc.tank.20.Level'],
+  ['N/abc/battery/512/Dc/0/Voltage', '{"value":12.6}', 'N.abc.battery.512.Dc.0.Voltage'],
+  ['tele/shed/SENSOR', '{"level":{"value":2}}', 'level'],
+  ['readings', '{"readings":[{"channel":"level","value":2}]}', 'level'],
+])('on the topic %s, %s feeds %s', (topic, text, key) => {
+  expect(decodePublished(topic.split('/'), text, NOW).readings).toMatchObject([{ key }]);
 });

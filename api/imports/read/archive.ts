@@ -44,3 +44,13 @@ export async function unpack(bytes: Buffer): Promise<Archive> {
   }
   return archive;
 }
+
+/** A copy of a workbook's archive, with the XML of each sheet changed. */
+export function withSheetsEdited(archive: Archive, edit: (xml: string) => string): Archive {
+  return new Map(
+    Array.from(archive, ([path, bytes]) => [
+      path,
+      path.startsWith('xl/worksheets/') ? Buffer.from(edit(bytes.toString())) : bytes,
+    ]),
+  );
+}

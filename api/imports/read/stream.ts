@@ -11,7 +11,7 @@ import { unpack } from './archive';
 import { isBinary, SEPARATORS, tidy, withPlainLineEnds } from './delimited';
 import { isZip, refuseKnownMistakes, type ReadOptions } from './file';
 import { cellOf, decoderOf, encodingOf, timedCellOf } from './text';
-import { sheetsOf } from './workbook';
+import { sheetsOf, withPlainDates } from './workbook';
 
 /** Gives up to `length` of a file's bytes, and none past its end. */
 export type ByteSource = (position: number, length: number) => Buffer;
@@ -155,10 +155,11 @@ export async function streamTable(source: ByteSource, options: ReadOptions): Pro
       'The workbook is over the limit of about a million cells. Save the sheet as CSV, and import that.',
     );
   const { names, sheets } = await sheetsOf(archive, options.sheet, timedCellOf);
-  const { sheet, grid } =
+  const { sheet, grid: cellsAsRead } =
     sheets.find((each) => findBody(each.grid.slice(0, HEAD_ROWS))?.kinds.includes('date')) ??
     maxBy(sheets, (each) => merit(each.grid)) ??
     sheets[0];
+  const grid = withPlainDates(cellsAsRead, archive);
   const rows = grid.map((cells, place) => ({ row: place + 1, cells }));
   return { head: grid.slice(0, HEAD_ROWS), rows: () => rows, sheet, sheets: names };
 }

@@ -8,9 +8,13 @@ import { FileError } from '@/domain/imports/limits';
 import { findHeader, tableOf, type Table } from '@/domain/imports/table';
 
 import type { Archive } from './archive';
+import { showsMidnight, withLeadingZeros } from './cellStyles';
 import { parsing } from './faults';
-import { withLeadingZeros } from './padding';
+import { mendWorkbook } from './mendWorkbook';
 import { cellOf } from './text';
+
+const DATE_AND_TIME = /^\d{4}-\d\d-\d\dT/;
+const MIDNIGHT = 'T00:00:00.000';
 
 /** The workbook library unpacks without a limit, so it is given only what has passed ours. */
 async function repack(archive: Archive): Promise<Buffer> {
@@ -29,7 +33,7 @@ export async function sheetsOf(
   wanted: string | undefined,
   toCell: (value: unknown) => string,
 ): Promise<{ names: string[]; sheets: { sheet: string; grid: string[][] }[] }> {
-  const checked = await repack(withLeadingZeros(archive));
+  const checked = await repack(withLeadingZeros(mendWorkbook(archive)));
   const filled = (await parsing('workbook', () => readSheets(checked, { parseNumber }))).filter(
     ({ data }) => data.length > 0,
   );
@@ -41,6 +45,13 @@ export async function sheetsOf(
       wanted ? `The workbook has no sheet ${quoted(wanted)} with rows in it.` : 'The workbook is empty.',
     );
   return { names: filled.map(({ sheet }) => sheet), sheets };
+}
+
+/** A workbook holds a date alone as its midnight, under which a day's rain would belong to the day before. */
+export function withPlainDates(grid: string[][], archive: Archive): string[][] {
+  const hasTimes = grid.some((cells) => cells.some((cell) => DATE_AND_TIME.test(cell) && !cell.endsWith(MIDNIGHT)));
+  if (hasTimes || showsMidnight(archive)) return grid;
+  return grid.map((cells) => cells.map((cell) => (DATE_AND_TIME.test(cell) ? cell.replace(MIDNIGHT, '') : cell)));
 }
 
 export async function readWorkbook(archive: Archive, kind: Kind, wanted: string | undefined): Promise<Table> {
