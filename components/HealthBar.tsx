@@ -2,12 +2,14 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import type { Palette } from '@/constants/theme';
+import { BADGES } from '@/domain/devices/badge';
 import { STATUS_INFO, STATUSES, worstStatus, type Status, type StatusCounts } from '@/domain/devices/status';
-import { countOf } from '@/domain/measures/format';
+import { countOf, withThousands } from '@/domain/measures/format';
 import { useIsLive } from '@/hooks/useSession';
 
 import { useEdges, useFills } from './ui/colours';
-import { Icon } from './ui/Icon';
+import { Icon, type IconName } from './ui/Icon';
 import { Row } from './ui/Layout';
 import { Text } from './ui/Text';
 
@@ -41,21 +43,28 @@ export const HealthBar = memo(function HealthBar({ counts }: HealthProps): React
   );
 }, sameCounts);
 
+function Label({ icon, colour, text }: { icon: IconName; colour: keyof Palette; text: string }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={16} colour={colour} />
+      <Text variant="small" colour={colour}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 /** The worst status in a word or two: "2 warnings", "All OK". Nothing when there are no devices. */
 export const HealthLabel = memo(function HealthLabel({ counts }: HealthProps): ReactNode {
   const live = useIsLive();
   const worst = worstStatus(counts);
   if (!worst) return null;
+  if (worst === 'ok' && counts.blind > 0)
+    return <Label icon={BADGES.no_data.icon} colour="warning" text={`${withThousands(counts.blind)} with no data`} />;
   const colour = worst === 'ok' && !live ? 'muted' : worst;
   const allOk = live ? 'All OK' : 'Was OK';
-  return (
-    <Row gap="xs">
-      <Icon name={STATUS_INFO[worst].icon} size={16} colour={colour} />
-      <Text variant="small" colour={colour}>
-        {worst === 'ok' ? allOk : countOf(counts[worst], ...NOUNS[worst])}
-      </Text>
-    </Row>
-  );
+  const text = worst === 'ok' ? allOk : countOf(counts[worst], ...NOUNS[worst]);
+  return <Label icon={STATUS_INFO[worst].icon} colour={colour} text={text} />;
 }, sameCounts);
 
 const styles = StyleSheet.create({

@@ -35,13 +35,13 @@ interface Readout {
   colour?: keyof Palette;
 }
 
-function restingReadout(line: Line, { period, timeZone }: GraphContent, now: number, failed: boolean): Readout {
+function restingReadout(line: Line, { timeZone }: GraphContent, now: number, failed: boolean): Readout {
   const { stats, marks } = line;
   if (!stats) return { value: line.points.at(-1)?.value, caption: 'Last point' };
   if (line.isBars) return { value: stats.total, caption: 'Total' };
   if (stats.last === null || stats.last_at === null) return {};
   const at = Date.parse(stats.last_at);
-  if (failed || period.to - at > line.freshFor)
+  if (failed || now - at > line.freshFor)
     return { value: stats.last, caption: formatSiteClock(at, timeZone, now), colour: 'muted' };
   return { value: stats.last, colour: marks ? markTone(stats.last, marks, line.dueAt, now) : 'text' };
 }

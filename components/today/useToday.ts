@@ -15,6 +15,7 @@ import { useSiteChanges } from '@/hooks/useSiteChanges';
 /** The most urgent come first, so on a poor signal the rest can wait until they are asked for. */
 const FIRST_LOAD = 100;
 const MOST_DUE_SOON = 30;
+const MOST_DUE_SOON_TO_FILTER = 300;
 const MOST_SITE_LEADS = 300;
 const CALLS = { site: getSiteToday, group: getGroupToday, project: getProjectToday };
 
@@ -33,13 +34,14 @@ export function useToday(kind: keyof typeof CALLS, id: string, areaId?: string):
 }
 
 function useOrgToday(show: 'due_soon' | 'site_leads', limit: number): TodayItem[] | undefined {
-  const read = useRead(getOrgToday, { query: { show, limit } }, { cache: true });
+  const read = useRead(getOrgToday, { query: { show, limit } }, { cache: `today/${show}` });
   useSiteChanges(undefined, read.reload);
   return read.data?.items;
 }
 
-export function useDueSoon(): TodayItem[] {
-  return useOrgToday('due_soon', MOST_DUE_SOON) ?? [];
+/** A list that is to be filtered is loaded further, as what it keeps may not be among the most urgent. */
+export function useDueSoon(isFiltered: boolean): TodayItem[] {
+  return useOrgToday('due_soon', isFiltered ? MOST_DUE_SOON_TO_FILTER : MOST_DUE_SOON) ?? [];
 }
 
 /** The first place of each site, by the site's id. */

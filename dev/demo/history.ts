@@ -1,7 +1,9 @@
-import { chunk, groupBy, partition, range, sortBy } from 'es-toolkit';
+import { chunk, groupBy, isEqual, partition, range, sortBy } from 'es-toolkit';
 
+import { proposedClearThreshold } from '@/domain/alerts/clearing';
 import { updateDevices } from '@/domain/devices/calls';
-import { inBreach } from '@/domain/monitor/progress';
+import { completeChannel } from '@/domain/devices/channels';
+import { inBreach, isClear } from '@/domain/monitor/progress';
 import { MAX_READINGS_IN_A_MESSAGE } from '@/domain/readings/calls';
 import { DAY, HOUR, SECOND } from '@/domain/time';
 
@@ -49,7 +51,7 @@ async function sendSeasons(devices: SimulatedDevice[], until: number): Promise<v
 
 /** A device's week, in batches that end with each hour in which one of its alerts is due to open or resolve. */
 function uploadsOf(device: SimulatedDevice, until: number): Upload[] {
-  const { rules, reportsEvery } = device.equipment;
+  const { channels, rules, reportsEvery } = device.equipment;
   const times = [
     ...range(until - WEEK, until - DAY, olderStepOf(device)),
     ...range(until - DAY, until + 1, reportsEvery),
@@ -60,10 +62,12 @@ function uploadsOf(device: SimulatedDevice, until: number): Upload[] {
     samples.findIndex(({ ts }, index) => index >= due && (until - ts) % HOUR === 0);
   for (const { channel, ...rule } of rules) {
     if (channel === null || rule.condition === 'rate_change') continue;
-    const breaches = samples.map(({ values }) => inBreach(rule, values[channel]));
+    const measure = channels.map((each, slot) => completeChannel(each, slot)).find(({ key }) => key === channel);
+    const levels = { ...rule, clear_threshold: proposedClearThreshold(rule, measure, 'metric') };
+    const standings = samples.map(({ values }) => [inBreach, isClear].map((test) => test(levels, values[channel])));
     const wait = Math.ceil((rule.duration_s * SECOND) / reportsEvery);
-    breaches.forEach(
-      (breach, index) => index > 0 && breach !== breaches[index - 1] && ends.add(endOfHour(index + wait)),
+    standings.forEach(
+      (standing, index) => index > 0 && !isEqual(standing, standings[index - 1]) && ends.add(endOfHour(index + wait)),
     );
   }
   return range(samples.length)

@@ -1,4 +1,4 @@
-import { difference, isEqual, union } from 'es-toolkit';
+import { difference, isEqual, isNil, union } from 'es-toolkit';
 import type * as z from 'zod';
 
 import { belongsOnPin, channelWithKey, inputsOf } from '../calculations/inputs';
@@ -30,6 +30,7 @@ const FIELD_NAMES = {
   calculation: 'calculation',
 } satisfies Partial<Record<keyof ChannelDraft, string>>;
 export const DESCRIBING_FIELDS = Object.keys(FIELD_NAMES) as (keyof typeof FIELD_NAMES)[];
+const MARK_FIELDS: typeof DESCRIBING_FIELDS = ['low_mark', 'high_mark', 'mark_style'];
 
 export const channelEditSchema = unitChangeSchema.extend({
   before: channelDraftSchema.nullable().describe('Null for a new channel'),
@@ -65,10 +66,23 @@ export function channelEditsBetween(
   });
 }
 
+export function changesMarks({ before, after }: ChannelEdit): boolean {
+  return before !== null && changedFields(before, after).some((field) => MARK_FIELDS.includes(field));
+}
+
+/** Each soil, tank and river has its own range. Marks are shared only with devices that had the same, or none. */
+function hasOwnMarks(channel: ChannelSpec, before: ChannelDraft): boolean {
+  const former = adaptedTo({ ...before, slot: channel.slot }, channel);
+  return (['low_mark', 'high_mark'] as const).some(
+    (mark) => !isNil(channel[mark]) && channel[mark].toFixed(4) !== former[mark]?.toFixed(4),
+  );
+}
+
 function edited(channel: ChannelSpec, before: ChannelDraft, after: ChannelDraft, otherKeys: string[]): ChannelSpec {
   // A device that sends another unit keeps it, and takes the marks converted.
   const model = channel.unit === before.unit ? after : adaptedTo({ ...after, slot: channel.slot }, channel);
-  const changes = Object.fromEntries(changedFields(before, after).map((field) => [field, model[field] ?? null]));
+  const fields = difference(changedFields(before, after), hasOwnMarks(channel, before) ? MARK_FIELDS : []);
+  const changes = Object.fromEntries(fields.map((field) => [field, model[field] ?? null]));
   const key = channel.key === before.key && !otherKeys.includes(after.key) ? after.key : channel.key;
   const dropped = difference(before.aliases, after.aliases);
   const aliases = difference(union(channel.aliases, difference(after.aliases, before.aliases)), [

@@ -34,6 +34,7 @@ export function statusAt(
 export interface Standing {
   status: Status;
   alert_level: AlertLevel;
+  blind?: boolean;
 }
 
 /** An offline device with an open critical alert counts under both. */
@@ -41,10 +42,11 @@ export function countsAs(standing: Standing, status: Status): boolean {
   return standing.status === status || (status === 'alarm' && standing.alert_level === 'alarm');
 }
 
-export type StatusCounts = Record<Status | 'total', number>;
+/** `blind` devices are also counted under their status. */
+export type StatusCounts = Record<Status | 'blind' | 'total', number>;
 
 export function countStatuses(standings: Iterable<Standing>): StatusCounts {
-  const counts: StatusCounts = { alarm: 0, warning: 0, offline: 0, ok: 0, total: 0 };
+  const counts: StatusCounts = { alarm: 0, warning: 0, offline: 0, ok: 0, blind: 0, total: 0 };
   for (const standing of standings) addToCounts(counts, standing, 1);
   return counts;
 }
@@ -52,6 +54,7 @@ export function countStatuses(standings: Iterable<Standing>): StatusCounts {
 export function addToCounts(counts: StatusCounts, standing: Standing, sign: 1 | -1): void {
   counts.total += sign;
   counts[standing.status] += sign;
+  if (standing.blind) counts.blind += sign;
   if (standing.status !== 'alarm' && countsAs(standing, 'alarm')) counts.alarm += sign;
 }
 

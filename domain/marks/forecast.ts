@@ -3,6 +3,7 @@ import { clamp, mean, range, sum } from 'es-toolkit';
 import { periodToRead, type Period } from '../graphs/ranges';
 import type { Point } from '../monitor/readings';
 import type { Columns } from '../readings/columns';
+import { hourlyTrend } from '../sums/trend';
 import { DAY, HOUR } from '../time';
 import { courseFrom, hourlyCourse, levelAt, noiseOf, pointOf, refillsOf, type Course, type Refill } from './course';
 import { markThatMatters, type Marks, type MarkStyle } from './marks';
@@ -175,6 +176,9 @@ export function forecast(readings: Columns, marks: Marks): Forecast {
   if (levels.length < 3) return known;
 
   const noise = noiseOf(courseFrom(course, -48));
+  // A river that has passed its crest is not about to flood, however steeply it rose.
+  const lastHour = sign * (hourlyTrend(readings) ?? NaN);
+  if (marks.style === 'river' && lastHour >= Math.min(5 * noise, SUDDEN_SHARE * width)) return known;
   const approach = { course, newest: pointOf(course, levels.length - 1), refills, noise, width };
   const arrival = arrivalOf(approach, latest, marks.style);
   if (!arrival || !(arrival.fall > 0 && arrival.at - latest.ts <= PATIENCE[marks.style].furthest)) return known;

@@ -142,8 +142,11 @@ export function describeItem(item: TodayItem, context: ItemContext): Description
   const { marks, value, now, per_hour: perHour } = place;
   const wording = WORDINGS[marks.style];
   const figure = wording.figure(place);
-  if (item.standing === 'stale')
-    return { figure, status: `No reading for ${formatAge(now - Date.parse(item.at))}`, facts: [], tone: 'muted' };
+  if (item.standing === 'stale') {
+    // A soil's figure is the share left between its marks, which would pass for what the probe read.
+    const facts = marks.style === 'soil' && item.percent !== null ? [`last read ${valueText(place)}`] : [];
+    return { figure, status: `No reading for ${formatAge(now - Date.parse(item.at))}`, facts, tone: 'muted' };
+  }
 
   const unchangedFor = stuckFor(item);
   if (unchangedFor)

@@ -1,14 +1,12 @@
-import { addToCounts, type StatusCounts } from '@/domain/devices/status';
+import { addToCounts, countStatuses, type StatusCounts } from '@/domain/devices/status';
 
 import { APPEARANCES, type PinAppearance } from '../protocol';
 
 /** What a set of pins adds up to. */
-export interface Tally extends StatusCounts {
-  blind: number;
-}
+export type Tally = StatusCounts;
 
 export function emptyTally(): Tally {
-  return { alarm: 0, warning: 0, offline: 0, ok: 0, total: 0, blind: 0 };
+  return countStatuses([]);
 }
 
 /** An appearance with what one pin of it counts as, worked out once. */
@@ -18,8 +16,7 @@ export interface CountedAppearance extends PinAppearance {
 
 export const COUNTED_APPEARANCES = APPEARANCES.map(({ status, alert_level, badge }): CountedAppearance => {
   const tally = emptyTally();
-  addToCounts(tally, { status, alert_level }, 1);
-  if (badge === 'no_data') tally.blind = 1;
+  addToCounts(tally, { status, alert_level, blind: badge === 'no_data' }, 1);
   return { status, alert_level, badge, tally };
 });
 

@@ -164,6 +164,25 @@ describe('the same for the others', () => {
     imperial = await addHeard({ tempf: 50, humidity: 100 }, { template_id: 'weather_station' });
   });
 
+  test('new marks reach the devices that had the same or none, and leave the others their own', async () => {
+    const [gully, ridge] = [metric, await addHeard({ outTemp_C: 10 }, { template_id: 'weather_station' })];
+    await admin.patch(`/channels/${imperial.channels[0].id}`, { low_mark: 32, high_mark: 86 });
+    await admin.patch(`/channels/${gully.channels[0].id}`, { low_mark: 3, high_mark: 30 });
+    const [air] = await channelsOf(ridge);
+    const edits = channelEditsBetween(
+      [{ ...air, low_mark: 0, high_mark: 30 }],
+      [{ ...air, low_mark: 5, high_mark: 35 }],
+    );
+    const devices = [imperial, gully, ridge];
+    await admin.post('/devices/bulk', { ids: devices.map(({ id }) => id), channel_edits: edits });
+    const marks = (await Promise.all(devices.map(channelsOf))).map(([each]) => [each.low_mark, each.high_mark]);
+    expect(marks).toEqual([
+      [41, 95],
+      [3, 30],
+      [5, 35],
+    ]);
+  });
+
   test("a channel's edit carries only what changed, in each device's unit", async () => {
     await admin.patch(`/channels/${imperial.channels[0].id}`, { label: 'Gully air' });
     const before = await channelsOf(metric);

@@ -66,7 +66,7 @@ test('fields are ranked: past the mark, stale, by due time, the rest, and those 
   ]);
   expect([past, stale, clay, sand].map(({ channels }, index) => inBothSystems(items[index], channels[0])[0])).toEqual([
     '0 % | Due since 05:00 | reads 19.1 % | alarm',
-    '90 % | No reading for 5 h | muted',
+    '90 % | No reading for 5 h | last read 29.0 % | muted',
     '10 % | Due tomorrow | reads 0.29 m³/m³ | warning',
     '75 % | Due Saturday | reads 12.0 % | ok',
   ]);

@@ -146,4 +146,23 @@ test('the last good value of a probe that sends a failure code shows its age at 
   await probe.send({ values: { soil: -9999 } });
   await expect(shown(page, /^1 h ago$/)).toBeVisible();
   await expect(shown(page, /^No soil moisture arrives, so “Dry soil” cannot warn you/)).toBeVisible();
+  await page.goto('/app/sites');
+  await expect(shown(page, '1 with no data')).toBeVisible();
+  await expect(shown(page, 'All OK')).toBeHidden();
+});
+
+test('a filtered map still lists what is due among the devices that it shows', async ({ page, admin, server }) => {
+  const level = { label: 'Level', unit: '%', quantity: 'tank_level' };
+  const project = await admin.post('/projects', { name: 'North' });
+  for (const [name, projectId] of [
+    ['Ridge tank', project.id],
+    ['Yard tank', null],
+  ]) {
+    const site = await addSite(admin, { name: `${name} site`, use: 'remote_asset', project_id: projectId });
+    await addLevel(admin, server.now(), level, (daysAgo) => 20 + 20 * daysAgo, { site_id: site.id, name, days: 3 });
+  }
+  await signIn(page, admin, `/app/map?projectId=${project.id}`);
+  await expect(button(page, /^Ridge tank.* 20 % Empty/)).toBeVisible();
+  await expect(button(page, /^Yard tank.* 20 % Empty/)).toBeHidden();
+  await expect(shown(page, /^No problems/)).toBeHidden();
 });

@@ -39,3 +39,8 @@ test.each([
 ])('%d of %s in %s reads in a larger unit', (value, quantity, unit, metric, us) => {
   expect(['metric', 'us'].map((system) => sourceText({ value, quantity, unit }, system))).toEqual([metric, us]);
 });
+
+test('the time until a tank is empty is given to the nearest hour or day', () => {
+  const texts = [0.02, 0.499, 5.98, 6.2].map((value) => sourceText({ value, quantity: null, unit: 'd' }, 'metric'));
+  expect(texts).toEqual(['28 min', '12 h', '6 d', '6 d']);
+});

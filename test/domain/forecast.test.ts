@@ -75,6 +75,7 @@ test.each([
   ['is being filled', TANK, 30, (hour) => Math.abs(hour - 27) * 3 + 10],
   ['has fallen for an hour', TANK, 1, (hour) => 50 - 10 * hour],
   ['was watered this morning', SOIL, 60, (hour) => (hour < 50 ? 150 - hour / 6 : 240 - hour)],
+  ['is an hour past its crest', RIVER, 49, (hour) => Math.min(Math.max(1.9, hour / 5 - 5.9), 6.1 - hour / 20)],
   ['is a falling river', RIVER, 60, (hour) => 3 - hour / 50],
 ])('nothing is said of a level that %s', (_what, marks, hours, levelAt) => {
   expect(hoursLeft(marks, hours, levelAt)).toBeNull();

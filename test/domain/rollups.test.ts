@@ -198,7 +198,7 @@ test('a new value alone changes no roll-up, and a new status changes only those 
 
   report('offline', 16);
   expect(rollups.revision).toBeGreaterThan(revision);
-  expect(rollups.site('s0').counts).toEqual({ alarm: 1, warning: 0, offline: 1, ok: 0, total: 1 });
+  expect(rollups.site('s0').counts).toEqual({ alarm: 1, warning: 0, offline: 1, ok: 0, blind: 0, total: 1 });
   expect(rollups.site('s1').counts).toBe(other);
 });
 

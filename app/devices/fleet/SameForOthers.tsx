@@ -8,7 +8,7 @@ import { ListRow, ToggleRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import type { RuleEdit } from '@/domain/alerts/bulkCalls';
-import { nameChanges } from '@/domain/devices/sharedEdits';
+import { changesMarks, nameChanges } from '@/domain/devices/sharedEdits';
 import { countOf } from '@/domain/measures/format';
 import { useEntity } from '@/hooks/useEstate';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -64,6 +64,9 @@ function RepeatDialog({ offer, onClose }: { offer: Offer; onClose(): void }): Re
       </Card>
       <Text variant="small" colour="muted">
         Only what you changed is copied, in each device’s own unit.
+        {offer.edit.kind === 'channels' &&
+          offer.edit.edits.some(changesMarks) &&
+          ' A device with other marks keeps them.'}
       </Text>
       {offer.idsAtSite.length > 0 && offer.idsAtSite.length < offer.ids.length && (
         <Card flush>

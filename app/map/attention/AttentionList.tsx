@@ -14,6 +14,7 @@ import { countOf } from '@/domain/measures/format';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasRole } from '@/hooks/useSession';
 import type { MapTarget } from '@/map/protocol';
+import { hiddenByFilters } from '@/store/map/overview';
 
 import { ROW_HEIGHT, RowList } from '../RowList';
 import { Sheet } from '../sheets/Sheet';
@@ -47,8 +48,10 @@ function FirstDeviceSteps(): ReactNode {
 }
 
 function BelowProblems({ onShow }: { onShow(target: MapTarget): void }): ReactNode {
-  const dueSoon = useDueSoon();
-  const items = isFiltering(useMapFilters()) ? [] : dueSoon;
+  const filters = useMapFilters();
+  const items = useDueSoon(isFiltering(filters)).filter(
+    ({ device_id: id }) => !hiddenByFilters({ kind: 'device', id }, filters),
+  );
   return (
     <>
       <DueSoon items={items} onOpen={(id) => onShow({ kind: 'device', id })} />

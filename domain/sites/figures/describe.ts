@@ -9,7 +9,7 @@ import {
 } from '../../measures/format';
 import { QUANTITIES, type Measure } from '../../measures/quantities';
 import { convertValue, type UnitSystem } from '../../measures/units';
-import { DAY, SECOND } from '../../time';
+import { DAY, HOUR, SECOND } from '../../time';
 import type { Figure, Source } from './calls';
 import { gradeOf } from './combine';
 import { FIGURES } from './specs';
@@ -42,9 +42,16 @@ function measureOf({ quantity, unit }: Pick<Source, 'quantity' | 'unit'>): Measu
   return { quantity, unit, kind: quantity ? QUANTITIES[quantity].kind : 'gauge' };
 }
 
+/** An age is rounded down, but a time that lies ahead goes to the nearest: 11 hours and 58 minutes are 12 h. */
+function formatTimeLeft(milliseconds: number): string {
+  const step = milliseconds >= 2 * DAY ? DAY : HOUR;
+  return formatAge(milliseconds < HOUR ? milliseconds : Math.round(milliseconds / step) * step);
+}
+
 export function sourceText(source: Pick<Source, 'value' | 'quantity' | 'unit'>, system: UnitSystem): string {
   const length = LENGTHS_OF_TIME[source.unit];
   if (source.unit === 'd' && source.value <= 0) return 'Now';
+  if (source.unit === 'd') return formatTimeLeft(source.value * DAY);
   if (length) return formatAge(source.value * length);
   const larger = inLargerUnit(source.value, source.unit, system);
   if (larger?.value) return withUnit(formatNumber(larger.value), larger.unit);
