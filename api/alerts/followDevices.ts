@@ -40,8 +40,11 @@ function changeOf(slot: number, { before, after, heirSlot }: ChannelEdit): [Chan
 function levelsAfter(target: Target, old: ChannelSpec, current: ChannelSpec): Partial<Target> | undefined {
   const atMark = levelsAtMark(target, current);
   if (awaitsMark(target, old)) return atMark && { ...atMark, enabled: true };
-  // A rule whose mark is cleared goes on watching the level at which that stood.
-  return atMark ?? { ...levelsInNewUnit(target, old, current), follows_mark: null };
+  if (atMark) return atMark;
+  const levels = levelsInNewUnit(target, old, current);
+  // A rule whose mark is cleared awaits the next. One that moves to a channel without that mark keeps its level.
+  const isCleared = awaitsMark(target, current) && old.slot === current.slot && old.quantity === current.quantity;
+  return isCleared ? { ...levels, enabled: false } : { ...levels, follows_mark: null };
 }
 
 /** Undefined when a channel that the rule needs is gone. */

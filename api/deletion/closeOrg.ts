@@ -11,7 +11,11 @@ type AdminScope = Scope & { user_id: string };
 
 /** Forgives letter case, and the curly apostrophe that a phone's keyboard types. */
 function foldName(name: string): string {
-  return name.normalize().replace(/\s+/g, ' ').replace(/[\u2018\u2019]/g, "'").toLowerCase();
+  return name
+    .normalize()
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2018\u2019]/g, "'")
+    .toLowerCase();
 }
 
 /** They stop getting alerts, and must not take the silence for calm. */

@@ -66,6 +66,7 @@ function cellsOf(
 ): Cells {
   const position = positionOf(device);
   const channel = markedChannel(device.channels);
+  const rootZone = device.channels.find((each) => each.quantity === 'root_zone' && each !== channel);
   const tank = tankOf(device.channels);
   return {
     Name: device.name,
@@ -79,6 +80,8 @@ function cellsOf(
     'Reporting interval': formatInterval(device.expected_interval_s),
     'Low mark': channel?.low_mark?.toString(),
     'High mark': channel?.high_mark?.toString(),
+    'Root zone refill': rootZone?.low_mark?.toString(),
+    'Root zone full': rootZone?.high_mark?.toString(),
     'Tank reads when empty': tank?.empty.toString(),
     'Tank reads when full': tank?.full.toString(),
     'Tank capacity': tank?.capacity_l?.toString(),

@@ -50,9 +50,11 @@ function Place({ item, shown, showSite, sharesArea, onOpen }: TodayRowProps & { 
   const distance = useDistanceTo(positionOf(device, undefined, site));
   // "Block 4 north" names its field already.
   const isNamedAfterField = !!field && sharesArea && device.name.startsWith(`${field.name} `);
+  const isOneOfSeveralDepths =
+    style === 'soil' && device.channels.filter(({ quantity }) => quantity === channel.quantity).length > 1;
   const asides = compact([
     field && (sharesArea && !isNamedAfterField ? device.name : field.purpose),
-    style === 'limits' && channel.label,
+    (style === 'limits' || isOneOfSeveralDepths) && channel.label,
     showSite && site.name !== device.name && site.name,
     WORDINGS[style].isRound && distance,
   ]);

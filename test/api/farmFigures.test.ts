@@ -167,6 +167,29 @@ describe('agriculture', () => {
     expect((await site.figures()).water_today.source_count).toBe(2);
   });
 
+  test('a sub-meter counts by itself on a day when its main meter is silent', async () => {
+    const site = await siteFor('agriculture');
+    const main = await site.measure('water_volume', 'm³', [[MIDNIGHT - DAY, 470]]);
+    const block = await site.measure('water_volume', 'm³', [
+      [MIDNIGHT, 0],
+      [NOON, 64],
+    ]);
+    await admin.patch(`/channels/${block.channels[0].id}`, { part_of: main.channels[0].id });
+    expect((await site.figures()).water_today).toMatchObject({
+      value: 64,
+      left_out: [{ device_id: main.id, reason: 'stale' }],
+    });
+  });
+
+  test('a probe whose top depth has gone silent is left out, not taken for wet', async () => {
+    const site = await siteFor('agriculture');
+    const channels = ['top', 'deep'].map((key) => ({ key, unit: '%', quantity: 'soil_moisture' }));
+    const probe = await addDevice(admin, { site_id: site.id, channels });
+    await probe.report({ top: 10, deep: 40 }, NOON - 20 * HOUR);
+    await probe.report({ deep: 40 });
+    expect((await site.figures()).driest_probe).toMatchObject({ value: null, source_count: 0, left_out_count: 1 });
+  });
+
   test('a probe with four depths is one probe', async () => {
     const site = await siteFor('agriculture');
     const channels = ['a', 'b', 'c', 'd'].map((key) => ({ key, unit: '%', quantity: 'soil_moisture' }));

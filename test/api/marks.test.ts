@@ -36,7 +36,7 @@ test('one group rule suits sand and clay, moves with their marks, and names a me
     expect(await rulesOf(device)).toMatchObject([{ threshold: 14, clear_threshold: 16 }]);
 });
 
-test("a device's rule needs the mark, follows it, and keeps watching when it is cleared", async () => {
+test("a device's rule needs the mark, follows it, and awaits the next when it is cleared", async () => {
   const device = await probe('Loam');
   const [{ id }] = device.channels;
   const body = { ...AT_REFILL, device_id: device.id, channel_id: id };
@@ -46,7 +46,27 @@ test("a device's rule needs the mark, follows it, and keeps watching when it is 
   await admin.patch(`/channels/${id}`, { low_mark: 22 });
   expect(await rulesOf(device)).toMatchObject([{ threshold: 22, follows_mark: 'low' }]);
   await admin.patch(`/channels/${id}`, { low_mark: null });
-  expect(await rulesOf(device)).toMatchObject([{ threshold: 22, follows_mark: null }]);
+  expect(await rulesOf(device)).toMatchObject([{ enabled: false, follows_mark: 'low' }]);
+  await admin.patch(`/channels/${id}`, { low_mark: 30 });
+  await device.report({ moisture: 25 });
+  expect((await admin.get('/alerts')).items).toMatchObject([{ device_id: device.id, threshold: 30 }]);
+});
+
+test("an import's marks in millimetres go to a probe's root zone, and never to a depth", async () => {
+  const site = await addSite(admin);
+  const depth = { ...SOIL_MOISTURE, depth_cm: 20 };
+  const rootZone = { key: 'root_zone', unit: 'mm', quantity: 'root_zone' };
+  for (const name of ['Stated', 'Bare', 'Per cent'])
+    await addDevice(admin, { name, site_id: site.id, channels: [depth, rootZone] });
+  await addDevice(admin, { name: 'Without', site_id: site.id, channels: [depth] });
+  const file = 'Name,Refill,Full\nStated,2 in,3 in\nBare,200,280\nPer cent,20,35\nWithout,200,280';
+  expect(await admin.post(`/imports/devices?filename=marks.csv&site_id=${site.id}`, file)).toMatchObject({
+    skipped: [{ row: 5, reason: expect.stringContaining('over 100 %') }],
+  });
+  const { items } = await admin.get('/devices');
+  expect(
+    Object.fromEntries(items.map(({ name, channels }) => [name, channels.map((each) => each.high_mark ?? null)])),
+  ).toEqual({ Stated: [null, 76.2], Bare: [null, 280], 'Per cent': [35, null], Without: [null] });
 });
 
 test('an import sets marks on new and existing devices, and skips a row whose marks cannot be', async () => {

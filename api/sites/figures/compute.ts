@@ -17,7 +17,7 @@ import {
   type SourceValue,
 } from '@/domain/sites/figures/methods';
 import { seasonsUpTo, spanOf } from '@/domain/sites/figures/periods';
-import { FIGURES, type FigureId, type Method } from '@/domain/sites/figures/specs';
+import { FIGURES, type FigureId, type FigurePeriod, type Method } from '@/domain/sites/figures/specs';
 import type { Site } from '@/domain/sites/schemas';
 import { sumPeriod } from '@/domain/sums/sums';
 
@@ -43,6 +43,11 @@ async function findSeasonTotal(db: Db, channel: StoredChannel, site: Site, now: 
   return finding && { ...finding, last_season: before && { value: before.value, gaps: before.gaps } };
 }
 
+function startOf(period: FigurePeriod | undefined, site: Site, now: number): number {
+  if (!period) return now;
+  return (period === 'season' ? seasonsUpTo(now, site)[0] : spanOf(period, now, site.timezone)).from;
+}
+
 /** Undefined when nothing measures the figure, or what does has nothing to say. */
 export async function computeFigure(
   database: Database,
@@ -52,7 +57,9 @@ export async function computeFigure(
   now: number,
 ): Promise<Figure | undefined> {
   const spec = FIGURES[id];
-  const { channels, parts } = channelsFor(spec, devices);
+  const since = startOf(spec.period, site, now);
+  const isHeard = (channel: StoredChannel): boolean => !isStale(channel, now) || (channel.latest?.ts ?? 0) > since;
+  const { channels, parts } = channelsFor(spec, devices, isHeard);
   const sources: Source[] = [];
   const leftOut: LeftOut[] = [];
   function leaveOut(channel: StoredChannel, reason: LeftOut['reason']): void {

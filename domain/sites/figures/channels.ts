@@ -27,16 +27,17 @@ function mainMeterOf<Channel extends MeasuredChannel>(channel: Channel, meters: 
   }
 }
 
-/** The channels behind a figure, and the meters that are passed over as parts of those. */
+/** The channels behind a figure, and the meters that are passed over as parts of a main one that `isHeard`. */
 export function channelsFor<Channel extends MeasuredChannel>(
   spec: FigureSpec,
   devices: MeasuredDevice<Channel>[],
+  isHeard: (channel: Channel) => boolean,
 ): { channels: Channel[]; parts: Channel[] } {
   const all = devices.flatMap((device) => channelsOf(device, spec));
   const preferred = devices.filter(({ type }) => type === spec.prefer).flatMap((device) => channelsOf(device, spec));
   const chosen = preferred.some(({ latest }) => latest) ? preferred : all;
   if (spec.combine !== 'sum') return { channels: chosen, parts: [] };
-  const meters = new Map(all.filter(({ latest }) => latest).map((channel) => [channel.id, channel]));
+  const meters = new Map(all.filter(isHeard).map((channel) => [channel.id, channel]));
   const mains = new Set(chosen.map((channel) => mainMeterOf(channel, meters)));
   return { channels: [...mains], parts: chosen.filter((channel) => !mains.has(channel)) };
 }

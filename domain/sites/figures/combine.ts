@@ -45,8 +45,11 @@ const COMBINERS: Record<Combine, Combiner> = {
   range: { rank: ascending, merge: (sorted) => ({ value: sorted[0].value, high: sorted[sorted.length - 1].value }) },
 };
 
-function meanOfEachDevice(sources: Source[]): Source[] {
-  const byDevice = Object.values(groupBy(sources, (source) => source.device_id));
+/** Without its dry top, a probe would read as wet. So it counts only with all of its depths. */
+function meanOfEachDevice(sources: Source[], leftOut: LeftOut[]): Source[] {
+  const incomplete = new Set(leftOut.filter(({ reason }) => reason === 'stale').map((each) => each.device_id));
+  const complete = sources.filter((source) => !incomplete.has(source.device_id));
+  const byDevice = Object.values(groupBy(complete, (source) => source.device_id));
   return byDevice.map((depths) => ({ ...depths[0], value: meanBy(depths, ascending) }));
 }
 
@@ -59,7 +62,10 @@ function lastSeasonOf(sources: Source[], merge: Combiner['merge']): Figure['last
 
 export function combineSources(id: FigureId, unsorted: Source[], channelsLeftOut: LeftOut[]): Figure {
   const { rank, merge } = COMBINERS[FIGURES[id].combine];
-  const sources = sortBy(FIGURES[id].perProbe ? meanOfEachDevice(unsorted) : unsorted, [rank, 'channel_id']);
+  const sources = sortBy(FIGURES[id].perProbe ? meanOfEachDevice(unsorted, channelsLeftOut) : unsorted, [
+    rank,
+    'channel_id',
+  ]);
   const leftOut = FIGURES[id].perProbe ? uniqBy(channelsLeftOut, (each) => each.device_id) : channelsLeftOut;
   const lists = { id, sources, source_count: sources.length, left_out: leftOut, left_out_count: leftOut.length };
   if (sources.length === 0) return { ...lists, value: null, quantity: null, unit: '' };
