@@ -14,7 +14,6 @@ import type { Figure, Source } from './calls';
 import { gradeOf } from './combine';
 import { FIGURES } from './specs';
 
-const LENGTHS_OF_TIME: Record<string, number | undefined> = { s: SECOND, d: DAY };
 /** In metres an hour. */
 const STEADY_WITHIN = 0.005;
 
@@ -49,10 +48,8 @@ function formatTimeLeft(milliseconds: number): string {
 }
 
 export function sourceText(source: Pick<Source, 'value' | 'quantity' | 'unit'>, system: UnitSystem): string {
-  const length = LENGTHS_OF_TIME[source.unit];
-  if (source.unit === 'd' && source.value <= 0) return 'Now';
-  if (source.unit === 'd') return formatTimeLeft(source.value * DAY);
-  if (length) return formatAge(source.value * length);
+  if (source.unit === 'd') return source.value <= 0 ? 'Now' : formatTimeLeft(source.value * DAY);
+  if (source.unit === 's') return formatAge(source.value * SECOND);
   const larger = inLargerUnit(source.value, source.unit, system);
   if (larger?.value) return withUnit(formatNumber(larger.value), larger.unit);
   return source.unit === 'h' ? formatHours(source.value) : formatValue(source.value, measureOf(source), system);
